@@ -1,0 +1,2382 @@
+openapi: 3.0.3
+info:
+  title: Evenrota API
+  version: 1.0.0
+  description: A date is `YYYY-MM-DD` and a time is `HH:mm`, both in the team's time zone. Weekday 0
+    is Sunday. Surrounding white space in a string is ignored, and lengths count characters. A
+    non-member gets 404 `not_found` and the wrong role 403 `forbidden`. Unreadable input gets 400
+    `malformed_request`, a body over 2 MiB 413 `body_too_large`, and invalid input 422
+    `validation_failed` or `limit_exceeded`.
+servers:
+  - { url: / }
+security:
+  - sessionToken: []
+paths:
+  /auth/request:
+    post:
+      tags: [ Account ]
+      operationId: requestSignInCode
+      summary: E-mail a sign-in code
+      description: 429 `rate_limited`; 503 `mail_unavailable`.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignInCodeRequest' }
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /auth/verify:
+    post:
+      tags: [ Account ]
+      operationId: verifySignInCode
+      summary: Exchange a code for a session
+      description: 401 `invalid_code` for a wrong, used or expired code.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/SignInVerification' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Session' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /auth/sign-out:
+    post:
+      tags: [ Account ]
+      operationId: signOut
+      summary: Revoke the session and remove its push token
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /me:
+    get:
+      tags: [ Account ]
+      operationId: getUser
+      summary: Get the caller
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    patch:
+      tags: [ Account ]
+      operationId: updateUser
+      summary: Update the caller
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/UserUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/User' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [ Account ]
+      operationId: deleteUser
+      summary: Leave every team and erase the account
+      description: 409 `last_manager`.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /me/push-token:
+    put:
+      tags: [ Notifications ]
+      operationId: registerPushToken
+      summary: Register the device token
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PushTokenUpdate' }
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /me/notifications:
+    get:
+      tags: [ Notifications ]
+      operationId: listNotifications
+      summary: List the latest 100 notifications, newest first
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/NotificationList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /me/notifications/read:
+    post:
+      tags: [ Notifications ]
+      operationId: markNotificationsRead
+      summary: Mark notifications as read
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/NotificationSelection' }
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams:
+    get:
+      tags: [ Teams ]
+      operationId: listTeams
+      summary: List the caller's teams
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TeamList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [ Teams ]
+      operationId: createTeam
+      summary: Create a team with the caller as manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TeamCreation' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TeamDetail' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/join:
+    post:
+      tags: [ Teams ]
+      operationId: joinTeam
+      summary: Join a team by invite code
+      description: 404 `invalid_invite_code`; 403 `removed_from_team`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/JoinRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Team' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [ Teams ]
+      operationId: getTeam
+      summary: Get a team
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TeamDetail' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    patch:
+      tags: [ Teams ]
+      operationId: updateTeam
+      summary: Rename a team or change its time zone
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/TeamUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TeamDetail' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [ Teams ]
+      operationId: deleteTeam
+      summary: Delete a team and all its data
+      description: Managers only.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/invite-code:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    post:
+      tags: [ Teams ]
+      operationId: regenerateInviteCode
+      summary: Replace the invite code
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TeamDetail' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/receipts:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    post:
+      tags: [ Teams ]
+      operationId: submitReceipt
+      summary: Verify a store receipt and set the plan
+      description: Managers only. 422 `invalid_receipt` or `expired_receipt`; 409 `receipt_in_use`; 503
+        `store_unavailable`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/Receipt' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/TeamDetail' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/membership:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    delete:
+      tags: [ Members ]
+      operationId: leaveTeam
+      summary: End the caller's membership
+      description: 409 `last_manager`.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/colleagues:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [ Members ]
+      operationId: listColleagues
+      summary: List active members' names and roles
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ColleagueList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/members:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [ Members ]
+      operationId: listMembers
+      summary: List members by name, removed ones included
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [ Members ]
+      operationId: createMembers
+      summary: Add staff by name
+      description: Managers only. Returns the added members.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberCreationBatch' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/members/{membershipId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/membershipIdParameter' }
+    patch:
+      tags: [ Members ]
+      operationId: updateMember
+      summary: Update a member
+      description: Managers only. 409 `last_manager`; 409 `account_required` when promoting a member who
+        has no account.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [ Members ]
+      operationId: removeMember
+      summary: Remove a member and their assignments that have not started
+      description: Managers only. 409 `last_manager`.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/members/{membershipId}/restore:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/membershipIdParameter' }
+    post:
+      tags: [ Members ]
+      operationId: restoreMember
+      summary: Restore a removed member as staff
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/members/{membershipId}/link:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/membershipIdParameter' }
+    post:
+      tags: [ Members ]
+      operationId: linkMember
+      summary: Give a name-only member the account of someone who joined
+      description: Managers only. The joiner's records move to this membership. 409 `invalid_link`; 409
+        `link_conflict` names colliding assignments.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberLink' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [ Members ]
+      operationId: unlinkMember
+      summary: Move the linked account to a membership of its own
+      description: Managers only. Returns the name-only member. 409 `invalid_link`.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/members/{membershipId}/assignments:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/membershipIdParameter' }
+    get:
+      tags: [ Members ]
+      operationId: listMemberAssignments
+      summary: List a member's working-copy assignments in a date range
+      description: Managers only. Names the shifts that leave would affect.
+      parameters:
+        - name: startDate
+          in: query
+          required: true
+          schema: { type: string, format: date }
+        - name: endDate
+          in: query
+          required: true
+          schema: { type: string, format: date }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AssignmentList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/shift-types:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [ Setup ]
+      operationId: listShiftTypes
+      summary: List shift types by start time, archived ones included
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftTypeList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [ Setup ]
+      operationId: createShiftType
+      summary: Create a shift type
+      description: Managers only. `end` differs from `start`, and the name is unique among those not archived.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ShiftTypeCreation' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftType' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/shift-types/{shiftTypeId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/shiftTypeIdParameter' }
+    patch:
+      tags: [ Setup ]
+      operationId: updateShiftType
+      summary: Update a shift type
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ShiftTypeUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftType' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [ Setup ]
+      operationId: deleteShiftType
+      summary: Archive a shift type
+      description: Managers only. 409 `shift_type_in_use` names the patterns that use it.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/patterns:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [ Setup ]
+      operationId: listPatterns
+      summary: List duty patterns
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PatternList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [ Setup ]
+      operationId: createPattern
+      summary: Create a duty pattern
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PatternCreation' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Pattern' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/patterns/{patternId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/patternIdParameter' }
+    patch:
+      tags: [ Setup ]
+      operationId: updatePattern
+      summary: Update a duty pattern
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PatternUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Pattern' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [ Setup ]
+      operationId: deletePattern
+      summary: Delete a duty pattern and take it off its members
+      description: Managers only.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/availability:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [ Availability ]
+      operationId: listAvailability
+      summary: List weekly availability ranges
+      description: Staff reach only their own entries.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AvailabilityList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [ Availability ]
+      operationId: createAvailability
+      summary: Create an availability range
+      description: Staff reach only their own entries.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AvailabilityCreation' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Availability' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/availability/{availabilityId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/availabilityIdParameter' }
+    patch:
+      tags: [ Availability ]
+      operationId: updateAvailability
+      summary: Update an availability range
+      description: Staff reach only their own entries.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AvailabilityUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Availability' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [ Availability ]
+      operationId: deleteAvailability
+      summary: Delete an availability range
+      description: Staff reach only their own entries.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/leave:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [ Availability ]
+      operationId: listLeave
+      summary: List leave by start date
+      description: Staff reach only their own entries.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LeaveList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [ Availability ]
+      operationId: createLeave
+      summary: Record or request leave
+      description: Staff reach only their own entries.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LeaveCreation' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Leave' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/leave/{leaveId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/leaveIdParameter' }
+    patch:
+      tags: [ Availability ]
+      operationId: updateLeave
+      summary: Approve, decline or edit leave
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LeaveUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Leave' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [ Availability ]
+      operationId: deleteLeave
+      summary: Delete leave
+      description: Staff may only withdraw their own `requested` leave.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/rosters:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [ Rosters ]
+      operationId: listRosters
+      summary: List rosters by start date
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RosterList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [ Rosters ]
+      operationId: createRoster
+      summary: Create a roster
+      description: Managers only. 409 `roster_overlap`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RosterCreation' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Roster' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/rosters/{rosterId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/rosterIdParameter' }
+    delete:
+      tags: [ Rosters ]
+      operationId: deleteRoster
+      summary: Delete a roster that was never published
+      description: Managers only. 409 `roster_already_published`.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /rosters/{rosterId}:
+    parameters:
+      - { $ref: '#/components/parameters/rosterIdParameter' }
+    get:
+      tags: [ Rosters ]
+      operationId: getRoster
+      summary: Get a roster's working copy
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RosterDetail' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /rosters/{rosterId}/assignments:
+    parameters:
+      - { $ref: '#/components/parameters/rosterIdParameter' }
+    get:
+      tags: [ Rosters ]
+      operationId: listAssignments
+      summary: List the working copy's assignments
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AssignmentList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    patch:
+      tags: [ Rosters ]
+      operationId: updateAssignments
+      summary: Apply an atomic compare-and-set batch
+      description: Managers only. A cell that already holds `shiftTypeId` is a no-op. 409
+        `double_booking`, `stale_assignment`, `leave_conflict` or `inactive_member`; 422 for a
+        repeated cell or a date outside the roster.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AssignmentBatch' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RosterState' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /rosters/{rosterId}/day-notes/{date}:
+    parameters:
+      - { $ref: '#/components/parameters/rosterIdParameter' }
+      - { $ref: '#/components/parameters/dateParameter' }
+    put:
+      tags: [ Rosters ]
+      operationId: setDayNote
+      summary: Set or delete a day's note
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/DayNoteUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RosterState' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /rosters/{rosterId}/changes:
+    parameters:
+      - { $ref: '#/components/parameters/rosterIdParameter' }
+    get:
+      tags: [ Rosters ]
+      operationId: getRosterChanges
+      summary: Compare the working copy with the latest publication
+      description: Managers only. Empty before the first publish.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RosterChanges' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /rosters/{rosterId}/history:
+    parameters:
+      - { $ref: '#/components/parameters/rosterIdParameter' }
+    get:
+      tags: [ Rosters ]
+      operationId: getRosterHistory
+      summary: Get the latest snapshots of the 12 weeks before a roster
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/RosterHistory' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /rosters/{rosterId}/publish:
+    parameters:
+      - { $ref: '#/components/parameters/rosterIdParameter' }
+    post:
+      tags: [ Publications ]
+      operationId: publishRoster
+      summary: Publish the reviewed revision
+      description: Managers only. A revision that is already published returns its publication. 402
+        `quota_exceeded`; 409 `stale_revision` or `leave_conflict`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PublishRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublishResult' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/publication/latest:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [ Publications ]
+      operationId: listLatestPublications
+      summary: List the latest version of each current roster
+      description: Covers each published roster that ended yesterday or later, in date order, or else the
+        last one. The reply has an `ETag`.
+      parameters:
+        - name: If-None-Match
+          in: header
+          schema: { type: string }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublicationList' }
+        '304': { description: Not modified }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /publications/{publicationId}:
+    parameters:
+      - { $ref: '#/components/parameters/publicationIdParameter' }
+    get:
+      tags: [ Publications ]
+      operationId: getPublication
+      summary: Get a publication
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Publication' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /publications/{publicationId}/ack:
+    parameters:
+      - { $ref: '#/components/parameters/publicationIdParameter' }
+    post:
+      tags: [ Publications ]
+      operationId: acknowledgePublication
+      summary: Acknowledge a publication
+      description: A repeat keeps the first time. 409 `outdated_publication`.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Acknowledgment' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /publications/{publicationId}/acknowledgments:
+    parameters:
+      - { $ref: '#/components/parameters/publicationIdParameter' }
+    get:
+      tags: [ Publications ]
+      operationId: getAcknowledgmentReport
+      summary: List who has acknowledged
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AcknowledgmentReport' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /publications/{publicationId}/reminders:
+    parameters:
+      - { $ref: '#/components/parameters/publicationIdParameter' }
+    post:
+      tags: [ Publications ]
+      operationId: sendReminders
+      summary: Remind pending staff
+      description: 'Managers only. Once in 10 minutes: 429 `rate_limited`. 409 `outdated_publication`.'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReminderResult' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/shift-requests:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [ Shift requests ]
+      operationId: listShiftRequests
+      summary: List pending requests and those closed in the last 14 days, newest first
+      description: Staff see requests that involve them, and colleagues' open offers.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftRequestList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [ Shift requests ]
+      operationId: createShiftRequest
+      summary: Offer a shift, propose a swap or claim an open shift
+      description: Checked against the published version. 409 `shift_unavailable`,
+        `duplicate_shift_request`, `double_booking` or `account_required`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ShiftRequestCreation' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftRequest' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/shift-requests/{shiftRequestId}/accept:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/shiftRequestIdParameter' }
+    post:
+      tags: [ Shift requests ]
+      operationId: acceptShiftRequest
+      summary: Take an offer or agree to a swap
+      description: 409 `double_booking`, or `leave_conflict` for the caller's own leave. 409
+        `shift_request_closed` when the status does not allow it.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftRequest' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/shift-requests/{shiftRequestId}/approve:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/shiftRequestIdParameter' }
+    post:
+      tags: [ Shift requests ]
+      operationId: approveShiftRequest
+      summary: Apply an accepted request to the working copy
+      description: Managers only. Refused with the assignment batch's errors. 409 `shift_request_closed`
+        when the status does not allow it.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftRequest' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/shift-requests/{shiftRequestId}/decline:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/shiftRequestIdParameter' }
+    post:
+      tags: [ Shift requests ]
+      operationId: declineShiftRequest
+      summary: Decline a request
+      description: For a manager, or the colleague of an open swap. 409 `shift_request_closed` when the
+        status does not allow it.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftRequest' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/shift-requests/{shiftRequestId}/withdraw:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/shiftRequestIdParameter' }
+    post:
+      tags: [ Shift requests ]
+      operationId: withdrawShiftRequest
+      summary: Withdraw a request before approval
+      description: For the requester. 409 `shift_request_closed` when the status does not allow it.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftRequest' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/calendar-feed:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    post:
+      tags: [ Calendar ]
+      operationId: createCalendarFeed
+      summary: Get the caller's secret feed address
+      description: The address stays the same until it is revoked.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/CalendarFeed' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [ Calendar ]
+      operationId: revokeCalendarFeed
+      summary: Revoke the caller's feed address
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /calendar-feeds/{feedToken}/shifts.ics:
+    parameters:
+      - { $ref: '#/components/parameters/feedTokenParameter' }
+    get:
+      tags: [ Calendar ]
+      operationId: getCalendar
+      summary: Get a member's published shifts as iCalendar
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            text/calendar:
+              schema: { type: string }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /healthz:
+    get:
+      tags: [ Operations ]
+      operationId: getHealth
+      summary: Check that the server reaches its database
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+components:
+  securitySchemes:
+    sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
+  parameters:
+    teamIdParameter:
+      name: teamId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    membershipIdParameter:
+      name: membershipId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    shiftTypeIdParameter:
+      name: shiftTypeId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    patternIdParameter:
+      name: patternId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    availabilityIdParameter:
+      name: availabilityId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    leaveIdParameter:
+      name: leaveId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    rosterIdParameter:
+      name: rosterId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    dateParameter:
+      name: date
+      in: path
+      required: true
+      schema: { type: string, format: date }
+    publicationIdParameter:
+      name: publicationId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    shiftRequestIdParameter:
+      name: shiftRequestId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    feedTokenParameter:
+      name: feedToken
+      in: path
+      required: true
+      schema: { type: string }
+  responses:
+    Failure:
+      description: The request failed.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorResponse' }
+  schemas:
+    Role:
+      type: string
+      enum: [ manager, staff ]
+    Plan:
+      type: string
+      enum: [ free, pro ]
+    Contract:
+      type: string
+      enum: [ full_time, part_time, casual ]
+    ShiftCategory:
+      type: string
+      enum: [ morning, evening, night, other ]
+    ShiftColour:
+      type: string
+      enum: [ amber, teal, indigo, pink, sky, green, violet, coral ]
+    AvailabilityKind:
+      type: string
+      enum: [ unavailable, preferred ]
+    LeaveType:
+      type: string
+      enum: [ annual, sick, other ]
+    LeaveStatus:
+      type: string
+      enum: [ requested, approved, declined ]
+    RosterStatus:
+      type: string
+      enum: [ draft, published ]
+    Store:
+      type: string
+      enum: [ app_store, google_play ]
+    NotificationKind:
+      type: string
+      enum:
+        - roster_published
+        - acknowledgment_reminder
+        - leave_requested
+        - leave_decided
+        - shift_request
+    ShiftRequestKind:
+      type: string
+      enum: [ offer, swap, claim ]
+    ShiftRequestStatus:
+      type: string
+      enum: [ open, accepted, approved, completed, declined, withdrawn, lapsed ]
+    ErrorCode:
+      type: string
+      enum:
+        - malformed_request
+        - validation_failed
+        - limit_exceeded
+        - body_too_large
+        - unauthenticated
+        - invalid_code
+        - forbidden
+        - not_found
+        - rate_limited
+        - mail_unavailable
+        - internal_error
+        - id_conflict
+        - invalid_invite_code
+        - removed_from_team
+        - last_manager
+        - account_required
+        - inactive_member
+        - invalid_link
+        - link_conflict
+        - shift_type_in_use
+        - roster_overlap
+        - roster_already_published
+        - double_booking
+        - stale_assignment
+        - leave_conflict
+        - stale_revision
+        - quota_exceeded
+        - outdated_publication
+        - invalid_receipt
+        - expired_receipt
+        - receipt_in_use
+        - store_unavailable
+        - shift_unavailable
+        - duplicate_shift_request
+        - shift_request_closed
+    ErrorResponse:
+      type: object
+      required: [ error ]
+      properties:
+        error: { $ref: '#/components/schemas/ErrorBody' }
+    ErrorBody:
+      type: object
+      required: [ code, message ]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message:
+          type: string
+          description: Technical English. The app maps `code` to the user's words.
+        fieldErrors:
+          type: array
+          items: { $ref: '#/components/schemas/FieldError' }
+        retryAfterSeconds: { type: integer, description: With `rate_limited`. }
+        limit: { $ref: '#/components/schemas/ExceededLimit' }
+        patternNames:
+          type: array
+          items: { type: string }
+          description: With `shift_type_in_use`.
+        cells:
+          type: array
+          items: { $ref: '#/components/schemas/ConflictingCell' }
+          description: With `double_booking`, `stale_assignment`, `leave_conflict`, `inactive_member` and
+            `link_conflict`.
+    FieldError:
+      type: object
+      required: [ field, rule ]
+      properties:
+        field:
+          type: string
+          description: The JSON path, such as `members[2].displayName`.
+        rule:
+          type: string
+          description: The failed rule, such as `required`, `min`, `max`, `email`, `unique`, `different` (from
+            `parameter`), `not_before` (`parameter`) or `unknown_id`.
+        parameter:
+          type: string
+          description: The rule's parameter, such as `60` for `max`.
+    ExceededLimit:
+      type: object
+      description: With `limit_exceeded`.
+      required: [ name, maximum ]
+      properties:
+        name:
+          type: string
+          enum: [ members, shift_types, patterns, availability_ranges, leave_days, teams ]
+        maximum: { type: integer }
+    ConflictingCell:
+      type: object
+      required: [ membershipId, displayName, date ]
+      properties:
+        membershipId: { type: string, format: uuid }
+        displayName: { type: string }
+        date: { type: string, format: date }
+    Health:
+      type: object
+      required: [ status ]
+      properties:
+        status: { type: string }
+    SignInCodeRequest:
+      type: object
+      required: [ email ]
+      properties:
+        email:
+          type: string
+          maxLength: 254
+          x-oapi-codegen-extra-tags: { binding: 'required,max=254,email' }
+    SignInVerification:
+      type: object
+      required: [ email, code ]
+      properties:
+        email:
+          type: string
+          maxLength: 254
+          x-oapi-codegen-extra-tags: { binding: 'required,max=254,email' }
+        code:
+          type: string
+          maxLength: 64
+          description: Spaces are ignored.
+          x-oapi-codegen-extra-tags: { binding: 'required,max=64,nonul' }
+    Session:
+      type: object
+      required: [ token, user ]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+    User:
+      type: object
+      required: [ id, displayName, email, emailWhenUnread, createdAt ]
+      properties:
+        id: { type: string, format: uuid }
+        displayName:
+          type: string
+          description: Empty until the user enters a name.
+        email: { type: string }
+        emailWhenUnread:
+          type: boolean
+          description: Whether a notification that stays unread for 10 minutes is e-mailed.
+        createdAt: { type: string, format: date-time }
+    UserUpdate:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
+        emailWhenUnread: { type: boolean }
+    PushTokenUpdate:
+      type: object
+      required: [ token ]
+      properties:
+        token:
+          type: string
+          maxLength: 1024
+          x-oapi-codegen-extra-tags: { binding: 'required,max=1024,printascii' }
+    Notification:
+      type: object
+      required: [ id, teamId, teamName, kind, title, body, membershipId, createdAt, readAt ]
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        teamName: { type: string }
+        kind: { $ref: '#/components/schemas/NotificationKind' }
+        title: { type: string }
+        body: { type: string }
+        membershipId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The member whom a leave request is about.
+        createdAt: { type: string, format: date-time }
+        readAt: { type: string, format: date-time, nullable: true }
+    NotificationList:
+      type: object
+      required: [ notifications ]
+      properties:
+        notifications:
+          type: array
+          items: { $ref: '#/components/schemas/Notification' }
+    NotificationSelection:
+      type: object
+      required: [ ids ]
+      properties:
+        ids:
+          type: array
+          maxItems: 100
+          items: { type: string, format: uuid }
+          x-oapi-codegen-extra-tags: { binding: 'required,max=100' }
+    Team:
+      type: object
+      description: A team as the caller sees it. It holds nothing secret, so the app caches it.
+      required:
+        - id
+        - name
+        - timeZone
+        - plan
+        - proUntil
+        - createdAt
+        - membershipId
+        - role
+        - memberCount
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string }
+        timeZone: { type: string, description: An IANA time zone name. }
+        plan:
+          allOf:
+            - { $ref: '#/components/schemas/Plan' }
+          description: "`pro` while `proUntil` is the team's today or later."
+        proUntil: { type: string, format: date, nullable: true }
+        createdAt: { type: string, format: date-time }
+        membershipId:
+          type: string
+          format: uuid
+          description: The caller's membership.
+        role: { $ref: '#/components/schemas/Role' }
+        memberCount: { type: integer }
+    TeamDetail:
+      allOf:
+        - { $ref: '#/components/schemas/Team' }
+        - type: object
+          properties:
+            inviteCode: { type: string, description: For managers only. }
+            quota: { $ref: '#/components/schemas/Quota' }
+    Quota:
+      type: object
+      description: This month's publishes. For managers only.
+      required: [ month, usedCount, limit, resetsOn ]
+      properties:
+        month:
+          type: string
+          description: "`YYYY-MM` in the team's time zone."
+        usedCount: { type: integer }
+        limit: { type: integer, nullable: true, description: Null on Pro. }
+        resetsOn: { type: string, format: date }
+    TeamList:
+      type: object
+      required: [ teams ]
+      properties:
+        teams:
+          type: array
+          items: { $ref: '#/components/schemas/Team' }
+    TeamCreation:
+      type: object
+      required: [ name, timeZone ]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        name:
+          type: string
+          minLength: 2
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'required,min=2,max=60,singleline' }
+        timeZone:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'required,timezone' }
+    TeamUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=2,max=60,singleline' }
+        timeZone:
+          type: string
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,timezone' }
+    JoinRequest:
+      type: object
+      required: [ code ]
+      properties:
+        code:
+          type: string
+          maxLength: 64
+          description: Case, spaces and hyphens are ignored.
+          x-oapi-codegen-extra-tags: { binding: 'required,max=64,nonul' }
+    Receipt:
+      type: object
+      required: [ store, token ]
+      properties:
+        store:
+          allOf:
+            - { $ref: '#/components/schemas/Store' }
+          x-oapi-codegen-extra-tags: { binding: 'required,oneof=app_store google_play' }
+        token:
+          type: string
+          maxLength: 20000
+          description: An App Store signed transaction or a Google Play purchase token.
+          x-oapi-codegen-extra-tags: { binding: 'required,max=20000,printascii' }
+    Member:
+      type: object
+      required:
+        - id
+        - teamId
+        - userId
+        - displayName
+        - email
+        - role
+        - contract
+        - weeklyHoursTarget
+        - fixedDays
+        - patternId
+        - patternOffsetDays
+        - active
+        - linked
+        - joinedOn
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a member who was added by name, or who deleted their account.
+        displayName: { type: string }
+        email: { type: string, nullable: true }
+        role: { $ref: '#/components/schemas/Role' }
+        contract: { $ref: '#/components/schemas/Contract' }
+        weeklyHoursTarget:
+          type: number
+          format: double
+          description: 0 means no target.
+        fixedDays:
+          type: array
+          items: { type: integer, minimum: 0, maximum: 6 }
+          description: 0 is Sunday. Empty means any day.
+        patternId: { type: string, format: uuid, nullable: true }
+        patternOffsetDays: { type: integer }
+        active: { type: boolean }
+        linked:
+          type: boolean
+          description: Whether a manager linked this name-only entry to an account, so that it can be unlinked.
+        joinedOn: { type: string, format: date }
+    MemberList:
+      type: object
+      required: [ members ]
+      properties:
+        members:
+          type: array
+          items: { $ref: '#/components/schemas/Member' }
+    MemberCreation:
+      type: object
+      description: Defaults to full-time with no hours target.
+      required: [ displayName ]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=60,singleline' }
+        contract:
+          allOf:
+            - { $ref: '#/components/schemas/Contract' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=full_time part_time casual' }
+        weeklyHoursTarget:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 168
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=168' }
+    MemberCreationBatch:
+      type: object
+      required: [ members ]
+      properties:
+        members:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items: { $ref: '#/components/schemas/MemberCreation' }
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=200,dive' }
+    MemberUpdate:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
+          description: Only for a member without an account.
+        role:
+          allOf:
+            - { $ref: '#/components/schemas/Role' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=manager staff' }
+        contract:
+          allOf:
+            - { $ref: '#/components/schemas/Contract' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=full_time part_time casual' }
+        weeklyHoursTarget:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 168
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=168' }
+        fixedDays:
+          type: array
+          maxItems: 7
+          items: { type: integer, minimum: 0, maximum: 6 }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,max=7,unique,dive,min=0,max=6' }
+        patternId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null removes the pattern.
+          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+        patternOffsetDays:
+          type: integer
+          minimum: 0
+          maximum: 83
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=83' }
+    MemberLink:
+      type: object
+      required: [ joinedMembershipId ]
+      properties:
+        joinedMembershipId:
+          type: string
+          format: uuid
+          description: The membership that the person got by joining.
+          x-oapi-codegen-extra-tags: { binding: required }
+    Colleague:
+      type: object
+      required: [ id, displayName, role, hasAccount ]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        hasAccount: { type: boolean }
+    ColleagueList:
+      type: object
+      required: [ colleagues ]
+      properties:
+        colleagues:
+          type: array
+          items: { $ref: '#/components/schemas/Colleague' }
+    ShiftType:
+      type: object
+      required:
+        - id
+        - teamId
+        - name
+        - start
+        - end
+        - colour
+        - unpopular
+        - category
+        - requiredCounts
+        - archived
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        name: { type: string }
+        start: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          description: An end before the start means overnight.
+        colour: { $ref: '#/components/schemas/ShiftColour' }
+        unpopular: { type: boolean }
+        category: { $ref: '#/components/schemas/ShiftCategory' }
+        requiredCounts:
+          type: array
+          items: { type: integer }
+          description: People required on each weekday, from Sunday.
+        archived: { type: boolean }
+    ShiftTypeList:
+      type: object
+      required: [ shiftTypes ]
+      properties:
+        shiftTypes:
+          type: array
+          items: { $ref: '#/components/schemas/ShiftType' }
+    ShiftTypeCreation:
+      type: object
+      required: [ name, start, end, colour, unpopular, category ]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=60,singleline' }
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
+        colour:
+          allOf:
+            - { $ref: '#/components/schemas/ShiftColour' }
+          x-oapi-codegen-extra-tags:
+            binding: required,oneof=amber teal indigo pink sky green violet coral
+        unpopular: { type: boolean }
+        category:
+          allOf:
+            - { $ref: '#/components/schemas/ShiftCategory' }
+          x-oapi-codegen-extra-tags: { binding: 'required,oneof=morning evening night other' }
+        requiredCounts:
+          type: array
+          minItems: 7
+          maxItems: 7
+          items: { type: integer, minimum: 0, maximum: 200 }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,len=7,dive,min=0,max=200' }
+    ShiftTypeUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
+        colour:
+          allOf:
+            - { $ref: '#/components/schemas/ShiftColour' }
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=amber teal indigo pink sky green violet coral
+        unpopular: { type: boolean }
+        category:
+          allOf:
+            - { $ref: '#/components/schemas/ShiftCategory' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=morning evening night other' }
+        requiredCounts:
+          type: array
+          minItems: 7
+          maxItems: 7
+          items: { type: integer, minimum: 0, maximum: 200 }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,len=7,dive,min=0,max=200' }
+    Pattern:
+      type: object
+      required: [ id, teamId, name, cycle, anchorDate ]
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        name: { type: string }
+        cycle:
+          type: array
+          items: { type: string, format: uuid, nullable: true }
+          description: A shift type id for each day; null is a day off.
+        anchorDate: { type: string, format: date }
+    PatternList:
+      type: object
+      required: [ patterns ]
+      properties:
+        patterns:
+          type: array
+          items: { $ref: '#/components/schemas/Pattern' }
+    PatternCreation:
+      type: object
+      required: [ name, cycle, anchorDate ]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=60,singleline' }
+        cycle:
+          type: array
+          minItems: 1
+          maxItems: 84
+          items: { type: string, format: uuid, nullable: true }
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=84' }
+        anchorDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags: { binding: required }
+    PatternUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
+        cycle:
+          type: array
+          minItems: 1
+          maxItems: 84
+          items: { type: string, format: uuid, nullable: true }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=84' }
+        anchorDate: { type: string, format: date }
+    Availability:
+      type: object
+      required: [ id, membershipId, weekday, from, to, kind ]
+      properties:
+        id: { type: string, format: uuid }
+        membershipId: { type: string, format: uuid }
+        weekday: { type: integer, minimum: 0, maximum: 6 }
+        from: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+        to:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          description: '`to <= from` runs past midnight, so 00:00 to 00:00 is the whole day.'
+        kind: { $ref: '#/components/schemas/AvailabilityKind' }
+    AvailabilityList:
+      type: object
+      required: [ availability ]
+      properties:
+        availability:
+          type: array
+          items: { $ref: '#/components/schemas/Availability' }
+    AvailabilityCreation:
+      type: object
+      required: [ membershipId, weekday, from, to, kind ]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        membershipId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: required }
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          x-oapi-codegen-extra-tags: { binding: 'min=0,max=6' }
+        from:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
+        to:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
+        kind:
+          allOf:
+            - { $ref: '#/components/schemas/AvailabilityKind' }
+          x-oapi-codegen-extra-tags: { binding: 'required,oneof=unavailable preferred' }
+    AvailabilityUpdate:
+      type: object
+      properties:
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=6' }
+        from:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
+        to:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
+        kind:
+          allOf:
+            - { $ref: '#/components/schemas/AvailabilityKind' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=unavailable preferred' }
+    Leave:
+      type: object
+      required: [ id, membershipId, startDate, endDate, type, status ]
+      properties:
+        id: { type: string, format: uuid }
+        membershipId: { type: string, format: uuid }
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date, description: Inclusive. }
+        type: { $ref: '#/components/schemas/LeaveType' }
+        status: { $ref: '#/components/schemas/LeaveStatus' }
+    LeaveList:
+      type: object
+      required: [ leave ]
+      properties:
+        leave:
+          type: array
+          items: { $ref: '#/components/schemas/Leave' }
+    LeaveCreation:
+      type: object
+      description: A manager's entry is `approved` by default. Staff create only `requested` leave, for
+        themselves.
+      required: [ membershipId, startDate, endDate, type ]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        membershipId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: required }
+        startDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags: { binding: required }
+        endDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags: { binding: required }
+        type:
+          allOf:
+            - { $ref: '#/components/schemas/LeaveType' }
+          x-oapi-codegen-extra-tags: { binding: 'required,oneof=annual sick other' }
+        status:
+          allOf:
+            - { $ref: '#/components/schemas/LeaveStatus' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=requested approved declined' }
+    LeaveUpdate:
+      type: object
+      properties:
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        type:
+          allOf:
+            - { $ref: '#/components/schemas/LeaveType' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=annual sick other' }
+        status:
+          allOf:
+            - { $ref: '#/components/schemas/LeaveStatus' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=requested approved declined' }
+    Roster:
+      type: object
+      required:
+        - id
+        - teamId
+        - startDate
+        - endDate
+        - weeks
+        - status
+        - version
+        - revision
+        - publishedAt
+        - publicationId
+        - acknowledgedCount
+        - recipientCount
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date, description: Inclusive. }
+        weeks: { type: integer }
+        status: { $ref: '#/components/schemas/RosterStatus' }
+        version: { type: integer, description: 0 until the first publish. }
+        revision: { type: integer, description: Rises by 1 with each edit. }
+        publishedAt: { type: string, format: date-time, nullable: true }
+        publicationId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The latest publication.
+        acknowledgedCount: { type: integer }
+        recipientCount:
+          type: integer
+          description: Active staff who have an account.
+    RosterList:
+      type: object
+      required: [ rosters ]
+      properties:
+        rosters:
+          type: array
+          items: { $ref: '#/components/schemas/Roster' }
+    RosterCreation:
+      type: object
+      required: [ startDate, weeks ]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        startDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags: { binding: required }
+        weeks:
+          type: integer
+          minimum: 1
+          maximum: 4
+          x-oapi-codegen-extra-tags: { binding: 'min=1,max=4' }
+    RosterDetail:
+      allOf:
+        - { $ref: '#/components/schemas/Roster' }
+        - type: object
+          required: [ changeCount, assignments, boundaryAssignments, dayNotes ]
+          properties:
+            changeCount: { type: integer }
+            assignments:
+              type: array
+              items: { $ref: '#/components/schemas/Assignment' }
+            boundaryAssignments:
+              type: array
+              items: { $ref: '#/components/schemas/Assignment' }
+              description: The 7 days before and after this roster, from the working copies of other rosters.
+            dayNotes:
+              type: array
+              items: { $ref: '#/components/schemas/DayNote' }
+    RosterState:
+      type: object
+      required: [ revision, status, changeCount ]
+      properties:
+        revision: { type: integer }
+        status: { $ref: '#/components/schemas/RosterStatus' }
+        changeCount:
+          type: integer
+          description: Differences from the latest publication; 0 before the first.
+    Assignment:
+      type: object
+      required: [ membershipId, date, shiftTypeId ]
+      properties:
+        membershipId: { type: string, format: uuid }
+        date: { type: string, format: date }
+        shiftTypeId: { type: string, format: uuid }
+    AssignmentList:
+      type: object
+      required: [ assignments ]
+      properties:
+        assignments:
+          type: array
+          items: { $ref: '#/components/schemas/Assignment' }
+    AssignmentChange:
+      type: object
+      description: A compare-and-set on one cell. Null is an empty cell.
+      required: [ membershipId, date, expectedShiftTypeId, shiftTypeId ]
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: required }
+        date:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags: { binding: required }
+        expectedShiftTypeId: { type: string, format: uuid, nullable: true }
+        shiftTypeId: { type: string, format: uuid, nullable: true }
+    AssignmentBatch:
+      type: object
+      required: [ changes ]
+      properties:
+        changes:
+          type: array
+          minItems: 1
+          maxItems: 5600
+          items: { $ref: '#/components/schemas/AssignmentChange' }
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=5600,dive' }
+    DayNote:
+      type: object
+      required: [ date, text ]
+      properties:
+        date: { type: string, format: date }
+        text: { type: string }
+    DayNoteUpdate:
+      type: object
+      required: [ text ]
+      properties:
+        text:
+          type: string
+          maxLength: 200
+          description: Empty text deletes the note.
+          x-oapi-codegen-extra-tags: { binding: 'max=200,nonul' }
+    ShiftSummary:
+      type: object
+      required: [ shiftTypeId, name, start, end ]
+      properties:
+        shiftTypeId: { type: string, format: uuid }
+        name: { type: string }
+        start: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+        end: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+    ShiftChange:
+      type: object
+      description: '`before` is absent for an added shift and `after` for a removed one. A renamed or
+        retimed shift has one `shiftTypeId` on both sides.'
+      required: [ membershipId, date ]
+      properties:
+        membershipId: { type: string, format: uuid }
+        date: { type: string, format: date }
+        before: { $ref: '#/components/schemas/ShiftSummary' }
+        after: { $ref: '#/components/schemas/ShiftSummary' }
+    DayNoteChange:
+      type: object
+      description: An empty string is no note.
+      required: [ date, before, after ]
+      properties:
+        date: { type: string, format: date }
+        before: { type: string }
+        after: { type: string }
+    RosterChanges:
+      type: object
+      required: [ revision, shiftChanges, dayNoteChanges, timeZoneChanged ]
+      properties:
+        revision: { type: integer }
+        shiftChanges:
+          type: array
+          items: { $ref: '#/components/schemas/ShiftChange' }
+        dayNoteChanges:
+          type: array
+          items: { $ref: '#/components/schemas/DayNoteChange' }
+        timeZoneChanged: { type: boolean }
+    RosterHistory:
+      type: object
+      required: [ startDate, endDate, snapshots ]
+      properties:
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        snapshots:
+          type: array
+          items: { $ref: '#/components/schemas/Snapshot' }
+          description: In date order. The first may start before `startDate`.
+    SnapshotMember:
+      type: object
+      required: [ id, displayName ]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+    Snapshot:
+      type: object
+      description: A self-contained copy of a roster, which never changes.
+      required:
+        - startDate
+        - endDate
+        - weeks
+        - timeZone
+        - members
+        - shiftTypes
+        - assignments
+        - dayNotes
+      properties:
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        weeks: { type: integer }
+        timeZone: { type: string }
+        members:
+          type: array
+          items: { $ref: '#/components/schemas/SnapshotMember' }
+          description: Everyone who was active or had a shift.
+        shiftTypes:
+          type: array
+          items: { $ref: '#/components/schemas/ShiftType' }
+        assignments:
+          type: array
+          items: { $ref: '#/components/schemas/Assignment' }
+        dayNotes:
+          type: array
+          items: { $ref: '#/components/schemas/DayNote' }
+    Publication:
+      type: object
+      required:
+        - id
+        - rosterId
+        - teamId
+        - version
+        - publishedAt
+        - publishedBy
+        - snapshot
+        - acknowledgedAt
+        - acknowledgedVersion
+        - ownChanges
+      properties:
+        id: { type: string, format: uuid }
+        rosterId: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        version: { type: integer }
+        publishedAt: { type: string, format: date-time }
+        publishedBy:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null once that user deleted their account.
+        snapshot: { $ref: '#/components/schemas/Snapshot' }
+        acknowledgedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the caller acknowledged this version.
+        acknowledgedVersion:
+          type: integer
+          nullable: true
+          description: The last version of this roster that the caller acknowledged.
+        ownChanges:
+          type: array
+          items: { $ref: '#/components/schemas/ShiftChange' }
+          description: The caller's changes since `acknowledgedVersion`; empty when that is null or this
+            version.
+    PublicationList:
+      type: object
+      required: [ publications ]
+      properties:
+        publications:
+          type: array
+          items: { $ref: '#/components/schemas/Publication' }
+    PublishRequest:
+      type: object
+      required: [ expectedRevision ]
+      properties:
+        expectedRevision:
+          type: integer
+          minimum: 0
+          maximum: 2147483647
+          x-oapi-codegen-extra-tags: { binding: 'min=0,max=2147483647' }
+    PublishResult:
+      allOf:
+        - { $ref: '#/components/schemas/Publication' }
+        - type: object
+          required: [ pushFailed ]
+          properties:
+            pushFailed:
+              type: boolean
+              description: The roster is published, but staff were not notified.
+    Acknowledgment:
+      type: object
+      required: [ publicationId, membershipId, acknowledgedAt ]
+      properties:
+        publicationId: { type: string, format: uuid }
+        membershipId: { type: string, format: uuid }
+        acknowledgedAt: { type: string, format: date-time }
+    MemberAcknowledgment:
+      type: object
+      required: [ membershipId, displayName, hasAccount, acknowledgedAt ]
+      properties:
+        membershipId: { type: string, format: uuid }
+        displayName: { type: string }
+        hasAccount: { type: boolean }
+        acknowledgedAt: { type: string, format: date-time, nullable: true }
+    AcknowledgmentReport:
+      type: object
+      required:
+        - publicationId
+        - rosterId
+        - version
+        - publishedAt
+        - startDate
+        - endDate
+        - acknowledgedCount
+        - recipientCount
+        - nextReminderAt
+        - members
+      properties:
+        publicationId: { type: string, format: uuid }
+        rosterId: { type: string, format: uuid }
+        version: { type: integer }
+        publishedAt: { type: string, format: date-time }
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        acknowledgedCount: { type: integer }
+        recipientCount: { type: integer }
+        nextReminderAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null when a reminder can be sent now.
+        members:
+          type: array
+          items: { $ref: '#/components/schemas/MemberAcknowledgment' }
+          description: All active staff. The counts cover those who have an account.
+    ReminderResult:
+      type: object
+      required: [ recipientCount, pushFailed, nextReminderAt ]
+      properties:
+        recipientCount: { type: integer }
+        pushFailed: { type: boolean }
+        nextReminderAt: { type: string, format: date-time, nullable: true }
+    CalendarFeed:
+      type: object
+      required: [ url ]
+      properties:
+        url: { type: string }
+    ShiftRequest:
+      type: object
+      description: '`open` waits for a colleague, `accepted` for a manager and `approved` for the next
+        publish, which makes it `completed`. A claim starts as `accepted`. `colleague` is the other
+        side of a swap or the taker of an offer. A shift changes hands only at `completed`.'
+      required:
+        - id
+        - teamId
+        - rosterId
+        - kind
+        - status
+        - requester
+        - date
+        - shift
+        - changes
+        - createdAt
+        - updatedAt
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        rosterId: { type: string, format: uuid }
+        kind: { $ref: '#/components/schemas/ShiftRequestKind' }
+        status: { $ref: '#/components/schemas/ShiftRequestStatus' }
+        requester: { $ref: '#/components/schemas/SnapshotMember' }
+        colleague: { $ref: '#/components/schemas/SnapshotMember' }
+        date: { type: string, format: date }
+        shift: { $ref: '#/components/schemas/ShiftSummary' }
+        swapDate: { type: string, format: date }
+        swapShift: { $ref: '#/components/schemas/ShiftSummary' }
+        changes:
+          type: array
+          items: { $ref: '#/components/schemas/AssignmentChange' }
+          description: The batch that approval applies, derived from the published version; empty unless
+            `accepted`.
+        createdAt: { type: string, format: date-time }
+        updatedAt: { type: string, format: date-time }
+    ShiftRequestList:
+      type: object
+      required: [ shiftRequests ]
+      properties:
+        shiftRequests:
+          type: array
+          items: { $ref: '#/components/schemas/ShiftRequest' }
+    ShiftRequestCreation:
+      type: object
+      required: [ kind, date, shiftTypeId ]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        kind:
+          allOf:
+            - { $ref: '#/components/schemas/ShiftRequestKind' }
+          x-oapi-codegen-extra-tags: { binding: 'required,oneof=offer swap claim' }
+        date:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags: { binding: required }
+        shiftTypeId:
+          type: string
+          format: uuid
+          description: The caller's published shift on `date`, or the open shift that they claim.
+          x-oapi-codegen-extra-tags: { binding: required }
+        colleagueId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: required_if=Kind swap }
+        swapDate:
+          type: string
+          format: date
+          description: The date of the colleague's shift, in the same roster.
+          x-oapi-codegen-extra-tags: { binding: required_if=Kind swap }
