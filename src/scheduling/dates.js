@@ -1,0 +1,48 @@
+// Calendar arithmetic on `YYYY-MM-DD` strings, which also compare correctly with `<` and `>`.
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { formatISO } from 'date-fns/formatISO';
+
+export const DAYS_PER_WEEK = 7;
+
+const SUNDAY = 0;
+const SATURDAY = 6;
+
+/** Returns noon on `date` in the device's zone, for date-fns and pickers. No zone skips noon. */
+export function parseDate(date) {
+  const [year, month, day] = date.split('-');
+  return new Date(Number(year), Number(month) - 1, Number(day), 12);
+}
+
+/** Returns the calendar date of `localDate` in the device's zone: the inverse of `parseDate`. */
+export function toDateString(localDate) {
+  return formatISO(localDate, { representation: 'date' });
+}
+
+export function addCalendarDays(date, dayCount) {
+  return toDateString(addDays(parseDate(date), dayCount));
+}
+
+/** Returns `endDate` minus `startDate` in calendar days; negative when `endDate` is earlier. */
+export function countDaysBetween(startDate, endDate) {
+  return differenceInCalendarDays(parseDate(endDate), parseDate(startDate));
+}
+
+/** Returns 0 for Sunday through 6 for Saturday. */
+export function getWeekday(date) {
+  return parseDate(date).getDay();
+}
+
+export function isWeekend(date) {
+  const weekday = getWeekday(date);
+  return weekday === SATURDAY || weekday === SUNDAY;
+}
+
+export function listDates(startDate, dayCount) {
+  return Array.from({ length: dayCount }, (_, dayIndex) => addCalendarDays(startDate, dayIndex));
+}
+
+/** Both ends of the range are inclusive. */
+export function isDateInRange(date, { startDate, endDate }) {
+  return startDate <= date && date <= endDate;
+}

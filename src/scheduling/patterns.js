@@ -1,0 +1,25 @@
+import { minutesInHour } from 'date-fns/constants';
+
+import { indexById } from './collections';
+import { countDaysBetween, DAYS_PER_WEEK } from './dates';
+import { getShiftMinutes } from './shifts';
+
+/** Returns (`date` − `anchorDate` − `offsetDays`) mod the cycle length; never negative. */
+export function getPatternIndex({ anchorDate, cycle }, date, offsetDays = 0) {
+  const dayCount = countDaysBetween(anchorDate, date) - offsetDays;
+  return ((dayCount % cycle.length) + cycle.length) % cycle.length;
+}
+
+/** Returns the pattern's shift type id, or null for a day off, on each of the consecutive `dates`. */
+export function expandPattern(pattern, dates, offsetDays = 0) {
+  const firstIndex = getPatternIndex(pattern, dates[0], offsetDays);
+  return dates.map((_, dayIndex) => pattern.cycle[(firstIndex + dayIndex) % pattern.cycle.length]);
+}
+
+export function getAverageWeeklyHours(cycle, shiftTypes) {
+  const shiftTypesById = indexById(shiftTypes);
+  const cycleMinutes = cycle
+    .filter((shiftTypeId) => shiftTypesById.has(shiftTypeId))
+    .reduce((total, shiftTypeId) => total + getShiftMinutes(shiftTypesById.get(shiftTypeId)), 0);
+  return (cycleMinutes * DAYS_PER_WEEK) / (cycle.length * minutesInHour);
+}
