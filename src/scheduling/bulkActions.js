@@ -47,7 +47,7 @@ export function planCopyPreviousWeek(context, weekDates) {
   const targetDates = new Map(
     weekDates.map((date) => [addCalendarDays(date, -DAYS_PER_WEEK), date]),
   );
-  const assignments = [...context.adjacentAssignments, ...context.assignments]
+  const assignments = [...context.boundaryAssignments, ...context.assignments]
     .filter(({ date }) => targetDates.has(date))
     .map((assignment) => ({ ...assignment, date: targetDates.get(assignment.date) }));
   return planFill(context, assignments);

@@ -30,7 +30,7 @@ function createShiftLookup(shiftTypes, timeZone) {
 
 /**
  * Indexes a roster and its team's data once, for every rule to read. `members` and `shiftTypes`
- * include removed and archived ones. `adjacentAssignments` lie outside the roster and count for
+ * include removed and archived ones. `boundaryAssignments` lie outside the roster and count for
  * rest only.
  */
 export function createRosterContext({
@@ -39,7 +39,7 @@ export function createRosterContext({
   members,
   shiftTypes,
   assignments,
-  adjacentAssignments = [],
+  boundaryAssignments = [],
   availability = [],
   leave = [],
 }) {
@@ -52,7 +52,7 @@ export function createRosterContext({
     membersById.has(membershipId) && shiftTypesById.has(shiftTypeId);
   const rosterAssignments = assignments.filter(isResolvable);
   const assignmentsByMember = groupBy(
-    rosterAssignments.concat(adjacentAssignments.filter(isResolvable)),
+    rosterAssignments.concat(boundaryAssignments.filter(isResolvable)),
     getMembershipId,
   );
   const availabilityByMember = groupBy(availability, getMembershipId);
@@ -73,7 +73,7 @@ export function createRosterContext({
     members,
     shiftTypes,
     assignments: rosterAssignments,
-    adjacentAssignments,
+    boundaryAssignments,
     availability,
     leave,
     dates: listRosterDates(roster),
