@@ -1,0 +1,114 @@
+// Ranks the members who could take a shift.
+import { findLeaveOnDate } from './conflictRules';
+import { findCandidateConflicts } from './conflicts';
+import { DAYS_PER_WEEK } from './dates';
+import { DUTIES, isDuty } from './duties';
+import { createRosterPeriod, getMemberRecord, listHistoryPeriods } from './fairnessPeriods';
+import { getHoursFlag, getTargetMinutes, HOURS_FLAGS } from './fairnessRules';
+import { getAssignedShift, sumAssignedMinutes } from './rosterContext';
+
+/**
+ * @typedef {object} CoverSlot
+ * @property {string} date
+ * @property {string} shiftTypeId
+ * @property {string} [membershipId] The member who holds the shift; absent for a gap.
+ */
+
+/**
+ * @typedef {object} CoverCandidate
+ * @property {import('../services/api/schema').Member} member
+ * @property {import('./conflicts').Conflict[]} warnings
+ * @property {number} assignedMinutes In the roster, without the shift.
+ * @property {number} targetMinutes 0 means no target.
+ * @property {number} overtimeMinutes How far above the target the shift would leave the member.
+ * @property {number} dutyCount Shifts of the same kind in the roster and its history.
+ * @property {number} weekCount The weeks that `dutyCount` covers.
+ */
+
+const CAPACITY_RANKS = {
+  withinTarget: 0,
+  noTarget: 1,
+  withinTolerance: 2,
+  aboveTolerance: 3,
+  unrosteredManager: 4,
+};
+
+function getCapacityRank({ member, assignedMinutes, targetMinutes, overtimeMinutes }) {
+  if (targetMinutes === 0) {
+    const isUnrosteredManager = member.role === 'manager' && assignedMinutes === 0;
+    return isUnrosteredManager ? CAPACITY_RANKS.unrosteredManager : CAPACITY_RANKS.noTarget;
+  }
+  if (overtimeMinutes === 0) return CAPACITY_RANKS.withinTarget;
+  return getHoursFlag(targetMinutes + overtimeMinutes, targetMinutes) === HOURS_FLAGS.over
+    ? CAPACITY_RANKS.aboveTolerance
+    : CAPACITY_RANKS.withinTolerance;
+}
+
+// Duties are compared as a weekly rate, so that a recent joiner does not always come first.
+function compareCandidates(first, second) {
+  return (
+    first.warnings.length - second.warnings.length ||
+    getCapacityRank(first) - getCapacityRank(second) ||
+    first.dutyCount * second.weekCount - second.dutyCount * first.weekCount ||
+    first.member.displayName.localeCompare(second.member.displayName)
+  );
+}
+
+function createCandidate(context, member, { shift, duty, periods }) {
+  const assignment = { membershipId: member.id, date: shift.date, shiftTypeId: shift.shiftType.id };
+  const assignedMinutes = sumAssignedMinutes(context, member.id);
+  const targetMinutes = getTargetMinutes(member.weeklyHoursTarget, context.roster.weeks);
+  const record = getMemberRecord(periods, member.id);
+  const isSameKind = (otherShift) =>
+    duty ? isDuty(otherShift, duty) : otherShift.shiftType.id === assignment.shiftTypeId;
+
+  return {
+    member,
+    warnings: findCandidateConflicts(context, assignment),
+    assignedMinutes,
+    targetMinutes,
+    overtimeMinutes:
+      targetMinutes > 0 ? Math.max(0, assignedMinutes + shift.minutes - targetMinutes) : 0,
+    dutyCount: record.shifts.filter(isSameKind).length,
+    weekCount: Math.round(record.dayCount / DAYS_PER_WEEK),
+  };
+}
+
+/**
+ * Returns the active members who are free on the slot's date, best first: no warning, then room in
+ * their hours, then fewest shifts of the same kind. The kind is `duty`, or the shift type when
+ * `duty` is null. `unavailable` lists the others with their `leaveEntry` or `assignedShift`.
+ *
+ * @param {import('../services/api/schema').RosterHistory} history
+ * @param {CoverSlot} slot
+ */
+export function rankCoverCandidates(context, history, slot) {
+  const shift = context.getShift(slot.date, slot.shiftTypeId);
+  const duty = DUTIES.find((name) => isDuty(shift, name)) ?? null;
+  const periods = [...listHistoryPeriods(context, history), createRosterPeriod(context)];
+
+  /** @type {CoverCandidate[]} */
+  const candidates = [];
+  const unavailable = [];
+  for (const { member, leave } of context.schedulesByMemberId.values()) {
+    if (!member.active || member.id === slot.membershipId) continue;
+    const leaveEntry = findLeaveOnDate(leave, slot.date);
+    const assignedShift = getAssignedShift(context, member.id, slot.date);
+    if (leaveEntry || assignedShift) unavailable.push({ member, leaveEntry, assignedShift });
+    else candidates.push(createCandidate(context, member, { shift, duty, periods }));
+  }
+  return { duty, candidates: candidates.sort(compareCandidates), unavailable };
+}
+
+/**
+ * Returns the batch that takes the slot's shift from its holder, if it has one, and gives it to
+ * `replacementId`. A null `replacementId` leaves the shift open.
+ *
+ * @param {CoverSlot} slot
+ */
+export function createCoverChanges({ membershipId, date, shiftTypeId }, replacementId) {
+  return [
+    { membershipId, date, expectedShiftTypeId: shiftTypeId, shiftTypeId: null },
+    { membershipId: replacementId, date, expectedShiftTypeId: null, shiftTypeId },
+  ].filter((change) => change.membershipId);
+}
