@@ -36,7 +36,11 @@ export function planApplyPatterns(context, patterns) {
     .filter((member) => member.active && patternsById.has(member.patternId))
     .flatMap(({ id, patternId, patternOffsetDays }) =>
       expandPattern(patternsById.get(patternId), context.dates, patternOffsetDays)
-        .map((shiftTypeId, index) => ({ membershipId: id, date: context.dates[index], shiftTypeId }))
+        .map((shiftTypeId, index) => ({
+          membershipId: id,
+          date: context.dates[index],
+          shiftTypeId,
+        }))
         .filter(({ shiftTypeId }) => shiftTypeId !== null),
     );
   return planFill(context, assignments);

@@ -1,0 +1,66 @@
+import { EVENING, MORNING, NIGHT, parseRows } from '../../dev/testing/schedulingBuilders';
+import { listUpcomingShifts } from './publishedShifts';
+
+const BEFORE_ROSTER = new Date('2027-01-31T12:00Z');
+
+function buildPublication({ rows, startDate = '2027-02-01', dayNotes = [] }) {
+  return {
+    snapshot: {
+      startDate,
+      weeks: 1,
+      timeZone: 'Europe/London',
+      members: Object.keys(rows).map((id) => ({ id, displayName: id })),
+      shiftTypes: [MORNING, EVENING, NIGHT],
+      assignments: parseRows(rows, startDate),
+      dayNotes,
+    },
+  };
+}
+
+test('a night on the roster’s last day is on now after midnight', () => {
+  const publications = [buildPublication({ rows: { A: '------N' } })];
+
+  const shifts = listUpcomingShifts(publications, 'A', new Date('2027-02-08T00:30Z'));
+
+  expect(shifts).toMatchObject([{ date: '2027-02-07', isOnNow: true }]);
+});
+
+test('a shift is gone once it has ended', () => {
+  const publications = [buildPublication({ rows: { A: '------N' } })];
+
+  expect(listUpcomingShifts(publications, 'A', new Date('2027-02-08T06:01Z'))).toEqual([]);
+});
+
+test('lists the shifts of every publication in order', () => {
+  const publications = [
+    buildPublication({ startDate: '2027-02-08', rows: { A: 'E' } }),
+    buildPublication({ startDate: '2027-02-01', rows: { A: '---M' } }),
+  ];
+
+  const shifts = listUpcomingShifts(publications, 'A', BEFORE_ROSTER);
+
+  expect(shifts).toMatchObject([{ date: '2027-02-04' }, { date: '2027-02-08' }]);
+});
+
+test('colleagues are the other people on the same shift', () => {
+  const publications = [buildPublication({ rows: { A: 'M', B: 'M', C: 'E', D: '-M' } })];
+
+  const [shift] = listUpcomingShifts(publications, 'A', BEFORE_ROSTER);
+
+  expect(shift.colleagues).toMatchObject([{ id: 'B' }]);
+});
+
+test('a shift carries the note of its day', () => {
+  const dayNotes = [{ date: '2027-02-02', text: 'Inspection' }];
+  const publications = [buildPublication({ rows: { A: 'MM' }, dayNotes })];
+
+  const shifts = listUpcomingShifts(publications, 'A', BEFORE_ROSTER);
+
+  expect(shifts.map((shift) => shift.note)).toEqual(['', 'Inspection']);
+});
+
+test('a member who joined after the publish has no shifts', () => {
+  const publications = [buildPublication({ rows: { B: 'M' } })];
+
+  expect(listUpcomingShifts(publications, 'A', BEFORE_ROSTER)).toEqual([]);
+});
