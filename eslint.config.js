@@ -1,0 +1,82 @@
+const expoConfig = require('eslint-config-expo/flat');
+const { defineConfig, globalIgnores } = require('eslint/config');
+const globals = require('globals');
+
+/** Directories of `src/`, highest layer first. A module imports only from its layer or a lower one. */
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['hooks'],
+  ['stores', 'services'],
+  ['scheduling', 'utils', 'constants', 'i18n'],
+];
+
+const layerZones = LAYERS.slice(1).map((directories, index) => ({
+  target: directories.map((directory) => `./src/${directory}`),
+  from: LAYERS.slice(0, index + 1)
+    .flat()
+    .map((directory) => `./src/${directory}`),
+  message: 'A module must not import from a higher layer.',
+}));
+
+const productionZone = {
+  target: ['./index.js', './App.js', './src'],
+  from: ['./dev', './e2e'],
+  message: 'Production code must not import development tooling.',
+};
+
+/** Node has these, so Jest would not notice that they throw on a phone. */
+const APIS_MISSING_FROM_HERMES = [
+  { property: 'toSorted' },
+  { object: 'Object', property: 'groupBy' },
+  { object: 'Map', property: 'groupBy' },
+  { object: 'Intl', property: 'ListFormat' },
+  { object: 'Intl', property: 'PluralRules' },
+  { object: 'Intl', property: 'RelativeTimeFormat' },
+  { object: 'Intl', property: 'Segmenter' },
+  { object: 'Intl', property: 'supportedValuesOf' },
+];
+
+module.exports = defineConfig([
+  globalIgnores(['build', '**/.expo', 'server', 'playwright-report', '**/*.d.ts']),
+  expoConfig,
+  {
+    rules: {
+      'import/no-named-as-default-member': 'off',
+      'no-unused-vars': ['error', { ignoreRestSiblings: true }],
+      'prefer-const': 'error',
+    },
+  },
+  {
+    files: ['index.js', 'App.js', 'src/**/*.js'],
+    ignores: ['**/*.test.js'],
+    rules: {
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, productionZone] }],
+      'no-restricted-properties': [
+        'error',
+        ...APIS_MISSING_FROM_HERMES.map((api) => ({ ...api, message: 'Hermes lacks this API.' })),
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          name: '@expo/vector-icons',
+          message: 'The package root bundles every icon font. Import one icon set by its path.',
+        },
+      ],
+    },
+  },
+  {
+    files: ['**/*.test.js', 'jest.setup.js', 'dev/testing/**'],
+    languageOptions: { globals: { ...globals.jest, ...globals.node } },
+  },
+  {
+    files: ['**/*.config.js', '**/*.mjs', 'e2e/**'],
+    languageOptions: { globals: globals.node },
+  },
+  {
+    // Playwright's fixtures receive a callback named `use`, which is not the React hook.
+    files: ['e2e/**'],
+    rules: { 'react-hooks/rules-of-hooks': 'off' },
+  },
+]);

@@ -1,0 +1,33 @@
+/** Packages that publish untranspiled JSX or ES modules, matched by name prefix. */
+const TRANSPILED_PACKAGES = [
+  '@expo',
+  '@gorhom',
+  '@react-native',
+  '@react-navigation',
+  'expo',
+  'react-error-boundary',
+  'react-native',
+  'standard-navigation',
+  'yaml',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/{src,dev}/**/*.test.js', '<rootDir>/App.test.js'],
+    setupFiles: ['react-native-gesture-handler/jestSetup'],
+    setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-(reanimated|worklets)/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The first test of a file also pays for transpiling the modules that React Native loads lazily.
+  testTimeout: 60_000,
+};
