@@ -1438,6 +1438,7 @@ components:
         plan:
           allOf:
             - { $ref: '#/components/schemas/Plan' }
+          x-go-type: Plan
           description: "`pro` while `proUntil` is the team's today or later."
         proUntil: { type: string, format: date, nullable: true }
         createdAt: { type: string, format: date-time }
@@ -1515,6 +1516,7 @@ components:
         store:
           allOf:
             - { $ref: '#/components/schemas/Store' }
+          x-go-type: Store
           x-oapi-codegen-extra-tags: { binding: 'required,oneof=app_store google_play' }
         token:
           type: string
@@ -1589,6 +1591,7 @@ components:
         contract:
           allOf:
             - { $ref: '#/components/schemas/Contract' }
+          x-go-type: Contract
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=full_time part_time casual' }
         weeklyHoursTarget:
           type: number
@@ -1618,10 +1621,12 @@ components:
         role:
           allOf:
             - { $ref: '#/components/schemas/Role' }
+          x-go-type: Role
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=manager staff' }
         contract:
           allOf:
             - { $ref: '#/components/schemas/Contract' }
+          x-go-type: Contract
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=full_time part_time casual' }
         weeklyHoursTarget:
           type: number
@@ -1639,9 +1644,10 @@ components:
           format: uuid
           nullable: true
           description: Null removes the pattern.
-          x-go-type: nullable.Nullable[openapi_types.UUID]
+          x-go-type: nullable.Nullable[uuid.UUID]
           x-go-type-import: { path: github.com/oapi-codegen/nullable }
           x-go-type-skip-optional-pointer: true
+          x-omitempty: true
         patternOffsetDays:
           type: integer
           minimum: 0
@@ -1732,12 +1738,14 @@ components:
         colour:
           allOf:
             - { $ref: '#/components/schemas/ShiftColour' }
+          x-go-type: ShiftColour
           x-oapi-codegen-extra-tags:
             binding: required,oneof=amber teal indigo pink sky green violet coral
         unpopular: { type: boolean }
         category:
           allOf:
             - { $ref: '#/components/schemas/ShiftCategory' }
+          x-go-type: ShiftCategory
           x-oapi-codegen-extra-tags: { binding: 'required,oneof=morning evening night other' }
         requiredCounts:
           type: array
@@ -1764,12 +1772,14 @@ components:
         colour:
           allOf:
             - { $ref: '#/components/schemas/ShiftColour' }
+          x-go-type: ShiftColour
           x-oapi-codegen-extra-tags:
             binding: omitnil,oneof=amber teal indigo pink sky green violet coral
         unpopular: { type: boolean }
         category:
           allOf:
             - { $ref: '#/components/schemas/ShiftCategory' }
+          x-go-type: ShiftCategory
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=morning evening night other' }
         requiredCounts:
           type: array
@@ -1882,6 +1892,7 @@ components:
         kind:
           allOf:
             - { $ref: '#/components/schemas/AvailabilityKind' }
+          x-go-type: AvailabilityKind
           x-oapi-codegen-extra-tags: { binding: 'required,oneof=unavailable preferred' }
     AvailabilityUpdate:
       type: object
@@ -1902,6 +1913,7 @@ components:
         kind:
           allOf:
             - { $ref: '#/components/schemas/AvailabilityKind' }
+          x-go-type: AvailabilityKind
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=unavailable preferred' }
     Leave:
       type: object
@@ -1945,10 +1957,12 @@ components:
         type:
           allOf:
             - { $ref: '#/components/schemas/LeaveType' }
+          x-go-type: LeaveType
           x-oapi-codegen-extra-tags: { binding: 'required,oneof=annual sick other' }
         status:
           allOf:
             - { $ref: '#/components/schemas/LeaveStatus' }
+          x-go-type: LeaveStatus
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=requested approved declined' }
     LeaveUpdate:
       type: object
@@ -1958,10 +1972,12 @@ components:
         type:
           allOf:
             - { $ref: '#/components/schemas/LeaveType' }
+          x-go-type: LeaveType
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=annual sick other' }
         status:
           allOf:
             - { $ref: '#/components/schemas/LeaveStatus' }
+          x-go-type: LeaveStatus
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=requested approved declined' }
     Roster:
       type: object
@@ -2361,6 +2377,7 @@ components:
         kind:
           allOf:
             - { $ref: '#/components/schemas/ShiftRequestKind' }
+          x-go-type: ShiftRequestKind
           x-oapi-codegen-extra-tags: { binding: 'required,oneof=offer swap claim' }
         date:
           type: string

@@ -1,0 +1,104 @@
+// Package localdb creates and drops the databases of the dev server and the tests, on the PostgreSQL
+// server that DATABASE_URL names. Without it, that is the local socket and the current user.
+package localdb
+
+import (
+	"cmp"
+	"context"
+	"crypto/rand"
+	"errors"
+	"fmt"
+	"os"
+	"strings"
+
+	"github.com/jackc/pgerrcode"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+	"github.com/jackc/pgx/v5/pgxpool"
+)
+
+const (
+	developmentDatabaseName = "evenrota_dev"
+	maintenanceDatabaseName = "postgres"
+)
+
+// EnsureDevelopment returns the configuration of DATABASE_URL's database, or of evenrota_dev if it names
+// none, after creating the database if it is missing.
+func EnsureDevelopment(ctx context.Context) (*pgxpool.Config, error) {
+	config, err := parseConfig()
+	if err != nil {
+		return nil, err
+	}
+	config.ConnConfig.Database = cmp.Or(config.ConnConfig.Database, developmentDatabaseName)
+	connection, err := pgx.ConnectConfig(ctx, config.ConnConfig)
+	if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok && databaseError.Code == pgerrcode.InvalidCatalogName {
+		return config, createEmptyDatabase(ctx, config)
+	}
+	if err != nil {
+		return nil, addAdvice(err)
+	}
+	return config, connection.Close(ctx)
+}
+
+// CreateTemporary creates an empty database with a random name. The caller drops it.
+func CreateTemporary(ctx context.Context) (*pgxpool.Config, error) {
+	config, err := parseConfig()
+	if err != nil {
+		return nil, err
+	}
+	config.ConnConfig.Database = generateName()
+	return config, createEmptyDatabase(ctx, config)
+}
+
+// Clone copies a database that has no open connection, under a random name. The caller drops the copy.
+func Clone(ctx context.Context, template *pgxpool.Config) (*pgxpool.Config, error) {
+	config := template.Copy()
+	config.ConnConfig.Database = generateName()
+	return config, runMaintenance(ctx, config, "CREATE DATABASE "+quoteName(config)+" TEMPLATE "+quoteName(template))
+}
+
+// Drop closes a database's connections and deletes it.
+func Drop(ctx context.Context, config *pgxpool.Config) error {
+	return runMaintenance(ctx, config, "DROP DATABASE "+quoteName(config)+" WITH (FORCE)")
+}
+
+func parseConfig() (*pgxpool.Config, error) {
+	config, err := pgxpool.ParseConfig(os.Getenv("DATABASE_URL"))
+	if err != nil {
+		return nil, addAdvice(err)
+	}
+	return config, nil
+}
+
+// createEmptyDatabase names the encoding because a cluster that was initialized without a locale defaults to SQL_ASCII.
+func createEmptyDatabase(ctx context.Context, config *pgxpool.Config) error {
+	return runMaintenance(ctx, config, "CREATE DATABASE "+quoteName(config)+" TEMPLATE template0 ENCODING 'UTF8'")
+}
+
+func runMaintenance(ctx context.Context, config *pgxpool.Config, statement string) error {
+	maintenanceConfig := config.ConnConfig.Copy()
+	maintenanceConfig.Database = maintenanceDatabaseName
+	connection, err := pgx.ConnectConfig(ctx, maintenanceConfig)
+	if err != nil {
+		return addAdvice(err)
+	}
+	defer connection.Close(ctx)
+	if _, err := connection.Exec(ctx, statement); err != nil {
+		return addAdvice(err)
+	}
+	return nil
+}
+
+func generateName() string {
+	return "evenrota_temporary_" + strings.ToLower(rand.Text())
+}
+
+func quoteName(config *pgxpool.Config) string {
+	return pgx.Identifier{config.ConnConfig.Database}.Sanitize()
+}
+
+// addAdvice returns one line that says what to set.
+func addAdvice(err error) error {
+	return fmt.Errorf("start PostgreSQL and set DATABASE_URL to a role that can create databases (%s)",
+		strings.Join(strings.Fields(err.Error()), " "))
+}

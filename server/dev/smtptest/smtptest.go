@@ -1,0 +1,110 @@
+// Package smtptest runs a real SMTP server on the loopback interface for one test.
+package smtptest
+
+import (
+	"io"
+	"net"
+	"slices"
+	"sync"
+	"sync/atomic"
+	"testing"
+	"time"
+
+	"github.com/emersion/go-smtp"
+	"github.com/stretchr/testify/require"
+
+	"evenrota/internal/mail"
+)
+
+// Server records the messages that it accepts.
+type Server struct {
+	// Config reaches this server.
+	Config mail.SMTPConfig
+
+	t         testing.TB
+	isFailing atomic.Bool
+	mutex     sync.Mutex
+	messages  []Message
+}
+
+// NewServer starts a server that stops when the test ends.
+func NewServer(t testing.TB) *Server {
+	t.Helper()
+	listener, config := Listen(t)
+	server := &Server{Config: config, t: t}
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
+		return &session{server: server}, nil
+	}))
+	// Serve returns when Listen's cleanup closes the listener.
+	go func() { _ = smtpServer.Serve(listener) }()
+	return server
+}
+
+// Listen opens a port that accepts connections and never answers, and returns the settings that reach it.
+func Listen(t testing.TB) (net.Listener, mail.SMTPConfig) {
+	t.Helper()
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	t.Cleanup(func() { _ = listener.Close() })
+	return listener, mail.SMTPConfig{
+		Host:    "127.0.0.1",
+		Port:    listener.Addr().(*net.TCPAddr).Port,
+		From:    "Evenrota <roster@example.com>",
+		TLS:     "none",
+		Timeout: 7 * time.Second,
+	}
+}
+
+// NewMailer returns the production mailer, configured for this server.
+func (s *Server) NewMailer() *mail.SMTPMailer {
+	s.t.Helper()
+	mailer, err := mail.NewSMTPMailer(s.Config)
+	require.NoError(s.t, err)
+	return mailer
+}
+
+// SetFailing makes the server refuse messages with a temporary error, or accept them again.
+func (s *Server) SetFailing(isFailing bool) {
+	s.isFailing.Store(isFailing)
+}
+
+// ListMessages returns the accepted messages, oldest first.
+func (s *Server) ListMessages() []Message {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	return slices.Clone(s.messages)
+}
+
+// session implements smtp.Session.
+type session struct {
+	server     *Server
+	recipients []string
+}
+
+func (s *session) Mail(string, *smtp.MailOptions) error {
+	if s.server.isFailing.Load() {
+		return &smtp.SMTPError{Code: 451, Message: "the test server is set to fail"}
+	}
+	return nil
+}
+
+func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	s.recipients = append(s.recipients, recipient)
+	return nil
+}
+
+func (s *session) Data(content io.Reader) error {
+	message, err := parseMessage(content)
+	if err != nil {
+		return err
+	}
+	message.Recipients = s.recipients
+	s.server.mutex.Lock()
+	defer s.server.mutex.Unlock()
+	s.server.messages = append(s.server.messages, message)
+	return nil
+}
+
+func (s *session) Reset() { s.recipients = nil }
+
+func (s *session) Logout() error { return nil }

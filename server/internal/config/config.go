@@ -1,0 +1,77 @@
+// Package config reads the production server's settings from environment variables.
+package config
+
+import (
+	"errors"
+	"fmt"
+	"net/url"
+	"strings"
+
+	"github.com/caarlos0/env/v11"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"evenrota/internal/billing"
+	"evenrota/internal/mail"
+)
+
+const minimumJWTSecretBytes = 32
+
+// Database holds the one setting that every command needs.
+type Database struct {
+	URL string `env:"DATABASE_URL,notEmpty"`
+}
+
+// Server holds the settings of `evenrota serve`.
+type Server struct {
+	Database       Database
+	HTTPAddress    string   `env:"HTTP_ADDRESS,notEmpty"`
+	PublicURL      string   `env:"PUBLIC_URL,notEmpty"`
+	JWTSecret      string   `env:"JWT_SECRET,notEmpty"`
+	TrustedProxies []string `env:"TRUSTED_PROXIES"`
+	CORSOrigins    []string `env:"CORS_ORIGINS"`
+	SMTP           mail.SMTPConfig
+	Stores         billing.StoreConfig
+}
+
+// LoadDatabase reads DATABASE_URL.
+func LoadDatabase() (Database, error) {
+	return env.ParseAs[Database]()
+}
+
+// ParsePoolConfig parses the URL, including pgx's pool_* parameters.
+func (d Database) ParsePoolConfig() (*pgxpool.Config, error) {
+	poolConfig, err := pgxpool.ParseConfig(d.URL)
+	if err != nil {
+		return nil, fmt.Errorf("DATABASE_URL: %w", err)
+	}
+	return poolConfig, nil
+}
+
+// LoadServer reads and checks the settings. Its error names the variables at fault.
+func LoadServer() (Server, error) {
+	server, err := env.ParseAs[Server]()
+	if err != nil {
+		return Server{}, err
+	}
+	if len(server.JWTSecret) < minimumJWTSecretBytes {
+		return Server{}, fmt.Errorf("JWT_SECRET must have at least %d bytes", minimumJWTSecretBytes)
+	}
+	if !isHTTPURL(server.PublicURL) {
+		return Server{}, errors.New("PUBLIC_URL must be an absolute http or https URL")
+	}
+	server.PublicURL = strings.TrimRight(server.PublicURL, "/")
+	trimItems(server.TrustedProxies)
+	trimItems(server.CORSOrigins)
+	return server, nil
+}
+
+func isHTTPURL(text string) bool {
+	parsedURL, err := url.Parse(text)
+	return err == nil && parsedURL.Host != "" && (parsedURL.Scheme == "http" || parsedURL.Scheme == "https")
+}
+
+func trimItems(items []string) {
+	for index, item := range items {
+		items[index] = strings.TrimSpace(item)
+	}
+}

@@ -1,0 +1,13 @@
+package httpapi
+
+import (
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+
+	"evenrota/internal/model"
+)
+
+func (h *handlers) GetHealth(c *gin.Context) {
+	respond(c, http.StatusOK, model.Health{Status: "ok"}, h.pool.Ping(c.Request.Context()))
+}

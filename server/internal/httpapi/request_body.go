@@ -1,0 +1,96 @@
+package httpapi
+
+import (
+	"encoding/json"
+	"errors"
+	"io"
+	"net/http"
+	"reflect"
+	"strings"
+	"unicode"
+
+	"github.com/gin-gonic/gin"
+	"golang.org/x/text/unicode/norm"
+
+	"evenrota/internal/apperror"
+	"evenrota/internal/model"
+)
+
+var errMalformedBody = apperror.New(model.ErrorCodeMalformedRequest, "request body is not a complete JSON object")
+
+// bindBody decodes the JSON body into the struct that target points to, normalizes its strings and checks
+// its binding tags. On failure it sends the error and returns false.
+func bindBody(c *gin.Context, target any) bool {
+	err := decodeBody(c.Request.Body, target)
+	if err == nil {
+		normalizeStrings(reflect.ValueOf(target))
+		err = validateBody(target)
+	}
+	if err != nil {
+		respondWithError(c, err)
+	}
+	return err == nil
+}
+
+func decodeBody(body io.Reader, target any) error {
+	content, err := io.ReadAll(body)
+	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
+		return apperror.New(model.ErrorCodeBodyTooLarge, "request body exceeds %d bytes", tooLarge.Limit)
+	}
+	if err != nil {
+		return errMalformedBody
+	}
+	if json.Unmarshal(content, target) != nil {
+		return describeDecodingFailure(content, reflect.TypeOf(target).Elem())
+	}
+	return nil
+}
+
+// describeDecodingFailure decodes the properties one at a time to find the one at fault, because
+// encoding/json does not name the field when a date or an id fails to parse.
+func describeDecodingFailure(content []byte, bodyType reflect.Type) error {
+	var properties map[string]json.RawMessage
+	if json.Unmarshal(content, &properties) != nil {
+		return errMalformedBody
+	}
+	for field := range bodyType.Fields() {
+		name := getJSONName(field)
+		if value, ok := properties[name]; ok && json.Unmarshal(value, reflect.New(field.Type).Interface()) != nil {
+			return apperror.NewInvalidField(name, "format", "")
+		}
+	}
+	return errMalformedBody
+}
+
+func getJSONName(field reflect.StructField) string {
+	name, _, _ := strings.Cut(field.Tag.Get("json"), ",")
+	return name
+}
+
+// normalizeStrings trims every string in value and composes its accents (NFC), so that text that looks
+// the same compares and counts the same.
+func normalizeStrings(value reflect.Value) {
+	switch value.Kind() {
+	case reflect.String:
+		value.SetString(norm.NFC.String(strings.TrimFunc(value.String(), isInvisible)))
+	case reflect.Pointer:
+		normalizeStrings(value.Elem())
+	case reflect.Slice:
+		for index := range value.Len() {
+			normalizeStrings(value.Index(index))
+		}
+	case reflect.Struct:
+		for index := range value.NumField() {
+			if field := value.Field(index); field.CanSet() {
+				normalizeStrings(field)
+			}
+		}
+	}
+}
+
+// isInvisible matches white space and the zero-width characters that come with text pasted from chats and spreadsheets.
+func isInvisible(character rune) bool {
+	const zeroWidthSpace, byteOrderMark = '\u200B', '\uFEFF'
+	return unicode.In(character, unicode.White_Space, unicode.Bidi_Control) ||
+		character == zeroWidthSpace || character == byteOrderMark
+}

@@ -1,0 +1,87 @@
+package httpapi
+
+import (
+	"errors"
+	"regexp"
+	"strings"
+	"time"
+	"unicode"
+
+	"github.com/go-playground/validator/v10"
+
+	"evenrota/internal/apperror"
+	"evenrota/internal/civil"
+	"evenrota/internal/model"
+)
+
+// maximumFieldErrorCount keeps the reply to a large invalid batch small.
+const maximumFieldErrorCount = 20
+
+var (
+	// Dates in this range keep a four-digit year after any roster arithmetic.
+	earliestDate = civil.NewDate(1970, time.January, 1)
+	latestDate   = civil.NewDate(2199, time.December, 31)
+
+	clockTimePattern = regexp.MustCompile(`^([01][0-9]|2[0-3]):[0-5][0-9]$`)
+	timeZonePattern  = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
+
+	bodyValidator = newBodyValidator()
+)
+
+// newBodyValidator adds the rules that the binding tags in api/openapi.yaml use beside the built-in ones.
+func newBodyValidator() *validator.Validate {
+	validate := validator.New(validator.WithRequiredStructEnabled())
+	validate.SetTagName("binding")
+	validate.RegisterTagNameFunc(getJSONName)
+	validate.RegisterStructValidation(checkDateRange, civil.Date{})
+	for tag, isValid := range map[string]func(string) bool{
+		"clocktime":  clockTimePattern.MatchString,
+		"singleline": func(text string) bool { return !strings.ContainsFunc(text, isControlOrLineBreak) },
+		"nonul":      func(text string) bool { return !strings.ContainsRune(text, 0) },
+		"timezone":   isTimeZone,
+	} {
+		err := validate.RegisterValidation(tag, func(field validator.FieldLevel) bool { return isValid(field.Field().String()) })
+		if err != nil {
+			panic(err)
+		}
+	}
+	return validate
+}
+
+func validateBody(body any) error {
+	err := bodyValidator.Struct(body)
+	failures, ok := errors.AsType[validator.ValidationErrors](err)
+	if !ok {
+		return err
+	}
+	var fieldErrors []model.FieldError
+	for _, failure := range failures[:min(len(failures), maximumFieldErrorCount)] {
+		// The namespace starts with the Go type's name, and ends with a dot for checkDateRange.
+		_, path, _ := strings.Cut(strings.TrimSuffix(failure.Namespace(), "."), ".")
+		fieldErrors = append(fieldErrors, apperror.NewFieldError(path, failure.Tag(), failure.Param()))
+	}
+	return apperror.NewInvalidFields(fieldErrors)
+}
+
+func checkDateRange(level validator.StructLevel) {
+	date := level.Current().Interface().(civil.Date)
+	if date.Before(earliestDate) {
+		level.ReportError(date, "", "", "not_before", earliestDate.String())
+	} else if date.After(latestDate) {
+		level.ReportError(date, "", "", "not_after", latestDate.String())
+	}
+}
+
+func isControlOrLineBreak(character rune) bool {
+	return unicode.In(character, unicode.Cc, unicode.Zl, unicode.Zp)
+}
+
+// isTimeZone replaces the built-in rule, which accepts any file of the host's zoneinfo directory,
+// such as "localtime", "posix/UTC" or "Factory". The app's Intl API throws on those.
+func isTimeZone(name string) bool {
+	if !timeZonePattern.MatchString(name) || name == "Local" || name == "Factory" {
+		return false
+	}
+	_, err := civil.LoadLocation(name)
+	return err == nil
+}

@@ -1,0 +1,38 @@
+// Package mail composes e-mail messages and sends them by SMTP.
+package mail
+
+import (
+	"context"
+	_ "embed"
+	"html/template"
+	"slices"
+	"strings"
+)
+
+//go:embed message.gohtml
+var htmlSource string
+
+var htmlTemplate = template.Must(template.New("message").Parse(htmlSource))
+
+// Mailer sends one message. A nil error means that the mail server accepted it.
+type Mailer interface {
+	Send(ctx context.Context, message Message) error
+}
+
+// Message is an e-mail in Evenrota's layout. Every field is plain text and is escaped on output.
+type Message struct {
+	To         string
+	Subject    string
+	Heading    string
+	Paragraphs []string
+	// Code, if set, is shown large below the paragraphs.
+	Code     string
+	Footnote string
+}
+
+// RenderText returns the plain-text body.
+func (m Message) RenderText() string {
+	blocks := slices.Concat([]string{m.Heading}, m.Paragraphs, []string{m.Code, m.Footnote})
+	blocks = slices.DeleteFunc(blocks, func(block string) bool { return block == "" })
+	return strings.Join(blocks, "\n\n") + "\n"
+}

@@ -1,0 +1,103 @@
+package mail
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	gomail "github.com/wneessen/go-mail"
+)
+
+// SMTPConfig holds the SMTP_* settings.
+type SMTPConfig struct {
+	Host     string `env:"SMTP_HOST,notEmpty"`
+	Port     int    `env:"SMTP_PORT,notEmpty"`
+	From     string `env:"SMTP_FROM,notEmpty"`
+	Username string `env:"SMTP_USERNAME"`
+	Password string `env:"SMTP_PASSWORD"`
+	TLS      string `env:"SMTP_TLS" envDefault:"starttls"`
+	// Timeout limits the whole delivery of one message. The default is below the app's 10 s request timeout.
+	Timeout time.Duration `env:"SMTP_TIMEOUT" envDefault:"7s"`
+}
+
+var tlsOptionsByName = map[string]gomail.Option{
+	"starttls": gomail.WithTLSPolicy(gomail.TLSMandatory),
+	"tls":      gomail.WithSSL(),
+	"none":     gomail.WithTLSPolicy(gomail.NoTLS),
+}
+
+// SMTPMailer opens a connection for each message, so concurrent sends do not wait for each other.
+type SMTPMailer struct {
+	config SMTPConfig
+}
+
+// NewSMTPMailer checks config without connecting.
+func NewSMTPMailer(config SMTPConfig) (*SMTPMailer, error) {
+	if _, ok := tlsOptionsByName[config.TLS]; !ok {
+		return nil, fmt.Errorf("SMTP_TLS must be starttls, tls or none, not %q", config.TLS)
+	}
+	if err := gomail.NewMsg().From(config.From); err != nil {
+		return nil, fmt.Errorf("SMTP_FROM: %w", err)
+	}
+	mailer := &SMTPMailer{config}
+	if _, err := mailer.newClient(); err != nil {
+		return nil, fmt.Errorf("SMTP_HOST, SMTP_PORT or SMTP_TIMEOUT: %w", err)
+	}
+	return mailer, nil
+}
+
+// Send delivers message as text with an HTML alternative.
+func (m *SMTPMailer) Send(ctx context.Context, message Message) error {
+	ctx, cancel := context.WithTimeout(ctx, m.config.Timeout)
+	defer cancel()
+
+	// go-mail observes ctx only while it dials, and restarts its own timeout at each later stage.
+	result := make(chan error, 1)
+	go func() { result <- m.deliverMessage(ctx, message) }()
+	select {
+	case err := <-result:
+		return err
+	case <-ctx.Done():
+		return fmt.Errorf("send mail: %w", ctx.Err())
+	}
+}
+
+func (m *SMTPMailer) deliverMessage(ctx context.Context, message Message) error {
+	mimeMessage := gomail.NewMsg(gomail.WithNoDefaultUserAgent())
+	if err := mimeMessage.From(m.config.From); err != nil {
+		return fmt.Errorf("set sender: %w", err)
+	}
+	if err := mimeMessage.To(message.To); err != nil {
+		return fmt.Errorf("set recipient: %w", err)
+	}
+	mimeMessage.Subject(message.Subject)
+	mimeMessage.SetBodyString(gomail.TypeTextPlain, message.RenderText())
+	if err := mimeMessage.AddAlternativeHTMLTemplate(htmlTemplate, message); err != nil {
+		return fmt.Errorf("render HTML body: %w", err)
+	}
+	client, err := m.newClient()
+	if err != nil {
+		return fmt.Errorf("create SMTP client: %w", err)
+	}
+	// An error after the server accepted the message, as on QUIT, must not cause a second delivery.
+	if err := client.DialAndSendWithContext(ctx, mimeMessage); err != nil && !mimeMessage.IsDelivered() {
+		return fmt.Errorf("send mail: %w", err)
+	}
+	return nil
+}
+
+func (m *SMTPMailer) newClient() (*gomail.Client, error) {
+	options := []gomail.Option{
+		gomail.WithPort(m.config.Port),
+		gomail.WithTimeout(m.config.Timeout),
+		tlsOptionsByName[m.config.TLS],
+	}
+	if m.config.Username != "" {
+		options = append(options,
+			gomail.WithSMTPAuth(gomail.SMTPAuthAutoDiscover),
+			gomail.WithUsername(m.config.Username),
+			gomail.WithPassword(m.config.Password),
+		)
+	}
+	return gomail.NewClient(m.config.Host, options...)
+}

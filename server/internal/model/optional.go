@@ -1,0 +1,9 @@
+package model
+
+// GetOrDefault returns the value of an optional field, or defaultValue if the field is absent.
+func GetOrDefault[Value any](field *Value, defaultValue Value) Value {
+	if field == nil {
+		return defaultValue
+	}
+	return *field
+}

@@ -1,0 +1,47 @@
+// Package setup edits what rosters are built from: the team's settings, shift types and duty patterns.
+// It is separate from package team because such an edit can return a published roster to draft.
+package setup
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"evenrota/internal/model"
+	"evenrota/internal/roster"
+	"evenrota/internal/team"
+)
+
+// Service implements the Setup operations, all of which are for managers.
+type Service struct {
+	pool  *pgxpool.Pool
+	teams *team.Service
+}
+
+// NewService returns a Service.
+func NewService(pool *pgxpool.Pool, teams *team.Service) *Service {
+	return &Service{pool: pool, teams: teams}
+}
+
+// UpdateTeam renames a team or changes its time zone.
+func (s *Service) UpdateTeam(ctx context.Context, userID, teamID uuid.UUID, update model.TeamUpdate) (model.TeamDetail, error) {
+	err := team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
+		timeZone := model.GetOrDefault(update.TimeZone, access.TimeZone)
+		_, err := tx.Exec(ctx, `UPDATE teams SET name = $2, time_zone = $3 WHERE id = $1`,
+			teamID, model.GetOrDefault(update.Name, access.TeamName), timeZone)
+		if err != nil {
+			return fmt.Errorf("update team: %w", err)
+		}
+		if timeZone == access.TimeZone {
+			return nil
+		}
+		return roster.RecordTimeZoneEdit(ctx, tx, teamID, access.Now)
+	})
+	if err != nil {
+		return model.TeamDetail{}, err
+	}
+	return s.teams.Get(ctx, userID, teamID)
+}

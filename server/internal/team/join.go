@@ -1,0 +1,110 @@
+package team
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"evenrota/internal/apperror"
+	"evenrota/internal/civil"
+	"evenrota/internal/model"
+	"evenrota/internal/postgres"
+)
+
+const (
+	failedJoinWindow = time.Hour
+	// unnamedMemberName is shown until the user enters a name. Colleagues must not see the e-mail address instead.
+	unnamedMemberName = "New member"
+)
+
+// Join makes the user a staff member of the team that has the invite code. For an active member it
+// changes nothing.
+func (s *Service) Join(ctx context.Context, userID uuid.UUID, typedCode string) (model.Team, error) {
+	// An unknown code gives a nil id and no error, so that the failed attempt is committed.
+	teamID, err := postgres.RunTransaction(ctx, s.pool, func(tx pgx.Tx) (*uuid.UUID, error) {
+		if err := LockUser(ctx, tx, userID); err != nil {
+			return nil, err
+		}
+		if err := s.checkFailedJoinLimit(ctx, tx, userID); err != nil {
+			return nil, err
+		}
+		team, err := postgres.QueryOne[model.Team](ctx, tx,
+			`SELECT id, time_zone FROM teams WHERE invite_code = $1 FOR NO KEY UPDATE`, normalizeInviteCode(typedCode))
+		if errors.Is(err, pgx.ErrNoRows) {
+			_, err = tx.Exec(ctx, `INSERT INTO failed_joins (user_id, attempted_at) VALUES ($1, $2)`, userID, s.clock.Now())
+			return nil, err
+		}
+		if err != nil {
+			return nil, fmt.Errorf("lock team by invite code: %w", err)
+		}
+		return &team.ID, s.admitUser(ctx, tx, userID, team)
+	})
+	if err != nil {
+		return model.Team{}, err
+	}
+	if teamID == nil {
+		return model.Team{}, apperror.New(model.ErrorCodeInvalidInviteCode, "no team has this invite code")
+	}
+	detail, err := s.Get(ctx, userID, *teamID)
+	return detail.Team, err
+}
+
+// LockUser serializes changes to the set of a user's teams. Take it before any team's lock.
+func LockUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
+	err := tx.QueryRow(ctx, `SELECT FROM users WHERE id = $1 FOR NO KEY UPDATE`, userID).Scan()
+	return postgres.MapNoRows(err, apperror.New(model.ErrorCodeUnauthenticated, "the account was deleted"))
+}
+
+func (s *Service) checkFailedJoinLimit(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
+	windowStart := s.clock.Now().Add(-failedJoinWindow)
+	attemptTimes, err := postgres.QueryColumn[time.Time](ctx, tx,
+		`SELECT attempted_at FROM failed_joins WHERE user_id = $1 AND attempted_at > $2 ORDER BY attempted_at`,
+		userID, windowStart)
+	if err != nil {
+		return fmt.Errorf("list failed joins: %w", err)
+	}
+	if len(attemptTimes) >= s.failedJoinsPerHour {
+		return apperror.NewRateLimited(attemptTimes[0].Sub(windowStart))
+	}
+	return nil
+}
+
+func (s *Service) admitUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID, team model.Team) error {
+	status, err := postgres.QueryValue[string](ctx, tx,
+		`SELECT status FROM memberships WHERE user_id = $1 AND team_id = $2`, userID, team.ID)
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return fmt.Errorf("read membership status: %w", err)
+	}
+	switch status {
+	case "active":
+		return nil
+	case "removed":
+		return apperror.New(model.ErrorCodeRemovedFromTeam, "a removed member cannot rejoin by invite code")
+	default:
+		return s.activateMembership(ctx, tx, userID, team.ID, team.TimeZone, model.RoleStaff)
+	}
+}
+
+// activateMembership creates the user's membership, or reactivates the one that they left.
+func (s *Service) activateMembership(ctx context.Context, tx pgx.Tx, userID, teamID uuid.UUID, timeZone string, role model.Role) error {
+	now, err := s.getLocalTime(timeZone)
+	if err != nil {
+		return err
+	}
+	_, err = tx.Exec(ctx, `
+		INSERT INTO memberships (user_id, team_id, role, joined_on, display_name)
+		SELECT id, $2, $3, $4, COALESCE(NULLIF(display_name, ''), $5) FROM users WHERE id = $1
+		ON CONFLICT (user_id, team_id) DO UPDATE SET status = 'active', role = excluded.role`,
+		userID, teamID, role, civil.DateOf(now), unnamedMemberName)
+	if err != nil {
+		return fmt.Errorf("activate membership: %w", err)
+	}
+	if err := CheckTeamLimit(ctx, tx, userID); err != nil {
+		return err
+	}
+	return CheckMemberLimit(ctx, tx, teamID)
+}
