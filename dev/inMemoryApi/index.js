@@ -1,0 +1,117 @@
+import { AxiosError } from 'axios';
+
+import { assertValidReply, assertValidRequest, findOperation, getSuccessStatus } from './contract';
+import { RecordNotFoundError } from './records';
+import { rosterHandlers } from './rosterHandlers';
+import { teamHandlers } from './teamHandlers';
+
+const handlers = { ...teamHandlers, ...rosterHandlers };
+
+/**
+ * Serves the API from `data` as an axios adapter. It applies no business rule: a test says which
+ * operation fails, by `operationId`. Requests and replies are checked against `openapi.yaml`.
+ */
+export function createInMemoryApi(data) {
+  const requests = [];
+  const contractViolations = [];
+  let faults = [];
+  let isReachable = true;
+
+  function addFault(fault) {
+    faults.push(fault);
+    return () => removeFault(fault);
+  }
+
+  function removeFault(fault) {
+    faults = faults.filter((other) => other !== fault);
+  }
+
+  function takeFault(operationId) {
+    const fault = faults.find((candidate) => candidate.operationId === operationId) ?? {};
+    if (!fault.isPersistent) removeFault(fault);
+    return fault;
+  }
+
+  function createReply(operation, request, fault) {
+    if (fault.error) {
+      const { status, ...error } = fault.error;
+      return { status, body: { error: { message: 'injected by a test', ...error } } };
+    }
+    assertValidRequest(operation, request.body);
+    try {
+      const body = handlers[operation.operationId](data, request);
+      return { status: getSuccessStatus(operation), body: JSON.parse(JSON.stringify(body ?? '')) };
+    } catch (error) {
+      if (!(error instanceof RecordNotFoundError)) throw error;
+      return { status: 404, body: { error: { code: 'not_found', message: error.message } } };
+    }
+  }
+
+  async function handleRequest(config) {
+    const networkError = new AxiosError('Network Error', AxiosError.ERR_NETWORK, config);
+    if (!isReachable) throw networkError;
+
+    const { operation, pathParameters } = findOperation(config.method, config.url);
+    const request = {
+      operationId: operation.operationId,
+      parameters: { ...pathParameters, ...config.params },
+      body: config.data ? JSON.parse(config.data) : undefined,
+    };
+    requests.push(request);
+
+    const fault = takeFault(operation.operationId);
+    const reply = createReply(operation, request, fault);
+    assertValidReply(operation, reply);
+    await fault.released;
+    if (fault.isLost) throw networkError;
+
+    const response = { status: reply.status, data: reply.body, headers: {}, config };
+    if (config.validateStatus(reply.status)) return response;
+    throw new AxiosError(
+      `status ${reply.status}`,
+      AxiosError.ERR_BAD_RESPONSE,
+      config,
+      null,
+      response,
+    );
+  }
+
+  return {
+    /** Mutable: a test changes it to act as another user would. */
+    data,
+    /** Collected because the app catches whatever the adapter throws. */
+    contractViolations,
+
+    adapter: (config) =>
+      handleRequest(config).catch((error) => {
+        if (!error.isAxiosError) contractViolations.push(error.message);
+        throw error;
+      }),
+
+    /** Returns `{ parameters, body }` for each request received, oldest first. */
+    getRequests: (operationId) => requests.filter((request) => request.operationId === operationId),
+
+    /** `error` is `{ status, code, ...otherErrorBodyFields }`. The request is not applied. */
+    failNext: (operationId, error) => addFault({ operationId, error }),
+
+    /** Like `failNext`, for every request until the returned function is called. */
+    failAll: (operationId, error) => addFault({ operationId, error, isPersistent: true }),
+
+    /** Applies the next request, and then fails it with a network error. */
+    loseNextReply: (operationId) => addFault({ operationId, isLost: true }),
+
+    /** Applies the next request at once, and delivers its reply when the returned function is called. */
+    holdNextReply(operationId, error) {
+      let releaseReply;
+      const released = new Promise((resolve) => {
+        releaseReply = resolve;
+      });
+      addFault({ operationId, error, released });
+      return releaseReply;
+    },
+
+    setReachable(value) {
+      isReachable = value;
+    },
+  };
+}

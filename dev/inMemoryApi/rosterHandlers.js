@@ -1,0 +1,190 @@
+import { applyChanges } from '../../src/scheduling/assignmentChanges';
+import { isDateInRange } from '../../src/scheduling/dates';
+import {
+  buildPublication,
+  buildRoster,
+  buildShiftRequest,
+  buildShiftSummary,
+  buildSnapshot,
+} from '../testing/builders';
+import {
+  buildCreateHandler,
+  buildDeleteHandler,
+  buildListHandler,
+  buildUpdateHandler,
+  findRecord,
+  getTimestamp,
+  insertRecord,
+} from './records';
+
+function editRoster(data, rosterId, getChangedFields) {
+  const roster = findRecord(data.rosters, rosterId);
+  const state = {
+    revision: roster.revision + 1,
+    status: 'draft',
+    changeCount: roster.version === 0 ? 0 : roster.changeCount + 1,
+  };
+  Object.assign(roster, getChangedFields(roster), state);
+  return state;
+}
+
+function listMemberAssignments(data, { parameters: { membershipId, startDate, endDate } }) {
+  const assignments = data.rosters
+    .flatMap((roster) => roster.assignments)
+    .filter(
+      (assignment) =>
+        assignment.membershipId === membershipId &&
+        isDateInRange(assignment.date, { startDate, endDate }),
+    );
+  return { assignments };
+}
+
+function publishRoster(data, { parameters }) {
+  const roster = findRecord(data.rosters, parameters.rosterId);
+  const { id: rosterId, teamId, startDate, weeks, assignments, dayNotes } = roster;
+  const publication = buildPublication({
+    rosterId,
+    teamId,
+    version: roster.version + 1,
+    publishedAt: getTimestamp(),
+    snapshot: buildSnapshot({
+      startDate,
+      weeks,
+      assignments,
+      dayNotes,
+      members: data.members,
+      shiftTypes: data.shiftTypes,
+    }),
+  });
+  const { id: publicationId, version, publishedAt } = publication;
+  Object.assign(roster, {
+    status: 'published',
+    changeCount: 0,
+    publicationId,
+    version,
+    publishedAt,
+  });
+  data.publications = [
+    ...data.publications.filter((other) => other.rosterId !== rosterId),
+    publication,
+  ];
+  return { ...publication, pushFailed: data.pushFailed };
+}
+
+function getAcknowledgmentReport(data, { parameters: { publicationId } }) {
+  const { rosterId, version, publishedAt, snapshot } = findRecord(data.publications, publicationId);
+  const members = data.acknowledgments;
+  return {
+    publicationId,
+    rosterId,
+    version,
+    publishedAt,
+    startDate: snapshot.startDate,
+    endDate: snapshot.endDate,
+    acknowledgedCount: members.filter((member) => member.acknowledgedAt).length,
+    recipientCount: members.filter((member) => member.hasAccount).length,
+    nextReminderAt: data.nextReminderAt,
+    members,
+  };
+}
+
+function sendReminders(data, request) {
+  const { recipientCount, acknowledgedCount, nextReminderAt } = getAcknowledgmentReport(
+    data,
+    request,
+  );
+  return {
+    recipientCount: recipientCount - acknowledgedCount,
+    pushFailed: data.pushFailed,
+    nextReminderAt,
+  };
+}
+
+function createShiftRequest(data, { parameters, body: { shiftTypeId, colleagueId, ...fields } }) {
+  const { membershipId } = findRecord(data.teams, parameters.teamId);
+  const { rosterId, snapshot } = data.publications.find((publication) =>
+    isDateInRange(fields.date, publication.snapshot),
+  );
+  const swapAssignment = snapshot.assignments.find(
+    (cell) => cell.membershipId === colleagueId && cell.date === fields.swapDate,
+  );
+  const findShift = (id) => buildShiftSummary(findRecord(snapshot.shiftTypes, id));
+  const shiftRequest = buildShiftRequest({
+    ...parameters,
+    ...fields,
+    rosterId,
+    status: fields.kind === 'claim' ? 'accepted' : 'open',
+    requester: findRecord(snapshot.members, membershipId),
+    colleague: colleagueId && findRecord(snapshot.members, colleagueId),
+    shift: findShift(shiftTypeId),
+    swapShift: swapAssignment && findShift(swapAssignment.shiftTypeId),
+  });
+  return insertRecord(data.shiftRequests, shiftRequest);
+}
+
+export const rosterHandlers = {
+  listRosters: buildListHandler('rosters'),
+  createRoster: buildCreateHandler('rosters', buildRoster),
+  deleteRoster: buildDeleteHandler('rosters', 'rosterId'),
+  getRoster: ({ rosters }, { parameters }) => findRecord(rosters, parameters.rosterId),
+  listMemberAssignments,
+  updateAssignments: (data, { parameters, body }) =>
+    editRoster(data, parameters.rosterId, ({ assignments }) => ({
+      assignments: applyChanges(assignments, body.changes),
+    })),
+  setDayNote: (data, { parameters: { rosterId, date }, body: { text } }) =>
+    editRoster(data, rosterId, ({ dayNotes }) => ({
+      dayNotes: [...dayNotes.filter((note) => note.date !== date), { date, text }].filter(
+        (note) => note.text,
+      ),
+    })),
+  getRosterChanges: ({ rosters, rosterChanges }, { parameters }) => ({
+    revision: findRecord(rosters, parameters.rosterId).revision,
+    shiftChanges: [],
+    dayNoteChanges: [],
+    timeZoneChanged: false,
+    ...rosterChanges,
+  }),
+  getRosterHistory: ({ rosterHistory }) => rosterHistory,
+
+  publishRoster,
+  listLatestPublications: buildListHandler('publications'),
+  getPublication: ({ publications }, { parameters }) =>
+    findRecord(publications, parameters.publicationId),
+  acknowledgePublication({ publications, teams }, { parameters: { publicationId } }) {
+    const publication = findRecord(publications, publicationId);
+    const acknowledgedAt = getTimestamp();
+    Object.assign(publication, {
+      acknowledgedAt,
+      acknowledgedVersion: publication.version,
+      ownChanges: [],
+    });
+    return {
+      publicationId,
+      membershipId: findRecord(teams, publication.teamId).membershipId,
+      acknowledgedAt,
+    };
+  },
+  getAcknowledgmentReport,
+  sendReminders,
+
+  listShiftRequests: buildListHandler('shiftRequests'),
+  createShiftRequest,
+  acceptShiftRequest(data, request) {
+    const { membershipId } = findRecord(data.teams, request.parameters.teamId);
+    const colleague = { id: membershipId, displayName: data.user.displayName };
+    return buildUpdateHandler('shiftRequests', 'shiftRequestId', { status: 'accepted', colleague })(
+      data,
+      request,
+    );
+  },
+  approveShiftRequest: buildUpdateHandler('shiftRequests', 'shiftRequestId', {
+    status: 'approved',
+  }),
+  declineShiftRequest: buildUpdateHandler('shiftRequests', 'shiftRequestId', {
+    status: 'declined',
+  }),
+  withdrawShiftRequest: buildUpdateHandler('shiftRequests', 'shiftRequestId', {
+    status: 'withdrawn',
+  }),
+};

@@ -1,0 +1,128 @@
+import {
+  buildAvailability,
+  buildLeave,
+  buildMember,
+  buildPattern,
+  buildShiftType,
+  buildTeam,
+} from '../testing/builders';
+import {
+  buildCreateHandler,
+  buildDeleteHandler,
+  buildListHandler,
+  buildUpdateHandler,
+  deleteRecord,
+  findRecord,
+  getTimestamp,
+  insertRecord,
+} from './records';
+
+const handleNoContent = () => undefined;
+
+function getTeamDetail(data, { parameters }) {
+  const team = findRecord(data.teams, parameters.teamId);
+  return team.role === 'manager'
+    ? { ...team, inviteCode: data.inviteCode, quota: data.quota }
+    : team;
+}
+
+function linkMember(data, { parameters, body }) {
+  const { userId, email } = findRecord(data.members, body.joinedMembershipId);
+  deleteRecord(data.members, body.joinedMembershipId);
+  return Object.assign(findRecord(data.members, parameters.membershipId), {
+    userId,
+    email,
+    linked: true,
+  });
+}
+
+function createLeave(data, { parameters, body }) {
+  const { role } = findRecord(data.teams, parameters.teamId);
+  return insertRecord(
+    data.leave,
+    buildLeave({ status: role === 'manager' ? 'approved' : 'requested', ...body }),
+  );
+}
+
+export const teamHandlers = {
+  getHealth: () => ({ status: 'ok' }),
+
+  requestSignInCode: handleNoContent,
+  verifySignInCode: ({ user }) => ({ token: `token-of-${user.id}`, user }),
+  signOut: handleNoContent,
+  getUser: ({ user }) => user,
+  updateUser: ({ user }, { body }) => Object.assign(user, body),
+  deleteUser: handleNoContent,
+
+  registerPushToken: handleNoContent,
+  listNotifications: ({ notifications }) => ({ notifications }),
+  markNotificationsRead({ notifications }, { body }) {
+    for (const id of body.ids) findRecord(notifications, id).readAt ??= getTimestamp();
+  },
+
+  listTeams: ({ teams }) => ({ teams }),
+  createTeam: buildCreateHandler('teams', buildTeam),
+  joinTeam: ({ teams, joinableTeam }) => insertRecord(teams, joinableTeam),
+  getTeam: getTeamDetail,
+  updateTeam: buildUpdateHandler('teams', 'teamId'),
+  deleteTeam: buildDeleteHandler('teams', 'teamId'),
+  leaveTeam: buildDeleteHandler('teams', 'teamId'),
+  regenerateInviteCode(data, request) {
+    data.inviteCode = 'NEWC23';
+    return getTeamDetail(data, request);
+  },
+  submitReceipt(data, request) {
+    buildUpdateHandler('teams', 'teamId', { plan: 'pro', proUntil: '2027-04-01' })(data, request);
+    data.quota.limit = null;
+    return getTeamDetail(data, request);
+  },
+
+  listColleagues: ({ members }) => ({
+    colleagues: members
+      .filter(({ active }) => active)
+      .map(({ id, displayName, role, userId }) => ({
+        id,
+        displayName,
+        role,
+        hasAccount: userId !== null,
+      })),
+  }),
+  listMembers: buildListHandler('members'),
+  createMembers: ({ members }, { parameters, body }) => ({
+    members: body.members.map((member) =>
+      insertRecord(members, buildMember({ ...parameters, ...member, userId: null, email: null })),
+    ),
+  }),
+  updateMember: buildUpdateHandler('members', 'membershipId'),
+  removeMember: buildUpdateHandler('members', 'membershipId', { active: false }),
+  restoreMember: buildUpdateHandler('members', 'membershipId', { active: true, role: 'staff' }),
+  linkMember,
+  unlinkMember: buildUpdateHandler('members', 'membershipId', {
+    userId: null,
+    email: null,
+    linked: false,
+  }),
+
+  listShiftTypes: buildListHandler('shiftTypes'),
+  createShiftType: buildCreateHandler('shiftTypes', buildShiftType),
+  updateShiftType: buildUpdateHandler('shiftTypes', 'shiftTypeId'),
+  deleteShiftType: buildUpdateHandler('shiftTypes', 'shiftTypeId', { archived: true }),
+
+  listPatterns: buildListHandler('patterns'),
+  createPattern: buildCreateHandler('patterns', buildPattern),
+  updatePattern: buildUpdateHandler('patterns', 'patternId'),
+  deletePattern: buildDeleteHandler('patterns', 'patternId'),
+
+  listAvailability: buildListHandler('availability'),
+  createAvailability: buildCreateHandler('availability', buildAvailability),
+  updateAvailability: buildUpdateHandler('availability', 'availabilityId'),
+  deleteAvailability: buildDeleteHandler('availability', 'availabilityId'),
+
+  listLeave: buildListHandler('leave'),
+  createLeave,
+  updateLeave: buildUpdateHandler('leave', 'leaveId'),
+  deleteLeave: buildDeleteHandler('leave', 'leaveId'),
+
+  createCalendarFeed: () => ({ url: 'https://api.example.com/calendar-feeds/secret/shifts.ics' }),
+  revokeCalendarFeed: handleNoContent,
+};

@@ -1,0 +1,18 @@
+import { act } from '@testing-library/react-native';
+import Toast from 'react-native-toast-message';
+
+import { settleApp } from './createTestServices';
+
+/** For hook tests, which render no toast. */
+export function spyOnToasts() {
+  const showSpy = jest.spyOn(Toast, 'show').mockClear();
+  const listToasts = () =>
+    showSpy.mock.calls.map(([{ text1, props }]) => ({ message: text1, ...props }));
+  return {
+    listToasts,
+    async pressToastAction() {
+      await act(async () => listToasts().at(-1).onAction());
+      await settleApp();
+    },
+  };
+}

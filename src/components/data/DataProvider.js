@@ -1,0 +1,43 @@
+import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { useEffect, useState } from 'react';
+import { AppState } from 'react-native';
+
+import { useConnectivityMonitor } from '../../hooks/useConnectivityMonitor';
+import { ServicesContext } from '../../services/ServicesContext';
+
+/**
+ * Provides the services and the query cache. It renders its children once the session and the
+ * offline cache have been read from the device, which takes no request.
+ */
+export function DataProvider({ services, children }) {
+  const [isRestored, setIsRestored] = useState(false);
+
+  useConnectivityMonitor(services.api);
+
+  useEffect(() => {
+    services.session.restore().then(() => setIsRestored(true));
+  }, [services]);
+
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (appState) =>
+      focusManager.setFocused(appState === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+
+  useEffect(
+    () =>
+      onlineManager.subscribe((isOnline) => {
+        if (isOnline) services.rosterEditQueue.sendPendingEdits();
+      }),
+    [services],
+  );
+
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={services.queryClient}>
+        {isRestored && children}
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,12 @@
+/** The server's input limits, so that a form can refuse a value before sending it. */
+export const LIMITS = {
+  nameLength: 60,
+  minimumTeamNameLength: 2,
+  emailLength: 254,
+  dayNoteLength: 200,
+  members: 200,
+  weeklyHoursTarget: 168,
+  requiredCount: 200,
+  cycleDays: 84,
+  rosterWeeks: 4,
+};

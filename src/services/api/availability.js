@@ -1,0 +1,21 @@
+import { ignoreNotFound, readBody } from './client';
+
+/** @import { Availability, AvailabilityCreation, AvailabilityUpdate } from './schema' */
+
+export const createAvailabilityApi = (client) => ({
+  /** @type {(teamId: string) => Promise<Availability[]>} */
+  listAvailability: async (teamId) =>
+    (await readBody(client.get(`/teams/${teamId}/availability`))).availability,
+
+  /** @type {(teamId: string, body: AvailabilityCreation) => Promise<Availability>} */
+  createAvailability: (teamId, body) =>
+    readBody(client.post(`/teams/${teamId}/availability`, body)),
+
+  /** @type {(teamId: string, id: string, body: AvailabilityUpdate) => Promise<Availability>} */
+  updateAvailability: (teamId, id, body) =>
+    readBody(client.patch(`/teams/${teamId}/availability/${id}`, body)),
+
+  /** @type {(teamId: string, id: string) => Promise<void>} */
+  deleteAvailability: (teamId, id) =>
+    ignoreNotFound(client.delete(`/teams/${teamId}/availability/${id}`)),
+});

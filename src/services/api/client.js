@@ -1,0 +1,96 @@
+import { AxiosError, create as createAxios, HttpStatusCode, isAxiosError } from 'axios';
+
+import { useConnectivityStore } from '../../stores/connectivityStore';
+import { useSessionStore } from '../../stores/sessionStore';
+import { ApiError, CLIENT_ERROR_CODES } from './ApiError';
+
+const TIMEOUT_MS = 10_000;
+
+/**
+ * Creates the axios instance. A request carries the session token unless its config sets
+ * `isPublic`, and rejects with an `ApiError`.
+ *
+ * @param {object} options
+ * @param {() => void} options.onUnauthorized Called when the server refuses the current token.
+ */
+export function createApiClient({ baseUrl, adapter, onUnauthorized }) {
+  const client = createAxios({ baseURL: baseUrl, timeout: TIMEOUT_MS, adapter });
+
+  function handleResponse(response) {
+    useConnectivityStore.setState({ isServerReachable: true });
+    assertCurrentSession(response.config);
+    return response;
+  }
+
+  function handleFailure(failure) {
+    if (!isAxiosError(failure)) throw failure;
+    const error = toApiError(failure);
+    useConnectivityStore.setState({ isServerReachable: !error.isUnreachable });
+    assertCurrentSession(failure.config);
+
+    if (error.status === HttpStatusCode.Unauthorized && failure.config.sessionToken) {
+      onUnauthorized();
+      throw createSessionEndedError();
+    }
+    throw error;
+  }
+
+  // Synchronous, so that a request belongs to the session in which it was made.
+  client.interceptors.request.use(attachSessionToken, null, { synchronous: true });
+  client.interceptors.response.use(handleResponse, handleFailure);
+  return client;
+}
+
+/** Resolves to the body of an axios request. */
+export async function readBody(request) {
+  return (await request).data;
+}
+
+/** Makes a DELETE idempotent: after a lost reply, its retry finds the record gone. */
+export async function ignoreNotFound(request) {
+  try {
+    await request;
+  } catch (error) {
+    if (error.code !== 'not_found') throw error;
+  }
+}
+
+function attachSessionToken(config) {
+  const { token } = useSessionStore.getState();
+  if (token && !config.isPublic) {
+    config.sessionToken = token;
+    config.headers.setAuthorization(`Bearer ${token}`);
+  }
+  return config;
+}
+
+function assertCurrentSession({ sessionToken }) {
+  if (sessionToken && sessionToken !== useSessionStore.getState().token) {
+    throw createSessionEndedError();
+  }
+}
+
+function createSessionEndedError() {
+  return new ApiError({
+    code: CLIENT_ERROR_CODES.sessionEnded,
+    message: 'the session that sent the request has ended',
+  });
+}
+
+function toApiError({ code, message, response }) {
+  if (!response) {
+    const isTimeout = code === AxiosError.ECONNABORTED || code === AxiosError.ETIMEDOUT;
+    return new ApiError({
+      code: isTimeout ? CLIENT_ERROR_CODES.timeout : CLIENT_ERROR_CODES.network,
+      message,
+    });
+  }
+  if (response.data?.error?.code) return new ApiError(response.data.error, response.status);
+
+  // A reply without the API's error body comes from a proxy, whose 502 to 504 mean "no server".
+  const isGatewayError = response.status >= HttpStatusCode.BadGateway;
+  return new ApiError(
+    { code: isGatewayError ? CLIENT_ERROR_CODES.network : 'internal_error', message },
+    response.status,
+  );
+}

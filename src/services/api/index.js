@@ -1,0 +1,33 @@
+import { createAccountApi } from './account';
+import { createAvailabilityApi } from './availability';
+import { createCalendarFeedApi } from './calendarFeed';
+import { createApiClient, readBody } from './client';
+import { createLeaveApi } from './leave';
+import { createMembersApi } from './members';
+import { createNotificationsApi } from './notifications';
+import { createPatternsApi } from './patterns';
+import { createPublicationsApi } from './publications';
+import { createRostersApi } from './rosters';
+import { createShiftRequestsApi } from './shiftRequests';
+import { createShiftTypesApi } from './shiftTypes';
+import { createTeamsApi } from './teams';
+
+/** Returns one function for each operation of `openapi.yaml` that the app calls, by `operationId`. */
+export function createApi(clientOptions) {
+  const client = createApiClient(clientOptions);
+  return {
+    ...createAccountApi(client),
+    ...createAvailabilityApi(client),
+    ...createCalendarFeedApi(client),
+    ...createLeaveApi(client),
+    ...createMembersApi(client),
+    ...createNotificationsApi(client),
+    ...createPatternsApi(client),
+    ...createPublicationsApi(client),
+    ...createRostersApi(client),
+    ...createShiftRequestsApi(client),
+    ...createShiftTypesApi(client),
+    ...createTeamsApi(client),
+    getHealth: () => readBody(client.get('/healthz', { isPublic: true })),
+  };
+}

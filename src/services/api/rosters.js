@@ -1,0 +1,32 @@
+import { ignoreNotFound, readBody } from './client';
+
+/**
+ * @import { AssignmentBatch, DayNoteUpdate, Roster, RosterChanges } from './schema'
+ * @import { RosterCreation, RosterDetail, RosterHistory, RosterState } from './schema'
+ */
+
+export const createRostersApi = (client) => ({
+  /** @type {(teamId: string) => Promise<Roster[]>} */
+  listRosters: async (teamId) => (await readBody(client.get(`/teams/${teamId}/rosters`))).rosters,
+
+  /** @type {(teamId: string, body: RosterCreation) => Promise<Roster>} */
+  createRoster: (teamId, body) => readBody(client.post(`/teams/${teamId}/rosters`, body)),
+
+  /** @type {(teamId: string, id: string) => Promise<void>} */
+  deleteRoster: (teamId, id) => ignoreNotFound(client.delete(`/teams/${teamId}/rosters/${id}`)),
+
+  /** @type {(id: string) => Promise<RosterDetail>} */
+  getRoster: (id) => readBody(client.get(`/rosters/${id}`)),
+
+  /** @type {(id: string, body: AssignmentBatch) => Promise<RosterState>} */
+  updateAssignments: (id, body) => readBody(client.patch(`/rosters/${id}/assignments`, body)),
+
+  /** @type {(id: string, date: string, body: DayNoteUpdate) => Promise<RosterState>} */
+  setDayNote: (id, date, body) => readBody(client.put(`/rosters/${id}/day-notes/${date}`, body)),
+
+  /** @type {(id: string) => Promise<RosterChanges>} */
+  getRosterChanges: (id) => readBody(client.get(`/rosters/${id}/changes`)),
+
+  /** @type {(id: string) => Promise<RosterHistory>} */
+  getRosterHistory: (id) => readBody(client.get(`/rosters/${id}/history`)),
+});

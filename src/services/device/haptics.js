@@ -1,0 +1,7 @@
+import * as Haptics from 'expo-haptics';
+
+export const haptics = {
+  playSelection: () => Haptics.selectionAsync(),
+  playSuccess: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Success),
+  playError: () => Haptics.notificationAsync(Haptics.NotificationFeedbackType.Error),
+};

@@ -1,0 +1,124 @@
+import * as BackgroundTask from 'expo-background-task';
+import * as Notifications from 'expo-notifications';
+import * as TaskManager from 'expo-task-manager';
+import { t } from 'i18next';
+import { Linking } from 'react-native';
+
+const BACKGROUND_TASK_NAME = 'evenrota.syncNotifications';
+const BACKGROUND_TASK_INTERVAL_MINUTES = 15;
+const UPDATES_CHANNEL_ID = 'updates';
+const REMINDERS_CHANNEL_ID = 'reminders';
+
+/**
+ * @typedef {'granted'|'undetermined'|'denied'} PermissionStatus `denied` means that only the system
+ *   settings can grant the permission.
+ * @typedef {{id: string, title: string, body: string, data: object}} LocalNotification
+ */
+
+export const notifications = {
+  /** Must run while the entry module loads, because a background launch renders nothing. */
+  initialize(runBackgroundTask) {
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: true,
+        shouldShowList: true,
+        shouldPlaySound: true,
+        shouldSetBadge: false,
+      }),
+    });
+    TaskManager.defineTask(BACKGROUND_TASK_NAME, () =>
+      runBackgroundTask().then(
+        () => BackgroundTask.BackgroundTaskResult.Success,
+        () => BackgroundTask.BackgroundTaskResult.Failed,
+      ),
+    );
+  },
+
+  registerBackgroundTask: () =>
+    BackgroundTask.registerTaskAsync(BACKGROUND_TASK_NAME, {
+      minimumInterval: BACKGROUND_TASK_INTERVAL_MINUTES,
+    }),
+
+  /** @returns {Promise<PermissionStatus>} */
+  getPermissionStatus: async () => toPermissionStatus(await Notifications.getPermissionsAsync()),
+
+  /** @returns {Promise<PermissionStatus>} */
+  async requestPermission() {
+    // Android 13 shows no permission prompt until a channel exists.
+    await createChannels();
+    return toPermissionStatus(await Notifications.requestPermissionsAsync());
+  },
+
+  openSettings: () => Linking.openSettings(),
+
+  /** Resolves to null in a build without APNs or FCM credentials, and in Expo Go on Android. */
+  async getPushToken() {
+    try {
+      return (await Notifications.getDevicePushTokenAsync()).data;
+    } catch {
+      return null;
+    }
+  },
+
+  /** @param {LocalNotification} notification */
+  async showNotification({ id, ...content }) {
+    await createChannels();
+    await Notifications.scheduleNotificationAsync({
+      identifier: id,
+      content: { ...content, sound: true },
+      trigger: { channelId: UPDATES_CHANNEL_ID },
+    });
+  },
+
+  /** @param {Array<LocalNotification & {date: Date}>} reminders */
+  async replaceReminders(reminders) {
+    await createChannels();
+    await Notifications.cancelAllScheduledNotificationsAsync();
+    for (const { id, date, ...content } of reminders) {
+      await Notifications.scheduleNotificationAsync({
+        identifier: id,
+        content: { ...content, sound: true },
+        trigger: {
+          type: Notifications.SchedulableTriggerInputTypes.DATE,
+          date,
+          channelId: REMINDERS_CHANNEL_ID,
+        },
+      });
+    }
+  },
+
+  dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
+
+  /**
+   * Calls `onTap` with the `data` of each tapped notification, including the one that launched the app.
+   *
+   * @returns {() => void} Removes the listener.
+   */
+  addTapListener(onTap) {
+    const handleResponse = (response) => {
+      Notifications.clearLastNotificationResponse();
+      onTap(response.notification.request.content.data);
+    };
+    const launchResponse = Notifications.getLastNotificationResponse();
+    if (launchResponse) handleResponse(launchResponse);
+    const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};
+
+function toPermissionStatus({ granted, canAskAgain }) {
+  if (granted) return 'granted';
+  return canAskAgain ? 'undetermined' : 'denied';
+}
+
+/** Idempotent on Android, and a no-op on iOS. */
+function createChannels() {
+  return Promise.all(
+    [UPDATES_CHANNEL_ID, REMINDERS_CHANNEL_ID].map((channelId) =>
+      Notifications.setNotificationChannelAsync(channelId, {
+        name: t(`notifications.channels.${channelId}`),
+        importance: Notifications.AndroidImportance.HIGH,
+      }),
+    ),
+  );
+}

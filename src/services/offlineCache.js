@@ -1,0 +1,57 @@
+import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister';
+import {
+  persistQueryClientRestore,
+  persistQueryClientSave,
+} from '@tanstack/react-query-persist-client';
+
+import { getQueryKey } from './queryClient';
+
+export const OFFLINE_CACHE_KEY = 'evenrota.offlineCache';
+
+/** Increment when the stored shape of a resource changes. A cache of another version is discarded. */
+const FORMAT_VERSION = '1';
+
+/** None of these holds a draft or an invite code. */
+const OFFLINE_RESOURCES = ['user', 'teams', 'latestPublications'];
+
+/** Mirrors the offline resources of `queryClient` to `storage`, with no expiry. */
+export function createOfflineCache(queryClient, storage) {
+  const persister = createAsyncStoragePersister({
+    storage,
+    key: OFFLINE_CACHE_KEY,
+    throttleTime: 0,
+  });
+  const options = {
+    queryClient,
+    persister,
+    buster: FORMAT_VERSION,
+    maxAge: Infinity,
+    dehydrateOptions: {
+      // The default would drop a query whose latest refetch failed.
+      shouldDehydrateQuery: (query) => isOfflineQuery(query) && query.state.data !== undefined,
+    },
+  };
+
+  for (const resource of OFFLINE_RESOURCES) {
+    queryClient.setQueryDefaults(getQueryKey(resource), { gcTime: Infinity });
+  }
+
+  // Saving on every cache event would serialise all publications for each edit in the grid.
+  queryClient.getQueryCache().subscribe(({ type, action, query }) => {
+    const hasChanged = type === 'removed' || action?.type === 'success';
+    if (hasChanged && isOfflineQuery(query)) persistQueryClientSave(options);
+  });
+
+  return {
+    // The library deletes an unreadable cache before it rejects, and the app starts without one.
+    restore: () => persistQueryClientRestore(options).catch(() => {}),
+    erase() {
+      queryClient.clear();
+      return persister.removeClient();
+    },
+  };
+}
+
+function isOfflineQuery({ queryKey }) {
+  return OFFLINE_RESOURCES.includes(queryKey[0].resource);
+}

@@ -1,0 +1,142 @@
+import { useRosterEditStore } from '../../stores/rosterEditStore';
+import { showErrorToast } from '../errorToast';
+import { getQueryKey, invalidateResources } from '../queryClient';
+import { applyEditToLeave, applyEditToRoster, hasLeaveChanges, invertEdit } from './edits';
+
+/** @import { RosterEdit } from './edits' */
+
+const { getState, setState } = useRosterEditStore;
+
+/**
+ * The grid's one write path. An edit is applied to the cache at once and sent after all earlier
+ * ones. A refusal rolls it back. A retryable failure pauses the queue with every edit kept.
+ */
+export function createRosterEditQueue({ api, queryClient }) {
+  let isSending = false;
+  let hideRetryToast;
+
+  /** @param {RosterEdit & {onRefusal: (error: Error) => void}} edit */
+  function enqueue(edit) {
+    setState(({ pendingEdits }) => ({ pendingEdits: [...pendingEdits, edit] }));
+    applyToCache(edit);
+    sendPendingEdits();
+  }
+
+  async function sendPendingEdits() {
+    if (isSending) return;
+    isSending = true;
+    hideRetryToast?.();
+    setState({ saveError: null });
+
+    while (getState().pendingEdits.length > 0 && !getState().saveError) {
+      const [edit] = getState().pendingEdits;
+      await sendEdit(edit).then(
+        () => handleSaved(edit),
+        (error) => handleFailure(edit, error),
+      );
+    }
+    isSending = false;
+  }
+
+  /** Each request is idempotent, so a retry sends the whole edit again. */
+  async function sendEdit(edit) {
+    const { teamId, rosterId, changes, noteChanges, addedLeave, removedLeave } = edit;
+
+    // Leave is removed before the batch that it would block, and added after one that may be refused.
+    if (removedLeave) await api.deleteLeave(teamId, removedLeave.id);
+    if (changes.length > 0) {
+      recordRosterState(edit, await api.updateAssignments(rosterId, { changes }));
+    }
+    for (const { date, text } of noteChanges) {
+      recordRosterState(edit, await api.setDayNote(rosterId, date, { text }));
+    }
+    if (addedLeave) await api.createLeave(teamId, addedLeave);
+  }
+
+  function recordRosterState(edit, rosterState) {
+    const queryKey = getRosterKey(edit);
+    const hasLaterEdits = listPendingEdits(edit.rosterId).length > 1;
+    const state = hasLaterEdits ? { ...rosterState, status: 'draft' } : rosterState;
+
+    updateCache(getQueryKey('rosters', { teamId: edit.teamId }), (rosters) =>
+      rosters.map((roster) => (roster.id === edit.rosterId ? { ...roster, ...state } : roster)),
+    );
+
+    // The increment is 0 for a repeated request. Any other value means that someone else edited.
+    const revisionIncrement = state.revision - queryClient.getQueryData(queryKey)?.revision;
+    if (revisionIncrement === 0 || revisionIncrement === 1) {
+      updateCache(queryKey, (roster) => ({ ...roster, ...state }));
+    } else {
+      queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+    }
+  }
+
+  function handleSaved(edit) {
+    dequeue(edit);
+    if (hasLeaveChanges(edit)) invalidateResources(queryClient, ['leave']);
+    if (listPendingEdits(edit.rosterId).length > 0) return;
+
+    invalidateResources(queryClient, ['rosterChanges', 'memberAssignments']);
+    // Other rosters hold this one's first and last days as `boundaryAssignments`.
+    queryClient.invalidateQueries({
+      queryKey: getQueryKey('roster', { teamId: edit.teamId }),
+      predicate: ({ queryKey }) => queryKey[0].rosterId !== edit.rosterId,
+    });
+  }
+
+  function handleFailure(edit, error) {
+    if (error.isSessionEnded) {
+      dequeue(edit);
+    } else if (error.isRetryable) {
+      setState({ saveError: error });
+      hideRetryToast = showErrorToast(error, sendPendingEdits);
+    } else {
+      rollBack(edit);
+      invalidateResources(queryClient, [
+        'roster',
+        'rosters',
+        'rosterChanges',
+        'members',
+        'shiftTypes',
+        'leave',
+      ]);
+      edit.onRefusal(error);
+    }
+  }
+
+  /** Later edits can touch the same cells, so they are reverted first and then applied again. */
+  function rollBack(edit) {
+    listPendingEdits(edit.rosterId).reverse().map(invertEdit).forEach(applyToCache);
+    dequeue(edit);
+    listPendingEdits(edit.rosterId).forEach(applyToCache);
+  }
+
+  function applyToCache(edit) {
+    updateCache(getRosterKey(edit), (roster) => applyEditToRoster(roster, edit));
+    if (hasLeaveChanges(edit)) {
+      updateCache(getQueryKey('leave', { teamId: edit.teamId }), (leave) =>
+        applyEditToLeave(leave, edit),
+      );
+    }
+  }
+
+  function updateCache(queryKey, update) {
+    queryClient.setQueryData(queryKey, (data) => data && update(data));
+  }
+
+  return { enqueue, sendPendingEdits };
+}
+
+function getRosterKey({ teamId, rosterId }) {
+  return getQueryKey('roster', { teamId, rosterId });
+}
+
+function listPendingEdits(rosterId) {
+  return getState().pendingEdits.filter((edit) => edit.rosterId === rosterId);
+}
+
+function dequeue(edit) {
+  setState(({ pendingEdits }) => ({
+    pendingEdits: pendingEdits.filter((pendingEdit) => pendingEdit !== edit),
+  }));
+}

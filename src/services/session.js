@@ -1,0 +1,49 @@
+import { usePreferencesStore } from '../stores/preferencesStore';
+import { resetRosterEdits } from '../stores/rosterEditStore';
+import { useSelectedTeamStore } from '../stores/selectedTeamStore';
+import { useSessionStore } from '../stores/sessionStore';
+import { getQueryKey } from './queryClient';
+import { hideToast } from './toast';
+
+/** Owns the session token, and the lifetime of everything that the phone holds about its user. */
+export function createSession({ tokenStorage, queryClient, offlineCache }) {
+  let restoration;
+
+  async function readStoredState() {
+    const [token] = await Promise.all([
+      // The keystore cannot decrypt a token that was restored from another phone's backup.
+      tokenStorage.getToken().catch(() => null),
+      usePreferencesStore.persist.rehydrate(),
+      useSelectedTeamStore.persist.rehydrate(),
+    ]);
+    await (token ? offlineCache.restore() : eraseUserData());
+    useSessionStore.setState({ token });
+  }
+
+  function eraseUserData() {
+    useSelectedTeamStore.setState({ teamId: null });
+    resetRosterEdits();
+    return offlineCache.erase();
+  }
+
+  return {
+    /** Reads the token, the stores and the offline cache from the device, once. */
+    restore() {
+      restoration ??= readStoredState();
+      return restoration;
+    },
+
+    /** @param {import('./api/schema').Session} session */
+    async start({ token, user }) {
+      await tokenStorage.setToken(token);
+      queryClient.setQueryData(getQueryKey('user'), user);
+      useSessionStore.setState({ token });
+    },
+
+    async end() {
+      useSessionStore.setState({ token: null });
+      hideToast();
+      await Promise.all([eraseUserData(), tokenStorage.deleteToken()]);
+    },
+  };
+}

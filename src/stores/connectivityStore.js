@@ -1,0 +1,12 @@
+import { create } from 'zustand';
+
+export const useConnectivityStore = create(() => ({
+  /** Whether the phone has a network, as NetInfo reports it. */
+  isConnected: true,
+  /** Whether the server replied to the latest request. */
+  isServerReachable: true,
+}));
+
+export function selectIsOffline({ isConnected, isServerReachable }) {
+  return !isConnected || !isServerReachable;
+}
