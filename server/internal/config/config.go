@@ -8,7 +8,6 @@ import (
 	"strings"
 
 	"github.com/caarlos0/env/v11"
-	"github.com/jackc/pgx/v5/pgxpool"
 
 	"evenrota/internal/billing"
 	"evenrota/internal/mail"
@@ -36,15 +35,6 @@ type Server struct {
 // LoadDatabase reads DATABASE_URL.
 func LoadDatabase() (Database, error) {
 	return env.ParseAs[Database]()
-}
-
-// ParsePoolConfig parses the URL, including pgx's pool_* parameters.
-func (d Database) ParsePoolConfig() (*pgxpool.Config, error) {
-	poolConfig, err := pgxpool.ParseConfig(d.URL)
-	if err != nil {
-		return nil, fmt.Errorf("DATABASE_URL: %w", err)
-	}
-	return poolConfig, nil
 }
 
 // LoadServer reads and checks the settings. Its error names the variables at fault.

@@ -1,0 +1,50 @@
+// Command evenrota is the production server and its operator commands.
+package main
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"io"
+	"os"
+	"os/signal"
+	"syscall"
+
+	"github.com/jackc/pgx/v5/pgxpool"
+
+	"evenrota/internal/config"
+	"evenrota/internal/postgres"
+)
+
+var errUsage = errors.New(`usage:
+  evenrota serve                                    migrate the database and serve the API
+  evenrota grant-pro --team ID --until YYYY-MM-DD   set the last day of a team's Pro plan`)
+
+func main() {
+	ctx, stop := signal.NotifyContext(context.Background(), os.Interrupt, syscall.SIGTERM)
+	err := runCommand(ctx, os.Args[1:], os.Stdout)
+	stop()
+	if err != nil {
+		fmt.Fprintln(os.Stderr, err)
+		os.Exit(1)
+	}
+}
+
+func runCommand(ctx context.Context, arguments []string, output io.Writer) error {
+	switch {
+	case len(arguments) == 1 && arguments[0] == "serve":
+		return serveAPI(ctx, output)
+	case len(arguments) > 0 && arguments[0] == "grant-pro":
+		return grantPro(ctx, arguments[1:], output)
+	default:
+		return errUsage
+	}
+}
+
+func openPool(ctx context.Context, database config.Database) (*pgxpool.Pool, error) {
+	poolConfig, err := pgxpool.ParseConfig(database.URL)
+	if err != nil {
+		return nil, fmt.Errorf("DATABASE_URL: %w", err)
+	}
+	return postgres.OpenPool(ctx, poolConfig)
+}
