@@ -38,10 +38,11 @@ func serveAPI(ctx context.Context, logOutput io.Writer) error {
 	}
 	defer pool.Close()
 
+	slog.SetDefault(slog.New(slog.NewJSONHandler(logOutput, nil)))
 	application, err := app.New(app.Dependencies{
 		Pool:            pool,
 		Clock:           clock.System{},
-		Logger:          slog.New(slog.NewJSONHandler(logOutput, nil)),
+		Logger:          slog.Default(),
 		Mailer:          mailer,
 		PushSender:      notification.NewDatabasePushSender(pool, clock.System{}),
 		ReceiptVerifier: receiptVerifier,

@@ -27,11 +27,11 @@ func NewPushSender(next notification.PushSender) *PushSender {
 }
 
 // Send implements notification.PushSender.
-func (s *PushSender) Send(ctx context.Context, messages ...notification.Message) error {
+func (s *PushSender) Send(ctx context.Context, messages []notification.Message) error {
 	if err := s.recordMessages(messages); err != nil {
 		return err
 	}
-	return s.PushSender.Send(ctx, messages...)
+	return s.PushSender.Send(ctx, messages)
 }
 
 // SetFailing makes Send fail for one team's messages, or succeed again.
@@ -46,7 +46,7 @@ func (s *PushSender) ListMessages(userID uuid.UUID) []notification.Message {
 	s.mutex.Lock()
 	defer s.mutex.Unlock()
 	return slices.DeleteFunc(slices.Clone(s.messages), func(message notification.Message) bool {
-		return !slices.Contains(message.UserIDs, userID)
+		return message.UserID != userID
 	})
 }
 

@@ -28,5 +28,8 @@ func (v *ReceiptVerifier) Verify(_ context.Context, receipt model.Receipt) (bill
 		return billing.Subscription{}, apperror.New(model.ErrorCodeInvalidReceipt, "token does not start with %q", receiptPrefix)
 	}
 	expiresAt, _ := v.expiryTimesByToken.LoadOrStore(receipt.Token, v.Clock.Now().AddDate(0, 1, 0))
-	return billing.Subscription{ID: receipt.Token, ExpiresAt: expiresAt.(time.Time)}, nil
+	return billing.Subscription{Store: receipt.Store, ID: receipt.Token, ExpiresAt: expiresAt.(time.Time)}, nil
 }
+
+// Acknowledge implements billing.ReceiptVerifier. A fake subscription needs no acknowledgment.
+func (*ReceiptVerifier) Acknowledge(context.Context, billing.Subscription) error { return nil }

@@ -113,7 +113,7 @@ func (a *Application) Close() error {
 func newServices(dependencies Dependencies) httpapi.Services {
 	pool, clock := dependencies.Pool, dependencies.Clock
 	teams := team.NewService(pool, clock, dependencies.RateLimits.FailedJoinsPerHour)
-	notifications := notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer, dependencies.Logger)
+	notifications := notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer)
 	return httpapi.Services{
 		Auth: auth.NewService(pool, clock, dependencies.Mailer, auth.Config{
 			JWTSecret:    dependencies.JWTSecret,
@@ -125,7 +125,7 @@ func newServices(dependencies Dependencies) httpapi.Services {
 		Rosters:       roster.NewService(pool, teams, notifications),
 		Memberships:   membership.NewService(pool, teams),
 		Notifications: notifications,
-		Availability:  availability.NewService(pool, teams, notifications),
+		Availability:  availability.NewService(pool, teams, dependencies.PushSender),
 		Billing:       billing.NewService(pool, clock, teams, dependencies.ReceiptVerifier),
 		Calendars:     calendar.NewService(pool, clock, teams, dependencies.PublicURL),
 		ShiftRequests: shiftrequest.NewService(pool, teams, notifications),

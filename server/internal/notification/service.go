@@ -1,9 +1,9 @@
-// Package notification delivers messages to users.
 package notification
 
 import (
 	"context"
-	"log/slog"
+	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5/pgxpool"
@@ -11,70 +11,72 @@ import (
 	"evenrota/internal/clock"
 	"evenrota/internal/mail"
 	"evenrota/internal/model"
+	"evenrota/internal/postgres"
 )
 
-// Service implements the package's operations.
+const (
+	listLimit       = 100
+	retentionPeriod = 90 * 24 * time.Hour
+
+	// isVisible is the condition under which a user may read the notification n. A leave request is
+	// hidden from someone who has since lost the manager role.
+	isVisible = `EXISTS (
+		SELECT FROM memberships m
+		WHERE m.user_id = n.user_id AND m.team_id = n.team_id AND m.active
+			AND (n.kind <> 'leave_requested' OR m.role = 'manager'))`
+)
+
+// Service gives users access to their notifications, and runs the jobs on them.
 type Service struct {
 	pool       *pgxpool.Pool
 	clock      clock.Clock
 	pushSender PushSender
 	mailer     mail.Mailer
-	logger     *slog.Logger
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, pushSender PushSender, mailer mail.Mailer, logger *slog.Logger) *Service {
-	return &Service{pool: pool, clock: clock, pushSender: pushSender, mailer: mailer, logger: logger}
+func NewService(pool *pgxpool.Pool, clock clock.Clock, pushSender PushSender, mailer mail.Mailer) *Service {
+	return &Service{pool: pool, clock: clock, pushSender: pushSender, mailer: mailer}
 }
 
-// Message is one text for one or more users.
-type Message struct {
-	UserIDs []uuid.UUID
-	Title   string
-	Body    string
-	TeamID  uuid.UUID
-	Kind    model.NotificationKind
-	// MembershipID is the member whom a leave request is about.
-	MembershipID *uuid.UUID
+// RegisterPushToken assigns a device token to the caller's session.
+func (s *Service) RegisterPushToken(ctx context.Context, sessionID uuid.UUID, token string) error {
+	return s.pushSender.Register(ctx, sessionID, token)
 }
 
-// PushSender delivers messages to users' devices.
-type PushSender interface {
-	// Register ties a device token to a session, taking it from any other.
-	Register(ctx context.Context, sessionID uuid.UUID, token string) error
-	Send(ctx context.Context, messages ...Message) error
+// List returns the user's latest notifications from the teams that they are in, newest first.
+func (s *Service) List(ctx context.Context, userID uuid.UUID) ([]model.Notification, error) {
+	return postgres.QueryAll[model.Notification](ctx, s.pool, `
+		SELECT n.id, n.team_id, t.name AS team_name, n.kind, n.title, n.body,
+			n.subject_membership_id AS membership_id, n.created_at, n.read_at
+		FROM notifications n JOIN teams t ON t.id = n.team_id
+		WHERE n.user_id = $1 AND `+isVisible+`
+		ORDER BY n.created_at DESC, n.sequence_number DESC
+		LIMIT $2`, userID, listLimit)
 }
 
-// Notify sends messages after their transaction has committed. It logs a failure and reports whether it succeeded.
-func (s *Service) Notify(ctx context.Context, messages ...Message) bool {
-	err := s.pushSender.Send(context.WithoutCancel(ctx), messages...)
+// MarkRead keeps the first read time of each notification, and ignores ids that are not the user's.
+func (s *Service) MarkRead(ctx context.Context, userID uuid.UUID, notificationIDs []uuid.UUID) error {
+	_, err := s.pool.Exec(ctx,
+		`UPDATE notifications SET read_at = $3, email_due_at = NULL WHERE user_id = $1 AND id = ANY ($2) AND read_at IS NULL`,
+		userID, notificationIDs, s.clock.Now())
+	return err
+}
+
+// DeleteExpired deletes the notifications that are older than the retention period.
+func (s *Service) DeleteExpired(ctx context.Context) error {
+	_, err := s.pool.Exec(ctx,
+		`DELETE FROM notifications WHERE id IN (SELECT id FROM notifications WHERE created_at < $1 FOR UPDATE SKIP LOCKED)`,
+		s.clock.Now().Add(-retentionPeriod))
+	return err
+}
+
+// DeleteAboutUser deletes the notifications that told managers about the user's leave.
+func DeleteAboutUser(ctx context.Context, db postgres.Querier, userID uuid.UUID) error {
+	_, err := db.Exec(ctx,
+		`DELETE FROM notifications WHERE subject_membership_id IN (SELECT id FROM memberships WHERE user_id = $1)`, userID)
 	if err != nil {
-		s.logger.ErrorContext(ctx, "push failed", "error", err)
+		return fmt.Errorf("delete notifications about user: %w", err)
 	}
-	return err == nil
-}
-
-// EmailUnread e-mails the notifications that have stayed unread.
-func (s *Service) EmailUnread(ctx context.Context) error { return nil }
-
-// DeleteExpired deletes old notifications.
-func (s *Service) DeleteExpired(ctx context.Context) error { return nil }
-
-// DatabasePushSender is the production PushSender.
-type DatabasePushSender struct {
-	pool  *pgxpool.Pool
-	clock clock.Clock
-}
-
-// NewDatabasePushSender returns a DatabasePushSender.
-func NewDatabasePushSender(pool *pgxpool.Pool, clock clock.Clock) *DatabasePushSender {
-	return &DatabasePushSender{pool: pool, clock: clock}
-}
-
-// Register implements PushSender.
-func (s *DatabasePushSender) Register(ctx context.Context, sessionID uuid.UUID, token string) error {
 	return nil
 }
-
-// Send implements PushSender.
-func (s *DatabasePushSender) Send(ctx context.Context, messages ...Message) error { return nil }

@@ -1,0 +1,161 @@
+package availability
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"evenrota/internal/apperror"
+	"evenrota/internal/model"
+	"evenrota/internal/notification"
+	"evenrota/internal/postgres"
+	"evenrota/internal/team"
+)
+
+const (
+	maximumLeaveDays = 400
+
+	selectLeave = `SELECT id, membership_id, start_date, end_date, type, status FROM leave_entries` + whereReachable
+)
+
+// ListLeave returns the leave that the caller may see, by start date.
+func (s *Service) ListLeave(ctx context.Context, userID, teamID uuid.UUID) ([]model.Leave, error) {
+	access, err := s.teams.Authorize(ctx, userID, teamID, team.AnyMember)
+	if err != nil {
+		return nil, err
+	}
+	return postgres.QueryAll[model.Leave](ctx, s.pool, selectLeave+` ORDER BY start_date, id`,
+		teamID, access.IsManager(), access.MembershipID)
+}
+
+// CreateLeave records a manager's entry or a staff member's request. A repeat with the same id updates
+// the entry, except that staff get a decided entry back unchanged.
+func (s *Service) CreateLeave(ctx context.Context, userID, teamID uuid.UUID, creation model.LeaveCreation) (model.Leave, error) {
+	return s.writeLeave(ctx, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) (leaveChange, error) {
+		leave, err := buildLeave(access, creation)
+		if err != nil {
+			return leaveChange{}, err
+		}
+		if err := checkOwner(ctx, tx, access, leave.MembershipID); err != nil {
+			return leaveChange{}, err
+		}
+		previous, err := getLeave(ctx, tx, access, leave.ID)
+		if apperror.HasCode(err, model.ErrorCodeNotFound) {
+			return leaveChange{after: leave}, nil
+		}
+		if !isEditable(previous, access) {
+			leave = previous
+		}
+		return leaveChange{before: previous, after: leave}, err
+	})
+}
+
+// UpdateLeave changes the fields that are present. Approval leaves the member's shifts in place, where
+// they block publishing until a manager clears them.
+func (s *Service) UpdateLeave(ctx context.Context, userID, teamID, leaveID uuid.UUID, update model.LeaveUpdate) (model.Leave, error) {
+	return s.writeLeave(ctx, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (leaveChange, error) {
+		previous, err := getLeave(ctx, tx, access, leaveID)
+		leave := previous
+		leave.StartDate = model.GetOrDefault(update.StartDate, leave.StartDate)
+		leave.EndDate = model.GetOrDefault(update.EndDate, leave.EndDate)
+		leave.Type = model.GetOrDefault(update.Type, leave.Type)
+		leave.Status = model.GetOrDefault(update.Status, leave.Status)
+		return leaveChange{before: previous, after: leave}, err
+	})
+}
+
+// DeleteLeave deletes an entry. Staff can only withdraw a request that has not been decided.
+func (s *Service) DeleteLeave(ctx context.Context, userID, teamID, leaveID uuid.UUID) error {
+	return team.ExecLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) error {
+		leave, err := getLeave(ctx, tx, access, leaveID)
+		if err != nil {
+			return err
+		}
+		if !isEditable(leave, access) {
+			return apperror.New(model.ErrorCodeForbidden, "deleting leave with status %s requires the manager role", leave.Status)
+		}
+		_, err = tx.Exec(ctx, `DELETE FROM leave_entries WHERE id = $1`, leaveID)
+		return err
+	})
+}
+
+// leaveChange is a write to one entry. before is the zero value for a new entry.
+type leaveChange struct {
+	before model.Leave
+	after  model.Leave
+}
+
+// writeLeave stores the change that prepareChange returns under the team's lock, and sends its
+// messages after the commit.
+func (s *Service) writeLeave(
+	ctx context.Context, userID, teamID uuid.UUID, permission team.Permission,
+	prepareChange func(tx pgx.Tx, access team.Access) (leaveChange, error),
+) (model.Leave, error) {
+	var change leaveChange
+	var messages []notification.Message
+	err := team.ExecLocked(ctx, s.teams, userID, teamID, permission, func(tx pgx.Tx, access team.Access) (err error) {
+		if change, err = prepareChange(tx, access); err != nil {
+			return err
+		}
+		if err := saveLeave(ctx, tx, teamID, change.after); err != nil {
+			return err
+		}
+		messages, err = composeLeaveMessages(ctx, tx, access, change)
+		return err
+	})
+	if err != nil {
+		return model.Leave{}, err
+	}
+	notification.Deliver(ctx, s.pushSender, messages)
+	return change.after, nil
+}
+
+func buildLeave(access team.Access, creation model.LeaveCreation) (model.Leave, error) {
+	defaultStatus := model.LeaveStatusRequested
+	if access.IsManager() {
+		defaultStatus = model.LeaveStatusApproved
+	}
+	leave := model.Leave{
+		ID:           model.GetOrDefault(creation.ID, uuid.New()),
+		MembershipID: creation.MembershipID,
+		StartDate:    creation.StartDate,
+		EndDate:      creation.EndDate,
+		Type:         creation.Type,
+		Status:       model.GetOrDefault(creation.Status, defaultStatus),
+	}
+	if !isEditable(leave, access) {
+		return model.Leave{}, apperror.New(model.ErrorCodeForbidden, "status %s requires the manager role", leave.Status)
+	}
+	return leave, nil
+}
+
+func isEditable(leave model.Leave, access team.Access) bool {
+	return access.IsManager() || leave.Status == model.LeaveStatusRequested
+}
+
+func getLeave(ctx context.Context, tx pgx.Tx, access team.Access, leaveID uuid.UUID) (model.Leave, error) {
+	leave, err := postgres.QueryOne[model.Leave](ctx, tx, selectLeave+` AND id = $4`,
+		access.TeamID, access.IsManager(), access.MembershipID, leaveID)
+	return leave, postgres.MapNoRows(err, apperror.NewNotFound("leave"))
+}
+
+// saveLeave checks the dates, then inserts or updates the entry. It returns id_conflict if the id belongs
+// to another member.
+func saveLeave(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, leave model.Leave) error {
+	if leave.EndDate.Before(leave.StartDate) {
+		return apperror.NewInvalidField("endDate", "not_before", "startDate")
+	}
+	if dayCount := leave.EndDate.DaysSince(leave.StartDate) + 1; dayCount > maximumLeaveDays {
+		return apperror.NewLimitExceeded(model.ExceededLimitNameLeaveDays, maximumLeaveDays)
+	}
+	_, err := postgres.QueryValue[uuid.UUID](ctx, tx, `
+		INSERT INTO leave_entries (id, team_id, membership_id, start_date, end_date, type, status)
+		VALUES ($1, $2, $3, $4, $5, $6, $7)
+		ON CONFLICT (id) DO UPDATE
+		SET start_date = excluded.start_date, end_date = excluded.end_date, type = excluded.type, status = excluded.status
+		WHERE leave_entries.membership_id = excluded.membership_id
+		RETURNING id`,
+		leave.ID, teamID, leave.MembershipID, leave.StartDate, leave.EndDate, leave.Type, leave.Status)
+	return postgres.MapNoRows(err, apperror.NewIDConflict())
+}

@@ -1,0 +1,102 @@
+package availability
+
+import (
+	"context"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"evenrota/internal/apperror"
+	"evenrota/internal/model"
+	"evenrota/internal/postgres"
+	"evenrota/internal/team"
+)
+
+const (
+	maximumRangesPerMember = 50
+
+	selectRanges = `SELECT id, membership_id, weekday, from_time AS "from", to_time AS "to", kind
+		FROM availability_ranges` + whereReachable
+)
+
+// ListRanges returns the weekly ranges that the caller may see, by weekday and time.
+func (s *Service) ListRanges(ctx context.Context, userID, teamID uuid.UUID) ([]model.Availability, error) {
+	access, err := s.teams.Authorize(ctx, userID, teamID, team.AnyMember)
+	if err != nil {
+		return nil, err
+	}
+	return postgres.QueryAll[model.Availability](ctx, s.pool, selectRanges+` ORDER BY weekday, from_time, id`,
+		teamID, access.IsManager(), access.MembershipID)
+}
+
+// CreateRange adds a weekly range. A repeat with the same id updates it, so that a form which was edited
+// after a lost reply saves what it shows.
+func (s *Service) CreateRange(ctx context.Context, userID, teamID uuid.UUID, creation model.AvailabilityCreation) (model.Availability, error) {
+	weeklyRange := model.Availability{
+		ID:           model.GetOrDefault(creation.ID, uuid.New()),
+		MembershipID: creation.MembershipID,
+		Weekday:      creation.Weekday,
+		From:         creation.From,
+		To:           creation.To,
+		Kind:         creation.Kind,
+	}
+	return weeklyRange, team.ExecLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) error {
+		if err := checkOwner(ctx, tx, access, weeklyRange.MembershipID); err != nil {
+			return err
+		}
+		if err := saveRange(ctx, tx, teamID, weeklyRange); err != nil {
+			return err
+		}
+		return checkRangeLimit(ctx, tx, weeklyRange.MembershipID)
+	})
+}
+
+// UpdateRange changes the fields that are present.
+func (s *Service) UpdateRange(ctx context.Context, userID, teamID, rangeID uuid.UUID, update model.AvailabilityUpdate) (model.Availability, error) {
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) (model.Availability, error) {
+		weeklyRange, err := getRange(ctx, tx, access, rangeID)
+		if err != nil {
+			return model.Availability{}, err
+		}
+		weeklyRange.Weekday = model.GetOrDefault(update.Weekday, weeklyRange.Weekday)
+		weeklyRange.From = model.GetOrDefault(update.From, weeklyRange.From)
+		weeklyRange.To = model.GetOrDefault(update.To, weeklyRange.To)
+		weeklyRange.Kind = model.GetOrDefault(update.Kind, weeklyRange.Kind)
+		return weeklyRange, saveRange(ctx, tx, teamID, weeklyRange)
+	})
+}
+
+// DeleteRange deletes a weekly range.
+func (s *Service) DeleteRange(ctx context.Context, userID, teamID, rangeID uuid.UUID) error {
+	return team.ExecLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) error {
+		if _, err := getRange(ctx, tx, access, rangeID); err != nil {
+			return err
+		}
+		_, err := tx.Exec(ctx, `DELETE FROM availability_ranges WHERE id = $1`, rangeID)
+		return err
+	})
+}
+
+func getRange(ctx context.Context, tx pgx.Tx, access team.Access, rangeID uuid.UUID) (model.Availability, error) {
+	weeklyRange, err := postgres.QueryOne[model.Availability](ctx, tx, selectRanges+` AND id = $4`,
+		access.TeamID, access.IsManager(), access.MembershipID, rangeID)
+	return weeklyRange, postgres.MapNoRows(err, apperror.NewNotFound("availability range"))
+}
+
+// saveRange inserts or updates a range. It returns id_conflict if the id belongs to another member.
+func saveRange(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, weeklyRange model.Availability) error {
+	_, err := postgres.QueryValue[uuid.UUID](ctx, tx, `
+		INSERT INTO availability_ranges (id, team_id, membership_id, weekday, from_time, to_time, kind)
+		VALUES ($1, $2, $3, $4, $5, $6, $7)
+		ON CONFLICT (id) DO UPDATE
+		SET weekday = excluded.weekday, from_time = excluded.from_time, to_time = excluded.to_time, kind = excluded.kind
+		WHERE availability_ranges.membership_id = excluded.membership_id
+		RETURNING id`,
+		weeklyRange.ID, teamID, weeklyRange.MembershipID, weeklyRange.Weekday, weeklyRange.From, weeklyRange.To, weeklyRange.Kind)
+	return postgres.MapNoRows(err, apperror.NewIDConflict())
+}
+
+func checkRangeLimit(ctx context.Context, tx pgx.Tx, membershipID uuid.UUID) error {
+	return team.CheckLimit(ctx, tx, model.ExceededLimitNameAvailabilityRanges, maximumRangesPerMember,
+		`SELECT count(*) FROM availability_ranges WHERE membership_id = $1`, membershipID)
+}

@@ -1,0 +1,1 @@
+DROP TABLE leave_entries, availability_ranges;
