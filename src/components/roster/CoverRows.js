@@ -1,0 +1,142 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { summariseCover } from '../../scheduling/weekGrid';
+import { formatLongDate } from '../../utils/formatDates';
+import { Icon, ToneText, Touchable } from '../common';
+import { DayColumn } from './DayColumn';
+import { GRID_TEXT_PROPS, gridStyles } from './gridLayout';
+
+const MAXIMUM_UNCOLLAPSED_ROWS = 3;
+const ROW_HEIGHT = 24;
+
+function CoverCell({ name, cover, onPress }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { date, assignedCount, requiredCount, openCount } = cover;
+  const hasGap = openCount > 0;
+  const label = t(requiredCount > 0 ? 'roster.cover.cellLabel' : 'roster.cover.assignedLabel', {
+    name,
+    date: formatLongDate(date),
+    assignedCount,
+    requiredCount,
+  });
+
+  return (
+    <DayColumn date={date} label={label} onPress={onPress}>
+      <View style={[styles.count, hasGap && { backgroundColor: colors.errorContainer }]}>
+        <ToneText
+          {...GRID_TEXT_PROPS}
+          adjustsFontSizeToFit
+          variant="labelSmall"
+          tone={hasGap ? 'error' : 'muted'}
+          style={hasGap ? styles.gapText : styles.text}
+        >
+          {requiredCount > 0 ? `${assignedCount}/${requiredCount}` : assignedCount}
+        </ToneText>
+      </View>
+    </DayColumn>
+  );
+}
+
+function ShiftCoverRow({ shiftType, cells, onGapPress }) {
+  return (
+    <View style={[gridStyles.row, styles.row]}>
+      <View aria-hidden style={gridStyles.nameColumn}>
+        <ToneText {...GRID_TEXT_PROPS} variant="labelSmall" style={styles.text}>
+          {shiftType.name}
+        </ToneText>
+      </View>
+      {cells.map((cover) => (
+        <CoverCell
+          key={cover.date}
+          name={shiftType.name}
+          cover={cover}
+          onPress={onGapPress && cover.openCount > 0 ? () => onGapPress(cover) : undefined}
+        />
+      ))}
+    </View>
+  );
+}
+
+function SummaryRow({ rows, isExpanded, onToggle }) {
+  const { t } = useTranslation();
+  return (
+    <View style={[gridStyles.row, styles.summaryRow]}>
+      <Touchable
+        aria-label={t('roster.cover.byShift')}
+        aria-expanded={isExpanded}
+        onPress={onToggle}
+        style={[gridStyles.nameColumn, styles.toggle]}
+      >
+        <ToneText {...GRID_TEXT_PROPS} variant="labelMedium" tone="primary">
+          {t('roster.cover.title')}
+        </ToneText>
+        <Icon
+          name={isExpanded ? 'chevron-down' : 'chevron-up'}
+          size={SIZES.iconSmall}
+          tone="primary"
+        />
+      </Touchable>
+      {summariseCover(rows).map((cover) => (
+        <CoverCell
+          key={cover.date}
+          name={t('roster.cover.allShifts')}
+          cover={cover}
+          onPress={onToggle}
+        />
+      ))}
+    </View>
+  );
+}
+
+/** Assigned against required, under the grid. `rows` comes from `buildCoverRows`. */
+export function CoverRows({ rows, onGapPress }) {
+  const { colors } = useTheme();
+  const [isExpanded, setIsExpanded] = useState(false);
+  const isCollapsible = rows.length > MAXIMUM_UNCOLLAPSED_ROWS;
+  if (rows.length === 0) return null;
+
+  return (
+    <View style={[styles.container, { borderColor: colors.outlineVariant }]}>
+      {isCollapsible && (
+        <SummaryRow
+          rows={rows}
+          isExpanded={isExpanded}
+          onToggle={() => setIsExpanded(!isExpanded)}
+        />
+      )}
+      {(!isCollapsible || isExpanded) && (
+        <ScrollView alwaysBounceVertical={false}>
+          {rows.map((row) => (
+            <ShiftCoverRow key={row.shiftType.id} {...row} onGapPress={onGapPress} />
+          ))}
+        </ScrollView>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { maxHeight: '45%', borderTopWidth: 1 },
+  row: { height: ROW_HEIGHT },
+  summaryRow: { height: SIZES.touchTarget },
+  toggle: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: SPACING.xxs,
+  },
+  count: {
+    minWidth: '72%',
+    maxWidth: '100%',
+    alignItems: 'center',
+    borderRadius: RADIUS.sm,
+    paddingVertical: 1,
+  },
+  text: { fontWeight: '400' },
+  gapText: { fontWeight: '700' },
+});

@@ -1,0 +1,55 @@
+import { StyleSheet, Text, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { RADIUS, SIZES } from '../../constants/theme';
+import { i18n } from '../../i18n';
+import { getWeekday, parseDate } from '../../scheduling/dates';
+import { formatLongDate, formatShortWeekday } from '../../utils/formatDates';
+import { CornerBadge } from './CornerBadge';
+import { GRID_TEXT_PROPS } from './gridLayout';
+
+/** What a screen reader says for a `DayLabel`. */
+export function describeDay({ date, isToday, hasNote }) {
+  return [
+    formatLongDate(date),
+    isToday && i18n.t('roster.grid.today'),
+    hasNote && i18n.t('roster.grid.hasNote'),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** A weekday above its day of the month. */
+export function DayLabel({ date, isToday, hasNote, isHighlighted = isToday }) {
+  const { colors, fonts } = useTheme();
+  const emphasis = (isHighlighted && colors.onPrimary) || (isToday && colors.primary);
+  return (
+    <View style={[styles.label, isHighlighted && { backgroundColor: colors.primary }]}>
+      <Text
+        {...GRID_TEXT_PROPS}
+        style={[fonts.labelSmall, { color: emphasis || colors.onSurfaceVariant }]}
+      >
+        {formatShortWeekday(getWeekday(date))}
+      </Text>
+      <Text
+        {...GRID_TEXT_PROPS}
+        style={[fonts.labelLarge, styles.day, { color: emphasis || colors.onSurface }]}
+      >
+        {parseDate(date).getDate()}
+      </Text>
+      {hasNote && <CornerBadge icon="text" tone="primary" />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: {
+    width: SIZES.chip,
+    maxWidth: '100%',
+    height: SIZES.chip,
+    borderRadius: RADIUS.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  day: { fontWeight: '700', lineHeight: 18 },
+});

@@ -1,0 +1,72 @@
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { RADIUS, SIZES } from '../../constants/theme';
+import { i18n } from '../../i18n';
+import { isBlocking } from '../../scheduling/conflicts';
+import { formatLongDate } from '../../utils/formatDates';
+import { Icon, ShiftChip } from '../common';
+import { CornerBadge } from './CornerBadge';
+import { DayColumn } from './DayColumn';
+import { LeaveTile } from './LeaveTile';
+
+function describeContent({ shiftType, leaveType }) {
+  if (shiftType) return shiftType.name;
+  return i18n.t(leaveType ? `roster.grid.leave.${leaveType}` : 'roster.grid.noShift');
+}
+
+/** "Elena, Friday 12 March, Evening, rest warning" */
+function describeCell(cell, memberName) {
+  const conflictCodes = new Set(cell.conflicts.map((conflict) => conflict.code));
+  return [
+    memberName,
+    formatLongDate(cell.date),
+    describeContent(cell),
+    cell.isProposed && i18n.t('roster.grid.proposed'),
+    cell.hasLeaveRequest && i18n.t('roster.grid.leaveRequested'),
+    ...[...conflictCodes].map((code) => i18n.t(`roster.grid.conflicts.${code}`)),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+export function GridCell({ cell, memberName, shiftLabel, onPress }) {
+  const { colors } = useTheme();
+  const { date, shiftType, leaveType, hasLeaveRequest, conflicts, isProposed } = cell;
+  const isBlocked = conflicts.some(isBlocking);
+
+  return (
+    <DayColumn
+      date={date}
+      label={describeCell(cell, memberName)}
+      onPress={onPress && (() => onPress(cell))}
+    >
+      <View style={styles.content}>
+        {shiftType && <ShiftChip shiftType={shiftType} label={shiftLabel} dashed={isProposed} />}
+        {!shiftType && leaveType && <LeaveTile leaveType={leaveType} />}
+        {hasLeaveRequest && !leaveType && (
+          <View style={[styles.outline, { borderColor: colors.outline }]}>
+            {!shiftType && <Icon name="timer-sand" size={SIZES.iconSmall} />}
+          </View>
+        )}
+        {isBlocked && <View style={[styles.outline, { borderColor: colors.error }]} />}
+        {isBlocked && <CornerBadge icon="close-thick" tone="error" />}
+        {!isBlocked && conflicts.length > 0 && (
+          <CornerBadge icon="exclamation-thick" tone="warning" />
+        )}
+      </View>
+    </DayColumn>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { width: SIZES.chip, maxWidth: '100%', height: SIZES.chip },
+  outline: {
+    position: 'absolute',
+    inset: 0,
+    borderRadius: RADIUS.sm,
+    borderWidth: 1.5,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

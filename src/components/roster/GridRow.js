@@ -1,0 +1,72 @@
+import { minutesInHour } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { formatMinutesAsHours, formatNumber } from '../../utils/formatHours';
+import { ToneText, Touchable } from '../common';
+import { GridCell } from './GridCell';
+import { GRID_ROW_HEIGHT, GRID_TEXT_PROPS, gridStyles } from './gridLayout';
+import { memoByValue } from './memoByValue';
+
+function describeHours(t, { member, assignedMinutes }) {
+  if (!member.active) return t('roster.grid.removed');
+  if (member.weeklyHoursTarget === 0) return formatMinutesAsHours(assignedMinutes);
+  return t('roster.grid.hoursOfTarget', {
+    hours: formatNumber(assignedMinutes / minutesInHour),
+    target: formatNumber(member.weeklyHoursTarget),
+  });
+}
+
+/** A member's week. `row` comes from `buildGridRow`. */
+export const GridRow = memoByValue(function GridRow({
+  row,
+  name,
+  shiftLabels,
+  isOwnRow,
+  onCellPress,
+  onMemberPress,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const hoursText = describeHours(t, row);
+  const NameContainer = onMemberPress ? Touchable : View;
+
+  return (
+    <View style={[gridStyles.row, styles.row, { borderColor: colors.outlineVariant }]}>
+      <NameContainer
+        accessible
+        aria-label={`${row.member.displayName}, ${hoursText}`}
+        onPress={onMemberPress && (() => onMemberPress(row.member))}
+        style={[gridStyles.nameColumn, isOwnRow && { backgroundColor: colors.primaryContainer }]}
+      >
+        <ToneText {...GRID_TEXT_PROPS} tone={isOwnRow ? 'primary' : 'neutral'} style={styles.name}>
+          {name}
+        </ToneText>
+        <ToneText
+          {...GRID_TEXT_PROPS}
+          adjustsFontSizeToFit
+          variant="labelSmall"
+          style={styles.hours}
+        >
+          {hoursText}
+        </ToneText>
+      </NameContainer>
+      {row.cells.map((cell, dayIndex) => (
+        <GridCell
+          key={dayIndex}
+          cell={cell}
+          memberName={name}
+          shiftLabel={shiftLabels.get(cell.shiftType?.id)}
+          onPress={onCellPress}
+        />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { height: GRID_ROW_HEIGHT, borderBottomWidth: 1 },
+  name: { fontWeight: '500' },
+  hours: { fontWeight: '400' },
+});

@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { SIZES, SPACING } from '../../constants/theme';
+import { formatDateRange } from '../../utils/formatDates';
+import { Icon, IconButton, ToneText, Touchable } from '../common';
+
+const MENU_ICON_SIZE = 20;
+
+/** Names the week on screen and steps through weeks. `week` is the result of `useRosterWeek`. */
+export function PeriodSwitcher({ week, onLabelPress }) {
+  const { t } = useTranslation();
+  const { roster, weekIndex, dates, selectPreviousWeek, selectNextWeek } = week;
+  const range = formatDateRange(dates[0], dates.at(-1));
+  const position = t('roster.period.position', { number: weekIndex + 1, weeks: roster.weeks });
+  const LabelContainer = onLabelPress ? Touchable : View;
+
+  return (
+    <View style={styles.switcher}>
+      <IconButton
+        icon="chevron-left"
+        label={t('roster.period.previous')}
+        disabled={!selectPreviousWeek}
+        onPress={selectPreviousWeek}
+      />
+      <LabelContainer
+        aria-label={onLabelPress && t('roster.period.chooseRoster', { range, position })}
+        onPress={onLabelPress}
+        style={styles.label}
+      >
+        <View style={[styles.range, onLabelPress && styles.rangeWithIcon]}>
+          <Text
+            variant="titleMedium"
+            numberOfLines={1}
+            adjustsFontSizeToFit
+            style={styles.rangeText}
+          >
+            {range}
+          </Text>
+          {onLabelPress && <Icon name="menu-down" size={MENU_ICON_SIZE} tone="neutral" />}
+        </View>
+        <ToneText numberOfLines={1}>{position}</ToneText>
+      </LabelContainer>
+      <IconButton
+        icon="chevron-right"
+        label={t('roster.period.next')}
+        disabled={!selectNextWeek}
+        onPress={selectNextWeek}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  switcher: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: SPACING.xs },
+  label: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
+  range: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%' },
+  rangeWithIcon: { gap: SPACING.xxs, paddingLeft: SPACING.sm },
+  rangeText: { flexShrink: 1 },
+});

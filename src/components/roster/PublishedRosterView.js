@@ -1,0 +1,48 @@
+import { useMemo, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useSelectedTeam } from '../../hooks/useSelectedTeam';
+import { createSnapshotContext } from '../../scheduling/publishedShifts';
+import { DayView } from './DayView';
+import { PeriodSwitcher } from './PeriodSwitcher';
+import { RosterGrid } from './RosterGrid';
+import { ViewSwitch } from './ViewSwitch';
+
+/** A read-only roster by week or by day. `week` is `useRosterWeek` over publications' snapshots. */
+export function PublishedRosterView({ week, refreshControl }) {
+  const ownMembershipId = useSelectedTeam()?.membershipId;
+  const [view, setView] = useState('week');
+  const snapshot = week.roster;
+  const context = useMemo(() => createSnapshotContext({ snapshot }), [snapshot]);
+  const sharedProps = { context, ownMembershipId, refreshControl };
+
+  function handleDayPress(date) {
+    week.selectDate(date);
+    setView('day');
+  }
+
+  return (
+    <>
+      <View style={styles.controls}>
+        <ViewSwitch view={view} onViewChange={setView} style={styles.viewSwitch} />
+        <PeriodSwitcher week={week} />
+      </View>
+      {view === 'week' ? (
+        <RosterGrid
+          {...sharedProps}
+          dates={week.dates}
+          showsCover={false}
+          onDayPress={handleDayPress}
+        />
+      ) : (
+        <DayView {...sharedProps} week={week} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: SPACING.xs, paddingBottom: SPACING.xs },
+  viewSwitch: { marginHorizontal: SPACING.lg },
+});

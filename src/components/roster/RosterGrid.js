@@ -1,0 +1,84 @@
+import { useMemo } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { getCellKey } from '../../scheduling/assignmentChanges';
+import { getShiftLabels, getShortNames } from '../../scheduling/labels';
+import { buildCoverRows, buildGridRow, listGridMembers } from '../../scheduling/weekGrid';
+import { CoverRows } from './CoverRows';
+import { GridHeader } from './GridHeader';
+import { GRID_ROW_HEIGHT } from './gridLayout';
+import { GridRow } from './GridRow';
+
+function getRowLayout(_members, index) {
+  return { length: GRID_ROW_HEIGHT, offset: GRID_ROW_HEIGHT * index, index };
+}
+
+/**
+ * One week of a roster, filling its parent. A part whose handler is absent is read-only.
+ *
+ * @param {object} props
+ * @param {import('../../scheduling/rosterContext').RosterContext} props.context
+ * @param {string[]} props.dates
+ * @param {object[]} [props.proposedAssignments] Assignments of `context` to draw as not yet saved.
+ * @param {string} [props.ownMembershipId] The row to highlight.
+ * @param {(cell: {membershipId: string, date: string}) => void} [props.onCellPress]
+ * @param {(cover: {date: string, shiftTypeId: string}) => void} [props.onGapPress]
+ */
+export function RosterGrid({
+  context,
+  dates,
+  proposedAssignments,
+  ownMembershipId,
+  showsCover = true,
+  refreshControl,
+  onCellPress,
+  onMemberPress,
+  onDayPress,
+  onGapPress,
+}) {
+  const { colors } = useTheme();
+  const members = listGridMembers(context, dates);
+  const names = getShortNames(members);
+  const shiftLabels = useMemo(() => getShiftLabels(context.shiftTypes), [context.shiftTypes]);
+  const proposedCells = useMemo(
+    () => new Set(proposedAssignments?.map(getCellKey)),
+    [proposedAssignments],
+  );
+  const handleCellPress = useStableCallback(onCellPress);
+  const handleMemberPress = useStableCallback(onMemberPress);
+  const handleDayPress = useStableCallback(onDayPress);
+
+  // Rows are built here, so that an edit costs nothing for members who are far off screen.
+  const renderRow = ({ item: member }) => (
+    <GridRow
+      row={buildGridRow(context, member.id, dates, proposedCells)}
+      name={names.get(member.id)}
+      shiftLabels={shiftLabels}
+      isOwnRow={member.id === ownMembershipId}
+      onCellPress={handleCellPress}
+      onMemberPress={handleMemberPress}
+    />
+  );
+
+  return (
+    <View style={[styles.fill, { backgroundColor: colors.surface }]}>
+      <GridHeader dates={dates} dayNotes={context.roster.dayNotes} onDayPress={handleDayPress} />
+      <FlatList
+        data={members}
+        renderItem={renderRow}
+        getItemLayout={getRowLayout}
+        initialNumToRender={14}
+        windowSize={7}
+        refreshControl={refreshControl}
+        style={styles.fill}
+      />
+      {showsCover && <CoverRows rows={buildCoverRows(context, dates)} onGapPress={onGapPress} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});

@@ -1,0 +1,29 @@
+import { StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '../../constants/theme';
+import { DAYS_PER_WEEK } from '../../scheduling/dates';
+import { Skeleton, SkeletonBlock } from '../common';
+
+const ROW_COUNT = 7;
+
+export function RosterSkeleton() {
+  return (
+    <Skeleton style={styles.skeleton}>
+      {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
+        <View key={rowIndex} style={styles.row}>
+          <SkeletonBlock width="13%" style={styles.name} />
+          {Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => (
+            <SkeletonBlock key={dayIndex} height={SIZES.chip} style={styles.cell} />
+          ))}
+        </View>
+      ))}
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  name: { marginRight: SPACING.sm },
+  cell: { flex: 1 },
+});

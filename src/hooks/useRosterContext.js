@@ -1,0 +1,34 @@
+import { useMemo } from 'react';
+
+import { createRosterContext } from '../scheduling/rosterContext';
+import { useAvailability } from './useAvailability';
+import { useLeave } from './useLeave';
+import { useMembers } from './useMembers';
+import { useRoster } from './useRosters';
+import { useSelectedTeam } from './useSelectedTeam';
+import { useShiftTypes } from './useShiftTypes';
+
+/**
+ * Loads a roster's working copy with the team data that the rules read. `context` is null until
+ * all `queries` have data, and `context.roster` is the `RosterDetail`. For managers.
+ */
+export function useRosterContext(rosterId) {
+  const timeZone = useSelectedTeam()?.timeZone;
+  const queries = [
+    useRoster(rosterId),
+    useMembers(),
+    useShiftTypes(),
+    useAvailability(),
+    useLeave(),
+  ];
+  const [roster, members, shiftTypes, availability, leave] = queries.map((query) => query.data);
+
+  const context = useMemo(() => {
+    const sources = { roster, timeZone, members, shiftTypes, availability, leave };
+    if (!Object.values(sources).every(Boolean)) return null;
+    const { assignments, boundaryAssignments } = roster;
+    return createRosterContext({ ...sources, assignments, boundaryAssignments });
+  }, [roster, timeZone, members, shiftTypes, availability, leave]);
+
+  return { context, queries };
+}
