@@ -2,9 +2,17 @@ import { configure } from '@testing-library/react-native';
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
 jest.mock('react-native-reanimated', () => require('react-native-reanimated/mock'));
+// The library's own mock leaves out the footer.
 jest.mock('@gorhom/bottom-sheet', () => ({
-  __esModule: true,
   ...require('@gorhom/bottom-sheet/mock'),
+  __esModule: true,
+  default: ({ footerComponent: Footer, children }) => (
+    <>
+      {children}
+      <Footer />
+    </>
+  ),
+  BottomSheetFooter: ({ children }) => children,
 }));
 jest.mock(
   'react-native-safe-area-context',

@@ -1,0 +1,67 @@
+import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Dialog, useTheme } from 'react-native-paper';
+
+import { RADIUS, SPACING } from '../../constants/theme';
+import { Button, ButtonRow } from './Button';
+import { Overlay } from './Overlay';
+import { ToneText } from './ToneText';
+
+/**
+ * Asks before an action; `message` states its consequence. `destructive`, `loading` and
+ * `requiresConnection` apply to the confirm button.
+ */
+export function ConfirmDialog({
+  visible = true,
+  title,
+  message,
+  cancelLabel,
+  confirmLabel,
+  destructive,
+  loading,
+  requiresConnection,
+  onConfirm,
+  onDismiss,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  if (!visible) return null;
+
+  return (
+    <Overlay label={title} onDismiss={onDismiss}>
+      <Dialog
+        visible
+        onDismiss={onDismiss}
+        style={[styles.dialog, { backgroundColor: colors.surface }]}
+      >
+        <Dialog.Title>{title}</Dialog.Title>
+        <ScrollView contentContainerStyle={styles.content}>
+          {message ? <ToneText variant="bodyLarge">{message}</ToneText> : null}
+          {children}
+        </ScrollView>
+        <View style={styles.actions}>
+          <ButtonRow>
+            <Button mode="outlined" onPress={onDismiss}>
+              {cancelLabel ?? t('common.cancel')}
+            </Button>
+            <Button
+              destructive={destructive}
+              loading={loading}
+              requiresConnection={requiresConnection}
+              onPress={onConfirm}
+            >
+              {confirmLabel}
+            </Button>
+          </ButtonRow>
+        </View>
+      </Dialog>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  dialog: { maxHeight: '90%', borderRadius: RADIUS.xl, marginHorizontal: SPACING.lg },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
+  actions: { padding: SPACING.xl },
+});

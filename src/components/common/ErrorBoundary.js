@@ -1,0 +1,29 @@
+import { ErrorBoundary as ReactErrorBoundary } from 'react-error-boundary';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from 'react-native-paper';
+
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+
+function ErrorFallback({ resetErrorBoundary }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="error"
+      title={t('common.crash.title')}
+      message={t('common.crash.message')}
+      style={{ backgroundColor: colors.background }}
+    >
+      <Button icon="refresh" onPress={resetErrorBoundary}>
+        {t('common.retry')}
+      </Button>
+    </EmptyState>
+  );
+}
+
+/** Replaces children that throw while rendering with a screen that can mount them again. */
+export function ErrorBoundary({ children }) {
+  return <ReactErrorBoundary FallbackComponent={ErrorFallback}>{children}</ReactErrorBoundary>;
+}

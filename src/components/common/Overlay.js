@@ -1,0 +1,39 @@
+import { useEffect, useEffectEvent } from 'react';
+import { BackHandler, Keyboard, StyleSheet } from 'react-native';
+import { Portal } from 'react-native-paper';
+import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
+
+import { TRANSITION_DURATION_MS } from '../../constants/theme';
+
+/**
+ * The modal layer of a sheet or dialog. The last one mounted is on top, and Android's back button
+ * dismisses it.
+ */
+export function Overlay({ label, onDismiss, children }) {
+  const handleBackPress = useEffectEvent(() => {
+    onDismiss();
+    return true;
+  });
+
+  useEffect(() => {
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => subscription.remove();
+  }, []);
+
+  return (
+    <Portal>
+      <Animated.View
+        role="dialog"
+        aria-modal
+        aria-label={label}
+        onAccessibilityEscape={onDismiss}
+        entering={FadeIn.duration(TRANSITION_DURATION_MS)}
+        exiting={FadeOut.duration(TRANSITION_DURATION_MS)}
+        style={StyleSheet.absoluteFill}
+      >
+        {children}
+      </Animated.View>
+    </Portal>
+  );
+}

@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { getErrorMessage } from '../../services/api/errorMessages';
+import { Button } from './Button';
+import { EmptyState } from './EmptyState';
+import { Skeleton } from './Skeleton';
+
+export function hasData(query) {
+  return query.data !== undefined;
+}
+
+/**
+ * Renders its children once all `queries` have data, cached or fresh; until then the offline,
+ * error or loading state. Children may be a function, which is called only when the data is there.
+ */
+export function QueryState({ queries, skeleton = <Skeleton />, children }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const incompleteQueries = queries.filter((query) => !hasData(query));
+  const failedQueries = incompleteQueries.filter((query) => query.error);
+
+  if (incompleteQueries.length === 0) return typeof children === 'function' ? children() : children;
+
+  if (isOffline) {
+    return (
+      <EmptyState
+        icon="cloud-off-outline"
+        tone="muted"
+        title={t('common.offline.noDataTitle')}
+        message={t('common.offline.noDataMessage')}
+      />
+    );
+  }
+
+  if (failedQueries.length === 0) return skeleton;
+
+  return (
+    <EmptyState
+      icon="alert-circle-outline"
+      tone="error"
+      title={t('common.loadFailed')}
+      message={getErrorMessage(failedQueries[0].error)}
+    >
+      <Button icon="refresh" onPress={() => failedQueries.forEach((query) => query.refetch())}>
+        {t('common.retry')}
+      </Button>
+    </EmptyState>
+  );
+}

@@ -1,0 +1,102 @@
+import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { createContext, useContext } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { RADIUS, SPACING } from '../../constants/theme';
+import { Overlay } from './Overlay';
+import { ToneText } from './ToneText';
+
+// The library takes the footer as a component type. A context keeps that type stable, so that a
+// render of the sheet does not remount the footer's buttons.
+const FooterContext = createContext(null);
+
+function SheetFooter(props) {
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  const footer = useContext(FooterContext);
+  return (
+    <BottomSheetFooter {...props}>
+      <View style={{ backgroundColor: colors.surface, paddingBottom: insets.bottom }}>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </View>
+    </BottomSheetFooter>
+  );
+}
+
+/**
+ * A bottom sheet as tall as its content, which scrolls above the pinned `footer`. It renders
+ * nothing while closed. `label` names a sheet that has no `title`.
+ */
+export function Sheet({
+  visible = true,
+  onDismiss,
+  title,
+  label = title,
+  subtitle,
+  leading,
+  trailing,
+  footer,
+  draggableContent = true,
+  children,
+}) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+  if (!visible) return null;
+
+  return (
+    <Overlay label={label} onDismiss={onDismiss}>
+      <Pressable
+        role="button"
+        aria-label={t('common.close')}
+        onPress={() => onDismiss()}
+        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+      />
+      <FooterContext value={footer}>
+        <BottomSheet
+          accessible={false}
+          accessibilityRole={null}
+          accessibilityLabel={null}
+          enablePanDownToClose
+          enableContentPanningGesture={draggableContent}
+          onClose={onDismiss}
+          topInset={insets.top + SPACING.xl}
+          footerComponent={SheetFooter}
+          backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
+          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
+        >
+          <BottomSheetScrollView enableFooterMarginAdjustment>
+            <View style={[styles.content, !footer && styles.contentWithoutFooter]}>
+              {title ? (
+                <View style={styles.header}>
+                  {leading}
+                  <View style={styles.headerText}>
+                    <Text role="heading" variant="titleLarge" numberOfLines={2}>
+                      {title}
+                    </Text>
+                    {subtitle ? <ToneText variant="bodyMedium">{subtitle}</ToneText> : null}
+                  </View>
+                  {trailing}
+                </View>
+              ) : null}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </FooterContext>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  background: { borderRadius: 0, borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
+  handle: { width: 36 },
+  content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
+  contentWithoutFooter: { paddingBottom: SPACING.lg },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  headerText: { flex: 1 },
+  footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

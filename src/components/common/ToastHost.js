@@ -1,0 +1,82 @@
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast from 'react-native-toast-message';
+
+import { RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { Icon } from './Icon';
+import { Touchable } from './Touchable';
+
+const ICONS_BY_TYPE = { success: 'check-circle', error: 'alert-circle', info: 'information' };
+
+/** The height of a tab bar and a pinned footer, which a toast must not cover. */
+const BOTTOM_OFFSET = 140;
+
+function ToastCard({ type, message, actionLabel, onAction, onDismiss }) {
+  const { t } = useTranslation();
+  const { colors, shadows } = useTheme();
+
+  useEffect(() => {
+    AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
+  return (
+    <View
+      role="alert"
+      style={[
+        styles.toast,
+        { backgroundColor: colors.inverseSurface, boxShadow: shadows.floating },
+      ]}
+    >
+      <Icon name={ICONS_BY_TYPE[type]} color={colors.inverseOnSurface} />
+      <Text variant="bodyMedium" style={[styles.message, { color: colors.inverseOnSurface }]}>
+        {message}
+      </Text>
+      {actionLabel && (
+        <Touchable onPress={onAction} style={styles.button}>
+          <Text variant="labelLarge" style={{ color: colors.inversePrimary }}>
+            {actionLabel}
+          </Text>
+        </Touchable>
+      )}
+      <Touchable aria-label={t('common.dismiss')} onPress={onDismiss} style={styles.button}>
+        <Icon name="close" color={colors.inverseOnSurface} />
+      </Touchable>
+    </View>
+  );
+}
+
+function renderToast({ isVisible, type, text1, props, hide }) {
+  return isVisible && <ToastCard type={type} message={text1} onDismiss={() => hide()} {...props} />;
+}
+
+const TOAST_CONFIG = { success: renderToast, error: renderToast, info: renderToast };
+
+/** Draws the toasts of `showToast`. Mount it last, so that it is above sheets and dialogs. */
+export function ToastHost() {
+  const insets = useSafeAreaInsets();
+  return (
+    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
+  );
+}
+
+const styles = StyleSheet.create({
+  toast: {
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    marginHorizontal: SPACING.lg,
+    padding: SPACING.xs,
+    paddingLeft: SPACING.md,
+    borderRadius: RADIUS.md,
+  },
+  message: { flex: 1, padding: SPACING.sm },
+  button: {
+    minWidth: SIZES.touchTarget,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

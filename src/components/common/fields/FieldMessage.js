@@ -1,0 +1,19 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../../constants/theme';
+import { ToneText } from '../ToneText';
+
+/** The line under a field: its react-hook-form `error`, or else its `hint`. */
+export function FieldMessage({ error, hint }) {
+  const message = error?.message || hint;
+  if (!message) return null;
+  return (
+    <ToneText aria-live="polite" tone={error ? 'error' : 'muted'} style={styles.message}>
+      {message}
+    </ToneText>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
+});

@@ -1,0 +1,37 @@
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+
+/**
+ * Blocks navigation away from an edited form until the user answers `UnsavedChangesDialog`.
+ * After a save, `leave()` goes back without asking; `allowLeaving()` permits any other navigation.
+ */
+export function useUnsavedChangesGuard(hasChanges) {
+  const navigation = useNavigation();
+  const isLeavingAllowed = useRef(false);
+  const [blockedAction, setBlockedAction] = useState(null);
+
+  usePreventRemove(hasChanges, ({ data: { action } }) => {
+    if (isLeavingAllowed.current) navigation.dispatch(action);
+    else setBlockedAction(action);
+  });
+
+  function allowLeaving() {
+    isLeavingAllowed.current = true;
+  }
+
+  function leave() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  function keepEditing() {
+    setBlockedAction(null);
+  }
+
+  function discardChanges() {
+    setBlockedAction(null);
+    navigation.dispatch(blockedAction);
+  }
+
+  return { isBlocking: blockedAction !== null, allowLeaving, leave, keepEditing, discardChanges };
+}
