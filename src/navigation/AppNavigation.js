@@ -1,0 +1,35 @@
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { Portal, useTheme } from 'react-native-paper';
+
+import { navigationRef } from './navigationRef';
+import { RootStack } from './RootStack';
+
+function createNavigationTheme({ dark, colors }) {
+  return {
+    ...DefaultTheme,
+    dark,
+    colors: {
+      primary: colors.primary,
+      background: colors.background,
+      card: colors.surface,
+      text: colors.onSurface,
+      border: colors.outlineVariant,
+      notification: colors.error,
+    },
+  };
+}
+
+export function AppNavigation() {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
+
+  return (
+    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+      {/* Sheets and dialogs render in this host, so that their content can navigate. */}
+      <Portal.Host>
+        <RootStack />
+      </Portal.Host>
+    </NavigationContainer>
+  );
+}

@@ -1,0 +1,102 @@
+import { createStackNavigator } from '@react-navigation/stack';
+import { useState } from 'react';
+
+import { useUser } from '../hooks/useAccount';
+import { useSelectedTeam } from '../hooks/useSelectedTeam';
+import { CreateTeamScreen } from '../screens/CreateTeamScreen';
+import { EnterNameScreen } from '../screens/EnterNameScreen';
+import { JoinTeamScreen } from '../screens/JoinTeamScreen';
+import { SignInScreen } from '../screens/SignInScreen';
+import { TeamPickerScreen } from '../screens/TeamPickerScreen';
+import { VerifyCodeScreen } from '../screens/VerifyCodeScreen';
+import { useIsSignedIn } from '../stores/sessionStore';
+import { autoFillRoutes } from './routes/autoFillRoutes';
+import { availabilityRoutes } from './routes/availabilityRoutes';
+import { myShiftsRoutes } from './routes/myShiftsRoutes';
+import { notificationsRoutes } from './routes/notificationsRoutes';
+import { requestsRoutes } from './routes/requestsRoutes';
+import { reviewRoutes } from './routes/reviewRoutes';
+import { rosterRoutes } from './routes/rosterRoutes';
+import { setupRoutes } from './routes/setupRoutes';
+import { staffRoutes } from './routes/staffRoutes';
+import { ManagerTabs, StaffTabs } from './TeamTabs';
+
+const Stack = createStackNavigator();
+
+const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
+
+/** Screens that act on the selected team. */
+const TEAM_ROUTES = [
+  ...autoFillRoutes,
+  ...availabilityRoutes,
+  ...myShiftsRoutes,
+  ...requestsRoutes,
+  ...reviewRoutes,
+  ...rosterRoutes,
+  ...setupRoutes,
+  ...staffRoutes,
+];
+
+function getMembershipKey(team) {
+  return team ? `${team.id} ${team.role}` : 'none';
+}
+
+/**
+ * Empties a screen as soon as its team or the user's role changes. The screen is still animating
+ * out then, and would otherwise render another team's data, or no team at all.
+ */
+function MembershipBoundary({ children }) {
+  const membershipKey = getMembershipKey(useSelectedTeam());
+  const [initialKey] = useState(membershipKey);
+  return membershipKey === initialKey && children;
+}
+
+function renderTeamScreenLayout({ children }) {
+  return <MembershipBoundary>{children}</MembershipBoundary>;
+}
+
+function renderRoute(route) {
+  return <Stack.Screen key={route.name} {...route} />;
+}
+
+function renderScreens({ isSignedIn, user, team }) {
+  if (!isSignedIn) {
+    return (
+      <>
+        <Stack.Screen name="SignIn" component={SignInScreen} />
+        <Stack.Screen name="VerifyCode" component={VerifyCodeScreen} />
+      </>
+    );
+  }
+
+  if (user?.displayName === '')
+    return <Stack.Screen name="EnterName" component={EnterNameScreen} />;
+
+  // A new `navigationKey` resets the stack to its first screen: Main, or TeamPicker without a team.
+  return (
+    <Stack.Group navigationKey={getMembershipKey(team)}>
+      {team && (
+        <Stack.Group navigationKey={getMembershipKey(team)} screenLayout={renderTeamScreenLayout}>
+          <Stack.Screen name="Main" component={team.role === 'manager' ? ManagerTabs : StaffTabs} />
+          {TEAM_ROUTES.map(renderRoute)}
+        </Stack.Group>
+      )}
+      <Stack.Screen name="TeamPicker" component={TeamPickerScreen} />
+      <Stack.Screen name="CreateTeam" component={CreateTeamScreen} />
+      <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
+      {notificationsRoutes.map(renderRoute)}
+    </Stack.Group>
+  );
+}
+
+export function RootStack() {
+  const isSignedIn = useIsSignedIn();
+  const { data: user } = useUser();
+  const team = useSelectedTeam();
+
+  return (
+    <Stack.Navigator screenOptions={SCREEN_OPTIONS}>
+      {renderScreens({ isSignedIn, user, team })}
+    </Stack.Navigator>
+  );
+}

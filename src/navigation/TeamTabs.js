@@ -1,0 +1,121 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '../components/common';
+import { SIZES, SPACING } from '../constants/theme';
+import { useLeave } from '../hooks/useLeave';
+import { useMembers } from '../hooks/useMembers';
+import { AvailabilityScreen } from '../screens/AvailabilityScreen';
+import { MyShiftsScreen } from '../screens/MyShiftsScreen';
+import { PublishedRosterScreen } from '../screens/PublishedRosterScreen';
+import { RosterScreen } from '../screens/RosterScreen';
+import { SetupScreen } from '../screens/SetupScreen';
+import { StaffScreen } from '../screens/StaffScreen';
+import { TeamScreen } from '../screens/TeamScreen';
+
+const Tab = createBottomTabNavigator();
+
+/** `icon` names the filled icon of the active tab; the others show its outline variant. */
+function getTabOptions(title, icon) {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ focused, color }) => (
+      <Icon name={focused ? icon : `${icon}-outline`} color={color} />
+    ),
+  };
+}
+
+function TabNavigator({ children }) {
+  const { colors, fonts } = useTheme();
+  const insets = useSafeAreaInsets();
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colors.onSurfaceVariant,
+        tabBarLabelStyle: fonts.labelMedium,
+        tabBarBadgeStyle: { color: colors.onError },
+        tabBarStyle: {
+          height: SIZES.row + insets.bottom,
+          paddingTop: SPACING.xs,
+          borderTopWidth: 1,
+          elevation: 0,
+        },
+      }}
+    >
+      {children}
+    </Tab.Navigator>
+  );
+}
+
+function useLeaveRequestCount() {
+  const { data: leave = [] } = useLeave();
+  const { data: members = [] } = useMembers();
+  const activeMemberIds = new Set(members.filter(({ active }) => active).map(({ id }) => id));
+  return leave.filter(
+    ({ status, membershipId }) => status === 'requested' && activeMemberIds.has(membershipId),
+  ).length;
+}
+
+export function ManagerTabs() {
+  const { t } = useTranslation();
+  const count = useLeaveRequestCount();
+  const leaveBadgeOptions = count > 0 && {
+    tabBarBadge: count,
+    tabBarAccessibilityLabel: t('common.tabs.staffWithRequests', { count }),
+  };
+
+  return (
+    <TabNavigator>
+      <Tab.Screen
+        name="RosterTab"
+        component={RosterScreen}
+        options={getTabOptions(t('common.tabs.roster'), 'calendar-month')}
+      />
+      <Tab.Screen
+        name="StaffTab"
+        component={StaffScreen}
+        options={{
+          ...getTabOptions(t('common.tabs.staff'), 'account-group'),
+          ...leaveBadgeOptions,
+        }}
+      />
+      <Tab.Screen
+        name="SetupTab"
+        component={SetupScreen}
+        options={getTabOptions(t('common.tabs.setup'), 'cog')}
+      />
+      <Tab.Screen
+        name="TeamTab"
+        component={TeamScreen}
+        options={getTabOptions(t('common.tabs.team'), 'briefcase')}
+      />
+    </TabNavigator>
+  );
+}
+
+export function StaffTabs() {
+  const { t } = useTranslation();
+  return (
+    <TabNavigator>
+      <Tab.Screen
+        name="MyShiftsTab"
+        component={MyShiftsScreen}
+        options={getTabOptions(t('common.tabs.myShifts'), 'clock')}
+      />
+      <Tab.Screen
+        name="PublishedRosterTab"
+        component={PublishedRosterScreen}
+        options={getTabOptions(t('common.tabs.roster'), 'calendar-month')}
+      />
+      <Tab.Screen
+        name="AvailabilityTab"
+        component={AvailabilityScreen}
+        options={getTabOptions(t('common.tabs.availability'), 'calendar-check')}
+      />
+    </TabNavigator>
+  );
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, IconButton, Screen, Skeleton } from '../components/common';
+import { TeamCard } from '../components/teams/TeamCard';
+import { useOpenTeam } from '../hooks/useOpenTeam';
+import { useTeams } from '../hooks/useTeams';
+import { useSelectedTeamId } from '../stores/selectedTeamStore';
+
+export function TeamPickerScreen({ navigation }) {
+  const { t } = useTranslation();
+  const teamsQuery = useTeams();
+  const selectedTeamId = useSelectedTeamId();
+  const openTeam = useOpenTeam();
+  const { data: teams = [] } = teamsQuery;
+
+  return (
+    <Screen
+      title={t('teams.title')}
+      actions={
+        <IconButton
+          icon="account-circle-outline"
+          label={t('account.title')}
+          onPress={() => navigation.navigate('Account')}
+        />
+      }
+      queries={[teamsQuery]}
+      skeleton={<Skeleton rowCount={2} />}
+      footer={
+        <>
+          <Button icon="plus" requiresConnection onPress={() => navigation.navigate('CreateTeam')}>
+            {t('teams.create')}
+          </Button>
+          <Button
+            mode="outlined"
+            icon="key-outline"
+            requiresConnection
+            onPress={() => navigation.navigate('JoinTeam')}
+          >
+            {t('teams.join')}
+          </Button>
+        </>
+      }
+    >
+      {teams.length === 0 && (
+        <EmptyState title={t('teams.emptyTitle')} message={t('teams.emptyMessage')} />
+      )}
+      {teams.map((team) => (
+        <TeamCard
+          key={team.id}
+          team={team}
+          selected={team.id === selectedTeamId}
+          onPress={() => openTeam(team)}
+        />
+      ))}
+    </Screen>
+  );
+}
