@@ -1,0 +1,56 @@
+import { test as baseTest, expect } from '@playwright/test';
+
+import { BASE_URL } from './server';
+
+function buildStorageState(user, team) {
+  const selectedTeam = JSON.stringify({ state: { teamId: team?.id ?? null }, version: 0 });
+  const localStorage = [
+    { name: 'evenrota.sessionToken', value: user.token },
+    { name: 'evenrota.selectedTeam', value: selectedTeam },
+  ];
+  return { cookies: [], origins: [{ origin: BASE_URL, localStorage }] };
+}
+
+export const test = baseTest.extend({
+  /**
+   * `openApp(user?, team?, contextOptions?)` returns the page of a separate phone, on which `user`
+   * is signed in and `team` is open. An uncaught error in the page fails the test.
+   */
+  openApp: async ({ browser }, use) => {
+    const contexts = [];
+    const pageErrors = [];
+
+    await use(async (user, team, contextOptions) => {
+      const storageState = user && buildStorageState(user, team);
+      const context = await browser.newContext({ storageState, ...contextOptions });
+      contexts.push(context);
+      const page = await context.newPage();
+      page.on('pageerror', (error) => pageErrors.push(error.stack));
+      await page.goto('/');
+      if (team) await expect(page.getByRole('tablist')).toBeVisible();
+      return page;
+    });
+
+    await Promise.all(contexts.map((context) => context.close()));
+    expect(pageErrors).toEqual([]);
+  },
+});
+
+export function openTab(page, name) {
+  return page.getByRole('tab', { name }).click();
+}
+
+/** Presses the button whose whole name is, or matches, `name`. `scope` is a page or a locator. */
+export function pressButton(scope, name) {
+  return scope.getByRole('button', { name, exact: true }).click();
+}
+
+/** Counts the taps that the page receives from now on. Returns a function that reads the count. */
+export async function startTapCounter(page) {
+  const counter = await page.evaluateHandle(() => {
+    const state = { tapCount: 0 };
+    window.addEventListener('pointerdown', () => (state.tapCount += 1), { capture: true });
+    return state;
+  });
+  return () => counter.evaluate(({ tapCount }) => tapCount);
+}

@@ -1,0 +1,88 @@
+import { mkdir, writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import { expect, test } from '@playwright/test';
+
+/** In capture order. The last one is the default, in which the page is left. */
+const VARIANTS = [
+  { colorScheme: 'dark', width: 390, height: 844 },
+  { colorScheme: 'dark', width: 360, height: 640 },
+  { colorScheme: 'light', width: 360, height: 640 },
+  { colorScheme: 'light', width: 390, height: 844 },
+];
+
+const MAXIMUM_ATTEMPT_COUNT = 5;
+
+const SERVER_ERROR = {
+  status: 500,
+  json: { error: { code: 'internal_error', message: 'injected by the screenshot scene' } },
+};
+
+/** Repeats the screenshot until two in a row match. A spinner never settles, hence the limit. */
+async function takeSettledScreenshot(page) {
+  let image = await page.screenshot();
+  for (let attempt = 1; attempt < MAXIMUM_ATTEMPT_COUNT; attempt += 1) {
+    const previousImage = image;
+    image = await page.screenshot();
+    if (image.equals(previousImage)) break;
+  }
+  return image;
+}
+
+async function saveVariants(page, name) {
+  const directory = path.join('screenshots', path.basename(test.info().file, '.screenshots.js'));
+  await mkdir(directory, { recursive: true });
+  for (const { colorScheme, width, height } of VARIANTS) {
+    await page.emulateMedia({ colorScheme });
+    await page.setViewportSize({ width, height });
+    const image = await takeSettledScreenshot(page);
+    await writeFile(path.join(directory, `${name}-${colorScheme}-${width}.png`), image);
+  }
+}
+
+function getSkeletons(page) {
+  return page.getByRole('progressbar', { name: 'Loading' });
+}
+
+/** Once the page has loaded, saves `screenshots/AREA/NAME-SCHEME-WIDTH.png` for each variant. */
+export async function captureScene(page, name) {
+  await expect(getSkeletons(page)).toHaveCount(0);
+  await saveVariants(page, name);
+}
+
+/** Captures the current screen as `NAME-offline`, then reconnects. */
+export async function captureOfflineScene(page, name) {
+  await expect(getSkeletons(page)).toHaveCount(0);
+  await page.context().setOffline(true);
+  await expect(page.getByText('You’re offline')).not.toHaveCount(0);
+  await saveVariants(page, `${name}-offline`);
+  await page.context().setOffline(false);
+  await expect(page.getByText('You’re offline')).toHaveCount(0);
+}
+
+/** Reloads the page without the offline cache, which would hide a loading or error state. */
+async function restartWithoutCache(page) {
+  await page.evaluate(() => window.localStorage.removeItem('evenrota.offlineCache'));
+  await page.reload();
+}
+
+/**
+ * Captures `NAME-loading` and `NAME-error` by stalling, then failing, the requests that match
+ * `url`. `openScreen` navigates from a fresh start to the screen, which is left loaded.
+ */
+export async function captureLoadingAndErrorScenes(page, name, url, openScreen) {
+  await page.route(url, () => {});
+  await restartWithoutCache(page);
+  await openScreen?.();
+  await expect(getSkeletons(page)).not.toHaveCount(0);
+  await saveVariants(page, `${name}-loading`);
+
+  await page.route(url, (route) => route.fulfill(SERVER_ERROR));
+  await restartWithoutCache(page);
+  await openScreen?.();
+  const retryButton = page.getByRole('button', { name: 'Retry' }).first();
+  await expect(retryButton).toBeVisible();
+  await saveVariants(page, `${name}-error`);
+
+  await page.unroute(url);
+  await retryButton.click();
+}

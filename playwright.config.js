@@ -1,0 +1,44 @@
+import { defineConfig } from '@playwright/test';
+import which from 'which';
+
+import { BASE_URL, SERVER_ADDRESS } from './e2e/support/server';
+
+export default defineConfig({
+  testDir: 'e2e',
+  projects: [
+    { name: 'flows', testMatch: '*.spec.js', timeout: 120_000 },
+    {
+      name: 'screenshots',
+      testMatch: '*.screenshots.js',
+      timeout: 600_000,
+      use: { deviceScaleFactor: 2 },
+    },
+  ],
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  expect: { timeout: 15_000 },
+  use: {
+    baseURL: BASE_URL,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-GB',
+    timezoneId: 'Europe/London',
+    actionTimeout: 20_000,
+    screenshot: 'only-on-failure',
+    contextOptions: { reducedMotion: 'reduce' },
+    launchOptions: {
+      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      args: ['--disable-background-networking', '--disable-gpu', '--disable-quic'],
+    },
+  },
+  webServer: {
+    command:
+      'expo export dev --platform web --no-minify && ' +
+      'go -C server run ./dev -temporary-database -web-directory ../dev/dist',
+    env: { HTTP_ADDRESS: SERVER_ADDRESS },
+    url: `${BASE_URL}/healthz`,
+    timeout: 900_000,
+    // The server drops its database on this signal.
+    gracefulShutdown: { signal: 'SIGINT', timeout: 10_000 },
+  },
+});
