@@ -33,7 +33,7 @@ export default defineConfig({
   },
   webServer: {
     command:
-      'expo export dev --platform web --no-minify && ' +
+      'expo export --platform web --no-minify dev && ' +
       'go -C server run ./dev -temporary-database -web-directory ../dev/dist',
     env: { HTTP_ADDRESS: SERVER_ADDRESS },
     url: `${BASE_URL}/healthz`,
