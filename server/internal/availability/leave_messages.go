@@ -45,7 +45,7 @@ func composeRequestMessage(access team.Access, leave model.Leave, manager notifi
 		TeamID:       access.TeamID,
 		Kind:         model.NotificationKindLeaveRequested,
 		Title:        "Leave request",
-		Body:         fmt.Sprintf("%s asked for leave for %s.", access.DisplayName, notification.FormatDateRange(leave.StartDate, leave.EndDate)),
+		Body:         fmt.Sprintf("%s requested leave for %s.", access.DisplayName, notification.FormatDateRange(leave.StartDate, leave.EndDate)),
 		MembershipID: &leave.MembershipID,
 	}
 }

@@ -80,3 +80,13 @@ func DeleteAboutUser(ctx context.Context, db postgres.Querier, userID uuid.UUID)
 	}
 	return nil
 }
+
+// MoveSubject points the notifications about one membership's leave at the membership that replaces it.
+func MoveSubject(ctx context.Context, db postgres.Querier, fromMembershipID, toMembershipID uuid.UUID) error {
+	_, err := db.Exec(ctx, `UPDATE notifications SET subject_membership_id = $2 WHERE subject_membership_id = $1`,
+		fromMembershipID, toMembershipID)
+	if err != nil {
+		return fmt.Errorf("move notification subject: %w", err)
+	}
+	return nil
+}
