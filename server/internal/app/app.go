@@ -10,6 +10,8 @@ import (
 	"net/http"
 	"time"
 
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/sethvargo/go-limiter"
 	"github.com/sethvargo/go-limiter/memorystore"
@@ -22,6 +24,7 @@ import (
 	"evenrota/internal/httpapi"
 	"evenrota/internal/mail"
 	"evenrota/internal/membership"
+	"evenrota/internal/model"
 	"evenrota/internal/notification"
 	"evenrota/internal/roster"
 	"evenrota/internal/setup"
@@ -114,6 +117,9 @@ func newServices(dependencies Dependencies) httpapi.Services {
 	pool, clock := dependencies.Pool, dependencies.Clock
 	teams := team.NewService(pool, clock, dependencies.RateLimits.FailedJoinsPerHour)
 	notifications := notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer)
+	publishHook := func(context.Context, pgx.Tx, uuid.UUID, model.Snapshot, time.Time) ([]notification.Message, error) {
+		return nil, nil
+	}
 	return httpapi.Services{
 		Auth: auth.NewService(pool, clock, dependencies.Mailer, auth.Config{
 			JWTSecret:    dependencies.JWTSecret,
@@ -122,7 +128,7 @@ func newServices(dependencies Dependencies) httpapi.Services {
 		}),
 		Teams:         teams,
 		Setup:         setup.NewService(pool, teams),
-		Rosters:       roster.NewService(pool, teams, notifications),
+		Rosters:       roster.NewService(pool, teams, dependencies.PushSender, publishHook),
 		Memberships:   membership.NewService(pool, teams),
 		Notifications: notifications,
 		Availability:  availability.NewService(pool, teams, dependencies.PushSender),

@@ -1,0 +1,90 @@
+package apitest
+
+import (
+	"net/http"
+
+	"github.com/google/uuid"
+
+	"evenrota/internal/model"
+)
+
+// Roster arranges one roster through the API, as its team's manager. Dates are YYYY-MM-DD literals.
+type Roster struct {
+	ID uuid.UUID
+
+	team *Team
+}
+
+// AddRoster creates an empty draft.
+func (t *Team) AddRoster(startDate string, weeks int) *Roster {
+	t.server.t.Helper()
+	creation := model.RosterCreation{StartDate: ParseDate(startDate), Weeks: weeks}
+	return &Roster{Decode[model.Roster](t.Manager.Post(t.Path("rosters"), creation), http.StatusCreated).ID, t}
+}
+
+// ListLatestPublications returns the current versions as member sees them.
+func (t *Team) ListLatestPublications(member *Member) []model.Publication {
+	t.server.t.Helper()
+	return Decode[model.PublicationList](member.Get(t.Path("publication", "latest")), http.StatusOK).Publications
+}
+
+// Acknowledge acknowledges a publication as the member.
+func (m *Member) Acknowledge(publicationID uuid.UUID) model.Acknowledgment {
+	m.server.t.Helper()
+	return Decode[model.Acknowledgment](m.Post(JoinPath("publications", publicationID, "ack"), nil), http.StatusOK)
+}
+
+// Path returns /rosters/{rosterId}, followed by segments as in JoinPath.
+func (r *Roster) Path(segments ...any) string {
+	return JoinPath("rosters", r.ID) + JoinPath(segments...)
+}
+
+// GetDetail returns the roster with its working copy.
+func (r *Roster) GetDetail() model.RosterDetail {
+	r.team.server.t.Helper()
+	return Decode[model.RosterDetail](r.team.Manager.Get(r.Path()), http.StatusOK)
+}
+
+// SendChanges sends an assignment batch, which may be refused.
+func (r *Roster) SendChanges(changes ...model.AssignmentChange) *Response {
+	return r.team.Manager.Patch(r.Path("assignments"), model.AssignmentBatch{Changes: changes})
+}
+
+// Assign fills a cell, replacing what it holds.
+func (r *Roster) Assign(membershipID uuid.UUID, date string, shiftTypeID uuid.UUID) model.RosterState {
+	r.team.server.t.Helper()
+	return r.setCell(model.AssignmentChange{MembershipID: membershipID, Date: ParseDate(date), ShiftTypeID: &shiftTypeID})
+}
+
+// Clear empties a cell.
+func (r *Roster) Clear(membershipID uuid.UUID, date string) model.RosterState {
+	r.team.server.t.Helper()
+	return r.setCell(model.AssignmentChange{MembershipID: membershipID, Date: ParseDate(date)})
+}
+
+// SetDayNote sets a day's note, or deletes it if text is empty.
+func (r *Roster) SetDayNote(date, text string) model.RosterState {
+	r.team.server.t.Helper()
+	return Decode[model.RosterState](r.team.Manager.Put(r.Path("day-notes", date), model.DayNoteUpdate{Text: text}), http.StatusOK)
+}
+
+// SendPublish sends a publish request, which may be refused.
+func (r *Roster) SendPublish(expectedRevision int) *Response {
+	return r.team.Manager.Post(r.Path("publish"), model.PublishRequest{ExpectedRevision: expectedRevision})
+}
+
+// Publish publishes the current revision.
+func (r *Roster) Publish() model.PublishResult {
+	r.team.server.t.Helper()
+	return Decode[model.PublishResult](r.SendPublish(r.GetDetail().Revision), http.StatusOK)
+}
+
+func (r *Roster) setCell(change model.AssignmentChange) model.RosterState {
+	r.team.server.t.Helper()
+	for _, assignment := range r.GetDetail().Assignments {
+		if assignment.MembershipID == change.MembershipID && assignment.Date == change.Date {
+			change.ExpectedShiftTypeID = &assignment.ShiftTypeID
+		}
+	}
+	return Decode[model.RosterState](r.SendChanges(change), http.StatusOK)
+}

@@ -1,0 +1,51 @@
+package apitest
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+
+	"evenrota/internal/model"
+)
+
+// Ward is the usual start of a test about rosters: a Pro team in Europe/London with the staff Ada and
+// Ben, three shift types, and an empty draft for Monday 1 to Sunday 7 February 2027.
+type Ward struct {
+	*Team
+	Server                  *Server
+	Ada, Ben                *Member
+	Morning, Evening, Night uuid.UUID
+	Roster                  *Roster
+}
+
+// NewWard starts a server and arranges a Ward on it.
+func NewWard(t testing.TB, options ...Option) *Ward {
+	t.Helper()
+	server := NewServer(t, options...)
+	team := server.CreateTeam().GrantPro()
+	return &Ward{
+		Team:    team,
+		Server:  server,
+		Ada:     team.AddStaff("Ada"),
+		Ben:     team.AddStaff("Ben"),
+		Morning: team.AddShiftType(Morning).ID,
+		Evening: team.AddShiftType(Evening).ID,
+		Night:   team.AddShiftType(Night).ID,
+		Roster:  team.AddRoster("2027-02-01", 1),
+	}
+}
+
+// RecordLeave records a member's sick leave as the manager.
+func (w *Ward) RecordLeave(membershipID uuid.UUID, startDate, endDate string, status model.LeaveStatus) model.Leave {
+	w.server.t.Helper()
+	creation := model.LeaveCreation{
+		MembershipID: membershipID, StartDate: ParseDate(startDate), EndDate: ParseDate(endDate), Type: model.LeaveTypeSick, Status: &status,
+	}
+	return Decode[model.Leave](w.Manager.Post(w.Path("leave"), creation), http.StatusCreated)
+}
+
+// NewAssignment builds an expected assignment.
+func NewAssignment(membershipID uuid.UUID, date string, shiftTypeID uuid.UUID) model.Assignment {
+	return model.Assignment{MembershipID: membershipID, Date: ParseDate(date), ShiftTypeID: shiftTypeID}
+}

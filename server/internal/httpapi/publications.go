@@ -1,0 +1,54 @@
+package httpapi
+
+import (
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
+
+	"evenrota/internal/model"
+)
+
+func (h *handlers) PublishRoster(c *gin.Context, rosterID uuid.UUID) {
+	var request model.PublishRequest
+	if !bindBody(c, &request) {
+		return
+	}
+	result, err := h.Rosters.Publish(c.Request.Context(), getUserID(c), rosterID, request.ExpectedRevision)
+	respond(c, http.StatusOK, result, err)
+}
+
+func (h *handlers) ListLatestPublications(c *gin.Context, teamID uuid.UUID, params model.ListLatestPublicationsParams) {
+	latest, err := h.Rosters.ListLatestPublications(c.Request.Context(), getUserID(c), teamID, model.GetOrDefault(params.IfNoneMatch, ""))
+	if err != nil {
+		respondWithError(c, err)
+		return
+	}
+	// The tag is weak because the compressed and the plain reply share it.
+	c.Header("ETag", "W/"+latest.ETag)
+	if latest.JSON == nil {
+		c.Status(http.StatusNotModified)
+		return
+	}
+	c.Data(http.StatusOK, "application/json; charset=utf-8", latest.JSON)
+}
+
+func (h *handlers) GetPublication(c *gin.Context, publicationID uuid.UUID) {
+	publication, err := h.Rosters.GetPublication(c.Request.Context(), getUserID(c), publicationID)
+	respond(c, http.StatusOK, publication, err)
+}
+
+func (h *handlers) AcknowledgePublication(c *gin.Context, publicationID uuid.UUID) {
+	acknowledgment, err := h.Rosters.Acknowledge(c.Request.Context(), getUserID(c), publicationID)
+	respond(c, http.StatusOK, acknowledgment, err)
+}
+
+func (h *handlers) GetAcknowledgmentReport(c *gin.Context, publicationID uuid.UUID) {
+	report, err := h.Rosters.GetAcknowledgmentReport(c.Request.Context(), getUserID(c), publicationID)
+	respond(c, http.StatusOK, report, err)
+}
+
+func (h *handlers) SendReminders(c *gin.Context, publicationID uuid.UUID) {
+	result, err := h.Rosters.SendReminders(c.Request.Context(), getUserID(c), publicationID)
+	respond(c, http.StatusOK, result, err)
+}

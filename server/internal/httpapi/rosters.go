@@ -1,0 +1,72 @@
+package httpapi
+
+import (
+	"net/http"
+
+	"github.com/gin-gonic/gin"
+	"github.com/google/uuid"
+
+	"evenrota/internal/civil"
+	"evenrota/internal/model"
+)
+
+func (h *handlers) ListRosters(c *gin.Context, teamID uuid.UUID) {
+	rosters, err := h.Rosters.List(c.Request.Context(), getUserID(c), teamID)
+	respond(c, http.StatusOK, model.RosterList{Rosters: rosters}, err)
+}
+
+func (h *handlers) CreateRoster(c *gin.Context, teamID uuid.UUID) {
+	var creation model.RosterCreation
+	if !bindBody(c, &creation) {
+		return
+	}
+	roster, err := h.Rosters.Create(c.Request.Context(), getUserID(c), teamID, creation)
+	respond(c, http.StatusCreated, roster, err)
+}
+
+func (h *handlers) DeleteRoster(c *gin.Context, teamID, rosterID uuid.UUID) {
+	respondNoContent(c, h.Rosters.Delete(c.Request.Context(), getUserID(c), teamID, rosterID))
+}
+
+func (h *handlers) GetRoster(c *gin.Context, rosterID uuid.UUID) {
+	detail, err := h.Rosters.Get(c.Request.Context(), getUserID(c), rosterID)
+	respond(c, http.StatusOK, detail, err)
+}
+
+func (h *handlers) ListAssignments(c *gin.Context, rosterID uuid.UUID) {
+	assignments, err := h.Rosters.ListAssignments(c.Request.Context(), getUserID(c), rosterID)
+	respond(c, http.StatusOK, model.AssignmentList{Assignments: assignments}, err)
+}
+
+func (h *handlers) ListMemberAssignments(c *gin.Context, teamID, membershipID uuid.UUID, params model.ListMemberAssignmentsParams) {
+	assignments, err := h.Rosters.ListMemberAssignments(c.Request.Context(), getUserID(c), teamID, membershipID, params.StartDate, params.EndDate)
+	respond(c, http.StatusOK, model.AssignmentList{Assignments: assignments}, err)
+}
+
+func (h *handlers) UpdateAssignments(c *gin.Context, rosterID uuid.UUID) {
+	var batch model.AssignmentBatch
+	if !bindBody(c, &batch) {
+		return
+	}
+	state, err := h.Rosters.UpdateAssignments(c.Request.Context(), getUserID(c), rosterID, batch.Changes)
+	respond(c, http.StatusOK, state, err)
+}
+
+func (h *handlers) SetDayNote(c *gin.Context, rosterID uuid.UUID, date civil.Date) {
+	var update model.DayNoteUpdate
+	if !bindBody(c, &update) {
+		return
+	}
+	state, err := h.Rosters.SetDayNote(c.Request.Context(), getUserID(c), rosterID, date, update.Text)
+	respond(c, http.StatusOK, state, err)
+}
+
+func (h *handlers) GetRosterChanges(c *gin.Context, rosterID uuid.UUID) {
+	changes, err := h.Rosters.GetChanges(c.Request.Context(), getUserID(c), rosterID)
+	respond(c, http.StatusOK, changes, err)
+}
+
+func (h *handlers) GetRosterHistory(c *gin.Context, rosterID uuid.UUID) {
+	history, err := h.Rosters.GetHistory(c.Request.Context(), getUserID(c), rosterID)
+	respond(c, http.StatusOK, history, err)
+}

@@ -1,0 +1,114 @@
+package roster
+
+import (
+	"bytes"
+	"cmp"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"evenrota/internal/civil"
+	"evenrota/internal/model"
+)
+
+// Cell identifies one member's date in the grid.
+type Cell struct {
+	MembershipID uuid.UUID
+	Date         civil.Date
+}
+
+// IndexShifts returns the shift of each filled cell of snapshot.
+func IndexShifts(snapshot model.Snapshot) map[Cell]model.ShiftSummary {
+	summariesByID := make(map[uuid.UUID]model.ShiftSummary, len(snapshot.ShiftTypes))
+	for _, shiftType := range snapshot.ShiftTypes {
+		summariesByID[shiftType.ID] = model.ShiftSummary{
+			ShiftTypeID: shiftType.ID, Name: shiftType.Name, Start: shiftType.Start, End: shiftType.End,
+		}
+	}
+	shiftsByCell := make(map[Cell]model.ShiftSummary, len(snapshot.Assignments))
+	for _, assignment := range snapshot.Assignments {
+		shiftsByCell[Cell{assignment.MembershipID, assignment.Date}] = summariesByID[assignment.ShiftTypeID]
+	}
+	return shiftsByCell
+}
+
+// compareSnapshots lists the differences that make a roster a draft. Members' names and a shift type's
+// other fields, such as its colour, do not count.
+func compareSnapshots(before, after model.Snapshot) model.RosterChanges {
+	return model.RosterChanges{
+		ShiftChanges:    compareShifts(before, after),
+		DayNoteChanges:  compareDayNotes(before, after),
+		TimeZoneChanged: before.TimeZone != after.TimeZone,
+	}
+}
+
+func countChanges(changes model.RosterChanges) int {
+	changeCount := len(changes.ShiftChanges) + len(changes.DayNoteChanges)
+	if changes.TimeZoneChanged {
+		changeCount++
+	}
+	return changeCount
+}
+
+// compareShifts returns the added, changed and removed shifts in date order.
+func compareShifts(before, after model.Snapshot) []model.ShiftChange {
+	shiftsBefore, shiftsAfter := IndexShifts(before), IndexShifts(after)
+	changes := []model.ShiftChange{}
+	addChange := func(cell Cell) {
+		changes = append(changes, model.ShiftChange{
+			MembershipID: cell.MembershipID,
+			Date:         cell.Date,
+			Before:       findShift(shiftsBefore, cell),
+			After:        findShift(shiftsAfter, cell),
+		})
+	}
+	for cell, shift := range shiftsAfter {
+		if shiftsBefore[cell] != shift {
+			addChange(cell)
+		}
+	}
+	for cell := range shiftsBefore {
+		if _, isFilled := shiftsAfter[cell]; !isFilled {
+			addChange(cell)
+		}
+	}
+	slices.SortFunc(changes, func(a, b model.ShiftChange) int {
+		return cmp.Or(a.Date.Compare(b.Date), bytes.Compare(a.MembershipID[:], b.MembershipID[:]))
+	})
+	return changes
+}
+
+func findShift(shiftsByCell map[Cell]model.ShiftSummary, cell Cell) *model.ShiftSummary {
+	if shift, isFilled := shiftsByCell[cell]; isFilled {
+		return &shift
+	}
+	return nil
+}
+
+func compareDayNotes(before, after model.Snapshot) []model.DayNoteChange {
+	changes := []model.DayNoteChange{}
+	for date := after.StartDate; !date.After(after.EndDate); date = date.AddDays(1) {
+		change := model.DayNoteChange{Date: date, Before: getDayNoteText(before, date), After: getDayNoteText(after, date)}
+		if change.Before != change.After {
+			changes = append(changes, change)
+		}
+	}
+	return changes
+}
+
+func getDayNoteText(snapshot model.Snapshot, date civil.Date) string {
+	for _, note := range snapshot.DayNotes {
+		if note.Date == date {
+			return note.Text
+		}
+	}
+	return ""
+}
+
+func groupChangesByMember(changes []model.ShiftChange) map[uuid.UUID][]model.ShiftChange {
+	changesByMembershipID := map[uuid.UUID][]model.ShiftChange{}
+	for _, change := range changes {
+		changesByMembershipID[change.MembershipID] = append(changesByMembershipID[change.MembershipID], change)
+	}
+	return changesByMembershipID
+}

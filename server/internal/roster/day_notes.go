@@ -1,0 +1,51 @@
+package roster
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgconn"
+
+	"evenrota/internal/apperror"
+	"evenrota/internal/civil"
+	"evenrota/internal/model"
+	"evenrota/internal/postgres"
+	"evenrota/internal/team"
+)
+
+// SetDayNote sets a day's note, or deletes it if text is empty. The same text again is not an edit.
+func (s *Service) SetDayNote(ctx context.Context, userID, rosterID uuid.UUID, date civil.Date, text string) (model.RosterState, error) {
+	return runRosterWrite(ctx, s, userID, rosterID, func(tx pgx.Tx, access team.Access) (model.RosterState, error) {
+		roster, err := getRosterRow(ctx, tx, rosterID)
+		if err != nil {
+			return model.RosterState{}, err
+		}
+		if !roster.includesDate(date) {
+			return model.RosterState{}, apperror.NewInvalidField("date", "within_roster", "")
+		}
+		result, err := writeDayNote(ctx, tx, rosterID, date, text)
+		if err != nil {
+			return model.RosterState{}, fmt.Errorf("write day note: %w", err)
+		}
+		if result.RowsAffected() == 0 {
+			return roster.RosterState, nil
+		}
+		return recordEdit(ctx, tx, access, roster)
+	})
+}
+
+func writeDayNote(ctx context.Context, tx pgx.Tx, rosterID uuid.UUID, date civil.Date, text string) (pgconn.CommandTag, error) {
+	if text == "" {
+		return tx.Exec(ctx, `DELETE FROM day_notes WHERE roster_id = $1 AND date = $2`, rosterID, date)
+	}
+	return tx.Exec(ctx, `
+		INSERT INTO day_notes (roster_id, date, text) VALUES ($1, $2, $3)
+		ON CONFLICT (roster_id, date) DO UPDATE SET text = excluded.text WHERE day_notes.text <> excluded.text`,
+		rosterID, date, text)
+}
+
+func listDayNotes(ctx context.Context, db postgres.Querier, rosterID uuid.UUID) ([]model.DayNote, error) {
+	return postgres.QueryAll[model.DayNote](ctx, db, `SELECT date, text FROM day_notes WHERE roster_id = $1 ORDER BY date`, rosterID)
+}

@@ -1,0 +1,90 @@
+package roster
+
+import (
+	"bytes"
+	"context"
+	"crypto/sha256"
+	"encoding/json"
+	"fmt"
+	"strings"
+
+	"github.com/google/uuid"
+
+	"evenrota/internal/postgres"
+	"evenrota/internal/team"
+)
+
+const (
+	// fromCurrentVersions selects the published rosters that end on or after $3, or else the last one.
+	fromCurrentVersions = fromLatestVersions + `
+		AND r.end_date >= LEAST($3, (SELECT max(end_date) FROM rosters WHERE team_id = $1 AND version > 0))
+		ORDER BY r.end_date`
+	selectCurrentMetadata     = `SELECT ` + publicationColumns + `, ` + linkedIDsColumn + fromCurrentVersions
+	selectCurrentPublications = `SELECT ` + publicationColumns + `, ` + snapshotColumns + fromCurrentVersions
+)
+
+// LatestPublications is the result of a conditional read.
+type LatestPublications struct {
+	ETag string
+	// JSON is an encoded model.PublicationList, or nil if the caller's copy is current.
+	JSON []byte
+}
+
+// ListLatestPublications returns the latest version of each roster that ended yesterday or later, or of
+// the last published roster if there is none. It reads no snapshot if ifNoneMatch lists the current ETag.
+func (s *Service) ListLatestPublications(ctx context.Context, userID, teamID uuid.UUID, ifNoneMatch string) (LatestPublications, error) {
+	access, err := s.teams.Authorize(ctx, userID, teamID, team.AnyMember)
+	if err != nil {
+		return LatestPublications{}, err
+	}
+	if ifNoneMatch != "" {
+		_, etag, err := s.queryCurrentVersions(ctx, access, selectCurrentMetadata)
+		if err != nil || strings.Contains(ifNoneMatch, etag) {
+			return LatestPublications{ETag: etag}, err
+		}
+	}
+	rows, etag, err := s.queryCurrentVersions(ctx, access, selectCurrentPublications)
+	if err != nil {
+		return LatestPublications{}, err
+	}
+	publications := make([]Publication, len(rows))
+	for index, row := range rows {
+		if publications[index], err = buildPublication(ctx, s.pool, access.MembershipID, row); err != nil {
+			return LatestPublications{}, err
+		}
+	}
+	listJSON, err := encodePublicationList(publications)
+	return LatestPublications{ETag: etag, JSON: listJSON}, err
+}
+
+// queryCurrentVersions returns the rows of sql with their ETag. A snapshot never changes, so the
+// other columns determine the reply.
+func (s *Service) queryCurrentVersions(ctx context.Context, access team.Access, sql string) ([]publicationRow, string, error) {
+	rows, err := postgres.QueryAll[publicationRow](ctx, s.pool, sql, access.TeamID, access.MembershipID, access.Today().AddDays(-1))
+	if err != nil {
+		return nil, "", fmt.Errorf("list latest publications: %w", err)
+	}
+	inputs := []any{access.MembershipID}
+	for _, row := range rows {
+		inputs = append(inputs, row.ID, row.PublishedBy, row.AcknowledgedAt, row.AcknowledgedVersion, row.LinkedIDs)
+	}
+	inputsJSON, err := json.Marshal(inputs)
+	return rows, fmt.Sprintf(`"%x"`, sha256.Sum256(inputsJSON)), err
+}
+
+// encodePublicationList copies each snapshot into the reply as it is. json.Marshal would parse a
+// json.RawMessage to validate it, and snapshots are nearly all of this reply.
+func encodePublicationList(publications []Publication) ([]byte, error) {
+	parts := [][]byte{[]byte(`{"publications":[`)}
+	for index, publication := range publications {
+		if index > 0 {
+			parts = append(parts, []byte(`,`))
+		}
+		metadataJSON, err := json.Marshal(Publication{Publication: publication.Publication})
+		if err != nil {
+			return nil, fmt.Errorf("encode publication: %w", err)
+		}
+		parts = append(parts, bytes.TrimSuffix(metadataJSON, []byte(`}`)), []byte(`,"snapshot":`), publication.Snapshot, []byte(`}`))
+	}
+	return bytes.Join(append(parts, []byte(`]}`)), nil), nil
+}

@@ -1,0 +1,139 @@
+package roster
+
+import (
+	"context"
+	"errors"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"evenrota/internal/civil"
+	"evenrota/internal/model"
+	"evenrota/internal/postgres"
+	"evenrota/internal/team"
+)
+
+// DeleteUnstartedAssignments deletes a member's assignments that start after access.Now from every working copy.
+func DeleteUnstartedAssignments(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID) error {
+	firstDate := access.Today()
+	start, err := postgres.QueryValue[string](ctx, tx, `
+		SELECT s.start_time FROM assignments a JOIN shift_types s ON s.id = a.shift_type_id
+		WHERE a.membership_id = $1 AND a.date = $2`, membershipID, firstDate)
+	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
+		return fmt.Errorf("read today's assignment: %w", err)
+	}
+	if err == nil && !ResolveLocalTime(firstDate, start, access.Now.Location()).After(access.Now) {
+		firstDate = firstDate.AddDays(1)
+	}
+	rosterIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
+		WITH deleted AS (DELETE FROM assignments WHERE membership_id = $1 AND date >= $2 RETURNING roster_id)
+		SELECT DISTINCT roster_id FROM deleted`, membershipID, firstDate)
+	if err != nil {
+		return fmt.Errorf("delete assignments: %w", err)
+	}
+	return recordEdits(ctx, tx, access, rosterIDs)
+}
+
+// ListAssignedDates returns the dates of a member's assignments in all working copies.
+func ListAssignedDates(ctx context.Context, db postgres.Querier, membershipID uuid.UUID) ([]civil.Date, error) {
+	return postgres.QueryColumn[civil.Date](ctx, db, `SELECT date FROM assignments WHERE membership_id = $1`, membershipID)
+}
+
+// CheckLinkCollisions returns link_conflict if both members have a shift on one date, in a working copy
+// or in a latest version from yesterday on. Linking would hide one of the two shifts from the joiner.
+func CheckLinkCollisions(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID uuid.UUID, joiner model.Member) error {
+	dates, err := postgres.QueryColumn[civil.Date](ctx, tx,
+		`SELECT date FROM assignments WHERE membership_id IN ($1, $2) GROUP BY date HAVING count(*) > 1`, nameOnlyID, joiner.ID)
+	if err != nil {
+		return fmt.Errorf("list colliding assignments: %w", err)
+	}
+	yesterday := access.Today().AddDays(-1)
+	versions, err := ListPublishedVersions(ctx, tx, access.TeamID, yesterday)
+	if err != nil {
+		return err
+	}
+	for _, version := range versions {
+		isAssigned := indexAssignedDates(version.Snapshot, nameOnlyID)
+		for date := range indexAssignedDates(version.Snapshot, joiner.ID) {
+			if isAssigned[date] && !date.Before(yesterday) {
+				dates = append(dates, date)
+			}
+		}
+	}
+	slices.SortFunc(dates, civil.Date.Compare)
+	var cells []model.ConflictingCell
+	for _, date := range slices.Compact(dates) {
+		cells = append(cells, model.ConflictingCell{MembershipID: joiner.ID, DisplayName: joiner.DisplayName, Date: date})
+	}
+	return refuseCells(model.ErrorCodeLinkConflict, cells)
+}
+
+// AccountMove describes an account that a link or an unlink takes from one membership to another.
+type AccountMove struct {
+	SourceID      uuid.UUID
+	DestinationID uuid.UUID
+	// JoinedID is the membership that the account got by joining: the source of a link, and the
+	// destination of an unlink.
+	JoinedID        uuid.UUID
+	AssignmentDates []civil.Date
+}
+
+// MoveRecords moves an account's acknowledgments and assignments. Call it after writing membership_links,
+// so that a published roster still equals its snapshot.
+func MoveRecords(ctx context.Context, tx pgx.Tx, access team.Access, move AccountMove) error {
+	// Any acknowledgments of the destination were made by an account that has been deleted.
+	if _, err := tx.Exec(ctx, `DELETE FROM acknowledgments WHERE membership_id = $1`, move.DestinationID); err != nil {
+		return fmt.Errorf("delete acknowledgments: %w", err)
+	}
+	_, err := tx.Exec(ctx, `UPDATE acknowledgments SET membership_id = $2 WHERE membership_id = $1`, move.SourceID, move.DestinationID)
+	if err != nil {
+		return fmt.Errorf("move acknowledgments: %w", err)
+	}
+	// The link also changes how the snapshots with shifts of JoinedID read, and so their rosters' status.
+	rosterIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
+		WITH moved AS (
+			UPDATE assignments SET membership_id = $3 WHERE membership_id = $2 AND date = ANY($4) RETURNING roster_id
+		)
+		SELECT roster_id FROM moved
+		UNION SELECT r.id `+fromLatestVersions+` AND $5 = ANY(p.assigned_membership_ids)`,
+		access.TeamID, move.SourceID, move.DestinationID, move.AssignmentDates, move.JoinedID)
+	if err != nil {
+		return fmt.Errorf("move assignments: %w", err)
+	}
+	return recordEdits(ctx, tx, access, rosterIDs)
+}
+
+// replaceMember gives the shifts of joinedID in a decoded snapshot to survivingID. A shift on a date
+// that survivingID also works, possible in past dates and superseded versions, stays in the joiner's row.
+func replaceMember(snapshot *model.Snapshot, joinedID, survivingID uuid.UUID) {
+	isAssigned := indexAssignedDates(*snapshot, survivingID)
+	for index, assignment := range snapshot.Assignments {
+		if assignment.MembershipID == joinedID && !isAssigned[assignment.Date] {
+			snapshot.Assignments[index].MembershipID = survivingID
+		}
+	}
+	if len(indexAssignedDates(*snapshot, joinedID)) > 0 {
+		return
+	}
+	findMemberIndex := func(id uuid.UUID) int {
+		return slices.IndexFunc(snapshot.Members, func(member model.SnapshotMember) bool { return member.ID == id })
+	}
+	joinedIndex := findMemberIndex(joinedID)
+	if findMemberIndex(survivingID) < 0 {
+		snapshot.Members[joinedIndex].ID = survivingID
+	} else {
+		snapshot.Members = slices.Delete(snapshot.Members, joinedIndex, joinedIndex+1)
+	}
+}
+
+func indexAssignedDates(snapshot model.Snapshot, membershipID uuid.UUID) map[civil.Date]bool {
+	isAssigned := map[civil.Date]bool{}
+	for _, assignment := range snapshot.Assignments {
+		if assignment.MembershipID == membershipID {
+			isAssigned[assignment.Date] = true
+		}
+	}
+	return isAssigned
+}

@@ -1,0 +1,117 @@
+package roster
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"evenrota/internal/apperror"
+	"evenrota/internal/civil"
+	"evenrota/internal/model"
+	"evenrota/internal/postgres"
+	"evenrota/internal/team"
+)
+
+// boundaryDayCount is how far the app's rules look into the neighbouring rosters.
+const boundaryDayCount = 7
+
+const selectRosters = `
+	WITH recipients AS (SELECT m.id FROM memberships m WHERE m.team_id = $1 AND ` + isRecipient + `)
+	SELECT r.id, r.team_id, r.start_date, r.end_date, r.weeks, r.status, r.version, r.revision, r.change_count,
+		p.id AS publication_id, p.published_at,
+		(SELECT count(*) FROM recipients) AS recipient_count,
+		(SELECT count(*) FILTER (WHERE membership_id IN (SELECT id FROM recipients))
+			FROM acknowledgments WHERE publication_id = p.id) AS acknowledged_count
+	FROM rosters r LEFT JOIN publications p ON p.roster_id = r.id AND p.version = r.version
+	WHERE r.team_id = $1`
+
+// The bounds keep every date that is derived from a roster within four-digit years.
+var (
+	earliestStartDate = civil.NewDate(2000, time.January, 1)
+	latestStartDate   = civil.NewDate(2099, time.December, 31)
+)
+
+// List returns the team's rosters by start date.
+func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) ([]model.Roster, error) {
+	if _, err := s.teams.Authorize(ctx, userID, teamID, team.ManagersOnly); err != nil {
+		return nil, err
+	}
+	details, err := postgres.QueryAll[model.RosterDetail](ctx, s.pool, selectRosters+` ORDER BY r.end_date`, teamID)
+	if err != nil {
+		return nil, fmt.Errorf("list rosters: %w", err)
+	}
+	rosters := make([]model.Roster, len(details))
+	for index, detail := range details {
+		rosters[index] = detail.Roster
+	}
+	return rosters, nil
+}
+
+// Get returns a roster with its working copy and the assignments on either side of it.
+func (s *Service) Get(ctx context.Context, userID, rosterID uuid.UUID) (model.RosterDetail, error) {
+	roster, _, err := s.authorizeRoster(ctx, userID, rosterID)
+	if err != nil {
+		return model.RosterDetail{}, err
+	}
+	detail, err := postgres.QueryOne[model.RosterDetail](ctx, s.pool, selectRosters+` AND r.id = $2`, roster.TeamID, rosterID)
+	if err != nil {
+		return model.RosterDetail{}, postgres.MapNoRows(err, errRosterNotFound)
+	}
+	assignments, err := listAssignments(ctx, s.pool, roster.TeamID,
+		roster.StartDate.AddDays(-boundaryDayCount), roster.EndDate.AddDays(boundaryDayCount))
+	if err != nil {
+		return model.RosterDetail{}, fmt.Errorf("list assignments: %w", err)
+	}
+	detail.Assignments, detail.BoundaryAssignments = []model.Assignment{}, []model.Assignment{}
+	for _, assignment := range assignments {
+		if roster.includesDate(assignment.Date) {
+			detail.Assignments = append(detail.Assignments, assignment)
+		} else {
+			detail.BoundaryAssignments = append(detail.BoundaryAssignments, assignment)
+		}
+	}
+	detail.DayNotes, err = listDayNotes(ctx, s.pool, rosterID)
+	return detail, err
+}
+
+// Create adds an empty draft. A repeat with the same id returns that roster.
+func (s *Service) Create(ctx context.Context, userID, teamID uuid.UUID, creation model.RosterCreation) (model.Roster, error) {
+	rosterID := model.GetOrDefault(creation.ID, uuid.New())
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) (model.Roster, error) {
+		if creation.StartDate.Before(earliestStartDate) {
+			return model.Roster{}, apperror.NewInvalidField("startDate", "min", earliestStartDate.String())
+		}
+		if creation.StartDate.After(latestStartDate) {
+			return model.Roster{}, apperror.NewInvalidField("startDate", "max", latestStartDate.String())
+		}
+		_, err := tx.Exec(ctx, `
+			INSERT INTO rosters (id, team_id, start_date, weeks) VALUES ($1, $2, $3, $4)
+			ON CONFLICT (id) DO NOTHING`, rosterID, teamID, creation.StartDate, creation.Weeks)
+		if err != nil {
+			return model.Roster{}, postgres.MapConstraint(err, map[string]error{
+				"rosters_no_overlap": apperror.New(model.ErrorCodeRosterOverlap,
+					"startDate %s with weeks %d overlaps another roster", creation.StartDate, creation.Weeks),
+			})
+		}
+		detail, err := postgres.QueryOne[model.RosterDetail](ctx, tx, selectRosters+` AND r.id = $2`, teamID, rosterID)
+		return detail.Roster, postgres.MapNoRows(err, apperror.NewIDConflict())
+	})
+}
+
+// Delete deletes a roster that was never published.
+func (s *Service) Delete(ctx context.Context, userID, teamID, rosterID uuid.UUID) error {
+	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) error {
+		version, err := postgres.QueryValue[int](ctx, tx, `SELECT version FROM rosters WHERE team_id = $1 AND id = $2`, teamID, rosterID)
+		if err != nil {
+			return postgres.MapNoRows(err, errRosterNotFound)
+		}
+		if version > 0 {
+			return apperror.New(model.ErrorCodeRosterAlreadyPublished, "a roster with version %d cannot be deleted", version)
+		}
+		_, err = tx.Exec(ctx, `DELETE FROM rosters WHERE id = $1`, rosterID)
+		return err
+	})
+}

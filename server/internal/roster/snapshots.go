@@ -1,0 +1,138 @@
+package roster
+
+import (
+	"context"
+	"encoding/json"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+
+	"evenrota/internal/civil"
+	"evenrota/internal/model"
+	"evenrota/internal/postgres"
+)
+
+const historyDayCount = 12 * civil.DaysPerWeek
+
+// The fragments refer to a publication p and its roster r.
+const (
+	linkedIDsColumn = `(
+		SELECT jsonb_object_agg(l.joined_membership_id, l.membership_id) FROM membership_links l
+		WHERE l.team_id = p.team_id AND l.joined_membership_id = ANY(p.assigned_membership_ids)
+	) AS linked_ids`
+	snapshotColumns = `p.snapshot AS snapshot_json, ` + linkedIDsColumn
+	// fromLatestVersions takes the team id as $1.
+	fromLatestVersions = `
+		FROM rosters r JOIN publications p ON p.roster_id = r.id AND p.version = r.version
+		WHERE r.team_id = $1`
+	selectLatestVersions = `SELECT p.roster_id, p.version, p.published_at, ` + snapshotColumns + fromLatestVersions
+)
+
+// publicationRow is a publication as it is stored. Its embedded Snapshot field is not filled.
+type publicationRow struct {
+	model.Publication
+	SnapshotJSON []byte
+	// LinkedIDs maps each membership that has shifts in the snapshot, and has since been linked, to the
+	// surviving membership. The stored snapshot never changes, so readers apply it.
+	LinkedIDs map[uuid.UUID]uuid.UUID
+}
+
+func (p publicationRow) decodeSnapshot() (model.Snapshot, error) {
+	var snapshot model.Snapshot
+	if err := json.Unmarshal(p.SnapshotJSON, &snapshot); err != nil {
+		return model.Snapshot{}, fmt.Errorf("decode snapshot: %w", err)
+	}
+	for joinedID, survivingID := range p.LinkedIDs {
+		replaceMember(&snapshot, joinedID, survivingID)
+	}
+	return snapshot, nil
+}
+
+// getSnapshotJSON returns the stored text without decoding it, unless a link applies to it.
+func (p publicationRow) getSnapshotJSON() (json.RawMessage, error) {
+	if len(p.LinkedIDs) == 0 {
+		return p.SnapshotJSON, nil
+	}
+	snapshot, err := p.decodeSnapshot()
+	if err != nil {
+		return nil, err
+	}
+	return json.Marshal(snapshot)
+}
+
+func loadSnapshot(ctx context.Context, db postgres.Querier, rosterID uuid.UUID, version int) (model.Snapshot, error) {
+	row, err := postgres.QueryOne[publicationRow](ctx, db,
+		`SELECT `+snapshotColumns+` FROM publications p WHERE p.roster_id = $1 AND p.version = $2`, rosterID, version)
+	if err != nil {
+		return model.Snapshot{}, fmt.Errorf("read snapshot of version %d: %w", version, err)
+	}
+	return row.decodeSnapshot()
+}
+
+// FindPublishedSnapshot returns the id and latest snapshot of the roster that includes date, or
+// pgx.ErrNoRows if no published roster does.
+func FindPublishedSnapshot(ctx context.Context, db postgres.Querier, teamID uuid.UUID, date civil.Date) (uuid.UUID, model.Snapshot, error) {
+	row, err := postgres.QueryOne[publicationRow](ctx, db,
+		selectLatestVersions+` AND $2 BETWEEN r.start_date AND r.end_date`, teamID, date)
+	if err != nil {
+		return uuid.Nil, model.Snapshot{}, err
+	}
+	snapshot, err := row.decodeSnapshot()
+	return row.RosterID, snapshot, err
+}
+
+// PublishedVersion is the latest publication of one roster.
+type PublishedVersion struct {
+	RosterID    uuid.UUID
+	Version     int
+	PublishedAt time.Time
+	Snapshot    model.Snapshot
+}
+
+// ListPublishedVersions returns the latest version of each roster that ends on or after startDate, in date order.
+func ListPublishedVersions(ctx context.Context, db postgres.Querier, teamID uuid.UUID, startDate civil.Date) ([]PublishedVersion, error) {
+	rows, err := postgres.QueryAll[publicationRow](ctx, db,
+		selectLatestVersions+` AND r.end_date >= $2 ORDER BY r.end_date`, teamID, startDate)
+	if err != nil {
+		return nil, fmt.Errorf("list published versions: %w", err)
+	}
+	versions := make([]PublishedVersion, len(rows))
+	for index, row := range rows {
+		snapshot, err := row.decodeSnapshot()
+		if err != nil {
+			return nil, err
+		}
+		versions[index] = PublishedVersion{row.RosterID, row.Version, row.PublishedAt, snapshot}
+	}
+	return versions, nil
+}
+
+// History is model.RosterHistory with its snapshots left as JSON.
+type History struct {
+	StartDate civil.Date        `json:"startDate"`
+	EndDate   civil.Date        `json:"endDate"`
+	Snapshots []json.RawMessage `json:"snapshots"`
+}
+
+// GetHistory returns the latest snapshots of the 12 weeks before a roster, in date order.
+func (s *Service) GetHistory(ctx context.Context, userID, rosterID uuid.UUID) (History, error) {
+	roster, _, err := s.authorizeRoster(ctx, userID, rosterID)
+	if err != nil {
+		return History{}, err
+	}
+	history := History{StartDate: roster.StartDate.AddDays(-historyDayCount), EndDate: roster.StartDate.AddDays(-1)}
+	rows, err := postgres.QueryAll[publicationRow](ctx, s.pool,
+		selectLatestVersions+` AND r.end_date BETWEEN $2 AND $3 ORDER BY r.end_date`,
+		roster.TeamID, history.StartDate, history.EndDate)
+	if err != nil {
+		return History{}, fmt.Errorf("list earlier snapshots: %w", err)
+	}
+	history.Snapshots = make([]json.RawMessage, len(rows))
+	for index, row := range rows {
+		if history.Snapshots[index], err = row.getSnapshotJSON(); err != nil {
+			return History{}, err
+		}
+	}
+	return history, nil
+}

@@ -1,0 +1,77 @@
+package roster
+
+import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"evenrota/internal/civil"
+	"evenrota/internal/model"
+	"evenrota/internal/postgres"
+	"evenrota/internal/team"
+)
+
+// RecordShiftTypeEdit follows a change to a shift type's name or times. It is an edit of each roster
+// that uses the shift type and has not ended at now, a time in the team's zone.
+func RecordShiftTypeEdit(ctx context.Context, tx pgx.Tx, teamID, shiftTypeID uuid.UUID, now time.Time) error {
+	return recordSetupEdit(ctx, tx, teamID, &shiftTypeID, now)
+}
+
+// RecordTimeZoneEdit follows a change to the team's time zone. It is an edit of each roster that has not ended at now.
+func RecordTimeZoneEdit(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, now time.Time) error {
+	return recordSetupEdit(ctx, tx, teamID, nil, now)
+}
+
+func recordSetupEdit(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, shiftTypeID *uuid.UUID, now time.Time) error {
+	timeZone, err := postgres.QueryValue[string](ctx, tx, `SELECT time_zone FROM teams WHERE id = $1`, teamID)
+	if err != nil {
+		return fmt.Errorf("read time zone: %w", err)
+	}
+	rosterIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
+		UPDATE rosters SET has_setup_edit = true
+		WHERE team_id = $1 AND end_date >= $2 AND ($3::uuid IS NULL OR EXISTS (
+			SELECT FROM assignments WHERE team_id = $1 AND date BETWEEN start_date AND end_date AND shift_type_id = $3))
+		RETURNING id`, teamID, civil.DateOf(now), shiftTypeID)
+	if err != nil {
+		return fmt.Errorf("mark rosters affected by a setup edit: %w", err)
+	}
+	return recordEdits(ctx, tx, team.Access{TeamID: teamID, TimeZone: timeZone, Now: now}, rosterIDs)
+}
+
+func recordEdits(ctx context.Context, tx pgx.Tx, access team.Access, rosterIDs []uuid.UUID) error {
+	for _, rosterID := range rosterIDs {
+		roster, err := getRosterRow(ctx, tx, rosterID)
+		if err != nil {
+			return err
+		}
+		if _, err := recordEdit(ctx, tx, access, roster); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+// recordEdit follows every edit. It increments the revision and decides the status: a roster is
+// published exactly when its working copy equals its latest snapshot.
+func recordEdit(ctx context.Context, tx pgx.Tx, access team.Access, roster rosterRow) (model.RosterState, error) {
+	state := model.RosterState{Revision: roster.Revision + 1, Status: model.RosterStatusDraft}
+	if roster.Version > 0 {
+		result, err := compareWithPublished(ctx, tx, access, roster)
+		if err != nil {
+			return model.RosterState{}, err
+		}
+		state.ChangeCount = countChanges(result.changes)
+		if state.ChangeCount == 0 {
+			state.Status = model.RosterStatusPublished
+		}
+	}
+	_, err := tx.Exec(ctx, `UPDATE rosters SET revision = $2, status = $3, change_count = $4, has_setup_edit = $5 WHERE id = $1`,
+		roster.ID, state.Revision, state.Status, state.ChangeCount, roster.HasSetupEdit && state.ChangeCount > 0)
+	if err != nil {
+		return model.RosterState{}, fmt.Errorf("update roster state: %w", err)
+	}
+	return state, nil
+}

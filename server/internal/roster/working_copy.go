@@ -1,0 +1,107 @@
+package roster
+
+import (
+	"context"
+	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
+
+	"evenrota/internal/model"
+	"evenrota/internal/postgres"
+	"evenrota/internal/team"
+)
+
+// comparison is a roster's working copy with its differences from the latest publication.
+type comparison struct {
+	// workingCopy is the snapshot that a publish would store.
+	workingCopy model.Snapshot
+	// changes is empty before the first publish.
+	changes model.RosterChanges
+}
+
+// GetChanges compares a roster's working copy with its latest publication.
+func (s *Service) GetChanges(ctx context.Context, userID, rosterID uuid.UUID) (model.RosterChanges, error) {
+	roster, access, err := s.authorizeRoster(ctx, userID, rosterID)
+	if err != nil {
+		return model.RosterChanges{}, err
+	}
+	result, err := compareWithPublished(ctx, s.pool, access, roster)
+	result.changes.Revision = roster.Revision
+	return result.changes, err
+}
+
+// LoadWorkingCopy returns a roster's working copy in the form of a snapshot.
+func LoadWorkingCopy(ctx context.Context, db postgres.Querier, access team.Access, rosterID uuid.UUID) (model.Snapshot, error) {
+	roster, err := getRosterRow(ctx, db, rosterID)
+	if err != nil {
+		return model.Snapshot{}, err
+	}
+	return buildSnapshot(ctx, db, roster, access.TimeZone)
+}
+
+func compareWithPublished(ctx context.Context, db postgres.Querier, access team.Access, roster rosterRow) (comparison, error) {
+	workingCopy, err := buildSnapshot(ctx, db, roster, access.TimeZone)
+	if err != nil {
+		return comparison{}, err
+	}
+	if roster.Version == 0 {
+		noChanges := model.RosterChanges{ShiftChanges: []model.ShiftChange{}, DayNoteChanges: []model.DayNoteChange{}}
+		return comparison{workingCopy, noChanges}, nil
+	}
+	published, err := loadSnapshot(ctx, db, roster.ID, roster.Version)
+	if err != nil {
+		return comparison{}, err
+	}
+	if roster.EndDate.Before(access.Today()) && !roster.HasSetupEdit {
+		restorePublishedSetup(&workingCopy, published)
+	}
+	return comparison{workingCopy, compareSnapshots(published, workingCopy)}, nil
+}
+
+// restorePublishedSetup gives an ended roster the shift types and time zone that it was published with,
+// so that correcting one of its cells does not apply later Setup edits to hours already worked.
+func restorePublishedSetup(workingCopy *model.Snapshot, published model.Snapshot) {
+	workingCopy.TimeZone = published.TimeZone
+	for index, shiftType := range workingCopy.ShiftTypes {
+		for _, publishedShiftType := range published.ShiftTypes {
+			if publishedShiftType.ID == shiftType.ID {
+				workingCopy.ShiftTypes[index] = publishedShiftType
+			}
+		}
+	}
+}
+
+// buildSnapshot reads the working copy. It includes an inactive member or an archived shift type only
+// if an assignment refers to it.
+func buildSnapshot(ctx context.Context, db postgres.Querier, roster rosterRow, timeZone string) (model.Snapshot, error) {
+	assignments, err := listAssignments(ctx, db, roster.TeamID, roster.StartDate, roster.EndDate)
+	if err != nil {
+		return model.Snapshot{}, fmt.Errorf("list assignments: %w", err)
+	}
+	members, err := postgres.QueryAll[model.SnapshotMember](ctx, db, `
+		SELECT id, display_name FROM memberships m
+		WHERE team_id = $1 AND (active OR id IN (
+			SELECT membership_id FROM assignments WHERE team_id = $1 AND date BETWEEN $2 AND $3))
+		ORDER BY lower(display_name), id`, roster.TeamID, roster.StartDate, roster.EndDate)
+	if err != nil {
+		return model.Snapshot{}, fmt.Errorf("list members: %w", err)
+	}
+	shiftTypes, err := team.ListShiftTypes(ctx, db, roster.TeamID)
+	if err != nil {
+		return model.Snapshot{}, fmt.Errorf("list shift types: %w", err)
+	}
+	shiftTypes = slices.DeleteFunc(shiftTypes, func(shiftType model.ShiftType) bool {
+		return shiftType.Archived && !slices.ContainsFunc(assignments, func(assignment model.Assignment) bool {
+			return assignment.ShiftTypeID == shiftType.ID
+		})
+	})
+	dayNotes, err := listDayNotes(ctx, db, roster.ID)
+	if err != nil {
+		return model.Snapshot{}, fmt.Errorf("list day notes: %w", err)
+	}
+	return model.Snapshot{
+		StartDate: roster.StartDate, EndDate: roster.EndDate, Weeks: roster.Weeks, TimeZone: timeZone,
+		Members: members, ShiftTypes: shiftTypes, Assignments: assignments, DayNotes: dayNotes,
+	}, nil
+}

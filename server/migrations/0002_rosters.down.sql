@@ -1,0 +1,1 @@
+DROP TABLE membership_links, acknowledgments, publications, day_notes, assignments, rosters;
