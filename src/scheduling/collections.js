@@ -13,3 +13,7 @@ export function groupBy(items, getKey) {
   }
   return groups;
 }
+
+export function sumBy(items, getValue) {
+  return items.reduce((total, item) => total + getValue(item), 0);
+}
