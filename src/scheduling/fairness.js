@@ -5,6 +5,7 @@ import { countDuties, DUTIES, mapDuties } from './duties';
 import { createRosterPeriod, getMemberRecord, listHistoryPeriods } from './fairnessPeriods';
 import { getDutyFlagLimit, getHoursFlag, getTargetMinutes, HOURS_FLAGS } from './fairnessRules';
 import { sumAssignedMinutes } from './rosterContext';
+import { listGridMembers } from './weekGrid';
 
 /**
  * One member's figures. Hours and leave always concern the roster alone.
@@ -96,9 +97,9 @@ export function assessFairness(context, history) {
   const historyPeriods = history ? listHistoryPeriods(context, history) : [];
   const periods = addTeamTotals(context, [...historyPeriods, createRosterPeriod(context)]);
   return {
-    rows: context.members
-      .map((member) => createFairnessRow(context, periods, member))
-      .filter((row) => row.member.active || row.assignedMinutes > 0),
+    rows: listGridMembers(context, context.dates).map((member) =>
+      createFairnessRow(context, periods, member),
+    ),
     means: mapDuties((duty) => getTeamBaseline(periods, duty).mean),
     weekCount: Math.round(sumBy(periods, (period) => period.dates.length) / DAYS_PER_WEEK),
   };

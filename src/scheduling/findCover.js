@@ -112,3 +112,9 @@ export function createCoverChanges({ membershipId, date, shiftTypeId }, replacem
     { membershipId: replacementId, date, expectedShiftTypeId: null, shiftTypeId },
   ].filter((change) => change.membershipId);
 }
+
+/** True when the slot has an active holder who is not already on leave that day. */
+export function canRecordSickLeave(context, { membershipId, date }) {
+  const schedule = context.schedulesByMemberId.get(membershipId);
+  return Boolean(schedule?.member.active) && !findLeaveOnDate(schedule.leave, date);
+}

@@ -1,0 +1,122 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useRosterHistory } from '../../hooks/useRosters';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { rankCoverCandidates } from '../../scheduling/findCover';
+import { getShortNames } from '../../scheduling/labels';
+import { listGridMembers } from '../../scheduling/weekGrid';
+import { formatDate } from '../../utils/formatDates';
+import { Note, QueryState, Sheet, ShiftIcon, Skeleton } from '../common';
+import { CollapsibleList } from '../review/CollapsibleList';
+import { CandidateCard } from './CandidateCard';
+import { CoverActions } from './CoverActions';
+import { UnavailableMembers } from './UnavailableMembers';
+
+function CandidateList({ ranking, shiftType, selectedId, onSelect }) {
+  const { t } = useTranslation();
+  const { duty, candidates, unavailable } = ranking;
+
+  return (
+    <>
+      {candidates.length === 0 ? (
+        <Note
+          tone="warning"
+          title={t('findCover.emptyTitle')}
+          message={t('findCover.emptyMessage')}
+        />
+      ) : (
+        <View role="radiogroup" aria-label={t('findCover.candidates')} style={styles.candidates}>
+          <CollapsibleList
+            items={candidates}
+            getKey={({ member }) => member.id}
+            renderItem={(candidate, index) => (
+              <CandidateCard
+                candidate={candidate}
+                duty={duty}
+                shiftType={shiftType}
+                isFirst={index === 0}
+                selected={candidate.member.id === selectedId}
+                onPress={() => onSelect(candidate.member.id)}
+              />
+            )}
+          />
+        </View>
+      )}
+      {unavailable.length > 0 && <UnavailableMembers entries={unavailable} />}
+    </>
+  );
+}
+
+function OpenFindCoverSheet({ context, slot, onDismiss }) {
+  const { t } = useTranslation();
+  const { formatShiftTimes } = useTimeFormat();
+  const historyQuery = useRosterHistory(context.roster.id);
+  const [pressedId, setPressedId] = useState(null);
+  const history = historyQuery.data;
+  const ranking = useMemo(
+    () => history && rankCoverCandidates(context, history, slot),
+    [context, history, slot],
+  );
+  const shortNames = useMemo(
+    () => getShortNames(listGridMembers(context, context.dates)),
+    [context],
+  );
+
+  const shiftType = context.shiftTypesById.get(slot.shiftTypeId);
+  const holderName = shortNames.get(slot.membershipId);
+  const candidateIds = ranking?.candidates.map(({ member }) => member.id) ?? [];
+  const selectedId = candidateIds.includes(pressedId) ? pressedId : candidateIds[0];
+
+  return (
+    <Sheet
+      title={
+        holderName
+          ? t('findCover.titleForHolder', { name: holderName, shift: shiftType.name })
+          : t('findCover.titleForGap', { shift: shiftType.name })
+      }
+      subtitle={`${formatDate(slot.date)}, ${formatShiftTimes(shiftType, slot.date)}`}
+      leading={<ShiftIcon shiftType={shiftType} />}
+      onDismiss={onDismiss}
+      footer={
+        ranking && (
+          <CoverActions
+            context={context}
+            slot={slot}
+            selectedId={selectedId}
+            shortNames={shortNames}
+            onDone={onDismiss}
+          />
+        )
+      }
+    >
+      <QueryState queries={[historyQuery]} skeleton={<Skeleton rowCount={3} />}>
+        {() => (
+          <CandidateList
+            ranking={ranking}
+            shiftType={shiftType}
+            selectedId={selectedId}
+            onSelect={setPressedId}
+          />
+        )}
+      </QueryState>
+    </Sheet>
+  );
+}
+
+/**
+ * Ranks who could take the shift in `slot`, with the best fit preselected, and saves the choice.
+ *
+ * @param {object} props
+ * @param {(import('../../scheduling/findCover').CoverSlot & { isSick?: boolean }) | null} props.slot
+ *   Null closes the sheet. `isSick` opens it with sick leave ticked.
+ */
+export function FindCoverSheet({ slot, ...props }) {
+  return slot ? <OpenFindCoverSheet slot={slot} {...props} /> : null;
+}
+
+const styles = StyleSheet.create({
+  candidates: { gap: SPACING.sm },
+});

@@ -1,0 +1,71 @@
+import { useTranslation } from 'react-i18next';
+import { Divider } from 'react-native-paper';
+
+import { formatDate } from '../../utils/formatDates';
+import { ListCard, ListRow, Note } from '../common';
+import { CollapsibleList } from './CollapsibleList';
+import { ConflictRow } from './ConflictRow';
+
+/**
+ * Blocking conflicts, then gaps, then warnings. Each kind collapses separately, so that many gaps
+ * never hide a warning. `onOpenCell` receives `date` with `membershipId` or `shiftTypeId`.
+ */
+export function IssueList({ context, review, shortNames, onOpenCell }) {
+  const { t } = useTranslation();
+
+  function renderConflict(conflict) {
+    const { membershipId, date, shiftTypeId } = conflict;
+    return (
+      <ConflictRow
+        conflict={conflict}
+        memberName={shortNames.get(membershipId)}
+        shiftType={context.shiftTypesById.get(shiftTypeId)}
+        onPress={() => onOpenCell({ date, membershipId })}
+      />
+    );
+  }
+
+  function renderGap({ date, shiftTypeId, openCount }) {
+    const { name } = context.shiftTypesById.get(shiftTypeId);
+    return (
+      <ListRow
+        icon="account-alert"
+        iconTone="error"
+        title={t('review.issues.gap', { shift: name, count: openCount })}
+        subtitle={formatDate(date)}
+        onPress={() => onOpenCell({ date, shiftTypeId })}
+      />
+    );
+  }
+
+  const groups = [
+    { key: 'blocking', items: review.blockingConflicts, renderItem: renderConflict },
+    { key: 'gaps', items: review.gaps, renderItem: renderGap },
+    { key: 'warnings', items: review.warnings, renderItem: renderConflict },
+  ].filter(({ items }) => items.length > 0);
+  const isRosterEmpty = context.assignments.length === 0;
+
+  return (
+    <>
+      {isRosterEmpty && (
+        <Note title={t('review.issues.emptyTitle')} message={t('review.issues.emptyMessage')} />
+      )}
+      {!isRosterEmpty && groups.length === 0 && (
+        <Note tone="success" title={t('review.issues.none')} />
+      )}
+      {groups.length > 0 && (
+        <ListCard>
+          {groups.map(({ key, items, renderItem }) => (
+            <CollapsibleList
+              key={key}
+              items={items}
+              getKey={(_, index) => index}
+              renderItem={renderItem}
+              separator={<Divider bold horizontalInset />}
+            />
+          ))}
+        </ListCard>
+      )}
+    </>
+  );
+}

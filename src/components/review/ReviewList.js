@@ -1,0 +1,81 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { countOpenSlots } from '../../scheduling/cover';
+import { getShortNames } from '../../scheduling/labels';
+import { FigureTiles, SectionHeader } from '../common';
+import { ChangeList } from './ChangeList';
+import { FairnessFooter } from './FairnessFooter';
+import { FairnessHeader } from './FairnessHeader';
+import { FairnessRow } from './FairnessRow';
+import { IssueList } from './IssueList';
+
+function createProblemFigure(value, label, tone) {
+  return { value, label, tone: value > 0 ? tone : 'success' };
+}
+
+/** The body of Review: one virtualised list whose items are the rows of the fairness table. */
+export function ReviewList({ context, review, changes, refreshControl, onOpenCell }) {
+  const { t } = useTranslation();
+  const [scope, setScope] = useState('roster');
+  const { rows, means, weekCount } = review.fairness[scope];
+  const shortNames = useMemo(() => getShortNames(rows.map((row) => row.member)), [rows]);
+  const includesHistory = scope === 'history';
+
+  const shiftCount = context.assignments.length;
+  const warningCount = review.warnings.length;
+  const flaggedCount = rows.filter((row) => row.isFlagged).length;
+  const figures = [
+    { value: shiftCount, label: t('review.figures.shifts', { count: shiftCount }) },
+    createProblemFigure(countOpenSlots(review.gaps), t('review.figures.unfilled'), 'error'),
+    createProblemFigure(
+      warningCount,
+      t('review.figures.warnings', { count: warningCount }),
+      'warning',
+    ),
+    createProblemFigure(flaggedCount, t('review.figures.flagged'), 'warning'),
+  ];
+
+  return (
+    <FlatList
+      data={rows}
+      keyExtractor={(row) => row.member.id}
+      renderItem={({ item: row }) => (
+        <FairnessRow
+          row={row}
+          name={shortNames.get(row.member.id)}
+          historyWeekCount={includesHistory ? weekCount : undefined}
+        />
+      )}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <FigureTiles figures={figures} />
+          <IssueList
+            context={context}
+            review={review}
+            shortNames={shortNames}
+            onOpenCell={onOpenCell}
+          />
+          <ChangeList context={context} changes={changes} />
+          <SectionHeader title={t('review.fairness.title')} />
+          <FairnessHeader
+            review={review}
+            shortNames={shortNames}
+            scope={scope}
+            onScopeChange={setScope}
+          />
+        </View>
+      }
+      ListFooterComponent={<FairnessFooter means={means} includesHistory={includesHistory} />}
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg, paddingTop: SPACING.xs },
+  header: { gap: SPACING.md },
+});

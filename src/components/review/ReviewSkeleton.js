@@ -1,0 +1,41 @@
+import { StyleSheet, View } from 'react-native';
+
+import { RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { Card, Skeleton, SkeletonBlock } from '../common';
+import { FairnessColumns } from './FairnessColumns';
+
+const TILE_COUNT = 4;
+const ROW_COUNT = 7;
+
+export function ReviewSkeleton() {
+  return (
+    <Skeleton>
+      <View style={styles.tiles}>
+        {Array.from({ length: TILE_COUNT }, (_, index) => (
+          <Card key={index} style={styles.tile}>
+            <SkeletonBlock width={SIZES.icon} height={SIZES.iconSmall} />
+            <SkeletonBlock width="100%" height={SPACING.sm} />
+          </Card>
+        ))}
+      </View>
+      <Card style={styles.table}>
+        <SkeletonBlock height={SIZES.touchTarget} style={styles.scopes} />
+        {Array.from({ length: ROW_COUNT }, (_, index) => (
+          <FairnessColumns
+            key={index}
+            name={<SkeletonBlock width="80%" />}
+            detail={<SkeletonBlock />}
+            renderDuty={() => <SkeletonBlock width={SIZES.iconSmall} />}
+          />
+        ))}
+      </Card>
+    </Skeleton>
+  );
+}
+
+const styles = StyleSheet.create({
+  tiles: { flexDirection: 'row', gap: SPACING.sm },
+  tile: { flex: 1, alignItems: 'center' },
+  table: { gap: SPACING.xxl, paddingBottom: SPACING.xl },
+  scopes: { borderRadius: RADIUS.pill },
+});
