@@ -10,8 +10,6 @@ import (
 	"net/http"
 	"time"
 
-	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/sethvargo/go-limiter"
 	"github.com/sethvargo/go-limiter/memorystore"
@@ -24,7 +22,6 @@ import (
 	"evenrota/internal/httpapi"
 	"evenrota/internal/mail"
 	"evenrota/internal/membership"
-	"evenrota/internal/model"
 	"evenrota/internal/notification"
 	"evenrota/internal/roster"
 	"evenrota/internal/setup"
@@ -116,10 +113,6 @@ func (a *Application) Close() error {
 func newServices(dependencies Dependencies) httpapi.Services {
 	pool, clock := dependencies.Pool, dependencies.Clock
 	teams := team.NewService(pool, clock, dependencies.RateLimits.FailedJoinsPerHour)
-	notifications := notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer)
-	publishHook := func(context.Context, pgx.Tx, uuid.UUID, model.Snapshot, time.Time) ([]notification.Message, error) {
-		return nil, nil
-	}
 	return httpapi.Services{
 		Auth: auth.NewService(pool, clock, dependencies.Mailer, auth.Config{
 			JWTSecret:    dependencies.JWTSecret,
@@ -128,12 +121,12 @@ func newServices(dependencies Dependencies) httpapi.Services {
 		}),
 		Teams:         teams,
 		Setup:         setup.NewService(pool, teams),
-		Rosters:       roster.NewService(pool, teams, dependencies.PushSender, publishHook),
+		Rosters:       roster.NewService(pool, teams, dependencies.PushSender, shiftrequest.ReconcileWithPublication),
 		Memberships:   membership.NewService(pool, teams),
-		Notifications: notifications,
+		Notifications: notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer),
 		Availability:  availability.NewService(pool, teams, dependencies.PushSender),
 		Billing:       billing.NewService(pool, clock, teams, dependencies.ReceiptVerifier),
 		Calendars:     calendar.NewService(pool, clock, teams, dependencies.PublicURL),
-		ShiftRequests: shiftrequest.NewService(pool, teams, notifications),
+		ShiftRequests: shiftrequest.NewService(pool, clock, teams, dependencies.PushSender),
 	}
 }

@@ -21,6 +21,7 @@ type job struct {
 func (a *Application) listJobs() []job {
 	return []job{
 		{"email unread notifications", "* * * * *", a.Services.Notifications.EmailUnread},
+		{"lapse started shift requests", "* * * * *", a.Services.ShiftRequests.LapseStartedRequests},
 		{"delete expired codes and sessions", "5 * * * *", a.Services.Auth.DeleteExpired},
 		{"delete old failed joins and publish usage", "10 * * * *", a.Services.Teams.DeleteExpired},
 		{"delete old notifications", "15 3 * * *", a.Services.Notifications.DeleteExpired},

@@ -1,21 +1,94 @@
-// Package shiftrequest holds offers, swaps and claims of published shifts.
 package shiftrequest
 
 import (
+	"context"
+	"fmt"
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"evenrota/internal/clock"
+	"evenrota/internal/model"
 	"evenrota/internal/notification"
+	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
 
-// Service implements the package's operations.
+// closedRequestVisibility is how long a request stays in the list after it closed.
+const closedRequestVisibility = 14 * 24 * time.Hour
+
+// Service creates, lists and advances shift requests.
 type Service struct {
-	pool          *pgxpool.Pool
-	teams         *team.Service
-	notifications *notification.Service
+	pool       *pgxpool.Pool
+	clock      clock.Clock
+	teams      *team.Service
+	pushSender notification.PushSender
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, teams *team.Service, notifications *notification.Service) *Service {
-	return &Service{pool: pool, teams: teams, notifications: notifications}
+func NewService(pool *pgxpool.Pool, clock clock.Clock, teams *team.Service, pushSender notification.PushSender) *Service {
+	return &Service{pool: pool, clock: clock, teams: teams, pushSender: pushSender}
+}
+
+// List returns pending and recently closed requests, newest first. Staff get those that involve them,
+// and colleagues' open offers.
+func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) ([]model.ShiftRequest, error) {
+	access, err := s.teams.Authorize(ctx, userID, teamID, team.AnyMember)
+	if err != nil {
+		return nil, err
+	}
+	requests, err := postgres.QueryAll[shiftRequest](ctx, s.pool, selectRequests+`
+		WHERE r.team_id = $1 AND (r.is_pending OR r.updated_at > $2)
+			AND ($3 OR $4 IN (r.requester_id, r.colleague_id) OR (r.kind = 'offer' AND r.status = 'open' AND r.starts_at > $5))
+		ORDER BY r.created_at DESC, r.id`,
+		teamID, access.Now.Add(-closedRequestVisibility), access.IsManager(), access.MembershipID, access.Now)
+	if err != nil {
+		return nil, fmt.Errorf("list shift requests: %w", err)
+	}
+	results := make([]model.ShiftRequest, len(requests))
+	for index, request := range requests {
+		results[index] = request.toModel(access.Now)
+	}
+	return results, nil
+}
+
+// writeResult is a request after a member's action, with the messages about that action.
+type writeResult struct {
+	request  shiftRequest
+	messages []notification.Message
+}
+
+// writeRequest runs operation under the team's lock, and sends its messages after the commit.
+func (s *Service) writeRequest(
+	ctx context.Context, userID, teamID uuid.UUID, permission team.Permission,
+	operation func(tx pgx.Tx, access team.Access) (writeResult, error),
+) (model.ShiftRequest, error) {
+	result, err := team.RunLocked(ctx, s.teams, userID, teamID, permission, operation)
+	if err != nil {
+		return model.ShiftRequest{}, err
+	}
+	notification.Deliver(ctx, s.pushSender, result.messages)
+	return result.request.toModel(s.clock.Now()), nil
+}
+
+// MoveRequests gives a joiner's requests to the membership that they are linked to. A request between
+// the two would have one person on both sides, and is deleted.
+func MoveRequests(ctx context.Context, tx pgx.Tx, fromMembershipID, toMembershipID uuid.UUID) error {
+	const whereJoinerIsParty = ` WHERE team_id = (SELECT team_id FROM memberships WHERE id = $1) AND $1 IN (requester_id, colleague_id)`
+	_, err := tx.Exec(ctx, `DELETE FROM shift_requests`+whereJoinerIsParty+` AND $2 IN (requester_id, colleague_id)`,
+		fromMembershipID, toMembershipID)
+	if err != nil {
+		return fmt.Errorf("delete shift requests between linked memberships: %w", err)
+	}
+	_, err = tx.Exec(ctx, `
+		UPDATE shift_requests
+		SET requester_id = CASE requester_id WHEN $1 THEN $2 ELSE requester_id END,
+			colleague_id = CASE colleague_id WHEN $1 THEN $2 ELSE colleague_id END`+whereJoinerIsParty,
+		fromMembershipID, toMembershipID)
+	if err != nil {
+		return fmt.Errorf("move shift requests: %w", err)
+	}
+	return nil
 }
