@@ -44,7 +44,8 @@ export function createFakeNotifications(overrides) {
     async replaceReminders(reminders) {
       fake.reminders = reminders;
     },
-    async dismissNotifications() {
+    async clearAll() {
+      fake.reminders = [];
       fake.shownNotifications = [];
     },
     addTapListener(onTap) {

@@ -110,6 +110,14 @@ export function createInMemoryApi(data) {
       return releaseReply;
     },
 
+    /** No later request is ever answered. */
+    holdAllReplies() {
+      const released = new Promise(() => {});
+      Object.keys(handlers).forEach((operationId) =>
+        addFault({ operationId, released, isPersistent: true }),
+      );
+    },
+
     setReachable(value) {
       isReachable = value;
     },

@@ -1,12 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { focusManager, onlineManager } from '@tanstack/react-query';
-import { act, cleanup, renderHook } from '@testing-library/react-native';
+import { act, cleanupAsync, renderHook } from '@testing-library/react-native';
 import { AppState, View } from 'react-native';
 
 import { DataProvider } from '../../src/components/data/DataProvider';
 import '../../src/i18n';
 import { createServices } from '../../src/services/createServices';
 import { useConnectivityStore } from '../../src/stores/connectivityStore';
+import {
+  useKnownNotificationStore,
+  useTappedNotificationStore,
+} from '../../src/stores/notificationStores';
 import { usePreferencesStore } from '../../src/stores/preferencesStore';
 import { useRosterEditStore } from '../../src/stores/rosterEditStore';
 import { useSelectedTeamStore } from '../../src/stores/selectedTeamStore';
@@ -23,10 +27,12 @@ const SETTLE_ROUND_COUNT = 3;
 
 const STORES = [
   useConnectivityStore,
+  useKnownNotificationStore,
   usePreferencesStore,
   useRosterEditStore,
   useSelectedTeamStore,
   useSessionStore,
+  useTappedNotificationStore,
 ];
 
 const appStateListeners = new Set();
@@ -34,7 +40,7 @@ let servers = [];
 
 beforeEach(async () => {
   servers = [];
-  STORES.forEach((store) => store.setState(store.getInitialState()));
+  resetStores();
   await AsyncStorage.clear();
   onlineManager.setOnline(true);
   focusManager.setFocused(true);
@@ -44,8 +50,8 @@ beforeEach(async () => {
   });
 });
 
-afterEach(() => {
-  cleanup();
+afterEach(async () => {
+  await cleanupAsync();
   jest.useRealTimers();
   expect(servers.flatMap((server) => server.contractViolations)).toEqual([]);
 });
@@ -85,8 +91,16 @@ export function createTestServices({
   });
 
   const device = { ...createFakeDevice(isSignedIn ? 'stored-token' : null), ...deviceOverrides };
-  const services = createServices({ ...device, apiUrl: '', apiAdapter: server.adapter });
-  return { server, device, services };
+  return { server, device, services: connectServices(server, device) };
+}
+
+/** Builds the services of a new process: only what `device` and AsyncStorage hold survives. */
+export async function restartServices({ server, device }) {
+  // Resetting a persisted store overwrites its stored state.
+  const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+  resetStores();
+  await AsyncStorage.multiSet(storedItems);
+  return connectServices(server, device);
 }
 
 /** Renders a hook inside `DataProvider`. It takes the options of `createTestServices`. */
@@ -117,6 +131,14 @@ export async function foregroundApp() {
     await act(async () => appStateListeners.forEach((listener) => listener(appState)));
   }
   await settleApp();
+}
+
+function resetStores() {
+  STORES.forEach((store) => store.setState(store.getInitialState()));
+}
+
+function connectServices(server, device) {
+  return createServices({ ...device, apiUrl: '', apiAdapter: server.adapter });
 }
 
 function createFakeDevice(token) {

@@ -1,10 +1,8 @@
-import { act, cleanup, render, userEvent, waitFor } from '@testing-library/react-native';
+import { act, cleanupAsync, render, userEvent, waitFor } from '@testing-library/react-native';
 
 import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
-import { createServices } from '../../src/services/createServices';
-import { useSessionStore } from '../../src/stores/sessionStore';
-import { createTestServices, settleApp } from './createTestServices';
+import { createTestServices, restartServices, settleApp } from './createTestServices';
 
 export { advanceTime, foregroundApp, settleApp } from './createTestServices';
 
@@ -19,11 +17,10 @@ export async function renderApp({ route, params, ...options } = {}) {
   return { ...environment, user: userEvent.setup() };
 }
 
-/** A cold start on the same phone: only what `device` and AsyncStorage hold survives. */
-export async function restartApp({ server, device }) {
-  cleanup();
-  useSessionStore.setState({ token: null });
-  await mountApp(createServices({ ...device, apiUrl: '', apiAdapter: server.adapter }));
+/** A cold start on the same phone. `app` is the result of `renderApp`. */
+export async function restartApp(app) {
+  await cleanupAsync();
+  await mountApp(await restartServices(app));
 }
 
 export async function openRoute(route, params) {

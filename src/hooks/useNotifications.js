@@ -1,6 +1,8 @@
+import { useMutation } from '@tanstack/react-query';
+
+import { invalidateResources } from '../services/queryClient';
 import { useServices } from '../services/ServicesContext';
 import { getNotificationsQuery } from '../services/sharedQueries';
-import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
 
 /** The user's latest notifications from all teams, newest first. */
@@ -9,10 +11,11 @@ export function useNotifications(queryOptions) {
   return useApiQuery({ ...getNotificationsQuery(api), ...queryOptions });
 }
 
-/** `mutate({ ids })` */
+/** Returns `(ids) => void`. The user did not ask for this write, so a failure is not reported. */
 export function useMarkNotificationsRead() {
-  return useApiMutation({
-    request: ({ api }, body) => api.markNotificationsRead(body),
-    invalidates: ['notifications'],
-  });
+  const { api, queryClient } = useServices();
+  return useMutation({
+    mutationFn: (ids) => api.markNotificationsRead({ ids }),
+    onSuccess: () => invalidateResources(queryClient, ['notifications']),
+  }).mutate;
 }

@@ -2,7 +2,7 @@ import { useQueries } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useServices } from '../services/ServicesContext';
-import { getLatestPublicationsQuery } from '../services/sharedQueries';
+import { getLatestPublicationsQuery, pairTeamsWithPublications } from '../services/sharedQueries';
 import { useSelectedTeamId } from '../stores/selectedTeamStore';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery, useTeamQuery } from './useApiQuery';
@@ -36,9 +36,10 @@ export function useAllTeamPublications() {
     queries: teams.map((team) => getLatestPublicationsQuery(api, team.id)),
     combine: useCallback(
       (results) =>
-        teams
-          .map((team, index) => ({ team, publications: results[index]?.data?.publications }))
-          .filter(({ publications }) => publications),
+        pairTeamsWithPublications(
+          teams,
+          results.map(({ data }) => data),
+        ),
       [teams],
     ),
   });

@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import { createApi } from './api';
+import { syncInBackground } from './notifications/syncInBackground';
 import { createOfflineCache } from './offlineCache';
 import { createQueryClient } from './queryClient';
 import { createRosterEditQueue } from './rosterEdits/editQueue';
@@ -21,9 +22,10 @@ export function createServices({
   tokenStorage,
   ...deviceServices
 }) {
+  const { notifications } = deviceServices;
   const queryClient = createQueryClient();
   const offlineCache = createOfflineCache(queryClient, cacheStorage);
-  const session = createSession({ tokenStorage, queryClient, offlineCache });
+  const session = createSession({ tokenStorage, notifications, queryClient, offlineCache });
   const api = createApi({
     baseUrl: apiUrl,
     adapter: apiAdapter,
@@ -33,6 +35,8 @@ export function createServices({
     },
   });
   const rosterEditQueue = createRosterEditQueue({ api, queryClient });
+
+  notifications.initialize(() => syncInBackground({ api, notifications, queryClient, session }));
 
   return { ...deviceServices, api, queryClient, session, rosterEditQueue };
 }

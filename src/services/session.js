@@ -1,3 +1,4 @@
+import { setTappedNotification, useKnownNotificationStore } from '../stores/notificationStores';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { resetRosterEdits } from '../stores/rosterEditStore';
 import { useSelectedTeamStore } from '../stores/selectedTeamStore';
@@ -6,7 +7,7 @@ import { getQueryKey } from './queryClient';
 import { hideToast } from './toast';
 
 /** Owns the session token, and the lifetime of everything that the phone holds about its user. */
-export function createSession({ tokenStorage, queryClient, offlineCache }) {
+export function createSession({ tokenStorage, notifications, queryClient, offlineCache }) {
   let restoration;
 
   async function readStoredState() {
@@ -15,6 +16,7 @@ export function createSession({ tokenStorage, queryClient, offlineCache }) {
       tokenStorage.getToken().catch(() => null),
       usePreferencesStore.persist.rehydrate(),
       useSelectedTeamStore.persist.rehydrate(),
+      useKnownNotificationStore.persist.rehydrate(),
     ]);
     await (token ? offlineCache.restore() : eraseUserData());
     useSessionStore.setState({ token });
@@ -22,6 +24,8 @@ export function createSession({ tokenStorage, queryClient, offlineCache }) {
 
   function eraseUserData() {
     useSelectedTeamStore.setState({ teamId: null });
+    useKnownNotificationStore.setState({ knownIds: null });
+    setTappedNotification(null);
     resetRosterEdits();
     return offlineCache.erase();
   }
@@ -43,7 +47,7 @@ export function createSession({ tokenStorage, queryClient, offlineCache }) {
     async end() {
       useSessionStore.setState({ token: null });
       hideToast();
-      await Promise.all([eraseUserData(), tokenStorage.deleteToken()]);
+      await Promise.all([eraseUserData(), tokenStorage.deleteToken(), notifications.clearAll()]);
     },
   };
 }

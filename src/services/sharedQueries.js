@@ -16,3 +16,10 @@ export function getLatestPublicationsQuery(api, teamId) {
       api.listLatestPublications(teamId, client.getQueryData(queryKey)),
   };
 }
+
+/** `publicationLists` is in the order of `teams`. A team whose list has not loaded is left out. */
+export function pairTeamsWithPublications(teams, publicationLists) {
+  return teams
+    .map((team, index) => ({ team, publications: publicationLists[index]?.publications }))
+    .filter(({ publications }) => publications);
+}

@@ -1,1 +1,3 @@
-export const notificationsRoutes = [];
+import { NotificationsScreen } from '../../screens/NotificationsScreen';
+
+export const notificationsRoutes = [{ name: 'Notifications', component: NotificationsScreen }];

@@ -1,8 +1,7 @@
-import { format } from 'date-fns/format';
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
 
-import { parseDate } from '../../scheduling/dates';
+import { formatDate } from '../../utils/formatDates';
 
 const LISTED_CELL_COUNT = 3;
 
@@ -48,9 +47,7 @@ function formatDelay(seconds) {
 function describeCells(cells) {
   const listedCells = cells
     .slice(0, LISTED_CELL_COUNT)
-    .map(({ displayName, date }) =>
-      t('errors.cell', { name: displayName, date: format(parseDate(date), 'EEE d MMMM') }),
-    )
+    .map(({ displayName, date }) => t('errors.cell', { name: displayName, date: formatDate(date) }))
     .join(', ');
   const count = Math.max(cells.length - LISTED_CELL_COUNT, 0);
   return t('errors.cells', { listedCells, count });

@@ -12,8 +12,10 @@ const REMINDERS_CHANNEL_ID = 'reminders';
 /**
  * @typedef {'granted'|'undetermined'|'denied'} PermissionStatus `denied` means that only the system
  *   settings can grant the permission.
- * @typedef {{id: string, title: string, body: string, data: object}} LocalNotification
+ * @typedef {{id: string, title: string, subtitle?: string, body: string, data: object}} LocalNotification
  */
+
+let lastOperation = Promise.resolve();
 
 export const notifications = {
   /** Must run while the entry module loads, because a background launch renders nothing. */
@@ -61,33 +63,32 @@ export const notifications = {
   },
 
   /** @param {LocalNotification} notification */
-  async showNotification({ id, ...content }) {
-    await createChannels();
-    await Notifications.scheduleNotificationAsync({
-      identifier: id,
-      content: { ...content, sound: true },
-      trigger: { channelId: UPDATES_CHANNEL_ID },
-    });
-  },
+  showNotification: (notification) =>
+    runSerially(async () => {
+      await createChannels();
+      await scheduleNotification(notification, { channelId: UPDATES_CHANNEL_ID });
+    }),
 
   /** @param {Array<LocalNotification & {date: Date}>} reminders */
-  async replaceReminders(reminders) {
-    await createChannels();
-    await Notifications.cancelAllScheduledNotificationsAsync();
-    for (const { id, date, ...content } of reminders) {
-      await Notifications.scheduleNotificationAsync({
-        identifier: id,
-        content: { ...content, sound: true },
-        trigger: {
+  replaceReminders: (reminders) =>
+    runSerially(async () => {
+      await createChannels();
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      for (const { date, ...reminder } of reminders) {
+        await scheduleNotification(reminder, {
           type: Notifications.SchedulableTriggerInputTypes.DATE,
           date,
           channelId: REMINDERS_CHANNEL_ID,
-        },
-      });
-    }
-  },
+        });
+      }
+    }),
 
-  dismissNotifications: () => Notifications.dismissAllNotificationsAsync(),
+  /** Cancels the reminders and empties the system tray. */
+  clearAll: () =>
+    runSerially(async () => {
+      await Notifications.cancelAllScheduledNotificationsAsync();
+      await Notifications.dismissAllNotificationsAsync();
+    }),
 
   /**
    * Calls `onTap` with the `data` of each tapped notification, including the one that launched the app.
@@ -105,6 +106,20 @@ export const notifications = {
     return () => subscription.remove();
   },
 };
+
+/** Without this, a replacement in progress could schedule reminders after a later cancellation. */
+function runSerially(operation) {
+  lastOperation = lastOperation.then(operation, operation);
+  return lastOperation;
+}
+
+function scheduleNotification({ id, ...content }, trigger) {
+  return Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { ...content, sound: true },
+    trigger,
+  });
+}
 
 function toPermissionStatus({ granted, canAskAgain }) {
   if (granted) return 'granted';

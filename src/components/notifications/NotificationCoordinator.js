@@ -1,0 +1,16 @@
+import { useNotificationDelivery } from '../../hooks/useNotificationDelivery';
+import { useNotificationNavigation } from '../../hooks/useNotificationNavigation';
+import { useShiftReminders } from '../../hooks/useShiftReminders';
+import { useIsSignedIn } from '../../stores/sessionStore';
+
+/** Runs delivery, shift reminders and tap handling during a session. Mount it after the navigator. */
+export function NotificationCoordinator() {
+  return useIsSignedIn() && <SessionNotifications />;
+}
+
+function SessionNotifications() {
+  useNotificationDelivery();
+  useShiftReminders();
+  useNotificationNavigation();
+  return null;
+}

@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { getNotificationRoutes } from '../services/notifications/notificationRoutes';
+import { useServices } from '../services/ServicesContext';
+import { showToast } from '../services/toast';
+import { setTappedNotification, useTappedNotificationStore } from '../stores/notificationStores';
+import { useSelectedTeamStore } from '../stores/selectedTeamStore';
+import { useMarkNotificationsRead } from './useNotifications';
+import { useTeams } from './useTeams';
+
+/** Selects the team of a tapped notification, and then opens the screen that it is about. */
+export function useNotificationNavigation() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { notifications } = useServices();
+  const { data: teams } = useTeams();
+  const { teamId, selectTeam } = useSelectedTeamStore();
+  const { notification } = useTappedNotificationStore();
+  const markRead = useMarkNotificationsRead();
+
+  useEffect(
+    () =>
+      notifications.addTapListener((tappedNotification) => {
+        // A shift reminder is local, so it has no id on the server.
+        if (tappedNotification.id) markRead([tappedNotification.id]);
+        setTappedNotification(tappedNotification);
+      }),
+    [markRead, notifications],
+  );
+
+  useEffect(() => {
+    if (!notification || !teams) return;
+    const team = teams.find(({ id }) => id === notification.teamId);
+    // Selecting the team mounts its routes and runs this effect again.
+    if (team && team.id !== teamId) {
+      selectTeam(team.id);
+      return;
+    }
+
+    setTappedNotification(null);
+    if (team) navigation.reset({ routes: getNotificationRoutes(notification, team.role) });
+    else showToast({ type: 'info', message: t('notifications.formerTeam') });
+  }, [navigation, notification, selectTeam, t, teamId, teams]);
+}

@@ -1,0 +1,21 @@
+/** Returns the root stack's routes that show what a notification is about, for the user's `role`. */
+export function getNotificationRoutes(notification, role) {
+  const { tab, screen, params } = getDestination(notification, role === 'manager');
+  const mainRoute = { name: 'Main', params: tab && { screen: tab } };
+  return screen ? [mainRoute, { name: screen, params }] : [mainRoute];
+}
+
+function getDestination({ kind, teamId, membershipId, date }, isManager) {
+  switch (kind) {
+    case 'leave_requested':
+      return isManager ? { tab: 'StaffTab', screen: 'StaffDetail', params: { membershipId } } : {};
+    case 'leave_decided':
+      return isManager ? { screen: 'Availability' } : { tab: 'AvailabilityTab' };
+    case 'shift_request':
+      return { screen: 'ShiftRequests' };
+    case 'shift_reminder':
+      return { screen: 'ShiftDetail', params: { teamId, date } };
+    default:
+      return isManager ? { screen: 'MyShifts' } : { tab: 'MyShiftsTab' };
+  }
+}

@@ -1,0 +1,37 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+import { t } from 'i18next';
+
+import { listUpcomingShifts } from '../../scheduling/publishedShifts';
+import { formatDate } from '../../utils/formatDates';
+import { formatDuration } from '../../utils/formatHours';
+import { createTimeFormat } from '../../utils/formatTimes';
+
+// iOS keeps at most 64 scheduled notifications. Later shifts get theirs in a later scheduling.
+const REMINDER_LIMIT = 64;
+
+/** Returns the local notifications for the user's next shifts in all teams, earliest first. */
+export function buildShiftReminders(teamPublications, { reminderLeadMinutes, clockFormat }, now) {
+  if (reminderLeadMinutes === null) return [];
+  const leadMs = reminderLeadMinutes * millisecondsInMinute;
+  const duration = formatDuration(reminderLeadMinutes);
+  const { formatShiftTimes } = createTimeFormat(clockFormat);
+
+  return teamPublications
+    .flatMap(({ team, publications }) =>
+      listUpcomingShifts(publications, team.membershipId, now).map((shift) => ({ ...shift, team })),
+    )
+    .filter(({ startsAt }) => startsAt - leadMs > now)
+    .sort((first, second) => first.startsAt - second.startsAt)
+    .slice(0, REMINDER_LIMIT)
+    .map(({ team, date, shiftType, startsAt }) => ({
+      id: `${team.id}/${date}`,
+      date: new Date(startsAt - leadMs),
+      title: t('notifications.reminder.title', { shiftName: shiftType.name, duration }),
+      body: t('notifications.reminder.body', {
+        teamName: team.name,
+        date: formatDate(date),
+        times: formatShiftTimes(shiftType, date),
+      }),
+      data: { kind: 'shift_reminder', teamId: team.id, date },
+    }));
+}
