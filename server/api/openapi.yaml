@@ -252,7 +252,7 @@ paths:
       operationId: submitReceipt
       summary: Verify a store receipt and set the plan
       description: Managers only. 422 `invalid_receipt` or `expired_receipt`; 409 `receipt_in_use`; 503
-        `store_unavailable`.
+        `store_unavailable`, also for a store that is not configured.
       requestBody:
         required: true
         content:
@@ -588,7 +588,7 @@ paths:
       tags: [ Availability ]
       operationId: createAvailability
       summary: Create an availability range
-      description: Staff reach only their own entries.
+      description: Staff reach only their own entries. 409 `inactive_member`.
       requestBody:
         required: true
         content:
@@ -653,7 +653,7 @@ paths:
       tags: [ Availability ]
       operationId: createLeave
       summary: Record or request leave
-      description: Staff reach only their own entries.
+      description: Staff reach only their own entries. 409 `inactive_member`.
       requestBody:
         required: true
         content:
@@ -979,7 +979,8 @@ paths:
       operationId: createShiftRequest
       summary: Offer a shift, propose a swap or claim an open shift
       description: Checked against the published version. 409 `shift_unavailable`,
-        `duplicate_shift_request`, `double_booking` or `account_required`.
+        `duplicate_shift_request`, `double_booking`, `account_required`, or `leave_conflict` for the
+        caller's own leave.
       requestBody:
         required: true
         content:
@@ -1001,8 +1002,9 @@ paths:
       tags: [ Shift requests ]
       operationId: acceptShiftRequest
       summary: Take an offer or agree to a swap
-      description: 409 `double_booking`, or `leave_conflict` for the caller's own leave. 409
-        `shift_request_closed` when the status does not allow it.
+      description: A repeat changes nothing. 409 `double_booking`, `leave_conflict` for the caller's own
+        leave, or `duplicate_shift_request` when the caller has another pending request on that
+        date. 409 `shift_request_closed` when the status does not allow it.
       responses:
         '200':
           description: OK
@@ -1019,8 +1021,9 @@ paths:
       tags: [ Shift requests ]
       operationId: approveShiftRequest
       summary: Apply an accepted request to the working copy
-      description: Managers only. Refused with the assignment batch's errors. 409 `shift_request_closed`
-        when the status does not allow it.
+      description: Managers only. A repeat changes nothing. Refused with the assignment batch's errors, or
+        409 `shift_unavailable` when the working copy has no open slot left for a claim. 409
+        `shift_request_closed` when the status does not allow it.
       responses:
         '200':
           description: OK
@@ -1037,8 +1040,9 @@ paths:
       tags: [ Shift requests ]
       operationId: declineShiftRequest
       summary: Decline a request
-      description: For a manager, or the colleague of an open swap. 409 `shift_request_closed` when the
-        status does not allow it.
+      description: For a manager, or the colleague of an open swap. An `approved` request can be declined
+        once its change is out of the working copy again. A repeat changes nothing. 409
+        `shift_request_closed` when the status does not allow it.
       responses:
         '200':
           description: OK
@@ -1055,7 +1059,8 @@ paths:
       tags: [ Shift requests ]
       operationId: withdrawShiftRequest
       summary: Withdraw a request before approval
-      description: For the requester. 409 `shift_request_closed` when the status does not allow it.
+      description: For the requester. A repeat changes nothing. 409 `shift_request_closed` when the status
+        does not allow it.
       responses:
         '200':
           description: OK
@@ -2327,7 +2332,9 @@ components:
       type: object
       description: '`open` waits for a colleague, `accepted` for a manager and `approved` for the next
         publish, which makes it `completed`. A claim starts as `accepted`. `colleague` is the other
-        side of a swap or the taker of an offer. A shift changes hands only at `completed`.'
+        side of a swap or the taker of an offer. A shift changes hands only at `completed`. A
+        request is `lapsed` once its shift starts, a party leaves, or a publish changes its shifts in
+        another way or omits its approved change.'
       required:
         - id
         - teamId
