@@ -10,16 +10,24 @@ import (
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
+	"golang.org/x/sync/errgroup"
 
 	"evenrota/dev/localdb"
 	"evenrota/internal/postgres"
 )
 
-// connectionsPerPool keeps all packages, which `go test` runs in parallel, under PostgreSQL's default of 100.
-const connectionsPerPool = 4
+// These keep all packages, which `go test` runs in parallel, under PostgreSQL's default of 100 connections.
+const (
+	connectionsPerPool  = 4
+	maximumPendingDrops = 3
+)
 
-// templateDatabase is migrated once for each test binary and cloned for each test.
-var templateDatabase *pgxpool.Config
+var (
+	// templateDatabase is migrated once for each test binary and cloned for each test.
+	templateDatabase *pgxpool.Config
+	// pendingDrops run beside the next tests, because DROP DATABASE waits for a checkpoint.
+	pendingDrops errgroup.Group
+)
 
 // RunTests is the body of TestMain in a package that uses NewServer or NewDatabase.
 func RunTests(m *testing.M) {
@@ -33,7 +41,8 @@ func runWithTemplateDatabase(m *testing.M) (err error) {
 	if templateDatabase, err = localdb.CreateTemporary(ctx); err != nil {
 		return err
 	}
-	defer func() { err = errors.Join(err, localdb.Drop(ctx, templateDatabase)) }()
+	pendingDrops.SetLimit(maximumPendingDrops)
+	defer func() { err = errors.Join(err, pendingDrops.Wait(), localdb.Drop(ctx, templateDatabase)) }()
 
 	templateDatabase.MaxConns = connectionsPerPool
 	templateDatabase.ConnConfig.RuntimeParams["synchronous_commit"] = "off"
@@ -50,6 +59,8 @@ func NewDatabase(t testing.TB) *pgxpool.Config {
 	require.NotNil(t, templateDatabase, "TestMain must call apitest.RunTests")
 	database, err := localdb.Clone(t.Context(), templateDatabase)
 	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, localdb.Drop(context.Background(), database)) })
+	t.Cleanup(func() {
+		pendingDrops.Go(func() error { return localdb.Drop(context.Background(), database) })
+	})
 	return database
 }

@@ -21,10 +21,11 @@ type Server struct {
 	// Config reaches this server.
 	Config mail.SMTPConfig
 
-	t         testing.TB
-	isFailing atomic.Bool
-	mutex     sync.Mutex
-	messages  []Message
+	t                 testing.TB
+	isFailing         atomic.Bool
+	refusedRecipients sync.Map
+	mutex             sync.Mutex
+	messages          []Message
 }
 
 // NewServer starts a server that stops when the test ends.
@@ -68,6 +69,11 @@ func (s *Server) SetFailing(isFailing bool) {
 	s.isFailing.Store(isFailing)
 }
 
+// RefuseRecipient makes the server answer an address with a permanent error.
+func (s *Server) RefuseRecipient(address string) {
+	s.refusedRecipients.Store(address, true)
+}
+
 // ListMessages returns the accepted messages, oldest first.
 func (s *Server) ListMessages() []Message {
 	s.mutex.Lock()
@@ -89,6 +95,9 @@ func (s *session) Mail(string, *smtp.MailOptions) error {
 }
 
 func (s *session) Rcpt(recipient string, _ *smtp.RcptOptions) error {
+	if _, isRefused := s.server.refusedRecipients.Load(recipient); isRefused {
+		return &smtp.SMTPError{Code: 550, Message: "no such mailbox"}
+	}
 	s.recipients = append(s.recipients, recipient)
 	return nil
 }

@@ -80,8 +80,8 @@ func normalizeStrings(value reflect.Value) {
 			normalizeStrings(value.Index(index))
 		}
 	case reflect.Struct:
-		for index := range value.NumField() {
-			if field := value.Field(index); field.CanSet() {
+		for _, field := range value.Fields() {
+			if field.CanSet() {
 				normalizeStrings(field)
 			}
 		}

@@ -1,3 +1,4 @@
+// Package model holds the API's request and reply types, generated from api/openapi.yaml.
 package model
 
 // GetOrDefault returns the value of an optional field, or defaultValue if the field is absent.

@@ -13,8 +13,6 @@ import (
 	"evenrota/internal/model"
 )
 
-func TestMain(m *testing.M) { apitest.RunTests(m) }
-
 func buildPattern(cycle ...*uuid.UUID) model.PatternCreation {
 	return model.PatternCreation{ID: new(uuid.New()), Name: "Rotation", Cycle: cycle, AnchorDate: apitest.ParseDate("2027-02-01")}
 }

@@ -1,0 +1,92 @@
+package mail_test
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"evenrota/dev/smtptest"
+	"evenrota/internal/mail"
+)
+
+const recipient = "amara@example.com"
+
+func sendAndReceive(t *testing.T, message mail.Message) smtptest.Message {
+	t.Helper()
+	server := smtptest.NewServer(t)
+	message.To = recipient
+	require.NoError(t, server.NewMailer().Send(t.Context(), message))
+	require.Len(t, server.ListMessages(), 1)
+	return server.ListMessages()[0]
+}
+
+func sendWithConfig(t *testing.T, config mail.SMTPConfig) error {
+	t.Helper()
+	mailer, err := mail.NewSMTPMailer(config)
+	require.NoError(t, err)
+	return mailer.Send(t.Context(), mail.Message{To: recipient, Subject: "Subject"})
+}
+
+func TestSendDeliversTextAndHTML(t *testing.T) {
+	actual := sendAndReceive(t, mail.Message{
+		Subject: "Café Šimek", Heading: "Heading", Paragraphs: []string{"Zoë", "李"}, Code: "004217", Footnote: "Footnote",
+	})
+
+	assert.Equal(t, []string{recipient}, actual.Recipients)
+	assert.Equal(t, "Café Šimek", actual.Subject)
+	assert.Regexp(t, `^Heading\s+Zoë\s+李\s+004217\s+Footnote\s+$`, actual.Text)
+	assert.Regexp(t, `(?s)>Heading<.*>Zoë<.*>李<.*>004217<.*>Footnote<`, actual.HTML)
+}
+
+func TestMarkupInAParagraphStaysText(t *testing.T) {
+	actual := sendAndReceive(t, mail.Message{Paragraphs: []string{`<b>Fish & "Chips"</b>`}})
+
+	assert.Contains(t, actual.HTML, "&lt;b&gt;Fish &amp; &#34;Chips&#34;&lt;/b&gt;")
+}
+
+func TestLineBreakInTheSubjectAddsNoHeader(t *testing.T) {
+	actual := sendAndReceive(t, mail.Message{Subject: "Ward 3\r\nBcc: other@example.com"})
+
+	assert.Empty(t, actual.Header.Get("Bcc"))
+}
+
+func TestSendFailsWhenTheServerRefuses(t *testing.T) {
+	server := smtptest.NewServer(t)
+	server.SetFailing(true)
+
+	assert.ErrorContains(t, sendWithConfig(t, server.Config), "451")
+}
+
+func TestSendTimesOutWhenTheServerNeverAnswers(t *testing.T) {
+	_, config := smtptest.Listen(t)
+	config.Timeout = 50 * time.Millisecond
+
+	var timeoutError interface{ Timeout() bool }
+	require.ErrorAs(t, sendWithConfig(t, config), &timeoutError)
+	assert.True(t, timeoutError.Timeout())
+}
+
+func TestStartTLSNeverFallsBackToPlainText(t *testing.T) {
+	server := smtptest.NewServer(t)
+	server.Config.TLS = "starttls"
+
+	assert.ErrorContains(t, sendWithConfig(t, server.Config), "STARTTLS")
+	assert.Empty(t, server.ListMessages())
+}
+
+func TestInvalidSettingIsNamed(t *testing.T) {
+	for variable, invalidate := range map[string]func(*mail.SMTPConfig){
+		"SMTP_TLS":  func(config *mail.SMTPConfig) { config.TLS = "ssl" },
+		"SMTP_FROM": func(config *mail.SMTPConfig) { config.From = "Evenrota" },
+		"SMTP_PORT": func(config *mail.SMTPConfig) { config.Port = 70_000 },
+	} {
+		_, config := smtptest.Listen(t)
+		invalidate(&config)
+
+		_, err := mail.NewSMTPMailer(config)
+
+		assert.ErrorContains(t, err, variable)
+	}
+}
