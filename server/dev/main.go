@@ -19,6 +19,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 	"golang.org/x/crypto/bcrypt"
 
+	"evenrota/dev/demo"
 	"evenrota/dev/fakes"
 	"evenrota/dev/localdb"
 	"evenrota/internal/app"
@@ -103,6 +104,9 @@ func serveAPI(ctx context.Context, database *pgxpool.Config) error {
 		CodeHashCost:    bcrypt.MinCost,
 		RateLimits:      raisedRateLimits,
 		CORSOrigins:     []string{"*"},
+	}
+	if err := demo.Seed(ctx, dependencies); err != nil {
+		return err
 	}
 	application, err := app.New(dependencies)
 	if err != nil {

@@ -1,0 +1,73 @@
+package demo
+
+import (
+	"fmt"
+	"net/http"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+
+	"evenrota/internal/civil"
+	"evenrota/internal/model"
+)
+
+// A schedule has one character for each day of a roster. Spaces separate the weeks.
+type schedule map[person]string
+
+// rosterSeeder edits and publishes one roster.
+type rosterSeeder struct {
+	*teamSeeder
+	path        string
+	state       model.RosterState
+	publication model.Publication
+}
+
+func (t *teamSeeder) createRoster(startDate civil.Date, rows schedule) *rosterSeeder {
+	rosterID := uuid.New()
+	t.postToTeam(t.manager, "rosters", model.RosterCreation{ID: &rosterID, StartDate: startDate, Weeks: weeksInRoster})
+	r := &rosterSeeder{teamSeeder: t, path: "/rosters/" + rosterID.String()}
+
+	var changes []model.AssignmentChange
+	for member, row := range rows {
+		for dayIndex, initial := range strings.ReplaceAll(row, " ", "") {
+			changes = append(changes, r.buildChange(member, startDate.AddDays(dayIndex), dayOff, initial))
+		}
+	}
+	r.applyChanges(changes...)
+	return r
+}
+
+func (r *rosterSeeder) changeShift(member person, date civil.Date, previousInitial, initial rune) {
+	r.applyChanges(r.buildChange(member, date, previousInitial, initial))
+}
+
+func (r *rosterSeeder) buildChange(member person, date civil.Date, previousInitial, initial rune) model.AssignmentChange {
+	return model.AssignmentChange{
+		MembershipID:        r.membershipIDsByPerson[member],
+		Date:                date,
+		ExpectedShiftTypeID: r.shiftTypeIDsByInitial[previousInitial],
+		ShiftTypeID:         r.shiftTypeIDsByInitial[initial],
+	}
+}
+
+func (r *rosterSeeder) applyChanges(changes ...model.AssignmentChange) {
+	r.sendRequest(r.manager, http.MethodPatch, r.path+"/assignments", model.AssignmentBatch{Changes: changes}, &r.state)
+}
+
+func (r *rosterSeeder) setDayNote(date civil.Date, text string) {
+	r.sendRequest(r.manager, http.MethodPut, r.path+"/day-notes/"+date.String(), model.DayNoteUpdate{Text: text}, &r.state)
+}
+
+func (r *rosterSeeder) publishVersion() {
+	r.sendRequest(r.manager, http.MethodPost, r.path+"/publish", model.PublishRequest{ExpectedRevision: r.state.Revision}, &r.publication)
+}
+
+// acknowledgeVersion has members read their notifications and acknowledge, one after another over some hours.
+func (r *rosterSeeder) acknowledgeVersion(members ...person) {
+	for _, member := range members {
+		r.clock.Advance(47 * time.Minute)
+		r.readNotifications(member, r.team.ID)
+		r.sendRequest(member, http.MethodPost, fmt.Sprintf("/publications/%s/ack", r.publication.ID), nil, nil)
+	}
+}
