@@ -28,6 +28,14 @@ func (t *Team) ListLatestPublications(member *Member) []model.Publication {
 	return Decode[model.PublicationList](member.Get(t.Path("publication", "latest")), http.StatusOK).Publications
 }
 
+// CacheLatestPublications reads the current versions as member, and returns a function that repeats
+// the request with the reply's ETag.
+func (t *Team) CacheLatestPublications(member *Member) (revalidate func() *Response) {
+	path := t.Path("publication", "latest")
+	client := member.WithHeader("If-None-Match", member.Get(path).Header.Get("ETag"))
+	return func() *Response { return client.Get(path) }
+}
+
 // Acknowledge acknowledges a publication as the member.
 func (m *Member) Acknowledge(publicationID uuid.UUID) model.Acknowledgment {
 	m.server.t.Helper()

@@ -45,6 +45,17 @@ func (w *Ward) RecordLeave(membershipID uuid.UUID, startDate, endDate string, st
 	return Decode[model.Leave](w.Manager.Post(w.Path("leave"), creation), http.StatusCreated)
 }
 
+// SetTime sets the server's clock to an RFC 3339 literal.
+func (w *Ward) SetTime(instant string) {
+	w.Server.Clock.Set(ParseTime(instant).UTC())
+}
+
+// RemoveMember removes a member as the manager.
+func (w *Ward) RemoveMember(membershipID uuid.UUID) {
+	w.server.t.Helper()
+	w.Manager.Delete(w.Path("members", membershipID)).RequireStatus(http.StatusNoContent)
+}
+
 // NewAssignment builds an expected assignment.
 func NewAssignment(membershipID uuid.UUID, date string, shiftTypeID uuid.UUID) model.Assignment {
 	return model.Assignment{MembershipID: membershipID, Date: ParseDate(date), ShiftTypeID: shiftTypeID}

@@ -122,7 +122,7 @@ func newServices(dependencies Dependencies) httpapi.Services {
 		Teams:         teams,
 		Setup:         setup.NewService(pool, teams),
 		Rosters:       roster.NewService(pool, teams, dependencies.PushSender, shiftrequest.ReconcileWithPublication),
-		Memberships:   membership.NewService(pool, teams),
+		Memberships:   membership.NewService(pool, teams, dependencies.PushSender),
 		Notifications: notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer),
 		Availability:  availability.NewService(pool, teams, dependencies.PushSender),
 		Billing:       billing.NewService(pool, clock, teams, dependencies.ReceiptVerifier),

@@ -1,19 +1,21 @@
-// Package membership removes, restores and links members, and deletes accounts.
+// Package membership ends, restores and links memberships, which changes the records of several features at once.
 package membership
 
 import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"evenrota/internal/notification"
 	"evenrota/internal/team"
 )
 
-// Service implements the package's operations.
+// Service implements the use cases that end, restore or link a membership.
 type Service struct {
-	pool  *pgxpool.Pool
-	teams *team.Service
+	pool       *pgxpool.Pool
+	teams      *team.Service
+	pushSender notification.PushSender
 }
 
-// NewService returns a Service.
-func NewService(pool *pgxpool.Pool, teams *team.Service) *Service {
-	return &Service{pool: pool, teams: teams}
+// NewService returns a Service that reports lapsed shift requests through pushSender.
+func NewService(pool *pgxpool.Pool, teams *team.Service, pushSender notification.PushSender) *Service {
+	return &Service{pool: pool, teams: teams, pushSender: pushSender}
 }

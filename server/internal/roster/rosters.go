@@ -3,13 +3,11 @@ package roster
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"evenrota/internal/apperror"
-	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
@@ -27,12 +25,6 @@ const selectRosters = `
 			FROM acknowledgments WHERE publication_id = p.id) AS acknowledged_count
 	FROM rosters r LEFT JOIN publications p ON p.roster_id = r.id AND p.version = r.version
 	WHERE r.team_id = $1`
-
-// The bounds keep every date that is derived from a roster within four-digit years.
-var (
-	earliestStartDate = civil.NewDate(2000, time.January, 1)
-	latestStartDate   = civil.NewDate(2099, time.December, 31)
-)
 
 // List returns the team's rosters by start date.
 func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) ([]model.Roster, error) {
@@ -81,12 +73,6 @@ func (s *Service) Get(ctx context.Context, userID, rosterID uuid.UUID) (model.Ro
 func (s *Service) Create(ctx context.Context, userID, teamID uuid.UUID, creation model.RosterCreation) (model.Roster, error) {
 	rosterID := model.GetOrDefault(creation.ID, uuid.New())
 	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) (model.Roster, error) {
-		if creation.StartDate.Before(earliestStartDate) {
-			return model.Roster{}, apperror.NewInvalidField("startDate", "min", earliestStartDate.String())
-		}
-		if creation.StartDate.After(latestStartDate) {
-			return model.Roster{}, apperror.NewInvalidField("startDate", "max", latestStartDate.String())
-		}
 		_, err := tx.Exec(ctx, `
 			INSERT INTO rosters (id, team_id, start_date, weeks) VALUES ($1, $2, $3, $4)
 			ON CONFLICT (id) DO NOTHING`, rosterID, teamID, creation.StartDate, creation.Weeks)

@@ -3,42 +3,37 @@ package roster
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
 
-// RecordShiftTypeEdit follows a change to a shift type's name or times. It is an edit of each roster
-// that uses the shift type and has not ended at now, a time in the team's zone.
-func RecordShiftTypeEdit(ctx context.Context, tx pgx.Tx, teamID, shiftTypeID uuid.UUID, now time.Time) error {
-	return recordSetupEdit(ctx, tx, teamID, &shiftTypeID, now)
+// RecordShiftTypeEdit follows a change to a shift type's name or times, which is an edit of each roster
+// that uses the shift type and has not ended.
+func RecordShiftTypeEdit(ctx context.Context, tx pgx.Tx, access team.Access, shiftTypeID uuid.UUID) error {
+	return recordSetupEdit(ctx, tx, access, &shiftTypeID)
 }
 
-// RecordTimeZoneEdit follows a change to the team's time zone. It is an edit of each roster that has not ended at now.
-func RecordTimeZoneEdit(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, now time.Time) error {
-	return recordSetupEdit(ctx, tx, teamID, nil, now)
+// RecordTimeZoneEdit follows a change to the team's time zone, which is an edit of each roster that has not ended.
+func RecordTimeZoneEdit(ctx context.Context, tx pgx.Tx, access team.Access, newTimeZone string) error {
+	access.TimeZone = newTimeZone
+	return recordSetupEdit(ctx, tx, access, nil)
 }
 
-func recordSetupEdit(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, shiftTypeID *uuid.UUID, now time.Time) error {
-	timeZone, err := postgres.QueryValue[string](ctx, tx, `SELECT time_zone FROM teams WHERE id = $1`, teamID)
-	if err != nil {
-		return fmt.Errorf("read time zone: %w", err)
-	}
+func recordSetupEdit(ctx context.Context, tx pgx.Tx, access team.Access, shiftTypeID *uuid.UUID) error {
 	rosterIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
 		UPDATE rosters SET has_setup_edit = true
 		WHERE team_id = $1 AND end_date >= $2 AND ($3::uuid IS NULL OR EXISTS (
 			SELECT FROM assignments WHERE team_id = $1 AND date BETWEEN start_date AND end_date AND shift_type_id = $3))
-		RETURNING id`, teamID, civil.DateOf(now), shiftTypeID)
+		RETURNING id`, access.TeamID, access.Today(), shiftTypeID)
 	if err != nil {
 		return fmt.Errorf("mark rosters affected by a setup edit: %w", err)
 	}
-	return recordEdits(ctx, tx, team.Access{TeamID: teamID, TimeZone: timeZone, Now: now}, rosterIDs)
+	return recordEdits(ctx, tx, access, rosterIDs)
 }
 
 func recordEdits(ctx context.Context, tx pgx.Tx, access team.Access, rosterIDs []uuid.UUID) error {

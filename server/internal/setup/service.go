@@ -38,7 +38,7 @@ func (s *Service) UpdateTeam(ctx context.Context, userID, teamID uuid.UUID, upda
 		if timeZone == access.TimeZone {
 			return nil
 		}
-		return roster.RecordTimeZoneEdit(ctx, tx, teamID, access.Now)
+		return roster.RecordTimeZoneEdit(ctx, tx, access, timeZone)
 	})
 	if err != nil {
 		return model.TeamDetail{}, err

@@ -111,7 +111,7 @@ func updateShiftType(ctx context.Context, tx pgx.Tx, access team.Access, shiftTy
 	if updated.Name == previous.Name && updated.Start == previous.Start && updated.End == previous.End {
 		return updated, nil
 	}
-	return updated, roster.RecordShiftTypeEdit(ctx, tx, access.TeamID, shiftTypeID, access.Now)
+	return updated, roster.RecordShiftTypeEdit(ctx, tx, access, shiftTypeID)
 }
 
 func applyShiftTypeUpdate(shiftType model.ShiftType, update model.ShiftTypeUpdate) model.ShiftType {

@@ -1,0 +1,127 @@
+package membership
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"evenrota/internal/apperror"
+	"evenrota/internal/availability"
+	"evenrota/internal/calendar"
+	"evenrota/internal/model"
+	"evenrota/internal/notification"
+	"evenrota/internal/postgres"
+	"evenrota/internal/roster"
+	"evenrota/internal/shiftrequest"
+	"evenrota/internal/team"
+)
+
+// Link gives the name-only membership the account, role and records of the joiner's membership, and
+// deletes the latter. A repeat changes nothing.
+func (s *Service) Link(ctx context.Context, userID, teamID, nameOnlyID, joinedID uuid.UUID) (model.Member, error) {
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.Member, error) {
+		nameOnlyMember, err := team.GetMember(ctx, tx, teamID, nameOnlyID)
+		if err != nil {
+			return model.Member{}, err
+		}
+		isRepeat, err := postgres.QueryValue[bool](ctx, tx,
+			`SELECT EXISTS (SELECT FROM membership_links WHERE joined_membership_id = $1 AND membership_id = $2)`, joinedID, nameOnlyID)
+		if err != nil || isRepeat {
+			return nameOnlyMember, err
+		}
+		joiner, err := team.GetMember(ctx, tx, teamID, joinedID)
+		if apperror.HasCode(err, model.ErrorCodeNotFound) {
+			return model.Member{}, apperror.NewInvalidField("joinedMembershipId", "unknown_id", "")
+		}
+		if err != nil {
+			return model.Member{}, err
+		}
+		if err := validateLink(nameOnlyMember, joiner); err != nil {
+			return model.Member{}, err
+		}
+		if err := linkAccount(ctx, tx, access, nameOnlyID, joiner); err != nil {
+			return model.Member{}, err
+		}
+		return team.GetMember(ctx, tx, teamID, nameOnlyID)
+	})
+}
+
+func validateLink(nameOnlyMember, joiner model.Member) error {
+	switch {
+	case !nameOnlyMember.Active || nameOnlyMember.UserID != nil:
+		return apperror.New(model.ErrorCodeInvalidLink, "membershipId must be an active member without an account")
+	case !joiner.Active || joiner.UserID == nil || joiner.Linked:
+		return apperror.New(model.ErrorCodeInvalidLink, "joinedMembershipId must be an active, unlinked member with an account")
+	default:
+		return nil
+	}
+}
+
+func linkAccount(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID uuid.UUID, joiner model.Member) error {
+	if err := roster.CheckLinkCollisions(ctx, tx, access, nameOnlyID, joiner); err != nil {
+		return err
+	}
+	assignmentDates, err := roster.ListAssignedDates(ctx, tx, joiner.ID)
+	if err != nil {
+		return fmt.Errorf("list the joiner's assignments: %w", err)
+	}
+	recordIDs, err := availability.ListRecordIDs(ctx, tx, joiner.ID)
+	if err != nil {
+		return fmt.Errorf("list the joiner's availability and leave: %w", err)
+	}
+	_, err = tx.Exec(ctx, `
+		INSERT INTO membership_links
+			(joined_membership_id, team_id, membership_id, user_id, joined_on, moved_assignment_dates, moved_record_ids)
+		VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+		joiner.ID, access.TeamID, nameOnlyID, joiner.UserID, joiner.JoinedOn, assignmentDates, recordIDs)
+	if err != nil {
+		return fmt.Errorf("insert link: %w", err)
+	}
+	move := roster.AccountMove{SourceID: joiner.ID, DestinationID: nameOnlyID, JoinedID: joiner.ID, AssignmentDates: assignmentDates}
+	if err := moveRecords(ctx, tx, access, move, recordIDs); err != nil {
+		return err
+	}
+	return mergeMemberships(ctx, tx, nameOnlyID, joiner.ID)
+}
+
+// mergeMemberships replaces the two memberships with the name-only one. Each of its work settings that
+// still has the default value takes the joiner's.
+func mergeMemberships(ctx context.Context, tx pgx.Tx, nameOnlyID, joinedID uuid.UUID) error {
+	_, err := tx.Exec(ctx, `
+		WITH joiner AS (DELETE FROM memberships WHERE id = $2 RETURNING *)
+		UPDATE memberships m SET
+			user_id = joiner.user_id,
+			role = joiner.role,
+			display_name = joiner.display_name,
+			name_before_link = m.display_name,
+			joined_on = LEAST(m.joined_on, joiner.joined_on),
+			contract = COALESCE(NULLIF(m.contract, 'full_time'), joiner.contract),
+			weekly_hours_target = COALESCE(NULLIF(m.weekly_hours_target, 0), joiner.weekly_hours_target),
+			fixed_days = COALESCE(NULLIF(m.fixed_days, '{}'), joiner.fixed_days),
+			pattern_id = COALESCE(m.pattern_id, joiner.pattern_id),
+			pattern_offset_days = CASE WHEN m.pattern_id IS NULL THEN joiner.pattern_offset_days ELSE m.pattern_offset_days END
+		FROM joiner WHERE m.id = $1`, nameOnlyID, joinedID)
+	if err != nil {
+		return fmt.Errorf("merge memberships: %w", err)
+	}
+	return nil
+}
+
+// moveRecords moves what belongs to an account. recordIDs are its availability ranges and leave entries.
+func moveRecords(ctx context.Context, tx pgx.Tx, access team.Access, move roster.AccountMove, recordIDs []uuid.UUID) error {
+	if err := roster.MoveRecords(ctx, tx, access, move); err != nil {
+		return err
+	}
+	if err := availability.MoveRecords(ctx, tx, recordIDs, move.DestinationID); err != nil {
+		return err
+	}
+	if err := shiftrequest.MoveRequests(ctx, tx, move.SourceID, move.DestinationID); err != nil {
+		return err
+	}
+	if err := notification.MoveSubject(ctx, tx, move.SourceID, move.DestinationID); err != nil {
+		return err
+	}
+	return calendar.MoveFeed(ctx, tx, move.SourceID, move.DestinationID)
+}

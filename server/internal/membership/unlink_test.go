@@ -1,0 +1,96 @@
+package membership_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"evenrota/dev/apitest"
+	"evenrota/internal/model"
+)
+
+func sendUnlink(ward *apitest.Ward, membershipID uuid.UUID) *apitest.Response {
+	return ward.Manager.Delete(ward.Path("members", membershipID, "link"))
+}
+
+func TestUnlinkRestoresBothMembers(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	expected := ward.ListMembers()
+	sendLink(ward, nameOnlyID, ward.Manager.MembershipID).RequireStatus(http.StatusOK)
+
+	actual := apitest.Decode[model.Member](sendUnlink(ward, nameOnlyID), http.StatusOK)
+
+	assert.Equal(t, expected, ward.ListMembers())
+	assert.Equal(t, ward.GetMember(nameOnlyID), actual)
+}
+
+func TestUnlinkGivesEachEntryItsOwnShiftsBack(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Night)
+	ward.Roster.Assign(nameOnlyID, tuesday, ward.Morning)
+	expected := ward.Roster.Publish().Snapshot
+	linkAda(ward, nameOnlyID)
+
+	sendUnlink(ward, nameOnlyID).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, expected, getPublishedSnapshot(ward))
+	assert.Equal(t, expected.Assignments, ward.Roster.GetDetail().Assignments)
+	assert.Equal(t, model.RosterStatusPublished, ward.Roster.GetDetail().Status)
+}
+
+func TestUnlinkGivesTheAccountOnlyItsOwnLeaveBack(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	ward.RecordLeave(nameOnlyID, tuesday, tuesday, model.LeaveStatusApproved)
+	expected := ward.RecordLeave(ward.Ada.MembershipID, monday, monday, model.LeaveStatusApproved)
+	linkAda(ward, nameOnlyID)
+
+	sendUnlink(ward, nameOnlyID).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []model.Leave{expected}, listLeave(ward, ward.Ada))
+}
+
+func TestUnlinkLapsesAnOfferOfTheNameOnlyMembersShift(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	ward.Roster.Assign(nameOnlyID, monday, ward.Morning)
+	ward.Roster.Publish()
+	linkAda(ward, nameOnlyID)
+	offerMorning(ward)
+
+	sendUnlink(ward, nameOnlyID).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, model.ShiftRequestStatusLapsed, getLatestShiftRequest(ward).Status)
+}
+
+func TestUnlinkedAccountCanBeLinkedToAnotherEntry(t *testing.T) {
+	ward, wrongID := newWardWithNameOnlyEntry(t)
+	linkAda(ward, wrongID)
+	sendUnlink(ward, wrongID).RequireStatus(http.StatusOK)
+
+	linked := linkAda(ward, ward.AddMembersByName("Ada King")[0])
+
+	assert.Equal(t, linked.ID, getOwnTeam(ward, ward.Ada).MembershipID)
+}
+
+func TestUnlinkRefusesAMemberWhoWasNeverLinked(t *testing.T) {
+	ward := apitest.NewWard(t)
+
+	sendUnlink(ward, ward.Ada.MembershipID).RequireError(http.StatusConflict, model.ErrorCodeInvalidLink)
+}
+
+func TestUnlinkDoesNotReadmitARemovedMember(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	linkAda(ward, nameOnlyID)
+	ward.RemoveMember(nameOnlyID)
+
+	sendUnlink(ward, nameOnlyID).RequireError(http.StatusConflict, model.ErrorCodeInvalidLink)
+}
+
+func TestUnlinkRespectsTheMemberLimit(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	linkAda(ward, nameOnlyID)
+	fillToMemberLimit(ward)
+
+	sendUnlink(ward, nameOnlyID).RequireLimitError(model.ExceededLimitNameMembers, 200)
+}

@@ -1,0 +1,97 @@
+package roster_test
+
+import (
+	"net/http"
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"evenrota/dev/apitest"
+	"evenrota/internal/model"
+)
+
+func getHistory(ward *apitest.Ward) model.RosterHistory {
+	return apitest.Decode[model.RosterHistory](ward.Manager.Get(ward.Roster.Path("history")), http.StatusOK)
+}
+
+func TestSupersededPublicationStaysReadable(t *testing.T) {
+	ward := apitest.NewWard(t)
+	expected := ward.Roster.Publish().Publication
+	publishNextVersion(ward)
+
+	response := ward.Ada.Get(apitest.JoinPath("publications", expected.ID))
+
+	assert.Equal(t, expected, apitest.Decode[model.Publication](response, http.StatusOK))
+}
+
+func TestPublicationIsNotFoundByANonMember(t *testing.T) {
+	ward := apitest.NewWard(t)
+
+	response := ward.Server.CreateTeam().Manager.Get(apitest.JoinPath("publications", ward.Roster.Publish().ID))
+
+	response.RequireError(http.StatusNotFound, model.ErrorCodeNotFound)
+}
+
+func TestOwnChangesStartFromTheLastAcknowledgedVersion(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
+	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Night)
+	ward.Roster.Publish()
+	ward.Roster.Assign(ward.Ben.MembershipID, monday, ward.Morning)
+	ward.Roster.Publish()
+
+	actual := ward.ListLatestPublications(ward.Ada)[0]
+
+	expected := newShiftChange(ward.Ada, monday, newSummary(ward.Morning, apitest.Morning), newSummary(ward.Night, apitest.Night))
+	assert.Equal(t, []model.ShiftChange{expected}, actual.OwnChanges)
+	assert.Equal(t, new(1), actual.AcknowledgedVersion)
+	assert.Nil(t, actual.AcknowledgedAt)
+}
+
+func TestAcknowledgingClearsOwnChanges(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Night)
+
+	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
+
+	assert.Empty(t, ward.ListLatestPublications(ward.Ada)[0].OwnChanges)
+}
+
+func TestOwnChangesAreEmptyWithoutAnAcknowledgedVersion(t *testing.T) {
+	ward := newPublishedWard(t)
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
+	ward.Roster.Publish()
+
+	actual := ward.ListLatestPublications(ward.Ada)[0]
+
+	assert.Nil(t, actual.AcknowledgedVersion)
+	assert.Empty(t, actual.OwnChanges)
+}
+
+func TestHistoryCoversTheTwelveWeeksBeforeTheRoster(t *testing.T) {
+	ward := newPublishedWard(t)
+	lastWeek := ward.AddRoster("2027-01-25", 1).Publish()
+	endingOnFirstDay := ward.AddRoster("2026-11-03", 1).Publish()
+	ward.AddRoster("2026-10-27", 1).Publish()
+	ward.AddRoster("2027-02-08", 1).Publish()
+
+	expected := model.RosterHistory{
+		StartDate: apitest.ParseDate("2026-11-09"), EndDate: apitest.ParseDate("2027-01-31"),
+		Snapshots: []model.Snapshot{endingOnFirstDay.Snapshot, lastWeek.Snapshot},
+	}
+	assert.Equal(t, expected, getHistory(ward))
+}
+
+func TestHistoryHoldsLatestVersionsAndNoDrafts(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.AddRoster("2027-01-18", 1)
+	lastWeek := ward.AddRoster("2027-01-25", 1)
+	lastWeek.Publish()
+	lastWeek.Assign(ward.Ada.MembershipID, "2027-01-30", ward.Night)
+	expected := lastWeek.Publish().Snapshot
+	lastWeek.Assign(ward.Ada.MembershipID, "2027-01-31", ward.Night)
+
+	assert.Equal(t, []model.Snapshot{expected}, getHistory(ward).Snapshots)
+}
