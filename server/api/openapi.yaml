@@ -14,7 +14,7 @@ security:
 paths:
   /auth/request:
     post:
-      tags: [ Account ]
+      tags: [Account]
       operationId: requestSignInCode
       summary: E-mail a sign-in code
       description: 429 `rate_limited`; 503 `mail_unavailable`.
@@ -30,7 +30,7 @@ paths:
         5XX: { $ref: '#/components/responses/Failure' }
   /auth/verify:
     post:
-      tags: [ Account ]
+      tags: [Account]
       operationId: verifySignInCode
       summary: Exchange a code for a session
       description: 401 `invalid_code` for a wrong, used or expired code.
@@ -50,7 +50,7 @@ paths:
         5XX: { $ref: '#/components/responses/Failure' }
   /auth/sign-out:
     post:
-      tags: [ Account ]
+      tags: [Account]
       operationId: signOut
       summary: Revoke the session and remove its push token
       responses:
@@ -59,7 +59,7 @@ paths:
         5XX: { $ref: '#/components/responses/Failure' }
   /me:
     get:
-      tags: [ Account ]
+      tags: [Account]
       operationId: getUser
       summary: Get the caller
       responses:
@@ -71,7 +71,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     patch:
-      tags: [ Account ]
+      tags: [Account]
       operationId: updateUser
       summary: Update the caller
       requestBody:
@@ -88,7 +88,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     delete:
-      tags: [ Account ]
+      tags: [Account]
       operationId: deleteUser
       summary: Leave every team and erase the account
       description: 409 `last_manager`.
@@ -98,7 +98,7 @@ paths:
         5XX: { $ref: '#/components/responses/Failure' }
   /me/push-token:
     put:
-      tags: [ Notifications ]
+      tags: [Notifications]
       operationId: registerPushToken
       summary: Register the device token
       requestBody:
@@ -112,7 +112,7 @@ paths:
         5XX: { $ref: '#/components/responses/Failure' }
   /me/notifications:
     get:
-      tags: [ Notifications ]
+      tags: [Notifications]
       operationId: listNotifications
       summary: List the latest 100 notifications, newest first
       responses:
@@ -125,7 +125,7 @@ paths:
         5XX: { $ref: '#/components/responses/Failure' }
   /me/notifications/read:
     post:
-      tags: [ Notifications ]
+      tags: [Notifications]
       operationId: markNotificationsRead
       summary: Mark notifications as read
       requestBody:
@@ -139,7 +139,7 @@ paths:
         5XX: { $ref: '#/components/responses/Failure' }
   /teams:
     get:
-      tags: [ Teams ]
+      tags: [Teams]
       operationId: listTeams
       summary: List the caller's teams
       responses:
@@ -151,7 +151,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     post:
-      tags: [ Teams ]
+      tags: [Teams]
       operationId: createTeam
       summary: Create a team with the caller as manager
       requestBody:
@@ -169,7 +169,7 @@ paths:
         5XX: { $ref: '#/components/responses/Failure' }
   /teams/join:
     post:
-      tags: [ Teams ]
+      tags: [Teams]
       operationId: joinTeam
       summary: Join a team by invite code
       description: 404 `invalid_invite_code`; 403 `removed_from_team`.
@@ -190,7 +190,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     get:
-      tags: [ Teams ]
+      tags: [Teams]
       operationId: getTeam
       summary: Get a team
       responses:
@@ -202,7 +202,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     patch:
-      tags: [ Teams ]
+      tags: [Teams]
       operationId: updateTeam
       summary: Rename a team or change its time zone
       description: Managers only.
@@ -220,7 +220,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     delete:
-      tags: [ Teams ]
+      tags: [Teams]
       operationId: deleteTeam
       summary: Delete a team and all its data
       description: Managers only.
@@ -232,7 +232,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     post:
-      tags: [ Teams ]
+      tags: [Teams]
       operationId: regenerateInviteCode
       summary: Replace the invite code
       description: Managers only.
@@ -248,10 +248,11 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     post:
-      tags: [ Teams ]
+      tags: [Teams]
       operationId: submitReceipt
       summary: Verify a store receipt and set the plan
-      description: Managers only. 422 `invalid_receipt` or `expired_receipt`; 409 `receipt_in_use`; 503
+      description:
+        Managers only. 422 `invalid_receipt` or `expired_receipt`; 409 `receipt_in_use`; 503
         `store_unavailable`, also for a store that is not configured.
       requestBody:
         required: true
@@ -270,7 +271,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     delete:
-      tags: [ Members ]
+      tags: [Members]
       operationId: leaveTeam
       summary: End the caller's membership
       description: 409 `last_manager`.
@@ -282,7 +283,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     get:
-      tags: [ Members ]
+      tags: [Members]
       operationId: listColleagues
       summary: List active members' names and roles
       responses:
@@ -297,7 +298,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     get:
-      tags: [ Members ]
+      tags: [Members]
       operationId: listMembers
       summary: List members by name, removed ones included
       description: Managers only.
@@ -310,7 +311,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     post:
-      tags: [ Members ]
+      tags: [Members]
       operationId: createMembers
       summary: Add staff by name
       description: Managers only. Returns the added members.
@@ -332,10 +333,11 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/membershipIdParameter' }
     patch:
-      tags: [ Members ]
+      tags: [Members]
       operationId: updateMember
       summary: Update a member
-      description: Managers only. 409 `last_manager`; 409 `account_required` when promoting a member who
+      description:
+        Managers only. 409 `last_manager`; 409 `account_required` when promoting a member who
         has no account.
       requestBody:
         required: true
@@ -351,7 +353,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     delete:
-      tags: [ Members ]
+      tags: [Members]
       operationId: removeMember
       summary: Remove a member and their assignments that have not started
       description: Managers only. 409 `last_manager`.
@@ -364,7 +366,7 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/membershipIdParameter' }
     post:
-      tags: [ Members ]
+      tags: [Members]
       operationId: restoreMember
       summary: Restore a removed member as staff
       description: Managers only.
@@ -381,10 +383,11 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/membershipIdParameter' }
     post:
-      tags: [ Members ]
+      tags: [Members]
       operationId: linkMember
       summary: Give a name-only member the account of someone who joined
-      description: Managers only. The joiner's records move to this membership. 409 `invalid_link`; 409
+      description:
+        Managers only. The joiner's records move to this membership. 409 `invalid_link`; 409
         `link_conflict` names colliding assignments.
       requestBody:
         required: true
@@ -400,7 +403,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     delete:
-      tags: [ Members ]
+      tags: [Members]
       operationId: unlinkMember
       summary: Move the linked account to a membership of its own
       description: Managers only. Returns the name-only member. 409 `invalid_link`.
@@ -417,7 +420,7 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/membershipIdParameter' }
     get:
-      tags: [ Members ]
+      tags: [Members]
       operationId: listMemberAssignments
       summary: List a member's working-copy assignments in a date range
       description: Managers only. Names the shifts that leave would affect.
@@ -442,7 +445,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     get:
-      tags: [ Setup ]
+      tags: [Setup]
       operationId: listShiftTypes
       summary: List shift types by start time, archived ones included
       description: Managers only.
@@ -455,7 +458,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     post:
-      tags: [ Setup ]
+      tags: [Setup]
       operationId: createShiftType
       summary: Create a shift type
       description: Managers only. `end` differs from `start`, and the name is unique among those not archived.
@@ -477,7 +480,7 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/shiftTypeIdParameter' }
     patch:
-      tags: [ Setup ]
+      tags: [Setup]
       operationId: updateShiftType
       summary: Update a shift type
       description: Managers only.
@@ -495,7 +498,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     delete:
-      tags: [ Setup ]
+      tags: [Setup]
       operationId: deleteShiftType
       summary: Archive a shift type
       description: Managers only. 409 `shift_type_in_use` names the patterns that use it.
@@ -507,7 +510,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     get:
-      tags: [ Setup ]
+      tags: [Setup]
       operationId: listPatterns
       summary: List duty patterns
       description: Managers only.
@@ -520,7 +523,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     post:
-      tags: [ Setup ]
+      tags: [Setup]
       operationId: createPattern
       summary: Create a duty pattern
       description: Managers only.
@@ -542,7 +545,7 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/patternIdParameter' }
     patch:
-      tags: [ Setup ]
+      tags: [Setup]
       operationId: updatePattern
       summary: Update a duty pattern
       description: Managers only.
@@ -560,7 +563,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     delete:
-      tags: [ Setup ]
+      tags: [Setup]
       operationId: deletePattern
       summary: Delete a duty pattern and take it off its members
       description: Managers only.
@@ -572,7 +575,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     get:
-      tags: [ Availability ]
+      tags: [Availability]
       operationId: listAvailability
       summary: List weekly availability ranges
       description: Staff reach only their own entries.
@@ -585,7 +588,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     post:
-      tags: [ Availability ]
+      tags: [Availability]
       operationId: createAvailability
       summary: Create an availability range
       description: Staff reach only their own entries. 409 `inactive_member`.
@@ -607,7 +610,7 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/availabilityIdParameter' }
     patch:
-      tags: [ Availability ]
+      tags: [Availability]
       operationId: updateAvailability
       summary: Update an availability range
       description: Staff reach only their own entries.
@@ -625,7 +628,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     delete:
-      tags: [ Availability ]
+      tags: [Availability]
       operationId: deleteAvailability
       summary: Delete an availability range
       description: Staff reach only their own entries.
@@ -637,7 +640,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     get:
-      tags: [ Availability ]
+      tags: [Availability]
       operationId: listLeave
       summary: List leave by start date
       description: Staff reach only their own entries.
@@ -650,7 +653,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     post:
-      tags: [ Availability ]
+      tags: [Availability]
       operationId: createLeave
       summary: Record or request leave
       description: Staff reach only their own entries. 409 `inactive_member`.
@@ -672,7 +675,7 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/leaveIdParameter' }
     patch:
-      tags: [ Availability ]
+      tags: [Availability]
       operationId: updateLeave
       summary: Approve, decline or edit leave
       description: Managers only.
@@ -690,7 +693,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     delete:
-      tags: [ Availability ]
+      tags: [Availability]
       operationId: deleteLeave
       summary: Delete leave
       description: Staff may only withdraw their own `requested` leave.
@@ -702,7 +705,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     get:
-      tags: [ Rosters ]
+      tags: [Rosters]
       operationId: listRosters
       summary: List rosters by start date
       description: Managers only.
@@ -715,7 +718,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     post:
-      tags: [ Rosters ]
+      tags: [Rosters]
       operationId: createRoster
       summary: Create a roster
       description: Managers only. 409 `roster_overlap`.
@@ -737,7 +740,7 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/rosterIdParameter' }
     delete:
-      tags: [ Rosters ]
+      tags: [Rosters]
       operationId: deleteRoster
       summary: Delete a roster that was never published
       description: Managers only. 409 `roster_already_published`.
@@ -749,7 +752,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/rosterIdParameter' }
     get:
-      tags: [ Rosters ]
+      tags: [Rosters]
       operationId: getRoster
       summary: Get a roster's working copy
       description: Managers only.
@@ -765,7 +768,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/rosterIdParameter' }
     get:
-      tags: [ Rosters ]
+      tags: [Rosters]
       operationId: listAssignments
       summary: List the working copy's assignments
       description: Managers only.
@@ -778,7 +781,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     patch:
-      tags: [ Rosters ]
+      tags: [Rosters]
       operationId: updateAssignments
       summary: Apply an atomic compare-and-set batch
       description: Managers only. A cell that already holds `shiftTypeId` is a no-op. 409
@@ -802,7 +805,7 @@ paths:
       - { $ref: '#/components/parameters/rosterIdParameter' }
       - { $ref: '#/components/parameters/dateParameter' }
     put:
-      tags: [ Rosters ]
+      tags: [Rosters]
       operationId: setDayNote
       summary: Set or delete a day's note
       description: Managers only.
@@ -823,7 +826,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/rosterIdParameter' }
     get:
-      tags: [ Rosters ]
+      tags: [Rosters]
       operationId: getRosterChanges
       summary: Compare the working copy with the latest publication
       description: Managers only. Empty before the first publish.
@@ -839,7 +842,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/rosterIdParameter' }
     get:
-      tags: [ Rosters ]
+      tags: [Rosters]
       operationId: getRosterHistory
       summary: Get the latest snapshots of the 12 weeks before a roster
       description: Managers only.
@@ -855,7 +858,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/rosterIdParameter' }
     post:
-      tags: [ Publications ]
+      tags: [Publications]
       operationId: publishRoster
       summary: Publish the reviewed revision
       description: Managers only. A revision that is already published returns its publication. 402
@@ -877,10 +880,11 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     get:
-      tags: [ Publications ]
+      tags: [Publications]
       operationId: listLatestPublications
       summary: List the latest version of each current roster
-      description: Covers each published roster that ended yesterday or later, in date order, or else the
+      description:
+        Covers each published roster that ended yesterday or later, in date order, or else the
         last one. The reply has an `ETag`.
       parameters:
         - name: If-None-Match
@@ -899,7 +903,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/publicationIdParameter' }
     get:
-      tags: [ Publications ]
+      tags: [Publications]
       operationId: getPublication
       summary: Get a publication
       responses:
@@ -914,7 +918,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/publicationIdParameter' }
     post:
-      tags: [ Publications ]
+      tags: [Publications]
       operationId: acknowledgePublication
       summary: Acknowledge a publication
       description: A repeat keeps the first time. 409 `outdated_publication`.
@@ -930,7 +934,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/publicationIdParameter' }
     get:
-      tags: [ Publications ]
+      tags: [Publications]
       operationId: getAcknowledgmentReport
       summary: List who has acknowledged
       description: Managers only.
@@ -946,7 +950,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/publicationIdParameter' }
     post:
-      tags: [ Publications ]
+      tags: [Publications]
       operationId: sendReminders
       summary: Remind pending staff
       description: 'Managers only. Once in 10 minutes: 429 `rate_limited`. 409 `outdated_publication`.'
@@ -962,7 +966,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     get:
-      tags: [ Shift requests ]
+      tags: [Shift requests]
       operationId: listShiftRequests
       summary: List pending requests and those closed in the last 14 days, newest first
       description: Staff see requests that involve them, and colleagues' open offers.
@@ -975,7 +979,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     post:
-      tags: [ Shift requests ]
+      tags: [Shift requests]
       operationId: createShiftRequest
       summary: Offer a shift, propose a swap or claim an open shift
       description: Checked against the published version. 409 `shift_unavailable`,
@@ -999,10 +1003,11 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/shiftRequestIdParameter' }
     post:
-      tags: [ Shift requests ]
+      tags: [Shift requests]
       operationId: acceptShiftRequest
       summary: Take an offer or agree to a swap
-      description: A repeat changes nothing. 409 `double_booking`, `leave_conflict` for the caller's own
+      description:
+        A repeat changes nothing. 409 `double_booking`, `leave_conflict` for the caller's own
         leave, or `duplicate_shift_request` when the caller has another pending request on that
         date. 409 `shift_request_closed` when the status does not allow it.
       responses:
@@ -1018,10 +1023,11 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/shiftRequestIdParameter' }
     post:
-      tags: [ Shift requests ]
+      tags: [Shift requests]
       operationId: approveShiftRequest
       summary: Apply an accepted request to the working copy
-      description: Managers only. A repeat changes nothing. Refused with the assignment batch's errors, or
+      description:
+        Managers only. A repeat changes nothing. Refused with the assignment batch's errors, or
         409 `shift_unavailable` when the working copy has no open slot left for a claim. 409
         `shift_request_closed` when the status does not allow it.
       responses:
@@ -1037,10 +1043,11 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/shiftRequestIdParameter' }
     post:
-      tags: [ Shift requests ]
+      tags: [Shift requests]
       operationId: declineShiftRequest
       summary: Decline a request
-      description: For a manager, or the colleague of an open swap. An `approved` request can be declined
+      description:
+        For a manager, or the colleague of an open swap. An `approved` request can be declined
         once its change is out of the working copy again. A repeat changes nothing. 409
         `shift_request_closed` when the status does not allow it.
       responses:
@@ -1056,10 +1063,11 @@ paths:
       - { $ref: '#/components/parameters/teamIdParameter' }
       - { $ref: '#/components/parameters/shiftRequestIdParameter' }
     post:
-      tags: [ Shift requests ]
+      tags: [Shift requests]
       operationId: withdrawShiftRequest
       summary: Withdraw a request before approval
-      description: For the requester. A repeat changes nothing. 409 `shift_request_closed` when the status
+      description:
+        For the requester. A repeat changes nothing. 409 `shift_request_closed` when the status
         does not allow it.
       responses:
         '200':
@@ -1073,7 +1081,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
     post:
-      tags: [ Calendar ]
+      tags: [Calendar]
       operationId: createCalendarFeed
       summary: Get the caller's secret feed address
       description: The address stays the same until it is revoked.
@@ -1086,7 +1094,7 @@ paths:
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
     delete:
-      tags: [ Calendar ]
+      tags: [Calendar]
       operationId: revokeCalendarFeed
       summary: Revoke the caller's feed address
       responses:
@@ -1097,7 +1105,7 @@ paths:
     parameters:
       - { $ref: '#/components/parameters/feedTokenParameter' }
     get:
-      tags: [ Calendar ]
+      tags: [Calendar]
       operationId: getCalendar
       summary: Get a member's published shifts as iCalendar
       security: []
@@ -1111,7 +1119,7 @@ paths:
         5XX: { $ref: '#/components/responses/Failure' }
   /healthz:
     get:
-      tags: [ Operations ]
+      tags: [Operations]
       operationId: getHealth
       summary: Check that the server reaches its database
       security: []
@@ -1191,34 +1199,34 @@ components:
   schemas:
     Role:
       type: string
-      enum: [ manager, staff ]
+      enum: [manager, staff]
     Plan:
       type: string
-      enum: [ free, pro ]
+      enum: [free, pro]
     Contract:
       type: string
-      enum: [ full_time, part_time, casual ]
+      enum: [full_time, part_time, casual]
     ShiftCategory:
       type: string
-      enum: [ morning, evening, night, other ]
+      enum: [morning, evening, night, other]
     ShiftColour:
       type: string
-      enum: [ amber, teal, indigo, pink, sky, green, violet, coral ]
+      enum: [amber, teal, indigo, pink, sky, green, violet, coral]
     AvailabilityKind:
       type: string
-      enum: [ unavailable, preferred ]
+      enum: [unavailable, preferred]
     LeaveType:
       type: string
-      enum: [ annual, sick, other ]
+      enum: [annual, sick, other]
     LeaveStatus:
       type: string
-      enum: [ requested, approved, declined ]
+      enum: [requested, approved, declined]
     RosterStatus:
       type: string
-      enum: [ draft, published ]
+      enum: [draft, published]
     Store:
       type: string
-      enum: [ app_store, google_play ]
+      enum: [app_store, google_play]
     NotificationKind:
       type: string
       enum:
@@ -1229,10 +1237,10 @@ components:
         - shift_request
     ShiftRequestKind:
       type: string
-      enum: [ offer, swap, claim ]
+      enum: [offer, swap, claim]
     ShiftRequestStatus:
       type: string
-      enum: [ open, accepted, approved, completed, declined, withdrawn, lapsed ]
+      enum: [open, accepted, approved, completed, declined, withdrawn, lapsed]
     ErrorCode:
       type: string
       enum:
@@ -1273,12 +1281,12 @@ components:
         - shift_request_closed
     ErrorResponse:
       type: object
-      required: [ error ]
+      required: [error]
       properties:
         error: { $ref: '#/components/schemas/ErrorBody' }
     ErrorBody:
       type: object
-      required: [ code, message ]
+      required: [code, message]
       properties:
         code: { $ref: '#/components/schemas/ErrorCode' }
         message:
@@ -1296,18 +1304,20 @@ components:
         cells:
           type: array
           items: { $ref: '#/components/schemas/ConflictingCell' }
-          description: With `double_booking`, `stale_assignment`, `leave_conflict`, `inactive_member` and
+          description:
+            With `double_booking`, `stale_assignment`, `leave_conflict`, `inactive_member` and
             `link_conflict`.
     FieldError:
       type: object
-      required: [ field, rule ]
+      required: [field, rule]
       properties:
         field:
           type: string
           description: The JSON path, such as `members[2].displayName`.
         rule:
           type: string
-          description: The failed rule, such as `required`, `min`, `max`, `email`, `unique`, `different` (from
+          description:
+            The failed rule, such as `required`, `min`, `max`, `email`, `unique`, `different` (from
             `parameter`), `not_before` (`parameter`) or `unknown_id`.
         parameter:
           type: string
@@ -1315,27 +1325,27 @@ components:
     ExceededLimit:
       type: object
       description: With `limit_exceeded`.
-      required: [ name, maximum ]
+      required: [name, maximum]
       properties:
         name:
           type: string
-          enum: [ members, shift_types, patterns, availability_ranges, leave_days, teams ]
+          enum: [members, shift_types, patterns, availability_ranges, leave_days, teams]
         maximum: { type: integer }
     ConflictingCell:
       type: object
-      required: [ membershipId, displayName, date ]
+      required: [membershipId, displayName, date]
       properties:
         membershipId: { type: string, format: uuid }
         displayName: { type: string }
         date: { type: string, format: date }
     Health:
       type: object
-      required: [ status ]
+      required: [status]
       properties:
         status: { type: string }
     SignInCodeRequest:
       type: object
-      required: [ email ]
+      required: [email]
       properties:
         email:
           type: string
@@ -1343,7 +1353,7 @@ components:
           x-oapi-codegen-extra-tags: { binding: 'required,max=254,email' }
     SignInVerification:
       type: object
-      required: [ email, code ]
+      required: [email, code]
       properties:
         email:
           type: string
@@ -1356,13 +1366,13 @@ components:
           x-oapi-codegen-extra-tags: { binding: 'required,max=64,nonul' }
     Session:
       type: object
-      required: [ token, user ]
+      required: [token, user]
       properties:
         token: { type: string }
         user: { $ref: '#/components/schemas/User' }
     User:
       type: object
-      required: [ id, displayName, email, emailWhenUnread, createdAt ]
+      required: [id, displayName, email, emailWhenUnread, createdAt]
       properties:
         id: { type: string, format: uuid }
         displayName:
@@ -1384,7 +1394,7 @@ components:
         emailWhenUnread: { type: boolean }
     PushTokenUpdate:
       type: object
-      required: [ token ]
+      required: [token]
       properties:
         token:
           type: string
@@ -1392,7 +1402,7 @@ components:
           x-oapi-codegen-extra-tags: { binding: 'required,max=1024,printascii' }
     Notification:
       type: object
-      required: [ id, teamId, teamName, kind, title, body, membershipId, createdAt, readAt ]
+      required: [id, teamId, teamName, kind, title, body, membershipId, createdAt, readAt]
       properties:
         id: { type: string, format: uuid }
         teamId: { type: string, format: uuid }
@@ -1409,14 +1419,14 @@ components:
         readAt: { type: string, format: date-time, nullable: true }
     NotificationList:
       type: object
-      required: [ notifications ]
+      required: [notifications]
       properties:
         notifications:
           type: array
           items: { $ref: '#/components/schemas/Notification' }
     NotificationSelection:
       type: object
-      required: [ ids ]
+      required: [ids]
       properties:
         ids:
           type: array
@@ -1463,7 +1473,7 @@ components:
     Quota:
       type: object
       description: This month's publishes. For managers only.
-      required: [ month, usedCount, limit, resetsOn ]
+      required: [month, usedCount, limit, resetsOn]
       properties:
         month:
           type: string
@@ -1473,14 +1483,14 @@ components:
         resetsOn: { type: string, format: date }
     TeamList:
       type: object
-      required: [ teams ]
+      required: [teams]
       properties:
         teams:
           type: array
           items: { $ref: '#/components/schemas/Team' }
     TeamCreation:
       type: object
-      required: [ name, timeZone ]
+      required: [name, timeZone]
       properties:
         id:
           type: string
@@ -1507,7 +1517,7 @@ components:
           x-oapi-codegen-extra-tags: { binding: 'omitnil,timezone' }
     JoinRequest:
       type: object
-      required: [ code ]
+      required: [code]
       properties:
         code:
           type: string
@@ -1516,7 +1526,7 @@ components:
           x-oapi-codegen-extra-tags: { binding: 'required,max=64,nonul' }
     Receipt:
       type: object
-      required: [ store, token ]
+      required: [store, token]
       properties:
         store:
           allOf:
@@ -1574,7 +1584,7 @@ components:
         joinedOn: { type: string, format: date }
     MemberList:
       type: object
-      required: [ members ]
+      required: [members]
       properties:
         members:
           type: array
@@ -1582,7 +1592,7 @@ components:
     MemberCreation:
       type: object
       description: Defaults to full-time with no hours target.
-      required: [ displayName ]
+      required: [displayName]
       properties:
         id:
           type: string
@@ -1606,7 +1616,7 @@ components:
           x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=168' }
     MemberCreationBatch:
       type: object
-      required: [ members ]
+      required: [members]
       properties:
         members:
           type: array
@@ -1660,7 +1670,7 @@ components:
           x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=83' }
     MemberLink:
       type: object
-      required: [ joinedMembershipId ]
+      required: [joinedMembershipId]
       properties:
         joinedMembershipId:
           type: string
@@ -1669,7 +1679,7 @@ components:
           x-oapi-codegen-extra-tags: { binding: required }
     Colleague:
       type: object
-      required: [ id, displayName, role, hasAccount ]
+      required: [id, displayName, role, hasAccount]
       properties:
         id: { type: string, format: uuid }
         displayName: { type: string }
@@ -1677,7 +1687,7 @@ components:
         hasAccount: { type: boolean }
     ColleagueList:
       type: object
-      required: [ colleagues ]
+      required: [colleagues]
       properties:
         colleagues:
           type: array
@@ -1714,14 +1724,14 @@ components:
         archived: { type: boolean }
     ShiftTypeList:
       type: object
-      required: [ shiftTypes ]
+      required: [shiftTypes]
       properties:
         shiftTypes:
           type: array
           items: { $ref: '#/components/schemas/ShiftType' }
     ShiftTypeCreation:
       type: object
-      required: [ name, start, end, colour, unpopular, category ]
+      required: [name, start, end, colour, unpopular, category]
       properties:
         id:
           type: string
@@ -1794,7 +1804,7 @@ components:
           x-oapi-codegen-extra-tags: { binding: 'omitnil,len=7,dive,min=0,max=200' }
     Pattern:
       type: object
-      required: [ id, teamId, name, cycle, anchorDate ]
+      required: [id, teamId, name, cycle, anchorDate]
       properties:
         id: { type: string, format: uuid }
         teamId: { type: string, format: uuid }
@@ -1806,14 +1816,14 @@ components:
         anchorDate: { type: string, format: date }
     PatternList:
       type: object
-      required: [ patterns ]
+      required: [patterns]
       properties:
         patterns:
           type: array
           items: { $ref: '#/components/schemas/Pattern' }
     PatternCreation:
       type: object
-      required: [ name, cycle, anchorDate ]
+      required: [name, cycle, anchorDate]
       properties:
         id:
           type: string
@@ -1851,7 +1861,7 @@ components:
         anchorDate: { type: string, format: date }
     Availability:
       type: object
-      required: [ id, membershipId, weekday, from, to, kind ]
+      required: [id, membershipId, weekday, from, to, kind]
       properties:
         id: { type: string, format: uuid }
         membershipId: { type: string, format: uuid }
@@ -1864,14 +1874,14 @@ components:
         kind: { $ref: '#/components/schemas/AvailabilityKind' }
     AvailabilityList:
       type: object
-      required: [ availability ]
+      required: [availability]
       properties:
         availability:
           type: array
           items: { $ref: '#/components/schemas/Availability' }
     AvailabilityCreation:
       type: object
-      required: [ membershipId, weekday, from, to, kind ]
+      required: [membershipId, weekday, from, to, kind]
       properties:
         id:
           type: string
@@ -1922,7 +1932,7 @@ components:
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=unavailable preferred' }
     Leave:
       type: object
-      required: [ id, membershipId, startDate, endDate, type, status ]
+      required: [id, membershipId, startDate, endDate, type, status]
       properties:
         id: { type: string, format: uuid }
         membershipId: { type: string, format: uuid }
@@ -1932,16 +1942,17 @@ components:
         status: { $ref: '#/components/schemas/LeaveStatus' }
     LeaveList:
       type: object
-      required: [ leave ]
+      required: [leave]
       properties:
         leave:
           type: array
           items: { $ref: '#/components/schemas/Leave' }
     LeaveCreation:
       type: object
-      description: A manager's entry is `approved` by default. Staff create only `requested` leave, for
+      description:
+        A manager's entry is `approved` by default. Staff create only `requested` leave, for
         themselves.
-      required: [ membershipId, startDate, endDate, type ]
+      required: [membershipId, startDate, endDate, type]
       properties:
         id:
           type: string
@@ -2020,14 +2031,14 @@ components:
           description: Active staff who have an account.
     RosterList:
       type: object
-      required: [ rosters ]
+      required: [rosters]
       properties:
         rosters:
           type: array
           items: { $ref: '#/components/schemas/Roster' }
     RosterCreation:
       type: object
-      required: [ startDate, weeks ]
+      required: [startDate, weeks]
       properties:
         id:
           type: string
@@ -2046,7 +2057,7 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Roster' }
         - type: object
-          required: [ changeCount, assignments, boundaryAssignments, dayNotes ]
+          required: [changeCount, assignments, boundaryAssignments, dayNotes]
           properties:
             changeCount: { type: integer }
             assignments:
@@ -2061,7 +2072,7 @@ components:
               items: { $ref: '#/components/schemas/DayNote' }
     RosterState:
       type: object
-      required: [ revision, status, changeCount ]
+      required: [revision, status, changeCount]
       properties:
         revision: { type: integer }
         status: { $ref: '#/components/schemas/RosterStatus' }
@@ -2070,14 +2081,14 @@ components:
           description: Differences from the latest publication; 0 before the first.
     Assignment:
       type: object
-      required: [ membershipId, date, shiftTypeId ]
+      required: [membershipId, date, shiftTypeId]
       properties:
         membershipId: { type: string, format: uuid }
         date: { type: string, format: date }
         shiftTypeId: { type: string, format: uuid }
     AssignmentList:
       type: object
-      required: [ assignments ]
+      required: [assignments]
       properties:
         assignments:
           type: array
@@ -2085,7 +2096,7 @@ components:
     AssignmentChange:
       type: object
       description: A compare-and-set on one cell. Null is an empty cell.
-      required: [ membershipId, date, expectedShiftTypeId, shiftTypeId ]
+      required: [membershipId, date, expectedShiftTypeId, shiftTypeId]
       properties:
         membershipId:
           type: string
@@ -2099,7 +2110,7 @@ components:
         shiftTypeId: { type: string, format: uuid, nullable: true }
     AssignmentBatch:
       type: object
-      required: [ changes ]
+      required: [changes]
       properties:
         changes:
           type: array
@@ -2109,13 +2120,13 @@ components:
           x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=5600,dive' }
     DayNote:
       type: object
-      required: [ date, text ]
+      required: [date, text]
       properties:
         date: { type: string, format: date }
         text: { type: string }
     DayNoteUpdate:
       type: object
-      required: [ text ]
+      required: [text]
       properties:
         text:
           type: string
@@ -2124,7 +2135,7 @@ components:
           x-oapi-codegen-extra-tags: { binding: 'max=200,nonul' }
     ShiftSummary:
       type: object
-      required: [ shiftTypeId, name, start, end ]
+      required: [shiftTypeId, name, start, end]
       properties:
         shiftTypeId: { type: string, format: uuid }
         name: { type: string }
@@ -2132,9 +2143,10 @@ components:
         end: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
     ShiftChange:
       type: object
-      description: '`before` is absent for an added shift and `after` for a removed one. A renamed or
+      description:
+        '`before` is absent for an added shift and `after` for a removed one. A renamed or
         retimed shift has one `shiftTypeId` on both sides.'
-      required: [ membershipId, date ]
+      required: [membershipId, date]
       properties:
         membershipId: { type: string, format: uuid }
         date: { type: string, format: date }
@@ -2143,14 +2155,14 @@ components:
     DayNoteChange:
       type: object
       description: An empty string is no note.
-      required: [ date, before, after ]
+      required: [date, before, after]
       properties:
         date: { type: string, format: date }
         before: { type: string }
         after: { type: string }
     RosterChanges:
       type: object
-      required: [ revision, shiftChanges, dayNoteChanges, timeZoneChanged ]
+      required: [revision, shiftChanges, dayNoteChanges, timeZoneChanged]
       properties:
         revision: { type: integer }
         shiftChanges:
@@ -2162,7 +2174,7 @@ components:
         timeZoneChanged: { type: boolean }
     RosterHistory:
       type: object
-      required: [ startDate, endDate, snapshots ]
+      required: [startDate, endDate, snapshots]
       properties:
         startDate: { type: string, format: date }
         endDate: { type: string, format: date }
@@ -2172,7 +2184,7 @@ components:
           description: In date order. The first may start before `startDate`.
     SnapshotMember:
       type: object
-      required: [ id, displayName ]
+      required: [id, displayName]
       properties:
         id: { type: string, format: uuid }
         displayName: { type: string }
@@ -2243,18 +2255,19 @@ components:
         ownChanges:
           type: array
           items: { $ref: '#/components/schemas/ShiftChange' }
-          description: The caller's changes since `acknowledgedVersion`; empty when that is null or this
+          description:
+            The caller's changes since `acknowledgedVersion`; empty when that is null or this
             version.
     PublicationList:
       type: object
-      required: [ publications ]
+      required: [publications]
       properties:
         publications:
           type: array
           items: { $ref: '#/components/schemas/Publication' }
     PublishRequest:
       type: object
-      required: [ expectedRevision ]
+      required: [expectedRevision]
       properties:
         expectedRevision:
           type: integer
@@ -2265,21 +2278,21 @@ components:
       allOf:
         - { $ref: '#/components/schemas/Publication' }
         - type: object
-          required: [ pushFailed ]
+          required: [pushFailed]
           properties:
             pushFailed:
               type: boolean
               description: The roster is published, but staff were not notified.
     Acknowledgment:
       type: object
-      required: [ publicationId, membershipId, acknowledgedAt ]
+      required: [publicationId, membershipId, acknowledgedAt]
       properties:
         publicationId: { type: string, format: uuid }
         membershipId: { type: string, format: uuid }
         acknowledgedAt: { type: string, format: date-time }
     MemberAcknowledgment:
       type: object
-      required: [ membershipId, displayName, hasAccount, acknowledgedAt ]
+      required: [membershipId, displayName, hasAccount, acknowledgedAt]
       properties:
         membershipId: { type: string, format: uuid }
         displayName: { type: string }
@@ -2318,19 +2331,20 @@ components:
           description: All active staff. The counts cover those who have an account.
     ReminderResult:
       type: object
-      required: [ recipientCount, pushFailed, nextReminderAt ]
+      required: [recipientCount, pushFailed, nextReminderAt]
       properties:
         recipientCount: { type: integer }
         pushFailed: { type: boolean }
         nextReminderAt: { type: string, format: date-time, nullable: true }
     CalendarFeed:
       type: object
-      required: [ url ]
+      required: [url]
       properties:
         url: { type: string }
     ShiftRequest:
       type: object
-      description: '`open` waits for a colleague, `accepted` for a manager and `approved` for the next
+      description:
+        '`open` waits for a colleague, `accepted` for a manager and `approved` for the next
         publish, which makes it `completed`. A claim starts as `accepted`. `colleague` is the other
         side of a swap or the taker of an offer. A shift changes hands only at `completed`. A
         request is `lapsed` once its shift starts, a party leaves, or a publish changes its shifts in
@@ -2362,20 +2376,21 @@ components:
         changes:
           type: array
           items: { $ref: '#/components/schemas/AssignmentChange' }
-          description: The batch that approval applies, derived from the published version; empty unless
+          description:
+            The batch that approval applies, derived from the published version; empty unless
             `accepted`.
         createdAt: { type: string, format: date-time }
         updatedAt: { type: string, format: date-time }
     ShiftRequestList:
       type: object
-      required: [ shiftRequests ]
+      required: [shiftRequests]
       properties:
         shiftRequests:
           type: array
           items: { $ref: '#/components/schemas/ShiftRequest' }
     ShiftRequestCreation:
       type: object
-      required: [ kind, date, shiftTypeId ]
+      required: [kind, date, shiftTypeId]
       properties:
         id:
           type: string
