@@ -138,8 +138,8 @@ func (c *googlePlayClient) sendRequest(ctx context.Context, method, path string)
 		}
 		return body, nil
 	case http.StatusBadRequest, http.StatusNotFound, http.StatusGone:
-		return nil, newInvalidReceiptError(fmt.Errorf("Google Play replied with status %d", response.StatusCode))
+		return nil, newInvalidReceiptError(fmt.Errorf("status %d from Google Play", response.StatusCode))
 	default:
-		return nil, newStoreUnavailableError(fmt.Errorf("Google Play replied with status %d", response.StatusCode))
+		return nil, newStoreUnavailableError(fmt.Errorf("status %d from Google Play", response.StatusCode))
 	}
 }
