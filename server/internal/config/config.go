@@ -37,7 +37,7 @@ func LoadDatabase() (Database, error) {
 	return env.ParseAs[Database]()
 }
 
-// LoadServer reads and checks the settings. Its error names the variables at fault.
+// LoadServer reads and checks the settings. Its error names each variable that is missing.
 func LoadServer() (Server, error) {
 	server, err := env.ParseAs[Server]()
 	if err != nil {

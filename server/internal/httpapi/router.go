@@ -56,7 +56,6 @@ type Options struct {
 
 // handlers implements the generated ServerInterface, one file for each resource.
 type handlers struct {
-	ServerInterface
 	Services
 	pool *pgxpool.Pool
 }

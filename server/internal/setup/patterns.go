@@ -27,7 +27,7 @@ func (s *Service) ListPatterns(ctx context.Context, userID, teamID uuid.UUID) ([
 	return postgres.QueryAll[model.Pattern](ctx, s.pool, selectPatterns+` ORDER BY lower(name), id`, teamID)
 }
 
-// CreatePattern adds a duty pattern. A repeat with the same id updates it, as in CreateShiftType.
+// CreatePattern adds a duty pattern. A repeat with the same id overwrites that pattern.
 func (s *Service) CreatePattern(ctx context.Context, userID, teamID uuid.UUID, creation model.PatternCreation) (model.Pattern, error) {
 	pattern := model.Pattern{
 		ID:         model.GetOrDefault(creation.ID, uuid.New()),

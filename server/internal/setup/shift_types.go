@@ -25,24 +25,20 @@ func (s *Service) ListShiftTypes(ctx context.Context, userID, teamID uuid.UUID) 
 	return team.ListShiftTypes(ctx, s.pool, teamID)
 }
 
-// CreateShiftType adds a shift type. A repeat with the same id updates it, so a form that was edited
-// after a lost reply neither creates a second one nor loses the edit.
+// CreateShiftType adds a shift type. A repeat with the same id returns that shift type.
 func (s *Service) CreateShiftType(ctx context.Context, userID, teamID uuid.UUID, creation model.ShiftTypeCreation) (model.ShiftType, error) {
 	shiftTypeID := model.GetOrDefault(creation.ID, uuid.New())
 	if creation.RequiredCounts == nil {
 		creation.RequiredCounts = make([]int, civil.DaysPerWeek)
 	}
-	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.ShiftType, error) {
-		result, err := tx.Exec(ctx, `
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) (model.ShiftType, error) {
+		_, err := tx.Exec(ctx, `
 			INSERT INTO shift_types (id, team_id, name, start_time, end_time, colour, unpopular, category, required_counts)
-			VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT (id) DO NOTHING`,
+			VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT (team_id, id) DO NOTHING`,
 			shiftTypeID, teamID, creation.Name, creation.Start, creation.End,
 			creation.Colour, creation.Unpopular, creation.Category, creation.RequiredCounts)
 		if err != nil {
 			return model.ShiftType{}, mapShiftTypeConstraint(err)
-		}
-		if result.RowsAffected() == 0 {
-			return repeatShiftTypeCreation(ctx, tx, access, shiftTypeID, creation)
 		}
 		err = team.CheckLimit(ctx, tx, model.ExceededLimitNameShiftTypes, maximumShiftTypesPerTeam,
 			`SELECT count(*) FROM shift_types WHERE team_id = $1 AND NOT archived`, teamID)
@@ -57,7 +53,24 @@ func (s *Service) CreateShiftType(ctx context.Context, userID, teamID uuid.UUID,
 // that uses the shift type and has not ended.
 func (s *Service) UpdateShiftType(ctx context.Context, userID, teamID, shiftTypeID uuid.UUID, update model.ShiftTypeUpdate) (model.ShiftType, error) {
 	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.ShiftType, error) {
-		return updateShiftType(ctx, tx, access, shiftTypeID, update)
+		previous, err := team.GetShiftType(ctx, tx, teamID, shiftTypeID)
+		if err != nil {
+			return model.ShiftType{}, err
+		}
+		updated := applyShiftTypeUpdate(previous, update)
+		_, err = tx.Exec(ctx, `
+		UPDATE shift_types
+		SET name = $2, start_time = $3, end_time = $4, colour = $5, unpopular = $6, category = $7, required_counts = $8
+		WHERE id = $1`,
+			shiftTypeID, updated.Name, updated.Start, updated.End,
+			updated.Colour, updated.Unpopular, updated.Category, updated.RequiredCounts)
+		if err != nil {
+			return model.ShiftType{}, mapShiftTypeConstraint(err)
+		}
+		if updated.Name == previous.Name && updated.Start == previous.Start && updated.End == previous.End {
+			return updated, nil
+		}
+		return updated, roster.RecordShiftTypeEdit(ctx, tx, access, shiftTypeID)
 	})
 }
 
@@ -82,38 +95,6 @@ func (s *Service) ArchiveShiftType(ctx context.Context, userID, teamID, shiftTyp
 	})
 }
 
-func repeatShiftTypeCreation(ctx context.Context, tx pgx.Tx, access team.Access, shiftTypeID uuid.UUID, creation model.ShiftTypeCreation) (model.ShiftType, error) {
-	shiftType, err := updateShiftType(ctx, tx, access, shiftTypeID, model.ShiftTypeUpdate{
-		Name: &creation.Name, Start: &creation.Start, End: &creation.End, Colour: &creation.Colour,
-		Unpopular: &creation.Unpopular, Category: &creation.Category, RequiredCounts: creation.RequiredCounts,
-	})
-	if apperror.HasCode(err, model.ErrorCodeNotFound) {
-		return model.ShiftType{}, apperror.NewIDConflict()
-	}
-	return shiftType, err
-}
-
-func updateShiftType(ctx context.Context, tx pgx.Tx, access team.Access, shiftTypeID uuid.UUID, update model.ShiftTypeUpdate) (model.ShiftType, error) {
-	previous, err := team.GetShiftType(ctx, tx, access.TeamID, shiftTypeID)
-	if err != nil {
-		return model.ShiftType{}, err
-	}
-	updated := applyShiftTypeUpdate(previous, update)
-	_, err = tx.Exec(ctx, `
-		UPDATE shift_types
-		SET name = $2, start_time = $3, end_time = $4, colour = $5, unpopular = $6, category = $7, required_counts = $8
-		WHERE id = $1`,
-		shiftTypeID, updated.Name, updated.Start, updated.End,
-		updated.Colour, updated.Unpopular, updated.Category, updated.RequiredCounts)
-	if err != nil {
-		return model.ShiftType{}, mapShiftTypeConstraint(err)
-	}
-	if updated.Name == previous.Name && updated.Start == previous.Start && updated.End == previous.End {
-		return updated, nil
-	}
-	return updated, roster.RecordShiftTypeEdit(ctx, tx, access, shiftTypeID)
-}
-
 func applyShiftTypeUpdate(shiftType model.ShiftType, update model.ShiftTypeUpdate) model.ShiftType {
 	shiftType.Name = model.GetOrDefault(update.Name, shiftType.Name)
 	shiftType.Start = model.GetOrDefault(update.Start, shiftType.Start)
@@ -129,6 +110,7 @@ func applyShiftTypeUpdate(shiftType model.ShiftType, update model.ShiftTypeUpdat
 
 func mapShiftTypeConstraint(err error) error {
 	return postgres.MapConstraint(err, map[string]error{
+		"shift_types_pkey":         apperror.NewIDConflict(),
 		"shift_types_name_key":     apperror.NewInvalidField("name", "unique", ""),
 		"shift_types_times_differ": apperror.NewInvalidField("end", "different", "start"),
 	})

@@ -1,0 +1,9 @@
+package team_test
+
+import (
+	"testing"
+
+	"evenrota/dev/apitest"
+)
+
+func TestMain(m *testing.M) { apitest.RunTests(m) }
