@@ -1,0 +1,96 @@
+package availability_test
+
+import (
+	"testing"
+
+	"github.com/stretchr/testify/assert"
+
+	"evenrota/dev/apitest"
+	"evenrota/internal/model"
+	"evenrota/internal/notification"
+)
+
+func TestLeaveRequestNotifiesEachManager(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	member, secondManager := team.AddStaff("Elena"), team.AddManager("Marco")
+
+	requestLeave(team, member)
+
+	for _, manager := range []*apitest.Member{team.Manager, secondManager} {
+		expected := notification.Message{
+			UserID: manager.User.ID, TeamID: team.ID, Kind: model.NotificationKindLeaveRequested,
+			Title: "Leave request", Body: "Elena requested leave for 10–12 Feb.", MembershipID: &member.MembershipID,
+		}
+		assert.Equal(t, []notification.Message{expected}, server.Pushes.ListMessages(manager.User.ID))
+	}
+}
+
+func TestDecisionNotifiesTheMember(t *testing.T) {
+	testCases := []struct {
+		status        model.LeaveStatus
+		expectedTitle string
+		expectedBody  string
+	}{
+		{model.LeaveStatusApproved, "Leave approved", "Manager approved your leave for 10–12 Feb."},
+		{model.LeaveStatusDeclined, "Leave declined", "Manager declined your leave for 10–12 Feb."},
+	}
+	for _, testCase := range testCases {
+		t.Run(string(testCase.status), func(t *testing.T) {
+			server := apitest.NewServer(t)
+			team := server.CreateTeam()
+			member := team.AddStaff("A")
+
+			decideLeave(team, requestLeave(team, member).ID, testCase.status)
+
+			expected := notification.Message{
+				UserID: member.User.ID, TeamID: team.ID, Kind: model.NotificationKindLeaveDecided,
+				Title: testCase.expectedTitle, Body: testCase.expectedBody,
+			}
+			assert.Equal(t, []notification.Message{expected}, server.Pushes.ListMessages(member.User.ID))
+		})
+	}
+}
+
+func TestRepeatedRequestNotifiesOnce(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	member := team.AddStaff("A")
+	creation := buildLeave(member.MembershipID)
+	createLeave(team, member, creation)
+
+	createLeave(team, member, creation)
+
+	assert.Len(t, server.Pushes.ListMessages(team.Manager.User.ID), 1)
+}
+
+func TestRepeatedDecisionNotifiesOnce(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	member := team.AddStaff("A")
+	leave := decideLeave(team, requestLeave(team, member).ID, model.LeaveStatusApproved)
+
+	decideLeave(team, leave.ID, model.LeaveStatusApproved)
+
+	assert.Len(t, server.Pushes.ListMessages(member.User.ID), 1)
+}
+
+func TestManagersOwnLeaveNotifiesNobody(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	team.AddManager("Marco")
+
+	createLeave(team, team.Manager, buildLeave(team.Manager.MembershipID))
+
+	assert.Zero(t, server.CountRows("notifications"))
+}
+
+func TestLeaveRequestIsSavedWhenThePushFails(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	server.Pushes.SetFailing(team.ID, true)
+
+	leave := requestLeave(team, team.AddStaff("A"))
+
+	assert.Equal(t, []model.Leave{leave}, listLeave(team, team.Manager))
+}

@@ -1,0 +1,104 @@
+package notification_test
+
+import (
+	"context"
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
+
+	"evenrota/dev/apitest"
+	"evenrota/internal/model"
+	"evenrota/internal/notification"
+	"evenrota/internal/postgres"
+)
+
+func registerToken(client *apitest.Client, token string) {
+	client.Put("/me/push-token", model.PushTokenUpdate{Token: token}).RequireStatus(http.StatusNoContent)
+}
+
+func listTokens(t *testing.T, server *apitest.Server, client *apitest.Client) []string {
+	t.Helper()
+	tokens, err := postgres.QueryColumn[string](t.Context(), server.Pool,
+		`SELECT token FROM push_tokens JOIN sessions ON id = session_id WHERE user_id = $1 ORDER BY token`, client.User.ID)
+	require.NoError(t, err)
+	return tokens
+}
+
+func TestRegisteringATokenMovesItFromItsPreviousUser(t *testing.T) {
+	server := apitest.NewServer(t)
+	previousUser, nextUser := server.CreateUser("A"), server.CreateUser("B")
+	registerToken(previousUser, "shared-phone")
+
+	registerToken(nextUser, "shared-phone")
+
+	assert.Empty(t, listTokens(t, server, previousUser))
+	assert.Equal(t, []string{"shared-phone"}, listTokens(t, server, nextUser))
+}
+
+func TestRegisteringANewTokenReplacesTheSessionsPreviousOne(t *testing.T) {
+	server := apitest.NewServer(t)
+	user := server.CreateUser("A")
+	registerToken(user, "old")
+
+	registerToken(user, "new")
+
+	assert.Equal(t, []string{"new"}, listTokens(t, server, user))
+}
+
+func TestSignOutRemovesOnlyThatSessionsToken(t *testing.T) {
+	server := apitest.NewServer(t)
+	phone, tablet := server.SignIn("a@example.com"), server.SignIn("a@example.com")
+	registerToken(phone, "phone")
+	registerToken(tablet, "tablet")
+
+	phone.Post("/auth/sign-out", nil).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, []string{"tablet"}, listTokens(t, server, tablet))
+}
+
+func TestSendGivesEachUserTheirOwnText(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	memberA, memberB := team.AddStaff("A"), team.AddStaff("B")
+
+	sendMessages(t, server, buildMessage(team, memberA, "For A"), buildMessage(team, memberB, "For B"))
+
+	assert.Equal(t, []string{"For A"}, listTitles(memberA))
+	assert.Equal(t, []string{"For B"}, listTitles(memberB))
+}
+
+func TestSendDeliversTheRestOfABatchThatNamesADeletedUser(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	orphanedMessage := buildMessage(team, team.Manager, "For a deleted user")
+	orphanedMessage.UserID = uuid.New()
+
+	sendMessages(t, server, orphanedMessage, buildMessage(team, team.Manager, "For the manager"))
+
+	assert.Equal(t, []string{"For the manager"}, listTitles(team.Manager))
+}
+
+func TestDeliverContinuesAfterTheRequestIsCancelled(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	ctx, cancel := context.WithCancel(t.Context())
+	cancel()
+
+	isDelivered := notification.Deliver(ctx, server.Pushes, []notification.Message{buildMessage(team, team.Manager, "New roster")})
+
+	assert.True(t, isDelivered)
+	assert.Equal(t, []string{"New roster"}, listTitles(team.Manager))
+}
+
+func TestDeliverReportsAFailedSend(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	server.Pushes.SetFailing(team.ID, true)
+
+	isDelivered := notification.Deliver(t.Context(), server.Pushes, []notification.Message{buildMessage(team, team.Manager, "New roster")})
+
+	assert.False(t, isDelivered)
+}
