@@ -4,6 +4,7 @@ import { indexById } from './collections';
 import { findFixedDaysConflict } from './conflictRules';
 import { addCalendarDays, DAYS_PER_WEEK } from './dates';
 import { expandPattern } from './patterns';
+import { getDayNote } from './publishedShifts';
 
 function findFillSkipReason(context, { membershipId, date, shiftTypeId }) {
   const shift = context.getShift(date, shiftTypeId);
@@ -70,16 +71,23 @@ export function planClear(context, { dates, membershipId }) {
   return { changes, skipped: [] };
 }
 
-/** Returns every cell to its value in `publishedAssignments`. */
-export function planDiscardChanges(context, publishedAssignments) {
+/** Returns every cell and note to its value in `snapshot`. The plan also has `noteChanges`. */
+export function planDiscardChanges(context, snapshot) {
   const currentByCell = indexByCell(context.assignments);
-  const publishedByCell = indexByCell(publishedAssignments);
-  const cells = indexByCell([...context.assignments, ...publishedAssignments]).values();
+  const publishedByCell = indexByCell(snapshot.assignments);
+  const cells = indexByCell([...context.assignments, ...snapshot.assignments]).values();
   const changes = [...cells].map((cell) => ({
     membershipId: cell.membershipId,
     date: cell.date,
     expectedShiftTypeId: currentByCell.get(getCellKey(cell))?.shiftTypeId ?? null,
     shiftTypeId: publishedByCell.get(getCellKey(cell))?.shiftTypeId ?? null,
   }));
-  return dropBlockedChanges(context, changes);
+  const noteChanges = context.dates
+    .map((date) => ({
+      date,
+      expectedText: getDayNote(context.roster, date),
+      text: getDayNote(snapshot, date),
+    }))
+    .filter(({ expectedText, text }) => expectedText !== text);
+  return { ...dropBlockedChanges(context, changes), noteChanges };
 }

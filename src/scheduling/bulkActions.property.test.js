@@ -80,7 +80,7 @@ const BULK_ACTIONS = {
   'Copy within the roster': ({ context }) => planCopyPreviousWeek(context, context.dates.slice(7)),
   'Clear week': ({ context }) => planClear(context, { dates: context.dates.slice(7) }),
   'Discard changes': ({ context, publishedAssignments }) =>
-    planDiscardChanges(context, publishedAssignments),
+    planDiscardChanges(context, { assignments: publishedAssignments, dayNotes: [] }),
 };
 
 function expectUndoToRestore(assignments, changes) {
@@ -94,7 +94,8 @@ test('any batch followed by its undo restores the roster', () => {
     assignmentsArbitrary,
     assignmentsArbitrary,
     (assignments, target) => {
-      const { changes } = planDiscardChanges(buildContext({ assignments }), target);
+      const snapshot = { assignments: target, dayNotes: [] };
+      const { changes } = planDiscardChanges(buildContext({ assignments }), snapshot);
 
       expectUndoToRestore(assignments, changes);
     },

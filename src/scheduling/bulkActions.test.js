@@ -133,15 +133,26 @@ describe('planDiscardChanges', () => {
   test('reverts added, changed and removed shifts', () => {
     const context = buildContext({ rows: { A: 'ME-N' } });
 
-    const plan = planDiscardChanges(context, parseRows({ A: 'MMM' }));
+    const plan = planDiscardChanges(context, {
+      assignments: parseRows({ A: 'MMM' }),
+      dayNotes: [],
+    });
 
     expect(getRowAfter(context, plan)).toBe('MMM----');
+  });
+
+  test('restores a deleted note', () => {
+    const dayNotes = [{ date: MONDAY, text: 'Inspection' }];
+
+    const plan = planDiscardChanges(buildContext(), { assignments: [], dayNotes });
+
+    expect(plan.noteChanges).toEqual([{ date: MONDAY, expectedText: '', text: 'Inspection' }]);
   });
 
   test('does not restore a shift on leave that was approved since', () => {
     const context = buildContext({ leave: [buildLeave()] });
 
-    const plan = planDiscardChanges(context, parseRows({ A: 'MM' }));
+    const plan = planDiscardChanges(context, { assignments: parseRows({ A: 'MM' }), dayNotes: [] });
 
     expect(getRowAfter(context, plan)).toBe('-M-----');
     expect(listSkipReasons(plan)).toEqual(['leave_conflict']);

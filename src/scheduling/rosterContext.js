@@ -104,3 +104,9 @@ export function sumAssignedMinutes(context, membershipId, dates = context.dates)
     0,
   );
 }
+
+/** Returns the change that sets a cell to `shiftTypeId`, expecting what the cell holds now. */
+export function createCellChange(context, { membershipId, date }, shiftTypeId) {
+  const expectedShiftTypeId = getAssignedShift(context, membershipId, date)?.shiftType.id ?? null;
+  return { membershipId, date, expectedShiftTypeId, shiftTypeId };
+}

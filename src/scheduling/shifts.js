@@ -48,6 +48,11 @@ export function sortShiftTypes(shiftTypes) {
   );
 }
 
+/** Returns the shift types that pickers offer, in the order of the day. */
+export function listActiveShiftTypes(shiftTypes) {
+  return sortShiftTypes(shiftTypes.filter((shiftType) => !shiftType.archived));
+}
+
 /** @returns {Shift} */
 export function createShift(date, shiftType, timeZone) {
   const { start, end } = shiftType;

@@ -6,9 +6,9 @@ import { Skeleton, SkeletonBlock } from '../common';
 
 const ROW_COUNT = 7;
 
-export function RosterSkeleton() {
+export function RosterSkeleton({ style }) {
   return (
-    <Skeleton style={styles.skeleton}>
+    <Skeleton style={[styles.skeleton, style]}>
       {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           <SkeletonBlock width="13%" style={styles.name} />

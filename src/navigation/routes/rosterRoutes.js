@@ -1,1 +1,7 @@
-export const rosterRoutes = [];
+import { DayNoteScreen } from '../../screens/DayNoteScreen';
+import { NewRosterScreen } from '../../screens/NewRosterScreen';
+
+export const rosterRoutes = [
+  { name: 'NewRoster', component: NewRosterScreen },
+  { name: 'DayNote', component: DayNoteScreen },
+];

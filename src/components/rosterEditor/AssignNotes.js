@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useConflictText } from '../../hooks/useConflictText';
+import { CONFLICT_CODES } from '../../scheduling/conflictRules';
+import { isBlocking } from '../../scheduling/conflicts';
+import { Button, Note, ToneText } from '../common';
+
+function BlockingNote({ conflict, onReplace }) {
+  const { t } = useTranslation();
+  const { title, detail } = useConflictText().describeConflict(conflict);
+  return (
+    <Note tone="error" title={title} message={detail}>
+      {conflict.code === CONFLICT_CODES.doubleBooking && (
+        <Button
+          compact
+          icon="swap-horizontal"
+          requiresConnection
+          onPress={onReplace}
+          style={styles.replace}
+        >
+          {t('roster.assign.replace', { name: conflict.existingShift.shiftType.name })}
+        </Button>
+      )}
+    </Note>
+  );
+}
+
+function WarningNote({ warnings, canSave }) {
+  const { t } = useTranslation();
+  const [{ title, detail }, ...otherWarnings] = warnings.map(useConflictText().describeConflict);
+  const isOnlyConflict = canSave && otherWarnings.length === 0;
+  return (
+    <Note
+      tone="warning"
+      title={title}
+      message={isOnlyConflict ? t('roster.assign.canStillSave', { detail }) : detail}
+    >
+      {otherWarnings.map((warning) => (
+        <ToneText
+          key={warning.detail}
+          tone="warning"
+          variant="bodyMedium"
+          style={styles.otherWarning}
+        >
+          <ToneText tone="warning" variant="bodyMedium" style={styles.otherTitle}>
+            {`${warning.title}. `}
+          </ToneText>
+          {warning.detail}
+        </ToneText>
+      ))}
+    </Note>
+  );
+}
+
+/** All warnings of a choice in one note, above its first blocking conflict. */
+export function AssignNotes({ conflicts, canSave, onReplace }) {
+  const blockingConflict = conflicts.find(isBlocking);
+  // Nothing can be saved during leave, so warnings would only distract.
+  const warnings =
+    blockingConflict?.code === CONFLICT_CODES.leave
+      ? []
+      : conflicts.filter((conflict) => !isBlocking(conflict));
+  return (
+    <>
+      {warnings.length > 0 && <WarningNote warnings={warnings} canSave={canSave} />}
+      {blockingConflict && <BlockingNote conflict={blockingConflict} onReplace={onReplace} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  replace: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: SPACING.sm },
+  otherWarning: { marginTop: SPACING.xs },
+  otherTitle: { fontWeight: '700' },
+});

@@ -1,0 +1,137 @@
+import { minutesInHour } from 'date-fns/constants';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useFairnessText } from '../../hooks/useFairnessText';
+import { useRosterEditor } from '../../hooks/useRosterEditor';
+import { useRosterHistory } from '../../hooks/useRosters';
+import { findLeaveConflict, findLeaveOnDate } from '../../scheduling/conflictRules';
+import { findCandidateConflicts, isBlocking } from '../../scheduling/conflicts';
+import { findDutyRun } from '../../scheduling/dutyRuns';
+import { getFirstName } from '../../scheduling/labels';
+import {
+  createCellChange,
+  getAssignedShift,
+  sumAssignedMinutes,
+} from '../../scheduling/rosterContext';
+import { getWeekIndex, listWeekDates } from '../../scheduling/rosterPeriods';
+import { formatLongDate } from '../../utils/formatDates';
+import { formatNumber } from '../../utils/formatHours';
+import { Avatar, Button, ButtonRow, Note, Sheet } from '../common';
+import { AssignNotes } from './AssignNotes';
+import { AssignOptions } from './AssignOptions';
+
+function describeWeekHours(t, context, member, date) {
+  const weekDates = listWeekDates(context.roster, getWeekIndex(context.roster, date));
+  return t(
+    member.weeklyHoursTarget > 0 ? 'roster.assign.weekHoursOfTarget' : 'roster.assign.weekHours',
+    {
+      date: formatLongDate(date),
+      hours: formatNumber(sumAssignedMinutes(context, member.id, weekDates) / minutesInHour),
+      target: formatNumber(member.weeklyHoursTarget),
+    },
+  );
+}
+
+function ShiftActions({ onFindCover, onClear }) {
+  const { t } = useTranslation();
+  const buttonProps = {
+    compact: true,
+    mode: 'contained-tonal',
+    requiresConnection: true,
+    style: styles.action,
+  };
+  return (
+    <View style={styles.actions}>
+      <Button {...buttonProps} icon="medical-bag" onPress={() => onFindCover({ isSick: true })}>
+        {t('roster.assign.offSick')}
+      </Button>
+      <Button {...buttonProps} icon="account-search" onPress={() => onFindCover({ isSick: false })}>
+        {t('roster.assign.findCover')}
+      </Button>
+      <Button {...buttonProps} icon="eraser" onPress={onClear}>
+        {t('roster.assign.clear')}
+      </Button>
+    </View>
+  );
+}
+
+/**
+ * Chooses a cell's shift and previews its conflicts. It closes without waiting for the server;
+ * `onRefusal(error, change)` can reopen it with the refused choice as `cell.shiftTypeId`.
+ */
+export function AssignSheet({ context, cell, onFindCover, onRefusal, onDismiss }) {
+  const { t } = useTranslation();
+  const { describeRun } = useFairnessText();
+  const { applyChanges } = useRosterEditor(context.roster.id);
+  const { data: history } = useRosterHistory(context.roster.id);
+  const { membershipId, date } = cell;
+  const { member, leave } = context.schedulesByMemberId.get(membershipId);
+  const assignedId = getAssignedShift(context, membershipId, date)?.shiftType.id;
+  const [chosenId, setChosenId] = useState(cell.shiftTypeId);
+  const selectedId = chosenId ?? assignedId;
+
+  const candidate = { membershipId, date, shiftTypeId: selectedId };
+  const conflicts = selectedId
+    ? findCandidateConflicts(context, candidate)
+    : [findLeaveConflict(cell, leave)].filter(Boolean);
+  const dutyRun = selectedId && findDutyRun(context, history, candidate);
+  const canSave = selectedId !== assignedId && !conflicts.some(isBlocking);
+
+  function saveCell(shiftTypeId) {
+    const change = createCellChange(context, cell, shiftTypeId);
+    onDismiss();
+    applyChanges([change], { onRefusal: (error) => onRefusal(error, change) });
+  }
+
+  const footer = (
+    <>
+      <AssignNotes conflicts={conflicts} canSave={canSave} onReplace={() => saveCell(selectedId)} />
+      <ButtonRow>
+        <Button mode="outlined" onPress={onDismiss}>
+          {t('common.cancel')}
+        </Button>
+        <Button disabled={!canSave} requiresConnection onPress={() => saveCell(selectedId)}>
+          {t(canSave && conflicts.length > 0 ? 'roster.assign.saveAnyway' : 'common.save')}
+        </Button>
+      </ButtonRow>
+    </>
+  );
+
+  return (
+    <Sheet
+      title={member.displayName}
+      subtitle={describeWeekHours(t, context, member, date)}
+      leading={<Avatar name={member.displayName} />}
+      footer={footer}
+      onDismiss={onDismiss}
+    >
+      {assignedId && (
+        <ShiftActions
+          onFindCover={({ isSick }) =>
+            onFindCover({ membershipId, date, shiftTypeId: assignedId, isSick })
+          }
+          onClear={() => saveCell(null)}
+        />
+      )}
+      {!member.active && (
+        <Note
+          tone="muted"
+          title={t('roster.blocked.inactive_member', { name: getFirstName(member.displayName) })}
+        />
+      )}
+      {findLeaveOnDate(leave, date, 'requested') && (
+        <Note tone="muted" icon="timer-sand" title={t('roster.assign.leaveRequested')} />
+      )}
+      <AssignOptions context={context} cell={cell} selectedId={selectedId} onSelect={setChosenId} />
+      {dutyRun && <Note icon="scale-balance" title={describeRun(dutyRun)} />}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  action: { flexGrow: 1 },
+});

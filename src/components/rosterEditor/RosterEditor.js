@@ -1,0 +1,154 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useIsOffline } from '../../hooks/useIsOffline';
+import { usePatterns } from '../../hooks/usePatterns';
+import { useQuickAssign } from '../../hooks/useQuickAssign';
+import { useRosterContext } from '../../hooks/useRosterContext';
+import { useRosterEditor } from '../../hooks/useRosterEditor';
+import { useRosterMode } from '../../hooks/useRosterMode';
+import { useRosterWeek } from '../../hooks/useRosterWeek';
+import { listActiveShiftTypes } from '../../scheduling/shifts';
+import { IconButton, QueryRefreshControl, QueryState, Screen } from '../common';
+import { NotificationBell } from '../notifications/NotificationBell';
+import { PeriodSwitcher } from '../roster/PeriodSwitcher';
+import { RosterSkeleton } from '../roster/RosterSkeleton';
+import { QuickAssignBar } from './QuickAssignBar';
+import { RosterActionBar } from './RosterActionBar';
+import { RosterBody } from './RosterBody';
+import { RosterMenu } from './RosterMenu';
+import { RosterOverlay } from './RosterOverlay';
+import { StatusChips } from './StatusChips';
+
+function getTargetOverlay({ date, membershipId, shiftTypeId }) {
+  if (membershipId) return { kind: 'assign', cell: { membershipId, date } };
+  return shiftTypeId ? { kind: 'findCover', slot: { date, shiftTypeId } } : null;
+}
+
+/**
+ * The Roster tab of a team that has rosters. Each new `target` (the route's params) selects its
+ * `rosterId` or `date`, and opens the cell of its `membershipId` or the gap of its `shiftTypeId`.
+ */
+export function RosterEditor({ rosters, target }) {
+  const { t } = useTranslation();
+  const isOffline = useIsOffline();
+  const week = useRosterWeek(rosters);
+  const rosterId = week.roster.id;
+  const { context, queries: contextQueries } = useRosterContext(rosterId);
+  const patternsQuery = usePatterns();
+  const queries = [...contextQueries, patternsQuery];
+  const { undo, canUndo } = useRosterEditor(rosterId);
+  const quickAssign = useQuickAssign(rosterId, context);
+  const [mode, setMode] = useRosterMode();
+  const [overlay, setOverlay] = useState(null);
+  const [quickShiftType, setQuickShiftType] = useState(null);
+  const [appliedTarget, setAppliedTarget] = useState(null);
+  const isQuickAssign = mode === 'quickAssign';
+  const shiftTypes = listActiveShiftTypes(context?.shiftTypes ?? []);
+
+  if (target && target !== appliedTarget) {
+    setAppliedTarget(target);
+    setMode('week');
+    setOverlay(getTargetOverlay(target));
+    if (target.date) week.selectDate(target.date);
+    else week.selectRoster(rosters.find(({ id }) => id === target.rosterId) ?? week.roster);
+  }
+
+  function handleCellPress({ membershipId, date }) {
+    const cell = { membershipId, date };
+    if (shiftTypes.length === 0) setOverlay({ kind: 'noShiftTypes' });
+    else if (isQuickAssign && !isOffline) quickAssign(cell, quickShiftType?.id ?? null);
+    else setOverlay({ kind: 'assign', cell });
+  }
+
+  function handleStartQuickAssign() {
+    if (shiftTypes.length === 0) {
+      setOverlay({ kind: 'noShiftTypes' });
+    } else {
+      setQuickShiftType(shiftTypes[0]);
+      setMode('quickAssign');
+    }
+  }
+
+  const actions = isQuickAssign ? (
+    <IconButton icon="check" label={t('common.done')} onPress={() => setMode('week')} />
+  ) : (
+    context && (
+      <>
+        <IconButton
+          icon="brush"
+          label={t('roster.quickAssign.title')}
+          requiresConnection
+          onPress={handleStartQuickAssign}
+        />
+        <RosterMenu
+          context={context}
+          dates={week.dates}
+          onShowDay={() => setMode('day')}
+          onOpenOverlay={setOverlay}
+        />
+      </>
+    )
+  );
+
+  const footer = isQuickAssign ? (
+    <QuickAssignBar
+      shiftTypes={shiftTypes}
+      selectedShiftType={quickShiftType}
+      onSelect={setQuickShiftType}
+    />
+  ) : (
+    <RosterActionBar context={context} patterns={patternsQuery.data} />
+  );
+
+  return (
+    <Screen
+      surface={mode !== 'day'}
+      scrollable={false}
+      title={isQuickAssign ? t('roster.quickAssign.title') : undefined}
+      leading={
+        <>
+          <IconButton
+            icon="undo"
+            label={t('roster.actions.undo')}
+            disabled={!canUndo || !context}
+            requiresConnection
+            onPress={undo}
+          />
+          {!isQuickAssign && <NotificationBell />}
+        </>
+      }
+      actions={actions}
+      footer={context && patternsQuery.data && footer}
+    >
+      <PeriodSwitcher week={week} onLabelPress={() => setOverlay({ kind: 'rosterList' })} />
+      <StatusChips roster={context?.roster ?? week.roster} showsLinks={!isQuickAssign} />
+      <QueryState queries={queries} skeleton={<RosterSkeleton style={styles.skeleton} />}>
+        {context && (
+          <RosterBody
+            context={context}
+            week={week}
+            mode={mode}
+            refreshControl={<QueryRefreshControl queries={queries} />}
+            onModeChange={setMode}
+            onCellPress={handleCellPress}
+            onOpenOverlay={setOverlay}
+          />
+        )}
+      </QueryState>
+      <RosterOverlay
+        overlay={overlay}
+        rosters={rosters}
+        week={week}
+        context={context}
+        onChange={setOverlay}
+      />
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  skeleton: { padding: SPACING.lg },
+});

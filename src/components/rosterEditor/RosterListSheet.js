@@ -1,0 +1,93 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { parseDate } from '../../scheduling/dates';
+import { formatDateRange } from '../../utils/formatDates';
+import { Button, IconButton, OptionCard, Sheet } from '../common';
+import { RosterStatusPill } from './RosterStatusPill';
+
+const PAGE_SIZE = 12;
+
+function RosterOption({ roster, isSelected, onSelect, onDelete }) {
+  const { t } = useTranslation();
+  const { startDate, endDate, weeks, status, version } = roster;
+  const range = formatDateRange(startDate, endDate);
+  return (
+    <View style={styles.row}>
+      <OptionCard
+        selected={isSelected}
+        title={range}
+        subtitle={t('roster.list.weeks', { count: weeks, year: parseDate(endDate).getFullYear() })}
+        trailing={<RosterStatusPill status={status} version={version} />}
+        onPress={onSelect}
+        style={styles.option}
+      />
+      {version === 0 && (
+        <IconButton
+          icon="trash-can-outline"
+          label={t('roster.list.deleteLabel', { range })}
+          requiresConnection
+          onPress={onDelete}
+        />
+      )}
+    </View>
+  );
+}
+
+/** Lists the team's rosters, newest first. One that was never published can be deleted. */
+export function RosterListSheet({ rosters, week, onDelete, onDismiss }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+
+  function handleSelect(roster) {
+    onDismiss();
+    week.selectRoster(roster);
+  }
+
+  function handleNewRoster() {
+    onDismiss();
+    navigation.navigate('NewRoster');
+  }
+
+  return (
+    <Sheet
+      title={t('roster.list.title')}
+      onDismiss={onDismiss}
+      footer={
+        <Button icon="plus" requiresConnection onPress={handleNewRoster}>
+          {t('roster.newRoster')}
+        </Button>
+      }
+    >
+      <View style={styles.list}>
+        {rosters
+          .slice(-visibleCount)
+          .reverse()
+          .map((roster) => (
+            <RosterOption
+              key={roster.id}
+              roster={roster}
+              isSelected={roster === week.roster}
+              onSelect={() => handleSelect(roster)}
+              onDelete={() => onDelete(roster)}
+            />
+          ))}
+      </View>
+      {rosters.length > visibleCount && (
+        <Button mode="text" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}>
+          {t('roster.list.showOlder')}
+        </Button>
+      )}
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { gap: SPACING.sm },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  option: { flex: 1 },
+});

@@ -1,0 +1,62 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+
+import { useBulkEdit } from '../../hooks/useBulkEdit';
+import { usePublication } from '../../hooks/usePublications';
+import { planCopyPreviousWeek } from '../../scheduling/bulkActions';
+import { OverflowMenu } from '../common';
+
+export function RosterMenu({ context, dates, onShowDay, onOpenOverlay }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { roster } = context;
+  const applyPlan = useBulkEdit(roster.id);
+  const { data: publication } = usePublication(roster.publicationId);
+  const wasPublished = roster.version > 0;
+
+  const items = [
+    { icon: 'calendar-today', title: t('roster.actions.dayView'), onPress: onShowDay },
+    {
+      icon: 'content-copy',
+      title: t('roster.actions.copyWeek'),
+      requiresConnection: true,
+      onPress: () => applyPlan('copy', planCopyPreviousWeek(context, dates)),
+    },
+    {
+      icon: 'eraser',
+      title: t('roster.clear.week'),
+      requiresConnection: true,
+      disabled: !context.assignments.some(({ date }) => dates.includes(date)),
+      onPress: () => onOpenOverlay({ kind: 'clear', scope: 'week', dates }),
+    },
+    {
+      icon: 'swap-horizontal',
+      title: t('roster.actions.shiftRequests'),
+      onPress: () => navigation.navigate('ShiftRequests'),
+    },
+    wasPublished && {
+      icon: 'share-variant-outline',
+      title: t('roster.actions.share'),
+      disabled: !publication,
+      onPress: () => onOpenOverlay({ kind: 'share', publication }),
+    },
+    wasPublished &&
+      roster.status === 'draft' && {
+        icon: 'backup-restore',
+        title: t('roster.discard.action'),
+        destructive: true,
+        requiresConnection: true,
+        disabled: !publication,
+        onPress: () => onOpenOverlay({ kind: 'discard', publication }),
+      },
+    !wasPublished && {
+      icon: 'trash-can-outline',
+      title: t('roster.list.delete'),
+      destructive: true,
+      requiresConnection: true,
+      onPress: () => onOpenOverlay({ kind: 'deleteRoster', roster }),
+    },
+  ];
+
+  return <OverflowMenu items={items} />;
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+
+import { useStableCallback } from '../../hooks/useStableCallback';
+import { CONFLICT_CODES } from '../../scheduling/conflictRules';
+import { showErrorToast } from '../../services/errorToast';
+import { FindCoverSheet } from '../findCover/FindCoverSheet';
+import { AssignSheet } from './AssignSheet';
+import { ClearDialog } from './ClearDialog';
+import { DeleteRosterDialog } from './DeleteRosterDialog';
+import { DiscardDialog } from './DiscardDialog';
+import { MemberMenu } from './MemberMenu';
+import { NoShiftTypesDialog } from './NoShiftTypesDialog';
+import { RosterListSheet } from './RosterListSheet';
+
+const CODES_EXPLAINED_IN_SHEET = [CONFLICT_CODES.doubleBooking, CONFLICT_CODES.leave];
+
+/** Draws the Roster tab's one open sheet or dialog. `overlay` is null or `{ kind, ...details }`. */
+export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
+  const navigation = useNavigation();
+  const onDismiss = () => onChange(null);
+
+  // The reply can arrive after the manager has moved on, and must not interrupt them then.
+  const handleRefusal = useStableCallback((error, change) => {
+    const isCellInView = !overlay && navigation.isFocused() && week.dates.includes(change.date);
+    if (isCellInView && CODES_EXPLAINED_IN_SHEET.includes(error.code)) {
+      onChange({ kind: 'assign', cell: change });
+    } else {
+      showErrorToast(error);
+    }
+  });
+
+  if (!overlay) return null;
+  const { kind, ...details } = overlay;
+
+  if (kind === 'rosterList') {
+    const handleDelete = (roster) => onChange({ kind: 'deleteRoster', roster });
+    return (
+      <RosterListSheet
+        rosters={rosters}
+        week={week}
+        onDelete={handleDelete}
+        onDismiss={onDismiss}
+      />
+    );
+  }
+  if (kind === 'deleteRoster') return <DeleteRosterDialog {...details} onDismiss={onDismiss} />;
+  if (!context) return null;
+
+  const props = { ...details, context, onDismiss };
+  const { dates } = week;
+  switch (kind) {
+    case 'assign':
+      return (
+        <AssignSheet
+          {...props}
+          onFindCover={(slot) => onChange({ kind: 'findCover', slot })}
+          onRefusal={handleRefusal}
+        />
+      );
+    case 'findCover':
+      return <FindCoverSheet {...props} />;
+    case 'member':
+      return (
+        <MemberMenu
+          {...props}
+          dates={dates}
+          onClear={() => onChange({ ...details, kind: 'clear', scope: 'row', dates })}
+        />
+      );
+    case 'clear':
+      return <ClearDialog {...props} />;
+    case 'discard':
+      return <DiscardDialog {...props} />;
+    case 'noShiftTypes':
+      return <NoShiftTypesDialog onDismiss={onDismiss} />;
+    default:
+      throw new Error(`Unknown overlay kind: ${kind}`);
+  }
+}
