@@ -1,4 +1,5 @@
 // Cover compares the people assigned to a shift with its type's `requiredCounts`.
+import { sumBy } from './collections';
 import { getWeekday } from './dates';
 import { sortShiftTypes } from './shifts';
 
@@ -46,5 +47,5 @@ export function findCoverGaps(context) {
 }
 
 export function countOpenSlots(coverEntries) {
-  return coverEntries.reduce((total, cover) => total + cover.openCount, 0);
+  return sumBy(coverEntries, (cover) => cover.openCount);
 }

@@ -1,4 +1,4 @@
-import { groupBy, indexById } from './collections';
+import { groupBy, indexById, sumBy } from './collections';
 import { listRosterDates } from './rosterPeriods';
 import { createShift } from './shifts';
 
@@ -99,10 +99,7 @@ export function listAssignedShifts(context, membershipId, dates = context.dates)
 }
 
 export function sumAssignedMinutes(context, membershipId, dates = context.dates) {
-  return listAssignedShifts(context, membershipId, dates).reduce(
-    (total, shift) => total + shift.minutes,
-    0,
-  );
+  return sumBy(listAssignedShifts(context, membershipId, dates), (shift) => shift.minutes);
 }
 
 /** Returns the change that sets a cell to `shiftTypeId`, expecting what the cell holds now. */

@@ -1,6 +1,6 @@
 // What the grid shows for one week, as plain data that can be compared between renders.
 import { getCellKey } from './assignmentChanges';
-import { groupBy } from './collections';
+import { groupBy, sumBy } from './collections';
 import { findLeaveOnDate } from './conflictRules';
 import { findMemberConflicts } from './conflicts';
 import { listCover } from './cover';
@@ -32,7 +32,10 @@ export function buildGridRow(context, membershipId, dates, proposedCells) {
       shiftType: getAssignedShift(context, membershipId, date)?.shiftType ?? null,
       leaveType: findLeaveOnDate(leave, date)?.type ?? null,
       hasLeaveRequest: findLeaveOnDate(leave, date, 'requested') !== null,
-      conflicts: (conflictsByDate.get(date) ?? []).map(({ code, severity }) => ({ code, severity })),
+      conflicts: (conflictsByDate.get(date) ?? []).map(({ code, severity }) => ({
+        code,
+        severity,
+      })),
       isProposed: proposedCells.has(getCellKey({ membershipId, date })),
     })),
   };
@@ -48,8 +51,7 @@ export function buildCoverRows(context, dates) {
 /** Sums `coverRows` by day. Where cover is required, a surplus does not hide another shift's gap. */
 export function summariseCover(coverRows) {
   return coverRows[0].cells.map(({ date }, dayIndex) => {
-    const sumField = (field) =>
-      coverRows.reduce((total, { cells }) => total + cells[dayIndex][field], 0);
+    const sumField = (field) => sumBy(coverRows, ({ cells }) => cells[dayIndex][field]);
     const [requiredCount, openCount] = [sumField('requiredCount'), sumField('openCount')];
     const assignedCount = openCount > 0 ? requiredCount - openCount : sumField('assignedCount');
     return { date, assignedCount, requiredCount, openCount };

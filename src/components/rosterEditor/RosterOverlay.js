@@ -50,6 +50,8 @@ export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
   const { dates } = week;
   switch (kind) {
     case 'assign':
+      // Linking deletes a membership, which another manager can do at any time.
+      if (!context.membersById.has(details.cell.membershipId)) return null;
       return (
         <AssignSheet
           {...props}

@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  AMARA,
+  BEN,
+  buildLeave,
+  buildMember,
+  buildRoster,
+  buildShiftType,
+  MONDAY,
+  MORNING,
+} from '../../../dev/testing/builders';
+import { renderApp, settleApp } from '../../../dev/testing/renderApp';
+import { DayColumn } from './DayColumn';
+
+// Every cell of the header, the rows and the cover is a DayColumn, so its calls show what rendered.
+jest.mock('./DayColumn', () => ({
+  DayColumn: jest.fn(jest.requireActual('./DayColumn').DayColumn),
+}));
+
+const TWO_EACH_DAY = [2, 2, 2, 2, 2, 2, 2];
+
+function renderGrid({ rows, dayNotes = [], ...data } = {}) {
+  return renderApp({ rosters: [buildRoster({ rows, dayNotes })], ...data });
+}
+
+test('a cell reads its person, day, shift and warning', async () => {
+  await renderGrid({ rows: { B: '---NE' } });
+
+  expect(screen.getByLabelText('Ben, Friday 5 March, Evening, rest warning')).toBeOnTheScreen();
+});
+
+test('a row shows the week’s hours against the target', async () => {
+  await renderGrid({ rows: { B: 'MM' }, members: [AMARA, { ...BEN, weeklyHoursTarget: 37.5 }] });
+
+  expect(screen.getByText('16/37.5 h')).toBeOnTheScreen();
+});
+
+test.each([
+  ['approved', 'on annual leave'],
+  ['requested', 'no shift, leave requested'],
+  ['declined', 'no shift'],
+])('a cell with %s leave reads "%s"', async (status, expectedText) => {
+  await renderGrid({ leave: [buildLeave({ status })] });
+
+  expect(screen.getByLabelText(`Ben, Monday 1 March, ${expectedText}`)).toBeOnTheScreen();
+});
+
+test('a shift under leave that was approved later stays as a conflict', async () => {
+  await renderGrid({ rows: { B: 'M' }, leave: [buildLeave()] });
+
+  expect(
+    screen.getByLabelText('Ben, Monday 1 March, Morning, conflicts with leave'),
+  ).toBeOnTheScreen();
+});
+
+test('a removed member’s row is marked', async () => {
+  await renderGrid({ rows: { B: 'M' }, members: [AMARA, { ...BEN, active: false }] });
+
+  expect(screen.getByLabelText('Ben Carter, Removed')).toBeOnTheScreen();
+});
+
+test('the header marks today and a day with a note', async () => {
+  await renderGrid({ dayNotes: [{ date: MONDAY, text: 'Inspection' }] });
+
+  expect(screen.getByLabelText('Monday 1 March, today, has a note')).toBeOnTheScreen();
+});
+
+test('a cover row shows assigned against required', async () => {
+  await renderGrid({
+    rows: { B: 'M' },
+    shiftTypes: [{ ...MORNING, requiredCounts: TWO_EACH_DAY }],
+  });
+
+  expect(screen.getByLabelText('Morning cover, Monday 1 March, 1 of 2')).toHaveTextContent('1/2');
+});
+
+test('more than three cover rows collapse to a summary that expands', async () => {
+  const shiftTypes = ['Early', 'Middle', 'Late', 'Twilight'].map((name) =>
+    buildShiftType({ id: name, name, requiredCounts: TWO_EACH_DAY }),
+  );
+  const { user } = await renderGrid({ shiftTypes });
+  expect(screen.getByLabelText('Total cover, Monday 1 March, 0 of 8')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Late cover, Monday/)).toBeNull();
+
+  await user.press(screen.getByLabelText('Cover by shift'));
+
+  expect(screen.getByLabelText(/^Late cover, Monday/)).toBeOnTheScreen();
+});
+
+test('a team of 200 renders only the rows near the screen', async () => {
+  const members = Array.from({ length: 200 }, (_, index) => buildMember({ id: `P${index}` }));
+
+  await renderGrid({ members });
+
+  expect(screen.getAllByLabelText(/, Monday 1 March, no shift$/).length).toBeLessThan(40);
+});
+
+test('one edit re-renders only its own row and the totals', async () => {
+  const { user } = await renderGrid({ rows: { A: 'MM', B: '-M', C: 'NE' } });
+  await user.press(screen.getByLabelText('Quick assign'));
+  DayColumn.mockClear();
+
+  await user.press(screen.getByLabelText('Ben, Monday 1 March, no shift'));
+  await settleApp();
+
+  const renderedRows = new Set(DayColumn.mock.calls.map(([{ label }]) => label.split(',')[0]));
+  expect(renderedRows).toEqual(new Set(['Ben', 'Morning cover', 'Evening cover', 'Night cover']));
+});
