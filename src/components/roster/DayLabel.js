@@ -1,8 +1,8 @@
+import { t } from 'i18next';
 import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES } from '../../constants/theme';
-import { i18n } from '../../i18n';
 import { getWeekday, parseDate } from '../../scheduling/dates';
 import { formatLongDate, formatShortWeekday } from '../../utils/formatDates';
 import { CornerBadge } from './CornerBadge';
@@ -12,8 +12,8 @@ import { GRID_TEXT_PROPS } from './gridLayout';
 export function describeDay({ date, isToday, hasNote }) {
   return [
     formatLongDate(date),
-    isToday && i18n.t('roster.grid.today'),
-    hasNote && i18n.t('roster.grid.hasNote'),
+    isToday && t('roster.grid.today'),
+    hasNote && t('roster.grid.hasNote'),
   ]
     .filter(Boolean)
     .join(', ');

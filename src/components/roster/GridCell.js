@@ -1,8 +1,8 @@
+import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES } from '../../constants/theme';
-import { i18n } from '../../i18n';
 import { isBlocking } from '../../scheduling/conflicts';
 import { formatLongDate } from '../../utils/formatDates';
 import { Icon, ShiftChip } from '../common';
@@ -12,7 +12,7 @@ import { LeaveTile } from './LeaveTile';
 
 function describeContent({ shiftType, leaveType }) {
   if (shiftType) return shiftType.name;
-  return i18n.t(leaveType ? `roster.grid.leave.${leaveType}` : 'roster.grid.noShift');
+  return t(leaveType ? `roster.grid.leave.${leaveType}` : 'roster.grid.noShift');
 }
 
 /** "Elena, Friday 12 March, Evening, rest warning" */
@@ -22,9 +22,9 @@ function describeCell(cell, memberName) {
     memberName,
     formatLongDate(cell.date),
     describeContent(cell),
-    cell.isProposed && i18n.t('roster.grid.proposed'),
-    cell.hasLeaveRequest && i18n.t('roster.grid.leaveRequested'),
-    ...[...conflictCodes].map((code) => i18n.t(`roster.grid.conflicts.${code}`)),
+    cell.isProposed && t('roster.grid.proposed'),
+    cell.hasLeaveRequest && t('roster.grid.leaveRequested'),
+    ...[...conflictCodes].map((code) => t(`roster.grid.conflicts.${code}`)),
   ]
     .filter(Boolean)
     .join(', ');
