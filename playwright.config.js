@@ -32,8 +32,9 @@ export default defineConfig({
     },
   },
   webServer: {
+    // Expo takes the project root, `dev`, only after an option that has a value.
     command:
-      'expo export --platform web --no-minify dev && ' +
+      'expo export --no-minify --platform web --output-dir dist dev && ' +
       'go -C server run ./dev -temporary-database -web-directory ../dev/dist',
     env: { HTTP_ADDRESS: SERVER_ADDRESS },
     url: `${BASE_URL}/healthz`,
