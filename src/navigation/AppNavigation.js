@@ -2,6 +2,7 @@ import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { Portal, useTheme } from 'react-native-paper';
 
+import { NotificationCoordinator } from '../components/notifications/NotificationCoordinator';
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
 
@@ -30,6 +31,7 @@ export function AppNavigation() {
       <Portal.Host>
         <RootStack />
       </Portal.Host>
+      <NotificationCoordinator />
     </NavigationContainer>
   );
 }

@@ -2,12 +2,16 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 
 import { useUser } from '../hooks/useAccount';
+import { useSubscriptionSync } from '../hooks/useBilling';
 import { useSelectedTeam } from '../hooks/useSelectedTeam';
+import { AccountScreen } from '../screens/AccountScreen';
 import { CreateTeamScreen } from '../screens/CreateTeamScreen';
+import { EditNameScreen } from '../screens/EditNameScreen';
 import { EnterNameScreen } from '../screens/EnterNameScreen';
 import { JoinTeamScreen } from '../screens/JoinTeamScreen';
 import { SignInScreen } from '../screens/SignInScreen';
 import { TeamPickerScreen } from '../screens/TeamPickerScreen';
+import { TeamSettingsScreen } from '../screens/TeamSettingsScreen';
 import { VerifyCodeScreen } from '../screens/VerifyCodeScreen';
 import { useIsSignedIn } from '../stores/sessionStore';
 import { autoFillRoutes } from './routes/autoFillRoutes';
@@ -35,6 +39,7 @@ const TEAM_ROUTES = [
   ...rosterRoutes,
   ...setupRoutes,
   ...staffRoutes,
+  { name: 'TeamSettings', component: TeamSettingsScreen },
 ];
 
 function getMembershipKey(team) {
@@ -84,6 +89,8 @@ function renderScreens({ isSignedIn, user, team }) {
       <Stack.Screen name="TeamPicker" component={TeamPickerScreen} />
       <Stack.Screen name="CreateTeam" component={CreateTeamScreen} />
       <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
+      <Stack.Screen name="Account" component={AccountScreen} />
+      <Stack.Screen name="EditName" component={EditNameScreen} />
       {notificationsRoutes.map(renderRoute)}
     </Stack.Group>
   );
@@ -93,6 +100,7 @@ export function RootStack() {
   const isSignedIn = useIsSignedIn();
   const { data: user } = useUser();
   const team = useSelectedTeam();
+  useSubscriptionSync();
 
   return (
     <Stack.Navigator screenOptions={SCREEN_OPTIONS}>

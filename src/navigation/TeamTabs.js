@@ -1,4 +1,4 @@
-import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -28,11 +28,19 @@ function getTabOptions(title, icon) {
   };
 }
 
+/** A screen hides the bar by setting its `isTabBarHidden` option. */
+function renderTabBar(props) {
+  const { descriptors, state } = props;
+  const { isTabBarHidden } = descriptors[state.routes[state.index].key].options;
+  return !isTabBarHidden && <BottomTabBar {...props} />;
+}
+
 function TabNavigator({ children }) {
   const { colors, fonts } = useTheme();
   const insets = useSafeAreaInsets();
   return (
     <Tab.Navigator
+      tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, IconButton, Screen, Skeleton } from '../components/common';
+import { AccountButton } from '../components/account/AccountButton';
+import { Button, EmptyState, Screen, Skeleton } from '../components/common';
 import { TeamCard } from '../components/teams/TeamCard';
 import { useOpenTeam } from '../hooks/useOpenTeam';
 import { useTeams } from '../hooks/useTeams';
@@ -16,13 +17,7 @@ export function TeamPickerScreen({ navigation }) {
   return (
     <Screen
       title={t('teams.title')}
-      actions={
-        <IconButton
-          icon="account-circle-outline"
-          label={t('account.title')}
-          onPress={() => navigation.navigate('Account')}
-        />
-      }
+      actions={<AccountButton />}
       queries={[teamsQuery]}
       skeleton={<Skeleton rowCount={2} />}
       footer={

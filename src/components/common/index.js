@@ -3,6 +3,7 @@ export { Button, ButtonRow } from './Button';
 export { Card, ListCard, ListCardItem } from './Card';
 export { CheckboxRow } from './CheckboxRow';
 export { ConfirmDialog } from './ConfirmDialog';
+export { ConfirmRow } from './ConfirmRow';
 export { EmptyState } from './EmptyState';
 export { ErrorBoundary } from './ErrorBoundary';
 export { CodeField } from './fields/CodeField';

@@ -1,0 +1,43 @@
+import { useTranslation } from 'react-i18next';
+
+import { useDeleteUser } from '../../hooks/useAccount';
+import { useSignOut } from '../../hooks/useAuth';
+import { showToast } from '../../services/toast';
+import { ConfirmRow } from '../common';
+
+export function SignOutRow() {
+  const { t } = useTranslation();
+  const signOut = useSignOut();
+  return (
+    <ConfirmRow
+      icon="logout"
+      title={t('account.signOut')}
+      dialog={{
+        title: t('account.signOutTitle'),
+        message: t('account.signOutMessage'),
+        onConfirm: signOut.mutate,
+      }}
+    />
+  );
+}
+
+export function DeleteAccountRow() {
+  const { t } = useTranslation();
+  const deleteUser = useDeleteUser();
+  const onSuccess = () => showToast({ type: 'info', message: t('account.deleted') });
+
+  return (
+    <ConfirmRow
+      destructive
+      requiresConnection
+      icon="trash-can-outline"
+      title={t('account.delete')}
+      dialog={{
+        title: t('account.deleteTitle'),
+        message: t('account.deleteMessage'),
+        loading: deleteUser.isPending,
+        onConfirm: () => deleteUser.mutate(undefined, { onSuccess }),
+      }}
+    />
+  );
+}

@@ -1,0 +1,38 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, Note, Screen, UnsavedChangesDialog } from '../components/common';
+import { TeamFields } from '../components/teams/TeamFields';
+import { useSelectedTeam } from '../hooks/useSelectedTeam';
+import { useUpdateTeam } from '../hooks/useTeams';
+import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
+
+export function TeamSettingsScreen() {
+  const { t } = useTranslation();
+  const team = useSelectedTeam();
+  const form = useForm({ defaultValues: { name: team.name, timeZone: team.timeZone } });
+  const { isDirty, dirtyFields } = form.formState;
+  const guard = useUnsavedChangesGuard(isDirty);
+  const updateTeam = useUpdateTeam();
+
+  const handleSave = form.handleSubmit(({ name, timeZone }) => {
+    updateTeam.mutate({ name: name.trim(), timeZone }, { form, onSuccess: guard.leave });
+  });
+
+  return (
+    <Screen
+      title={t('team.settings')}
+      footer={
+        <Button requiresConnection loading={updateTeam.isPending} onPress={handleSave}>
+          {t('common.save')}
+        </Button>
+      }
+    >
+      <Card>
+        <TeamFields form={form} />
+      </Card>
+      {dirtyFields.timeZone && <Note tone="warning" message={t('team.timeZoneWarning')} />}
+      <UnsavedChangesDialog guard={guard} />
+    </Screen>
+  );
+}

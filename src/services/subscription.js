@@ -1,0 +1,60 @@
+import { countDaysBetween } from '../scheduling/dates';
+import { getToday } from '../scheduling/timeZones';
+import { useReceiptStore } from '../stores/receiptStore';
+import { getQueryKey, invalidateResources } from './queryClient';
+
+/** The resources that show a team's plan. */
+export const PLAN_RESOURCES = ['teams', 'team'];
+
+/** Refusals that sending the same receipt again cannot change. */
+const FINAL_ERROR_CODES = ['invalid_receipt', 'expired_receipt', 'receipt_in_use'];
+
+const RENEWAL_LEAD_DAYS = 3;
+/** A store retries a failed renewal payment for up to 60 days. */
+const RENEWAL_RETRY_DAYS = 60;
+
+/** Submits `receipt`, and keeps it on the device until the server has accepted or refused it. */
+export async function confirmPurchase(api, { teamId, receipt }) {
+  useReceiptStore.setState({ unconfirmedPurchase: { teamId, receipt } });
+  try {
+    await api.submitReceipt(teamId, receipt);
+    useReceiptStore.setState({ unconfirmedPurchase: null });
+  } catch (error) {
+    if (FINAL_ERROR_CODES.includes(error.code))
+      useReceiptStore.setState({ unconfirmedPurchase: null });
+    throw error;
+  }
+}
+
+function isRenewalDue({ proUntil, timeZone }) {
+  if (proUntil === null) return false;
+  const remainingDays = countDaysBetween(getToday(timeZone), proUntil);
+  return -RENEWAL_RETRY_DAYS <= remainingDays && remainingDays <= RENEWAL_LEAD_DAYS;
+}
+
+async function submitCurrentReceipt({ api, billing }, team) {
+  const receipt = await billing.restore();
+  if (receipt) await api.submitReceipt(team.id, receipt);
+}
+
+/**
+ * For the teams that the user manages, resends an unconfirmed receipt, and sends the store's current
+ * receipt near expiry. A failure is not reported, because the next call tries again.
+ */
+export async function syncSubscription(services) {
+  const { api, queryClient } = services;
+  if (!useReceiptStore.persist.hasHydrated()) await useReceiptStore.persist.rehydrate();
+  const { unconfirmedPurchase } = useReceiptStore.getState();
+  const teams = queryClient.getQueryData(getQueryKey('teams')) ?? [];
+
+  const submissions = [];
+  for (const team of teams.filter(({ role }) => role === 'manager')) {
+    if (team.id === unconfirmedPurchase?.teamId)
+      submissions.push(confirmPurchase(api, unconfirmedPurchase));
+    else if (isRenewalDue(team)) submissions.push(submitCurrentReceipt(services, team));
+  }
+  if (submissions.length === 0) return;
+
+  await Promise.allSettled(submissions);
+  await invalidateResources(queryClient, PLAN_RESOURCES);
+}
