@@ -1,0 +1,159 @@
+// Prepares the search of bestExchange.js: what it costs two members to exchange each day, and to
+// "cut" there, which is to exchange a day but not the one before it, or the reverse.
+import { countIsolatedDays } from './dayMasks';
+import { FORBIDDEN_COST, getWeekCost, WEIGHTS } from './score';
+
+/**
+ * A day on which the two rows differ. Changes are the first member's; the second's are opposite.
+ *
+ * @typedef {object} ExchangeStep
+ * @property {ExchangeStep | null} previous
+ * @property {number} dayMask
+ * @property {number} exchangeCost Includes the noise. `FORBIDDEN_COST` if the day must stay.
+ * @property {number} minutesChange
+ * @property {number} dutiesChange
+ * @property {number} cutCost The change in sequence costs from a cut before this day.
+ * @property {number} doubleCutCost The same, when there is also a cut before the next step.
+ * @property {number} weekIndex Set on the earliest step of each week, and otherwise `NO_WEEK`.
+ * @property {number} keptBound The least that this and all earlier steps cost if the day stays.
+ * @property {number} exchangedBound The same if the day is exchanged.
+ */
+
+export const NO_WEEK = -1;
+
+// A cut can isolate only the days beside it, so its effect depends on two days on each side.
+const CUT_REACH = 2;
+const PATTERN_LENGTH = 2 * CUT_REACH;
+const PATTERN_MASK = 0b1111;
+
+/**
+ * Tabulates the cost in isolated days of exchanging the two days before a cut, given that the days
+ * of `exchangedMask` are exchanged too. The index is both members' four-day work patterns.
+ */
+function tabulateIsolationCosts(exchangedMask) {
+  return Array.from({ length: 1 << (2 * PATTERN_LENGTH) }, (_, patterns) => {
+    const [first, second] = [patterns >> PATTERN_LENGTH, patterns & PATTERN_MASK];
+    const countAfterExchange = (mask) =>
+      countIsolatedDays((first & ~mask) | (second & mask), PATTERN_LENGTH) +
+      countIsolatedDays((second & ~mask) | (first & mask), PATTERN_LENGTH);
+    const change = countAfterExchange(exchangedMask | 0b0011) - countAfterExchange(exchangedMask);
+    return WEIGHTS.isolatedDayCount * change;
+  });
+}
+
+const CUT_ISOLATION_COSTS = tabulateIsolationCosts(0b0000);
+const DOUBLE_CUT_ISOLATION_COSTS = tabulateIsolationCosts(0b1000);
+
+/** Repeats the first and the last day beyond the roster, so that neither looks isolated. */
+function padWorkMask({ workMask, cells }) {
+  const paddingAfter = (workMask >> (cells.length - 1)) << cells.length;
+  return ((workMask | paddingAfter) << CUT_REACH) | (workMask & 1 ? 0b11 : 0);
+}
+
+/**
+ * Estimates what an exchange can save in one week. Shifts are not divisible, so it assumes half of
+ * what pooling the two members' minutes would save.
+ */
+function estimateWeekSaving(firstWeek, secondWeek) {
+  const cost = firstWeek.cost + secondWeek.cost;
+  if (cost === 0) return 0;
+  const pooledBand = {
+    min: firstWeek.band.min + secondWeek.band.min,
+    max: firstWeek.band.max + secondWeek.band.max,
+  };
+  return (cost - getWeekCost(pooledBand, firstWeek.minutes + secondWeek.minutes)) >> 1;
+}
+
+/**
+ * Returns the steps for the days from `startDay` up to but excluding `endDay`, linked from the last
+ * to the first, and the packed duties that the first member could gain and lose.
+ *
+ * This is the solver's inner loop. It is one function because an interpreter inlines no calls.
+ */
+export function createExchangeSteps(first, second, { startDay, endDay, temperature, drawNoise }) {
+  const firstCells = first.cells;
+  const secondCells = second.cells;
+  const firstCosts = first.member.optionCosts;
+  const secondCosts = second.member.optionCosts;
+  const firstPattern = padWorkMask(first);
+  const secondPattern = padWorkMask(second);
+  const scanEnd = Math.min(endDay + CUT_REACH, firstCells.length);
+  let step = null;
+  let isPreviousFixed = false;
+  let currentWeek = NO_WEEK;
+  let keptBound = 0;
+  let exchangedBound = 0;
+  let gainableDuties = 0;
+  let losableDuties = 0;
+
+  for (let day = Math.max(startDay - CUT_REACH, 0); day < scanEnd; day += 1) {
+    const given = firstCells[day];
+    const taken = secondCells[day];
+    if (given === taken) continue;
+
+    const optionsCost = firstCosts[taken.index] + secondCosts[given.index];
+    const isFixed = optionsCost >= FORBIDDEN_COST || day < startDay || day >= endDay;
+    if (isFixed && isPreviousFixed) {
+      // One step stands for a whole run of fixed days, so its two cuts are not adjacent.
+      step.doubleCutCost = step.cutCost;
+      continue;
+    }
+    isPreviousFixed = isFixed;
+
+    let cutCost = 0;
+    let doubleCutCost = 0;
+    if (step !== null) {
+      const afterFirst = firstCells[day - 1].successionCosts;
+      const afterSecond = secondCells[day - 1].successionCosts;
+      const successionCost =
+        afterFirst === afterSecond
+          ? 0
+          : afterFirst[taken.indexInDay] -
+            afterFirst[given.indexInDay] +
+            (afterSecond[given.indexInDay] - afterSecond[taken.indexInDay]);
+      const patterns =
+        (((firstPattern >> day) & PATTERN_MASK) << PATTERN_LENGTH) |
+        ((secondPattern >> day) & PATTERN_MASK);
+      cutCost = successionCost + CUT_ISOLATION_COSTS[patterns];
+      doubleCutCost = successionCost + DOUBLE_CUT_ISOLATION_COSTS[patterns];
+
+      const leastCutCost = cutCost < doubleCutCost ? cutCost : doubleCutCost;
+      const keptAfterCut = exchangedBound + leastCutCost;
+      const exchangedAfterCut = keptBound + leastCutCost;
+      if (keptAfterCut < keptBound) keptBound = keptAfterCut;
+      if (exchangedAfterCut < exchangedBound) exchangedBound = exchangedAfterCut;
+    }
+
+    let weekIndex = NO_WEEK;
+    if (given.weekIndex !== currentWeek) {
+      weekIndex = given.weekIndex;
+      currentWeek = weekIndex;
+      const saving = estimateWeekSaving(first.weeks[weekIndex], second.weeks[weekIndex]);
+      keptBound -= saving;
+      exchangedBound -= saving;
+    }
+
+    let exchangeCost = FORBIDDEN_COST;
+    if (!isFixed) {
+      exchangeCost =
+        optionsCost - firstCosts[given.index] - secondCosts[taken.index] + drawNoise(temperature);
+      gainableDuties |= taken.packedDuties & ~given.packedDuties;
+      losableDuties |= given.packedDuties & ~taken.packedDuties;
+    }
+    exchangedBound += exchangeCost;
+
+    step = {
+      previous: step,
+      dayMask: 1 << day,
+      exchangeCost,
+      minutesChange: taken.minutes - given.minutes,
+      dutiesChange: taken.packedDuties - given.packedDuties,
+      cutCost,
+      doubleCutCost,
+      weekIndex,
+      keptBound,
+      exchangedBound,
+    };
+  }
+  return { lastStep: step, gainableDuties, losableDuties };
+}

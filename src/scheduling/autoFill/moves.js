@@ -1,0 +1,166 @@
+// The moves of the search. Each changes `solution` in place, or leaves it as it was.
+import { findBestExchange } from './bestExchange';
+import { exceedsConsecutiveDays, getLastDayIndex } from './dayMasks';
+import { FORBIDDEN_COST, getDutiesCost, getPeriodCost } from './score';
+import { addOpenSlot, createRow, removeOpenSlot, replaceRow } from './solution';
+
+// The most that one replaced shift is assumed to save in the terms other than hours and duties.
+const MAX_SEQUENCE_SAVING = 1000;
+
+/** Returns the days of the shifts in `cells` that share a day with `slot` or leave too little rest. */
+function findClashingDays(cells, slot) {
+  const { dayIndex } = slot;
+  let dayMask = cells[dayIndex].workMask;
+  if (dayIndex > 0 && slot.index < cells[dayIndex - 1].firstRestedIndex) {
+    dayMask |= cells[dayIndex - 1].workMask;
+  }
+  if (dayIndex + 1 < cells.length && cells[dayIndex + 1].index < slot.firstRestedIndex) {
+    dayMask |= cells[dayIndex + 1].workMask;
+  }
+  return dayMask;
+}
+
+/** Returns a random shift that the search has added to `row`, or null if there is none. */
+function drawAddedShift({ member, cells, workMask }, random) {
+  const addedMask = workMask & ~member.lockedMask;
+  if (addedMask === 0) return null;
+  for (;;) {
+    const option = cells[random.drawInteger(cells.length)];
+    if (option.workMask & addedMask) return option;
+  }
+}
+
+function canReplace({ member, minutes, workMask }, ejected, slot, allowsOvertime) {
+  return (
+    (allowsOvertime || minutes - ejected.minutes + slot.minutes <= member.hours.maxMinutes) &&
+    !exceedsConsecutiveDays(member, (workMask & ~ejected.workMask) | slot.workMask)
+  );
+}
+
+/** Returns the one shift that `row` gives up to take `slot`, or null if that is not enough. */
+function chooseEjectedShift(row, slot, random, allowsOvertime) {
+  const clashingDays = findClashingDays(row.cells, slot);
+  const hasSeveralClashes = (clashingDays & (clashingDays - 1)) !== 0;
+  if (hasSeveralClashes) return null;
+  const ejected = clashingDays
+    ? row.cells[getLastDayIndex(clashingDays)]
+    : drawAddedShift(row, random);
+  return ejected !== null && canReplace(row, ejected, slot, allowsOvertime) ? ejected : null;
+}
+
+function getTotalsCostChange(row, ejected, slot) {
+  return (
+    getPeriodCost(row.member.hours, row.minutes - ejected.minutes + slot.minutes) +
+    getDutiesCost(row.member, row.packedDuties - ejected.packedDuties + slot.packedDuties) -
+    (row.periodCost + row.dutiesCost)
+  );
+}
+
+function getDayOff(problem, { dayIndex }) {
+  return problem.optionsByDay[dayIndex][0];
+}
+
+function replaceShift(problem, row, ejected, slot) {
+  const cells = row.cells.slice();
+  cells[ejected.dayIndex] = getDayOff(problem, ejected);
+  cells[slot.dayIndex] = slot;
+  return createRow(row.member, cells);
+}
+
+/** Adds an open slot to a member's row if they have room for it, and reports whether they had. */
+function tryAddSlot(problem, solution, slotIndex, memberIndex, allowsOvertime) {
+  const slot = solution.openSlots[slotIndex];
+  const row = solution.rows[memberIndex];
+  const currentCell = row.cells[slot.dayIndex];
+  if (!canReplace(row, currentCell, slot, allowsOvertime)) return false;
+  if (findClashingDays(row.cells, slot) !== 0) return false;
+  const filledRow = replaceShift(problem, row, currentCell, slot);
+  if (filledRow.cost >= FORBIDDEN_COST) return false;
+  replaceRow(solution, memberIndex, filledRow);
+  removeOpenSlot(solution, slotIndex);
+  return true;
+}
+
+/** Gives each open slot, in random order, to anyone who has room. Nobody can take what remains. */
+export function fillOpenSlots(problem, solution, random) {
+  random.shuffleItems(solution.openSlots);
+  for (let slotIndex = solution.openSlots.length - 1; slotIndex >= 0; slotIndex -= 1) {
+    const candidates = problem.candidatesByOption[solution.openSlots[slotIndex].index];
+    const offset = random.drawInteger(candidates.length);
+    for (let count = 0; count < candidates.length; count += 1) {
+      const memberIndex = candidates[(offset + count) % candidates.length];
+      if (tryAddSlot(problem, solution, slotIndex, memberIndex, false)) break;
+    }
+  }
+}
+
+/**
+ * Gives a random open slot to a random member. If they have no room for it, it may take the place of
+ * one of their shifts, which becomes an open slot in turn.
+ *
+ * With `allowsOvertime`, a slot may be added above the cap while nobody else is above theirs.
+ */
+export function tryFillMove(problem, solution, random, { temperature, allowsOvertime }) {
+  const slotIndex = random.drawInteger(solution.openSlots.length);
+  const slot = solution.openSlots[slotIndex];
+  const candidates = problem.candidatesByOption[slot.index];
+  const memberIndex = candidates[random.drawInteger(candidates.length)];
+  const row = solution.rows[memberIndex];
+  if (row.cells[slot.dayIndex] === slot) return;
+  const mayExceedCap = allowsOvertime && solution.rowsAboveCapCount === 0;
+  if (tryAddSlot(problem, solution, slotIndex, memberIndex, mayExceedCap)) return;
+
+  const ejected = chooseEjectedShift(row, slot, random, allowsOvertime);
+  if (ejected === null) return;
+  // Drawing the threshold first rejects most moves before the row is built.
+  const threshold = random.drawNoise(temperature);
+  if (getTotalsCostChange(row, ejected, slot) - MAX_SEQUENCE_SAVING > threshold) return;
+  const changedRow = replaceShift(problem, row, ejected, slot);
+  if (changedRow.cost - row.cost > threshold) return;
+  replaceRow(solution, memberIndex, changedRow);
+  solution.openSlots[slotIndex] = ejected;
+}
+
+/** Turns random added shifts back into open slots, until no row is above its cap. */
+export function dropOvertime(problem, solution, random) {
+  while (solution.rowsAboveCapCount > 0) {
+    const memberIndex = solution.rows.findIndex((row) => row.isAboveCap);
+    const row = solution.rows[memberIndex];
+    const dropped = drawAddedShift(row, random);
+    replaceRow(
+      solution,
+      memberIndex,
+      replaceShift(problem, row, dropped, getDayOff(problem, dropped)),
+    );
+    addOpenSlot(solution, dropped);
+  }
+}
+
+/** Returns the rows `first` and `second` with the cells of `dayMask` exchanged. */
+export function exchangeDays(first, second, dayMask) {
+  const firstCells = first.cells.slice();
+  const secondCells = second.cells.slice();
+  for (let dayIndex = 0; dayMask >> dayIndex !== 0; dayIndex += 1) {
+    if ((dayMask >> dayIndex) & 1) {
+      firstCells[dayIndex] = second.cells[dayIndex];
+      secondCells[dayIndex] = first.cells[dayIndex];
+    }
+  }
+  return {
+    first: createRow(first.member, firstCells),
+    second: createRow(second.member, secondCells),
+  };
+}
+
+/** Applies the best exchange between two members. `settings` are those of `findBestExchange`. */
+export function tryExchangeMove(solution, firstIndex, secondIndex, settings) {
+  const { rows } = solution;
+  const { dayMask } = findBestExchange(rows[firstIndex], rows[secondIndex], settings);
+  if (dayMask === 0) return;
+
+  const { first, second } = exchangeDays(rows[firstIndex], rows[secondIndex], dayMask);
+  // The exchange search checks rest only between consecutive days.
+  if (first.cost >= FORBIDDEN_COST || second.cost >= FORBIDDEN_COST) return;
+  replaceRow(solution, firstIndex, first);
+  replaceRow(solution, secondIndex, second);
+}

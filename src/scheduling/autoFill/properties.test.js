@@ -1,0 +1,74 @@
+import fc from 'fast-check';
+
+import { arbitraryContext, buildProblem, fillRoster } from '../../../dev/testing/autoFillBuilders';
+import { getCellKey } from '../assignmentChanges';
+import { findRosterConflicts } from '../conflicts';
+import { countOpenSlots, findCoverGaps } from '../cover';
+import { createRosterContext } from '../rosterContext';
+import { findBestExchange } from './bestExchange';
+import { exchangeDays, fillOpenSlots } from './moves';
+import { createRandom } from './random';
+import { FORBIDDEN_COST, scoreSolution } from './score';
+import { createInitialSolution } from './solution';
+
+const PARAMETERS = { seed: 20270301, numRuns: 120 };
+
+function assertForEveryResult(assertResult) {
+  const property = fc.asyncProperty(arbitraryContext, fc.nat(), async (context, seed) => {
+    const result = await fillRoster(context, { seed, moveCount: 400 });
+    const assignments = [...context.assignments, ...result.assignments];
+    assertResult({
+      ...result,
+      context,
+      filledContext: createRosterContext({ ...context, assignments }),
+    });
+  });
+  return fc.assert(property, PARAMETERS);
+}
+
+test('no result adds a conflict or a warning to Review', () =>
+  assertForEveryResult(({ context, filledContext }) => {
+    expect(findRosterConflicts(filledContext)).toEqual(findRosterConflicts(context));
+  }));
+
+test('every added shift takes an empty cell and an open slot', () =>
+  assertForEveryResult(({ assignments, context, filledContext }) => {
+    const cellKeys = filledContext.assignments.map(getCellKey);
+    expect(new Set(cellKeys).size).toBe(cellKeys.length);
+    expect(countOpenSlots(findCoverGaps(filledContext))).toBe(
+      countOpenSlots(findCoverGaps(context)) - assignments.length,
+    );
+  }));
+
+test('the incremental cost of a result equals its full score', () =>
+  assertForEveryResult(({ problem, solution }) => {
+    expect(solution.cost).toBe(scoreSolution(problem, solution).total);
+  }));
+
+test('an exchange changes the cost by what its search predicted', () => {
+  const property = fc.property(
+    arbitraryContext,
+    fc.nat(5),
+    fc.nat(5),
+    (context, startDay, extraDayCount) => {
+      const problem = buildProblem(context);
+      const solution = createInitialSolution(problem);
+      fillOpenSlots(problem, solution, createRandom(1));
+      const [first, second] = solution.rows;
+
+      const { dayMask, costChange } = findBestExchange(first, second, {
+        startDay,
+        endDay: 9 + extraDayCount,
+        drawNoise: () => 0,
+        maxTotalsSaving: 100_000,
+      });
+
+      const exchanged = exchangeDays(first, second, dayMask);
+      const exchangedCost = exchanged.first.cost + exchanged.second.cost;
+      fc.pre(dayMask !== 0 && exchangedCost < FORBIDDEN_COST);
+      expect(costChange).toBe(exchangedCost - first.cost - second.cost);
+    },
+  );
+
+  fc.assert(property, PARAMETERS);
+});

@@ -1,0 +1,264 @@
+import { fillRoster, requireCover } from '../../../dev/testing/autoFillBuilders';
+import {
+  buildHistory,
+  buildTeamContext,
+  buildWeeklySnapshots,
+} from '../../../dev/testing/fairnessBuilders';
+import {
+  buildShiftType,
+  EVENING,
+  formatRow,
+  MORNING,
+  NIGHT,
+  parseRows,
+} from '../../../dev/testing/schedulingBuilders';
+
+const DAILY_MORNING = requireCover(MORNING, '1111111');
+const WEEKDAY_MORNING = requireCover(MORNING, '1111100');
+
+/** Returns the added shifts of each member, in the notation of `rows`. */
+async function fillRows(roster, options) {
+  const context = buildTeamContext(roster);
+  const { assignments } = await fillRoster(context, options);
+  return Object.fromEntries(
+    context.members.map(({ id }) => [id, formatRow(assignments, context.dates, id)]),
+  );
+}
+
+const countShifts = (rows) => Object.values(rows).map((row) => row.replaceAll('-', '').length);
+
+function buildWard() {
+  return buildTeamContext({
+    weeks: 2,
+    rows: { A: '', B: '', C: '', D: '', E: '' },
+    shiftTypes: [MORNING, EVENING, NIGHT].map((shiftType) => requireCover(shiftType, '1111111')),
+  });
+}
+
+describe('cells', () => {
+  test('fills every slot when there are enough people', async () => {
+    const { assignments } = await fillRoster(buildWard());
+
+    expect(assignments).toHaveLength(3 * 14);
+  });
+
+  test('keeps filled cells and counts them toward cover', async () => {
+    const rows = await fillRows({ rows: { A: 'ME' }, shiftTypes: [WEEKDAY_MORNING, EVENING] });
+
+    expect(rows.A).toBe('---MM--');
+  });
+
+  test('leaves past days alone', async () => {
+    const now = Date.parse('2027-03-03T06:00:00Z');
+
+    const rows = await fillRows({ rows: { A: '' }, shiftTypes: [WEEKDAY_MORNING] }, { now });
+
+    expect(rows.A).toBe('--MMM--');
+  });
+
+  test('leaves alone a shift that started earlier today', async () => {
+    const now = Date.parse('2027-03-03T07:01:00Z');
+
+    const rows = await fillRows({ rows: { A: '' }, shiftTypes: [WEEKDAY_MORNING] }, { now });
+
+    expect(rows.A).toBe('---MM--');
+  });
+
+  test('adds no archived shift type', async () => {
+    const rows = await fillRows({
+      rows: { A: 'M' },
+      shiftTypes: [{ ...DAILY_MORNING, archived: true }],
+    });
+
+    expect(rows.A).toBe('-------');
+  });
+});
+
+describe('members', () => {
+  test.each([
+    ['does not use a manager with no hours target', { role: 'manager' }, '-------'],
+    ['uses a manager with an hours target', { role: 'manager', weeklyHoursTarget: 40 }, 'MMMMM--'],
+    ['does not use a removed member', { active: false, weeklyHoursTarget: 40 }, '-------'],
+  ])('%s', async (_, member, expected) => {
+    const rows = await fillRows({
+      rows: { A: '' },
+      members: { A: member },
+      shiftTypes: [WEEKDAY_MORNING],
+    });
+
+    expect(rows.A).toBe(expected);
+  });
+
+  test('gives each member their target hours', async () => {
+    const members = { A: { weeklyHoursTarget: 40 }, B: { weeklyHoursTarget: 16 } };
+
+    const rows = await fillRows({ rows: { A: '', B: '' }, members, shiftTypes: [DAILY_MORNING] });
+
+    expect(countShifts(rows)).toEqual([5, 2]);
+  });
+
+  test('shares the work evenly among members with no target', async () => {
+    const shiftTypes = [requireCover(MORNING, '2222100')];
+
+    const rows = await fillRows({ rows: { A: '', B: '', C: '' }, shiftTypes });
+
+    expect(countShifts(rows)).toEqual([3, 3, 3]);
+  });
+
+  test('uses a casual member last', async () => {
+    const members = { A: { weeklyHoursTarget: 38 }, B: { contract: 'casual' } };
+
+    const rows = await fillRows({
+      weeks: 2,
+      rows: { A: '', B: '' },
+      members,
+      shiftTypes: [WEEKDAY_MORNING],
+    });
+
+    expect(countShifts(rows)).toEqual([10, 0]);
+  });
+});
+
+describe('limits', () => {
+  test.each([
+    ['fills up to exactly 125% of the target', 32, 5],
+    ['leaves a gap rather than exceed 125% of the target', 31.9, 4],
+  ])('%s', async (_, weeklyHoursTarget, expected) => {
+    const members = { A: { weeklyHoursTarget } };
+
+    const rows = await fillRows({ rows: { A: '' }, members, shiftTypes: [DAILY_MORNING] });
+
+    expect(countShifts(rows)).toEqual([expected]);
+  });
+
+  test('packs shifts of different lengths under the overtime caps', async () => {
+    const shiftTypes = [
+      requireCover(buildShiftType({ id: 'L', start: '08:00', end: '18:00' }), '1100000'),
+      requireCover(buildShiftType({ id: 'S', start: '08:00', end: '15:00' }), '0011100'),
+    ];
+    const members = { A: { weeklyHoursTarget: 16 }, B: { weeklyHoursTarget: 17 } };
+
+    const rows = await fillRows({ rows: { A: '', B: '' }, members, shiftTypes });
+
+    expect(rows).toEqual({ A: 'LL-----', B: '--SSS--' });
+  });
+
+  test.each([
+    ['within the roster', 'MMM-MM-', [], '1111111', 1],
+    ['from the previous roster', '', parseRows({ A: 'MMMMM' }, '2027-02-24'), '1100000', 1],
+    ['into the next roster', '', parseRows({ A: 'MMMMM' }, '2027-03-08'), '0000011', 1],
+    ['that is already too long', 'M', parseRows({ A: 'MMMMMM' }, '2027-02-23'), '1101100', 2],
+  ])('adds no seventh day to a run %s', async (_, row, boundaryAssignments, cover, expected) => {
+    const members = { A: { weeklyHoursTarget: 60 } };
+    const shiftTypes = [requireCover(MORNING, cover)];
+
+    const rows = await fillRows({ rows: { A: row }, members, shiftTypes, boundaryAssignments });
+
+    expect(countShifts(rows)).toEqual([expected]);
+  });
+});
+
+describe('rest', () => {
+  test.each([
+    ['accepts 11 hours on an ordinary night', '2027-03-15', '20:00', 2],
+    ['refuses 11 wall-clock hours when the clocks go forward', '2027-03-22', '20:00', 1],
+    ['accepts 10 wall-clock hours when the clocks go back', '2027-10-25', '21:00', 2],
+  ])('%s', async (_, startDate, end, expected) => {
+    const shiftTypes = [
+      requireCover({ ...EVENING, end }, '0000010'),
+      requireCover(MORNING, '0000001'),
+    ];
+
+    const rows = await fillRows({ startDate, rows: { A: '' }, shiftTypes });
+
+    expect(countShifts(rows)).toEqual([expected]);
+  });
+
+  test('checks rest across a day off after a very long shift', async () => {
+    const longShift = buildShiftType({ id: 'L', start: '23:00', end: '22:00' });
+    const shiftTypes = [requireCover(longShift, '1000000'), requireCover(MORNING, '0010000')];
+
+    const rows = await fillRows({ rows: { A: '' }, shiftTypes });
+
+    expect(countShifts(rows)).toEqual([1]);
+  });
+});
+
+describe('history', () => {
+  const shiftTypes = [requireCover(MORNING, '0000010')];
+
+  test('gives the weekends to the member who has had fewer', async () => {
+    const history = buildHistory(buildWeeklySnapshots(4, { A: '-----M', B: 'M' }));
+
+    const rows = await fillRows({ weeks: 2, rows: { A: '', B: '' }, shiftTypes }, { history });
+
+    expect(countShifts(rows)).toEqual([0, 2]);
+  });
+
+  test('starts a recent joiner from the team mean', async () => {
+    const history = buildHistory(buildWeeklySnapshots(8, { A: '-----M', B: '-----M' }));
+    const members = { C: { joinedOn: '2027-03-01' } };
+
+    const rows = await fillRows(
+      { weeks: 3, rows: { A: '', B: '', C: '' }, members, shiftTypes },
+      { history },
+    );
+
+    expect(countShifts(rows)).toEqual([1, 1, 1]);
+  });
+});
+
+describe('seeds', () => {
+  test('repeats its result for the same seed and move count', async () => {
+    const expected = await fillRoster(buildWard(), { seed: 7 });
+
+    const actual = await fillRoster(buildWard(), { seed: 7 });
+
+    expect(actual.assignments).toEqual(expected.assignments);
+  });
+
+  test('finds another roster for another seed', async () => {
+    const first = await fillRoster(buildWard(), { seed: 7 });
+
+    const second = await fillRoster(buildWard(), { seed: 8 });
+
+    expect(second.assignments).not.toEqual(first.assignments);
+  });
+});
+
+describe('slices', () => {
+  const timedBudget = { moveCount: undefined, duration: 400 };
+
+  beforeEach(() => {
+    let milliseconds = 0;
+    jest.spyOn(performance, 'now').mockImplementation(() => (milliseconds += 5));
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('reports rising progress between slices', async () => {
+    const reports = [];
+
+    await fillRoster(buildWard(), {
+      ...timedBudget,
+      onProgress: (progress) => reports.push(progress),
+    });
+
+    expect(reports.length).toBeGreaterThan(5);
+    expect(reports).toEqual([...reports].sort((first, second) => first - second));
+  });
+
+  test('stops after the slice in which it is cancelled', async () => {
+    const controller = new AbortController();
+    const onProgress = jest.fn(() => controller.abort());
+
+    const result = await fillRoster(buildWard(), {
+      ...timedBudget,
+      signal: controller.signal,
+      onProgress,
+    });
+
+    expect(result).toBeNull();
+    expect(onProgress).toHaveBeenCalledTimes(1);
+  });
+});
