@@ -1,1 +1,3 @@
-export const autoFillRoutes = [];
+import { AutoFillScreen } from '../../screens/AutoFillScreen';
+
+export const autoFillRoutes = [{ name: 'AutoFill', component: AutoFillScreen }];

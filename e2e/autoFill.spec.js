@@ -1,0 +1,49 @@
+import { createRoster, expect, pressButton, startTapCounter, test } from './support';
+import { createCareHome } from './support/careHome';
+
+const SHIFTS_PER_WEEK = 14 * 7;
+
+test('a team of 22 gets from New roster to a published month in at most 10 taps', async ({
+  openApp,
+}) => {
+  const team = await createCareHome({ plan: 'free' });
+  const page = await openApp(team.manager, team);
+  const getTapCount = await startTapCounter(page);
+
+  await pressButton(page, 'New roster');
+  await pressButton(page, 'Create roster');
+  await pressButton(page, 'Auto-fill');
+  await expect(page.getByText('All covered')).toBeVisible();
+  await pressButton(page, `Keep ${4 * SHIFTS_PER_WEEK} shifts`);
+  await pressButton(page, /^Check/);
+  await expect(page.getByText('No conflicts or gaps')).toBeVisible();
+  await pressButton(page, 'Publish');
+  await pressButton(page, 'Publish now');
+
+  await expect(page.getByText('Version 1 is published')).toBeVisible();
+  expect(await getTapCount()).toBeLessThanOrEqual(10);
+  const { publications } = await team.manager.request(
+    'GET',
+    `/teams/${team.id}/publication/latest`,
+  );
+  expect(publications[0].snapshot.assignments).toHaveLength(4 * SHIFTS_PER_WEEK);
+});
+
+test('Auto-fill saves nothing before Keep, and one Undo takes it all back', async ({ openApp }) => {
+  const team = await createCareHome();
+  const roster = await createRoster(team, { rows: { Ben: 'MM' } });
+  const countSavedShifts = async () =>
+    (await team.manager.request('GET', `/rosters/${roster.id}`)).assignments.length;
+  const page = await openApp(team.manager, team);
+
+  await pressButton(page, 'Auto-fill');
+  await pressButton(page, 'Try another');
+  await expect(page.getByText('All covered')).toBeVisible();
+  expect(await countSavedShifts()).toBe(2);
+
+  await pressButton(page, /^Keep/);
+  await expect.poll(countSavedShifts).toBe(SHIFTS_PER_WEEK);
+
+  await pressButton(page, 'Undo');
+  await expect.poll(countSavedShifts).toBe(2);
+});

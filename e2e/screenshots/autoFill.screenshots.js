@@ -1,0 +1,109 @@
+import { addCalendarDays } from '../../src/scheduling/dates';
+import {
+  captureLoadingAndErrorScenes,
+  captureOfflineScene,
+  captureScene,
+  createRoster,
+  expect,
+  getNextMonday,
+  pressButton,
+  test,
+} from '../support';
+import { createCareHome, setHoursTarget } from '../support/careHome';
+
+async function openAutoFill(openApp, team) {
+  const page = await openApp(team.manager, team);
+  await pressButton(page, 'Auto-fill');
+  return page;
+}
+
+function waitForPreview(page) {
+  return expect(page.getByRole('button', { name: 'Try another' })).toBeVisible();
+}
+
+test('a full preview', async ({ openApp }) => {
+  const team = await createCareHome({ staffCount: 8, dailyCover: { M: 2, E: 2, N: 1 } });
+  await createRoster(team, { weeks: 4, rows: { Ben: 'NN', Chloe: 'EE', Dev: 'MM', Farid: 'MM' } });
+  const page = await openAutoFill(openApp, team);
+  await waitForPreview(page);
+  await captureScene(page, 'preview');
+  await captureOfflineScene(page, 'preview');
+  await captureLoadingAndErrorScenes(page, 'preview', '**/history', () =>
+    pressButton(page, 'Auto-fill'),
+  );
+});
+
+test('a run in progress', async ({ openApp }) => {
+  const team = await createCareHome();
+  await createRoster(team, { weeks: 4, rows: { Ben: 'NN', Chloe: 'EE' } });
+  const page = await openAutoFill(openApp, team);
+  await waitForPreview(page);
+  // The search continues through timers, so it halts once they stop being scheduled.
+  await page.evaluate(() => {
+    const scheduleTimer = window.setTimeout;
+    const getProgress = () => document.querySelector('[aria-label^="Finding"]')?.ariaValueNow;
+    window.setTimeout = (...args) => (getProgress() >= 50 ? 0 : scheduleTimer(...args));
+  });
+  await pressButton(page, 'Try another');
+  await expect(page.getByRole('progressbar', { name: /^Finding/ })).toHaveAttribute(
+    'aria-valuenow',
+    /^[5-9]\d$/,
+  );
+  await captureScene(page, 'running');
+});
+
+test('a preview with problems', async ({ openApp }) => {
+  const team = await createCareHome({ staffCount: 6, dailyCover: { M: 2, E: 2, N: 1 } });
+  const { startDate } = await createRoster(team, { rows: { Ben: 'NNNN', Elena: 'EM' } });
+  await setHoursTarget(team, team.members.Grace, 0);
+  await team.manager.request('POST', `/teams/${team.id}/leave`, {
+    membershipId: team.members.Chloe.id,
+    startDate: addCalendarDays(startDate, 4),
+    endDate: addCalendarDays(startDate, 6),
+    type: 'annual',
+  });
+  const page = await openAutoFill(openApp, team);
+  await waitForPreview(page);
+  await captureScene(page, 'problems');
+
+  const pillsByScene = {
+    gaps: /unfilled/,
+    warnings: /^1 warning/,
+    flags: /flagged/,
+    targets: /no hours target/,
+  };
+  for (const [scene, pillName] of Object.entries(pillsByScene)) {
+    await pressButton(page, pillName);
+    await expect(page.getByRole('dialog')).toBeVisible();
+    await captureScene(page, `details-${scene}`);
+    await page.mouse.click(200, 10);
+    await expect(page.getByRole('dialog')).toBeHidden();
+  }
+});
+
+const PRECONDITION_SCENES = [
+  { scene: 'no-cover', title: 'Set your cover first', staffCount: 1, requiredCount: 0 },
+  { scene: 'no-staff', title: 'Add your staff first', staffCount: 0 },
+  {
+    scene: 'covered',
+    title: 'Nothing to fill',
+    staffCount: 1,
+    roster: { rows: { Ben: 'MMMMMMM' } },
+  },
+  {
+    scene: 'past',
+    title: 'Nothing left to fill',
+    staffCount: 1,
+    roster: { startDate: addCalendarDays(getNextMonday(), -21) },
+  },
+];
+
+for (const { scene, title, staffCount, requiredCount = 1, roster } of PRECONDITION_SCENES) {
+  test(`nothing to work on: ${scene}`, async ({ openApp }) => {
+    const team = await createCareHome({ staffCount, dailyCover: { M: requiredCount } });
+    await createRoster(team, roster);
+    const page = await openAutoFill(openApp, team);
+    await expect(page.getByText(title)).toBeVisible();
+    await captureScene(page, scene);
+  });
+}

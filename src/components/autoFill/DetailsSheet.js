@@ -1,0 +1,107 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
+
+import { SPACING } from '../../constants/theme';
+import { useFairnessText } from '../../hooks/useFairnessText';
+import { MAX_WEEKLY_HOURS_WITHOUT_TARGET } from '../../scheduling/autoFill/hoursLimits';
+import { formatDate } from '../../utils/formatDates';
+import { Avatar, ListRow, Pill, Sheet, ShiftIcon } from '../common';
+import { CollapsibleList } from '../review/CollapsibleList';
+import { ConflictRow } from '../review/ConflictRow';
+
+function GapItem({ item: gap, context }) {
+  const { t } = useTranslation();
+  const shiftType = context.shiftTypesById.get(gap.shiftTypeId);
+  const reasons = gap.reasons.map(({ reason, count }) =>
+    t(`autoFill.gaps.reasons.${reason}`, { count }),
+  );
+
+  return (
+    <ListRow
+      leading={<ShiftIcon shiftType={shiftType} />}
+      title={t('autoFill.gaps.shift', { date: formatDate(gap.date), shift: shiftType.name })}
+      subtitle={reasons.join(', ') || t('autoFill.gaps.nobodyElse')}
+      trailing={
+        <Pill tone="error" label={t('autoFill.gaps.shortfall', { count: gap.openCount })} />
+      }
+    />
+  );
+}
+
+function ConflictItem({ item: conflict, context }) {
+  return (
+    <ConflictRow
+      conflict={conflict}
+      memberName={context.membersById.get(conflict.membershipId).displayName}
+      shiftType={context.shiftTypesById.get(conflict.shiftTypeId)}
+    />
+  );
+}
+
+function FlagItem({ item: { row, includesHistory } }) {
+  const { t } = useTranslation();
+  const { describeFlags } = useFairnessText();
+  const { displayName } = row.member;
+  const lines = describeFlags(row);
+  if (includesHistory) lines.push(t('autoFill.flags.withHistory'));
+  else if (row.leaveDayCount > 0)
+    lines.push(t('review.fairness.leaveDays', { count: row.leaveDayCount }));
+
+  return (
+    <ListRow
+      leading={<Avatar name={displayName} />}
+      title={displayName}
+      subtitle={lines.join('\n')}
+    />
+  );
+}
+
+function MemberItem({ item: { id, displayName }, onOpenMember }) {
+  const { t } = useTranslation();
+
+  return (
+    <ListRow
+      leading={<Avatar name={displayName} />}
+      title={displayName}
+      value={t('autoFill.membersWithoutTarget.setHours')}
+      onPress={() => onOpenMember(id)}
+    />
+  );
+}
+
+const ITEMS_BY_TOPIC = {
+  gaps: GapItem,
+  conflicts: ConflictItem,
+  flags: FlagItem,
+  membersWithoutTarget: MemberItem,
+};
+
+/** Lists and explains `preview[topic]`. */
+export function DetailsSheet({ topic, preview, onOpenMember, onDismiss }) {
+  const { t } = useTranslation();
+  const Item = ITEMS_BY_TOPIC[topic];
+
+  return (
+    <Sheet
+      title={t(`autoFill.${topic}.title`)}
+      subtitle={t(`autoFill.${topic}.explanation`, { maxHours: MAX_WEEKLY_HOURS_WITHOUT_TARGET })}
+      onDismiss={onDismiss}
+    >
+      <View style={styles.list}>
+        <CollapsibleList
+          items={preview[topic]}
+          getKey={(_, index) => index}
+          renderItem={(item) => (
+            <Item item={item} context={preview.context} onOpenMember={onOpenMember} />
+          )}
+          separator={<Divider bold horizontalInset />}
+        />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { marginHorizontal: -SPACING.lg },
+});

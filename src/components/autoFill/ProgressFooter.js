@@ -1,0 +1,28 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { Button, ProgressBar, ToneText } from '../common';
+
+export function ProgressFooter({ progress, onCancel }) {
+  const { t } = useTranslation();
+
+  return (
+    <>
+      <View style={styles.status}>
+        <ToneText variant="labelMedium" tone="primary" style={styles.label}>
+          {t('autoFill.running')}
+        </ToneText>
+        <ProgressBar label={t('autoFill.running')} progress={progress} />
+      </View>
+      <Button mode="outlined" onPress={onCancel}>
+        {t('common.cancel')}
+      </Button>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: { gap: SPACING.xs },
+  label: { textAlign: 'center' },
+});
