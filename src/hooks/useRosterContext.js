@@ -13,7 +13,7 @@ import { useShiftTypes } from './useShiftTypes';
  * all `queries` have data, and `context.roster` is the `RosterDetail`. For managers.
  */
 export function useRosterContext(rosterId) {
-  const timeZone = useSelectedTeam()?.timeZone;
+  const timeZone = useSelectedTeam().timeZone;
   const queries = [
     useRoster(rosterId),
     useMembers(),

@@ -18,7 +18,7 @@ import { getWeekday, listDates, parseDate, toDateString } from './dates';
 import { getPatternIndex } from './patterns';
 import { getShiftMinutes } from './shifts';
 import vectors from './testdata/dateRuleVectors.json';
-import { getLocalDateTime, getToday, resolveLocalTime } from './timeZones';
+import { getLocalDateTime, getToday, matchesDeviceClock, resolveLocalTime } from './timeZones';
 
 describe.each([
   { processTimeZone: 'UTC', januaryOffsetMinutes: 0 },
@@ -120,6 +120,13 @@ describe.each([
     ['2027-02-01T03:29:59.900Z', 'America/St_Johns', { date: '2027-01-31', time: '23:59' }],
   ])('the instant %s in %s reads %j', (instant, timeZone, expected) => {
     expect(getLocalDateTime(instant, timeZone)).toEqual(expected);
+  });
+
+  test('only a zone with the same offset matches the device’s clock', () => {
+    const now = new Date('2027-07-01T12:00:00Z');
+
+    expect(matchesDeviceClock(processTimeZone, now)).toBe(true);
+    expect(matchesDeviceClock('Europe/London', now)).toBe(false);
   });
 
   test('today is the date in the team’s zone', () => {

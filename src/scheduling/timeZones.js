@@ -5,7 +5,7 @@
 // hour off inside a daylight-saving gap.
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
-import { millisecondsInDay } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
 // An offset lookup goes through Intl, which would otherwise dominate the time to check a roster.
 const cachedOffsets = new Map();
@@ -44,4 +44,9 @@ export function getLocalDateTime(instant, timeZone) {
 
 export function getToday(timeZone, now = Date.now()) {
   return getLocalDateTime(now, timeZone).date;
+}
+
+/** Compares offsets at the Date `now`, not names, because one zone can have several names. */
+export function matchesDeviceClock(timeZone, now) {
+  return getOffset(now, timeZone) === -now.getTimezoneOffset() * millisecondsInMinute;
 }

@@ -35,7 +35,7 @@ function NewRosterForm({ rosters }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useTeamToday();
-  const isFreePlan = useSelectedTeam()?.plan === 'free';
+  const isFreePlan = useSelectedTeam().plan === 'free';
   const createRoster = useCreateRoster();
   const form = useForm({
     mode: 'onChange',

@@ -18,6 +18,7 @@ import {
 import {
   advanceTime,
   foregroundApp,
+  getCurrentRoute,
   renderApp,
   restartApp,
   settleApp,
@@ -46,6 +47,14 @@ function buildAssignments(rows) {
 }
 
 describe('with no roster', () => {
+  test('a first step that is not done leads to its screen', async () => {
+    const { pressText } = await renderRoster({ rosters: [], members: [AMARA] });
+
+    await pressText('Add your staff');
+
+    expect(getCurrentRoute().name).toBe('AddStaff');
+  });
+
   test('a first step that is done is ticked', async () => {
     await renderRoster({ rosters: [] });
 
@@ -61,6 +70,18 @@ describe('status', () => {
 
     expect(screen.getByText('Draft · 3 changes')).toBeOnTheScreen();
     expect(screen.getByText('Staff see v1')).toBeOnTheScreen();
+  });
+
+  test('the acknowledgment count opens Acknowledgments', async () => {
+    const rosters = [buildPublishedRoster({ acknowledgedCount: 2 })];
+    const { pressText } = await renderRoster({ rosters, publications: [buildPublication()] });
+
+    await pressText('2/3');
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'Acknowledgments',
+      params: { publicationId: rosters[0].publicationId },
+    });
   });
 
   test('counts only the shift requests that wait for a manager', async () => {

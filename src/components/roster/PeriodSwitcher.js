@@ -3,6 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SIZES, SPACING } from '../../constants/theme';
+import { useSelectedTeam } from '../../hooks/useSelectedTeam';
+import { useTimeZoneHint } from '../../hooks/useTimeZoneHint';
 import { formatDateRange } from '../../utils/formatDates';
 import { Icon, IconButton, ToneText, Touchable } from '../common';
 
@@ -14,6 +16,9 @@ export function PeriodSwitcher({ week, onLabelPress }) {
   const { roster, weekIndex, dates, selectPreviousWeek, selectNextWeek } = week;
   const range = formatDateRange(dates[0], dates.at(-1));
   const position = t('roster.period.position', { number: weekIndex + 1, weeks: roster.weeks });
+  const team = useSelectedTeam();
+  // A snapshot keeps the zone that it was published in.
+  const timeZoneHint = useTimeZoneHint(roster.timeZone ?? team.timeZone);
   const LabelContainer = onLabelPress ? Touchable : View;
 
   return (
@@ -40,7 +45,9 @@ export function PeriodSwitcher({ week, onLabelPress }) {
           </Text>
           {onLabelPress && <Icon name="menu-down" size={MENU_ICON_SIZE} tone="neutral" />}
         </View>
-        <ToneText numberOfLines={1}>{position}</ToneText>
+        <ToneText numberOfLines={1}>
+          {timeZoneHint ? `${position} · ${timeZoneHint}` : position}
+        </ToneText>
       </LabelContainer>
       <IconButton
         icon="chevron-right"

@@ -11,7 +11,7 @@ import { ViewSwitch } from './ViewSwitch';
 
 /** A read-only roster by week or by day. `week` is `useRosterWeek` over publications' snapshots. */
 export function PublishedRosterView({ week, refreshControl }) {
-  const ownMembershipId = useSelectedTeam()?.membershipId;
+  const ownMembershipId = useSelectedTeam().membershipId;
   const [view, setView] = useState('week');
   const snapshot = week.roster;
   const context = useMemo(() => createSnapshotContext({ snapshot }), [snapshot]);

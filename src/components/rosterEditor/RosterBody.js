@@ -14,7 +14,7 @@ export function RosterBody({
   onCellPress,
   onOpenOverlay,
 }) {
-  const ownMembershipId = useSelectedTeam()?.membershipId;
+  const ownMembershipId = useSelectedTeam().membershipId;
   const onGapPress = ({ date, shiftTypeId }) =>
     onOpenOverlay({ kind: 'findCover', slot: { date, shiftTypeId } });
   const sharedProps = { context, refreshControl, onCellPress, onGapPress };
