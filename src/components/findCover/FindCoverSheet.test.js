@@ -1,0 +1,146 @@
+import { screen } from '@testing-library/react-native';
+
+import {
+  AMARA,
+  BEN,
+  buildLeave,
+  buildRoster,
+  CHLOE,
+  NIGHT,
+  ROSTER_ID,
+} from '../../../dev/testing/builders';
+import { renderApp, settleApp } from '../../../dev/testing/renderApp';
+
+const FRIDAY = '2027-03-05';
+
+async function pressButton(user, name) {
+  await user.press(screen.getByRole('button', { name }));
+  await settleApp();
+}
+
+/** Opens the sheet for Ben's Friday Night through `action` in the Assign sheet. */
+async function openFromCell({ action = 'Find cover', rows, ...options } = {}) {
+  const { user, server } = await renderApp({
+    route: 'RosterTab',
+    params: { rosterId: ROSTER_ID, date: FRIDAY, membershipId: 'B' },
+    rosters: [buildRoster({ rows: { B: '----N', ...rows } })],
+    ...options,
+  });
+  await pressButton(user, action);
+  return { user, server };
+}
+
+function listHolderIds(server) {
+  return server.data.rosters[0].assignments
+    .filter(({ date, shiftTypeId }) => date === FRIDAY && shiftTypeId === 'N')
+    .map(({ membershipId }) => membershipId);
+}
+
+describe('candidates', () => {
+  test('preselects the best fit', async () => {
+    await openFromCell({ rows: { C: 'N' } });
+
+    expect(screen.getByRole('radio', { checked: true })).toHaveTextContent(/Dev Patel.*Best fit/);
+  });
+
+  test("gives a candidate's spare hours and duties as the reason", async () => {
+    await openFromCell({
+      rows: { C: 'NN' },
+      members: [AMARA, BEN, { ...CHLOE, weeklyHoursTarget: 40 }],
+    });
+
+    expect(screen.getByText('24 h to spare · 2 nights that week')).toBeOnTheScreen();
+  });
+
+  test('gives the warning that a choice would cause', async () => {
+    await openFromCell({ rows: { C: '-----E' } });
+
+    expect(screen.getByText('Only 8 hours of rest before Saturday')).toBeOnTheScreen();
+  });
+
+  test('expands to say why a member is unavailable', async () => {
+    const { user } = await openFromCell({
+      leave: [buildLeave({ membershipId: 'C', startDate: FRIDAY })],
+    });
+
+    await pressButton(user, /1 person is working or on leave/);
+
+    expect(screen.getByText('On leave')).toBeOnTheScreen();
+  });
+});
+
+test('moves the shift to the chosen member', async () => {
+  const { user, server } = await openFromCell();
+
+  await user.press(screen.getByRole('radio', { name: /Dev Patel/ }));
+  await pressButton(user, 'Give to Dev');
+
+  expect(listHolderIds(server)).toEqual(['D']);
+});
+
+test('fills a gap', async () => {
+  const { user, server } = await renderApp({
+    rosters: [buildRoster()],
+    shiftTypes: [{ ...NIGHT, requiredCounts: [0, 0, 0, 0, 0, 1, 0] }],
+  });
+
+  await pressButton(user, 'Night cover, Friday 5 March, 0 of 1');
+  await pressButton(user, 'Give to Ben');
+
+  expect(listHolderIds(server)).toEqual(['B']);
+});
+
+describe('sick leave', () => {
+  const SICK_LEAVE = { membershipId: 'B', startDate: FRIDAY, endDate: FRIDAY, type: 'sick' };
+
+  test('is not recorded from "Find cover"', async () => {
+    const { user, server } = await openFromCell();
+
+    await pressButton(user, 'Give to Chloe');
+
+    expect(server.data.leave).toEqual([]);
+  });
+
+  test('is recorded from "Off sick"', async () => {
+    const { user, server } = await openFromCell({ action: 'Off sick' });
+
+    await pressButton(user, 'Give to Chloe');
+
+    expect(server.data.leave).toMatchObject([SICK_LEAVE]);
+  });
+
+  test('is not recorded once it is unticked', async () => {
+    const { user, server } = await openFromCell({ action: 'Off sick' });
+
+    await user.press(screen.getByRole('checkbox'));
+    await pressButton(user, 'Give to Chloe');
+
+    expect(server.data.leave).toEqual([]);
+  });
+
+  test('is recorded with the shift left open when nobody is free', async () => {
+    const rows = { A: '----M', C: '----M', D: '----E' };
+    const { user, server } = await openFromCell({ action: 'Off sick', rows });
+
+    await pressButton(user, 'Record and leave open');
+
+    expect(server.data.leave).toMatchObject([SICK_LEAVE]);
+    expect(listHolderIds(server)).toEqual([]);
+  });
+
+  test('is not offered for a holder who is already on leave', async () => {
+    await openFromCell({ leave: [buildLeave({ startDate: FRIDAY })] });
+
+    expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
+  });
+
+  test('is deleted by the same Undo that returns the shift', async () => {
+    const { user, server } = await openFromCell({ action: 'Off sick' });
+    await pressButton(user, 'Give to Chloe');
+
+    await pressButton(user, 'Undo');
+
+    expect(server.data.leave).toEqual([]);
+    expect(listHolderIds(server)).toEqual(['B']);
+  });
+});

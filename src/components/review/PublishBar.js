@@ -1,0 +1,105 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text } from 'react-native-paper';
+
+import { SPACING } from '../../constants/theme';
+import { PUBLISH_PROMPTS, usePublishFlow } from '../../hooks/usePublishFlow';
+import { useRosterEditor } from '../../hooks/useRosterEditor';
+import { formatDateRange, formatDayAndMonth } from '../../utils/formatDates';
+import { UpgradeSheet } from '../billing/UpgradeSheet';
+import { Button, ConfirmDialog, Note, ToneText } from '../common';
+
+/** The footer of Review: Publish, beside the remaining quota or the reason that it is disabled. */
+export function PublishBar({ roster, quota, blockingCount, onPublished, onOpenAcknowledgments }) {
+  const { t } = useTranslation();
+  const { isSaving, saveError, retrySave } = useRosterEditor(roster.id);
+  const flow = usePublishFlow({ roster, quota, onPublished });
+  const resetDate = formatDayAndMonth(quota.resetsOn);
+  const hasFailedSave = isSaving && Boolean(saveError);
+  const isUpToDate = roster.status === 'published' && !flow.isPublishing;
+
+  function describeStatus() {
+    if (hasFailedSave) return { text: t('review.publish.notSaved'), tone: 'error' };
+    if (isSaving) return { text: t('review.publish.saving') };
+    if (isUpToDate) {
+      return { text: t('review.publish.upToDate', { version: roster.version }), tone: 'success' };
+    }
+    if (blockingCount > 0) {
+      return { text: t('review.publish.blocked', { count: blockingCount }), tone: 'error' };
+    }
+    if (flow.remainingCount === Infinity) return { text: t('review.publish.unlimited') };
+    return {
+      text: t('review.publish.quota', { count: flow.remainingCount, resetDate }),
+      tone: flow.remainingCount === 0 ? 'warning' : 'muted',
+    };
+  }
+
+  function renderAction() {
+    if (hasFailedSave) {
+      return (
+        <Button icon="refresh" onPress={retrySave}>
+          {t('review.publish.saveAgain')}
+        </Button>
+      );
+    }
+    if (isUpToDate) {
+      return (
+        <Button mode="contained-tonal" onPress={onOpenAcknowledgments}>
+          {t('acknowledgments.title')}
+        </Button>
+      );
+    }
+    return (
+      <Button
+        icon="send"
+        requiresConnection
+        disabled={isSaving || blockingCount > 0}
+        loading={flow.isPublishing}
+        onPress={flow.requestPublish}
+      >
+        {t('review.publish.action')}
+      </Button>
+    );
+  }
+
+  const status = describeStatus();
+  return (
+    <>
+      {flow.prompt === PUBLISH_PROMPTS.staleRevision && (
+        <Note
+          tone="warning"
+          title={t('review.publish.staleTitle')}
+          message={t('review.publish.staleMessage')}
+        />
+      )}
+      <View style={styles.bar}>
+        <View style={styles.text}>
+          <Text variant="titleMedium">{formatDateRange(roster.startDate, roster.endDate)}</Text>
+          <ToneText aria-live="polite" tone={status.tone}>
+            {status.text}
+          </ToneText>
+        </View>
+        {renderAction()}
+      </View>
+      <ConfirmDialog
+        visible={flow.prompt === PUBLISH_PROMPTS.confirmation}
+        title={t('review.publish.confirmTitle')}
+        message={t('review.publish.confirmMessage', { resetDate })}
+        confirmLabel={t('review.publish.confirmAction')}
+        requiresConnection
+        onConfirm={flow.confirmPublish}
+        onDismiss={flow.dismissPrompt}
+      />
+      <UpgradeSheet
+        visible={flow.prompt === PUBLISH_PROMPTS.upgrade}
+        reason={t('review.publish.upgradeReason', { resetDate })}
+        onDismiss={flow.dismissPrompt}
+      />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  text: { flex: 1 },
+});

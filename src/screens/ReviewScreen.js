@@ -1,0 +1,75 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { QueryRefreshControl, Screen } from '../components/common';
+import { PublishBar } from '../components/review/PublishBar';
+import { ReviewList } from '../components/review/ReviewList';
+import { ReviewSkeleton } from '../components/review/ReviewSkeleton';
+import { useRosterContext } from '../hooks/useRosterContext';
+import { useRosterChanges, useRosterHistory } from '../hooks/useRosters';
+import { useTeam } from '../hooks/useTeams';
+import { reviewRoster } from '../scheduling/review';
+import { useServices } from '../services/ServicesContext';
+import { showToast } from '../services/toast';
+
+export function ReviewScreen({ navigation, route }) {
+  const { rosterId } = route.params;
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const { context, queries: contextQueries } = useRosterContext(rosterId);
+  const historyQuery = useRosterHistory(rosterId);
+  const changesQuery = useRosterChanges(rosterId);
+  const teamQuery = useTeam();
+  const queries = [...contextQueries, historyQuery, changesQuery, teamQuery];
+  const history = historyQuery.data;
+  const quota = teamQuery.data?.quota;
+  const review = useMemo(
+    () => context && history && reviewRoster(context, history),
+    [context, history],
+  );
+
+  function handleOpenCell(cell) {
+    navigation.popTo('Main', { screen: 'RosterTab', params: { rosterId, ...cell } });
+  }
+
+  function handlePublished({ id: publicationId, version, pushFailed }) {
+    haptics.playSuccess();
+    if (!pushFailed) showToast({ type: 'success', message: t('review.publish.done', { version }) });
+    navigation.replace('Acknowledgments', { publicationId, pushFailed });
+  }
+
+  function handleOpenAcknowledgments() {
+    navigation.replace('Acknowledgments', { publicationId: context.roster.publicationId });
+  }
+
+  return (
+    <Screen
+      title={t('review.title')}
+      queries={queries}
+      skeleton={<ReviewSkeleton />}
+      scrollable={false}
+      footer={
+        review &&
+        quota && (
+          <PublishBar
+            roster={context.roster}
+            quota={quota}
+            blockingCount={review.blockingConflicts.length}
+            onPublished={handlePublished}
+            onOpenAcknowledgments={handleOpenAcknowledgments}
+          />
+        )
+      }
+    >
+      {() => (
+        <ReviewList
+          context={context}
+          review={review}
+          changes={changesQuery.data}
+          refreshControl={<QueryRefreshControl queries={queries} />}
+          onOpenCell={handleOpenCell}
+        />
+      )}
+    </Screen>
+  );
+}
