@@ -22,6 +22,11 @@ func getOwnTeam(ward *apitest.Ward, member *apitest.Member) model.Team {
 	return apitest.Decode[model.Team](member.Get(ward.Path()), http.StatusOK)
 }
 
+func getLatestPushBody(ward *apitest.Ward, member *apitest.Member) string {
+	messages := ward.Server.Pushes.ListMessages(member.User.ID)
+	return messages[len(messages)-1].Body
+}
+
 func listLeave(ward *apitest.Ward, member *apitest.Member) []model.Leave {
 	return apitest.Decode[model.LeaveList](member.Get(ward.Path("leave")), http.StatusOK).Leave
 }

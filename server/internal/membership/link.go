@@ -21,7 +21,8 @@ import (
 // Link gives the name-only membership the account, role and records of the joiner's membership, and
 // deletes the latter. A repeat changes nothing.
 func (s *Service) Link(ctx context.Context, userID, teamID, nameOnlyID, joinedID uuid.UUID) (model.Member, error) {
-	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.Member, error) {
+	var messages []notification.Message
+	member, err := team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.Member, error) {
 		nameOnlyMember, err := team.GetMember(ctx, tx, teamID, nameOnlyID)
 		if err != nil {
 			return model.Member{}, err
@@ -41,11 +42,18 @@ func (s *Service) Link(ctx context.Context, userID, teamID, nameOnlyID, joinedID
 		if err := validateLink(nameOnlyMember, joiner); err != nil {
 			return model.Member{}, err
 		}
-		if err := linkAccount(ctx, tx, access, nameOnlyID, joiner); err != nil {
+		linkedMember, err := linkAccount(ctx, tx, access, nameOnlyID, joiner)
+		if err != nil {
 			return model.Member{}, err
 		}
-		return team.GetMember(ctx, tx, teamID, nameOnlyID)
+		messages, err = roster.BuildLinkMessages(ctx, tx, access, linkedMember)
+		return linkedMember, err
 	})
+	if err != nil {
+		return model.Member{}, err
+	}
+	notification.Deliver(ctx, s.pushSender, messages)
+	return member, nil
 }
 
 func validateLink(nameOnlyMember, joiner model.Member) error {
@@ -59,17 +67,17 @@ func validateLink(nameOnlyMember, joiner model.Member) error {
 	}
 }
 
-func linkAccount(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID uuid.UUID, joiner model.Member) error {
+func linkAccount(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID uuid.UUID, joiner model.Member) (model.Member, error) {
 	if err := roster.CheckLinkCollisions(ctx, tx, access, nameOnlyID, joiner); err != nil {
-		return err
+		return model.Member{}, err
 	}
 	assignmentDates, err := roster.ListAssignedDates(ctx, tx, joiner.ID)
 	if err != nil {
-		return fmt.Errorf("list the joiner's assignments: %w", err)
+		return model.Member{}, fmt.Errorf("list the joiner's assignments: %w", err)
 	}
 	recordIDs, err := availability.ListRecordIDs(ctx, tx, joiner.ID)
 	if err != nil {
-		return fmt.Errorf("list the joiner's availability and leave: %w", err)
+		return model.Member{}, fmt.Errorf("list the joiner's availability and leave: %w", err)
 	}
 	_, err = tx.Exec(ctx, `
 		INSERT INTO membership_links
@@ -77,13 +85,16 @@ func linkAccount(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID 
 		VALUES ($1, $2, $3, $4, $5, $6, $7)`,
 		joiner.ID, access.TeamID, nameOnlyID, joiner.UserID, joiner.JoinedOn, assignmentDates, recordIDs)
 	if err != nil {
-		return fmt.Errorf("insert link: %w", err)
+		return model.Member{}, fmt.Errorf("insert link: %w", err)
 	}
 	move := roster.AccountMove{SourceID: joiner.ID, DestinationID: nameOnlyID, JoinedID: joiner.ID, AssignmentDates: assignmentDates}
 	if err := moveRecords(ctx, tx, access, move, recordIDs); err != nil {
-		return err
+		return model.Member{}, err
 	}
-	return mergeMemberships(ctx, tx, nameOnlyID, joiner.ID)
+	if err := mergeMemberships(ctx, tx, nameOnlyID, joiner.ID); err != nil {
+		return model.Member{}, err
+	}
+	return team.GetMember(ctx, tx, access.TeamID, nameOnlyID)
 }
 
 // mergeMemberships replaces the two memberships with the name-only one. Each of its work settings that

@@ -100,7 +100,28 @@ func TestRepublishAfterALinkReportsNoChangeToTheJoiner(t *testing.T) {
 	ward.Roster.Publish()
 
 	assert.Empty(t, ward.ListLatestPublications(ward.Ada)[0].OwnChanges)
-	assert.Equal(t, "Your shifts are unchanged.", ward.Server.Pushes.ListMessages(ward.Ada.User.ID)[1].Body)
+	assert.Equal(t, "Your shifts are unchanged.", getLatestPushBody(ward, ward.Ada))
+}
+
+func TestLinkTellsTheJoinerAboutTheirUpcomingShifts(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	ward.Roster.Assign(nameOnlyID, monday, ward.Morning)
+	ward.Roster.Assign(nameOnlyID, tuesday, ward.Night)
+	ward.Roster.Publish()
+	ward.SetTime("2027-02-02T09:00:00Z")
+
+	linkAda(ward, nameOnlyID)
+
+	assert.Equal(t, "You have 1 shift, on Tue 2 Feb: Night 22:00–06:00", getLatestPushBody(ward, ward.Ada))
+}
+
+func TestLinkSendsNoPushAboutDraftShifts(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	ward.Roster.Assign(nameOnlyID, monday, ward.Morning)
+
+	linkAda(ward, nameOnlyID)
+
+	assert.Empty(t, ward.Server.Pushes.ListMessages(ward.Ada.User.ID))
 }
 
 func TestLinkMovesAcknowledgments(t *testing.T) {

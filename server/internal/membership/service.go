@@ -15,7 +15,7 @@ type Service struct {
 	pushSender notification.PushSender
 }
 
-// NewService returns a Service that reports lapsed shift requests through pushSender.
+// NewService returns a Service that sends its messages through pushSender.
 func NewService(pool *pgxpool.Pool, teams *team.Service, pushSender notification.PushSender) *Service {
 	return &Service{pool: pool, teams: teams, pushSender: pushSender}
 }

@@ -3,6 +3,7 @@ package roster
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -59,9 +60,22 @@ func (s *Service) Acknowledge(ctx context.Context, userID, publicationID uuid.UU
 			ON CONFLICT (publication_id, membership_id) DO UPDATE SET acknowledged_at = acknowledgments.acknowledged_at
 			RETURNING publication_id, membership_id, acknowledged_at`,
 			access.TeamID, publicationID, access.MembershipID, access.Now)
-		return err
+		if err != nil {
+			return fmt.Errorf("insert acknowledgment: %w", err)
+		}
+		return markAcknowledgedMessagesRead(ctx, tx, access)
 	})
 	return acknowledgment, err
+}
+
+// markAcknowledgedMessagesRead marks the caller's messages about rosters as read once they have
+// acknowledged every current version.
+func markAcknowledgedMessagesRead(ctx context.Context, tx pgx.Tx, access team.Access) error {
+	rows, _, err := queryCurrentVersions(ctx, tx, access, selectCurrentMetadata)
+	if err != nil || slices.ContainsFunc(rows, func(row publicationRow) bool { return row.AcknowledgedAt == nil }) {
+		return err
+	}
+	return notification.MarkRosterMessagesRead(ctx, tx, access.UserID, access.TeamID, access.Now)
 }
 
 // GetAcknowledgmentReport lists the active staff by name, each with the time of their acknowledgment.

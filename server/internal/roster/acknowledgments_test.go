@@ -78,6 +78,20 @@ func TestEachRosterIsAcknowledgedSeparately(t *testing.T) {
 	assert.Nil(t, actual[1].AcknowledgedVersion)
 }
 
+func TestRosterMessagesAreReadOnceEveryCurrentVersionIsAcknowledged(t *testing.T) {
+	ward := apitest.NewWard(t)
+	firstWeek, secondWeek := ward.Roster.Publish(), ward.AddRoster("2027-02-08", 1).Publish()
+
+	ward.Ben.Acknowledge(firstWeek.ID)
+	ward.Ada.Acknowledge(firstWeek.ID)
+	ward.Ada.Acknowledge(secondWeek.ID)
+
+	for member, expectedReadAt := range map[*apitest.Member]*time.Time{ward.Ada: &apitest.StartTime, ward.Ben: nil} {
+		actual := apitest.Decode[model.NotificationList](member.Get("/me/notifications"), http.StatusOK).Notifications
+		assert.Equal(t, []*time.Time{expectedReadAt, expectedReadAt}, []*time.Time{actual[0].ReadAt, actual[1].ReadAt})
+	}
+}
+
 func TestCountsCoverOnlyActiveStaffWithAnAccount(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.AddStaff("Cleo")

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
+	"github.com/jackc/pgx/v5/pgtype"
 
 	"evenrota/internal/apperror"
 	"evenrota/internal/civil"
@@ -189,12 +190,16 @@ func refuseCells(code model.ErrorCode, cells []model.ConflictingCell) error {
 	return err
 }
 
+// writeChanges passes ids as pgtype.UUID, because pgx encodes each uuid.UUID by way of its text form.
 func writeChanges(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []model.AssignmentChange) error {
-	membershipIDs := make([]uuid.UUID, len(changes))
+	membershipIDs := make([]pgtype.UUID, len(changes))
 	dates := make([]civil.Date, len(changes))
-	shiftTypeIDs := make([]*uuid.UUID, len(changes))
+	shiftTypeIDs := make([]pgtype.UUID, len(changes))
 	for index, change := range changes {
-		membershipIDs[index], dates[index], shiftTypeIDs[index] = change.MembershipID, change.Date, change.ShiftTypeID
+		membershipIDs[index], dates[index] = pgtype.UUID{Bytes: change.MembershipID, Valid: true}, change.Date
+		if change.ShiftTypeID != nil {
+			shiftTypeIDs[index] = pgtype.UUID{Bytes: *change.ShiftTypeID, Valid: true}
+		}
 	}
 	_, err := tx.Exec(ctx, `
 		WITH changes (membership_id, date, shift_type_id) AS (

@@ -38,12 +38,12 @@ func (s *Service) ListLatestPublications(ctx context.Context, userID, teamID uui
 		return LatestPublications{}, err
 	}
 	if ifNoneMatch != "" {
-		_, etag, err := s.queryCurrentVersions(ctx, access, selectCurrentMetadata)
+		_, etag, err := queryCurrentVersions(ctx, s.pool, access, selectCurrentMetadata)
 		if err != nil || strings.Contains(ifNoneMatch, etag) {
 			return LatestPublications{ETag: etag}, err
 		}
 	}
-	rows, etag, err := s.queryCurrentVersions(ctx, access, selectCurrentPublications)
+	rows, etag, err := queryCurrentVersions(ctx, s.pool, access, selectCurrentPublications)
 	if err != nil {
 		return LatestPublications{}, err
 	}
@@ -59,8 +59,8 @@ func (s *Service) ListLatestPublications(ctx context.Context, userID, teamID uui
 
 // queryCurrentVersions returns the rows of sql with their ETag. A snapshot never changes, so the
 // other columns determine the reply.
-func (s *Service) queryCurrentVersions(ctx context.Context, access team.Access, sql string) ([]publicationRow, string, error) {
-	rows, err := postgres.QueryAll[publicationRow](ctx, s.pool, sql, access.TeamID, access.MembershipID, access.Today().AddDays(-1))
+func queryCurrentVersions(ctx context.Context, db postgres.Querier, access team.Access, sql string) ([]publicationRow, string, error) {
+	rows, err := postgres.QueryAll[publicationRow](ctx, db, sql, access.TeamID, access.MembershipID, access.Today().AddDays(-1))
 	if err != nil {
 		return nil, "", fmt.Errorf("list latest publications: %w", err)
 	}

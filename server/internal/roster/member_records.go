@@ -11,6 +11,7 @@ import (
 
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
+	"evenrota/internal/notification"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
@@ -103,6 +104,27 @@ func MoveRecords(ctx context.Context, tx pgx.Tx, access team.Access, move Accoun
 		return fmt.Errorf("move assignments: %w", err)
 	}
 	return recordEdits(ctx, tx, access, rosterIDs)
+}
+
+// BuildLinkMessages tells a newly linked member about their published shifts from today on, if they
+// have any. No publish follows a link, so nothing else would.
+func BuildLinkMessages(ctx context.Context, db postgres.Querier, access team.Access, member model.Member) ([]notification.Message, error) {
+	versions, err := ListPublishedVersions(ctx, db, access.TeamID, access.Today())
+	if err != nil {
+		return nil, err
+	}
+	var shifts []model.ShiftChange
+	for _, version := range versions {
+		shifts = append(shifts, groupChangesByMember(compareShifts(model.Snapshot{}, version.Snapshot))[member.ID]...)
+	}
+	shifts = slices.DeleteFunc(shifts, func(shift model.ShiftChange) bool { return shift.Date.Before(access.Today()) })
+	if len(shifts) == 0 {
+		return nil, nil
+	}
+	return []notification.Message{{
+		UserID: *member.UserID, TeamID: access.TeamID, Kind: model.NotificationKindRosterPublished,
+		Title: "Your shifts are now in the app", Body: summarizeShifts(shifts),
+	}}, nil
 }
 
 // replaceMember gives the shifts of joinedID in a decoded snapshot to survivingID. A shift on a date

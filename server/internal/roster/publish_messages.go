@@ -34,16 +34,16 @@ func buildPublishMessages(members []model.Member, version int, published compari
 			UserID: *member.UserID, TeamID: member.TeamID, Kind: model.NotificationKindRosterPublished, Title: title,
 		}
 		if version == 1 {
-			message.Body = describeFirstVersion(ownChanges)
+			message.Body = summarizeShifts(ownChanges)
 		} else {
-			message.Body = describeLaterVersion(ownChanges, published)
+			message.Body = describeOwnChanges(ownChanges, published)
 		}
 		messages = append(messages, message)
 	}
 	return messages
 }
 
-func describeFirstVersion(addedShifts []model.ShiftChange) string {
+func summarizeShifts(addedShifts []model.ShiftChange) string {
 	if len(addedShifts) == 0 {
 		return "You have no shifts in this roster."
 	}
@@ -54,7 +54,7 @@ func describeFirstVersion(addedShifts []model.ShiftChange) string {
 	return fmt.Sprintf("You have %d shifts, starting %s", len(addedShifts), firstShift)
 }
 
-func describeLaterVersion(ownChanges []model.ShiftChange, published comparison) string {
+func describeOwnChanges(ownChanges []model.ShiftChange, published comparison) string {
 	var lines []string
 	for _, change := range ownChanges[:min(len(ownChanges), maximumNamedChanges)] {
 		lines = append(lines, notification.FormatDate(change.Date)+": "+describeChange(change.Before, change.After))

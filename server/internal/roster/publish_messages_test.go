@@ -1,6 +1,7 @@
 package roster_test
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 
@@ -109,6 +110,15 @@ func TestPushCountsTheChangesAfterTheSeventh(t *testing.T) {
 	actual := strings.Split(publishAndGetMessage(t, ward, ward.Ada).Body, "\n")
 
 	assert.Equal(t, []string{"Sun 7 Mar: Morning 07:00–15:00 added", "And 2 more in My Shifts."}, actual[6:])
+}
+
+func TestLapsedShiftRequestIsReportedInThePublishPush(t *testing.T) {
+	ward := newPublishedWard(t)
+	offer := model.ShiftRequestCreation{Kind: model.ShiftRequestKindOffer, Date: apitest.ParseDate(monday), ShiftTypeID: ward.Night}
+	ward.Ada.Post(ward.Path("shift-requests"), offer).RequireStatus(http.StatusCreated)
+	ward.Roster.Clear(ward.Ada.MembershipID, monday)
+
+	assert.Regexp(t, "^Mon 1 Feb: Night removed\n.*lapsed", publishAndGetMessage(t, ward, ward.Ada).Body)
 }
 
 func TestPushReachesAnotherManagerWhoHasAShift(t *testing.T) {

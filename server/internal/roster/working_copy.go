@@ -80,7 +80,7 @@ func buildSnapshot(ctx context.Context, db postgres.Querier, roster rosterRow, t
 		return model.Snapshot{}, fmt.Errorf("list assignments: %w", err)
 	}
 	members, err := postgres.QueryAll[model.SnapshotMember](ctx, db, `
-		SELECT id, display_name FROM memberships m
+		SELECT id, display_name FROM memberships
 		WHERE team_id = $1 AND (active OR id IN (
 			SELECT membership_id FROM assignments WHERE team_id = $1 AND date BETWEEN $2 AND $3))
 		ORDER BY lower(display_name), id`, roster.TeamID, roster.StartDate, roster.EndDate)
