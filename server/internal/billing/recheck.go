@@ -2,7 +2,6 @@ package billing
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -24,19 +23,13 @@ type dueSubscription struct {
 // does not stop the others. Replicas can run this at the same time.
 func (s *Service) RecheckSubscriptions(ctx context.Context) error {
 	startedAt := s.clock.Now()
-	var checkErrors []error
-	for {
-		due, err := s.claimDueSubscription(ctx, startedAt)
-		if errors.Is(err, pgx.ErrNoRows) {
-			return errors.Join(checkErrors...)
-		}
-		if err != nil {
-			return errors.Join(append(checkErrors, fmt.Errorf("claim subscription: %w", err))...)
-		}
+	claimSubscription := func() (dueSubscription, error) { return s.claimDueSubscription(ctx, startedAt) }
+	return postgres.DrainQueue(claimSubscription, func(due dueSubscription) error {
 		if err := s.recheckSubscription(ctx, due); err != nil {
-			checkErrors = append(checkErrors, fmt.Errorf("recheck subscription of team %s: %w", due.TeamID, err))
+			return fmt.Errorf("recheck subscription of team %s: %w", due.TeamID, err)
 		}
-	}
+		return nil
+	})
 }
 
 // claimDueSubscription picks a subscription once a day, and on each hourly run within a day of its

@@ -2,12 +2,10 @@ package notification
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"evenrota/internal/mail"
 	"evenrota/internal/postgres"
@@ -37,19 +35,13 @@ type dueEmail struct {
 // stop the others, and a later run retries it. Replicas can run this at the same time.
 func (s *Service) EmailUnread(ctx context.Context) error {
 	startedAt := s.clock.Now()
-	var sendErrors []error
-	for {
-		email, err := s.claimDueEmail(ctx, startedAt)
-		if errors.Is(err, pgx.ErrNoRows) {
-			return errors.Join(sendErrors...)
-		}
-		if err != nil {
-			return errors.Join(append(sendErrors, fmt.Errorf("claim unread notification: %w", err))...)
-		}
+	claimEmail := func() (dueEmail, error) { return s.claimDueEmail(ctx, startedAt) }
+	return postgres.DrainQueue(claimEmail, func(email dueEmail) error {
 		if err := s.sendEmail(ctx, email); err != nil {
-			sendErrors = append(sendErrors, fmt.Errorf("e-mail notification %s: %w", email.NotificationID, err))
+			return fmt.Errorf("e-mail notification %s: %w", email.NotificationID, err)
 		}
-	}
+		return nil
+	})
 }
 
 // claimDueEmail takes one notification by scheduling its retry in advance. No lock or connection is
