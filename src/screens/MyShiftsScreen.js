@@ -1,5 +1,11 @@
 import { Screen } from '../components/common';
+import { NotificationBell } from '../components/notifications/NotificationBell';
+import { NotificationPermissionNote } from '../components/notifications/NotificationPermissionNote';
 
 export function MyShiftsScreen() {
-  return <Screen />;
+  return (
+    <Screen actions={<NotificationBell />}>
+      <NotificationPermissionNote />
+    </Screen>
+  );
 }
