@@ -5,7 +5,11 @@ import Svg, { Path } from 'react-native-svg';
 import { RADIUS, SIZES } from '../../constants/theme';
 import { Icon } from '../common';
 
-const ICONS_BY_LEAVE_TYPE = { annual: 'beach', sick: 'medical-bag', other: 'calendar-remove' };
+export const ICONS_BY_LEAVE_TYPE = {
+  annual: 'beach',
+  sick: 'medical-bag',
+  other: 'calendar-remove',
+};
 const ICON_SIZE = 20;
 const HATCH_SPACING = 8;
 
