@@ -22,7 +22,7 @@ export function useOffer() {
  * store's `'restore'`, or from the `'unconfirmed'` purchase, and has the server confirm it.
  * `failure.code` is `cancelled`, `nothingToRestore`, `storeFailed`, `unconfirmed` or `refused`.
  */
-export function useUpgrade({ onUpgraded }) {
+export function useUpgrade() {
   const { billing } = useServices();
   const teamId = useSelectedTeamId();
   const unconfirmedPurchase = useReceiptStore((state) => state.unconfirmedPurchase);
@@ -47,7 +47,7 @@ export function useUpgrade({ onUpgraded }) {
       if (receipt) {
         await confirmation.mutate(
           { teamId, receipt },
-          { onSuccess: onUpgraded, onError: (error) => setFailure({ code: 'refused', error }) },
+          { onError: (error) => setFailure({ code: 'refused', error }) },
         );
       } else {
         setFailure({ code: source === 'purchase' ? 'cancelled' : 'nothingToRestore' });

@@ -45,7 +45,11 @@ function TabNavigator({ children }) {
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
         tabBarLabelStyle: fonts.labelMedium,
-        tabBarBadgeStyle: { color: colors.onError },
+        tabBarBadgeStyle: {
+          color: colors.onError,
+          fontSize: fonts.labelSmall.fontSize,
+          end: -SPACING.sm,
+        },
         tabBarStyle: {
           height: SIZES.row + insets.bottom,
           paddingTop: SPACING.xs,

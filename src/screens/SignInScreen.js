@@ -21,21 +21,33 @@ import { useServices } from '../services/ServicesContext';
 
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 
-/** Takes the height that the form leaves, so it slides out of view when the keyboard opens. */
+/** The hero's height, below the status bar, at which each of its parts fits. */
+const MINIMUM_HEIGHTS = { name: 120, illustration: 280 };
+
+/** Takes the height that the form and the keyboard leave, and shows the parts that fit in it. */
 function Hero() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const [height, setHeight] = useState(Infinity);
+
   return (
-    <GradientCard style={[styles.hero, { minHeight: insets.top + RADIUS.xl }]}>
-      <View style={[styles.heroContent, { paddingTop: insets.top + SPACING.xl }]}>
+    <GradientCard
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - insets.top)}
+      style={[styles.hero, { paddingTop: insets.top }]}
+    >
+      {height >= MINIMUM_HEIGHTS.illustration && (
         <ThemeProvider theme={lightTheme}>
           <RosterIllustration />
         </ThemeProvider>
-        <Text role="heading" variant="displaySmall" style={styles.appName}>
-          {t('common.appName')}
-        </Text>
-        <Text variant="bodyLarge">{t('auth.tagline')}</Text>
-      </View>
+      )}
+      {height >= MINIMUM_HEIGHTS.name && (
+        <View style={styles.appName}>
+          <Text role="heading" variant="displaySmall">
+            {t('common.appName')}
+          </Text>
+          <Text variant="bodyLarge">{t('auth.tagline')}</Text>
+        </View>
+      )}
     </GradientCard>
   );
 }
@@ -99,19 +111,14 @@ const styles = StyleSheet.create({
   screen: { flex: 1 },
   hero: {
     flex: 1,
-    justifyContent: 'flex-end',
-    overflow: 'hidden',
-    borderRadius: 0,
-    padding: 0,
-    marginBottom: -RADIUS.xl,
-  },
-  heroContent: {
-    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingBottom: RADIUS.xl + SPACING.xl,
+    gap: SPACING.xxl,
+    borderRadius: 0,
+    paddingBottom: RADIUS.xl,
+    marginBottom: -RADIUS.xl,
   },
-  appName: { marginTop: SPACING.xxl },
+  appName: { alignItems: 'center' },
   panel: { flexGrow: 0, borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
   form: { gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingTop: SPACING.xl },
 });

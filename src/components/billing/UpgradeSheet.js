@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -32,17 +33,23 @@ function FailureNote({ code, error }) {
 function OpenUpgradeSheet({ reason, onDismiss, onUpgraded }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { name } = useSelectedTeam();
+  const { name, plan, proUntil } = useSelectedTeam();
+  // A cached team can still read `pro` after its subscription has expired.
+  const [initialProUntil] = useState(proUntil);
   const offerQuery = useOffer();
+  const { upgrade, pendingSource, failure } = useUpgrade();
 
-  function handleUpgraded() {
+  const handleUpgraded = useEffectEvent(() => {
     haptics.playSuccess();
     showToast({ type: 'success', message: t('billing.upgraded', { name }) });
     onDismiss();
     onUpgraded?.();
-  }
+  });
 
-  const { upgrade, pendingSource, failure } = useUpgrade({ onUpgraded: handleUpgraded });
+  // The plan also changes when a kept receipt is resent, or when another manager pays.
+  useEffect(() => {
+    if (plan === 'pro' && proUntil !== initialProUntil) handleUpgraded();
+  }, [plan, proUntil, initialProUntil]);
 
   function getButtonProps(source) {
     return {

@@ -64,5 +64,5 @@ const styles = StyleSheet.create({
   compactContent: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.xs },
   compactLabel: { fontSize: 14 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  rowItem: { flexGrow: 1, minWidth: '44%' },
+  rowItem: { flexGrow: 1, minWidth: '47.5%' },
 });

@@ -6,7 +6,7 @@ import { ThemeProvider, useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme';
 
 /** The hero gradient. Paper's `Text` and `Divider` inside it are drawn in white. */
-export function GradientCard({ style, children }) {
+export function GradientCard({ style, onLayout, children }) {
   const theme = useTheme();
   const heroTheme = useMemo(() => {
     const { onHero, heroDivider } = theme.colors;
@@ -21,6 +21,7 @@ export function GradientCard({ style, children }) {
       colors={[theme.colors.heroStart, theme.colors.heroEnd]}
       start={{ x: 0, y: 0 }}
       end={{ x: 1, y: 1 }}
+      onLayout={onLayout}
       style={[styles.card, style]}
     >
       <ThemeProvider theme={heroTheme}>{children}</ThemeProvider>
