@@ -29,7 +29,10 @@ export function useConnectivityMonitor(api) {
   }, [api, needsHealthCheck]);
 }
 
-/** A new network gets a fresh attempt at the server. `isConnected` is null while unknown. */
-function handleNetworkChange({ isConnected }) {
-  useConnectivityStore.setState({ isConnected: isConnected !== false, isServerReachable: true });
+/** NetInfo also reports changes of signal strength, and `isConnected` is null while unknown. */
+function handleNetworkChange(networkState) {
+  const isConnected = networkState.isConnected !== false;
+  if (isConnected === useConnectivityStore.getState().isConnected) return;
+  // A new connection gets a fresh attempt at the server, without waiting for the health check.
+  useConnectivityStore.setState({ isConnected, isServerReachable: true });
 }

@@ -43,8 +43,12 @@ export function createOfflineCache(queryClient, storage) {
   });
 
   return {
-    // The library deletes an unreadable cache before it rejects, and the app starts without one.
-    restore: () => persistQueryClientRestore(options).catch(() => {}),
+    async restore() {
+      // The library deletes an unreadable cache before it rejects, and the app starts without one.
+      await persistQueryClientRestore(options).catch(() => {});
+      // Stored data is always revalidated, whatever the phone's clock says about its age.
+      await queryClient.invalidateQueries({ refetchType: 'none' });
+    },
     erase() {
       queryClient.clear();
       return persister.removeClient();
