@@ -20,7 +20,9 @@ export async function renderApp({ route, params, ...options } = {}) {
 /** A cold start on the same phone. `app` is the result of `renderApp`. */
 export async function restartApp(app) {
   await cleanupAsync();
-  await mountApp(await restartServices(app));
+  const services = await restartServices(app);
+  await mountApp(services);
+  return { ...app, services };
 }
 
 export async function openRoute(route, params) {

@@ -46,11 +46,3 @@ export function useDeleteRoster() {
     invalidates: ['rosters', 'roster'],
   });
 }
-
-/** `mutate({ rosterId, date, text })`. Empty text deletes the note. */
-export function useSetDayNote() {
-  return useApiMutation({
-    request: ({ api }, { rosterId, date, text }) => api.setDayNote(rosterId, date, { text }),
-    invalidates: ROSTER_RESOURCES,
-  });
-}

@@ -71,15 +71,6 @@ export function useRegenerateInviteCode() {
   });
 }
 
-/** `mutate({ store, token, teamId? })`; `teamId` defaults to the selected team. */
-export function useSubmitReceipt() {
-  return useApiMutation({
-    request: (context, { teamId = context.teamId, ...receipt }) =>
-      context.api.submitReceipt(teamId, receipt),
-    invalidates: ['teams', 'team'],
-  });
-}
-
 /** The list is stored on the device, so it must not receive `inviteCode`. */
 function addCachedTeam(queryClient, { inviteCode, quota, ...team }) {
   queryClient.setQueryData(getQueryKey('teams'), (teams = []) =>

@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useNotificationPermission } from '../../hooks/useNotificationPermission';
 import { Button, Note } from '../common';
 
-const ICONS_BY_STATUS = { undetermined: 'bell-ring-outline', denied: 'bell-off-outline' };
+const APPEARANCES_BY_STATUS = {
+  undetermined: { icon: 'bell-ring-outline', tone: 'primary' },
+  denied: { icon: 'bell-off-outline', tone: 'warning' },
+};
 
 /** The in-app reminder for a permission that is not yet requested or is denied. Otherwise nothing. */
 export function NotificationPermissionNote({ style }) {
@@ -13,8 +16,7 @@ export function NotificationPermissionNote({ style }) {
 
   return (
     <Note
-      tone="primary"
-      icon={ICONS_BY_STATUS[permissionStatus]}
+      {...APPEARANCES_BY_STATUS[permissionStatus]}
       title={t(`notifications.permission.${permissionStatus}.title`)}
       message={t(`notifications.permission.${permissionStatus}.message`)}
       action={
