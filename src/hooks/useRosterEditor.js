@@ -52,11 +52,12 @@ export function useRosterEditor(rosterId) {
     [rosterEditQueue, rosterId, teamId],
   );
 
+  /** Returns the edit that it applied, if any. */
   const undo = useCallback(() => {
     const edit = useRosterEditStore
       .getState()
       .undoHistory.findLast((step) => step.rosterId === rosterId);
-    if (!edit) return;
+    if (!edit) return undefined;
 
     const { undoEdit, skippedCount } = planUndo(edit, {
       roster: queryClient.getQueryData(getQueryKey('roster', { teamId, rosterId })),
@@ -67,7 +68,7 @@ export function useRosterEditor(rosterId) {
     if (skippedCount > 0) {
       showToast({ type: 'info', message: t('errors.undoSkipped', { count: skippedCount }) });
     }
-    if (isEmptyEdit(undoEdit)) return;
+    if (isEmptyEdit(undoEdit)) return undefined;
 
     rosterEditQueue.enqueue({
       ...undoEdit,
@@ -77,6 +78,7 @@ export function useRosterEditor(rosterId) {
         showErrorToast(error);
       },
     });
+    return undoEdit;
   }, [queryClient, rosterEditQueue, rosterId, t, teamId]);
 
   return {

@@ -8,8 +8,11 @@ export const usePreferencesStore = createPersistedStore('preferences', (set) => 
   clockFormat: '24h',
   /** Minutes between a reminder and its shift's start. Null disables reminders. */
   reminderLeadMinutes: 60,
+  /** @type {'selectedTeam'|'allTeams'} Which teams' shifts My Shifts lists. */
+  shiftScope: 'selectedTeam',
 
   setTheme: (theme) => set({ theme }),
   setClockFormat: (clockFormat) => set({ clockFormat }),
   setReminderLeadMinutes: (reminderLeadMinutes) => set({ reminderLeadMinutes }),
+  setShiftScope: (shiftScope) => set({ shiftScope }),
 }));
