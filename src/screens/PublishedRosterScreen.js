@@ -1,5 +1,49 @@
-import { Screen } from '../components/common';
+import { useTranslation } from 'react-i18next';
 
+import { QueryRefreshControl, Screen } from '../components/common';
+import { NoPublishedRoster } from '../components/myShifts/NoPublishedRoster';
+import { NotificationBell } from '../components/notifications/NotificationBell';
+import { PublishedRosterView } from '../components/roster/PublishedRosterView';
+import { RosterSkeleton } from '../components/roster/RosterSkeleton';
+import { useLatestPublications } from '../hooks/usePublications';
+import { useRosterWeek } from '../hooks/useRosterWeek';
+import { useShiftText } from '../hooks/useShiftText';
+
+function PublishedRoster({ publicationsQuery }) {
+  const { t } = useTranslation();
+  const { describeInstant } = useShiftText();
+  const { data: publications, dataUpdatedAt } = publicationsQuery;
+  const week = useRosterWeek(publications.map(({ snapshot }) => snapshot));
+  const fetchTime = describeInstant(dataUpdatedAt, week.roster.timeZone);
+
+  return (
+    <Screen
+      actions={<NotificationBell />}
+      scrollable={false}
+      offlineMessage={t('myShifts.rosterOffline', { fetchTime })}
+    >
+      <PublishedRosterView
+        week={week}
+        refreshControl={<QueryRefreshControl queries={[publicationsQuery]} />}
+      />
+    </Screen>
+  );
+}
+
+/** The staff's Roster tab: the latest version of each current roster. */
 export function PublishedRosterScreen() {
-  return <Screen />;
+  const publicationsQuery = useLatestPublications();
+  if (publicationsQuery.data?.length > 0) {
+    return <PublishedRoster publicationsQuery={publicationsQuery} />;
+  }
+
+  return (
+    <Screen
+      actions={<NotificationBell />}
+      queries={[publicationsQuery]}
+      skeleton={<RosterSkeleton />}
+    >
+      <NoPublishedRoster />
+    </Screen>
+  );
 }

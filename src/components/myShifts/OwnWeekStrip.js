@@ -1,0 +1,77 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useTeamToday } from '../../hooks/useTeamToday';
+import { getShiftLabels } from '../../scheduling/labels';
+import { Card, ShiftChip, Touchable } from '../common';
+import { CornerBadge } from '../roster/CornerBadge';
+import { DayLabel, describeDay } from '../roster/DayLabel';
+
+function ShiftButton({ day, shift, showsDay, onPress }) {
+  const { t } = useTranslation();
+  const { shiftType, publication, change } = shift;
+  const label = getShiftLabels(publication.snapshot.shiftTypes).get(shiftType.id);
+  const description = [describeDay(day), shiftType.name, change && t('myShifts.changed')];
+
+  return (
+    <Touchable
+      aria-label={description.filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.cell}
+    >
+      {showsDay && <DayLabel {...day} />}
+      <View>
+        <ShiftChip shiftType={shiftType} label={label} />
+        {change && <CornerBadge icon="pencil" tone="primary" />}
+      </View>
+    </Touchable>
+  );
+}
+
+function DayOff({ day }) {
+  const { t } = useTranslation();
+  return (
+    <View accessible aria-label={`${describeDay(day)}, ${t('common.off')}`} style={styles.cell}>
+      <DayLabel {...day} />
+      <ShiftChip />
+    </View>
+  );
+}
+
+/** Seven `{ date, shifts }` days. A day has several shifts only across teams. */
+export function OwnWeekStrip({ days, onShiftPress }) {
+  const today = useTeamToday();
+  return (
+    <Card style={styles.strip}>
+      {days.map(({ date, shifts }) => {
+        const day = { date, isToday: date === today };
+        return (
+          <View key={date} style={styles.column}>
+            {shifts.length === 0 && <DayOff day={day} />}
+            {shifts.map((shift, index) => (
+              <ShiftButton
+                key={shift.team.id}
+                day={day}
+                shift={shift}
+                showsDay={index === 0}
+                onPress={() => onShiftPress(shift)}
+              />
+            ))}
+          </View>
+        );
+      })}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: {
+    flexDirection: 'row',
+    gap: 0,
+    paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.md,
+  },
+  column: { flex: 1, gap: SPACING.xs },
+  cell: { alignItems: 'center', gap: SPACING.xs },
+});

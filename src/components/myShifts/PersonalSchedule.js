@@ -1,0 +1,75 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useNow } from '../../hooks/useNow';
+import { useTeamToday } from '../../hooks/useTeamToday';
+import {
+  buildPersonalSchedule,
+  listUnacknowledgedPublications,
+} from '../../scheduling/personalSchedule';
+import { EmptyState } from '../common';
+import { NotificationPermissionNote } from '../notifications/NotificationPermissionNote';
+import { ShiftRequestsLink } from '../requests/ShiftRequestsLink';
+import { AcknowledgeBanner } from './AcknowledgeBanner';
+import { NextShiftCard } from './NextShiftCard';
+import { OwnWeekStrip } from './OwnWeekStrip';
+import { WeekSection } from './WeekSection';
+
+/** The body of My Shifts. `teams` is a list of `{ team, publications }` with something published. */
+export function PersonalSchedule({ teams }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const now = useNow();
+  const today = useTeamToday();
+  const { nextShift, days, weeks } = useMemo(
+    () => buildPersonalSchedule(teams, now, today),
+    [teams, now, today],
+  );
+  const showsTeam = teams.length > 1;
+
+  function handleShiftPress({ team, date }) {
+    navigation.navigate('ShiftDetail', { teamId: team.id, date });
+  }
+
+  return (
+    <>
+      {teams.flatMap((entry) =>
+        listUnacknowledgedPublications(entry).map((publication) => (
+          <AcknowledgeBanner
+            key={publication.id}
+            publication={publication}
+            team={entry.team}
+            showsTeam={showsTeam}
+          />
+        )),
+      )}
+      {nextShift ? (
+        <>
+          <NextShiftCard
+            shift={nextShift}
+            showsTeam={showsTeam}
+            onPress={() => handleShiftPress(nextShift)}
+          />
+          <OwnWeekStrip days={days} onShiftPress={handleShiftPress} />
+        </>
+      ) : (
+        <EmptyState
+          icon="calendar-check-outline"
+          title={t('myShifts.noShifts.title')}
+          message={t('myShifts.noShifts.message')}
+        />
+      )}
+      <ShiftRequestsLink showsTeam={showsTeam} />
+      <NotificationPermissionNote />
+      {weeks.map((week) => (
+        <WeekSection
+          key={week.dates[0]}
+          week={week}
+          showsTeam={showsTeam}
+          onShiftPress={handleShiftPress}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,62 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Divider, Text, useTheme } from 'react-native-paper';
+
+import { SIZES, SPACING } from '../../constants/theme';
+import { useShiftText } from '../../hooks/useShiftText';
+import { useTimeZoneHint } from '../../hooks/useTimeZoneHint';
+import { GradientCard, Icon, Pill, SHIFT_CATEGORY_ICONS } from '../common';
+
+function DetailLine({ icon, text }) {
+  const { colors } = useTheme();
+  return (
+    <View style={styles.row}>
+      <Icon name={icon} size={SIZES.iconSmall} color={colors.onHero} />
+      <Text variant="bodyMedium" numberOfLines={2} style={styles.fill}>
+        {text}
+      </Text>
+    </View>
+  );
+}
+
+/** One of the user's shifts on the gradient, above `details`: a list of `{ icon, text }`, or false. */
+export function ShiftHero({ shift, isNext, details }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const { describeStatus, describeTimes } = useShiftText();
+  const timeZoneHint = useTimeZoneHint(shift.publication.snapshot.timeZone);
+  const { name, category } = shift.shiftType;
+
+  return (
+    <GradientCard>
+      <View style={styles.row}>
+        <View style={[styles.fill, styles.heading]}>
+          <Text variant="bodyMedium">{describeStatus(shift, isNext)}</Text>
+          <View style={styles.row}>
+            <Text variant="headlineMedium" numberOfLines={2} style={styles.name}>
+              {name}
+            </Text>
+            {shift.change && <Pill tone="primary" label={t('myShifts.changed')} />}
+          </View>
+          <Text variant="titleMedium">{describeTimes(shift)}</Text>
+        </View>
+        <Icon name={SHIFT_CATEGORY_ICONS[category]} size={SIZES.iconLarge} color={colors.onHero} />
+      </View>
+      <Divider bold />
+      <View style={styles.details}>
+        {timeZoneHint && <DetailLine icon="earth" text={timeZoneHint} />}
+        {details.filter(Boolean).map((detail) => (
+          <DetailLine key={detail.icon} {...detail} />
+        ))}
+      </View>
+    </GradientCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  fill: { flex: 1 },
+  heading: { gap: SPACING.xxs },
+  name: { flexShrink: 1 },
+  details: { gap: SPACING.xs },
+});

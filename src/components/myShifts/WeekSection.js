@@ -1,0 +1,50 @@
+import { useTranslation } from 'react-i18next';
+
+import { formatDateRange } from '../../utils/formatDates';
+import { formatMinutesAsHours } from '../../utils/formatHours';
+import { ListCard, Pill, SectionHeader, ShiftIcon } from '../common';
+import { ShiftRow } from './ShiftRow';
+
+/** One of `buildPersonalSchedule`'s weeks: its shifts under its hours. */
+export function WeekSection({ week, showsTeam, onShiftPress }) {
+  const { t } = useTranslation();
+  const { dates, weeksFromToday, shifts, minutes } = week;
+
+  function getTitle() {
+    if (weeksFromToday === 0) return t('myShifts.laterThisWeek');
+    if (weeksFromToday === 1) return t('myShifts.nextWeek');
+    return formatDateRange(dates[0], dates.at(-1));
+  }
+
+  function getStateProps(shift) {
+    if (shift.isRemoved) {
+      return {
+        leading: <ShiftIcon icon="calendar-remove-outline" />,
+        trailing: <Pill tone="error" label={t('myShifts.removed')} />,
+      };
+    }
+    return {
+      trailing: shift.change && <Pill tone="primary" label={t('myShifts.changed')} />,
+      showsChevron: !shift.change,
+      onPress: () => onShiftPress(shift),
+    };
+  }
+
+  return (
+    <>
+      <SectionHeader title={getTitle()} detail={formatMinutesAsHours(minutes)} />
+      <ListCard>
+        {shifts.map((shift) => (
+          <ShiftRow
+            key={`${shift.team.id} ${shift.date}`}
+            date={shift.date}
+            shiftType={shift.shiftType}
+            timeZone={shift.publication.snapshot.timeZone}
+            caption={showsTeam && shift.team.name}
+            {...getStateProps(shift)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+}

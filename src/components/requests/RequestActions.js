@@ -1,0 +1,61 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { useBusyReasonLookup } from '../../hooks/useRequestOptions';
+import { useSelectedTeam } from '../../hooks/useSelectedTeam';
+import { getRequestCategory } from '../../scheduling/shiftRequests';
+import { ButtonRow, Note } from '../common';
+import { ApprovalActions } from './ApprovalActions';
+import { PublishActions } from './PublishActions';
+import { AcceptButton, DeclineButton, WithdrawButton } from './RequestButtons';
+
+function AnswerActions({ request }) {
+  return (
+    <ButtonRow>
+      <DeclineButton request={request} />
+      <AcceptButton request={request} />
+    </ButtonRow>
+  );
+}
+
+function OfferActions({ request }) {
+  const { t } = useTranslation();
+  const { role } = useSelectedTeam();
+  const findBusyReason = useBusyReasonLookup();
+  const busyReason = findBusyReason(request.date);
+
+  if (role === 'manager') {
+    return busyReason ? <DeclineButton request={request} /> : <AnswerActions request={request} />;
+  }
+  if (busyReason) return <Note tone="muted" message={t(`requests.busyReasons.${busyReason}`)} />;
+  return <AcceptButton request={request} />;
+}
+
+const COMPONENTS_BY_CATEGORY = {
+  toApprove: ApprovalActions,
+  toPublish: PublishActions,
+  toAnswer: AnswerActions,
+  own: WithdrawButton,
+  offered: OfferActions,
+  betweenColleagues: DeclineButton,
+};
+
+/** What the user can do with `request` now. Renders nothing when they can only wait. */
+export function RequestActions({ request }) {
+  const team = useSelectedTeam();
+  const category = getRequestCategory(request, team);
+  const canWithdraw = request.requester.id === team.membershipId && request.status !== 'approved';
+  if (category === 'closed' || (category === 'own' && !canWithdraw)) return null;
+
+  const Actions = COMPONENTS_BY_CATEGORY[category];
+  return (
+    <View style={styles.actions}>
+      <Actions request={request} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
+});

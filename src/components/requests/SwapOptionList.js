@@ -1,0 +1,104 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
+
+import { SIZES, SPACING } from '../../constants/theme';
+import { useTeamToday } from '../../hooks/useTeamToday';
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { groupBy } from '../../scheduling/collections';
+import { formatDate } from '../../utils/formatDates';
+import { Card, ListCard, OptionCard, SectionHeader, ShiftIcon, Touchable } from '../common';
+import { ShiftRow } from '../myShifts/ShiftRow';
+import { DayLabel, describeDay } from '../roster/DayLabel';
+
+function DateSelector({ dates, selectedDate, onSelect }) {
+  const today = useTeamToday();
+  return (
+    <Card style={styles.dateCard}>
+      <ScrollView
+        horizontal
+        role="radiogroup"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={styles.dates}
+      >
+        {dates.map((date) => (
+          <Touchable
+            key={date}
+            role="radio"
+            aria-label={describeDay({ date, isToday: date === today })}
+            aria-checked={date === selectedDate}
+            onPress={() => onSelect(date)}
+            style={styles.date}
+          >
+            <DayLabel date={date} isToday={date === today} isHighlighted={date === selectedDate} />
+          </Touchable>
+        ))}
+      </ScrollView>
+    </Card>
+  );
+}
+
+/** Chooses a day, then one of its `options`. Changing the day calls `onSelect(null)`. */
+export function SwapOptionList({ ownShift, options, selectedOption, refreshControl, onSelect }) {
+  const { t } = useTranslation();
+  const { formatShiftTimes } = useTimeFormat();
+  const [requestedDate, setRequestedDate] = useState(null);
+  const optionsByDate = groupBy(options, ({ shift }) => shift.date);
+  const dates = [...optionsByDate.keys()];
+  const date = optionsByDate.has(requestedDate) ? requestedDate : dates[0];
+
+  function handleDateSelect(nextDate) {
+    setRequestedDate(nextDate);
+    onSelect(null);
+  }
+
+  const renderOption = ({ item: option }) => {
+    const { shiftType } = option.shift;
+    return (
+      <OptionCard
+        leading={<ShiftIcon shiftType={shiftType} />}
+        title={option.colleague.displayName}
+        subtitle={`${shiftType.name} · ${formatShiftTimes(shiftType, date)}`}
+        selected={option === selectedOption}
+        onPress={() => onSelect(option)}
+      />
+    );
+  };
+
+  return (
+    <FlatList
+      data={optionsByDate.get(date)}
+      keyExtractor={({ colleague }) => colleague.id}
+      renderItem={renderOption}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          <SectionHeader title={t('requests.swap.give')} />
+          <ListCard>
+            <ShiftRow
+              date={ownShift.date}
+              shiftType={ownShift.shiftType}
+              timeZone={ownShift.publication.snapshot.timeZone}
+            />
+          </ListCard>
+          <SectionHeader title={t('requests.swap.take')} detail={formatDate(date)} />
+          <DateSelector dates={dates} selectedDate={date} onSelect={handleDateSelect} />
+        </View>
+      }
+      refreshControl={refreshControl}
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
+  header: { gap: SPACING.md, paddingBottom: SPACING.xs },
+  dateCard: { padding: 0 },
+  dates: { gap: SPACING.xs, padding: SPACING.sm },
+  date: {
+    width: SIZES.touchTarget,
+    height: SIZES.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

@@ -1,0 +1,100 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, ButtonRow, EmptyState, Note, Screen } from '../components/common';
+import { ShiftHero } from '../components/myShifts/ShiftHero';
+import { ShiftMembers } from '../components/myShifts/ShiftMembers';
+import { ShiftSkeleton } from '../components/myShifts/ShiftSkeleton';
+import { OfferButton } from '../components/requests/RequestButtons';
+import { RequestCard } from '../components/requests/RequestCard';
+import { useNow } from '../hooks/useNow';
+import { useOpenTeam } from '../hooks/useOpenTeam';
+import { useOwnShift } from '../hooks/useOwnShift';
+import { useSelectedTeam } from '../hooks/useSelectedTeam';
+import { useShiftRequests } from '../hooks/useShiftRequests';
+import { useShiftText } from '../hooks/useShiftText';
+import { hasAgreedTo, listRequestsForShift } from '../scheduling/shiftRequests';
+import { formatDate, formatLongDate } from '../utils/formatDates';
+import { formatDuration } from '../utils/formatHours';
+
+function ShiftDetail({ shift, requests }) {
+  const { t } = useTranslation();
+  const { describeChange } = useShiftText();
+  const { change, minutes, note, publication, team } = shift;
+
+  return (
+    <>
+      <ShiftHero
+        shift={shift}
+        details={[{ icon: 'briefcase-outline', text: `${team.name} · ${formatDuration(minutes)}` }]}
+      />
+      {change && (
+        <Note
+          icon="pencil-outline"
+          title={t('myShifts.detail.changed')}
+          message={describeChange(change)}
+        />
+      )}
+      {note !== '' && (
+        <Note icon="note-text-outline" title={t('myShifts.detail.note')} message={note} />
+      )}
+      {requests.map((request) => (
+        <RequestCard key={request.id} request={request} publications={[publication]} />
+      ))}
+      <ShiftMembers shift={shift} />
+    </>
+  );
+}
+
+/** The user's shift on `date` in any of their teams. Requests belong to the selected team only. */
+export function ShiftDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const { teamId, date } = route.params;
+  const now = useNow();
+  const openTeam = useOpenTeam();
+  const { id: selectedTeamId, membershipId } = useSelectedTeam();
+  const { shift, publicationsQuery } = useOwnShift(teamId, date);
+  const requestsQuery = useShiftRequests();
+  const hasRequestData = teamId === selectedTeamId && Boolean(requestsQuery.data);
+  const requests = hasRequestData
+    ? listRequestsForShift(requestsQuery.data, membershipId, date)
+    : [];
+
+  function renderFooter() {
+    if (!shift || shift.startsAt <= now) return null;
+    if (teamId !== selectedTeamId) {
+      return (
+        <Button mode="contained-tonal" onPress={() => openTeam(shift.team)}>
+          {t('myShifts.detail.switchTeam')}
+        </Button>
+      );
+    }
+    if (requests.some((request) => hasAgreedTo(request, membershipId))) return null;
+    return (
+      <ButtonRow>
+        <OfferButton shift={shift} />
+        <Button requiresConnection onPress={() => navigation.navigate('SwapShift', { date })}>
+          {t('requests.swap.title')}
+        </Button>
+      </ButtonRow>
+    );
+  }
+
+  return (
+    <Screen
+      title={formatDate(date)}
+      queries={hasRequestData ? [publicationsQuery, requestsQuery] : [publicationsQuery]}
+      skeleton={<ShiftSkeleton />}
+      footer={renderFooter()}
+    >
+      {shift ? (
+        <ShiftDetail shift={shift} requests={requests} />
+      ) : (
+        <EmptyState
+          icon="calendar-blank-outline"
+          title={t('myShifts.detail.noShiftTitle')}
+          message={t('myShifts.detail.noShiftMessage', { date: formatLongDate(date) })}
+        />
+      )}
+    </Screen>
+  );
+}

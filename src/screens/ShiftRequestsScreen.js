@@ -1,0 +1,66 @@
+import { Fragment } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { EmptyState, Screen, SectionHeader } from '../components/common';
+import { OpenShiftList } from '../components/requests/OpenShiftList';
+import { RequestCard } from '../components/requests/RequestCard';
+import { CollapsibleList } from '../components/review/CollapsibleList';
+import { useLatestPublications } from '../hooks/usePublications';
+import { useClaimableShifts } from '../hooks/useRequestOptions';
+import { useSelectedTeam } from '../hooks/useSelectedTeam';
+import { useShiftRequests } from '../hooks/useShiftRequests';
+import { groupRequestsByCategory } from '../scheduling/shiftRequests';
+
+/** In display order: what the user must act on comes first. */
+const PENDING_CATEGORIES = [
+  'toAnswer',
+  'toApprove',
+  'toPublish',
+  'own',
+  'offered',
+  'betweenColleagues',
+];
+
+export function ShiftRequestsScreen() {
+  const { t } = useTranslation();
+  const team = useSelectedTeam();
+  const requestsQuery = useShiftRequests();
+  const publicationsQuery = useLatestPublications();
+  const claimableShifts = useClaimableShifts();
+  const requestsByCategory = groupRequestsByCategory(requestsQuery.data ?? [], team);
+
+  function renderSection(category) {
+    const requests = requestsByCategory.get(category);
+    if (!requests) return null;
+    return (
+      <Fragment key={category}>
+        <SectionHeader
+          title={t(`requests.sections.${category}`)}
+          detail={String(requests.length)}
+        />
+        <CollapsibleList
+          items={requests}
+          getKey={({ id }) => id}
+          renderItem={(request) => (
+            <RequestCard request={request} publications={publicationsQuery.data} />
+          )}
+        />
+      </Fragment>
+    );
+  }
+
+  return (
+    <Screen title={t('requests.title')} queries={[requestsQuery, publicationsQuery]}>
+      {requestsByCategory.size === 0 && claimableShifts.length === 0 && (
+        <EmptyState
+          icon="swap-horizontal"
+          title={t('requests.empty.title')}
+          message={t(`requests.empty.${team.role}`)}
+        />
+      )}
+      {PENDING_CATEGORIES.map(renderSection)}
+      <OpenShiftList shifts={claimableShifts} />
+      {renderSection('closed')}
+    </Screen>
+  );
+}
