@@ -1,1 +1,3 @@
-export const staffRoutes = [];
+import { AddStaffScreen } from '../../screens/AddStaffScreen';
+
+export const staffRoutes = [{ name: 'AddStaff', component: AddStaffScreen }];

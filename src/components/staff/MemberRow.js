@@ -1,0 +1,35 @@
+import { memo } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { formatHours } from '../../utils/formatHours';
+import { Avatar, ListRow, Pill } from '../common';
+
+/** A row has room for one pill, so a leave request moves "Manager" into the subtitle. */
+export const MemberRow = memo(function MemberRow({ member, hasLeaveRequest, onPress }) {
+  const { t } = useTranslation();
+  const { active, displayName, weeklyHoursTarget } = member;
+  const hasAccount = member.userId !== null;
+  const managerLabel = active && member.role === 'manager' && t('teams.roles.manager');
+  const details = [
+    hasLeaveRequest && managerLabel,
+    t(`staff.contracts.${member.contract}`),
+    weeklyHoursTarget > 0 ? formatHours(weeklyHoursTarget) : t('staff.noTarget'),
+    active && !hasAccount && t('staff.noAccount'),
+  ];
+
+  return (
+    <ListRow
+      leading={<Avatar name={displayName} tone={active && hasAccount ? 'primary' : 'muted'} />}
+      title={displayName}
+      subtitle={details.filter(Boolean).join(' · ')}
+      trailing={
+        hasLeaveRequest ? (
+          <Pill tone="warning" label={t('staff.leaveRequest')} />
+        ) : (
+          managerLabel && <Pill tone="primary" label={managerLabel} />
+        )
+      }
+      onPress={() => onPress(member)}
+    />
+  );
+});

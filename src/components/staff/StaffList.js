@@ -1,0 +1,127 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { SectionList, StyleSheet, View } from 'react-native';
+import { Searchbar, useTheme } from 'react-native-paper';
+
+import { SIZES, SPACING } from '../../constants/theme';
+import { matchesSearch } from '../../utils/nameMatching';
+import { Button, EmptyState, ListCardItem, SectionHeader } from '../common';
+import { InviteCodeCard } from './InviteCodeCard';
+import { LinkSuggestion } from './LinkSuggestion';
+import { MemberRow } from './MemberRow';
+
+/** From this many rows the list has a search field, and repeats its leave requests at the top. */
+const LONG_LIST_ROW_COUNT = 12;
+
+function SearchField({ value, onChangeText }) {
+  const { t } = useTranslation();
+  const { colors, shadows } = useTheme();
+  return (
+    <Searchbar
+      value={value}
+      placeholder={t('staff.search')}
+      accessibilityLabel={t('staff.search')}
+      clearAccessibilityLabel={t('staff.clearSearch')}
+      placeholderTextColor={colors.onSurfaceVariant}
+      autoCorrect={false}
+      onChangeText={onChangeText}
+      style={{ backgroundColor: colors.surface, boxShadow: shadows.card }}
+      inputStyle={styles.searchInput}
+    />
+  );
+}
+
+/** `onMemberPress` must keep its identity, or every row renders again on each search keystroke. */
+export function StaffList({ team, members, leave, refreshControl, onMemberPress, onAddPress }) {
+  const { t } = useTranslation();
+  const [searchText, setSearchText] = useState('');
+  const isLongList = members.length >= LONG_LIST_ROW_COUNT;
+  const isSearching = isLongList && searchText.trim() !== '';
+
+  const requesterIds = new Set(
+    leave.filter(({ status }) => status === 'requested').map(({ membershipId }) => membershipId),
+  );
+  const hasLeaveRequest = (member) => member.active && requesterIds.has(member.id);
+  const visibleMembers = isSearching
+    ? members.filter(({ displayName }) => matchesSearch(displayName, searchText))
+    : members;
+  const activeMembers = visibleMembers.filter(({ active }) => active);
+  const sections = [
+    {
+      key: 'requests',
+      title: t('staff.awaitingDecision'),
+      data: isLongList && !isSearching ? members.filter(hasLeaveRequest) : [],
+    },
+    {
+      key: 'active',
+      title: t('teams.memberCount', { count: activeMembers.length }),
+      data: activeMembers,
+    },
+    {
+      key: 'removed',
+      title: t('staff.removed'),
+      data: visibleMembers.filter(({ active }) => !active),
+    },
+  ].filter(({ data }) => data.length > 0);
+
+  return (
+    <SectionList
+      sections={sections}
+      refreshControl={refreshControl}
+      stickySectionHeadersEnabled={false}
+      initialNumToRender={16}
+      windowSize={7}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ListHeaderComponent={
+        <View style={styles.header}>
+          {isLongList && <SearchField value={searchText} onChangeText={setSearchText} />}
+          {!isSearching && <InviteCodeCard team={team} />}
+          {!isSearching && <LinkSuggestion members={members} />}
+        </View>
+      }
+      renderSectionHeader={({ section }) => (
+        <SectionHeader title={section.title} style={styles.sectionHeader} />
+      )}
+      renderItem={({ item, index, section }) => (
+        <ListCardItem index={index} count={section.data.length}>
+          <MemberRow
+            member={item}
+            hasLeaveRequest={hasLeaveRequest(item)}
+            onPress={onMemberPress}
+          />
+        </ListCardItem>
+      )}
+      ListEmptyComponent={
+        <EmptyState
+          icon="account-search-outline"
+          tone="muted"
+          title={t('staff.noMatchTitle')}
+          message={t('staff.noMatchMessage')}
+        />
+      }
+      ListFooterComponent={
+        !isSearching &&
+        activeMembers.length === 1 && (
+          <EmptyState
+            icon="account-multiple-plus-outline"
+            title={t('staff.emptyTitle')}
+            message={t('staff.emptyMessage')}
+          >
+            <Button requiresConnection icon="plus" onPress={onAddPress}>
+              {t('staff.addByName')}
+            </Button>
+          </EmptyState>
+        )
+      }
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { padding: SPACING.lg, paddingTop: SPACING.xs },
+  header: { gap: SPACING.md },
+  sectionHeader: { marginTop: SPACING.sm, marginBottom: 0 },
+  searchInput: { minHeight: SIZES.button },
+});

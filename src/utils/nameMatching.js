@@ -1,0 +1,89 @@
+// Latin accents only: in many other scripts a combining mark changes the name.
+const ACCENT_PATTERN = /[\u0300-\u036f]/g;
+const APOSTROPHE_PATTERN = /['’]/g;
+const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
+
+const NAME_MATCH_SCORES = { none: 0, partial: 1, exact: 2 };
+
+function listNormalizedWords(name) {
+  const normalizedName = name
+    .normalize('NFKD')
+    .replace(ACCENT_PATTERN, '')
+    .replace(APOSTROPHE_PATTERN, '')
+    .toLowerCase();
+  return normalizedName.match(WORD_PATTERN) ?? [];
+}
+
+/** Returns a key that ignores case, accents, punctuation and spacing. */
+export function getNameKey(name) {
+  return listNormalizedWords(name).join(' ');
+}
+
+/** True when `name` contains each word of `searchText`, in any order. */
+export function matchesSearch(name, searchText) {
+  const nameKey = getNameKey(name);
+  return listNormalizedWords(searchText).every((word) => nameKey.includes(word));
+}
+
+// "Ben" and "Ben C" abbreviate "Ben Carter", which abbreviates "Benjamin J Carter".
+function isAbbreviation(shortWords, longWords) {
+  if (shortWords.length === 0) return false;
+  if (shortWords.length === 1) return shortWords[0] === longWords[0];
+  return (
+    longWords.length > 1 &&
+    longWords[0].startsWith(shortWords[0]) &&
+    longWords.at(-1).startsWith(shortWords.at(-1))
+  );
+}
+
+/** Returns 0 for different names, more for an abbreviation, and most for the same words. */
+export function scoreNameMatch(name, otherName) {
+  return scoreWords(listNormalizedWords(name), listNormalizedWords(otherName));
+}
+
+function scoreWords(words, otherWords) {
+  const hasSameWords =
+    words.length > 0 &&
+    words.every((word) => otherWords.includes(word)) &&
+    otherWords.every((word) => words.includes(word));
+  if (hasSameWords) return NAME_MATCH_SCORES.exact;
+  return isAbbreviation(words, otherWords) || isAbbreviation(otherWords, words)
+    ? NAME_MATCH_SCORES.partial
+    : NAME_MATCH_SCORES.none;
+}
+
+/** Returns the members whose account can be linked to a name-only entry. */
+export function listLinkableMembers(members) {
+  return members.filter(({ active, userId, linked }) => active && userId !== null && !linked);
+}
+
+/**
+ * Pairs each linkable member with the name-only entry that matches their name best. A tie gives
+ * no pair. Exact matches come first.
+ *
+ * @returns {{ nameOnlyMember: object, joinedMember: object }[]}
+ */
+export function findLinkSuggestions(members) {
+  const candidates = members
+    .filter(({ active, userId }) => active && userId === null)
+    .map((member) => ({ member, words: listNormalizedWords(member.displayName) }));
+
+  return listLinkableMembers(members)
+    .flatMap((joinedMember) => {
+      const joinedWords = listNormalizedWords(joinedMember.displayName);
+      const [bestMatch, nextMatch] = candidates
+        .map(({ member, words }) => ({
+          nameOnlyMember: member,
+          joinedMember,
+          score: scoreWords(words, joinedWords),
+        }))
+        .filter(({ score }) => score > NAME_MATCH_SCORES.none)
+        .sort(compareByScore);
+      return bestMatch && bestMatch.score !== nextMatch?.score ? [bestMatch] : [];
+    })
+    .sort(compareByScore);
+}
+
+function compareByScore(match, otherMatch) {
+  return otherMatch.score - match.score;
+}
