@@ -17,6 +17,8 @@ import { TeamScreen } from '../screens/TeamScreen';
 
 const Tab = createBottomTabNavigator();
 
+const BADGE_SIZE = 18;
+
 /** `icon` names the filled icon of the active tab; the others show its outline variant. */
 function getTabOptions(title, icon) {
   return {
@@ -47,7 +49,8 @@ function TabNavigator({ children }) {
         tabBarLabelStyle: fonts.labelMedium,
         tabBarBadgeStyle: {
           color: colors.onError,
-          fontSize: fonts.labelSmall.fontSize,
+          ...fonts.labelSmall,
+          lineHeight: BADGE_SIZE,
           end: -SPACING.sm,
         },
         tabBarStyle: {

@@ -3,6 +3,8 @@ import { isOvernight } from '../scheduling/shifts';
 import { getLocalDateTime } from '../scheduling/timeZones';
 import { formatDate, formatShortWeekday } from './formatDates';
 
+const MAXIMUM_CHIP_LENGTH = 6;
+
 function isOnTheHour(time) {
   return time.endsWith(':00');
 }
@@ -47,11 +49,10 @@ export function createTimeFormat(clockFormat) {
     return digits + period[0];
   }
 
-  /** "07–15" or "7a–3p". Times off the hour do not fit in a chip, so they give the start alone. */
+  /** "07–15" or "7a–3p". A longer range, such as one off the hour, gives the start alone. */
   function formatChipHours({ start, end }) {
-    if (isOnTheHour(start) && isOnTheHour(end)) {
-      return `${formatCompactTime(start)}–${formatCompactTime(end)}`;
-    }
+    const range = `${formatCompactTime(start)}–${formatCompactTime(end)}`;
+    if (range.length <= MAXIMUM_CHIP_LENGTH) return range;
     return is24Hour ? start : formatCompactTime(start);
   }
 

@@ -14,6 +14,7 @@ test.each([
   ['24h', '07:30', '15:00', '07:30'],
   ['24h', '07:00', '15:30', '07:00'],
   ['12h', '22:00', '06:00', '10p–6a'],
+  ['12h', '10:00', '22:00', '10a'],
   ['12h', '19:30', '07:45', '7:30p'],
 ])('a %s chip for %s to %s reads "%s"', (clockFormat, start, end, expected) => {
   expect(createTimeFormat(clockFormat).formatChipHours({ start, end })).toBe(expected);
