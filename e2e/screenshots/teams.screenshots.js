@@ -6,6 +6,7 @@ import {
   createUser,
   expect,
   pressButton,
+  SERVER_ERROR,
   test,
 } from '../support';
 
@@ -46,7 +47,7 @@ test('teams: join and create', async ({ openApp }) => {
   await captureScene(page, 'create-discard');
 
   await pressButton(page, 'Keep editing');
-  await page.route('**/teams', (route) => route.fulfill({ status: 503 }));
+  await page.route('**/teams', (route) => route.fulfill(SERVER_ERROR));
   await pressButton(page, 'Create team');
   await expect(page.getByRole('button', { name: 'Retry' })).toBeVisible();
   await captureScene(page, 'create-error');

@@ -2,6 +2,8 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from '@playwright/test';
 
+import { SERVER_ERROR } from './server';
+
 /** In capture order. The last one is the default, in which the page is left. */
 const VARIANTS = [
   { colorScheme: 'dark', width: 390, height: 844 },
@@ -11,11 +13,6 @@ const VARIANTS = [
 ];
 
 const MAXIMUM_ATTEMPT_COUNT = 5;
-
-const SERVER_ERROR = {
-  status: 500,
-  json: { error: { code: 'internal_error', message: 'injected by the screenshot scene' } },
-};
 
 /** Repeats the screenshot until two in a row match. A spinner never settles, hence the limit. */
 async function takeSettledScreenshot(page) {

@@ -1,0 +1,56 @@
+import {
+  captureLoadingAndErrorScenes,
+  captureOfflineScene,
+  captureScene,
+  createRoster,
+  createTeam,
+  expect,
+  openTab,
+  pressButton,
+  publishRoster,
+  SERVER_ERROR,
+  signInDemoUser,
+  test,
+} from '../support';
+
+test('team: Pro plan and settings', async ({ openApp }) => {
+  const { user, team } = await signInDemoUser('amara', 'Ward 3');
+  const page = await openApp(user, team);
+  await captureLoadingAndErrorScenes(page, 'team', `**/teams/${team.id}`, () =>
+    openTab(page, 'Team'),
+  );
+  await captureScene(page, 'team-pro');
+  await captureOfflineScene(page, 'team');
+
+  await pressButton(page, 'Delete team');
+  await captureScene(page, 'delete');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, /^Time zone/);
+  await page.getByRole('combobox', { name: 'Time zone' }).selectOption('Europe/Dublin');
+  await captureScene(page, 'settings');
+});
+
+test('team: free plan and payment sheet', async ({ openApp }) => {
+  const team = await createTeam({ plan: 'free' });
+  await publishRoster(team, await createRoster(team, { rows: { Amara: 'M' } }));
+  const page = await openApp(team.manager, team);
+  await openTab(page, 'Team');
+  await captureScene(page, 'team-free');
+
+  await pressButton(page, 'Upgrade');
+  await expect(page.getByText('Monthly')).toBeVisible();
+  await captureScene(page, 'payment');
+
+  await page.route('**/receipts', (route) => route.fulfill(SERVER_ERROR));
+  for (const [name, buttonName, message] of [
+    ['payment-cancelled', 'Cancel purchase', 'Purchase cancelled'],
+    ['payment-failed', 'Fail purchase', 'The purchase didn’t go through'],
+    ['payment-unconfirmed', 'Approve purchase', 'Paid, but not confirmed yet'],
+  ]) {
+    await pressButton(page.getByRole('dialog'), 'Upgrade');
+    await pressButton(page, buttonName);
+    await expect(page.getByText(message)).toBeVisible();
+    await captureScene(page, name);
+  }
+});
