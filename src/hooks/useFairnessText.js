@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { DUTIES } from '../scheduling/duties';
 import { HOURS_FLAGS } from '../scheduling/fairnessRules';
-import { formatMinutesAsHours, formatNumber } from '../utils/formatHours';
+import { formatMinutesAsHours } from '../utils/formatHours';
 
 /** Describes duty counts, fairness flags and runs in the manager's words. */
 export function useFairnessText() {
@@ -18,7 +18,7 @@ export function useFairnessText() {
     const dutyReasons = DUTIES.filter((duty) => duties[duty].isFlagged).map((duty) =>
       t('review.fairness.dutyFlag', {
         duties: describeDutyCount(duty, duties[duty].count),
-        mean: formatNumber(duties[duty].mean),
+        mean: duties[duty].mean,
       }),
     );
     if (hoursFlag === HOURS_FLAGS.none) return dutyReasons;

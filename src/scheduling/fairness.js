@@ -18,7 +18,7 @@ import { listGridMembers } from './weekGrid';
  * @property {number} leaveDayCount
  * @property {number} weekCount The weeks that `duties` cover.
  * @property {Record<import('./duties').Duty, { count: number, mean: number, isFlagged: boolean }>}
- *   duties `mean` is the team's, over this member's weeks.
+ *   duties `mean` is the team's, over this member's weeks, rounded to one decimal place for display.
  * @property {boolean} isFlagged True when the hours or any duty is flagged.
  */
 
@@ -57,7 +57,7 @@ function getTeamBaseline(periods, duty) {
   const dayCount = sumBy(periods, (period) => period.dates.length);
   const scaledTotal = sumBy(periods, (period) => period.totals[duty]) * dayCount;
   return {
-    mean: scaledTotal / memberDayCount,
+    mean: Number((scaledTotal / memberDayCount).toFixed(1)),
     flagLimit: getDutyFlagLimit(scaledTotal, memberDayCount),
   };
 }

@@ -6,6 +6,7 @@ import { DUTIES, isDuty } from './duties';
 import { createRosterPeriod, getMemberRecord, listHistoryPeriods } from './fairnessPeriods';
 import { getHoursFlag, getTargetMinutes, HOURS_FLAGS } from './fairnessRules';
 import { getAssignedShift, sumAssignedMinutes } from './rosterContext';
+import { listGridMembers } from './weekGrid';
 
 /**
  * @typedef {object} CoverSlot
@@ -49,8 +50,7 @@ function compareCandidates(first, second) {
   return (
     first.warnings.length - second.warnings.length ||
     getCapacityRank(first) - getCapacityRank(second) ||
-    first.dutyCount * second.weekCount - second.dutyCount * first.weekCount ||
-    first.member.displayName.localeCompare(second.member.displayName)
+    first.dutyCount * second.weekCount - second.dutyCount * first.weekCount
   );
 }
 
@@ -90,8 +90,9 @@ export function rankCoverCandidates(context, history, slot) {
   /** @type {CoverCandidate[]} */
   const candidates = [];
   const unavailable = [];
-  for (const { member, leave } of context.schedulesByMemberId.values()) {
+  for (const member of listGridMembers(context, context.dates)) {
     if (!member.active || member.id === slot.membershipId) continue;
+    const { leave } = context.schedulesByMemberId.get(member.id);
     const leaveEntry = findLeaveOnDate(leave, slot.date);
     const assignedShift = getAssignedShift(context, member.id, slot.date);
     if (leaveEntry || assignedShift) unavailable.push({ member, leaveEntry, assignedShift });

@@ -64,6 +64,12 @@ describe('conflicts and gaps', () => {
     );
   });
 
+  test('lists warnings in date order', async () => {
+    await renderReview({ rows: { B: '---NE', C: 'NE' } });
+
+    expect(screen.getAllByText(/hours of rest$/)[0]).toHaveTextContent(/^Chloe/);
+  });
+
   test('opens the cell of a conflict in a later week', async () => {
     const { user } = await renderReview({ weeks: 2, rows: { B: '----------NE' } });
 
@@ -145,14 +151,24 @@ describe('fairness', () => {
     expect(screen.getByText(/^Nothing was published/)).toBeOnTheScreen();
   });
 
-  test('mounts only the first rows of a team of 200', async () => {
+  describe('in a team of 200', () => {
     const nurses = Array.from({ length: 199 }, (_, index) =>
       buildMember({ id: `nurse-${index}`, displayName: `Nurse ${index}` }),
     );
+    const options = { rows: { 'nurse-150': 'NN' }, members: [AMARA, ...nurses] };
+    const getRows = () => screen.getAllByLabelText(/unpopular shift/);
 
-    await renderReview({ rows: {}, members: [AMARA, ...nurses] });
+    test('mounts only the first rows', async () => {
+      await renderReview(options);
 
-    expect(screen.getAllByLabelText(/0 unpopular shifts$/).length).toBeLessThan(30);
+      expect(getRows().length).toBeLessThan(30);
+    });
+
+    test('lists flagged members first', async () => {
+      await renderReview(options);
+
+      expect(getRows()[0]).toHaveAccessibleName(/^Nurse 150,/);
+    });
   });
 });
 

@@ -43,7 +43,7 @@ export function UnavailableMembers({ entries }) {
 }
 
 const styles = StyleSheet.create({
-  container: { marginTop: -SPACING.sm },
+  container: { marginVertical: -SPACING.sm },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

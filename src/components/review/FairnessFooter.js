@@ -5,7 +5,6 @@ import { Divider, useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { useFairnessText } from '../../hooks/useFairnessText';
 import { DUTIES } from '../../scheduling/duties';
-import { formatNumber } from '../../utils/formatHours';
 import { ToneText } from '../common';
 import { CellText, FairnessColumns } from './FairnessColumns';
 
@@ -15,9 +14,7 @@ export function FairnessFooter({ means, includesHistory }) {
   const { colors } = useTheme();
   const { describeDutyCount } = useFairnessText();
   const title = t('review.fairness.teamMean');
-  const meanTexts = DUTIES.map((duty) =>
-    describeDutyCount(duty, Number(formatNumber(means[duty]))),
-  );
+  const meanTexts = DUTIES.map((duty) => describeDutyCount(duty, means[duty]));
 
   return (
     <>
@@ -27,7 +24,7 @@ export function FairnessFooter({ means, includesHistory }) {
           accessible
           aria-label={[title, ...meanTexts].join(', ')}
           name={<CellText>{title}</CellText>}
-          renderDuty={(duty) => <CellText>{formatNumber(means[duty])}</CellText>}
+          renderDuty={(duty) => <CellText>{means[duty]}</CellText>}
         />
       </View>
       <ToneText style={styles.explanation}>

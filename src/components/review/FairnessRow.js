@@ -49,23 +49,18 @@ function describeHours(t, { assignedMinutes, targetMinutes, hoursFlag, leaveDayC
   };
 }
 
-function describeWeeks(t, { weekCount }, historyWeekCount) {
-  return {
-    text: t('review.fairness.weeks', { count: weekCount }),
-    progress: weekCount / historyWeekCount,
-  };
-}
-
 /**
- * One member's figures, above the reason for each flag. With `historyWeekCount`, the second column
- * shows how many of those weeks the member was present, in place of their hours.
+ * One member's figures, above the reason for each flag. With `includesHistory`, the second column
+ * shows the number of weeks that the counts cover, in place of the hours.
  */
-export const FairnessRow = memo(function FairnessRow({ row, name, historyWeekCount }) {
+export const FairnessRow = memo(function FairnessRow({ row, name, includesHistory }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { describeDutyCount, describeFlags } = useFairnessText();
   const { member, duties } = row;
-  const detail = historyWeekCount ? describeWeeks(t, row, historyWeekCount) : describeHours(t, row);
+  const detail = includesHistory
+    ? { text: t('review.fairness.weeks', { count: row.weekCount }) }
+    : describeHours(t, row);
   const removedText = !member.active && t('review.fairness.removed');
   const reasons = describeFlags(row);
   const labelParts = [
@@ -106,8 +101,8 @@ export const FairnessRow = memo(function FairnessRow({ row, name, historyWeekCou
           }
           renderDuty={(duty) => <DutyCount {...duties[duty]} />}
         />
-        {reasons.map((reason) => (
-          <View key={reason} style={styles.reason}>
+        {reasons.map((reason, index) => (
+          <View key={reason} style={[styles.reason, index === 0 && styles.firstReason]}>
             <Icon name="flag" size={FLAG_ICON_SIZE} tone="warning" />
             <ToneText tone="warning" style={styles.reasonText}>
               {reason}
@@ -123,7 +118,7 @@ const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.lg },
   row: {
     justifyContent: 'center',
-    gap: SPACING.xs,
+    gap: SPACING.xxs,
     minHeight: SIZES.button,
     paddingVertical: SPACING.sm + SPACING.xxs,
     borderTopWidth: StyleSheet.hairlineWidth,
@@ -138,5 +133,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   reason: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  firstReason: { marginTop: SPACING.sm - SPACING.xxs },
   reasonText: { flex: 1 },
 });

@@ -12,6 +12,14 @@ import { FairnessHeader } from './FairnessHeader';
 import { FairnessRow } from './FairnessRow';
 import { IssueList } from './IssueList';
 
+const LONG_TABLE_ROW_COUNT = 15;
+
+// Rows are in name order, but a long table starts with its flagged rows so that none is missed.
+function orderRows(rows) {
+  if (rows.length < LONG_TABLE_ROW_COUNT) return rows;
+  return [...rows].sort((first, second) => Number(second.isFlagged) - Number(first.isFlagged));
+}
+
 function createProblemFigure(value, label, tone) {
   return { value, label, tone: value > 0 ? tone : 'success' };
 }
@@ -20,7 +28,7 @@ function createProblemFigure(value, label, tone) {
 export function ReviewList({ context, review, changes, refreshControl, onOpenCell }) {
   const { t } = useTranslation();
   const [scope, setScope] = useState('roster');
-  const { rows, means, weekCount } = review.fairness[scope];
+  const { rows, means } = review.fairness[scope];
   const shortNames = useMemo(() => getShortNames(rows.map((row) => row.member)), [rows]);
   const includesHistory = scope === 'history';
 
@@ -40,13 +48,13 @@ export function ReviewList({ context, review, changes, refreshControl, onOpenCel
 
   return (
     <FlatList
-      data={rows}
+      data={orderRows(rows)}
       keyExtractor={(row) => row.member.id}
       renderItem={({ item: row }) => (
         <FairnessRow
           row={row}
           name={shortNames.get(row.member.id)}
-          historyWeekCount={includesHistory ? weekCount : undefined}
+          includesHistory={includesHistory}
         />
       )}
       ListHeaderComponent={
