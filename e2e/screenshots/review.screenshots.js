@@ -134,7 +134,25 @@ test.describe('Review', () => {
     await captureWithText(page, 'acknowledgments-empty', 'No staff on the app yet');
   });
 
-  test('published, with history', async ({ openApp }) => {
+  test('published, then an unsaved edit', async ({ openApp }) => {
+    const team = await createTeam({ nameOnlyNames: ['Ben Carter', 'Chloe Tan'] });
+    await publishRoster(
+      team,
+      await createRoster(team, { weeks: 4, rows: { Ben: 'MM', Chloe: 'EE' } }),
+    );
+    const page = await openApp(team.manager, team);
+    await pressButton(page, 'Check');
+    await captureWithText(page, 'review-published', 'No conflicts or gaps');
+
+    await page.route('**/assignments', (route) => route.fulfill({ status: 503 }));
+    await pressButton(page, 'Back');
+    await pressButton(page, /^Ben, Monday/);
+    await pressButton(page, 'Clear');
+    await pressButton(page, 'Check');
+    await captureWithText(page, 'review-unsaved', 'Save again');
+  });
+
+  test('with history', async ({ openApp }) => {
     const { user, team } = await signInDemoUser('amara', 'Ward 3');
     const page = await openApp(user, team);
     await pressButton(page, 'Check');
@@ -181,6 +199,8 @@ test.describe('Acknowledgments', () => {
     await pressButton(page, 'Check');
     await pressButton(page, 'Publish');
     await captureWithText(page, 'acknowledgments-push-failed', 'weren’t notified');
+    await pressButton(page, 'Remind pending');
+    await captureWithText(page, 'acknowledgments-reminder-failed', 'couldn’t be sent');
   });
 });
 

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { AcknowledgmentList } from '../components/acknowledgments/AcknowledgmentList';
 import { AcknowledgmentSummary } from '../components/acknowledgments/AcknowledgmentSummary';
 import { RemindButton } from '../components/acknowledgments/RemindButton';
+import { SharePublicationButton } from '../components/acknowledgments/SharePublicationButton';
 import { Button, EmptyState, Note, QueryRefreshControl, Screen } from '../components/common';
 import { useAcknowledgmentReport } from '../hooks/usePublications';
 import { showToast } from '../services/toast';
@@ -42,6 +43,7 @@ export function AcknowledgmentsScreen({ navigation, route }) {
   return (
     <Screen
       title={t('acknowledgments.title')}
+      actions={report && <SharePublicationButton publicationId={report.publicationId} />}
       queries={[reportQuery]}
       scrollable={false}
       footer={footer}

@@ -50,6 +50,15 @@ test('leads to the invite code when no staff have an account', async () => {
   expect(getCurrentRoute().name).toBe('StaffTab');
 });
 
+test('shares the publication', async () => {
+  const { user, device } = await renderAcknowledgments();
+
+  await user.press(screen.getByRole('button', { name: 'Share roster' }));
+  await user.press(screen.getByRole('button', { name: /PDF/ }));
+
+  expect(device.sharing.sharedItems).toMatchObject([{ kind: 'pdf' }]);
+});
+
 describe('Remind pending', () => {
   const nextReminderAt = '2027-03-01T05:10:00Z';
 
