@@ -1,17 +1,13 @@
 import { screen } from '@testing-library/react-native';
 
 import { AMARA, buildMember } from '../../dev/testing/builders';
-import { getCurrentRoute, renderApp, settleApp } from '../../dev/testing/renderApp';
+import { pressInOrder } from '../../dev/testing/pressInOrder';
+import { getCurrentRoute, renderApp } from '../../dev/testing/renderApp';
 
 async function renderWithNames(nameList, options) {
   const app = await renderApp({ route: 'AddStaff', members: [AMARA], ...options });
   await app.user.paste(screen.getByLabelText('Names'), nameList);
   return app;
-}
-
-async function submitForm(user, label) {
-  await user.press(screen.getByLabelText(label));
-  await settleApp();
 }
 
 function listAddedNames(server) {
@@ -29,7 +25,7 @@ test('gives everyone the same hours target', async () => {
   const { user, server } = await renderWithNames('Hana\nIvan');
   await user.paste(screen.getByLabelText('Hours a week'), '37,5');
 
-  await submitForm(user, 'Add 2 people');
+  await pressInOrder(user, 'Add 2 people');
 
   expect(server.data.members.slice(1)).toMatchObject([
     { displayName: 'Hana', contract: 'full_time', weeklyHoursTarget: 37.5 },
@@ -40,7 +36,7 @@ test('gives everyone the same hours target', async () => {
 test('closes after adding one person', async () => {
   const { user } = await renderWithNames('Hana');
 
-  await submitForm(user, 'Add 1 person');
+  await pressInOrder(user, 'Add 1 person');
 
   expect(getCurrentRoute().name).toBe('RosterTab');
 });
@@ -49,7 +45,7 @@ test('points out and skips a name that is in the team', async () => {
   const { user, server } = await renderWithNames('amara okafor\nHana');
   expect(screen.getByText('Skipped: already in the team')).toBeOnTheScreen();
 
-  await submitForm(user, 'Add 1 person');
+  await pressInOrder(user, 'Add 1 person');
 
   expect(listAddedNames(server)).toEqual(['Hana']);
 });
@@ -57,7 +53,7 @@ test('points out and skips a name that is in the team', async () => {
 test('adds nobody while a name is too long', async () => {
   const { user, server } = await renderWithNames(`Hana\n${'a'.repeat(61)}`);
 
-  await submitForm(user, 'Add 1 person');
+  await pressInOrder(user, 'Add 1 person');
 
   expect(screen.getByText(/Shorten the name marked below to 60/)).toBeOnTheScreen();
   expect(listAddedNames(server)).toEqual([]);
@@ -66,7 +62,7 @@ test('adds nobody while a name is too long', async () => {
 test('asks for a name when the list is blank', async () => {
   const { user } = await renderWithNames(' \n ');
 
-  await submitForm(user, 'Add');
+  await pressInOrder(user, 'Add');
 
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
 });
@@ -75,7 +71,7 @@ test('says how much room a nearly full team has', async () => {
   const members = Array.from({ length: 199 }, (_, index) => buildMember({ id: `m${index}` }));
   const { user } = await renderWithNames('Hana\nIvan', { members });
 
-  await submitForm(user, 'Add 2 people');
+  await pressInOrder(user, 'Add 2 people');
 
   expect(screen.getByText(/up to 200 people. There’s room for 1 more/)).toBeOnTheScreen();
 });
@@ -83,10 +79,9 @@ test('says how much room a nearly full team has', async () => {
 test('adds nobody twice when a lost reply is retried', async () => {
   const { user, server } = await renderWithNames('Hana\nIvan');
   server.loseNextReply('createMembers');
-  await submitForm(user, 'Add 2 people');
+  await pressInOrder(user, 'Add 2 people');
 
-  await user.press(screen.getByText('Retry'));
-  await settleApp();
+  await pressInOrder(user, 'Retry');
 
   expect(server.getRequests('createMembers')).toHaveLength(2);
   expect(listAddedNames(server)).toEqual(['Hana', 'Ivan']);

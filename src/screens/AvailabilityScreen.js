@@ -1,5 +1,14 @@
-import { Screen } from '../components/common';
+import { useTranslation } from 'react-i18next';
 
+import { AvailabilityEditor } from '../components/availability/AvailabilityEditor';
+import { NotificationBell } from '../components/notifications/NotificationBell';
+import { useSelectedTeam } from '../hooks/useSelectedTeam';
+
+/** The user's own availability and leave: a tab for staff, and a stack screen for a manager. */
 export function AvailabilityScreen() {
-  return <Screen />;
+  const { t } = useTranslation();
+  const { membershipId, role } = useSelectedTeam();
+  const headerProps =
+    role === 'manager' ? { title: t('availability.ownTitle') } : { actions: <NotificationBell /> };
+  return <AvailabilityEditor membershipId={membershipId} {...headerProps} />;
 }

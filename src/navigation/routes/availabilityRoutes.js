@@ -1,1 +1,7 @@
-export const availabilityRoutes = [];
+import { AvailabilityScreen } from '../../screens/AvailabilityScreen';
+import { StaffAvailabilityScreen } from '../../screens/StaffAvailabilityScreen';
+
+export const availabilityRoutes = [
+  { name: 'Availability', component: AvailabilityScreen },
+  { name: 'StaffAvailability', component: StaffAvailabilityScreen },
+];

@@ -1,0 +1,17 @@
+import { useAvailability } from '../../hooks/useAvailability';
+import { useLeave } from '../../hooks/useLeave';
+import { Screen } from '../common';
+import { LeaveSection } from './LeaveSection';
+import { WeeklyAvailability } from './WeeklyAvailability';
+
+/** A `Screen` of one member's weekly availability and leave, for that member or a manager. */
+export function AvailabilityEditor({ membershipId, ...screenProps }) {
+  const availabilityQuery = useAvailability();
+  const leaveQuery = useLeave();
+  return (
+    <Screen queries={[availabilityQuery, leaveQuery]} {...screenProps}>
+      <WeeklyAvailability membershipId={membershipId} availability={availabilityQuery.data} />
+      <LeaveSection membershipId={membershipId} leave={leaveQuery.data} />
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useCreateLeave } from '../../hooks/useLeave';
+import { useTeamToday } from '../../hooks/useTeamToday';
+import { showToast } from '../../services/toast';
+import { Button } from '../common';
+import { FormSheet } from './FormSheet';
+import { LeaveFields } from './LeaveFields';
+
+/** The form in which staff ask for leave. `memberLeave` holds their existing entries. */
+export function LeaveRequestSheet({ membershipId, memberLeave, onDismiss }) {
+  const { t } = useTranslation();
+  const today = useTeamToday();
+  const form = useForm({ defaultValues: { type: 'annual', startDate: today, endDate: today } });
+  const createLeave = useCreateLeave();
+  // One id for the sheet: sending it again after a lost reply updates the entry.
+  const [id] = useState(() => randomUUID());
+
+  function handleSuccess() {
+    showToast({ type: 'success', message: t('availability.leave.sent') });
+    onDismiss();
+  }
+
+  const handleSend = form.handleSubmit((values) => {
+    createLeave.mutate(
+      { id, membershipId, ...values },
+      { form, errorField: 'endDate', onSuccess: handleSuccess },
+    );
+  });
+
+  return (
+    <FormSheet
+      title={t('availability.leave.request')}
+      subtitle={t('availability.leave.requestHint')}
+      hasChanges={form.formState.isDirty}
+      onDismiss={onDismiss}
+      footer={
+        <Button requiresConnection loading={createLeave.isPending} onPress={handleSend}>
+          {t('availability.leave.send')}
+        </Button>
+      }
+    >
+      <LeaveFields form={form} otherLeave={memberLeave.filter((other) => other.id !== id)} />
+    </FormSheet>
+  );
+}

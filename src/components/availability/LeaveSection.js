@@ -1,0 +1,94 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useSelectedTeam } from '../../hooks/useSelectedTeam';
+import { useTeamToday } from '../../hooks/useTeamToday';
+import { formatLeaveDates, formatLeaveLength } from '../../utils/formatAvailability';
+import { Button, ListCard, ListRow, Pill, SectionHeader } from '../common';
+import { ICONS_BY_LEAVE_TYPE } from '../roster/LeaveTile';
+import { DeleteLeaveDialog } from './DeleteLeaveDialog';
+import { LeaveEditorSheet } from './LeaveEditorSheet';
+import { LeaveRequestSheet } from './LeaveRequestSheet';
+
+const TONES_BY_STATUS = { requested: 'warning', approved: 'success', declined: 'error' };
+
+function LeaveRow({ entry, today, onPress }) {
+  const { t } = useTranslation();
+  const { type, status } = entry;
+  return (
+    <ListRow
+      icon={ICONS_BY_LEAVE_TYPE[type]}
+      title={formatLeaveDates(entry, today)}
+      subtitle={`${t(`availability.leave.types.${type}`)} · ${formatLeaveLength(entry)}`}
+      trailing={
+        <Pill tone={TONES_BY_STATUS[status]} label={t(`availability.leave.statuses.${status}`)} />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+/** One member's leave, with the actions that the user's role allows. `leave` may be the team's. */
+export function LeaveSection({ membershipId, leave }) {
+  const { t } = useTranslation();
+  const today = useTeamToday();
+  const isManager = useSelectedTeam().role === 'manager';
+  const [showsPast, setShowsPast] = useState(false);
+  const [overlay, setOverlay] = useState(null);
+  const handleDismiss = () => setOverlay(null);
+
+  const memberLeave = leave.filter((entry) => entry.membershipId === membershipId);
+  const isPast = ({ endDate, status }) => endDate < today && status !== 'requested';
+  const visibleLeave = memberLeave.filter((entry) => showsPast || !isPast(entry));
+  const sheetProps = { membershipId, memberLeave, onDismiss: handleDismiss };
+
+  function getPressHandler(entry) {
+    if (isManager) return () => setOverlay({ kind: 'editor', entry });
+    return entry.status === 'requested' ? () => setOverlay({ kind: 'delete', entry }) : undefined;
+  }
+
+  return (
+    <>
+      <SectionHeader
+        title={t('availability.leave.title')}
+        action={
+          memberLeave.some(isPast) && (
+            <Button compact mode="text" onPress={() => setShowsPast(!showsPast)}>
+              {showsPast ? t('availability.leave.hidePast') : t('availability.leave.showPast')}
+            </Button>
+          )
+        }
+      />
+      <ListCard>
+        {visibleLeave.map((entry) => (
+          <LeaveRow key={entry.id} entry={entry} today={today} onPress={getPressHandler(entry)} />
+        ))}
+        {visibleLeave.length === 0 && (
+          <ListRow
+            icon={ICONS_BY_LEAVE_TYPE.annual}
+            title={t('availability.leave.emptyTitle')}
+            subtitle={t('availability.leave.emptyMessage')}
+          />
+        )}
+      </ListCard>
+      <Button
+        requiresConnection
+        icon="plus"
+        onPress={() => setOverlay({ kind: isManager ? 'editor' : 'request' })}
+      >
+        {isManager ? t('availability.leave.add') : t('availability.leave.request')}
+      </Button>
+      {overlay?.kind === 'request' && <LeaveRequestSheet {...sheetProps} />}
+      {overlay?.kind === 'editor' && (
+        <LeaveEditorSheet
+          {...sheetProps}
+          entry={overlay.entry}
+          onDelete={() => setOverlay({ ...overlay, kind: 'delete' })}
+        />
+      )}
+      {overlay?.kind === 'delete' && (
+        <DeleteLeaveDialog entry={overlay.entry} isManager={isManager} onDismiss={handleDismiss} />
+      )}
+    </>
+  );
+}

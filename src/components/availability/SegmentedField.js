@@ -1,0 +1,16 @@
+import { useController } from 'react-hook-form';
+
+import { SegmentedControl } from '../common';
+
+/** A `SegmentedControl` of a form. `getLabel` gives the text of each of `values`. */
+export function SegmentedField({ control, name, label, values, getLabel }) {
+  const { field } = useController({ control, name });
+  return (
+    <SegmentedControl
+      label={label}
+      options={values.map((value) => ({ value, label: getLabel(value) }))}
+      value={field.value}
+      onValueChange={field.onChange}
+    />
+  );
+}

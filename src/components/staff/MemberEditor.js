@@ -1,0 +1,119 @@
+import { useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { useUpdateMember } from '../../hooks/useMembers';
+import { useSelectedTeam } from '../../hooks/useSelectedTeam';
+import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { getNameRules } from '../../utils/formRules';
+import {
+  Button,
+  Card,
+  ListCard,
+  Screen,
+  SectionHeader,
+  TextField,
+  UnsavedChangesDialog,
+  WeekdaysField,
+} from '../common';
+import { AvailabilityRow } from './AvailabilityRow';
+import { ContractFields } from './ContractFields';
+import { LeaveRequestCard } from './LeaveRequestCard';
+import { LinkRow } from './LinkRow';
+import { MembershipMenu } from './MembershipMenu';
+import { PatternRow } from './PatternRow';
+import { RoleRow } from './RoleRow';
+
+function getFormValues(member) {
+  const { displayName, contract, weeklyHoursTarget, fixedDays, patternId, patternOffsetDays } =
+    member;
+  return { displayName, contract, weeklyHoursTarget, fixedDays, patternId, patternOffsetDays };
+}
+
+/** Only these are sent, so that a save keeps another manager's changes to the other fields. */
+function getChangedFields({ displayName, ...workSettings }, member) {
+  const editableFields =
+    member.userId === null ? { displayName: displayName.trim(), ...workSettings } : workSettings;
+  return Object.fromEntries(
+    Object.entries(editableFields).filter(
+      ([name, value]) => JSON.stringify(value) !== JSON.stringify(member[name]),
+    ),
+  );
+}
+
+/** The `Screen` of an active member. `queries` holds the team's loaded resources by name. */
+export function MemberEditor({ member, queries }) {
+  const { t } = useTranslation();
+  const isSelf = useSelectedTeam().membershipId === member.id;
+  const form = useForm({ values: getFormValues(member), resetOptions: { keepDirtyValues: true } });
+  const { control } = form;
+  const changedFields = getChangedFields(useWatch({ control }), member);
+  const hasChanges = Object.keys(changedFields).length > 0;
+  const guard = useUnsavedChangesGuard(hasChanges);
+  const updateMember = useUpdateMember();
+
+  const members = queries.members.data;
+  const isMemberRecord = ({ membershipId }) => membershipId === member.id;
+  const leave = queries.leave.data.filter(isMemberRecord);
+  const ranges = queries.availability.data.filter(isMemberRecord);
+  const isNameOnly = member.userId === null;
+
+  const handleSave = form.handleSubmit(() => {
+    if (hasChanges) {
+      updateMember.mutate({ id: member.id, ...changedFields }, { form, onSuccess: guard.leave });
+    } else {
+      guard.leave();
+    }
+  });
+
+  return (
+    <Screen
+      title={member.displayName}
+      queries={Object.values(queries)}
+      actions={<MembershipMenu member={member} isSelf={isSelf} />}
+      footer={
+        <Button requiresConnection loading={updateMember.isPending} onPress={handleSave}>
+          {t('common.save')}
+        </Button>
+      }
+    >
+      {leave
+        .filter(({ status }) => status === 'requested')
+        .map((entry) => (
+          <LeaveRequestCard key={entry.id} entry={entry} />
+        ))}
+      {isNameOnly && (
+        <Card>
+          <TextField
+            control={control}
+            name="displayName"
+            label={t('staff.detail.name')}
+            rules={getNameRules()}
+            autoCapitalize="words"
+            autoComplete="off"
+            autoCorrect={false}
+            returnKeyType="done"
+          />
+        </Card>
+      )}
+      <SectionHeader title={t('staff.contract')} />
+      <Card>
+        <ContractFields control={control} />
+        <WeekdaysField control={control} name="fixedDays" label={t('staff.detail.fixedDays')} />
+      </Card>
+      <ListCard>
+        <PatternRow
+          control={control}
+          patterns={queries.patterns.data}
+          shiftTypes={queries.shiftTypes.data}
+        />
+        <AvailabilityRow membershipId={member.id} ranges={ranges} leave={leave} />
+        {isNameOnly ? (
+          <LinkRow member={member} members={members} />
+        ) : (
+          <RoleRow member={member} members={members} isSelf={isSelf} />
+        )}
+      </ListCard>
+      <UnsavedChangesDialog guard={guard} />
+    </Screen>
+  );
+}

@@ -1,0 +1,65 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { useRemoveMember, useUnlinkMember } from '../../hooks/useMembers';
+import { showToast } from '../../services/toast';
+import { ConfirmDialog, OverflowMenu } from '../common';
+
+/** Unlink and Remove. Managers end their own membership with "Leave team" on the Team tab. */
+export function MembershipMenu({ member, isSelf }) {
+  const { t } = useTranslation();
+  const removeMember = useRemoveMember();
+  const unlinkMember = useUnlinkMember();
+  const [dialog, setDialog] = useState(null);
+  const handleDismiss = () => setDialog(null);
+  const { id, displayName: name, email, linked } = member;
+
+  function handleUnlinked() {
+    handleDismiss();
+    showToast({ type: 'success', message: t('staff.unlink.done', { name }) });
+  }
+
+  const items = [
+    linked && {
+      icon: 'link-variant-off',
+      title: t('staff.unlink.title'),
+      subtitle: email,
+      requiresConnection: true,
+      onPress: () => setDialog('unlink'),
+    },
+    !isSelf && {
+      icon: 'account-remove-outline',
+      title: t('staff.remove.title'),
+      destructive: true,
+      requiresConnection: true,
+      onPress: () => setDialog('remove'),
+    },
+  ];
+
+  return (
+    <>
+      {items.some(Boolean) && <OverflowMenu title={name} items={items} />}
+      <ConfirmDialog
+        visible={dialog === 'unlink' && linked}
+        requiresConnection
+        title={t('staff.unlink.confirmTitle')}
+        message={t('staff.unlink.confirmMessage', { email })}
+        confirmLabel={t('staff.unlink.confirm')}
+        loading={unlinkMember.isPending}
+        onConfirm={() => unlinkMember.mutate(id, { onSuccess: handleUnlinked })}
+        onDismiss={handleDismiss}
+      />
+      <ConfirmDialog
+        visible={dialog === 'remove'}
+        destructive
+        requiresConnection
+        title={t('staff.remove.confirmTitle', { name })}
+        message={t('staff.remove.confirmMessage')}
+        confirmLabel={t('staff.remove.confirm')}
+        loading={removeMember.isPending}
+        onConfirm={() => removeMember.mutate(id)}
+        onDismiss={handleDismiss}
+      />
+    </>
+  );
+}
