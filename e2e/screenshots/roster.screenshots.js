@@ -112,6 +112,11 @@ test('week grid', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Night' }).click();
   await captureScene(page, 'quick-assign');
 
+  await page.route('**/assignments', (route) => route.fulfill({ status: 500 }));
+  await getCell(page, 'Grace', 'Monday').click();
+  await expect(page.getByText('Not saved · Retry')).toBeVisible();
+  await captureScene(page, 'not-saved');
+
   await page.route(/\/(me|teams|rosters)\b/, (route) => route.abort());
   await page.reload();
   await expect(page.getByText('Showing published version 1.')).toBeVisible();

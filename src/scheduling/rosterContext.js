@@ -107,3 +107,7 @@ export function createCellChange(context, { membershipId, date }, shiftTypeId) {
   const expectedShiftTypeId = getAssignedShift(context, membershipId, date)?.shiftType.id ?? null;
   return { membershipId, date, expectedShiftTypeId, shiftTypeId };
 }
+
+export function hasAssignments(context, dates) {
+  return context.assignments.some((assignment) => dates.includes(assignment.date));
+}

@@ -20,9 +20,10 @@ export function listGridMembers(context, dates) {
 }
 
 /** `proposedCells` holds the cell keys of shifts that are previewed and not saved. */
-export function buildGridRow(context, membershipId, dates, proposedCells) {
+export function buildGridRow(context, membershipId, dates, { proposedCells, isPublished }) {
   const { member, leave } = context.schedulesByMemberId.get(membershipId);
-  const conflictsByDate = groupBy(findMemberConflicts(context, membershipId), ({ date }) => date);
+  const conflicts = isPublished ? [] : findMemberConflicts(context, membershipId);
+  const conflictsByDate = groupBy(conflicts, ({ date }) => date);
   return {
     member,
     assignedMinutes: sumAssignedMinutes(context, membershipId, dates),
@@ -48,12 +49,12 @@ export function buildCoverRows(context, dates) {
     .filter(({ cells }) => cells.some((cell) => cell.requiredCount > 0 || cell.assignedCount > 0));
 }
 
-/** Sums `coverRows` by day. Where cover is required, a surplus does not hide another shift's gap. */
+/** Sums `coverRows` by day. Where cover is required, a surplus is left out, as it could hide a gap. */
 export function summariseCover(coverRows) {
   return coverRows[0].cells.map(({ date }, dayIndex) => {
     const sumField = (field) => sumBy(coverRows, ({ cells }) => cells[dayIndex][field]);
     const [requiredCount, openCount] = [sumField('requiredCount'), sumField('openCount')];
-    const assignedCount = openCount > 0 ? requiredCount - openCount : sumField('assignedCount');
+    const assignedCount = requiredCount > 0 ? requiredCount - openCount : sumField('assignedCount');
     return { date, assignedCount, requiredCount, openCount };
   });
 }

@@ -22,9 +22,20 @@ test('leave that spans the week shades all seven cells', () => {
   const leave = [buildLeave({ startDate: '2027-01-25', endDate: '2027-02-19' })];
   const context = buildContext({ startDate: '2027-02-01', leave });
 
-  const { cells } = buildGridRow(context, 'A', context.dates, new Set());
+  const { cells } = buildGridRow(context, 'A', context.dates, { proposedCells: new Set() });
 
   expect(cells.map((cell) => cell.leaveType)).toEqual(Array(7).fill('annual'));
+});
+
+test('a published row shows no warnings', () => {
+  const context = buildContext({ rows: { A: 'NM' } });
+
+  const { cells } = buildGridRow(context, 'A', context.dates, {
+    proposedCells: new Set(),
+    isPublished: true,
+  });
+
+  expect(cells.flatMap((cell) => cell.conflicts)).toEqual([]);
 });
 
 test('a shift type that needs nobody and has nobody gets no cover row', () => {

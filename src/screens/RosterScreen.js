@@ -14,7 +14,9 @@ export function RosterScreen({ route }) {
   const { data: publications = [] } = useLatestPublications();
   const rosters = rostersQuery.data;
 
-  if (rosters?.length > 0) return <RosterEditor rosters={rosters} target={route.params} />;
+  if (rosters?.length > 0) {
+    return <RosterEditor rosters={rosters} publications={publications} target={route.params} />;
+  }
   if (rosters) return <FirstRoster />;
   if (isOffline && publications.length > 0) return <OfflineRoster publications={publications} />;
   return <Screen surface queries={[rostersQuery]} skeleton={<RosterSkeleton />} />;

@@ -10,6 +10,7 @@ import {
   buildPublishedRoster,
   buildRoster,
   buildShiftRequest,
+  buildSnapshot,
   MONDAY,
   MORNING,
   parseRows,
@@ -251,6 +252,17 @@ describe('bulk actions', () => {
     expect(getSavedAssignments()).toEqual(buildAssignments({ A: 'N' }));
   });
 
+  test('Undo moves to the week that it changes', async () => {
+    const { pressLabel } = await renderRoster({ rosters: [buildRoster({ weeks: 2 })] });
+    await pressLabel('Quick assign');
+    await pressLabel('Ben, Monday 1 March, no shift');
+    await pressLabel('Next week');
+
+    await pressLabel('Undo');
+
+    expect(screen.getByLabelText('Ben, Monday 1 March, no shift')).toBeOnTheScreen();
+  });
+
   test('Copy previous week reads the previous roster', async () => {
     const rosters = [buildRoster({ boundaryAssignments: parseRows({ B: 'ME' }, '2027-02-22') })];
     const { pressLabel, pressText, getSavedAssignments } = await renderRoster({ rosters });
@@ -297,6 +309,21 @@ test('a gap in the cover rows opens Find cover', async () => {
   await pressLabel('Morning cover, Tuesday 2 March, 0 of 1');
 
   expect(screen.getByLabelText(/^Give to /)).toBeOnTheScreen();
+});
+
+test('Share sends the published version, not the draft', async () => {
+  const { device, pressLabel, pressText } = await renderRoster({
+    rosters: [buildPublishedRoster({ status: 'draft', rows: { C: 'N' } })],
+    publications: [buildPublication({ rows: { B: 'M' } })],
+  });
+
+  await pressLabel('More options');
+  await pressText('Share published version');
+  await pressText(/^Text/);
+
+  const [{ text }] = device.sharing.sharedItems;
+  expect(text).toContain('Ben');
+  expect(text).not.toContain('Chloe');
 });
 
 test('a roster that was never published cannot be shared', async () => {
@@ -359,6 +386,19 @@ describe('without the server', () => {
     expect(screen.getByLabelText('Ben, Monday 1 March, Morning')).toBeOnTheScreen();
     expect(screen.getByLabelText('Quick assign')).toBeDisabled();
     expect(screen.getByLabelText('Apply patterns')).toBeDisabled();
+  });
+
+  test('a draft that was not loaded gives way to its published version', async () => {
+    const snapshot = buildSnapshot({ startDate: '2027-03-08', weeks: 2, rows: { B: 'E' } });
+    const { server, pressLabel } = await renderRoster({
+      rosters: [buildRoster(), NEXT_ROSTER],
+      publications: [buildPublication({ rosterId: 'next', snapshot })],
+    });
+    server.setReachable(false);
+
+    await pressLabel('Next week');
+
+    expect(await screen.findByLabelText('Ben, Monday 8 March, Evening')).toBeOnTheScreen();
   });
 
   test('a cold start shows the published version, read-only', async () => {

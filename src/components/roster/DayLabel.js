@@ -5,7 +5,6 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SIZES } from '../../constants/theme';
 import { getWeekday, parseDate } from '../../scheduling/dates';
 import { formatLongDate, formatShortWeekday } from '../../utils/formatDates';
-import { CornerBadge } from './CornerBadge';
 import { GRID_TEXT_PROPS } from './gridLayout';
 
 /** What a screen reader says for a `DayLabel`. */
@@ -37,7 +36,9 @@ export function DayLabel({ date, isToday, hasNote, isHighlighted = isToday }) {
       >
         {parseDate(date).getDate()}
       </Text>
-      {hasNote && <CornerBadge icon="text" tone="primary" />}
+      {hasNote && (
+        <View style={[styles.noteMarker, { backgroundColor: emphasis || colors.primary }]} />
+      )}
     </View>
   );
 }
@@ -52,4 +53,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   day: { fontWeight: '700', lineHeight: 18 },
+  noteMarker: {
+    position: 'absolute',
+    right: 3,
+    bottom: 9,
+    width: 6,
+    height: 6,
+    borderRadius: RADIUS.pill,
+  },
 });

@@ -49,15 +49,13 @@ function ShiftHeader({ section: { shift, cover, data }, onGapPress }) {
 
 /**
  * Who is on each shift of `week.selectedDate`, under a strip that chooses the day and the day's
- * note. `header` scrolls above the strip and `actions` below the note. The handlers are those of
- * `RosterGrid`.
+ * note. `header` scrolls above the strip. The handlers are those of `RosterGrid`.
  */
 export function DayView({
   context,
   week,
   ownMembershipId,
   header,
-  actions,
   refreshControl,
   onCellPress,
   onGapPress,
@@ -98,7 +96,6 @@ export function DayView({
             onSelectDate={selectDate}
           />
           {note !== '' && <Note icon="note-text-outline" message={note} />}
-          {actions}
         </View>
       }
       ListEmptyComponent={

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { RADIUS, SIZES } from '../../constants/theme';
+import { RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { isBlocking } from '../../scheduling/conflicts';
 import { formatLongDate } from '../../utils/formatDates';
 import { Icon, ShiftChip } from '../common';
@@ -33,6 +33,7 @@ function describeCell(cell, memberName) {
 export function GridCell({ cell, memberName, shiftLabel, onPress }) {
   const { colors } = useTheme();
   const { date, shiftType, leaveType, hasLeaveRequest, conflicts, isProposed } = cell;
+  const isEmpty = !shiftType && !leaveType && !hasLeaveRequest;
   const isBlocked = conflicts.some(isBlocking);
 
   return (
@@ -42,6 +43,9 @@ export function GridCell({ cell, memberName, shiftLabel, onPress }) {
       onPress={onPress && (() => onPress(cell))}
     >
       <View style={styles.content}>
+        {isEmpty && onPress && (
+          <View style={[styles.placeholder, { backgroundColor: colors.outlineVariant }]} />
+        )}
         {shiftType && <ShiftChip shiftType={shiftType} label={shiftLabel} dashed={isProposed} />}
         {!shiftType && leaveType && <LeaveTile leaveType={leaveType} />}
         {hasLeaveRequest && !leaveType && (
@@ -61,6 +65,7 @@ export function GridCell({ cell, memberName, shiftLabel, onPress }) {
 
 const styles = StyleSheet.create({
   content: { width: SIZES.chip, maxWidth: '100%', height: SIZES.chip },
+  placeholder: { width: SPACING.xs, height: SPACING.xs, borderRadius: RADIUS.pill, margin: 'auto' },
   outline: {
     position: 'absolute',
     inset: 0,

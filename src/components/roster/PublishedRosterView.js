@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { Divider } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
 import { useSelectedTeam } from '../../hooks/useSelectedTeam';
@@ -28,13 +29,9 @@ export function PublishedRosterView({ week, refreshControl }) {
         <ViewSwitch view={view} onViewChange={setView} style={styles.viewSwitch} />
         <PeriodSwitcher week={week} />
       </View>
+      {view === 'week' && <Divider bold />}
       {view === 'week' ? (
-        <RosterGrid
-          {...sharedProps}
-          dates={week.dates}
-          showsCover={false}
-          onDayPress={handleDayPress}
-        />
+        <RosterGrid {...sharedProps} dates={week.dates} isPublished onDayPress={handleDayPress} />
       ) : (
         <DayView {...sharedProps} week={week} />
       )}

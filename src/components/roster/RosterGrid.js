@@ -22,6 +22,7 @@ function getRowLayout(_members, index) {
  * @param {import('../../scheduling/rosterContext').RosterContext} props.context
  * @param {string[]} props.dates
  * @param {object[]} [props.proposedAssignments] Assignments of `context` to draw as not yet saved.
+ * @param {boolean} [props.isPublished] Leaves out cover and conflicts, which are for planning.
  * @param {string} [props.ownMembershipId] The row to highlight.
  * @param {(cell: {membershipId: string, date: string}) => void} [props.onCellPress]
  * @param {(cover: {date: string, shiftTypeId: string}) => void} [props.onGapPress]
@@ -31,7 +32,8 @@ export function RosterGrid({
   dates,
   proposedAssignments,
   ownMembershipId,
-  showsCover = true,
+  isPublished,
+  footer,
   refreshControl,
   onCellPress,
   onMemberPress,
@@ -53,7 +55,7 @@ export function RosterGrid({
   // Rows are built here, so that an edit costs nothing for members who are far off screen.
   const renderRow = ({ item: member }) => (
     <GridRow
-      row={buildGridRow(context, member.id, dates, proposedCells)}
+      row={buildGridRow(context, member.id, dates, { proposedCells, isPublished })}
       name={names.get(member.id)}
       shiftLabels={shiftLabels}
       isOwnRow={member.id === ownMembershipId}
@@ -71,10 +73,11 @@ export function RosterGrid({
         getItemLayout={getRowLayout}
         initialNumToRender={14}
         windowSize={7}
+        ListFooterComponent={footer}
         refreshControl={refreshControl}
         style={styles.fill}
       />
-      {showsCover && <CoverRows rows={buildCoverRows(context, dates)} onGapPress={onGapPress} />}
+      {!isPublished && <CoverRows rows={buildCoverRows(context, dates)} onGapPress={onGapPress} />}
     </View>
   );
 }

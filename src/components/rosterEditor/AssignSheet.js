@@ -20,6 +20,7 @@ import { getWeekIndex, listWeekDates } from '../../scheduling/rosterPeriods';
 import { formatLongDate } from '../../utils/formatDates';
 import { formatNumber } from '../../utils/formatHours';
 import { Avatar, Button, ButtonRow, Note, Sheet } from '../common';
+import { ActionButton } from './ActionBar';
 import { AssignNotes } from './AssignNotes';
 import { AssignOptions } from './AssignOptions';
 
@@ -37,23 +38,17 @@ function describeWeekHours(t, context, member, date) {
 
 function ShiftActions({ onFindCover, onClear }) {
   const { t } = useTranslation();
-  const buttonProps = {
-    compact: true,
-    mode: 'contained-tonal',
-    requiresConnection: true,
-    style: styles.action,
-  };
   return (
     <View style={styles.actions}>
-      <Button {...buttonProps} icon="medical-bag" onPress={() => onFindCover({ isSick: true })}>
+      <ActionButton icon="medical-bag" onPress={() => onFindCover({ isSick: true })}>
         {t('roster.assign.offSick')}
-      </Button>
-      <Button {...buttonProps} icon="account-search" onPress={() => onFindCover({ isSick: false })}>
+      </ActionButton>
+      <ActionButton icon="account-search" onPress={() => onFindCover({ isSick: false })}>
         {t('roster.assign.findCover')}
-      </Button>
-      <Button {...buttonProps} icon="eraser" onPress={onClear}>
+      </ActionButton>
+      <ActionButton icon="eraser" onPress={onClear}>
         {t('roster.assign.clear')}
-      </Button>
+      </ActionButton>
     </View>
   );
 }
@@ -77,8 +72,9 @@ export function AssignSheet({ context, cell, onFindCover, onRefusal, onDismiss }
   const conflicts = selectedId
     ? findCandidateConflicts(context, candidate)
     : [findLeaveConflict(cell, leave)].filter(Boolean);
-  const dutyRun = selectedId && findDutyRun(context, history, candidate);
-  const canSave = selectedId !== assignedId && !conflicts.some(isBlocking);
+  const isChanged = selectedId !== assignedId;
+  const dutyRun = isChanged && findDutyRun(context, history, candidate);
+  const canSave = isChanged && !conflicts.some(isBlocking);
 
   function saveCell(shiftTypeId) {
     const change = createCellChange(context, cell, shiftTypeId);
@@ -133,5 +129,4 @@ export function AssignSheet({ context, cell, onFindCover, onRefusal, onDismiss }
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
-  action: { flexGrow: 1 },
 });

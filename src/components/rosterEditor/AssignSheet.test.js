@@ -88,7 +88,7 @@ test.each([
   ],
   [
     'Not available',
-    'Unavailable all day on Tuesdays.',
+    'Can’t work on Tuesdays.',
     'Morning',
     { availability: [buildAvailability({ weekday: 2 })] },
   ],

@@ -4,14 +4,19 @@ import { useRosterWeek } from '../../hooks/useRosterWeek';
 import { Screen } from '../common';
 import { PublishedRosterView } from '../roster/PublishedRosterView';
 
-/** Drafts are never cached, so a manager who starts the app offline sees what is published. */
-export function OfflineRoster({ publications }) {
+/** Drafts are never cached, so `publication` stands in for one that cannot be loaded. */
+export function OfflinePublication({ publication: { version, snapshot }, week }) {
   const { t } = useTranslation();
-  const week = useRosterWeek(publications.map(({ snapshot }) => snapshot));
-  const { version } = publications.find(({ snapshot }) => snapshot === week.roster);
   return (
     <Screen scrollable={false} offlineMessage={t('roster.offlinePublished', { version })}>
-      <PublishedRosterView week={week} />
+      <PublishedRosterView week={{ ...week, roster: snapshot }} />
     </Screen>
   );
+}
+
+/** The Roster tab after a start without a network, when not even the list of rosters is known. */
+export function OfflineRoster({ publications }) {
+  const week = useRosterWeek(publications.map(({ snapshot }) => snapshot));
+  const publication = publications.find(({ snapshot }) => snapshot === week.roster);
+  return <OfflinePublication publication={publication} week={week} />;
 }

@@ -1,8 +1,9 @@
 import { useSelectedTeam } from '../../hooks/useSelectedTeam';
+import { hasAssignments } from '../../scheduling/rosterContext';
 import { DayView } from '../roster/DayView';
 import { RosterGrid } from '../roster/RosterGrid';
 import { ViewSwitch } from '../roster/ViewSwitch';
-import { DayActions } from './DayActions';
+import { EmptyWeekHint } from './EmptyWeekHint';
 
 /** The working copy as a week grid or a day view, whichever `mode` asks for. */
 export function RosterBody({
@@ -20,15 +21,12 @@ export function RosterBody({
   const sharedProps = { context, refreshControl, onCellPress, onGapPress };
 
   if (mode === 'day') {
-    const date = week.selectedDate;
-    const handleClear = () => onOpenOverlay({ kind: 'clear', scope: 'day', dates: [date] });
     return (
       <DayView
         {...sharedProps}
         week={week}
         ownMembershipId={ownMembershipId}
         header={<ViewSwitch view={mode} onViewChange={onModeChange} />}
-        actions={<DayActions context={context} date={date} onClear={handleClear} />}
       />
     );
   }
@@ -42,6 +40,11 @@ export function RosterBody({
     <RosterGrid
       {...sharedProps}
       dates={week.dates}
+      footer={
+        hasAssignments(context, week.dates) ? null : (
+          <EmptyWeekHint hasStaff={context.members.length > 1} />
+        )
+      }
       onDayPress={mode === 'week' ? handleDayPress : undefined}
       onMemberPress={(member) => onOpenOverlay({ kind: 'member', member })}
     />

@@ -15,12 +15,14 @@ import { IconButton, QueryRefreshControl, QueryState, Screen } from '../common';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { PeriodSwitcher } from '../roster/PeriodSwitcher';
 import { RosterSkeleton } from '../roster/RosterSkeleton';
+import { DayActionBar } from './DayActionBar';
+import { OfflinePublication } from './OfflineRoster';
 import { QuickAssignBar } from './QuickAssignBar';
-import { RosterActionBar } from './RosterActionBar';
 import { RosterBody } from './RosterBody';
 import { RosterMenu } from './RosterMenu';
 import { RosterOverlay } from './RosterOverlay';
 import { StatusChips } from './StatusChips';
+import { WeekActionBar } from './WeekActionBar';
 
 function getTargetOverlay({ date, membershipId, shiftTypeId }) {
   if (membershipId) return { kind: 'assign', cell: { membershipId, date } };
@@ -31,7 +33,7 @@ function getTargetOverlay({ date, membershipId, shiftTypeId }) {
  * The Roster tab of a team that has rosters. Each new `target` (the route's params) selects its
  * `rosterId` or `date`, and opens the cell of its `membershipId` or the gap of its `shiftTypeId`.
  */
-export function RosterEditor({ rosters, target }) {
+export function RosterEditor({ rosters, publications, target }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const week = useRosterWeek(rosters);
@@ -54,6 +56,21 @@ export function RosterEditor({ rosters, target }) {
     setOverlay(getTargetOverlay(target));
     if (target.date) week.selectDate(target.date);
     else week.selectRoster(rosters.find(({ id }) => id === target.rosterId) ?? week.roster);
+  }
+
+  const publication = publications.find((candidate) => candidate.rosterId === rosterId);
+  if (isOffline && !context && publication && !isQuickAssign) {
+    return <OfflinePublication publication={publication} week={week} />;
+  }
+
+  // An undone edit in another week would otherwise go unseen.
+  function handleUndo() {
+    const { changes = [], noteChanges = [] } = undo() ?? {};
+    const changedDates = [...changes, ...noteChanges].map(({ date }) => date);
+    const visibleDates = mode === 'day' ? [week.selectedDate] : week.dates;
+    if (changedDates.length > 0 && !changedDates.some((date) => visibleDates.includes(date))) {
+      week.selectDate(changedDates[0]);
+    }
   }
 
   function handleCellPress({ membershipId, date }) {
@@ -93,15 +110,17 @@ export function RosterEditor({ rosters, target }) {
     )
   );
 
-  const footer = isQuickAssign ? (
-    <QuickAssignBar
-      shiftTypes={shiftTypes}
-      selectedShiftType={quickShiftType}
-      onSelect={setQuickShiftType}
-    />
-  ) : (
-    <RosterActionBar context={context} patterns={patternsQuery.data} />
-  );
+  const footersByMode = {
+    week: <WeekActionBar context={context} patterns={patternsQuery.data} />,
+    day: <DayActionBar context={context} date={week.selectedDate} onOpenOverlay={setOverlay} />,
+    quickAssign: (
+      <QuickAssignBar
+        shiftTypes={shiftTypes}
+        selectedShiftType={quickShiftType}
+        onSelect={setQuickShiftType}
+      />
+    ),
+  };
 
   return (
     <Screen
@@ -115,13 +134,13 @@ export function RosterEditor({ rosters, target }) {
             label={t('roster.actions.undo')}
             disabled={!canUndo || !context}
             requiresConnection
-            onPress={undo}
+            onPress={handleUndo}
           />
           {!isQuickAssign && <NotificationBell />}
         </>
       }
       actions={actions}
-      footer={context && patternsQuery.data && footer}
+      footer={context && patternsQuery.data && footersByMode[mode]}
     >
       <PeriodSwitcher week={week} onLabelPress={() => setOverlay({ kind: 'rosterList' })} />
       <StatusChips roster={context?.roster ?? week.roster} showsLinks={!isQuickAssign} />

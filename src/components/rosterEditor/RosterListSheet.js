@@ -3,8 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { parseDate } from '../../scheduling/dates';
+import { SIZES, SPACING } from '../../constants/theme';
 import { formatDateRange } from '../../utils/formatDates';
 import { Button, IconButton, OptionCard, Sheet } from '../common';
 import { RosterStatusPill } from './RosterStatusPill';
@@ -15,23 +14,26 @@ function RosterOption({ roster, isSelected, onSelect, onDelete }) {
   const { t } = useTranslation();
   const { startDate, endDate, weeks, status, version } = roster;
   const range = formatDateRange(startDate, endDate);
+  const isDeletable = version === 0;
   return (
     <View style={styles.row}>
       <OptionCard
         selected={isSelected}
         title={range}
-        subtitle={t('roster.list.weeks', { count: weeks, year: parseDate(endDate).getFullYear() })}
+        subtitle={t('roster.list.weeks', { count: weeks })}
         trailing={<RosterStatusPill status={status} version={version} />}
         onPress={onSelect}
-        style={styles.option}
+        style={isDeletable && styles.deletableOption}
       />
-      {version === 0 && (
-        <IconButton
-          icon="trash-can-outline"
-          label={t('roster.list.deleteLabel', { range })}
-          requiresConnection
-          onPress={onDelete}
-        />
+      {isDeletable && (
+        <View style={styles.deleteButton}>
+          <IconButton
+            icon="trash-can-outline"
+            label={t('roster.list.deleteLabel', { range })}
+            requiresConnection
+            onPress={onDelete}
+          />
+        </View>
       )}
     </View>
   );
@@ -88,6 +90,8 @@ export function RosterListSheet({ rosters, week, onDelete, onDismiss }) {
 
 const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  option: { flex: 1 },
+  row: { justifyContent: 'center' },
+  // The button lies over the card, not inside it, so that a screen reader can reach both.
+  deletableOption: { paddingRight: SIZES.touchTarget + SPACING.xs },
+  deleteButton: { position: 'absolute', right: SPACING.xs },
 });

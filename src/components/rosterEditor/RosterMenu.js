@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useBulkEdit } from '../../hooks/useBulkEdit';
 import { usePublication } from '../../hooks/usePublications';
 import { planCopyPreviousWeek } from '../../scheduling/bulkActions';
+import { hasAssignments } from '../../scheduling/rosterContext';
 import { OverflowMenu } from '../common';
 
 export function RosterMenu({ context, dates, onShowDay, onOpenOverlay }) {
@@ -26,7 +27,7 @@ export function RosterMenu({ context, dates, onShowDay, onOpenOverlay }) {
       icon: 'eraser',
       title: t('roster.clear.week'),
       requiresConnection: true,
-      disabled: !context.assignments.some(({ date }) => dates.includes(date)),
+      disabled: !hasAssignments(context, dates),
       onPress: () => onOpenOverlay({ kind: 'clear', scope: 'week', dates }),
     },
     {

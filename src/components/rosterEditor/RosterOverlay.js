@@ -4,6 +4,7 @@ import { useStableCallback } from '../../hooks/useStableCallback';
 import { CONFLICT_CODES } from '../../scheduling/conflictRules';
 import { showErrorToast } from '../../services/errorToast';
 import { FindCoverSheet } from '../findCover/FindCoverSheet';
+import { ShareRosterSheet } from '../share/ShareRosterSheet';
 import { AssignSheet } from './AssignSheet';
 import { ClearDialog } from './ClearDialog';
 import { DeleteRosterDialog } from './DeleteRosterDialog';
@@ -13,6 +14,11 @@ import { NoShiftTypesDialog } from './NoShiftTypesDialog';
 import { RosterListSheet } from './RosterListSheet';
 
 const CODES_EXPLAINED_IN_SHEET = [CONFLICT_CODES.doubleBooking, CONFLICT_CODES.leave];
+
+// While a sheet is open, another manager can delete its roster or link its member to another.
+function hasCell(context, { membershipId, date }) {
+  return context.membersById.has(membershipId) && context.dates.includes(date);
+}
 
 /** Draws the Roster tab's one open sheet or dialog. `overlay` is null or `{ kind, ...details }`. */
 export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
@@ -50,8 +56,7 @@ export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
   const { dates } = week;
   switch (kind) {
     case 'assign':
-      // Linking deletes a membership, which another manager can do at any time.
-      if (!context.membersById.has(details.cell.membershipId)) return null;
+      if (!hasCell(context, details.cell)) return null;
       return (
         <AssignSheet
           {...props}
@@ -73,6 +78,8 @@ export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
       return <ClearDialog {...props} />;
     case 'discard':
       return <DiscardDialog {...props} />;
+    case 'share':
+      return <ShareRosterSheet {...details} onDismiss={onDismiss} />;
     case 'noShiftTypes':
       return <NoShiftTypesDialog onDismiss={onDismiss} />;
     default:

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SIZES, SPACING } from '../../constants/theme';
 import { useRosterEditor } from '../../hooks/useRosterEditor';
 import { useShiftRequests } from '../../hooks/useShiftRequests';
 import { Pill } from '../common';
@@ -74,11 +74,13 @@ export function StatusChips({ roster, showsLinks }) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexGrow: 0, flexShrink: 0 },
+  line: { flexGrow: 0, flexShrink: 0, marginVertical: -SPACING.xxs },
   chips: {
     flexGrow: 1,
     justifyContent: 'center',
     gap: SPACING.xs + SPACING.xxs,
-    padding: SPACING.xs + SPACING.xxs,
+    minHeight: SIZES.touchTarget,
+    alignItems: 'center',
+    paddingHorizontal: SPACING.sm,
   },
 });

@@ -2,31 +2,30 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { getDayNote } from '../../scheduling/publishedShifts';
-import { Button, ButtonRow } from '../common';
+import { hasAssignments } from '../../scheduling/rosterContext';
+import { ActionBar, ActionButton } from './ActionBar';
 
-export function DayActions({ context, date, onClear }) {
+export function DayActionBar({ context, date, onOpenOverlay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { roster, assignments } = context;
-  const buttonProps = { compact: true, mode: 'contained-tonal', requiresConnection: true };
+  const { roster } = context;
+  const dates = [date];
 
   return (
-    <ButtonRow>
-      <Button
-        {...buttonProps}
+    <ActionBar rosterId={roster.id}>
+      <ActionButton
         icon="note-edit-outline"
         onPress={() => navigation.navigate('DayNote', { rosterId: roster.id, date })}
       >
         {t(getDayNote(roster, date) ? 'roster.note.edit' : 'roster.note.add')}
-      </Button>
-      <Button
-        {...buttonProps}
+      </ActionButton>
+      <ActionButton
         icon="eraser"
-        disabled={!assignments.some((assignment) => assignment.date === date)}
-        onPress={onClear}
+        disabled={!hasAssignments(context, dates)}
+        onPress={() => onOpenOverlay({ kind: 'clear', scope: 'day', dates })}
       >
         {t('roster.clear.day')}
-      </Button>
-    </ButtonRow>
+      </ActionButton>
+    </ActionBar>
   );
 }

@@ -1,0 +1,35 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { Button, Icon, ToneText } from '../common';
+
+/** Under the rows of a week that has no shifts: how to start. */
+export function EmptyWeekHint({ hasStaff }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View style={styles.hint}>
+      <Icon name="gesture-tap" />
+      <ToneText variant="bodyMedium" style={styles.text}>
+        {t('roster.grid.emptyWeek')}
+      </ToneText>
+      {!hasStaff && (
+        <Button
+          compact
+          mode="text"
+          icon="account-plus"
+          onPress={() => navigation.navigate('AddStaff')}
+        >
+          {t('roster.first.addStaff')}
+        </Button>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hint: { alignItems: 'center', gap: SPACING.sm, padding: SPACING.xl },
+  text: { textAlign: 'center' },
+});
