@@ -1,29 +1,9 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { RADIUS, SIZES, SPACING } from '../../constants/theme';
-import { ShiftIcon, ToneText, Touchable } from '../common';
-
-function ShiftOption({ label, isSelected, onPress, children }) {
-  const { colors } = useTheme();
-  const borderWidth = isSelected ? SIZES.selectedBorder : 1;
-  const borderColor = isSelected ? colors.primary : colors.outlineVariant;
-  return (
-    <Touchable
-      role="radio"
-      aria-checked={isSelected}
-      onPress={onPress}
-      style={[styles.option, { borderWidth, borderColor, padding: SPACING.sm - borderWidth }]}
-    >
-      {children}
-      <Text variant="labelMedium" numberOfLines={1}>
-        {label}
-      </Text>
-    </Touchable>
-  );
-}
+import { SPACING } from '../../constants/theme';
+import { ShiftPalette, ToneText } from '../common';
 
 /** Chooses what a tap on a cell assigns. A `selectedShiftType` of null clears the cell. */
 export function QuickAssignBar({ shiftTypes, selectedShiftType, onSelect }) {
@@ -37,31 +17,12 @@ export function QuickAssignBar({ shiftTypes, selectedShiftType, onSelect }) {
           ? t('roster.quickAssign.give', { name: selectedShiftType.name })
           : t('roster.quickAssign.clearCells')}
       </ToneText>
-      <ScrollView
-        horizontal
-        role="radiogroup"
-        showsHorizontalScrollIndicator={false}
-        style={styles.scrollView}
-        contentContainerStyle={styles.options}
-      >
-        {shiftTypes.map((shiftType) => (
-          <ShiftOption
-            key={shiftType.id}
-            label={shiftType.name}
-            isSelected={shiftType.id === selectedShiftType?.id}
-            onPress={() => onSelect(shiftType)}
-          >
-            <ShiftIcon shiftType={shiftType} />
-          </ShiftOption>
-        ))}
-        <ShiftOption
-          label={t('roster.assign.clear')}
-          isSelected={!selectedShiftType}
-          onPress={() => onSelect(null)}
-        >
-          <ShiftIcon icon="eraser" />
-        </ShiftOption>
-      </ScrollView>
+      <ShiftPalette
+        shiftTypes={shiftTypes}
+        selectedId={selectedShiftType?.id ?? null}
+        emptyOption={{ label: t('roster.assign.clear'), icon: 'eraser' }}
+        onSelect={onSelect}
+      />
     </View>
   );
 }
@@ -69,14 +30,4 @@ export function QuickAssignBar({ shiftTypes, selectedShiftType, onSelect }) {
 const styles = StyleSheet.create({
   bar: { gap: SPACING.sm },
   hint: { textAlign: 'center' },
-  scrollView: { marginHorizontal: -SPACING.lg },
-  options: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  option: {
-    flexGrow: 1,
-    minWidth: 72,
-    maxWidth: 160,
-    alignItems: 'center',
-    gap: SPACING.xs,
-    borderRadius: RADIUS.md,
-  },
 });

@@ -21,9 +21,12 @@ function RosterOption({ roster, isSelected, onSelect, onDelete }) {
         selected={isSelected}
         title={range}
         subtitle={t('roster.list.weeks', { count: weeks })}
-        trailing={<RosterStatusPill status={status} version={version} />}
+        trailing={
+          <View style={isDeletable && styles.statusBesideButton}>
+            <RosterStatusPill status={status} version={version} />
+          </View>
+        }
         onPress={onSelect}
-        style={isDeletable && styles.deletableOption}
       />
       {isDeletable && (
         <View style={styles.deleteButton}>
@@ -92,6 +95,6 @@ const styles = StyleSheet.create({
   list: { gap: SPACING.sm },
   row: { justifyContent: 'center' },
   // The button lies over the card, not inside it, so that a screen reader can reach both.
-  deletableOption: { paddingRight: SIZES.touchTarget + SPACING.xs },
   deleteButton: { position: 'absolute', right: SPACING.xs },
+  statusBesideButton: { marginRight: SIZES.touchTarget - SPACING.sm },
 });
