@@ -84,10 +84,12 @@ CREATE TABLE membership_links (
     team_id                uuid NOT NULL,
     membership_id          uuid NOT NULL,
     user_id                uuid REFERENCES users ON DELETE SET NULL,
-    joined_on              date NOT NULL,
+    -- The two rows of memberships as they were before the link.
+    joined_row             jsonb NOT NULL,
+    name_only_row          jsonb NOT NULL,
     moved_assignment_dates date[] NOT NULL,
-    -- Ids of availability ranges and leave entries.
-    moved_record_ids       uuid[] NOT NULL,
+    -- Ids of the availability ranges and leave entries that the name-only member had before the link.
+    name_only_record_ids   uuid[] NOT NULL,
     UNIQUE (user_id, team_id),
     FOREIGN KEY (team_id, membership_id) REFERENCES memberships (team_id, id) ON DELETE CASCADE
 );

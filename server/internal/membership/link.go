@@ -10,6 +10,7 @@ import (
 	"evenrota/internal/apperror"
 	"evenrota/internal/availability"
 	"evenrota/internal/calendar"
+	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/notification"
 	"evenrota/internal/postgres"
@@ -79,14 +80,10 @@ func linkAccount(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID 
 	if err != nil {
 		return model.Member{}, fmt.Errorf("list the joiner's availability and leave: %w", err)
 	}
-	_, err = tx.Exec(ctx, `
-		INSERT INTO membership_links
-			(joined_membership_id, team_id, membership_id, user_id, joined_on, moved_assignment_dates, moved_record_ids)
-		VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-		joiner.ID, access.TeamID, nameOnlyID, joiner.UserID, joiner.JoinedOn, assignmentDates, recordIDs)
-	if err != nil {
+	if err := insertLink(ctx, tx, nameOnlyID, joiner.ID, assignmentDates); err != nil {
 		return model.Member{}, fmt.Errorf("insert link: %w", err)
 	}
+
 	move := roster.AccountMove{SourceID: joiner.ID, DestinationID: nameOnlyID, JoinedID: joiner.ID, AssignmentDates: assignmentDates}
 	if err := moveRecords(ctx, tx, access, move, recordIDs); err != nil {
 		return model.Member{}, err
@@ -95,6 +92,21 @@ func linkAccount(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID 
 		return model.Member{}, err
 	}
 	return team.GetMember(ctx, tx, access.TeamID, nameOnlyID)
+}
+
+// insertLink records what Unlink needs in order to separate the two members again.
+func insertLink(ctx context.Context, tx pgx.Tx, nameOnlyID, joinedID uuid.UUID, assignmentDates []civil.Date) error {
+	nameOnlyRecordIDs, err := availability.ListRecordIDs(ctx, tx, nameOnlyID)
+	if err != nil {
+		return err
+	}
+	_, err = tx.Exec(ctx, `
+		INSERT INTO membership_links (joined_membership_id, team_id, membership_id, user_id,
+			joined_row, name_only_row, moved_assignment_dates, name_only_record_ids)
+		SELECT joiner.id, joiner.team_id, name_only.id, joiner.user_id, to_jsonb(joiner), to_jsonb(name_only), $3, $4
+		FROM memberships name_only, memberships joiner WHERE name_only.id = $1 AND joiner.id = $2`,
+		nameOnlyID, joinedID, assignmentDates, nameOnlyRecordIDs)
+	return err
 }
 
 // mergeMemberships replaces the two memberships with the name-only one. Each of its work settings that

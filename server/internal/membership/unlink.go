@@ -2,12 +2,15 @@ package membership
 
 import (
 	"context"
+	"encoding/json"
 	"fmt"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"evenrota/internal/apperror"
+	"evenrota/internal/availability"
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/notification"
@@ -20,13 +23,15 @@ import (
 // linkRow is a row of the membership_links table.
 type linkRow struct {
 	JoinedMembershipID   uuid.UUID
-	JoinedOn             civil.Date
+	JoinedRow            json.RawMessage
+	NameOnlyRow          json.RawMessage
 	MovedAssignmentDates []civil.Date
-	MovedRecordIDs       []uuid.UUID
+	NameOnlyRecordIDs    []uuid.UUID
 }
 
-// Unlink reverses Link and returns the name-only member. The account gets its former membership id
-// back, and with it the shifts published under that id and the records that Link moved.
+// Unlink reverses Link and returns the name-only member. The account gets its former membership back,
+// with its work settings and the shifts published under its id. The name-only member keeps only the leave
+// and availability from before the link, because whoever is linked next can read them.
 func (s *Service) Unlink(ctx context.Context, userID, teamID, membershipID uuid.UUID) (model.Member, error) {
 	err := s.commitAndNotify(ctx, func(tx pgx.Tx) ([]notification.Message, error) {
 		access, err := s.teams.LockAndAuthorize(ctx, tx, userID, teamID, team.ManagersOnly)
@@ -56,32 +61,56 @@ func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershi
 	}
 	link, err := postgres.QueryOne[linkRow](ctx, tx, `
 		DELETE FROM membership_links WHERE user_id = $1 AND team_id = $2
-		RETURNING joined_membership_id, joined_on, moved_assignment_dates, moved_record_ids`, member.UserID, access.TeamID)
+		RETURNING joined_membership_id, joined_row, name_only_row, moved_assignment_dates, name_only_record_ids`,
+		member.UserID, access.TeamID)
 	if err != nil {
 		return nil, fmt.Errorf("delete link: %w", err)
 	}
 	if err := splitMembership(ctx, tx, member, link); err != nil {
 		return nil, err
 	}
+	recordIDs, err := availability.ListRecordIDs(ctx, tx, member.ID)
+	if err != nil {
+		return nil, fmt.Errorf("list the member's availability and leave: %w", err)
+	}
+	recordIDs = slices.DeleteFunc(recordIDs, func(id uuid.UUID) bool { return slices.Contains(link.NameOnlyRecordIDs, id) })
 	move := roster.AccountMove{
 		SourceID: member.ID, DestinationID: link.JoinedMembershipID, JoinedID: link.JoinedMembershipID,
 		AssignmentDates: link.MovedAssignmentDates,
 	}
-	if err := moveRecords(ctx, tx, access, move, link.MovedRecordIDs); err != nil {
+	if err := moveRecords(ctx, tx, access, move, recordIDs); err != nil {
 		return nil, err
 	}
 	return messages, team.CheckMemberLimit(ctx, tx, access.TeamID)
 }
 
+// splitMembership reverses mergeMemberships. A work setting that a manager has changed since the link
+// stays with the name-only member, and a pattern that has been deleted is not restored.
 func splitMembership(ctx context.Context, tx pgx.Tx, member model.Member, link linkRow) error {
 	_, err := tx.Exec(ctx, `
-		UPDATE memberships SET user_id = NULL, role = 'staff', display_name = name_before_link, name_before_link = NULL
-		WHERE id = $1`, member.ID)
+		UPDATE memberships m SET
+			user_id = NULL,
+			role = 'staff',
+			display_name = m.name_before_link,
+			name_before_link = NULL,
+			contract = COALESCE(NULLIF(m.contract, joiner.contract), former.contract),
+			weekly_hours_target = COALESCE(NULLIF(m.weekly_hours_target, joiner.weekly_hours_target), former.weekly_hours_target),
+			fixed_days = COALESCE(NULLIF(m.fixed_days, joiner.fixed_days), former.fixed_days),
+			pattern_id = CASE WHEN m.pattern_id = joiner.pattern_id THEN p.id ELSE m.pattern_id END,
+			pattern_offset_days = CASE WHEN m.pattern_id = joiner.pattern_id THEN former.pattern_offset_days ELSE m.pattern_offset_days END,
+			joined_on = former.joined_on
+		FROM jsonb_populate_record(NULL::memberships, $2) joiner,
+			jsonb_populate_record(NULL::memberships, $3) former LEFT JOIN patterns p ON p.id = former.pattern_id
+		WHERE m.id = $1`, member.ID, link.JoinedRow, link.NameOnlyRow)
 	if err != nil {
 		return fmt.Errorf("detach account: %w", err)
 	}
 	_, err = tx.Exec(ctx, `
-		INSERT INTO memberships (id, team_id, user_id, display_name, role, joined_on) VALUES ($1, $2, $3, $4, $5, $6)`,
-		link.JoinedMembershipID, member.TeamID, member.UserID, member.DisplayName, member.Role, link.JoinedOn)
+		INSERT INTO memberships (display_name, role, id, team_id, user_id, joined_on,
+			contract, weekly_hours_target, fixed_days, pattern_id, pattern_offset_days)
+		SELECT $1, $2, joiner.id, joiner.team_id, joiner.user_id, joiner.joined_on,
+			joiner.contract, joiner.weekly_hours_target, joiner.fixed_days, p.id, joiner.pattern_offset_days
+		FROM jsonb_populate_record(NULL::memberships, $3) joiner LEFT JOIN patterns p ON p.id = joiner.pattern_id`,
+		member.DisplayName, member.Role, link.JoinedRow)
 	return postgres.MapConstraint(err, map[string]error{"memberships_pkey": apperror.NewIDConflict()})
 }

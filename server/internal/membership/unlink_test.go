@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/oapi-codegen/nullable"
 	"github.com/stretchr/testify/assert"
 
 	"evenrota/dev/apitest"
@@ -49,6 +50,64 @@ func TestUnlinkGivesTheAccountOnlyItsOwnLeaveBack(t *testing.T) {
 	sendUnlink(ward, nameOnlyID).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, []model.Leave{expected}, listLeave(ward, ward.Ada))
+}
+
+func TestRecordsAddedWhileLinkedFollowTheAccount(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	linkAda(ward, nameOnlyID)
+	ward.RecordLeave(nameOnlyID, monday, monday, model.LeaveStatusApproved)
+	addAvailability(ward, &apitest.Member{Client: ward.Ada.Client, MembershipID: nameOnlyID})
+
+	sendUnlink(ward, nameOnlyID).RequireStatus(http.StatusOK)
+	sendLink(ward, nameOnlyID, ward.Ben.MembershipID).RequireStatus(http.StatusOK)
+
+	assert.Len(t, listLeave(ward, ward.Ada), 1)
+	assert.Len(t, listAvailability(ward, ward.Ada), 1)
+	assert.Empty(t, listLeave(ward, ward.Ben))
+	assert.Empty(t, listAvailability(ward, ward.Ben))
+}
+
+// makeAdaPartTime sets each of Ada's work settings, and returns her pattern's id.
+func makeAdaPartTime(ward *apitest.Ward) uuid.UUID {
+	patternID := ward.AddPattern("Alternate days", &ward.Morning, nil).ID
+	ward.Manager.Patch(ward.Path("members", ward.Ada.MembershipID), model.MemberUpdate{
+		Contract: new(model.ContractPartTime), WeeklyHoursTarget: new(20.0), FixedDays: []int{1, 2},
+		PatternID: nullable.NewNullableWithValue(patternID), PatternOffsetDays: new(1),
+	}).RequireStatus(http.StatusOK)
+	return patternID
+}
+
+func TestUnlinkGivesEachMemberTheirWorkSettingsBack(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	makeAdaPartTime(ward)
+	expected := ward.ListMembers()
+	linkAda(ward, nameOnlyID)
+
+	sendUnlink(ward, nameOnlyID).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, expected, ward.ListMembers())
+}
+
+func TestUnlinkKeepsAWorkSettingChangedWhileLinked(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	makeAdaPartTime(ward)
+	linkAda(ward, nameOnlyID)
+	ward.Manager.Patch(ward.Path("members", nameOnlyID), model.MemberUpdate{WeeklyHoursTarget: new(30.0)}).RequireStatus(http.StatusOK)
+
+	actual := apitest.Decode[model.Member](sendUnlink(ward, nameOnlyID), http.StatusOK)
+
+	assert.InDelta(t, 30, actual.WeeklyHoursTarget, 0)
+}
+
+func TestUnlinkDoesNotRestoreADeletedPattern(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	patternID := makeAdaPartTime(ward)
+	linkAda(ward, nameOnlyID)
+	ward.Manager.Delete(ward.Path("patterns", patternID)).RequireStatus(http.StatusNoContent)
+
+	sendUnlink(ward, nameOnlyID).RequireStatus(http.StatusOK)
+
+	assert.Nil(t, ward.GetMember(ward.Ada.MembershipID).PatternID)
 }
 
 func TestUnlinkLapsesAnOfferOfTheNameOnlyMembersShift(t *testing.T) {
