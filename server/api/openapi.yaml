@@ -406,7 +406,9 @@ paths:
       tags: [Members]
       operationId: unlinkMember
       summary: Move the linked account to a membership of its own
-      description: Managers only. Returns the name-only member. 409 `invalid_link`.
+      description:
+        Managers only. Returns the name-only member. The account gets its work settings back, and
+        takes the leave and availability added since the link. 409 `invalid_link`.
       responses:
         '200':
           description: OK
@@ -1316,9 +1318,20 @@ components:
           description: The JSON path, such as `members[2].displayName`.
         rule:
           type: string
-          description:
-            The failed rule, such as `required`, `min`, `max`, `email`, `unique`, `different` (from
-            `parameter`), `not_before` (`parameter`) or `unknown_id`.
+          description: |
+            The failed rule:
+            - `required`, `required_if`: absent, null or blank.
+            - `format`: the wrong JSON type, or not a date or UUID.
+            - `min`, `max`, `len`: the number, or the count of characters or items, against `parameter`.
+            - `oneof`: not one of the values in `parameter`.
+            - `email`, `clocktime`, `timezone`: not an e-mail address, an `HH:mm` time or an IANA zone.
+            - `singleline`, `nonul`, `printascii`: holds a character that the field does not allow.
+            - `not_before`, `not_after`: a date beyond `parameter`, which is a date or another field.
+            - `within_roster`: a date outside the roster.
+            - `different`: equal to the field that `parameter` names.
+            - `unique`: a repeated item or cell, or a name in use.
+            - `unknown_id`: not a usable id in this team.
+            - `read_only`: the caller cannot change the field.
         parameter:
           type: string
           description: The rule's parameter, such as `60` for `max`.

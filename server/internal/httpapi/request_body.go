@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"bytes"
 	"encoding/json"
 	"errors"
 	"io"
@@ -22,10 +23,6 @@ var errMalformedBody = apperror.New(model.ErrorCodeMalformedRequest, "request bo
 // its binding tags. On failure it sends the error and returns false.
 func bindBody(c *gin.Context, target any) bool {
 	err := decodeBody(c.Request.Body, target)
-	if err == nil {
-		normalizeStrings(reflect.ValueOf(target))
-		err = validateBody(target)
-	}
 	if err != nil {
 		respondWithError(c, err)
 	}
@@ -40,31 +37,14 @@ func decodeBody(body io.Reader, target any) error {
 	if err != nil {
 		return errMalformedBody
 	}
-	if json.Unmarshal(content, target) != nil {
-		return describeDecodingFailure(content, reflect.TypeOf(target).Elem())
+	if err := checkStructure(bytes.TrimSpace(content), reflect.TypeOf(target).Elem(), ""); err != nil {
+		return err
 	}
-	return nil
-}
-
-// describeDecodingFailure decodes the properties one at a time to find the one at fault, because
-// encoding/json does not name the field when a date or an id fails to parse.
-func describeDecodingFailure(content []byte, bodyType reflect.Type) error {
-	var properties map[string]json.RawMessage
-	if json.Unmarshal(content, &properties) != nil {
+	if json.Unmarshal(content, target) != nil {
 		return errMalformedBody
 	}
-	for field := range bodyType.Fields() {
-		name := getJSONName(field)
-		if value, ok := properties[name]; ok && json.Unmarshal(value, reflect.New(field.Type).Interface()) != nil {
-			return apperror.NewInvalidField(name, "format", "")
-		}
-	}
-	return errMalformedBody
-}
-
-func getJSONName(field reflect.StructField) string {
-	name, _, _ := strings.Cut(field.Tag.Get("json"), ",")
-	return name
+	normalizeStrings(reflect.ValueOf(target))
+	return validateBody(target)
 }
 
 // normalizeStrings trims every string in value and composes its accents (NFC), so that text that looks

@@ -21,7 +21,7 @@ func createPattern(team *apitest.Team, anchorDate any) *apitest.Response {
 
 func TestBodyThatIsNotAJSONObjectIsMalformed(t *testing.T) {
 	user := apitest.NewServer(t).CreateUser("Amara")
-	for _, body := range []apitest.RawBody{``, `{"displayName":`, `[]`, `"Amara"`, `{} {}`} {
+	for _, body := range []apitest.RawBody{``, `{"displayName":`, `[]`, `"Amara"`, `null`, `{} {}`} {
 		user.Patch("/me", body).RequireError(http.StatusBadRequest, model.ErrorCodeMalformedRequest)
 	}
 }
@@ -95,4 +95,16 @@ func TestFieldErrorsNameEachPathAndParameter(t *testing.T) {
 		{Field: "members[1].weeklyHoursTarget", Rule: "max", Parameter: new("168")},
 	}
 	assert.Equal(t, expected, actual.FieldErrors)
+}
+
+func TestChangeWithAMisspelledShiftTypeIDDoesNotClearItsCell(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster.Assign(ward.Ada.MembershipID, "2027-02-01", ward.Morning)
+	change := map[string]any{
+		"membershipId": ward.Ada.MembershipID, "date": "2027-02-01", "expectedShiftTypeId": ward.Morning, "shiftId": ward.Night,
+	}
+
+	response := ward.Manager.Patch(ward.Roster.Path("assignments"), map[string]any{"changes": []any{change}})
+
+	response.RequireFieldError("changes[0].shiftTypeId", "required")
 }
