@@ -2,19 +2,26 @@
 package smtptest
 
 import (
+	"crypto/tls"
+	"encoding/pem"
 	"io"
+	"log"
 	"net"
+	"net/http/httptest"
 	"slices"
 	"sync"
 	"sync/atomic"
 	"testing"
 	"time"
 
+	"github.com/emersion/go-sasl"
 	"github.com/emersion/go-smtp"
 	"github.com/stretchr/testify/require"
 
 	"evenrota/internal/mail"
 )
+
+const username, password = "evenrota", "test password"
 
 // Server records the messages that it accepts.
 type Server struct {
@@ -33,12 +40,38 @@ func NewServer(t testing.TB) *Server {
 	t.Helper()
 	listener, config := Listen(t)
 	server := &Server{Config: config, t: t}
+	server.startServing(listener, nil)
+	return server
+}
+
+// NewTLSServer starts a server that accepts mail only over TLS and with Config's credentials. mode is
+// a value of SMTP_TLS: "starttls" or "tls".
+func NewTLSServer(t testing.TB, mode string) *Server {
+	t.Helper()
+	// Package httptest supplies a self-signed certificate for 127.0.0.1.
+	certificateSource := httptest.NewTLSServer(nil)
+	certificateSource.Close()
+	tlsConfig := &tls.Config{Certificates: certificateSource.TLS.Certificates}
+
+	listener, config := Listen(t)
+	config.TLS, config.Username, config.Password = mode, username, password
+	config.RootCertificates = string(pem.EncodeToMemory(&pem.Block{Type: "CERTIFICATE", Bytes: certificateSource.Certificate().Raw}))
+	if mode == "tls" {
+		listener = tls.NewListener(listener, tlsConfig)
+	}
+	server := &Server{Config: config, t: t}
+	server.startServing(listener, tlsConfig)
+	return server
+}
+
+func (s *Server) startServing(listener net.Listener, tlsConfig *tls.Config) {
 	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &session{server: server}, nil
+		return &session{server: s, isAuthorized: tlsConfig == nil}, nil
 	}))
+	smtpServer.TLSConfig = tlsConfig
+	smtpServer.ErrorLog = log.New(io.Discard, "", 0)
 	// Serve returns when Listen's cleanup closes the listener.
 	go func() { _ = smtpServer.Serve(listener) }()
-	return server
 }
 
 // Listen opens a port that accepts connections and never answers, and returns the settings that reach it.
@@ -81,13 +114,29 @@ func (s *Server) ListMessages() []Message {
 	return slices.Clone(s.messages)
 }
 
-// session implements smtp.Session.
+// session implements smtp.AuthSession.
 type session struct {
-	server     *Server
-	recipients []string
+	server       *Server
+	isAuthorized bool
+	recipients   []string
+}
+
+func (s *session) AuthMechanisms() []string { return []string{sasl.Plain} }
+
+func (s *session) Auth(string) (sasl.Server, error) {
+	return sasl.NewPlainServer(func(_, actualUsername, actualPassword string) error {
+		if actualUsername != username || actualPassword != password {
+			return smtp.ErrAuthFailed
+		}
+		s.isAuthorized = true
+		return nil
+	}), nil
 }
 
 func (s *session) Mail(string, *smtp.MailOptions) error {
+	if !s.isAuthorized {
+		return smtp.ErrAuthRequired
+	}
 	if s.server.isFailing.Load() {
 		return &smtp.SMTPError{Code: 451, Message: "the test server is set to fail"}
 	}

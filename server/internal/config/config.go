@@ -5,6 +5,7 @@ import (
 	"errors"
 	"fmt"
 	"net/url"
+	"reflect"
 	"strings"
 
 	"github.com/caarlos0/env/v11"
@@ -40,6 +41,11 @@ func LoadDatabase() (Database, error) {
 // LoadServer reads and checks the settings. Its error names each variable that is missing.
 func LoadServer() (Server, error) {
 	server, err := env.ParseAs[Server]()
+	if parseError, ok := errors.AsType[env.ParseError](err); ok {
+		// Package env names the Go field. Only SMTPConfig has fields that are not text.
+		field, _ := reflect.TypeFor[mail.SMTPConfig]().FieldByName(parseError.Name)
+		return Server{}, fmt.Errorf("%s: %w", strings.Split(field.Tag.Get("env"), ",")[0], parseError.Err)
+	}
 	if err != nil {
 		return Server{}, err
 	}

@@ -39,10 +39,18 @@ func TestMissingVariableIsNamed(t *testing.T) {
 }
 
 func TestInvalidVariableIsNamed(t *testing.T) {
-	for name, value := range map[string]string{"JWT_SECRET": strings.Repeat("s", 31), "PUBLIC_URL": "roster.example.com"} {
-		_, err := loadWithVariable(t, name, value)
+	for name, value := range map[string]string{
+		"JWT_SECRET":                 strings.Repeat("s", 31),
+		"PUBLIC_URL":                 "roster.example.com",
+		"SMTP_PORT":                  "abc",
+		"SMTP_TIMEOUT":               "7",
+		"SMTP_ROOT_CERTIFICATE_FILE": "missing.pem",
+	} {
+		t.Run(name, func(t *testing.T) {
+			_, err := loadWithVariable(t, name, value)
 
-		assert.ErrorContains(t, err, name)
+			assert.ErrorContains(t, err, name)
+		})
 	}
 }
 

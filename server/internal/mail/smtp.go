@@ -2,6 +2,9 @@ package mail
 
 import (
 	"context"
+	"crypto/tls"
+	"crypto/x509"
+	"errors"
 	"fmt"
 	"time"
 
@@ -16,6 +19,8 @@ type SMTPConfig struct {
 	Username string `env:"SMTP_USERNAME"`
 	Password string `env:"SMTP_PASSWORD"`
 	TLS      string `env:"SMTP_TLS" envDefault:"starttls"`
+	// RootCertificates is PEM text that replaces the system's roots, for a relay under a private authority.
+	RootCertificates string `env:"SMTP_ROOT_CERTIFICATE_FILE,file"`
 	// Timeout limits the whole delivery of one message. The default is below the app's 10 s request timeout.
 	Timeout time.Duration `env:"SMTP_TIMEOUT" envDefault:"7s"`
 }
@@ -29,6 +34,8 @@ var tlsOptionsByName = map[string]gomail.Option{
 // SMTPMailer opens a connection for each message, so concurrent sends do not wait for each other.
 type SMTPMailer struct {
 	config SMTPConfig
+	// roots is nil for the system's roots.
+	roots *x509.CertPool
 }
 
 // NewSMTPMailer checks config without connecting.
@@ -39,7 +46,13 @@ func NewSMTPMailer(config SMTPConfig) (*SMTPMailer, error) {
 	if err := gomail.NewMsg().From(config.From); err != nil {
 		return nil, fmt.Errorf("SMTP_FROM: %w", err)
 	}
-	mailer := &SMTPMailer{config}
+	mailer := &SMTPMailer{config: config}
+	if config.RootCertificates != "" {
+		mailer.roots = x509.NewCertPool()
+		if !mailer.roots.AppendCertsFromPEM([]byte(config.RootCertificates)) {
+			return nil, errors.New("SMTP_ROOT_CERTIFICATE_FILE holds no PEM certificate")
+		}
+	}
 	if _, err := mailer.newClient(); err != nil {
 		return nil, fmt.Errorf("SMTP_HOST, SMTP_PORT or SMTP_TIMEOUT: %w", err)
 	}
@@ -91,6 +104,7 @@ func (m *SMTPMailer) newClient() (*gomail.Client, error) {
 		gomail.WithPort(m.config.Port),
 		gomail.WithTimeout(m.config.Timeout),
 		tlsOptionsByName[m.config.TLS],
+		gomail.WithTLSConfig(&tls.Config{ServerName: m.config.Host, RootCAs: m.roots}),
 	}
 	if m.config.Username != "" {
 		options = append(options,

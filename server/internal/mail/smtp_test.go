@@ -76,11 +76,45 @@ func TestStartTLSNeverFallsBackToPlainText(t *testing.T) {
 	assert.Empty(t, server.ListMessages())
 }
 
+func runForEachTLSMode(t *testing.T, test func(*testing.T, *smtptest.Server)) {
+	for _, mode := range []string{"starttls", "tls"} {
+		t.Run(mode, func(t *testing.T) { test(t, smtptest.NewTLSServer(t, mode)) })
+	}
+}
+
+func TestSendAuthenticatesOverTLS(t *testing.T) {
+	runForEachTLSMode(t, func(t *testing.T, server *smtptest.Server) {
+		require.NoError(t, sendWithConfig(t, server.Config))
+
+		assert.Len(t, server.ListMessages(), 1)
+	})
+}
+
+func TestWrongPasswordFailsWithoutAppearingInTheError(t *testing.T) {
+	runForEachTLSMode(t, func(t *testing.T, server *smtptest.Server) {
+		server.Config.Password = "mistyped"
+
+		err := sendWithConfig(t, server.Config)
+
+		require.ErrorContains(t, err, "535")
+		assert.NotContains(t, err.Error(), "mistyped")
+	})
+}
+
+func TestSendRefusesAnUntrustedCertificate(t *testing.T) {
+	runForEachTLSMode(t, func(t *testing.T, server *smtptest.Server) {
+		server.Config.RootCertificates = ""
+
+		assert.ErrorContains(t, sendWithConfig(t, server.Config), "failed to verify certificate")
+	})
+}
+
 func TestInvalidSettingIsNamed(t *testing.T) {
 	for variable, invalidate := range map[string]func(*mail.SMTPConfig){
-		"SMTP_TLS":  func(config *mail.SMTPConfig) { config.TLS = "ssl" },
-		"SMTP_FROM": func(config *mail.SMTPConfig) { config.From = "Evenrota" },
-		"SMTP_PORT": func(config *mail.SMTPConfig) { config.Port = 70_000 },
+		"SMTP_TLS":                   func(config *mail.SMTPConfig) { config.TLS = "ssl" },
+		"SMTP_ROOT_CERTIFICATE_FILE": func(config *mail.SMTPConfig) { config.RootCertificates = "text" },
+		"SMTP_FROM":                  func(config *mail.SMTPConfig) { config.From = "Evenrota" },
+		"SMTP_PORT":                  func(config *mail.SMTPConfig) { config.Port = 70_000 },
 	} {
 		_, config := smtptest.Listen(t)
 		invalidate(&config)
