@@ -99,7 +99,7 @@ func serveAPI(ctx context.Context, database *pgxpool.Config) error {
 		Mailer:          mailer,
 		PushSender:      pushSender,
 		ReceiptVerifier: &fakes.ReceiptVerifier{Clock: clock.System{}},
-		PublicURL:       cmp.Or(os.Getenv("PUBLIC_URL"), fmt.Sprintf("http://localhost:%d", listener.Addr().(*net.TCPAddr).Port)),
+		PublicURL:       publicURLPlaceholder,
 		JWTSecret:       []byte("a secret that signs only development sessions"),
 		CodeHashCost:    bcrypt.MinCost,
 		RateLimits:      raisedRateLimits,
@@ -115,6 +115,6 @@ func serveAPI(ctx context.Context, database *pgxpool.Config) error {
 	defer application.Close()
 	application.Handler = addDevRoutes(application.Handler, mailer, pushSender, *webDirectory)
 
-	console.Printf("ready at %s; sign-in codes are printed here", dependencies.PublicURL)
+	console.Printf("ready at http://localhost:%d; sign-in codes are printed here", listener.Addr().(*net.TCPAddr).Port)
 	return application.Serve(ctx, listener)
 }

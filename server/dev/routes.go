@@ -1,7 +1,9 @@
 package main
 
 import (
+	"maps"
 	"net/http"
+	"net/http/httptest"
 	"os"
 	"path"
 	"path/filepath"
@@ -13,6 +15,10 @@ import (
 
 	"evenrota/dev/fakes"
 )
+
+// publicURLPlaceholder stands for the dev server's address, which is localhost for a browser and the
+// computer's network address for a phone.
+const publicURLPlaceholder = "http://request-host.invalid"
 
 // addDevRoutes puts the /dev routes, and the files of webDirectory unless it is empty, in front of the API.
 func addDevRoutes(api http.Handler, mailer *fakes.Mailer, pushSender *fakes.PushSender, webDirectory string) http.Handler {
@@ -31,12 +37,24 @@ func addDevRoutes(api http.Handler, mailer *fakes.Mailer, pushSender *fakes.Push
 		switch {
 		case strings.HasPrefix(request.URL.Path, "/dev/"):
 			devRouter.ServeHTTP(writer, request)
+		case request.Method == http.MethodPost && strings.HasSuffix(request.URL.Path, "/calendar-feed"):
+			serveWithRequestHost(api, writer, request)
 		case webDirectory != "" && hasFile(webDirectory, request.URL.Path):
 			fileServer.ServeHTTP(writer, request)
 		default:
 			api.ServeHTTP(writer, request)
 		}
 	})
+}
+
+// serveWithRequestHost replaces publicURLPlaceholder in the reply with the address that the client used.
+func serveWithRequestHost(api http.Handler, writer http.ResponseWriter, request *http.Request) {
+	request.Header.Del("Accept-Encoding")
+	response := httptest.NewRecorder()
+	api.ServeHTTP(response, request)
+	maps.Copy(writer.Header(), response.Header())
+	writer.WriteHeader(response.Code)
+	_, _ = strings.NewReplacer(publicURLPlaceholder, "http://"+request.Host).WriteString(writer, response.Body.String())
 }
 
 func hasFile(directory, urlPath string) bool {

@@ -1,6 +1,7 @@
 package main
 
 import (
+	"fmt"
 	"net/http"
 	"net/url"
 	"testing"
@@ -24,4 +25,15 @@ func TestMailRouteServesOnlyExampleAddresses(t *testing.T) {
 
 		assert.HTTPStatusCode(t, handler.ServeHTTP, http.MethodGet, "/dev/mail", url.Values{"to": {address}}, expectedStatus)
 	}
+}
+
+func TestCalendarFeedAddressHasTheHostThatTheClientUsed(t *testing.T) {
+	api := http.HandlerFunc(func(writer http.ResponseWriter, _ *http.Request) {
+		fmt.Fprintf(writer, `{"url":"%s/shifts.ics"}`, publicURLPlaceholder)
+	})
+	handler := addDevRoutes(api, nil, nil, "")
+
+	actual := assert.HTTPBody(handler.ServeHTTP, http.MethodPost, "http://laptop.example:8080/teams/1/calendar-feed", nil)
+
+	assert.JSONEq(t, `{"url":"http://laptop.example:8080/shifts.ics"}`, actual)
 }
