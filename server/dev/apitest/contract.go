@@ -5,21 +5,16 @@ import (
 	"net/http"
 	"sync"
 
-	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/getkin/kin-openapi/routers/gorillamux"
 
-	"evenrota/api"
+	"evenrota/dev/contract"
 )
 
 var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
 	openapi3filter.RegisterBodyDecoder("text/calendar", openapi3filter.PlainBodyDecoder)
-	document, err := openapi3.NewLoader().LoadFromData(api.Document)
-	if err != nil {
-		return nil, fmt.Errorf("load openapi.yaml: %w", err)
-	}
-	return gorillamux.NewRouter(document)
+	return gorillamux.NewRouter(contract.LoadDocument())
 })
 
 // validateResponse checks the status and body against the request's operation. A request that matches

@@ -6,61 +6,67 @@ import (
 	"context"
 	"errors"
 	"log"
+	"sync"
 	"testing"
 
 	"github.com/jackc/pgx/v5/pgxpool"
 	"github.com/stretchr/testify/require"
-	"golang.org/x/sync/errgroup"
 
 	"evenrota/dev/localdb"
 	"evenrota/internal/postgres"
 )
 
-// These keep all packages, which `go test` runs in parallel, under PostgreSQL's default of 100 connections.
-const (
-	connectionsPerPool  = 4
-	maximumPendingDrops = 3
-)
+// connectionsPerPool keeps all packages, which `go test` runs in parallel, under PostgreSQL's default of 100 connections.
+const connectionsPerPool = 4
 
-var (
-	// templateDatabase is migrated once for each test binary and cloned for each test.
-	templateDatabase *pgxpool.Config
-	// pendingDrops run beside the next tests, because DROP DATABASE waits for a checkpoint.
-	pendingDrops errgroup.Group
-)
+// idleDatabases are migrated, empty and not in use. Emptying a database takes milliseconds, whereas
+// CREATE DATABASE copies some 300 files and DROP DATABASE waits for a checkpoint.
+var idleDatabases struct {
+	sync.Mutex
+	configs []*pgxpool.Config
+}
 
-// RunTests is the body of TestMain in a package that uses NewServer or NewDatabase.
+// RunTests is the body of TestMain in a package that uses NewServer. It drops the databases after the last test.
 func RunTests(m *testing.M) {
-	if err := runWithTemplateDatabase(m); err != nil {
-		log.Fatal(err)
-	}
-}
-
-func runWithTemplateDatabase(m *testing.M) (err error) {
-	ctx := context.Background()
-	if templateDatabase, err = localdb.CreateTemporary(ctx); err != nil {
-		return err
-	}
-	pendingDrops.SetLimit(maximumPendingDrops)
-	defer func() { err = errors.Join(err, pendingDrops.Wait(), localdb.Drop(ctx, templateDatabase)) }()
-
-	templateDatabase.MaxConns = connectionsPerPool
-	templateDatabase.ConnConfig.RuntimeParams["synchronous_commit"] = "off"
-	if err := postgres.Migrate(templateDatabase.ConnConfig); err != nil {
-		return err
-	}
 	m.Run()
-	return nil
+	for _, database := range idleDatabases.configs {
+		if err := localdb.Drop(context.Background(), database); err != nil {
+			log.Fatal(err)
+		}
+	}
 }
 
-// NewDatabase creates a migrated, empty database that is dropped when the test ends.
-func NewDatabase(t testing.TB) *pgxpool.Config {
+// acquireDatabase returns a migrated, empty database that no other test uses until this one ends.
+func acquireDatabase(t testing.TB) *pgxpool.Config {
 	t.Helper()
-	require.NotNil(t, templateDatabase, "TestMain must call apitest.RunTests")
-	database, err := localdb.Clone(t.Context(), templateDatabase)
+	database, err := takeOrCreateDatabase(t.Context())
 	require.NoError(t, err)
 	t.Cleanup(func() {
-		pendingDrops.Go(func() error { return localdb.Drop(context.Background(), database) })
+		require.NoError(t, localdb.DeleteAllRows(context.Background(), database))
+		idleDatabases.Lock()
+		defer idleDatabases.Unlock()
+		idleDatabases.configs = append(idleDatabases.configs, database)
 	})
 	return database
+}
+
+func takeOrCreateDatabase(ctx context.Context) (*pgxpool.Config, error) {
+	idleDatabases.Lock()
+	defer idleDatabases.Unlock()
+	if len(idleDatabases.configs) > 0 {
+		database := idleDatabases.configs[0]
+		idleDatabases.configs = idleDatabases.configs[1:]
+		return database, nil
+	}
+
+	database, err := localdb.CreateTemporary(ctx)
+	if err != nil {
+		return nil, err
+	}
+	database.MaxConns = connectionsPerPool
+	database.ConnConfig.RuntimeParams["synchronous_commit"] = "off"
+	if err := postgres.Migrate(database.ConnConfig); err != nil {
+		return nil, errors.Join(err, localdb.Drop(ctx, database))
+	}
+	return database, nil
 }

@@ -11,6 +11,7 @@ import (
 	"golang.org/x/crypto/bcrypt"
 
 	"evenrota/dev/fakes"
+	"evenrota/dev/localdb"
 	"evenrota/internal/app"
 	"evenrota/internal/civil"
 	"evenrota/internal/notification"
@@ -22,6 +23,16 @@ var StartTime = ParseTime("2027-01-25T09:00:00Z")
 
 // Option replaces dependencies before the server is assembled.
 type Option func(*app.Dependencies)
+
+// WithQueryHook calls hook before each statement that the server runs. Server.Pool bypasses it.
+func WithQueryHook(t testing.TB, hook localdb.QueryHook) Option {
+	return func(dependencies *app.Dependencies) {
+		config := dependencies.Pool.Config()
+		config.ConnConfig.Tracer = hook
+		dependencies.Pool = openPool(t, config)
+		dependencies.PushSender = notification.NewDatabasePushSender(dependencies.Pool, dependencies.Clock)
+	}
+}
 
 // Server is one running instance, with the production rate limits. Scheduled jobs do not run:
 // a test calls them through Services.
@@ -38,10 +49,10 @@ type Server struct {
 	dependencies app.Dependencies
 }
 
-// NewServer starts a server on a new database. Server errors appear in the test's log.
+// NewServer starts a server on an empty database. Server errors appear in the test's log.
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	server := &Server{t: t, Pool: openPool(t, NewDatabase(t)), Clock: fakes.NewClock(StartTime), Mailer: &fakes.Mailer{}}
+	server := &Server{t: t, Pool: openPool(t, acquireDatabase(t)), Clock: fakes.NewClock(StartTime), Mailer: &fakes.Mailer{}}
 	server.Pushes = fakes.NewPushSender(notification.NewDatabasePushSender(server.Pool, server.Clock))
 	server.dependencies = app.Dependencies{
 		Pool:            server.Pool,
@@ -84,6 +95,14 @@ func (s *Server) CountRows(tableName string) int {
 	rowCount, err := postgres.QueryValue[int](s.t.Context(), s.Pool, "SELECT count(*) FROM "+tableName)
 	require.NoError(s.t, err)
 	return rowCount
+}
+
+// ListAllRows returns the whole content of the database, for comparing before and after a request.
+func (s *Server) ListAllRows() []string {
+	s.t.Helper()
+	rows, err := localdb.ListAllRows(s.t.Context(), s.Pool)
+	require.NoError(s.t, err)
+	return rows
 }
 
 func (s *Server) startListening() {

@@ -8,6 +8,7 @@ import (
 	"crypto/rand"
 	"errors"
 	"fmt"
+	"net/url"
 	"os"
 	"strings"
 
@@ -50,16 +51,19 @@ func CreateTemporary(ctx context.Context) (*pgxpool.Config, error) {
 	return config, createEmptyDatabase(ctx, config)
 }
 
-// Clone copies a database that has no open connection, under a random name. The caller drops the copy.
-func Clone(ctx context.Context, template *pgxpool.Config) (*pgxpool.Config, error) {
-	config := template.Copy()
-	config.ConnConfig.Database = generateName()
-	return config, runMaintenance(ctx, config, "CREATE DATABASE "+quoteName(config)+" TEMPLATE "+quoteName(template))
-}
-
 // Drop closes a database's connections and deletes it.
 func Drop(ctx context.Context, config *pgxpool.Config) error {
 	return runMaintenance(ctx, config, "DROP DATABASE "+quoteName(config)+" WITH (FORCE)")
+}
+
+// FormatURL returns the address of config's database for another process.
+func FormatURL(config *pgxpool.Config) string {
+	connection := config.ConnConfig
+	query := url.Values{"host": {connection.Host}, "port": {fmt.Sprint(connection.Port)}}
+	address := url.URL{
+		Scheme: "postgres", User: url.UserPassword(connection.User, connection.Password), Path: "/" + connection.Database, RawQuery: query.Encode(),
+	}
+	return address.String()
 }
 
 func parseConfig() (*pgxpool.Config, error) {

@@ -1,7 +1,6 @@
 package roster_test
 
 import (
-	"context"
 	"fmt"
 	"net/http"
 	"sync/atomic"
@@ -13,34 +12,14 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"evenrota/dev/apitest"
-	"evenrota/internal/app"
 	"evenrota/internal/model"
-	"evenrota/internal/notification"
-	"evenrota/internal/postgres"
 )
-
-// queryCounter is a pgx.QueryTracer.
-type queryCounter struct{ atomic.Int64 }
-
-func (c *queryCounter) TraceQueryStart(ctx context.Context, _ *pgx.Conn, _ pgx.TraceQueryStartData) context.Context {
-	c.Add(1)
-	return ctx
-}
-
-func (c *queryCounter) TraceQueryEnd(context.Context, *pgx.Conn, pgx.TraceQueryEndData) {}
 
 // countQueriesByOperation takes a roster with a shift for each of staffCount members through two versions.
 func countQueriesByOperation(t *testing.T, staffCount int) map[string]int64 {
 	t.Helper()
-	counter := &queryCounter{}
-	ward := apitest.NewWard(t, func(dependencies *app.Dependencies) {
-		config := dependencies.Pool.Config()
-		config.ConnConfig.Tracer = counter
-		pool, err := postgres.OpenPool(t.Context(), config)
-		require.NoError(t, err)
-		t.Cleanup(pool.Close)
-		dependencies.Pool, dependencies.PushSender = pool, notification.NewDatabasePushSender(pool, dependencies.Clock)
-	})
+	var counter atomic.Int64
+	ward := apitest.NewWard(t, apitest.WithQueryHook(t, func(*pgx.Conn, pgx.TraceQueryStartData) { counter.Add(1) }))
 	var changes []model.AssignmentChange
 	for index := range staffCount {
 		changes = append(changes, newChange(ward.AddStaff(fmt.Sprint("Member ", index)), monday, nil, &ward.Night))

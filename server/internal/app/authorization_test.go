@@ -1,0 +1,98 @@
+package app_test
+
+import (
+	"fmt"
+	"net/http"
+	"slices"
+	"strings"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"evenrota/dev/apitest"
+	"evenrota/dev/contract"
+	"evenrota/internal/model"
+)
+
+func TestEveryOperationRefusesEachCallerWithoutAccessAndChangesNothing(t *testing.T) {
+	f := newFixture(t)
+	for _, caller := range []struct {
+		name           string
+		client         *apitest.Client
+		access         accessLevel
+		expectedStatus int
+		expectedCode   model.ErrorCode
+	}{
+		{"signed out", f.Server.NewClient(), public, http.StatusUnauthorized, model.ErrorCodeUnauthenticated},
+		{"stranger", f.stranger, signedIn, http.StatusNotFound, model.ErrorCodeNotFound},
+		{"removed manager", f.removedManager.Client, signedIn, http.StatusNotFound, model.ErrorCodeNotFound},
+		{"manager of another team", f.otherTeam.Manager.Client, signedIn, http.StatusNotFound, model.ErrorCodeNotFound},
+		{"staff", f.Ada.Client, anyMember, http.StatusForbidden, model.ErrorCodeForbidden},
+	} {
+		expectedRows := f.Server.ListAllRows()
+
+		for _, operation := range listOperations() {
+			if request := f.getExample(t, operation); request.access > caller.access {
+				response := sendExample(caller.client, operation, request)
+
+				assert.Equal(t, caller.expectedStatus, response.Status, "%s as %s", operation.ID, caller.name)
+				assert.Contains(t, string(response.Body), caller.expectedCode, "%s as %s", operation.ID, caller.name)
+			}
+		}
+
+		assert.Equal(t, expectedRows, f.Server.ListAllRows(), caller.name)
+	}
+}
+
+func TestEveryOperationSucceedsForTheLeastPrivilegedCallerWithAccess(t *testing.T) {
+	for _, operation := range listOperations() {
+		t.Run(operation.ID, func(t *testing.T) {
+			f := newFixture(t)
+			request := f.getExample(t, operation)
+
+			response := sendExample(f.getPermittedCaller(request.access), operation, request)
+
+			assert.Less(t, response.Status, http.StatusMultipleChoices, "body: %s", response.Body)
+		})
+	}
+}
+
+func TestOperationsOpenToOutsidersNeverMentionTheTeam(t *testing.T) {
+	f := newFixture(t)
+	operations := slices.DeleteFunc(listOperations(), func(operation contract.Operation) bool {
+		return f.getExample(t, operation).access != signedIn || endsAccess[operation.ID]
+	})
+
+	for _, outsider := range []*apitest.Client{f.stranger, f.removedManager.Client, f.otherTeam.Manager.Client} {
+		for _, operation := range operations {
+			response := sendExample(outsider, operation, f.getExample(t, operation))
+
+			assert.NotContains(t, string(response.Body), f.ID.String(), operation.ID)
+		}
+	}
+}
+
+func TestManagerCannotReachAnotherTeamsIDsThroughTheirOwnTeam(t *testing.T) {
+	f := newFixture(t)
+	expectedRows := f.Server.ListAllRows()
+	expectedStatuses := []int{http.StatusNotFound, http.StatusUnprocessableEntity}
+
+	for _, operation := range listOperations() {
+		request := f.getExample(t, operation)
+		request.parameters["teamId"] = f.otherTeam.ID
+		if slices.Contains(operation.ListParameterNames(), "teamId") && f.namesAResource(operation, request) {
+			response := sendExample(f.otherTeam.Manager.Client, operation, request)
+
+			assert.Contains(t, expectedStatuses, response.Status, operation.ID)
+		}
+	}
+
+	assert.Equal(t, expectedRows, f.Server.ListAllRows())
+}
+
+// namesAResource reports whether a request under /teams/{teamId} holds one of the ward's other ids.
+func (f *fixture) namesAResource(operation contract.Operation, request example) bool {
+	isInBody := func(id uuid.UUID) bool { return strings.Contains(fmt.Sprint(request.body), id.String()) }
+	return len(operation.ListParameterNames()) > 1 || slices.ContainsFunc([]uuid.UUID{f.Ada.MembershipID, f.Morning, f.Evening}, isInBody)
+}
