@@ -68,5 +68,12 @@ export function PreviewFooter({ preview, onShowDetails, onTryAnother, onKeep }) 
 }
 
 const styles = StyleSheet.create({
-  checks: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: SPACING.sm },
+  // Wider than the buttons, so that three pills share a line on a narrow phone.
+  checks: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    gap: SPACING.sm,
+    marginHorizontal: -SPACING.md,
+  },
 });

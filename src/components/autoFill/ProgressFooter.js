@@ -2,8 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { Button, ProgressBar, ToneText } from '../common';
+import { Button, ButtonRow, ProgressBar, ToneText } from '../common';
 
+/** Keep holds its place, so that a late tap on Cancel never saves the result. */
 export function ProgressFooter({ progress, onCancel }) {
   const { t } = useTranslation();
 
@@ -15,9 +16,12 @@ export function ProgressFooter({ progress, onCancel }) {
         </ToneText>
         <ProgressBar label={t('autoFill.running')} progress={progress} />
       </View>
-      <Button mode="outlined" onPress={onCancel}>
-        {t('common.cancel')}
-      </Button>
+      <ButtonRow>
+        <Button mode="outlined" onPress={onCancel}>
+          {t('common.cancel')}
+        </Button>
+        <Button disabled>{t('autoFill.keepPending')}</Button>
+      </ButtonRow>
     </>
   );
 }

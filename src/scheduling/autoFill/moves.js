@@ -121,6 +121,30 @@ export function tryFillMove(problem, solution, random, { temperature, allowsOver
   solution.openSlots[slotIndex] = ejected;
 }
 
+/**
+ * Moves someone to each shift that has nobody, from a shift on the same day that has several people,
+ * wherever that does not raise the cost. The score counts both gaps alike; a manager does not.
+ */
+export function staffEmptyShifts(problem, solution) {
+  const { rows, openSlots } = solution;
+  const countPeople = (option) =>
+    rows.filter(({ cells }) => cells[option.dayIndex] === option).length;
+
+  openSlots.forEach((slot, slotIndex) => {
+    if (countPeople(slot) > 0) return;
+    for (const memberIndex of problem.candidatesByOption[slot.index]) {
+      const row = rows[memberIndex];
+      const ejected = row.cells[slot.dayIndex];
+      if (ejected.shift === null || !canReplace(row, ejected, slot, false)) continue;
+      const changedRow = replaceShift(problem, row, ejected, slot);
+      if (changedRow.cost > row.cost || countPeople(ejected) < 2) continue;
+      replaceRow(solution, memberIndex, changedRow);
+      openSlots[slotIndex] = ejected;
+      return;
+    }
+  });
+}
+
 /** Turns random added shifts back into open slots, until no row is above its cap. */
 export function dropOvertime(problem, solution, random) {
   while (solution.rowsAboveCapCount > 0) {

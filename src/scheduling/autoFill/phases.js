@@ -13,7 +13,7 @@
 
 /** Adds one more slot above someone's cap, then rearranges shifts until nobody is above theirs. */
 export const COVER_PHASE = {
-  temperatures: [40_000, 40_000],
+  temperatures: [44_000, 44_000],
   windowDayCounts: [8, 8],
   tournamentSize: 8,
   thoroughInterval: 1,

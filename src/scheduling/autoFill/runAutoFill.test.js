@@ -48,6 +48,16 @@ describe('cells', () => {
     expect(rows.A).toBe('---MM--');
   });
 
+  test('leaves two shifts short rather than one with nobody', async () => {
+    const shiftTypes = [MORNING, EVENING].map((shiftType) => requireCover(shiftType, '2020202'));
+    const context = buildTeamContext({ rows: { A: '', B: '' }, shiftTypes });
+
+    const { assignments } = await fillRoster(context);
+
+    const staffedShifts = new Set(assignments.map(({ date, shiftTypeId }) => date + shiftTypeId));
+    expect(staffedShifts.size).toBe(8);
+  });
+
   test('leaves past days alone', async () => {
     const now = Date.parse('2027-03-03T06:00:00Z');
 

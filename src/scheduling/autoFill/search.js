@@ -1,5 +1,11 @@
 // Simulated annealing: chooses moves, and takes the solution through the phases of phases.js.
-import { dropOvertime, fillOpenSlots, tryExchangeMove, tryFillMove } from './moves';
+import {
+  dropOvertime,
+  fillOpenSlots,
+  staffEmptyShifts,
+  tryExchangeMove,
+  tryFillMove,
+} from './moves';
 import { BALANCE_PHASE, COVER_PHASE, getRoundSettings, REFINEMENT_PHASE } from './phases';
 import { createRandom } from './random';
 import { FORBIDDEN_COST, WEIGHTS } from './score';
@@ -12,7 +18,7 @@ const COVER_MAX_SHARE = 0.7;
 const BALANCE_SHARE = 0.3;
 
 // The cover phase gives up on an extra slot after this many rounds on average, and tries another.
-const ROUNDS_PER_OVERTIME_ATTEMPT = 50;
+const ROUNDS_PER_OVERTIME_ATTEMPT = 150;
 
 const EXCHANGES_PER_ROUND = 16;
 const FILLS_PER_EXCHANGE = 6;
@@ -142,6 +148,7 @@ export function* searchSolution(problem, { seed, getProgress }) {
   yield* improveCover(state);
   yield* annealUntil(state, BALANCE_PHASE, state.progress + (1 - state.progress) * BALANCE_SHARE);
   yield* annealUntil(state, REFINEMENT_PHASE, 1);
+  staffEmptyShifts(problem, state.best);
   fillOpenSlots(problem, state.best, random);
   return state.best;
 }
