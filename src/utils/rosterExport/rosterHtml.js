@@ -14,6 +14,10 @@ const MAXIMUM_LARGE_ROWS_PER_PAGE = 13;
 /** About how much of a day note fits in the height of one member's row. */
 const NOTE_CHARACTERS_PER_ROW = 36;
 
+/** A longer shift name is set in small type, and wraps after about `SHIFT_NAME_LINE_LENGTH`. */
+const SHORT_SHIFT_NAME_LENGTH = 10;
+const SHIFT_NAME_LINE_LENGTH = 16;
+
 // All text is black and every cell names its shift, so the fills are not needed to read it. iOS
 // ignores the margin of `@page`, so each page is padded instead.
 const STYLE_SHEET = `
@@ -32,15 +36,16 @@ const STYLE_SHEET = `
   .large tbody tr { height: 44px; }
   th, td { padding: 0 6px; border: 1px solid #555; line-height: 1.1; text-align: center; }
   thead th { border-bottom: 2px solid #000; font-size: 1.15em; }
-  thead th:first-child { width: 21%; }
-  thead th:last-child { width: 7%; }
+  thead th:first-child { width: 22%; }
+  thead th:last-child { width: 6.5%; }
   th:first-child { text-align: left; overflow-wrap: anywhere; }
   th.weekend { background: #ddd; }
-  td b, td small { display: block; overflow: hidden; white-space: nowrap; text-overflow: ellipsis; }
-  td small { margin: 0 -6px; font-size: 10px; }
+  td b, td small { display: block; margin: 0 -5px; overflow-wrap: anywhere; }
+  td b.long, td small { font-size: 10px; }
   .large td small { font-size: 11px; line-height: 15px; }
   tfoot { border-top: 2px solid #000; }
   tfoot td { padding: 3px 4px; font-size: 10px; overflow-wrap: anywhere; }
+  .large tfoot td { font-size: 12px; }
 `;
 
 function escapeHtml(text) {
@@ -53,12 +58,24 @@ function splitIntoChunks(items, chunkSize) {
   );
 }
 
+function countLines(texts, lineLength) {
+  return Math.ceil(Math.max(0, ...texts.map((text) => text.length)) / lineLength);
+}
+
+/** A row has two lines, for a shift's name and its times, and grows when the name wraps. */
+function getRelativeRowHeight(shiftTypes) {
+  const names = shiftTypes.map(({ name }) => name);
+  return Math.max(1, (countLines(names, SHIFT_NAME_LINE_LENGTH) + 1) / 2);
+}
+
 // WebKit does not repeat a table's header after a page break, so each page is a table of its own.
 function paginateWeek({ context, members }, dates) {
   const notes = dates.map((date) => getDayNote(context.roster, date));
-  const longestNoteLength = Math.max(...notes.map((note) => note.length));
-  const noteRowCount = Math.ceil(longestNoteLength / NOTE_CHARACTERS_PER_ROW);
-  const pageCount = Math.ceil(members.length / (MAXIMUM_ROWS_PER_PAGE - noteRowCount));
+  const noteRowCount = countLines(notes, NOTE_CHARACTERS_PER_ROW);
+  const pageCapacity = Math.floor(
+    (MAXIMUM_ROWS_PER_PAGE - noteRowCount) / getRelativeRowHeight(context.shiftTypes),
+  );
+  const pageCount = Math.ceil(members.length / pageCapacity);
   const membersPerPage = Math.ceil(members.length / pageCount);
   return splitIntoChunks(members, membersPerPage).map((pageMembers) => ({
     dates,
@@ -80,8 +97,10 @@ function renderHeaderRow(dates) {
 function renderShiftCell(shift, timeFormat) {
   if (!shift) return '<td>–</td>';
   const { name, start, end, colour } = shift.shiftType;
+  const nameClass = name.length > SHORT_SHIFT_NAME_LENGTH ? 'long' : '';
   return `<td style="background: ${lightTheme.shiftColors[colour].fill}">
-    <b dir="auto">${escapeHtml(name)}</b><small>${timeFormat.formatTimeRange(start, end)}</small>
+    <b class="${nameClass}" dir="auto">${escapeHtml(name)}</b>
+    <small>${timeFormat.formatTimeRange(start, end)}</small>
   </td>`;
 }
 
@@ -98,7 +117,7 @@ function renderMemberRow({ context, timeFormat }, { id, displayName }, dates) {
 function renderNotes(notes) {
   if (!notes.some(Boolean)) return '';
   const noteCells = notes.map((note) => `<td dir="auto">${escapeHtml(note)}</td>`);
-  return `<tfoot><tr><th>${t('share.pdf.notes')}</th>${noteCells.join('')}</tr></tfoot>`;
+  return `<tfoot><tr><th>${t('share.pdf.notes')}</th>${noteCells.join('')}<td></td></tr></tfoot>`;
 }
 
 function renderPage(source, { dates, notes, members, hasLargeRows }, pageLabel) {
