@@ -1,1 +1,13 @@
-export const setupRoutes = [];
+import { CoverEditorScreen } from '../../screens/CoverEditorScreen';
+import { PatternEditorScreen } from '../../screens/PatternEditorScreen';
+import { ReadyMadePatternsScreen } from '../../screens/ReadyMadePatternsScreen';
+import { ReadyMadeShiftsScreen } from '../../screens/ReadyMadeShiftsScreen';
+import { ShiftTypeEditorScreen } from '../../screens/ShiftTypeEditorScreen';
+
+export const setupRoutes = [
+  { name: 'ShiftTypeEditor', component: ShiftTypeEditorScreen },
+  { name: 'CoverEditor', component: CoverEditorScreen },
+  { name: 'PatternEditor', component: PatternEditorScreen },
+  { name: 'ReadyMadeShifts', component: ReadyMadeShiftsScreen },
+  { name: 'ReadyMadePatterns', component: ReadyMadePatternsScreen },
+];

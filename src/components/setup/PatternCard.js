@@ -1,0 +1,47 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+import { indexById } from '../../scheduling/collections';
+import { getShiftLabels } from '../../scheduling/labels';
+import { Card, ListRow, ShiftChip, ToneText, Touchable } from '../common';
+import { cycleStyles } from './cycleLayout';
+
+const PREVIEW_DAY_COUNT = 14;
+
+/** A pattern with the first days of its cycle. `detail` follows the cycle's length. */
+export function PatternCard({ name, cycle, shiftTypes, detail, onPress }) {
+  const { t } = useTranslation();
+  const shiftTypesById = indexById(shiftTypes);
+  const labels = getShiftLabels(shiftTypes);
+  const lengthText = t('setup.patterns.days', { count: cycle.length });
+  const hiddenDayCount = cycle.length - PREVIEW_DAY_COUNT;
+
+  return (
+    <Touchable aria-label={[name, lengthText, detail].join(', ')} onPress={onPress}>
+      <Card style={styles.card}>
+        <ListRow
+          showsChevron
+          title={name}
+          subtitle={`${lengthText} · ${detail}`}
+          style={styles.row}
+        />
+        <View style={cycleStyles.grid}>
+          {cycle.slice(0, PREVIEW_DAY_COUNT).map((id, index) => (
+            <View key={index} style={cycleStyles.day}>
+              <ShiftChip shiftType={shiftTypesById.get(id)} label={labels.get(id)} />
+            </View>
+          ))}
+        </View>
+        {hiddenDayCount > 0 && (
+          <ToneText>{t('setup.patterns.moreDays', { count: hiddenDayCount })}</ToneText>
+        )}
+      </Card>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  row: { paddingHorizontal: 0 },
+});

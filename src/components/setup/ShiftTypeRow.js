@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { getShiftMinutes, isOvernight } from '../../scheduling/shifts';
+import { formatMinutesAsHours } from '../../utils/formatHours';
+import { ListRow, Pill, ShiftIcon } from '../common';
+
+/** A shift type's name, times and hours. `detail` adds a line; other props go to `ListRow`. */
+export function ShiftTypeRow({ shiftType, detail, ...rowProps }) {
+  const { t } = useTranslation();
+  const { formatTimeRange } = useTimeFormat();
+  const facts = [
+    formatTimeRange(shiftType.start, shiftType.end),
+    formatMinutesAsHours(getShiftMinutes(shiftType)),
+    isOvernight(shiftType) && t('setup.shiftTypes.overnight'),
+  ];
+  const summary = facts.filter(Boolean).join(' · ');
+
+  return (
+    <ListRow
+      leading={<ShiftIcon shiftType={shiftType} />}
+      title={shiftType.name}
+      titleAccessory={
+        shiftType.unpopular && <Pill tone="warning" label={t('setup.shiftTypes.unpopular')} />
+      }
+      subtitle={detail ? `${summary}\n${detail}` : summary}
+      {...rowProps}
+    />
+  );
+}

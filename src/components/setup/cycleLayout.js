@@ -1,0 +1,15 @@
+import { StyleSheet } from 'react-native';
+
+import { SPACING } from '../../constants/theme';
+
+/** Lays out a cycle's days in rows of seven. */
+export const cycleStyles = StyleSheet.create({
+  grid: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    rowGap: SPACING.xs,
+    marginHorizontal: -SPACING.xxs,
+  },
+  // Just under a seventh, so that rounding never wraps the seventh day.
+  day: { width: '14.28%', alignItems: 'center', paddingHorizontal: 1 },
+});

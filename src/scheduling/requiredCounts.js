@@ -1,0 +1,26 @@
+// A shift type's `requiredCounts` hold the people needed on each weekday, from Sunday.
+import { LIMITS } from '../constants/limits';
+import { sumBy } from './collections';
+import { getShiftMinutes } from './shifts';
+
+/** Adds `step` to the count of each of `weekdays`, keeping every count within its limits. */
+export function stepRequiredCounts(requiredCounts, weekdays, step) {
+  return requiredCounts.map((count, weekday) =>
+    weekdays.includes(weekday) ? Math.min(Math.max(count + step, 0), LIMITS.requiredCount) : count,
+  );
+}
+
+function countWeeklyShifts({ requiredCounts }) {
+  return sumBy(requiredCounts, (count) => count);
+}
+
+/** Returns the `shiftCount` and the `minutes` of work that one week of full cover takes. */
+export function getWeeklyDemand(shiftTypes) {
+  return {
+    shiftCount: sumBy(shiftTypes, countWeeklyShifts),
+    minutes: sumBy(
+      shiftTypes,
+      (shiftType) => countWeeklyShifts(shiftType) * getShiftMinutes(shiftType),
+    ),
+  };
+}
