@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Screen, SegmentedControl } from '../components/common';
@@ -13,6 +13,7 @@ import { useSelectedTeam } from '../hooks/useSelectedTeam';
 import { useShiftRequests } from '../hooks/useShiftRequests';
 import { useShiftText } from '../hooks/useShiftText';
 import { useTeams } from '../hooks/useTeams';
+import { usePreferencesStore } from '../stores/preferencesStore';
 
 const SCOPES = ['selectedTeam', 'allTeams'];
 
@@ -22,13 +23,13 @@ export function MyShiftsScreen() {
   const { describeInstant } = useShiftText();
   const { id: teamId, role, timeZone } = useSelectedTeam();
   const hasSeveralTeams = useTeams().data.length > 1;
-  const [scope, setScope] = useState(SCOPES[0]);
+  const { shiftScope, setShiftScope } = usePreferencesStore();
   const publicationsQuery = useLatestPublications();
   const requestsQuery = useShiftRequests();
   const allTeams = useAllTeamPublications();
   const teams = useMemo(
-    () => allTeams.filter(({ team }) => scope === 'allTeams' || team.id === teamId),
-    [allTeams, scope, teamId],
+    () => allTeams.filter(({ team }) => shiftScope === 'allTeams' || team.id === teamId),
+    [allTeams, shiftScope, teamId],
   );
   const fetchTime = describeInstant(publicationsQuery.dataUpdatedAt, timeZone);
 
@@ -50,8 +51,8 @@ export function MyShiftsScreen() {
         <SegmentedControl
           label={t('myShifts.scopes.label')}
           options={SCOPES.map((value) => ({ value, label: t(`myShifts.scopes.${value}`) }))}
-          value={scope}
-          onValueChange={setScope}
+          value={shiftScope}
+          onValueChange={setShiftScope}
         />
       )}
       {teams.some(({ publications }) => publications.length > 0) ? (

@@ -12,13 +12,13 @@ import {
   NIGHT,
   TEAM_ID,
 } from '../../dev/testing/builders';
+import { pressButton } from '../../dev/testing/interactions';
 import {
   advanceTime,
   foregroundApp,
   getCurrentRoute,
   renderApp,
   restartApp,
-  settleApp,
 } from '../../dev/testing/renderApp';
 
 const ACKNOWLEDGED = { acknowledgedAt: '2027-02-23T08:00:00Z', acknowledgedVersion: 1 };
@@ -44,17 +44,12 @@ function renderSecondVersion(row, ownChanges) {
   return renderPublication({ rows: { B: row }, version: 2, acknowledgedVersion: 1, ownChanges });
 }
 
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await settleApp();
-}
-
 describe('without shifts', () => {
   test('a team that never published leads to Availability', async () => {
-    const { user } = await renderApp({ role: 'staff' });
+    await renderApp({ role: 'staff' });
     expect(screen.getByText('No published roster yet')).toBeOnTheScreen();
 
-    await pressButton(user, 'Set my availability');
+    await pressButton('Set my availability');
 
     expect(getCurrentRoute().name).toBe('AvailabilityTab');
   });
@@ -83,10 +78,19 @@ describe('the schedule', () => {
     expect(texts).toEqual(['Later this week', '24 h', 'Next week', '16 h']);
   });
 
-  test('a day in the week strip opens its shift', async () => {
-    const { user } = await renderPublication({ rows: { B: 'M-N' } });
+  test('a cold start shows the cached shifts before any reply', async () => {
+    const app = await renderPublication({ rows: { B: 'E' } });
+    app.server.holdAllReplies();
 
-    await pressButton(user, 'Wednesday 3 March, Night');
+    await restartApp(app);
+
+    expect(screen.getByText('Today, 14:00 – 22:00')).toBeOnTheScreen();
+  });
+
+  test('a day in the week strip opens its shift', async () => {
+    await renderPublication({ rows: { B: 'M-N' } });
+
+    await pressButton('Wednesday 3 March, Night');
 
     expect(getCurrentRoute()).toMatchObject({
       name: 'ShiftDetail',
@@ -125,7 +129,6 @@ describe('a night on the roster’s last day', () => {
 
   test('is on now after an offline cold start', async () => {
     const app = await renderPublication({ snapshot }, { now: '2027-02-07T18:12:00Z' });
-    await advanceTime(5000);
     app.server.setReachable(false);
     jest.setSystemTime(new Date('2027-02-08T00:30:00Z'));
 
@@ -158,14 +161,14 @@ describe('the banner', () => {
   });
 
   test('names each kind of change', async () => {
-    const { user } = await renderSecondVersion('MM-NM', [
+    await renderSecondVersion('MM-NM', [
       buildChange('2027-03-02', undefined, MORNING),
       buildChange('2027-03-03', EVENING, undefined),
       buildChange('2027-03-04', EVENING, NIGHT),
       buildChange('2027-03-05', { ...MORNING, start: '08:00' }, MORNING),
     ]);
 
-    await pressButton(user, 'Show 1 more change');
+    await pressButton('Show 1 more change');
 
     expect(screen.getAllByText(/^\w{3} \d: /).map(({ props }) => props.children)).toEqual([
       'Tue 2: Morning added',
@@ -176,14 +179,14 @@ describe('the banner', () => {
   });
 
   test('changed and removed shifts are marked until they are acknowledged', async () => {
-    const { user } = await renderSecondVersion('M--N', [
+    await renderSecondVersion('M--N', [
       buildChange('2027-03-03', EVENING, undefined),
       buildChange('2027-03-04', EVENING, NIGHT),
     ]);
     const markPattern = /^(Changed|Removed|New roster version)$/;
     expect(screen.getAllByText(markPattern)).toHaveLength(3);
 
-    await pressButton(user, 'Acknowledge');
+    await pressButton('Acknowledge');
 
     expect(screen.queryByText(markPattern)).toBeNull();
   });
@@ -195,22 +198,21 @@ describe('the banner', () => {
         snapshot: buildSnapshot({ startDate, rows: { B: '---MM' } }),
       }),
     );
-    const { user } = await renderApp({ role: 'staff', publications, now: '2027-02-03T12:00:00Z' });
+    await renderApp({ role: 'staff', publications, now: '2027-02-03T12:00:00Z' });
 
-    await user.press(screen.getAllByRole('button', { name: 'Acknowledge' })[0]);
-    await settleApp();
+    await pressButton('Acknowledge');
 
     expect(screen.getAllByText(/^Fri (5|12) February$/)).toHaveLength(2);
-    expect(screen.queryByText('1 – 7 February')).toBeNull();
-    expect(screen.getByText('8 – 14 February')).toBeOnTheScreen();
+    expect(screen.queryByText('8 – 14 February')).toBeNull();
+    expect(screen.getByText('1 – 7 February')).toBeOnTheScreen();
   });
 
   test('stays, with the new version, when the acknowledged one is outdated', async () => {
-    const { user, server } = await renderPublication({ rows: { B: 'M' } });
+    const { server } = await renderPublication({ rows: { B: 'M' } });
     server.data.publications = [buildPublication({ version: 2, rows: { B: 'MM' } })];
     server.failNext('acknowledgePublication', { status: 409, code: 'outdated_publication' });
 
-    await pressButton(user, 'Acknowledge');
+    await pressButton('Acknowledge');
 
     expect(screen.getByText('You have 2 shifts')).toBeOnTheScreen();
   });

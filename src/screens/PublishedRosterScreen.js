@@ -1,10 +1,12 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { QueryRefreshControl, Screen } from '../components/common';
+import { IconButton, QueryRefreshControl, Screen } from '../components/common';
 import { NoPublishedRoster } from '../components/myShifts/NoPublishedRoster';
 import { NotificationBell } from '../components/notifications/NotificationBell';
 import { PublishedRosterView } from '../components/roster/PublishedRosterView';
 import { RosterSkeleton } from '../components/roster/RosterSkeleton';
+import { ShareRosterSheet } from '../components/share/ShareRosterSheet';
 import { useLatestPublications } from '../hooks/usePublications';
 import { useRosterWeek } from '../hooks/useRosterWeek';
 import { useShiftText } from '../hooks/useShiftText';
@@ -12,13 +14,23 @@ import { useShiftText } from '../hooks/useShiftText';
 function PublishedRoster({ publicationsQuery }) {
   const { t } = useTranslation();
   const { describeInstant } = useShiftText();
+  const [isSharing, setIsSharing] = useState(false);
   const { data: publications, dataUpdatedAt } = publicationsQuery;
   const week = useRosterWeek(publications.map(({ snapshot }) => snapshot));
   const fetchTime = describeInstant(dataUpdatedAt, week.roster.timeZone);
 
   return (
     <Screen
-      actions={<NotificationBell />}
+      actions={
+        <>
+          <IconButton
+            icon="share-variant"
+            label={t('share.title')}
+            onPress={() => setIsSharing(true)}
+          />
+          <NotificationBell />
+        </>
+      }
       scrollable={false}
       offlineMessage={t('myShifts.rosterOffline', { fetchTime })}
     >
@@ -26,6 +38,12 @@ function PublishedRoster({ publicationsQuery }) {
         week={week}
         refreshControl={<QueryRefreshControl queries={[publicationsQuery]} />}
       />
+      {isSharing && (
+        <ShareRosterSheet
+          publication={publications.find(({ snapshot }) => snapshot === week.roster)}
+          onDismiss={() => setIsSharing(false)}
+        />
+      )}
     </Screen>
   );
 }
