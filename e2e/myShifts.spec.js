@@ -1,0 +1,120 @@
+import { addDays } from 'date-fns/addDays';
+
+import {
+  assignShifts,
+  createRoster,
+  createTeam,
+  expect,
+  openTab,
+  pressButton,
+  publishRoster,
+  test,
+} from './support';
+
+/** Ben's shifts are in the second week, so they are still upcoming a week from now. */
+async function createPublishedTeam() {
+  const team = await createTeam({ staffNames: ['Ben Carter', 'Chloe Tan'] });
+  const roster = await createRoster(team, {
+    weeks: 2,
+    rows: { Ben: '--------EN', Chloe: '--------E' },
+  });
+  return { team, roster, publication: await publishRoster(team, roster), ben: team.staff[0] };
+}
+
+async function expectOfflineShifts(page) {
+  await expect(page.getByText(/^Showing your shifts as of/)).toBeVisible();
+  await expect(
+    page.getByRole('button', { name: /^Next shift.*Evening.*With Chloe/ }),
+  ).toBeVisible();
+  await expect(page.getByText('Night · 22:00 – Thu 06:00')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Acknowledge' })).toBeDisabled();
+}
+
+test('acceptance 10: acknowledging adds 1 to the manager’s count, and a repeat changes nothing', async ({
+  openApp,
+}) => {
+  const { team, publication, ben } = await createPublishedTeam();
+  const getReport = () =>
+    team.manager.request('GET', `/publications/${publication.id}/acknowledgments`);
+  const managerPage = await openApp(team.manager, team);
+  await expect(managerPage.getByRole('button', { name: '0 of 2 acknowledged' })).toBeVisible();
+  // The banner goes after one tap, so the repeat comes from a second phone.
+  const firstPage = await openApp(ben, team);
+  const secondPage = await openApp(ben, team);
+  await expect(secondPage.getByText('New roster version')).toBeVisible();
+
+  await pressButton(firstPage, 'Acknowledge');
+  await expect(firstPage.getByText('New roster version')).toBeHidden();
+  const firstReport = await getReport();
+  await pressButton(secondPage, 'Acknowledge');
+  await expect(secondPage.getByText('New roster version')).toBeHidden();
+  await managerPage.reload();
+
+  await expect(managerPage.getByRole('button', { name: '1 of 2 acknowledged' })).toBeVisible();
+  expect(await getReport()).toEqual(firstReport);
+});
+
+test('acceptance 11: offline, My Shifts shows the cached shifts and the banner', async ({
+  openApp,
+}) => {
+  const { team, ben } = await createPublishedTeam();
+  const page = await openApp(ben, team);
+  await openTab(page, 'Roster');
+  await expect(page.getByText('Week 1 of 2')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await openTab(page, 'My Shifts');
+
+  await expectOfflineShifts(page);
+});
+
+test('acceptance 11: a cold start a week after the last fetch shows the cached shifts', async ({
+  openApp,
+}) => {
+  const { team, ben } = await createPublishedTeam();
+  const page = await openApp(ben, team);
+  await expect(page.getByText(/^Next shift/)).toBeVisible();
+
+  // A phone has the app's own files installed, so only API requests fail.
+  await page.route('**', (route) =>
+    route.request().headers().authorization ? route.abort() : route.continue(),
+  );
+  await page.clock.install({ time: addDays(new Date(), 7) });
+  await page.reload();
+
+  await expectOfflineShifts(page);
+  await expect(page.getByText(/as of \w{3} \d+ \w+, \d\d:\d\d/)).toBeVisible();
+});
+
+test('a new version names a member’s own change and tells the others that theirs are unchanged', async ({
+  openApp,
+}) => {
+  const { team, roster, publication } = await createPublishedTeam();
+  for (const user of team.staff) await user.request('POST', `/publications/${publication.id}/ack`);
+  await assignShifts(team, roster, { Ben: '-----------M' });
+  await publishRoster(team, roster);
+
+  const benPage = await openApp(team.staff[0], team);
+  const chloePage = await openApp(team.staff[1], team);
+
+  await expect(benPage.getByText(/^Fri \d+: Morning added$/)).toBeVisible();
+  await expect(chloePage.getByText('Your shifts are unchanged', { exact: true })).toBeVisible();
+});
+
+test('the calendar link serves the member’s shifts until it is turned off', async ({ openApp }) => {
+  const { team, ben } = await createPublishedTeam();
+  const page = await openApp(ben, team);
+
+  await pressButton(page, 'Shifts in your calendar');
+  await pressButton(page, 'Add to calendar');
+  await expect(page.getByRole('dialog')).toBeHidden();
+  const [{ url }] = await page.evaluate(() => window.evenrotaStandIns.sharing.sharedItems);
+  const fetchFeed = () => page.request.get(new URL(url).pathname);
+  expect((await (await fetchFeed()).text()).match(/BEGIN:VEVENT/g)).toHaveLength(2);
+
+  await pressButton(page, 'Shifts in your calendar');
+  await pressButton(page, 'Turn off my link');
+  await pressButton(page, 'Turn off');
+  await expect(page.getByText('Your calendar link is off')).toBeVisible();
+  expect((await fetchFeed()).status()).toBe(404);
+});

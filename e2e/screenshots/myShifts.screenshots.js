@@ -1,0 +1,115 @@
+import { addCalendarDays } from '../../src/scheduling/dates';
+import { resolveLocalTime } from '../../src/scheduling/timeZones';
+import {
+  captureLoadingAndErrorScenes,
+  captureOfflineScene,
+  captureScene,
+  createRoster,
+  createTeam,
+  expect,
+  openTab,
+  pressButton,
+  publishRoster,
+  signInDemoUser,
+  test,
+} from '../support';
+
+const LONG_SHIFT_NAME = 'Emergency admissions and overnight observation, senior cover';
+
+/** Elena has acknowledged version 1. Version 2 changes her Friday and removes her Saturday. */
+async function createChangedWard() {
+  const team = await createTeam({ staffNames: ['Elena Rossi', 'Chloe Tan', 'Dev Patel'] });
+  const roster = await createRoster(team, {
+    weeks: 2,
+    rows: { Amara: 'MMMM--E', Elena: '-EE-EMM-NN-E', Chloe: 'EE--N--MM', Dev: 'NE-MN--EEE' },
+  });
+  const [elena] = team.staff;
+  const { id } = await publishRoster(team, roster);
+  await elena.request('POST', `/publications/${id}/ack`);
+
+  const { M, E, N } = team.shiftTypes;
+  const membershipId = team.members.Elena.id;
+  const [friday, saturday] = [4, 5].map((dayIndex) => addCalendarDays(roster.startDate, dayIndex));
+  await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, {
+    changes: [
+      { membershipId, date: friday, expectedShiftTypeId: E.id, shiftTypeId: N.id },
+      { membershipId, date: saturday, expectedShiftTypeId: M.id, shiftTypeId: null },
+    ],
+  });
+  await team.manager.request('PUT', `/rosters/${roster.id}/day-notes/${friday}`, {
+    text: 'Fire drill at 23:00. Use the east stairs.',
+  });
+  await publishRoster(team, roster);
+  return { team, roster, elena };
+}
+
+async function restartAt(page, { team, roster }, dayIndex, time) {
+  const date = addCalendarDays(roster.startDate, dayIndex);
+  await page.clock.setSystemTime(resolveLocalTime(date, time, team.timeZone));
+  await page.reload();
+}
+
+test('My Shifts', async ({ openApp }) => {
+  const ward = await createChangedWard();
+  const page = await openApp(ward.elena, ward.team);
+  await restartAt(page, ward, 1, '09:41');
+  await expect(page.getByText('New roster version')).toBeVisible();
+  await captureScene(page, 'my-shifts-changed');
+  await pressButton(page, 'Turn on');
+  await page.getByText('Next week').scrollIntoViewIfNeeded();
+  await captureScene(page, 'my-shifts-list');
+
+  await pressButton(page, /^Friday .*, Night/);
+  await captureScene(page, 'shift-detail');
+  await captureOfflineScene(page, 'shift-detail');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Acknowledge');
+  await expect(page.getByText('New roster version')).toBeHidden();
+  await captureOfflineScene(page, 'my-shifts');
+
+  await pressButton(page, 'Shifts in your calendar');
+  await captureScene(page, 'calendar-feed');
+  await pressButton(page, 'Turn off my link');
+  await captureScene(page, 'calendar-feed-revoke');
+
+  await restartAt(page, ward, 5, '00:30');
+  await expect(page.getByText(/^On now/)).toBeVisible();
+  await captureScene(page, 'my-shifts-on-now');
+  await captureLoadingAndErrorScenes(page, 'my-shifts', '**/publication/latest');
+});
+
+test('two teams and the published roster', async ({ openApp }) => {
+  const { user, team } = await signInDemoUser('elena', 'Ward 3');
+  const page = await openApp(user, team);
+  await page.getByRole('radio', { name: 'All teams' }).click();
+  await captureScene(page, 'all-teams');
+
+  await openTab(page, 'Roster');
+  await captureScene(page, 'roster-week');
+  await captureOfflineScene(page, 'roster');
+  await page.getByRole('radio', { name: 'Day', exact: true }).click();
+  await captureScene(page, 'roster-day');
+  await captureLoadingAndErrorScenes(page, 'roster', '**/publication/latest', () =>
+    openTab(page, 'Roster'),
+  );
+});
+
+test('empty states, and a manager abroad with a long shift name', async ({ openApp }) => {
+  const shiftType = { start: '19:30', end: '07:45', colour: 'violet', category: 'night' };
+  const team = await createTeam({
+    staffNames: ['Ben Carter'],
+    shiftTypes: { L: { ...shiftType, name: LONG_SHIFT_NAME } },
+  });
+  const page = await openApp(team.staff[0], team);
+  await captureScene(page, 'my-shifts-no-roster');
+
+  await publishRoster(team, await createRoster(team, { rows: { Amara: 'L-L' } }));
+  await page.reload();
+  await expect(page.getByText('No upcoming shifts')).toBeVisible();
+  await captureScene(page, 'my-shifts-no-shifts');
+
+  const managerPage = await openApp(team.manager, team, { timezoneId: 'America/Toronto' });
+  await openTab(managerPage, 'Team');
+  await pressButton(managerPage, /^My shifts/i);
+  await captureScene(managerPage, 'my-shifts-manager');
+});

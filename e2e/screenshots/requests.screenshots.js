@@ -1,0 +1,102 @@
+import {
+  captureLoadingAndErrorScenes,
+  captureOfflineScene,
+  captureScene,
+  createRoster,
+  createTeam,
+  expect,
+  pressButton,
+  publishRoster,
+  SHIFT_TYPES,
+  test,
+} from '../support';
+import { createShiftRequest, updateShiftRequest } from '../support/shiftRequests';
+
+const LONG_NAME = 'Maximiliana-Wilhelmina Featherstonehaugh-Cholmondeley Abioye';
+
+const SWAP = { kind: 'swap', dayIndex: 2, shift: 'M', colleague: 'Elena', swapDayIndex: 4 };
+
+async function createWard(plan) {
+  const team = await createTeam({
+    plan,
+    staffNames: ['Elena Rossi', 'Ben Carter', 'Chloe Tan', LONG_NAME],
+    shiftTypes: { ...SHIFT_TYPES, M: { ...SHIFT_TYPES.M, requiredCounts: Array(7).fill(1) } },
+  });
+  const roster = await createRoster(team, {
+    rows: { Elena: 'EN--E', Ben: '-MM', Chloe: '--EMM', 'Maximiliana-Wilhelmina': '--NN-EE' },
+  });
+  await publishRoster(team, roster);
+  return { team, roster };
+}
+
+function openShiftRequests(page) {
+  return pressButton(page, /^Shift requests/);
+}
+
+test('offering and swapping', async ({ openApp }) => {
+  const { team } = await createWard();
+  const page = await openApp(team.staff[0], team);
+  await pressButton(page, /^Monday .*, Evening/);
+  await pressButton(page, 'Offer shift');
+  await captureScene(page, 'offer-confirmation');
+  await pressButton(page, 'Cancel');
+
+  await pressButton(page, 'Swap shift');
+  await page.getByRole('radio', { name: /^Chloe Tan/ }).click();
+  await captureScene(page, 'swap');
+  await pressButton(page, 'Ask Chloe to swap');
+  await expect(page.getByText('Waiting for Chloe to answer')).toBeVisible();
+  await captureScene(page, 'shift-detail-pending');
+  await pressButton(page, 'Withdraw');
+  await captureScene(page, 'withdraw-confirmation');
+});
+
+test('requests for staff', async ({ openApp }) => {
+  const ward = await createWard();
+  const [elena, ben, chloe] = ward.team.staff;
+  const claim = await createShiftRequest(elena, ward, { kind: 'claim', dayIndex: 6, shift: 'M' });
+  await updateShiftRequest(ward.team.manager, claim, 'decline');
+  await createShiftRequest(ben, ward, SWAP);
+  await createShiftRequest(chloe, ward, { kind: 'offer', dayIndex: 3, shift: 'M' });
+  await createShiftRequest(chloe, ward, { kind: 'offer', dayIndex: 4, shift: 'M' });
+
+  const page = await openApp(elena, ward.team);
+  await expect(page.getByText('1 to answer')).toBeVisible();
+  await captureScene(page, 'link');
+  await openShiftRequests(page);
+  await captureScene(page, 'staff');
+  await captureOfflineScene(page, 'staff');
+  await page.getByText('Declined', { exact: true }).scrollIntoViewIfNeeded();
+  await captureScene(page, 'open-shifts');
+});
+
+test('requests for a manager with no publish left', async ({ openApp }) => {
+  const ward = await createWard('free');
+  const [elena, ben, chloe] = ward.team.staff;
+  await updateShiftRequest(elena, await createShiftRequest(ben, ward, SWAP), 'accept');
+  await createShiftRequest(chloe, ward, { kind: 'claim', dayIndex: 5, shift: 'M' });
+
+  const page = await openApp(ward.team.manager, ward.team);
+  await pressButton(page, '2 shift requests to approve');
+  await expect(page.getByText('No conflicts or warnings')).toBeVisible();
+  await captureScene(page, 'manager');
+  await page.getByRole('button', { name: 'Approve anyway' }).first().click();
+  await page.getByRole('button', { name: 'Review and publish' }).scrollIntoViewIfNeeded();
+  await captureScene(page, 'manager-approved');
+});
+
+test('empty, loading and failed requests', async ({ openApp }) => {
+  const team = await createTeam({ staffNames: ['Ben Carter'] });
+  await publishRoster(team, await createRoster(team, { rows: { Ben: 'M' } }));
+  const page = await openApp(team.staff[0], team);
+  await pressButton(page, /^Monday .*, Morning/);
+  await pressButton(page, 'Swap shift');
+  await expect(page.getByText('Nothing to swap with')).toBeVisible();
+  await captureScene(page, 'swap-empty');
+
+  await captureLoadingAndErrorScenes(page, 'requests', '**/shift-requests', () =>
+    openShiftRequests(page),
+  );
+  await expect(page.getByText('No shift requests')).toBeVisible();
+  await captureScene(page, 'requests-empty');
+});
