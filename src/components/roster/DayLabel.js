@@ -3,9 +3,20 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES } from '../../constants/theme';
+import { useTeamToday } from '../../hooks/useTeamToday';
 import { getWeekday, parseDate } from '../../scheduling/dates';
 import { formatLongDate, formatShortWeekday } from '../../utils/formatDates';
 import { GRID_TEXT_PROPS } from './gridLayout';
+
+/** Returns the `DayLabel` props of each of `dates`. */
+export function useDayLabels(dates, dayNotes) {
+  const today = useTeamToday();
+  return dates.map((date) => ({
+    date,
+    isToday: date === today,
+    hasNote: dayNotes.some((note) => note.date === date),
+  }));
+}
 
 /** What a screen reader says for a `DayLabel`. */
 export function describeDay({ date, isToday, hasNote }) {

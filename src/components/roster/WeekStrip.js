@@ -1,34 +1,26 @@
 import { StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { useTeamToday } from '../../hooks/useTeamToday';
 import { Card, Touchable } from '../common';
-import { DayLabel, describeDay } from './DayLabel';
+import { DayLabel, describeDay, useDayLabels } from './DayLabel';
 
 /** Chooses one of a week's days. */
 export function WeekStrip({ dates, dayNotes, selectedDate, onSelectDate }) {
-  const today = useTeamToday();
+  const days = useDayLabels(dates, dayNotes);
   return (
     <Card role="radiogroup" style={styles.strip}>
-      {dates.map((date) => {
-        const day = {
-          date,
-          isToday: date === today,
-          hasNote: dayNotes.some((note) => note.date === date),
-        };
-        return (
-          <Touchable
-            key={date}
-            role="radio"
-            aria-label={describeDay(day)}
-            aria-checked={date === selectedDate}
-            onPress={() => onSelectDate(date)}
-            style={styles.day}
-          >
-            <DayLabel {...day} isHighlighted={date === selectedDate} />
-          </Touchable>
-        );
-      })}
+      {days.map((day) => (
+        <Touchable
+          key={day.date}
+          role="radio"
+          aria-label={describeDay(day)}
+          aria-checked={day.date === selectedDate}
+          onPress={() => onSelectDate(day.date)}
+          style={styles.day}
+        >
+          <DayLabel {...day} isHighlighted={day.date === selectedDate} />
+        </Touchable>
+      ))}
     </Card>
   );
 }
