@@ -21,7 +21,7 @@ import { SPACING } from '../constants/theme';
 import { useCreateMembers, useMembers } from '../hooks/useMembers';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
 import { showToast } from '../services/toast';
-import { parseNameList, validateNames } from '../utils/nameList';
+import { previewNameList } from '../utils/nameList';
 
 const DEFAULT_VALUES = { nameList: '', contract: 'full_time', weeklyHoursTarget: 0 };
 const NAME_LIST_HEIGHT = 148;
@@ -32,7 +32,7 @@ function listNewNames(entries) {
 
 /** Returns true, or the message for the field. A duplicate is skipped and refuses nothing. */
 function validateNameList(nameList, members) {
-  const entries = validateNames(parseNameList(nameList), members);
+  const entries = previewNameList(nameList, members);
   if (entries.length === 0) return i18next.t('common.validation.nameRequired');
   if (entries.some(({ problem }) => problem === 'tooLong')) {
     return i18next.t('staff.add.tooLong', { maximum: LIMITS.nameLength });
@@ -55,10 +55,7 @@ export function AddStaffScreen() {
 
   const members = membersQuery.data;
   const nameList = useWatch({ control, name: 'nameList' });
-  const entries = useMemo(
-    () => validateNames(parseNameList(nameList), members ?? []),
-    [nameList, members],
-  );
+  const entries = useMemo(() => previewNameList(nameList, members ?? []), [nameList, members]);
   const newNames = listNewNames(entries);
   const count = newNames.length;
 

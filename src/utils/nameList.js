@@ -1,17 +1,20 @@
 // Reads a list of names, one a line, as typed or as pasted from a spreadsheet or a chat.
+import Papa from 'papaparse';
+
 import { LIMITS } from '../constants/limits';
 import { countCharacters } from './formRules';
 import { getNameKey } from './nameMatching';
 
-const LINE_BREAK_PATTERN = /[\r\n\v\u2028\u2029]/;
-const CELL_SEPARATOR_PATTERN = /[\t|]/;
+const TABLE_DELIMITERS = ['\t', ',', ';', '|'];
+const LINE_BREAK_PATTERN = /\r\n|[\r\v\u2028\u2029]/g;
 // Excludes the zero-width joiners, which Persian and Indic names need.
 const INVISIBLE_PATTERN = /[\u00ad\u200b\u200e\u200f\u202a-\u202e\u2060-\u2069\ufeff]/g;
 const LEADING_BULLET_PATTERN = /^[^\p{L}\p{N}"'“‘„«(=]+/u;
 const NUMBERING_PATTERN = /^\(?\d{1,3}(?:[\s.):–—-]+|$)/;
 const TRAILING_SEPARATOR_PATTERN = /[\s,;*_]+$/;
 const QUOTED_PATTERN = /^(?:"((?:[^"]|"")*)"|['‘](.*)['’]|[“„«]([^“”»]*)[”“»])$/;
-const TITLE_PATTERN = /:$|^(?:staff|employees?|team)(?: list| members?)?$/i;
+const LABEL_PATTERN = /:$|^total$|^(?:staff|employees?|team)(?: list| members?)?$/i;
+const LAST_NAME_HEADER_PATTERN = /^(?:last|family|sur)/i;
 const NAME_HEADER_PATTERN =
   /^(?:(?:first|middle|last|given|family|full|staff|employee|sur|fore) ?)?names?$/;
 
@@ -42,12 +45,27 @@ function isNameHeader(cell) {
   return NAME_HEADER_PATTERN.test(getNameKey(cell));
 }
 
-function readByHeader([header, ...rows]) {
-  return rows.map((cells) => cells.filter((_, index) => isNameHeader(header[index] ?? '')));
+// Returns null unless `text` has a header of several columns, of which one holds names.
+function readTable(text, delimiter) {
+  const rows = Papa.parse(text, { delimiter }).data.map((cells) => cells.map(cleanCell));
+  const headerIndex = rows.findIndex(
+    (cells) => cells.filter(Boolean).length > 1 && cells.some(isNameHeader),
+  );
+  if (headerIndex < 0) return null;
+
+  const header = rows[headerIndex];
+  const isLastName = (index) => Number(LAST_NAME_HEADER_PATTERN.test(header[index]));
+  const nameIndexes = [...header.keys()]
+    .filter((index) => isNameHeader(header[index]))
+    .sort((index, otherIndex) => isLastName(index) - isLastName(otherIndex) || index - otherIndex);
+  return {
+    preambleRows: rows.slice(0, headerIndex),
+    nameRows: rows.slice(headerIndex + 1).map((cells) => nameIndexes.map((index) => cells[index])),
+  };
 }
 
 // A second column is the last name, unless the first one already holds whole names.
-function readByContent(rows) {
+function selectNameCells(rows) {
   const textRows = rows.map((cells) => (cells.length > 1 ? cells.filter(isNameCell) : cells));
   const firstCells = textRows.filter((cells) => cells.length > 1).map(([cell]) => cell);
   const wholeNameCount = firstCells.filter((cell) => cell.includes(' ')).length;
@@ -55,27 +73,42 @@ function readByContent(rows) {
   return textRows.map((cells) => cells.slice(0, columnCount));
 }
 
-/** Returns the names in `text`, without list markers, quotes, headers or other columns. */
-export function parseNameList(text) {
-  const rows = text
-    .split(LINE_BREAK_PATTERN)
-    .map((line) => line.split(CELL_SEPARATOR_PATTERN).map(cleanCell))
-    .filter((cells) => !TITLE_PATTERN.test(cells.join('')));
-  const headerIndex = rows.findIndex(
-    (cells) => cells.filter(Boolean).length > 1 && cells.some(isNameHeader),
-  );
-  const nameRows = headerIndex >= 0 ? readByHeader(rows.slice(headerIndex)) : readByContent(rows);
-  return nameRows
+function readLines(text) {
+  const rows = text.split('\n').map((line) => line.split('\t').map(cleanCell));
+  const headerIndex = rows.findIndex((cells) => cells.some(isNameHeader));
+  return {
+    preambleRows: rows.slice(0, Math.max(headerIndex, 0)),
+    nameRows: selectNameCells(rows.slice(headerIndex + 1)),
+  };
+}
+
+function joinCells(rows) {
+  return rows
     .map((cells) => cells.filter(Boolean))
     .filter((cells) => !cells.every(isNameHeader))
-    .map((cells) => cells.join(' '));
+    .map((cells) => cells.join(' '))
+    .filter((line) => !LABEL_PATTERN.test(line));
 }
 
 /**
- * Returns `{ name, problem }` for each of `names`. `problem` is null for a name that can be added
- * to `members`, or else 'tooLong', 'inTeam', 'removed' or 'repeated'.
+ * Returns the `names` in `text`, without list markers, quotes, headers or other columns.
+ * `preambleLines` are the lines above a header row, which are usually a spreadsheet's title.
  */
-export function validateNames(names, members) {
+export function parseNameList(text) {
+  const normalizedText = text.replace(LINE_BREAK_PATTERN, '\n');
+  const { preambleRows, nameRows } =
+    TABLE_DELIMITERS.filter((delimiter) => text.includes(delimiter))
+      .map((delimiter) => readTable(normalizedText, delimiter))
+      .find(Boolean) ?? readLines(normalizedText);
+  return { names: joinCells(nameRows), preambleLines: joinCells(preambleRows) };
+}
+
+/**
+ * Returns `{ name, problem }` for each name in `text`. `problem` is null for a name that can be
+ * added to `members`, or else 'aboveHeader', 'tooLong', 'inTeam', 'removed' or 'repeated'.
+ */
+export function previewNameList(text, members) {
+  const { names, preambleLines } = parseNameList(text);
   const getMemberKey = ({ displayName }) => getNameKey(displayName);
   const memberKeys = new Set(members.map(getMemberKey));
   const activeKeys = new Set(members.filter(({ active }) => active).map(getMemberKey));
@@ -88,10 +121,11 @@ export function validateNames(names, members) {
     return listedKeys.has(key) ? 'repeated' : null;
   }
 
-  return names.map((name) => {
+  const entries = names.map((name) => {
     const key = getNameKey(name);
     const problem = findProblem(name, key);
     listedKeys.add(key);
     return { name, problem };
   });
+  return [...preambleLines.map((name) => ({ name, problem: 'aboveHeader' })), ...entries];
 }

@@ -1,4 +1,4 @@
-import { parseNameList, validateNames } from './nameList';
+import { parseNameList, previewNameList } from './nameList';
 
 describe('parseNameList', () => {
   test.each([
@@ -20,8 +20,11 @@ describe('parseNameList', () => {
     ['number and e-mail columns', '1\tBen\tCarter\t37.5\n2\tChloe Tan\tchloe@example.com'],
     ['a job column after whole names', 'Ben Carter\tNurse\nChloe Tan\tCook'],
     ['named columns', 'Job\tFirst name\tSurname\nNurse\tBen\tCarter\nCook\tChloe\tTan'],
+    ['the last name first', 'Last name\tFirst name\nCarter\tBen\nTan\tChloe'],
+    ['comma-separated columns', 'Name,Notes\nBen Carter,"Nights,\nweekends"\nChloe Tan,'],
+    ['semicolons and a total', 'Name;Hours\nBen Carter;37,5\nChloe Tan;20\nTotal;57,5'],
   ])('reads a list with %s', (_, text) => {
-    expect(parseNameList(text)).toEqual(['Ben Carter', 'Chloe Tan']);
+    expect(parseNameList(text).names).toEqual(['Ben Carter', 'Chloe Tan']);
   });
 
   test.each([
@@ -34,21 +37,24 @@ describe('parseNameList', () => {
     'علی\u200cرضا',
     '=1+1',
   ])('keeps %s unchanged', (name) => {
-    expect(parseNameList(name)).toEqual([name]);
+    expect(parseNameList(name).names).toEqual([name]);
   });
 
   test('reads the doubled quotes of a spreadsheet', () => {
-    expect(parseNameList('"Zoë ""Zo"" Šimek, RN"')).toEqual(['Zoë "Zo" Šimek, RN']);
+    expect(parseNameList('"Zoë ""Zo"" Šimek, RN"').names).toEqual(['Zoë "Zo" Šimek, RN']);
   });
 
   test('keeps the last name after a first name of two words', () => {
-    expect(parseNameList('Mary Ann\tSmith\nBen\tCarter')).toEqual(['Mary Ann Smith', 'Ben Carter']);
+    expect(parseNameList('Mary Ann\tSmith\nBen\tCarter').names).toEqual([
+      'Mary Ann Smith',
+      'Ben Carter',
+    ]);
   });
 });
 
-describe('validateNames', () => {
+describe('previewNameList', () => {
   function listProblems(names, members = []) {
-    return validateNames(names, members).map(({ problem }) => problem);
+    return previewNameList(names.join('\n'), members).map(({ problem }) => problem);
   }
 
   test('marks the second of two names that differ only in case and accents', () => {
@@ -61,6 +67,10 @@ describe('validateNames', () => {
 
   test('marks the name of a removed member', () => {
     expect(listProblems(['Ben'], [{ displayName: 'Ben', active: false }])).toEqual(['removed']);
+  });
+
+  test('marks a line above the header row', () => {
+    expect(listProblems(['Ward 3 contacts', 'Name', 'Ben'])).toEqual(['aboveHeader', null]);
   });
 
   test('allows 60 characters and marks 61, counted in code points', () => {

@@ -12,7 +12,7 @@ function getAppearance(problem) {
   return { icon: 'minus-circle-outline', tone: 'warning' };
 }
 
-/** One result of `validateNames`. */
+/** One result of `previewNameList`. */
 export const NamePreviewRow = memo(function NamePreviewRow({ name, problem }) {
   const { t } = useTranslation();
   const { icon, tone } = getAppearance(problem);

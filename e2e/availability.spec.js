@@ -1,0 +1,68 @@
+import { addCalendarDays } from '../src/scheduling/dates';
+import { formatDate } from '../src/utils/formatDates';
+import { createRoster, createTeam, expect, openTab, pressButton, test } from './support';
+import { expectCell, getCell } from './support/rosterGrid';
+import { closeSheet, getRow, openStaffDetail, pickDate } from './support/staff';
+
+test('a leave request is approved and shades the grid', async ({ openApp }) => {
+  const team = await createTeam({ staffNames: ['Ben Carter'] });
+  const { startDate } = await createRoster(team, { rows: { Ben: 'M' } });
+  const staffPage = await openApp(team.staff[0], team);
+  await openTab(staffPage, 'Availability');
+  await pressButton(staffPage, 'Request leave');
+  await pickDate(staffPage, 'First day', startDate);
+  await pickDate(staffPage, 'Last day', addCalendarDays(startDate, 1));
+  await pressButton(staffPage, 'Send request');
+  await expect(getRow(staffPage, 'Annual · 2 days')).toContainText('Requested');
+
+  const page = await openApp(team.manager, team);
+  await openTab(page, 'Staff, 1 leave request');
+  await getRow(page, 'Leave request').click();
+  await expect(page.getByText(`Morning: ${formatDate(startDate)}`)).toBeVisible();
+  await pressButton(page, 'Approve');
+  await pressButton(page, 'Show');
+  await closeSheet(page);
+
+  await expectCell(page, 'Ben', 'Tuesday', 'on annual leave');
+  await expectCell(page, 'Ben', 'Monday', 'conflicts with leave');
+  await openTab(staffPage, 'My Shifts');
+  await openTab(staffPage, 'Availability');
+  await expect(staffPage.getByText('Approved', { exact: true })).toBeVisible();
+});
+
+test('one day of leave entered on a phone in Toronto shades only that day', async ({ openApp }) => {
+  const team = await createTeam({ nameOnlyNames: ['Ben Carter'] });
+  await createRoster(team, { startDate: '2027-02-08' });
+  const page = await openApp(team.manager, team, { timezoneId: 'America/Toronto' });
+  await page.clock.setSystemTime('2027-02-01T02:00:00Z');
+  await page.reload();
+  await openStaffDetail(page, 'Ben Carter');
+  await getRow(page, 'Availability and leave').click();
+
+  await pressButton(page, 'Add leave');
+  await pickDate(page, 'First day', '2027-02-10');
+  await pressButton(page.getByRole('dialog'), 'Save');
+  await expect(getRow(page, 'Annual · 1 day')).toContainText('10 February');
+
+  const { leave } = await team.manager.request('GET', `/teams/${team.id}/leave`);
+  expect(leave).toMatchObject([{ startDate: '2027-02-10', endDate: '2027-02-10' }]);
+  await page.reload();
+  await expectCell(page, 'Ben', 'Tuesday', 'no shift');
+  await expectCell(page, 'Ben', 'Wednesday', 'on annual leave');
+  await expectCell(page, 'Ben', 'Thursday', 'no shift');
+});
+
+test('a day that staff mark as unavailable warns the manager', async ({ openApp }) => {
+  const team = await createTeam({ staffNames: ['Ben Carter'] });
+  await createRoster(team, { rows: { Ben: 'MM' } });
+  const staffPage = await openApp(team.staff[0], team);
+  await openTab(staffPage, 'Availability');
+
+  await getRow(staffPage, 'Monday').click();
+  await pressButton(staffPage, 'Save');
+  await expect(getRow(staffPage, 'Monday')).toContainText('Unavailable all day');
+
+  const page = await openApp(team.manager, team);
+  await expect(getCell(page, 'Ben', 'Monday')).toHaveAccessibleName(/warning$/);
+  await expectCell(page, 'Ben', 'Tuesday', 'Morning');
+});

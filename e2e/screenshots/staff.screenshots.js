@@ -1,0 +1,125 @@
+import { addCalendarDays } from '../../src/scheduling/dates';
+import {
+  captureLoadingAndErrorScenes,
+  captureOfflineScene,
+  captureScene,
+  createRoster,
+  createTeam,
+  expect,
+  openTab,
+  pressButton,
+  signInDemoUser,
+  test,
+} from '../support';
+import { closeSheet, createMemberRecord, getRow, openStaffDetail } from '../support/staff';
+
+const LONG_NAME = 'Maximiliana Featherstonehaugh-Cholmondeley de la Cruz Okafor';
+
+test('staff: list and detail', async ({ openApp }) => {
+  const { user, team } = await signInDemoUser('amara', 'Ward 3');
+  const page = await openApp(user, team);
+  await openTab(page, 'Staff');
+  await captureScene(page, 'list');
+  await captureOfflineScene(page, 'list');
+  await pressButton(page, 'Regenerate invite code');
+  await captureScene(page, 'regenerate');
+  await pressButton(page, 'Cancel');
+
+  await openStaffDetail(page, 'Farid');
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeEnabled();
+  await captureScene(page, 'detail');
+  await captureOfflineScene(page, 'detail');
+  await getRow(page, 'Duty pattern').click();
+  await page.getByLabel('Pattern', { exact: true }).selectOption({ index: 1 });
+  await pressButton(page, 'Increase the delay');
+  await captureScene(page, 'pattern');
+  await pressButton(page, 'Done');
+  await getRow(page, 'Role').click();
+  await page.getByRole('radio', { name: /^Manager/ }).click();
+  await captureScene(page, 'role');
+  await closeSheet(page);
+
+  await captureLoadingAndErrorScenes(page, 'list', '**/leave', () => openTab(page, 'Staff'));
+  await captureLoadingAndErrorScenes(page, 'detail', '**/availability', () =>
+    openStaffDetail(page, 'Farid'),
+  );
+});
+
+test('staff: adding by name', async ({ openApp }) => {
+  const team = await createTeam();
+  const page = await openApp(team.manager, team);
+  await openTab(page, 'Staff');
+  await captureScene(page, 'list-empty');
+
+  await pressButton(page, 'Add staff');
+  await captureScene(page, 'add-empty');
+  await page.getByLabel('Names').fill('1. Hana\tSato\n2. Amara Okafor\n3. Ivan Petrov\n4. Jo Lee');
+  await captureScene(page, 'add');
+  await captureOfflineScene(page, 'add');
+  await page.getByLabel('Names').fill(`${LONG_NAME} Junior\nHana Sato\nhana sato`);
+  await pressButton(page, 'Add 1 person');
+  await captureScene(page, 'add-invalid');
+});
+
+test('staff: a team of 200', async ({ openApp }) => {
+  const firstNames = ['Ben', 'Chloe', 'Dev', 'Elena', 'Farid', 'Grace', 'Hana', 'Ivan', 'Zoë'];
+  const nameOnlyNames = [...'ABCDEFGHIJKLMNOPRSTUVW'].flatMap((initial) =>
+    firstNames.map((firstName) => `${firstName} ${initial}. Lund`),
+  );
+  const team = await createTeam({ staffNames: [LONG_NAME], nameOnlyNames });
+  const { startDate } = await createRoster(team, { rows: { Maximiliana: 'MM-NN' } });
+  await createMemberRecord(team, 'Maximiliana', 'leave', {
+    startDate,
+    endDate: addCalendarDays(startDate, 4),
+    type: 'annual',
+    status: 'requested',
+  });
+  const page = await openApp(team.manager, team);
+  await openTab(page, 'Staff');
+  await captureScene(page, 'list-large');
+
+  await page.getByLabel('Search staff').fill('Quentin');
+  await captureScene(page, 'search-empty');
+  await page.getByLabel('Search staff').fill('zoe');
+  await captureScene(page, 'search');
+  await page.getByLabel('Search staff').fill('max');
+  await getRow(page, 'Leave request').click();
+  await expect(page.getByText('4 shifts will need cover')).toBeVisible();
+  await captureScene(page, 'detail-affected-shifts');
+});
+
+test('staff: linking and removing', async ({ openApp }) => {
+  const team = await createTeam({
+    staffNames: ['Hana Sato', 'Ben Carter'],
+    nameOnlyNames: ['Hana S'],
+  });
+  const page = await openApp(team.manager, team);
+  await openTab(page, 'Staff');
+  await captureScene(page, 'link-suggestion');
+
+  await getRow(page, 'Not on the app').click();
+  await captureScene(page, 'detail-name-only');
+  await getRow(page, 'Duty pattern').click();
+  await captureScene(page, 'pattern-empty');
+  await closeSheet(page);
+  await getRow(page, 'Link to an account').click();
+  await captureScene(page, 'link-accounts');
+  await getRow(page, team.staff[0].email).click();
+  await captureScene(page, 'link');
+  await pressButton(page, 'Link');
+  await pressButton(page, 'Dismiss');
+
+  await pressButton(page, 'More options');
+  await captureScene(page, 'detail-menu');
+  await getRow(page, 'Unlink account').click();
+  await captureScene(page, 'unlink');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Remove from team');
+  await captureScene(page, 'remove');
+  await pressButton(page, 'Remove');
+  await expect(page.getByText('No longer in the team')).toBeVisible();
+  await captureScene(page, 'detail-removed');
+  await pressButton(page, 'Back');
+  await captureScene(page, 'list-removed');
+});
