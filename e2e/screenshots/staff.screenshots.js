@@ -123,3 +123,17 @@ test('staff: linking and removing', async ({ openApp }) => {
   await pressButton(page, 'Back');
   await captureScene(page, 'list-removed');
 });
+
+test('staff: an entry that another manager has linked', async ({ openApp }) => {
+  const team = await createTeam({ staffNames: ['Ben Carter'], nameOnlyNames: ['Benjamin'] });
+  const page = await openApp(team.manager, team);
+  await openStaffDetail(page, 'Ben Carter');
+  await getRow(page, 'Availability and leave').click();
+  await team.manager.request('POST', `/teams/${team.id}/members/${team.members.Benjamin.id}/link`, {
+    joinedMembershipId: team.members.Ben.id,
+  });
+
+  await pressButton(page, 'Back');
+  await expect(page.getByText('This entry has gone')).toBeVisible();
+  await captureScene(page, 'detail-missing');
+});

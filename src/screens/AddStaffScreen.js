@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
@@ -53,22 +53,29 @@ export function AddStaffScreen() {
   const { control, formState, handleSubmit } = useForm({ defaultValues: DEFAULT_VALUES });
   const guard = useUnsavedChangesGuard(formState.isDirty);
 
-  const members = membersQuery.data;
+  // Kept from the submit onwards, or the closing screen would mark the added names as duplicates.
+  const [membersAtSubmit, setMembersAtSubmit] = useState(null);
+  const members = membersAtSubmit ?? membersQuery.data;
   const nameList = useWatch({ control, name: 'nameList' });
   const entries = useMemo(() => previewNameList(nameList, members ?? []), [nameList, members]);
   const newNames = listNewNames(entries);
   const count = newNames.length;
 
-  function handleSuccess() {
-    showToast({ type: 'success', message: t('staff.add.added', { count, name: newNames[0] }) });
-    guard.leave();
-  }
+  const handleAdd = handleSubmit(async ({ contract, weeklyHoursTarget }) => {
+    let isAdded = false;
 
-  const handleAdd = handleSubmit(({ contract, weeklyHoursTarget }) => {
-    createMembers.mutate(
+    function handleSuccess() {
+      isAdded = true;
+      showToast({ type: 'success', message: t('staff.add.added', { count, name: newNames[0] }) });
+      guard.leave();
+    }
+
+    setMembersAtSubmit(members);
+    await createMembers.mutate(
       { members: newNames.map((displayName) => ({ displayName, contract, weeklyHoursTarget })) },
       { onSuccess: handleSuccess },
     );
+    if (!isAdded) setMembersAtSubmit(null);
   });
 
   return (

@@ -126,7 +126,7 @@ describe('leave, for staff', () => {
 
     await pickValue(user, 'First day', '2027-04-02T12:00');
 
-    expect(screen.getByText('This overlaps the leave on 29 March – 2 April.')).toBeOnTheScreen();
+    expect(screen.getByText('This overlaps the leave on 29 Mar – 2 Apr.')).toBeOnTheScreen();
   });
 
   test('creates one entry when the form is edited after a lost reply', async () => {
@@ -154,7 +154,7 @@ describe('leave, for staff', () => {
   test('withdraws a request', async () => {
     const { user, server } = await renderAsStaff({ leave: [REQUEST] });
 
-    await pressInOrder(user, '29 March – 2 April', 'Withdraw');
+    await pressInOrder(user, '29 Mar – 2 Apr', 'Withdraw');
 
     expect(server.data.leave).toEqual([]);
   });
@@ -163,7 +163,7 @@ describe('leave, for staff', () => {
     const { user, server } = await renderAsStaff({ leave: [REQUEST] });
     server.failNext('deleteLeave', { status: 403, code: 'forbidden' });
 
-    await pressInOrder(user, '29 March – 2 April', 'Withdraw');
+    await pressInOrder(user, '29 Mar – 2 Apr', 'Withdraw');
 
     expect(screen.getByText('Your manager has already answered this request.')).toBeOnTheScreen();
   });
@@ -172,7 +172,7 @@ describe('leave, for staff', () => {
     await renderAsStaff({ leave: [{ ...REQUEST, status: 'approved' }] });
 
     expect(screen.getByText('Approved')).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: /29 March/ })).toBeNull();
+    expect(screen.queryByRole('button', { name: /29 Mar/ })).toBeNull();
   });
 
   test('shows past leave, with its year, only on request', async () => {
@@ -237,7 +237,7 @@ describe('for a manager', () => {
   test('reverses a decision', async () => {
     const { user, server } = await renderAsManager({ leave: [{ ...REQUEST, status: 'declined' }] });
 
-    await pressInOrder(user, '29 March – 2 April', 'Approved', 'Save');
+    await pressInOrder(user, '29 Mar – 2 Apr', 'Approved', 'Save');
 
     expect(server.data.leave[0].status).toBe('approved');
   });
@@ -245,7 +245,7 @@ describe('for a manager', () => {
   test('deletes leave after a confirmation', async () => {
     const { user, server } = await renderAsManager({ leave: [{ ...REQUEST, status: 'approved' }] });
 
-    await pressInOrder(user, '29 March – 2 April', 'Delete', 'Delete');
+    await pressInOrder(user, '29 Mar – 2 Apr', 'Delete', 'Delete');
 
     expect(server.data.leave).toEqual([]);
   });

@@ -176,7 +176,7 @@ describe('leave request', () => {
   test('names the affected shifts before the decision', async () => {
     await renderDetail(BEN, { leave, rosters });
 
-    expect(screen.getByText('Morning: Tue 2 March and Wed 3 March')).toBeOnTheScreen();
+    expect(screen.getByText('Morning: Tue 2 and Wed 3 March')).toBeOnTheScreen();
     expect(screen.getByText('Night: Thu 4 March')).toBeOnTheScreen();
   });
 

@@ -1,7 +1,17 @@
+import { format } from 'date-fns/format';
+import { isSameMonth } from 'date-fns/isSameMonth';
+import { isSameYear } from 'date-fns/isSameYear';
 import i18next from 'i18next';
 
 import { countDaysBetween, parseDate } from '../scheduling/dates';
-import { formatDateRange, formatWeekday, WEEKDAYS_FROM_MONDAY } from './formatDates';
+import {
+  formatDate,
+  formatDateRange,
+  formatShortDate,
+  formatWeekday,
+  WEEKDAYS_FROM_MONDAY,
+} from './formatDates';
+import { formatList } from './formatNames';
 
 export const WHOLE_DAY = { from: '00:00', to: '00:00' };
 
@@ -23,13 +33,28 @@ export function formatUnavailability(ranges) {
   return i18next.t('availability.unavailableDays', { days: dayTexts.join(', ') });
 }
 
-/** "29 March – 2 April", with the year when it is not that of `today`. */
+/** "8 – 14 March", "29 Mar – 2 Apr" or, outside the year of `today`, "12 – 13 Dec 2026". */
 export function formatLeaveDates({ startDate, endDate }, today) {
-  const dates = formatDateRange(startDate, endDate);
-  const [startYear, endYear, currentYear] = [startDate, endDate, today].map((date) =>
-    parseDate(date).getFullYear(),
+  const [start, end] = [startDate, endDate].map(parseDate);
+  const isCurrentYear = isSameYear(end, parseDate(today));
+  const isOneMonth = isSameMonth(start, end);
+  if (!isSameYear(start, end) || (isCurrentYear && isOneMonth)) {
+    return formatDateRange(startDate, endDate);
+  }
+  const endText = format(end, isCurrentYear ? 'd MMM' : 'd MMM yyyy');
+  if (startDate === endDate) return endText;
+  return `${format(start, isOneMonth ? 'd' : 'd MMM')} – ${endText}`;
+}
+
+/** "Tue 30, Wed 31 March and Thu 1 April", for ascending `dates`. */
+export function formatDateList(dates) {
+  const isLastOfMonth = (date, nextDate) =>
+    !nextDate || !isSameMonth(parseDate(date), parseDate(nextDate));
+  return formatList(
+    dates.map((date, index) =>
+      isLastOfMonth(date, dates[index + 1]) ? formatDate(date) : formatShortDate(date),
+    ),
   );
-  return startYear === endYear && endYear !== currentYear ? `${dates} ${endYear}` : dates;
 }
 
 /** "5 days", counting both ends. */

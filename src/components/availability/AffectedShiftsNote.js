@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { groupBy } from '../../scheduling/collections';
-import { formatDate } from '../../utils/formatDates';
-import { formatList } from '../../utils/formatNames';
+import { formatDateList } from '../../utils/formatAvailability';
 import { Button, Note, ToneText } from '../common';
 
 /** Names the shifts that approved leave would conflict with. Takes `useAffectedShifts`' result. */
@@ -30,7 +29,7 @@ export function AffectedShiftsNote({ shifts, hasFailed, refetch }) {
         <ToneText key={name} tone="warning" variant="bodyMedium">
           {t('availability.leave.affectedShifts', {
             name,
-            dates: formatList(namedShifts.map(({ date }) => formatDate(date))),
+            dates: formatDateList(namedShifts.map(({ date }) => date)),
           })}
         </ToneText>
       ))}

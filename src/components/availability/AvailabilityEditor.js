@@ -1,6 +1,7 @@
 import { useAvailability } from '../../hooks/useAvailability';
 import { useLeave } from '../../hooks/useLeave';
 import { Screen } from '../common';
+import { AddLeaveButton } from './AddLeaveButton';
 import { LeaveSection } from './LeaveSection';
 import { WeeklyAvailability } from './WeeklyAvailability';
 
@@ -8,10 +9,16 @@ import { WeeklyAvailability } from './WeeklyAvailability';
 export function AvailabilityEditor({ membershipId, ...screenProps }) {
   const availabilityQuery = useAvailability();
   const leaveQuery = useLeave();
+  const memberLeave = leaveQuery.data?.filter((entry) => entry.membershipId === membershipId);
+
   return (
-    <Screen queries={[availabilityQuery, leaveQuery]} {...screenProps}>
+    <Screen
+      queries={[availabilityQuery, leaveQuery]}
+      footer={<AddLeaveButton membershipId={membershipId} memberLeave={memberLeave} />}
+      {...screenProps}
+    >
       <WeeklyAvailability membershipId={membershipId} availability={availabilityQuery.data} />
-      <LeaveSection membershipId={membershipId} leave={leaveQuery.data} />
+      <LeaveSection membershipId={membershipId} memberLeave={memberLeave} />
     </Screen>
   );
 }

@@ -8,7 +8,6 @@ import { Button, ListCard, ListRow, Pill, SectionHeader } from '../common';
 import { ICONS_BY_LEAVE_TYPE } from '../roster/LeaveTile';
 import { DeleteLeaveDialog } from './DeleteLeaveDialog';
 import { LeaveEditorSheet } from './LeaveEditorSheet';
-import { LeaveRequestSheet } from './LeaveRequestSheet';
 
 const TONES_BY_STATUS = { requested: 'warning', approved: 'success', declined: 'error' };
 
@@ -28,8 +27,8 @@ function LeaveRow({ entry, today, onPress }) {
   );
 }
 
-/** One member's leave, with the actions that the user's role allows. `leave` may be the team's. */
-export function LeaveSection({ membershipId, leave }) {
+/** One member's leave, with the actions that the user's role allows. */
+export function LeaveSection({ membershipId, memberLeave }) {
   const { t } = useTranslation();
   const today = useTeamToday();
   const isManager = useSelectedTeam().role === 'manager';
@@ -37,10 +36,8 @@ export function LeaveSection({ membershipId, leave }) {
   const [overlay, setOverlay] = useState(null);
   const handleDismiss = () => setOverlay(null);
 
-  const memberLeave = leave.filter((entry) => entry.membershipId === membershipId);
   const isPast = ({ endDate, status }) => endDate < today && status !== 'requested';
   const visibleLeave = memberLeave.filter((entry) => showsPast || !isPast(entry));
-  const sheetProps = { membershipId, memberLeave, onDismiss: handleDismiss };
 
   function getPressHandler(entry) {
     if (isManager) return () => setOverlay({ kind: 'editor', entry });
@@ -71,19 +68,13 @@ export function LeaveSection({ membershipId, leave }) {
           />
         )}
       </ListCard>
-      <Button
-        requiresConnection
-        icon="plus"
-        onPress={() => setOverlay({ kind: isManager ? 'editor' : 'request' })}
-      >
-        {isManager ? t('availability.leave.add') : t('availability.leave.request')}
-      </Button>
-      {overlay?.kind === 'request' && <LeaveRequestSheet {...sheetProps} />}
       {overlay?.kind === 'editor' && (
         <LeaveEditorSheet
-          {...sheetProps}
+          membershipId={membershipId}
+          memberLeave={memberLeave}
           entry={overlay.entry}
           onDelete={() => setOverlay({ ...overlay, kind: 'delete' })}
+          onDismiss={handleDismiss}
         />
       )}
       {overlay?.kind === 'delete' && (

@@ -1,20 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { useLinkMember } from '../../hooks/useMembers';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { showToast } from '../../services/toast';
-import { ConfirmDialog, Note } from '../common';
+import { Avatar, ConfirmDialog, ListRow, Note } from '../common';
 
 /** Shows the account's e-mail address, because anyone with the invite code can choose any name. */
 export function LinkDialog({ nameOnlyMember, joinedMember, onDismiss }) {
   const { t } = useTranslation();
   const linkMember = useLinkMember();
   const [conflictError, setConflictError] = useState(null);
-  const names = { name: joinedMember.displayName, entryName: nameOnlyMember.displayName };
 
   function handleSuccess() {
-    showToast({ type: 'success', message: t('staff.link.linked', names) });
+    const message = t('staff.link.linked', { name: joinedMember.displayName });
+    showToast({ type: 'success', message });
     onDismiss();
   }
 
@@ -29,13 +30,29 @@ export function LinkDialog({ nameOnlyMember, joinedMember, onDismiss }) {
     <ConfirmDialog
       requiresConnection
       title={t('staff.link.confirmTitle')}
-      message={t('staff.link.confirmMessage', { ...names, email: joinedMember.email })}
+      message={t('staff.link.confirmMessage')}
       confirmLabel={t('staff.link.confirm')}
       loading={linkMember.isPending}
       onConfirm={handleConfirm}
       onDismiss={onDismiss}
     >
+      <ListRow
+        leading={<Avatar name={joinedMember.displayName} />}
+        title={joinedMember.displayName}
+        subtitle={joinedMember.email}
+        style={styles.member}
+      />
+      <ListRow
+        leading={<Avatar name={nameOnlyMember.displayName} tone="muted" />}
+        title={nameOnlyMember.displayName}
+        subtitle={t('staff.link.addedByName')}
+        style={styles.member}
+      />
       {conflictError && <Note tone="error" message={getErrorMessage(conflictError)} />}
     </ConfirmDialog>
   );
 }
+
+const styles = StyleSheet.create({
+  member: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
+});

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useLinkSuggestionStore } from '../../stores/linkSuggestionStore';
 import { findLinkSuggestions } from '../../utils/nameMatching';
-import { Button, Note } from '../common';
+import { Button, ButtonRow, Note } from '../common';
 import { LinkDialog } from './LinkDialog';
 
 function getSuggestionKey({ nameOnlyMember, joinedMember }) {
@@ -31,16 +31,22 @@ export function LinkSuggestion({ members }) {
           })}
         >
           <View style={styles.actions}>
-            <Button
-              compact
-              mode="outlined"
-              onPress={() => dismissSuggestion(getSuggestionKey(suggestion))}
-            >
-              {t('staff.link.dismiss')}
-            </Button>
-            <Button compact requiresConnection onPress={() => setConfirmingSuggestion(suggestion)}>
-              {t('staff.link.accept')}
-            </Button>
+            <ButtonRow>
+              <Button
+                compact
+                mode="outlined"
+                onPress={() => dismissSuggestion(getSuggestionKey(suggestion))}
+              >
+                {t('staff.link.dismiss')}
+              </Button>
+              <Button
+                compact
+                requiresConnection
+                onPress={() => setConfirmingSuggestion(suggestion)}
+              >
+                {t('staff.link.accept')}
+              </Button>
+            </ButtonRow>
           </View>
         </Note>
       )}
@@ -52,5 +58,5 @@ export function LinkSuggestion({ members }) {
 }
 
 const styles = StyleSheet.create({
-  actions: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
+  actions: { marginTop: SPACING.sm },
 });

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useUpdateMember } from '../../hooks/useMembers';
 import { useSelectedTeam } from '../../hooks/useSelectedTeam';
 import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { pickChangedFields } from '../../utils/changedFields';
 import { getNameRules } from '../../utils/formRules';
 import {
   Button,
@@ -29,15 +30,10 @@ function getFormValues(member) {
   return { displayName, contract, weeklyHoursTarget, fixedDays, patternId, patternOffsetDays };
 }
 
-/** Only these are sent, so that a save keeps another manager's changes to the other fields. */
-function getChangedFields({ displayName, ...workSettings }, member) {
-  const editableFields =
-    member.userId === null ? { displayName: displayName.trim(), ...workSettings } : workSettings;
-  return Object.fromEntries(
-    Object.entries(editableFields).filter(
-      ([name, value]) => JSON.stringify(value) !== JSON.stringify(member[name]),
-    ),
-  );
+/** The name of a member with an account is theirs to change. */
+function getEditableValues({ displayName, ...workSettings }, member) {
+  if (member.userId !== null) return workSettings;
+  return { displayName: displayName.trim(), ...workSettings };
 }
 
 /** The `Screen` of an active member. `queries` holds the team's loaded resources by name. */
@@ -46,7 +42,7 @@ export function MemberEditor({ member, queries }) {
   const isSelf = useSelectedTeam().membershipId === member.id;
   const form = useForm({ values: getFormValues(member), resetOptions: { keepDirtyValues: true } });
   const { control } = form;
-  const changedFields = getChangedFields(useWatch({ control }), member);
+  const changedFields = pickChangedFields(member, getEditableValues(useWatch({ control }), member));
   const hasChanges = Object.keys(changedFields).length > 0;
   const guard = useUnsavedChangesGuard(hasChanges);
   const updateMember = useUpdateMember();
