@@ -36,6 +36,8 @@ CREATE TABLE assignments (
 );
 
 CREATE INDEX assignments_team_date ON assignments (team_id, date);
+-- Without this, deleting a team would scan all its assignments once for each roster.
+CREATE INDEX assignments_roster ON assignments (roster_id);
 
 CREATE TABLE day_notes (
     roster_id uuid NOT NULL REFERENCES rosters ON DELETE CASCADE,

@@ -9,9 +9,10 @@ import (
 	"time"
 
 	"github.com/gin-contrib/cors"
-	"github.com/gin-contrib/gzip"
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 	"github.com/sethvargo/go-limiter"
 
 	"evenrota/internal/apperror"
@@ -86,12 +87,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		}
 		router.Use(cors.New(corsConfig))
 	}
-	router.Use(
-		gzip.Gzip(gzip.BestSpeed),
-		recoverFromPanic(), // After gzip, which would otherwise send status 200 while a panic unwinds.
-		setDefaultHeaders,
-		limitRequest,
-	)
+	router.Use(recoverFromPanic(), setDefaultHeaders, limitRequest)
 	router.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.NewNotFound("route")) })
 
 	limitByIPAddress := newIPAddressLimit(options.SignInLimiter)
@@ -108,5 +104,11 @@ func NewRouter(options Options) (http.Handler, error) {
 	})
 	RegisterHandlersWithOptions(operations, &handlers{Services: options.Services, pool: options.Pool},
 		GinServerOptions{ErrorHandler: respondToInvalidParameter})
-	return router, nil
+
+	// A zstd encoder holds several times the memory of a gzip one.
+	compressReplies, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
+	if err != nil {
+		return nil, fmt.Errorf("configure compression: %w", err)
+	}
+	return compressReplies(router), nil
 }

@@ -87,8 +87,15 @@ func TestLogRecordsTheRoutePatternAndNotTheRequest(t *testing.T) {
 	assert.NotContains(t, logOutput.String(), "secret")
 }
 
-func TestReplyIsCompressedOnRequest(t *testing.T) {
-	response := serveRequest(apitest.NewServer(t), http.MethodGet, "/healthz", http.Header{"Accept-Encoding": {"gzip"}})
+func TestLargeReplyIsCompressedOnRequest(t *testing.T) {
+	ward := apitest.NewWard(t)
+	for day := 1; day <= 7; day++ {
+		ward.Roster.Assign(ward.Ada.MembershipID, fmt.Sprint("2027-02-0", day), ward.Night)
+	}
+	ward.Roster.Publish()
+	feed := apitest.Decode[model.CalendarFeed](ward.Ada.Post(ward.Path("calendar-feed"), nil), http.StatusOK)
+
+	response := serveRequest(ward.Server, http.MethodGet, feed.URL, http.Header{"Accept-Encoding": {"gzip"}})
 
 	assert.Equal(t, "gzip", response.Header().Get("Content-Encoding"))
 }

@@ -190,13 +190,12 @@ func refuseCells(code model.ErrorCode, cells []model.ConflictingCell) error {
 	return err
 }
 
-// writeChanges passes ids as pgtype.UUID, because pgx encodes each uuid.UUID by way of its text form.
 func writeChanges(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []model.AssignmentChange) error {
-	membershipIDs := make([]pgtype.UUID, len(changes))
+	membershipIDs := make([]uuid.UUID, len(changes))
 	dates := make([]civil.Date, len(changes))
 	shiftTypeIDs := make([]pgtype.UUID, len(changes))
 	for index, change := range changes {
-		membershipIDs[index], dates[index] = pgtype.UUID{Bytes: change.MembershipID, Valid: true}, change.Date
+		membershipIDs[index], dates[index] = change.MembershipID, change.Date
 		if change.ShiftTypeID != nil {
 			shiftTypeIDs[index] = pgtype.UUID{Bytes: *change.ShiftTypeID, Valid: true}
 		}

@@ -1,6 +1,7 @@
 package roster
 
 import (
+	"bytes"
 	"context"
 	"encoding/json"
 	"fmt"
@@ -39,7 +40,8 @@ type publicationRow struct {
 }
 
 func (p publicationRow) decodeSnapshot() (model.Snapshot, error) {
-	var snapshot model.Snapshot
+	// The capacity saves encoding/json from growing the slice through several times its final size.
+	snapshot := model.Snapshot{Assignments: make([]model.Assignment, 0, bytes.Count(p.SnapshotJSON, []byte("{")))}
 	if err := json.Unmarshal(p.SnapshotJSON, &snapshot); err != nil {
 		return model.Snapshot{}, fmt.Errorf("decode snapshot: %w", err)
 	}
