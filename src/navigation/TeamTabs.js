@@ -19,6 +19,29 @@ const Tab = createBottomTabNavigator();
 
 const BADGE_SIZE = 18;
 
+const MANAGER_TABS = [
+  { name: 'RosterTab', component: RosterScreen, titleKey: 'roster', icon: 'calendar-month' },
+  { name: 'StaffTab', component: StaffScreen, titleKey: 'staff', icon: 'account-group' },
+  { name: 'SetupTab', component: SetupScreen, titleKey: 'setup', icon: 'cog' },
+  { name: 'TeamTab', component: TeamScreen, titleKey: 'team', icon: 'briefcase' },
+];
+
+const STAFF_TABS = [
+  { name: 'MyShiftsTab', component: MyShiftsScreen, titleKey: 'myShifts', icon: 'clock' },
+  {
+    name: 'PublishedRosterTab',
+    component: PublishedRosterScreen,
+    titleKey: 'roster',
+    icon: 'calendar-month',
+  },
+  {
+    name: 'AvailabilityTab',
+    component: AvailabilityScreen,
+    titleKey: 'availability',
+    icon: 'calendar-check',
+  },
+];
+
 /** `icon` names the filled icon of the active tab; the others show its outline variant. */
 function getTabOptions(title, icon) {
   return {
@@ -37,7 +60,8 @@ function renderTabBar(props) {
   return !isTabBarHidden && <BottomTabBar {...props} />;
 }
 
-function TabNavigator({ children }) {
+function TabNavigator({ tabs, optionsByName = {} }) {
+  const { t } = useTranslation();
   const { colors, fonts } = useTheme();
   const insets = useSafeAreaInsets();
   return (
@@ -61,7 +85,14 @@ function TabNavigator({ children }) {
         },
       }}
     >
-      {children}
+      {tabs.map(({ name, component, titleKey, icon }) => (
+        <Tab.Screen
+          key={name}
+          name={name}
+          component={component}
+          options={{ ...getTabOptions(t(`common.tabs.${titleKey}`), icon), ...optionsByName[name] }}
+        />
+      ))}
     </Tab.Navigator>
   );
 }
@@ -83,54 +114,9 @@ export function ManagerTabs() {
     tabBarAccessibilityLabel: t('common.tabs.staffWithRequests', { count }),
   };
 
-  return (
-    <TabNavigator>
-      <Tab.Screen
-        name="RosterTab"
-        component={RosterScreen}
-        options={getTabOptions(t('common.tabs.roster'), 'calendar-month')}
-      />
-      <Tab.Screen
-        name="StaffTab"
-        component={StaffScreen}
-        options={{
-          ...getTabOptions(t('common.tabs.staff'), 'account-group'),
-          ...leaveBadgeOptions,
-        }}
-      />
-      <Tab.Screen
-        name="SetupTab"
-        component={SetupScreen}
-        options={getTabOptions(t('common.tabs.setup'), 'cog')}
-      />
-      <Tab.Screen
-        name="TeamTab"
-        component={TeamScreen}
-        options={getTabOptions(t('common.tabs.team'), 'briefcase')}
-      />
-    </TabNavigator>
-  );
+  return <TabNavigator tabs={MANAGER_TABS} optionsByName={{ StaffTab: leaveBadgeOptions }} />;
 }
 
 export function StaffTabs() {
-  const { t } = useTranslation();
-  return (
-    <TabNavigator>
-      <Tab.Screen
-        name="MyShiftsTab"
-        component={MyShiftsScreen}
-        options={getTabOptions(t('common.tabs.myShifts'), 'clock')}
-      />
-      <Tab.Screen
-        name="PublishedRosterTab"
-        component={PublishedRosterScreen}
-        options={getTabOptions(t('common.tabs.roster'), 'calendar-month')}
-      />
-      <Tab.Screen
-        name="AvailabilityTab"
-        component={AvailabilityScreen}
-        options={getTabOptions(t('common.tabs.availability'), 'calendar-check')}
-      />
-    </TabNavigator>
-  );
+  return <TabNavigator tabs={STAFF_TABS} />;
 }

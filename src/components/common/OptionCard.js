@@ -1,32 +1,17 @@
-import { StyleSheet } from 'react-native';
-import { useTheme } from 'react-native-paper';
-
-import { RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { ListRow } from './ListRow';
+import { useOptionStyle } from './useOptionStyle';
 
 /** One choice of several, with the radio role. It takes `ListRow`'s props. */
 export function OptionCard({ selected, style, ...rowProps }) {
-  const { colors } = useTheme();
-  const borderWidth = selected ? SIZES.selectedBorder : 1;
-  const stateStyle = {
-    backgroundColor: colors.surface,
-    borderColor: selected ? colors.primary : colors.outlineVariant,
-    borderWidth,
-    paddingHorizontal: SPACING.md - borderWidth,
-    paddingVertical: SPACING.sm - borderWidth,
-  };
-
+  const optionStyle = useOptionStyle(selected, SPACING.md);
   return (
     <ListRow
       role="radio"
       aria-checked={Boolean(selected)}
       showsChevron={false}
-      style={[styles.option, stateStyle, style]}
+      style={[optionStyle, style]}
       {...rowProps}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  option: { borderRadius: RADIUS.md },
-});
