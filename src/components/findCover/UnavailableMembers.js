@@ -43,7 +43,7 @@ export function UnavailableMembers({ entries }) {
 }
 
 const styles = StyleSheet.create({
-  container: { marginVertical: -SPACING.sm },
+  container: { marginTop: -SPACING.sm, marginBottom: -SPACING.xs },
   toggle: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -3,10 +3,18 @@ import { Divider } from 'react-native-paper';
 
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { groupBy } from '../../scheduling/collections';
+import { getShiftChangeKind } from '../../scheduling/shiftChanges';
 import { formatTimeZone } from '../../utils/timeZoneOptions';
 import { Avatar, ListCard, ListRow, SectionHeader, ShiftIcon } from '../common';
 import { ChangeGroup } from './ChangeGroup';
 import { CollapsibleList } from './CollapsibleList';
+
+const TONES_BY_KIND = {
+  added: 'success',
+  removed: 'error',
+  retimed: 'neutral',
+  replaced: 'neutral',
+};
 
 /** What differs from the published version, person by person. Renders nothing without changes. */
 export function ChangeList({ context, changes }) {
@@ -16,17 +24,15 @@ export function ChangeList({ context, changes }) {
   const changeCount = shiftChanges.length + dayNoteChanges.length + Number(timeZoneChanged);
   if (changeCount === 0) return null;
 
-  function describeShiftChange({ date, before, after }) {
-    const names = { before: before?.name, after: after?.name };
-    if (!before) return { date, tone: 'success', text: t('review.changes.added', names) };
-    if (!after) return { date, tone: 'error', text: t('review.changes.removed', names) };
-    const hasNewTimes = before.start !== after.start || before.end !== after.end;
-    const isSameShift = before.shiftTypeId === after.shiftTypeId || before.name === after.name;
-    const text =
-      isSameShift && hasNewTimes
-        ? t('review.changes.retimed', { ...names, times: formatTimeRange(after.start, after.end) })
-        : t('review.changes.replaced', names);
-    return { date, tone: 'neutral', text };
+  function describeShiftChange(change) {
+    const { date, before, after } = change;
+    const kind = getShiftChangeKind(change);
+    const text = t(`review.changes.${kind}`, {
+      before: before?.name,
+      after: after?.name,
+      times: after && formatTimeRange(after.start, after.end),
+    });
+    return { date, text, tone: TONES_BY_KIND[kind] };
   }
 
   function describeNoteChange({ date, after }) {

@@ -22,7 +22,8 @@ export function PublishBar({ roster, quota, blockingCount, onPublished, onOpenAc
     if (hasFailedSave) return { text: t('review.publish.notSaved'), tone: 'error' };
     if (isSaving) return { text: t('review.publish.saving') };
     if (isUpToDate) {
-      return { text: t('review.publish.upToDate', { version: roster.version }), tone: 'success' };
+      const title = t('review.publish.upToDate', { version: roster.version });
+      return { title, text: t('review.publish.noChanges'), tone: 'success' };
     }
     if (blockingCount > 0) {
       return { text: t('review.publish.blocked', { count: blockingCount }), tone: 'error' };
@@ -74,7 +75,9 @@ export function PublishBar({ roster, quota, blockingCount, onPublished, onOpenAc
       )}
       <View style={styles.bar}>
         <View style={styles.text}>
-          <Text variant="titleMedium">{formatDateRange(roster.startDate, roster.endDate)}</Text>
+          <Text variant="titleMedium">
+            {status.title ?? formatDateRange(roster.startDate, roster.endDate)}
+          </Text>
           <ToneText aria-live="polite" tone={status.tone}>
             {status.text}
           </ToneText>
