@@ -117,6 +117,7 @@ function PatternForm({ title, initialPattern, template, shiftTypes, members }) {
           error={fieldState.error}
           selectedDayRef={selectedDayRef}
         />
+        {!pattern && !template && <Note message={t('setup.patternEditor.instructions')} />}
         {pattern && isDirty && <Note message={t('setup.patternEditor.editNote')} />}
       </AutoScrollView>
       <UnsavedChangesDialog guard={guard} />

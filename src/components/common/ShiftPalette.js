@@ -46,5 +46,5 @@ export function ShiftPalette({ shiftTypes, emptyOption, selectedId, onSelect }) 
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, marginHorizontal: -SPACING.lg },
   tiles: { flexGrow: 1, gap: SPACING.sm, paddingHorizontal: SPACING.lg },
-  tile: { flexGrow: 1, minWidth: 72, maxWidth: 160 },
+  tile: { flexGrow: 1, minWidth: 56, maxWidth: 128 },
 });

@@ -40,7 +40,7 @@ function NextDayChip({ selected }) {
     : { borderColor: colors.outline, borderWidth: 1, borderStyle: 'dashed' };
   return (
     <View style={[styles.nextDay, borderStyle]}>
-      <Icon name="plus" size={SIZES.iconSmall} tone={selected ? 'primary' : 'muted'} />
+      {!selected && <Icon name="plus" size={SIZES.iconSmall} />}
     </View>
   );
 }
@@ -101,7 +101,11 @@ export function CycleCard({ editor, shiftTypes, error, selectedDayRef }) {
           onValueChange={editor.setLength}
         />
       </View>
-      <View role="radiogroup" aria-label={t('setup.patternEditor.cycle')} style={cycleStyles.grid}>
+      <View
+        role="radiogroup"
+        aria-label={t('setup.patternEditor.cycle')}
+        style={[cycleStyles.grid, styles.days]}
+      >
         {cycle.map(renderDay)}
         {!isFull && (
           <DayButton
@@ -124,8 +128,10 @@ export function CycleCard({ editor, shiftTypes, error, selectedDayRef }) {
 const styles = StyleSheet.create({
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flex: 1 },
+  days: { rowGap: SPACING.sm },
   nextDay: {
     width: SIZES.chip,
+    maxWidth: '100%',
     height: SIZES.chip,
     borderRadius: RADIUS.sm,
     alignItems: 'center',

@@ -8,8 +8,8 @@ export const cycleStyles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: SPACING.xs,
-    marginHorizontal: -SPACING.xxs,
+    marginHorizontal: -SPACING.xs,
   },
   // Just under a seventh, so that rounding never wraps the seventh day.
-  day: { width: '14.28%', alignItems: 'center', paddingHorizontal: 1 },
+  day: { width: '14.28%', alignItems: 'center', paddingHorizontal: SPACING.xxs },
 });
