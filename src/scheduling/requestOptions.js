@@ -1,5 +1,5 @@
 // Finds the published shifts that a member could ask for. The server checks each request again.
-import { findLeaveOnDate } from './conflictRules';
+import { findLeaveOnDate, findRestConflict } from './conflictRules';
 import { findCoverGaps } from './cover';
 import { createSnapshotContext } from './publishedShifts';
 import { getAssignedShift, listAssignedShifts } from './rosterContext';
@@ -23,6 +23,17 @@ export function createBusyReasonLookup({ membershipId, publications, leave, requ
     if (findLeaveOnDate(ownLeave, date)) return 'leave';
     return agreedTransfers.some((transfer) => transfer.date === date) ? 'request' : null;
   };
+}
+
+/** Returns the first rest conflict of `shift` with `ownShifts`, which are in time order, or null. */
+export function findOwnRestConflict(ownShifts, shift) {
+  const previousShift = ownShifts.findLast(({ date }) => date < shift.date);
+  const nextShift = ownShifts.find(({ date }) => date > shift.date);
+  const conflicts = [
+    previousShift && findRestConflict(previousShift, shift),
+    nextShift && findRestConflict(shift, nextShift),
+  ];
+  return conflicts.find(Boolean) ?? null;
 }
 
 /** Returns a Shift, with its `publication`, for each gap in the cover that has not started. */

@@ -1,6 +1,15 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, ButtonRow, EmptyState, Note, Screen } from '../components/common';
+import {
+  Button,
+  ButtonRow,
+  EmptyState,
+  ListCard,
+  ListRow,
+  Note,
+  Screen,
+  ShiftIcon,
+} from '../components/common';
 import { ShiftHero } from '../components/myShifts/ShiftHero';
 import { ShiftMembers } from '../components/myShifts/ShiftMembers';
 import { ShiftSkeleton } from '../components/myShifts/ShiftSkeleton';
@@ -35,7 +44,14 @@ function ShiftDetail({ shift, requests }) {
         />
       )}
       {note !== '' && (
-        <Note icon="note-text-outline" title={t('myShifts.detail.note')} message={note} />
+        <ListCard>
+          <ListRow
+            leading={<ShiftIcon icon="note-text-outline" />}
+            title={t('myShifts.detail.note')}
+            subtitle={note}
+            subtitleTone="neutral"
+          />
+        </ListCard>
       )}
       {requests.map((request) => (
         <RequestCard key={request.id} request={request} publications={[publication]} />

@@ -33,7 +33,11 @@ export function ShiftHero({ shift, isNext, details }) {
         <View style={[styles.fill, styles.heading]}>
           <Text variant="bodyMedium">{describeStatus(shift, isNext)}</Text>
           <View style={styles.row}>
-            <Text variant="headlineMedium" numberOfLines={2} style={styles.name}>
+            <Text
+              variant="headlineMedium"
+              numberOfLines={isNext ? 2 : undefined}
+              style={styles.name}
+            >
               {name}
             </Text>
             {shift.change && <Pill tone="primary" label={t('myShifts.changed')} />}

@@ -3,19 +3,18 @@ import { StyleSheet } from 'react-native';
 import { RADIUS } from '../../constants/theme';
 import { Skeleton, SkeletonBlock } from '../common';
 
-const CARD_HEIGHTS = [160, 108, 184];
+const HERO_HEIGHT = 160;
 
-/** The outline of a shift's hero card and the two cards below it. */
+/** The outline of a shift's hero card above a list. */
 export function ShiftSkeleton() {
   return (
-    <Skeleton>
-      {CARD_HEIGHTS.map((height) => (
-        <SkeletonBlock key={height} height={height} style={styles.card} />
-      ))}
-    </Skeleton>
+    <>
+      <SkeletonBlock height={HERO_HEIGHT} style={styles.hero} />
+      <Skeleton rowCount={4} />
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { borderRadius: RADIUS.lg },
+  hero: { borderRadius: RADIUS.lg },
 });

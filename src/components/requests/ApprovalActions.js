@@ -59,7 +59,7 @@ function QuotaNote({ quota }) {
         title={t('requests.approval.noPublishTitle')}
         message={t('requests.approval.noPublishMessage', { resetDate })}
         action={
-          <Button compact requiresConnection onPress={() => setIsUpgradeOpen(true)}>
+          <Button mode="outlined" compact requiresConnection onPress={() => setIsUpgradeOpen(true)}>
             {t('billing.upgrade')}
           </Button>
         }
@@ -113,6 +113,7 @@ export function ApprovalActions({ request }) {
       <ButtonRow>
         <DeclineButton request={request} />
         <Button
+          compact
           requiresConnection
           disabled={isBlocked}
           loading={approveRequest.isPending}

@@ -1,6 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
+import { SIZES } from '../../constants/theme';
+import { useRestWarningLookup } from '../../hooks/useRestWarningLookup';
 import { useCreateShiftRequest } from '../../hooks/useShiftRequests';
 import { showToast } from '../../services/toast';
 import { formatLongDate } from '../../utils/formatDates';
@@ -8,7 +11,7 @@ import { Button, ListCard, SectionHeader } from '../common';
 import { ShiftRow } from '../myShifts/ShiftRow';
 import { CollapsibleList } from '../review/CollapsibleList';
 
-function OpenShiftRow({ shift: { date, shiftType, publication } }) {
+function OpenShiftRow({ shift: { date, shiftType, publication }, warning }) {
   const { t } = useTranslation();
   const createRequest = useCreateShiftRequest();
 
@@ -24,6 +27,8 @@ function OpenShiftRow({ shift: { date, shiftType, publication } }) {
       date={date}
       shiftType={shiftType}
       timeZone={publication.snapshot.timeZone}
+      caption={warning?.title}
+      subtitleTone={warning ? 'warning' : 'muted'}
       trailing={
         <Button
           mode="contained-tonal"
@@ -35,6 +40,7 @@ function OpenShiftRow({ shift: { date, shiftType, publication } }) {
             date: formatLongDate(date),
           })}
           onPress={handleClaim}
+          style={styles.claimButton}
         >
           {t('requests.openShifts.claim')}
         </Button>
@@ -46,6 +52,7 @@ function OpenShiftRow({ shift: { date, shiftType, publication } }) {
 /** Gaps in the published cover, each with Claim. Renders nothing without any. */
 export function OpenShiftList({ shifts }) {
   const { t } = useTranslation();
+  const findRestWarning = useRestWarningLookup();
   if (shifts.length === 0) return null;
 
   return (
@@ -56,9 +63,13 @@ export function OpenShiftList({ shifts }) {
           items={shifts}
           getKey={({ date, shiftType }) => `${date} ${shiftType.id}`}
           separator={<Divider bold horizontalInset />}
-          renderItem={(shift) => <OpenShiftRow shift={shift} />}
+          renderItem={(shift) => <OpenShiftRow shift={shift} warning={findRestWarning(shift)} />}
         />
       </ListCard>
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  claimButton: { minWidth: 1.5 * SIZES.button },
+});

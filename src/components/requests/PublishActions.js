@@ -29,7 +29,7 @@ export function PublishActions({ request }) {
   }
 
   return (
-    <Button icon="send" onPress={() => navigation.navigate('Review', { rosterId })}>
+    <Button compact icon="send" onPress={() => navigation.navigate('Review', { rosterId })}>
       {t('requests.approval.review')}
     </Button>
   );

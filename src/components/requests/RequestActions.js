@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useBusyReasonLookup } from '../../hooks/useRequestOptions';
+import { useRestWarningLookup } from '../../hooks/useRestWarningLookup';
 import { useSelectedTeam } from '../../hooks/useSelectedTeam';
 import { getRequestCategory } from '../../scheduling/shiftRequests';
 import { ButtonRow, Note } from '../common';
@@ -10,26 +11,30 @@ import { ApprovalActions } from './ApprovalActions';
 import { PublishActions } from './PublishActions';
 import { AcceptButton, DeclineButton, WithdrawButton } from './RequestButtons';
 
-function AnswerActions({ request }) {
+function AnswerActions({ request, canDecline = true }) {
+  const findRestWarning = useRestWarningLookup();
+  const { date, shift, swapDate } = request;
+  const warning = findRestWarning({ date, shiftType: shift }, swapDate);
   return (
-    <ButtonRow>
-      <DeclineButton request={request} />
-      <AcceptButton request={request} />
-    </ButtonRow>
+    <>
+      {warning && <Note tone="warning" title={warning.title} message={warning.detail} />}
+      <ButtonRow>
+        {canDecline && <DeclineButton request={request} />}
+        <AcceptButton request={request} />
+      </ButtonRow>
+    </>
   );
 }
 
 function OfferActions({ request }) {
   const { t } = useTranslation();
-  const { role } = useSelectedTeam();
+  const isManager = useSelectedTeam().role === 'manager';
   const findBusyReason = useBusyReasonLookup();
   const busyReason = findBusyReason(request.date);
 
-  if (role === 'manager') {
-    return busyReason ? <DeclineButton request={request} /> : <AnswerActions request={request} />;
-  }
-  if (busyReason) return <Note tone="muted" message={t(`requests.busyReasons.${busyReason}`)} />;
-  return <AcceptButton request={request} />;
+  if (!busyReason) return <AnswerActions request={request} canDecline={isManager} />;
+  if (isManager) return <DeclineButton request={request} />;
+  return <Note tone="muted" message={t(`requests.busyReasons.${busyReason}`)} />;
 }
 
 const COMPONENTS_BY_CATEGORY = {

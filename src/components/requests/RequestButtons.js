@@ -11,7 +11,7 @@ import { showToast } from '../../services/toast';
 import { Button, ConfirmDialog } from '../common';
 
 /** Runs `mutation` with `variables` after a confirmation. `action` is a key of `requests.actions`. */
-function ConfirmedActionButton({ action, mutation, variables, mode, destructive }) {
+function ConfirmedActionButton({ action, mutation, variables, mode, compact = true, destructive }) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
@@ -27,6 +27,7 @@ function ConfirmedActionButton({ action, mutation, variables, mode, destructive 
     <>
       <Button
         mode={mode}
+        compact={compact}
         requiresConnection
         loading={mutation.isPending}
         onPress={() => setIsConfirming(true)}
@@ -55,6 +56,7 @@ export function OfferButton({ shift: { date, shiftType } }) {
       mutation={createRequest}
       variables={{ kind: 'offer', date, shiftTypeId: shiftType.id }}
       mode="outlined"
+      compact={false}
     />
   );
 }

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
+import { useRestWarningLookup } from '../../hooks/useRestWarningLookup';
 import { useTeamToday } from '../../hooks/useTeamToday';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { groupBy } from '../../scheduling/collections';
@@ -42,6 +43,7 @@ function DateSelector({ dates, selectedDate, onSelect }) {
 export function SwapOptionList({ ownShift, options, selectedOption, refreshControl, onSelect }) {
   const { t } = useTranslation();
   const { formatShiftTimes } = useTimeFormat();
+  const findRestWarning = useRestWarningLookup();
   const [requestedDate, setRequestedDate] = useState(null);
   const optionsByDate = groupBy(options, ({ shift }) => shift.date);
   const dates = [...optionsByDate.keys()];
@@ -54,11 +56,14 @@ export function SwapOptionList({ ownShift, options, selectedOption, refreshContr
 
   const renderOption = ({ item: option }) => {
     const { shiftType } = option.shift;
+    const warning = findRestWarning(option.shift, ownShift.date);
+    const lines = [`${shiftType.name} · ${formatShiftTimes(shiftType, date)}`, warning?.title];
     return (
       <OptionCard
         leading={<ShiftIcon shiftType={shiftType} />}
         title={option.colleague.displayName}
-        subtitle={`${shiftType.name} · ${formatShiftTimes(shiftType, date)}`}
+        subtitle={lines.filter(Boolean).join('\n')}
+        subtitleTone={warning ? 'warning' : 'muted'}
         selected={option === selectedOption}
         onPress={() => onSelect(option)}
       />
