@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { countRemainingPublishes } from '../scheduling/publishQuota';
 import { usePublishRoster } from './usePublications';
 
 export const PUBLISH_PROMPTS = {
@@ -17,7 +18,7 @@ export function usePublishFlow({ roster, quota, onPublished }) {
   const [prompt, setPrompt] = useState(null);
   // A refetch while the confirmation is open must not change the revision that is published.
   const [reviewedRevision, setReviewedRevision] = useState(null);
-  const remainingCount = Math.max(0, (quota.limit ?? Infinity) - quota.usedCount);
+  const remainingCount = countRemainingPublishes(quota);
 
   function publishRevision(expectedRevision) {
     setPrompt(null);

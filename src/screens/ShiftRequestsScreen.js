@@ -1,10 +1,9 @@
 import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { EmptyState, Screen, SectionHeader } from '../components/common';
+import { CollapsibleList, EmptyState, Screen, SectionHeader } from '../components/common';
 import { OpenShiftList } from '../components/requests/OpenShiftList';
 import { RequestCard } from '../components/requests/RequestCard';
-import { CollapsibleList } from '../components/review/CollapsibleList';
 import { useLatestPublications } from '../hooks/usePublications';
 import { useClaimableShifts } from '../hooks/useRequestOptions';
 import { useSelectedTeam } from '../hooks/useSelectedTeam';

@@ -6,8 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { useFairnessText } from '../../hooks/useFairnessText';
 import { MAX_WEEKLY_HOURS_WITHOUT_TARGET } from '../../scheduling/autoFill/hoursLimits';
 import { formatDate } from '../../utils/formatDates';
-import { Avatar, ListRow, Pill, Sheet, ShiftIcon } from '../common';
-import { CollapsibleList } from '../review/CollapsibleList';
+import { Avatar, CollapsibleList, ListRow, Pill, Sheet, ShiftIcon } from '../common';
 import { ConflictRow } from '../review/ConflictRow';
 
 function GapItem({ item: gap, context }) {

@@ -2,6 +2,7 @@ export { Avatar } from './Avatar';
 export { Button, ButtonRow } from './Button';
 export { Card, ListCard, ListCardItem } from './Card';
 export { CheckboxRow } from './CheckboxRow';
+export { CollapsibleList } from './CollapsibleList';
 export { ConfirmDialog } from './ConfirmDialog';
 export { ConfirmRow } from './ConfirmRow';
 export { EmptyState } from './EmptyState';

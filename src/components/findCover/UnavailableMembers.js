@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { Avatar, Icon, ListRow, ToneText, Touchable } from '../common';
-import { CollapsibleList } from '../review/CollapsibleList';
+import { Avatar, CollapsibleList, Icon, ListRow, ToneText, Touchable } from '../common';
 
 /** The number of members who cannot take the shift, which expands to say why. */
 export function UnavailableMembers({ entries }) {

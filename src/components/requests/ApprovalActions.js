@@ -8,6 +8,7 @@ import { useApproveShiftRequest } from '../../hooks/useShiftRequests';
 import { useTeam } from '../../hooks/useTeams';
 import { isBlocking } from '../../scheduling/conflicts';
 import { getShortNames } from '../../scheduling/labels';
+import { countRemainingPublishes } from '../../scheduling/publishQuota';
 import { previewApproval } from '../../scheduling/requestApproval';
 import { showToast } from '../../services/toast';
 import { formatDayAndMonth } from '../../utils/formatDates';
@@ -102,7 +103,7 @@ export function ApprovalActions({ request }) {
     );
   }
 
-  const isQuotaUsed = quota.usedCount >= (quota.limit ?? Infinity);
+  const isQuotaUsed = countRemainingPublishes(quota) === 0;
   const isBlocked = preview.isStale || preview.conflicts.some(isBlocking);
   const hasWarnings = !isBlocked && (isQuotaUsed || preview.conflicts.length > 0);
 

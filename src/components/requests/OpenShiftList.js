@@ -7,9 +7,8 @@ import { useRestWarningLookup } from '../../hooks/useRestWarningLookup';
 import { useCreateShiftRequest } from '../../hooks/useShiftRequests';
 import { showToast } from '../../services/toast';
 import { formatLongDate } from '../../utils/formatDates';
-import { Button, ListCard, SectionHeader } from '../common';
+import { Button, CollapsibleList, ListCard, SectionHeader } from '../common';
 import { ShiftRow } from '../myShifts/ShiftRow';
-import { CollapsibleList } from '../review/CollapsibleList';
 
 function OpenShiftRow({ shift: { date, shiftType, publication }, warning }) {
   const { t } = useTranslation();

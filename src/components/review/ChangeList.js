@@ -5,9 +5,8 @@ import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { groupBy } from '../../scheduling/collections';
 import { getShiftChangeKind } from '../../scheduling/shiftChanges';
 import { formatTimeZone } from '../../utils/timeZoneOptions';
-import { Avatar, ListCard, ListRow, SectionHeader, ShiftIcon } from '../common';
+import { Avatar, CollapsibleList, ListCard, ListRow, SectionHeader, ShiftIcon } from '../common';
 import { ChangeGroup } from './ChangeGroup';
-import { CollapsibleList } from './CollapsibleList';
 
 const TONES_BY_KIND = {
   added: 'success',

@@ -2,8 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
 import { formatDate } from '../../utils/formatDates';
-import { ListCard, ListRow, Note } from '../common';
-import { CollapsibleList } from './CollapsibleList';
+import { CollapsibleList, ListCard, ListRow, Note } from '../common';
 import { ConflictRow } from './ConflictRow';
 
 /**

@@ -1,7 +1,7 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../common';
+import { Button } from './Button';
 
 const COLLAPSED_COUNT = 3;
 const PAGE_SIZE = 25;
@@ -28,13 +28,13 @@ export function CollapsibleList({ items, getKey, renderItem, separator }) {
       {hiddenCount > 0 && (
         <Button mode="text" compact icon="chevron-down" onPress={() => setLimit(limit + PAGE_SIZE)}>
           {hiddenCount > PAGE_SIZE + 1
-            ? t('review.showMoreOfTotal', { count: PAGE_SIZE, total: hiddenCount })
-            : t('review.showMore', { count: hiddenCount })}
+            ? t('common.showMoreOfTotal', { count: PAGE_SIZE, total: hiddenCount })
+            : t('common.showMore', { count: hiddenCount })}
         </Button>
       )}
       {hiddenCount === 0 && items.length > COLLAPSED_COUNT + 1 && (
         <Button mode="text" compact icon="chevron-up" onPress={() => setLimit(COLLAPSED_COUNT)}>
-          {t('review.showFewer')}
+          {t('common.showFewer')}
         </Button>
       )}
     </>
