@@ -142,6 +142,15 @@ describe('the preview', () => {
 
     expect(screen.getByText('8 h over target')).toBeOnTheScreen();
   });
+
+  test('leads to a member who has no hours target', async () => {
+    const { user } = await renderAutoFill({ members: [AMARA, BEN] });
+
+    await user.press(await findButton(/1 has no hours target/));
+    await user.press(await findButton(/Set hours/));
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'StaffDetail', params: { membershipId: 'B' } });
+  });
 });
 
 describe('Keep', () => {
@@ -183,6 +192,22 @@ describe('Keep', () => {
 });
 
 describe('with nothing to work on', () => {
+  test('leads to the cover editor when no cover is set', async () => {
+    const { user } = await renderAutoFill({ shiftTypes: [MORNING] });
+
+    await user.press(await findButton('Set cover'));
+
+    expect(getCurrentRoute().name).toBe('CoverEditor');
+  });
+
+  test('leads to adding staff when the team has none', async () => {
+    const { user } = await renderAutoFill({ members: [AMARA], rosters: [buildRoster()] });
+
+    await user.press(await findButton('Add staff'));
+
+    expect(getCurrentRoute().name).toBe('AddStaff');
+  });
+
   test('says so when every shift is covered', async () => {
     await renderAutoFill({ rosters: [buildRoster({ rows: { B: 'MMMMMM' } })] });
 

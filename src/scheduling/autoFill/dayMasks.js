@@ -2,11 +2,6 @@
 
 export const MAX_CONSECUTIVE_DAYS = 6;
 
-/** Returns the mask of the `dayCount` days from `firstDayIndex`. */
-export function createRangeMask(firstDayIndex, dayCount) {
-  return ((1 << dayCount) - 1) << firstDayIndex;
-}
-
 /** Returns the index of the latest day in `mask`, which is not empty. */
 export function getLastDayIndex(mask) {
   return 31 - Math.clz32(mask);
@@ -21,7 +16,9 @@ export function countDays(mask) {
 /** Counts single working days and single days off. The first and the last day never count. */
 export function countIsolatedDays(workMask, dayCount) {
   const differsFromNext = workMask ^ (workMask >> 1);
-  return countDays(differsFromNext & (differsFromNext >> 1) & createRangeMask(0, dayCount - 2));
+  const differsFromPrevious = differsFromNext << 1;
+  const allButLastDay = (1 << (dayCount - 1)) - 1;
+  return countDays(differsFromPrevious & differsFromNext & allButLastDay);
 }
 
 /** Returns the days that begin `MAX_CONSECUTIVE_DAYS` + 1 working days in a row. */

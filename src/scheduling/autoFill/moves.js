@@ -125,7 +125,7 @@ export function tryFillMove(problem, solution, random, { temperature, allowsOver
  * Moves someone to each shift that has nobody, from a shift on the same day that has several people,
  * wherever that does not raise the cost. The score counts both gaps alike; a manager does not.
  */
-export function staffEmptyShifts(problem, solution) {
+export function coverEmptyShifts(problem, solution) {
   const { rows, openSlots } = solution;
   const countPeople = (option) =>
     rows.filter(({ cells }) => cells[option.dayIndex] === option).length;

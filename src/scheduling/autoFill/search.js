@@ -2,7 +2,7 @@
 import {
   dropOvertime,
   fillOpenSlots,
-  staffEmptyShifts,
+  coverEmptyShifts,
   tryExchangeMove,
   tryFillMove,
 } from './moves';
@@ -148,7 +148,7 @@ export function* searchSolution(problem, { seed, getProgress }) {
   yield* improveCover(state);
   yield* annealUntil(state, BALANCE_PHASE, state.progress + (1 - state.progress) * BALANCE_SHARE);
   yield* annealUntil(state, REFINEMENT_PHASE, 1);
-  staffEmptyShifts(problem, state.best);
+  coverEmptyShifts(problem, state.best);
   fillOpenSlots(problem, state.best, random);
   return state.best;
 }
