@@ -7,6 +7,7 @@ import { DataProvider } from '../../src/components/data/DataProvider';
 import '../../src/i18n';
 import { createServices } from '../../src/services/createServices';
 import { useConnectivityStore } from '../../src/stores/connectivityStore';
+import { useLinkSuggestionStore } from '../../src/stores/linkSuggestionStore';
 import {
   useKnownNotificationStore,
   useTappedNotificationStore,
@@ -28,6 +29,7 @@ const SETTLE_ROUND_COUNT = 3;
 const STORES = [
   useConnectivityStore,
   useKnownNotificationStore,
+  useLinkSuggestionStore,
   usePreferencesStore,
   useRosterEditStore,
   useSelectedTeamStore,

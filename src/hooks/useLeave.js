@@ -3,6 +3,7 @@ import { useServices } from '../services/ServicesContext';
 import { useSelectedTeamId } from '../stores/selectedTeamStore';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery } from './useApiQuery';
+import { useCreateMutation } from './useCreateMutation';
 
 /** The whole team's leave for a manager; their own for staff. */
 export function useLeave() {
@@ -13,9 +14,10 @@ export function useLeave() {
 
 /** `mutate(fields)` */
 export function useCreateLeave() {
-  return useApiMutation({
-    request: ({ api, teamId, getClientId }, body) =>
-      api.createLeave(teamId, { id: getClientId(), ...body }),
+  return useCreateMutation({
+    create: ({ api, teamId }, body) => api.createLeave(teamId, body),
+    // Staff may not call updateLeave; createLeave with a repeated id updates their request.
+    update: ({ api, teamId }, id, body) => api.createLeave(teamId, { id, ...body }),
     invalidates: ['leave'],
   });
 }

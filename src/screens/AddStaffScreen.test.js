@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { AMARA, buildMember } from '../../dev/testing/builders';
-import { pressInOrder } from '../../dev/testing/pressInOrder';
+import { pressInOrder } from '../../dev/testing/interactions';
 import { getCurrentRoute, renderApp } from '../../dev/testing/renderApp';
 
 async function renderWithNames(nameList, options) {

@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
 import { buildAvailability, buildLeave, buildRoster } from '../../dev/testing/builders';
-import { pressInOrder } from '../../dev/testing/pressInOrder';
+import { pressInOrder } from '../../dev/testing/interactions';
 import { foregroundApp, renderApp, settleApp } from '../../dev/testing/renderApp';
 
 const THURSDAY_AFTERNOON = buildAvailability({ weekday: 4, from: '15:00', to: '19:00' });

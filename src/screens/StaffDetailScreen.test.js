@@ -9,7 +9,7 @@ import {
   buildPattern,
   buildRoster,
 } from '../../dev/testing/builders';
-import { pressInOrder } from '../../dev/testing/pressInOrder';
+import { pressInOrder } from '../../dev/testing/interactions';
 import { foregroundApp, getCurrentRoute, renderApp } from '../../dev/testing/renderApp';
 
 const HANA = buildMember({ id: 'H', displayName: 'Hana', userId: null, email: null });

@@ -2,7 +2,13 @@ import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { AMARA, BEN, buildLeave, buildMember } from '../../dev/testing/builders';
-import { getCurrentRoute, renderApp, settleApp } from '../../dev/testing/renderApp';
+import {
+  getCurrentRoute,
+  openRoute,
+  renderApp,
+  restartApp,
+  settleApp,
+} from '../../dev/testing/renderApp';
 
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn() }));
 
@@ -160,11 +166,14 @@ describe('link suggestion', () => {
     expect(screen.getByLabelText('Link these two?')).toHaveTextContent(/a shift on the same day/);
   });
 
-  test('can be dismissed', async () => {
-    const { user } = await renderStaff({ members: [AMARA, buildNameOnlyMember('Ben C'), BEN] });
+  test('stays dismissed after a restart', async () => {
+    const app = await renderStaff({ members: [AMARA, buildNameOnlyMember('Ben C'), BEN] });
+    await app.user.press(screen.getByLabelText('Not the same'));
 
-    await user.press(screen.getByLabelText('Not the same'));
+    await restartApp(app);
+    await openRoute('StaffTab');
 
+    expect(screen.getByText('Ben C')).toBeOnTheScreen();
     expect(screen.queryByText('Ben Carter has joined')).toBeNull();
   });
 });

@@ -1,3 +1,4 @@
+import { useLinkSuggestionStore } from '../stores/linkSuggestionStore';
 import { setTappedNotification, useKnownNotificationStore } from '../stores/notificationStores';
 import { usePreferencesStore } from '../stores/preferencesStore';
 import { resetRosterEdits } from '../stores/rosterEditStore';
@@ -17,6 +18,7 @@ export function createSession({ tokenStorage, notifications, queryClient, offlin
       usePreferencesStore.persist.rehydrate(),
       useSelectedTeamStore.persist.rehydrate(),
       useKnownNotificationStore.persist.rehydrate(),
+      useLinkSuggestionStore.persist.rehydrate(),
     ]);
     await (token ? offlineCache.restore() : eraseUserData());
     useSessionStore.setState({ token });
@@ -25,6 +27,7 @@ export function createSession({ tokenStorage, notifications, queryClient, offlin
   function eraseUserData() {
     useSelectedTeamStore.setState({ teamId: null });
     useKnownNotificationStore.setState({ knownIds: null });
+    useLinkSuggestionStore.setState({ dismissedKeys: [] });
     setTappedNotification(null);
     resetRosterEdits();
     return offlineCache.erase();

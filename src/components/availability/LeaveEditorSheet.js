@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -27,7 +25,6 @@ export function LeaveEditorSheet({ membershipId, entry, memberLeave, onDelete, o
   const showApprovalToast = useLeaveApprovalToast(membershipId);
   const createLeave = useCreateLeave();
   const updateLeave = useUpdateLeave();
-  const [id] = useState(() => entry?.id ?? randomUUID());
 
   function handleSuccess() {
     if (isApproved) showApprovalToast(affected.shifts);
@@ -36,8 +33,8 @@ export function LeaveEditorSheet({ membershipId, entry, memberLeave, onDelete, o
 
   const handleSave = form.handleSubmit(() => {
     const options = { form, errorField: 'endDate', onSuccess: handleSuccess };
-    if (entry) updateLeave.mutate({ id, ...values }, options);
-    else createLeave.mutate({ id, membershipId, ...values }, options);
+    if (entry) updateLeave.mutate({ id: entry.id, ...values }, options);
+    else createLeave.mutate({ membershipId, ...values }, options);
   });
 
   return (
@@ -63,7 +60,7 @@ export function LeaveEditorSheet({ membershipId, entry, memberLeave, onDelete, o
         </ButtonRow>
       }
     >
-      <LeaveFields form={form} otherLeave={memberLeave.filter((other) => other.id !== id)} />
+      <LeaveFields form={form} otherLeave={memberLeave.filter(({ id }) => id !== entry?.id)} />
       {entry && (
         <SegmentedField
           control={form.control}

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -13,7 +14,9 @@ export function LeaveFields({ form: { control, getValues, setValue }, otherLeave
   const { t } = useTranslation();
   const today = useTeamToday();
   const { startDate, endDate } = useWatch({ control });
-  const overlappingLeave = otherLeave.find(
+  // Read once, or the entry that this form saves would overlap itself until the sheet closes.
+  const [existingLeave] = useState(otherLeave);
+  const overlappingLeave = existingLeave.find(
     (entry) =>
       entry.status !== 'declined' && entry.startDate <= endDate && startDate <= entry.endDate,
   );

@@ -1,5 +1,3 @@
-import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -16,8 +14,6 @@ export function LeaveRequestSheet({ membershipId, memberLeave, onDismiss }) {
   const today = useTeamToday();
   const form = useForm({ defaultValues: { type: 'annual', startDate: today, endDate: today } });
   const createLeave = useCreateLeave();
-  // One id for the sheet: sending it again after a lost reply updates the entry.
-  const [id] = useState(() => randomUUID());
 
   function handleSuccess() {
     showToast({ type: 'success', message: t('availability.leave.sent') });
@@ -26,7 +22,7 @@ export function LeaveRequestSheet({ membershipId, memberLeave, onDismiss }) {
 
   const handleSend = form.handleSubmit((values) => {
     createLeave.mutate(
-      { id, membershipId, ...values },
+      { membershipId, ...values },
       { form, errorField: 'endDate', onSuccess: handleSuccess },
     );
   });
@@ -43,7 +39,7 @@ export function LeaveRequestSheet({ membershipId, memberLeave, onDismiss }) {
         </Button>
       }
     >
-      <LeaveFields form={form} otherLeave={memberLeave.filter((other) => other.id !== id)} />
+      <LeaveFields form={form} otherLeave={memberLeave} />
     </FormSheet>
   );
 }

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { useUpdateAvailability } from '../../hooks/useAvailability';
-import { useCreateWeeklyRanges } from '../../hooks/useCreateWeeklyRanges';
+import { useCreateWeeklyRanges, useUpdateAvailability } from '../../hooks/useAvailability';
 import { isWholeDay, WHOLE_DAY } from '../../utils/formatAvailability';
 import { formatWeekday } from '../../utils/formatDates';
 import { Button, SwitchRow, TimeField, WeekdaysField } from '../common';
