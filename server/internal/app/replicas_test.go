@@ -1,6 +1,8 @@
 package app_test
 
 import (
+	"fmt"
+	"math/rand/v2"
 	"net/http"
 	"slices"
 	"testing"
@@ -9,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"evenrota/dev/apitest"
+	"evenrota/dev/contract"
 	"evenrota/internal/model"
 )
 
@@ -117,5 +120,25 @@ func TestTwoManagersDemotingEachOtherLeaveOneManager(t *testing.T) {
 		require.ElementsMatch(t, []int{http.StatusOK, http.StatusForbidden}, []int{first.Status, second.Status})
 		colleagues := apitest.Decode[model.ColleagueList](team.Manager.Get(team.Path("colleagues")), http.StatusOK).Colleagues
 		require.Len(t, slices.DeleteFunc(colleagues, func(colleague model.Colleague) bool { return colleague.Role == model.RoleStaff }), 1)
+	}
+}
+
+func TestEveryOperationSentAtOnceCausesNoServerError(t *testing.T) {
+	for seed := range uint64(roundCount) {
+		t.Run(fmt.Sprint("seed ", seed), func(t *testing.T) {
+			f := newFixture(t)
+			servers, operations := []*apitest.Server{f.Server, f.Server.StartReplica()}, listOperations()
+			// Most operations stop early once the team or the caller is gone, so every second round keeps both.
+			operations = slices.DeleteFunc(operations, func(operation contract.Operation) bool { return seed%2 == 0 && endsAccess[operation.ID] })
+			order := rand.New(rand.NewPCG(seed, 0)).Perm(len(operations) * len(servers))
+
+			actual := apitest.SendConcurrently(len(order), func(index int) *apitest.Response {
+				operation, server := operations[order[index]/len(servers)], servers[order[index]%len(servers)]
+				request := f.getExample(t, operation)
+				return sendExample(f.getPermittedCaller(request.access).WithServer(server), operation, request)
+			})
+
+			assert.NotContains(t, actual, http.StatusInternalServerError)
+		})
 	}
 }

@@ -67,7 +67,8 @@ func loadSnapshot(ctx context.Context, db postgres.Querier, rosterID uuid.UUID, 
 	row, err := postgres.QueryOne[publicationRow](ctx, db,
 		`SELECT `+snapshotColumns+` FROM publications p WHERE p.roster_id = $1 AND p.version = $2`, rosterID, version)
 	if err != nil {
-		return model.Snapshot{}, fmt.Errorf("read snapshot of version %d: %w", version, err)
+		// A read holds no lock, so the team may have been deleted since its previous statement.
+		return model.Snapshot{}, fmt.Errorf("read snapshot of version %d: %w", version, postgres.MapNoRows(err, errPublicationNotFound))
 	}
 	return row.decodeSnapshot()
 }
