@@ -39,7 +39,7 @@ const APIS_MISSING_FROM_HERMES = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['build', '**/.expo', 'server', 'playwright-report', '**/*.d.ts']),
+  globalIgnores(['build', '**/dist', '**/.expo', 'server', 'playwright-report', '**/*.d.ts']),
   expoConfig,
   {
     rules: {
