@@ -1,5 +1,5 @@
 import BottomSheet, { BottomSheetFooter, BottomSheetScrollView } from '@gorhom/bottom-sheet';
-import { createContext, useContext } from 'react';
+import { createContext, useContext, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
@@ -16,10 +16,13 @@ const FooterContext = createContext(null);
 function SheetFooter(props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
-  const footer = useContext(FooterContext);
+  const { footer, onHeightChange } = useContext(FooterContext);
   return (
     <BottomSheetFooter {...props}>
-      <View style={{ backgroundColor: colors.surface, paddingBottom: insets.bottom }}>
+      <View
+        onLayout={({ nativeEvent }) => onHeightChange(nativeEvent.layout.height)}
+        style={{ backgroundColor: colors.surface, paddingBottom: insets.bottom }}
+      >
         {footer && <View style={styles.footer}>{footer}</View>}
       </View>
     </BottomSheetFooter>
@@ -45,6 +48,8 @@ export function Sheet({
   const { t } = useTranslation();
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
+  // The content leaves room for the footer, so the sheet's measured height always includes it.
+  const [footerHeight, setFooterHeight] = useState(0);
   if (!visible) return null;
 
   return (
@@ -55,7 +60,7 @@ export function Sheet({
         onPress={() => onDismiss()}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
-      <FooterContext value={footer}>
+      <FooterContext value={{ footer, onHeightChange: setFooterHeight }}>
         <BottomSheet
           accessible={false}
           accessibilityRole={null}
@@ -68,8 +73,14 @@ export function Sheet({
           backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
           handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
         >
-          <BottomSheetScrollView enableFooterMarginAdjustment>
-            <View style={[styles.content, !footer && styles.contentWithoutFooter]}>
+          <BottomSheetScrollView>
+            <View
+              style={[
+                styles.content,
+                !footer && styles.contentWithoutFooter,
+                { marginBottom: footerHeight },
+              ]}
+            >
               {title ? (
                 <View style={styles.header}>
                   {leading}
