@@ -13,6 +13,7 @@ export default defineConfig({
       timeout: 600_000,
       use: { deviceScaleFactor: 2 },
     },
+    { name: 'bench', testMatch: '*.bench.js', timeout: 900_000 },
   ],
   fullyParallel: true,
   forbidOnly: true,

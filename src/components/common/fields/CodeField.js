@@ -5,10 +5,14 @@ import { SPACING } from '../../../constants/theme';
 import { TextField } from './TextField';
 
 const CODE_LENGTH = 6;
+const STANDALONE_CODE_PATTERN = new RegExp(`\\b[A-Z0-9]{${CODE_LENGTH}}\\b`, 'g');
 
-/** Separators are dropped before the length is limited, so that a pasted "004 217" stays whole. */
+/**
+ * Takes the last code of a pasted message, as chat apps copy only whole messages. Separators are
+ * dropped before the length is limited, so that a pasted "004 217" stays whole.
+ */
 function normalizeCode(text) {
-  return text
+  return (text.match(STANDALONE_CODE_PATTERN)?.at(-1) ?? text)
     .normalize('NFKC')
     .replace(/[^a-z0-9]/gi, '')
     .toUpperCase()

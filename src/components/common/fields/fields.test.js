@@ -4,7 +4,7 @@ import { createFormControl, useForm } from 'react-hook-form';
 import { Platform } from 'react-native';
 
 import { renderComponent } from '../../../../dev/testing/renderComponent';
-import { DateField, DecimalField, SelectField, TimeField, WeekdaysField } from '..';
+import { CodeField, DateField, DecimalField, SelectField, TimeField, WeekdaysField } from '..';
 
 async function renderField(Field, value, props) {
   const { formControl, getValues } = createFormControl({
@@ -23,6 +23,19 @@ async function openDateTimePicker(user) {
   await user.press(screen.getByRole('button', { name: /^Field/ }));
   return screen.findByTestId('date-time-picker');
 }
+
+test.each([
+  ['004 217', '004217'],
+  ['k7m-4qx', 'K7M4QX'],
+  ['Join CLINIC on Evenrota. Enter the code K7M4QX.', 'K7M4QX'],
+  ['Your sign-in code is 004217. It expires in 10 minutes.', '004217'],
+])('CodeField extracts the code from "%s"', async (text, expected) => {
+  const { user, getValue } = await renderField(CodeField, '');
+
+  await user.paste(screen.getByLabelText('Field'), text);
+
+  expect(getValue()).toBe(expected);
+});
 
 describe('DecimalField', () => {
   test('stores a decimal comma as a number', async () => {
