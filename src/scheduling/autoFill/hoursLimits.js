@@ -1,4 +1,4 @@
-// Auto-fill's own rules for hours: targets reduced for leave, and the overtime cap.
+// Auto-fill's own rules for hours: targets reduced for leave and past days, and the overtime cap.
 import { minutesInHour, minutesInDay } from 'date-fns/constants';
 
 import { sumBy } from '../collections';
@@ -7,6 +7,7 @@ import { getRequiredCount } from '../cover';
 import { DAYS_PER_WEEK, getWeekday } from '../dates';
 import { getTargetMinutes, HOURS_TOLERANCE_PERCENT } from '../fairnessRules';
 import { sumAssignedMinutes } from '../rosterContext';
+import { listWeekDates } from '../rosterPeriods';
 import { getShiftMinutes } from '../shifts';
 
 /**
@@ -70,13 +71,34 @@ function listWeekTargets(context, member, weeklyMinutes) {
   });
 }
 
-function getPeriodLimits(context, member, targetMinutes) {
+/**
+ * Limits each week that began before `today` to the minutes that it can still reach. Otherwise the
+ * hours of empty past days would be added to the remaining days as overtime.
+ */
+function limitStartedWeeks(context, member, minutesByWeek, today) {
+  const longestShiftMinutes = Math.max(0, ...context.shiftTypes.map(getShiftMinutes));
+
+  return minutesByWeek.map((minutes, weekIndex) => {
+    if (context.dates[weekIndex * DAYS_PER_WEEK] >= today) return minutes;
+    const pastDates = listWeekDates(context.roster, weekIndex).filter((date) => date < today);
+    const remainingMinutes = (DAYS_PER_WEEK - pastDates.length) * longestShiftMinutes;
+    return Math.min(minutes, sumAssignedMinutes(context, member.id, pastDates) + remainingMinutes);
+  });
+}
+
+function getPeriodLimits(context, member, { targetMinutes, today }) {
   if (hasHoursTarget(member)) {
     const periodBand = createBand(targetMinutes, HOURS_TOLERANCE_PERCENT);
     const widePeriodBand = createBand(targetMinutes, MAX_OVERTIME_PERCENT);
     return { periodBand, widePeriodBand, capMinutes: widePeriodBand.max };
   }
-  const capMinutes = MAX_WEEKLY_HOURS_WITHOUT_TARGET * minutesInHour * context.roster.weeks;
+  const weekCaps = Array(context.roster.weeks).fill(
+    MAX_WEEKLY_HOURS_WITHOUT_TARGET * minutesInHour,
+  );
+  const capMinutes = sumBy(
+    limitStartedWeeks(context, member, weekCaps, today),
+    (minutes) => minutes,
+  );
   return {
     periodBand: { min: 0, max: capMinutes },
     widePeriodBand: { min: 0, max: context.dates.length * minutesInDay },
@@ -85,18 +107,18 @@ function getPeriodLimits(context, member, targetMinutes) {
 }
 
 /** @returns {HoursLimits} */
-export function createHoursLimits(context, member, evenShareMinutes) {
-  const weekTargets = listWeekTargets(
+export function createHoursLimits(context, member, { evenShareMinutes, today }) {
+  const wholeWeekTargets = listWeekTargets(
     context,
     member,
     takesEvenShare(member) ? evenShareMinutes : getTargetMinutes(member.weeklyHoursTarget, 1),
   );
+  const weekTargets = limitStartedWeeks(context, member, wholeWeekTargets, today);
   const targetMinutes = sumBy(weekTargets, (minutes) => minutes);
-  const { periodBand, widePeriodBand, capMinutes } = getPeriodLimits(
-    context,
-    member,
+  const { periodBand, widePeriodBand, capMinutes } = getPeriodLimits(context, member, {
     targetMinutes,
-  );
+    today,
+  });
   return {
     weekBands: weekTargets.map((minutes) => createBand(minutes, HOURS_TOLERANCE_PERCENT)),
     periodBand,

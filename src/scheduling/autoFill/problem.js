@@ -5,6 +5,7 @@ import { addCalendarDays, listDates } from '../dates';
 import { DUTIES } from '../duties';
 import { getDutyFlagLimit } from '../fairnessRules';
 import { listAssignedShifts } from '../rosterContext';
+import { getToday } from '../timeZones';
 import { MAX_CONSECUTIVE_DAYS } from './dayMasks';
 import { getEvenShareMinutes, hasHoursTarget } from './hoursLimits';
 import { createMemberTables } from './memberTables';
@@ -76,6 +77,7 @@ export function createProblem(context, { historyCounts, now }) {
   const teamMembers = context.members.filter(isAutoFillMember);
   const teamDuties = listTeamDuties(context, options, historyCounts);
   const evenShareMinutes = getEvenShareMinutes(context.shiftTypes, teamMembers);
+  const today = getToday(context.timeZone, now);
   const edgeDates = {
     start: listEdgeDates(context.dates[0]),
     end: listEdgeDates(addCalendarDays(context.dates.at(-1), 1)),
@@ -90,6 +92,7 @@ export function createProblem(context, { historyCounts, now }) {
       optionsByDay,
       edgeDates,
       evenShareMinutes,
+      today,
       dutyTargets,
     });
   });

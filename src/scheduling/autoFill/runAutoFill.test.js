@@ -107,6 +107,35 @@ describe('members', () => {
     expect(countShifts(rows)).toEqual([5, 2]);
   });
 
+  test.each([
+    ['with an hours target', { weeklyHoursTarget: 16 }, 2],
+    ['with no hours target', { weeklyHoursTarget: 0 }, 5],
+  ])(
+    'does not carry the hours of an empty past week over for a member %s',
+    async (_, member, expected) => {
+      const now = Date.parse('2027-03-08T06:00:00Z');
+      const roster = {
+        weeks: 2,
+        rows: { A: '' },
+        members: { A: member },
+        shiftTypes: [DAILY_MORNING],
+      };
+
+      const rows = await fillRows(roster, { now });
+
+      expect(countShifts(rows)).toEqual([expected]);
+    },
+  );
+
+  test('reaches the target of a started week that has enough days left', async () => {
+    const now = Date.parse('2027-03-03T06:00:00Z');
+    const members = { A: { weeklyHoursTarget: 40 } };
+
+    const rows = await fillRows({ rows: { A: '' }, members, shiftTypes: [DAILY_MORNING] }, { now });
+
+    expect(rows.A).toBe('--MMMMM');
+  });
+
   test('shares the work evenly among members with no target', async () => {
     const shiftTypes = [requireCover(MORNING, '2222100')];
 
