@@ -7,10 +7,12 @@ import (
 	"strings"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/require"
 
 	"evenrota/internal/billing"
 	"evenrota/internal/model"
+	"evenrota/internal/postgres"
 )
 
 // The shift types that most tests use.
@@ -60,10 +62,15 @@ func (s *Server) SignIn(email string) *Client {
 	return client.WithSession(Decode[model.Session](client.Post("/auth/verify", verification), http.StatusOK))
 }
 
-// CreateUser signs in a new user with a random address, and sets their name.
+// CreateUser signs in a new user with a random address, and sets their name. It skips the code flow,
+// because bcrypt under the race detector would take most of the suite's time.
 func (s *Server) CreateUser(displayName string) *Client {
 	s.t.Helper()
-	client := s.SignIn(uuid.NewString() + "@example.com")
+	session, err := postgres.RunTransaction(s.t.Context(), s.Pool, func(tx pgx.Tx) (model.Session, error) {
+		return s.Services.Auth.CreateSession(s.t.Context(), tx, uuid.NewString()+"@example.com")
+	})
+	require.NoError(s.t, err)
+	client := s.NewClient().WithSession(session)
 	client.User = Decode[model.User](client.Patch("/me", model.UserUpdate{DisplayName: &displayName}), http.StatusOK)
 	return client
 }

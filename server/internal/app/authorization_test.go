@@ -48,6 +48,7 @@ func TestEveryOperationRefusesEachCallerWithoutAccessAndChangesNothing(t *testin
 func TestEveryOperationSucceedsForTheLeastPrivilegedCallerWithAccess(t *testing.T) {
 	for _, operation := range listOperations() {
 		t.Run(operation.ID, func(t *testing.T) {
+			t.Parallel()
 			f := newFixture(t)
 			request := f.getExample(t, operation)
 

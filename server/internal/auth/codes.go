@@ -75,7 +75,7 @@ func (s *Service) VerifyCode(ctx context.Context, email, typedCode string) (mode
 		if result.RowsAffected() == 0 {
 			return model.Session{}, errInvalidCode
 		}
-		return s.createSession(ctx, tx, email)
+		return s.CreateSession(ctx, tx, email)
 	})
 }
 

@@ -51,7 +51,8 @@ func (s *Service) SignOut(ctx context.Context, sessionID uuid.UUID) error {
 	return err
 }
 
-func (s *Service) createSession(ctx context.Context, tx pgx.Tx, email string) (model.Session, error) {
+// CreateSession signs in an address that the caller has verified. The first session creates the user.
+func (s *Service) CreateSession(ctx context.Context, tx pgx.Tx, email string) (model.Session, error) {
 	now := s.clock.Now()
 	user, err := getOrCreateUser(ctx, tx, email, now)
 	if err != nil {
