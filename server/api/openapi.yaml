@@ -1236,6 +1236,7 @@ components:
         - acknowledgment_reminder
         - leave_requested
         - leave_decided
+        - member_left
         - shift_request
     ShiftRequestKind:
       type: string
@@ -2271,6 +2272,10 @@ components:
           description:
             The caller's changes since `acknowledgedVersion`; empty when that is null or this
             version.
+        timeZoneChanged:
+          type: boolean
+          description: True if the time zone differs from that of `acknowledgedVersion`, else absent.
+          x-go-type-skip-optional-pointer: true
     PublicationList:
       type: object
       required: [publications]

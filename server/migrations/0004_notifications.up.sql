@@ -13,7 +13,7 @@ CREATE TABLE notifications (
     user_id               uuid NOT NULL REFERENCES users ON DELETE CASCADE,
     team_id               uuid NOT NULL REFERENCES teams ON DELETE CASCADE,
     kind                  text NOT NULL CHECK (kind IN (
-        'roster_published', 'acknowledgment_reminder', 'leave_requested', 'leave_decided', 'shift_request'
+        'roster_published', 'acknowledgment_reminder', 'leave_requested', 'leave_decided', 'member_left', 'shift_request'
     )),
     title                 text NOT NULL,
     body                  text NOT NULL,

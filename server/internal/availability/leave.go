@@ -67,7 +67,8 @@ func (s *Service) UpdateLeave(ctx context.Context, userID, teamID, leaveID uuid.
 
 // DeleteLeave deletes an entry. Staff can only withdraw a request that has not been decided.
 func (s *Service) DeleteLeave(ctx context.Context, userID, teamID, leaveID uuid.UUID) error {
-	return team.ExecLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) error {
+	var messages []notification.Message
+	err := team.ExecLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) error {
 		leave, err := getLeave(ctx, tx, access, leaveID)
 		if err != nil {
 			return err
@@ -75,9 +76,18 @@ func (s *Service) DeleteLeave(ctx context.Context, userID, teamID, leaveID uuid.
 		if !isEditable(leave, access) {
 			return apperror.New(model.ErrorCodeForbidden, "deleting leave with status %s requires the manager role", leave.Status)
 		}
-		_, err = tx.Exec(ctx, `DELETE FROM leave_entries WHERE id = $1`, leaveID)
-		return err
+		if _, err := tx.Exec(ctx, `DELETE FROM leave_entries WHERE id = $1`, leaveID); err != nil {
+			return err
+		}
+		if messages, err = composeCancellationMessages(ctx, tx, access, leave); err != nil {
+			return err
+		}
+		return markAnsweredRequestsRead(ctx, tx, access, leave)
 	})
+	if err == nil {
+		notification.Deliver(ctx, s.pushSender, messages)
+	}
+	return err
 }
 
 // leaveChange is a write to one entry. before is the zero value for a new entry.
@@ -101,8 +111,10 @@ func (s *Service) writeLeave(
 		if err := saveLeave(ctx, tx, teamID, change.after); err != nil {
 			return err
 		}
-		messages, err = composeLeaveMessages(ctx, tx, access, change)
-		return err
+		if messages, err = composeLeaveMessages(ctx, tx, access, change); err != nil {
+			return err
+		}
+		return markAnsweredRequestsRead(ctx, tx, access, change.before)
 	})
 	if err != nil {
 		return model.Leave{}, err

@@ -8,6 +8,7 @@ import (
 
 	"evenrota/internal/model"
 	"evenrota/internal/notification"
+	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
 
@@ -31,12 +32,40 @@ func composeLeaveMessages(ctx context.Context, tx pgx.Tx, access team.Access, ch
 		case recipient.MembershipID == access.MembershipID:
 			continue
 		case isDecided && recipient.MembershipID == leave.MembershipID:
-			messages = append(messages, composeDecisionMessage(access, leave, recipient))
+			messages = append(messages, composeDecisionMessage(access, leave, string(leave.Status), recipient))
 		case !isDecided && leave.MembershipID == access.MembershipID && recipient.IsManager:
 			messages = append(messages, composeRequestMessage(access, leave, recipient))
 		}
 	}
 	return messages, nil
+}
+
+// composeCancellationMessages tells a member that someone else has deleted their approved or requested leave.
+func composeCancellationMessages(ctx context.Context, tx pgx.Tx, access team.Access, leave model.Leave) ([]notification.Message, error) {
+	if leave.Status == model.LeaveStatusDeclined || leave.MembershipID == access.MembershipID {
+		return nil, nil
+	}
+	recipients, err := notification.ListRecipients(ctx, tx, access.TeamID)
+	for _, recipient := range recipients {
+		if recipient.MembershipID == leave.MembershipID {
+			return []notification.Message{composeDecisionMessage(access, leave, "cancelled", recipient)}, nil
+		}
+	}
+	return nil, err
+}
+
+// markAnsweredRequestsRead follows a write to the entry previous. Once a member has no undecided
+// request, managers need no e-mail about one.
+func markAnsweredRequestsRead(ctx context.Context, tx pgx.Tx, access team.Access, previous model.Leave) error {
+	if previous.Status != model.LeaveStatusRequested {
+		return nil
+	}
+	hasRequest, err := postgres.QueryValue[bool](ctx, tx,
+		`SELECT EXISTS (SELECT FROM leave_entries WHERE membership_id = $1 AND status = 'requested')`, previous.MembershipID)
+	if err != nil || hasRequest {
+		return err
+	}
+	return notification.MarkLeaveRequestsRead(ctx, tx, previous.MembershipID, access.Now)
 }
 
 func composeRequestMessage(access team.Access, leave model.Leave, manager notification.Recipient) notification.Message {
@@ -50,13 +79,13 @@ func composeRequestMessage(access team.Access, leave model.Leave, manager notifi
 	}
 }
 
-func composeDecisionMessage(access team.Access, leave model.Leave, member notification.Recipient) notification.Message {
+func composeDecisionMessage(access team.Access, leave model.Leave, decision string, member notification.Recipient) notification.Message {
 	return notification.Message{
 		UserID: member.UserID,
 		TeamID: access.TeamID,
 		Kind:   model.NotificationKindLeaveDecided,
-		Title:  fmt.Sprintf("Leave %s", leave.Status),
+		Title:  "Leave " + decision,
 		Body: fmt.Sprintf("%s %s your leave for %s.",
-			access.DisplayName, leave.Status, notification.FormatDateRange(leave.StartDate, leave.EndDate)),
+			access.DisplayName, decision, notification.FormatDateRange(leave.StartDate, leave.EndDate)),
 	}
 }

@@ -1,6 +1,7 @@
 package availability_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -93,4 +94,37 @@ func TestLeaveRequestIsSavedWhenThePushFails(t *testing.T) {
 	leave := requestLeave(team, team.AddStaff("A"))
 
 	assert.Equal(t, []model.Leave{leave}, listLeave(team, team.Manager))
+}
+
+func getLatestNotification(member *apitest.Member) model.Notification {
+	return apitest.Decode[model.NotificationList](member.Get("/me/notifications"), http.StatusOK).Notifications[0]
+}
+
+func TestDeletingApprovedLeaveNotifiesTheMember(t *testing.T) {
+	ward := apitest.NewWard(t)
+	leave := decideLeave(ward.Team, requestLeave(ward.Team, ward.Ada).ID, model.LeaveStatusApproved)
+
+	ward.Manager.Delete(ward.Path("leave", leave.ID)).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, "Manager cancelled your leave for 10–12 Feb.", getLatestNotification(ward.Ada).Body)
+}
+
+func TestWithdrawalMarksTheRequestReadAndNotifiesNobody(t *testing.T) {
+	ward := apitest.NewWard(t)
+
+	ward.Ada.Delete(ward.Path("leave", requestLeave(ward.Team, ward.Ada).ID)).RequireStatus(http.StatusNoContent)
+
+	assert.NotNil(t, getLatestNotification(ward.Manager).ReadAt)
+	assert.Empty(t, ward.Server.Pushes.ListMessages(ward.Ada.User.ID))
+}
+
+func TestRequestsAreReadOnceEachIsDecided(t *testing.T) {
+	ward := apitest.NewWard(t)
+	first, second := requestLeave(ward.Team, ward.Ada), requestLeave(ward.Team, ward.Ada)
+
+	decideLeave(ward.Team, first.ID, model.LeaveStatusApproved)
+	assert.Nil(t, getLatestNotification(ward.Manager).ReadAt)
+
+	decideLeave(ward.Team, second.ID, model.LeaveStatusDeclined)
+	assert.NotNil(t, getLatestNotification(ward.Manager).ReadAt)
 }

@@ -72,6 +72,9 @@ func linkAccount(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID 
 	if err := roster.CheckLinkCollisions(ctx, tx, access, nameOnlyID, joiner); err != nil {
 		return model.Member{}, err
 	}
+	if err := roster.DeleteAcknowledgmentsOfUnseenShifts(ctx, tx, access, nameOnlyID, joiner.ID); err != nil {
+		return model.Member{}, err
+	}
 	assignmentDates, err := roster.ListAssignedDates(ctx, tx, joiner.ID)
 	if err != nil {
 		return model.Member{}, fmt.Errorf("list the joiner's assignments: %w", err)

@@ -95,7 +95,7 @@ func TestRepublishAfterALinkReportsNoChangeToTheJoiner(t *testing.T) {
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
 	linkAda(ward, nameOnlyID)
-	ward.Roster.SetDayNote(monday, "Inspection")
+	ward.Roster.SetDayNote("2027-02-05", "Inspection")
 
 	ward.Roster.Publish()
 
@@ -131,6 +131,16 @@ func TestLinkMovesAcknowledgments(t *testing.T) {
 	linkAda(ward, nameOnlyID)
 
 	assert.Equal(t, &apitest.StartTime, ward.ListLatestPublications(ward.Ada)[0].AcknowledgedAt)
+}
+
+func TestLinkThatAddsShiftsNeedsANewAcknowledgment(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	ward.Roster.Assign(nameOnlyID, monday, ward.Morning)
+	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
+
+	linkAda(ward, nameOnlyID)
+
+	assert.Nil(t, ward.ListLatestPublications(ward.Ada)[0].AcknowledgedAt)
 }
 
 func TestLinkMovesLeaveAndAvailability(t *testing.T) {

@@ -121,7 +121,7 @@ func (s *Service) endOwnMembership(ctx context.Context, tx pgx.Tx, userID, teamI
 }
 
 // endMembership ends access, deletes the assignments that have not started, and returns the messages
-// about the member's shift requests, which lapse.
+// about those and about the member's shift requests, which lapse.
 func endMembership(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID, status string) ([]notification.Message, error) {
 	result, err := tx.Exec(ctx, `UPDATE memberships SET status = $3, role = 'staff' WHERE team_id = $1 AND id = $2`,
 		access.TeamID, membershipID, status)
@@ -134,11 +134,17 @@ func endMembership(ctx context.Context, tx pgx.Tx, access team.Access, membershi
 	if err := team.CheckManagerRemains(ctx, tx, access.TeamID); err != nil {
 		return nil, err
 	}
-	if err := roster.DeleteUnstartedAssignments(ctx, tx, access, membershipID); err != nil {
+	shiftCount, err := roster.DeleteUnstartedAssignments(ctx, tx, access, membershipID)
+	if err != nil {
 		return nil, err
 	}
 	if err := calendar.RevokeFeed(ctx, tx, membershipID); err != nil {
 		return nil, err
 	}
-	return shiftrequest.LapseMemberRequests(ctx, tx, membershipID, access.Now)
+	lapseMessages, err := shiftrequest.LapseMemberRequests(ctx, tx, membershipID, access.Now)
+	if err != nil || status != statusLeft || shiftCount == 0 {
+		return lapseMessages, err
+	}
+	departureMessages, err := composeDepartureMessages(ctx, tx, access, shiftCount)
+	return append(departureMessages, lapseMessages...), err
 }

@@ -146,6 +146,17 @@ func TestLeavingDeletesFutureAssignments(t *testing.T) {
 	assert.Empty(t, ward.Roster.GetDetail().Assignments)
 }
 
+func TestLeavingTellsOnlyManagersHowManyShiftsWereCleared(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
+	ward.Roster.Assign(ward.Ada.MembershipID, tuesday, ward.Morning)
+
+	ward.Ada.Delete(ward.Path("membership")).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, "Their 2 upcoming shifts were cleared. Check the cover in Roster.", getLatestPushBody(ward, ward.Manager))
+	assert.Empty(t, ward.Server.Pushes.ListMessages(ward.Ben.User.ID))
+}
+
 func TestManagerWhoLeftRejoinsAsStaff(t *testing.T) {
 	ward := apitest.NewWard(t)
 	deputy := ward.AddManager("Deputy")

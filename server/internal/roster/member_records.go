@@ -16,25 +16,26 @@ import (
 	"evenrota/internal/team"
 )
 
-// DeleteUnstartedAssignments deletes a member's assignments that start after access.Now from every working copy.
-func DeleteUnstartedAssignments(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID) error {
+// DeleteUnstartedAssignments deletes a member's assignments that start after access.Now from every
+// working copy, and returns their number.
+func DeleteUnstartedAssignments(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID) (int, error) {
 	firstDate := access.Today()
 	start, err := postgres.QueryValue[string](ctx, tx, `
 		SELECT s.start_time FROM assignments a JOIN shift_types s ON s.id = a.shift_type_id
 		WHERE a.membership_id = $1 AND a.date = $2`, membershipID, firstDate)
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
-		return fmt.Errorf("read today's assignment: %w", err)
+		return 0, fmt.Errorf("read today's assignment: %w", err)
 	}
 	if err == nil && !ResolveLocalTime(firstDate, start, access.Now.Location()).After(access.Now) {
 		firstDate = firstDate.AddDays(1)
 	}
 	rosterIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
 		WITH deleted AS (DELETE FROM assignments WHERE membership_id = $1 AND date >= $2 RETURNING roster_id)
-		SELECT DISTINCT roster_id FROM deleted`, membershipID, firstDate)
+		SELECT roster_id FROM deleted ORDER BY roster_id`, membershipID, firstDate)
 	if err != nil {
-		return fmt.Errorf("delete assignments: %w", err)
+		return 0, fmt.Errorf("delete assignments: %w", err)
 	}
-	return recordEdits(ctx, tx, access, rosterIDs)
+	return len(rosterIDs), recordEdits(ctx, tx, access, slices.Compact(rosterIDs))
 }
 
 // ListAssignedDates returns the dates of a member's assignments in all working copies.
@@ -69,6 +70,19 @@ func CheckLinkCollisions(ctx context.Context, tx pgx.Tx, access team.Access, nam
 		cells = append(cells, model.ConflictingCell{MembershipID: joiner.ID, DisplayName: joiner.DisplayName, Date: date})
 	}
 	return refuseCells(model.ErrorCodeLinkConflict, cells)
+}
+
+// DeleteAcknowledgmentsOfUnseenShifts precedes a link. It makes the joiner acknowledge again each
+// version that has not ended and in which the name-only member has shifts.
+func DeleteAcknowledgmentsOfUnseenShifts(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID, joinedID uuid.UUID) error {
+	_, err := tx.Exec(ctx, `
+		DELETE FROM acknowledgments a USING publications p JOIN rosters r ON r.id = p.roster_id
+		WHERE a.membership_id = $2 AND p.id = a.publication_id AND $1 = ANY(p.assigned_membership_ids) AND r.end_date >= $3`,
+		nameOnlyID, joinedID, access.Today())
+	if err != nil {
+		return fmt.Errorf("delete the joiner's acknowledgments: %w", err)
+	}
+	return nil
 }
 
 // AccountMove describes an account that a link or an unlink takes from one membership to another.

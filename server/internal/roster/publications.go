@@ -82,29 +82,32 @@ func loadPublication(ctx context.Context, db postgres.Querier, membershipID, ros
 }
 
 func buildPublication(ctx context.Context, db postgres.Querier, membershipID uuid.UUID, row publicationRow) (Publication, error) {
-	ownChanges, err := listOwnChanges(ctx, db, membershipID, row)
+	ownChanges, err := compareWithAcknowledged(ctx, db, membershipID, row)
 	if err != nil {
-		return Publication{}, fmt.Errorf("list own changes: %w", err)
+		return Publication{}, fmt.Errorf("compare with the acknowledged version: %w", err)
 	}
-	row.OwnChanges = ownChanges
+	row.OwnChanges, row.TimeZoneChanged = ownChanges.ShiftChanges, ownChanges.TimeZoneChanged
 	snapshotJSON, err := row.getSnapshotJSON()
 	return Publication{row.Publication, snapshotJSON}, err
 }
 
-// listOwnChanges compares a member's shifts in row with those in the last version that they acknowledged.
-func listOwnChanges(ctx context.Context, db postgres.Querier, membershipID uuid.UUID, row publicationRow) ([]model.ShiftChange, error) {
+// compareWithAcknowledged compares row with the last version that a member acknowledged, and keeps only
+// that member's shift changes.
+func compareWithAcknowledged(ctx context.Context, db postgres.Querier, membershipID uuid.UUID, row publicationRow) (model.RosterChanges, error) {
 	if row.AcknowledgedVersion == nil || *row.AcknowledgedVersion >= row.Version {
-		return []model.ShiftChange{}, nil
+		return model.RosterChanges{ShiftChanges: []model.ShiftChange{}}, nil
 	}
 	acknowledged, err := loadSnapshot(ctx, db, row.RosterID, *row.AcknowledgedVersion)
 	if err != nil {
-		return nil, err
+		return model.RosterChanges{}, err
 	}
 	current, err := row.decodeSnapshot()
 	if err != nil {
-		return nil, err
+		return model.RosterChanges{}, err
 	}
-	return slices.DeleteFunc(compareShifts(acknowledged, current), func(change model.ShiftChange) bool {
+	changes := compareSnapshots(acknowledged, current)
+	changes.ShiftChanges = slices.DeleteFunc(changes.ShiftChanges, func(change model.ShiftChange) bool {
 		return change.MembershipID != membershipID
-	}), nil
+	})
+	return changes, nil
 }

@@ -49,6 +49,18 @@ func TestOwnChangesStartFromTheLastAcknowledgedVersion(t *testing.T) {
 	assert.Nil(t, actual.AcknowledgedAt)
 }
 
+func TestNewTimeZoneIsReportedUntilItIsAcknowledged(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
+	setTimeZone(ward, "America/New_York")
+
+	publicationID := ward.Roster.Publish().ID
+	assert.True(t, ward.ListLatestPublications(ward.Ada)[0].TimeZoneChanged)
+
+	ward.Ada.Acknowledge(publicationID)
+	assert.False(t, ward.ListLatestPublications(ward.Ada)[0].TimeZoneChanged)
+}
+
 func TestAcknowledgingClearsOwnChanges(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Ada.Acknowledge(ward.Roster.Publish().ID)

@@ -23,6 +23,7 @@ func buildPublishMessages(members []model.Member, version int, published compari
 		title, shiftChanges = "New roster: "+period, compareShifts(model.Snapshot{}, snapshot)
 	}
 	changesByMembershipID := groupChangesByMember(shiftChanges)
+	shiftsByCell := IndexShifts(snapshot)
 
 	var messages []notification.Message
 	for _, member := range members {
@@ -36,7 +37,7 @@ func buildPublishMessages(members []model.Member, version int, published compari
 		if version == 1 {
 			message.Body = summarizeShifts(ownChanges)
 		} else {
-			message.Body = describeOwnChanges(ownChanges, published)
+			message.Body = describeOwnChanges(ownChanges, published) + describeNoteChanges(member.ID, shiftsByCell, published)
 		}
 		messages = append(messages, message)
 	}
@@ -69,6 +70,20 @@ func describeOwnChanges(ownChanges []model.ShiftChange, published comparison) st
 		return "Your shifts are unchanged."
 	}
 	return strings.Join(lines, "\n")
+}
+
+// describeNoteChanges returns a further line about changed notes on the days that a member works, or "".
+func describeNoteChanges(membershipID uuid.UUID, shiftsByCell map[Cell]model.ShiftSummary, published comparison) string {
+	var dates []string
+	for _, change := range published.changes.DayNoteChanges {
+		if _, isWorking := shiftsByCell[Cell{membershipID, change.Date}]; isWorking {
+			dates = append(dates, notification.FormatDate(change.Date))
+		}
+	}
+	if len(dates) == 0 {
+		return ""
+	}
+	return "\nThe day's note has changed for " + strings.Join(dates, ", ") + "."
 }
 
 func describeChange(before, after *model.ShiftSummary) string {

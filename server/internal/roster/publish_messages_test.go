@@ -99,6 +99,14 @@ func TestPushNamesANewTimeZone(t *testing.T) {
 	assert.Equal(t, "Shift times are now in the America/New York time zone.", publishAndGetMessage(t, ward, ward.Ada).Body)
 }
 
+func TestPushNamesChangedNotesOnlyOnThePersonsWorkingDays(t *testing.T) {
+	ward := newPublishedWard(t)
+	ward.Roster.SetDayNote(monday, "Come 30 minutes early")
+	ward.Roster.SetDayNote("2027-02-05", "Audit")
+
+	assert.Equal(t, "Your shifts are unchanged.\nThe day's note has changed for Mon 1 Feb.", publishAndGetMessage(t, ward, ward.Ada).Body)
+}
+
 func TestPushCountsTheChangesAfterTheSeventh(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Roster = ward.AddRoster("2027-03-01", 2)

@@ -22,3 +22,14 @@ func MarkRosterMessagesRead(ctx context.Context, db postgres.Querier, userID, te
 	}
 	return nil
 }
+
+// MarkLeaveRequestsRead marks every manager's messages about a member's leave requests as read.
+func MarkLeaveRequestsRead(ctx context.Context, db postgres.Querier, membershipID uuid.UUID, now time.Time) error {
+	_, err := db.Exec(ctx,
+		`UPDATE notifications SET read_at = $2, email_due_at = NULL WHERE subject_membership_id = $1 AND read_at IS NULL`,
+		membershipID, now)
+	if err != nil {
+		return fmt.Errorf("mark leave request notifications as read: %w", err)
+	}
+	return nil
+}
