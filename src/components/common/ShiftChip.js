@@ -1,22 +1,17 @@
 import i18next from 'i18next';
-import { StyleSheet, Text, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES } from '../../constants/theme';
+import { RADIUS, SIZES } from '../../constants/theme';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
-
-const TEXT_PROPS = {
-  numberOfLines: 1,
-  adjustsFontSizeToFit: true,
-  maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT,
-};
+import { FittedText } from './FittedText';
 
 /**
  * A shift type's short `label` above its hours, or "Off" without a `shiftType`.
  * `dashed` marks a proposal that is not saved yet.
  */
 export function ShiftChip({ shiftType, label, dashed, selected, style }) {
-  const { colors, fonts, shiftColors, tones } = useTheme();
+  const { colors, shiftColors, tones } = useTheme();
   const { formatChipHours } = useTimeFormat();
   const { fill, text: color } = shiftType ? shiftColors[shiftType.colour] : tones.muted;
 
@@ -24,17 +19,15 @@ export function ShiftChip({ shiftType, label, dashed, selected, style }) {
     <View style={[styles.chip, { backgroundColor: fill }, style]}>
       {shiftType ? (
         <>
-          <Text {...TEXT_PROPS} style={[fonts.titleSmall, styles.label, { color }]}>
+          <FittedText variant="titleSmall" style={[styles.label, { color }]}>
             {label}
-          </Text>
-          <Text {...TEXT_PROPS} style={[fonts.labelTiny, { color }]}>
+          </FittedText>
+          <FittedText variant="labelTiny" style={{ color }}>
             {formatChipHours(shiftType)}
-          </Text>
+          </FittedText>
         </>
       ) : (
-        <Text {...TEXT_PROPS} style={[fonts.bodySmall, { color }]}>
-          {i18next.t('common.off')}
-        </Text>
+        <FittedText style={{ color }}>{i18next.t('common.off')}</FittedText>
       )}
       {dashed && <View style={[styles.border, styles.dashed, { borderColor: color }]} />}
       {selected && <View style={[styles.border, { borderColor: colors.primary }]} />}
@@ -51,7 +44,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
-  label: { fontWeight: '700', lineHeight: 17 },
+  label: { fontWeight: '700' },
   // An overlay, so that the border takes no width from the hours.
   border: {
     position: 'absolute',

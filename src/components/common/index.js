@@ -15,6 +15,7 @@ export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';
 export { WeekdaysField } from './fields/WeekdaysField';
 export { FigureTiles } from './FigureTiles';
+export { FittedText } from './FittedText';
 export { FormIntro } from './FormIntro';
 export { GradientCard } from './GradientCard';
 export { Icon } from './Icon';
