@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Screen } from '../components/common';
+import { Button, EmptyState, Screen, Skeleton } from '../components/common';
 import { MemberEditor } from '../components/staff/MemberEditor';
 import { RemovedMember } from '../components/staff/RemovedMember';
 import { useAvailability } from '../hooks/useAvailability';
@@ -25,22 +25,27 @@ export function StaffDetailScreen({ navigation, route }) {
     return <MemberEditor key={member.id} member={member} queries={queries} />;
   }
 
+  function renderContent() {
+    if (member) return <RemovedMember member={member} />;
+    // The cached list lacks a member who has just joined.
+    if (Object.values(queries).some(({ isFetching }) => isFetching)) return <Skeleton />;
+    return (
+      <EmptyState
+        icon="account-question-outline"
+        tone="muted"
+        title={t('staff.detail.missingTitle')}
+        message={t('staff.detail.missingMessage')}
+      >
+        <Button onPress={() => navigation.popTo('Main', { screen: 'StaffTab' })}>
+          {t('staff.detail.openStaff')}
+        </Button>
+      </EmptyState>
+    );
+  }
+
   return (
     <Screen title={member?.displayName ?? t('common.tabs.staff')} queries={Object.values(queries)}>
-      {member ? (
-        <RemovedMember member={member} />
-      ) : (
-        <EmptyState
-          icon="account-question-outline"
-          tone="muted"
-          title={t('staff.detail.missingTitle')}
-          message={t('staff.detail.missingMessage')}
-        >
-          <Button onPress={() => navigation.popTo('Main', { screen: 'StaffTab' })}>
-            {t('staff.detail.openStaff')}
-          </Button>
-        </EmptyState>
-      )}
+      {renderContent()}
     </Screen>
   );
 }

@@ -10,7 +10,7 @@ import {
   buildRoster,
 } from '../../dev/testing/builders';
 import { pressInOrder } from '../../dev/testing/interactions';
-import { foregroundApp, getCurrentRoute, renderApp } from '../../dev/testing/renderApp';
+import { foregroundApp, getCurrentRoute, openRoute, renderApp } from '../../dev/testing/renderApp';
 
 const HANA = buildMember({ id: 'H', displayName: 'Hana', userId: null, email: null });
 
@@ -259,6 +259,16 @@ describe('membership', () => {
     expect(server.data.members[1]).toMatchObject({ id: 'H', userId: BEN.userId });
   });
 
+  test('links an account to a chosen name, and continues with that entry', async () => {
+    const { user, server } = await renderDetail(BEN, { members: [AMARA, HANA, BEN] });
+    await user.press(screen.getByLabelText('More options'));
+
+    await pressInOrder(user, 'Link to a name', 'Hana', 'Link');
+
+    expect(server.data.members[1]).toMatchObject({ id: 'H', userId: BEN.userId });
+    expect(getCurrentRoute().params).toEqual({ membershipId: 'H' });
+  });
+
   test('unlinks a linked member', async () => {
     const { user, server } = await renderDetail({ ...BEN, linked: true });
     await user.press(screen.getByLabelText('More options'));
@@ -266,6 +276,16 @@ describe('membership', () => {
     await pressInOrder(user, 'Unlink account', 'Unlink');
 
     expect(server.data.members[1].userId).toBeNull();
+  });
+
+  test('waits for the staff list when the cached one lacks the member', async () => {
+    const { server } = await renderDetail(AMARA, { members: [AMARA] });
+    server.holdNextReply('listMembers');
+    await foregroundApp();
+
+    await openRoute('StaffDetail', { membershipId: BEN.id });
+
+    expect(screen.queryByText('This entry has gone')).toBeNull();
   });
 
   test('says so when the member no longer exists', async () => {

@@ -1,4 +1,4 @@
-// Reads a list of names, one a line, as typed or as pasted from a spreadsheet or a chat.
+// Reads a list of names, as typed or as pasted from a spreadsheet or a chat.
 import Papa from 'papaparse';
 
 import { LIMITS } from '../constants/limits';
@@ -14,6 +14,10 @@ const NUMBERING_PATTERN = /^\(?\d{1,3}(?:[\s.):–—-]+|$)/;
 const TRAILING_SEPARATOR_PATTERN = /[\s,;*_]+$/;
 const QUOTED_PATTERN = /^(?:"((?:[^"]|"")*)"|['‘](.*)['’]|[“„«]([^“”»]*)[”“»])$/;
 const LABEL_PATTERN = /:$|^total$|^(?:staff|employees?|team)(?: list| members?)?$/i;
+const LEADING_LABEL_PATTERN = /^[^:,;]*:/;
+// A comma before letters such as "RN" or "Jr." is part of the name.
+const NAME_SEPARATOR_PATTERN =
+  /[,，、،](?! ?(?:[A-Z]{2,4}|[JS]r\.?)(?:[,;]|$))(?: and )?|;| and | & /;
 const LAST_NAME_HEADER_PATTERN = /^(?:last|family|sur)/i;
 const NAME_HEADER_PATTERN =
   /^(?:(?:first|middle|last|given|family|full|staff|employee|sur|fore) ?)?names?$/;
@@ -39,6 +43,10 @@ function cleanCell(cell) {
 
 function isNameCell(cell) {
   return /\p{L}/u.test(cell) && !cell.includes('@');
+}
+
+function isWholeName(cell) {
+  return cell.includes(' ');
 }
 
 function isNameHeader(cell) {
@@ -68,7 +76,7 @@ function readTable(text, delimiter) {
 function selectNameCells(rows) {
   const textRows = rows.map((cells) => (cells.length > 1 ? cells.filter(isNameCell) : cells));
   const firstCells = textRows.filter((cells) => cells.length > 1).map(([cell]) => cell);
-  const wholeNameCount = firstCells.filter((cell) => cell.includes(' ')).length;
+  const wholeNameCount = firstCells.filter(isWholeName).length;
   const columnCount = wholeNameCount > Math.max(1, firstCells.length / 2) ? 1 : 2;
   return textRows.map((cells) => cells.slice(0, columnCount));
 }
@@ -90,6 +98,16 @@ function joinCells(rows) {
     .filter((line) => !LABEL_PATTERN.test(line));
 }
 
+// Two parts are two people only when both are whole names, because "Carter, Ben" is one person.
+function splitInlineList(line) {
+  const names = line
+    .replace(LEADING_LABEL_PATTERN, '')
+    .split(NAME_SEPARATOR_PATTERN)
+    .map(cleanCell);
+  const isList = names.length > 2 || (names.length === 2 && names.every(isWholeName));
+  return isList && names.every(isNameCell) ? names : [line];
+}
+
 /**
  * Returns the `names` in `text`, without list markers, quotes, headers or other columns.
  * `preambleLines` are the lines above a header row, which are usually a spreadsheet's title.
@@ -100,7 +118,11 @@ export function parseNameList(text) {
     TABLE_DELIMITERS.filter((delimiter) => text.includes(delimiter))
       .map((delimiter) => readTable(normalizedText, delimiter))
       .find(Boolean) ?? readLines(normalizedText);
-  return { names: joinCells(nameRows), preambleLines: joinCells(preambleRows) };
+  const lines = joinCells(nameRows);
+  return {
+    names: lines.length === 1 ? splitInlineList(lines[0]) : lines,
+    preambleLines: joinCells(preambleRows),
+  };
 }
 
 /**

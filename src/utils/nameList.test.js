@@ -23,12 +23,16 @@ describe('parseNameList', () => {
     ['the last name first', 'Last name\tFirst name\nCarter\tBen\nTan\tChloe'],
     ['comma-separated columns', 'Name,Notes\nBen Carter,"Nights,\nweekends"\nChloe Tan,'],
     ['semicolons and a total', 'Name;Hours\nBen Carter;37,5\nChloe Tan;20\nTotal;57,5'],
+    ['commas on one line', 'Ben Carter, Chloe Tan'],
+    ['a label and "and" on one line', 'Night team: Ben Carter and Chloe Tan'],
   ])('reads a list with %s', (_, text) => {
     expect(parseNameList(text).names).toEqual(['Ben Carter', 'Chloe Tan']);
   });
 
   test.each([
     'Zoë "Zo" Šimek, RN',
+    'Sam Lee, Jr., RN',
+    'Carter, Ben',
     '"Zo" Šimek',
     'Anne-Marie O’Neil',
     'Sam Lee Jr.',
@@ -39,6 +43,13 @@ describe('parseNameList', () => {
   ])('keeps %s unchanged', (name) => {
     expect(parseNameList(name).names).toEqual([name]);
   });
+
+  test.each(['Ben, Chloe, Dev', 'Ben,Chloe;Dev', 'Ben, Chloe and Dev', 'Ben, Chloe, and Dev'])(
+    'reads three first names from %s',
+    (text) => {
+      expect(parseNameList(text).names).toEqual(['Ben', 'Chloe', 'Dev']);
+    },
+  );
 
   test('reads the doubled quotes of a spreadsheet', () => {
     expect(parseNameList('"Zoë ""Zo"" Šimek, RN"').names).toEqual(['Zoë "Zo" Šimek, RN']);

@@ -52,9 +52,37 @@ function scoreWords(words, otherWords) {
     : NAME_MATCH_SCORES.none;
 }
 
-/** Returns the members whose account can be linked to a name-only entry. */
-export function listLinkableMembers(members) {
-  return members.filter(({ active, userId, linked }) => active && userId !== null && !linked);
+function isLinkableName({ active, userId }) {
+  return active && userId === null;
+}
+
+function isLinkableAccount({ active, userId, linked }) {
+  return active && userId !== null && !linked;
+}
+
+/**
+ * Returns the entries that `member` can be linked to: accounts for a name-only entry, and name-only
+ * entries for an account. Matching names come first, then the most recent joiners.
+ *
+ * @returns {{ member: object, isMatch: boolean }[]}
+ */
+export function listLinkCandidates(member, members) {
+  if (member.linked) return [];
+  return members
+    .filter(member.userId === null ? isLinkableAccount : isLinkableName)
+    .map((candidate) => ({
+      candidate,
+      score: scoreNameMatch(candidate.displayName, member.displayName),
+    }))
+    .sort(
+      (match, otherMatch) =>
+        compareByScore(match, otherMatch) ||
+        otherMatch.candidate.joinedOn.localeCompare(match.candidate.joinedOn),
+    )
+    .map(({ candidate, score }) => ({
+      member: candidate,
+      isMatch: score > NAME_MATCH_SCORES.none,
+    }));
 }
 
 /**
@@ -65,10 +93,11 @@ export function listLinkableMembers(members) {
  */
 export function findLinkSuggestions(members) {
   const candidates = members
-    .filter(({ active, userId }) => active && userId === null)
+    .filter(isLinkableName)
     .map((member) => ({ member, words: listNormalizedWords(member.displayName) }));
 
-  return listLinkableMembers(members)
+  return members
+    .filter(isLinkableAccount)
     .flatMap((joinedMember) => {
       const joinedWords = listNormalizedWords(joinedMember.displayName);
       const [bestMatch, nextMatch] = candidates

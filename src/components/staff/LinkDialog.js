@@ -8,15 +8,16 @@ import { showToast } from '../../services/toast';
 import { Avatar, ConfirmDialog, ListRow, Note } from '../common';
 
 /** Shows the account's e-mail address, because anyone with the invite code can choose any name. */
-export function LinkDialog({ nameOnlyMember, joinedMember, onDismiss }) {
+export function LinkDialog({ nameOnlyMember, joinedMember, onLinked, onDismiss }) {
   const { t } = useTranslation();
   const linkMember = useLinkMember();
   const [conflictError, setConflictError] = useState(null);
 
-  function handleSuccess() {
+  function handleSuccess(linkedMember) {
     const message = t('staff.link.linked', { name: joinedMember.displayName });
     showToast({ type: 'success', message });
     onDismiss();
+    onLinked?.(linkedMember);
   }
 
   function handleConfirm() {

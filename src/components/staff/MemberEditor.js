@@ -65,7 +65,7 @@ export function MemberEditor({ member, queries }) {
     <Screen
       title={member.displayName}
       queries={Object.values(queries)}
-      actions={<MembershipMenu member={member} isSelf={isSelf} />}
+      actions={<MembershipMenu member={member} members={members} isSelf={isSelf} />}
       footer={
         <Button requiresConnection loading={updateMember.isPending} onPress={handleSave}>
           {t('common.save')}

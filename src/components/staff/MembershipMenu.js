@@ -1,18 +1,26 @@
-import { useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRemoveMember, useUnlinkMember } from '../../hooks/useMembers';
 import { showToast } from '../../services/toast';
+import { listLinkCandidates } from '../../utils/nameMatching';
 import { ConfirmDialog, OverflowMenu } from '../common';
+import { LinkSheet } from './LinkSheet';
 
-/** Unlink and Remove. Managers end their own membership with "Leave team" on the Team tab. */
-export function MembershipMenu({ member, isSelf }) {
+/** Link, Unlink and Remove. Managers end their own membership with "Leave team" on the Team tab. */
+export function MembershipMenu({ member, members, isSelf }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const removeMember = useRemoveMember();
   const unlinkMember = useUnlinkMember();
   const [dialog, setDialog] = useState(null);
   const handleDismiss = () => setDialog(null);
   const { id, displayName: name, email, linked } = member;
+  const canLinkToName = useMemo(
+    () => member.userId !== null && listLinkCandidates(member, members).length > 0,
+    [member, members],
+  );
 
   function handleUnlinked() {
     handleDismiss();
@@ -20,6 +28,13 @@ export function MembershipMenu({ member, isSelf }) {
   }
 
   const items = [
+    canLinkToName && {
+      icon: 'link-variant',
+      title: t('staff.link.toName.title'),
+      subtitle: t('staff.link.toName.purpose'),
+      requiresConnection: true,
+      onPress: () => setDialog('link'),
+    },
     linked && {
       icon: 'link-variant-off',
       title: t('staff.unlink.title'),
@@ -39,6 +54,15 @@ export function MembershipMenu({ member, isSelf }) {
   return (
     <>
       {items.some(Boolean) && <OverflowMenu title={name} items={items} />}
+      {dialog === 'link' && (
+        <LinkSheet
+          member={member}
+          members={members}
+          // The name-only entry survives a link, so the screen continues with that one.
+          onLinked={(linkedMember) => navigation.setParams({ membershipId: linkedMember.id })}
+          onDismiss={handleDismiss}
+        />
+      )}
       <ConfirmDialog
         visible={dialog === 'unlink' && linked}
         requiresConnection
