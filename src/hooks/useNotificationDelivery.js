@@ -9,8 +9,18 @@ import { useNotifications } from './useNotifications';
 
 const POLL_INTERVAL_MS = 60_000;
 
-/** What a notification can be about. */
-const NOTIFIED_RESOURCES = ['latestPublications', 'leave', 'shiftRequests'];
+/**
+ * What a notification can be about. A link changes the `membershipId` in `teams` and in the user's
+ * records, and a request can come from someone who is not yet in the cached `members`.
+ */
+const NOTIFIED_RESOURCES = [
+  'availability',
+  'latestPublications',
+  'leave',
+  'members',
+  'shiftRequests',
+  'teams',
+];
 
 /** Fetches and shows notifications while the app is open, and sets up delivery for when it is not. */
 export function useNotificationDelivery() {

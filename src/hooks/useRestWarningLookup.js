@@ -1,32 +1,40 @@
-import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 
-import { listPublishedShifts } from '../scheduling/publishedShifts';
 import { findOwnRestConflict } from '../scheduling/requestOptions';
 import { createShift } from '../scheduling/shifts';
 import { useConflictText } from './useConflictText';
-import { useNow } from './useNow';
-import { useLatestPublications } from './usePublications';
+import { useOwnShifts } from './useOwnShifts';
 import { useSelectedTeam } from './useSelectedTeam';
+import { useShiftText } from './useShiftText';
 
 /**
  * Returns `findRestWarning({ date, shiftType }, excludedDate)`: the `{ title, detail }` of the rest
- * that the user would lack with that shift, or null. A swap gives up their shift on `excludedDate`.
+ * that the user would lack with that shift, counting all their teams, or null. A swap gives up
+ * their shift on `excludedDate` in the selected team.
  */
 export function useRestWarningLookup() {
-  const { membershipId, timeZone } = useSelectedTeam();
+  const { t } = useTranslation();
+  const { id: teamId, timeZone } = useSelectedTeam();
   const { describeConflict } = useConflictText();
-  const now = useNow();
-  const { data: publications } = useLatestPublications();
-  const ownShifts = useMemo(
-    () => listPublishedShifts(publications ?? [], membershipId, now),
-    [publications, membershipId, now],
-  );
+  const { describeTimes } = useShiftText();
+  const ownShifts = useOwnShifts();
 
   return function findRestWarning({ date, shiftType }, excludedDate) {
     const conflict = findOwnRestConflict(
-      ownShifts.filter((shift) => shift.date !== excludedDate),
+      ownShifts.filter((shift) => shift.team.id !== teamId || shift.date !== excludedDate),
       createShift(date, shiftType, timeZone),
     );
-    return conflict && describeConflict({ ...conflict, date });
+    if (!conflict) return null;
+
+    const { ownShift, restMinutes } = conflict;
+    const { title, detail } = describeConflict({ ...conflict, date });
+    if (ownShift.team.id === teamId) return { title, detail };
+    return {
+      title: t(restMinutes < 0 ? 'requests.otherTeam.overlap' : 'requests.otherTeam.rest', {
+        rest: title,
+        teamName: ownShift.team.name,
+      }),
+      detail: `${ownShift.shiftType.name} · ${describeTimes(ownShift)}`,
+    };
   };
 }

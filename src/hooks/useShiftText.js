@@ -25,9 +25,13 @@ export function useShiftText() {
   }
 
   /** "Today, 14:00 – 22:00" */
-  function describeTimes({ date, shiftType, publication }) {
+  function describeTimes({ date, lastDate, shiftType, publication }) {
+    const { timeZone } = publication.snapshot;
+    if (lastDate !== date && countDaysUntil(lastDate, timeZone) === 0) {
+      return t('myShifts.endsToday', { times: formatTimeRange(shiftType.start, shiftType.end) });
+    }
     return t('myShifts.times', {
-      ...getDayOptions(date, publication.snapshot.timeZone),
+      ...getDayOptions(date, timeZone),
       times: formatShiftTimes(shiftType, date),
     });
   }

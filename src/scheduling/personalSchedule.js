@@ -20,19 +20,38 @@ export function listUnacknowledgedPublications({ team, publications }) {
   return publications.filter(({ acknowledgedAt }) => team.role === 'staff' && !acknowledgedAt);
 }
 
-/**
- * @param {TeamPublications} teamPublications
- * @returns {OwnShift[]}
- */
-export function listOwnShifts({ team, publications }, now) {
+function compareStarts(first, second) {
+  return first.startsAt - second.startsAt;
+}
+
+function listTeamShifts({ team, publications }) {
   const changes = listUnacknowledgedPublications({ team, publications }).flatMap(
     ({ ownChanges }) => ownChanges,
   );
-  return listPublishedShifts(publications, team.membershipId, now).map((shift) => ({
+  return listPublishedShifts(publications, team.membershipId).map((shift) => ({
     ...shift,
     team,
     change: changes.find(({ date }) => date === shift.date),
   }));
+}
+
+/**
+ * @param {TeamPublications[]} teams
+ * @returns {OwnShift[]} Earliest first.
+ */
+export function listOwnShifts(teams) {
+  return teams.flatMap(listTeamShifts).sort(compareStarts);
+}
+
+/** Returns the pairs of `ownShifts` that overlap, are in different teams and have not ended. */
+export function listTeamOverlaps(ownShifts, now) {
+  const upcomingShifts = ownShifts.filter(({ endsAt }) => endsAt > now);
+  return upcomingShifts.flatMap((shift, index) =>
+    upcomingShifts
+      .slice(index + 1)
+      .filter(({ startsAt, team }) => startsAt < shift.endsAt && team.id !== shift.team.id)
+      .map((laterShift) => [shift, laterShift]),
+  );
 }
 
 function listRemovedShifts({ team, publications }) {
@@ -46,10 +65,6 @@ function listRemovedShifts({ team, publications }) {
         isRemoved: true,
       })),
   );
-}
-
-function compareStarts(first, second) {
-  return first.startsAt - second.startsAt;
 }
 
 function groupByWeek(shifts, roster, today) {
@@ -73,7 +88,7 @@ export function buildPersonalSchedule(teams, now, today) {
     .flatMap(({ publications }) => publications.map(({ snapshot }) => snapshot))
     .sort((first, second) => first.startDate.localeCompare(second.startDate));
   const { roster, weekIndex } = findNearestWeek(snapshots, today);
-  const shifts = teams.flatMap((entry) => listOwnShifts(entry, now)).sort(compareStarts);
+  const shifts = listOwnShifts(teams);
   const isUpcoming = ({ endsAt }) => endsAt > now;
   const nextShift = shifts.find(isUpcoming);
 

@@ -1,13 +1,11 @@
 // Reads publications, which is all that staff and the offline cache have.
 import { createRosterContext, listAssignedShifts } from './rosterContext';
-import { isShiftInProgress } from './shifts';
 
 /**
  * @typedef {import('./shifts').Shift & {
  *   publication: import('../services/api/schema').Publication,
  *   colleagues: import('../services/api/schema').SnapshotMember[],
  *   note: string,
- *   isOnNow: boolean,
  * }} PublishedShift
  */
 
@@ -44,7 +42,7 @@ export function listShiftMembers(context, shift) {
  *
  * @returns {PublishedShift[]}
  */
-export function listPublishedShifts(publications, membershipId, now) {
+export function listPublishedShifts(publications, membershipId) {
   return publications
     .flatMap((publication) => {
       const context = createSnapshotContext(publication);
@@ -54,13 +52,7 @@ export function listPublishedShifts(publications, membershipId, now) {
         publication,
         colleagues: listShiftMembers(context, shift).filter(({ id }) => id !== membershipId),
         note: getDayNote(publication.snapshot, shift.date),
-        isOnNow: isShiftInProgress(shift, now),
       }));
     })
     .sort((first, second) => first.startsAt - second.startsAt);
-}
-
-/** A shift is upcoming until it ends. `now` is a Date or Unix milliseconds. */
-export function listUpcomingShifts(publications, membershipId, now) {
-  return listPublishedShifts(publications, membershipId, now).filter(({ endsAt }) => endsAt > now);
 }

@@ -25,15 +25,16 @@ export function createBusyReasonLookup({ membershipId, publications, leave, requ
   };
 }
 
-/** Returns the first rest conflict of `shift` with `ownShifts`, which are in time order, or null. */
+/** Returns the conflict with the least rest between `shift` and an `ownShift`, or null. */
 export function findOwnRestConflict(ownShifts, shift) {
-  const previousShift = ownShifts.findLast(({ date }) => date < shift.date);
-  const nextShift = ownShifts.find(({ date }) => date > shift.date);
-  const conflicts = [
-    previousShift && findRestConflict(previousShift, shift),
-    nextShift && findRestConflict(shift, nextShift),
-  ];
-  return conflicts.find(Boolean) ?? null;
+  const conflicts = ownShifts.flatMap((ownShift) => {
+    const conflict =
+      ownShift.startsAt <= shift.startsAt
+        ? findRestConflict(ownShift, shift)
+        : findRestConflict(shift, ownShift);
+    return conflict ? [{ ...conflict, ownShift }] : [];
+  });
+  return conflicts.sort((first, second) => first.restMinutes - second.restMinutes)[0] ?? null;
 }
 
 /** Returns a Shift, with its `publication`, for each gap in the cover that has not started. */

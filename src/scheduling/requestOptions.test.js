@@ -8,7 +8,7 @@ const WEDNESDAY = '2027-03-03';
 function listOptions({ rows, requests = [], hasAccount = true, now = '2027-03-01T00:00:00Z' }) {
   const publications = [buildPublication({ rows })];
   return listSwapOptions({
-    ownShift: listPublishedShifts(publications, 'B', 0).find(({ date }) => date === WEDNESDAY),
+    ownShift: listPublishedShifts(publications, 'B').find(({ date }) => date === WEDNESDAY),
     colleagues: ['B', 'C'].map((id) => ({ id, hasAccount })),
     findBusyReason: createBusyReasonLookup({
       membershipId: 'B',

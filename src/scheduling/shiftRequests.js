@@ -18,6 +18,10 @@ export function isRequestPending({ status }) {
   return PENDING_STATUSES.includes(status);
 }
 
+export function isAwaitingApproval({ status }) {
+  return status === 'accepted';
+}
+
 /** @returns {Transfer[]} */
 export function listTransfers({ kind, requester, colleague, date, shift, swapDate, swapShift }) {
   if (kind === 'claim') return [{ date, shift, recipient: requester }];
@@ -67,7 +71,7 @@ export function hasAgreedTo({ requester, colleague, status }, membershipId) {
  */
 export function getRequestCategory(request, { membershipId, role }) {
   if (!isRequestPending(request)) return 'closed';
-  if (role === 'manager' && request.status === 'accepted') return 'toApprove';
+  if (role === 'manager' && isAwaitingApproval(request)) return 'toApprove';
   if (role === 'manager' && request.status === 'approved') return 'toPublish';
   if (hasAgreedTo(request, membershipId)) return 'own';
   if (request.kind === 'offer') return 'offered';

@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { AccountButton } from '../components/account/AccountButton';
 import { AvailabilityEditor } from '../components/availability/AvailabilityEditor';
 import { NotificationBell } from '../components/notifications/NotificationBell';
 import { useSelectedTeam } from '../hooks/useSelectedTeam';
@@ -9,6 +10,8 @@ export function AvailabilityScreen() {
   const { t } = useTranslation();
   const { membershipId, role } = useSelectedTeam();
   const headerProps =
-    role === 'manager' ? { title: t('availability.ownTitle') } : { actions: <NotificationBell /> };
+    role === 'manager'
+      ? { title: t('availability.ownTitle') }
+      : { leading: <AccountButton />, actions: <NotificationBell /> };
   return <AvailabilityEditor membershipId={membershipId} {...headerProps} />;
 }

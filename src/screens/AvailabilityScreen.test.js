@@ -1,7 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 
-import { buildAvailability, buildLeave, buildRoster } from '../../dev/testing/builders';
+import {
+  buildAvailability,
+  buildLeave,
+  buildPublication,
+  buildRoster,
+} from '../../dev/testing/builders';
 import { pressInOrder } from '../../dev/testing/interactions';
 import { foregroundApp, renderApp, settleApp } from '../../dev/testing/renderApp';
 
@@ -127,6 +132,16 @@ describe('leave, for staff', () => {
     await pickValue(user, 'First day', '2027-04-02T12:00');
 
     expect(screen.getByText('This overlaps the leave on 29 Mar – 2 Apr.')).toBeOnTheScreen();
+  });
+
+  test('names the user’s published shifts on the chosen dates', async () => {
+    const publications = [buildPublication({ rows: { B: '-NNN', C: 'MMMM' } })];
+    const { user } = await renderAsStaff({ publications });
+    await pressInOrder(user, 'Request leave');
+
+    await pickValue(user, 'Last day', '2027-03-03T12:00');
+
+    expect(screen.getByText('Night: Tue 2 and Wed 3 March')).toBeOnTheScreen();
   });
 
   test('creates one entry when the form is edited after a lost reply', async () => {

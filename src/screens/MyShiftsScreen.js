@@ -1,19 +1,21 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, SegmentedControl } from '../components/common';
+import { AccountButton } from '../components/account/AccountButton';
+import { Note, Screen, SegmentedControl } from '../components/common';
 import { CalendarFeedButton } from '../components/myShifts/CalendarFeedButton';
 import { NoPublishedRoster } from '../components/myShifts/NoPublishedRoster';
 import { PersonalSchedule } from '../components/myShifts/PersonalSchedule';
 import { ShiftSkeleton } from '../components/myShifts/ShiftSkeleton';
 import { NotificationBell } from '../components/notifications/NotificationBell';
 import { NotificationPermissionNote } from '../components/notifications/NotificationPermissionNote';
-import { useAllTeamPublications, useLatestPublications } from '../hooks/usePublications';
+import { useAllTeamPublications } from '../hooks/usePublications';
+import { useScheduleQuery } from '../hooks/useScheduleQuery';
 import { useSelectedTeam } from '../hooks/useSelectedTeam';
-import { useShiftRequests } from '../hooks/useShiftRequests';
 import { useShiftText } from '../hooks/useShiftText';
 import { useTeams } from '../hooks/useTeams';
 import { usePreferencesStore } from '../stores/preferencesStore';
+import { formatList } from '../utils/formatNames';
 
 const SCOPES = ['selectedTeam', 'allTeams'];
 
@@ -22,32 +24,36 @@ export function MyShiftsScreen() {
   const { t } = useTranslation();
   const { describeInstant } = useShiftText();
   const { id: teamId, role, timeZone } = useSelectedTeam();
-  const hasSeveralTeams = useTeams().data.length > 1;
+  const { data: teams } = useTeams();
   const { shiftScope, setShiftScope } = usePreferencesStore();
-  const publicationsQuery = useLatestPublications();
-  const requestsQuery = useShiftRequests();
-  const allTeams = useAllTeamPublications();
-  const teams = useMemo(
-    () => allTeams.filter(({ team }) => shiftScope === 'allTeams' || team.id === teamId),
-    [allTeams, shiftScope, teamId],
+  const scheduleQuery = useScheduleQuery(teamId);
+  const loadedTeams = useAllTeamPublications();
+  const showsAllTeams = shiftScope === 'allTeams';
+  const visibleTeams = useMemo(
+    () => loadedTeams.filter(({ team }) => showsAllTeams || team.id === teamId),
+    [loadedTeams, showsAllTeams, teamId],
   );
-  const fetchTime = describeInstant(publicationsQuery.dataUpdatedAt, timeZone);
+  const missingTeamNames = teams
+    .filter(({ id }) => showsAllTeams && !loadedTeams.some(({ team }) => team.id === id))
+    .map(({ name }) => name);
+  const headerProps =
+    role === 'manager' ? { title: t('common.tabs.myShifts') } : { leading: <AccountButton /> };
+  const fetchTime = describeInstant(scheduleQuery.dataUpdatedAt, timeZone);
 
   return (
     <Screen
-      title={role === 'manager' ? t('common.tabs.myShifts') : undefined}
+      {...headerProps}
       actions={
         <>
           <CalendarFeedButton />
           <NotificationBell />
         </>
       }
-      // Requests are not cached, so the shifts must not wait for them.
-      queries={requestsQuery.data ? [publicationsQuery, requestsQuery] : [publicationsQuery]}
+      queries={[scheduleQuery]}
       skeleton={<ShiftSkeleton />}
-      offlineMessage={publicationsQuery.data && t('myShifts.offline', { fetchTime })}
+      offlineMessage={scheduleQuery.data && t('myShifts.offline', { fetchTime })}
     >
-      {hasSeveralTeams && (
+      {teams.length > 1 && (
         <SegmentedControl
           label={t('myShifts.scopes.label')}
           options={SCOPES.map((value) => ({ value, label: t(`myShifts.scopes.${value}`) }))}
@@ -55,8 +61,14 @@ export function MyShiftsScreen() {
           onValueChange={setShiftScope}
         />
       )}
-      {teams.some(({ publications }) => publications.length > 0) ? (
-        <PersonalSchedule teams={teams} />
+      {missingTeamNames.length > 0 && (
+        <Note
+          tone="warning"
+          message={t('myShifts.missingTeams', { names: formatList(missingTeamNames) })}
+        />
+      )}
+      {visibleTeams.some(({ publications }) => publications.length > 0) ? (
+        <PersonalSchedule teams={visibleTeams} />
       ) : (
         <>
           <NoPublishedRoster />

@@ -1,6 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
 
 import {
+  buildNotification,
   buildPublication,
   buildShiftRequest,
   buildShiftSummary,
@@ -19,6 +21,7 @@ import {
   getCurrentRoute,
   renderApp,
   restartApp,
+  settleApp,
 } from '../../dev/testing/renderApp';
 
 const ACKNOWLEDGED = { acknowledgedAt: '2027-02-23T08:00:00Z', acknowledgedVersion: 1 };
@@ -44,6 +47,11 @@ function renderSecondVersion(row, ownChanges) {
   return renderPublication({ rows: { B: row }, version: 2, acknowledgedVersion: 1, ownChanges });
 }
 
+async function pullToRefresh() {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await settleApp();
+}
+
 describe('without shifts', () => {
   test('a team that never published leads to Availability', async () => {
     await renderApp({ role: 'staff' });
@@ -58,6 +66,39 @@ describe('without shifts', () => {
     await renderPublication({ rows: { C: 'MM' } });
 
     expect(screen.getByText('No upcoming shifts')).toBeOnTheScreen();
+  });
+});
+
+describe('after joining a team that has published', () => {
+  function renderJoiner() {
+    const teams = [buildTeam({ membershipId: 'joiner', role: 'staff' })];
+    return renderPublication({ rows: { B: 'E' } }, { teams });
+  }
+
+  test('the empty state suggests a link to a name on the roster', async () => {
+    await renderJoiner();
+
+    expect(screen.getByText(/ask your manager to link it/)).toBeOnTheScreen();
+  });
+
+  test('the notification of a link shows the shifts of the linked name', async () => {
+    const { server } = await renderJoiner();
+    server.data.teams[0].membershipId = 'B';
+    server.data.notifications.push(buildNotification());
+
+    await advanceTime(60_000);
+    await settleApp();
+
+    expect(screen.getByText('Today, 14:00 – 22:00')).toBeOnTheScreen();
+  });
+
+  test('pulling down shows the shifts of a name that has just been linked', async () => {
+    const { server } = await renderJoiner();
+    server.data.teams[0].membershipId = 'B';
+
+    await pullToRefresh();
+
+    expect(screen.getByText('Today, 14:00 – 22:00')).toBeOnTheScreen();
   });
 });
 
@@ -76,6 +117,14 @@ describe('the schedule', () => {
     const texts = screen.getAllByText(/week$|^\d+ h$/).map(({ props }) => props.children);
 
     expect(texts).toEqual(['Later this week', '24 h', 'Next week', '16 h']);
+  });
+
+  test('a later shift shows its day’s note', async () => {
+    const dayNotes = [{ date: '2027-03-03', text: 'Come 30 minutes early' }];
+
+    await renderPublication({ snapshot: buildSnapshot({ rows: { B: 'M-M' }, dayNotes }) });
+
+    expect(screen.getByText(/Come 30 minutes early/)).toBeOnTheScreen();
   });
 
   test('a cold start shows the cached shifts before any reply', async () => {
@@ -125,6 +174,7 @@ describe('a night on the roster’s last day', () => {
     await renderPublication({ snapshot }, { now: '2027-02-08T00:30:00Z' });
 
     expect(screen.getByText('On now · 5 h 30 min left')).toBeOnTheScreen();
+    expect(screen.getByText('22:00 – 06:00 today')).toBeOnTheScreen();
   });
 
   test('is on now after an offline cold start', async () => {
@@ -235,14 +285,19 @@ describe('the banner', () => {
 });
 
 describe('in two teams', () => {
-  function renderTwoTeams() {
+  function renderTwoTeams(cafeRow = 'E-E') {
     const membership = { membershipId: 'B', role: 'staff' };
     return renderApp({
       role: 'staff',
       teams: [buildTeam(membership), buildTeam({ id: 'cafe', name: 'Cafe', ...membership })],
       publications: [
         buildPublication({ rows: { B: '-M-M' }, ...ACKNOWLEDGED }),
-        buildPublication({ rosterId: 'cafe', teamId: 'cafe', rows: { B: 'E-E' }, ...ACKNOWLEDGED }),
+        buildPublication({
+          rosterId: 'cafe',
+          teamId: 'cafe',
+          rows: { B: cafeRow },
+          ...ACKNOWLEDGED,
+        }),
       ],
     });
   }
@@ -252,6 +307,45 @@ describe('in two teams', () => {
 
     expect(screen.getByText('Tomorrow, 07:00 – 15:00')).toBeOnTheScreen();
     expect(screen.queryByText(/Evening/)).toBeNull();
+  });
+
+  test('overlapping shifts are pointed out, whichever team is selected', async () => {
+    await renderTwoTeams('-E');
+
+    expect(screen.getByText('Shifts overlap on Tue 2 March')).toBeOnTheScreen();
+    expect(screen.getByText(/^Morning at Ward 3 and Evening at Cafe/)).toBeOnTheScreen();
+  });
+
+  test('two shifts at different times of one day are no overlap', async () => {
+    await renderTwoTeams('-N');
+
+    expect(screen.queryByText(/^Shifts overlap/)).toBeNull();
+  });
+
+  test('pulling down in All teams reloads the other team too', async () => {
+    const { user, server } = await renderTwoTeams();
+    await user.press(screen.getByRole('radio', { name: 'All teams' }));
+    server.data.publications[1] = buildPublication({
+      rosterId: 'cafe',
+      teamId: 'cafe',
+      version: 2,
+      rows: { B: 'N' },
+    });
+
+    await pullToRefresh();
+
+    expect(screen.getByText('Today, 22:00 – Tue 06:00')).toBeOnTheScreen();
+  });
+
+  test('All teams names a team whose shifts could not be loaded', async () => {
+    const { user, server } = await renderTwoTeams();
+    await user.press(screen.getByRole('radio', { name: 'All teams' }));
+    server.data.teams.push(buildTeam({ id: 'clinic', name: 'Clinic', role: 'staff' }));
+    server.failAll('listLatestPublications', { status: 500, code: 'internal_error' });
+
+    await pullToRefresh();
+
+    expect(screen.getByText('Shifts from Clinic haven’t loaded yet.')).toBeOnTheScreen();
   });
 
   test('All teams merges the shifts in time order and names each team', async () => {

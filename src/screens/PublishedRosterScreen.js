@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AccountButton } from '../components/account/AccountButton';
 import { IconButton, QueryRefreshControl, Screen } from '../components/common';
 import { NoPublishedRoster } from '../components/myShifts/NoPublishedRoster';
 import { NotificationBell } from '../components/notifications/NotificationBell';
@@ -21,6 +22,7 @@ function PublishedRoster({ publicationsQuery }) {
 
   return (
     <Screen
+      leading={<AccountButton />}
       actions={
         <>
           <IconButton
@@ -57,6 +59,7 @@ export function PublishedRosterScreen() {
 
   return (
     <Screen
+      leading={<AccountButton />}
       actions={<NotificationBell />}
       queries={[publicationsQuery]}
       skeleton={<RosterSkeleton />}

@@ -16,12 +16,14 @@ import { ShiftSkeleton } from '../components/myShifts/ShiftSkeleton';
 import { OfferButton } from '../components/requests/RequestButtons';
 import { RequestCard } from '../components/requests/RequestCard';
 import { useNow } from '../hooks/useNow';
-import { useOpenTeam } from '../hooks/useOpenTeam';
-import { useOwnShift } from '../hooks/useOwnShift';
+import { useOwnShift } from '../hooks/useOwnShifts';
+import { useScheduleQuery } from '../hooks/useScheduleQuery';
 import { useSelectedTeam } from '../hooks/useSelectedTeam';
 import { useShiftRequests } from '../hooks/useShiftRequests';
 import { useShiftText } from '../hooks/useShiftText';
 import { hasAgreedTo, listRequestsForShift } from '../scheduling/shiftRequests';
+import { getShiftLink } from '../services/notifications/notificationRoutes';
+import { setTappedNotification } from '../stores/notificationStores';
 import { formatDate, formatLongDate } from '../utils/formatDates';
 import { formatDuration } from '../utils/formatHours';
 
@@ -66,20 +68,21 @@ export function ShiftDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { teamId, date } = route.params;
   const now = useNow();
-  const openTeam = useOpenTeam();
   const { id: selectedTeamId, membershipId } = useSelectedTeam();
-  const { shift, publicationsQuery } = useOwnShift(teamId, date);
-  const requestsQuery = useShiftRequests();
-  const hasRequestData = teamId === selectedTeamId && Boolean(requestsQuery.data);
-  const requests = hasRequestData
-    ? listRequestsForShift(requestsQuery.data, membershipId, date)
-    : [];
+  const shift = useOwnShift(teamId, date);
+  const scheduleQuery = useScheduleQuery(teamId);
+  const { data: teamRequests = [] } = useShiftRequests();
+  const isSelectedTeam = teamId === selectedTeamId;
+  const requests = isSelectedTeam ? listRequestsForShift(teamRequests, membershipId, date) : [];
+
+  // As a tap on the shift's reminder does, this selects the team and then opens the shift again.
+  const handleSwitchTeam = () => setTappedNotification(getShiftLink(teamId, date));
 
   function renderFooter() {
     if (!shift || shift.startsAt <= now) return null;
-    if (teamId !== selectedTeamId) {
+    if (!isSelectedTeam) {
       return (
-        <Button mode="contained-tonal" onPress={() => openTeam(shift.team)}>
+        <Button mode="contained-tonal" onPress={handleSwitchTeam}>
           {t('myShifts.detail.switchTeam')}
         </Button>
       );
@@ -98,7 +101,7 @@ export function ShiftDetailScreen({ navigation, route }) {
   return (
     <Screen
       title={formatDate(date)}
-      queries={hasRequestData ? [publicationsQuery, requestsQuery] : [publicationsQuery]}
+      queries={[scheduleQuery]}
       skeleton={<ShiftSkeleton />}
       footer={renderFooter()}
     >

@@ -81,7 +81,7 @@ test('a swap is proposed for the chosen day and colleague', async () => {
   expect(getCurrentRoute().name).toBe('ShiftDetail');
 });
 
-test('another team’s shift leads to that team for requests', async () => {
+test('another team’s shift can be offered after one tap to switch team', async () => {
   const membership = { membershipId: 'B', role: 'staff' };
   await renderWednesday({
     params: { teamId: 'cafe', date: WEDNESDAY },
@@ -91,5 +91,5 @@ test('another team’s shift leads to that team for requests', async () => {
 
   await pressButton('Switch team to offer or swap');
 
-  expect(screen.getByRole('button', { name: 'Cafe, switch team' })).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Offer shift' })).toBeOnTheScreen();
 });

@@ -9,6 +9,7 @@ import {
   buildShiftRequest,
   buildShiftSummary,
   buildSnapshot,
+  buildTeam,
   CHLOE,
   DEV,
   EVENING,
@@ -46,6 +47,25 @@ describe('for staff', () => {
     await renderRequest({}, { B: '-E', C: '--M' });
 
     expect(screen.getByText('Only 9 hours of rest')).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['--E', 'Overlaps your shift at Cafe'],
+    ['-E', 'Only 9 hours of rest, counting Cafe'],
+  ])('with the row %s in another team, an offer warns "%s"', async (row, expected) => {
+    const membership = { membershipId: 'B', role: 'staff' };
+    await renderApp({
+      role: 'staff',
+      route: 'ShiftRequests',
+      teams: [buildTeam(membership), buildTeam({ id: 'cafe', name: 'Cafe', ...membership })],
+      publications: [
+        buildPublication({ rows: { C: '--M' } }),
+        buildPublication({ rosterId: 'cafe', teamId: 'cafe', rows: { B: row } }),
+      ],
+      shiftRequests: [buildShiftRequest({ requester: chloe })],
+    });
+
+    expect(screen.getByText(expected)).toBeOnTheScreen();
   });
 
   test('an offer cannot be taken on a day that the user works', async () => {

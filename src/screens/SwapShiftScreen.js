@@ -5,7 +5,8 @@ import { Button, EmptyState, QueryRefreshControl, Screen } from '../components/c
 import { SwapOptionList } from '../components/requests/SwapOptionList';
 import { useColleagues } from '../hooks/useMembers';
 import { useNow } from '../hooks/useNow';
-import { useOwnShift } from '../hooks/useOwnShift';
+import { useOwnShift } from '../hooks/useOwnShifts';
+import { useLatestPublications } from '../hooks/usePublications';
 import { useBusyReasonLookup } from '../hooks/useRequestOptions';
 import { useSelectedTeam } from '../hooks/useSelectedTeam';
 import { useCreateShiftRequest } from '../hooks/useShiftRequests';
@@ -22,7 +23,8 @@ export function SwapShiftScreen({ navigation, route }) {
   const { t } = useTranslation();
   const { date } = route.params;
   const now = useNow();
-  const { shift: ownShift, publicationsQuery } = useOwnShift(useSelectedTeam().id, date);
+  const ownShift = useOwnShift(useSelectedTeam().id, date);
+  const publicationsQuery = useLatestPublications();
   const colleaguesQuery = useColleagues();
   const findBusyReason = useBusyReasonLookup();
   const createRequest = useCreateShiftRequest();

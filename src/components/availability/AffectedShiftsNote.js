@@ -4,7 +4,7 @@ import { groupBy } from '../../scheduling/collections';
 import { formatDateList } from '../../utils/formatAvailability';
 import { Button, Note, ToneText } from '../common';
 
-/** Names the shifts that approved leave would conflict with. Takes `useAffectedShifts`' result. */
+/** Names the `shifts` that approved leave would conflict with, or offers to `refetch` them. */
 export function AffectedShiftsNote({ shifts, hasFailed, refetch }) {
   const { t } = useTranslation();
 

@@ -1,10 +1,13 @@
-import { useForm } from 'react-hook-form';
+import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { useCreateLeave } from '../../hooks/useLeave';
+import { useOwnShifts } from '../../hooks/useOwnShifts';
 import { useTeamToday } from '../../hooks/useTeamToday';
+import { isDateInRange } from '../../scheduling/dates';
 import { showToast } from '../../services/toast';
 import { Button } from '../common';
+import { AffectedShiftsNote } from './AffectedShiftsNote';
 import { FormSheet } from './FormSheet';
 import { LeaveFields } from './LeaveFields';
 
@@ -13,6 +16,10 @@ export function LeaveRequestSheet({ membershipId, memberLeave, onDismiss }) {
   const { t } = useTranslation();
   const today = useTeamToday();
   const form = useForm({ defaultValues: { type: 'annual', startDate: today, endDate: today } });
+  const dateRange = useWatch({ control: form.control });
+  const affectedShifts = useOwnShifts().filter(
+    ({ team, date }) => team.membershipId === membershipId && isDateInRange(date, dateRange),
+  );
   const createLeave = useCreateLeave();
 
   function handleSuccess() {
@@ -40,6 +47,7 @@ export function LeaveRequestSheet({ membershipId, memberLeave, onDismiss }) {
       }
     >
       <LeaveFields form={form} otherLeave={memberLeave} />
+      <AffectedShiftsNote shifts={affectedShifts} />
     </FormSheet>
   );
 }

@@ -13,6 +13,7 @@ import { NotificationPermissionNote } from '../notifications/NotificationPermiss
 import { ShiftRequestsLink } from '../requests/ShiftRequestsLink';
 import { AcknowledgeBanner } from './AcknowledgeBanner';
 import { NextShiftCard } from './NextShiftCard';
+import { OverlapNote } from './OverlapNote';
 import { OwnWeekStrip } from './OwnWeekStrip';
 import { WeekSection } from './WeekSection';
 
@@ -27,6 +28,12 @@ export function PersonalSchedule({ teams }) {
     [teams, now, today],
   );
   const showsTeam = teams.length > 1;
+  // Someone who joined after the last publish may be on the roster as a name-only member.
+  const isUnlisted = !teams.some(({ team, publications }) =>
+    publications.some(({ snapshot }) =>
+      snapshot.members.some(({ id }) => id === team.membershipId),
+    ),
+  );
 
   function handleShiftPress({ team, date }) {
     navigation.navigate('ShiftDetail', { teamId: team.id, date });
@@ -52,12 +59,13 @@ export function PersonalSchedule({ teams }) {
             onPress={() => handleShiftPress(nextShift)}
           />
           <OwnWeekStrip days={days} onShiftPress={handleShiftPress} />
+          <OverlapNote />
         </>
       ) : (
         <EmptyState
           icon="calendar-check-outline"
           title={t('myShifts.noShifts.title')}
-          message={t('myShifts.noShifts.message')}
+          message={t('myShifts.noShifts.message', { context: isUnlisted ? 'unlisted' : undefined })}
         />
       )}
       <ShiftRequestsLink showsTeam={showsTeam} />

@@ -1,25 +1,30 @@
+import { useTranslation } from 'react-i18next';
+
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useTimeZoneHint } from '../../hooks/useTimeZoneHint';
 import { formatDate } from '../../utils/formatDates';
 import { ListRow, ShiftIcon } from '../common';
 
 /**
- * A shift's date above its name and times, and `caption` below them. `shiftType` may be a
- * `ShiftSummary` when `leading` is given. Other props go to `ListRow`.
+ * A shift's date above its name and times, with `caption` and the day's `note` below them.
+ * `shiftType` may be a `ShiftSummary` when `leading` is given. Other props go to `ListRow`.
  */
 export function ShiftRow({
   date,
   shiftType,
   timeZone,
   caption,
+  note,
   leading = <ShiftIcon shiftType={shiftType} />,
   ...rowProps
 }) {
+  const { t } = useTranslation();
   const { formatShiftTimes } = useTimeFormat();
   const timeZoneHint = useTimeZoneHint(timeZone);
   const lines = [
     `${shiftType.name} · ${formatShiftTimes(shiftType, date)}`,
     [caption, timeZoneHint].filter(Boolean).join(' · '),
+    note && t('myShifts.note', { note }),
   ];
 
   return (

@@ -41,6 +41,7 @@ export function WeekSection({ week, showsTeam, onShiftPress }) {
             shiftType={shift.shiftType}
             timeZone={shift.publication.snapshot.timeZone}
             caption={showsTeam && shift.team.name}
+            note={shift.note}
             {...getStateProps(shift)}
           />
         ))}

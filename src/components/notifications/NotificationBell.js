@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from 'react-native-paper';
 
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../constants/theme';
-import { useNotifications } from '../../hooks/useNotifications';
+import { useUnreadNotificationCount } from '../../hooks/useNotifications';
 import { IconButton } from '../common';
 
 const BADGE_SIZE = 18;
@@ -14,8 +14,7 @@ const BADGE_COUNT_LIMIT = 9;
 export function NotificationBell() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: notifications = [] } = useNotifications();
-  const unreadCount = notifications.filter(({ readAt }) => !readAt).length;
+  const unreadCount = useUnreadNotificationCount();
 
   return (
     <IconButton

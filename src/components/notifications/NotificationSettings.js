@@ -25,18 +25,19 @@ export function NotificationSettings() {
           value={t(isGranted ? 'notifications.settings.on' : 'notifications.settings.off')}
           onPress={changePermission}
         />
-        <ReminderRow hasPermission={isGranted} />
+        <ReminderRow />
         <EmailRow />
       </ListCard>
     </>
   );
 }
 
-function ReminderRow({ hasPermission }) {
+function ReminderRow() {
   const { t } = useTranslation();
+  const { permissionStatus, isGranted, changePermission } = useNotificationPermission();
   const { reminderLeadMinutes, setReminderLeadMinutes } = usePreferencesStore();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
-  const needsPermission = reminderLeadMinutes !== null && !hasPermission;
+  const needsPermission = reminderLeadMinutes !== null && !isGranted;
 
   function formatLeadTime(leadMinutes) {
     if (leadMinutes === null) return t('notifications.settings.off');
@@ -46,6 +47,7 @@ function ReminderRow({ hasPermission }) {
   function handleSelect(leadMinutes) {
     setReminderLeadMinutes(leadMinutes);
     setIsSheetVisible(false);
+    if (leadMinutes !== null && permissionStatus === 'undetermined') changePermission();
   }
 
   return (

@@ -35,6 +35,17 @@ test('a new lead time moves the reminders', async () => {
   ]);
 });
 
+test('choosing a lead time asks for permission', async () => {
+  const notifications = createFakeNotifications();
+  const { user } = await renderApp({ route: 'Account', device: { notifications } });
+  await user.press(screen.getByText('Shift reminder'));
+
+  await user.press(screen.getByRole('radio', { name: '2 h before' }));
+  await settleApp();
+
+  expect(notifications.permissionStatus).toBe('granted');
+});
+
 test('turns off e-mail for unread notifications', async () => {
   const { server } = await renderApp({ route: 'Account' });
 

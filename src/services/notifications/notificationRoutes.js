@@ -1,3 +1,8 @@
+/** Returns the data of a local notification that opens the user's shift on `date`. */
+export function getShiftLink(teamId, date) {
+  return { kind: 'shift_reminder', teamId, date };
+}
+
 /** Returns the root stack's routes that show what a notification is about, for the user's `role`. */
 export function getNotificationRoutes(notification, role) {
   const { tab, screen, params } = getDestination(notification, role === 'manager');

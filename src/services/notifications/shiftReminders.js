@@ -1,10 +1,11 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
 
-import { listUpcomingShifts } from '../../scheduling/publishedShifts';
+import { listOwnShifts } from '../../scheduling/personalSchedule';
 import { formatDate } from '../../utils/formatDates';
 import { formatDuration } from '../../utils/formatHours';
 import { createTimeFormat } from '../../utils/formatTimes';
+import { getShiftLink } from './notificationRoutes';
 
 // iOS keeps at most 64 scheduled notifications. Later shifts get theirs in a later scheduling.
 const REMINDER_LIMIT = 64;
@@ -16,12 +17,8 @@ export function buildShiftReminders(teamPublications, { reminderLeadMinutes, clo
   const duration = formatDuration(reminderLeadMinutes);
   const { formatShiftTimes } = createTimeFormat(clockFormat);
 
-  return teamPublications
-    .flatMap(({ team, publications }) =>
-      listUpcomingShifts(publications, team.membershipId, now).map((shift) => ({ ...shift, team })),
-    )
+  return listOwnShifts(teamPublications)
     .filter(({ startsAt }) => startsAt - leadMs > now)
-    .sort((first, second) => first.startsAt - second.startsAt)
     .slice(0, REMINDER_LIMIT)
     .map(({ team, date, shiftType, startsAt }) => ({
       id: `${team.id}/${date}`,
@@ -32,6 +29,6 @@ export function buildShiftReminders(teamPublications, { reminderLeadMinutes, clo
         date: formatDate(date),
         times: formatShiftTimes(shiftType, date),
       }),
-      data: { kind: 'shift_reminder', teamId: team.id, date },
+      data: getShiftLink(team.id, date),
     }));
 }
