@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { buildRoster } from '../../dev/testing/builders';
 import { pressButton } from '../../dev/testing/interactions';
-import { getCurrentRoute, renderApp } from '../../dev/testing/renderApp';
+import { getCurrentRoute, openRoute, renderApp } from '../../dev/testing/renderApp';
 import { darkTheme } from '../constants/theme';
 
 test('shows a saved name', async () => {
@@ -37,6 +38,18 @@ test('signs out while the server is unreachable', async () => {
   await pressButton('Sign out');
 
   expect(getCurrentRoute().name).toBe('SignIn');
+});
+
+test('warns that signing out loses unsaved roster changes', async () => {
+  const { server } = await renderApp({ rosters: [buildRoster()] });
+  server.failAll('updateAssignments', { status: 500, code: 'internal_error' });
+  await pressButton('Quick assign');
+  await pressButton(/^Ben, Monday/);
+  await openRoute('Account');
+
+  await pressButton('Sign out');
+
+  expect(screen.getByText('Unsaved roster changes will be lost')).toBeOnTheScreen();
 });
 
 test('says that rosters keep the name before it deletes anything', async () => {

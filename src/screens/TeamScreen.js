@@ -11,16 +11,17 @@ import { useIsOffline } from '../hooks/useIsOffline';
 import { useSelectedTeam } from '../hooks/useSelectedTeam';
 import { useShiftRequests } from '../hooks/useShiftRequests';
 import { useTeam } from '../hooks/useTeams';
+import { isAwaitingApproval } from '../scheduling/shiftRequests';
 import { formatTimeZone } from '../utils/timeZoneOptions';
 
 function ShiftRequestsRow({ onPress }) {
   const { t } = useTranslation();
   const { data: shiftRequests = [] } = useShiftRequests();
-  const count = shiftRequests.filter(({ status }) => status === 'accepted').length;
+  const count = shiftRequests.filter(isAwaitingApproval).length;
   return (
     <ListRow
       icon="swap-horizontal"
-      title={t('team.shiftRequests')}
+      title={t('requests.title')}
       trailing={count > 0 && <Pill tone="warning" label={t('team.awaitingApproval', { count })} />}
       onPress={onPress}
     />
@@ -53,7 +54,7 @@ export function TeamScreen({ navigation }) {
         />
         <ListRow
           icon="calendar-check-outline"
-          title={t('team.myAvailability')}
+          title={t('availability.ownTitle')}
           onPress={() => navigation.navigate('Availability')}
         />
       </ListCard>

@@ -10,6 +10,12 @@ test('shows the usage of the free plan', async () => {
   expect(screen.getByText('1 of 1 publishes used in March')).toBeOnTheScreen();
 });
 
+test('counts no more than the free limit in the month in which Pro ended', async () => {
+  await renderApp({ route: 'TeamTab', quota: buildQuota({ usedCount: 5 }) });
+
+  expect(screen.getByText('1 of 1 publishes used in March')).toBeOnTheScreen();
+});
+
 test('shows when Pro ends, in place of Upgrade', async () => {
   const teams = [buildTeam({ plan: 'pro', proUntil: '2027-04-01' })];
 
@@ -56,6 +62,16 @@ test('shows a saved team name in the header', async () => {
   await pressButton('Save');
 
   expect(screen.getByRole('button', { name: 'Ward 4, switch team' })).toBeOnTheScreen();
+});
+
+test('a rename keeps the time zone that another manager has just saved', async () => {
+  const { user, server } = await renderApp({ route: 'TeamSettings' });
+  await user.paste(screen.getByLabelText('Team name'), 'Ward 4');
+  server.data.teams[0].timeZone = 'Europe/Dublin';
+
+  await pressButton('Save');
+
+  expect(server.data.teams[0]).toMatchObject({ name: 'Ward 4', timeZone: 'Europe/Dublin' });
 });
 
 test('returns to the team picker once the team is deleted', async () => {

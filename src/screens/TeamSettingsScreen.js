@@ -6,17 +6,19 @@ import { TeamFields } from '../components/teams/TeamFields';
 import { useSelectedTeam } from '../hooks/useSelectedTeam';
 import { useUpdateTeam } from '../hooks/useTeams';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
+import { pickChangedFields } from '../utils/changedFields';
 
 export function TeamSettingsScreen() {
   const { t } = useTranslation();
   const team = useSelectedTeam();
   const form = useForm({ defaultValues: { name: team.name, timeZone: team.timeZone } });
-  const { isDirty, dirtyFields } = form.formState;
+  const { defaultValues, isDirty, dirtyFields } = form.formState;
   const guard = useUnsavedChangesGuard(isDirty);
   const updateTeam = useUpdateTeam();
 
   const handleSave = form.handleSubmit(({ name, timeZone }) => {
-    updateTeam.mutate({ name: name.trim(), timeZone }, { form, onSuccess: guard.leave });
+    const changedFields = pickChangedFields(defaultValues, { name: name.trim(), timeZone });
+    updateTeam.mutate(changedFields, { form, onSuccess: guard.leave });
   });
 
   return (

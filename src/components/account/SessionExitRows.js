@@ -3,11 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteUser } from '../../hooks/useAccount';
 import { useSignOut } from '../../hooks/useAuth';
 import { showToast } from '../../services/toast';
-import { ConfirmRow } from '../common';
+import { useRosterEditStore } from '../../stores/rosterEditStore';
+import { ConfirmRow, Note } from '../common';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const signOut = useSignOut();
+  const hasUnsavedEdits = useRosterEditStore(({ pendingEdits }) => pendingEdits.length > 0);
+
   return (
     <ConfirmRow
       icon="logout"
@@ -15,6 +18,13 @@ export function SignOutRow() {
       dialog={{
         title: t('account.signOutTitle'),
         message: t('account.signOutMessage'),
+        children: hasUnsavedEdits && (
+          <Note
+            tone="error"
+            title={t('account.unsavedEditsTitle')}
+            message={t('account.unsavedEditsMessage')}
+          />
+        ),
         onConfirm: signOut.mutate,
       }}
     />

@@ -9,7 +9,11 @@ import { ProCard } from './ProCard';
 
 function FreePlanCard({ quota, onUpgrade }) {
   const { t } = useTranslation();
-  const usage = quota && t('team.freeUsage', { ...quota, month: formatMonth(quota.month) });
+  // Publishes from before Pro ended count towards the month too.
+  const usedCount = quota && Math.min(quota.usedCount, quota.limit);
+  const usage =
+    quota &&
+    t('team.freeUsage', { usedCount, limit: quota.limit, month: formatMonth(quota.month) });
   return (
     <Card>
       <View>
@@ -21,7 +25,7 @@ function FreePlanCard({ quota, onUpgrade }) {
         </View>
         {quota && <ToneText>{usage}</ToneText>}
       </View>
-      {quota && <ProgressBar label={usage} progress={quota.usedCount / quota.limit} />}
+      {quota && <ProgressBar label={usage} progress={usedCount / quota.limit} />}
       <Button requiresConnection onPress={onUpgrade}>
         {t('billing.upgrade')}
       </Button>
