@@ -1,4 +1,5 @@
 import {
+  assignShifts,
   createRoster,
   createTeam,
   expect,
@@ -6,7 +7,6 @@ import {
   pressButton,
   publishRoster,
   test,
-  assignShifts,
 } from './support';
 import {
   foregroundApp,
@@ -17,6 +17,7 @@ import {
   setNotificationPermission,
   tapNotification,
 } from './support/notifications';
+import { createShiftRequest } from './support/shiftRequests';
 
 const STAFF_NAMES = ['Ben Carter'];
 
@@ -46,6 +47,46 @@ test('a publish in another team notifies staff, and a tap opens its My Shifts', 
 
   await expect(page.getByRole('button', { name: 'Ward 3, switch team' })).toBeVisible();
   await expect(page.getByRole('tab', { name: 'My Shifts', selected: true })).toBeVisible();
+});
+
+test('a tap on a leave request opens that member, ready to approve', async ({ openApp }) => {
+  const team = await createTeam({ staffNames: STAFF_NAMES });
+  const page = await openAppWithPermission(openApp, team.manager, team);
+  await requestLeave(team, getNextMonday());
+
+  await tapNotification(page, await receiveNotification(page));
+
+  await expect(page.getByRole('heading', { name: 'Ben Carter' })).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Approve' })).toBeEnabled();
+});
+
+test('a tap on an offer opens it, ready to take', async ({ openApp }) => {
+  const team = await createTeam({ staffNames: STAFF_NAMES });
+  const roster = await createRoster(team, { rows: { Amara: 'M' } });
+  await publishRoster(team, roster);
+  const page = await openAppWithPermission(openApp, team.staff[0], team);
+  await createShiftRequest(
+    team.manager,
+    { team, roster },
+    { kind: 'offer', dayIndex: 0, shift: 'M' },
+  );
+
+  await tapNotification(page, await receiveNotification(page));
+
+  await expect(page.getByRole('button', { name: 'Take shift' })).toBeEnabled();
+});
+
+test('a tap on a reminder from another team opens that shift', async ({ openApp }) => {
+  const ward = await createTeam({ staffNames: STAFF_NAMES });
+  const cafe = await createTeam({ name: 'Harbour Cafe', manager: ward.staff[0] });
+  await publishRoster(ward, await createRoster(ward, { rows: { Ben: '-N' } }));
+  const page = await openAppWithPermission(openApp, ward.staff[0], cafe);
+  await expect.poll(() => listReminders(page)).toHaveLength(1);
+
+  await tapNotification(page, (await listReminders(page))[0]);
+
+  await expect(page.getByText('Ward 3 · 8 h')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Offer shift' })).toBeEnabled();
 });
 
 test('a leave decision leads from the bell to Availability', async ({ openApp }) => {

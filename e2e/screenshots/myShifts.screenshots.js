@@ -1,5 +1,6 @@
 import { addCalendarDays } from '../../src/scheduling/dates';
 import { resolveLocalTime } from '../../src/scheduling/timeZones';
+import { getShiftLink } from '../../src/services/notifications/notificationRoutes';
 import {
   captureLoadingAndErrorScenes,
   captureOfflineScene,
@@ -13,6 +14,7 @@ import {
   signInDemoUser,
   test,
 } from '../support';
+import { tapNotification } from '../support/notifications';
 
 const LONG_SHIFT_NAME = 'Emergency admissions and overnight observation, senior cover';
 
@@ -76,6 +78,32 @@ test('My Shifts', async ({ openApp }) => {
   await expect(page.getByText(/^On now/)).toBeVisible();
   await captureScene(page, 'my-shifts-on-now');
   await captureLoadingAndErrorScenes(page, 'my-shifts', '**/publication/latest');
+});
+
+test('a shift that is opened from an outdated reminder', async ({ openApp }) => {
+  const { team, roster, elena } = await createChangedWard();
+  const page = await openApp(elena, team);
+
+  await captureLoadingAndErrorScenes(page, 'shift-detail', '**/publication/latest', async () => {
+    await tapNotification(page, { data: getShiftLink(team.id, roster.startDate) });
+    await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+  });
+  await expect(page.getByText('You’re off that day')).toBeVisible();
+  await captureScene(page, 'shift-detail-no-shift');
+});
+
+test('shifts that overlap across teams', async ({ openApp }) => {
+  const { team, elena } = await createChangedWard();
+  const cafe = await createTeam({ name: 'Harbour Cafe', manager: elena });
+  await publishRoster(cafe, await createRoster(cafe, { rows: { Elena: '--M' } }));
+  const page = await openApp(elena, team);
+  await pressButton(page, 'Acknowledge');
+  await page.getByRole('radio', { name: 'All teams' }).click();
+  await expect(page.getByText('New roster version')).toBeHidden();
+  await captureScene(page, 'all-teams-overlap');
+
+  await pressButton(page, /^Wednesday .*, Morning/);
+  await captureScene(page, 'shift-detail-other-team');
 });
 
 test('two teams and the published roster', async ({ openApp }) => {

@@ -1,3 +1,4 @@
+import { addCalendarDays } from '../../src/scheduling/dates';
 import {
   captureLoadingAndErrorScenes,
   captureOfflineScene,
@@ -11,6 +12,7 @@ import {
   test,
 } from '../support';
 import { createShiftRequest, updateShiftRequest } from '../support/shiftRequests';
+import { createMemberRecord } from '../support/staff';
 
 const LONG_NAME = 'Maximiliana-Wilhelmina Featherstonehaugh-Cholmondeley Abioye';
 
@@ -44,6 +46,7 @@ test('offering and swapping', async ({ openApp }) => {
   await pressButton(page, 'Swap shift');
   await page.getByRole('radio', { name: /^Chloe Tan/ }).click();
   await captureScene(page, 'swap');
+  await captureOfflineScene(page, 'swap');
   await pressButton(page, 'Ask Chloe to swap');
   await expect(page.getByText('Waiting for Chloe to answer')).toBeVisible();
   await captureScene(page, 'shift-detail-pending');
@@ -85,12 +88,47 @@ test('requests for a manager with no publish left', async ({ openApp }) => {
   await captureScene(page, 'manager-approved');
 });
 
+test('approvals that are blocked, stale or reverted', async ({ openApp }) => {
+  const ward = await createWard();
+  const { team, roster } = ward;
+  const [elena, ben, chloe] = team.staff;
+  const [saturday, sunday] = [5, 6].map((dayIndex) => addCalendarDays(roster.startDate, dayIndex));
+  const swap = await createShiftRequest(ben, ward, SWAP);
+  await updateShiftRequest(elena, swap, 'accept');
+  await createShiftRequest(chloe, ward, { kind: 'claim', dayIndex: 5, shift: 'M' });
+  const claim = await createShiftRequest(ben, ward, { kind: 'claim', dayIndex: 6, shift: 'M' });
+  await updateShiftRequest(team.manager, claim, 'approve');
+
+  await createMemberRecord(team, 'Chloe', 'leave', {
+    startDate: saturday,
+    endDate: saturday,
+    type: 'annual',
+  });
+  await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, {
+    changes: [swap.date, sunday].map((date) => ({
+      membershipId: team.members.Ben.id,
+      date,
+      expectedShiftTypeId: team.shiftTypes.M.id,
+      shiftTypeId: null,
+    })),
+  });
+
+  const page = await openApp(team.manager, team);
+  await pressButton(page, '2 shift requests to approve');
+  await expect(page.getByText('Your draft has changed this shift')).toBeVisible();
+  await captureScene(page, 'manager-stale');
+  await page.getByRole('button', { name: 'Decline' }).nth(2).scrollIntoViewIfNeeded();
+  await captureScene(page, 'manager-blocked-and-reverted');
+});
+
 test('empty, loading and failed requests', async ({ openApp }) => {
   const team = await createTeam({ staffNames: ['Ben Carter'] });
   await publishRoster(team, await createRoster(team, { rows: { Ben: 'M' } }));
   const page = await openApp(team.staff[0], team);
-  await pressButton(page, /^Monday .*, Morning/);
-  await pressButton(page, 'Swap shift');
+  await captureLoadingAndErrorScenes(page, 'swap', '**/colleagues', async () => {
+    await pressButton(page, /^Monday .*, Morning/);
+    await pressButton(page, 'Swap shift');
+  });
   await expect(page.getByText('Nothing to swap with')).toBeVisible();
   await captureScene(page, 'swap-empty');
 

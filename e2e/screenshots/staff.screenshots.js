@@ -97,6 +97,13 @@ test('staff: linking and removing', async ({ openApp }) => {
   await openTab(page, 'Staff');
   await captureScene(page, 'link-suggestion');
 
+  await getRow(page, 'Ben Carter').click();
+  await pressButton(page, 'More options');
+  await getRow(page, 'Link to a name').click();
+  await captureScene(page, 'link-names');
+  await closeSheet(page);
+  await pressButton(page, 'Back');
+
   await getRow(page, 'Not on the app').click();
   await captureScene(page, 'detail-name-only');
   await getRow(page, 'Duty pattern').click();

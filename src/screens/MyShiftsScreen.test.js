@@ -155,6 +155,14 @@ describe('the schedule', () => {
     expect(screen.getByText('Chatham time')).toBeOnTheScreen();
   });
 
+  test('a shift with a pending offer stays listed and is marked', async () => {
+    const shiftRequests = [buildShiftRequest({ date: '2027-03-03' })];
+
+    await renderPublication({ rows: { B: 'M-M' } }, { shiftRequests });
+
+    expect(screen.getByRole('button', { name: /^Wed 3 March/ })).toHaveTextContent(/On offer/);
+  });
+
   test('the link to requests counts only the offers that the user can take', async () => {
     const requester = { id: CHLOE.id, displayName: CHLOE.displayName };
     const shiftRequests = ['2027-03-02', '2027-03-03'].map((date) =>

@@ -81,6 +81,25 @@ test('a swap is proposed for the chosen day and colleague', async () => {
   expect(getCurrentRoute().name).toBe('ShiftDetail');
 });
 
+test('a swap starts on the first possible day from the shift’s own', async () => {
+  await renderWednesday({ publications: [buildPublication({ rows: { B: '--M', C: 'E---E' } })] });
+
+  await pressButton('Swap shift');
+
+  expect(screen.getByRole('radio', { name: 'Friday 5 March' })).toBeChecked();
+});
+
+test('with nothing to swap with, the shift can be offered from there', async () => {
+  await renderWednesday({ publications: [buildPublication({ rows: { B: '--M' } })] });
+  await pressButton('Swap shift');
+
+  await pressButton('Offer shift');
+  await pressButton('Offer it');
+
+  expect(getCurrentRoute().name).toBe('ShiftDetail');
+  expect(screen.getByText('You offered a shift')).toBeOnTheScreen();
+});
+
 test('another team’s shift can be offered after one tap to switch team', async () => {
   const membership = { membershipId: 'B', role: 'staff' };
   await renderWednesday({

@@ -213,8 +213,17 @@ describe('for a manager', () => {
   test('with no publish left, says so before approval', async () => {
     await renderTakenOffer({ quota: buildQuota({ usedCount: 1 }) });
 
-    expect(screen.getByText(/can’t take effect until 1 April/)).toBeOnTheScreen();
+    expect(screen.getByText(/comes before your next free publish, on 1 April/)).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Approve anyway' })).toBeEnabled();
+  });
+
+  test('with no publish left, a shift after the reset only has to wait', async () => {
+    await renderTakenOffer({
+      now: '2027-02-25T12:00:00Z',
+      quota: buildQuota({ usedCount: 1, month: '2027-02', resetsOn: '2027-03-01' }),
+    });
+
+    expect(screen.getByText(/can’t take effect until 1 March/)).toBeOnTheScreen();
   });
 
   test('an upgrade removes the note about publishes', async () => {

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, QueryRefreshControl, Screen } from '../components/common';
+import { OfferButton } from '../components/requests/RequestButtons';
 import { SwapOptionList } from '../components/requests/SwapOptionList';
 import { useColleagues } from '../hooks/useMembers';
 import { useNow } from '../hooks/useNow';
@@ -89,7 +90,9 @@ export function SwapShiftScreen({ navigation, route }) {
           icon="swap-horizontal"
           title={t('requests.swap.emptyTitle')}
           message={t('requests.swap.emptyMessage')}
-        />
+        >
+          {ownShift && <OfferButton shift={ownShift} onSuccess={() => navigation.goBack()} />}
+        </EmptyState>
       )}
     </Screen>
   );

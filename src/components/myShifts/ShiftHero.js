@@ -29,22 +29,28 @@ export function ShiftHero({ shift, isNext, details }) {
 
   return (
     <GradientCard>
-      <View style={styles.row}>
-        <View style={[styles.fill, styles.heading]}>
-          <Text variant="bodyMedium">{describeStatus(shift, isNext)}</Text>
-          <View style={styles.row}>
-            <Text
-              variant="headlineMedium"
-              numberOfLines={isNext ? 2 : undefined}
-              style={styles.name}
-            >
-              {name}
-            </Text>
-            {shift.change && <Pill tone="primary" label={t('myShifts.changed')} />}
+      <View style={styles.heading}>
+        <View style={styles.row}>
+          <View style={[styles.fill, styles.heading]}>
+            <Text variant="bodyMedium">{describeStatus(shift, isNext)}</Text>
+            <View style={styles.row}>
+              <Text
+                variant="headlineMedium"
+                numberOfLines={isNext ? 2 : undefined}
+                style={styles.name}
+              >
+                {name}
+              </Text>
+              {shift.change && <Pill tone="primary" label={t('myShifts.changed')} />}
+            </View>
           </View>
-          <Text variant="titleMedium">{describeTimes(shift)}</Text>
+          <Icon
+            name={SHIFT_CATEGORY_ICONS[category]}
+            size={SIZES.iconLarge}
+            color={colors.onHero}
+          />
         </View>
-        <Icon name={SHIFT_CATEGORY_ICONS[category]} size={SIZES.iconLarge} color={colors.onHero} />
+        <Text variant="titleMedium">{describeTimes(shift)}</Text>
       </View>
       <Divider bold />
       <View style={styles.details}>

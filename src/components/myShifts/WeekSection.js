@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
+import { useShiftRequests } from '../../hooks/useShiftRequests';
+import { listRequestsForShift } from '../../scheduling/shiftRequests';
 import { formatDateRange } from '../../utils/formatDates';
 import { formatMinutesAsHours } from '../../utils/formatHours';
 import { ListCard, Pill, SectionHeader, ShiftIcon } from '../common';
@@ -8,12 +10,19 @@ import { ShiftRow } from './ShiftRow';
 /** One of `buildPersonalSchedule`'s weeks: its shifts under its hours. */
 export function WeekSection({ week, showsTeam, onShiftPress }) {
   const { t } = useTranslation();
+  const { data: requests = [] } = useShiftRequests();
   const { dates, weeksFromToday, shifts, minutes } = week;
 
   function getTitle() {
     if (weeksFromToday === 0) return t('myShifts.laterThisWeek');
     if (weeksFromToday === 1) return t('myShifts.nextWeek');
     return formatDateRange(dates[0], dates.at(-1));
+  }
+
+  function renderPill({ change, date, team }) {
+    if (change) return <Pill tone="primary" label={t('myShifts.changed')} />;
+    const [request] = listRequestsForShift(requests, team.membershipId, date);
+    return request && <Pill tone="warning" label={t(`myShifts.requested.${request.kind}`)} />;
   }
 
   function getStateProps(shift) {
@@ -23,11 +32,8 @@ export function WeekSection({ week, showsTeam, onShiftPress }) {
         trailing: <Pill tone="error" label={t('myShifts.removed')} />,
       };
     }
-    return {
-      trailing: shift.change && <Pill tone="primary" label={t('myShifts.changed')} />,
-      showsChevron: !shift.change,
-      onPress: () => onShiftPress(shift),
-    };
+    const pill = renderPill(shift);
+    return { trailing: pill, showsChevron: !pill, onPress: () => onShiftPress(shift) };
   }
 
   return (

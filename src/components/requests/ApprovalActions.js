@@ -10,6 +10,7 @@ import { isBlocking } from '../../scheduling/conflicts';
 import { getShortNames } from '../../scheduling/labels';
 import { countRemainingPublishes } from '../../scheduling/publishQuota';
 import { previewApproval } from '../../scheduling/requestApproval';
+import { listTransfers } from '../../scheduling/shiftRequests';
 import { showToast } from '../../services/toast';
 import { formatDayAndMonth } from '../../utils/formatDates';
 import { UpgradeSheet } from '../billing/UpgradeSheet';
@@ -47,10 +48,11 @@ function PreviewNotes({ context, preview: { isStale, conflicts } }) {
   });
 }
 
-function QuotaNote({ quota }) {
+function QuotaNote({ request, quota }) {
   const { t } = useTranslation();
   const [isUpgradeOpen, setIsUpgradeOpen] = useState(false);
   const resetDate = formatDayAndMonth(quota.resetsOn);
+  const lapsesBeforeReset = listTransfers(request).some(({ date }) => date < quota.resetsOn);
 
   return (
     <>
@@ -58,7 +60,10 @@ function QuotaNote({ quota }) {
         tone="warning"
         icon={null}
         title={t('requests.approval.noPublishTitle')}
-        message={t('requests.approval.noPublishMessage', { resetDate })}
+        message={t('requests.approval.noPublishMessage', {
+          resetDate,
+          context: lapsesBeforeReset ? 'lapses' : undefined,
+        })}
         action={
           <Button mode="outlined" compact requiresConnection onPress={() => setIsUpgradeOpen(true)}>
             {t('billing.upgrade')}
@@ -110,7 +115,7 @@ export function ApprovalActions({ request }) {
   return (
     <>
       <PreviewNotes context={context} preview={preview} />
-      {isQuotaUsed && !isBlocked && <QuotaNote quota={quota} />}
+      {isQuotaUsed && !isBlocked && <QuotaNote request={request} quota={quota} />}
       <ButtonRow>
         <DeclineButton request={request} />
         <Button

@@ -11,16 +11,26 @@ import { showToast } from '../../services/toast';
 import { Button, ConfirmDialog } from '../common';
 
 /** Runs `mutation` with `variables` after a confirmation. `action` is a key of `requests.actions`. */
-function ConfirmedActionButton({ action, mutation, variables, mode, compact = true, destructive }) {
+function ConfirmedActionButton({
+  action,
+  mutation,
+  variables,
+  mode,
+  compact = true,
+  destructive,
+  onSuccess,
+}) {
   const { t } = useTranslation();
   const [isConfirming, setIsConfirming] = useState(false);
 
+  function handleSuccess() {
+    showToast({ type: 'success', message: t(`requests.actions.${action}.done`) });
+    onSuccess?.();
+  }
+
   function handleConfirm() {
     setIsConfirming(false);
-    mutation.mutate(variables, {
-      onSuccess: () =>
-        showToast({ type: 'success', message: t(`requests.actions.${action}.done`) }),
-    });
+    mutation.mutate(variables, { onSuccess: handleSuccess });
   }
 
   return (
@@ -48,7 +58,7 @@ function ConfirmedActionButton({ action, mutation, variables, mode, compact = tr
   );
 }
 
-export function OfferButton({ shift: { date, shiftType } }) {
+export function OfferButton({ shift: { date, shiftType }, onSuccess }) {
   const createRequest = useCreateShiftRequest();
   return (
     <ConfirmedActionButton
@@ -57,6 +67,7 @@ export function OfferButton({ shift: { date, shiftType } }) {
       variables={{ kind: 'offer', date, shiftTypeId: shiftType.id }}
       mode="outlined"
       compact={false}
+      onSuccess={onSuccess}
     />
   );
 }

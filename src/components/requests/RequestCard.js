@@ -57,6 +57,11 @@ export function RequestCard({ request, publications }) {
     return id === membershipId ? t('requests.you') : (shortNames.get(id) ?? displayName);
   }
 
+  function getTitleContext() {
+    if (requester.id === membershipId) return 'own';
+    return status === 'accepted' || status === 'approved' ? 'agreed' : undefined;
+  }
+
   function describeProgress() {
     if (status === 'open') {
       return colleague
@@ -82,7 +87,7 @@ export function RequestCard({ request, publications }) {
     <Card style={styles.card}>
       <ListRow
         title={t(`requests.kinds.${kind}`, {
-          context: requester.id === membershipId ? 'own' : undefined,
+          context: getTitleContext(),
           requester: getName(requester),
           colleague: colleague && getName(colleague),
         })}

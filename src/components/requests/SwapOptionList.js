@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
@@ -12,14 +12,26 @@ import { Card, ListCard, OptionCard, SectionHeader, ShiftIcon, Touchable } from 
 import { ShiftRow } from '../myShifts/ShiftRow';
 import { DayLabel, describeDay } from '../roster/DayLabel';
 
+const DATE_GAP = SPACING.xs;
+
 function DateSelector({ dates, selectedDate, onSelect }) {
   const today = useTeamToday();
+  const scrollRef = useRef(null);
+
+  // A date that is cut by the left edge shows that the row scrolls back.
+  function scrollToSelectedDate() {
+    const x = (dates.indexOf(selectedDate) - 1.5) * (SIZES.touchTarget + DATE_GAP);
+    scrollRef.current.scrollTo({ x: Math.max(x, 0), animated: false });
+  }
+
   return (
     <Card style={styles.dateCard}>
       <ScrollView
+        ref={scrollRef}
         horizontal
         role="radiogroup"
         showsHorizontalScrollIndicator={false}
+        onContentSizeChange={scrollToSelectedDate}
         contentContainerStyle={styles.dates}
       >
         {dates.map((date) => (
@@ -47,7 +59,8 @@ export function SwapOptionList({ ownShift, options, selectedOption, refreshContr
   const [requestedDate, setRequestedDate] = useState(null);
   const optionsByDate = groupBy(options, ({ shift }) => shift.date);
   const dates = [...optionsByDate.keys()];
-  const date = optionsByDate.has(requestedDate) ? requestedDate : dates[0];
+  const defaultDate = dates.find((candidate) => candidate >= ownShift.date) ?? dates.at(-1);
+  const date = optionsByDate.has(requestedDate) ? requestedDate : defaultDate;
 
   function handleDateSelect(nextDate) {
     setRequestedDate(nextDate);
@@ -99,7 +112,7 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.sm, padding: SPACING.lg, paddingTop: SPACING.xs },
   header: { gap: SPACING.md, paddingBottom: SPACING.xs },
   dateCard: { padding: 0 },
-  dates: { gap: SPACING.xs, padding: SPACING.sm },
+  dates: { gap: DATE_GAP, padding: SPACING.sm },
   date: {
     width: SIZES.touchTarget,
     height: SIZES.touchTarget,
