@@ -6,14 +6,16 @@ import { useServices } from '../services/ServicesContext';
 import { useApiQuery } from './useApiQuery';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useNotifications } from './useNotifications';
+import { ROSTER_RESOURCES } from './useRosters';
 
 const POLL_INTERVAL_MS = 60_000;
 
 /**
  * What a notification can be about. A link changes the `membershipId` in `teams` and in the user's
- * records, and a request can come from someone who is not yet in the cached `members`.
+ * records, and someone who leaves changes `members` and the rosters.
  */
 const NOTIFIED_RESOURCES = [
+  ...ROSTER_RESOURCES,
   'availability',
   'latestPublications',
   'leave',

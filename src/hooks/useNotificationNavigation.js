@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -9,6 +9,13 @@ import { setTappedNotification, useTappedNotificationStore } from '../stores/not
 import { useSelectedTeamStore } from '../stores/selectedTeamStore';
 import { useMarkNotificationsRead } from './useNotifications';
 import { useTeams } from './useTeams';
+
+/** Returns false when an edited form stays open to ask first, which a team change would skip. */
+function closeStackScreens(navigation) {
+  const isAtRoot = () => navigation.getRootState().routes.length === 1;
+  if (!isAtRoot()) navigation.dispatch(StackActions.popToTop());
+  return isAtRoot();
+}
 
 /** Selects the team of a tapped notification, and then opens the screen that it is about. */
 export function useNotificationNavigation() {
@@ -33,9 +40,10 @@ export function useNotificationNavigation() {
   useEffect(() => {
     if (!notification || !teams) return;
     const team = teams.find(({ id }) => id === notification.teamId);
-    // Selecting the team mounts its routes and runs this effect again.
     if (team && team.id !== teamId) {
-      selectTeam(team.id);
+      // Selecting the team mounts its routes and runs this effect again.
+      if (closeStackScreens(navigation)) selectTeam(team.id);
+      else setTappedNotification(null);
       return;
     }
 

@@ -75,7 +75,10 @@ export function AddStaffScreen() {
       { members: newNames.map((displayName) => ({ displayName, contract, weeklyHoursTarget })) },
       { onSuccess: handleSuccess },
     );
-    if (!isAdded) setMembersAtSubmit(null);
+    if (isAdded) return;
+    setMembersAtSubmit(null);
+    // The request may have been stored although its reply was lost.
+    membersQuery.refetch();
   });
 
   return (

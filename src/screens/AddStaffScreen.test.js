@@ -87,6 +87,17 @@ test('adds nobody twice when a lost reply is retried', async () => {
   expect(listAddedNames(server)).toEqual(['Hana', 'Ivan']);
 });
 
+test('adds nobody twice when the list is edited after a lost reply', async () => {
+  const { user, server } = await renderWithNames('Hana\nIvan');
+  server.loseNextReply('createMembers');
+  await pressInOrder(user, 'Add 2 people');
+  await user.paste(screen.getByLabelText('Names'), 'Hana\nIvan\nJo');
+
+  await pressInOrder(user, 'Add 1 person');
+
+  expect(listAddedNames(server)).toEqual(['Hana', 'Ivan', 'Jo']);
+});
+
 test('asks before discarding a pasted list', async () => {
   const { user } = await renderWithNames('Hana');
 

@@ -218,6 +218,18 @@ describe('the banner', () => {
     expect(screen.getByText('Your shifts are unchanged')).toBeOnTheScreen();
   });
 
+  test('names a new time zone instead of calling the shifts unchanged', async () => {
+    await renderPublication({
+      snapshot: buildSnapshot({ timeZone: 'Europe/Athens', rows: { B: '-M' } }),
+      version: 2,
+      acknowledgedVersion: 1,
+      timeZoneChanged: true,
+    });
+
+    expect(screen.getByText('Shifts are now in Athens time')).toBeOnTheScreen();
+    expect(screen.queryByText('Your shifts are unchanged')).toBeNull();
+  });
+
   test('names each kind of change', async () => {
     await renderSecondVersion('MM-NM', [
       buildChange('2027-03-02', undefined, MORNING),

@@ -6,6 +6,7 @@ import { useAcknowledgePublication } from '../../hooks/usePublications';
 import { useShiftText } from '../../hooks/useShiftText';
 import { useServices } from '../../services/ServicesContext';
 import { formatDateRange, formatShortDate } from '../../utils/formatDates';
+import { formatTimeZone } from '../../utils/timeZoneOptions';
 import { Button, Note, ToneText, Touchable } from '../common';
 
 const COLLAPSED_LINE_COUNT = 3;
@@ -40,7 +41,7 @@ export function AcknowledgeBanner({ publication, team, showsTeam }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const acknowledgePublication = useAcknowledgePublication();
-  const { id, snapshot, acknowledgedVersion, ownChanges } = publication;
+  const { id, snapshot, acknowledgedVersion, ownChanges, timeZoneChanged } = publication;
   const period = formatDateRange(snapshot.startDate, snapshot.endDate);
 
   function describeShifts() {
@@ -69,9 +70,13 @@ export function AcknowledgeBanner({ publication, team, showsTeam }) {
       }
     >
       <ToneText tone="primary">{showsTeam ? `${team.name} · ${period}` : period}</ToneText>
-      {ownChanges.length > 0 ? (
-        <ChangeLines changes={ownChanges} />
-      ) : (
+      {timeZoneChanged && (
+        <ToneText tone="neutral">
+          {t('myShifts.banner.timeZoneChanged', { city: formatTimeZone(snapshot.timeZone) })}
+        </ToneText>
+      )}
+      <ChangeLines changes={ownChanges} />
+      {ownChanges.length === 0 && !timeZoneChanged && (
         <ToneText tone="neutral">{describeShifts()}</ToneText>
       )}
     </Note>

@@ -171,6 +171,24 @@ describe('a tap', () => {
     expect(getOpenScreen()).toEqual(['ward', 'AvailabilityTab']);
   });
 
+  test('closes an open screen to show another team', async () => {
+    const { device } = await renderApp({ teams: TWO_TEAMS, route: 'Notifications' });
+
+    await tapNotification(device, CAFE_NOTIFICATION);
+
+    expect(getOpenScreen()).toEqual(['cafe', 'MyShiftsTab']);
+  });
+
+  test('asks before it leaves an edited form for another team', async () => {
+    const { device, user } = await renderApp({ teams: TWO_TEAMS, route: 'AddStaff' });
+    await user.paste(screen.getByLabelText('Names'), 'Hana');
+
+    await tapNotification(device, CAFE_NOTIFICATION);
+
+    expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+    expect(getOpenScreen()).toEqual(['ward', 'AddStaff']);
+  });
+
   test('marks the notification as read', async () => {
     const { server, device } = await renderApp({
       teams: TWO_TEAMS,

@@ -11,6 +11,7 @@ const APPEARANCES_BY_KIND = {
   acknowledgment_reminder: { icon: 'bell-ring', tone: 'warning' },
   leave_requested: { icon: 'beach', tone: 'warning' },
   leave_decided: { icon: 'beach', tone: 'primary' },
+  member_left: { icon: 'account-arrow-right', tone: 'error' },
   shift_request: { icon: 'swap-horizontal', tone: 'success' },
 };
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../constants/theme';
+import { SPACING } from '../../constants/theme';
 import { useTeamToday } from '../../hooks/useTeamToday';
 import { indexById } from '../../scheduling/collections';
 import { findFixedDaysConflict } from '../../scheduling/conflictRules';
@@ -9,7 +9,7 @@ import { DAYS_PER_WEEK, getWeekday, listDates } from '../../scheduling/dates';
 import { getShiftLabels } from '../../scheduling/labels';
 import { expandPattern } from '../../scheduling/patterns';
 import { formatDateRange, formatLongDate, formatShortDate } from '../../utils/formatDates';
-import { ShiftChip, ToneText } from '../common';
+import { FittedText, ShiftChip, ToneText } from '../common';
 
 const PREVIEW_DAY_COUNT = 2 * DAYS_PER_WEEK;
 
@@ -39,14 +39,7 @@ export function PatternPreview({ pattern, offsetDays, fixedDays, shiftTypes }) {
             aria-label={`${formatLongDate(date)}, ${shiftType?.name ?? t('common.off')}`}
             style={styles.day}
           >
-            <ToneText
-              variant="labelSmall"
-              numberOfLines={1}
-              adjustsFontSizeToFit
-              maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
-            >
-              {formatShortDate(date)}
-            </ToneText>
+            <FittedText variant="labelSmall">{formatShortDate(date)}</FittedText>
             <ShiftChip shiftType={shiftType} label={labels.get(shiftType?.id)} />
           </View>
         ))}

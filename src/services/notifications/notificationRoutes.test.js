@@ -10,6 +10,7 @@ test.each([
   ['leave_requested', 'staff', { name: 'Main' }],
   ['leave_decided', 'staff', { name: 'Main', params: { screen: 'AvailabilityTab' } }],
   ['leave_decided', 'manager', { name: 'Availability' }],
+  ['member_left', 'manager', { name: 'Main', params: { screen: 'RosterTab' } }],
   ['shift_request', 'staff', { name: 'ShiftRequests' }],
   [
     'shift_reminder',
