@@ -4,11 +4,15 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
+import { decodeQueryData, encodeQueryData } from './cacheEncoding';
 import { getQueryKey } from './queryClient';
 
 export const OFFLINE_CACHE_KEY = 'evenrota.offlineCache';
 
-/** Increment when the stored shape of a resource changes. A cache of another version is discarded. */
+/**
+ * A released format must open whole in every later version. The persister discards a cache whose
+ * version differs, so an increment needs a `deserialize` option that converts the earlier formats.
+ */
 const FORMAT_VERSION = '1';
 
 /** None of these holds a draft or an invite code. */
@@ -26,7 +30,9 @@ export function createOfflineCache(queryClient, storage) {
     persister,
     buster: FORMAT_VERSION,
     maxAge: Infinity,
+    hydrateOptions: { defaultOptions: { deserializeData: decodeQueryData } },
     dehydrateOptions: {
+      serializeData: encodeQueryData,
       // The default would drop a query whose latest refetch failed.
       shouldDehydrateQuery: (query) => isOfflineQuery(query) && query.state.data !== undefined,
     },

@@ -58,7 +58,7 @@ describe('a cold start', () => {
     expectMyShiftsLoaded(restartedApp);
   });
 
-  test('opens a stored cache of the current format, a week old and without a network', async () => {
+  test('opens a stored cache of format version 1, a week old and without a network', async () => {
     const app = await renderStaffApp({ publications: [] });
     app.server.setReachable(false);
 
@@ -68,11 +68,11 @@ describe('a cold start', () => {
     expect(screen.getByText(OFFLINE_TITLE)).toBeOnTheScreen();
   });
 
-  test('discards a cache of another format version', async () => {
+  test('discards a cache that a later version wrote', async () => {
     const app = await renderStaffApp();
     app.server.setReachable(false);
 
-    await restartWithCache(app, JSON.stringify({ ...storedCache, buster: '0' }));
+    await restartWithCache(app, JSON.stringify({ ...storedCache, buster: '999' }));
 
     expect(await readCache(app.device)).not.toContain('Ward 3');
   });

@@ -1,0 +1,44 @@
+// Android cannot read an AsyncStorage item above 2 MB. As plain JSON, three 4-week rosters of 200
+// people pass that, because each assignment repeats two UUIDs.
+
+const ASSIGNMENT_FIELDS = ['membershipId', 'date', 'shiftTypeId'];
+
+/** Stores each distinct string once in `values`, and each assignment as three indexes into it. */
+function encodeAssignments(assignments) {
+  const indexesByValue = new Map();
+
+  function getIndex(value) {
+    if (!indexesByValue.has(value)) indexesByValue.set(value, indexesByValue.size);
+    return indexesByValue.get(value);
+  }
+
+  const rows = assignments.map((assignment) =>
+    ASSIGNMENT_FIELDS.map((field) => getIndex(assignment[field])),
+  );
+  return { values: [...indexesByValue.keys()], rows };
+}
+
+function decodeAssignments({ values, rows }) {
+  return rows.map((row) =>
+    Object.fromEntries(ASSIGNMENT_FIELDS.map((field, index) => [field, values[row[index]]])),
+  );
+}
+
+/** Data other than a list of publications is returned as it is. */
+function convertAssignments(data, convert) {
+  if (!data.publications) return data;
+  const publications = data.publications.map(({ snapshot, ...publication }) => ({
+    ...publication,
+    snapshot: { ...snapshot, assignments: convert(snapshot.assignments) },
+  }));
+  return { ...data, publications };
+}
+
+/** Returns a query's data in the form in which the offline cache stores it. */
+export function encodeQueryData(data) {
+  return convertAssignments(data, encodeAssignments);
+}
+
+export function decodeQueryData(storedData) {
+  return convertAssignments(storedData, decodeAssignments);
+}
