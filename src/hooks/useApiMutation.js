@@ -36,9 +36,10 @@ import { useSelectedTeamId } from '../stores/selectedTeamStore';
  * @param {object} definition
  * @param {(context: RequestContext, variables: any) => Promise<any>} definition.request
  * @param {(result: any, context: RequestContext, variables: any) => unknown} [definition.applyResult]
- * @param {string[]} [definition.invalidates] Resources to refetch before `onSuccess`, and after a refusal.
+ * @param {string[]} [definition.invalidates] Resources to refetch before `onSuccess`, and after an error.
+ * @param {boolean} [definition.awaitsRefetch] False calls `onSuccess` while the refetch is running.
  */
-export function useApiMutation({ request, applyResult, invalidates = [] }) {
+export function useApiMutation({ request, applyResult, invalidates = [], awaitsRefetch = true }) {
   const { api, queryClient } = useServices();
   const teamId = useSelectedTeamId();
   const mutation = useMutation({ mutationFn: ({ send }) => send() });
@@ -68,17 +69,17 @@ export function useApiMutation({ request, applyResult, invalidates = [] }) {
       // Read first, because updating the cache can unmount the caller.
       const { onSuccess } = getOptions();
       await applyResult?.(result, context, variables);
-      await invalidateResources(queryClient, invalidates);
+      const refetch = invalidateResources(queryClient, invalidates);
+      if (awaitsRefetch) await refetch;
       submissions.delete(key);
       onSuccess?.(result);
     }
 
     function handleError(error) {
       if (error.isSessionEnded) return;
-      if (!error.isRetryable) {
-        invalidateResources(queryClient, invalidates);
-        refetchTeamsIfAccessDenied(queryClient, error);
-      }
+      // A refusal suggests stale data, and a server error may follow a write that was applied.
+      if (!error.isUnreachable) invalidateResources(queryClient, invalidates);
+      refetchTeamsIfAccessDenied(queryClient, error);
       if (!reportToCaller(error, variables, getOptions())) {
         submission.hideToast = showErrorToast(error, submit);
       }
@@ -112,7 +113,9 @@ function reportToCaller(error, variables, { form, errorField, errorHandlers, onE
   if (formErrors.length === 0 && errorField) {
     formErrors.push({ name: errorField, message: getErrorMessage(error) });
   }
-  for (const { name, message } of formErrors) form.setError(name, { type: 'server', message });
+  formErrors.forEach(({ name, message }, index) =>
+    form.setError(name, { type: 'server', message }, { shouldFocus: index === 0 }),
+  );
   return formErrors.length > 0;
 }
 

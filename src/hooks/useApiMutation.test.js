@@ -164,6 +164,27 @@ test('a field error is shown at its field instead of in a toast', async () => {
   expect(listToasts()).toEqual([]);
 });
 
+test('a field error focuses its field', async () => {
+  const { result, server, submitPattern } = await renderMutation();
+  const input = { focus: jest.fn() };
+  act(() => result.current.form.register('name').ref(input));
+  const fieldErrors = [{ field: 'name', rule: 'required' }];
+  server.failNext('createPattern', { status: 422, code: 'validation_failed', fieldErrors });
+
+  await submitPattern({ form: result.current.form });
+
+  expect(input.focus).toHaveBeenCalledTimes(1);
+});
+
+test('a server error refetches the list, which may hold the record', async () => {
+  const { server, submitPattern } = await renderMutation();
+  server.failNext('createPattern', SERVER_ERROR);
+
+  await submitPattern();
+
+  expect(server.getRequests('listPatterns')).toHaveLength(2);
+});
+
 test('an error for a field that the form lacks is shown in a toast', async () => {
   const { result, server, submitPattern, listToasts } = await renderMutation();
   const fieldErrors = [{ field: 'id', rule: 'uuid' }];

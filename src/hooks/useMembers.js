@@ -1,3 +1,5 @@
+import { useRef } from 'react';
+
 import { useApiMutation } from './useApiMutation';
 import { useTeamQuery } from './useApiQuery';
 import { ROSTER_RESOURCES } from './useRosters';
@@ -31,15 +33,26 @@ export function useMemberAssignments({ membershipId, startDate, endDate }) {
   );
 }
 
-/** `mutate({ members: [{ displayName, contract?, weeklyHoursTarget? }] })` */
+/**
+ * `mutate({ members: [{ displayName, contract?, weeklyHoursTarget? }] })`. A name keeps its id until
+ * it is saved, so saving an edited list after a lost reply adds nobody twice.
+ */
 export function useCreateMembers() {
-  return useApiMutation({
-    request: ({ api, teamId, getClientId }, { members }) =>
-      api.createMembers(teamId, {
-        members: members.map((member, index) => ({ id: getClientId(index), ...member })),
-      }),
-    invalidates: MEMBER_RESOURCES,
-  });
+  const idsByName = useRef(new Map());
+
+  async function request({ api, teamId, getClientId }, { members }) {
+    const ids = idsByName.current;
+    members.forEach(({ displayName }, index) => {
+      if (!ids.has(displayName)) ids.set(displayName, getClientId(index));
+    });
+    const createdMembers = await api.createMembers(teamId, {
+      members: members.map((member) => ({ id: ids.get(member.displayName), ...member })),
+    });
+    ids.clear();
+    return createdMembers;
+  }
+
+  return useApiMutation({ request, invalidates: MEMBER_RESOURCES });
 }
 
 /** `mutate({ id, ...changedFields })` */

@@ -1,3 +1,4 @@
+import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextInput, useTheme } from 'react-native-paper';
 
@@ -5,11 +6,26 @@ import { RADIUS } from '../../../constants/theme';
 import { FieldMessage } from './FieldMessage';
 
 /** Paper's outlined `TextInput` with its message. Its label is drawn for a card's background. */
-export function OutlinedInput({ label, icon, error, hint, style, inputStyle, ...inputProps }) {
+export function OutlinedInput({ ref, label, icon, error, hint, style, inputStyle, ...inputProps }) {
   const { colors } = useTheme();
+  const inputRef = useRef(null);
+
+  useImperativeHandle(
+    ref,
+    () => ({
+      // A form focuses its invalid field, which scrolls into view only if it did not have the focus.
+      focus() {
+        inputRef.current?.blur();
+        inputRef.current?.focus();
+      },
+    }),
+    [],
+  );
+
   return (
     <View style={style}>
       <TextInput
+        ref={inputRef}
         mode="outlined"
         label={label}
         accessibilityLabel={label}
