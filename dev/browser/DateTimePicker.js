@@ -33,11 +33,11 @@ export function DateTimePicker({ mode = 'date', onValueChange, ...props }) {
   );
 }
 
-function MonthCalendar({ value, minimumDate, maximumDate, onSelect }) {
+function MonthCalendar({ value, minimumDate, onSelect }) {
   const [month, setMonth] = useState(() => startOfMonth(value));
   const firstDay = startOfWeek(month, { weekStartsOn: 1 });
   const days = Array.from({ length: CALENDAR_DAY_COUNT }, (_, index) => addDays(firstDay, index));
-  const isOutOfRange = (day) => day < startOfDay(minimumDate ?? day) || day > (maximumDate ?? day);
+  const isOutOfRange = (day) => day < startOfDay(minimumDate ?? day);
 
   return (
     <>

@@ -7,6 +7,11 @@ const TOKEN_KEY = 'evenrota.sessionToken';
 
 /** Stand-ins for the device services that a browser lacks. */
 export const browserServices = {
+  appearance: {
+    setTheme(theme) {
+      document.documentElement.style.colorScheme = theme === 'system' ? 'light dark' : theme;
+    },
+  },
   DateTimePicker,
   notifications: createFakeNotifications(),
   sharing: createFakeSharing(presentSharedItem),

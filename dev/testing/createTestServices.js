@@ -147,6 +147,7 @@ function createFakeDevice(token) {
   let storedToken = token;
   const cacheItems = new Map();
   return {
+    appearance: { setTheme: jest.fn() },
     billing: {
       getOffer: jest.fn(async () => ({ price: '£7.99' })),
       purchase: jest.fn(async () => ({ store: 'app_store', token: 'receipt' })),

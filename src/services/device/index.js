@@ -1,6 +1,7 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 
+import { appearance } from './appearance';
 import { billing } from './billing';
 import { haptics } from './haptics';
 import { notifications } from './notifications';
@@ -9,6 +10,7 @@ import { tokenStorage } from './tokenStorage';
 
 /** Everything that the app takes from the phone. */
 export const deviceServices = {
+  appearance,
   billing,
   cacheStorage: AsyncStorage,
   DateTimePicker,
