@@ -28,4 +28,10 @@ jest.mock('expo-crypto', () => ({ randomUUID: () => require('node:crypto').rando
 // Reporting the icon font as loaded stops each icon from setting state after its first render.
 jest.mock('expo-font', () => ({ ...jest.requireActual('expo-font'), isLoaded: () => true }));
 
+// The stack navigator reads this deprecated export on import, and React Native warns on the first
+// read only. Reading it here keeps that warning out of every screen test.
+const warnSpy = jest.spyOn(console, 'warn').mockImplementation();
+void require('react-native').InteractionManager;
+warnSpy.mockRestore();
+
 configure({ asyncUtilTimeout: 10_000 });

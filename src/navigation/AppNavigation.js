@@ -1,7 +1,8 @@
 import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
 import { useMemo } from 'react';
-import { Portal, useTheme } from 'react-native-paper';
+import { useTheme } from 'react-native-paper';
 
+import { OverlayHost } from '../components/common';
 import { NotificationCoordinator } from '../components/notifications/NotificationCoordinator';
 import { navigationRef } from './navigationRef';
 import { RootStack } from './RootStack';
@@ -28,9 +29,9 @@ export function AppNavigation() {
   return (
     <NavigationContainer ref={navigationRef} theme={navigationTheme}>
       {/* Sheets and dialogs render in this host, so that their content can navigate. */}
-      <Portal.Host>
+      <OverlayHost>
         <RootStack />
-      </Portal.Host>
+      </OverlayHost>
       <NotificationCoordinator />
     </NavigationContainer>
   );

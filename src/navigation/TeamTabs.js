@@ -1,10 +1,11 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/common';
-import { SIZES, SPACING } from '../constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, SIZES, SPACING } from '../constants/theme';
 import { useLeave } from '../hooks/useLeave';
 import { useMembers } from '../hooks/useMembers';
 import { AvailabilityScreen } from '../screens/AvailabilityScreen';
@@ -64,13 +65,17 @@ function TabNavigator({ tabs, optionsByName = {} }) {
   const { t } = useTranslation();
   const { colors, fonts } = useTheme();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
+  // The bar has no `maxFontSizeMultiplier`, and unlimited scaling would clip its labels and badge.
+  const labelFontSize = fonts.labelMedium.fontSize * Math.min(fontScale, COMPACT_FONT_SCALE_LIMIT);
   return (
     <Tab.Navigator
       tabBar={renderTabBar}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colors.onSurfaceVariant,
-        tabBarLabelStyle: fonts.labelMedium,
+        tabBarAllowFontScaling: false,
+        tabBarLabelStyle: { ...fonts.labelMedium, fontSize: labelFontSize },
         tabBarBadgeStyle: {
           color: colors.onError,
           ...fonts.labelSmall,

@@ -16,7 +16,7 @@ export function invalidateResources(queryClient, resources) {
 }
 
 /** Calls `onUpdate` with the data of a query of `resource`, each time it is fetched or set. */
-export function subscribeToResource(queryClient, resource, onUpdate) {
+function subscribeToResource(queryClient, resource, onUpdate) {
   return queryClient.getQueryCache().subscribe(({ action, query }) => {
     if (action?.type === 'success' && query.queryKey[0].resource === resource) {
       onUpdate(query.state.data);

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Dialog, useTheme } from 'react-native-paper';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { Button, ButtonRow } from './Button';
@@ -26,14 +27,19 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
   if (!visible) return null;
+
+  // Not a percentage: on iOS Paper wraps the dialog in a view that is only as tall as its content.
+  const maxHeight = frame.height - insets.top - insets.bottom - 2 * SPACING.xl;
 
   return (
     <Overlay label={title} onDismiss={onDismiss}>
       <Dialog
         visible
         onDismiss={onDismiss}
-        style={[styles.dialog, { backgroundColor: colors.surface }]}
+        style={[styles.dialog, { maxHeight, backgroundColor: colors.surface }]}
       >
         <Dialog.Title>{title}</Dialog.Title>
         <ScrollView contentContainerStyle={styles.content}>
@@ -61,7 +67,7 @@ export function ConfirmDialog({
 }
 
 const styles = StyleSheet.create({
-  dialog: { maxHeight: '90%', borderRadius: RADIUS.xl, marginHorizontal: SPACING.lg },
+  dialog: { borderRadius: RADIUS.xl, marginHorizontal: SPACING.lg },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.xl },
   actions: { padding: SPACING.xl },
 });

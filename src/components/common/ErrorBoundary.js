@@ -2,6 +2,7 @@ import { ErrorBoundary as ReactErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 
+import { useSelectedTeamStore } from '../../stores/selectedTeamStore';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
 
@@ -23,7 +24,15 @@ function ErrorFallback({ resetErrorBoundary }) {
   );
 }
 
-/** Replaces children that throw while rendering with a screen that can mount them again. */
+/**
+ * Replaces children that throw while rendering with a screen that can mount them again. They then
+ * start at the team picker, so that one team's data cannot lock the user out of the app.
+ */
 export function ErrorBoundary({ children }) {
-  return <ReactErrorBoundary FallbackComponent={ErrorFallback}>{children}</ReactErrorBoundary>;
+  const selectTeam = useSelectedTeamStore((state) => state.selectTeam);
+  return (
+    <ReactErrorBoundary FallbackComponent={ErrorFallback} onReset={() => selectTeam(null)}>
+      {children}
+    </ReactErrorBoundary>
+  );
 }

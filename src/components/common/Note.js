@@ -1,7 +1,8 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { Icon } from './Icon';
 import { ToneText } from './ToneText';
 
@@ -14,6 +15,9 @@ const ICONS_BY_TONE = {
   error: 'alert-octagon',
 };
 
+/** An action that would leave the text less than this, at the default text size, goes below it. */
+const MINIMUM_TEXT_WIDTH = 140;
+
 /** A tinted message. `action` goes on its right and children below its text. `icon` may be null. */
 export function Note({
   tone = 'primary',
@@ -25,14 +29,18 @@ export function Note({
   children,
 }) {
   const { tones } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  const isUrgent = tone === 'warning' || tone === 'error';
+  useAnnouncement(isUrgent && [title, message].filter(Boolean).join('. '));
+
   return (
-    <View aria-live="polite" style={[styles.note, { backgroundColor: tones[tone].fill }, style]}>
+    <View style={[styles.note, { backgroundColor: tones[tone].fill }, style]}>
       {icon && (
         <View style={styles.icon}>
           <Icon name={icon} tone={tone} />
         </View>
       )}
-      <View style={styles.text}>
+      <View style={[styles.text, action && { flexBasis: MINIMUM_TEXT_WIDTH * fontScale }]}>
         {title ? (
           <ToneText variant="titleSmall" tone={tone} style={styles.title}>
             {title}
@@ -45,7 +53,7 @@ export function Note({
         ) : null}
         {children}
       </View>
-      {action}
+      {action && <View style={styles.action}>{action}</View>}
     </View>
   );
 }
@@ -53,12 +61,14 @@ export function Note({
 const styles = StyleSheet.create({
   note: {
     flexDirection: 'row',
+    flexWrap: 'wrap',
     alignItems: 'center',
     gap: SPACING.sm,
     padding: SPACING.md,
     borderRadius: RADIUS.md,
   },
   icon: { alignSelf: 'flex-start' },
-  text: { flex: 1 },
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: 0 },
+  action: { marginLeft: 'auto' },
   title: { fontWeight: '700' },
 });

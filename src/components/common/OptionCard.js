@@ -1,6 +1,6 @@
 import { SPACING } from '../../constants/theme';
+import { useOptionStyle } from '../../hooks/useOptionStyle';
 import { ListRow } from './ListRow';
-import { useOptionStyle } from './useOptionStyle';
 
 /** One choice of several, with the radio role. It takes `ListRow`'s props. */
 export function OptionCard({ selected, style, ...rowProps }) {

@@ -2,8 +2,8 @@ import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../constants/theme';
+import { useOptionStyle } from '../../hooks/useOptionStyle';
 import { Touchable } from './Touchable';
-import { useOptionStyle } from './useOptionStyle';
 
 /** One choice in a row of several, with the radio role. Children are drawn above `label`. */
 export function OptionTile({ label, selected, onPress, style, children }) {

@@ -9,6 +9,7 @@ export function ProgressBar({ label, progress, tone = 'primary', style }) {
   const percentage = Math.round(Math.min(progress, 1) * 100);
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/useIsOffline';
+import { useToastAnchor } from '../../hooks/useToastAnchor';
 import { IconButton } from './IconButton';
 import { Note } from './Note';
 import { QueryRefreshControl } from './QueryRefreshControl';
@@ -57,6 +58,7 @@ export function Screen({
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   const isOffline = useIsOffline();
+  const handleContentLayout = useToastAnchor();
   const isAboveTabBar = useContext(BottomTabBarHeightContext) !== undefined;
 
   const isLoaded = queries.every(hasData);
@@ -87,19 +89,21 @@ export function Screen({
           style={styles.offlineBanner}
         />
       )}
-      {scrollable || !isLoaded ? (
-        <ScrollView
-          keyboardShouldPersistTaps="handled"
-          refreshControl={
-            queries.length > 0 ? <QueryRefreshControl queries={queries} /> : undefined
-          }
-          contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + contentInset }]}
-        >
-          {content}
-        </ScrollView>
-      ) : (
-        <View style={[styles.fill, { paddingBottom: contentInset }]}>{content}</View>
-      )}
+      <View testID="screen-content" onLayout={handleContentLayout} style={styles.fill}>
+        {scrollable || !isLoaded ? (
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            refreshControl={
+              queries.length > 0 ? <QueryRefreshControl queries={queries} /> : undefined
+            }
+            contentContainerStyle={[styles.content, { paddingBottom: SPACING.lg + contentInset }]}
+          >
+            {content}
+          </ScrollView>
+        ) : (
+          <View style={[styles.fill, { paddingBottom: contentInset }]}>{content}</View>
+        )}
+      </View>
       {showsFooter && (
         <View
           style={[

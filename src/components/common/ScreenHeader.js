@@ -32,11 +32,11 @@ function TeamSwitcher() {
   );
 }
 
-/** A centred title with room for two icon buttons on each side. */
+/** A centred title with room for one icon button on its left and two on its right. */
 export function ScreenHeader({ title, leading, actions }) {
   return (
     <View style={styles.header}>
-      <View style={styles.side}>{leading}</View>
+      <View style={[styles.side, styles.leading]}>{leading}</View>
       {title === undefined ? <TeamSwitcher /> : <Title>{title}</Title>}
       <View style={[styles.side, styles.actions]}>{actions}</View>
     </View>
@@ -54,9 +54,10 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     flexGrow: 1,
-    minWidth: 2 * SIZES.touchTarget,
   },
-  actions: { justifyContent: 'flex-end' },
+  // Gives up its spare room before a long title is truncated.
+  leading: { flexBasis: 2 * SIZES.touchTarget, flexShrink: 1000, minWidth: SIZES.touchTarget },
+  actions: { justifyContent: 'flex-end', minWidth: 2 * SIZES.touchTarget },
   title: { flexShrink: 1 },
   teamSwitcher: {
     flexDirection: 'row',

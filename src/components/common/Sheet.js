@@ -13,6 +13,17 @@ import { ToneText } from './ToneText';
 // render of the sheet does not remount the footer's buttons.
 const FooterContext = createContext(null);
 
+// The library's own background and handle are screen-reader stops that do nothing.
+function SheetBackground({ style }) {
+  const { colors } = useTheme();
+  return <View style={[style, styles.background, { backgroundColor: colors.surface }]} />;
+}
+
+function SheetHandle() {
+  const { colors } = useTheme();
+  return <View style={[styles.handle, { backgroundColor: colors.outline }]} />;
+}
+
 function SheetFooter(props) {
   const { colors } = useTheme();
   const insets = useSafeAreaInsets();
@@ -70,8 +81,8 @@ export function Sheet({
           onClose={onDismiss}
           topInset={insets.top + SPACING.xl}
           footerComponent={SheetFooter}
-          backgroundStyle={[styles.background, { backgroundColor: colors.surface }]}
-          handleIndicatorStyle={[styles.handle, { backgroundColor: colors.outline }]}
+          backgroundComponent={SheetBackground}
+          handleComponent={SheetHandle}
         >
           <BottomSheetScrollView>
             <View
@@ -103,8 +114,14 @@ export function Sheet({
 }
 
 const styles = StyleSheet.create({
-  background: { borderRadius: 0, borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
-  handle: { width: 36 },
+  background: { borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
+  handle: {
+    alignSelf: 'center',
+    width: 36,
+    height: SPACING.xs,
+    marginVertical: SPACING.sm + SPACING.xxs,
+    borderRadius: RADIUS.pill,
+  },
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   contentWithoutFooter: { paddingBottom: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },

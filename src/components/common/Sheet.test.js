@@ -1,7 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { BackHandler } from 'react-native';
+import { BackHandler, Text } from 'react-native';
 
 import { renderComponent } from '../../../dev/testing/renderComponent';
+import { OverflowMenu } from './OverflowMenu';
+import { OverlayHost } from './Overlay';
 import { Sheet } from './Sheet';
 
 test('has no content while closed', async () => {
@@ -29,4 +31,27 @@ test('consumes the hardware back button to dismiss itself', async () => {
 
   expect(isConsumed).toBe(true);
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+test('hides the screen behind it from screen readers', async () => {
+  await renderComponent(
+    <OverlayHost>
+      <Text>Roster</Text>
+      <Sheet title="Assign" />
+    </OverlayHost>,
+  );
+
+  expect(screen.getByText('Roster', { includeHiddenElements: true })).not.toBeVisible();
+});
+
+test('is hidden from screen readers by a sheet that opens above it', async () => {
+  const { user } = await renderComponent(
+    <Sheet title="Lower">
+      <OverflowMenu title="Upper" items={[]} />
+    </Sheet>,
+  );
+
+  await user.press(screen.getByRole('button', { name: 'More options' }));
+
+  expect(screen.getByRole('heading')).toHaveTextContent('Upper');
 });

@@ -1,26 +1,26 @@
-import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useHasOverlay } from '../../stores/overlayStore';
+import { useToastAnchorStore } from '../../stores/toastAnchorStore';
 import { Icon } from './Icon';
 import { Touchable } from './Touchable';
 
 const ICONS_BY_TYPE = { success: 'check-circle', error: 'alert-circle', info: 'information' };
 
-/** The height of a tab bar and a pinned footer, which a toast must not cover. */
-const BOTTOM_OFFSET = 140;
+/** Clears the buttons at the bottom of a sheet. */
+const DEFAULT_BOTTOM_OFFSET = 140;
 
 function ToastCard({ type, message, actionLabel, onAction, onDismiss }) {
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
 
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   return (
     <View
@@ -54,12 +54,21 @@ function renderToast({ isVisible, type, text1, props, hide }) {
 
 const TOAST_CONFIG = { success: renderToast, error: renderToast, info: renderToast };
 
-/** Draws the toasts of `showToast`. Mount it last, so that it is above sheets and dialogs. */
+/**
+ * Draws the toasts of `showToast` at the bottom of the screen's content, clear of its footer, the
+ * tab bar and the keyboard. Mount it last, so that it is above sheets and dialogs.
+ */
 export function ToastHost() {
+  const frame = useSafeAreaFrame();
   const insets = useSafeAreaInsets();
-  return (
-    <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={insets.bottom + BOTTOM_OFFSET} />
-  );
+  const hasOverlay = useHasOverlay();
+  const contentBottom = useToastAnchorStore((state) => state.contentBottom);
+  const bottomOffset =
+    hasOverlay || contentBottom === null
+      ? insets.bottom + DEFAULT_BOTTOM_OFFSET
+      : Math.max(frame.height - contentBottom, insets.bottom) + SPACING.md;
+
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
 }
 
 const styles = StyleSheet.create({

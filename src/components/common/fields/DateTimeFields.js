@@ -7,7 +7,7 @@ import { useTheme } from 'react-native-paper';
 import { useTimeFormat } from '../../../hooks/useTimeFormat';
 import { parseDate, toDateString } from '../../../scheduling/dates';
 import { useServices } from '../../../services/ServicesContext';
-import { formatFullDate } from '../../../utils/formatDates';
+import { formatFullDate, WEEKDAYS_FROM_MONDAY } from '../../../utils/formatDates';
 import { FieldButton } from './FieldFrame';
 import { PickerSheet } from './PickerSheet';
 
@@ -77,11 +77,11 @@ function PickerField({ mode, control, name, rules, label, hint, style, formatVal
   );
 }
 
-/** A field whose form value, like `minimumDate` and `maximumDate`, is a `YYYY-MM-DD` string. */
-export function DateField({ minimumDate, maximumDate, ...fieldProps }) {
+/** A field whose form value, like `minimumDate`, is a `YYYY-MM-DD` string. */
+export function DateField({ minimumDate, ...fieldProps }) {
   const pickerProps = {
+    firstDayOfWeek: WEEKDAYS_FROM_MONDAY[0],
     minimumDate: minimumDate && parseDate(minimumDate),
-    maximumDate: maximumDate && parseDate(maximumDate),
   };
   return (
     <PickerField

@@ -55,7 +55,8 @@ const styles = StyleSheet.create({
   outline: { marginTop: 6, borderWidth: 1, borderRadius: RADIUS.sm },
   label: {
     position: 'absolute',
-    top: -9,
+    top: 0,
+    transform: [{ translateY: '-50%' }],
     left: 11,
     paddingHorizontal: SPACING.xs,
     fontWeight: '400',

@@ -1,14 +1,16 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { ToneText } from '../ToneText';
 
 /** The line under a field: its react-hook-form `error`, or else its `hint`. */
 export function FieldMessage({ error, hint }) {
+  useAnnouncement(error?.message);
   const message = error?.message || hint;
   if (!message) return null;
   return (
-    <ToneText aria-live="polite" tone={error ? 'error' : 'muted'} style={styles.message}>
+    <ToneText tone={error ? 'error' : 'muted'} style={styles.message}>
       {message}
     </ToneText>
   );

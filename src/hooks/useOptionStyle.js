@@ -1,6 +1,6 @@
 import { useTheme } from 'react-native-paper';
 
-import { RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { RADIUS, SIZES, SPACING } from '../constants/theme';
 
 /** The outline of an option. Its padding absorbs the wider border, so selecting moves nothing. */
 export function useOptionStyle(selected, paddingHorizontal) {
