@@ -74,7 +74,12 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.sm + SPACING.xxs,
   },
   text: { flex: 1, gap: SPACING.xxs },
-  titleLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    columnGap: SPACING.sm,
+  },
   title: { flexShrink: 1 },
   value: { maxWidth: '50%', textAlign: 'right' },
   chevron: { marginHorizontal: -SPACING.xs },

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { Icon } from './Icon';
 import { ToneText } from './ToneText';
 import { Touchable } from './Touchable';
@@ -21,7 +21,13 @@ export function Pill({ label, icon, tone = 'neutral', onPress, style, ...contain
       {...containerProps}
     >
       {icon && <Icon name={icon} size={SIZES.iconSmall} tone={tone} />}
-      <ToneText variant="labelMedium" tone={tone} numberOfLines={1} style={styles.label}>
+      <ToneText
+        variant="labelMedium"
+        tone={tone}
+        numberOfLines={1}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        style={styles.label}
+      >
         {label}
       </ToneText>
     </Container>

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SIZES, SPACING } from '../../constants/theme';
@@ -32,13 +32,17 @@ function TeamSwitcher() {
   );
 }
 
-/** A centred title with room for one icon button on its left and two on its right. */
+/** A centred title with room for two icon buttons on each side. */
 export function ScreenHeader({ title, leading, actions }) {
+  const { fontScale } = useWindowDimensions();
+  // Enlarged text takes the room of an absent button, at the cost of being off centre.
+  const sideStyle = [styles.side, { minWidth: SIZES.touchTarget * (fontScale > 1 ? 1 : 2) }];
+
   return (
     <View style={styles.header}>
-      <View style={[styles.side, styles.leading]}>{leading}</View>
+      <View style={sideStyle}>{leading}</View>
       {title === undefined ? <TeamSwitcher /> : <Title>{title}</Title>}
-      <View style={[styles.side, styles.actions]}>{actions}</View>
+      <View style={[sideStyle, styles.actions]}>{actions}</View>
     </View>
   );
 }
@@ -50,14 +54,8 @@ const styles = StyleSheet.create({
     minHeight: SIZES.header,
     paddingHorizontal: SPACING.xs,
   },
-  side: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    flexGrow: 1,
-  },
-  // Gives up its spare room before a long title is truncated.
-  leading: { flexBasis: 2 * SIZES.touchTarget, flexShrink: 1000, minWidth: SIZES.touchTarget },
-  actions: { justifyContent: 'flex-end', minWidth: 2 * SIZES.touchTarget },
+  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1 },
+  actions: { justifyContent: 'flex-end' },
   title: { flexShrink: 1 },
   teamSwitcher: {
     flexDirection: 'row',

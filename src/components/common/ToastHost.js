@@ -16,18 +16,30 @@ const ICONS_BY_TYPE = { success: 'check-circle', error: 'alert-circle', info: 'i
 /** Clears the buttons at the bottom of a sheet. */
 const DEFAULT_BOTTOM_OFFSET = 140;
 
+function useBottomOffset() {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  const hasOverlay = useHasOverlay();
+  const contentBottom = useToastAnchorStore((state) => state.contentBottom);
+
+  if (hasOverlay || contentBottom === null) return insets.bottom + DEFAULT_BOTTOM_OFFSET;
+  return Math.max(frame.height - contentBottom, insets.bottom) + SPACING.md;
+}
+
 function ToastCard({ type, message, actionLabel, onAction, onDismiss }) {
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
+  const marginBottom = useBottomOffset();
 
   useAnnouncement(message);
 
   return (
     <View
       role="alert"
+      testID="toast"
       style={[
         styles.toast,
-        { backgroundColor: colors.inverseSurface, boxShadow: shadows.floating },
+        { marginBottom, backgroundColor: colors.inverseSurface, boxShadow: shadows.floating },
       ]}
     >
       <Icon name={ICONS_BY_TYPE[type]} color={colors.inverseOnSurface} />
@@ -59,16 +71,8 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast, info: renderToa
  * tab bar and the keyboard. Mount it last, so that it is above sheets and dialogs.
  */
 export function ToastHost() {
-  const frame = useSafeAreaFrame();
-  const insets = useSafeAreaInsets();
-  const hasOverlay = useHasOverlay();
-  const contentBottom = useToastAnchorStore((state) => state.contentBottom);
-  const bottomOffset =
-    hasOverlay || contentBottom === null
-      ? insets.bottom + DEFAULT_BOTTOM_OFFSET
-      : Math.max(frame.height - contentBottom, insets.bottom) + SPACING.md;
-
-  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={bottomOffset} />;
+  // The library would keep the offset with which a toast appeared, and avoids only iOS's keyboard.
+  return <Toast config={TOAST_CONFIG} position="bottom" bottomOffset={0} avoidKeyboard={false} />;
 }
 
 const styles = StyleSheet.create({

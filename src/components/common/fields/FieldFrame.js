@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
     minHeight: SIZES.button,
     paddingHorizontal: SPACING.lg - 1,
   },
-  value: { flex: 1 },
+  value: { flex: 1, paddingVertical: SPACING.md },
 });
