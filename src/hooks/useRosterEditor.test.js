@@ -292,6 +292,17 @@ describe('Undo', () => {
     expect([server.data.leave, result.current.leave]).toEqual([[], []]);
   });
 
+  test('keeps sick leave that has been extended since', async () => {
+    const { server, applyChanges, undoStep } = await renderEditor({ row: 'M' });
+    await applyChanges([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
+    server.data.leave[0].endDate = DATES.at(-1);
+    await foregroundApp();
+
+    await undoStep();
+
+    expect(server.data.leave).toMatchObject([{ endDate: DATES.at(-1) }]);
+  });
+
   test('restores a day note', async () => {
     const dayNotes = [{ date: MONDAY, text: 'Audit' }];
     const { server, applyChanges, undoStep } = await renderEditor({

@@ -60,9 +60,10 @@ export function invertEdit({ teamId, rosterId, changes, noteChanges, addedLeave,
   };
 }
 
-/** Returns the inverse of `edit`, without the cells and notes that are blocked or have changed since. */
+/** Returns the inverse of `edit`, without what is blocked or has been modified since. */
 export function planUndo(edit, { roster, members, leave }) {
-  const inverse = invertEdit(edit);
+  const keepsLeave = Boolean(edit.addedLeave) && isLeaveModified(edit.addedLeave, leave);
+  const inverse = invertEdit(keepsLeave ? { ...edit, addedLeave: undefined } : edit);
   const { changes, skipped } = dropBlockedChanges(
     { assignments: roster.assignments, members, leave: applyEditToLeave(leave, inverse) },
     inverse.changes,
@@ -72,8 +73,14 @@ export function planUndo(edit, { roster, members, leave }) {
   );
   return {
     undoEdit: { ...inverse, changes, noteChanges },
-    skippedCount: skipped.length + inverse.noteChanges.length - noteChanges.length,
+    skippedCount:
+      skipped.length + inverse.noteChanges.length - noteChanges.length + Number(keepsLeave),
   };
+}
+
+function isLeaveModified(originalEntry, leave) {
+  const entry = leave.find(({ id }) => id === originalEntry.id) ?? originalEntry;
+  return Object.keys(originalEntry).some((field) => entry[field] !== originalEntry[field]);
 }
 
 function hasRosterChanges({ changes, noteChanges }) {
