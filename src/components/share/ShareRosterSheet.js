@@ -9,10 +9,14 @@ import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { useServices } from '../../services/ServicesContext';
 import { formatDateRange } from '../../utils/formatDates';
 import { createExportSource, getFileName } from '../../utils/rosterExport/exportSource';
-import { buildRosterCsv } from '../../utils/rosterExport/rosterCsv';
+import { buildRosterCsv, buildTotalsCsv } from '../../utils/rosterExport/rosterCsv';
 import { buildRosterHtml } from '../../utils/rosterExport/rosterHtml';
 import { buildRosterText } from '../../utils/rosterExport/rosterText';
 import { ListRow, Note, SegmentedControl, Sheet, ShiftIcon } from '../common';
+
+function shareCsv(sharing, fileName, content) {
+  return sharing.shareFile({ fileName, mimeType: 'text/csv', content });
+}
 
 const FORMATS = [
   {
@@ -26,18 +30,21 @@ const FORMATS = [
     icon: 'printer-outline',
     colour: 'coral',
     shareRoster: (sharing, source) =>
-      sharing.sharePdf({ fileName: getFileName(source, 'pdf'), html: buildRosterHtml(source) }),
+      sharing.sharePdf({ fileName: getFileName(source, '.pdf'), html: buildRosterHtml(source) }),
   },
   {
     id: 'csv',
     icon: 'table',
     colour: 'green',
     shareRoster: (sharing, source) =>
-      sharing.shareFile({
-        fileName: getFileName(source, 'csv'),
-        mimeType: 'text/csv',
-        content: buildRosterCsv(source),
-      }),
+      shareCsv(sharing, getFileName(source, '.csv'), buildRosterCsv(source)),
+  },
+  {
+    id: 'totals',
+    icon: 'sigma',
+    colour: 'teal',
+    shareRoster: (sharing, source) =>
+      shareCsv(sharing, getFileName(source, '_totals.csv'), buildTotalsCsv(source)),
   },
 ];
 

@@ -22,6 +22,7 @@ test.each([
   ['Text for a chat', { kind: 'text', text: expect.stringContaining('15:00): Ben') }],
   ['PDF for the wall', { kind: 'pdf', fileName: 'Ward-3_2027-03-01_2027-03-07_v1.pdf' }],
   ['CSV for payroll', { kind: 'file', mimeType: 'text/csv' }],
+  ['CSV of totals', { kind: 'file', fileName: 'Ward-3_2027-03-01_2027-03-07_v1_totals.csv' }],
 ])('“%s” opens the phone’s share sheet', async (title, expectedItem) => {
   const { user, sharing } = await openSheet();
 

@@ -36,9 +36,9 @@ export function formatPublishedAt({ publication, context, timeFormat }) {
   });
 }
 
-/** "Ward-3_2027-03-01_2027-03-07_v2.csv" */
-export function getFileName({ publication, teamName, dates }, extension) {
+/** "Ward-3_2027-03-01_2027-03-07_v2.csv", for the `suffix` ".csv". */
+export function getFileName({ publication, teamName, dates }, suffix) {
   const words = teamName.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [t('common.appName')];
   const prefix = [...words.join('-')].slice(0, FILE_NAME_PREFIX_LENGTH).join('');
-  return `${prefix}_${dates[0]}_${dates.at(-1)}_v${publication.version}.${extension}`;
+  return `${prefix}_${dates[0]}_${dates.at(-1)}_v${publication.version}${suffix}`;
 }

@@ -12,7 +12,7 @@ import {
 import '../../i18n';
 import { createTimeFormat } from '../formatTimes';
 import { createExportSource, getFileName } from './exportSource';
-import { buildRosterCsv } from './rosterCsv';
+import { buildRosterCsv, buildTotalsCsv } from './rosterCsv';
 import { buildRosterHtml } from './rosterHtml';
 import { buildRosterText } from './rosterText';
 
@@ -120,6 +120,26 @@ describe('CSV', () => {
   });
 });
 
+describe('CSV of totals', () => {
+  test('has one record a person', () => {
+    const csv = buildTotalsCsv(buildSource({ members: [AMARA, BEN], rows: { B: 'NN---M' } }));
+
+    expect(csv.split('\r\n')).toEqual([
+      '\uFEFFName,Hours,Shifts,Night shifts,Weekend shifts',
+      'Amara Okafor,0,0,0,0',
+      'Ben Carter,24,3,2,1',
+    ]);
+  });
+
+  test('sums minutes before rounding', () => {
+    const shiftTypes = [buildShiftType({ start: '07:00', end: '14:20' })];
+
+    const csv = buildTotalsCsv(buildSource({ shiftTypes, rows: { B: 'MMM' } }));
+
+    expect(csv).toContain('Ben Carter,22,');
+  });
+});
+
 describe('HTML', () => {
   const listPages = (options) => buildRosterHtml(buildSource(options)).split('<section>').slice(1);
 
@@ -177,7 +197,7 @@ test.each([
   ['夜勤チーム', '夜勤チーム'],
   ['***', 'Evenrota'],
 ])('the file name for the team %s starts with %s', (teamName, expectedPrefix) => {
-  const fileName = getFileName(buildSource({ teamName }), 'csv');
+  const fileName = getFileName(buildSource({ teamName }), '.csv');
 
   expect(fileName).toBe(`${expectedPrefix}_2027-03-01_2027-03-07_v2.csv`);
 });
