@@ -110,7 +110,7 @@ test('Auto-fill runs as soon as the people needed are set', async ({ openApp }) 
   await createRoster(team);
   const page = await openApp(team.manager, team);
   await pressButton(page, 'Auto-fill');
-  await pressButton(page, 'Set cover');
+  await pressButton(page, 'Set people needed');
 
   await pressButton(page.getByRole('group', { name: 'Morning' }), 'Increase people needed');
   await pressButton(page, 'Save');

@@ -82,7 +82,7 @@ test('a preview with problems', async ({ openApp }) => {
 });
 
 const PRECONDITION_SCENES = [
-  { scene: 'no-cover', title: 'Set your cover first', staffCount: 1, requiredCount: 0 },
+  { scene: 'no-cover', title: 'How many people do you need?', staffCount: 1, requiredCount: 0 },
   { scene: 'no-staff', title: 'Add your staff first', staffCount: 0 },
   {
     scene: 'covered',

@@ -4,6 +4,7 @@ import { useErrorBoundary } from 'react-error-boundary';
 import { createPreview, findUnmetPrecondition } from '../scheduling/autoFill/preview';
 import { runAutoFill } from '../scheduling/autoFill/runAutoFill';
 import { countHistoryDuties } from '../scheduling/fairness';
+import { listOverlappingLeaveRequests } from '../scheduling/leaveRequests';
 
 /**
  * Runs Auto-fill while `isEnabled`, and again whenever `context` or `history` changes, so that a
@@ -46,5 +47,9 @@ export function useAutoFill({ context, history, isEnabled }) {
 async function computePreview({ context, history, seed, now }, { signal, onProgress }) {
   const historyCounts = countHistoryDuties(context, history);
   const result = await runAutoFill(context, { historyCounts, now, seed, signal, onProgress });
-  return result && createPreview(context, result, { history, now });
+  if (!result) return null;
+  return {
+    ...createPreview(context, result, { history, now }),
+    leaveRequests: listOverlappingLeaveRequests(context, result.assignments),
+  };
 }

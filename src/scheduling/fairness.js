@@ -1,8 +1,9 @@
 // Applies the thresholds of fairnessRules.js to a roster, alone or with its published history.
+import { sumBy } from './collections';
 import { findLeaveOnDate } from './conflictRules';
 import { DAYS_PER_WEEK } from './dates';
 import { countDuties, DUTIES, mapDuties } from './duties';
-import { createRosterPeriod, getMemberRecord, listHistoryPeriods } from './fairnessPeriods';
+import { getMemberRecord, listFairnessPeriods, listHistoryPeriods } from './fairnessPeriods';
 import { getDutyFlagLimit, getHoursFlag, getTargetMinutes, HOURS_FLAGS } from './fairnessRules';
 import { sumAssignedMinutes } from './rosterContext';
 import { listGridMembers } from './weekGrid';
@@ -21,8 +22,6 @@ import { listGridMembers } from './weekGrid';
  *   duties `mean` is the team's, over this member's weeks, rounded to one decimal place for display.
  * @property {boolean} isFlagged True when the hours or any duty is flagged.
  */
-
-const sumBy = (items, getValue) => items.reduce((total, item) => total + getValue(item), 0);
 
 function countLeaveDays(context, membershipId, dates) {
   const { leave } = context.schedulesByMemberId.get(membershipId);
@@ -94,8 +93,7 @@ function createFairnessRow(context, periods, member) {
  * @returns {{ rows: FairnessRow[], means: Record<string, number>, weekCount: number }}
  */
 export function assessFairness(context, history) {
-  const historyPeriods = history ? listHistoryPeriods(context, history) : [];
-  const periods = addTeamTotals(context, [...historyPeriods, createRosterPeriod(context)]);
+  const periods = addTeamTotals(context, listFairnessPeriods(context, history));
   return {
     rows: listGridMembers(context, context.dates).map((member) =>
       createFairnessRow(context, periods, member),

@@ -1,5 +1,5 @@
 // Fairness compares each member with the team over the periods in which that member was present.
-import { groupBy, indexById } from './collections';
+import { groupBy, indexById, sumBy } from './collections';
 import { listAssignedShifts } from './rosterContext';
 import { listWeekDates } from './rosterPeriods';
 
@@ -11,7 +11,7 @@ import { listWeekDates } from './rosterPeriods';
  */
 
 /** @returns {FairnessPeriod} */
-export function createRosterPeriod(context) {
+function createRosterPeriod(context) {
   return {
     dates: context.dates,
     shiftsByMemberId: new Map(
@@ -69,12 +69,18 @@ export function listHistoryPeriods(context, history) {
   });
 }
 
+/** Returns the periods of `history`, which may be undefined, followed by the roster's own. */
+export function listFairnessPeriods(context, history) {
+  const historyPeriods = history ? listHistoryPeriods(context, history) : [];
+  return [...historyPeriods, createRosterPeriod(context)];
+}
+
 /** Returns those of `periods` in which a member was present, with their length and the shifts. */
 export function getMemberRecord(periods, membershipId) {
   const memberPeriods = periods.filter((period) => period.shiftsByMemberId.has(membershipId));
   return {
     periods: memberPeriods,
-    dayCount: memberPeriods.reduce((total, period) => total + period.dates.length, 0),
+    dayCount: sumBy(memberPeriods, (period) => period.dates.length),
     shifts: memberPeriods.flatMap((period) => period.shiftsByMemberId.get(membershipId)),
   };
 }

@@ -3,7 +3,7 @@ import { findLeaveOnDate } from './conflictRules';
 import { findCandidateConflicts } from './conflicts';
 import { DAYS_PER_WEEK } from './dates';
 import { DUTIES, isDuty } from './duties';
-import { createRosterPeriod, getMemberRecord, listHistoryPeriods } from './fairnessPeriods';
+import { getMemberRecord, listFairnessPeriods } from './fairnessPeriods';
 import { getHoursFlag, getTargetMinutes, HOURS_FLAGS } from './fairnessRules';
 import { getAssignedShift, sumAssignedMinutes } from './rosterContext';
 import { listGridMembers } from './weekGrid';
@@ -19,6 +19,7 @@ import { listGridMembers } from './weekGrid';
  * @typedef {object} CoverCandidate
  * @property {import('../services/api/schema').Member} member
  * @property {import('./conflicts').Conflict[]} warnings
+ * @property {boolean} hasLeaveRequest An undecided request covers the date. It ranks as a warning.
  * @property {number} assignedMinutes In the roster, without the shift.
  * @property {number} targetMinutes 0 means no target.
  * @property {number} overtimeMinutes How far above the target the shift would leave the member.
@@ -45,10 +46,14 @@ function getCapacityRank({ member, assignedMinutes, targetMinutes, overtimeMinut
     : CAPACITY_RANKS.withinTolerance;
 }
 
+function countWarnings({ warnings, hasLeaveRequest }) {
+  return warnings.length + Number(hasLeaveRequest);
+}
+
 // Duties are compared as a weekly rate, so that a recent joiner does not always come first.
 function compareCandidates(first, second) {
   return (
-    first.warnings.length - second.warnings.length ||
+    countWarnings(first) - countWarnings(second) ||
     getCapacityRank(first) - getCapacityRank(second) ||
     first.dutyCount * second.weekCount - second.dutyCount * first.weekCount
   );
@@ -58,6 +63,7 @@ function createCandidate(context, member, { shift, duty, periods }) {
   const assignment = { membershipId: member.id, date: shift.date, shiftTypeId: shift.shiftType.id };
   const assignedMinutes = sumAssignedMinutes(context, member.id);
   const targetMinutes = getTargetMinutes(member.weeklyHoursTarget, context.roster.weeks);
+  const { leave } = context.schedulesByMemberId.get(member.id);
   const record = getMemberRecord(periods, member.id);
   const isSameKind = (otherShift) =>
     duty ? isDuty(otherShift, duty) : otherShift.shiftType.id === assignment.shiftTypeId;
@@ -65,6 +71,7 @@ function createCandidate(context, member, { shift, duty, periods }) {
   return {
     member,
     warnings: findCandidateConflicts(context, assignment),
+    hasLeaveRequest: findLeaveOnDate(leave, shift.date, 'requested') !== null,
     assignedMinutes,
     targetMinutes,
     overtimeMinutes:
@@ -79,13 +86,13 @@ function createCandidate(context, member, { shift, duty, periods }) {
  * their hours, then fewest shifts of the same kind. The kind is `duty`, or the shift type when
  * `duty` is null. `unavailable` lists the others with their `leaveEntry` or `assignedShift`.
  *
- * @param {import('../services/api/schema').RosterHistory} history
+ * @param {import('../services/api/schema').RosterHistory | undefined} history
  * @param {CoverSlot} slot
  */
 export function rankCoverCandidates(context, history, slot) {
   const shift = context.getShift(slot.date, slot.shiftTypeId);
   const duty = DUTIES.find((name) => isDuty(shift, name)) ?? null;
-  const periods = [...listHistoryPeriods(context, history), createRosterPeriod(context)];
+  const periods = listFairnessPeriods(context, history);
 
   /** @type {CoverCandidate[]} */
   const candidates = [];
@@ -114,8 +121,17 @@ export function createCoverChanges({ membershipId, date, shiftTypeId }, replacem
   ].filter((change) => change.membershipId);
 }
 
-/** True when the slot has an active holder who is not already on leave that day. */
-export function canRecordSickLeave(context, { membershipId, date }) {
-  const schedule = context.schedulesByMemberId.get(membershipId);
-  return Boolean(schedule?.member.active) && !findLeaveOnDate(schedule.leave, date);
+/** Returns the holder's undecided request for sick leave on the slot's date, or null. */
+export function findSickLeaveRequest(context, { membershipId, date }) {
+  const sickLeave = context.leave.filter(
+    (entry) => entry.membershipId === membershipId && entry.type === 'sick',
+  );
+  return findLeaveOnDate(sickLeave, date, 'requested');
+}
+
+/** True when the slot has an active holder for whom a new entry would not be a second one. */
+export function canRecordSickLeave(context, slot) {
+  const schedule = context.schedulesByMemberId.get(slot.membershipId);
+  if (!schedule?.member.active) return false;
+  return !findLeaveOnDate(schedule.leave, slot.date) && !findSickLeaveRequest(context, slot);
 }

@@ -24,6 +24,12 @@ describe('order', () => {
     expect(listRankedIds({ rows: { A: '-----M', B: 'MM' }, members })).toEqual(['B', 'A']);
   });
 
+  test('a member who has asked for leave that day ranks below one who has not', () => {
+    const leave = [buildLeave({ startDate: FRIDAY, status: 'requested' })];
+
+    expect(listRankedIds({ rows: { A: '', B: 'NN' }, leave })).toEqual(['B', 'A']);
+  });
+
   test('room in the hours ranks above fewer duties', () => {
     const members = { A: { weeklyHoursTarget: 16 }, B: { weeklyHoursTarget: 24 } };
 

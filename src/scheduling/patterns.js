@@ -1,6 +1,6 @@
 import { minutesInHour } from 'date-fns/constants';
 
-import { indexById } from './collections';
+import { indexById, sumBy } from './collections';
 import { countDaysBetween, DAYS_PER_WEEK } from './dates';
 import { getShiftMinutes } from './shifts';
 
@@ -18,8 +18,7 @@ export function expandPattern(pattern, dates, offsetDays = 0) {
 
 export function getAverageWeeklyHours(cycle, shiftTypes) {
   const shiftTypesById = indexById(shiftTypes);
-  const cycleMinutes = cycle
-    .filter((shiftTypeId) => shiftTypesById.has(shiftTypeId))
-    .reduce((total, shiftTypeId) => total + getShiftMinutes(shiftTypesById.get(shiftTypeId)), 0);
+  const cycleShiftTypes = cycle.map((id) => shiftTypesById.get(id)).filter(Boolean);
+  const cycleMinutes = sumBy(cycleShiftTypes, getShiftMinutes);
   return (cycleMinutes * DAYS_PER_WEEK) / (cycle.length * minutesInHour);
 }

@@ -1,6 +1,7 @@
 // A shift type's `requiredCounts` hold the people needed on each weekday, from Sunday.
 import { LIMITS } from '../constants/limits';
 import { sumBy } from './collections';
+import { getTargetMinutes } from './fairnessRules';
 import { getShiftMinutes } from './shifts';
 
 /** Adds `step` to the count of each of `weekdays`, keeping every count within its limits. */
@@ -23,4 +24,10 @@ export function getWeeklyDemand(shiftTypes) {
       (shiftType) => countWeeklyShifts(shiftType) * getShiftMinutes(shiftType),
     ),
   };
+}
+
+/** Returns the minutes a week that the active members' targets add up to. */
+export function sumWeeklyTargetMinutes(members) {
+  const activeMembers = members.filter((member) => member.active);
+  return sumBy(activeMembers, ({ weeklyHoursTarget }) => getTargetMinutes(weeklyHoursTarget, 1));
 }

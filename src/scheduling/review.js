@@ -2,6 +2,7 @@ import { findRosterConflicts, isBlocking } from './conflicts';
 import { findCoverGaps } from './cover';
 import { DUTIES } from './duties';
 import { assessFairness } from './fairness';
+import { listOverlappingLeaveRequests } from './leaveRequests';
 
 function compareDates(first, second) {
   return Number(first.date > second.date) - Number(first.date < second.date);
@@ -11,7 +12,7 @@ function compareDates(first, second) {
  * Returns everything that a manager checks before publishing; conflicts and gaps are in date order.
  * `membersFlaggedByHistory` have a duty that is flagged only when `history` is counted.
  *
- * @param {import('../services/api/schema').RosterHistory} history
+ * @param {import('../services/api/schema').RosterHistory} [history]
  */
 export function reviewRoster(context, history) {
   const conflicts = findRosterConflicts(context).sort(compareDates);
@@ -25,6 +26,7 @@ export function reviewRoster(context, history) {
     blockingConflicts: conflicts.filter(isBlocking),
     warnings: conflicts.filter((conflict) => !isBlocking(conflict)),
     gaps: findCoverGaps(context),
+    leaveRequests: listOverlappingLeaveRequests(context, context.assignments),
     fairness,
     membersFlaggedByHistory: fairness.history.rows
       .filter(hasAdditionalFlag)

@@ -26,7 +26,7 @@ export function AcknowledgmentsScreen({ navigation, route }) {
     showToast({ type: 'success', message });
   }
 
-  const footer = hasPendingMembers && (
+  const reminderFooter = hasPendingMembers && (
     <>
       {failedPushKind && (
         <Note
@@ -39,6 +39,9 @@ export function AcknowledgmentsScreen({ navigation, route }) {
       <RemindButton report={report} onResult={handleReminderResult} />
     </>
   );
+  const shareFooter = report?.members.some(({ hasAccount }) => !hasAccount) && (
+    <SharePublicationButton hasLabel publicationId={report.publicationId} />
+  );
 
   return (
     <Screen
@@ -46,7 +49,7 @@ export function AcknowledgmentsScreen({ navigation, route }) {
       actions={report && <SharePublicationButton publicationId={report.publicationId} />}
       queries={[reportQuery]}
       scrollable={false}
-      footer={footer}
+      footer={reminderFooter || shareFooter}
     >
       {() => (
         <AcknowledgmentList
@@ -60,7 +63,10 @@ export function AcknowledgmentsScreen({ navigation, route }) {
               title={t('acknowledgments.emptyTitle')}
               message={t('acknowledgments.emptyMessage')}
             >
-              <Button onPress={() => navigation.popTo('Main', { screen: 'StaffTab' })}>
+              <Button
+                mode="contained-tonal"
+                onPress={() => navigation.popTo('Main', { screen: 'StaffTab' })}
+              >
                 {t('acknowledgments.invite')}
               </Button>
             </EmptyState>

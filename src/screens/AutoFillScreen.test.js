@@ -195,7 +195,7 @@ describe('with nothing to work on', () => {
   test('leads to the cover editor when no cover is set', async () => {
     const { user } = await renderAutoFill({ shiftTypes: [MORNING] });
 
-    await user.press(await findButton('Set cover'));
+    await user.press(await findButton('Set people needed'));
 
     expect(getCurrentRoute().name).toBe('CoverEditor');
   });
@@ -214,4 +214,20 @@ describe('with nothing to work on', () => {
     expect(screen.getByText('Nothing to fill')).toBeOnTheScreen();
     expect(runAutoFill).not.toHaveBeenCalled();
   });
+});
+
+test('leads to the people needed when they are too few for the hours targets', async () => {
+  const { user } = await renderAutoFill({ shiftTypes: [requireCover(MORNING, '1110000')] });
+
+  await user.press(await findButton('Adjust people needed'));
+
+  expect(getCurrentRoute().name).toBe('CoverEditor');
+});
+
+test('points out a leave request that covers a proposed shift', async () => {
+  const leave = [buildLeave({ membershipId: 'D', endDate: '2027-03-07', status: 'requested' })];
+
+  await renderAutoFill({ leave });
+
+  expect(await screen.findByText('1 leave request waiting')).toBeOnTheScreen();
 });

@@ -19,10 +19,9 @@ import { SPACING } from '../constants/theme';
 import { useMembers } from '../hooks/useMembers';
 import { useUpdateRequiredCounts } from '../hooks/useShiftTypeBatches';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
-import { sumBy } from '../scheduling/collections';
-import { getWeeklyDemand } from '../scheduling/requiredCounts';
+import { getWeeklyDemand, sumWeeklyTargetMinutes } from '../scheduling/requiredCounts';
 import { pickChangedFields } from '../utils/changedFields';
-import { formatHours, formatMinutesAsHours } from '../utils/formatHours';
+import { formatMinutesAsHours } from '../utils/formatHours';
 
 function DemandCard({ control, shiftTypes, members }) {
   const { t } = useTranslation();
@@ -31,14 +30,15 @@ function DemandCard({ control, shiftTypes, members }) {
     shiftTypes.map((shiftType) => ({ ...shiftType, requiredCounts: countsById[shiftType.id] })),
   );
   const hours = formatMinutesAsHours(minutes);
-  const targetHours = sumBy(members, (member) => (member.active ? member.weeklyHoursTarget : 0));
+  const targetMinutes = sumWeeklyTargetMinutes(members);
+  const targetHours = formatMinutesAsHours(targetMinutes);
 
   return (
     <GradientCard style={styles.demand}>
       <Text variant="headlineSmall">{t('setup.cover.weeklyShifts', { count: shiftCount })}</Text>
       <Text variant="bodyMedium">
-        {targetHours > 0
-          ? t('setup.cover.hoursAgainstTargets', { hours, targetHours: formatHours(targetHours) })
+        {targetMinutes > 0
+          ? t('setup.cover.hoursAgainstTargets', { hours, targetHours })
           : t('setup.cover.hours', { hours })}
       </Text>
     </GradientCard>
@@ -77,6 +77,7 @@ function CoverForm({ initialShiftTypes, members }) {
           <RequiredCountsField control={control} name={shiftType.id} />
         </Card>
       ))}
+      <ToneText style={styles.hint}>{t('setup.cover.publishedHint')}</ToneText>
       <UnsavedChangesDialog guard={guard} />
     </Screen>
   );

@@ -20,12 +20,13 @@ export function ReviewScreen({ navigation, route }) {
   const historyQuery = useRosterHistory(rosterId);
   const changesQuery = useRosterChanges(rosterId);
   const teamQuery = useTeam();
-  const queries = [...contextQueries, historyQuery, changesQuery, teamQuery];
-  const history = historyQuery.data;
+  const requiredQueries = [...contextQueries, changesQuery, teamQuery];
+  const queries = [...requiredQueries, historyQuery];
+  const { data: history, isFetched: isHistorySettled } = historyQuery;
   const quota = teamQuery.data?.quota;
   const review = useMemo(
-    () => context && history && reviewRoster(context, history),
-    [context, history],
+    () => context && isHistorySettled && reviewRoster(context, history),
+    [context, history, isHistorySettled],
   );
 
   function handleOpenCell(cell) {
@@ -45,7 +46,8 @@ export function ReviewScreen({ navigation, route }) {
   return (
     <Screen
       title={t('review.title')}
-      queries={queries}
+      // Publishing does not depend on the history, so its failure does not block the screen.
+      queries={isHistorySettled ? requiredQueries : queries}
       skeleton={<ReviewSkeleton />}
       scrollable={false}
       footer={
@@ -66,8 +68,10 @@ export function ReviewScreen({ navigation, route }) {
           context={context}
           review={review}
           changes={changesQuery.data}
+          historyQuery={historyQuery}
           refreshControl={<QueryRefreshControl queries={queries} />}
           onOpenCell={handleOpenCell}
+          onOpenMember={(membershipId) => navigation.navigate('StaffDetail', { membershipId })}
         />
       )}
     </Screen>

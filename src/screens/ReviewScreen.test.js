@@ -15,7 +15,7 @@ import {
   NIGHT,
   ROSTER_ID,
 } from '../../dev/testing/builders';
-import { renderApp } from '../../dev/testing/renderApp';
+import { getCurrentRoute, renderApp } from '../../dev/testing/renderApp';
 import { listDates } from '../scheduling/dates';
 
 const SATURDAY_COVER = { ...MORNING, requiredCounts: [0, 0, 0, 0, 0, 0, 2] };
@@ -47,6 +47,26 @@ test('loads on Retry after a failed request', async () => {
   await user.press(screen.getByRole('button', { name: 'Retry' }));
 
   expect(await screen.findByText('No conflicts or gaps')).toBeOnTheScreen();
+});
+
+describe('when the history fails to load', () => {
+  const prepareServer = (server) =>
+    server.failNext('getRosterHistory', { status: 500, code: 'internal_error' });
+
+  test('still allows publishing', async () => {
+    await renderReview({ prepareServer });
+
+    expect(screen.getByText(/^Couldn’t load the last 12 weeks/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Publish' })).toBeEnabled();
+  });
+
+  test('offers the last 12 weeks after Retry', async () => {
+    const { user } = await renderReview({ prepareServer });
+
+    await user.press(screen.getByRole('button', { name: 'Retry' }));
+
+    expect(await screen.findByRole('radio', { name: 'With last 12 weeks' })).toBeOnTheScreen();
+  });
 });
 
 describe('conflicts and gaps', () => {
@@ -84,6 +104,22 @@ describe('conflicts and gaps', () => {
     await user.press(screen.getByRole('button', { name: /Morning needs 2 more/ }));
 
     expect(await screen.findByText('Find cover for Morning')).toBeOnTheScreen();
+  });
+
+  test('opens the person whose leave request covers a shift', async () => {
+    const { user } = await renderReview({ leave: [buildLeave({ status: 'requested' })] });
+
+    await user.press(screen.getByRole('button', { name: /Ben has asked for leave/ }));
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'StaffDetail', params: { membershipId: 'B' } });
+  });
+
+  test('asks to fix leave that was approved over a published shift', async () => {
+    const rosters = [buildPublishedRoster({ rows: { B: 'M' } })];
+
+    await renderReview({ rosters, leave: [buildLeave()] });
+
+    expect(screen.getByText('Fix 1 shift during leave first')).toBeOnTheScreen();
   });
 
   test('collapses many gaps without hiding a warning', async () => {

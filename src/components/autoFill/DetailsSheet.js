@@ -8,6 +8,7 @@ import { MAX_WEEKLY_HOURS_WITHOUT_TARGET } from '../../scheduling/autoFill/hours
 import { formatDate } from '../../utils/formatDates';
 import { Avatar, CollapsibleList, ListRow, Pill, Sheet, ShiftIcon } from '../common';
 import { ConflictRow } from '../review/ConflictRow';
+import { LeaveRequestRow } from '../review/LeaveRequestRow';
 
 function GapItem({ item: gap, context }) {
   const { t } = useTranslation();
@@ -69,11 +70,22 @@ function MemberItem({ item: { id, displayName }, onOpenMember }) {
   );
 }
 
+function LeaveRequestItem({ item: request, context, onOpenMember }) {
+  return (
+    <LeaveRequestRow
+      request={request}
+      memberName={context.membersById.get(request.membershipId).displayName}
+      onPress={() => onOpenMember(request.membershipId)}
+    />
+  );
+}
+
 const ITEMS_BY_TOPIC = {
   gaps: GapItem,
   conflicts: ConflictItem,
   flags: FlagItem,
   membersWithoutTarget: MemberItem,
+  leaveRequests: LeaveRequestItem,
 };
 
 /** Lists and explains `preview[topic]`. */

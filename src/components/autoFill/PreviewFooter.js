@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { countOpenSlots } from '../../scheduling/cover';
 import { Button, ButtonRow, Pill } from '../common';
+import { LowDemandNote } from './LowDemandNote';
 
 /** Sums up a preview. A pill that reports a problem opens the details of its topic. */
 export function PreviewFooter({ preview, onShowDetails, onTryAnother, onKeep }) {
@@ -31,6 +32,7 @@ export function PreviewFooter({ preview, onShowDetails, onTryAnother, onKeep }) 
       passedLabel: t('autoFill.flags.none'),
     },
     { topic: 'membersWithoutTarget', count: preview.membersWithoutTarget.length, tone: 'primary' },
+    { topic: 'leaveRequests', count: preview.leaveRequests.length, tone: 'primary' },
   ];
 
   function renderCheck({ topic, count, tone, passedLabel }) {
@@ -50,6 +52,7 @@ export function PreviewFooter({ preview, onShowDetails, onTryAnother, onKeep }) 
 
   return (
     <>
+      <LowDemandNote preview={preview} />
       <View aria-live="polite" style={styles.checks}>
         {checks.map(renderCheck)}
       </View>

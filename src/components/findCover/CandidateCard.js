@@ -12,8 +12,7 @@ export function CandidateCard({ candidate, duty, shiftType, isFirst, selected, o
   const { t } = useTranslation();
   const { describeConflict } = useConflictText();
   const { describeDutyCount } = useFairnessText();
-  const { member, warnings } = candidate;
-  const hasWarnings = warnings.length > 0;
+  const { member, warnings, hasLeaveRequest } = candidate;
 
   function describeWarning(conflict) {
     const { code, date, restMinutes, previousShift, nextShift } = conflict;
@@ -38,8 +37,11 @@ export function CandidateCard({ candidate, duty, shiftType, isFirst, selected, o
     return t('findCover.dutiesInWeeks', { duties, count: weekCount });
   }
 
+  const warningTexts = warnings.map(describeWarning);
+  if (hasLeaveRequest) warningTexts.unshift(t('roster.assign.leaveRequested'));
+  const hasWarnings = warningTexts.length > 0;
   const reasons = hasWarnings
-    ? warnings.map(describeWarning)
+    ? warningTexts
     : [describeCapacity(candidate), describeDuties(candidate)];
 
   return (

@@ -1,15 +1,22 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useRosterEditor } from '../../hooks/useRosterEditor';
-import { canRecordSickLeave, createCoverChanges } from '../../scheduling/findCover';
+import {
+  canRecordSickLeave,
+  createCoverChanges,
+  findSickLeaveRequest,
+} from '../../scheduling/findCover';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../services/toast';
-import { Button, ButtonRow, CheckboxRow } from '../common';
+import { formatDateRange } from '../../utils/formatDates';
+import { Button, ButtonRow, CheckboxRow, Note } from '../common';
 
 /** Saves the new holder, or none, together with any sick leave as one step of Undo. */
 export function CoverActions({ context, slot, selectedId, shortNames, onDone }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const { haptics } = useServices();
   const { applyChanges } = useRosterEditor(context.roster.id);
   const [isSick, setIsSick] = useState(Boolean(slot.isSick));
@@ -17,14 +24,19 @@ export function CoverActions({ context, slot, selectedId, shortNames, onDone }) 
   const holderName = shortNames.get(holderId);
   const offersSickLeave = canRecordSickLeave(context, slot);
   const recordsSickLeave = offersSickLeave && isSick;
+  const sickLeaveRequest = findSickLeaveRequest(context, slot);
 
   function describeOutcome(replacementId) {
     const shift = context.shiftTypesById.get(slot.shiftTypeId).name;
     const outcome = replacementId
       ? t('findCover.given', { shift, name: shortNames.get(replacementId) })
       : t('findCover.leftOpen', { shift });
-    if (!recordsSickLeave) return outcome;
-    return `${t('findCover.sickLeaveRecorded', { name: holderName })} ${outcome}`;
+    const sentences = [
+      recordsSickLeave && t('findCover.sickLeaveRecorded', { name: holderName }),
+      outcome,
+      context.roster.version > 0 && t('findCover.publishReminder'),
+    ];
+    return sentences.filter(Boolean).join(' ');
   }
 
   function handleSave(replacementId) {
@@ -33,7 +45,11 @@ export function CoverActions({ context, slot, selectedId, shortNames, onDone }) 
       : undefined;
     applyChanges(createCoverChanges(slot, replacementId), { sickLeave });
     haptics.playSuccess();
-    showToast({ type: 'success', message: describeOutcome(replacementId) });
+    const requestAction = sickLeaveRequest && {
+      actionLabel: t('findCover.openRequest'),
+      onAction: () => navigation.navigate('StaffDetail', { membershipId: holderId }),
+    };
+    showToast({ type: 'success', message: describeOutcome(replacementId), ...requestAction });
     onDone();
   }
 
@@ -67,6 +83,16 @@ export function CoverActions({ context, slot, selectedId, shortNames, onDone }) 
           label={t('findCover.recordSickLeave', { name: holderName })}
           value={isSick}
           onValueChange={setIsSick}
+        />
+      )}
+      {sickLeaveRequest && (
+        <Note
+          tone="muted"
+          icon="timer-sand"
+          message={t('findCover.sickLeaveRequested', {
+            name: holderName,
+            dates: formatDateRange(sickLeaveRequest.startDate, sickLeaveRequest.endDate),
+          })}
         />
       )}
       {renderButtons()}

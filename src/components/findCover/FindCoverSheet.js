@@ -9,7 +9,8 @@ import { rankCoverCandidates } from '../../scheduling/findCover';
 import { getShortNames } from '../../scheduling/labels';
 import { listGridMembers } from '../../scheduling/weekGrid';
 import { formatDate } from '../../utils/formatDates';
-import { CollapsibleList, Note, QueryState, Sheet, ShiftIcon, Skeleton } from '../common';
+import { CollapsibleList, Note, Sheet, ShiftIcon, Skeleton } from '../common';
+import { HistoryErrorNote } from '../review/HistoryErrorNote';
 import { CandidateCard } from './CandidateCard';
 import { CoverActions } from './CoverActions';
 import { UnavailableMembers } from './UnavailableMembers';
@@ -54,10 +55,11 @@ function OpenFindCoverSheet({ context, slot, onDismiss }) {
   const { formatShiftTimes } = useTimeFormat();
   const historyQuery = useRosterHistory(context.roster.id);
   const [pressedId, setPressedId] = useState(null);
-  const history = historyQuery.data;
+  const { data: history, isFetched } = historyQuery;
+  // The ranking waits for the first reply, so that the preselection cannot change during a tap.
   const ranking = useMemo(
-    () => history && rankCoverCandidates(context, history, slot),
-    [context, history, slot],
+    () => (isFetched ? rankCoverCandidates(context, history, slot) : null),
+    [context, history, isFetched, slot],
   );
   const shortNames = useMemo(
     () => getShortNames(listGridMembers(context, context.dates)),
@@ -91,16 +93,17 @@ function OpenFindCoverSheet({ context, slot, onDismiss }) {
         )
       }
     >
-      <QueryState queries={[historyQuery]} skeleton={<Skeleton rowCount={3} />}>
-        {() => (
-          <CandidateList
-            ranking={ranking}
-            shiftType={shiftType}
-            selectedId={selectedId}
-            onSelect={setPressedId}
-          />
-        )}
-      </QueryState>
+      {isFetched && !history && <HistoryErrorNote historyQuery={historyQuery} />}
+      {ranking ? (
+        <CandidateList
+          ranking={ranking}
+          shiftType={shiftType}
+          selectedId={selectedId}
+          onSelect={setPressedId}
+        />
+      ) : (
+        <Skeleton rowCount={3} />
+      )}
     </Sheet>
   );
 }

@@ -58,6 +58,14 @@ describe('candidates', () => {
     expect(screen.getByText('Only 8 hours of rest before Saturday')).toBeOnTheScreen();
   });
 
+  test('says when a candidate has asked for leave that day', async () => {
+    await openFromCell({
+      leave: [buildLeave({ membershipId: 'C', startDate: FRIDAY, status: 'requested' })],
+    });
+
+    expect(screen.getByRole('radio', { name: /Chloe Tan/ })).toHaveTextContent(/asked for leave/);
+  });
+
   test('expands to say why a member is unavailable', async () => {
     const { user } = await openFromCell({
       leave: [buildLeave({ membershipId: 'C', startDate: FRIDAY })],
@@ -76,6 +84,17 @@ test('moves the shift to the chosen member', async () => {
   await pressButton(user, 'Give to Dev');
 
   expect(listHolderIds(server)).toEqual(['D']);
+});
+
+test('moves the shift while the history cannot be loaded', async () => {
+  const { user, server } = await openFromCell({
+    prepareServer: ({ failAll }) =>
+      failAll('getRosterHistory', { status: 500, code: 'internal_error' }),
+  });
+
+  await pressButton(user, 'Give to Chloe');
+
+  expect(listHolderIds(server)).toEqual(['C']);
 });
 
 test('fills a gap', async () => {
@@ -132,6 +151,16 @@ describe('sick leave', () => {
     await openFromCell({ leave: [buildLeave({ startDate: FRIDAY })] });
 
     expect(screen.queryByRole('checkbox')).not.toBeOnTheScreen();
+  });
+
+  test('is not recorded beside the holder’s own request for it', async () => {
+    const leave = [buildLeave({ ...SICK_LEAVE, status: 'requested' })];
+    const { user, server } = await openFromCell({ action: 'Off sick', leave });
+
+    await pressButton(user, 'Give to Chloe');
+
+    expect(server.data.leave).toHaveLength(1);
+    expect(screen.getByText('Open request')).toBeOnTheScreen();
   });
 
   test('is deleted by the same Undo that returns the shift', async () => {

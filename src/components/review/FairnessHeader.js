@@ -5,9 +5,10 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SPACING } from '../../constants/theme';
 import { Button, Note, SegmentedControl } from '../common';
 import { CellText, FairnessColumns } from './FairnessColumns';
+import { HistoryErrorNote } from './HistoryErrorNote';
 
 /** The top of the fairness card. `scope` is a key of `review.fairness`. */
-export function FairnessHeader({ review, shortNames, scope, onScopeChange }) {
+export function FairnessHeader({ review, shortNames, historyQuery, scope, onScopeChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { fairness, membersFlaggedByHistory } = review;
@@ -19,15 +20,19 @@ export function FairnessHeader({ review, shortNames, scope, onScopeChange }) {
 
   return (
     <View style={[styles.header, { backgroundColor: colors.surface }]}>
-      <SegmentedControl
-        label={t('review.fairness.title')}
-        options={Object.keys(fairness).map((value) => ({
-          value,
-          label: t(`review.fairness.scopes.${value}`),
-        }))}
-        value={scope}
-        onValueChange={onScopeChange}
-      />
+      {historyQuery.data ? (
+        <SegmentedControl
+          label={t('review.fairness.title')}
+          options={Object.keys(fairness).map((value) => ({
+            value,
+            label: t(`review.fairness.scopes.${value}`),
+          }))}
+          value={scope}
+          onValueChange={onScopeChange}
+        />
+      ) : (
+        <HistoryErrorNote historyQuery={historyQuery} />
+      )}
       {includesHistory && !hasHistory && (
         <Note tone="muted" message={t('review.fairness.noHistory')} />
       )}

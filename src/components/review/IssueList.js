@@ -4,12 +4,13 @@ import { Divider } from 'react-native-paper';
 import { formatDate } from '../../utils/formatDates';
 import { CollapsibleList, ListCard, ListRow, Note } from '../common';
 import { ConflictRow } from './ConflictRow';
+import { LeaveRequestRow } from './LeaveRequestRow';
 
 /**
- * Blocking conflicts, then gaps, then warnings. Each kind collapses separately, so that many gaps
- * never hide a warning. `onOpenCell` receives `date` with `membershipId` or `shiftTypeId`.
+ * Blocking conflicts, gaps, warnings and leave requests. Each kind collapses separately, so that
+ * many gaps never hide a warning. `onOpenCell` receives `date` with `membershipId` or `shiftTypeId`.
  */
-export function IssueList({ context, review, shortNames, onOpenCell }) {
+export function IssueList({ context, review, shortNames, onOpenCell, onOpenMember }) {
   const { t } = useTranslation();
 
   function renderConflict(conflict) {
@@ -37,10 +38,21 @@ export function IssueList({ context, review, shortNames, onOpenCell }) {
     );
   }
 
+  function renderLeaveRequest(request) {
+    return (
+      <LeaveRequestRow
+        request={request}
+        memberName={shortNames.get(request.membershipId)}
+        onPress={() => onOpenMember(request.membershipId)}
+      />
+    );
+  }
+
   const groups = [
     { key: 'blocking', items: review.blockingConflicts, renderItem: renderConflict },
     { key: 'gaps', items: review.gaps, renderItem: renderGap },
     { key: 'warnings', items: review.warnings, renderItem: renderConflict },
+    { key: 'leaveRequests', items: review.leaveRequests, renderItem: renderLeaveRequest },
   ].filter(({ items }) => items.length > 0);
   const isRosterEmpty = context.assignments.length === 0;
 

@@ -16,7 +16,7 @@ export function PublishBar({ roster, quota, blockingCount, onPublished, onOpenAc
   const flow = usePublishFlow({ roster, quota, onPublished });
   const resetDate = formatDayAndMonth(quota.resetsOn);
   const hasFailedSave = isSaving && Boolean(saveError);
-  const isUpToDate = roster.status === 'published' && !flow.isPublishing;
+  const isUpToDate = roster.status === 'published' && blockingCount === 0 && !flow.isPublishing;
 
   function describeStatus() {
     if (hasFailedSave) return { text: t('review.publish.notSaved'), tone: 'error' };

@@ -174,7 +174,7 @@ describe('a pending batch', () => {
 test('disables Publish while a shift falls on approved leave', async () => {
   await renderDraft({ leave: [buildLeave()] });
 
-  expect(screen.getByText('Fix 1 shift on leave first')).toBeOnTheScreen();
+  expect(screen.getByText('Fix 1 shift during leave first')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
 });
 

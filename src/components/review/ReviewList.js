@@ -25,7 +25,15 @@ function createProblemFigure(value, label, tone) {
 }
 
 /** The body of Review: one virtualised list whose items are the rows of the fairness table. */
-export function ReviewList({ context, review, changes, refreshControl, onOpenCell }) {
+export function ReviewList({
+  context,
+  review,
+  changes,
+  historyQuery,
+  refreshControl,
+  onOpenCell,
+  onOpenMember,
+}) {
   const { t } = useTranslation();
   const [scope, setScope] = useState('roster');
   const { rows, means } = review.fairness[scope];
@@ -65,12 +73,14 @@ export function ReviewList({ context, review, changes, refreshControl, onOpenCel
             review={review}
             shortNames={shortNames}
             onOpenCell={onOpenCell}
+            onOpenMember={onOpenMember}
           />
           <ChangeList context={context} changes={changes} />
           <SectionHeader title={t('review.fairness.title')} />
           <FairnessHeader
             review={review}
             shortNames={shortNames}
+            historyQuery={historyQuery}
             scope={scope}
             onScopeChange={setScope}
           />

@@ -13,7 +13,7 @@ import { GRID_TEXT_PROPS, gridStyles } from './gridLayout';
 const MAXIMUM_UNCOLLAPSED_ROWS = 3;
 const ROW_HEIGHT = 24;
 
-function CoverCell({ name, cover, onPress }) {
+function CoverCell({ name, cover, role, onPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { date, assignedCount, requiredCount, openCount } = cover;
@@ -26,7 +26,7 @@ function CoverCell({ name, cover, onPress }) {
   });
 
   return (
-    <DayColumn date={date} label={label} onPress={onPress}>
+    <DayColumn date={date} label={label} role={role} onPress={onPress}>
       <View style={[styles.count, hasGap && { backgroundColor: colors.errorContainer }]}>
         <ToneText
           {...GRID_TEXT_PROPS}
@@ -42,20 +42,32 @@ function CoverCell({ name, cover, onPress }) {
   );
 }
 
-function ShiftCoverRow({ shiftType, cells, onGapPress }) {
+function ShiftCoverRow({ rows, rowIndex, onGapPress }) {
+  const { shiftType, cells } = rows[rowIndex];
+  const height = rows.length === 1 ? SIZES.touchTarget : ROW_HEIGHT;
+
+  // `ROW_HEIGHT` is below the minimum touch target, so the cells above and below a gap extend it.
+  function getPressProps(dayIndex) {
+    const gap = [rowIndex, rowIndex - 1, rowIndex + 1]
+      .map((index) => rows[index]?.cells[dayIndex])
+      .find((cover) => cover?.openCount > 0);
+    if (!gap || !onGapPress) return {};
+    return { role: gap === cells[dayIndex] ? 'button' : 'group', onPress: () => onGapPress(gap) };
+  }
+
   return (
-    <View style={[gridStyles.row, styles.row]}>
+    <View style={[gridStyles.row, { height }]}>
       <View aria-hidden style={gridStyles.nameColumn}>
         <ToneText {...GRID_TEXT_PROPS} variant="labelSmall" style={styles.text}>
           {shiftType.name}
         </ToneText>
       </View>
-      {cells.map((cover) => (
+      {cells.map((cover, dayIndex) => (
         <CoverCell
           key={cover.date}
           name={shiftType.name}
           cover={cover}
-          onPress={onGapPress && cover.openCount > 0 ? () => onGapPress(cover) : undefined}
+          {...getPressProps(dayIndex)}
         />
       ))}
     </View>
@@ -111,8 +123,13 @@ export function CoverRows({ rows, onGapPress }) {
       )}
       {(!isCollapsible || isExpanded) && (
         <ScrollView alwaysBounceVertical={false}>
-          {rows.map((row) => (
-            <ShiftCoverRow key={row.shiftType.id} {...row} onGapPress={onGapPress} />
+          {rows.map(({ shiftType }, rowIndex) => (
+            <ShiftCoverRow
+              key={shiftType.id}
+              rows={rows}
+              rowIndex={rowIndex}
+              onGapPress={onGapPress}
+            />
           ))}
         </ScrollView>
       )}
@@ -122,7 +139,6 @@ export function CoverRows({ rows, onGapPress }) {
 
 const styles = StyleSheet.create({
   container: { maxHeight: '45%', borderTopWidth: 1 },
-  row: { height: ROW_HEIGHT },
   summaryRow: { height: SIZES.touchTarget },
   toggle: {
     flexDirection: 'row',

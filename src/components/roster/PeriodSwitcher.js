@@ -10,8 +10,11 @@ import { Icon, IconButton, ToneText, Touchable } from '../common';
 
 const MENU_ICON_SIZE = 20;
 
-/** Names the week on screen and steps through weeks. `week` is the result of `useRosterWeek`. */
-export function PeriodSwitcher({ week, onLabelPress }) {
+/**
+ * Names the week on screen and steps through weeks. `week` is the result of `useRosterWeek`.
+ * With `onAddRoster`, the last week offers the next roster instead of a disabled arrow.
+ */
+export function PeriodSwitcher({ week, onLabelPress, onAddRoster }) {
   const { t } = useTranslation();
   const { roster, weekIndex, dates, selectPreviousWeek, selectNextWeek } = week;
   const range = formatDateRange(dates[0], dates.at(-1));
@@ -49,12 +52,21 @@ export function PeriodSwitcher({ week, onLabelPress }) {
           {timeZoneHint ? `${position} · ${timeZoneHint}` : position}
         </ToneText>
       </LabelContainer>
-      <IconButton
-        icon="chevron-right"
-        label={t('roster.period.next')}
-        disabled={!selectNextWeek}
-        onPress={selectNextWeek}
-      />
+      {onAddRoster && !selectNextWeek ? (
+        <IconButton
+          icon="calendar-plus"
+          label={t('roster.period.addRoster')}
+          requiresConnection
+          onPress={onAddRoster}
+        />
+      ) : (
+        <IconButton
+          icon="chevron-right"
+          label={t('roster.period.next')}
+          disabled={!selectNextWeek}
+          onPress={selectNextWeek}
+        />
+      )}
     </View>
   );
 }

@@ -104,7 +104,7 @@ export function AssignSheet({ context, cell, onFindCover, onRefusal, onDismiss }
       footer={footer}
       onDismiss={onDismiss}
     >
-      {assignedId && (
+      {assignedId && !isChanged && (
         <ShiftActions
           onFindCover={({ isSick }) =>
             onFindCover({ membershipId, date, shiftTypeId: assignedId, isSick })

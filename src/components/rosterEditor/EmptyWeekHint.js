@@ -3,12 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useBulkEdit } from '../../hooks/useBulkEdit';
+import { planCopyPreviousWeek } from '../../scheduling/bulkActions';
 import { Button, Icon, ToneText } from '../common';
 
 /** Under the rows of a week that has no shifts: how to start. */
-export function EmptyWeekHint({ hasStaff }) {
+export function EmptyWeekHint({ context, dates }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const applyPlan = useBulkEdit(context.roster.id);
+  const hasStaff = context.members.length > 1;
+  const copyPlan = planCopyPreviousWeek(context, dates);
+
   return (
     <View style={styles.hint}>
       <Icon name="gesture-tap" />
@@ -23,6 +29,17 @@ export function EmptyWeekHint({ hasStaff }) {
           onPress={() => navigation.navigate('AddStaff')}
         >
           {t('roster.first.addStaff')}
+        </Button>
+      )}
+      {copyPlan.changes.length > 0 && (
+        <Button
+          compact
+          mode="text"
+          icon="content-copy"
+          requiresConnection
+          onPress={() => applyPlan('copy', copyPlan)}
+        >
+          {t('roster.grid.repeatWeek')}
         </Button>
       )}
     </View>

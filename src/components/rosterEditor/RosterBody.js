@@ -42,7 +42,7 @@ export function RosterBody({
       dates={week.dates}
       footer={
         hasAssignments(context, week.dates) ? null : (
-          <EmptyWeekHint hasStaff={context.members.length > 1} />
+          <EmptyWeekHint context={context} dates={week.dates} />
         )
       }
       onDayPress={mode === 'week' ? handleDayPress : undefined}

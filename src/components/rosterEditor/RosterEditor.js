@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -35,6 +36,7 @@ function getTargetOverlay({ date, membershipId, shiftTypeId }) {
  */
 export function RosterEditor({ rosters, publications, target }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const week = useRosterWeek(rosters);
   const rosterId = week.roster.id;
@@ -142,7 +144,11 @@ export function RosterEditor({ rosters, publications, target }) {
       actions={actions}
       footer={context && patternsQuery.data && footersByMode[mode]}
     >
-      <PeriodSwitcher week={week} onLabelPress={() => setOverlay({ kind: 'rosterList' })} />
+      <PeriodSwitcher
+        week={week}
+        onLabelPress={() => setOverlay({ kind: 'rosterList' })}
+        onAddRoster={() => navigation.navigate('NewRoster')}
+      />
       <StatusChips roster={context?.roster ?? week.roster} showsLinks={!isQuickAssign} />
       <QueryState queries={queries} skeleton={<RosterSkeleton style={styles.skeleton} />}>
         {context && (

@@ -31,6 +31,12 @@ export function RosterMenu({ context, dates, onShowDay, onOpenOverlay }) {
       onPress: () => onOpenOverlay({ kind: 'clear', scope: 'week', dates }),
     },
     {
+      icon: 'calendar-plus',
+      title: t('roster.newRoster'),
+      requiresConnection: true,
+      onPress: () => navigation.navigate('NewRoster'),
+    },
+    {
       icon: 'swap-horizontal',
       title: t('roster.actions.shiftRequests'),
       onPress: () => navigation.navigate('ShiftRequests'),

@@ -12,20 +12,20 @@ export function WeekActionBar({ context, patterns }) {
   const rosterId = context.roster.id;
   const applyPlan = useBulkEdit(rosterId);
 
-  function showMissingStep(textKey, routeName) {
+  function showSetupToast(message) {
     showToast({
       type: 'info',
-      message: t(`${textKey}.message`),
-      actionLabel: t(`${textKey}.action`),
-      onAction: () => navigation.navigate(routeName),
+      message,
+      actionLabel: t('roster.patterns.openSetup'),
+      onAction: () => navigation.popTo('Main', { screen: 'SetupTab' }),
     });
   }
 
   function handleApplyPatterns() {
     if (patterns.length === 0) {
-      showMissingStep('roster.noPatterns', 'SetupTab');
+      showSetupToast(t('roster.patterns.none'));
     } else if (!context.members.some((member) => member.active && member.patternId)) {
-      showMissingStep('roster.noPatternMembers', 'StaffTab');
+      showSetupToast(t('roster.patterns.noMembers'));
     } else {
       applyPlan('fill', planApplyPatterns(context, patterns));
     }

@@ -9,8 +9,8 @@ import { cycleStyles } from './cycleLayout';
 
 const PREVIEW_DAY_COUNT = 14;
 
-/** A pattern with the first days of its cycle. `detail` follows the cycle's length. */
-export function PatternCard({ name, cycle, shiftTypes, detail, onPress }) {
+/** A pattern with the first days of its cycle. `detail` follows its length; children go last. */
+export function PatternCard({ name, cycle, shiftTypes, detail, onPress, children }) {
   const { t } = useTranslation();
   const shiftTypesById = indexById(shiftTypes);
   const labels = getShiftLabels(shiftTypes);
@@ -18,8 +18,12 @@ export function PatternCard({ name, cycle, shiftTypes, detail, onPress }) {
   const hiddenDayCount = cycle.length - PREVIEW_DAY_COUNT;
 
   return (
-    <Touchable aria-label={[name, lengthText, detail].join(', ')} onPress={onPress}>
-      <Card style={styles.card}>
+    <Card style={[styles.card, children && styles.cardWithAction]}>
+      <Touchable
+        aria-label={[name, lengthText, detail].join(', ')}
+        onPress={onPress}
+        style={styles.preview}
+      >
         <ListRow
           showsChevron
           title={name}
@@ -36,12 +40,15 @@ export function PatternCard({ name, cycle, shiftTypes, detail, onPress }) {
         {hiddenDayCount > 0 && (
           <ToneText>{t('setup.patterns.moreDays', { count: hiddenDayCount })}</ToneText>
         )}
-      </Card>
-    </Touchable>
+      </Touchable>
+      {children}
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.xs, paddingTop: SPACING.xs },
+  cardWithAction: { paddingBottom: SPACING.xs },
+  preview: { gap: SPACING.xs },
   row: { paddingHorizontal: 0 },
 });

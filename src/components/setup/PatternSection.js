@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import { countPatternMembers } from '../../scheduling/patternUsage';
-import { ListCard, ListRow, ShiftIcon } from '../common';
+import { Button, ListCard, ListRow, ShiftIcon } from '../common';
 import { AddSectionHeader } from './AddSectionHeader';
 import { PatternCard } from './PatternCard';
 
@@ -34,7 +34,17 @@ export function PatternSection({ patterns, shiftTypes, members }) {
           shiftTypes={shiftTypes}
           detail={t('setup.patterns.people', { count: countPatternMembers(members, id) })}
           onPress={() => navigation.navigate('PatternEditor', { patternId: id })}
-        />
+        >
+          <Button
+            compact
+            mode="text"
+            icon="account-multiple-check-outline"
+            accessibilityLabel={t('setup.patternMembers.openLabel', { name })}
+            onPress={() => navigation.navigate('PatternMembers', { patternId: id })}
+          >
+            {t('setup.patternMembers.title')}
+          </Button>
+        </PatternCard>
       ))}
     </>
   );
