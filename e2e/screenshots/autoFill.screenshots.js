@@ -62,6 +62,13 @@ test('a preview with problems', async ({ openApp }) => {
     endDate: addCalendarDays(startDate, 6),
     type: 'annual',
   });
+  await team.manager.request('POST', `/teams/${team.id}/leave`, {
+    membershipId: team.members.Dev.id,
+    startDate,
+    endDate: addCalendarDays(startDate, 2),
+    type: 'annual',
+    status: 'requested',
+  });
   const page = await openAutoFill(openApp, team);
   await waitForPreview(page);
   await captureScene(page, 'problems');
@@ -71,6 +78,7 @@ test('a preview with problems', async ({ openApp }) => {
     warnings: /^1 warning/,
     flags: /flagged/,
     targets: /no hours target/,
+    leave: /leave request/,
   };
   for (const [scene, pillName] of Object.entries(pillsByScene)) {
     await pressButton(page, pillName);
@@ -81,8 +89,16 @@ test('a preview with problems', async ({ openApp }) => {
   }
 });
 
+test('too little cover for the team', async ({ openApp }) => {
+  const team = await createCareHome({ staffCount: 8, dailyCover: { M: 1, E: 1, N: 1 } });
+  await createRoster(team);
+  const page = await openAutoFill(openApp, team);
+  await waitForPreview(page);
+  await captureScene(page, 'low-demand');
+});
+
 const PRECONDITION_SCENES = [
-  { scene: 'no-cover', title: 'How many people do you need?', staffCount: 1, requiredCount: 0 },
+  { scene: 'no-cover', title: 'How many on each shift?', staffCount: 1, requiredCount: 0 },
   { scene: 'no-staff', title: 'Add your staff first', staffCount: 0 },
   {
     scene: 'covered',

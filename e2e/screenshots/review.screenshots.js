@@ -10,6 +10,7 @@ import {
   pressButton,
   publishRoster,
   requestApi,
+  SERVER_ERROR,
   SHIFT_TYPES,
   signInDemoUser,
   test,
@@ -155,8 +156,13 @@ test.describe('Review', () => {
   test('with history', async ({ openApp }) => {
     const { user, team } = await signInDemoUser('amara', 'Ward 3');
     const page = await openApp(user, team);
+    await page.route('**/history', (route) => route.fulfill(SERVER_ERROR));
     await pressButton(page, 'Check');
     await captureWithText(page, 'review-demo', 'Fairness');
+    await scrollToHeading(page, 'Fairness');
+    await captureScene(page, 'review-history-error');
+    await page.unrouteAll();
+    await pressButton(page, 'Retry');
     await page.getByRole('radio', { name: 'With last 12 weeks' }).click();
     await scrollToHeading(page, 'Fairness');
     await captureScene(page, 'review-history');
@@ -214,6 +220,7 @@ test.describe('Find cover', () => {
     const { team } = await createWard();
     const page = await openApp(team.manager, team);
     await captureLoadingAndErrorScenes(page, 'find-cover', '**/history', () => reportSick(page));
+    await expect(page.getByRole('button', { name: 'Retry' })).toBeHidden();
     await captureWithText(page, 'find-cover', 'Best fit');
     await captureOfflineScene(page, 'find-cover');
     await pressButton(page, /working or on leave/);

@@ -100,6 +100,15 @@ test('pattern editor', async ({ openApp }) => {
   await captureScene(page, 'pattern-invalid');
 });
 
+test('people on a pattern', async ({ openApp }) => {
+  const page = await openDemoWard(openApp);
+  await openTab(page, 'Setup');
+  await page.getByRole('button', { name: 'Choose people' }).first().click();
+  await page.getByRole('checkbox', { name: 'Amara' }).click();
+  await captureScene(page, 'pattern-members');
+  await captureOfflineScene(page, 'pattern-members');
+});
+
 test('long names and the longest cycle', async ({ openApp }) => {
   const longNight = { ...SHIFT_TYPES.N, name: LONG_NAME, start: '19:30', colour: 'violet' };
   const team = await createTeam({ shiftTypes: { ...SHIFT_TYPES, W: longNight } });

@@ -5,6 +5,7 @@ import { createPreview, findUnmetPrecondition } from '../scheduling/autoFill/pre
 import { runAutoFill } from '../scheduling/autoFill/runAutoFill';
 import { countHistoryDuties } from '../scheduling/fairness';
 import { listOverlappingLeaveRequests } from '../scheduling/leaveRequests';
+import { listActiveShiftTypes } from '../scheduling/shifts';
 
 /**
  * Runs Auto-fill while `isEnabled`, and again whenever `context` or `history` changes, so that a
@@ -17,7 +18,10 @@ export function useAutoFill({ context, history, isEnabled }) {
 
   const request = useMemo(() => ({ context, history, ...attempt }), [context, history, attempt]);
   const unmetPrecondition = useMemo(
-    () => findUnmetPrecondition(context, attempt.now),
+    () =>
+      listActiveShiftTypes(context.shiftTypes).length === 0
+        ? 'noShiftTypes'
+        : findUnmetPrecondition(context, attempt.now),
     [context, attempt],
   );
   const { progress = 0, preview = null } = latestRun?.request === request ? latestRun : {};

@@ -68,6 +68,7 @@ export function usePublishRoster() {
       'team',
       'leave',
     ],
+    awaitsRefetch: false,
   });
 }
 

@@ -1,8 +1,14 @@
+import { millisecondsInMinute } from 'date-fns/constants';
+
+import { getQueryKey } from '../services/queryClient';
 import { getRosterQuery } from '../services/rosterEdits/rosterQueries';
 import { useServices } from '../services/ServicesContext';
 import { useSelectedTeamId } from '../stores/selectedTeamStore';
 import { useApiMutation } from './useApiMutation';
 import { useApiQuery, useTeamQuery } from './useApiQuery';
+
+// The history is the largest reply and changes only on a publish, so sheets reuse it for this long.
+const HISTORY_STALE_TIME_MS = 10 * millisecondsInMinute;
 
 /** What becomes stale when the server edits a working copy. */
 export const ROSTER_RESOURCES = ['rosters', 'roster', 'rosterChanges', 'memberAssignments'];
@@ -27,7 +33,12 @@ export function useRosterChanges(rosterId) {
 }
 
 export function useRosterHistory(rosterId) {
-  return useTeamQuery('rosterHistory', (api) => api.getRosterHistory(rosterId), { rosterId });
+  const { api } = useServices();
+  return useApiQuery({
+    queryKey: getQueryKey('rosterHistory', { teamId: useSelectedTeamId(), rosterId }),
+    queryFn: () => api.getRosterHistory(rosterId),
+    staleTime: HISTORY_STALE_TIME_MS,
+  });
 }
 
 /** `mutate({ startDate, weeks })` */

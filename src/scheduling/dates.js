@@ -8,6 +8,9 @@ export const DAYS_PER_WEEK = 7;
 const SUNDAY = 0;
 const SATURDAY = 6;
 
+// Fairness reads the weekday of every shift in 16 weeks, which have only 112 distinct dates.
+const cachedWeekdays = new Map();
+
 /** Returns noon on `date` in the device's zone, for date-fns and pickers. No zone skips noon. */
 export function parseDate(date) {
   const [year, month, day] = date.split('-');
@@ -30,7 +33,8 @@ export function countDaysBetween(startDate, endDate) {
 
 /** Returns 0 for Sunday through 6 for Saturday. */
 export function getWeekday(date) {
-  return parseDate(date).getDay();
+  if (!cachedWeekdays.has(date)) cachedWeekdays.set(date, parseDate(date).getDay());
+  return cachedWeekdays.get(date);
 }
 
 export function isWeekend(date) {

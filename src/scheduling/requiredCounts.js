@@ -1,8 +1,10 @@
 // A shift type's `requiredCounts` hold the people needed on each weekday, from Sunday.
 import { LIMITS } from '../constants/limits';
 import { sumBy } from './collections';
-import { getTargetMinutes } from './fairnessRules';
+import { getHoursFlag, getTargetMinutes, HOURS_FLAGS } from './fairnessRules';
 import { getShiftMinutes } from './shifts';
+
+const LOW_DEMAND_SHIFTS_PER_MEMBER = 2;
 
 /** Adds `step` to the count of each of `weekdays`, keeping every count within its limits. */
 export function stepRequiredCounts(requiredCounts, weekdays, step) {
@@ -30,4 +32,14 @@ export function getWeeklyDemand(shiftTypes) {
 export function sumWeeklyTargetMinutes(members) {
   const activeMembers = members.filter((member) => member.active);
   return sumBy(activeMembers, ({ weeklyHoursTarget }) => getTargetMinutes(weeklyHoursTarget, 1));
+}
+
+/**
+ * True when the weekly `demand` is below the tolerance of the targets of `members` or, where none
+ * has a target, gives them too few shifts each.
+ */
+export function isDemandLow({ shiftCount, minutes }, members) {
+  const targetMinutes = sumWeeklyTargetMinutes(members);
+  if (targetMinutes === 0) return shiftCount < LOW_DEMAND_SHIFTS_PER_MEMBER * members.length;
+  return getHoursFlag(minutes, targetMinutes) === HOURS_FLAGS.under;
 }

@@ -1,5 +1,5 @@
 import { buildShiftType } from '../../dev/testing/schedulingBuilders';
-import { getWeeklyDemand, stepRequiredCounts } from './requiredCounts';
+import { getWeeklyDemand, isDemandLow, stepRequiredCounts } from './requiredCounts';
 
 test('steps only the given weekdays', () => {
   expect(stepRequiredCounts([1, 2, 2, 2, 2, 2, 1], [6, 0], 1)).toEqual([2, 2, 2, 2, 2, 2, 2]);
@@ -20,4 +20,15 @@ test('weekly demand weighs each shift by its length', () => {
   ];
 
   expect(getWeeklyDemand(shiftTypes)).toEqual({ shiftCount: 4, minutes: (3 * 4 + 12) * 60 });
+});
+
+test.each([
+  ['under the tolerance of the target', 4, 40, true],
+  ['at the target', 5, 40, false],
+  ['under two shifts for a member with no target', 1, 0, true],
+  ['at two shifts for a member with no target', 2, 0, false],
+])('isDemandLow checks a demand %s', (_, shiftCount, weeklyHoursTarget, expected) => {
+  const demand = { shiftCount, minutes: shiftCount * 480 };
+
+  expect(isDemandLow(demand, [{ active: true, weeklyHoursTarget }])).toBe(expected);
 });

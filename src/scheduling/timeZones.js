@@ -7,11 +7,13 @@ import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+import { getSupportedTimeZone } from '../utils/supportedTimeZone';
+
 // An offset lookup goes through Intl, which would otherwise dominate the time to check a roster.
 const cachedOffsets = new Map();
 
 function getOffset(instant, timeZone) {
-  return getTimezoneOffset(formatInTimeZone(instant, timeZone, 'xxx'));
+  return getTimezoneOffset(formatInTimeZone(instant, getSupportedTimeZone(timeZone), 'xxx'));
 }
 
 function getCachedOffset(instant, timeZone) {

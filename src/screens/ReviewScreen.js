@@ -8,6 +8,7 @@ import { ReviewSkeleton } from '../components/review/ReviewSkeleton';
 import { useRosterContext } from '../hooks/useRosterContext';
 import { useRosterChanges, useRosterHistory } from '../hooks/useRosters';
 import { useTeam } from '../hooks/useTeams';
+import { countOpenSlots } from '../scheduling/cover';
 import { reviewRoster } from '../scheduling/review';
 import { useServices } from '../services/ServicesContext';
 import { showToast } from '../services/toast';
@@ -57,6 +58,7 @@ export function ReviewScreen({ navigation, route }) {
             roster={context.roster}
             quota={quota}
             blockingCount={review.blockingConflicts.length}
+            unfilledCount={countOpenSlots(review.gaps)}
             onPublished={handlePublished}
             onOpenAcknowledgments={handleOpenAcknowledgments}
           />

@@ -122,6 +122,14 @@ describe('conflicts and gaps', () => {
     expect(screen.getByText('Fix 1 shift during leave first')).toBeOnTheScreen();
   });
 
+  test('counts the gaps before using the free publish', async () => {
+    const { user } = await renderReview({ shiftTypes: [SATURDAY_COVER] });
+
+    await user.press(screen.getByRole('button', { name: 'Publish' }));
+
+    expect(screen.getByText(/^2 shifts are still unfilled/)).toBeOnTheScreen();
+  });
+
   test('collapses many gaps without hiding a warning', async () => {
     await renderReview({ rows: { B: 'NE' }, shiftTypes: [DAILY_COVER, EVENING, NIGHT] });
 

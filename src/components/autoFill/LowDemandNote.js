@@ -3,27 +3,26 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { getHoursFlag, HOURS_FLAGS } from '../../scheduling/fairnessRules';
-import { getWeeklyDemand, sumWeeklyTargetMinutes } from '../../scheduling/requiredCounts';
+import { isAutoFillMember } from '../../scheduling/autoFill/problem';
+import { getWeeklyDemand, isDemandLow } from '../../scheduling/requiredCounts';
 import { listActiveShiftTypes } from '../../scheduling/shifts';
 import { formatMinutesAsHours } from '../../utils/formatHours';
 import { Button, Note } from '../common';
 
-/** Appears when members are under target because full cover takes too few hours to share out. */
-export function LowDemandNote({ preview: { context, flags } }) {
+/** Appears when the cover is too small for the team, as a ready-made set can be. */
+export function LowDemandNote({ context }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const demandMinutes = getWeeklyDemand(listActiveShiftTypes(context.shiftTypes)).minutes;
-  const targetMinutes = sumWeeklyTargetMinutes(context.members);
-  const isDemandLow = getHoursFlag(demandMinutes, targetMinutes) === HOURS_FLAGS.under;
-  if (!isDemandLow || !flags.some(({ row }) => row.hoursFlag === HOURS_FLAGS.under)) return null;
+  const demand = getWeeklyDemand(listActiveShiftTypes(context.shiftTypes));
+  const members = context.members.filter(isAutoFillMember);
+  if (!isDemandLow(demand, members)) return null;
 
   return (
     <Note
       icon={null}
       message={t('autoFill.lowDemand.message', {
-        hours: formatMinutesAsHours(demandMinutes),
-        targetHours: formatMinutesAsHours(targetMinutes),
+        hours: formatMinutesAsHours(demand.minutes),
+        count: members.length,
       })}
       action={
         <Button

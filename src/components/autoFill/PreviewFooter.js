@@ -52,7 +52,7 @@ export function PreviewFooter({ preview, onShowDetails, onTryAnother, onKeep }) 
 
   return (
     <>
-      <LowDemandNote preview={preview} />
+      {preview.gaps.length === 0 && <LowDemandNote context={preview.context} />}
       <View aria-live="polite" style={styles.checks}>
         {checks.map(renderCheck)}
       </View>

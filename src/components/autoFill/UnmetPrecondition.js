@@ -5,13 +5,14 @@ import { Button, EmptyState } from '../common';
 
 // `routeName` is where the manager can meet the precondition. Without one, the button goes back.
 const STATES = {
+  noShiftTypes: { routeName: 'ReadyMadeShifts' },
   noCover: { routeName: 'CoverEditor' },
   noStaff: { icon: 'account-multiple-plus-outline', routeName: 'AddStaff' },
   covered: { icon: 'check-all', tone: 'success' },
   past: { icon: 'history', tone: 'muted' },
 };
 
-/** Says why Auto-fill cannot run. `precondition` is the result of `findUnmetPrecondition`. */
+/** Says why Auto-fill cannot run. `precondition` comes from `useAutoFill`. */
 export function UnmetPrecondition({ precondition }) {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -10,7 +10,14 @@ import { UpgradeSheet } from '../billing/UpgradeSheet';
 import { Button, ConfirmDialog, Note, ToneText } from '../common';
 
 /** The footer of Review: Publish, beside the remaining quota or the reason that it is disabled. */
-export function PublishBar({ roster, quota, blockingCount, onPublished, onOpenAcknowledgments }) {
+export function PublishBar({
+  roster,
+  quota,
+  blockingCount,
+  unfilledCount,
+  onPublished,
+  onOpenAcknowledgments,
+}) {
   const { t } = useTranslation();
   const { isSaving, saveError, retrySave } = useRosterEditor(roster.id);
   const flow = usePublishFlow({ roster, quota, onPublished });
@@ -64,6 +71,10 @@ export function PublishBar({ roster, quota, blockingCount, onPublished, onOpenAc
   }
 
   const status = describeStatus();
+  const confirmSentences = [
+    unfilledCount > 0 && t('review.publish.confirmUnfilled', { count: unfilledCount }),
+    t('review.publish.confirmMessage', { resetDate }),
+  ];
   return (
     <>
       {flow.prompt === PUBLISH_PROMPTS.staleRevision && (
@@ -87,7 +98,7 @@ export function PublishBar({ roster, quota, blockingCount, onPublished, onOpenAc
       <ConfirmDialog
         visible={flow.prompt === PUBLISH_PROMPTS.confirmation}
         title={t('review.publish.confirmTitle')}
-        message={t('review.publish.confirmMessage', { resetDate })}
+        message={confirmSentences.filter(Boolean).join(' ')}
         confirmLabel={t('review.publish.confirmAction')}
         requiresConnection
         onConfirm={flow.confirmPublish}

@@ -6,9 +6,10 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { summariseCover } from '../../scheduling/weekGrid';
 import { formatLongDate } from '../../utils/formatDates';
-import { Icon, ToneText, Touchable } from '../common';
+import { FittedText, Icon, ToneText, Touchable } from '../common';
 import { DayColumn } from './DayColumn';
 import { GRID_TEXT_PROPS, gridStyles } from './gridLayout';
+import { memoByValue } from './memoByValue';
 
 const MAXIMUM_UNCOLLAPSED_ROWS = 3;
 const ROW_HEIGHT = 24;
@@ -28,15 +29,13 @@ function CoverCell({ name, cover, role, onPress }) {
   return (
     <DayColumn date={date} label={label} role={role} onPress={onPress}>
       <View style={[styles.count, hasGap && { backgroundColor: colors.errorContainer }]}>
-        <ToneText
-          {...GRID_TEXT_PROPS}
-          adjustsFontSizeToFit
+        <FittedText
           variant="labelSmall"
           tone={hasGap ? 'error' : 'muted'}
           style={hasGap ? styles.gapText : styles.text}
         >
           {requiredCount > 0 ? `${assignedCount}/${requiredCount}` : assignedCount}
-        </ToneText>
+        </FittedText>
       </View>
     </DayColumn>
   );
@@ -106,7 +105,7 @@ function SummaryRow({ rows, isExpanded, onToggle }) {
 }
 
 /** Assigned against required, under the grid. `rows` comes from `buildCoverRows`. */
-export function CoverRows({ rows, onGapPress }) {
+export const CoverRows = memoByValue(function CoverRows({ rows, onGapPress }) {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible = rows.length > MAXIMUM_UNCOLLAPSED_ROWS;
@@ -135,7 +134,7 @@ export function CoverRows({ rows, onGapPress }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   container: { maxHeight: '45%', borderTopWidth: 1 },

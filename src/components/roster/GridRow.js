@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { formatMinutesAsHours, formatNumber } from '../../utils/formatHours';
-import { ToneText, Touchable } from '../common';
+import { FittedText, ToneText, Touchable } from '../common';
 import { GridCell } from './GridCell';
 import { GRID_ROW_HEIGHT, GRID_TEXT_PROPS, gridStyles } from './gridLayout';
 import { memoByValue } from './memoByValue';
@@ -43,14 +43,9 @@ export const GridRow = memoByValue(function GridRow({
         <ToneText {...GRID_TEXT_PROPS} tone={isOwnRow ? 'primary' : 'neutral'} style={styles.name}>
           {name}
         </ToneText>
-        <ToneText
-          {...GRID_TEXT_PROPS}
-          adjustsFontSizeToFit
-          variant="labelSmall"
-          style={styles.hours}
-        >
+        <FittedText variant="labelSmall" style={styles.hours}>
           {hoursText}
-        </ToneText>
+        </FittedText>
       </NameContainer>
       {row.cells.map((cell, dayIndex) => (
         <GridCell

@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { useSelectedTeam } from '../../hooks/useSelectedTeam';
 import { useTimeZoneHint } from '../../hooks/useTimeZoneHint';
 import { formatDateRange } from '../../utils/formatDates';
-import { Icon, IconButton, ToneText, Touchable } from '../common';
+import { FittedText, Icon, IconButton, ToneText, Touchable } from '../common';
 
 const MENU_ICON_SIZE = 20;
 
@@ -38,14 +37,9 @@ export function PeriodSwitcher({ week, onLabelPress, onAddRoster }) {
         style={styles.label}
       >
         <View style={[styles.range, onLabelPress && styles.rangeWithIcon]}>
-          <Text
-            variant="titleMedium"
-            numberOfLines={1}
-            adjustsFontSizeToFit
-            style={styles.rangeText}
-          >
+          <FittedText variant="titleMedium" tone="neutral" style={styles.rangeText}>
             {range}
-          </Text>
+          </FittedText>
           {onLabelPress && <Icon name="menu-down" size={MENU_ICON_SIZE} tone="neutral" />}
         </View>
         <ToneText numberOfLines={1}>

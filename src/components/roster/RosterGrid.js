@@ -51,6 +51,7 @@ export function RosterGrid({
   const handleCellPress = useStableCallback(onCellPress);
   const handleMemberPress = useStableCallback(onMemberPress);
   const handleDayPress = useStableCallback(onDayPress);
+  const handleGapPress = useStableCallback(onGapPress);
 
   // Rows are built here, so that an edit costs nothing for members who are far off screen.
   const renderRow = ({ item: member }) => (
@@ -72,12 +73,14 @@ export function RosterGrid({
         renderItem={renderRow}
         getItemLayout={getRowLayout}
         initialNumToRender={14}
-        windowSize={7}
+        windowSize={5}
         ListFooterComponent={footer}
         refreshControl={refreshControl}
         style={styles.fill}
       />
-      {!isPublished && <CoverRows rows={buildCoverRows(context, dates)} onGapPress={onGapPress} />}
+      {!isPublished && (
+        <CoverRows rows={buildCoverRows(context, dates)} onGapPress={handleGapPress} />
+      )}
     </View>
   );
 }

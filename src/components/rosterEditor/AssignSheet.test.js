@@ -12,7 +12,7 @@ import {
   NIGHT,
   parseRows,
 } from '../../../dev/testing/builders';
-import { renderApp, settleApp } from '../../../dev/testing/renderApp';
+import { advanceTime, renderApp, settleApp } from '../../../dev/testing/renderApp';
 
 const TUESDAY = '2027-03-02';
 
@@ -142,6 +142,17 @@ test('says when a choice continues a run of weekends', async () => {
   await user.press(getOption('Morning'));
 
   expect(screen.getByText('Third weekend in a row')).toBeOnTheScreen();
+});
+
+test('does not fetch the history again for the next cell', async () => {
+  const { user, server } = await renderSheet();
+  await user.press(screen.getByLabelText('Cancel'));
+  await advanceTime(30_000);
+
+  await user.press(screen.getByLabelText('Ben, Tuesday 2 March, no shift'));
+  await settleApp();
+
+  expect(server.getRequests('getRosterHistory')).toHaveLength(1);
 });
 
 test('does not offer an archived shift type', async () => {

@@ -15,6 +15,22 @@ export function EmptyWeekHint({ context, dates }) {
   const hasStaff = context.members.length > 1;
   const copyPlan = planCopyPreviousWeek(context, dates);
 
+  if (copyPlan.changes.length > 0) {
+    return (
+      <View style={styles.hint}>
+        <Button
+          compact
+          mode="outlined"
+          icon="content-copy"
+          requiresConnection
+          onPress={() => applyPlan('copy', copyPlan)}
+        >
+          {t('roster.grid.repeatWeek')}
+        </Button>
+      </View>
+    );
+  }
+
   return (
     <View style={styles.hint}>
       <Icon name="gesture-tap" />
@@ -29,17 +45,6 @@ export function EmptyWeekHint({ context, dates }) {
           onPress={() => navigation.navigate('AddStaff')}
         >
           {t('roster.first.addStaff')}
-        </Button>
-      )}
-      {copyPlan.changes.length > 0 && (
-        <Button
-          compact
-          mode="text"
-          icon="content-copy"
-          requiresConnection
-          onPress={() => applyPlan('copy', copyPlan)}
-        >
-          {t('roster.grid.repeatWeek')}
         </Button>
       )}
     </View>

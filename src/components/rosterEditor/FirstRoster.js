@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useMembers } from '../../hooks/useMembers';
 import { useRosters } from '../../hooks/useRosters';
 import { useShiftTypes } from '../../hooks/useShiftTypes';
@@ -9,8 +11,9 @@ import { NotificationBell } from '../notifications/NotificationBell';
 
 function Step({ isDone, title, hint, onPress }) {
   const { t } = useTranslation();
-  if (!isDone)
+  if (!isDone) {
     return <ListRow icon="circle-outline" title={title} subtitle={hint} onPress={onPress} />;
+  }
   return (
     <ListRow
       accessible
@@ -31,26 +34,37 @@ export function FirstRoster() {
 
   return (
     <Screen queries={queries} actions={<NotificationBell />}>
-      <EmptyState title={t('roster.first.title')} message={t('roster.first.message')}>
-        <Button icon="plus" requiresConnection onPress={() => navigation.navigate('NewRoster')}>
-          {t('roster.newRoster')}
-        </Button>
-      </EmptyState>
-      <ListCard>
-        <Step isDone title={t('roster.first.createTeam')} />
-        <Step
-          isDone={shiftTypes.some((shiftType) => !shiftType.archived)}
-          title={t('roster.first.addShiftTypes')}
-          hint={t('roster.first.addShiftTypesHint')}
-          onPress={() => navigation.navigate('ReadyMadeShifts')}
-        />
-        <Step
-          isDone={members.filter((member) => member.active).length > 1}
-          title={t('roster.first.addStaff')}
-          hint={t('roster.first.addStaffHint')}
-          onPress={() => navigation.navigate('AddStaff')}
-        />
-      </ListCard>
+      <View style={styles.content}>
+        <EmptyState
+          title={t('roster.first.title')}
+          message={t('roster.first.message')}
+          style={styles.introduction}
+        >
+          <Button icon="plus" requiresConnection onPress={() => navigation.navigate('NewRoster')}>
+            {t('roster.newRoster')}
+          </Button>
+        </EmptyState>
+        <ListCard>
+          <Step isDone title={t('roster.first.createTeam')} />
+          <Step
+            isDone={shiftTypes.some((shiftType) => !shiftType.archived)}
+            title={t('roster.first.addShiftTypes')}
+            hint={t('roster.first.addShiftTypesHint')}
+            onPress={() => navigation.navigate('ReadyMadeShifts')}
+          />
+          <Step
+            isDone={members.filter((member) => member.active).length > 1}
+            title={t('roster.first.addStaff')}
+            hint={t('roster.first.addStaffHint')}
+            onPress={() => navigation.navigate('AddStaff')}
+          />
+        </ListCard>
+      </View>
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, justifyContent: 'center', gap: SPACING.xl },
+  introduction: { flexGrow: 0, paddingVertical: 0 },
+});
