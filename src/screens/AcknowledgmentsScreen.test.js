@@ -50,6 +50,12 @@ test('leads to the invite code when no staff have an account', async () => {
   expect(getCurrentRoute().name).toBe('StaffTab');
 });
 
+test('offers sharing as the main action when only people without an account are left', async () => {
+  await renderAcknowledgments({ acknowledgments: [ACKNOWLEDGED, NAME_ONLY] });
+
+  expect(screen.getByRole('button', { name: 'Share or print' })).toBeOnTheScreen();
+});
+
 test('shares the publication', async () => {
   const { user, device } = await renderAcknowledgments();
 

@@ -34,8 +34,9 @@ function DayNoteForm({ roster, date }) {
     countCharacters(text) <= maximum || t('common.validation.tooLong', { maximum });
 
   function saveNote(text) {
-    if (text !== savedText)
+    if (text !== savedText) {
       applyChanges([], { noteChanges: [{ date, expectedText: savedText, text }] });
+    }
     guard.leave();
   }
 

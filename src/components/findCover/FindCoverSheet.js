@@ -50,7 +50,11 @@ function CandidateList({ ranking, shiftType, selectedId, onSelect }) {
   );
 }
 
-function OpenFindCoverSheet({ context, slot, onDismiss }) {
+/**
+ * Ranks who could take the shift in `slot`, with the best fit preselected, and saves the choice.
+ * `slot` is a `CoverSlot`; with `isSick`, the sheet opens with sick leave ticked.
+ */
+export function FindCoverSheet({ context, slot, onDismiss }) {
   const { t } = useTranslation();
   const { formatShiftTimes } = useTimeFormat();
   const historyQuery = useRosterHistory(context.roster.id);
@@ -106,17 +110,6 @@ function OpenFindCoverSheet({ context, slot, onDismiss }) {
       )}
     </Sheet>
   );
-}
-
-/**
- * Ranks who could take the shift in `slot`, with the best fit preselected, and saves the choice.
- *
- * @param {object} props
- * @param {(import('../../scheduling/findCover').CoverSlot & { isSick?: boolean }) | null} props.slot
- *   Null closes the sheet. `isSick` opens it with sick leave ticked.
- */
-export function FindCoverSheet({ slot, ...props }) {
-  return slot ? <OpenFindCoverSheet slot={slot} {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import {
   AMARA,
@@ -9,25 +9,21 @@ import {
   NIGHT,
   ROSTER_ID,
 } from '../../../dev/testing/builders';
-import { renderApp, settleApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/interactions';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 const FRIDAY = '2027-03-05';
 
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await settleApp();
-}
-
 /** Opens the sheet for Ben's Friday Night through `action` in the Assign sheet. */
 async function openFromCell({ action = 'Find cover', rows, ...options } = {}) {
-  const { user, server } = await renderApp({
+  const { server } = await renderApp({
     route: 'RosterTab',
     params: { rosterId: ROSTER_ID, date: FRIDAY, membershipId: 'B' },
     rosters: [buildRoster({ rows: { B: '----N', ...rows } })],
     ...options,
   });
-  await pressButton(user, action);
-  return { user, server };
+  await pressButton(action);
+  return { server };
 }
 
 function listHolderIds(server) {
@@ -67,44 +63,44 @@ describe('candidates', () => {
   });
 
   test('expands to say why a member is unavailable', async () => {
-    const { user } = await openFromCell({
+    await openFromCell({
       leave: [buildLeave({ membershipId: 'C', startDate: FRIDAY })],
     });
 
-    await pressButton(user, /1 person is working or on leave/);
+    await pressButton(/1 person is working or on leave/);
 
     expect(screen.getByText('On leave')).toBeOnTheScreen();
   });
 });
 
 test('moves the shift to the chosen member', async () => {
-  const { user, server } = await openFromCell();
+  const { server } = await openFromCell();
 
-  await user.press(screen.getByRole('radio', { name: /Dev Patel/ }));
-  await pressButton(user, 'Give to Dev');
+  await userEvent.press(screen.getByRole('radio', { name: /Dev Patel/ }));
+  await pressButton('Give to Dev');
 
   expect(listHolderIds(server)).toEqual(['D']);
 });
 
 test('moves the shift while the history cannot be loaded', async () => {
-  const { user, server } = await openFromCell({
+  const { server } = await openFromCell({
     prepareServer: ({ failAll }) =>
       failAll('getRosterHistory', { status: 500, code: 'internal_error' }),
   });
 
-  await pressButton(user, 'Give to Chloe');
+  await pressButton('Give to Chloe');
 
   expect(listHolderIds(server)).toEqual(['C']);
 });
 
 test('fills a gap', async () => {
-  const { user, server } = await renderApp({
+  const { server } = await renderApp({
     rosters: [buildRoster()],
     shiftTypes: [{ ...NIGHT, requiredCounts: [0, 0, 0, 0, 0, 1, 0] }],
   });
 
-  await pressButton(user, 'Night cover, Friday 5 March, 0 of 1');
-  await pressButton(user, 'Give to Ben');
+  await pressButton('Night cover, Friday 5 March, 0 of 1');
+  await pressButton('Give to Ben');
 
   expect(listHolderIds(server)).toEqual(['B']);
 });
@@ -113,35 +109,35 @@ describe('sick leave', () => {
   const SICK_LEAVE = { membershipId: 'B', startDate: FRIDAY, endDate: FRIDAY, type: 'sick' };
 
   test('is not recorded from "Find cover"', async () => {
-    const { user, server } = await openFromCell();
+    const { server } = await openFromCell();
 
-    await pressButton(user, 'Give to Chloe');
+    await pressButton('Give to Chloe');
 
     expect(server.data.leave).toEqual([]);
   });
 
   test('is recorded from "Off sick"', async () => {
-    const { user, server } = await openFromCell({ action: 'Off sick' });
+    const { server } = await openFromCell({ action: 'Off sick' });
 
-    await pressButton(user, 'Give to Chloe');
+    await pressButton('Give to Chloe');
 
     expect(server.data.leave).toMatchObject([SICK_LEAVE]);
   });
 
   test('is not recorded once it is unticked', async () => {
-    const { user, server } = await openFromCell({ action: 'Off sick' });
+    const { server } = await openFromCell({ action: 'Off sick' });
 
-    await user.press(screen.getByRole('checkbox'));
-    await pressButton(user, 'Give to Chloe');
+    await userEvent.press(screen.getByRole('checkbox'));
+    await pressButton('Give to Chloe');
 
     expect(server.data.leave).toEqual([]);
   });
 
   test('is recorded with the shift left open when nobody is free', async () => {
     const rows = { A: '----M', C: '----M', D: '----E' };
-    const { user, server } = await openFromCell({ action: 'Off sick', rows });
+    const { server } = await openFromCell({ action: 'Off sick', rows });
 
-    await pressButton(user, 'Record and leave open');
+    await pressButton('Record and leave open');
 
     expect(server.data.leave).toMatchObject([SICK_LEAVE]);
     expect(listHolderIds(server)).toEqual([]);
@@ -155,19 +151,19 @@ describe('sick leave', () => {
 
   test('is not recorded beside the holder’s own request for it', async () => {
     const leave = [buildLeave({ ...SICK_LEAVE, status: 'requested' })];
-    const { user, server } = await openFromCell({ action: 'Off sick', leave });
+    const { server } = await openFromCell({ action: 'Off sick', leave });
 
-    await pressButton(user, 'Give to Chloe');
+    await pressButton('Give to Chloe');
 
     expect(server.data.leave).toHaveLength(1);
     expect(screen.getByText('Open request')).toBeOnTheScreen();
   });
 
   test('is deleted by the same Undo that returns the shift', async () => {
-    const { user, server } = await openFromCell({ action: 'Off sick' });
-    await pressButton(user, 'Give to Chloe');
+    const { server } = await openFromCell({ action: 'Off sick' });
+    await pressButton('Give to Chloe');
 
-    await pressButton(user, 'Undo');
+    await pressButton('Undo');
 
     expect(server.data.leave).toEqual([]);
     expect(listHolderIds(server)).toEqual(['B']);

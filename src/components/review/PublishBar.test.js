@@ -8,12 +8,12 @@ import {
   buildRoster,
   ROSTER_ID,
 } from '../../../dev/testing/builders';
+import { pressButton } from '../../../dev/testing/interactions';
 import {
   foregroundApp,
   getCurrentRoute,
   openRoute,
   renderApp,
-  settleApp,
 } from '../../../dev/testing/renderApp';
 
 const UPGRADE_REASON = /^This month’s free publish is used/;
@@ -28,46 +28,41 @@ function renderDraft(options) {
   });
 }
 
-async function pressButton(user, name) {
-  await user.press(screen.getByRole('button', { name }));
-  await settleApp();
-}
-
 function listSentRevisions(server) {
   return server.getRequests('publishRoster').map(({ body }) => body.expectedRevision);
 }
 
 describe('on Pro', () => {
   test('publishes the revision on screen with one tap', async () => {
-    const { user, server } = await renderDraft();
+    const { server } = await renderDraft();
 
-    await pressButton(user, 'Publish');
+    await pressButton('Publish');
 
     expect(listSentRevisions(server)).toEqual([4]);
   });
 
   test('opens the acknowledgments of the new version', async () => {
-    const { user } = await renderDraft();
+    await renderDraft();
 
-    await pressButton(user, 'Publish');
+    await pressButton('Publish');
 
     expect(screen.getByText('1 – 7 March · version 1')).toBeOnTheScreen();
   });
 
   test('ignores a second tap while publishing', async () => {
-    const { user, server } = await renderDraft();
+    const { server } = await renderDraft();
     server.holdNextReply('publishRoster');
 
-    await pressButton(user, 'Publish');
-    await pressButton(user, 'Publish');
+    await pressButton('Publish');
+    await pressButton('Publish');
 
     expect(listSentRevisions(server)).toHaveLength(1);
   });
 
   test('says when the push failed', async () => {
-    const { user } = await renderDraft({ pushFailed: true });
+    await renderDraft({ pushFailed: true });
 
-    await pressButton(user, 'Publish');
+    await pressButton('Publish');
 
     expect(screen.getByText('Published, but staff weren’t notified')).toBeOnTheScreen();
   });
@@ -81,38 +76,38 @@ describe('on the free plan', () => {
   });
 
   test('publishes nothing when the confirmation is cancelled', async () => {
-    const { user, server } = await renderDraft({ quota: buildQuota() });
+    const { server } = await renderDraft({ quota: buildQuota() });
 
-    await pressButton(user, 'Publish');
-    await pressButton(user, 'Cancel');
+    await pressButton('Publish');
+    await pressButton('Cancel');
 
     expect(listSentRevisions(server)).toEqual([]);
   });
 
   test('confirms the reviewed revision, not one that was fetched behind the dialog', async () => {
-    const { user, server } = await renderDraft({ quota: buildQuota() });
-    await pressButton(user, 'Publish');
+    const { server } = await renderDraft({ quota: buildQuota() });
+    await pressButton('Publish');
     server.data.rosters[0].revision = 5;
     await foregroundApp();
 
-    await pressButton(user, 'Publish now');
+    await pressButton('Publish now');
 
     expect(listSentRevisions(server)).toEqual([4]);
   });
 
   test('opens the upgrade prompt when the quota is used', async () => {
-    const { user } = await renderDraft({ quota: buildQuota({ usedCount: 1 }) });
+    await renderDraft({ quota: buildQuota({ usedCount: 1 }) });
 
-    await pressButton(user, 'Publish');
+    await pressButton('Publish');
 
     expect(screen.getByText(UPGRADE_REASON)).toBeOnTheScreen();
   });
 
   test('opens the upgrade prompt when the server refuses with quota_exceeded', async () => {
-    const { user, server } = await renderDraft();
+    const { server } = await renderDraft();
     server.failNext('publishRoster', { status: 402, code: 'quota_exceeded' });
 
-    await pressButton(user, 'Publish');
+    await pressButton('Publish');
 
     expect(screen.getByText(UPGRADE_REASON)).toBeOnTheScreen();
   });
@@ -120,11 +115,11 @@ describe('on the free plan', () => {
 
 describe('an outdated revision', () => {
   async function publishOutdatedRevision() {
-    const { user, server } = await renderDraft();
+    const { server } = await renderDraft();
     server.data.rosters[0].revision = 5;
     server.failNext('publishRoster', { status: 409, code: 'stale_revision' });
-    await pressButton(user, 'Publish');
-    return { user, server };
+    await pressButton('Publish');
+    return { server };
   }
 
   test('is explained beside Publish', async () => {
@@ -134,9 +129,9 @@ describe('an outdated revision', () => {
   });
 
   test('is replaced by the current one for the next attempt', async () => {
-    const { user, server } = await publishOutdatedRevision();
+    const { server } = await publishOutdatedRevision();
 
-    await pressButton(user, 'Publish');
+    await pressButton('Publish');
 
     expect(listSentRevisions(server)).toEqual([4, 5]);
   });
@@ -144,12 +139,12 @@ describe('an outdated revision', () => {
 
 describe('a pending batch', () => {
   async function editThenReview(prepareServer) {
-    const { user, server } = await renderDraft({ route: 'RosterTab', prepareServer });
-    await pressButton(user, 'Ben, Monday 1 March, Morning');
-    await pressButton(user, 'Find cover');
-    await pressButton(user, 'Give to Chloe');
+    const { server } = await renderDraft({ route: 'RosterTab', prepareServer });
+    await pressButton('Ben, Monday 1 March, Morning');
+    await pressButton('Find cover');
+    await pressButton('Give to Chloe');
     await openRoute('Review', { rosterId: ROSTER_ID });
-    return { user, server };
+    return { server };
   }
 
   test('disables Publish', async () => {
@@ -160,12 +155,12 @@ describe('a pending batch', () => {
   });
 
   test('that failed is retried before its revision is published', async () => {
-    const { user, server } = await editThenReview((api) =>
+    const { server } = await editThenReview((api) =>
       api.failNext('updateAssignments', { status: 500, code: 'internal_error' }),
     );
 
-    await pressButton(user, 'Save again');
-    await pressButton(user, 'Publish');
+    await pressButton('Save again');
+    await pressButton('Publish');
 
     expect(listSentRevisions(server)).toEqual([5]);
   });
@@ -188,12 +183,12 @@ test('disables Publish while offline', async () => {
 });
 
 test('leads to the acknowledgments when there is nothing new to publish', async () => {
-  const { user } = await renderDraft({
+  await renderDraft({
     rosters: [buildPublishedRoster()],
     publications: [buildPublication()],
   });
 
-  await pressButton(user, 'Acknowledgments');
+  await pressButton('Acknowledgments');
 
   expect(getCurrentRoute()).toMatchObject({
     name: 'Acknowledgments',

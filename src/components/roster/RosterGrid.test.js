@@ -9,6 +9,7 @@ import {
   buildShiftType,
   MONDAY,
   MORNING,
+  NIGHT,
 } from '../../../dev/testing/builders';
 import { renderApp, settleApp } from '../../../dev/testing/renderApp';
 import { DayColumn } from './DayColumn';
@@ -73,6 +74,21 @@ test('a cover row shows assigned against required', async () => {
   });
 
   expect(screen.getByLabelText('Morning cover, Monday 1 March, 1 of 2')).toHaveTextContent('1/2');
+});
+
+test.each([
+  ['a gap', 'Morning cover, Monday 1 March, 0 of 2'],
+  ['the cover cell below a gap', 'Night cover, Monday 1 March, 1 assigned'],
+])('a tap on %s opens Find cover for that gap', async (_, label) => {
+  const { user } = await renderGrid({
+    rows: { B: 'N' },
+    shiftTypes: [{ ...MORNING, requiredCounts: TWO_EACH_DAY }, NIGHT],
+  });
+
+  await user.press(screen.getByLabelText(label));
+
+  expect(await screen.findByText('Find cover for Morning')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Give to /)).toBeOnTheScreen();
 });
 
 test('more than three cover rows collapse to a summary that expands', async () => {

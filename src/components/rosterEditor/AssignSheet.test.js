@@ -69,9 +69,14 @@ test('Replace swaps the shift in one tap', async () => {
   expect(server.data.rosters[0].assignments).toEqual(parseRows({ B: 'E' }));
 });
 
-test('approved leave is named before a shift is chosen, and blocks it', async () => {
-  const { user } = await renderSheet({ leave: [buildLeave({ endDate: TUESDAY })] });
+test('approved leave is named before a shift is chosen', async () => {
+  await renderSheet({ leave: [buildLeave({ endDate: TUESDAY })] });
+
   expect(screen.getByText('Leave is approved for 1 – 2 March.')).toBeOnTheScreen();
+});
+
+test('approved leave blocks saving', async () => {
+  const { user } = await renderSheet({ leave: [buildLeave()] });
 
   await user.press(getOption('Morning'));
 

@@ -65,6 +65,7 @@ export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
         />
       );
     case 'findCover':
+      if (!context.dates.includes(details.slot.date)) return null;
       return <FindCoverSheet {...props} />;
     case 'member':
       return (

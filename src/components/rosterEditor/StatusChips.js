@@ -19,7 +19,7 @@ function PublicationPills({ roster }) {
         tone="primary"
         icon="check-all"
         label={`${acknowledgedCount}/${recipientCount}`}
-        aria-label={t('roster.status.acknowledged', { acknowledgedCount, recipientCount })}
+        aria-label={t('acknowledgments.progress', { acknowledgedCount, recipientCount })}
         onPress={() => navigation.navigate('Acknowledgments', { publicationId })}
       />
     </>
