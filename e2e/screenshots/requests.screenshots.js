@@ -66,6 +66,8 @@ test('requests for staff', async ({ openApp }) => {
   const page = await openApp(elena, ward.team);
   await expect(page.getByText('1 to answer')).toBeVisible();
   await captureScene(page, 'link');
+  await page.getByText('Swap asked').scrollIntoViewIfNeeded();
+  await captureScene(page, 'marked-shift');
   await openShiftRequests(page);
   await captureScene(page, 'staff');
   await captureOfflineScene(page, 'staff');

@@ -56,6 +56,8 @@ test('staff: adding by name', async ({ openApp }) => {
   await page.getByLabel('Names').fill('1. Hana\tSato\n2. Amara Okafor\n3. Ivan Petrov\n4. Jo Lee');
   await captureScene(page, 'add');
   await captureOfflineScene(page, 'add');
+  await page.getByLabel('Names').fill([...'ABCDEFGH'].map((initial) => `Jo ${initial}`).join('\n'));
+  await captureScene(page, 'add-long-list');
   await page.getByLabel('Names').fill(`${LONG_NAME} Junior\nHana Sato\nhana sato`);
   await pressButton(page, 'Add 1 person');
   await captureScene(page, 'add-invalid');

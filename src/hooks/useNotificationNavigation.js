@@ -17,6 +17,14 @@ function closeStackScreens(navigation) {
   return isAtRoot();
 }
 
+/** A stack screen opens above the Notifications screen, so that Back returns to the list. */
+function openRoutes(navigation, routes) {
+  const [, stackRoute] = routes;
+  const isListOpen = navigation.getCurrentRoute()?.name === 'Notifications';
+  if (stackRoute && isListOpen) navigation.navigate(stackRoute.name, stackRoute.params);
+  else navigation.reset({ routes });
+}
+
 /** Selects the team of a tapped notification, and then opens the screen that it is about. */
 export function useNotificationNavigation() {
   const { t } = useTranslation();
@@ -48,7 +56,7 @@ export function useNotificationNavigation() {
     }
 
     setTappedNotification(null);
-    if (team) navigation.reset({ routes: getNotificationRoutes(notification, team.role) });
+    if (team) openRoutes(navigation, getNotificationRoutes(notification, team.role));
     else showToast({ type: 'info', message: t('notifications.formerTeam') });
   }, [navigation, notification, selectTeam, t, teamId, teams]);
 }

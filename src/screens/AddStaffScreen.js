@@ -111,6 +111,7 @@ export function AddStaffScreen() {
                 autoComplete="off"
                 autoCorrect={false}
                 inputStyle={styles.nameList}
+                contentStyle={styles.nameListText}
               />
               <ContractFields control={control} />
             </Card>
@@ -141,4 +142,11 @@ const styles = StyleSheet.create({
   content: { padding: SPACING.lg, paddingTop: SPACING.xs },
   header: { gap: SPACING.md, marginBottom: SPACING.md },
   nameList: { height: NAME_LIST_HEIGHT },
+  // A margin, unlike padding, keeps scrolled text clear of the label and the outline.
+  nameListText: {
+    height: NAME_LIST_HEIGHT - 2 * SPACING.md,
+    marginVertical: SPACING.md,
+    paddingTop: SPACING.xs,
+    paddingBottom: 0,
+  },
 });

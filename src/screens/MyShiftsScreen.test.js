@@ -2,6 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
 import {
+  buildLeave,
   buildNotification,
   buildPublication,
   buildShiftRequest,
@@ -161,6 +162,14 @@ describe('the schedule', () => {
     await renderPublication({ rows: { B: 'M-M' } }, { shiftRequests });
 
     expect(screen.getByRole('button', { name: /^Wed 3 March/ })).toHaveTextContent(/On offer/);
+  });
+
+  test('a shift that is still published during approved leave is marked', async () => {
+    const leave = [buildLeave({ startDate: '2027-03-03' })];
+
+    await renderPublication({ rows: { B: 'M-M' } }, { leave });
+
+    expect(screen.getByRole('button', { name: /^Wed 3 March/ })).toHaveTextContent(/On leave/);
   });
 
   test('the link to requests counts only the offers that the user can take', async () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { createFakeNotifications } from '../../dev/fakes/createFakeNotifications';
 import { buildNotification } from '../../dev/testing/builders';
+import { pressButton } from '../../dev/testing/interactions';
 import { getCurrentRoute, renderApp, settleApp } from '../../dev/testing/renderApp';
 
 const SERVER_ERROR = { status: 500, code: 'internal_error' };
@@ -64,6 +65,16 @@ test('a row opens what it is about', async () => {
   await settleApp();
 
   expect(getCurrentRoute().name).toBe('AvailabilityTab');
+});
+
+test('Back from a shift request returns to the list', async () => {
+  const notification = buildNotification({ kind: 'shift_request', title: 'Ben offered a shift' });
+  await renderNotifications({ notifications: [notification] });
+  await pressButton(/Ben offered a shift/);
+
+  await pressButton('Back');
+
+  expect(getCurrentRoute().name).toBe('Notifications');
 });
 
 test('shows the empty state without notifications', async () => {

@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
+import { useLeave } from '../../hooks/useLeave';
 import { useShiftRequests } from '../../hooks/useShiftRequests';
+import { findLeaveOnDate } from '../../scheduling/conflictRules';
 import { listRequestsForShift } from '../../scheduling/shiftRequests';
 import { formatDateRange } from '../../utils/formatDates';
 import { formatMinutesAsHours } from '../../utils/formatHours';
@@ -10,6 +12,7 @@ import { ShiftRow } from './ShiftRow';
 /** One of `buildPersonalSchedule`'s weeks: its shifts under its hours. */
 export function WeekSection({ week, showsTeam, onShiftPress }) {
   const { t } = useTranslation();
+  const { data: leave = [] } = useLeave();
   const { data: requests = [] } = useShiftRequests();
   const { dates, weeksFromToday, shifts, minutes } = week;
 
@@ -21,6 +24,9 @@ export function WeekSection({ week, showsTeam, onShiftPress }) {
 
   function renderPill({ change, date, team }) {
     if (change) return <Pill tone="primary" label={t('myShifts.changed')} />;
+    const ownLeave = leave.filter(({ membershipId }) => membershipId === team.membershipId);
+    if (findLeaveOnDate(ownLeave, date))
+      return <Pill tone="warning" label={t('myShifts.onLeave')} />;
     const [request] = listRequestsForShift(requests, team.membershipId, date);
     return request && <Pill tone="warning" label={t(`myShifts.requested.${request.kind}`)} />;
   }
