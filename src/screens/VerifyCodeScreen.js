@@ -15,9 +15,15 @@ export function VerifyCodeScreen({ route }) {
   const requestCode = useRequestSignInCode();
   const [error, setError] = useState(null);
 
+  function handleVerifyError(verifyError) {
+    setError(verifyError);
+    // Each digit typed into a full field would submit the wrong code again and use an attempt.
+    if (verifyError.code === 'invalid_code') form.reset();
+  }
+
   const handleVerify = form.handleSubmit(({ code }) => {
     setError(null);
-    verifyCode.mutate({ email, code }, { onError: setError });
+    verifyCode.mutate({ email, code }, { onError: handleVerifyError });
   });
 
   function handleCodeResent() {

@@ -52,6 +52,18 @@ test('shows the retry message for a wrong code', async () => {
   expect(screen.getByText('We couldn’t sign you in')).toBeOnTheScreen();
 });
 
+test('accepts a code that is typed straight after a wrong one', async () => {
+  const { user, server } = await renderVerifyCode();
+  server.failNext('verifySignInCode', { status: 401, code: 'invalid_code' });
+  await pasteCode(user, '111111');
+
+  await user.type(screen.getByLabelText('6-digit code'), '004217');
+  await settleApp();
+
+  const submittedCodes = server.getRequests('verifySignInCode').map(({ body }) => body.code);
+  expect(submittedCodes).toEqual(['111111', '004217']);
+});
+
 test('says when a new code can be requested', async () => {
   const { user, server } = await renderVerifyCode();
   server.failNext('requestSignInCode', {
