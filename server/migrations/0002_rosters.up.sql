@@ -35,9 +35,10 @@ CREATE TABLE assignments (
     FOREIGN KEY (team_id, shift_type_id) REFERENCES shift_types (team_id, id) ON DELETE CASCADE
 );
 
-CREATE INDEX assignments_team_date ON assignments (team_id, date);
--- Without this, deleting a team would scan all its assignments once for each roster.
-CREATE INDEX assignments_roster ON assignments (roster_id);
+-- One index for each foreign key. None starts with team_id: the planner would combine it with these, and
+-- deleting a team would scan all its entries once for each member and roster.
+CREATE INDEX assignments_roster_date ON assignments (roster_id, date);
+CREATE INDEX assignments_shift_type ON assignments (shift_type_id);
 
 CREATE TABLE day_notes (
     roster_id uuid NOT NULL REFERENCES rosters ON DELETE CASCADE,

@@ -27,4 +27,5 @@ CREATE TABLE leave_entries (
 );
 
 CREATE INDEX leave_entries_team ON leave_entries (team_id, end_date);
-CREATE INDEX leave_entries_membership ON leave_entries (membership_id, end_date);
+-- Covers the whole foreign key, so that its cascade does not also scan leave_entries_team for each member.
+CREATE INDEX leave_entries_membership ON leave_entries (membership_id, team_id);

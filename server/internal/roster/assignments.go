@@ -20,7 +20,7 @@ func (s *Service) ListAssignments(ctx context.Context, userID, rosterID uuid.UUI
 	if err != nil {
 		return nil, err
 	}
-	return listAssignments(ctx, s.pool, roster.TeamID, roster.StartDate, roster.EndDate)
+	return listAssignments(ctx, s.pool, roster.ID)
 }
 
 // ListMemberAssignments returns a member's assignments in all working copies, from startDate to endDate inclusive.
@@ -41,9 +41,6 @@ func (s *Service) ListMemberAssignments(
 		membershipID, startDate, endDate)
 }
 
-// listAssignments selects by date, which identifies a roster because a team's rosters never overlap.
-func listAssignments(ctx context.Context, db postgres.Querier, teamID uuid.UUID, startDate, endDate civil.Date) ([]model.Assignment, error) {
-	return postgres.QueryAll[model.Assignment](ctx, db,
-		selectAssignments+` WHERE team_id = $1 AND date BETWEEN $2 AND $3 ORDER BY date, membership_id`,
-		teamID, startDate, endDate)
+func listAssignments(ctx context.Context, db postgres.Querier, rosterID uuid.UUID) ([]model.Assignment, error) {
+	return postgres.QueryAll[model.Assignment](ctx, db, selectAssignments+` WHERE roster_id = $1 ORDER BY date, membership_id`, rosterID)
 }

@@ -3,6 +3,8 @@ package roster
 import (
 	"context"
 	"fmt"
+	"maps"
+	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -29,7 +31,7 @@ func ApplyChanges(ctx context.Context, tx pgx.Tx, access team.Access, rosterID u
 	if err != nil {
 		return model.RosterState{}, err
 	}
-	grid, err := loadGrid(ctx, tx, roster)
+	grid, err := loadGrid(ctx, tx, roster, changes)
 	if err != nil {
 		return model.RosterState{}, err
 	}
@@ -49,7 +51,7 @@ func ApplyChanges(ctx context.Context, tx pgx.Tx, access team.Access, rosterID u
 	return recordEdit(ctx, tx, access, roster)
 }
 
-// grid is the state against which a batch is checked.
+// grid is the state against which a batch is checked. It has the cells of only the batch's dates.
 type grid struct {
 	roster      rosterRow
 	membersByID map[uuid.UUID]model.Member
@@ -59,7 +61,7 @@ type grid struct {
 	leave              approvedLeave
 }
 
-func loadGrid(ctx context.Context, tx pgx.Tx, roster rosterRow) (grid, error) {
+func loadGrid(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []model.AssignmentChange) (grid, error) {
 	members, err := postgres.QueryAll[model.Member](ctx, tx,
 		`SELECT id, display_name, active FROM memberships WHERE team_id = $1`, roster.TeamID)
 	if err != nil {
@@ -69,7 +71,12 @@ func loadGrid(ctx context.Context, tx pgx.Tx, roster rosterRow) (grid, error) {
 	if err != nil {
 		return grid{}, fmt.Errorf("list shift type ids: %w", err)
 	}
-	assignments, err := listAssignments(ctx, tx, roster.TeamID, roster.StartDate, roster.EndDate)
+	isChangedDate := map[civil.Date]bool{}
+	for _, change := range changes {
+		isChangedDate[change.Date] = true
+	}
+	assignments, err := postgres.QueryAll[model.Assignment](ctx, tx,
+		selectAssignments+` WHERE roster_id = $1 AND date = ANY($2)`, roster.ID, slices.Collect(maps.Keys(isChangedDate)))
 	if err != nil {
 		return grid{}, fmt.Errorf("list assignments: %w", err)
 	}

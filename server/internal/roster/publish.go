@@ -121,8 +121,8 @@ func insertPublication(ctx context.Context, tx pgx.Tx, access team.Access, roste
 			WHERE id = $1 RETURNING *
 		)
 		INSERT INTO publications (team_id, roster_id, version, revision, published_at, published_by, snapshot, assigned_membership_ids)
-		SELECT r.team_id, r.id, r.version, r.revision, $2, $3, $4, ARRAY(
-			SELECT DISTINCT membership_id FROM assignments WHERE team_id = r.team_id AND date BETWEEN r.start_date AND r.end_date)
+		SELECT r.team_id, r.id, r.version, r.revision, $2, $3, $4,
+			ARRAY(SELECT DISTINCT membership_id FROM assignments WHERE roster_id = r.id)
 		FROM r`, rosterID, access.Now, access.UserID, snapshot)
 	return err
 }

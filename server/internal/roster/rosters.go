@@ -52,8 +52,11 @@ func (s *Service) Get(ctx context.Context, userID, rosterID uuid.UUID) (model.Ro
 	if err != nil {
 		return model.RosterDetail{}, postgres.MapNoRows(err, errRosterNotFound)
 	}
-	assignments, err := listAssignments(ctx, s.pool, roster.TeamID,
-		roster.StartDate.AddDays(-boundaryDayCount), roster.EndDate.AddDays(boundaryDayCount))
+	assignments, err := postgres.QueryAll[model.Assignment](ctx, s.pool, selectAssignments+`
+		WHERE roster_id IN (SELECT id FROM rosters WHERE team_id = $1 AND end_date >= $2 AND start_date <= $3)
+			AND date BETWEEN $2 AND $3
+		ORDER BY date, membership_id`,
+		roster.TeamID, roster.StartDate.AddDays(-boundaryDayCount), roster.EndDate.AddDays(boundaryDayCount))
 	if err != nil {
 		return model.RosterDetail{}, fmt.Errorf("list assignments: %w", err)
 	}

@@ -28,7 +28,7 @@ func recordSetupEdit(ctx context.Context, tx pgx.Tx, access team.Access, shiftTy
 	rosterIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
 		UPDATE rosters SET has_setup_edit = true
 		WHERE team_id = $1 AND end_date >= $2 AND ($3::uuid IS NULL OR EXISTS (
-			SELECT FROM assignments WHERE team_id = $1 AND date BETWEEN start_date AND end_date AND shift_type_id = $3))
+			SELECT FROM assignments WHERE roster_id = rosters.id AND shift_type_id = $3))
 		RETURNING id`, access.TeamID, access.Today(), shiftTypeID)
 	if err != nil {
 		return fmt.Errorf("mark rosters affected by a setup edit: %w", err)

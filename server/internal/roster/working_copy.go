@@ -75,15 +75,14 @@ func restorePublishedSetup(workingCopy *model.Snapshot, published model.Snapshot
 // buildSnapshot reads the working copy. It includes an inactive member or an archived shift type only
 // if an assignment refers to it.
 func buildSnapshot(ctx context.Context, db postgres.Querier, roster rosterRow, timeZone string) (model.Snapshot, error) {
-	assignments, err := listAssignments(ctx, db, roster.TeamID, roster.StartDate, roster.EndDate)
+	assignments, err := listAssignments(ctx, db, roster.ID)
 	if err != nil {
 		return model.Snapshot{}, fmt.Errorf("list assignments: %w", err)
 	}
 	members, err := postgres.QueryAll[model.SnapshotMember](ctx, db, `
 		SELECT id, display_name FROM memberships
-		WHERE team_id = $1 AND (active OR id IN (
-			SELECT membership_id FROM assignments WHERE team_id = $1 AND date BETWEEN $2 AND $3))
-		ORDER BY lower(display_name), id`, roster.TeamID, roster.StartDate, roster.EndDate)
+		WHERE team_id = $1 AND (active OR id IN (SELECT membership_id FROM assignments WHERE roster_id = $2))
+		ORDER BY lower(display_name), id`, roster.TeamID, roster.ID)
 	if err != nil {
 		return model.Snapshot{}, fmt.Errorf("list members: %w", err)
 	}
