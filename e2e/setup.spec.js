@@ -70,6 +70,20 @@ test('a pattern takes one tap a day', async ({ openApp }) => {
   ]);
 });
 
+test('a pattern takes its people with one tap each', async ({ openApp }) => {
+  const team = await createTeam({ nameOnlyNames: ['Ben Carter', 'Chloe Tan'] });
+  const page = await openSetup(openApp, team);
+  await pressButton(page, /^No patterns yet/);
+  await pressButton(page, /^Weekdays/);
+  await pressButton(page, 'Save pattern');
+
+  await pressButton(page, /^Choose people/);
+  for (const name of ['Ben', 'Chloe']) await page.getByRole('checkbox', { name }).click();
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('7 days · 2 people')).toBeVisible();
+});
+
 test('a shift type can be deleted once its pattern is gone', async ({ openApp }) => {
   const team = await createTeam();
   const page = await openSetup(openApp, team);

@@ -30,12 +30,13 @@ const ROWS = {
 const HOURS_TARGETS = { Amara: 40, Ben: 40, Chloe: 24, Dev: 37.5, Elena: 32, Farid: 40 };
 const REQUIRED_COUNTS = { M: 2, E: 1, N: 1 };
 
-function createLeave(team, roster, firstName, [firstDayIndex, lastDayIndex]) {
+function createLeave(team, roster, firstName, [firstDayIndex, lastDayIndex], fields) {
   return team.manager.request('POST', `/teams/${team.id}/leave`, {
     membershipId: team.members[firstName].id,
     startDate: addCalendarDays(roster.startDate, firstDayIndex),
     endDate: addCalendarDays(roster.startDate, lastDayIndex),
     type: 'annual',
+    ...fields,
   });
 }
 
@@ -156,16 +157,17 @@ test.describe('Review', () => {
   test('with history', async ({ openApp }) => {
     const { user, team } = await signInDemoUser('amara', 'Ward 3');
     const page = await openApp(user, team);
-    await page.route('**/history', (route) => route.fulfill(SERVER_ERROR));
     await pressButton(page, 'Check');
     await captureWithText(page, 'review-demo', 'Fairness');
-    await scrollToHeading(page, 'Fairness');
-    await captureScene(page, 'review-history-error');
-    await page.unrouteAll();
-    await pressButton(page, 'Retry');
     await page.getByRole('radio', { name: 'With last 12 weeks' }).click();
     await scrollToHeading(page, 'Fairness');
     await captureScene(page, 'review-history');
+
+    await page.route('**/history', (route) => route.fulfill(SERVER_ERROR));
+    await page.reload();
+    await pressButton(page, 'Check');
+    await scrollToHeading(page, 'Fairness');
+    await captureScene(page, 'review-history-error');
   });
 });
 
@@ -231,6 +233,17 @@ test.describe('Find cover', () => {
     await page.reload();
     await pressButton(page, /^Morning cover, Saturday/);
     await captureWithText(page, 'find-cover-gap', 'Best fit');
+  });
+
+  test('a sick leave request that is waiting', async ({ openApp }) => {
+    const { team, roster } = await createWard();
+    await createLeave(team, roster, 'Ben', [4, 5], { type: 'sick', status: 'requested' });
+    const page = await openApp(team.manager, team);
+    await reportSick(page);
+    await captureWithText(page, 'find-cover-request', 'waiting for your approval');
+    await pressButton(page, 'Give to Amara');
+    await pressButton(page, 'Check');
+    await captureWithText(page, 'review-leave-request', 'Ben has asked for leave');
   });
 
   test('nobody free', async ({ openApp }) => {

@@ -107,6 +107,9 @@ test('week grid', async ({ openApp }) => {
   const page = await openApp(team.manager, team);
   await captureScene(page, 'grid');
   await captureOfflineScene(page, 'grid');
+  await pressButton(page, 'Next week');
+  await captureScene(page, 'grid-next-week');
+  await pressButton(page, 'Previous week');
 
   await pressButton(page, 'Quick assign');
   await page.getByRole('radio', { name: 'Night' }).click();

@@ -27,7 +27,7 @@ export function AutoFillRun({ context, history, onKeep }) {
 
   if (unmetPrecondition) {
     return (
-      <AutoFillFrame>
+      <AutoFillFrame surface={false}>
         <UnmetPrecondition precondition={unmetPrecondition} />
       </AutoFillFrame>
     );

@@ -10,7 +10,7 @@ import {
   ROSTER_ID,
 } from '../../../dev/testing/builders';
 import { pressButton } from '../../../dev/testing/interactions';
-import { renderApp } from '../../../dev/testing/renderApp';
+import { getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
 
 const FRIDAY = '2027-03-05';
 
@@ -156,7 +156,15 @@ describe('sick leave', () => {
     await pressButton('Give to Chloe');
 
     expect(server.data.leave).toHaveLength(1);
-    expect(screen.getByText('Open request')).toBeOnTheScreen();
+  });
+
+  test('that the holder has requested can be opened after saving', async () => {
+    await openFromCell({ leave: [buildLeave({ ...SICK_LEAVE, status: 'requested' })] });
+    await pressButton('Give to Chloe');
+
+    await pressButton('Open request');
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'StaffDetail', params: { membershipId: 'B' } });
   });
 
   test('is deleted by the same Undo that returns the shift', async () => {

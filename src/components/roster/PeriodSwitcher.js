@@ -17,7 +17,7 @@ export function PeriodSwitcher({ week, onLabelPress, onAddRoster }) {
   const { t } = useTranslation();
   const { roster, weekIndex, dates, selectPreviousWeek, selectNextWeek } = week;
   const range = formatDateRange(dates[0], dates.at(-1));
-  const position = t('roster.period.position', { number: weekIndex + 1, weeks: roster.weeks });
+  const position = t('roster.period.position', { number: weekIndex + 1, count: roster.weeks });
   const team = useSelectedTeam();
   // A snapshot keeps the zone that it was published in.
   const timeZoneHint = useTimeZoneHint(roster.timeZone ?? team.timeZone);

@@ -54,6 +54,13 @@ function WarningNote({ warnings, canSave }) {
   );
 }
 
+// Beside a blocking note, the details would leave no room for the options on a small phone.
+function WarningTitles({ warnings }) {
+  const { describeConflict } = useConflictText();
+  const titles = warnings.map((warning) => describeConflict(warning).title);
+  return <Note tone="warning" title={titles.join(' · ')} />;
+}
+
 /** All warnings of a choice in one note, above its first blocking conflict. */
 export function AssignNotes({ conflicts, canSave, onReplace }) {
   const blockingConflict = conflicts.find(isBlocking);
@@ -62,9 +69,10 @@ export function AssignNotes({ conflicts, canSave, onReplace }) {
     blockingConflict?.code === CONFLICT_CODES.leave
       ? []
       : conflicts.filter((conflict) => !isBlocking(conflict));
+  const Warnings = blockingConflict ? WarningTitles : WarningNote;
   return (
     <>
-      {warnings.length > 0 && <WarningNote warnings={warnings} canSave={canSave} />}
+      {warnings.length > 0 && <Warnings warnings={warnings} canSave={canSave} />}
       {blockingConflict && <BlockingNote conflict={blockingConflict} onReplace={onReplace} />}
     </>
   );

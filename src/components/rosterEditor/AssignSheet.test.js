@@ -59,6 +59,14 @@ test('a second shift on the same day is blocked', async () => {
   expect(screen.getByLabelText('Save')).toBeDisabled();
 });
 
+test('a replacement’s warnings show before Replace is pressed', async () => {
+  const { user } = await renderSheet({ date: TUESDAY, rows: { B: 'NN' } });
+
+  await user.press(getOption('Morning'));
+
+  expect(screen.getByText('Only 1 hour of rest')).toBeOnTheScreen();
+});
+
 test('Replace swaps the shift in one tap', async () => {
   const { user, server } = await renderSheet({ rows: { B: 'M' } });
   await user.press(getOption('Evening'));

@@ -15,12 +15,16 @@ function RosterOption({ roster, isSelected, onSelect, onDelete }) {
   const { startDate, endDate, weeks, status, version } = roster;
   const range = formatDateRange(startDate, endDate);
   const isDeletable = version === 0;
+  const details = [
+    t('roster.list.weeks', { count: weeks }),
+    status === 'draft' && version > 0 && t('roster.status.staffSee', { version }),
+  ];
   return (
     <View style={styles.row}>
       <OptionCard
         selected={isSelected}
         title={range}
-        subtitle={t('roster.list.weeks', { count: weeks })}
+        subtitle={details.filter(Boolean).join(' · ')}
         trailing={
           <View style={isDeletable && styles.statusBesideButton}>
             <RosterStatusPill status={status} version={version} />

@@ -23,6 +23,7 @@ export function PatternSection({ patterns, shiftTypes, members }) {
             leading={<ShiftIcon icon="sync" />}
             title={t('setup.patterns.emptyTitle')}
             subtitle={t('setup.patterns.emptyMessage')}
+            onPress={() => navigation.navigate('ReadyMadePatterns')}
           />
         </ListCard>
       )}
