@@ -1,6 +1,8 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 
+import { hideToast } from '../services/toast';
+
 /**
  * Blocks navigation away from an edited form until the user answers `UnsavedChangesDialog`.
  * After a save, `leave()` goes back without asking; `allowLeaving()` permits any other navigation.
@@ -29,6 +31,8 @@ export function useUnsavedChangesGuard(hasChanges) {
   }
 
   function discardChanges() {
+    // The Retry of a failed save would send the discarded values.
+    hideToast();
     setBlockedAction(null);
     navigation.dispatch(blockedAction);
   }

@@ -35,3 +35,8 @@ export function hideToast() {
   latestToast = null;
   Toast.hide();
 }
+
+/** Hides the current toast if it only confirms a success. */
+export function hideConfirmationToast() {
+  if (latestToast?.type === 'success' && !latestToast.actionLabel) hideToast();
+}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Dialog, useTheme } from 'react-native-paper';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../../constants/theme';
 import { Button, ButtonRow } from './Button';
@@ -27,12 +27,12 @@ export function ConfirmDialog({
 }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const frame = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   if (!visible) return null;
 
   // Not a percentage: on iOS Paper wraps the dialog in a view that is only as tall as its content.
-  const maxHeight = frame.height - insets.top - insets.bottom - 2 * SPACING.xl;
+  const maxHeight = windowHeight - insets.top - insets.bottom - 2 * SPACING.xl;
 
   return (
     <Overlay label={title} onDismiss={onDismiss}>

@@ -6,6 +6,7 @@ import Animated, { FadeIn, FadeOut } from 'react-native-reanimated';
 
 import { TRANSITION_DURATION_MS } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { hideConfirmationToast } from '../../services/toast';
 import { registerOverlay, useHasOverlay, useOverlayStore } from '../../stores/overlayStore';
 
 /**
@@ -41,6 +42,7 @@ export function Overlay({ label, onDismiss, children }) {
 
   useEffect(() => {
     Keyboard.dismiss();
+    hideConfirmationToast();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
       dismiss();
       return true;

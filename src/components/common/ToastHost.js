@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
-import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast from 'react-native-toast-message';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
@@ -17,13 +17,13 @@ const ICONS_BY_TYPE = { success: 'check-circle', error: 'alert-circle', info: 'i
 const DEFAULT_BOTTOM_OFFSET = 140;
 
 function useBottomOffset() {
-  const frame = useSafeAreaFrame();
+  const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const hasOverlay = useHasOverlay();
   const contentBottom = useToastAnchorStore((state) => state.contentBottom);
 
   if (hasOverlay || contentBottom === null) return insets.bottom + DEFAULT_BOTTOM_OFFSET;
-  return Math.max(frame.height - contentBottom, insets.bottom) + SPACING.md;
+  return Math.max(windowHeight - contentBottom, insets.bottom) + SPACING.md;
 }
 
 function ToastCard({ type, message, actionLabel, onAction, onDismiss }) {
