@@ -58,8 +58,10 @@ export async function captureOfflineScene(page, name) {
 
 /** Reloads the page without the offline cache, which would hide a loading or error state. */
 async function restartWithoutCache(page) {
+  // A page of the same origin without the app, which could write the cache again.
+  await page.goto('/healthz');
   await page.evaluate(() => window.localStorage.removeItem('evenrota.offlineCache'));
-  await page.reload();
+  await page.goto('/');
 }
 
 /**
