@@ -1,8 +1,6 @@
 package httpapi
 
 import (
-	"bytes"
-	"encoding/json"
 	"errors"
 	"io"
 	"net/http"
@@ -37,11 +35,8 @@ func decodeBody(body io.Reader, target any) error {
 	if err != nil {
 		return errMalformedBody
 	}
-	if err := checkStructure(bytes.TrimSpace(content), reflect.TypeOf(target).Elem(), ""); err != nil {
+	if err := decodeStructure(content, target); err != nil {
 		return err
-	}
-	if json.Unmarshal(content, target) != nil {
-		return errMalformedBody
 	}
 	normalizeStrings(reflect.ValueOf(target))
 	return validateBody(target)
