@@ -11,8 +11,6 @@ import (
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
-	"github.com/klauspost/compress/gzhttp"
-	"github.com/klauspost/compress/gzip"
 	"github.com/sethvargo/go-limiter"
 
 	"evenrota/internal/apperror"
@@ -72,6 +70,10 @@ func NewRouter(options Options) (http.Handler, error) {
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
+	compressReplies, err := newReplyCompression()
+	if err != nil {
+		return nil, err
+	}
 
 	router.Use(logRequests(options.Logger))
 	if len(options.CORSOrigins) > 0 {
@@ -87,7 +89,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		}
 		router.Use(cors.New(corsConfig))
 	}
-	router.Use(recoverFromPanic(), setDefaultHeaders, limitRequest)
+	router.Use(compressReplies, recoverFromPanic(), setDefaultHeaders, limitRequest)
 	router.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.NewNotFound("route")) })
 
 	limitByIPAddress := newIPAddressLimit(options.SignInLimiter)
@@ -104,11 +106,5 @@ func NewRouter(options Options) (http.Handler, error) {
 	})
 	RegisterHandlersWithOptions(operations, &handlers{Services: options.Services, pool: options.Pool},
 		GinServerOptions{ErrorHandler: respondToInvalidParameter})
-
-	// A zstd encoder holds several times the memory of a gzip one.
-	compressReplies, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
-	if err != nil {
-		return nil, fmt.Errorf("configure compression: %w", err)
-	}
-	return compressReplies(router), nil
+	return router, nil
 }
