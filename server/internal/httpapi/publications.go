@@ -15,7 +15,7 @@ func (h *handlers) PublishRoster(c *gin.Context, rosterID uuid.UUID) {
 		return
 	}
 	result, err := h.Rosters.Publish(c.Request.Context(), getUserID(c), rosterID, request.ExpectedRevision)
-	respond(c, http.StatusOK, result, err)
+	respondWithSnapshots(c, result, err)
 }
 
 func (h *handlers) ListLatestPublications(c *gin.Context, teamID uuid.UUID, params model.ListLatestPublicationsParams) {
@@ -26,16 +26,16 @@ func (h *handlers) ListLatestPublications(c *gin.Context, teamID uuid.UUID, para
 	}
 	// The tag is weak because the compressed and the plain reply share it.
 	c.Header("ETag", "W/"+latest.ETag)
-	if latest.JSON == nil {
+	if latest.Publications == nil {
 		c.Status(http.StatusNotModified)
 		return
 	}
-	c.Data(http.StatusOK, "application/json; charset=utf-8", latest.JSON)
+	respondWithSnapshots(c, latest, nil)
 }
 
 func (h *handlers) GetPublication(c *gin.Context, publicationID uuid.UUID) {
 	publication, err := h.Rosters.GetPublication(c.Request.Context(), getUserID(c), publicationID)
-	respond(c, http.StatusOK, publication, err)
+	respondWithSnapshots(c, publication, err)
 }
 
 func (h *handlers) AcknowledgePublication(c *gin.Context, publicationID uuid.UUID) {

@@ -68,5 +68,5 @@ func (h *handlers) GetRosterChanges(c *gin.Context, rosterID uuid.UUID) {
 
 func (h *handlers) GetRosterHistory(c *gin.Context, rosterID uuid.UUID) {
 	history, err := h.Rosters.GetHistory(c.Request.Context(), getUserID(c), rosterID)
-	respond(c, http.StatusOK, history, err)
+	respondWithSnapshots(c, history, err)
 }

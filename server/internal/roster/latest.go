@@ -1,7 +1,6 @@
 package roster
 
 import (
-	"bytes"
 	"context"
 	"crypto/sha256"
 	"encoding/json"
@@ -26,8 +25,8 @@ const (
 // LatestPublications is the result of a conditional read.
 type LatestPublications struct {
 	ETag string
-	// JSON is an encoded model.PublicationList, or nil if the caller's copy is current.
-	JSON []byte
+	// Publications is nil if the caller's copy is current.
+	Publications []Publication
 }
 
 // ListLatestPublications returns the latest version of each roster that ended yesterday or later, or of
@@ -53,8 +52,7 @@ func (s *Service) ListLatestPublications(ctx context.Context, userID, teamID uui
 			return LatestPublications{}, err
 		}
 	}
-	listJSON, err := encodePublicationList(publications)
-	return LatestPublications{ETag: etag, JSON: listJSON}, err
+	return LatestPublications{ETag: etag, Publications: publications}, nil
 }
 
 // queryCurrentVersions returns the rows of sql with their ETag. A snapshot never changes, so the
@@ -70,21 +68,4 @@ func queryCurrentVersions(ctx context.Context, db postgres.Querier, access team.
 	}
 	inputsJSON, err := json.Marshal(inputs)
 	return rows, fmt.Sprintf(`"%x"`, sha256.Sum256(inputsJSON)), err
-}
-
-// encodePublicationList copies each snapshot into the reply as it is. json.Marshal would parse a
-// json.RawMessage to validate it, and snapshots are nearly all of this reply.
-func encodePublicationList(publications []Publication) ([]byte, error) {
-	parts := [][]byte{[]byte(`{"publications":[`)}
-	for index, publication := range publications {
-		if index > 0 {
-			parts = append(parts, []byte(`,`))
-		}
-		metadataJSON, err := json.Marshal(Publication{Publication: publication.Publication})
-		if err != nil {
-			return nil, fmt.Errorf("encode publication: %w", err)
-		}
-		parts = append(parts, bytes.TrimSuffix(metadataJSON, []byte(`}`)), []byte(`,"snapshot":`), publication.Snapshot, []byte(`}`))
-	}
-	return bytes.Join(append(parts, []byte(`]}`)), nil), nil
 }

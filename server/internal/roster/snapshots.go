@@ -116,7 +116,7 @@ func ListPublishedVersions(ctx context.Context, db postgres.Querier, teamID uuid
 type History struct {
 	StartDate civil.Date        `json:"startDate"`
 	EndDate   civil.Date        `json:"endDate"`
-	Snapshots []json.RawMessage `json:"snapshots"`
+	Snapshots []json.RawMessage `json:"snapshots,omitempty"`
 }
 
 // GetHistory returns the latest snapshots of the 12 weeks before a roster, in date order.
