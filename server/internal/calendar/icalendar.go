@@ -52,7 +52,7 @@ func addShiftEvents(calendar *ics.Calendar, owner feedOwner, version roster.Publ
 	if err != nil {
 		return fmt.Errorf("load the snapshot's time zone: %w", err)
 	}
-	shiftsByCell := roster.IndexShifts(snapshot)
+	shiftsByCell := roster.IndexShifts(roster.FilterByMember(snapshot, owner.MembershipID))
 	notesByDate := make(map[civil.Date]string, len(snapshot.DayNotes))
 	for _, note := range snapshot.DayNotes {
 		notesByDate[note.Date] = note.Text

@@ -17,19 +17,31 @@ type Cell struct {
 	Date         civil.Date
 }
 
-// IndexShifts returns the shift of each filled cell of snapshot.
-func IndexShifts(snapshot model.Snapshot) map[Cell]model.ShiftSummary {
-	summariesByID := make(map[uuid.UUID]model.ShiftSummary, len(snapshot.ShiftTypes))
+// IndexShifts returns the shift of each filled cell of snapshot. The cells of one shift type share a value.
+func IndexShifts(snapshot model.Snapshot) map[Cell]*model.ShiftSummary {
+	summariesByID := make(map[uuid.UUID]*model.ShiftSummary, len(snapshot.ShiftTypes))
 	for _, shiftType := range snapshot.ShiftTypes {
-		summariesByID[shiftType.ID] = model.ShiftSummary{
+		summariesByID[shiftType.ID] = &model.ShiftSummary{
 			ShiftTypeID: shiftType.ID, Name: shiftType.Name, Start: shiftType.Start, End: shiftType.End,
 		}
 	}
-	shiftsByCell := make(map[Cell]model.ShiftSummary, len(snapshot.Assignments))
+	shiftsByCell := make(map[Cell]*model.ShiftSummary, len(snapshot.Assignments))
 	for _, assignment := range snapshot.Assignments {
 		shiftsByCell[Cell{assignment.MembershipID, assignment.Date}] = summariesByID[assignment.ShiftTypeID]
 	}
 	return shiftsByCell
+}
+
+// FilterByMember returns snapshot with only one member's assignments.
+func FilterByMember(snapshot model.Snapshot, membershipID uuid.UUID) model.Snapshot {
+	var assignments []model.Assignment
+	for _, assignment := range snapshot.Assignments {
+		if assignment.MembershipID == membershipID {
+			assignments = append(assignments, assignment)
+		}
+	}
+	snapshot.Assignments = assignments
+	return snapshot
 }
 
 // compareSnapshots lists the differences that make a roster a draft. Members' names and a shift type's
@@ -58,12 +70,12 @@ func compareShifts(before, after model.Snapshot) []model.ShiftChange {
 		changes = append(changes, model.ShiftChange{
 			MembershipID: cell.MembershipID,
 			Date:         cell.Date,
-			Before:       findShift(shiftsBefore, cell),
-			After:        findShift(shiftsAfter, cell),
+			Before:       shiftsBefore[cell],
+			After:        shiftsAfter[cell],
 		})
 	}
 	for cell, shift := range shiftsAfter {
-		if shiftsBefore[cell] != shift {
+		if previousShift := shiftsBefore[cell]; previousShift == nil || *previousShift != *shift {
 			addChange(cell)
 		}
 	}
@@ -76,13 +88,6 @@ func compareShifts(before, after model.Snapshot) []model.ShiftChange {
 		return cmp.Or(a.Date.Compare(b.Date), bytes.Compare(a.MembershipID[:], b.MembershipID[:]))
 	})
 	return changes
-}
-
-func findShift(shiftsByCell map[Cell]model.ShiftSummary, cell Cell) *model.ShiftSummary {
-	if shift, isFilled := shiftsByCell[cell]; isFilled {
-		return &shift
-	}
-	return nil
 }
 
 func compareDayNotes(before, after model.Snapshot) []model.DayNoteChange {

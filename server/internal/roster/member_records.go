@@ -129,7 +129,7 @@ func BuildLinkMessages(ctx context.Context, db postgres.Querier, access team.Acc
 	}
 	var shifts []model.ShiftChange
 	for _, version := range versions {
-		shifts = append(shifts, groupChangesByMember(compareShifts(model.Snapshot{}, version.Snapshot))[member.ID]...)
+		shifts = append(shifts, compareShifts(model.Snapshot{}, FilterByMember(version.Snapshot, member.ID))...)
 	}
 	shifts = slices.DeleteFunc(shifts, func(shift model.ShiftChange) bool { return shift.Date.Before(access.Today()) })
 	if len(shifts) == 0 {
@@ -166,10 +166,8 @@ func replaceMember(snapshot *model.Snapshot, joinedID, survivingID uuid.UUID) {
 
 func indexAssignedDates(snapshot model.Snapshot, membershipID uuid.UUID) map[civil.Date]bool {
 	isAssigned := map[civil.Date]bool{}
-	for _, assignment := range snapshot.Assignments {
-		if assignment.MembershipID == membershipID {
-			isAssigned[assignment.Date] = true
-		}
+	for _, assignment := range FilterByMember(snapshot, membershipID).Assignments {
+		isAssigned[assignment.Date] = true
 	}
 	return isAssigned
 }

@@ -4,7 +4,6 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -105,9 +104,5 @@ func compareWithAcknowledged(ctx context.Context, db postgres.Querier, membershi
 	if err != nil {
 		return model.RosterChanges{}, err
 	}
-	changes := compareSnapshots(acknowledged, current)
-	changes.ShiftChanges = slices.DeleteFunc(changes.ShiftChanges, func(change model.ShiftChange) bool {
-		return change.MembershipID != membershipID
-	})
-	return changes, nil
+	return compareSnapshots(FilterByMember(acknowledged, membershipID), FilterByMember(current, membershipID)), nil
 }

@@ -73,7 +73,7 @@ func describeOwnChanges(ownChanges []model.ShiftChange, published comparison) st
 }
 
 // describeNoteChanges returns a further line about changed notes on the days that a member works, or "".
-func describeNoteChanges(membershipID uuid.UUID, shiftsByCell map[Cell]model.ShiftSummary, published comparison) string {
+func describeNoteChanges(membershipID uuid.UUID, shiftsByCell map[Cell]*model.ShiftSummary, published comparison) string {
 	var dates []string
 	for _, change := range published.changes.DayNoteChanges {
 		if _, isWorking := shiftsByCell[Cell{membershipID, change.Date}]; isWorking {

@@ -22,7 +22,7 @@ type schedule struct {
 	rosterID     uuid.UUID
 	snapshot     model.Snapshot
 	location     *time.Location
-	shiftsByCell map[roster.Cell]model.ShiftSummary
+	shiftsByCell map[roster.Cell]*model.ShiftSummary
 }
 
 func newSchedule(rosterID uuid.UUID, snapshot model.Snapshot) (schedule, error) {
@@ -123,7 +123,7 @@ func (s schedule) hasOutcome(request shiftRequest) bool {
 
 func (s schedule) findShift(membershipID uuid.UUID, date civil.Date) (model.ShiftSummary, bool) {
 	shift, isFound := s.shiftsByCell[roster.Cell{MembershipID: membershipID, Date: date}]
-	return shift, isFound
+	return model.GetOrDefault(shift, model.ShiftSummary{}), isFound
 }
 
 func (s schedule) findOpenShift(shiftTypeID uuid.UUID, date civil.Date) (model.ShiftSummary, bool) {
