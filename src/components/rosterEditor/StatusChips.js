@@ -5,6 +5,7 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useRosterEditor } from '../../hooks/useRosterEditor';
 import { useShiftRequests } from '../../hooks/useShiftRequests';
+import { isAwaitingApproval } from '../../scheduling/shiftRequests';
 import { Pill } from '../common';
 import { RosterStatusPill } from './RosterStatusPill';
 
@@ -30,7 +31,7 @@ function ShiftRequestsPill() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { data: shiftRequests = [] } = useShiftRequests();
-  const count = shiftRequests.filter(({ status }) => status === 'accepted').length;
+  const count = shiftRequests.filter(isAwaitingApproval).length;
   if (count === 0) return null;
   return (
     <Pill
