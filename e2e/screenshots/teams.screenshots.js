@@ -21,9 +21,11 @@ test('teams: picker', async ({ openApp }) => {
   const page = await openApp(ward.manager, ward);
 
   await pressButton(page, 'Ward 3, switch team');
-  await captureScene(page, 'picker');
   await captureOfflineScene(page, 'picker');
-  await captureLoadingAndErrorScenes(page, 'picker', '**/teams');
+  await captureScene(page, 'picker');
+  await captureLoadingAndErrorScenes(page, 'picker', '**/teams', () =>
+    expect(page.getByRole('heading', { name: 'Your teams' })).toBeVisible(),
+  );
 });
 
 test('teams: join and create', async ({ openApp }) => {

@@ -3,7 +3,13 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { Text, ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -21,13 +27,14 @@ import { useServices } from '../services/ServicesContext';
 
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 
-/** The hero's height, below the status bar, at which each of its parts fits. */
+/** The hero's height, below the status bar, at which each of its parts fits at a `fontScale` of 1. */
 const MINIMUM_HEIGHTS = { name: 120, illustration: 280 };
 
 /** Takes the height that the form and the keyboard leave, and shows the parts that fit in it. */
 function Hero() {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const { fontScale } = useWindowDimensions();
   const [height, setHeight] = useState(Infinity);
 
   return (
@@ -35,12 +42,12 @@ function Hero() {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height - insets.top)}
       style={[styles.hero, { paddingTop: insets.top }]}
     >
-      {height >= MINIMUM_HEIGHTS.illustration && (
+      {height >= MINIMUM_HEIGHTS.illustration * fontScale && (
         <ThemeProvider theme={lightTheme}>
           <RosterIllustration />
         </ThemeProvider>
       )}
-      {height >= MINIMUM_HEIGHTS.name && (
+      {height >= MINIMUM_HEIGHTS.name * fontScale && (
         <View style={styles.appName}>
           <Text role="heading" variant="displaySmall">
             {t('common.appName')}

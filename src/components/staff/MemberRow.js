@@ -1,5 +1,6 @@
 import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { formatHours } from '../../utils/formatHours';
 import { Avatar, ListRow, Pill } from '../common';
@@ -7,6 +8,7 @@ import { Avatar, ListRow, Pill } from '../common';
 /** A row has room for one pill, so a leave request moves "Manager" into the subtitle. */
 export const MemberRow = memo(function MemberRow({ member, hasLeaveRequest, onPress }) {
   const { t } = useTranslation();
+  const { fontScale } = useWindowDimensions();
   const { active, displayName, weeklyHoursTarget } = member;
   const hasAccount = member.userId !== null;
   const managerLabel = active && member.role === 'manager' && t('teams.roles.manager');
@@ -16,19 +18,20 @@ export const MemberRow = memo(function MemberRow({ member, hasLeaveRequest, onPr
     weeklyHoursTarget > 0 ? formatHours(weeklyHoursTarget) : t('staff.noTarget'),
     active && !hasAccount && t('staff.noAccount'),
   ];
+  const pill = hasLeaveRequest ? (
+    <Pill tone="warning" label={t('staff.leaveRequest')} />
+  ) : (
+    managerLabel && <Pill tone="primary" label={managerLabel} />
+  );
+  // With larger text, a trailing pill would leave the name too little width.
+  const pillProps = fontScale > 1 ? { titleAccessory: pill } : { trailing: pill };
 
   return (
     <ListRow
       leading={<Avatar name={displayName} tone={active && hasAccount ? 'primary' : 'muted'} />}
       title={displayName}
       subtitle={details.filter(Boolean).join(' · ')}
-      trailing={
-        hasLeaveRequest ? (
-          <Pill tone="warning" label={t('staff.leaveRequest')} />
-        ) : (
-          managerLabel && <Pill tone="primary" label={managerLabel} />
-        )
-      }
+      {...pillProps}
       onPress={() => onPress(member)}
     />
   );
