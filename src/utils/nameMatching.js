@@ -37,7 +37,7 @@ function isAbbreviation(shortWords, longWords) {
 }
 
 /** Returns 0 for different names, more for an abbreviation, and most for the same words. */
-export function scoreNameMatch(name, otherName) {
+function scoreNameMatch(name, otherName) {
   return scoreWords(listNormalizedWords(name), listNormalizedWords(otherName));
 }
 
