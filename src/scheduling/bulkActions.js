@@ -4,7 +4,7 @@ import { indexById } from './collections';
 import { findFixedDaysConflict } from './conflictRules';
 import { addCalendarDays, DAYS_PER_WEEK } from './dates';
 import { expandPattern } from './patterns';
-import { getDayNote } from './publishedShifts';
+import { getDayNote } from './dayNotes';
 
 function findFillSkipReason(context, { membershipId, date, shiftTypeId }) {
   const shift = context.getShift(date, shiftTypeId);

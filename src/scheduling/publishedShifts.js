@@ -1,5 +1,6 @@
 // Reads publications, which is all that staff and the offline cache have.
-import { createRosterContext, listAssignedShifts } from './rosterContext';
+import { getDayNote } from './dayNotes';
+import { createRosterContext, listAssignedShifts, listShiftMembers } from './rosterContext';
 
 /**
  * @typedef {import('./shifts').Shift & {
@@ -23,18 +24,6 @@ export function createSnapshotContext({ snapshot }) {
     shiftTypes: snapshot.shiftTypes,
     assignments: snapshot.assignments,
   });
-}
-
-/** Returns the note on `date` in a roster or a snapshot, or an empty string. */
-export function getDayNote({ dayNotes }, date) {
-  return dayNotes.find((note) => note.date === date)?.text ?? '';
-}
-
-/** Returns the members assigned to `shift`, in the order of `context.members`. */
-export function listShiftMembers(context, shift) {
-  return context.members.filter((member) =>
-    context.schedulesByMemberId.get(member.id).shifts.includes(shift),
-  );
 }
 
 /**

@@ -126,3 +126,10 @@ export function createCellChange(context, { membershipId, date }, shiftTypeId) {
 export function hasAssignments(context, dates) {
   return context.assignments.some((assignment) => dates.includes(assignment.date));
 }
+
+/** Returns the members assigned to `shift`, in the order of `context.members`. */
+export function listShiftMembers(context, shift) {
+  return context.members.filter((member) =>
+    context.schedulesByMemberId.get(member.id).shifts.includes(shift),
+  );
+}

@@ -15,7 +15,7 @@ import { LIMITS } from '../constants/limits';
 import { useRosterEditor } from '../hooks/useRosterEditor';
 import { useRoster } from '../hooks/useRosters';
 import { useUnsavedChangesGuard } from '../hooks/useUnsavedChangesGuard';
-import { getDayNote } from '../scheduling/publishedShifts';
+import { getDayNote } from '../scheduling/dayNotes';
 import { formatDate } from '../utils/formatDates';
 import { countCharacters } from '../utils/formRules';
 

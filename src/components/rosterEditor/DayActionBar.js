@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getDayNote } from '../../scheduling/publishedShifts';
+import { getDayNote } from '../../scheduling/dayNotes';
 import { hasAssignments } from '../../scheduling/rosterContext';
 import { ActionBar, ActionButton } from './ActionBar';
 

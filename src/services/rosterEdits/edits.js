@@ -3,7 +3,7 @@ import {
   dropBlockedChanges,
   invertChanges,
 } from '../../scheduling/assignmentChanges';
-import { getDayNote } from '../../scheduling/publishedShifts';
+import { getDayNote } from '../../scheduling/dayNotes';
 
 /**
  * One step of Undo.

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 
 import { lightTheme } from '../../constants/theme';
 import { DAYS_PER_WEEK, isWeekend } from '../../scheduling/dates';
-import { getDayNote } from '../../scheduling/publishedShifts';
+import { getDayNote } from '../../scheduling/dayNotes';
 import { getAssignedShift, sumAssignedMinutes } from '../../scheduling/rosterContext';
 import { formatShortDate } from '../formatDates';
 import { formatMinutesAsHours } from '../formatHours';

@@ -1,7 +1,8 @@
 import { t } from 'i18next';
 
 import { getShortNames } from '../../scheduling/labels';
-import { getDayNote, listShiftMembers } from '../../scheduling/publishedShifts';
+import { getDayNote } from '../../scheduling/dayNotes';
+import { listShiftMembers } from '../../scheduling/rosterContext';
 import { sortShiftTypes } from '../../scheduling/shifts';
 import { formatLongDate } from '../formatDates';
 import { formatHeading, formatPublishedAt } from './exportSource';
