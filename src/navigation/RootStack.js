@@ -3,7 +3,7 @@ import { useState } from 'react';
 
 import { useUser } from '../hooks/useAccount';
 import { useSubscriptionSync } from '../hooks/useBilling';
-import { useSelectedTeam } from '../hooks/useSelectedTeam';
+import { useSelectedTeamOrNull } from '../hooks/useSelectedTeam';
 import { AccountScreen } from '../screens/AccountScreen';
 import { CreateTeamScreen } from '../screens/CreateTeamScreen';
 import { EditNameScreen } from '../screens/EditNameScreen';
@@ -51,7 +51,7 @@ function getMembershipKey(team) {
  * out then, and would otherwise render another team's data, or no team at all.
  */
 function MembershipBoundary({ children }) {
-  const membershipKey = getMembershipKey(useSelectedTeam());
+  const membershipKey = getMembershipKey(useSelectedTeamOrNull());
   const [initialKey] = useState(membershipKey);
   return membershipKey === initialKey && children;
 }
@@ -99,7 +99,7 @@ function renderScreens({ isSignedIn, user, team }) {
 export function RootStack() {
   const isSignedIn = useIsSignedIn();
   const { data: user } = useUser();
-  const team = useSelectedTeam();
+  const team = useSelectedTeamOrNull();
   useSubscriptionSync();
 
   return (

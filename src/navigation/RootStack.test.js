@@ -22,6 +22,16 @@ test('returns a removed member to the team picker', async () => {
   expect(getCurrentRoute().name).toBe('TeamPicker');
 });
 
+test('returns a removed member to the team picker from an open sheet', async () => {
+  const { server } = await renderApp({ role: 'staff', route: 'AvailabilityTab' });
+  await pressButton('Request leave');
+
+  server.data.teams = [];
+  await foregroundApp();
+
+  expect(screen.getByText('Your teams')).toBeOnTheScreen();
+});
+
 test('closes a sheet when its screen is left', async () => {
   await renderApp({ route: 'TeamTab' });
   await pressButton('Upgrade');
