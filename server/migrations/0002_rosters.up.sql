@@ -62,7 +62,8 @@ CREATE TABLE publications (
     snapshot                json NOT NULL,
     UNIQUE (team_id, id),
     UNIQUE (roster_id, version),
-    UNIQUE (roster_id, revision),
+    -- With roster_id first, the planner would use this index to find a version, and read all of the roster's.
+    UNIQUE (revision, roster_id),
     FOREIGN KEY (team_id, roster_id) REFERENCES rosters (team_id, id) ON DELETE CASCADE
 );
 

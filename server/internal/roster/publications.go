@@ -18,8 +18,8 @@ import (
 // publicationColumns describes a publication p for the member whose id is $2.
 const publicationColumns = `p.id, p.roster_id, p.team_id, p.version, p.published_at, p.published_by,
 	(SELECT acknowledged_at FROM acknowledgments WHERE publication_id = p.id AND membership_id = $2) AS acknowledged_at,
-	(SELECT max(version) FROM publications JOIN acknowledgments ON publication_id = id
-		WHERE roster_id = p.roster_id AND membership_id = $2) AS acknowledged_version`
+	(SELECT version FROM publications JOIN acknowledgments ON publication_id = id
+		WHERE roster_id = p.roster_id AND membership_id = $2 ORDER BY version DESC LIMIT 1) AS acknowledged_version`
 
 var errPublicationNotFound = apperror.NewNotFound("publication")
 
