@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 func TestInvalidArgumentsPrintTheUsage(t *testing.T) {
@@ -28,4 +29,18 @@ func TestCommandsNameAMissingDatabaseURL(t *testing.T) {
 	for _, arguments := range [][]string{{"serve"}, {"grant-pro", "--team", uuid.NewString(), "--until", "2027-12-31"}} {
 		assert.ErrorContains(t, runCommand(t.Context(), arguments, io.Discard), "DATABASE_URL")
 	}
+}
+
+func TestDefaultPoolHasAtLeast8Connections(t *testing.T) {
+	actual, err := parsePoolConfig("postgres:///evenrota")
+
+	require.NoError(t, err)
+	assert.GreaterOrEqual(t, actual.MaxConns, int32(8))
+}
+
+func TestDatabaseURLCanSetASmallerPool(t *testing.T) {
+	actual, err := parsePoolConfig("postgres:///evenrota?pool_max_conns=2")
+
+	require.NoError(t, err)
+	assert.Equal(t, int32(2), actual.MaxConns)
 }
