@@ -1,6 +1,8 @@
 package httpapi
 
 import (
+	"bytes"
+	"encoding/json"
 	"errors"
 	"io"
 	"net/http"
@@ -35,8 +37,11 @@ func decodeBody(body io.Reader, target any) error {
 	if err != nil {
 		return errMalformedBody
 	}
-	if err := decodeStructure(content, target); err != nil {
+	if err := checkStructure(bytes.TrimSpace(content), reflect.TypeOf(target).Elem(), ""); err != nil {
 		return err
+	}
+	if json.Unmarshal(content, target) != nil {
+		return errMalformedBody
 	}
 	normalizeStrings(reflect.ValueOf(target))
 	return validateBody(target)
