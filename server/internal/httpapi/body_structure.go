@@ -7,12 +7,17 @@ import (
 	"reflect"
 	"strings"
 
+	gojson "github.com/goccy/go-json"
+
 	"evenrota/internal/apperror"
 )
 
 // checkStructure returns the error for the first value in content that does not decode as valueType, or
 // that is required and absent. encoding/json names no path when a date or an id fails to parse, and
 // reads an absent value as zero, so that a misspelled shiftTypeId would clear a cell.
+//
+// content must be valid JSON. The faster goccy/go-json splits its arrays and objects, and encoding/json
+// decides whether a scalar decodes.
 func checkStructure(content json.RawMessage, valueType reflect.Type, path string) error {
 	switch kind := valueType.Kind(); {
 	case string(content) == "null" && kind != reflect.Pointer && kind != reflect.Slice && kind != reflect.Map:
@@ -30,7 +35,7 @@ func checkStructure(content json.RawMessage, valueType reflect.Type, path string
 
 func checkItems(content json.RawMessage, itemType reflect.Type, path string) error {
 	var items []json.RawMessage
-	if json.Unmarshal(content, &items) != nil {
+	if gojson.Unmarshal(content, &items) != nil {
 		return newStructureError(path, "format")
 	}
 	for index, item := range items {
@@ -44,7 +49,7 @@ func checkItems(content json.RawMessage, itemType reflect.Type, path string) err
 // checkProperties relies on the generated types, which tag exactly the optional properties with omitempty.
 func checkProperties(content json.RawMessage, structType reflect.Type, path string) error {
 	var properties map[string]json.RawMessage
-	if json.Unmarshal(content, &properties) != nil {
+	if gojson.Unmarshal(content, &properties) != nil {
 		return newStructureError(path, "format")
 	}
 	for field := range structType.Fields() {

@@ -34,7 +34,7 @@ func decodeBody(body io.Reader, target any) error {
 	if tooLarge, ok := errors.AsType[*http.MaxBytesError](err); ok {
 		return apperror.New(model.ErrorCodeBodyTooLarge, "request body exceeds %d bytes", tooLarge.Limit)
 	}
-	if err != nil {
+	if err != nil || !json.Valid(content) {
 		return errMalformedBody
 	}
 	if err := checkStructure(bytes.TrimSpace(content), reflect.TypeOf(target).Elem(), ""); err != nil {

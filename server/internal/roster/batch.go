@@ -197,26 +197,30 @@ func refuseCells(code model.ErrorCode, cells []model.ConflictingCell) error {
 	return err
 }
 
+// writeChanges requires that each cell holds its expected value.
 func writeChanges(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []model.AssignmentChange) error {
 	membershipIDs := make([]uuid.UUID, len(changes))
 	dates := make([]civil.Date, len(changes))
 	shiftTypeIDs := make([]pgtype.UUID, len(changes))
+	isFilled := make([]bool, len(changes))
 	for index, change := range changes {
-		membershipIDs[index], dates[index] = change.MembershipID, change.Date
+		membershipIDs[index], dates[index], isFilled[index] = change.MembershipID, change.Date, change.ExpectedShiftTypeID != nil
 		if change.ShiftTypeID != nil {
 			shiftTypeIDs[index] = pgtype.UUID{Bytes: *change.ShiftTypeID, Valid: true}
 		}
 	}
 	_, err := tx.Exec(ctx, `
-		WITH changes (membership_id, date, shift_type_id) AS (
-			SELECT * FROM unnest($3::uuid[], $4::date[], $5::uuid[])
+		WITH changes (membership_id, date, shift_type_id, is_filled) AS (
+			SELECT * FROM unnest($3::uuid[], $4::date[], $5::uuid[], $6::boolean[])
 		), cleared AS (
 			DELETE FROM assignments a USING changes c
 			WHERE c.shift_type_id IS NULL AND a.membership_id = c.membership_id AND a.date = c.date
+		), replaced AS (
+			UPDATE assignments a SET shift_type_id = c.shift_type_id FROM changes c
+			WHERE c.is_filled AND c.shift_type_id IS NOT NULL AND a.membership_id = c.membership_id AND a.date = c.date
 		)
 		INSERT INTO assignments (team_id, roster_id, membership_id, date, shift_type_id)
-		SELECT $1, $2, * FROM changes WHERE shift_type_id IS NOT NULL
-		ON CONFLICT (membership_id, date) DO UPDATE SET shift_type_id = excluded.shift_type_id`,
-		roster.TeamID, roster.ID, membershipIDs, dates, shiftTypeIDs)
+		SELECT $1, $2, membership_id, date, shift_type_id FROM changes WHERE NOT is_filled`,
+		roster.TeamID, roster.ID, membershipIDs, dates, shiftTypeIDs, isFilled)
 	return err
 }
