@@ -1,4 +1,12 @@
-import { createRoster, expect, pressButton, startTapCounter, test } from './support';
+import {
+  createRoster,
+  expect,
+  getNextMonday,
+  pressButton,
+  restartAppAt,
+  startTapCounter,
+  test,
+} from './support';
 import { createCareHome } from './support/careHome';
 
 const SHIFTS_PER_WEEK = 14 * 7;
@@ -8,6 +16,8 @@ test('a team of 22 gets from New roster to a published month in at most 10 taps'
 }) => {
   const team = await createCareHome({ plan: 'free' });
   const page = await openApp(team.manager, team);
+  // On a Monday a first roster starts that day, and Auto-fill skips shifts that have started.
+  await restartAppAt(page, team, getNextMonday(), '00:00');
   const getTapCount = await startTapCounter(page);
 
   await pressButton(page, 'New roster');

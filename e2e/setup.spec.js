@@ -2,8 +2,10 @@ import {
   createRoster,
   createTeam,
   expect,
+  getNextMonday,
   openTab,
   pressButton,
+  restartAppAt,
   startTapCounter,
   test,
 } from './support';
@@ -137,6 +139,8 @@ test('a new manager with 8 pasted names publishes a fully assigned week in 13 ta
 }) => {
   const team = await createTeam({ plan: 'free', shiftTypes: {} });
   const page = await openApp(team.manager, team);
+  // On a Monday a first roster starts that day, and Auto-fill skips shifts that have started.
+  await restartAppAt(page, team, getNextMonday(), '00:00');
   const getTapCount = await startTapCounter(page);
 
   await pressButton(page, /^Add shift types/);

@@ -1,5 +1,4 @@
 import { addCalendarDays } from '../../src/scheduling/dates';
-import { resolveLocalTime } from '../../src/scheduling/timeZones';
 import { getShiftLink } from '../../src/services/notifications/notificationRoutes';
 import {
   captureLoadingAndErrorScenes,
@@ -11,6 +10,7 @@ import {
   openTab,
   pressButton,
   publishRoster,
+  restartAppAt,
   signInDemoUser,
   test,
 } from '../support';
@@ -45,16 +45,10 @@ async function createChangedWard() {
   return { team, roster, elena };
 }
 
-async function restartAt(page, { team, roster }, dayIndex, time) {
-  const date = addCalendarDays(roster.startDate, dayIndex);
-  await page.clock.setSystemTime(resolveLocalTime(date, time, team.timeZone));
-  await page.reload();
-}
-
 test('My Shifts', async ({ openApp }) => {
   const ward = await createChangedWard();
   const page = await openApp(ward.elena, ward.team);
-  await restartAt(page, ward, 1, '09:41');
+  await restartAppAt(page, ward.team, addCalendarDays(ward.roster.startDate, 1), '09:41');
   await expect(page.getByText('New roster version')).toBeVisible();
   await captureScene(page, 'my-shifts-changed');
   await pressButton(page, 'Turn on');
@@ -74,7 +68,7 @@ test('My Shifts', async ({ openApp }) => {
   await pressButton(page, 'Turn off my link');
   await captureScene(page, 'calendar-feed-revoke');
 
-  await restartAt(page, ward, 5, '00:30');
+  await restartAppAt(page, ward.team, addCalendarDays(ward.roster.startDate, 5), '00:30');
   await expect(page.getByText(/^On now/)).toBeVisible();
   await captureScene(page, 'my-shifts-on-now');
   await captureLoadingAndErrorScenes(page, 'my-shifts', '**/publication/latest');

@@ -1,5 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
+import { resolveLocalTime } from '../../src/scheduling/timeZones';
 import { BASE_URL } from './server';
 
 function buildStorageState(user, team) {
@@ -35,6 +36,12 @@ export const test = baseTest.extend({
     expect(pageErrors).toEqual([]);
   },
 });
+
+/** Restarts the app with the phone's clock running from `time` on `date`, in the team's time zone. */
+export async function restartAppAt(page, { timeZone }, date, time) {
+  await page.clock.setSystemTime(resolveLocalTime(date, time, timeZone));
+  await page.reload();
+}
 
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
