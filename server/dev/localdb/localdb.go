@@ -51,9 +51,10 @@ func CreateTemporary(ctx context.Context) (*pgxpool.Config, error) {
 	return config, createEmptyDatabase(ctx, config)
 }
 
-// Drop closes a database's connections and deletes it.
+// Drop deletes a database whose connections the caller has closed. WITH (FORCE) would fail during an
+// autovacuum unless the role has pg_signal_backend, whereas a plain DROP stops the autovacuum worker.
 func Drop(ctx context.Context, config *pgxpool.Config) error {
-	return runMaintenance(ctx, config, "DROP DATABASE "+quoteName(config)+" WITH (FORCE)")
+	return runMaintenance(ctx, config, "DROP DATABASE "+quoteName(config))
 }
 
 // FormatURL returns the address of config's database for another process.
