@@ -13,6 +13,7 @@ import {
   buildSnapshot,
   MONDAY,
   MORNING,
+  NIGHT,
   parseRows,
   ROSTER_ID,
 } from '../../dev/testing/builders';
@@ -30,15 +31,15 @@ const NEXT_ROSTER = buildRoster({ id: 'next', startDate: '2027-03-08', weeks: 2 
 async function renderRoster({ rows, ...options } = {}) {
   const app = await renderApp({ rosters: [buildRoster({ rows })], ...options });
 
-  async function press(element) {
+  async function pressElement(element) {
     await app.user.press(element);
     await settleApp();
   }
 
   return {
     ...app,
-    pressLabel: (label) => press(screen.getAllByLabelText(label).at(-1)),
-    pressText: (text) => press(screen.getAllByText(text).at(-1)),
+    pressLabel: (label) => pressElement(screen.getAllByLabelText(label).at(-1)),
+    pressText: (text) => pressElement(screen.getAllByText(text).at(-1)),
     getSavedAssignments: () => new Set(app.server.data.rosters[0].assignments),
   };
 }
@@ -414,4 +415,14 @@ describe('without the server', () => {
     expect(await screen.findByText('Showing published version 1.')).toBeOnTheScreen();
     expect(screen.getByLabelText('Ben, Monday 1 March, Morning')).not.toHaveProp('role', 'button');
   });
+});
+
+test('a draft counts 10 hours for a published Night that is retimed to 21:00–07:00', async () => {
+  await renderRoster({
+    shiftTypes: [{ ...NIGHT, start: '21:00', end: '07:00' }],
+    rosters: [buildPublishedRoster({ status: 'draft', changeCount: 1, rows: { B: '--N' } })],
+    publications: [buildPublication({ rows: { B: '--N' } })],
+  });
+
+  expect(await screen.findByLabelText('Ben Carter, 10 h')).toBeOnTheScreen();
 });
