@@ -1,5 +1,6 @@
 // Finds the set of days that two members should exchange, by branch and bound. One search covers
 // every swap of a block of days, and every combination of blocks that restores hours and duties.
+// exchangeSteps.js defines a step and a cut.
 import { exceedsConsecutiveDays } from './dayMasks';
 import { createExchangeSteps, NO_WEEK } from './exchangeSteps';
 import { BITS_PER_DUTY } from './packedDuties';
@@ -34,8 +35,8 @@ function getDutiesCostChange(first, second, dutiesChange) {
 /** Adds up what `receiver` saves the pair by taking one of each of `packedDuties` from `giver`. */
 function estimateDutiesSaving(receiver, giver, packedDuties) {
   let saving = 0;
-  for (let duty = 1; duty <= packedDuties; duty <<= BITS_PER_DUTY) {
-    const change = packedDuties & duty ? getDutiesCostChange(receiver, giver, duty) : 0;
+  for (let dutyBit = 1; dutyBit <= packedDuties; dutyBit <<= BITS_PER_DUTY) {
+    const change = packedDuties & dutyBit ? getDutiesCostChange(receiver, giver, dutyBit) : 0;
     if (change < 0) saving -= change;
   }
   return saving;
@@ -76,6 +77,7 @@ export function findBestExchange(first, second, settings) {
     const toggledDays = (first.workMask ^ second.workMask) & dayMask;
     if (
       isWithinLimits(first, toggledDays, minutesChange, settings.allowsOvertime) &&
+      // Unary minus would turn 0 into -0, which is not a small integer.
       isWithinLimits(second, toggledDays, 0 - minutesChange, settings.allowsOvertime)
     ) {
       best.dayMask = dayMask;
@@ -84,16 +86,17 @@ export function findBestExchange(first, second, settings) {
     }
   }
 
-  // Walks back from `step` with no further cut, and branches wherever a cut could be better. The
-  // last five parameters accumulate the changes from the later steps.
+  // Walks back from `step` with no further cut, and branches wherever a cut could be better.
+  // `isExchanging` is whether the day of `step` is exchanged, and `followsCut` whether the walk
+  // reached it through a cut. The last five parameters accumulate the changes from the later steps.
   function exploreBranch(
     step,
     isExchanging,
     followsCut,
     cost,
-    weekMinutes,
-    minutes,
-    duties,
+    weekMinutesChange,
+    minutesChange,
+    dutiesChange,
     dayMask,
   ) {
     branchCount += 1;
@@ -102,15 +105,19 @@ export function findBestExchange(first, second, settings) {
     for (;;) {
       if (isExchanging) {
         cost += step.exchangeCost;
-        weekMinutes += step.minutesChange;
-        duties += step.dutiesChange;
+        weekMinutesChange += step.minutesChange;
+        dutiesChange += step.dutiesChange;
         dayMask |= step.dayMask;
       }
-      if (weekMinutes !== 0 && step.weekIndex !== NO_WEEK) {
+      if (weekMinutesChange !== 0 && step.weekIndex !== NO_WEEK) {
         const { weekIndex } = step;
-        cost += getWeekCostChange(first.weeks[weekIndex], second.weeks[weekIndex], weekMinutes);
-        minutes += weekMinutes;
-        weekMinutes = 0;
+        cost += getWeekCostChange(
+          first.weeks[weekIndex],
+          second.weeks[weekIndex],
+          weekMinutesChange,
+        );
+        minutesChange += weekMinutesChange;
+        weekMinutesChange = 0;
       }
 
       const { previous } = step;
@@ -125,9 +132,9 @@ export function findBestExchange(first, second, settings) {
           !isExchanging,
           true,
           costWithCut,
-          weekMinutes,
-          minutes,
-          duties,
+          weekMinutesChange,
+          minutesChange,
+          dutiesChange,
           dayMask,
         );
       }
@@ -137,9 +144,10 @@ export function findBestExchange(first, second, settings) {
       followsCut = false;
     }
 
-    if (minutes !== 0) cost += getPeriodCostChange(first, second, minutes);
-    if (duties !== 0 && cost < pruningCost) cost += getDutiesCostChange(first, second, duties);
-    if (cost < best.costChange) recordExchange(dayMask, cost, minutes);
+    if (minutesChange !== 0) cost += getPeriodCostChange(first, second, minutesChange);
+    if (dutiesChange !== 0 && cost < pruningCost)
+      cost += getDutiesCostChange(first, second, dutiesChange);
+    if (cost < best.costChange) recordExchange(dayMask, cost, minutesChange);
   }
 
   if (lastStep.keptBound < pruningCost) exploreBranch(lastStep, false, false, 0, 0, 0, 0, 0);

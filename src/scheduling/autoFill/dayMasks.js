@@ -21,7 +21,7 @@ export function countIsolatedDays(workMask, dayCount) {
   return countDays(differsFromPrevious & differsFromNext & allButLastDay);
 }
 
-/** Returns the days that begin `MAX_CONSECUTIVE_DAYS` + 1 working days in a row. */
+/** Returns the days that begin 7 working days in a row. It assumes `MAX_CONSECUTIVE_DAYS` is 6. */
 function findLongRuns(workMask) {
   const runsOfTwo = workMask & (workMask >> 1);
   const runsOfFour = runsOfTwo & (runsOfTwo >> 2);

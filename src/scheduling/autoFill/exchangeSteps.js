@@ -22,8 +22,8 @@ import { FORBIDDEN_COST, getWeekCost, WEIGHTS } from './score';
 export const NO_WEEK = -1;
 
 // A cut can isolate only the days beside it, so its effect depends on two days on each side.
-const CUT_REACH = 2;
-const PATTERN_LENGTH = 2 * CUT_REACH;
+const CUT_RADIUS = 2;
+const PATTERN_LENGTH = 2 * CUT_RADIUS;
 const PATTERN_MASK = 0b1111;
 
 /**
@@ -47,7 +47,7 @@ const DOUBLE_CUT_ISOLATION_COSTS = tabulateIsolationCosts(0b1000);
 /** Repeats the first and the last day beyond the roster, so that neither looks isolated. */
 function padWorkMask({ workMask, cells }) {
   const paddingAfter = (workMask >> (cells.length - 1)) << cells.length;
-  return ((workMask | paddingAfter) << CUT_REACH) | (workMask & 1 ? 0b11 : 0);
+  return ((workMask | paddingAfter) << CUT_RADIUS) | (workMask & 1 ? 0b11 : 0);
 }
 
 /**
@@ -75,24 +75,24 @@ export function createExchangeSteps(first, second, { startDay, endDay, temperatu
   const secondCells = second.cells;
   const firstCosts = first.member.optionCosts;
   const secondCosts = second.member.optionCosts;
-  const firstPattern = padWorkMask(first);
-  const secondPattern = padWorkMask(second);
-  const scanEnd = Math.min(endDay + CUT_REACH, firstCells.length);
+  const firstPaddedMask = padWorkMask(first);
+  const secondPaddedMask = padWorkMask(second);
+  const scanEnd = Math.min(endDay + CUT_RADIUS, firstCells.length);
   let step = null;
   let isPreviousFixed = false;
-  let currentWeek = NO_WEEK;
+  let currentWeekIndex = NO_WEEK;
   let keptBound = 0;
   let exchangedBound = 0;
   let gainableDuties = 0;
   let losableDuties = 0;
 
-  for (let day = Math.max(startDay - CUT_REACH, 0); day < scanEnd; day += 1) {
-    const given = firstCells[day];
-    const taken = secondCells[day];
-    if (given === taken) continue;
+  for (let dayIndex = Math.max(startDay - CUT_RADIUS, 0); dayIndex < scanEnd; dayIndex += 1) {
+    const firstOption = firstCells[dayIndex];
+    const secondOption = secondCells[dayIndex];
+    if (firstOption === secondOption) continue;
 
-    const optionsCost = firstCosts[taken.index] + secondCosts[given.index];
-    const isFixed = optionsCost >= FORBIDDEN_COST || day < startDay || day >= endDay;
+    const optionsCost = firstCosts[secondOption.index] + secondCosts[firstOption.index];
+    const isFixed = optionsCost >= FORBIDDEN_COST || dayIndex < startDay || dayIndex >= endDay;
     if (isFixed && isPreviousFixed) {
       // One step stands for a whole run of fixed days, so its two cuts are not adjacent.
       step.doubleCutCost = step.cutCost;
@@ -103,17 +103,17 @@ export function createExchangeSteps(first, second, { startDay, endDay, temperatu
     let cutCost = 0;
     let doubleCutCost = 0;
     if (step !== null) {
-      const afterFirst = firstCells[day - 1].successionCosts;
-      const afterSecond = secondCells[day - 1].successionCosts;
+      const costsAfterFirst = firstCells[dayIndex - 1].successionCosts;
+      const costsAfterSecond = secondCells[dayIndex - 1].successionCosts;
       const successionCost =
-        afterFirst === afterSecond
+        costsAfterFirst === costsAfterSecond
           ? 0
-          : afterFirst[taken.indexInDay] -
-            afterFirst[given.indexInDay] +
-            (afterSecond[given.indexInDay] - afterSecond[taken.indexInDay]);
+          : costsAfterFirst[secondOption.indexInDay] -
+            costsAfterFirst[firstOption.indexInDay] +
+            (costsAfterSecond[firstOption.indexInDay] - costsAfterSecond[secondOption.indexInDay]);
       const patterns =
-        (((firstPattern >> day) & PATTERN_MASK) << PATTERN_LENGTH) |
-        ((secondPattern >> day) & PATTERN_MASK);
+        (((firstPaddedMask >> dayIndex) & PATTERN_MASK) << PATTERN_LENGTH) |
+        ((secondPaddedMask >> dayIndex) & PATTERN_MASK);
       cutCost = successionCost + CUT_ISOLATION_COSTS[patterns];
       doubleCutCost = successionCost + DOUBLE_CUT_ISOLATION_COSTS[patterns];
 
@@ -125,9 +125,9 @@ export function createExchangeSteps(first, second, { startDay, endDay, temperatu
     }
 
     let weekIndex = NO_WEEK;
-    if (given.weekIndex !== currentWeek) {
-      weekIndex = given.weekIndex;
-      currentWeek = weekIndex;
+    if (firstOption.weekIndex !== currentWeekIndex) {
+      weekIndex = firstOption.weekIndex;
+      currentWeekIndex = weekIndex;
       const saving = estimateWeekSaving(first.weeks[weekIndex], second.weeks[weekIndex]);
       keptBound -= saving;
       exchangedBound -= saving;
@@ -136,18 +136,21 @@ export function createExchangeSteps(first, second, { startDay, endDay, temperatu
     let exchangeCost = FORBIDDEN_COST;
     if (!isFixed) {
       exchangeCost =
-        optionsCost - firstCosts[given.index] - secondCosts[taken.index] + drawNoise(temperature);
-      gainableDuties |= taken.packedDuties & ~given.packedDuties;
-      losableDuties |= given.packedDuties & ~taken.packedDuties;
+        optionsCost -
+        firstCosts[firstOption.index] -
+        secondCosts[secondOption.index] +
+        drawNoise(temperature);
+      gainableDuties |= secondOption.packedDuties & ~firstOption.packedDuties;
+      losableDuties |= firstOption.packedDuties & ~secondOption.packedDuties;
     }
     exchangedBound += exchangeCost;
 
     step = {
       previous: step,
-      dayMask: 1 << day,
+      dayMask: 1 << dayIndex,
       exchangeCost,
-      minutesChange: taken.minutes - given.minutes,
-      dutiesChange: taken.packedDuties - given.packedDuties,
+      minutesChange: secondOption.minutes - firstOption.minutes,
+      dutiesChange: secondOption.packedDuties - firstOption.packedDuties,
       cutCost,
       doubleCutCost,
       weekIndex,

@@ -9,8 +9,8 @@ import { FORBIDDEN_COST, getDutyCountCost, WEIGHTS } from './score';
  * @property {string} id
  * @property {import('./options').Option[]} lockedCells The row before Auto-fill adds to it.
  * @property {number} lockedMask The days that already hold a shift.
- * @property {number} startEdgeMask The same for the days on both sides of the roster's start.
- * @property {number} endEdgeMask The same for the days on both sides of the roster's end.
+ * @property {number} startEdgeMask The same for the 6 days on each side of the roster's start.
+ * @property {number} endEdgeMask The same for the 6 days on each side of the roster's end.
  * @property {number[]} optionCosts By option index: 0, the preference cost or `FORBIDDEN_COST`.
  * @property {import('./hoursLimits').HoursLimits} hours
  * @property {{ flagLimit: number, evenCount: number }[]} dutyTargets By duty. `evenCount` more

@@ -8,7 +8,7 @@ import { addOpenSlot, createRow, removeOpenSlot, replaceRow } from './solution';
 const MAX_SEQUENCE_SAVING = 1000;
 
 /** Returns the days of the shifts in `cells` that share a day with `slot` or leave too little rest. */
-function findClashingDays(cells, slot) {
+function findConflictingDays(cells, slot) {
   const { dayIndex } = slot;
   let dayMask = cells[dayIndex].workMask;
   if (dayIndex > 0 && slot.index < cells[dayIndex - 1].firstRestedIndex) {
@@ -30,6 +30,7 @@ function drawAddedShift({ member, cells, workMask }, random) {
   }
 }
 
+/** Checks the overtime cap and the limit on consecutive days, but not rest. */
 function canReplace({ member, minutes, workMask }, ejected, slot, allowsOvertime) {
   return (
     (allowsOvertime || minutes - ejected.minutes + slot.minutes <= member.hours.maxMinutes) &&
@@ -39,15 +40,16 @@ function canReplace({ member, minutes, workMask }, ejected, slot, allowsOvertime
 
 /** Returns the one shift that `row` gives up to take `slot`, or null if that is not enough. */
 function chooseEjectedShift(row, slot, random, allowsOvertime) {
-  const clashingDays = findClashingDays(row.cells, slot);
-  const hasSeveralClashes = (clashingDays & (clashingDays - 1)) !== 0;
-  if (hasSeveralClashes) return null;
-  const ejected = clashingDays
-    ? row.cells[getLastDayIndex(clashingDays)]
+  const conflictingDays = findConflictingDays(row.cells, slot);
+  const hasSeveralConflicts = (conflictingDays & (conflictingDays - 1)) !== 0;
+  if (hasSeveralConflicts) return null;
+  const ejected = conflictingDays
+    ? row.cells[getLastDayIndex(conflictingDays)]
     : drawAddedShift(row, random);
   return ejected !== null && canReplace(row, ejected, slot, allowsOvertime) ? ejected : null;
 }
 
+/** A row's totals are its period hours and its duty counts. */
 function getTotalsCostChange(row, ejected, slot) {
   return (
     getPeriodCost(row.member.hours, row.minutes - ejected.minutes + slot.minutes) +
@@ -67,13 +69,13 @@ function replaceShift(problem, row, ejected, slot) {
   return createRow(row.member, cells);
 }
 
-/** Adds an open slot to a member's row if they have room for it, and reports whether they had. */
+/** Adds an open slot to a member's row if that breaks no constraint. Returns whether it did. */
 function tryAddSlot(problem, solution, slotIndex, memberIndex, allowsOvertime) {
   const slot = solution.openSlots[slotIndex];
   const row = solution.rows[memberIndex];
   const currentCell = row.cells[slot.dayIndex];
   if (!canReplace(row, currentCell, slot, allowsOvertime)) return false;
-  if (findClashingDays(row.cells, slot) !== 0) return false;
+  if (findConflictingDays(row.cells, slot) !== 0) return false;
   const filledRow = replaceShift(problem, row, currentCell, slot);
   if (filledRow.cost >= FORBIDDEN_COST) return false;
   replaceRow(solution, memberIndex, filledRow);
@@ -81,7 +83,7 @@ function tryAddSlot(problem, solution, slotIndex, memberIndex, allowsOvertime) {
   return true;
 }
 
-/** Gives each open slot, in random order, to anyone who has room. Nobody can take what remains. */
+/** Gives each open slot, in random order, to any candidate for whom it breaks no constraint. */
 export function fillOpenSlots(problem, solution, random) {
   random.shuffleItems(solution.openSlots);
   for (let slotIndex = solution.openSlots.length - 1; slotIndex >= 0; slotIndex -= 1) {
@@ -95,8 +97,8 @@ export function fillOpenSlots(problem, solution, random) {
 }
 
 /**
- * Gives a random open slot to a random member. If they have no room for it, it may take the place of
- * one of their shifts, which becomes an open slot in turn.
+ * Gives a random open slot to a random member. If adding it breaks a constraint, it may replace
+ * one of their shifts, which is ejected and becomes an open slot.
  *
  * With `allowsOvertime`, a slot may be added above the cap while nobody else is above theirs.
  */
@@ -123,7 +125,7 @@ export function tryFillMove(problem, solution, random, { temperature, allowsOver
 
 /**
  * Moves someone to each shift that has nobody, from a shift on the same day that has several people,
- * wherever that does not raise the cost. The score counts both gaps alike; a manager does not.
+ * wherever that does not raise the cost. The score prices an empty shift like any other gap.
  */
 export function coverEmptyShifts(problem, solution) {
   const { rows, openSlots } = solution;

@@ -7,7 +7,7 @@
  * @property {[number, number]} windowDayCounts The span of an exchange, likewise. Short windows are
  *   cheaper; long ones find more once the roster is nearly settled.
  * @property {number} tournamentSize An exchange starts from the worst of this many random members.
- * @property {number} thoroughInterval One exchange in this many follows up every possible saving.
+ * @property {number} thoroughInterval One exchange in this many has no limit on `maxTotalsSaving`.
  * @property {boolean} allowsOvertime
  */
 

@@ -26,7 +26,7 @@ export function isAutoFillMember(member) {
   return member.active && (member.role !== 'manager' || hasHoursTarget(member));
 }
 
-/** Returns the dates of every run that is just too long and crosses the midnight before `date`. */
+/** Returns the `MAX_CONSECUTIVE_DAYS` dates on each side of the midnight before `date`. */
 function listEdgeDates(date) {
   return listDates(addCalendarDays(date, -MAX_CONSECUTIVE_DAYS), 2 * MAX_CONSECUTIVE_DAYS);
 }

@@ -47,6 +47,7 @@ export function getDutyCountCost(dutyTarget, count) {
   );
 }
 
+/** Unrolled for the three `DUTIES`, because the search calls it in its inner loop. */
 export function getDutiesCost({ dutyCosts }, packedDuties) {
   return (
     dutyCosts[0][packedDuties & DUTY_COUNT_MASK] +

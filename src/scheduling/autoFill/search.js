@@ -11,7 +11,8 @@ import { createRandom } from './random';
 import { FORBIDDEN_COST, WEIGHTS } from './score';
 import { copySolution, createInitialSolution } from './solution';
 
-// Shares of the budget. The cover phase ends after this long without a gain, or at the latest here.
+// Shares of the budget. The cover phase ends once it has filled no slot for `COVER_STALL_SHARE`, and
+// at `COVER_MAX_SHARE` at the latest.
 const COVER_STALL_SHARE = 0.35;
 const COVER_MAX_SHARE = 0.7;
 // The balance phase's share of what the cover phase leaves.
