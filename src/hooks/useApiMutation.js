@@ -42,7 +42,7 @@ import { useSelectedTeamId } from '../stores/selectedTeamStore';
 export function useApiMutation({ request, applyResult, invalidates = [], awaitsRefetch = true }) {
   const { api, queryClient } = useServices();
   const teamId = useSelectedTeamId();
-  const mutation = useMutation({ mutationFn: ({ send }) => send() });
+  const mutation = useMutation({ mutationFn: ({ sendRequest }) => sendRequest() });
   const submissionsByKey = useRef(new Map());
   const isMounted = useRef(false);
 
@@ -64,7 +64,7 @@ export function useApiMutation({ request, applyResult, invalidates = [], awaitsR
     const context = { api, teamId, getClientId, isFromForm: Boolean(options.form) };
     const getOptions = () => (isMounted.current ? options : {});
 
-    async function send() {
+    async function sendRequest() {
       const result = await request(context, variables);
       // Read first, because updating the cache can unmount the caller.
       const { onSuccess } = getOptions();
@@ -81,20 +81,20 @@ export function useApiMutation({ request, applyResult, invalidates = [], awaitsR
       if (!error.isUnreachable) invalidateResources(queryClient, invalidates);
       refetchTeamsIfAccessDenied(queryClient, error);
       if (!reportToCaller(error, variables, getOptions())) {
-        submission.hideToast = showErrorToast(error, submit);
+        submission.hideToast = showErrorToast(error, submitMutation);
       }
     }
 
-    async function submit() {
+    async function submitMutation() {
       if (submission.isPending) return;
       submission.isPending = true;
       // An earlier Retry would send values that this submission replaces.
       submissions.forEach(({ hideToast }) => hideToast?.());
-      await mutation.mutateAsync({ send, variables }).catch(handleError);
+      await mutation.mutateAsync({ sendRequest, variables }).catch(handleError);
       submission.isPending = false;
     }
 
-    return submit();
+    return submitMutation();
   }
 
   return { mutate, isPending: mutation.isPending, variables: mutation.variables?.variables };

@@ -18,7 +18,7 @@ export function useOffer() {
 }
 
 /**
- * Upgrades the selected team. `upgrade(source)` takes a receipt from a new `'purchase'`, from the
+ * Upgrades the selected team. `upgradeTeam(source)` takes a receipt from a new `'purchase'`, from the
  * store's `'restore'`, or from the `'unconfirmed'` purchase, and has the server confirm it.
  * `failure.code` is `cancelled`, `nothingToRestore`, `storeFailed`, `unconfirmed` or `refused`.
  */
@@ -39,7 +39,7 @@ export function useUpgrade() {
     unconfirmed: () => unconfirmedPurchase.receipt,
   };
 
-  async function upgrade(source) {
+  async function upgradeTeam(source) {
     setPendingSource(source);
     setFailure(null);
     try {
@@ -60,7 +60,7 @@ export function useUpgrade() {
 
   const isUnconfirmed =
     unconfirmedPurchase?.teamId === teamId && [null, 'unconfirmed'].includes(pendingSource);
-  return { upgrade, pendingSource, failure: isUnconfirmed ? { code: 'unconfirmed' } : failure };
+  return { upgradeTeam, pendingSource, failure: isUnconfirmed ? { code: 'unconfirmed' } : failure };
 }
 
 /** Runs `syncSubscription` when a session's teams are known, on reconnect and on foreground. */

@@ -5,7 +5,7 @@ import { hideToast } from '../services/toast';
 
 /**
  * Blocks navigation away from an edited form until the user answers `UnsavedChangesDialog`.
- * After a save, `leave()` goes back without asking; `allowLeaving()` permits any other navigation.
+ * After a save, `leaveScreen()` goes back without asking; `allowLeaving()` permits any other navigation.
  */
 export function useUnsavedChangesGuard(hasChanges) {
   const navigation = useNavigation();
@@ -21,7 +21,7 @@ export function useUnsavedChangesGuard(hasChanges) {
     isLeavingAllowed.current = true;
   }
 
-  function leave() {
+  function leaveScreen() {
     allowLeaving();
     navigation.goBack();
   }
@@ -37,5 +37,11 @@ export function useUnsavedChangesGuard(hasChanges) {
     navigation.dispatch(blockedAction);
   }
 
-  return { isBlocking: blockedAction !== null, allowLeaving, leave, keepEditing, discardChanges };
+  return {
+    isBlocking: blockedAction !== null,
+    allowLeaving,
+    leaveScreen,
+    keepEditing,
+    discardChanges,
+  };
 }

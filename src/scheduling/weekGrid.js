@@ -50,7 +50,7 @@ export function buildCoverRows(context, dates) {
 }
 
 /** Sums `coverRows` by day. Where cover is required, a surplus is left out, as it could hide a gap. */
-export function summariseCover(coverRows) {
+export function summarizeCover(coverRows) {
   return coverRows[0].cells.map(({ date }, dayIndex) => {
     const sumField = (field) => sumBy(coverRows, ({ cells }) => cells[dayIndex][field]);
     const [requiredCount, openCount] = [sumField('requiredCount'), sumField('openCount')];

@@ -6,7 +6,7 @@ import {
   MORNING,
   NIGHT,
 } from '../../dev/testing/schedulingBuilders';
-import { buildCoverRows, buildGridRow, listGridMembers, summariseCover } from './weekGrid';
+import { buildCoverRows, buildGridRow, listGridMembers, summarizeCover } from './weekGrid';
 
 const ONE_EACH_DAY = [1, 1, 1, 1, 1, 1, 1];
 
@@ -51,7 +51,7 @@ test('a surplus on one shift does not hide a gap in the day’s summary', () => 
   const shiftTypes = [MORNING, NIGHT].map((type) => ({ ...type, requiredCounts: ONE_EACH_DAY }));
   const context = buildContext({ shiftTypes, rows: { A: 'M', B: 'M' } });
 
-  const [monday] = summariseCover(buildCoverRows(context, context.dates));
+  const [monday] = summarizeCover(buildCoverRows(context, context.dates));
 
   expect(monday).toMatchObject({ assignedCount: 1, requiredCount: 2, openCount: 1 });
 });

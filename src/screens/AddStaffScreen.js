@@ -67,7 +67,7 @@ export function AddStaffScreen() {
     function handleSuccess() {
       isAdded = true;
       showToast({ type: 'success', message: t('staff.add.added', { count, name: newNames[0] }) });
-      guard.leave();
+      guard.leaveScreen();
     }
 
     setMembersAtSubmit(members);

@@ -57,7 +57,7 @@ function CoverForm({ initialShiftTypes, members }) {
   const updateCounts = useUpdateRequiredCounts();
 
   const handleSave = handleSubmit((counts) =>
-    updateCounts.mutate(pickChangedFields(savedCounts, counts), { onSuccess: guard.leave }),
+    updateCounts.mutate(pickChangedFields(savedCounts, counts), { onSuccess: guard.leaveScreen }),
   );
 
   return (

@@ -37,7 +37,7 @@ function DayNoteForm({ roster, date }) {
     if (text !== savedText) {
       applyChanges([], { noteChanges: [{ date, expectedText: savedText, text }] });
     }
-    guard.leave();
+    guard.leaveScreen();
   }
 
   return (

@@ -14,7 +14,7 @@ export function EditNameScreen() {
   const updateUser = useUpdateUser();
 
   const handleSave = form.handleSubmit(({ displayName }) => {
-    updateUser.mutate({ displayName: displayName.trim() }, { form, onSuccess: guard.leave });
+    updateUser.mutate({ displayName: displayName.trim() }, { form, onSuccess: guard.leaveScreen });
   });
 
   return (

@@ -74,7 +74,7 @@ function PatternForm({ title, initialPattern, template, shiftTypes, members }) {
     const fields = { ...values, name: values.name.trim() };
     if (pattern) {
       const body = { id: pattern.id, ...pickChangedFields(pattern, fields) };
-      updatePattern.mutate(body, { form, onSuccess: guard.leave });
+      updatePattern.mutate(body, { form, onSuccess: guard.leaveScreen });
     } else {
       createPattern.mutate(fields, { form, onSuccess: handleCreated });
     }
@@ -86,7 +86,7 @@ function PatternForm({ title, initialPattern, template, shiftTypes, members }) {
       scrollable={false}
       actions={
         pattern && (
-          <DeletePatternButton pattern={pattern} members={members} onDeleted={guard.leave} />
+          <DeletePatternButton pattern={pattern} members={members} onDeleted={guard.leaveScreen} />
         )
       }
       footer={

@@ -38,7 +38,7 @@ export function PatternMembersScreen({ route }) {
       member.id,
       isChecked(member) ? patternId : null,
     ]);
-    updatePatterns.mutate(Object.fromEntries(entries), { onSuccess: guard.leave });
+    updatePatterns.mutate(Object.fromEntries(entries), { onSuccess: guard.leaveScreen });
   }
 
   const renderMember = ({ item: member, index }) => (

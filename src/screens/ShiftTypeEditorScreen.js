@@ -68,13 +68,15 @@ function ShiftTypeForm({ title, shiftTypeId, shiftTypes }) {
     const category = values.category ?? suggestCategory(values);
     const fields = { ...values, name: values.name.trim(), category };
     const body = shiftType ? { id: shiftType.id, ...pickChangedFields(shiftType, fields) } : fields;
-    mutation.mutate(body, { form, onSuccess: guard.leave });
+    mutation.mutate(body, { form, onSuccess: guard.leaveScreen });
   });
 
   return (
     <Screen
       title={title}
-      actions={shiftType && <DeleteShiftTypeButton shiftType={shiftType} onDeleted={guard.leave} />}
+      actions={
+        shiftType && <DeleteShiftTypeButton shiftType={shiftType} onDeleted={guard.leaveScreen} />
+      }
       footer={
         <Button requiresConnection loading={mutation.isPending} onPress={handleSave}>
           {t('setup.shiftTypeEditor.save')}

@@ -18,7 +18,7 @@ export function TeamSettingsScreen() {
 
   const handleSave = form.handleSubmit(({ name, timeZone }) => {
     const changedFields = pickChangedFields(defaultValues, { name: name.trim(), timeZone });
-    updateTeam.mutate(changedFields, { form, onSuccess: guard.leave });
+    updateTeam.mutate(changedFields, { form, onSuccess: guard.leaveScreen });
   });
 
   return (

@@ -25,7 +25,7 @@ func TestEveryOperationRefusesEachCallerWithoutAccessAndChangesNothing(t *testin
 		expectedCode   model.ErrorCode
 	}{
 		{"signed out", f.Server.NewClient(), public, http.StatusUnauthorized, model.ErrorCodeUnauthenticated},
-		{"stranger", f.stranger, signedIn, http.StatusNotFound, model.ErrorCodeNotFound},
+		{"non-member", f.nonMember, signedIn, http.StatusNotFound, model.ErrorCodeNotFound},
 		{"removed manager", f.removedManager.Client, signedIn, http.StatusNotFound, model.ErrorCodeNotFound},
 		{"manager of another team", f.otherTeam.Manager.Client, signedIn, http.StatusNotFound, model.ErrorCodeNotFound},
 		{"staff", f.Ada.Client, anyMember, http.StatusForbidden, model.ErrorCodeForbidden},
@@ -59,15 +59,15 @@ func TestEveryOperationSucceedsForTheLeastPrivilegedCallerWithAccess(t *testing.
 	}
 }
 
-func TestOperationsOpenToOutsidersNeverMentionTheTeam(t *testing.T) {
+func TestOperationsOpenToNonMembersNeverMentionTheTeam(t *testing.T) {
 	f := newFixture(t)
 	operations := slices.DeleteFunc(listOperations(), func(operation contract.Operation) bool {
 		return f.getExample(t, operation).access != signedIn || endsAccess[operation.ID]
 	})
 
-	for _, outsider := range []*apitest.Client{f.stranger, f.removedManager.Client, f.otherTeam.Manager.Client} {
+	for _, client := range []*apitest.Client{f.nonMember, f.removedManager.Client, f.otherTeam.Manager.Client} {
 		for _, operation := range operations {
-			response := sendExample(outsider, operation, f.getExample(t, operation))
+			response := sendExample(client, operation, f.getExample(t, operation))
 
 			assert.NotContains(t, string(response.Body), f.ID.String(), operation.ID)
 		}
@@ -82,7 +82,7 @@ func TestManagerCannotReachAnotherTeamsIDsThroughTheirOwnTeam(t *testing.T) {
 	for _, operation := range listOperations() {
 		request := f.getExample(t, operation)
 		request.parameters["teamId"] = f.otherTeam.ID
-		if slices.Contains(operation.ListParameterNames(), "teamId") && f.namesAResource(operation, request) {
+		if slices.Contains(operation.ListParameterNames(), "teamId") && f.containsResourceID(operation, request) {
 			response := sendExample(f.otherTeam.Manager.Client, operation, request)
 
 			assert.Contains(t, expectedStatuses, response.Status, operation.ID)
@@ -92,8 +92,8 @@ func TestManagerCannotReachAnotherTeamsIDsThroughTheirOwnTeam(t *testing.T) {
 	assert.Equal(t, expectedRows, f.Server.ListAllRows())
 }
 
-// namesAResource reports whether a request under /teams/{teamId} holds one of the ward's other ids.
-func (f *fixture) namesAResource(operation contract.Operation, request example) bool {
+// containsResourceID reports whether a request under /teams/{teamId} holds one of the ward's other ids.
+func (f *fixture) containsResourceID(operation contract.Operation, request example) bool {
 	isInBody := func(id uuid.UUID) bool { return strings.Contains(fmt.Sprint(request.body), id.String()) }
 	return len(operation.ListParameterNames()) > 1 || slices.ContainsFunc([]uuid.UUID{f.Ada.MembershipID, f.Morning, f.Evening}, isInBody)
 }

@@ -46,7 +46,7 @@ type example struct {
 // fixture is a ward that has one of every resource, with an example for each operation.
 type fixture struct {
 	*apitest.Ward
-	stranger              *apitest.Client
+	nonMember             *apitest.Client
 	removedManager        *apitest.Member
 	otherTeam             *apitest.Team
 	parameters            contract.Parameters
@@ -74,7 +74,7 @@ func newFixture(t *testing.T, options ...apitest.Option) *fixture {
 	t.Helper()
 	ward := apitest.NewWard(t, options...)
 	f := &fixture{
-		Ward: ward, stranger: ward.Server.CreateUser("Sam"), removedManager: ward.AddManager("Rae"), otherTeam: ward.Server.CreateTeam(),
+		Ward: ward, nonMember: ward.Server.CreateUser("Sam"), removedManager: ward.AddManager("Rae"), otherTeam: ward.Server.CreateTeam(),
 	}
 	ward.RemoveMember(f.removedManager.MembershipID)
 	nameOnlyIDs := ward.AddMembersByName("Cy", "Di")
@@ -139,7 +139,7 @@ func (f *fixture) getExample(t *testing.T, operation contract.Operation) example
 // getPermittedCaller returns the least privileged caller who has the access level.
 func (f *fixture) getPermittedCaller(access accessLevel) *apitest.Client {
 	return map[accessLevel]*apitest.Client{
-		public: f.Server.NewClient(), signedIn: f.stranger, anyMember: f.Ada.Client, managersOnly: f.Manager.Client,
+		public: f.Server.NewClient(), signedIn: f.nonMember, anyMember: f.Ada.Client, managersOnly: f.Manager.Client,
 	}[access]
 }
 

@@ -22,7 +22,7 @@ func (h *handlers) VerifySignInCode(c *gin.Context) {
 		return
 	}
 	session, err := h.Auth.VerifyCode(c.Request.Context(), verification.Email, verification.Code)
-	respond(c, http.StatusOK, session, err)
+	respondWithJSON(c, http.StatusOK, session, err)
 }
 
 func (h *handlers) SignOut(c *gin.Context) {
@@ -31,7 +31,7 @@ func (h *handlers) SignOut(c *gin.Context) {
 
 func (h *handlers) GetUser(c *gin.Context) {
 	user, err := h.Auth.GetUser(c.Request.Context(), getUserID(c))
-	respond(c, http.StatusOK, user, err)
+	respondWithJSON(c, http.StatusOK, user, err)
 }
 
 func (h *handlers) UpdateUser(c *gin.Context) {
@@ -40,5 +40,5 @@ func (h *handlers) UpdateUser(c *gin.Context) {
 		return
 	}
 	user, err := h.Auth.UpdateUser(c.Request.Context(), getUserID(c), update)
-	respond(c, http.StatusOK, user, err)
+	respondWithJSON(c, http.StatusOK, user, err)
 }

@@ -11,7 +11,7 @@ import (
 
 func (h *handlers) ListAvailability(c *gin.Context, teamID uuid.UUID) {
 	weeklyRanges, err := h.Availability.ListRanges(c.Request.Context(), getUserID(c), teamID)
-	respond(c, http.StatusOK, model.AvailabilityList{Availability: weeklyRanges}, err)
+	respondWithJSON(c, http.StatusOK, model.AvailabilityList{Availability: weeklyRanges}, err)
 }
 
 func (h *handlers) CreateAvailability(c *gin.Context, teamID uuid.UUID) {
@@ -20,7 +20,7 @@ func (h *handlers) CreateAvailability(c *gin.Context, teamID uuid.UUID) {
 		return
 	}
 	weeklyRange, err := h.Availability.CreateRange(c.Request.Context(), getUserID(c), teamID, creation)
-	respond(c, http.StatusCreated, weeklyRange, err)
+	respondWithJSON(c, http.StatusCreated, weeklyRange, err)
 }
 
 func (h *handlers) UpdateAvailability(c *gin.Context, teamID, availabilityID uuid.UUID) {
@@ -29,7 +29,7 @@ func (h *handlers) UpdateAvailability(c *gin.Context, teamID, availabilityID uui
 		return
 	}
 	weeklyRange, err := h.Availability.UpdateRange(c.Request.Context(), getUserID(c), teamID, availabilityID, update)
-	respond(c, http.StatusOK, weeklyRange, err)
+	respondWithJSON(c, http.StatusOK, weeklyRange, err)
 }
 
 func (h *handlers) DeleteAvailability(c *gin.Context, teamID, availabilityID uuid.UUID) {
@@ -38,7 +38,7 @@ func (h *handlers) DeleteAvailability(c *gin.Context, teamID, availabilityID uui
 
 func (h *handlers) ListLeave(c *gin.Context, teamID uuid.UUID) {
 	leave, err := h.Availability.ListLeave(c.Request.Context(), getUserID(c), teamID)
-	respond(c, http.StatusOK, model.LeaveList{Leave: leave}, err)
+	respondWithJSON(c, http.StatusOK, model.LeaveList{Leave: leave}, err)
 }
 
 func (h *handlers) CreateLeave(c *gin.Context, teamID uuid.UUID) {
@@ -47,7 +47,7 @@ func (h *handlers) CreateLeave(c *gin.Context, teamID uuid.UUID) {
 		return
 	}
 	leave, err := h.Availability.CreateLeave(c.Request.Context(), getUserID(c), teamID, creation)
-	respond(c, http.StatusCreated, leave, err)
+	respondWithJSON(c, http.StatusCreated, leave, err)
 }
 
 func (h *handlers) UpdateLeave(c *gin.Context, teamID, leaveID uuid.UUID) {
@@ -56,7 +56,7 @@ func (h *handlers) UpdateLeave(c *gin.Context, teamID, leaveID uuid.UUID) {
 		return
 	}
 	leave, err := h.Availability.UpdateLeave(c.Request.Context(), getUserID(c), teamID, leaveID, update)
-	respond(c, http.StatusOK, leave, err)
+	respondWithJSON(c, http.StatusOK, leave, err)
 }
 
 func (h *handlers) DeleteLeave(c *gin.Context, teamID, leaveID uuid.UUID) {

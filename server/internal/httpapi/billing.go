@@ -15,5 +15,5 @@ func (h *handlers) SubmitReceipt(c *gin.Context, teamID uuid.UUID) {
 		return
 	}
 	detail, err := h.Billing.SubmitReceipt(c.Request.Context(), getUserID(c), teamID, receipt)
-	respond(c, http.StatusOK, detail, err)
+	respondWithJSON(c, http.StatusOK, detail, err)
 }

@@ -9,7 +9,7 @@ import (
 
 func (h *handlers) CreateCalendarFeed(c *gin.Context, teamID uuid.UUID) {
 	feed, err := h.Calendars.CreateFeed(c.Request.Context(), getUserID(c), teamID)
-	respond(c, http.StatusOK, feed, err)
+	respondWithJSON(c, http.StatusOK, feed, err)
 }
 
 func (h *handlers) RevokeCalendarFeed(c *gin.Context, teamID uuid.UUID) {

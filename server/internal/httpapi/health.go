@@ -9,5 +9,5 @@ import (
 )
 
 func (h *handlers) GetHealth(c *gin.Context) {
-	respond(c, http.StatusOK, model.Health{Status: "ok"}, h.pool.Ping(c.Request.Context()))
+	respondWithJSON(c, http.StatusOK, model.Health{Status: "ok"}, h.pool.Ping(c.Request.Context()))
 }

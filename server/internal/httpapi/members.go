@@ -11,12 +11,12 @@ import (
 
 func (h *handlers) ListColleagues(c *gin.Context, teamID uuid.UUID) {
 	colleagues, err := h.Teams.ListColleagues(c.Request.Context(), getUserID(c), teamID)
-	respond(c, http.StatusOK, model.ColleagueList{Colleagues: colleagues}, err)
+	respondWithJSON(c, http.StatusOK, model.ColleagueList{Colleagues: colleagues}, err)
 }
 
 func (h *handlers) ListMembers(c *gin.Context, teamID uuid.UUID) {
 	members, err := h.Teams.ListMembers(c.Request.Context(), getUserID(c), teamID)
-	respond(c, http.StatusOK, model.MemberList{Members: members}, err)
+	respondWithJSON(c, http.StatusOK, model.MemberList{Members: members}, err)
 }
 
 func (h *handlers) CreateMembers(c *gin.Context, teamID uuid.UUID) {
@@ -25,7 +25,7 @@ func (h *handlers) CreateMembers(c *gin.Context, teamID uuid.UUID) {
 		return
 	}
 	members, err := h.Teams.CreateMembers(c.Request.Context(), getUserID(c), teamID, batch.Members)
-	respond(c, http.StatusCreated, model.MemberList{Members: members}, err)
+	respondWithJSON(c, http.StatusCreated, model.MemberList{Members: members}, err)
 }
 
 func (h *handlers) UpdateMember(c *gin.Context, teamID, membershipID uuid.UUID) {
@@ -34,5 +34,5 @@ func (h *handlers) UpdateMember(c *gin.Context, teamID, membershipID uuid.UUID) 
 		return
 	}
 	member, err := h.Teams.UpdateMember(c.Request.Context(), getUserID(c), teamID, membershipID, update)
-	respond(c, http.StatusOK, member, err)
+	respondWithJSON(c, http.StatusOK, member, err)
 }

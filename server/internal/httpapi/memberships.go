@@ -15,7 +15,7 @@ func (h *handlers) RemoveMember(c *gin.Context, teamID, membershipID uuid.UUID) 
 
 func (h *handlers) RestoreMember(c *gin.Context, teamID, membershipID uuid.UUID) {
 	member, err := h.Memberships.Restore(c.Request.Context(), getUserID(c), teamID, membershipID)
-	respond(c, http.StatusOK, member, err)
+	respondWithJSON(c, http.StatusOK, member, err)
 }
 
 func (h *handlers) LeaveTeam(c *gin.Context, teamID uuid.UUID) {
@@ -28,12 +28,12 @@ func (h *handlers) LinkMember(c *gin.Context, teamID, membershipID uuid.UUID) {
 		return
 	}
 	member, err := h.Memberships.Link(c.Request.Context(), getUserID(c), teamID, membershipID, link.JoinedMembershipID)
-	respond(c, http.StatusOK, member, err)
+	respondWithJSON(c, http.StatusOK, member, err)
 }
 
 func (h *handlers) UnlinkMember(c *gin.Context, teamID, membershipID uuid.UUID) {
 	member, err := h.Memberships.Unlink(c.Request.Context(), getUserID(c), teamID, membershipID)
-	respond(c, http.StatusOK, member, err)
+	respondWithJSON(c, http.StatusOK, member, err)
 }
 
 func (h *handlers) DeleteUser(c *gin.Context) {

@@ -18,7 +18,7 @@ func (h *handlers) RegisterPushToken(c *gin.Context) {
 
 func (h *handlers) ListNotifications(c *gin.Context) {
 	notifications, err := h.Notifications.List(c.Request.Context(), getUserID(c))
-	respond(c, http.StatusOK, model.NotificationList{Notifications: notifications}, err)
+	respondWithJSON(c, http.StatusOK, model.NotificationList{Notifications: notifications}, err)
 }
 
 func (h *handlers) MarkNotificationsRead(c *gin.Context) {

@@ -40,15 +40,15 @@ func (h *handlers) GetPublication(c *gin.Context, publicationID uuid.UUID) {
 
 func (h *handlers) AcknowledgePublication(c *gin.Context, publicationID uuid.UUID) {
 	acknowledgment, err := h.Rosters.Acknowledge(c.Request.Context(), getUserID(c), publicationID)
-	respond(c, http.StatusOK, acknowledgment, err)
+	respondWithJSON(c, http.StatusOK, acknowledgment, err)
 }
 
 func (h *handlers) GetAcknowledgmentReport(c *gin.Context, publicationID uuid.UUID) {
 	report, err := h.Rosters.GetAcknowledgmentReport(c.Request.Context(), getUserID(c), publicationID)
-	respond(c, http.StatusOK, report, err)
+	respondWithJSON(c, http.StatusOK, report, err)
 }
 
 func (h *handlers) SendReminders(c *gin.Context, publicationID uuid.UUID) {
 	result, err := h.Rosters.SendReminders(c.Request.Context(), getUserID(c), publicationID)
-	respond(c, http.StatusOK, result, err)
+	respondWithJSON(c, http.StatusOK, result, err)
 }

@@ -47,8 +47,8 @@ func getHTTPStatus(code model.ErrorCode) int {
 	}
 }
 
-// respond sends err if there is one, and body as JSON otherwise.
-func respond(c *gin.Context, status int, body any, err error) {
+// respondWithJSON sends err if there is one, and body as JSON otherwise.
+func respondWithJSON(c *gin.Context, status int, body any, err error) {
 	if err != nil {
 		respondWithError(c, err)
 		return

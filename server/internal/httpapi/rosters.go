@@ -12,7 +12,7 @@ import (
 
 func (h *handlers) ListRosters(c *gin.Context, teamID uuid.UUID) {
 	rosters, err := h.Rosters.List(c.Request.Context(), getUserID(c), teamID)
-	respond(c, http.StatusOK, model.RosterList{Rosters: rosters}, err)
+	respondWithJSON(c, http.StatusOK, model.RosterList{Rosters: rosters}, err)
 }
 
 func (h *handlers) CreateRoster(c *gin.Context, teamID uuid.UUID) {
@@ -21,7 +21,7 @@ func (h *handlers) CreateRoster(c *gin.Context, teamID uuid.UUID) {
 		return
 	}
 	roster, err := h.Rosters.Create(c.Request.Context(), getUserID(c), teamID, creation)
-	respond(c, http.StatusCreated, roster, err)
+	respondWithJSON(c, http.StatusCreated, roster, err)
 }
 
 func (h *handlers) DeleteRoster(c *gin.Context, teamID, rosterID uuid.UUID) {
@@ -30,17 +30,17 @@ func (h *handlers) DeleteRoster(c *gin.Context, teamID, rosterID uuid.UUID) {
 
 func (h *handlers) GetRoster(c *gin.Context, rosterID uuid.UUID) {
 	detail, err := h.Rosters.Get(c.Request.Context(), getUserID(c), rosterID)
-	respond(c, http.StatusOK, detail, err)
+	respondWithJSON(c, http.StatusOK, detail, err)
 }
 
 func (h *handlers) ListAssignments(c *gin.Context, rosterID uuid.UUID) {
 	assignments, err := h.Rosters.ListAssignments(c.Request.Context(), getUserID(c), rosterID)
-	respond(c, http.StatusOK, model.AssignmentList{Assignments: assignments}, err)
+	respondWithJSON(c, http.StatusOK, model.AssignmentList{Assignments: assignments}, err)
 }
 
 func (h *handlers) ListMemberAssignments(c *gin.Context, teamID, membershipID uuid.UUID, params model.ListMemberAssignmentsParams) {
 	assignments, err := h.Rosters.ListMemberAssignments(c.Request.Context(), getUserID(c), teamID, membershipID, params.StartDate, params.EndDate)
-	respond(c, http.StatusOK, model.AssignmentList{Assignments: assignments}, err)
+	respondWithJSON(c, http.StatusOK, model.AssignmentList{Assignments: assignments}, err)
 }
 
 func (h *handlers) UpdateAssignments(c *gin.Context, rosterID uuid.UUID) {
@@ -49,7 +49,7 @@ func (h *handlers) UpdateAssignments(c *gin.Context, rosterID uuid.UUID) {
 		return
 	}
 	state, err := h.Rosters.UpdateAssignments(c.Request.Context(), getUserID(c), rosterID, batch.Changes)
-	respond(c, http.StatusOK, state, err)
+	respondWithJSON(c, http.StatusOK, state, err)
 }
 
 func (h *handlers) SetDayNote(c *gin.Context, rosterID uuid.UUID, date civil.Date) {
@@ -58,12 +58,12 @@ func (h *handlers) SetDayNote(c *gin.Context, rosterID uuid.UUID, date civil.Dat
 		return
 	}
 	state, err := h.Rosters.SetDayNote(c.Request.Context(), getUserID(c), rosterID, date, update.Text)
-	respond(c, http.StatusOK, state, err)
+	respondWithJSON(c, http.StatusOK, state, err)
 }
 
 func (h *handlers) GetRosterChanges(c *gin.Context, rosterID uuid.UUID) {
 	changes, err := h.Rosters.GetChanges(c.Request.Context(), getUserID(c), rosterID)
-	respond(c, http.StatusOK, changes, err)
+	respondWithJSON(c, http.StatusOK, changes, err)
 }
 
 func (h *handlers) GetRosterHistory(c *gin.Context, rosterID uuid.UUID) {

@@ -11,7 +11,7 @@ import (
 
 func (h *handlers) ListShiftTypes(c *gin.Context, teamID uuid.UUID) {
 	shiftTypes, err := h.Setup.ListShiftTypes(c.Request.Context(), getUserID(c), teamID)
-	respond(c, http.StatusOK, model.ShiftTypeList{ShiftTypes: shiftTypes}, err)
+	respondWithJSON(c, http.StatusOK, model.ShiftTypeList{ShiftTypes: shiftTypes}, err)
 }
 
 func (h *handlers) CreateShiftType(c *gin.Context, teamID uuid.UUID) {
@@ -20,7 +20,7 @@ func (h *handlers) CreateShiftType(c *gin.Context, teamID uuid.UUID) {
 		return
 	}
 	shiftType, err := h.Setup.CreateShiftType(c.Request.Context(), getUserID(c), teamID, creation)
-	respond(c, http.StatusCreated, shiftType, err)
+	respondWithJSON(c, http.StatusCreated, shiftType, err)
 }
 
 func (h *handlers) UpdateShiftType(c *gin.Context, teamID, shiftTypeID uuid.UUID) {
@@ -29,7 +29,7 @@ func (h *handlers) UpdateShiftType(c *gin.Context, teamID, shiftTypeID uuid.UUID
 		return
 	}
 	shiftType, err := h.Setup.UpdateShiftType(c.Request.Context(), getUserID(c), teamID, shiftTypeID, update)
-	respond(c, http.StatusOK, shiftType, err)
+	respondWithJSON(c, http.StatusOK, shiftType, err)
 }
 
 func (h *handlers) DeleteShiftType(c *gin.Context, teamID, shiftTypeID uuid.UUID) {
@@ -38,7 +38,7 @@ func (h *handlers) DeleteShiftType(c *gin.Context, teamID, shiftTypeID uuid.UUID
 
 func (h *handlers) ListPatterns(c *gin.Context, teamID uuid.UUID) {
 	patterns, err := h.Setup.ListPatterns(c.Request.Context(), getUserID(c), teamID)
-	respond(c, http.StatusOK, model.PatternList{Patterns: patterns}, err)
+	respondWithJSON(c, http.StatusOK, model.PatternList{Patterns: patterns}, err)
 }
 
 func (h *handlers) CreatePattern(c *gin.Context, teamID uuid.UUID) {
@@ -47,7 +47,7 @@ func (h *handlers) CreatePattern(c *gin.Context, teamID uuid.UUID) {
 		return
 	}
 	pattern, err := h.Setup.CreatePattern(c.Request.Context(), getUserID(c), teamID, creation)
-	respond(c, http.StatusCreated, pattern, err)
+	respondWithJSON(c, http.StatusCreated, pattern, err)
 }
 
 func (h *handlers) UpdatePattern(c *gin.Context, teamID, patternID uuid.UUID) {
@@ -56,7 +56,7 @@ func (h *handlers) UpdatePattern(c *gin.Context, teamID, patternID uuid.UUID) {
 		return
 	}
 	pattern, err := h.Setup.UpdatePattern(c.Request.Context(), getUserID(c), teamID, patternID, update)
-	respond(c, http.StatusOK, pattern, err)
+	respondWithJSON(c, http.StatusOK, pattern, err)
 }
 
 func (h *handlers) DeletePattern(c *gin.Context, teamID, patternID uuid.UUID) {

@@ -11,7 +11,7 @@ import (
 
 func (h *handlers) ListTeams(c *gin.Context) {
 	teams, err := h.Teams.List(c.Request.Context(), getUserID(c))
-	respond(c, http.StatusOK, model.TeamList{Teams: teams}, err)
+	respondWithJSON(c, http.StatusOK, model.TeamList{Teams: teams}, err)
 }
 
 func (h *handlers) CreateTeam(c *gin.Context) {
@@ -20,7 +20,7 @@ func (h *handlers) CreateTeam(c *gin.Context) {
 		return
 	}
 	team, err := h.Teams.Create(c.Request.Context(), getUserID(c), creation)
-	respond(c, http.StatusCreated, team, err)
+	respondWithJSON(c, http.StatusCreated, team, err)
 }
 
 func (h *handlers) JoinTeam(c *gin.Context) {
@@ -29,12 +29,12 @@ func (h *handlers) JoinTeam(c *gin.Context) {
 		return
 	}
 	team, err := h.Teams.Join(c.Request.Context(), getUserID(c), request.Code)
-	respond(c, http.StatusOK, team, err)
+	respondWithJSON(c, http.StatusOK, team, err)
 }
 
 func (h *handlers) GetTeam(c *gin.Context, teamID uuid.UUID) {
 	team, err := h.Teams.Get(c.Request.Context(), getUserID(c), teamID)
-	respond(c, http.StatusOK, team, err)
+	respondWithJSON(c, http.StatusOK, team, err)
 }
 
 func (h *handlers) UpdateTeam(c *gin.Context, teamID uuid.UUID) {
@@ -43,7 +43,7 @@ func (h *handlers) UpdateTeam(c *gin.Context, teamID uuid.UUID) {
 		return
 	}
 	team, err := h.Setup.UpdateTeam(c.Request.Context(), getUserID(c), teamID, update)
-	respond(c, http.StatusOK, team, err)
+	respondWithJSON(c, http.StatusOK, team, err)
 }
 
 func (h *handlers) DeleteTeam(c *gin.Context, teamID uuid.UUID) {
@@ -52,5 +52,5 @@ func (h *handlers) DeleteTeam(c *gin.Context, teamID uuid.UUID) {
 
 func (h *handlers) RegenerateInviteCode(c *gin.Context, teamID uuid.UUID) {
 	team, err := h.Teams.RegenerateInviteCode(c.Request.Context(), getUserID(c), teamID)
-	respond(c, http.StatusOK, team, err)
+	respondWithJSON(c, http.StatusOK, team, err)
 }

@@ -104,11 +104,11 @@ func TestStaffReceiveNoInviteCodeOrQuota(t *testing.T) {
 
 func TestNonMemberCannotTellWhetherATeamExists(t *testing.T) {
 	server := apitest.NewServer(t)
-	team, stranger := server.CreateTeam(), server.CreateUser("Stranger")
+	team, nonMember := server.CreateTeam(), server.CreateUser("Sam")
 
-	actual := stranger.Get(team.Path()).RequireError(http.StatusNotFound, model.ErrorCodeNotFound)
+	actual := nonMember.Get(team.Path()).RequireError(http.StatusNotFound, model.ErrorCodeNotFound)
 
-	expected := stranger.Get(apitest.JoinPath("teams", uuid.New())).RequireError(http.StatusNotFound, model.ErrorCodeNotFound)
+	expected := nonMember.Get(apitest.JoinPath("teams", uuid.New())).RequireError(http.StatusNotFound, model.ErrorCodeNotFound)
 	assert.Equal(t, expected, actual)
 }
 

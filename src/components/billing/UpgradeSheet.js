@@ -37,7 +37,7 @@ function OpenUpgradeSheet({ reason, onDismiss, onUpgraded }) {
   // A cached team can still read `pro` after its subscription has expired.
   const [initialProUntil] = useState(proUntil);
   const offerQuery = useOffer();
-  const { upgrade, pendingSource, failure } = useUpgrade();
+  const { upgradeTeam, pendingSource, failure } = useUpgrade();
 
   const handleUpgraded = useEffectEvent(() => {
     haptics.playSuccess();
@@ -56,7 +56,7 @@ function OpenUpgradeSheet({ reason, onDismiss, onUpgraded }) {
       requiresConnection: true,
       loading: pendingSource === source,
       disabled: pendingSource !== null && pendingSource !== source,
-      onPress: () => upgrade(source),
+      onPress: () => upgradeTeam(source),
     };
   }
 

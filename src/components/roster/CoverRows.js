@@ -4,7 +4,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
-import { summariseCover } from '../../scheduling/weekGrid';
+import { summarizeCover } from '../../scheduling/weekGrid';
 import { formatLongDate } from '../../utils/formatDates';
 import { FittedText, Icon, ToneText, Touchable } from '../common';
 import { DayColumn } from './DayColumn';
@@ -92,7 +92,7 @@ function SummaryRow({ rows, isExpanded, onToggle }) {
           tone="primary"
         />
       </Touchable>
-      {summariseCover(rows).map((cover) => (
+      {summarizeCover(rows).map((cover) => (
         <CoverCell
           key={cover.date}
           name={t('roster.cover.allShifts')}

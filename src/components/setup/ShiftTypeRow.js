@@ -9,12 +9,12 @@ import { ListRow, Pill, ShiftIcon } from '../common';
 export function ShiftTypeRow({ shiftType, detail, ...rowProps }) {
   const { t } = useTranslation();
   const { formatTimeRange } = useTimeFormat();
-  const facts = [
+  const summaryParts = [
     formatTimeRange(shiftType.start, shiftType.end),
     formatMinutesAsHours(getShiftMinutes(shiftType)),
     isOvernight(shiftType) && t('setup.shiftTypes.overnight'),
   ];
-  const summary = facts.filter(Boolean).join(' · ');
+  const summary = summaryParts.filter(Boolean).join(' · ');
 
   return (
     <ListRow

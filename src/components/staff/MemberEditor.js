@@ -55,9 +55,12 @@ export function MemberEditor({ member, queries }) {
 
   const handleSave = form.handleSubmit(() => {
     if (hasChanges) {
-      updateMember.mutate({ id: member.id, ...changedFields }, { form, onSuccess: guard.leave });
+      updateMember.mutate(
+        { id: member.id, ...changedFields },
+        { form, onSuccess: guard.leaveScreen },
+      );
     } else {
-      guard.leave();
+      guard.leaveScreen();
     }
   });
 
