@@ -43,6 +43,16 @@ test('the list shows a created record', async () => {
   expect(result.current.patterns).toMatchObject([PATTERN]);
 });
 
+test('the list shows a record that was created during its first load', async () => {
+  const { result, submitPattern } = await renderMutation({
+    prepareServer: ({ holdNextReply }) => holdNextReply('listPatterns'),
+  });
+
+  await submitPattern();
+
+  expect(result.current.patterns).toMatchObject([PATTERN]);
+});
+
 test('ignores a second tap while the first is pending', async () => {
   const { server, submitPattern } = await renderMutation();
   server.holdNextReply('createPattern');

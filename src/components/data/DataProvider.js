@@ -3,6 +3,7 @@ import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useConnectivityMonitor } from '../../hooks/useConnectivityMonitor';
+import { restartPendingFetches } from '../../services/queryClient';
 import { ServicesContext } from '../../services/ServicesContext';
 
 /**
@@ -19,11 +20,14 @@ export function DataProvider({ services, children }) {
   }, [services]);
 
   useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) =>
-      focusManager.setFocused(appState === 'active'),
-    );
+    const subscription = AppState.addEventListener('change', (appState) => {
+      const isActive = appState === 'active';
+      // The refetch on focus would reuse a request that was sent before the app was suspended.
+      if (isActive) restartPendingFetches(services.queryClient);
+      focusManager.setFocused(isActive);
+    });
     return () => subscription.remove();
-  }, []);
+  }, [services]);
 
   useEffect(
     () =>

@@ -221,3 +221,29 @@ test('a screen refetches its data when it regains focus', async () => {
 
   expect(screen.getByText('Ward 4')).toBeOnTheScreen();
 });
+
+describe('a return to the foreground', () => {
+  test('shows a change that a refetch still in flight has missed', async () => {
+    const { server } = await renderStaffApp({ route: 'Notifications' });
+    const releaseReply = server.holdNextReply('listTeams');
+    await openRoute('MyShiftsTab');
+    server.data.teams[0].name = 'Ward 4';
+
+    await foregroundApp();
+    releaseReply();
+    await settleApp();
+
+    expect(screen.getByText('Ward 4')).toBeOnTheScreen();
+  });
+
+  test('shows a change that a first load still in flight has missed', async () => {
+    const { server } = await renderStaffApp({
+      prepareServer: ({ holdNextReply }) => holdNextReply('listNotifications'),
+    });
+    server.data.notifications = [buildNotification()];
+
+    await foregroundApp();
+
+    expect(screen.getByRole('button', { name: 'Notifications, 1 unread' })).toBeOnTheScreen();
+  });
+});
