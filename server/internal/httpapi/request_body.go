@@ -37,35 +37,16 @@ func decodeBody(body io.Reader, target any) error {
 	if err != nil || !json.Valid(content) {
 		return errMalformedBody
 	}
-	if err := checkStructure(bytes.TrimSpace(content), reflect.TypeOf(target).Elem(), ""); err != nil {
+	if err := decodeValue(bytes.TrimSpace(content), reflect.ValueOf(target).Elem(), ""); err != nil {
 		return err
 	}
-	if json.Unmarshal(content, target) != nil {
-		return errMalformedBody
-	}
-	normalizeStrings(reflect.ValueOf(target))
 	return validateBody(target)
 }
 
-// normalizeStrings trims every string in value and composes its accents (NFC), so that text that looks
-// the same compares and counts the same.
-func normalizeStrings(value reflect.Value) {
-	switch value.Kind() {
-	case reflect.String:
-		value.SetString(norm.NFC.String(strings.TrimFunc(value.String(), isInvisible)))
-	case reflect.Pointer:
-		normalizeStrings(value.Elem())
-	case reflect.Slice:
-		for index := range value.Len() {
-			normalizeStrings(value.Index(index))
-		}
-	case reflect.Struct:
-		for _, field := range value.Fields() {
-			if field.CanSet() {
-				normalizeStrings(field)
-			}
-		}
-	}
+// normalizeText trims text and composes its accents (NFC), so that text that looks the same compares and
+// counts the same.
+func normalizeText(text string) string {
+	return norm.NFC.String(strings.TrimFunc(text, isInvisible))
 }
 
 // isInvisible matches white space and the zero-width characters that come with text pasted from chats and spreadsheets.

@@ -108,3 +108,11 @@ func TestChangeWithAMisspelledShiftTypeIDDoesNotClearItsCell(t *testing.T) {
 
 	response.RequireFieldError("changes[0].shiftTypeId", "required")
 }
+
+func TestPropertyNameInAnotherCaseDoesNotReplaceAValue(t *testing.T) {
+	user := apitest.NewServer(t).CreateUser("Amara")
+
+	response := user.Patch("/me", apitest.RawBody(`{"displayName": "Zoë", "DISPLAYNAME": "Ben"}`))
+
+	assert.Equal(t, "Zoë", apitest.Decode[model.User](response, http.StatusOK).DisplayName)
+}
