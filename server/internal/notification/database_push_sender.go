@@ -35,6 +35,7 @@ func (s *DatabasePushSender) Register(ctx context.Context, sessionID uuid.UUID, 
 }
 
 // Send implements PushSender with one statement. It drops a message whose user is not in its team.
+// The row locks also drop one whose user or team is being deleted, for which a foreign key would fail the whole batch.
 func (s *DatabasePushSender) Send(ctx context.Context, messages []Message) error {
 	now := s.clock.Now()
 	_, err := s.pool.Exec(ctx, `
@@ -42,7 +43,9 @@ func (s *DatabasePushSender) Send(ctx context.Context, messages []Message) error
 		SELECT "UserID", "TeamID", "Kind", "Title", "Body", "MembershipID", $2, $3
 		FROM json_to_recordset($1)
 			AS message ("UserID" uuid, "TeamID" uuid, "Kind" text, "Title" text, "Body" text, "MembershipID" uuid)
-		WHERE EXISTS (SELECT FROM memberships WHERE team_id = "TeamID" AND user_id = "UserID" AND active)`,
+		WHERE EXISTS (
+			SELECT FROM memberships m JOIN users u ON u.id = m.user_id JOIN teams t ON t.id = m.team_id
+			WHERE m.team_id = "TeamID" AND m.user_id = "UserID" AND m.active FOR KEY SHARE OF u, t)`,
 		messages, now, now.Add(emailDelay))
 	if err != nil {
 		return fmt.Errorf("store %d notifications: %w", len(messages), err)

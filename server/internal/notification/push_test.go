@@ -4,8 +4,10 @@ import (
 	"context"
 	"net/http"
 	"testing"
+	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -78,6 +80,35 @@ func TestSendDeliversTheRestOfABatchThatNamesADeletedUser(t *testing.T) {
 
 	sendMessages(t, server, orphanedMessage, buildMessage(team, team.Manager, "For the manager"))
 
+	assert.Equal(t, []string{"For the manager"}, listTitles(team.Manager))
+}
+
+// waitUntilBlocked returns once another transaction waits for a row that tx has locked.
+func waitUntilBlocked(t *testing.T, tx pgx.Tx) {
+	t.Helper()
+	require.Eventually(t, func() bool {
+		isBlocked, err := postgres.QueryValue[bool](t.Context(), tx,
+			`SELECT EXISTS (SELECT FROM pg_locks WHERE NOT granted AND pg_backend_pid() = ANY (pg_blocking_pids(pid)))`)
+		return err == nil && isBlocked
+	}, time.Minute, 10*time.Millisecond)
+}
+
+func TestSendDeliversTheRestOfABatchWhileOneAccountIsBeingDeleted(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	member := team.AddStaff("A")
+	messages := []notification.Message{buildMessage(team, member, "For A"), buildMessage(team, team.Manager, "For the manager")}
+	sendResult := make(chan error, 1)
+
+	require.NoError(t, pgx.BeginFunc(t.Context(), server.Pool, func(tx pgx.Tx) error {
+		_, err := tx.Exec(t.Context(), `DELETE FROM users WHERE id = $1`, member.User.ID)
+		require.NoError(t, err)
+		go func() { sendResult <- server.Pushes.Send(t.Context(), messages) }()
+		waitUntilBlocked(t, tx)
+		return nil
+	}))
+
+	require.NoError(t, <-sendResult)
 	assert.Equal(t, []string{"For the manager"}, listTitles(team.Manager))
 }
 
