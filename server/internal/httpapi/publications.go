@@ -24,6 +24,7 @@ func (h *handlers) ListLatestPublications(c *gin.Context, teamID uuid.UUID, para
 		respondWithError(c, err)
 		return
 	}
+	defer latest.Release()
 	// The tag is weak because the compressed and the plain reply share it.
 	c.Header("ETag", "W/"+latest.ETag)
 	if latest.Publications == nil {

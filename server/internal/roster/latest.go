@@ -29,6 +29,13 @@ type LatestPublications struct {
 	Publications []Publication
 }
 
+// Release gives the snapshots' memory to later queries. Call it at most once, after the last use of l.
+func (l LatestPublications) Release() {
+	for _, publication := range l.Publications {
+		snapshotBuffer(publication.Snapshot).release()
+	}
+}
+
 // ListLatestPublications returns the latest version of each roster that ended yesterday or later, or of
 // the last published roster if there is none. It reads no snapshot if ifNoneMatch lists the current ETag.
 func (s *Service) ListLatestPublications(ctx context.Context, userID, teamID uuid.UUID, ifNoneMatch string) (LatestPublications, error) {

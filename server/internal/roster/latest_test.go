@@ -108,3 +108,20 @@ func TestLatestIsModifiedByTheCallersAcknowledgment(t *testing.T) {
 
 	revalidate().RequireStatus(http.StatusOK)
 }
+
+func TestConcurrentReadersGetTheirOwnTeamsSnapshot(t *testing.T) {
+	server := apitest.NewServer(t)
+	teams := []*apitest.Team{server.CreateTeam(), server.CreateTeam()}
+	var expectedBodies []string
+	for _, team := range teams {
+		team.AddRoster(monday, 1).Publish()
+		expectedBodies = append(expectedBodies, string(team.Manager.Get(team.Path("publication", "latest")).Body))
+	}
+
+	apitest.SendConcurrently(40, func(index int) *apitest.Response {
+		team := teams[index%len(teams)]
+		response := team.Manager.Get(team.Path("publication", "latest"))
+		assert.Equal(t, expectedBodies[index%len(teams)], string(response.Body))
+		return response
+	})
+}

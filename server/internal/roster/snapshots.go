@@ -33,7 +33,7 @@ const (
 // publicationRow is a publication as it is stored. Its embedded Snapshot field is not filled.
 type publicationRow struct {
 	model.Publication
-	SnapshotJSON []byte
+	SnapshotJSON snapshotBuffer
 	// LinkedIDs maps each membership that has shifts in the snapshot, and has since been linked, to the
 	// surviving membership. The stored snapshot never changes, so readers apply it.
 	LinkedIDs map[uuid.UUID]uuid.UUID
@@ -55,7 +55,7 @@ func (p publicationRow) decodeSnapshot() (model.Snapshot, error) {
 // getSnapshotJSON returns the stored text without decoding it, unless a link applies to it.
 func (p publicationRow) getSnapshotJSON() (json.RawMessage, error) {
 	if len(p.LinkedIDs) == 0 {
-		return p.SnapshotJSON, nil
+		return json.RawMessage(p.SnapshotJSON), nil
 	}
 	snapshot, err := p.decodeSnapshot()
 	if err != nil {
