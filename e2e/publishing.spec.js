@@ -3,6 +3,7 @@ import {
   createRoster,
   createTeam,
   expect,
+  holdNextRequest,
   listPushes,
   pressButton,
   publishRoster,
@@ -96,9 +97,11 @@ test('an edit from another phone is shown before it can be published', async ({ 
   const page = await openApp(team.manager, team);
   await pressButton(page, 'Check');
   await expect(page.getByLabel('4 Shifts')).toBeVisible();
-  await assignShifts(team, roster, { Ben: '----N' });
+  const releasePublish = await holdNextRequest(page, '**/publish');
 
   await pressButton(page, 'Publish');
+  await assignShifts(team, roster, { Ben: '----N' });
+  releasePublish();
 
   await expect(page.getByText('Not published: the roster has changed')).toBeVisible();
   await expect(page.getByLabel('5 Shifts')).toBeVisible();

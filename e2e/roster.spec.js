@@ -3,6 +3,7 @@ import {
   createRoster,
   createTeam,
   expect,
+  holdNextRequest,
   pressButton,
   publishRoster,
   startTapCounter,
@@ -129,9 +130,11 @@ test('the second of two managers to fill a cell sees the double booking', async 
   const secondPage = await openApp(team.staff[0], team);
   await chooseShift(firstPage, 'Ben', 'Monday', 'Morning');
   await chooseShift(secondPage, 'Ben', 'Monday', 'Evening');
+  const releaseSecondEdit = await holdNextRequest(secondPage, '**/assignments');
 
-  await Promise.all([firstPage.waitForResponse('**/assignments'), pressButton(firstPage, 'Save')]);
   await pressButton(secondPage, 'Save');
+  await Promise.all([firstPage.waitForResponse('**/assignments'), pressButton(firstPage, 'Save')]);
+  releaseSecondEdit();
 
   await expect(secondPage.getByText('Double booking')).toBeVisible();
   await pressButton(secondPage, 'Cancel');

@@ -43,6 +43,16 @@ export async function restartAppAt(page, { timeZone }, date, time) {
   await page.reload();
 }
 
+/** Keeps the page's next request to `urlPattern` from the server until the returned function is called. */
+export async function holdNextRequest(page, urlPattern) {
+  let releaseRequest;
+  const released = new Promise((resolve) => {
+    releaseRequest = resolve;
+  });
+  await page.route(urlPattern, (route) => released.then(() => route.continue()), { times: 1 });
+  return releaseRequest;
+}
+
 export function openTab(page, name) {
   return page.getByRole('tab', { name }).click();
 }
