@@ -1,0 +1,1 @@
+DROP INDEX shift_requests_roster, shift_requests_requester, shift_requests_colleague;
