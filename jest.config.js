@@ -30,4 +30,6 @@ module.exports = {
   projects: ['ios', 'android'].map(createProject),
   // The first test of a file also pays for transpiling the modules that React Native loads lazily.
   testTimeout: 60_000,
+  // A worker's heap grows with each test file, since each loads React Native into a new VM context.
+  workerIdleMemoryLimit: '512MB',
 };
