@@ -1,7 +1,7 @@
 import { useLinkSuggestionStore } from '../stores/linkSuggestionStore';
 import { setTappedNotification, useKnownNotificationStore } from '../stores/notificationStores';
 import { usePreferencesStore } from '../stores/preferencesStore';
-import { resetRosterEdits } from '../stores/rosterEditStore';
+import { resetRosterEdits, useRosterEditStore } from '../stores/rosterEditStore';
 import { useSelectedTeamStore } from '../stores/selectedTeamStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { getQueryKey } from './queryClient';
@@ -19,6 +19,7 @@ export function createSession({ tokenStorage, notifications, queryClient, offlin
       useSelectedTeamStore.persist.rehydrate(),
       useKnownNotificationStore.persist.rehydrate(),
       useLinkSuggestionStore.persist.rehydrate(),
+      useRosterEditStore.persist.rehydrate(),
     ]);
     await (token ? offlineCache.restore() : eraseUserData());
     useSessionStore.setState({ token });

@@ -1,17 +1,22 @@
-import { create } from 'zustand';
+import { createPersistedStore } from './createPersistedStore';
 
 /** @import { RosterEdit } from '../services/rosterEdits/edits' */
 
 const UNDO_HISTORY_LENGTH = 500;
 
-export const useRosterEditStore = create(() => ({
-  /** @type {RosterEdit[]} Edits that the server has not confirmed, oldest first. */
-  pendingEdits: [],
-  /** The retryable error that paused sending, or null. */
-  saveError: null,
-  /** @type {RosterEdit[]} Edits of all rosters, oldest first. */
-  undoHistory: [],
-}));
+/** Only `pendingEdits` is stored, so that closing the app loses no edit. */
+export const useRosterEditStore = createPersistedStore(
+  'rosterEdits',
+  () => ({
+    /** @type {RosterEdit[]} Edits that the server has not confirmed, oldest first. */
+    pendingEdits: [],
+    /** The retryable error that paused sending, or null. */
+    saveError: null,
+    /** @type {RosterEdit[]} Edits of all rosters, oldest first. */
+    undoHistory: [],
+  }),
+  { partialize: ({ pendingEdits }) => ({ pendingEdits }) },
+);
 
 export function pushUndoStep(edit) {
   useRosterEditStore.setState(({ undoHistory }) => ({

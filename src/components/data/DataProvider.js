@@ -1,8 +1,9 @@
-import { focusManager, onlineManager, QueryClientProvider } from '@tanstack/react-query';
+import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { useConnectivityMonitor } from '../../hooks/useConnectivityMonitor';
+import { useIsOffline } from '../../hooks/useIsOffline';
 import { restartPendingFetches } from '../../services/queryClient';
 import { ServicesContext } from '../../services/ServicesContext';
 
@@ -12,6 +13,7 @@ import { ServicesContext } from '../../services/ServicesContext';
  */
 export function DataProvider({ services, children }) {
   const [isRestored, setIsRestored] = useState(false);
+  const isOffline = useIsOffline();
 
   useConnectivityMonitor(services.api);
 
@@ -29,13 +31,9 @@ export function DataProvider({ services, children }) {
     return () => subscription.remove();
   }, [services]);
 
-  useEffect(
-    () =>
-      onlineManager.subscribe((isOnline) => {
-        if (isOnline) services.rosterEditQueue.sendPendingEdits();
-      }),
-    [services],
-  );
+  useEffect(() => {
+    if (isRestored && !isOffline) services.rosterEditQueue.sendPendingEdits();
+  }, [isOffline, isRestored, services]);
 
   return (
     <ServicesContext value={services}>

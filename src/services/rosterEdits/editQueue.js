@@ -100,7 +100,9 @@ export function createRosterEditQueue({ api, queryClient }) {
         'shiftTypes',
         'leave',
       ]);
-      edit.onRefusal(error);
+      // An edit that was restored from storage has no callback.
+      const { onRefusal = showErrorToast } = edit;
+      onRefusal(error);
     }
   }
 
