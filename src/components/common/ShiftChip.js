@@ -2,9 +2,22 @@ import i18next from 'i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { RADIUS, SIZES } from '../../constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES } from '../../constants/theme';
 import { useTimeFormat } from '../../hooks/useTimeFormat';
 import { FittedText } from './FittedText';
+
+/** Longer hours, such as "10p–6a", fill the chip's width at the default text size. */
+const MAXIMUM_SCALABLE_LENGTH = 5;
+
+function ChipHours({ shiftType, color }) {
+  const hours = useTimeFormat().formatChipHours(shiftType);
+  const fontScaleLimit = hours.length > MAXIMUM_SCALABLE_LENGTH ? 1 : COMPACT_FONT_SCALE_LIMIT;
+  return (
+    <FittedText variant="labelTiny" maxFontSizeMultiplier={fontScaleLimit} style={{ color }}>
+      {hours}
+    </FittedText>
+  );
+}
 
 /**
  * A shift type's short `label` above its hours, or "Off" without a `shiftType`.
@@ -12,7 +25,6 @@ import { FittedText } from './FittedText';
  */
 export function ShiftChip({ shiftType, label, dashed, selected, style }) {
   const { colors, shiftColors, tones } = useTheme();
-  const { formatChipHours } = useTimeFormat();
   const { fill, text: color } = shiftType ? shiftColors[shiftType.colour] : tones.muted;
 
   return (
@@ -22,9 +34,7 @@ export function ShiftChip({ shiftType, label, dashed, selected, style }) {
           <FittedText variant="titleSmall" style={[styles.label, { color }]}>
             {label}
           </FittedText>
-          <FittedText variant="labelTiny" style={{ color }}>
-            {formatChipHours(shiftType)}
-          </FittedText>
+          <ChipHours shiftType={shiftType} color={color} />
         </>
       ) : (
         <FittedText style={{ color }}>{i18next.t('common.off')}</FittedText>
