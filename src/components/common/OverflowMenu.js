@@ -20,8 +20,8 @@ export function ActionSheet({ items, onDismiss, ...sheetProps }) {
         {items.filter(Boolean).map((item) => (
           <ListRow
             key={item.title}
-            {...item}
             showsChevron={false}
+            {...item}
             onPress={() => handleItemPress(item)}
             style={styles.item}
           />

@@ -99,7 +99,7 @@ test('fills a gap', async () => {
     shiftTypes: [{ ...NIGHT, requiredCounts: [0, 0, 0, 0, 0, 1, 0] }],
   });
 
-  await pressButton('Night cover, Friday 5 March, 0 of 1');
+  await pressButton(/^Cover, Friday 5 March.*Night 0 of 1/);
   await pressButton('Give to Ben');
 
   expect(listHolderIds(server)).toEqual(['B']);

@@ -14,61 +14,72 @@ import { memoByValue } from './memoByValue';
 const MAXIMUM_UNCOLLAPSED_ROWS = 3;
 const ROW_HEIGHT = 24;
 
-function CoverCell({ name, cover, role, onPress }) {
-  const { t } = useTranslation();
+function CoverCount({ cover: { assignedCount, requiredCount, openCount } }) {
   const { colors } = useTheme();
-  const { date, assignedCount, requiredCount, openCount } = cover;
   const hasGap = openCount > 0;
-  const label = t(requiredCount > 0 ? 'roster.cover.cellLabel' : 'roster.cover.assignedLabel', {
-    name,
+  return (
+    <View style={[styles.count, hasGap && { backgroundColor: colors.errorContainer }]}>
+      <FittedText
+        variant="labelSmall"
+        tone={hasGap ? 'error' : 'muted'}
+        style={hasGap ? styles.gapText : styles.text}
+      >
+        {requiredCount > 0 ? `${assignedCount}/${requiredCount}` : assignedCount}
+      </FittedText>
+    </View>
+  );
+}
+
+/** One day's counts as one touch target, since `ROW_HEIGHT` is too small for one. */
+function CoverColumn({ names, covers, onPress }) {
+  const { t } = useTranslation();
+  const { date } = covers[0];
+  const counts = covers.map(({ assignedCount, requiredCount }, rowIndex) =>
+    t(requiredCount > 0 ? 'roster.cover.countOfRequired' : 'roster.cover.count', {
+      name: names[rowIndex],
+      assignedCount,
+      requiredCount,
+    }),
+  );
+  const label = t('roster.cover.dayLabel', {
     date: formatLongDate(date),
-    assignedCount,
-    requiredCount,
+    counts: counts.join(', '),
   });
 
   return (
-    <DayColumn date={date} label={label} role={role} onPress={onPress}>
-      <View style={[styles.count, hasGap && { backgroundColor: colors.errorContainer }]}>
-        <FittedText
-          variant="labelSmall"
-          tone={hasGap ? 'error' : 'muted'}
-          style={hasGap ? styles.gapText : styles.text}
-        >
-          {requiredCount > 0 ? `${assignedCount}/${requiredCount}` : assignedCount}
-        </FittedText>
-      </View>
+    <DayColumn date={date} label={label} onPress={onPress}>
+      {covers.map((cover, rowIndex) => (
+        <View key={rowIndex} style={[styles.cell, styles.countCell]}>
+          <CoverCount cover={cover} />
+        </View>
+      ))}
     </DayColumn>
   );
 }
 
-function ShiftCoverRow({ rows, rowIndex, onGapPress }) {
-  const { shiftType, cells } = rows[rowIndex];
-  const height = rows.length === 1 ? SIZES.touchTarget : ROW_HEIGHT;
+function ShiftCoverRows({ rows, onGapsPress }) {
+  const names = rows.map(({ shiftType }) => shiftType.name);
+  const height = Math.max(rows.length * ROW_HEIGHT, SIZES.touchTarget);
 
-  // `ROW_HEIGHT` is below the minimum touch target, so the cells above and below a gap extend it.
-  function getPressProps(dayIndex) {
-    const gap = [rowIndex, rowIndex - 1, rowIndex + 1]
-      .map((index) => rows[index]?.cells[dayIndex])
-      .find((cover) => cover?.openCount > 0);
-    if (!gap || !onGapPress) return {};
-    return { role: gap === cells[dayIndex] ? 'button' : 'group', onPress: () => onGapPress(gap) };
+  function renderColumn({ date }, dayIndex) {
+    const covers = rows.map(({ cells }) => cells[dayIndex]);
+    const gaps = covers.filter(({ openCount }) => openCount > 0);
+    const onPress = onGapsPress && gaps.length > 0 ? () => onGapsPress(gaps) : undefined;
+    return <CoverColumn key={date} names={names} covers={covers} onPress={onPress} />;
   }
 
   return (
     <View style={[gridStyles.row, { height }]}>
       <View aria-hidden style={gridStyles.nameColumn}>
-        <ToneText {...GRID_TEXT_PROPS} variant="labelSmall" style={styles.text}>
-          {shiftType.name}
-        </ToneText>
+        {rows.map(({ shiftType }) => (
+          <View key={shiftType.id} style={styles.cell}>
+            <ToneText {...GRID_TEXT_PROPS} variant="labelSmall" style={styles.text}>
+              {shiftType.name}
+            </ToneText>
+          </View>
+        ))}
       </View>
-      {cells.map((cover, dayIndex) => (
-        <CoverCell
-          key={cover.date}
-          name={shiftType.name}
-          cover={cover}
-          {...getPressProps(dayIndex)}
-        />
-      ))}
+      {rows[0].cells.map(renderColumn)}
     </View>
   );
 }
@@ -93,10 +104,10 @@ function SummaryRow({ rows, isExpanded, onToggle }) {
         />
       </Touchable>
       {summarizeCover(rows).map((cover) => (
-        <CoverCell
+        <CoverColumn
           key={cover.date}
-          name={t('roster.cover.allShifts')}
-          cover={cover}
+          names={[t('roster.cover.allShifts')]}
+          covers={[cover]}
           onPress={onToggle}
         />
       ))}
@@ -105,7 +116,7 @@ function SummaryRow({ rows, isExpanded, onToggle }) {
 }
 
 /** Assigned against required, under the grid. `rows` comes from `buildCoverRows`. */
-export const CoverRows = memoByValue(function CoverRows({ rows, onGapPress }) {
+export const CoverRows = memoByValue(function CoverRows({ rows, onGapsPress }) {
   const { colors } = useTheme();
   const [isExpanded, setIsExpanded] = useState(false);
   const isCollapsible = rows.length > MAXIMUM_UNCOLLAPSED_ROWS;
@@ -122,14 +133,7 @@ export const CoverRows = memoByValue(function CoverRows({ rows, onGapPress }) {
       )}
       {(!isCollapsible || isExpanded) && (
         <ScrollView alwaysBounceVertical={false}>
-          {rows.map(({ shiftType }, rowIndex) => (
-            <ShiftCoverRow
-              key={shiftType.id}
-              rows={rows}
-              rowIndex={rowIndex}
-              onGapPress={onGapPress}
-            />
-          ))}
+          <ShiftCoverRows rows={rows} onGapsPress={onGapsPress} />
         </ScrollView>
       )}
     </View>
@@ -145,6 +149,8 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-start',
     gap: SPACING.xxs,
   },
+  cell: { flex: 1, justifyContent: 'center' },
+  countCell: { alignSelf: 'stretch', alignItems: 'center' },
   count: {
     minWidth: '72%',
     maxWidth: '100%',

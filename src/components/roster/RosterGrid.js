@@ -25,7 +25,7 @@ function getRowLayout(_members, index) {
  * @param {boolean} [props.isPublished] Leaves out cover and conflicts, which are for planning.
  * @param {string} [props.ownMembershipId] The row to highlight.
  * @param {(cell: {membershipId: string, date: string}) => void} [props.onCellPress]
- * @param {(cover: {date: string, shiftTypeId: string}) => void} [props.onGapPress]
+ * @param {(gaps: object[]) => void} [props.onGapsPress] Receives one day's gaps, from `listCover`.
  */
 export function RosterGrid({
   context,
@@ -38,7 +38,7 @@ export function RosterGrid({
   onCellPress,
   onMemberPress,
   onDayPress,
-  onGapPress,
+  onGapsPress,
 }) {
   const { colors } = useTheme();
   const members = listGridMembers(context, dates);
@@ -51,7 +51,7 @@ export function RosterGrid({
   const handleCellPress = useStableCallback(onCellPress);
   const handleMemberPress = useStableCallback(onMemberPress);
   const handleDayPress = useStableCallback(onDayPress);
-  const handleGapPress = useStableCallback(onGapPress);
+  const handleGapsPress = useStableCallback(onGapsPress);
 
   // Rows are built here, so that an edit costs nothing for members who are far off screen.
   const renderRow = ({ item: member }) => (
@@ -79,7 +79,7 @@ export function RosterGrid({
         style={styles.fill}
       />
       {!isPublished && (
-        <CoverRows rows={buildCoverRows(context, dates)} onGapPress={handleGapPress} />
+        <CoverRows rows={buildCoverRows(context, dates)} onGapsPress={handleGapsPress} />
       )}
     </View>
   );

@@ -73,21 +73,35 @@ test('a cover row shows assigned against required', async () => {
     shiftTypes: [{ ...MORNING, requiredCounts: TWO_EACH_DAY }],
   });
 
-  expect(screen.getByLabelText('Morning cover, Monday 1 March, 1 of 2')).toHaveTextContent('1/2');
+  expect(screen.getByLabelText('Cover, Monday 1 March, Morning 1 of 2')).toHaveTextContent('1/2');
 });
 
-test.each([
-  ['a gap', 'Morning cover, Monday 1 March, 0 of 2'],
-  ['the cover cell below a gap', 'Night cover, Monday 1 March, 1 assigned'],
-])('a tap on %s opens Find cover for that gap', async (_, label) => {
+test('a tap on the cover of a day with one gap opens Find cover for that gap', async () => {
   const { user } = await renderGrid({
     rows: { B: 'N' },
     shiftTypes: [{ ...MORNING, requiredCounts: TWO_EACH_DAY }, NIGHT],
   });
 
-  await user.press(screen.getByLabelText(label));
+  await user.press(
+    screen.getByLabelText('Cover, Monday 1 March, Morning 0 of 2, Night 1 assigned'),
+  );
 
   expect(await screen.findByText('Find cover for Morning')).toBeOnTheScreen();
+  expect(await screen.findByLabelText(/^Give to /)).toBeOnTheScreen();
+});
+
+test('a tap on the cover of a day with several gaps asks which one to fill', async () => {
+  const { user } = await renderGrid({
+    shiftTypes: [MORNING, NIGHT].map((shiftType) => ({
+      ...shiftType,
+      requiredCounts: TWO_EACH_DAY,
+    })),
+  });
+
+  await user.press(screen.getByLabelText(/^Cover, Monday/));
+  await user.press(screen.getByRole('button', { name: /^Night/ }));
+
+  expect(await screen.findByText('Find cover for Night')).toBeOnTheScreen();
   expect(await screen.findByLabelText(/^Give to /)).toBeOnTheScreen();
 });
 
@@ -96,12 +110,12 @@ test('more than three cover rows collapse to a summary that expands', async () =
     buildShiftType({ id: name, name, requiredCounts: TWO_EACH_DAY }),
   );
   const { user } = await renderGrid({ shiftTypes });
-  expect(screen.getByLabelText('Total cover, Monday 1 March, 0 of 8')).toBeOnTheScreen();
-  expect(screen.queryByLabelText(/^Late cover, Monday/)).toBeNull();
+  expect(screen.getByLabelText('Cover, Monday 1 March, Total 0 of 8')).toBeOnTheScreen();
+  expect(screen.queryByLabelText(/^Cover, Monday.*Late 0 of 2/)).toBeNull();
 
   await user.press(screen.getByLabelText('Cover by shift'));
 
-  expect(screen.getByLabelText(/^Late cover, Monday/)).toBeOnTheScreen();
+  expect(screen.getByLabelText(/^Cover, Monday.*Late 0 of 2/)).toBeOnTheScreen();
 });
 
 test('a team of 200 renders only the rows near the screen', async () => {
@@ -121,5 +135,5 @@ test('one edit re-renders only its own row and the totals', async () => {
   await settleApp();
 
   const renderedRows = new Set(DayColumn.mock.calls.map(([{ label }]) => label.split(',')[0]));
-  expect(renderedRows).toEqual(new Set(['Ben', 'Morning cover', 'Evening cover', 'Night cover']));
+  expect(renderedRows).toEqual(new Set(['Ben', 'Cover']));
 });

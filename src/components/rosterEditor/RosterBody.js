@@ -16,9 +16,9 @@ export function RosterBody({
   onOpenOverlay,
 }) {
   const ownMembershipId = useSelectedTeam().membershipId;
-  const onGapPress = ({ date, shiftTypeId }) =>
+  const handleGapPress = ({ date, shiftTypeId }) =>
     onOpenOverlay({ kind: 'findCover', slot: { date, shiftTypeId } });
-  const sharedProps = { context, refreshControl, onCellPress, onGapPress };
+  const sharedProps = { context, refreshControl, onCellPress };
 
   if (mode === 'day') {
     return (
@@ -27,6 +27,7 @@ export function RosterBody({
         week={week}
         ownMembershipId={ownMembershipId}
         header={<ViewSwitch view={mode} onViewChange={onModeChange} />}
+        onGapPress={handleGapPress}
       />
     );
   }
@@ -34,6 +35,11 @@ export function RosterBody({
   function handleDayPress(date) {
     week.selectDate(date);
     onModeChange('day');
+  }
+
+  function handleGapsPress(gaps) {
+    if (gaps.length === 1) handleGapPress(gaps[0]);
+    else onOpenOverlay({ kind: 'gaps', gaps });
   }
 
   return (
@@ -47,6 +53,7 @@ export function RosterBody({
       }
       onDayPress={mode === 'week' ? handleDayPress : undefined}
       onMemberPress={(member) => onOpenOverlay({ kind: 'member', member })}
+      onGapsPress={handleGapsPress}
     />
   );
 }

@@ -9,6 +9,7 @@ import { AssignSheet } from './AssignSheet';
 import { ClearDialog } from './ClearDialog';
 import { DeleteRosterDialog } from './DeleteRosterDialog';
 import { DiscardDialog } from './DiscardDialog';
+import { GapMenu } from './GapMenu';
 import { MemberMenu } from './MemberMenu';
 import { NoShiftTypesDialog } from './NoShiftTypesDialog';
 import { RosterListSheet } from './RosterListSheet';
@@ -54,16 +55,13 @@ export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
 
   const props = { ...details, context, onDismiss };
   const { dates } = week;
+  const handleFindCover = (slot) => onChange({ kind: 'findCover', slot });
   switch (kind) {
     case 'assign':
       if (!hasCell(context, details.cell)) return null;
-      return (
-        <AssignSheet
-          {...props}
-          onFindCover={(slot) => onChange({ kind: 'findCover', slot })}
-          onRefusal={handleRefusal}
-        />
-      );
+      return <AssignSheet {...props} onFindCover={handleFindCover} onRefusal={handleRefusal} />;
+    case 'gaps':
+      return <GapMenu {...props} onFindCover={handleFindCover} />;
     case 'findCover':
       if (!context.dates.includes(details.slot.date)) return null;
       return <FindCoverSheet {...props} />;

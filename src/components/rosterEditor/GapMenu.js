@@ -1,0 +1,33 @@
+import { useTranslation } from 'react-i18next';
+
+import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { formatLongDate } from '../../utils/formatDates';
+import { ActionSheet, ShiftIcon } from '../common';
+import { CoverPill } from '../roster/CoverPill';
+
+/** Asks which of one day's `gaps` to find cover for. */
+export function GapMenu({ context, gaps, onFindCover, onDismiss }) {
+  const { t } = useTranslation();
+  const { formatTimeRange } = useTimeFormat();
+  const { date } = gaps[0];
+  const items = gaps.map((gap) => {
+    const shiftType = context.shiftTypesById.get(gap.shiftTypeId);
+    return {
+      leading: <ShiftIcon shiftType={shiftType} />,
+      title: shiftType.name,
+      subtitle: formatTimeRange(shiftType.start, shiftType.end),
+      trailing: <CoverPill cover={gap} />,
+      showsChevron: true,
+      onPress: () => onFindCover({ date, shiftTypeId: shiftType.id }),
+    };
+  });
+
+  return (
+    <ActionSheet
+      title={t('roster.assign.findCover')}
+      subtitle={formatLongDate(date)}
+      items={items}
+      onDismiss={onDismiss}
+    />
+  );
+}
