@@ -1,6 +1,6 @@
 import { Children } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Button as PaperButton, useTheme } from 'react-native-paper';
+import { ActivityIndicator, Button as PaperButton, useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useIsDisabled } from '../../hooks/useIsDisabled';
@@ -28,24 +28,35 @@ export function Button({
 }) {
   const { colors } = useTheme();
   const isDisabled = useIsDisabled({ disabled, requiresConnection });
-  const destructiveTheme = { colors: { primary: colors.error, onPrimary: colors.onError } };
+  const destructiveColors = { primary: colors.error, onPrimary: colors.onError };
+  const { primary, onPrimary } = destructive ? destructiveColors : colors;
+  // Paper's spinner replaces the icon. Without one it would widen the button and wrap its row.
+  const hidesLabel = loading && !icon;
 
   return (
-    <PaperButton
-      mode={mode}
-      icon={icon}
-      compact
-      loading={loading}
-      disabled={isDisabled}
-      accessibilityLabel={accessibilityLabel}
-      onPress={() => !loading && onPress()}
-      theme={destructive ? destructiveTheme : undefined}
-      style={[styles.button, style]}
-      contentStyle={compact ? styles.compactContent : styles.content}
-      labelStyle={compact && styles.compactLabel}
-    >
-      {children}
-    </PaperButton>
+    <View style={style}>
+      <PaperButton
+        mode={mode}
+        icon={icon}
+        compact
+        loading={loading && !hidesLabel}
+        disabled={isDisabled}
+        accessibilityLabel={accessibilityLabel}
+        onPress={() => !loading && onPress()}
+        theme={destructive ? { colors: destructiveColors } : undefined}
+        style={styles.button}
+        contentStyle={compact ? styles.compactContent : styles.content}
+        labelStyle={[compact && styles.compactLabel, hidesLabel && styles.hiddenLabel]}
+      >
+        {children}
+      </PaperButton>
+      {hidesLabel && (
+        <ActivityIndicator
+          color={mode === 'contained' ? onPrimary : primary}
+          style={styles.spinner}
+        />
+      )}
+    </View>
   );
 }
 
@@ -63,6 +74,8 @@ const styles = StyleSheet.create({
   content: { minHeight: SIZES.button, paddingHorizontal: SPACING.md },
   compactContent: { minHeight: SIZES.touchTarget, paddingHorizontal: SPACING.xs },
   compactLabel: { fontSize: 14 },
+  hiddenLabel: { opacity: 0 },
+  spinner: { position: 'absolute', inset: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
   rowItem: { flexGrow: 1, minWidth: '47.5%' },
 });
