@@ -13,49 +13,52 @@ import { Touchable } from './Touchable';
 
 const ICONS_BY_TYPE = { success: 'check-circle', error: 'alert-circle', info: 'information' };
 
-/** Clears the buttons at the bottom of a sheet. */
+/** Clears the buttons of a screen that sets no anchor. */
 const DEFAULT_BOTTOM_OFFSET = 140;
 
-function useBottomOffset() {
+/** Returns the style of the toast's frame, which the library aligns with the window's bottom. */
+function useFrameStyle() {
   const { height: windowHeight } = useWindowDimensions();
   const insets = useSafeAreaInsets();
   const hasOverlay = useHasOverlay();
   const contentBottom = useToastAnchorStore((state) => state.contentBottom);
 
-  if (hasOverlay || contentBottom === null) return insets.bottom + DEFAULT_BOTTOM_OFFSET;
-  return Math.max(windowHeight - contentBottom, insets.bottom) + SPACING.md;
+  if (hasOverlay) return { height: windowHeight - insets.top - SPACING.md };
+  if (contentBottom === null) return { marginBottom: insets.bottom + DEFAULT_BOTTOM_OFFSET };
+  return { marginBottom: Math.max(windowHeight - contentBottom, insets.bottom) + SPACING.md };
 }
 
 function ToastCard({ type, message, actionLabel, onAction, onDismiss }) {
   const { t } = useTranslation();
   const { colors, shadows } = useTheme();
-  const marginBottom = useBottomOffset();
+  const frameStyle = useFrameStyle();
 
   useAnnouncement(message);
 
   return (
-    <View
-      role="alert"
-      testID="toast"
-      style={[
-        styles.toast,
-        { marginBottom, backgroundColor: colors.inverseSurface, boxShadow: shadows.floating },
-      ]}
-    >
-      <Icon name={ICONS_BY_TYPE[type]} color={colors.inverseOnSurface} />
-      <Text variant="bodyMedium" style={[styles.message, { color: colors.inverseOnSurface }]}>
-        {message}
-      </Text>
-      {actionLabel && (
-        <Touchable onPress={onAction} style={styles.button}>
-          <Text variant="labelLarge" style={{ color: colors.inversePrimary }}>
-            {actionLabel}
-          </Text>
+    <View testID="toast" style={[styles.frame, frameStyle]}>
+      <View
+        role="alert"
+        style={[
+          styles.toast,
+          { backgroundColor: colors.inverseSurface, boxShadow: shadows.floating },
+        ]}
+      >
+        <Icon name={ICONS_BY_TYPE[type]} color={colors.inverseOnSurface} />
+        <Text variant="bodyMedium" style={[styles.message, { color: colors.inverseOnSurface }]}>
+          {message}
+        </Text>
+        {actionLabel && (
+          <Touchable onPress={onAction} style={styles.button}>
+            <Text variant="labelLarge" style={{ color: colors.inversePrimary }}>
+              {actionLabel}
+            </Text>
+          </Touchable>
+        )}
+        <Touchable aria-label={t('common.dismiss')} onPress={onDismiss} style={styles.button}>
+          <Icon name="close" color={colors.inverseOnSurface} />
         </Touchable>
-      )}
-      <Touchable aria-label={t('common.dismiss')} onPress={onDismiss} style={styles.button}>
-        <Icon name="close" color={colors.inverseOnSurface} />
-      </Touchable>
+      </View>
     </View>
   );
 }
@@ -68,7 +71,8 @@ const TOAST_CONFIG = { success: renderToast, error: renderToast, info: renderToa
 
 /**
  * Draws the toasts of `showToast` at the bottom of the screen's content, clear of its footer, the
- * tab bar and the keyboard. Mount it last, so that it is above sheets and dialogs.
+ * tab bar and the keyboard. While a sheet or dialog is open they are at the top of the window, clear
+ * of its controls. Mount it last, so that it is above sheets and dialogs.
  */
 export function ToastHost() {
   // The library would keep the offset with which a toast appeared, and avoids only iOS's keyboard.
@@ -76,8 +80,8 @@ export function ToastHost() {
 }
 
 const styles = StyleSheet.create({
+  frame: { alignSelf: 'stretch', pointerEvents: 'box-none' },
   toast: {
-    alignSelf: 'stretch',
     flexDirection: 'row',
     alignItems: 'center',
     marginHorizontal: SPACING.lg,

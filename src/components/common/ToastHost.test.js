@@ -17,6 +17,17 @@ test('moves a toast above a keyboard that shortens the content', async () => {
   expect(screen.getByTestId('toast')).toHaveStyle({ marginBottom: keyboardHeight + SPACING.md });
 });
 
+test('moves a toast to the top of the window while a dialog is open', async () => {
+  await renderApp({ role: 'staff', route: 'Account' });
+  await act(async () => showToast({ type: 'error', message: 'Save failed' }));
+
+  await pressButton('Sign out');
+
+  expect(screen.getByTestId('toast')).toHaveStyle({
+    height: Dimensions.get('window').height - SPACING.md,
+  });
+});
+
 test.each([
   ['success', 0],
   ['error', 1],
