@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SIZES, SPACING } from '../../constants/theme';
@@ -32,17 +33,32 @@ function TeamSwitcher() {
   );
 }
 
-/** A centred title with room for two icon buttons on each side. */
+function ButtonGroup({ onWidthChange, children }) {
+  return (
+    <View
+      onLayout={({ nativeEvent }) => onWidthChange(nativeEvent.layout.width)}
+      style={styles.buttonGroup}
+    >
+      {children}
+    </View>
+  );
+}
+
+/** A title between icon buttons. Both sides are equally wide, which centres it. */
 export function ScreenHeader({ title, leading, actions }) {
-  const { fontScale } = useWindowDimensions();
-  // Enlarged text takes the room of an absent button, at the cost of being off centre.
-  const sideStyle = [styles.side, { minWidth: SIZES.touchTarget * (fontScale > 1 ? 1 : 2) }];
+  const [leadingWidth, setLeadingWidth] = useState(0);
+  const [actionsWidth, setActionsWidth] = useState(0);
+  const minWidth = Math.max(leadingWidth, actionsWidth, SIZES.touchTarget);
 
   return (
     <View style={styles.header}>
-      <View style={sideStyle}>{leading}</View>
+      <View style={[styles.leading, { minWidth }]}>
+        <ButtonGroup onWidthChange={setLeadingWidth}>{leading}</ButtonGroup>
+      </View>
       {title === undefined ? <TeamSwitcher /> : <Title>{title}</Title>}
-      <View style={[sideStyle, styles.actions]}>{actions}</View>
+      <View style={[styles.actions, { minWidth }]}>
+        <ButtonGroup onWidthChange={setActionsWidth}>{actions}</ButtonGroup>
+      </View>
     </View>
   );
 }
@@ -54,8 +70,9 @@ const styles = StyleSheet.create({
     minHeight: SIZES.header,
     paddingHorizontal: SPACING.xs,
   },
-  side: { flexDirection: 'row', alignItems: 'center', flexGrow: 1 },
-  actions: { justifyContent: 'flex-end' },
+  leading: { flex: 1, flexDirection: 'row' },
+  actions: { flex: 1, flexDirection: 'row', justifyContent: 'flex-end' },
+  buttonGroup: { flexDirection: 'row' },
   title: { flexShrink: 1 },
   teamSwitcher: {
     flexDirection: 'row',
