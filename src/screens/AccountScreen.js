@@ -44,7 +44,7 @@ export function AccountScreen({ navigation }) {
 
   return (
     <Screen title={t('account.title')}>
-      <QueryState queries={[userQuery]} skeleton={<Skeleton rowCount={1} />}>
+      <QueryState inline queries={[userQuery]} skeleton={<Skeleton rowCount={1} />}>
         <ProfileCard user={userQuery.data} onPress={() => navigation.navigate('EditName')} />
         <NotificationSettings />
       </QueryState>

@@ -36,7 +36,7 @@ export function Note({
   return (
     <View style={[styles.note, { backgroundColor: tones[tone].fill }, style]}>
       {icon && (
-        <View style={styles.icon}>
+        <View style={!action && styles.icon}>
           <Icon name={icon} tone={tone} />
         </View>
       )}

@@ -4,6 +4,7 @@ import { useIsOffline } from '../../hooks/useIsOffline';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { Button } from './Button';
 import { EmptyState } from './EmptyState';
+import { Note } from './Note';
 import { Skeleton } from './Skeleton';
 
 export function hasData(query) {
@@ -13,8 +14,9 @@ export function hasData(query) {
 /**
  * Renders its children once all `queries` have data, cached or fresh; until then the offline,
  * error or loading state. Children may be a function, which is called only when the data is there.
+ * `inline` shows the offline and error states as a note, for a part of a screen.
  */
-export function QueryState({ queries, skeleton = <Skeleton />, children }) {
+export function QueryState({ queries, skeleton = <Skeleton />, inline, children }) {
   const { t } = useTranslation();
   const isOffline = useIsOffline();
   const incompleteQueries = queries.filter((query) => !hasData(query));
@@ -23,8 +25,9 @@ export function QueryState({ queries, skeleton = <Skeleton />, children }) {
   if (incompleteQueries.length === 0) return typeof children === 'function' ? children() : children;
 
   if (isOffline) {
+    const Message = inline ? Note : EmptyState;
     return (
-      <EmptyState
+      <Message
         icon="cloud-off-outline"
         tone="muted"
         title={t('common.offline.noDataTitle')}
@@ -35,14 +38,26 @@ export function QueryState({ queries, skeleton = <Skeleton />, children }) {
 
   if (failedQueries.length === 0) return skeleton;
 
+  const errorProps = {
+    icon: 'alert-circle-outline',
+    tone: 'error',
+    title: t('common.loadFailed'),
+    message: getErrorMessage(failedQueries[0].error),
+  };
+  const handleRetry = () => failedQueries.forEach((query) => query.refetch());
+
+  if (inline) {
+    const action = (
+      <Button compact destructive mode="text" onPress={handleRetry}>
+        {t('common.retry')}
+      </Button>
+    );
+    return <Note {...errorProps} action={action} />;
+  }
+
   return (
-    <EmptyState
-      icon="alert-circle-outline"
-      tone="error"
-      title={t('common.loadFailed')}
-      message={getErrorMessage(failedQueries[0].error)}
-    >
-      <Button icon="refresh" onPress={() => failedQueries.forEach((query) => query.refetch())}>
+    <EmptyState {...errorProps}>
+      <Button icon="refresh" onPress={handleRetry}>
         {t('common.retry')}
       </Button>
     </EmptyState>

@@ -102,7 +102,7 @@ export function ApprovalActions({ request }) {
       </Skeleton>
     );
     return (
-      <QueryState queries={[...queries, teamQuery]} skeleton={skeleton}>
+      <QueryState inline queries={[...queries, teamQuery]} skeleton={skeleton}>
         {skeleton}
       </QueryState>
     );
