@@ -42,7 +42,7 @@ export function TeamScreen({ navigation }) {
       leading={<AccountButton />}
       actions={<NotificationBell />}
       // Offline, the cached team is enough, and keeps the manager's own shifts within reach.
-      queries={isOffline ? [] : [teamQuery]}
+      queries={isOffline && !teamQuery.data ? [] : [teamQuery]}
     >
       <PlanCard team={team} onUpgrade={() => setIsUpgradeOpen(true)} />
       <ListCard>
