@@ -1,6 +1,7 @@
 import {
+  captureFormScenes,
   captureLoadingAndErrorScenes,
-  captureOfflineScene,
+  captureOnlineAndOfflineScenes,
   captureScene,
   pressButton,
   signInDemoUser,
@@ -14,19 +15,18 @@ test('account: settings and dialogs', async ({ openApp }) => {
     await pressButton(page, 'Ward 3, switch team');
     await pressButton(page, 'Account');
   });
-  await captureScene(page, 'account');
-  await captureOfflineScene(page, 'account');
+  await captureOnlineAndOfflineScenes(page, 'account');
 
-  for (const [name, buttonName] of [
-    ['sign-out', 'Sign out'],
-    ['leave-team', 'Leave Ward 3'],
-    ['delete', 'Delete account'],
-  ]) {
-    await pressButton(page, buttonName);
-    await captureScene(page, name);
-    await pressButton(page, 'Cancel');
-  }
+  await pressButton(page, 'Sign out');
+  await captureScene(page, 'sign-out');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Leave Ward 3');
+  await captureFormScenes(page, 'leave-team', 'Leave team');
+  await pressButton(page, 'Cancel');
+  await pressButton(page, 'Delete account');
+  await captureFormScenes(page, 'delete', 'Delete account');
+  await pressButton(page, 'Cancel');
 
   await pressButton(page, /^Elena/);
-  await captureScene(page, 'edit-name');
+  await captureFormScenes(page, 'edit-name', 'Save');
 });

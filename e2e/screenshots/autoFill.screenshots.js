@@ -1,7 +1,7 @@
 import { addCalendarDays } from '../../src/scheduling/dates';
 import {
   captureLoadingAndErrorScenes,
-  captureOfflineScene,
+  captureOnlineAndOfflineScenes,
   captureScene,
   createRoster,
   expect,
@@ -26,8 +26,7 @@ test('a full preview', async ({ openApp }) => {
   await createRoster(team, { weeks: 4, rows: { Ben: 'NN', Chloe: 'EE', Dev: 'MM', Farid: 'MM' } });
   const page = await openAutoFill(openApp, team);
   await waitForPreview(page);
-  await captureScene(page, 'preview');
-  await captureOfflineScene(page, 'preview');
+  await captureOnlineAndOfflineScenes(page, 'preview');
   await captureLoadingAndErrorScenes(page, 'preview', '**/history', () =>
     pressButton(page, 'Auto-fill'),
   );
@@ -98,7 +97,8 @@ test('too little cover for the team', async ({ openApp }) => {
 });
 
 const PRECONDITION_SCENES = [
-  { scene: 'no-cover', title: 'How many on each shift?', staffCount: 1, requiredCount: 0 },
+  { scene: 'no-shift-types', title: 'Add shift types first', staffCount: 1, dailyCover: {} },
+  { scene: 'no-cover', title: 'How many on each shift?', staffCount: 1, dailyCover: { M: 0 } },
   { scene: 'no-staff', title: 'Add your staff first', staffCount: 0 },
   {
     scene: 'covered',
@@ -114,9 +114,9 @@ const PRECONDITION_SCENES = [
   },
 ];
 
-for (const { scene, title, staffCount, requiredCount = 1, roster } of PRECONDITION_SCENES) {
+for (const { scene, title, staffCount, dailyCover = { M: 1 }, roster } of PRECONDITION_SCENES) {
   test(`nothing to work on: ${scene}`, async ({ openApp }) => {
-    const team = await createCareHome({ staffCount, dailyCover: { M: requiredCount } });
+    const team = await createCareHome({ staffCount, dailyCover });
     await createRoster(team, roster);
     const page = await openAutoFill(openApp, team);
     await expect(page.getByText(title)).toBeVisible();

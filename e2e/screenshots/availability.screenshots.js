@@ -1,7 +1,8 @@
 import { addCalendarDays } from '../../src/scheduling/dates';
 import {
+  captureFormScenes,
   captureLoadingAndErrorScenes,
-  captureOfflineScene,
+  captureOnlineAndOfflineScenes,
   captureScene,
   createRoster,
   createTeam,
@@ -41,26 +42,30 @@ test('availability: staff', async ({ openApp }) => {
   const team = await createTeamWithAvailability();
   const page = await openApp(team.staff[0], team);
   await openTab(page, 'Availability');
-  await captureScene(page, 'own');
-  await captureOfflineScene(page, 'own');
+  await captureOnlineAndOfflineScenes(page, 'own');
 
   await getRow(page, 'Wednesday').click();
-  await captureScene(page, 'weekday');
+  await captureOnlineAndOfflineScenes(page, 'weekday');
   await pressButton(page, 'Add a time');
   await page.getByRole('switch', { name: 'All day' }).click();
-  await captureScene(page, 'range');
+  await captureFormScenes(page, 'range', 'Save');
   await closeSheet(page);
   await pressButton(page, 'Discard');
 
   await pressButton(page, 'Request leave');
-  await captureScene(page, 'request');
+  await captureFormScenes(page, 'request', 'Send request');
   await closeSheet(page);
   await getRow(page, 'Requested').click();
-  await captureScene(page, 'withdraw');
+  await captureFormScenes(page, 'withdraw', 'Withdraw');
 
   await captureLoadingAndErrorScenes(page, 'own', '**/availability', () =>
     openTab(page, 'Availability'),
   );
+
+  await getRow(page, 'Monday').click();
+  await pressButton(page, /^Remove/);
+  await expect(page.getByText('Time removed')).toBeVisible();
+  await captureScene(page, 'weekday-empty');
 });
 
 test('availability: manager', async ({ openApp }) => {
@@ -76,11 +81,14 @@ test('availability: manager', async ({ openApp }) => {
   await openStaffDetail(page, 'Farid Haddad');
   await getRow(page, 'Availability and leave').click();
   await pressButton(page, 'Show past');
-  await captureScene(page, 'member');
+  await captureOnlineAndOfflineScenes(page, 'member');
+  await pressButton(page, 'Add leave');
+  await captureScene(page, 'leave-new');
+  await closeSheet(page);
   await getRow(page, 'Requested').click();
   await page.getByRole('radio', { name: 'Approved' }).click();
   await expect(page.getByRole('dialog')).toContainText('2 shifts will need cover');
-  await captureScene(page, 'leave-editor');
+  await captureFormScenes(page, 'leave-editor', 'Save');
   await pressButton(page, 'Delete');
-  await captureScene(page, 'leave-delete');
+  await captureFormScenes(page, 'leave-delete', 'Delete');
 });

@@ -1,9 +1,12 @@
 import { addCalendarDays } from '../../src/scheduling/dates';
 import { getShiftLink } from '../../src/services/notifications/notificationRoutes';
 import {
+  captureFormScenes,
   captureLoadingAndErrorScenes,
   captureOfflineScene,
+  captureOnlineAndOfflineScenes,
   captureScene,
+  captureWriteScenes,
   createRoster,
   createTeam,
   expect,
@@ -56,17 +59,17 @@ test('My Shifts', async ({ openApp }) => {
   await captureScene(page, 'my-shifts-list');
 
   await pressButton(page, /^Friday .*, Night/);
-  await captureScene(page, 'shift-detail');
-  await captureOfflineScene(page, 'shift-detail');
+  await captureOnlineAndOfflineScenes(page, 'shift-detail');
   await pressButton(page, 'Back');
+  await captureWriteScenes(page, 'acknowledge', 'Acknowledge');
   await pressButton(page, 'Acknowledge');
   await expect(page.getByText('New roster version')).toBeHidden();
   await captureOfflineScene(page, 'my-shifts');
 
   await pressButton(page, 'Shifts in your calendar');
-  await captureScene(page, 'calendar-feed');
+  await captureFormScenes(page, 'calendar-feed', 'Add to calendar');
   await pressButton(page, 'Turn off my link');
-  await captureScene(page, 'calendar-feed-revoke');
+  await captureFormScenes(page, 'calendar-feed-revoke', 'Turn off');
 
   await restartAppAt(page, ward.team, addCalendarDays(ward.roster.startDate, 5), '00:30');
   await expect(page.getByText(/^On now/)).toBeVisible();

@@ -2,7 +2,7 @@ import { addCalendarDays } from '../../src/scheduling/dates';
 import {
   assignShifts,
   captureLoadingAndErrorScenes,
-  captureOfflineScene,
+  captureOnlineAndOfflineScenes,
   captureScene,
   createRoster,
   createTeam,
@@ -52,8 +52,7 @@ test('notifications', async ({ openApp }) => {
   await openNotifications(page);
   await captureScene(page, 'notifications-permission');
   await pressButton(page, 'Turn on');
-  await captureScene(page, 'notifications');
-  await captureOfflineScene(page, 'notifications');
+  await captureOnlineAndOfflineScenes(page, 'notifications');
 });
 
 test('no notifications', async ({ openApp }) => {

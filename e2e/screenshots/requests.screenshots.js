@@ -1,11 +1,14 @@
 import { addCalendarDays } from '../../src/scheduling/dates';
 import {
+  captureFormScenes,
   captureLoadingAndErrorScenes,
-  captureOfflineScene,
+  captureOnlineAndOfflineScenes,
   captureScene,
+  captureWriteScenes,
   createRoster,
   createTeam,
   expect,
+  openTab,
   pressButton,
   publishRoster,
   SHIFT_TYPES,
@@ -40,18 +43,16 @@ test('offering and swapping', async ({ openApp }) => {
   const page = await openApp(team.staff[0], team);
   await pressButton(page, /^Monday .*, Evening/);
   await pressButton(page, 'Offer shift');
-  await captureScene(page, 'offer-confirmation');
-  await pressButton(page, 'Cancel');
+  await captureFormScenes(page, 'offer-confirmation', 'Offer it');
 
   await pressButton(page, 'Swap shift');
   await page.getByRole('radio', { name: /^Chloe Tan/ }).click();
-  await captureScene(page, 'swap');
-  await captureOfflineScene(page, 'swap');
+  await captureFormScenes(page, 'swap', 'Ask Chloe to swap');
   await pressButton(page, 'Ask Chloe to swap');
   await expect(page.getByText('Waiting for Chloe to answer')).toBeVisible();
   await captureScene(page, 'shift-detail-pending');
   await pressButton(page, 'Withdraw');
-  await captureScene(page, 'withdraw-confirmation');
+  await captureFormScenes(page, 'withdraw-confirmation', 'Withdraw it');
 });
 
 test('requests for staff', async ({ openApp }) => {
@@ -69,10 +70,16 @@ test('requests for staff', async ({ openApp }) => {
   await page.getByText('Swap asked').scrollIntoViewIfNeeded();
   await captureScene(page, 'marked-shift');
   await openShiftRequests(page);
-  await captureScene(page, 'staff');
-  await captureOfflineScene(page, 'staff');
+  await captureOnlineAndOfflineScenes(page, 'staff');
   await page.getByText('Declined', { exact: true }).scrollIntoViewIfNeeded();
   await captureScene(page, 'open-shifts');
+
+  await pressButton(page, 'Accept');
+  await captureFormScenes(page, 'accept-confirmation', 'Accept it');
+  await pressButton(page, 'Decline');
+  await captureFormScenes(page, 'decline-confirmation', 'Decline it');
+  await page.getByRole('button', { name: 'Take shift', disabled: false }).click();
+  await captureFormScenes(page, 'take-confirmation', 'Take it');
 });
 
 test('requests for a manager with no publish left', async ({ openApp }) => {
@@ -84,10 +91,22 @@ test('requests for a manager with no publish left', async ({ openApp }) => {
   const page = await openApp(ward.team.manager, ward.team);
   await pressButton(page, '2 shift requests to approve');
   await expect(page.getByText('No conflicts or warnings')).toBeVisible();
-  await captureScene(page, 'manager');
+  await captureOnlineAndOfflineScenes(page, 'manager');
   await page.getByRole('button', { name: 'Approve anyway' }).first().click();
   await page.getByRole('button', { name: 'Review and publish' }).scrollIntoViewIfNeeded();
   await captureScene(page, 'manager-approved');
+});
+
+test('an approval', async ({ openApp }) => {
+  const ward = await createWard();
+  await createShiftRequest(ward.team.staff[2], ward, { kind: 'claim', dayIndex: 5, shift: 'M' });
+  const page = await openApp(ward.team.manager, ward.team);
+  await captureLoadingAndErrorScenes(page, 'approval', '**/availability', async () => {
+    await openTab(page, 'Team');
+    await openShiftRequests(page);
+    await expect(page.getByText('Chloe claimed a shift')).toBeVisible();
+  });
+  await captureWriteScenes(page, 'approval', 'Approve');
 });
 
 test('approvals that are blocked, stale or reverted', async ({ openApp }) => {

@@ -4,6 +4,7 @@ import {
   captureLoadingAndErrorScenes,
   captureOfflineScene,
   captureScene,
+  captureWriteScenes,
   createRoster,
   createTeam,
   expect,
@@ -15,6 +16,7 @@ import {
   signInDemoUser,
   test,
 } from '../support';
+import { createCareHome } from '../support/careHome';
 
 const LONG_NAME = 'Maximiliana-Wilhelmina Featherstonehaugh-Cholmondeley Abioye';
 
@@ -85,6 +87,7 @@ test.describe('Review', () => {
 
     await pressButton(page, 'Publish');
     await captureWithText(page, 'publish-confirmation', 'Use this month’s publish?');
+    await captureOfflineScene(page, 'publish-confirmation');
     await assignShifts(team, roster, { Grace: '-----M' });
     await pressButton(page, 'Publish now');
     await captureWithText(page, 'publish-outdated', 'the roster has changed');
@@ -132,6 +135,7 @@ test.describe('Review', () => {
     const page = await openApp(team.manager, team);
     await pressButton(page, 'Check');
     await captureWithText(page, 'review-empty', 'This roster has no shifts');
+    await captureWriteScenes(page, 'publish', 'Publish');
     await pressButton(page, 'Publish');
     await captureWithText(page, 'acknowledgments-empty', 'No staff on the app yet');
   });
@@ -189,6 +193,7 @@ test.describe('Acknowledgments', () => {
     );
     await captureWithText(page, 'acknowledgments', 'Remind pending');
     await captureOfflineScene(page, 'acknowledgments');
+    await captureWriteScenes(page, 'reminder', 'Remind pending');
     await pressButton(page, 'Remind pending');
     await captureWithText(page, 'acknowledgments-reminded', 'remind them again');
   });
@@ -231,8 +236,16 @@ test.describe('Find cover', () => {
     await pressButton(page, 'Give to Amara');
     await captureWithText(page, 'find-cover-saved', 'given to Amara');
     await page.reload();
-    await pressButton(page, /^Morning cover, Saturday/);
+    await pressButton(page, /^Cover, Saturday/);
     await captureWithText(page, 'find-cover-gap', 'Best fit');
+  });
+
+  test('a day with several gaps', async ({ openApp }) => {
+    const team = await createCareHome({ staffCount: 4, dailyCover: { M: 2, E: 1, N: 1 } });
+    await createRoster(team, { rows: { Ben: 'MM', Chloe: 'EE' } });
+    const page = await openApp(team.manager, team);
+    await pressButton(page, /^Cover, Monday/);
+    await captureWithText(page, 'find-cover-choice', 'Find cover');
   });
 
   test('a sick leave request that is waiting', async ({ openApp }) => {

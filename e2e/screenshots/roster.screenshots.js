@@ -1,13 +1,15 @@
 import { addCalendarDays } from '../../src/scheduling/dates';
 import {
   assignShifts,
+  captureFormScenes,
   captureLoadingAndErrorScenes,
-  captureOfflineScene,
+  captureOnlineAndOfflineScenes,
   captureScene,
   createRoster,
   createTeam,
   expect,
   getNextMonday,
+  openTab,
   pressButton,
   publishRoster,
   SHIFT_TYPES,
@@ -96,29 +98,33 @@ async function createWard() {
   return team;
 }
 
-async function captureDialog(page, name) {
+async function captureDialog(page, name, captureScenes = captureScene) {
   await expect(page.getByRole('dialog')).toBeVisible();
-  await captureScene(page, name);
+  await captureScenes(page, name);
   await pressButton(page, 'Cancel');
 }
 
 test('week grid', async ({ openApp }) => {
   const team = await createWard();
   const page = await openApp(team.manager, team);
-  await captureScene(page, 'grid');
-  await captureOfflineScene(page, 'grid');
+  await captureOnlineAndOfflineScenes(page, 'grid');
   await pressButton(page, 'Next week');
   await captureScene(page, 'grid-next-week');
   await pressButton(page, 'Previous week');
 
   await pressButton(page, 'Quick assign');
   await page.getByRole('radio', { name: 'Night' }).click();
-  await captureScene(page, 'quick-assign');
+  await captureOnlineAndOfflineScenes(page, 'quick-assign');
 
   await page.route('**/assignments', (route) => route.fulfill({ status: 500 }));
   await getCell(page, 'Grace', 'Monday').click();
   await expect(page.getByText('Not saved · Retry')).toBeVisible();
   await captureScene(page, 'not-saved');
+  await pressButton(page, 'Done');
+  await openTab(page, 'Team');
+  await pressButton(page, 'Account');
+  await pressButton(page, 'Sign out');
+  await captureDialog(page, 'sign-out-not-saved');
 
   await page.route(/\/(me|teams|rosters)\b/, (route) => route.abort());
   await page.reload();
@@ -127,6 +133,7 @@ test('week grid', async ({ openApp }) => {
   await page.unrouteAll();
 
   await captureLoadingAndErrorScenes(page, 'grid', '**/members');
+  await captureLoadingAndErrorScenes(page, 'rosters', '**/rosters');
 });
 
 test('Assign sheet', async ({ openApp }) => {
@@ -136,7 +143,7 @@ test('Assign sheet', async ({ openApp }) => {
   await chooseShift(page, 'Elena', 'Saturday', 'Morning');
   await captureDialog(page, 'assign-warning');
   await getCell(page, 'Ben', 'Friday').click();
-  await captureDialog(page, 'assign-filled');
+  await captureDialog(page, 'assign-filled', captureOnlineAndOfflineScenes);
   await chooseShift(page, 'Elena', 'Friday', 'Morning');
   await captureDialog(page, 'assign-double-booking');
   await getCell(page, 'Chloe', 'Thursday').click();
@@ -148,19 +155,19 @@ test('menus and dialogs', async ({ openApp }) => {
   const page = await openApp(team.manager, team);
 
   await pressButton(page, 'More options');
-  await captureScene(page, 'menu');
+  await captureOnlineAndOfflineScenes(page, 'menu');
   await pressButton(page, 'Discard changes');
-  await captureDialog(page, 'discard');
+  await captureDialog(page, 'discard', captureOnlineAndOfflineScenes);
 
   await pressButton(page, /^Ben Carter/);
-  await captureScene(page, 'member-menu');
+  await captureOnlineAndOfflineScenes(page, 'member-menu');
   await pressButton(page, 'Clear row');
-  await captureDialog(page, 'clear');
+  await captureDialog(page, 'clear', captureOnlineAndOfflineScenes);
 
   await pressButton(page, /choose a roster$/);
-  await captureScene(page, 'roster-list');
+  await captureOnlineAndOfflineScenes(page, 'roster-list');
   await pressButton(page, /^Delete the roster/);
-  await captureDialog(page, 'delete-roster');
+  await captureFormScenes(page, 'delete-roster', 'Delete');
 });
 
 test('day view and note', async ({ openApp }) => {
@@ -170,20 +177,18 @@ test('day view and note', async ({ openApp }) => {
   await pressButton(page, /^Saturday/);
   await captureScene(page, 'day-gap');
   await page.getByRole('radio', { name: 'Wednesday' }).click();
-  await captureScene(page, 'day');
+  await captureOnlineAndOfflineScenes(page, 'day');
   await pressButton(page, 'Edit note');
-  await captureScene(page, 'day-note');
-  await captureOfflineScene(page, 'day-note');
+  await captureOnlineAndOfflineScenes(page, 'day-note');
 });
 
 test('first roster', async ({ openApp }) => {
   const team = await createTeam({ plan: 'free', shiftTypes: {} });
   const page = await openApp(team.manager, team);
-  await captureScene(page, 'empty');
+  await captureOnlineAndOfflineScenes(page, 'empty');
 
   await pressButton(page, 'New roster');
-  await captureScene(page, 'new-roster');
-  await captureOfflineScene(page, 'new-roster');
+  await captureFormScenes(page, 'new-roster', 'Create roster');
   await pressButton(page, 'Create roster');
   await expect(getCell(page, 'Amara', 'Monday')).toBeVisible();
   await captureScene(page, 'grid-empty');
@@ -192,6 +197,17 @@ test('first roster', async ({ openApp }) => {
   await captureDialog(page, 'no-shift-types');
   await pressButton(page, /^Monday/);
   await captureScene(page, 'day-empty');
+});
+
+test('a render error', async ({ openApp }) => {
+  const team = await createWard();
+  const page = await openApp(team.manager, team);
+  await page.route('**/members', (route) =>
+    route.fulfill({ json: { members: [{ active: true }] } }),
+  );
+  await page.reload();
+  await expect(page.getByText('Evenrota hit an unexpected problem')).toBeVisible();
+  await captureScene(page, 'crash');
 });
 
 test('200 people, long names, many shift types and a 12-hour clock', async ({ openApp }) => {

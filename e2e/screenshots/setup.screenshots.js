@@ -1,8 +1,12 @@
 import {
+  captureFormScenes,
   captureLoadingAndErrorScenes,
   captureOfflineScene,
+  captureOnlineAndOfflineScenes,
   captureScene,
+  captureWriteScenes,
   createTeam,
+  expect,
   getNextMonday,
   openTab,
   pressButton,
@@ -11,6 +15,7 @@ import {
   test,
 } from '../support';
 import { chooseOptions, pickTime } from '../support/setup';
+import { getRow, openStaffDetail } from '../support/staff';
 
 const LONG_NAME = 'Waking night with medication round, east wing and the annexe';
 
@@ -23,8 +28,7 @@ test('Setup tab', async ({ openApp }) => {
   const page = await openDemoWard(openApp);
   await captureLoadingAndErrorScenes(page, 'setup', '**/patterns', () => openTab(page, 'Setup'));
   await page.getByText('Duty patterns').waitFor();
-  await captureScene(page, 'setup');
-  await captureOfflineScene(page, 'setup');
+  await captureOnlineAndOfflineScenes(page, 'setup');
 });
 
 test('first setup', async ({ openApp }) => {
@@ -34,7 +38,7 @@ test('first setup', async ({ openApp }) => {
   await captureScene(page, 'setup-empty');
 
   await pressButton(page, 'Choose a ready-made set');
-  await captureScene(page, 'ready-made-shifts');
+  await captureFormScenes(page, 'ready-made-shifts', 'Add 3 shifts');
   await pressButton(page, 'Add 3 shifts');
   await page.getByText('Added Morning').waitFor();
   await captureScene(page, 'setup-no-patterns');
@@ -45,12 +49,22 @@ test('first setup', async ({ openApp }) => {
   await pressButton(page, 'Back');
 
   await pressButton(page, /^Ready-made patterns/);
-  await captureScene(page, 'ready-made-patterns');
+  await captureOnlineAndOfflineScenes(page, 'ready-made-patterns');
   await pressButton(page, 'Back');
 
   await pressButton(page, /^Evening/);
   await pressButton(page, 'Delete shift type');
-  await captureScene(page, 'shift-type-delete');
+  await captureFormScenes(page, 'shift-type-delete', 'Delete');
+});
+
+test('a pattern before any shift type', async ({ openApp }) => {
+  const team = await createTeam({ shiftTypes: {} });
+  const page = await openApp(team.manager, team);
+  await openStaffDetail(page, 'Amara');
+  await getRow(page, 'Duty pattern').click();
+  await pressButton(page, 'New pattern');
+  await expect(page.getByText('Add shift types first')).toBeVisible();
+  await captureScene(page, 'pattern-no-shift-types');
 });
 
 test('shift type editor', async ({ openApp }) => {
@@ -69,6 +83,9 @@ test('shift type editor', async ({ openApp }) => {
   await captureScene(page, 'shift-type-invalid');
   await pressButton(page, 'Increase people needed');
   await captureOfflineScene(page, 'shift-type');
+  await page.getByLabel('Name', { exact: true }).fill('Day');
+  await pickTime(page, 'End', '17:00');
+  await captureWriteScenes(page, 'shift-type', 'Save shift type');
 });
 
 test('people needed', async ({ openApp }) => {
@@ -78,7 +95,8 @@ test('people needed', async ({ openApp }) => {
   const morning = page.getByRole('group', { name: 'Morning' });
   await morning.getByRole('checkbox', { name: 'Saturday' }).click();
   await morning.getByRole('checkbox', { name: 'Sunday' }).click();
-  await captureScene(page, 'cover');
+  await pressButton(morning, 'Increase people needed');
+  await captureFormScenes(page, 'cover', 'Save');
 });
 
 test('pattern editor', async ({ openApp }) => {
@@ -90,7 +108,7 @@ test('pattern editor', async ({ openApp }) => {
     .click();
   await captureScene(page, 'pattern');
   await pressButton(page, 'Delete pattern');
-  await captureScene(page, 'pattern-delete');
+  await captureFormScenes(page, 'pattern-delete', 'Delete');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'Back');
 
@@ -105,8 +123,7 @@ test('people on a pattern', async ({ openApp }) => {
   await openTab(page, 'Setup');
   await page.getByRole('button', { name: 'Choose people' }).first().click();
   await page.getByRole('checkbox', { name: 'Amara' }).click();
-  await captureScene(page, 'pattern-members');
-  await captureOfflineScene(page, 'pattern-members');
+  await captureFormScenes(page, 'pattern-members', 'Save');
 });
 
 test('long names and the longest cycle', async ({ openApp }) => {
@@ -124,7 +141,7 @@ test('long names and the longest cycle', async ({ openApp }) => {
 
   await pressButton(page, /, 84 days, /);
   await chooseOptions(page, 'Day 35, Off', 'Evening');
-  await captureScene(page, 'pattern-long');
+  await captureFormScenes(page, 'pattern-long', 'Save pattern');
 });
 
 test('share sheet', async ({ openApp }) => {
@@ -132,4 +149,12 @@ test('share sheet', async ({ openApp }) => {
   await pressButton(page, 'More options');
   await pressButton(page, 'Share published version');
   await captureScene(page, 'share');
+
+  await page.evaluate(() => {
+    window.evenrotaStandIns.sharing.shareText = () =>
+      Promise.reject(new Error('injected by the test'));
+  });
+  await pressButton(page, /^Text for a chat/);
+  await expect(page.getByText('Couldn’t share the roster')).toBeVisible();
+  await captureScene(page, 'share-error');
 });

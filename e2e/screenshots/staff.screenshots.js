@@ -1,13 +1,16 @@
 import { addCalendarDays } from '../../src/scheduling/dates';
 import {
+  captureFormScenes,
   captureLoadingAndErrorScenes,
-  captureOfflineScene,
+  captureOnlineAndOfflineScenes,
   captureScene,
+  captureWriteScenes,
   createRoster,
   createTeam,
   expect,
   openTab,
   pressButton,
+  SERVER_ERROR,
   signInDemoUser,
   test,
 } from '../support';
@@ -19,30 +22,45 @@ test('staff: list and detail', async ({ openApp }) => {
   const { user, team } = await signInDemoUser('amara', 'Ward 3');
   const page = await openApp(user, team);
   await openTab(page, 'Staff');
-  await captureScene(page, 'list');
-  await captureOfflineScene(page, 'list');
+  await captureOnlineAndOfflineScenes(page, 'list');
   await pressButton(page, 'Regenerate invite code');
-  await captureScene(page, 'regenerate');
+  await captureFormScenes(page, 'regenerate', 'New code');
   await pressButton(page, 'Cancel');
 
   await openStaffDetail(page, 'Farid');
   await expect(page.getByRole('button', { name: 'Approve' })).toBeEnabled();
-  await captureScene(page, 'detail');
-  await captureOfflineScene(page, 'detail');
+  await captureOnlineAndOfflineScenes(page, 'detail');
+  await captureWriteScenes(page, 'leave-request', 'Approve');
   await getRow(page, 'Duty pattern').click();
   await page.getByLabel('Pattern', { exact: true }).selectOption({ index: 1 });
   await pressButton(page, 'Increase the delay');
   await captureScene(page, 'pattern');
   await pressButton(page, 'Done');
+  await captureWriteScenes(page, 'detail', 'Save');
   await getRow(page, 'Role').click();
   await page.getByRole('radio', { name: /^Manager/ }).click();
-  await captureScene(page, 'role');
+  await captureFormScenes(page, 'role', 'Make manager');
   await closeSheet(page);
 
   await captureLoadingAndErrorScenes(page, 'list', '**/leave', () => openTab(page, 'Staff'));
   await captureLoadingAndErrorScenes(page, 'detail', '**/availability', () =>
     openStaffDetail(page, 'Farid'),
   );
+  await captureLoadingAndErrorScenes(page, 'add', '**/members', async () => {
+    await openTab(page, 'Staff');
+    await pressButton(page, 'Add staff');
+  });
+});
+
+test('staff: offline before the first load', async ({ openApp }) => {
+  const team = await createTeam();
+  const page = await openApp(team.manager, team);
+  await page.route('**/members', () => {});
+  await page.reload();
+  await openTab(page, 'Staff');
+  await page.context().setOffline(true);
+  await expect(page.getByRole('heading', { name: 'Not available offline' })).toBeVisible();
+  await captureScene(page, 'list-offline-no-data');
 });
 
 test('staff: adding by name', async ({ openApp }) => {
@@ -50,12 +68,16 @@ test('staff: adding by name', async ({ openApp }) => {
   const page = await openApp(team.manager, team);
   await openTab(page, 'Staff');
   await captureScene(page, 'list-empty');
+  await getRow(page, 'Amara').click();
+  await getRow(page, 'Role').click();
+  await captureScene(page, 'role-last-manager');
+  await pressButton(page, 'Done');
+  await pressButton(page, 'Back');
 
   await pressButton(page, 'Add staff');
   await captureScene(page, 'add-empty');
   await page.getByLabel('Names').fill('1. Hana\tSato\n2. Amara Okafor\n3. Ivan Petrov\n4. Jo Lee');
-  await captureScene(page, 'add');
-  await captureOfflineScene(page, 'add');
+  await captureFormScenes(page, 'add', 'Add 3 people');
   await page.getByLabel('Names').fill([...'ABCDEFGH'].map((initial) => `Jo ${initial}`).join('\n'));
   await captureScene(page, 'add-long-list');
   await page.getByLabel('Names').fill(`${LONG_NAME} Junior\nHana Sato\nhana sato`);
@@ -88,6 +110,12 @@ test('staff: a team of 200', async ({ openApp }) => {
   await getRow(page, 'Leave request').click();
   await expect(page.getByText('4 shifts will need cover')).toBeVisible();
   await captureScene(page, 'detail-affected-shifts');
+
+  await page.route('**/assignments?*', (route) => route.fulfill(SERVER_ERROR));
+  await page.reload();
+  await openStaffDetail(page, 'Leave request');
+  await expect(page.getByText('Couldn’t check which shifts')).toBeVisible();
+  await captureScene(page, 'detail-affected-shifts-error');
 });
 
 test('staff: linking and removing', async ({ openApp }) => {
@@ -114,21 +142,21 @@ test('staff: linking and removing', async ({ openApp }) => {
   await getRow(page, 'Link to an account').click();
   await captureScene(page, 'link-accounts');
   await getRow(page, team.staff[0].email).click();
-  await captureScene(page, 'link');
+  await captureFormScenes(page, 'link', 'Link');
   await pressButton(page, 'Link');
   await pressButton(page, 'Dismiss');
 
   await pressButton(page, 'More options');
-  await captureScene(page, 'detail-menu');
+  await captureOnlineAndOfflineScenes(page, 'detail-menu');
   await getRow(page, 'Unlink account').click();
-  await captureScene(page, 'unlink');
+  await captureFormScenes(page, 'unlink', 'Unlink');
   await pressButton(page, 'Cancel');
   await pressButton(page, 'More options');
   await pressButton(page, 'Remove from team');
-  await captureScene(page, 'remove');
+  await captureFormScenes(page, 'remove', 'Remove');
   await pressButton(page, 'Remove');
   await expect(page.getByText('No longer in the team')).toBeVisible();
-  await captureScene(page, 'detail-removed');
+  await captureFormScenes(page, 'detail-removed', 'Restore to team');
   await pressButton(page, 'Back');
   await captureScene(page, 'list-removed');
 });

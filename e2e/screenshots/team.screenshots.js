@@ -1,6 +1,8 @@
 import {
+  captureFormScenes,
   captureLoadingAndErrorScenes,
   captureOfflineScene,
+  captureOnlineAndOfflineScenes,
   captureScene,
   createRoster,
   createTeam,
@@ -23,12 +25,12 @@ test('team: Pro plan and settings', async ({ openApp }) => {
   await captureOfflineScene(page, 'team');
 
   await pressButton(page, 'Delete team');
-  await captureScene(page, 'delete');
+  await captureFormScenes(page, 'delete', 'Delete team');
   await pressButton(page, 'Cancel');
 
   await pressButton(page, /^Time zone/);
   await page.getByRole('combobox', { name: 'Time zone' }).selectOption('Europe/Dublin');
-  await captureScene(page, 'settings');
+  await captureFormScenes(page, 'settings', 'Save');
 });
 
 test('team: free plan and payment sheet', async ({ openApp }) => {
@@ -40,7 +42,11 @@ test('team: free plan and payment sheet', async ({ openApp }) => {
 
   await pressButton(page, 'Upgrade');
   await expect(page.getByText('Monthly')).toBeVisible();
-  await captureScene(page, 'payment');
+  await captureOnlineAndOfflineScenes(page, 'payment');
+
+  await pressButton(page, 'Restore purchase');
+  await expect(page.getByText('Nothing to restore')).toBeVisible();
+  await captureScene(page, 'payment-nothing-to-restore');
 
   await page.route('**/receipts', (route) => route.fulfill(SERVER_ERROR));
   for (const [name, buttonName, message] of [

@@ -2,6 +2,7 @@ import { mkdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, test } from '@playwright/test';
 
+import { pressButton } from './fixtures';
 import { SERVER_ERROR } from './server';
 
 /** In capture order. The last one is the default, in which the page is left. */
@@ -28,6 +29,8 @@ async function takeSettledScreenshot(page) {
 async function saveVariants(page, name) {
   const directory = path.join('screenshots', path.basename(test.info().file, '.screenshots.js'));
   await mkdir(directory, { recursive: true });
+  // A phone has no pointer, so nothing may be hovered.
+  await page.mouse.move(0, 0);
   for (const { colorScheme, width, height } of VARIANTS) {
     await page.emulateMedia({ colorScheme });
     await page.setViewportSize({ width, height });
@@ -56,6 +59,52 @@ export async function captureOfflineScene(page, name) {
   await expect(page.getByText('You’re offline')).toHaveCount(0);
 }
 
+/** Captures the current screen as `NAME` and `NAME-offline`. */
+export async function captureOnlineAndOfflineScenes(page, name) {
+  await captureScene(page, name);
+  await captureOfflineScene(page, name);
+}
+
+/** Keeps a stalled request from timing out while its scene is being captured. */
+function disableRequestTimeout(page) {
+  const ignoreTimeout = () => {
+    Object.defineProperty(XMLHttpRequest.prototype, 'timeout', { set() {} });
+  };
+  return Promise.all([page.addInitScript(ignoreTimeout), page.evaluate(ignoreTimeout)]);
+}
+
+/**
+ * Presses `buttonName`, and captures `NAME-saving` and `NAME-save-error` by stalling, then failing,
+ * the write that it sends. The write never reaches the server.
+ */
+export async function captureWriteScenes(page, name, buttonName) {
+  const stalledRoutes = [];
+  const stallWrite = (route) =>
+    route.request().method() === 'GET' ? route.fallback() : stalledRoutes.push(route);
+
+  await disableRequestTimeout(page);
+  await page.route('**', stallWrite);
+  await pressButton(page, buttonName);
+  await expect.poll(() => stalledRoutes.length).toBeGreaterThan(0);
+  await saveVariants(page, `${name}-saving`);
+
+  await Promise.all(stalledRoutes.map((route) => route.fulfill(SERVER_ERROR)));
+  await expect(page.getByText('Something went wrong on our side')).toBeVisible();
+  await saveVariants(page, `${name}-save-error`);
+
+  await page.unroute('**', stallWrite);
+  // The error may be inline, or its toast may have timed out.
+  await page
+    .getByRole('button', { name: 'Dismiss' })
+    .evaluateAll((buttons) => buttons.forEach((button) => button.click()));
+}
+
+/** Captures a form, sheet or dialog as it is, offline, and as `captureWriteScenes` does. */
+export async function captureFormScenes(page, name, buttonName) {
+  await captureOnlineAndOfflineScenes(page, name);
+  await captureWriteScenes(page, name, buttonName);
+}
+
 /** Reloads the page without the offline cache, which would hide a loading or error state. */
 async function restartWithoutCache(page) {
   // A page of the same origin without the app, which could write the cache again.
@@ -69,6 +118,7 @@ async function restartWithoutCache(page) {
  * `url`. `openScreen` navigates from a fresh start to the screen, which is left loaded.
  */
 export async function captureLoadingAndErrorScenes(page, name, url, openScreen) {
+  await disableRequestTimeout(page);
   await page.route(url, () => {});
   await restartWithoutCache(page);
   await openScreen?.();
