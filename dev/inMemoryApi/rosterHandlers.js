@@ -1,3 +1,5 @@
+import { isDeepStrictEqual } from 'node:util';
+
 import { applyChanges } from '../../src/scheduling/assignmentChanges';
 import { isDateInRange } from '../../src/scheduling/dates';
 import {
@@ -19,13 +21,17 @@ import {
 
 function editRoster(data, rosterId, getChangedFields) {
   const roster = findRecord(data.rosters, rosterId);
-  const state = {
-    revision: roster.revision + 1,
-    status: 'draft',
-    changeCount: roster.version === 0 ? 0 : roster.changeCount + 1,
-  };
-  Object.assign(roster, getChangedFields(roster), state);
-  return state;
+  const previousRevision = roster.revision;
+  const editedRoster = { ...roster, ...getChangedFields(roster) };
+  if (!isDeepStrictEqual(editedRoster, roster)) {
+    Object.assign(roster, editedRoster, {
+      revision: previousRevision + 1,
+      status: 'draft',
+      changeCount: roster.version === 0 ? 0 : roster.changeCount + 1,
+    });
+  }
+  const { revision, status, changeCount } = roster;
+  return { previousRevision, revision, status, changeCount };
 }
 
 function listMemberAssignments(data, { parameters: { membershipId, startDate, endDate } }) {

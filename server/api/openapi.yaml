@@ -799,7 +799,7 @@ paths:
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/RosterState' }
+              schema: { $ref: '#/components/schemas/EditResult' }
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
   /rosters/{rosterId}/day-notes/{date}:
@@ -821,7 +821,7 @@ paths:
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/RosterState' }
+              schema: { $ref: '#/components/schemas/EditResult' }
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
   /rosters/{rosterId}/changes:
@@ -2093,6 +2093,15 @@ components:
         changeCount:
           type: integer
           description: Differences from the latest publication; 0 before the first.
+    EditResult:
+      allOf:
+        - { $ref: '#/components/schemas/RosterState' }
+        - type: object
+          required: [previousRevision]
+          properties:
+            previousRevision:
+              type: integer
+              description: The revision that the request found. Equals `revision` after a no-op.
     Assignment:
       type: object
       required: [membershipId, date, shiftTypeId]

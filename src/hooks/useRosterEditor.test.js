@@ -141,6 +141,15 @@ describe('saving', () => {
     expect(shownRows.at(-1)).toBe('M-N----');
   });
 
+  test("refetches when someone else's batch has already made the same edit", async () => {
+    const { server, applyChanges, shownRows } = await renderEditor();
+    Object.assign(server.data.rosters[0], { revision: 1, assignments: parseRows({ B: 'M-N' }) });
+
+    await applyChanges([buildChange(2, 'N')]);
+
+    expect(shownRows.at(-1)).toBe('M-N----');
+  });
+
   test('sign-out discards the edits that were not sent', async () => {
     const { server, services, applyChanges } = await renderEditor();
     const releaseReply = server.holdNextReply('updateAssignments');

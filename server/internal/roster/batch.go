@@ -18,35 +18,35 @@ import (
 )
 
 // UpdateAssignments applies a compare-and-set batch to the working copy: every change, or none.
-func (s *Service) UpdateAssignments(ctx context.Context, userID, rosterID uuid.UUID, changes []model.AssignmentChange) (model.RosterState, error) {
-	return runRosterWrite(ctx, s, userID, rosterID, func(tx pgx.Tx, access team.Access) (model.RosterState, error) {
+func (s *Service) UpdateAssignments(ctx context.Context, userID, rosterID uuid.UUID, changes []model.AssignmentChange) (model.EditResult, error) {
+	return runRosterWrite(ctx, s, userID, rosterID, func(tx pgx.Tx, access team.Access) (model.EditResult, error) {
 		return ApplyChanges(ctx, tx, access, rosterID, changes)
 	})
 }
 
 // ApplyChanges applies a compare-and-set batch inside tx. A batch whose cells already hold their new
 // values is not an edit, so a retry is safe.
-func ApplyChanges(ctx context.Context, tx pgx.Tx, access team.Access, rosterID uuid.UUID, changes []model.AssignmentChange) (model.RosterState, error) {
+func ApplyChanges(ctx context.Context, tx pgx.Tx, access team.Access, rosterID uuid.UUID, changes []model.AssignmentChange) (model.EditResult, error) {
 	roster, err := getRosterRow(ctx, tx, rosterID)
 	if err != nil {
-		return model.RosterState{}, err
+		return model.EditResult{}, err
 	}
 	grid, err := loadGrid(ctx, tx, roster, changes)
 	if err != nil {
-		return model.RosterState{}, err
+		return model.EditResult{}, err
 	}
 	if err := grid.validateChanges(changes); err != nil {
-		return model.RosterState{}, err
+		return model.EditResult{}, err
 	}
 	changes = grid.dropAppliedChanges(changes)
 	if len(changes) == 0 {
-		return roster.RosterState, nil
+		return newEditResult(roster, roster.RosterState), nil
 	}
 	if err := grid.checkConflicts(changes); err != nil {
-		return model.RosterState{}, err
+		return model.EditResult{}, err
 	}
 	if err := writeChanges(ctx, tx, roster, changes); err != nil {
-		return model.RosterState{}, fmt.Errorf("write assignments: %w", err)
+		return model.EditResult{}, fmt.Errorf("write assignments: %w", err)
 	}
 	return recordEdit(ctx, tx, access, roster)
 }

@@ -30,14 +30,25 @@ func TestBatchFillsReplacesAndClearsCells(t *testing.T) {
 	assert.Equal(t, expected, actual.Assignments)
 }
 
+func TestBatchReturnsTheRevisionsBeforeAndAfterIt(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
+
+	actual := apitest.Decode[model.EditResult](ward.Roster.SendChanges(newChange(ward.Ben, monday, nil, &ward.Night)), http.StatusOK)
+
+	assert.Equal(t, 1, actual.PreviousRevision)
+	assert.Equal(t, 2, actual.Revision)
+}
+
 func TestRetriedBatchIsNotASecondEdit(t *testing.T) {
 	ward := apitest.NewWard(t)
 	changes := []model.AssignmentChange{newChange(ward.Ada, monday, nil, &ward.Morning), newChange(ward.Ben, monday, nil, &ward.Night)}
 	ward.Roster.SendChanges(changes...).RequireStatus(http.StatusOK)
 
-	actual := apitest.Decode[model.RosterState](ward.Roster.SendChanges(changes...), http.StatusOK)
+	actual := apitest.Decode[model.EditResult](ward.Roster.SendChanges(changes...), http.StatusOK)
 
-	assert.Equal(t, model.RosterState{Revision: 1, Status: model.RosterStatusDraft}, actual)
+	expectedState := model.RosterState{Revision: 1, Status: model.RosterStatusDraft}
+	assert.Equal(t, model.EditResult{RosterState: expectedState, PreviousRevision: 1}, actual)
 }
 
 func TestSecondManagerFillingTheSameCellGetsDoubleBooking(t *testing.T) {

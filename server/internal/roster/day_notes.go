@@ -16,21 +16,21 @@ import (
 )
 
 // SetDayNote sets a day's note, or deletes it if text is empty. The same text again is not an edit.
-func (s *Service) SetDayNote(ctx context.Context, userID, rosterID uuid.UUID, date civil.Date, text string) (model.RosterState, error) {
-	return runRosterWrite(ctx, s, userID, rosterID, func(tx pgx.Tx, access team.Access) (model.RosterState, error) {
+func (s *Service) SetDayNote(ctx context.Context, userID, rosterID uuid.UUID, date civil.Date, text string) (model.EditResult, error) {
+	return runRosterWrite(ctx, s, userID, rosterID, func(tx pgx.Tx, access team.Access) (model.EditResult, error) {
 		roster, err := getRosterRow(ctx, tx, rosterID)
 		if err != nil {
-			return model.RosterState{}, err
+			return model.EditResult{}, err
 		}
 		if !roster.includesDate(date) {
-			return model.RosterState{}, apperror.NewInvalidField("date", "within_roster", "")
+			return model.EditResult{}, apperror.NewInvalidField("date", "within_roster", "")
 		}
 		result, err := writeDayNote(ctx, tx, rosterID, date, text)
 		if err != nil {
-			return model.RosterState{}, fmt.Errorf("write day note: %w", err)
+			return model.EditResult{}, fmt.Errorf("write day note: %w", err)
 		}
 		if result.RowsAffected() == 0 {
-			return roster.RosterState, nil
+			return newEditResult(roster, roster.RosterState), nil
 		}
 		return recordEdit(ctx, tx, access, roster)
 	})

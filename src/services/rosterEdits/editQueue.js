@@ -53,7 +53,7 @@ export function createRosterEditQueue({ api, queryClient }) {
     if (addedLeave) await api.createLeave(teamId, addedLeave);
   }
 
-  function recordRosterState(edit, rosterState) {
+  function recordRosterState(edit, { previousRevision, ...rosterState }) {
     const queryKey = getRosterKey(edit);
     const hasLaterEdits = listPendingEdits(edit.rosterId).length > 1;
     const state = hasLaterEdits ? { ...rosterState, status: 'draft' } : rosterState;
@@ -62,9 +62,9 @@ export function createRosterEditQueue({ api, queryClient }) {
       rosters.map((roster) => (roster.id === edit.rosterId ? { ...roster, ...state } : roster)),
     );
 
-    // The increment is 0 for a repeated request. Any other value means that someone else edited.
-    const revisionIncrement = state.revision - queryClient.getQueryData(queryKey)?.revision;
-    if (revisionIncrement === 0 || revisionIncrement === 1) {
+    // A refetch can deliver the new revision first. Any other value means that someone else edited.
+    const cachedRevision = queryClient.getQueryData(queryKey)?.revision;
+    if (cachedRevision === previousRevision || cachedRevision === state.revision) {
       updateCache(queryKey, (roster) => ({ ...roster, ...state }));
     } else {
       queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
