@@ -3,7 +3,7 @@ import { QueryCache, QueryClient } from '@tanstack/react-query';
 // Within this time, a component that mounts reuses the data that its screen has just fetched.
 const STALE_TIME_MS = 5000;
 
-const PENDING_FETCH_FILTERS = { type: 'active', fetchStatus: 'fetching' };
+const ACTIVE_FETCH_FILTERS = { type: 'active', fetchStatus: 'fetching' };
 
 /** A key is one object, so a filter can match on any of its properties. */
 export function getQueryKey(resource, parameters) {
@@ -12,24 +12,28 @@ export function getQueryKey(resource, parameters) {
 
 /** Marks the named resources as stale, and resolves once those on screen have been refetched. */
 export function invalidateResources(queryClient, resources) {
-  const filters = { predicate: ({ queryKey }) => resources.includes(queryKey[0].resource) };
-  cancelPendingFetches(queryClient, filters);
+  return invalidateQueries(queryClient, {
+    predicate: ({ queryKey }) => resources.includes(queryKey[0].resource),
+  });
+}
+
+/** `queryClient.invalidateQueries`, which alone would keep the reply of a first fetch in flight. */
+export function invalidateQueries(queryClient, filters) {
+  queryClient.cancelQueries({ ...filters, type: 'inactive' });
+  cancelActiveFetches(queryClient, filters);
   return queryClient.invalidateQueries(filters);
 }
 
-/** Replaces each request in flight, whose reply can be out of date, with a new one. */
-export function restartPendingFetches(queryClient) {
-  cancelPendingFetches(queryClient);
-  return queryClient.refetchQueries(PENDING_FETCH_FILTERS);
+/** Replaces each fetch in flight for the screen, whose reply can be out of date, with a new one. */
+export function restartActiveFetches(queryClient) {
+  cancelActiveFetches(queryClient);
+  return queryClient.refetchQueries(ACTIVE_FETCH_FILTERS);
 }
 
-/**
- * Without this, a refetch joins a query's first request instead of replacing it. The caller must
- * refetch synchronously, which passes the promises of the cancelled fetches on to the new ones.
- */
-function cancelPendingFetches(queryClient, filters) {
+/** The caller must refetch synchronously, so that each cancelled promise resolves with the new fetch. */
+function cancelActiveFetches(queryClient, filters) {
   queryClient.cancelQueries(
-    { ...filters, ...PENDING_FETCH_FILTERS },
+    { ...filters, ...ACTIVE_FETCH_FILTERS },
     { revert: false, silent: true },
   );
 }

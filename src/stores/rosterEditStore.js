@@ -4,7 +4,7 @@ import { createPersistedStore } from './createPersistedStore';
 
 const UNDO_HISTORY_LENGTH = 500;
 
-/** Only `pendingEdits` is stored, so that closing the app loses no edit. */
+/** Only `pendingEdits` is persisted, so that closing the app loses no edit. */
 export const useRosterEditStore = createPersistedStore(
   'rosterEdits',
   () => ({

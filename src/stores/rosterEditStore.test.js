@@ -27,7 +27,7 @@ test('the next start sends an edit that was unsent when the app closed', async (
   expect(listSavedAssignments(app)).toEqual([ASSIGNMENT]);
 });
 
-test('an unsent edit outlasts a start without a network', async () => {
+test('an unsent edit persists across an offline start', async () => {
   const app = await renderAppWithUnsentEdit();
   await restartApp(app);
 
@@ -36,6 +36,20 @@ test('an unsent edit outlasts a start without a network', async () => {
   await settleApp();
 
   expect(listSavedAssignments(app)).toEqual([ASSIGNMENT]);
+});
+
+test('shows a stored edit that is saved during the first load of its roster', async () => {
+  const app = await renderAppWithUnsentEdit();
+  app.server.setReachable(true);
+  app.server.failNext('updateAssignments', { status: 500, code: 'internal_error' });
+  const releaseRoster = app.server.holdNextReply('getRoster');
+  await restartApp(app);
+
+  await app.user.press(screen.getByRole('button', { name: 'Retry' }));
+  releaseRoster();
+  await settleApp();
+
+  expect(screen.getByRole('button', { name: /^Ben, Monday.*Morning$/ })).toBeOnTheScreen();
 });
 
 test('reports a stored edit that the server refuses', async () => {

@@ -4,7 +4,7 @@ import { AppState } from 'react-native';
 
 import { useConnectivityMonitor } from '../../hooks/useConnectivityMonitor';
 import { useIsOffline } from '../../hooks/useIsOffline';
-import { restartPendingFetches } from '../../services/queryClient';
+import { restartActiveFetches } from '../../services/queryClient';
 import { ServicesContext } from '../../services/ServicesContext';
 
 /**
@@ -25,7 +25,7 @@ export function DataProvider({ services, children }) {
     const subscription = AppState.addEventListener('change', (appState) => {
       const isActive = appState === 'active';
       // The refetch on focus would reuse a request that was sent before the app was suspended.
-      if (isActive) restartPendingFetches(services.queryClient);
+      if (isActive) restartActiveFetches(services.queryClient);
       focusManager.setFocused(isActive);
     });
     return () => subscription.remove();

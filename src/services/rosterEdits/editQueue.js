@@ -1,6 +1,6 @@
 import { useRosterEditStore } from '../../stores/rosterEditStore';
 import { showErrorToast } from '../errorToast';
-import { getQueryKey, invalidateResources } from '../queryClient';
+import { getQueryKey, invalidateQueries, invalidateResources } from '../queryClient';
 import { applyEditToLeave, applyEditToRoster, hasLeaveChanges, invertEdit } from './edits';
 
 /** @import { RosterEdit } from './edits' */
@@ -23,7 +23,7 @@ export function createRosterEditQueue({ api, queryClient }) {
   }
 
   async function sendPendingEdits() {
-    if (isSending) return;
+    if (isSending || getState().pendingEdits.length === 0) return;
     isSending = true;
     hideRetryToast?.();
     setState({ saveError: null });
@@ -67,7 +67,8 @@ export function createRosterEditQueue({ api, queryClient }) {
     if (cachedRevision === previousRevision || cachedRevision === state.revision) {
       updateCache(queryKey, (roster) => ({ ...roster, ...state }));
     } else {
-      queryClient.invalidateQueries({ queryKey, refetchType: 'all' });
+      invalidateQueries(queryClient, { queryKey, refetchType: 'all' });
+      invalidateResources(queryClient, ['rosters']);
     }
   }
 
@@ -78,7 +79,7 @@ export function createRosterEditQueue({ api, queryClient }) {
 
     invalidateResources(queryClient, ['rosterChanges', 'memberAssignments']);
     // Other rosters hold this one's first and last days as `boundaryAssignments`.
-    queryClient.invalidateQueries({
+    invalidateQueries(queryClient, {
       queryKey: getQueryKey('roster', { teamId: edit.teamId }),
       predicate: ({ queryKey }) => queryKey[0].rosterId !== edit.rosterId,
     });
