@@ -56,6 +56,7 @@ export function createInMemoryApi(data) {
       operationId: operation.operationId,
       parameters: { ...pathParameters, ...config.params },
       body: config.data ? JSON.parse(config.data) : undefined,
+      idempotencyKey: config.headers['Idempotency-Key'],
     };
     requests.push(request);
 
@@ -88,7 +89,7 @@ export function createInMemoryApi(data) {
         throw error;
       }),
 
-    /** Returns `{ parameters, body }` for each request received, oldest first. */
+    /** Returns `{ parameters, body, idempotencyKey }` for each request received, oldest first. */
     getRequests: (operationId) => requests.filter((request) => request.operationId === operationId),
 
     /** `error` is `{ status, code, ...otherErrorBodyFields }`. The request is not applied. */

@@ -6,7 +6,9 @@ info:
     is Sunday. Surrounding white space in a string is ignored, and lengths count characters. A
     non-member gets 404 `not_found` and the wrong role 403 `forbidden`. Unreadable input gets 400
     `malformed_request`, a body over 2 MiB 413 `body_too_large`, and invalid input 422
-    `validation_failed` or `limit_exceeded`.
+    `validation_failed` or `limit_exceeded`. A signed-in request can carry an `Idempotency-Key`
+    header of up to 64 letters, digits, `_`, `:` and `-`. Once it has succeeded, a request with the
+    same key in that session changes nothing and gets 409 `already_applied`.
 servers:
   - { url: / }
 security:
@@ -810,7 +812,7 @@ paths:
       tags: [Rosters]
       operationId: setDayNote
       summary: Set or delete a day's note
-      description: Managers only.
+      description: Managers only. 409 `stale_day_note`.
       requestBody:
         required: true
         content:
@@ -1259,6 +1261,7 @@ components:
         - mail_unavailable
         - internal_error
         - id_conflict
+        - already_applied
         - invalid_invite_code
         - removed_from_team
         - last_manager
@@ -1271,6 +1274,7 @@ components:
         - roster_already_published
         - double_booking
         - stale_assignment
+        - stale_day_note
         - leave_conflict
         - stale_revision
         - quota_exceeded
@@ -2156,6 +2160,9 @@ components:
           maxLength: 200
           description: Empty text deletes the note.
           x-oapi-codegen-extra-tags: { binding: 'max=200,nonul' }
+        expectedText:
+          type: string
+          description: Refuses the update if the note holds neither this nor `text`.
     ShiftSummary:
       type: object
       required: [shiftTypeId, name, start, end]

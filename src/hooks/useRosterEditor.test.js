@@ -243,6 +243,19 @@ describe('a network failure', () => {
     expect(getStoredRow()).toBe('ME-----');
   });
 
+  test('Retry repeats the idempotency key', async () => {
+    const { server, applyChanges, pressToastAction } = await renderEditor();
+    server.loseNextReply('updateAssignments');
+    await applyChanges([buildChange(0, 'M')]);
+
+    await pressToastAction();
+
+    const keys = server
+      .getRequests('updateAssignments')
+      .map(({ idempotencyKey }) => idempotencyKey);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
   test('Retry after a lost reply records sick leave once', async () => {
     const { server, applyChanges, pressToastAction } = await renderEditor({ row: 'M' });
     server.loseNextReply('createLeave');

@@ -52,6 +52,22 @@ test('shows a stored edit that is saved during the first load of its roster', as
   expect(screen.getByRole('button', { name: /^Ben, Monday.*Morning$/ })).toBeOnTheScreen();
 });
 
+test('shows the current cell when the server has already applied a stored edit', async () => {
+  const app = await renderAppWithUnsentEdit();
+  app.server.setReachable(true);
+  const releaseReply = app.server.holdNextReply('updateAssignments', {
+    status: 409,
+    code: 'already_applied',
+  });
+  await restartApp(app);
+
+  releaseReply();
+  await settleApp();
+
+  expect(screen.getByRole('button', { name: /^Ben, Monday.*no shift$/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
+});
+
 test('reports a stored edit that the server refuses', async () => {
   const app = await renderAppWithUnsentEdit();
   app.server.setReachable(true);
@@ -59,7 +75,9 @@ test('reports a stored edit that the server refuses', async () => {
 
   await restartApp(app);
 
-  expect(screen.getByText(/Someone else changed that shift first/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^An earlier roster change wasn’t saved. Someone else/),
+  ).toBeOnTheScreen();
 });
 
 test('sign-out erases the stored edits', async () => {
@@ -73,7 +91,9 @@ test('sign-out erases the stored edits', async () => {
 test('sends an edit stored in format version 0', async () => {
   const app = await renderApp({ rosters: [buildRoster()] });
   const changes = [{ ...ASSIGNMENT, expectedShiftTypeId: null }];
-  const pendingEdits = [{ teamId: 'ward', rosterId: ROSTER_ID, changes, noteChanges: [] }];
+  const pendingEdits = [
+    { id: 'edit', teamId: 'ward', rosterId: ROSTER_ID, changes, noteChanges: [] },
+  ];
   await AsyncStorage.setItem(STORAGE_KEY, JSON.stringify({ state: { pendingEdits }, version: 0 }));
 
   await restartApp(app);

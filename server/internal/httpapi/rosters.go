@@ -57,7 +57,7 @@ func (h *handlers) SetDayNote(c *gin.Context, rosterID uuid.UUID, date civil.Dat
 	if !bindBody(c, &update) {
 		return
 	}
-	state, err := h.Rosters.SetDayNote(c.Request.Context(), getUserID(c), rosterID, date, update.Text)
+	state, err := h.Rosters.SetDayNote(c.Request.Context(), getUserID(c), rosterID, date, update)
 	respondWithJSON(c, http.StatusOK, state, err)
 }
 

@@ -80,7 +80,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		corsConfig := cors.Config{
 			AllowOrigins:  options.CORSOrigins,
 			AllowMethods:  []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
-			AllowHeaders:  []string{"Authorization", "Content-Type", "If-None-Match"},
+			AllowHeaders:  []string{"Authorization", "Content-Type", idempotencyKeyHeader, "If-None-Match"},
 			ExposeHeaders: []string{"ETag", "Retry-After"},
 			MaxAge:        2 * time.Hour,
 		}
@@ -104,6 +104,7 @@ func NewRouter(options Options) (http.Handler, error) {
 			requireSession(c)
 		}
 	})
+	operations.Use(newIdempotencyCheck(options.Services.Auth))
 	RegisterHandlersWithOptions(operations, &handlers{Services: options.Services, pool: options.Pool},
 		GinServerOptions{ErrorHandler: respondToInvalidParameter})
 	return router, nil

@@ -1,6 +1,7 @@
 package roster_test
 
 import (
+	"net/http"
 	"strings"
 	"testing"
 
@@ -35,6 +36,26 @@ func TestUnchangedDayNoteIsNotAnEdit(t *testing.T) {
 	actual := ward.Roster.SetDayNote(monday, "Inspection")
 
 	assert.Equal(t, expected, actual)
+}
+
+func TestDayNoteThatDiffersFromExpectedTextIsKept(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster.SetDayNote(monday, "Inspection")
+
+	response := ward.Manager.Put(ward.Roster.Path("day-notes", monday), model.DayNoteUpdate{Text: "Fire drill", ExpectedText: new("")})
+
+	response.RequireError(http.StatusConflict, model.ErrorCodeStaleDayNote)
+	assert.Equal(t, "Inspection", ward.Roster.GetDetail().DayNotes[0].Text)
+}
+
+func TestExpectedTextMatchesTheDayNoteAsItWasTyped(t *testing.T) {
+	ward := apitest.NewWard(t)
+	typedText := "\u200bCafe\u0301 closed"
+	ward.Roster.SetDayNote(monday, typedText)
+
+	response := ward.Manager.Put(ward.Roster.Path("day-notes", monday), model.DayNoteUpdate{Text: "Open", ExpectedText: &typedText})
+
+	response.RequireStatus(http.StatusOK)
 }
 
 func TestDayNoteLengthCountsCharacters(t *testing.T) {

@@ -46,6 +46,11 @@ export async function readBody(request) {
   return (await request).data;
 }
 
+/** Returns an axios config. Once a request with `idempotencyKey` succeeds, a repeat gets `already_applied`. */
+export function createIdempotentConfig(idempotencyKey) {
+  return { headers: { 'Idempotency-Key': idempotencyKey } };
+}
+
 /** Makes a DELETE idempotent: after a lost reply, its retry finds the record gone. */
 export async function ignoreNotFound(request) {
   try {

@@ -1,4 +1,4 @@
-import { ignoreNotFound, readBody } from './client';
+import { createIdempotentConfig, ignoreNotFound, readBody } from './client';
 
 /** @import { Leave, LeaveCreation, LeaveUpdate } from './schema' */
 
@@ -6,8 +6,9 @@ export const createLeaveApi = (client) => ({
   /** @type {(teamId: string) => Promise<Leave[]>} */
   listLeave: async (teamId) => (await readBody(client.get(`/teams/${teamId}/leave`))).leave,
 
-  /** @type {(teamId: string, body: LeaveCreation) => Promise<Leave>} */
-  createLeave: (teamId, body) => readBody(client.post(`/teams/${teamId}/leave`, body)),
+  /** @type {(teamId: string, body: LeaveCreation, idempotencyKey?: string) => Promise<Leave>} */
+  createLeave: (teamId, body, idempotencyKey) =>
+    readBody(client.post(`/teams/${teamId}/leave`, body, createIdempotentConfig(idempotencyKey))),
 
   /** @type {(teamId: string, id: string, body: LeaveUpdate) => Promise<Leave>} */
   updateLeave: (teamId, id, body) => readBody(client.patch(`/teams/${teamId}/leave/${id}`, body)),

@@ -1,8 +1,8 @@
-import { ignoreNotFound, readBody } from './client';
+import { createIdempotentConfig, ignoreNotFound, readBody } from './client';
 
 /**
- * @import { AssignmentBatch, DayNoteUpdate, Roster, RosterChanges } from './schema'
- * @import { RosterCreation, RosterDetail, RosterHistory, RosterState } from './schema'
+ * @import { AssignmentBatch, DayNoteUpdate, EditResult, Roster, RosterChanges } from './schema'
+ * @import { RosterCreation, RosterDetail, RosterHistory } from './schema'
  */
 
 export const createRostersApi = (client) => ({
@@ -18,11 +18,17 @@ export const createRostersApi = (client) => ({
   /** @type {(id: string) => Promise<RosterDetail>} */
   getRoster: (id) => readBody(client.get(`/rosters/${id}`)),
 
-  /** @type {(id: string, body: AssignmentBatch) => Promise<RosterState>} */
-  updateAssignments: (id, body) => readBody(client.patch(`/rosters/${id}/assignments`, body)),
+  /** @type {(id: string, body: AssignmentBatch, idempotencyKey: string) => Promise<EditResult>} */
+  updateAssignments: (id, body, idempotencyKey) =>
+    readBody(
+      client.patch(`/rosters/${id}/assignments`, body, createIdempotentConfig(idempotencyKey)),
+    ),
 
-  /** @type {(id: string, date: string, body: DayNoteUpdate) => Promise<RosterState>} */
-  setDayNote: (id, date, body) => readBody(client.put(`/rosters/${id}/day-notes/${date}`, body)),
+  /** @type {(id: string, date: string, body: DayNoteUpdate, idempotencyKey: string) => Promise<EditResult>} */
+  setDayNote: (id, date, body, idempotencyKey) =>
+    readBody(
+      client.put(`/rosters/${id}/day-notes/${date}`, body, createIdempotentConfig(idempotencyKey)),
+    ),
 
   /** @type {(id: string) => Promise<RosterChanges>} */
   getRosterChanges: (id) => readBody(client.get(`/rosters/${id}/changes`)),

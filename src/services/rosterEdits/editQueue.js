@@ -1,7 +1,13 @@
+import { randomUUID } from 'expo-crypto';
+import { t } from 'i18next';
+
 import { useRosterEditStore } from '../../stores/rosterEditStore';
+import { getErrorMessage } from '../api/errorMessages';
 import { showErrorToast } from '../errorToast';
 import { getQueryKey, invalidateQueries, invalidateResources } from '../queryClient';
+import { showToast } from '../toast';
 import { applyEditToLeave, applyEditToRoster, hasLeaveChanges, invertEdit } from './edits';
+import { sendEdit } from './sendEdit';
 
 /** @import { RosterEdit } from './edits' */
 
@@ -17,7 +23,9 @@ export function createRosterEditQueue({ api, queryClient }) {
 
   /** @param {RosterEdit & {onRefusal: (error: Error) => void}} edit */
   function enqueue(edit) {
-    setState(({ pendingEdits }) => ({ pendingEdits: [...pendingEdits, edit] }));
+    setState(({ pendingEdits }) => ({
+      pendingEdits: [...pendingEdits, { ...edit, id: randomUUID() }],
+    }));
     applyToCache(edit);
     sendPendingEdits();
   }
@@ -30,27 +38,12 @@ export function createRosterEditQueue({ api, queryClient }) {
 
     while (getState().pendingEdits.length > 0 && !getState().saveError) {
       const [edit] = getState().pendingEdits;
-      await sendEdit(edit).then(
-        () => handleSaved(edit),
+      await sendEdit(api, edit, (result) => recordRosterState(edit, result)).then(
+        (outcome) => handleSaved(edit, outcome),
         (error) => handleFailure(edit, error),
       );
     }
     isSending = false;
-  }
-
-  /** Each request is idempotent, so a retry sends the whole edit again. */
-  async function sendEdit(edit) {
-    const { teamId, rosterId, changes, noteChanges, addedLeave, removedLeave } = edit;
-
-    // Leave is removed before the batch that it would block, and added after one that may be refused.
-    if (removedLeave) await api.deleteLeave(teamId, removedLeave.id);
-    if (changes.length > 0) {
-      recordRosterState(edit, await api.updateAssignments(rosterId, { changes }));
-    }
-    for (const { date, text } of noteChanges) {
-      recordRosterState(edit, await api.setDayNote(rosterId, date, { text }));
-    }
-    if (addedLeave) await api.createLeave(teamId, addedLeave);
   }
 
   function recordRosterState(edit, { previousRevision, ...rosterState }) {
@@ -72,8 +65,10 @@ export function createRosterEditQueue({ api, queryClient }) {
     }
   }
 
-  function handleSaved(edit) {
+  function handleSaved(edit, { isRepeat }) {
     dequeue(edit);
+    // The reply to a repeat has no revision, and the edit may have been overwritten since.
+    if (isRepeat) invalidateResources(queryClient, ['roster', 'rosters']);
     if (hasLeaveChanges(edit)) invalidateResources(queryClient, ['leave']);
     if (listPendingEdits(edit.rosterId).length > 0) return;
 
@@ -101,8 +96,7 @@ export function createRosterEditQueue({ api, queryClient }) {
         'shiftTypes',
         'leave',
       ]);
-      // An edit that was restored from storage has no callback.
-      const { onRefusal = showErrorToast } = edit;
+      const { onRefusal = reportRestoredEditRefusal } = edit;
       onRefusal(error);
     }
   }
@@ -128,6 +122,12 @@ export function createRosterEditQueue({ api, queryClient }) {
   }
 
   return { enqueue, sendPendingEdits };
+}
+
+/** An edit that was restored from storage has no `onRefusal`, and its roster may not be on screen. */
+function reportRestoredEditRefusal(error) {
+  const message = t('errors.restoredEditRefused', { reason: getErrorMessage(error) });
+  showToast({ type: 'error', message });
 }
 
 function getRosterKey({ teamId, rosterId }) {
