@@ -19,7 +19,7 @@ const services = createServices({
 });
 
 // Playwright inspects the browser stand-ins through this global.
-globalThis.evenrotaStandIns = browserServices;
+globalThis.evenrotaStandIns = { ...browserServices, billing: fakeBilling };
 
 function Root() {
   return (

@@ -1,6 +1,7 @@
 import {
   captureFormScenes,
   captureLoadingAndErrorScenes,
+  captureLoadingScene,
   captureOfflineScene,
   captureOnlineAndOfflineScenes,
   captureScene,
@@ -59,4 +60,20 @@ test('team: free plan and payment sheet', async ({ openApp }) => {
     await expect(page.getByText(message)).toBeVisible();
     await captureScene(page, name);
   }
+});
+
+test('team: a store that is slow, then offers nothing', async ({ openApp }) => {
+  const team = await createTeam({ plan: 'free' });
+  const page = await openApp(team.manager, team);
+  const offer = await page.evaluateHandle(() => {
+    const deferredOffer = Promise.withResolvers();
+    window.evenrotaStandIns.billing.getOffer = () => deferredOffer.promise;
+    return deferredOffer;
+  });
+  await openTab(page, 'Team');
+  await pressButton(page, 'Upgrade');
+  await captureLoadingScene(page, 'payment');
+
+  await offer.evaluate(({ resolve }) => resolve(null));
+  await captureScene(page, 'payment-unavailable');
 });

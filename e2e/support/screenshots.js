@@ -49,6 +49,12 @@ export async function captureScene(page, name) {
   await saveVariants(page, name);
 }
 
+/** Once a skeleton is shown, captures it as `NAME-loading`. */
+export async function captureLoadingScene(page, name) {
+  await expect(getSkeletons(page)).not.toHaveCount(0);
+  await saveVariants(page, `${name}-loading`);
+}
+
 /** Captures the current screen as `NAME-offline`, then reconnects. */
 export async function captureOfflineScene(page, name) {
   await expect(getSkeletons(page)).toHaveCount(0);
@@ -122,8 +128,7 @@ export async function captureLoadingAndErrorScenes(page, name, url, openScreen) 
   await page.route(url, () => {});
   await restartWithoutCache(page);
   await openScreen?.();
-  await expect(getSkeletons(page)).not.toHaveCount(0);
-  await saveVariants(page, `${name}-loading`);
+  await captureLoadingScene(page, name);
 
   await page.route(url, (route) => route.fulfill(SERVER_ERROR));
   await restartWithoutCache(page);
