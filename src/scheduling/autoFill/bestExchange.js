@@ -3,6 +3,7 @@
 // exchangeSteps.js defines a step and a cut.
 import { exceedsConsecutiveDays } from './dayMasks';
 import { createExchangeSteps, NO_WEEK } from './exchangeSteps';
+import { addBands } from './hoursLimits';
 import { BITS_PER_DUTY } from './packedDuties';
 import { getDutiesCost, getPeriodCost, getWeekCost } from './score';
 
@@ -22,6 +23,20 @@ function getPeriodCostChange(first, second, minutesChange) {
     getPeriodCost(second.member.hours, second.minutes - minutesChange) -
     (first.periodCost + second.periodCost)
   );
+}
+
+/** No exchange costs less than one member would with both members' minutes and tolerances. */
+function getMaxPeriodSaving(first, second) {
+  const cost = first.periodCost + second.periodCost;
+  if (cost === 0) return 0;
+  const firstHours = first.member.hours;
+  const secondHours = second.member.hours;
+  const pooledHours = {
+    periodBand: addBands(firstHours.periodBand, secondHours.periodBand),
+    widePeriodBand: addBands(firstHours.widePeriodBand, secondHours.widePeriodBand),
+    maxMinutes: firstHours.maxMinutes + secondHours.maxMinutes,
+  };
+  return cost - getPeriodCost(pooledHours, first.minutes + second.minutes);
 }
 
 function getDutiesCostChange(first, second, dutiesChange) {
@@ -64,8 +79,7 @@ export function findBestExchange(first, second, settings) {
 
   const totalsSaving = Math.min(
     settings.maxTotalsSaving,
-    first.periodCost +
-      second.periodCost +
+    getMaxPeriodSaving(first, second) +
       estimateDutiesSaving(first, second, gainableDuties) +
       estimateDutiesSaving(second, first, losableDuties),
   );

@@ -1,6 +1,7 @@
 // Prepares the search of bestExchange.js: what it costs two members to exchange each day, and to
 // "cut" there, which is to exchange a day but not the one before it, or the reverse.
 import { countIsolatedDays } from './dayMasks';
+import { addBands } from './hoursLimits';
 import { FORBIDDEN_COST, getWeekCost, WEIGHTS } from './score';
 
 /**
@@ -57,10 +58,7 @@ function padWorkMask({ workMask, cells }) {
 function estimateWeekSaving(firstWeek, secondWeek) {
   const cost = firstWeek.cost + secondWeek.cost;
   if (cost === 0) return 0;
-  const pooledBand = {
-    min: firstWeek.band.min + secondWeek.band.min,
-    max: firstWeek.band.max + secondWeek.band.max,
-  };
+  const pooledBand = addBands(firstWeek.band, secondWeek.band);
   return (cost - getWeekCost(pooledBand, firstWeek.minutes + secondWeek.minutes)) >> 1;
 }
 

@@ -52,6 +52,11 @@ function createBand(targetMinutes, tolerancePercent) {
   return { min: targetMinutes - toleranceMinutes, max: targetMinutes + toleranceMinutes };
 }
 
+/** @returns {Band} The band of two members' minutes together. */
+export function addBands(first, second) {
+  return { min: first.min + second.min, max: first.max + second.max };
+}
+
 /** Reduces `weeklyMinutes` for each week by the share of the member's working days spent on leave. */
 function listWeekTargets(context, member, weeklyMinutes) {
   const { leave } = context.schedulesByMemberId.get(member.id);
@@ -106,8 +111,13 @@ function getPeriodLimits(context, member, { targetMinutes, today }) {
   };
 }
 
-/** @returns {HoursLimits} */
-export function createHoursLimits(context, member, { evenShareMinutes, today }) {
+/**
+ * Every shift lasts a multiple of `minutesDivisor`, so rounding the cap down to one excludes no row.
+ * The minutes above the cap are then the minutes that the search has to remove.
+ *
+ * @returns {HoursLimits}
+ */
+export function createHoursLimits(context, member, { evenShareMinutes, minutesDivisor, today }) {
   const wholeWeekTargets = listWeekTargets(
     context,
     member,
@@ -119,10 +129,11 @@ export function createHoursLimits(context, member, { evenShareMinutes, today }) 
     targetMinutes,
     today,
   });
+  const roundedCapMinutes = capMinutes - (capMinutes % minutesDivisor);
   return {
     weekBands: weekTargets.map((minutes) => createBand(minutes, HOURS_TOLERANCE_PERCENT)),
     periodBand,
     widePeriodBand,
-    maxMinutes: Math.max(capMinutes, sumAssignedMinutes(context, member.id)),
+    maxMinutes: Math.max(roundedCapMinutes, sumAssignedMinutes(context, member.id)),
   };
 }

@@ -42,7 +42,7 @@ function listOptionCosts(context, { member, availability }, options, lockedCells
 export function createMemberTables(
   context,
   member,
-  { optionsByDay, edgeDates, evenShareMinutes, today, dutyTargets },
+  { optionsByDay, edgeDates, evenShareMinutes, minutesDivisor, today, dutyTargets },
 ) {
   const schedule = context.schedulesByMemberId.get(member.id);
   const shiftsByDate = new Map(schedule.shifts.map((shift) => [shift.date, shift]));
@@ -61,7 +61,7 @@ export function createMemberTables(
     startEdgeMask: createWorkMask(edgeDates.start),
     endEdgeMask: createWorkMask(edgeDates.end),
     optionCosts: listOptionCosts(context, schedule, optionsByDay.flat(), lockedCells),
-    hours: createHoursLimits(context, member, { evenShareMinutes, today }),
+    hours: createHoursLimits(context, member, { evenShareMinutes, minutesDivisor, today }),
     dutyTargets,
     dutyCosts: dutyTargets.map((dutyTarget) =>
       possibleCounts.map((count) => getDutyCountCost(dutyTarget, count)),

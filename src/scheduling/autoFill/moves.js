@@ -1,5 +1,6 @@
 // The moves of the search. Each changes `solution` in place, or leaves it as it was.
 import { findBestExchange } from './bestExchange';
+import { findBestRepack } from './bestRepack';
 import { exceedsConsecutiveDays, getLastDayIndex } from './dayMasks';
 import { FORBIDDEN_COST, getDutiesCost, getPeriodCost } from './score';
 import { addOpenSlot, createRow, removeOpenSlot, replaceRow } from './solution';
@@ -178,15 +179,26 @@ export function exchangeDays(first, second, dayMask) {
   };
 }
 
+function applyExchange(solution, firstIndex, secondIndex, dayMask) {
+  if (dayMask === 0) return;
+  const { rows } = solution;
+  const { first, second } = exchangeDays(rows[firstIndex], rows[secondIndex], dayMask);
+  // The searches check rest only between consecutive days.
+  if (first.cost >= FORBIDDEN_COST || second.cost >= FORBIDDEN_COST) return;
+  replaceRow(solution, firstIndex, first);
+  replaceRow(solution, secondIndex, second);
+}
+
 /** Applies the best exchange between two members. `settings` are those of `findBestExchange`. */
 export function tryExchangeMove(solution, firstIndex, secondIndex, settings) {
   const { rows } = solution;
   const { dayMask } = findBestExchange(rows[firstIndex], rows[secondIndex], settings);
-  if (dayMask === 0) return;
+  applyExchange(solution, firstIndex, secondIndex, dayMask);
+}
 
-  const { first, second } = exchangeDays(rows[firstIndex], rows[secondIndex], dayMask);
-  // The exchange search checks rest only between consecutive days.
-  if (first.cost >= FORBIDDEN_COST || second.cost >= FORBIDDEN_COST) return;
-  replaceRow(solution, firstIndex, first);
-  replaceRow(solution, secondIndex, second);
+/** Applies the best repack of two members. `settings` are those of `findBestRepack`. */
+export function tryRepackMove(solution, firstIndex, secondIndex, settings) {
+  const { rows } = solution;
+  const dayMask = findBestRepack(rows[firstIndex], rows[secondIndex], settings);
+  applyExchange(solution, firstIndex, secondIndex, dayMask);
 }

@@ -57,6 +57,17 @@ function listTeamDuties(context, options, historyCounts) {
   });
 }
 
+function getGreatestCommonDivisor(first, second) {
+  return second === 0 ? first : getGreatestCommonDivisor(second, first % second);
+}
+
+/** Returns the greatest common divisor of the shifts' minutes, or 1 if there is no shift. */
+function getMinutesDivisor(options) {
+  return (
+    options.reduce((divisor, { minutes }) => getGreatestCommonDivisor(divisor, minutes), 0) || 1
+  );
+}
+
 function listCandidates(option, members) {
   return [...members.keys()].filter((memberIndex) => {
     const { optionCosts, lockedCells } = members[memberIndex];
@@ -77,6 +88,7 @@ export function createProblem(context, { historyCounts, now }) {
   const teamMembers = context.members.filter(isAutoFillMember);
   const teamDuties = listTeamDuties(context, options, historyCounts);
   const evenShareMinutes = getEvenShareMinutes(context.shiftTypes, teamMembers);
+  const minutesDivisor = getMinutesDivisor(options);
   const today = getToday(context.timeZone, now);
   const edgeDates = {
     start: listEdgeDates(context.dates[0]),
@@ -92,6 +104,7 @@ export function createProblem(context, { historyCounts, now }) {
       optionsByDay,
       edgeDates,
       evenShareMinutes,
+      minutesDivisor,
       today,
       dutyTargets,
     });

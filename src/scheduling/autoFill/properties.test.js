@@ -2,14 +2,15 @@ import fc from 'fast-check';
 
 import { arbitraryContext, buildProblem, fillRoster } from '../../../dev/testing/autoFillBuilders';
 import { getCellKey } from '../assignmentChanges';
+import { sumBy } from '../collections';
 import { findRosterConflicts } from '../conflicts';
 import { countOpenSlots, findCoverGaps } from '../cover';
 import { addCalendarDays } from '../dates';
 import { createRosterContext, getAssignedShift, sumAssignedMinutes } from '../rosterContext';
 import { findBestExchange } from './bestExchange';
-import { exchangeDays, fillOpenSlots } from './moves';
+import { exchangeDays, fillOpenSlots, tryRepackMove } from './moves';
 import { createRandom } from './random';
-import { FORBIDDEN_COST, scoreSolution } from './score';
+import { FORBIDDEN_COST, scoreSolution, WEIGHTS } from './score';
 import { createInitialSolution } from './solution';
 
 const PARAMETERS = { seed: 20270301, numRuns: 100 };
@@ -58,6 +59,13 @@ test('no result leaves a member above their overtime cap', () =>
     expect(problem.members.filter(isAboveCap)).toEqual([]);
   }));
 
+test('every locked shift stays in its row', () =>
+  assertForEveryResult(({ solution }) => {
+    const listMovedShifts = ({ member, cells }) =>
+      member.lockedCells.filter((option) => option.shift && cells[option.dayIndex] !== option);
+    expect(solution.rows.flatMap(listMovedShifts)).toEqual([]);
+  }));
+
 test('the incremental cost of a result equals its full score', () =>
   assertForEveryResult(({ problem, solution }) => {
     expect(solution.cost).toBe(scoreSolution(problem, solution).total);
@@ -87,6 +95,23 @@ test('an exchange changes the cost by what its search predicted', () => {
       expect(costChange).toBe(exchangedCost - first.cost - second.cost);
     },
   );
+
+  fc.assert(property, PARAMETERS);
+});
+
+test('a repack without noise never raises the cost of period hours and duties', () => {
+  const settings = { periodWeight: WEIGHTS.periodMinutesOutsideTolerance, drawNoise: () => 0 };
+  const getTotalsCost = ({ rows }) => sumBy(rows, (row) => row.periodCost + row.dutiesCost);
+  const property = fc.property(arbitraryContext, fc.nat(), (context, seed) => {
+    const problem = buildProblem(context);
+    const solution = createInitialSolution(problem);
+    fillOpenSlots(problem, solution, createRandom(seed));
+    const initialCost = getTotalsCost(solution);
+
+    tryRepackMove(solution, 0, 1, settings);
+
+    expect(getTotalsCost(solution)).toBeLessThanOrEqual(initialCost);
+  });
 
   fc.assert(property, PARAMETERS);
 });

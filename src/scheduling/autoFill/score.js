@@ -56,10 +56,11 @@ export function getDutiesCost({ dutyCosts }, packedDuties) {
   );
 }
 
-export function getPeriodCost(hours, minutes) {
+/** `weight` is the cost of a minute outside the tolerance. The search lowers it for a time. */
+export function getPeriodCost(hours, minutes, weight = WEIGHTS.periodMinutesOutsideTolerance) {
   const { periodBand, maxMinutes } = hours;
   if (minutes >= periodBand.min && minutes <= periodBand.max) return 0;
-  const cost = WEIGHTS.periodMinutesOutsideTolerance * getPeriodMinutesOutside(hours, minutes);
+  const cost = weight * getPeriodMinutesOutside(hours, minutes);
   return minutes > maxMinutes
     ? cost + COST_PER_ROW_ABOVE_CAP + COST_PER_MINUTE_ABOVE_CAP * (minutes - maxMinutes)
     : cost;

@@ -5,6 +5,7 @@ import {
   coverEmptyShifts,
   tryExchangeMove,
   tryFillMove,
+  tryRepackMove,
 } from './moves';
 import { BALANCE_PHASE, COVER_PHASE, getRoundSettings, REFINEMENT_PHASE } from './phases';
 import { createRandom } from './random';
@@ -21,8 +22,8 @@ const BALANCE_SHARE = 0.3;
 // The cover phase gives up on an extra slot after this many rounds on average, and tries another.
 const ROUNDS_PER_OVERTIME_ATTEMPT = 150;
 
-const EXCHANGES_PER_ROUND = 16;
-const FILLS_PER_EXCHANGE = 6;
+// A pair move is an exchange or a repack.
+const PAIR_MOVES_PER_ROUND = 16;
 
 // An exchange that is not thorough assumes this saving from period hours and duties at most, plus
 // twice the temperature.
@@ -54,24 +55,35 @@ function drawWindowStart({ problem, random }, windowDayCount) {
   return Math.min(Math.max(drawnDay, 0), lastStartDay);
 }
 
-function tryRandomExchange(state, settings) {
-  const { solution, random } = state;
+function drawExchangeSettings(state, settings) {
+  const { random } = state;
   const { temperature, windowDayCount, allowsOvertime } = settings;
-  const memberCount = solution.rows.length;
-  if (memberCount < 2) return;
-
-  const firstIndex = chooseMember(state, settings.tournamentSize);
-  const secondIndex = (firstIndex + 1 + random.drawInteger(memberCount - 1)) % memberCount;
   const startDay = drawWindowStart(state, windowDayCount);
   const isThorough = random.drawInteger(settings.thoroughInterval) === 0;
-  tryExchangeMove(solution, firstIndex, secondIndex, {
+  return {
     startDay,
     endDay: startDay + windowDayCount,
     temperature,
     drawNoise: random.drawNoise,
     allowsOvertime,
     maxTotalsSaving: isThorough ? WEIGHTS.unfilledSlotCount : QUICK_TOTALS_SAVING + 2 * temperature,
-  });
+  };
+}
+
+function tryPairMove(state, settings) {
+  const { solution, random } = state;
+  const memberCount = solution.rows.length;
+  if (memberCount < 2) return;
+
+  const firstIndex = chooseMember(state, settings.tournamentSize);
+  const secondIndex = (firstIndex + 1 + random.drawInteger(memberCount - 1)) % memberCount;
+  if (random.drawInteger(100) < settings.repackPercent) {
+    const { temperature, periodWeight } = settings;
+    const { drawNoise } = random;
+    tryRepackMove(solution, firstIndex, secondIndex, { temperature, periodWeight, drawNoise });
+  } else {
+    tryExchangeMove(solution, firstIndex, secondIndex, drawExchangeSettings(state, settings));
+  }
 }
 
 function finishMove(state) {
@@ -84,12 +96,12 @@ function finishMove(state) {
 
 function runRound(state, settings) {
   const { problem, solution, random } = state;
-  for (let exchangeCount = 0; exchangeCount < EXCHANGES_PER_ROUND; exchangeCount += 1) {
-    for (let count = 0; count < FILLS_PER_EXCHANGE && solution.openSlots.length > 0; count += 1) {
+  for (let pairMoveCount = 0; pairMoveCount < PAIR_MOVES_PER_ROUND; pairMoveCount += 1) {
+    for (let count = 0; count < settings.fillCount && solution.openSlots.length > 0; count += 1) {
       tryFillMove(problem, solution, random, settings);
       finishMove(state);
     }
-    tryRandomExchange(state, settings);
+    tryPairMove(state, settings);
     finishMove(state);
   }
   state.progress = state.getProgress(state.moveCount);
