@@ -31,5 +31,5 @@ module.exports = {
   // The first test of a file also pays for transpiling the modules that React Native loads lazily.
   testTimeout: 60_000,
   // A worker's heap grows with each test file, since each loads React Native into a new VM context.
-  workerIdleMemoryLimit: '512MB',
+  workerIdleMemoryLimit: '1GB',
 };
