@@ -42,6 +42,7 @@ test('acceptance 10: acknowledging adds 1 to the manager’s count, and a repeat
   // The banner goes after one tap, so the repeat comes from a second phone.
   const firstPage = await openApp(ben, team);
   const secondPage = await openApp(ben, team);
+  await expect(secondPage.getByText('New roster version')).toBeVisible();
   const releaseRepeat = await holdNextRequest(secondPage, '**/ack');
   await pressButton(secondPage, 'Acknowledge');
 

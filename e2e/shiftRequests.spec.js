@@ -133,13 +133,18 @@ test('two colleagues who take an offer at once yield one taker', async ({ openAp
   await expect.poll(() => heldRoutes.length).toBe(2);
   await Promise.all(heldRoutes.map((route) => route.continue()));
 
-  const listRefusalStates = () =>
-    Promise.all(pages.map((page) => page.getByText('That request is no longer open.').isVisible()));
-  await expect.poll(listRefusalStates).toContain(true);
+  // The toast expires, so it is awaited before anything else.
+  const refusedPage = await Promise.any(
+    pages.map(async (page) => {
+      await page.getByText('That request is no longer open.').waitFor();
+      return page;
+    }),
+  );
+  for (const page of pages) await expect(page.getByText('Offered by colleagues')).toBeHidden();
   const { shiftRequests } = await ben.request('GET', `/teams/${team.id}/shift-requests`);
   const isChloeTaker = shiftRequests[0].colleague.id === team.members.Chloe.id;
   const [takerPage, otherPage] = isChloeTaker ? pages : [pages[1], pages[0]];
-  await expect(otherPage.getByText('Offered by colleagues')).toBeHidden();
+  expect(refusedPage).toBe(otherPage);
   await expect(otherPage.getByText('Your requests')).toBeHidden();
   await expect(takerPage.getByText('Held by Ben · would go to you')).toBeVisible();
 });
