@@ -104,6 +104,11 @@ async function captureDialog(page, name, captureScenes = captureScene) {
   await pressButton(page, 'Cancel');
 }
 
+function refuseRequests(page, urlPattern, code) {
+  const json = { error: { code, message: 'injected by the test' } };
+  return page.route(urlPattern, (route) => route.fulfill({ status: 409, json }));
+}
+
 test('week grid', async ({ openApp }) => {
   const team = await createWard();
   const page = await openApp(team.manager, team);
@@ -125,6 +130,11 @@ test('week grid', async ({ openApp }) => {
   await pressButton(page, 'Account');
   await pressButton(page, 'Sign out');
   await captureDialog(page, 'sign-out-not-saved');
+
+  await refuseRequests(page, '**/assignments', 'stale_assignment');
+  await page.reload();
+  await expect(page.getByText('An earlier roster change wasn’t saved.')).toBeVisible();
+  await captureScene(page, 'restored-edit-refused');
 
   await page.route(/\/(me|teams|rosters)\b/, (route) => route.abort());
   await page.reload();
@@ -180,6 +190,12 @@ test('day view and note', async ({ openApp }) => {
   await captureOnlineAndOfflineScenes(page, 'day');
   await pressButton(page, 'Edit note');
   await captureOnlineAndOfflineScenes(page, 'day-note');
+
+  await refuseRequests(page, '**/day-notes/*', 'stale_day_note');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Fire drill at 11:00.');
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Someone else changed that note first.')).toBeVisible();
+  await captureScene(page, 'day-note-refused');
 });
 
 test('first roster', async ({ openApp }) => {
