@@ -7,7 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 import { ErrorBoundary, ToastHost } from './src/components/common';
 import { DataProvider } from './src/components/data/DataProvider';
-import { useAppTheme } from './src/hooks/useAppTheme';
+import { useAppTheme } from './src/hooks/ui/useAppTheme';
 import './src/i18n';
 import { AppNavigation } from './src/navigation/AppNavigation';
 

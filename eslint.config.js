@@ -9,7 +9,8 @@ const LAYERS = [
   ['components'],
   ['hooks'],
   ['stores', 'services'],
-  ['scheduling', 'utils', 'constants', 'i18n'],
+  ['scheduling'],
+  ['utils', 'constants', 'i18n'],
 ];
 
 const layerZones = LAYERS.slice(1).map((directories, index) => ({

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, TouchableRipple, useTheme } from 'react-native-paper';
 
 import { OPACITY, RADIUS, SPACING } from '../src/constants/theme';
-import { useApiMutation } from '../src/hooks/useApiMutation';
+import { useApiMutation } from '../src/hooks/api/useApiMutation';
 import { useServices } from '../src/services/ServicesContext';
 import { apiUrl } from './apiUrl';
 

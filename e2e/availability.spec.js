@@ -1,5 +1,5 @@
-import { addCalendarDays } from '../src/scheduling/dates';
-import { formatDate } from '../src/utils/formatDates';
+import { addCalendarDays } from '../src/utils/time/dates';
+import { formatDate } from '../src/utils/format/formatDates';
 import { createRoster, createTeam, expect, openTab, pressButton, test } from './support';
 import { expectCell, getCell } from './support/rosterGrid';
 import { closeSheet, getRow, openStaffDetail, pickDate } from './support/staff';

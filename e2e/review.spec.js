@@ -1,5 +1,5 @@
-import { addCalendarDays, DAYS_PER_WEEK } from '../src/scheduling/dates';
-import { formatLongDate } from '../src/utils/formatDates';
+import { addCalendarDays, DAYS_PER_WEEK } from '../src/utils/time/dates';
+import { formatLongDate } from '../src/utils/format/formatDates';
 import {
   createRoster,
   createTeam,

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { applyChanges } from '../../src/scheduling/assignmentChanges';
-import { isDateInRange } from '../../src/scheduling/dates';
+import { applyChanges } from '../../src/scheduling/edits/assignmentChanges';
+import { isDateInRange } from '../../src/utils/time/dates';
 import {
   buildPublication,
   buildRoster,

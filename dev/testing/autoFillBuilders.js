@@ -3,8 +3,8 @@ import fc from 'fast-check';
 
 import { createProblem } from '../../src/scheduling/autoFill/problem';
 import { runAutoFill } from '../../src/scheduling/autoFill/runAutoFill';
-import { addCalendarDays, DAYS_PER_WEEK } from '../../src/scheduling/dates';
-import { countHistoryDuties } from '../../src/scheduling/fairness';
+import { addCalendarDays, DAYS_PER_WEEK } from '../../src/utils/time/dates';
+import { countHistoryDuties } from '../../src/scheduling/fairness/fairness';
 import { buildHistory, buildTeamContext } from './fairnessBuilders';
 import { buildLeave, buildShiftType, parseRows } from './schedulingBuilders';
 

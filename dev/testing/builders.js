@@ -1,5 +1,5 @@
 // Whole API records for screen tests. Ids are readable, and 1 March 2027 is a Monday.
-import { getRosterEndDate } from '../../src/scheduling/rosterPeriods';
+import { getRosterEndDate } from '../../src/scheduling/roster/rosterPeriods';
 import * as scheduling from './schedulingBuilders';
 
 export const { MONDAY, parseRows } = scheduling;

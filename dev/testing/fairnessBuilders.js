@@ -1,5 +1,5 @@
 // Builders for the tests of fairness, runs and cover ranking.
-import { addCalendarDays, DAYS_PER_WEEK } from '../../src/scheduling/dates';
+import { addCalendarDays, DAYS_PER_WEEK } from '../../src/utils/time/dates';
 import {
   buildContext,
   buildMember,

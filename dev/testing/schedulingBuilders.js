@@ -1,7 +1,7 @@
 // Builders for the tests of src/scheduling. Ids are readable, and 1 March 2027 is a Monday.
-import { addCalendarDays } from '../../src/scheduling/dates';
-import { createRosterContext } from '../../src/scheduling/rosterContext';
-import { createShift } from '../../src/scheduling/shifts';
+import { addCalendarDays } from '../../src/utils/time/dates';
+import { createRosterContext } from '../../src/scheduling/roster/rosterContext';
+import { createShift } from '../../src/scheduling/shifts/shifts';
 
 export const MONDAY = '2027-03-01';
 

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../../src/scheduling/dates';
+import { addCalendarDays } from '../../src/utils/time/dates';
 import {
   captureFormScenes,
   captureLoadingAndErrorScenes,

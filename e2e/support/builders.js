@@ -2,9 +2,9 @@
 import { randomUUID } from 'node:crypto';
 import { expect } from '@playwright/test';
 
-import { addCalendarDays, DAYS_PER_WEEK, getWeekday } from '../../src/scheduling/dates';
-import { getFirstName } from '../../src/scheduling/labels';
-import { getToday } from '../../src/scheduling/timeZones';
+import { addCalendarDays, DAYS_PER_WEEK, getWeekday } from '../../src/utils/time/dates';
+import { getFirstName } from '../../src/scheduling/shifts/labels';
+import { getToday } from '../../src/utils/time/timeZones';
 import { readSignInCode, requestApi } from './server';
 
 const TIME_ZONE = 'Europe/London';

@@ -1,6 +1,6 @@
 import { test as baseTest, expect } from '@playwright/test';
 
-import { resolveLocalTime } from '../../src/scheduling/timeZones';
+import { resolveLocalTime } from '../../src/utils/time/timeZones';
 import { BASE_URL } from './server';
 
 function buildStorageState(user, team) {

@@ -1,4 +1,4 @@
-import { addCalendarDays } from '../../src/scheduling/dates';
+import { addCalendarDays } from '../../src/utils/time/dates';
 
 /**
  * Creates a request as `user`. `dayIndex` and `swapDayIndex` count from the roster's start, `shift`

@@ -1,4 +1,4 @@
-import { formatFullDate } from '../../src/utils/formatDates';
+import { formatFullDate } from '../../src/utils/format/formatDates';
 import { openTab, pressButton } from './fixtures';
 
 /** Locates a pressable row by a part of its text. */

@@ -1,46 +1,25 @@
 import { createStackNavigator } from '@react-navigation/stack';
 import { useState } from 'react';
 
-import { useUser } from '../hooks/useAccount';
-import { useSubscriptionSync } from '../hooks/useBilling';
-import { useSelectedTeamOrNull } from '../hooks/useSelectedTeam';
-import { AccountScreen } from '../screens/AccountScreen';
-import { CreateTeamScreen } from '../screens/CreateTeamScreen';
-import { EditNameScreen } from '../screens/EditNameScreen';
-import { EnterNameScreen } from '../screens/EnterNameScreen';
-import { JoinTeamScreen } from '../screens/JoinTeamScreen';
-import { SignInScreen } from '../screens/SignInScreen';
-import { TeamPickerScreen } from '../screens/TeamPickerScreen';
-import { TeamSettingsScreen } from '../screens/TeamSettingsScreen';
-import { VerifyCodeScreen } from '../screens/VerifyCodeScreen';
+import { useUser } from '../hooks/account/user';
+import { useSubscriptionSync } from '../hooks/teams/billing';
+import { useSelectedTeamOrNull } from '../hooks/teams/selectedTeam';
+import { AccountScreen } from '../screens/account/AccountScreen';
+import { CreateTeamScreen } from '../screens/teams/CreateTeamScreen';
+import { EditNameScreen } from '../screens/account/EditNameScreen';
+import { EnterNameScreen } from '../screens/auth/EnterNameScreen';
+import { JoinTeamScreen } from '../screens/teams/JoinTeamScreen';
+import { NotificationsScreen } from '../screens/account/NotificationsScreen';
+import { SignInScreen } from '../screens/auth/SignInScreen';
+import { TeamPickerScreen } from '../screens/teams/TeamPickerScreen';
+import { VerifyCodeScreen } from '../screens/auth/VerifyCodeScreen';
 import { useIsSignedIn } from '../stores/sessionStore';
-import { autoFillRoutes } from './routes/autoFillRoutes';
-import { availabilityRoutes } from './routes/availabilityRoutes';
-import { myShiftsRoutes } from './routes/myShiftsRoutes';
-import { notificationsRoutes } from './routes/notificationsRoutes';
-import { requestsRoutes } from './routes/requestsRoutes';
-import { reviewRoutes } from './routes/reviewRoutes';
-import { rosterRoutes } from './routes/rosterRoutes';
-import { setupRoutes } from './routes/setupRoutes';
-import { staffRoutes } from './routes/staffRoutes';
+import { TEAM_ROUTES } from './teamRoutes';
 import { ManagerTabs, StaffTabs } from './TeamTabs';
 
 const Stack = createStackNavigator();
 
 const SCREEN_OPTIONS = { headerShown: false, cardStyle: { flex: 1 } };
-
-/** Screens that act on the selected team. */
-const TEAM_ROUTES = [
-  ...autoFillRoutes,
-  ...availabilityRoutes,
-  ...myShiftsRoutes,
-  ...requestsRoutes,
-  ...reviewRoutes,
-  ...rosterRoutes,
-  ...setupRoutes,
-  ...staffRoutes,
-  { name: 'TeamSettings', component: TeamSettingsScreen },
-];
 
 function getMembershipKey(team) {
   return team ? `${team.id} ${team.role}` : 'none';
@@ -91,7 +70,7 @@ function renderScreens({ isSignedIn, user, team }) {
       <Stack.Screen name="JoinTeam" component={JoinTeamScreen} />
       <Stack.Screen name="Account" component={AccountScreen} />
       <Stack.Screen name="EditName" component={EditNameScreen} />
-      {notificationsRoutes.map(renderRoute)}
+      <Stack.Screen name="Notifications" component={NotificationsScreen} />
     </Stack.Group>
   );
 }

@@ -6,15 +6,15 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/common';
 import { COMPACT_FONT_SCALE_LIMIT, SIZES, SPACING } from '../constants/theme';
-import { useLeave } from '../hooks/useLeave';
-import { useMembers } from '../hooks/useMembers';
-import { AvailabilityScreen } from '../screens/AvailabilityScreen';
-import { MyShiftsScreen } from '../screens/MyShiftsScreen';
-import { PublishedRosterScreen } from '../screens/PublishedRosterScreen';
-import { RosterScreen } from '../screens/RosterScreen';
-import { SetupScreen } from '../screens/SetupScreen';
-import { StaffScreen } from '../screens/StaffScreen';
-import { TeamScreen } from '../screens/TeamScreen';
+import { useLeave } from '../hooks/availability/leave';
+import { useMembers } from '../hooks/staff/members';
+import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
+import { MyShiftsScreen } from '../screens/myShifts/MyShiftsScreen';
+import { PublishedRosterScreen } from '../screens/roster/PublishedRosterScreen';
+import { RosterScreen } from '../screens/roster/RosterScreen';
+import { SetupScreen } from '../screens/setup/SetupScreen';
+import { StaffScreen } from '../screens/staff/StaffScreen';
+import { TeamScreen } from '../screens/teams/TeamScreen';
 
 const Tab = createBottomTabNavigator();
 

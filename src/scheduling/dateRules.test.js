@@ -7,18 +7,18 @@ import {
   buildShift,
   formatRow,
 } from '../../dev/testing/schedulingBuilders';
-import { planApplyPatterns } from './bulkActions';
+import { planApplyPatterns } from './edits/bulkActions';
 import {
   findFixedDaysConflict,
   findLeaveOnDate,
   findRestConflict,
   findUnavailabilityConflict,
-} from './conflictRules';
-import { getWeekday, listDates, parseDate, toDateString } from './dates';
-import { getPatternIndex } from './patterns';
-import { getShiftMinutes } from './shifts';
+} from './rules/conflictRules';
+import { getWeekday, listDates, parseDate, toDateString } from '../utils/time/dates';
+import { getPatternIndex } from './setup/patterns';
+import { getShiftMinutes } from './shifts/shifts';
 import vectors from './testdata/dateRuleVectors.json';
-import { getLocalDateTime, getToday, matchesDeviceClock, resolveLocalTime } from './timeZones';
+import { getLocalDateTime, getToday, matchesDeviceClock, resolveLocalTime } from '../utils/time/timeZones';
 
 describe.each([
   { processTimeZone: 'UTC', januaryOffsetMinutes: 0 },

@@ -6,9 +6,9 @@ import {
   buildShiftType,
 } from '../../dev/testing/schedulingBuilders';
 import vectors from '../../server/testdata/shared-rule-vectors.json';
-import { findLeaveConflict } from './conflictRules';
-import { countOpenSlots, listCover } from './cover';
-import { resolveLocalTime } from './timeZones';
+import { findLeaveConflict } from './rules/conflictRules';
+import { countOpenSlots, listCover } from './cover/cover';
+import { resolveLocalTime } from '../utils/time/timeZones';
 
 test.each(vectors.resolveLocalTime)('local time: $name', ({ date, time, timeZone, expected }) => {
   expect(resolveLocalTime(date, time, timeZone)).toBe(Date.parse(expected));

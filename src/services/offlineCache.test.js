@@ -6,7 +6,7 @@ import {
   restartServices,
   settleApp,
 } from '../../dev/testing/createTestServices';
-import { addCalendarDays } from '../scheduling/dates';
+import { addCalendarDays } from '../utils/time/dates';
 import { OFFLINE_CACHE_KEY } from './offlineCache';
 import { getQueryKey } from './queryClient';
 

@@ -1,5 +1,5 @@
-import { countDaysBetween } from '../scheduling/dates';
-import { getToday } from '../scheduling/timeZones';
+import { countDaysBetween } from '../utils/time/dates';
+import { getToday } from '../utils/time/timeZones';
 import { useReceiptStore } from '../stores/receiptStore';
 import { getQueryKey, invalidateResources } from './queryClient';
 

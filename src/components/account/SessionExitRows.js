@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteUser } from '../../hooks/useAccount';
-import { useSignOut } from '../../hooks/useAuth';
+import { useDeleteUser } from '../../hooks/account/user';
+import { useSignOut } from '../../hooks/account/session';
 import { showToast } from '../../services/toast';
 import { useRosterEditStore } from '../../stores/rosterEditStore';
 import { ConfirmRow, Note } from '../common';

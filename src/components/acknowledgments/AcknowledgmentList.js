@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { Avatar, Icon, ListCardItem, ListRow, Pill, SectionHeader, ToneText } from '../common';
 
 const STATUSES = ['pending', 'acknowledged', 'noAccount'];

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { formatDateRange } from '../../utils/formatDates';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { formatDateRange } from '../../utils/format/formatDates';
 import { Card, ProgressBar, ToneText } from '../common';
 
 export function AcknowledgmentSummary({ report }) {

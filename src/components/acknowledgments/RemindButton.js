@@ -2,8 +2,8 @@ import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useNow } from '../../hooks/useNow';
-import { useSendReminders } from '../../hooks/usePublications';
+import { useNow } from '../../hooks/time/useNow';
+import { useSendReminders } from '../../hooks/review/publications';
 import { Button, ToneText } from '../common';
 
 const REMINDER_INTERVAL_MINUTES = 10;

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { usePublication } from '../../hooks/usePublications';
+import { usePublication } from '../../hooks/review/publications';
 import { Button, IconButton } from '../common';
 import { ShareRosterSheet } from '../share/ShareRosterSheet';
 

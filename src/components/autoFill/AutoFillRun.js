@@ -1,7 +1,7 @@
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 
-import { useAutoFill } from '../../hooks/useAutoFill';
+import { useAutoFill } from '../../hooks/rosterEditor/useAutoFill';
 import { AutoFillFrame } from './AutoFillFrame';
 import { DetailsSheet } from './DetailsSheet';
 import { PreviewFooter } from './PreviewFooter';

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
-import { useFairnessText } from '../../hooks/useFairnessText';
+import { useFairnessText } from '../../hooks/review/useFairnessText';
 import { MAX_WEEKLY_HOURS_WITHOUT_TARGET } from '../../scheduling/autoFill/hoursLimits';
-import { formatDate } from '../../utils/formatDates';
+import { formatDate } from '../../utils/format/formatDates';
 import { Avatar, CollapsibleList, ListRow, Pill, Sheet, ShiftIcon } from '../common';
 import { ConflictRow } from '../review/ConflictRow';
 import { LeaveRequestRow } from '../review/LeaveRequestRow';

@@ -4,9 +4,9 @@ import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { isAutoFillMember } from '../../scheduling/autoFill/problem';
-import { getWeeklyDemand, isDemandLow } from '../../scheduling/requiredCounts';
-import { listActiveShiftTypes } from '../../scheduling/shifts';
-import { formatMinutesAsHours } from '../../utils/formatHours';
+import { getWeeklyDemand, isDemandLow } from '../../scheduling/setup/requiredCounts';
+import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
+import { formatMinutesAsHours } from '../../utils/format/formatHours';
 import { Button, Note } from '../common';
 
 /** Appears when the cover is too small for the team, as a ready-made set can be. */

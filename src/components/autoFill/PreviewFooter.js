@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { countOpenSlots } from '../../scheduling/cover';
+import { countOpenSlots } from '../../scheduling/cover/cover';
 import { Button, ButtonRow, Pill } from '../common';
 import { LowDemandNote } from './LowDemandNote';
 

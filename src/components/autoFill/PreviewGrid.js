@@ -1,6 +1,6 @@
 import { memo } from 'react';
 
-import { useRosterWeek } from '../../hooks/useRosterWeek';
+import { useRosterWeek } from '../../hooks/roster/useRosterWeek';
 import { PeriodSwitcher } from '../roster/PeriodSwitcher';
 import { RosterGrid } from '../roster/RosterGrid';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { Button } from '../common';
 import { LeaveEditorSheet } from './LeaveEditorSheet';
 import { LeaveRequestSheet } from './LeaveRequestSheet';

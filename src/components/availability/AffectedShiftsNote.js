@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { groupBy } from '../../scheduling/collections';
-import { formatDateList } from '../../utils/formatAvailability';
+import { groupBy } from '../../utils/collections';
+import { formatDateList } from '../../utils/format/formatAvailability';
 import { Button, Note, ToneText } from '../common';
 
 /** Names the `shifts` that approved leave would conflict with, or offers to `refetch` them. */

@@ -1,5 +1,5 @@
-import { useAvailability } from '../../hooks/useAvailability';
-import { useLeave } from '../../hooks/useLeave';
+import { useAvailability } from '../../hooks/availability/availability';
+import { useLeave } from '../../hooks/availability/leave';
 import { Screen } from '../common';
 import { AddLeaveButton } from './AddLeaveButton';
 import { LeaveSection } from './LeaveSection';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteLeave } from '../../hooks/useLeave';
-import { useTeamToday } from '../../hooks/useTeamToday';
+import { useDeleteLeave } from '../../hooks/availability/leave';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { showToast } from '../../services/toast';
-import { formatLeaveDates } from '../../utils/formatAvailability';
+import { formatLeaveDates } from '../../utils/format/formatAvailability';
 import { ConfirmDialog } from '../common';
 
 /** A manager deletes any `entry`; staff withdraw their own request. */

@@ -1,10 +1,10 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useAffectedShifts } from '../../hooks/useAffectedShifts';
-import { useCreateLeave, useUpdateLeave } from '../../hooks/useLeave';
-import { useLeaveApprovalToast } from '../../hooks/useLeaveApprovalToast';
-import { useTeamToday } from '../../hooks/useTeamToday';
+import { useAffectedShifts } from '../../hooks/availability/useAffectedShifts';
+import { useCreateLeave, useUpdateLeave } from '../../hooks/availability/leave';
+import { useLeaveApprovalToast } from '../../hooks/availability/useLeaveApprovalToast';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { Button, ButtonRow } from '../common';
 import { AffectedShiftsNote } from './AffectedShiftsNote';
 import { FormSheet } from './FormSheet';

@@ -2,8 +2,8 @@ import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useTeamToday } from '../../hooks/useTeamToday';
-import { formatLeaveDates, formatLeaveLength } from '../../utils/formatAvailability';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
+import { formatLeaveDates, formatLeaveLength } from '../../utils/format/formatAvailability';
 import { DateField, Note } from '../common';
 import { SegmentedField } from './SegmentedField';
 

@@ -1,10 +1,10 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useCreateLeave } from '../../hooks/useLeave';
-import { useOwnShifts } from '../../hooks/useOwnShifts';
-import { useTeamToday } from '../../hooks/useTeamToday';
-import { isDateInRange } from '../../scheduling/dates';
+import { useCreateLeave } from '../../hooks/availability/leave';
+import { useOwnShifts } from '../../hooks/myShifts/ownShifts';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
+import { isDateInRange } from '../../utils/time/dates';
 import { showToast } from '../../services/toast';
 import { Button } from '../common';
 import { AffectedShiftsNote } from './AffectedShiftsNote';

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
-import { useTeamToday } from '../../hooks/useTeamToday';
-import { formatLeaveDates, formatLeaveLength } from '../../utils/formatAvailability';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
+import { formatLeaveDates, formatLeaveLength } from '../../utils/format/formatAvailability';
 import { Button, ListCard, ListRow, Pill, SectionHeader } from '../common';
 import { ICONS_BY_LEAVE_TYPE } from '../roster/LeaveTile';
 import { DeleteLeaveDialog } from './DeleteLeaveDialog';

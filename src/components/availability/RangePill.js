@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { isWholeDay } from '../../utils/formatAvailability';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { isWholeDay } from '../../utils/format/formatAvailability';
 import { Pill } from '../common';
 
 export const APPEARANCE_BY_KIND = {

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { useCreateWeeklyRanges, useUpdateAvailability } from '../../hooks/useAvailability';
-import { isWholeDay, WHOLE_DAY } from '../../utils/formatAvailability';
-import { formatWeekday } from '../../utils/formatDates';
+import { useCreateWeeklyRanges, useUpdateAvailability } from '../../hooks/availability/availability';
+import { isWholeDay, WHOLE_DAY } from '../../utils/format/formatAvailability';
+import { formatWeekday } from '../../utils/format/formatDates';
 import { Button, SwitchRow, TimeField, WeekdaysField } from '../common';
 import { FormSheet } from './FormSheet';
 import { SegmentedField } from './SegmentedField';

@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useCreateAvailability, useDeleteAvailability } from '../../hooks/useAvailability';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useCreateAvailability, useDeleteAvailability } from '../../hooks/availability/availability';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { showToast } from '../../services/toast';
-import { isWholeDay } from '../../utils/formatAvailability';
-import { formatWeekday } from '../../utils/formatDates';
+import { isWholeDay } from '../../utils/format/formatAvailability';
+import { formatWeekday } from '../../utils/format/formatDates';
 import { Button, ButtonRow, IconButton, ListRow, Sheet } from '../common';
 import { APPEARANCE_BY_KIND } from './RangePill';
 

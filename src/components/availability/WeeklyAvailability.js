@@ -4,9 +4,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
-import { useTimeZoneHint } from '../../hooks/useTimeZoneHint';
-import { formatWeekday, WEEKDAYS_FROM_MONDAY } from '../../utils/formatDates';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
+import { formatWeekday, WEEKDAYS_FROM_MONDAY } from '../../utils/format/formatDates';
 import { Icon, ListCard, SectionHeader, ToneText, Touchable } from '../common';
 import { RangePill } from './RangePill';
 import { RangeSheet } from './RangeSheet';

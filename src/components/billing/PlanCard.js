@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, Text } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
-import { formatDateWithYear, formatDayAndMonth, formatMonth } from '../../utils/formatDates';
+import { formatDateWithYear, formatDayAndMonth, formatMonth } from '../../utils/format/formatDates';
 import { Button, Card, Pill, ProgressBar, ToneText } from '../common';
 import { ProCard } from './ProCard';
 

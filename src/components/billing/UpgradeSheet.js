@@ -2,8 +2,8 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { useOffer, useUpgrade } from '../../hooks/useBilling';
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
+import { useOffer, useUpgrade } from '../../hooks/teams/billing';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../services/toast';

@@ -2,8 +2,8 @@ import { focusManager, QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-import { useConnectivityMonitor } from '../../hooks/useConnectivityMonitor';
-import { useIsOffline } from '../../hooks/useIsOffline';
+import { useConnectivityMonitor } from '../../hooks/api/useConnectivityMonitor';
+import { useIsOffline } from '../../hooks/api/useIsOffline';
 import { restartActiveFetches } from '../../services/queryClient';
 import { ServicesContext } from '../../services/ServicesContext';
 

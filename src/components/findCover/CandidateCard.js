@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useConflictText } from '../../hooks/useConflictText';
-import { useFairnessText } from '../../hooks/useFairnessText';
-import { CONFLICT_CODES } from '../../scheduling/conflictRules';
-import { formatWeekday } from '../../utils/formatDates';
-import { formatMinutesAsHours } from '../../utils/formatHours';
+import { useConflictText } from '../../hooks/review/useConflictText';
+import { useFairnessText } from '../../hooks/review/useFairnessText';
+import { CONFLICT_CODES } from '../../scheduling/rules/conflictRules';
+import { formatWeekday } from '../../utils/format/formatDates';
+import { formatMinutesAsHours } from '../../utils/format/formatHours';
 import { Avatar, OptionCard, Pill } from '../common';
 
 /** A member who could take the shift, with their warnings or else the reasons for their rank. */

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRosterEditor } from '../../hooks/useRosterEditor';
+import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
 import {
   canRecordSickLeave,
   createCoverChanges,
   findSickLeaveRequest,
-} from '../../scheduling/findCover';
+} from '../../scheduling/cover/findCover';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../services/toast';
-import { formatDateRange } from '../../utils/formatDates';
+import { formatDateRange } from '../../utils/format/formatDates';
 import { Button, ButtonRow, CheckboxRow, Note } from '../common';
 
 /** Saves the new holder, or none, together with any sick leave as one step of Undo. */

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useRosterHistory } from '../../hooks/useRosters';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { rankCoverCandidates } from '../../scheduling/findCover';
-import { getShortNames } from '../../scheduling/labels';
-import { listGridMembers } from '../../scheduling/weekGrid';
-import { formatDate } from '../../utils/formatDates';
+import { useRosterHistory } from '../../hooks/roster/rosters';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { rankCoverCandidates } from '../../scheduling/cover/findCover';
+import { getShortNames } from '../../scheduling/shifts/labels';
+import { listGridMembers } from '../../scheduling/roster/weekGrid';
+import { formatDate } from '../../utils/format/formatDates';
 import { CollapsibleList, Note, Sheet, ShiftIcon, Skeleton } from '../common';
 import { HistoryErrorNote } from '../review/HistoryErrorNote';
 import { CandidateCard } from './CandidateCard';

@@ -2,11 +2,11 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { SPACING } from '../../constants/theme';
-import { useAcknowledgePublication } from '../../hooks/usePublications';
-import { useShiftText } from '../../hooks/useShiftText';
+import { useAcknowledgePublication } from '../../hooks/review/publications';
+import { useShiftText } from '../../hooks/myShifts/useShiftText';
 import { useServices } from '../../services/ServicesContext';
-import { formatDateRange, formatShortDate } from '../../utils/formatDates';
-import { formatTimeZone } from '../../utils/timeZoneOptions';
+import { formatDateRange, formatShortDate } from '../../utils/format/formatDates';
+import { formatTimeZone } from '../../utils/time/timeZoneOptions';
 import { Button, Note, ToneText, Touchable } from '../common';
 
 const COLLAPSED_LINE_COUNT = 3;

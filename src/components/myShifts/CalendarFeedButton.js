@@ -2,8 +2,8 @@ import * as Clipboard from 'expo-clipboard';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCreateCalendarFeed, useRevokeCalendarFeed } from '../../hooks/useCalendarFeed';
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
+import { useCreateCalendarFeed, useRevokeCalendarFeed } from '../../hooks/myShifts/calendarFeed';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../services/toast';
 import { Button, ButtonRow, ConfirmDialog, IconButton, Note, Sheet, ToneText } from '../common';

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { getShortNames } from '../../scheduling/labels';
-import { formatList } from '../../utils/formatNames';
+import { getShortNames } from '../../scheduling/shifts/labels';
+import { formatList } from '../../utils/format/formatNames';
 import { Touchable } from '../common';
 import { ShiftHero } from './ShiftHero';
 

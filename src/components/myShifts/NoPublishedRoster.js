@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { Button, EmptyState } from '../common';
 
 /** The empty state of a team that has never published, with the next step for the user's role. */

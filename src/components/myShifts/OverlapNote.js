@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNow } from '../../hooks/useNow';
-import { useOwnShifts } from '../../hooks/useOwnShifts';
-import { listTeamOverlaps } from '../../scheduling/personalSchedule';
-import { formatDate } from '../../utils/formatDates';
+import { useNow } from '../../hooks/time/useNow';
+import { useOwnShifts } from '../../hooks/myShifts/ownShifts';
+import { listTeamOverlaps } from '../../scheduling/publications/personalSchedule';
+import { formatDate } from '../../utils/format/formatDates';
 import { Note } from '../common';
 
 /** Warns of the user's overlapping shifts in different teams, which no manager can see. */

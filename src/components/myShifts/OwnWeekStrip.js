@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useTeamToday } from '../../hooks/useTeamToday';
-import { getShiftLabels } from '../../scheduling/labels';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
+import { getShiftLabels } from '../../scheduling/shifts/labels';
 import { Card, ShiftChip, Touchable } from '../common';
 import { CornerBadge } from '../roster/CornerBadge';
 import { DayLabel, describeDay } from '../roster/DayLabel';

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useNow } from '../../hooks/useNow';
-import { useTeamToday } from '../../hooks/useTeamToday';
+import { useNow } from '../../hooks/time/useNow';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
 import {
   buildPersonalSchedule,
   listUnacknowledgedPublications,
-} from '../../scheduling/personalSchedule';
+} from '../../scheduling/publications/personalSchedule';
 import { EmptyState } from '../common';
 import { NotificationPermissionNote } from '../notifications/NotificationPermissionNote';
 import { ShiftRequestsLink } from '../requests/ShiftRequestsLink';

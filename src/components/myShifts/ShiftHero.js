@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, Text, useTheme } from 'react-native-paper';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { useShiftText } from '../../hooks/useShiftText';
-import { useTimeZoneHint } from '../../hooks/useTimeZoneHint';
+import { useShiftText } from '../../hooks/myShifts/useShiftText';
+import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
 import { GradientCard, Icon, Pill, SHIFT_CATEGORY_ICONS } from '../common';
 
 function DetailLine({ icon, text }) {

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { useTimeZoneHint } from '../../hooks/useTimeZoneHint';
-import { formatDate } from '../../utils/formatDates';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
+import { formatDate } from '../../utils/format/formatDates';
 import { ListRow, ShiftIcon } from '../common';
 
 /**

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLeave } from '../../hooks/useLeave';
-import { useShiftRequests } from '../../hooks/useShiftRequests';
-import { findLeaveOnDate } from '../../scheduling/conflictRules';
-import { listRequestsForShift } from '../../scheduling/shiftRequests';
-import { formatDateRange } from '../../utils/formatDates';
-import { formatMinutesAsHours } from '../../utils/formatHours';
+import { useLeave } from '../../hooks/availability/leave';
+import { useShiftRequests } from '../../hooks/requests/shiftRequests';
+import { findLeaveOnDate } from '../../scheduling/rules/conflictRules';
+import { listRequestsForShift } from '../../scheduling/requests/shiftRequests';
+import { formatDateRange } from '../../utils/format/formatDates';
+import { formatMinutesAsHours } from '../../utils/format/formatHours';
 import { ListCard, Pill, SectionHeader, ShiftIcon } from '../common';
 import { ShiftRow } from './ShiftRow';
 

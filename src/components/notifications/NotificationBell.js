@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Badge } from 'react-native-paper';
 
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../constants/theme';
-import { useUnreadNotificationCount } from '../../hooks/useNotifications';
+import { useUnreadNotificationCount } from '../../hooks/notifications/notifications';
 import { IconButton } from '../common';
 
 const BADGE_SIZE = 18;

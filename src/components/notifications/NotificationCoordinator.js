@@ -1,6 +1,6 @@
-import { useNotificationDelivery } from '../../hooks/useNotificationDelivery';
-import { useNotificationNavigation } from '../../hooks/useNotificationNavigation';
-import { useShiftReminders } from '../../hooks/useShiftReminders';
+import { useNotificationDelivery } from '../../hooks/notifications/useNotificationDelivery';
+import { useNotificationNavigation } from '../../hooks/notifications/useNotificationNavigation';
+import { useShiftReminders } from '../../hooks/notifications/useShiftReminders';
 import { useIsSignedIn } from '../../stores/sessionStore';
 
 /** Runs delivery, shift reminders and tap handling during a session. Mount it after the navigator. */

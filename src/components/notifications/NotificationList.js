@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNewNotificationIds } from '../../hooks/useNotifications';
-import { useNow } from '../../hooks/useNow';
+import { useNewNotificationIds } from '../../hooks/notifications/notifications';
+import { useNow } from '../../hooks/time/useNow';
 import { setTappedNotification } from '../../stores/notificationStores';
 import { EmptyState, ListCard, SectionHeader } from '../common';
 import { NotificationRow } from './NotificationRow';

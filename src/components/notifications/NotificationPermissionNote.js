@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { Button, Note } from '../common';
 
 const APPEARANCES_BY_STATUS = {

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
-import { formatAge } from '../../utils/formatAge';
+import { formatAge } from '../../utils/format/formatAge';
 import { Icon, ToneText, Touchable } from '../common';
 
 const APPEARANCES_BY_KIND = {

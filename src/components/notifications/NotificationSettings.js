@@ -1,10 +1,10 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateUser, useUser } from '../../hooks/useAccount';
-import { useNotificationPermission } from '../../hooks/useNotificationPermission';
+import { useUpdateUser, useUser } from '../../hooks/account/user';
+import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { usePreferencesStore } from '../../stores/preferencesStore';
-import { formatDuration } from '../../utils/formatHours';
+import { formatDuration } from '../../utils/format/formatHours';
 import { Icon, ListCard, ListRow, OptionCard, SectionHeader, Sheet, SwitchRow } from '../common';
 
 /** In minutes. Null is no reminder. */

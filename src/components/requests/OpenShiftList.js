@@ -3,10 +3,10 @@ import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { SIZES } from '../../constants/theme';
-import { useRestWarningLookup } from '../../hooks/useRestWarningLookup';
-import { useCreateShiftRequest } from '../../hooks/useShiftRequests';
+import { useRestWarningLookup } from '../../hooks/requests/useRestWarningLookup';
+import { useCreateShiftRequest } from '../../hooks/requests/shiftRequests';
 import { showToast } from '../../services/toast';
-import { formatLongDate } from '../../utils/formatDates';
+import { formatLongDate } from '../../utils/format/formatDates';
 import { Button, CollapsibleList, ListCard, SectionHeader } from '../common';
 import { ShiftRow } from '../myShifts/ShiftRow';
 

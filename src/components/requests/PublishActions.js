@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useRoster } from '../../hooks/useRosters';
-import { isRequestApplied } from '../../scheduling/requestApproval';
+import { useRoster } from '../../hooks/roster/rosters';
+import { isRequestApplied } from '../../scheduling/requests/requestApproval';
 import { Button, Note } from '../common';
 import { DeclineButton } from './RequestButtons';
 

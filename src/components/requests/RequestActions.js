@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useBusyReasonLookup } from '../../hooks/useRequestOptions';
-import { useRestWarningLookup } from '../../hooks/useRestWarningLookup';
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
-import { getRequestCategory } from '../../scheduling/shiftRequests';
+import { useBusyReasonLookup } from '../../hooks/requests/requestOptions';
+import { useRestWarningLookup } from '../../hooks/requests/useRestWarningLookup';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { getRequestCategory } from '../../scheduling/requests/shiftRequests';
 import { ButtonRow, Note } from '../common';
 import { ApprovalActions } from './ApprovalActions';
 import { PublishActions } from './PublishActions';

@@ -6,7 +6,7 @@ import {
   useCreateShiftRequest,
   useDeclineShiftRequest,
   useWithdrawShiftRequest,
-} from '../../hooks/useShiftRequests';
+} from '../../hooks/requests/shiftRequests';
 import { showToast } from '../../services/toast';
 import { Button, ConfirmDialog } from '../common';
 

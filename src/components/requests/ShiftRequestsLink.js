@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useBusyReasonLookup, useClaimableShifts } from '../../hooks/useRequestOptions';
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
-import { useShiftRequests } from '../../hooks/useShiftRequests';
-import { getRequestCategory } from '../../scheduling/shiftRequests';
+import { useBusyReasonLookup, useClaimableShifts } from '../../hooks/requests/requestOptions';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { useShiftRequests } from '../../hooks/requests/shiftRequests';
+import { getRequestCategory } from '../../scheduling/requests/shiftRequests';
 import { ListCard, ListRow, Pill, ShiftIcon } from '../common';
 
 /** Opens the selected team's shift requests, and counts what awaits the user there. */

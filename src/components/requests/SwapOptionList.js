@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { useRestWarningLookup } from '../../hooks/useRestWarningLookup';
-import { useTeamToday } from '../../hooks/useTeamToday';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { groupBy } from '../../scheduling/collections';
-import { formatDate } from '../../utils/formatDates';
+import { useRestWarningLookup } from '../../hooks/requests/useRestWarningLookup';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { groupBy } from '../../utils/collections';
+import { formatDate } from '../../utils/format/formatDates';
 import { Card, ListCard, OptionCard, SectionHeader, ShiftIcon, Touchable } from '../common';
 import { ShiftRow } from '../myShifts/ShiftRow';
 import { DayLabel, describeDay } from '../roster/DayLabel';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
-import { formatShortDate } from '../../utils/formatDates';
+import { formatShortDate } from '../../utils/format/formatDates';
 import { Icon, ToneText, Touchable } from '../common';
 
 const COLLAPSED_LINE_COUNT = 3;

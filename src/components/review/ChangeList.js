@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { groupBy } from '../../scheduling/collections';
-import { getShiftChangeKind } from '../../scheduling/shiftChanges';
-import { formatTimeZone } from '../../utils/timeZoneOptions';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { groupBy } from '../../utils/collections';
+import { getShiftChangeKind } from '../../scheduling/publications/shiftChanges';
+import { formatTimeZone } from '../../utils/time/timeZoneOptions';
 import { Avatar, CollapsibleList, ListCard, ListRow, SectionHeader, ShiftIcon } from '../common';
 import { ChangeGroup } from './ChangeGroup';
 

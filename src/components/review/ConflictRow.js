@@ -1,10 +1,10 @@
 import { minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
-import { CONFLICT_CODES } from '../../scheduling/conflictRules';
-import { isBlocking } from '../../scheduling/conflicts';
-import { formatDate, formatShortDate } from '../../utils/formatDates';
-import { formatDuration } from '../../utils/formatHours';
+import { CONFLICT_CODES } from '../../scheduling/rules/conflictRules';
+import { isBlocking } from '../../scheduling/rules/conflicts';
+import { formatDate, formatShortDate } from '../../utils/format/formatDates';
+import { formatDuration } from '../../utils/format/formatHours';
 import { ListRow } from '../common';
 
 function describeRest(t, { restMinutes }, name) {

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../constants/theme';
-import { DUTIES } from '../../scheduling/duties';
+import { DUTIES } from '../../scheduling/fairness/duties';
 import { ToneText } from '../common';
 
 const DUTY_COLUMN_WIDTH = 46;

@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Divider, useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../constants/theme';
-import { useFairnessText } from '../../hooks/useFairnessText';
-import { DUTIES } from '../../scheduling/duties';
+import { useFairnessText } from '../../hooks/review/useFairnessText';
+import { DUTIES } from '../../scheduling/fairness/duties';
 import { ToneText } from '../common';
 import { CellText, FairnessColumns } from './FairnessColumns';
 

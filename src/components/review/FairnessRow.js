@@ -5,10 +5,10 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
-import { useFairnessText } from '../../hooks/useFairnessText';
-import { DUTIES } from '../../scheduling/duties';
-import { HOURS_FLAGS, HOURS_TOLERANCE_PERCENT } from '../../scheduling/fairnessRules';
-import { formatMinutesAsHours, formatNumber } from '../../utils/formatHours';
+import { useFairnessText } from '../../hooks/review/useFairnessText';
+import { DUTIES } from '../../scheduling/fairness/duties';
+import { HOURS_FLAGS, HOURS_TOLERANCE_PERCENT } from '../../scheduling/fairness/fairnessRules';
+import { formatMinutesAsHours, formatNumber } from '../../utils/format/formatHours';
 import { Icon, ProgressBar, ToneText } from '../common';
 import { CellText, FairnessColumns } from './FairnessColumns';
 

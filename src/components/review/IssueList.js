@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
-import { formatDate } from '../../utils/formatDates';
+import { formatDate } from '../../utils/format/formatDates';
 import { CollapsibleList, ListCard, ListRow, Note } from '../common';
 import { ConflictRow } from './ConflictRow';
 import { LeaveRequestRow } from './LeaveRequestRow';

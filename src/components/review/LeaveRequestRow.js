@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { formatDateRange } from '../../utils/formatDates';
+import { formatDateRange } from '../../utils/format/formatDates';
 import { ListRow } from '../common';
 
 /** `request` is an entry of `listOverlappingLeaveRequests`. */

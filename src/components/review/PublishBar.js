@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
-import { PUBLISH_PROMPTS, usePublishFlow } from '../../hooks/usePublishFlow';
-import { useRosterEditor } from '../../hooks/useRosterEditor';
-import { formatDateRange, formatDayAndMonth } from '../../utils/formatDates';
+import { PUBLISH_PROMPTS, usePublishFlow } from '../../hooks/review/usePublishFlow';
+import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
+import { formatDateRange, formatDayAndMonth } from '../../utils/format/formatDates';
 import { UpgradeSheet } from '../billing/UpgradeSheet';
 import { Button, ConfirmDialog, Note, ToneText } from '../common';
 

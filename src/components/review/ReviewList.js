@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { countOpenSlots } from '../../scheduling/cover';
-import { getShortNames } from '../../scheduling/labels';
+import { countOpenSlots } from '../../scheduling/cover/cover';
+import { getShortNames } from '../../scheduling/shifts/labels';
 import { FigureTiles, SectionHeader } from '../common';
 import { ChangeList } from './ChangeList';
 import { FairnessFooter } from './FairnessFooter';

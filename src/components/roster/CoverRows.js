@@ -4,8 +4,8 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
-import { summarizeCover } from '../../scheduling/weekGrid';
-import { formatLongDate } from '../../utils/formatDates';
+import { summarizeCover } from '../../scheduling/roster/weekGrid';
+import { formatLongDate } from '../../utils/format/formatDates';
 import { FittedText, Icon, ToneText, Touchable } from '../common';
 import { DayColumn } from './DayColumn';
 import { GRID_TEXT_PROPS, gridStyles } from './gridLayout';

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { isWeekend } from '../../scheduling/dates';
+import { isWeekend } from '../../utils/time/dates';
 import { Touchable } from '../common';
 import { gridStyles } from './gridLayout';
 

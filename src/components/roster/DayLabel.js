@@ -3,9 +3,9 @@ import { StyleSheet, Text, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES } from '../../constants/theme';
-import { useTeamToday } from '../../hooks/useTeamToday';
-import { getWeekday, parseDate } from '../../scheduling/dates';
-import { formatLongDate, formatShortWeekday } from '../../utils/formatDates';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
+import { getWeekday, parseDate } from '../../utils/time/dates';
+import { formatLongDate, formatShortWeekday } from '../../utils/format/formatDates';
 import { GRID_TEXT_PROPS } from './gridLayout';
 
 /** Returns the `DayLabel` props of each of `dates`. */

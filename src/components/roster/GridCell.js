@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
-import { isBlocking } from '../../scheduling/conflicts';
-import { formatLongDate } from '../../utils/formatDates';
+import { isBlocking } from '../../scheduling/rules/conflicts';
+import { formatLongDate } from '../../utils/format/formatDates';
 import { Icon, ShiftChip } from '../common';
 import { CornerBadge } from './CornerBadge';
 import { DayColumn } from './DayColumn';

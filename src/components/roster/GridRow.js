@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { formatMinutesAsHours, formatNumber } from '../../utils/formatHours';
+import { formatMinutesAsHours, formatNumber } from '../../utils/format/formatHours';
 import { FittedText, ToneText, Touchable } from '../common';
 import { GridCell } from './GridCell';
 import { GRID_ROW_HEIGHT, GRID_TEXT_PROPS, gridStyles } from './gridLayout';

@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
-import { useTimeZoneHint } from '../../hooks/useTimeZoneHint';
-import { formatDateRange } from '../../utils/formatDates';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
+import { formatDateRange } from '../../utils/format/formatDates';
 import { FittedText, Icon, IconButton, ToneText, Touchable } from '../common';
 
 const MENU_ICON_SIZE = 20;

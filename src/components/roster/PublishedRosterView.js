@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
-import { createSnapshotContext } from '../../scheduling/publishedShifts';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { createSnapshotContext } from '../../scheduling/publications/publishedShifts';
 import { DayView } from './DayView';
 import { PeriodSwitcher } from './PeriodSwitcher';
 import { RosterGrid } from './RosterGrid';

@@ -2,10 +2,10 @@ import { useMemo } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { useStableCallback } from '../../hooks/useStableCallback';
-import { getCellKey } from '../../scheduling/assignmentChanges';
-import { getShiftLabels, getShortNames } from '../../scheduling/labels';
-import { buildCoverRows, buildGridRow, listGridMembers } from '../../scheduling/weekGrid';
+import { useStableCallback } from '../../hooks/ui/useStableCallback';
+import { getCellKey } from '../../scheduling/edits/assignmentChanges';
+import { getShiftLabels, getShortNames } from '../../scheduling/shifts/labels';
+import { buildCoverRows, buildGridRow, listGridMembers } from '../../scheduling/roster/weekGrid';
 import { CoverRows } from './CoverRows';
 import { GridHeader } from './GridHeader';
 import { GRID_ROW_HEIGHT } from './gridLayout';
@@ -19,7 +19,7 @@ function getRowLayout(_members, index) {
  * One week of a roster, filling its parent. A part whose handler is absent is read-only.
  *
  * @param {object} props
- * @param {import('../../scheduling/rosterContext').RosterContext} props.context
+ * @param {import('../../scheduling/roster/rosterContext').RosterContext} props.context
  * @param {string[]} props.dates
  * @param {object[]} [props.proposedAssignments] Assignments of `context` to draw as not yet saved.
  * @param {boolean} [props.isPublished] Leaves out cover and conflicts, which are for planning.

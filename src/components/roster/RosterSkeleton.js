@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { DAYS_PER_WEEK } from '../../scheduling/dates';
+import { DAYS_PER_WEEK } from '../../utils/time/dates';
 import { Skeleton, SkeletonBlock } from '../common';
 
 const ROW_COUNT = 7;

@@ -2,10 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { isPreferredShift } from '../../scheduling/conflictRules';
-import { listCover } from '../../scheduling/cover';
-import { getAssignedShift } from '../../scheduling/rosterContext';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { isPreferredShift } from '../../scheduling/rules/conflictRules';
+import { listCover } from '../../scheduling/cover/cover';
+import { getAssignedShift } from '../../scheduling/roster/rosterContext';
 import { OptionCard, Pill, ShiftIcon } from '../common';
 import { CoverPill } from '../roster/CoverPill';
 

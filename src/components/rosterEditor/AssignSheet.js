@@ -4,21 +4,21 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useFairnessText } from '../../hooks/useFairnessText';
-import { useRosterEditor } from '../../hooks/useRosterEditor';
-import { useRosterHistory } from '../../hooks/useRosters';
-import { findLeaveConflict, findLeaveOnDate } from '../../scheduling/conflictRules';
-import { findCandidateConflicts, isBlocking } from '../../scheduling/conflicts';
-import { findDutyRun } from '../../scheduling/dutyRuns';
-import { getFirstName } from '../../scheduling/labels';
+import { useFairnessText } from '../../hooks/review/useFairnessText';
+import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
+import { useRosterHistory } from '../../hooks/roster/rosters';
+import { findLeaveConflict, findLeaveOnDate } from '../../scheduling/rules/conflictRules';
+import { findCandidateConflicts, isBlocking } from '../../scheduling/rules/conflicts';
+import { findDutyRun } from '../../scheduling/fairness/dutyRuns';
+import { getFirstName } from '../../scheduling/shifts/labels';
 import {
   createCellChange,
   getAssignedShift,
   sumAssignedMinutes,
-} from '../../scheduling/rosterContext';
-import { getWeekIndex, listWeekDates } from '../../scheduling/rosterPeriods';
-import { formatLongDate } from '../../utils/formatDates';
-import { formatNumber } from '../../utils/formatHours';
+} from '../../scheduling/roster/rosterContext';
+import { getWeekIndex, listWeekDates } from '../../scheduling/roster/rosterPeriods';
+import { formatLongDate } from '../../utils/format/formatDates';
+import { formatNumber } from '../../utils/format/formatHours';
 import { Avatar, Button, ButtonRow, Note, Sheet } from '../common';
 import { ActionButton } from './ActionBar';
 import { AssignNotes } from './AssignNotes';

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useBulkEdit } from '../../hooks/useBulkEdit';
-import { planClear } from '../../scheduling/bulkActions';
-import { getFirstName } from '../../scheduling/labels';
-import { formatDateRange } from '../../utils/formatDates';
+import { useBulkEdit } from '../../hooks/rosterEditor/useBulkEdit';
+import { planClear } from '../../scheduling/edits/bulkActions';
+import { getFirstName } from '../../scheduling/shifts/labels';
+import { formatDateRange } from '../../utils/format/formatDates';
 import { ConfirmDialog } from '../common';
 
 /** Confirms clearing `dates`. `scope` is `day`, `week`, or `row`, which also takes a `member`. */

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteRoster } from '../../hooks/useRosters';
-import { formatDateRange } from '../../utils/formatDates';
+import { useDeleteRoster } from '../../hooks/roster/rosters';
+import { formatDateRange } from '../../utils/format/formatDates';
 import { ConfirmDialog } from '../common';
 
 export function DeleteRosterDialog({ roster, onDismiss }) {

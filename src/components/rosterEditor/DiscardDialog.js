@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useBulkEdit } from '../../hooks/useBulkEdit';
-import { planDiscardChanges } from '../../scheduling/bulkActions';
+import { useBulkEdit } from '../../hooks/rosterEditor/useBulkEdit';
+import { planDiscardChanges } from '../../scheduling/edits/bulkActions';
 import { ConfirmDialog } from '../common';
 
 export function DiscardDialog({ context, publication, onDismiss }) {

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useBulkEdit } from '../../hooks/useBulkEdit';
-import { planCopyPreviousWeek } from '../../scheduling/bulkActions';
+import { useBulkEdit } from '../../hooks/rosterEditor/useBulkEdit';
+import { planCopyPreviousWeek } from '../../scheduling/edits/bulkActions';
 import { Button, Icon, ToneText } from '../common';
 
 /** Under the rows of a week that has no shifts: how to start. */

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useMembers } from '../../hooks/useMembers';
-import { useRosters } from '../../hooks/useRosters';
-import { useShiftTypes } from '../../hooks/useShiftTypes';
+import { useMembers } from '../../hooks/staff/members';
+import { useRosters } from '../../hooks/roster/rosters';
+import { useShiftTypes } from '../../hooks/setup/shiftTypes';
 import { Button, EmptyState, ListCard, ListRow, Screen } from '../common';
 import { NotificationBell } from '../notifications/NotificationBell';
 

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { formatLongDate } from '../../utils/formatDates';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { formatLongDate } from '../../utils/format/formatDates';
 import { ActionSheet, ShiftIcon } from '../common';
 import { CoverPill } from '../roster/CoverPill';
 

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { listAssignedShifts } from '../../scheduling/rosterContext';
+import { listAssignedShifts } from '../../scheduling/roster/rosterContext';
 import { ActionSheet, Avatar } from '../common';
 
 /** What a tap on a row's name offers. */

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRosterWeek } from '../../hooks/useRosterWeek';
+import { useRosterWeek } from '../../hooks/roster/useRosterWeek';
 import { Screen } from '../common';
 import { PublishedRosterView } from '../roster/PublishedRosterView';
 

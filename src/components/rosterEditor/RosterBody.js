@@ -1,5 +1,5 @@
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
-import { hasAssignments } from '../../scheduling/rosterContext';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { hasAssignments } from '../../scheduling/roster/rosterContext';
 import { DayView } from '../roster/DayView';
 import { RosterGrid } from '../roster/RosterGrid';
 import { ViewSwitch } from '../roster/ViewSwitch';

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { formatDateRange } from '../../utils/formatDates';
+import { formatDateRange } from '../../utils/format/formatDates';
 import { Button, IconButton, OptionCard, Sheet } from '../common';
 import { RosterStatusPill } from './RosterStatusPill';
 

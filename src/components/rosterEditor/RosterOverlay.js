@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useStableCallback } from '../../hooks/useStableCallback';
-import { CONFLICT_CODES } from '../../scheduling/conflictRules';
+import { useStableCallback } from '../../hooks/ui/useStableCallback';
+import { CONFLICT_CODES } from '../../scheduling/rules/conflictRules';
 import { showErrorToast } from '../../services/errorToast';
 import { FindCoverSheet } from '../findCover/FindCoverSheet';
 import { ShareRosterSheet } from '../share/ShareRosterSheet';

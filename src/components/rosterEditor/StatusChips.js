@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { useRosterEditor } from '../../hooks/useRosterEditor';
-import { useShiftRequests } from '../../hooks/useShiftRequests';
-import { isAwaitingApproval } from '../../scheduling/shiftRequests';
+import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
+import { useShiftRequests } from '../../hooks/requests/shiftRequests';
+import { isAwaitingApproval } from '../../scheduling/requests/shiftRequests';
 import { Pill } from '../common';
 import { RosterStatusPill } from './RosterStatusPill';
 

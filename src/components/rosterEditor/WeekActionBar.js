@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useBulkEdit } from '../../hooks/useBulkEdit';
-import { planApplyPatterns } from '../../scheduling/bulkActions';
+import { useBulkEdit } from '../../hooks/rosterEditor/useBulkEdit';
+import { planApplyPatterns } from '../../scheduling/edits/bulkActions';
 import { showToast } from '../../services/toast';
 import { ActionBar, ActionButton } from './ActionBar';
 

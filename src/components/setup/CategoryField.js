@@ -1,7 +1,7 @@
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { suggestCategory } from '../../scheduling/shifts';
+import { suggestCategory } from '../../scheduling/shifts/shifts';
 import { SHIFT_CATEGORY_ICONS, ToneText } from '../common';
 import { TileGroup } from './TileGroup';
 

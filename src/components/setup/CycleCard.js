@@ -4,9 +4,9 @@ import { Text, useTheme } from 'react-native-paper';
 
 import { LIMITS } from '../../constants/limits';
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES, SPACING } from '../../constants/theme';
-import { indexById } from '../../scheduling/collections';
-import { getShiftLabels } from '../../scheduling/labels';
-import { formatCycleHours } from '../../utils/formatSetup';
+import { indexById } from '../../utils/collections';
+import { getShiftLabels } from '../../scheduling/shifts/labels';
+import { formatCycleHours } from './formatSetup';
 import { Card, Icon, ShiftChip, Stepper, ToneText, Touchable } from '../common';
 import { cycleStyles } from './cycleLayout';
 

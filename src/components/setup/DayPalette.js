@@ -3,9 +3,9 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
-import { addCalendarDays } from '../../scheduling/dates';
+import { addCalendarDays } from '../../utils/time/dates';
 import { useServices } from '../../services/ServicesContext';
-import { formatLongDate } from '../../utils/formatDates';
+import { formatLongDate } from '../../utils/format/formatDates';
 import { ShiftPalette, ToneText } from '../common';
 
 /** Sets the selected day of a cycle. `editor` is the result of `useCycleEditor`. */

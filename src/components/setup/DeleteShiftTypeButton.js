@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { usePatterns } from '../../hooks/usePatterns';
-import { useDeleteShiftType } from '../../hooks/useShiftTypes';
-import { listPatternsUsingShiftType } from '../../scheduling/patternUsage';
+import { usePatterns } from '../../hooks/setup/patterns';
+import { useDeleteShiftType } from '../../hooks/setup/shiftTypes';
+import { listPatternsUsingShiftType } from '../../scheduling/setup/patternUsage';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { DeleteButton } from './DeleteButton';
 

@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { indexById } from '../../scheduling/collections';
-import { getShiftLabels } from '../../scheduling/labels';
+import { indexById } from '../../utils/collections';
+import { getShiftLabels } from '../../scheduling/shifts/labels';
 import { Card, ListRow, ShiftChip, ToneText, Touchable } from '../common';
 import { cycleStyles } from './cycleLayout';
 

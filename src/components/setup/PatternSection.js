@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { countPatternMembers } from '../../scheduling/patternUsage';
+import { countPatternMembers } from '../../scheduling/setup/patternUsage';
 import { Button, ListCard, ListRow, ShiftIcon } from '../common';
 import { AddSectionHeader } from './AddSectionHeader';
 import { PatternCard } from './PatternCard';

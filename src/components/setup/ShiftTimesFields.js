@@ -4,8 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { getShiftMinutes, isOvernight } from '../../scheduling/shifts';
-import { formatNumber } from '../../utils/formatHours';
+import { getShiftMinutes } from '../../scheduling/shifts/shifts';
+import { isOvernight } from '../../utils/time/clockTimes';
+import { formatNumber } from '../../utils/format/formatHours';
 import { Pill, TimeField } from '../common';
 
 /** The fields `start` and `end`, above the hours that they come to. */

@@ -1,8 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useTimeFormat } from '../../hooks/useTimeFormat';
-import { getShiftMinutes, isOvernight } from '../../scheduling/shifts';
-import { formatMinutesAsHours } from '../../utils/formatHours';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { getShiftMinutes } from '../../scheduling/shifts/shifts';
+import { isOvernight } from '../../utils/time/clockTimes';
+import { formatMinutesAsHours } from '../../utils/format/formatHours';
 import { ListRow, Pill, ShiftIcon } from '../common';
 
 /** A shift type's name, times and hours. `detail` adds a line; other props go to `ListRow`. */

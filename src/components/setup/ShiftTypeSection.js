@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getWeeklyDemand } from '../../scheduling/requiredCounts';
-import { formatMinutesAsHours } from '../../utils/formatHours';
+import { getWeeklyDemand } from '../../scheduling/setup/requiredCounts';
+import { formatMinutesAsHours } from '../../utils/format/formatHours';
 import { ListCard, ListRow, ShiftIcon } from '../common';
 import { AddSectionHeader } from './AddSectionHeader';
 import { ShiftTypeRow } from './ShiftTypeRow';

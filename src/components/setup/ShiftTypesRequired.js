@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useShiftTypes } from '../../hooks/useShiftTypes';
-import { listActiveShiftTypes } from '../../scheduling/shifts';
+import { useShiftTypes } from '../../hooks/setup/shiftTypes';
+import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
 import { Button, EmptyState, Screen } from '../common';
 
 /**

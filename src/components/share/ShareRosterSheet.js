@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
-import { useTimeFormat } from '../../hooks/useTimeFormat';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useServices } from '../../services/ServicesContext';
-import { formatDateRange } from '../../utils/formatDates';
-import { createExportSource, getFileName } from '../../utils/rosterExport/exportSource';
-import { buildRosterCsv, buildTotalsCsv } from '../../utils/rosterExport/rosterCsv';
-import { buildRosterHtml } from '../../utils/rosterExport/rosterHtml';
-import { buildRosterText } from '../../utils/rosterExport/rosterText';
+import { formatDateRange } from '../../utils/format/formatDates';
+import { createExportSource, getFileName } from '../../services/rosterExport/exportSource';
+import { buildRosterCsv, buildTotalsCsv } from '../../services/rosterExport/rosterCsv';
+import { buildRosterHtml } from '../../services/rosterExport/rosterHtml';
+import { buildRosterText } from '../../services/rosterExport/rosterText';
 import { ListRow, Note, SegmentedControl, Sheet, ShiftIcon } from '../common';
 
 function shareCsv(sharing, fileName, content) {

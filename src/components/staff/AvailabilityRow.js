@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useTeamToday } from '../../hooks/useTeamToday';
-import { formatLeaveDates, formatUnavailability } from '../../utils/formatAvailability';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
+import { formatLeaveDates, formatUnavailability } from '../../utils/format/formatAvailability';
 import { ListRow } from '../common';
 
 /** Summarises one member's `ranges` and their next approved `leave`, and opens the editor. */

@@ -5,7 +5,7 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
-import { useRegenerateInviteCode } from '../../hooks/useTeams';
+import { useRegenerateInviteCode } from '../../hooks/teams/teams';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../services/toast';
 import { Card, ConfirmDialog, IconButton, ToneText } from '../common';

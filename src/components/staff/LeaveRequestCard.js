@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useAffectedShifts } from '../../hooks/useAffectedShifts';
-import { useUpdateLeave } from '../../hooks/useLeave';
-import { useLeaveApprovalToast } from '../../hooks/useLeaveApprovalToast';
-import { useTeamToday } from '../../hooks/useTeamToday';
+import { useAffectedShifts } from '../../hooks/availability/useAffectedShifts';
+import { useUpdateLeave } from '../../hooks/availability/leave';
+import { useLeaveApprovalToast } from '../../hooks/availability/useLeaveApprovalToast';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { showToast } from '../../services/toast';
-import { formatLeaveDates, formatLeaveLength } from '../../utils/formatAvailability';
+import { formatLeaveDates, formatLeaveLength } from '../../utils/format/formatAvailability';
 import { AffectedShiftsNote } from '../availability/AffectedShiftsNote';
 import { Button, ButtonRow, Card, ListRow } from '../common';
 import { ICONS_BY_LEAVE_TYPE } from '../roster/LeaveTile';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { useLinkMember } from '../../hooks/useMembers';
+import { useLinkMember } from '../../hooks/staff/members';
 import { getErrorMessage } from '../../services/api/errorMessages';
 import { showToast } from '../../services/toast';
 import { Avatar, ConfirmDialog, ListRow, Note } from '../common';

@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { listLinkCandidates } from '../../utils/nameMatching';
+import { listLinkCandidates } from '../../utils/names/nameMatching';
 import { Avatar, CollapsibleList, ListRow, Pill, Sheet } from '../common';
 import { LinkDialog } from './LinkDialog';
 

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useLinkSuggestionStore } from '../../stores/linkSuggestionStore';
-import { findLinkSuggestions } from '../../utils/nameMatching';
+import { findLinkSuggestions } from '../../utils/names/nameMatching';
 import { Button, ButtonRow, Note } from '../common';
 import { LinkDialog } from './LinkDialog';
 

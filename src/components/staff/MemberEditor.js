@@ -1,9 +1,9 @@
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateMember } from '../../hooks/useMembers';
-import { useSelectedTeam } from '../../hooks/useSelectedTeam';
-import { useUnsavedChangesGuard } from '../../hooks/useUnsavedChangesGuard';
+import { useUpdateMember } from '../../hooks/staff/members';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { pickChangedFields } from '../../utils/changedFields';
 import { getNameRules } from '../../utils/formRules';
 import {

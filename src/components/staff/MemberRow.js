@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
-import { formatHours } from '../../utils/formatHours';
+import { formatHours } from '../../utils/format/formatHours';
 import { Avatar, ListRow, Pill } from '../common';
 
 /** A row has room for one pill, so a leave request moves "Manager" into the subtitle. */

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRemoveMember, useUnlinkMember } from '../../hooks/useMembers';
+import { useRemoveMember, useUnlinkMember } from '../../hooks/staff/members';
 import { showToast } from '../../services/toast';
-import { listLinkCandidates } from '../../utils/nameMatching';
+import { listLinkCandidates } from '../../utils/names/nameMatching';
 import { ConfirmDialog, OverflowMenu } from '../common';
 import { LinkSheet } from './LinkSheet';
 

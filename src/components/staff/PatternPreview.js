@@ -2,13 +2,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useTeamToday } from '../../hooks/useTeamToday';
-import { indexById } from '../../scheduling/collections';
-import { findFixedDaysConflict } from '../../scheduling/conflictRules';
-import { DAYS_PER_WEEK, getWeekday, listDates } from '../../scheduling/dates';
-import { getShiftLabels } from '../../scheduling/labels';
-import { expandPattern } from '../../scheduling/patterns';
-import { formatDateRange, formatLongDate, formatShortDate } from '../../utils/formatDates';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
+import { indexById } from '../../utils/collections';
+import { findFixedDaysConflict } from '../../scheduling/rules/conflictRules';
+import { DAYS_PER_WEEK, getWeekday, listDates } from '../../utils/time/dates';
+import { getShiftLabels } from '../../scheduling/shifts/labels';
+import { expandPattern } from '../../scheduling/setup/patterns';
+import { formatDateRange, formatLongDate, formatShortDate } from '../../utils/format/formatDates';
 import { FittedText, ShiftChip, ToneText } from '../common';
 
 const PREVIEW_DAY_COUNT = 2 * DAYS_PER_WEEK;

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRestoreMember } from '../../hooks/useMembers';
+import { useRestoreMember } from '../../hooks/staff/members';
 import { showToast } from '../../services/toast';
 import { Button, EmptyState } from '../common';
 

@@ -1,7 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateMember } from '../../hooks/useMembers';
+import { useUpdateMember } from '../../hooks/staff/members';
 import { Button, ListRow, Note, OptionCard, Sheet } from '../common';
 
 const ICONS_BY_ROLE = { staff: 'account-outline', manager: 'shield-account-outline' };

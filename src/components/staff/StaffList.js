@@ -4,7 +4,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { Searchbar, useTheme } from 'react-native-paper';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { matchesSearch } from '../../utils/nameMatching';
+import { matchesSearch } from '../../utils/names/nameMatching';
 import { Button, EmptyState, ListCardItem, SectionHeader } from '../common';
 import { InviteCodeCard } from './InviteCodeCard';
 import { LinkSuggestion } from './LinkSuggestion';

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteTeam, useLeaveTeam } from '../../hooks/useTeams';
+import { useDeleteTeam, useLeaveTeam } from '../../hooks/teams/teams';
 import { showToast } from '../../services/toast';
 import { ConfirmRow, Note } from '../common';
 

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../../constants/limits';
 import { getNameRules } from '../../utils/formRules';
-import { listTimeZoneOptions } from '../../utils/timeZoneOptions';
+import { listTimeZoneOptions } from '../../utils/time/timeZoneOptions';
 import { SelectField, TextField } from '../common';
 
 /** The `name` and `timeZone` fields of `form`. */

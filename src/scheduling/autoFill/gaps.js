@@ -1,6 +1,6 @@
 // Explains each gap that Auto-fill leaves, by counting why each member could not take it.
-import { CONFLICT_CODES } from '../conflictRules';
-import { findCandidateConflicts } from '../conflicts';
+import { CONFLICT_CODES } from '../rules/conflictRules';
+import { findCandidateConflicts } from '../rules/conflicts';
 import { exceedsConsecutiveDays } from './dayMasks';
 
 // A member counts once, under the first reason that applies: their own limits before the roster's.
@@ -33,9 +33,9 @@ function findReason(context, row, { date, shiftTypeId }) {
 }
 
 /**
- * @param {import('../rosterContext').RosterContext} context Includes what `solution` adds.
+ * @param {import('../roster/rosterContext').RosterContext} context Includes what `solution` adds.
  * @param {import('./solution').Solution} solution
- * @param {import('../cover').Cover} gap A gap in a shift that has not started.
+ * @param {import('../cover/cover').Cover} gap A gap in a shift that has not started.
  * @returns {{ reason: string, count: number }[]}
  */
 export function explainGap(context, solution, gap) {

@@ -1,14 +1,14 @@
 // Auto-fill's own rules for hours: targets reduced for leave and past days, and the overtime cap.
 import { minutesInHour, minutesInDay } from 'date-fns/constants';
 
-import { sumBy } from '../collections';
-import { findFixedDaysConflict, findLeaveOnDate } from '../conflictRules';
-import { getRequiredCount } from '../cover';
-import { DAYS_PER_WEEK, getWeekday } from '../dates';
-import { getTargetMinutes, HOURS_TOLERANCE_PERCENT } from '../fairnessRules';
-import { sumAssignedMinutes } from '../rosterContext';
-import { listWeekDates } from '../rosterPeriods';
-import { getShiftMinutes } from '../shifts';
+import { sumBy } from '../../utils/collections';
+import { findFixedDaysConflict, findLeaveOnDate } from '../rules/conflictRules';
+import { getRequiredCount } from '../cover/cover';
+import { DAYS_PER_WEEK, getWeekday } from '../../utils/time/dates';
+import { getTargetMinutes, HOURS_TOLERANCE_PERCENT } from '../fairness/fairnessRules';
+import { sumAssignedMinutes } from '../roster/rosterContext';
+import { listWeekDates } from '../roster/rosterPeriods';
+import { getShiftMinutes } from '../shifts/shifts';
 
 /**
  * @typedef {{ min: number, max: number }} Band Minutes, with both ends inside.

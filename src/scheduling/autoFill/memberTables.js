@@ -1,6 +1,6 @@
 // Everything that the search needs to know about one member, computed once from the grid's rules.
-import { isPreferredShift } from '../conflictRules';
-import { findCandidateConflicts } from '../conflicts';
+import { isPreferredShift } from '../rules/conflictRules';
+import { findCandidateConflicts } from '../rules/conflicts';
 import { createHoursLimits } from './hoursLimits';
 import { FORBIDDEN_COST, getDutyCountCost, WEIGHTS } from './score';
 

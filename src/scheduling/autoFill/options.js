@@ -1,8 +1,8 @@
 // The values that a roster's cells can take, and which of them may follow one another.
-import { findRestConflict } from '../conflictRules';
-import { listCover } from '../cover';
-import { groupBy } from '../collections';
-import { DAYS_PER_WEEK } from '../dates';
+import { findRestConflict } from '../rules/conflictRules';
+import { listCover } from '../cover/cover';
+import { groupBy } from '../../utils/collections';
+import { DAYS_PER_WEEK } from '../../utils/time/dates';
 import { packDuties } from './packedDuties';
 import { FORBIDDEN_COST, isShiftTypeChange, WEIGHTS } from './score';
 
@@ -15,7 +15,7 @@ import { FORBIDDEN_COST, isShiftTypeChange, WEIGHTS } from './score';
  * @property {number} dayIndex
  * @property {number} weekIndex
  * @property {number} workMask The day's bit, or 0 for the day off.
- * @property {import('../shifts').Shift | null} shift
+ * @property {import('../shifts/shifts').Shift | null} shift
  * @property {import('../../services/api/schema').ShiftType | null} shiftType
  * @property {number} minutes
  * @property {number} packedDuties

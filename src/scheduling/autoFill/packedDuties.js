@@ -1,6 +1,6 @@
 // Duty counts are packed into one integer, a byte for each of DUTIES, so that one addition or
 // subtraction updates them all.
-import { DUTIES, isDuty } from '../duties';
+import { DUTIES, isDuty } from '../fairness/duties';
 
 export const BITS_PER_DUTY = 8;
 export const DUTY_COUNT_MASK = 0xff;

@@ -1,7 +1,7 @@
 // What the manager sees before and after a run.
-import { findCoverGaps, listCover } from '../cover';
-import { reviewRoster } from '../review';
-import { createRosterContext } from '../rosterContext';
+import { findCoverGaps, listCover } from '../cover/cover';
+import { reviewRoster } from '../fairness/review';
+import { createRosterContext } from '../roster/rosterContext';
 import { explainGap } from './gaps';
 import { takesEvenShare } from './hoursLimits';
 import { hasShiftStarted } from './options';

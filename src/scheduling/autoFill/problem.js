@@ -1,11 +1,11 @@
 // Turns a roster into the tables that the search reads. No rule of the grid is repeated here:
 // options.js and memberTables.js call them.
-import { sumBy } from '../collections';
-import { addCalendarDays, listDates } from '../dates';
-import { DUTIES } from '../duties';
-import { getDutyFlagLimit } from '../fairnessRules';
-import { listAssignedShifts } from '../rosterContext';
-import { getToday } from '../timeZones';
+import { sumBy } from '../../utils/collections';
+import { addCalendarDays, listDates } from '../../utils/time/dates';
+import { DUTIES } from '../fairness/duties';
+import { getDutyFlagLimit } from '../fairness/fairnessRules';
+import { listAssignedShifts } from '../roster/rosterContext';
+import { getToday } from '../../utils/time/timeZones';
 import { MAX_CONSECUTIVE_DAYS } from './dayMasks';
 import { getEvenShareMinutes, hasHoursTarget } from './hoursLimits';
 import { createMemberTables } from './memberTables';
@@ -79,7 +79,7 @@ function listCandidates(option, members) {
  * `historyCounts` is the result of `countHistoryDuties`. Shifts that start by `now`, in Unix
  * milliseconds, are left as they are.
  *
- * @param {import('../rosterContext').RosterContext} context
+ * @param {import('../roster/rosterContext').RosterContext} context
  * @returns {Problem}
  */
 export function createProblem(context, { historyCounts, now }) {

@@ -1,12 +1,12 @@
 import fc from 'fast-check';
 
 import { arbitraryContext, buildProblem, fillRoster } from '../../../dev/testing/autoFillBuilders';
-import { getCellKey } from '../assignmentChanges';
-import { sumBy } from '../collections';
-import { findRosterConflicts } from '../conflicts';
-import { countOpenSlots, findCoverGaps } from '../cover';
-import { addCalendarDays } from '../dates';
-import { createRosterContext, getAssignedShift, sumAssignedMinutes } from '../rosterContext';
+import { getCellKey } from '../edits/assignmentChanges';
+import { sumBy } from '../../utils/collections';
+import { findRosterConflicts } from '../rules/conflicts';
+import { countOpenSlots, findCoverGaps } from '../cover/cover';
+import { addCalendarDays } from '../../utils/time/dates';
+import { createRosterContext, getAssignedShift, sumAssignedMinutes } from '../roster/rosterContext';
 import { findBestExchange } from './bestExchange';
 import { exchangeDays, fillOpenSlots, tryRepackMove } from './moves';
 import { createRandom } from './random';

@@ -19,7 +19,7 @@ function yieldToEventLoop() {
 /**
  * Proposes assignments for the open slots of a roster. Resolves to null if `signal` aborts first.
  *
- * @param {import('../rosterContext').RosterContext} context
+ * @param {import('../roster/rosterContext').RosterContext} context
  * @param {object} options
  * @param {Map<string, object>} options.historyCounts The result of `countHistoryDuties`.
  * @param {number} options.now Unix milliseconds. Shifts that have started are left as they are.

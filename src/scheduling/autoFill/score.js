@@ -1,6 +1,6 @@
 // The objective: a weighted sum of integer terms, in which lower is better. `scoreSolution` counts
 // every term afresh. The cost functions price one part of a row, for incremental scoring.
-import { sumBy } from '../collections';
+import { sumBy } from '../../utils/collections';
 import { countDays, countIsolatedDays } from './dayMasks';
 import { BITS_PER_DUTY, DUTY_COUNT_MASK, getDutyCount } from './packedDuties';
 

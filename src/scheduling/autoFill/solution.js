@@ -1,6 +1,6 @@
 // The state of the search. A row never changes once created, so copying a solution is cheap.
-import { sumBy } from '../collections';
-import { DAYS_PER_WEEK } from '../dates';
+import { sumBy } from '../../utils/collections';
+import { DAYS_PER_WEEK } from '../../utils/time/dates';
 import { countIsolatedDays } from './dayMasks';
 import {
   FORBIDDEN_COST,

@@ -1,7 +1,7 @@
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
 
-import { formatDate } from '../../utils/formatDates';
+import { formatDate } from '../../utils/format/formatDates';
 
 const LISTED_CELL_COUNT = 3;
 

@@ -1,10 +1,10 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
 
-import { listOwnShifts } from '../../scheduling/personalSchedule';
-import { formatDate } from '../../utils/formatDates';
-import { formatDuration } from '../../utils/formatHours';
-import { createTimeFormat } from '../../utils/formatTimes';
+import { listOwnShifts } from '../../scheduling/publications/personalSchedule';
+import { formatDate } from '../../utils/format/formatDates';
+import { formatDuration } from '../../utils/format/formatHours';
+import { createTimeFormat } from '../../utils/format/formatTimes';
 import { getShiftLink } from './notificationRoutes';
 
 // iOS keeps at most 64 scheduled notifications. Later shifts get theirs in a later scheduling.

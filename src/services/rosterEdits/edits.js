@@ -2,8 +2,8 @@ import {
   applyChanges,
   dropBlockedChanges,
   invertChanges,
-} from '../../scheduling/assignmentChanges';
-import { getDayNote } from '../../scheduling/dayNotes';
+} from '../../scheduling/edits/assignmentChanges';
+import { getDayNote } from '../../scheduling/roster/dayNotes';
 
 /**
  * One step of Undo.

@@ -1,7 +1,7 @@
 // The cached roster and leave always include the pending edits, so a refetch never hides one.
 import { replaceEqualDeep } from '@tanstack/react-query';
 
-import { getCellKey, indexByCell } from '../../scheduling/assignmentChanges';
+import { getCellKey, indexByCell } from '../../scheduling/edits/assignmentChanges';
 import { useRosterEditStore } from '../../stores/rosterEditStore';
 import { getQueryKey } from '../queryClient';
 import { applyEditToLeave, applyEditToRoster } from './edits';

@@ -4,10 +4,10 @@ import { useController } from 'react-hook-form';
 import { Platform, StyleSheet } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { useTimeFormat } from '../../../hooks/useTimeFormat';
-import { parseDate, toDateString } from '../../../scheduling/dates';
+import { useTimeFormat } from '../../../hooks/time/useTimeFormat';
+import { parseDate, toDateString } from '../../../utils/time/dates';
 import { useServices } from '../../../services/ServicesContext';
-import { formatFullDate, WEEKDAYS_FROM_MONDAY } from '../../../utils/formatDates';
+import { formatFullDate, WEEKDAYS_FROM_MONDAY } from '../../../utils/format/formatDates';
 import { FieldButton } from './FieldFrame';
 import { PickerSheet } from './PickerSheet';
 

@@ -3,9 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES, SPACING } from '../../../constants/theme';
-import { Icon } from '../Icon';
-import { ToneText } from '../ToneText';
-import { Touchable } from '../Touchable';
+import { Icon } from '../display/Icon';
+import { ToneText } from '../display/ToneText';
+import { Touchable } from '../controls/Touchable';
 import { FieldMessage } from './FieldMessage';
 
 /** Gives a picker the outline, label and message of a text field. */

@@ -1,8 +1,8 @@
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
-import { useAnnouncement } from '../../../hooks/useAnnouncement';
-import { ToneText } from '../ToneText';
+import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
+import { ToneText } from '../display/ToneText';
 
 /** The line under a field: its react-hook-form `error`, or else its `hint`. */
 export function FieldMessage({ error, hint }) {

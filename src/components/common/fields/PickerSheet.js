@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button } from '../Button';
-import { Sheet } from '../Sheet';
+import { Button } from '../controls/Button';
+import { Sheet } from '../overlays/Sheet';
 
 /** Holds an inline picker, which on iOS has no dialog of its own. */
 export function PickerSheet({ title, onDismiss, children }) {

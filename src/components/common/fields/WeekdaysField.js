@@ -7,9 +7,9 @@ import {
   formatShortWeekday,
   formatWeekday,
   WEEKDAYS_FROM_MONDAY,
-} from '../../../utils/formatDates';
-import { ToneText } from '../ToneText';
-import { Touchable } from '../Touchable';
+} from '../../../utils/format/formatDates';
+import { ToneText } from '../display/ToneText';
+import { Touchable } from '../controls/Touchable';
 import { FieldMessage } from './FieldMessage';
 
 /** Seven chips. The form value is an ascending list of weekday numbers, where 0 is Sunday. */

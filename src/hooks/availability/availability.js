@@ -1,0 +1,52 @@
+import { useRef } from 'react';
+
+import { useApiMutation } from '../api/useApiMutation';
+import { useTeamQuery } from '../api/queries';
+
+/** The whole team's weekly ranges for a manager; their own for staff. */
+export function useAvailability() {
+  return useTeamQuery('availability', (api, teamId) => api.listAvailability(teamId));
+}
+
+/** `mutate(fields)` */
+export function useCreateAvailability() {
+  return useApiMutation({
+    request: ({ api, teamId, getClientId }, body) =>
+      api.createAvailability(teamId, { id: getClientId(), ...body }),
+    invalidates: ['availability'],
+  });
+}
+
+/**
+ * `mutate({ weekdays, ...fields })` creates the same availability range on each weekday. A weekday
+ * keeps its id until all are saved, so saving an edited form after a failure duplicates nothing.
+ */
+export function useCreateWeeklyRanges() {
+  const idsByWeekday = useRef({});
+
+  async function request({ api, teamId, getClientId }, { weekdays, ...fields }) {
+    for (const weekday of weekdays) {
+      const id = (idsByWeekday.current[weekday] ??= getClientId(weekday));
+      await api.createAvailability(teamId, { id, weekday, ...fields });
+    }
+    idsByWeekday.current = {};
+  }
+
+  return useApiMutation({ request, invalidates: ['availability'] });
+}
+
+/** `mutate({ id, ...changedFields })` */
+export function useUpdateAvailability() {
+  return useApiMutation({
+    request: ({ api, teamId }, { id, ...body }) => api.updateAvailability(teamId, id, body),
+    invalidates: ['availability'],
+  });
+}
+
+/** `mutate(id)` */
+export function useDeleteAvailability() {
+  return useApiMutation({
+    request: ({ api, teamId }, id) => api.deleteAvailability(teamId, id),
+    invalidates: ['availability'],
+  });
+}

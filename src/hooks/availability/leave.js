@@ -1,0 +1,39 @@
+import { getLeaveQuery } from '../../services/rosterEdits/rosterQueries';
+import { useServices } from '../../services/ServicesContext';
+import { useSelectedTeamId } from '../../stores/selectedTeamStore';
+import { useApiMutation } from '../api/useApiMutation';
+import { useApiQuery } from '../api/queries';
+import { useCreateMutation } from '../api/useCreateMutation';
+
+/** The whole team's leave for a manager; their own for staff. */
+export function useLeave() {
+  const { api } = useServices();
+  const teamId = useSelectedTeamId();
+  return useApiQuery({ ...getLeaveQuery(api, teamId), enabled: Boolean(teamId) });
+}
+
+/** `mutate(fields)` */
+export function useCreateLeave() {
+  return useCreateMutation({
+    create: ({ api, teamId }, body) => api.createLeave(teamId, body),
+    // Staff may not call updateLeave; createLeave with a repeated id updates their request.
+    update: ({ api, teamId }, id, body) => api.createLeave(teamId, { id, ...body }),
+    invalidates: ['leave'],
+  });
+}
+
+/** `mutate({ id, ...changedFields })` */
+export function useUpdateLeave() {
+  return useApiMutation({
+    request: ({ api, teamId }, { id, ...body }) => api.updateLeave(teamId, id, body),
+    invalidates: ['leave'],
+  });
+}
+
+/** `mutate(id)` */
+export function useDeleteLeave() {
+  return useApiMutation({
+    request: ({ api, teamId }, id) => api.deleteLeave(teamId, id),
+    invalidates: ['leave'],
+  });
+}

@@ -1,0 +1,69 @@
+import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
+import { useTranslation } from 'react-i18next';
+
+import { countDaysBetween } from '../../utils/time/dates';
+import { getShiftChangeKind } from '../../scheduling/publications/shiftChanges';
+import { getLocalDateTime, getToday } from '../../utils/time/timeZones';
+import { formatDate } from '../../utils/format/formatDates';
+import { formatDuration } from '../../utils/format/formatHours';
+import { useNow } from '../time/useNow';
+import { useTimeFormat } from '../time/useTimeFormat';
+
+const DAY_NAMES_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
+
+/** Describes the user's own shifts relative to the current minute. */
+export function useShiftText() {
+  const { t } = useTranslation();
+  const { formatTime, formatTimeRange, formatShiftTimes } = useTimeFormat();
+  const now = useNow();
+
+  const countDaysUntil = (date, timeZone) => countDaysBetween(getToday(timeZone, now), date);
+  const countMinutesUntil = (instant) => Math.ceil((instant - now) / millisecondsInMinute);
+
+  function getDayOptions(date, timeZone) {
+    return { date: formatDate(date), context: DAY_NAMES_BY_OFFSET[countDaysUntil(date, timeZone)] };
+  }
+
+  /** "Today, 14:00 – 22:00" */
+  function describeTimes({ date, lastDate, shiftType, publication }) {
+    const { timeZone } = publication.snapshot;
+    if (lastDate !== date && countDaysUntil(lastDate, timeZone) === 0) {
+      return t('myShifts.endsToday', { times: formatTimeRange(shiftType.start, shiftType.end) });
+    }
+    return t('myShifts.times', {
+      ...getDayOptions(date, timeZone),
+      times: formatShiftTimes(shiftType, date),
+    });
+  }
+
+  /** "Next shift · in 4 h 19 min", "Starts in 3 days", "On now · 2 h left" or "Finished" */
+  function describeStatus({ date, startsAt, endsAt, publication }, isNext) {
+    if (endsAt <= now) return t('myShifts.status.finished');
+    if (startsAt <= now) {
+      return t('myShifts.status.onNow', { duration: formatDuration(countMinutesUntil(endsAt)) });
+    }
+    const minuteCount = countMinutesUntil(startsAt);
+    const duration =
+      minuteCount < minutesInDay
+        ? formatDuration(minuteCount)
+        : t('myShifts.status.days', { count: countDaysUntil(date, publication.snapshot.timeZone) });
+    return t(isNext ? 'myShifts.status.next' : 'myShifts.status.upcoming', { duration });
+  }
+
+  /** "Evening is now Night" */
+  function describeChange({ before, after }) {
+    return t(`myShifts.changes.${getShiftChangeKind({ before, after })}`, {
+      before: before?.name,
+      after: after?.name,
+      times: after && formatTimeRange(after.start, after.end),
+    });
+  }
+
+  /** "today, 07:12" */
+  function describeInstant(instant, timeZone) {
+    const { date, time } = getLocalDateTime(instant, timeZone);
+    return t('myShifts.instant', { ...getDayOptions(date, timeZone), time: formatTime(time) });
+  }
+
+  return { describeTimes, describeStatus, describeChange, describeInstant };
+}

@@ -1,0 +1,24 @@
+import { useCallback, useEffect } from 'react';
+
+import { buildShiftReminders } from '../../services/notifications/shiftReminders';
+import { useServices } from '../../services/ServicesContext';
+import { usePreferencesStore } from '../../stores/preferencesStore';
+import { useNotificationPermission } from './useNotificationPermission';
+import { useOnForeground } from '../ui/useOnForeground';
+import { useAllTeamPublications } from '../review/publications';
+
+/** Keeps the phone's scheduled reminders equal to the user's published shifts in all teams. */
+export function useShiftReminders() {
+  const { notifications } = useServices();
+  const { isGranted } = useNotificationPermission();
+  const teamPublications = useAllTeamPublications();
+  const preferences = usePreferencesStore();
+
+  const scheduleReminders = useCallback(() => {
+    if (!isGranted) return;
+    notifications.replaceReminders(buildShiftReminders(teamPublications, preferences, Date.now()));
+  }, [isGranted, notifications, preferences, teamPublications]);
+
+  useEffect(scheduleReminders, [scheduleReminders]);
+  useOnForeground(scheduleReminders);
+}

@@ -1,0 +1,35 @@
+import { useMemo } from 'react';
+
+import { createBusyReasonLookup, listOpenShifts } from '../../scheduling/requests/requestOptions';
+import { useLeave } from '../availability/leave';
+import { useNow } from '../time/useNow';
+import { useLatestPublications } from '../review/publications';
+import { useSelectedTeam } from '../teams/selectedTeam';
+import { useShiftRequests } from './shiftRequests';
+
+const NO_RECORDS = [];
+
+/** Returns `findBusyReason(date)` for the user, from whatever has loaded. */
+export function useBusyReasonLookup() {
+  const { membershipId } = useSelectedTeam();
+  const { data: publications = NO_RECORDS } = useLatestPublications();
+  const { data: leave = NO_RECORDS } = useLeave();
+  const { data: requests = NO_RECORDS } = useShiftRequests();
+  return useMemo(
+    () => createBusyReasonLookup({ membershipId, publications, leave, requests }),
+    [membershipId, publications, leave, requests],
+  );
+}
+
+/** The open shifts that the user could claim. A manager has none, and fills gaps in the grid. */
+export function useClaimableShifts() {
+  const { role } = useSelectedTeam();
+  const now = useNow();
+  const { data: publications = NO_RECORDS } = useLatestPublications();
+  const findBusyReason = useBusyReasonLookup();
+  const openShifts = useMemo(
+    () => (role === 'staff' ? listOpenShifts(publications, now) : []),
+    [role, publications, now],
+  );
+  return openShifts.filter(({ date }) => !findBusyReason(date));
+}

@@ -1,0 +1,31 @@
+import { useTranslation } from 'react-i18next';
+
+import { groupBy } from '../../utils/collections';
+import { showToast } from '../../services/toast';
+import { formatList } from '../../utils/format/formatNames';
+import { useRosterEditor } from './useRosterEditor';
+
+/**
+ * Returns `applyPlan(action, plan)`, which saves a `ChangePlan` as one step of Undo and reports
+ * what it changed and skipped. `action` is `fill`, `copy`, `clear` or `discard`.
+ */
+export function useBulkEdit(rosterId) {
+  const { t } = useTranslation();
+  const { applyChanges } = useRosterEditor(rosterId);
+
+  function describeSkipped(skipped) {
+    const reasons = [...groupBy(skipped, (change) => change.reason)].map(([reason, changes]) =>
+      t(`roster.bulk.skipReasons.${reason}`, { count: changes.length }),
+    );
+    return t('roster.bulk.skipped', { reasons: formatList(reasons) });
+  }
+
+  return function applyPlan(action, { changes, skipped, noteChanges = [] }) {
+    applyChanges(changes, { noteChanges });
+
+    const count = changes.length + noteChanges.length;
+    const sentences = [t(`roster.bulk.${action}`, { count })];
+    if (skipped.length > 0) sentences.push(describeSkipped(skipped));
+    showToast({ type: count > 0 ? 'success' : 'info', message: sentences.join(' ') });
+  };
+}

@@ -1,0 +1,339 @@
+import { act } from '@testing-library/react-native';
+
+import {
+  buildLeave,
+  buildPublishedRoster,
+  buildRoster,
+  MONDAY,
+  parseRows,
+  ROSTER_ID,
+} from '../../../dev/testing/builders';
+import {
+  advanceTime,
+  foregroundApp,
+  renderDataHook,
+  settleApp,
+} from '../../../dev/testing/createTestServices';
+import { formatRow } from '../../../dev/testing/schedulingBuilders';
+import { spyOnToasts } from '../../../dev/testing/spyOnToasts';
+import { listDates } from '../../utils/time/dates';
+import { useLeave } from '../availability/leave';
+import { useMembers } from '../staff/members';
+import { useRosterEditor } from './useRosterEditor';
+import { useRoster } from '../roster/rosters';
+
+const DATES = listDates(MONDAY, 7);
+const DOUBLE_BOOKING = { status: 409, code: 'double_booking' };
+const SICK_LEAVE = { membershipId: 'B', startDate: MONDAY, endDate: MONDAY };
+
+function buildChange(dayIndex, shiftTypeId, expectedShiftTypeId = null) {
+  return { membershipId: 'B', date: DATES[dayIndex], expectedShiftTypeId, shiftTypeId };
+}
+
+/** `shownRows` records each distinct state of Ben's row, so a flicker appears as an extra entry. */
+async function renderEditor({ row = '', roster = buildRoster({ rows: { B: row } }) } = {}) {
+  const toasts = spyOnToasts();
+  const shownRows = [];
+  const view = await renderDataHook(
+    () => {
+      const { data } = useRoster(ROSTER_ID);
+      const shownRow = data && formatRow(data.assignments, DATES, 'B');
+      if (data && shownRow !== shownRows.at(-1)) shownRows.push(shownRow);
+      useMembers();
+      return { roster: data, leave: useLeave().data, ...useRosterEditor(ROSTER_ID) };
+    },
+    { rosters: [roster] },
+  );
+
+  return {
+    ...view,
+    ...toasts,
+    shownRows,
+    getStoredRow: () => formatRow(view.server.data.rosters[0].assignments, DATES, 'B'),
+    async applyChanges(changes, options) {
+      act(() => view.result.current.applyChanges(changes, options));
+      await settleApp();
+    },
+    async undoStep() {
+      act(() => view.result.current.undo());
+      await settleApp();
+    },
+  };
+}
+
+describe('saving', () => {
+  test('shows an edit as a draft before the reply', async () => {
+    const { result, server, applyChanges, shownRows } = await renderEditor({
+      roster: buildPublishedRoster(),
+    });
+    server.holdNextReply('updateAssignments');
+
+    await applyChanges([buildChange(0, 'M')]);
+
+    expect(shownRows.at(-1)).toBe('M------');
+    expect(result.current).toMatchObject({ isSaving: true, roster: { status: 'draft' } });
+  });
+
+  test('takes the revision from the reply without a refetch', async () => {
+    const { result, server, applyChanges } = await renderEditor();
+
+    await applyChanges([buildChange(0, 'M')]);
+
+    expect(result.current).toMatchObject({ isSaving: false, roster: { revision: 1 } });
+    expect(server.getRequests('getRoster')).toHaveLength(1);
+  });
+
+  test('sends a batch only after the previous one is confirmed', async () => {
+    const { server, applyChanges } = await renderEditor();
+    server.holdNextReply('updateAssignments');
+
+    await applyChanges([buildChange(0, 'M')]);
+    await applyChanges([buildChange(0, 'E', 'M')]);
+
+    expect(server.getRequests('updateAssignments')).toHaveLength(1);
+  });
+
+  test('stores and shows seven quick edits without flicker when a refetch lands between them', async () => {
+    const { server, applyChanges, shownRows, getStoredRow, listToasts } = await renderEditor();
+    const releaseReply = server.holdNextReply('updateAssignments');
+    for (const dayIndex of DATES.keys()) await applyChanges([buildChange(dayIndex, 'M')]);
+
+    await foregroundApp();
+    releaseReply();
+    await settleApp();
+
+    expect(getStoredRow()).toBe('MMMMMMM');
+    expect(shownRows).toEqual(
+      [0, 1, 2, 3, 4, 5, 6, 7].map((count) => 'M'.repeat(count).padEnd(7, '-')),
+    );
+    expect(listToasts()).toEqual([]);
+  });
+
+  test('keeps a confirmed edit when an older refetch arrives after it', async () => {
+    const { server, applyChanges, shownRows } = await renderEditor();
+    const releaseRefetch = server.holdNextReply('getRoster');
+    await foregroundApp();
+    await applyChanges([buildChange(0, 'M')]);
+
+    releaseRefetch();
+    await settleApp();
+
+    expect(shownRows).toEqual(['-------', 'M------']);
+  });
+
+  test('untouched data keeps its identity through an edit and a refetch', async () => {
+    const { result, applyChanges } = await renderEditor({ row: 'ME' });
+    const before = result.current.roster;
+
+    await applyChanges([buildChange(0, null, 'M')]);
+    await foregroundApp();
+
+    expect(result.current.roster.assignments[0]).toBe(before.assignments[1]);
+    expect(result.current.roster.boundaryAssignments).toBe(before.boundaryAssignments);
+  });
+
+  test('refetches when the revision shows that someone else edited', async () => {
+    const { server, applyChanges, shownRows } = await renderEditor();
+    Object.assign(server.data.rosters[0], { revision: 1, assignments: parseRows({ B: '--N' }) });
+
+    await applyChanges([buildChange(0, 'M')]);
+
+    expect(shownRows.at(-1)).toBe('M-N----');
+  });
+
+  test("refetches when someone else's batch has already made the same edit", async () => {
+    const { server, applyChanges, shownRows } = await renderEditor();
+    Object.assign(server.data.rosters[0], { revision: 1, assignments: parseRows({ B: 'M-N' }) });
+
+    await applyChanges([buildChange(2, 'N')]);
+
+    expect(shownRows.at(-1)).toBe('M-N----');
+  });
+
+  test('sign-out discards the edits that were not sent', async () => {
+    const { server, services, applyChanges } = await renderEditor();
+    const releaseReply = server.holdNextReply('updateAssignments');
+    await applyChanges([buildChange(0, 'M')]);
+    await applyChanges([buildChange(1, 'M')]);
+
+    await act(services.session.end);
+    releaseReply();
+    await settleApp();
+
+    expect(server.getRequests('updateAssignments')).toHaveLength(1);
+  });
+});
+
+describe('a refusal', () => {
+  test("shows the other manager's shift and the double-booking message", async () => {
+    const { server, applyChanges, shownRows, listToasts } = await renderEditor();
+    Object.assign(server.data.rosters[0], { revision: 1, assignments: parseRows({ B: 'M' }) });
+    server.failNext('updateAssignments', DOUBLE_BOOKING);
+
+    await applyChanges([buildChange(0, 'E')]);
+
+    expect(shownRows.at(-1)).toBe('M------');
+    expect(listToasts()).toEqual([{ message: expect.stringContaining('Double booking') }]);
+  });
+
+  test('rolls back only its own batch, without waiting for the refetch', async () => {
+    const { server, applyChanges, shownRows } = await renderEditor();
+    const releaseRefusal = server.holdNextReply('updateAssignments', DOUBLE_BOOKING);
+    server.holdNextReply('getRoster');
+    await applyChanges([buildChange(0, 'M')]);
+    await applyChanges([buildChange(1, 'E')]);
+
+    releaseRefusal();
+    await settleApp();
+
+    expect(shownRows).toEqual(['-------', 'M------', 'ME-----', '-E-----']);
+  });
+
+  test('reports its code to onRefusal', async () => {
+    const { server, applyChanges } = await renderEditor();
+    const onRefusal = jest.fn();
+    server.failNext('updateAssignments', DOUBLE_BOOKING);
+
+    await applyChanges([buildChange(0, 'M')], { onRefusal });
+
+    expect(onRefusal.mock.calls[0][0].code).toBe('double_booking');
+  });
+
+  test('leaves no step to undo', async () => {
+    const { result, server, applyChanges } = await renderEditor();
+    server.failNext('updateAssignments', DOUBLE_BOOKING);
+
+    await applyChanges([buildChange(0, 'M')]);
+
+    expect(result.current.canUndo).toBe(false);
+  });
+});
+
+describe('a network failure', () => {
+  async function renderEditorWithUnsentEdits() {
+    const editor = await renderEditor();
+    editor.server.setReachable(false);
+    await editor.applyChanges([buildChange(0, 'M')]);
+    await editor.applyChanges([buildChange(1, 'E')]);
+    editor.server.setReachable(true);
+    return editor;
+  }
+
+  test('keeps the edits shown and pending', async () => {
+    const { result, shownRows } = await renderEditorWithUnsentEdits();
+
+    expect(shownRows.at(-1)).toBe('ME-----');
+    expect(result.current.isSaving).toBe(true);
+  });
+
+  test('Retry sends every edit', async () => {
+    const { pressToastAction, getStoredRow } = await renderEditorWithUnsentEdits();
+
+    await pressToastAction();
+
+    expect(getStoredRow()).toBe('ME-----');
+  });
+
+  test('the edits are sent when the server is reachable again', async () => {
+    const { getStoredRow } = await renderEditorWithUnsentEdits();
+
+    await advanceTime(3000);
+    await settleApp();
+
+    expect(getStoredRow()).toBe('ME-----');
+  });
+
+  test('Retry repeats the idempotency key', async () => {
+    const { server, applyChanges, pressToastAction } = await renderEditor();
+    server.loseNextReply('updateAssignments');
+    await applyChanges([buildChange(0, 'M')]);
+
+    await pressToastAction();
+
+    const keys = server
+      .getRequests('updateAssignments')
+      .map(({ idempotencyKey }) => idempotencyKey);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
+  test('Retry after a lost reply records sick leave once', async () => {
+    const { server, applyChanges, pressToastAction } = await renderEditor({ row: 'M' });
+    server.loseNextReply('createLeave');
+    await applyChanges([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
+
+    await pressToastAction();
+
+    expect(server.data.leave).toMatchObject([{ ...SICK_LEAVE, type: 'sick', status: 'approved' }]);
+  });
+});
+
+describe('Undo', () => {
+  test('takes back a bulk change as one step', async () => {
+    const { result, applyChanges, undoStep, getStoredRow } = await renderEditor({ row: 'N' });
+    await applyChanges([buildChange(0, 'M', 'N'), buildChange(1, 'M'), buildChange(2, 'M')]);
+
+    await undoStep();
+
+    expect(getStoredRow()).toBe('N------');
+    expect(result.current.canUndo).toBe(false);
+  });
+
+  test('takes back the latest step first', async () => {
+    const { applyChanges, undoStep, getStoredRow } = await renderEditor();
+    await applyChanges([buildChange(0, 'M')]);
+    await applyChanges([buildChange(1, 'E')]);
+
+    await undoStep();
+
+    expect(getStoredRow()).toBe('M------');
+  });
+
+  test('leaves out a cell that leave now blocks, and says so', async () => {
+    const { server, applyChanges, undoStep, getStoredRow, listToasts } = await renderEditor({
+      row: 'MM',
+    });
+    await applyChanges([buildChange(0, null, 'M'), buildChange(1, null, 'M')]);
+    server.data.leave.push(buildLeave({ startDate: MONDAY }));
+    await foregroundApp();
+
+    await undoStep();
+
+    expect(getStoredRow()).toBe('-M-----');
+    expect(listToasts()).toEqual([{ message: expect.stringContaining('left out 1 change') }]);
+  });
+
+  test('takes back sick leave and restores the shift that it replaced', async () => {
+    const { result, server, applyChanges, undoStep, getStoredRow } = await renderEditor({
+      row: 'M',
+    });
+    await applyChanges([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
+
+    await undoStep();
+
+    expect(getStoredRow()).toBe('M------');
+    expect([server.data.leave, result.current.leave]).toEqual([[], []]);
+  });
+
+  test('keeps sick leave that has been extended since', async () => {
+    const { server, applyChanges, undoStep } = await renderEditor({ row: 'M' });
+    await applyChanges([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
+    server.data.leave[0].endDate = DATES.at(-1);
+    await foregroundApp();
+
+    await undoStep();
+
+    expect(server.data.leave).toMatchObject([{ endDate: DATES.at(-1) }]);
+  });
+
+  test('restores a day note', async () => {
+    const dayNotes = [{ date: MONDAY, text: 'Audit' }];
+    const { server, applyChanges, undoStep } = await renderEditor({
+      roster: buildRoster({ dayNotes }),
+    });
+    await applyChanges([], { noteChanges: [{ date: MONDAY, expectedText: 'Audit', text: '' }] });
+
+    await undoStep();
+
+    expect(server.getRequests('setDayNote').map(({ body }) => body.text)).toEqual(['', 'Audit']);
+  });
+});

@@ -1,0 +1,33 @@
+import { useApiMutation } from '../api/useApiMutation';
+import { useTeamQuery } from '../api/queries';
+import { useCreateMutation } from '../api/useCreateMutation';
+
+/** The duty patterns. For managers. */
+export function usePatterns() {
+  return useTeamQuery('patterns', (api, teamId) => api.listPatterns(teamId));
+}
+
+/** `mutate(fields)` */
+export function useCreatePattern() {
+  return useCreateMutation({
+    create: ({ api, teamId }, body) => api.createPattern(teamId, body),
+    update: ({ api, teamId }, id, body) => api.updatePattern(teamId, id, body),
+    invalidates: ['patterns'],
+  });
+}
+
+/** `mutate({ id, ...changedFields })` */
+export function useUpdatePattern() {
+  return useApiMutation({
+    request: ({ api, teamId }, { id, ...body }) => api.updatePattern(teamId, id, body),
+    invalidates: ['patterns'],
+  });
+}
+
+/** `mutate(id)` */
+export function useDeletePattern() {
+  return useApiMutation({
+    request: ({ api, teamId }, id) => api.deletePattern(teamId, id),
+    invalidates: ['patterns', 'members'],
+  });
+}

@@ -1,0 +1,34 @@
+import { useApiMutation } from '../api/useApiMutation';
+import { useTeamQuery } from '../api/queries';
+import { useCreateMutation } from '../api/useCreateMutation';
+import { ROSTER_RESOURCES } from '../roster/rosters';
+
+/** All shift types, archived ones included. For managers. */
+export function useShiftTypes() {
+  return useTeamQuery('shiftTypes', (api, teamId) => api.listShiftTypes(teamId));
+}
+
+/** `mutate(fields)` */
+export function useCreateShiftType() {
+  return useCreateMutation({
+    create: ({ api, teamId }, body) => api.createShiftType(teamId, body),
+    update: ({ api, teamId }, id, body) => api.updateShiftType(teamId, id, body),
+    invalidates: ['shiftTypes'],
+  });
+}
+
+/** `mutate({ id, ...changedFields })` */
+export function useUpdateShiftType() {
+  return useApiMutation({
+    request: ({ api, teamId }, { id, ...body }) => api.updateShiftType(teamId, id, body),
+    invalidates: ['shiftTypes', ...ROSTER_RESOURCES],
+  });
+}
+
+/** `mutate(id)` */
+export function useDeleteShiftType() {
+  return useApiMutation({
+    request: ({ api, teamId }, id) => api.deleteShiftType(teamId, id),
+    invalidates: ['shiftTypes'],
+  });
+}

@@ -1,0 +1,96 @@
+import { useRef } from 'react';
+
+import { useApiMutation } from '../api/useApiMutation';
+import { useTeamQuery } from '../api/queries';
+import { ROSTER_RESOURCES } from '../roster/rosters';
+
+// `teams` holds the member count and the user's own role.
+const MEMBER_RESOURCES = ['members', 'colleagues', 'teams'];
+const MEMBER_RECORD_RESOURCES = [
+  ...MEMBER_RESOURCES,
+  ...ROSTER_RESOURCES,
+  'availability',
+  'leave',
+  'shiftRequests',
+];
+
+/** All members, removed ones included. For managers. */
+export function useMembers() {
+  return useTeamQuery('members', (api, teamId) => api.listMembers(teamId));
+}
+
+/** The active members' names and roles. For both roles. */
+export function useColleagues() {
+  return useTeamQuery('colleagues', (api, teamId) => api.listColleagues(teamId));
+}
+
+/** A member's working-copy assignments from `startDate` to `endDate`, inclusive. For managers. */
+export function useMemberAssignments({ membershipId, startDate, endDate }) {
+  return useTeamQuery(
+    'memberAssignments',
+    (api, teamId) => api.listMemberAssignments(teamId, membershipId, startDate, endDate),
+    { membershipId, startDate, endDate },
+  );
+}
+
+/**
+ * `mutate({ members: [{ displayName, contract?, weeklyHoursTarget? }] })`. A name keeps its id until
+ * it is saved, so saving an edited list after a lost reply adds nobody twice.
+ */
+export function useCreateMembers() {
+  const idsByName = useRef(new Map());
+
+  async function request({ api, teamId, getClientId }, { members }) {
+    const ids = idsByName.current;
+    members.forEach(({ displayName }, index) => {
+      if (!ids.has(displayName)) ids.set(displayName, getClientId(index));
+    });
+    const createdMembers = await api.createMembers(teamId, {
+      members: members.map((member) => ({ id: ids.get(member.displayName), ...member })),
+    });
+    ids.clear();
+    return createdMembers;
+  }
+
+  return useApiMutation({ request, invalidates: MEMBER_RESOURCES });
+}
+
+/** `mutate({ id, ...changedFields })` */
+export function useUpdateMember() {
+  return useApiMutation({
+    request: ({ api, teamId }, { id, ...body }) => api.updateMember(teamId, id, body),
+    invalidates: MEMBER_RESOURCES,
+  });
+}
+
+/** `mutate(id)` */
+export function useRemoveMember() {
+  return useApiMutation({
+    request: ({ api, teamId }, id) => api.removeMember(teamId, id),
+    invalidates: MEMBER_RECORD_RESOURCES,
+  });
+}
+
+/** `mutate(id)` */
+export function useRestoreMember() {
+  return useApiMutation({
+    request: ({ api, teamId }, id) => api.restoreMember(teamId, id),
+    invalidates: MEMBER_RECORD_RESOURCES,
+  });
+}
+
+/** `mutate({ id, joinedMembershipId })`, where `id` is the name-only member. */
+export function useLinkMember() {
+  return useApiMutation({
+    request: ({ api, teamId }, { id, ...body }) => api.linkMember(teamId, id, body),
+    invalidates: MEMBER_RECORD_RESOURCES,
+  });
+}
+
+/** `mutate(id)` */
+export function useUnlinkMember() {
+  return useApiMutation({
+    request: ({ api, teamId }, id) => api.unlinkMember(teamId, id),
+    invalidates: MEMBER_RECORD_RESOURCES,
+  });
+}

@@ -1,0 +1,85 @@
+import { getQueryKey } from '../../services/queryClient';
+import { useServices } from '../../services/ServicesContext';
+import { getTeamsQuery } from '../../services/sharedQueries';
+import { useApiMutation } from '../api/useApiMutation';
+import { useApiQuery, useTeamQuery } from '../api/queries';
+import { useCreateMutation } from '../api/useCreateMutation';
+import { ROSTER_RESOURCES } from '../roster/rosters';
+
+/** The user's teams. Available offline. */
+export function useTeams() {
+  const { api } = useServices();
+  return useApiQuery(getTeamsQuery(api));
+}
+
+/** The selected team with, for a manager, its `inviteCode` and `quota`. Not available offline. */
+export function useTeam() {
+  return useTeamQuery('team', (api, teamId) => api.getTeam(teamId));
+}
+
+/** `mutate({ name, timeZone })` */
+export function useCreateTeam() {
+  const { queryClient } = useServices();
+  return useCreateMutation({
+    create: ({ api }, body) => api.createTeam(body),
+    update: ({ api }, id, body) => api.updateTeam(id, body),
+    applyResult: (team) => addCachedTeam(queryClient, team),
+    invalidates: ['teams'],
+  });
+}
+
+/** `mutate({ code })` */
+export function useJoinTeam() {
+  const { queryClient } = useServices();
+  return useApiMutation({
+    request: ({ api }, body) => api.joinTeam(body),
+    applyResult: (team) => addCachedTeam(queryClient, team),
+    invalidates: ['teams'],
+  });
+}
+
+/** `mutate({ name?, timeZone? })` */
+export function useUpdateTeam() {
+  return useApiMutation({
+    request: ({ api, teamId }, body) => api.updateTeam(teamId, body),
+    invalidates: ['teams', 'team', ...ROSTER_RESOURCES],
+  });
+}
+
+export function useDeleteTeam() {
+  const { queryClient } = useServices();
+  return useApiMutation({
+    request: ({ api, teamId }) => api.deleteTeam(teamId),
+    applyResult: (_, { teamId }) => removeCachedTeam(queryClient, teamId),
+    invalidates: ['teams', 'notifications'],
+  });
+}
+
+export function useLeaveTeam() {
+  const { queryClient } = useServices();
+  return useApiMutation({
+    request: ({ api, teamId }) => api.leaveTeam(teamId),
+    applyResult: (_, { teamId }) => removeCachedTeam(queryClient, teamId),
+    invalidates: ['teams', 'notifications'],
+  });
+}
+
+export function useRegenerateInviteCode() {
+  return useApiMutation({
+    request: ({ api, teamId }) => api.regenerateInviteCode(teamId),
+    invalidates: ['team'],
+  });
+}
+
+/** The list is stored on the device, so it must not receive `inviteCode`. */
+function addCachedTeam(queryClient, { inviteCode, quota, ...team }) {
+  queryClient.setQueryData(getQueryKey('teams'), (teams = []) =>
+    teams.some(({ id }) => id === team.id) ? teams : [...teams, team],
+  );
+}
+
+function removeCachedTeam(queryClient, teamId) {
+  queryClient.setQueryData(getQueryKey('teams'), (teams) =>
+    teams.filter(({ id }) => id !== teamId),
+  );
+}

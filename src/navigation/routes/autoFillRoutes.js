@@ -1,3 +1,0 @@
-import { AutoFillScreen } from '../../screens/AutoFillScreen';
-
-export const autoFillRoutes = [{ name: 'AutoFill', component: AutoFillScreen }];

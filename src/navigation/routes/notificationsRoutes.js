@@ -1,3 +1,0 @@
-import { NotificationsScreen } from '../../screens/NotificationsScreen';
-
-export const notificationsRoutes = [{ name: 'Notifications', component: NotificationsScreen }];

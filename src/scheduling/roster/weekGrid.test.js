@@ -1,0 +1,57 @@
+import {
+  buildContext,
+  buildLeave,
+  buildMember,
+  EVENING,
+  MORNING,
+  NIGHT,
+} from '../../../dev/testing/schedulingBuilders';
+import { buildCoverRows, buildGridRow, listGridMembers, summarizeCover } from './weekGrid';
+
+const ONE_EACH_DAY = [1, 1, 1, 1, 1, 1, 1];
+
+test('a removed member has the last row, and only in a week with their shifts', () => {
+  const members = [buildMember({ id: 'A', active: false }), buildMember({ id: 'B' })];
+  const context = buildContext({ weeks: 2, members, rows: { A: 'M' } });
+
+  expect(listGridMembers(context, context.dates.slice(0, 7))).toEqual([members[1], members[0]]);
+  expect(listGridMembers(context, context.dates.slice(7))).toEqual([members[1]]);
+});
+
+test('leave that spans the week shades all seven cells', () => {
+  const leave = [buildLeave({ startDate: '2027-01-25', endDate: '2027-02-19' })];
+  const context = buildContext({ startDate: '2027-02-01', leave });
+
+  const { cells } = buildGridRow(context, 'A', context.dates, { proposedCells: new Set() });
+
+  expect(cells.map((cell) => cell.leaveType)).toEqual(Array(7).fill('annual'));
+});
+
+test('a published row shows no warnings', () => {
+  const context = buildContext({ rows: { A: 'NM' } });
+
+  const { cells } = buildGridRow(context, 'A', context.dates, {
+    proposedCells: new Set(),
+    isPublished: true,
+  });
+
+  expect(cells.flatMap((cell) => cell.conflicts)).toEqual([]);
+});
+
+test('a shift type that needs nobody and has nobody gets no cover row', () => {
+  const shiftTypes = [MORNING, EVENING, { ...NIGHT, requiredCounts: ONE_EACH_DAY }];
+  const context = buildContext({ shiftTypes, rows: { A: 'M' } });
+
+  const rows = buildCoverRows(context, context.dates);
+
+  expect(rows.map((row) => row.shiftType.id)).toEqual(['M', 'N']);
+});
+
+test('a surplus on one shift does not hide a gap in the day’s summary', () => {
+  const shiftTypes = [MORNING, NIGHT].map((type) => ({ ...type, requiredCounts: ONE_EACH_DAY }));
+  const context = buildContext({ shiftTypes, rows: { A: 'M', B: 'M' } });
+
+  const [monday] = summarizeCover(buildCoverRows(context, context.dates));
+
+  expect(monday).toMatchObject({ assignedCount: 1, requiredCount: 2, openCount: 1 });
+});

@@ -1,0 +1,233 @@
+import { act, screen } from '@testing-library/react-native';
+
+import { requireCover } from '../../../dev/testing/autoFillBuilders';
+import {
+  AMARA,
+  BEN,
+  buildLeave,
+  buildRoster,
+  CHLOE,
+  DEV,
+  MORNING,
+  NIGHT,
+  ROSTER_ID,
+} from '../../../dev/testing/builders';
+import {
+  advanceTime,
+  foregroundApp,
+  getCurrentRoute,
+  renderApp,
+  settleApp,
+} from '../../../dev/testing/renderApp';
+import { runAutoFill } from '../../scheduling/autoFill/runAutoFill';
+
+// The real search runs for a fixed number of moves, so that no test depends on the clock.
+jest.mock('../../scheduling/autoFill/runAutoFill');
+const actualModule = jest.requireActual('../../scheduling/autoFill/runAutoFill');
+
+beforeEach(() => {
+  runAutoFill.mockReset();
+  runAutoFill.mockImplementation((context, options) =>
+    actualModule.runAutoFill(context, { ...options, moveCount: 200 }),
+  );
+});
+
+const STAFF = [BEN, CHLOE, DEV].map((member) => ({ ...member, weeklyHoursTarget: 16 }));
+
+function renderAutoFill(overrides) {
+  return renderApp({
+    route: 'AutoFill',
+    params: { rosterId: ROSTER_ID },
+    members: [AMARA, ...STAFF],
+    shiftTypes: [requireCover(MORNING, '1111110'), NIGHT],
+    rosters: [buildRoster({ rows: { B: 'M' } })],
+    ...overrides,
+  });
+}
+
+/** Leaves the next run unfinished. */
+function holdNextRun() {
+  runAutoFill.mockImplementationOnce(() => new Promise(() => {}));
+}
+
+const getLastRunOptions = () => runAutoFill.mock.lastCall[1];
+const findButton = (name) => screen.findByRole('button', { name });
+const getSavedAssignments = (server) => server.data.rosters[0].assignments;
+
+describe('while it runs', () => {
+  test('shows its progress', async () => {
+    holdNextRun();
+    await renderAutoFill();
+
+    act(() => getLastRunOptions().onProgress(0.4));
+
+    expect(screen.getByLabelText('Finding a fair roster…')).toHaveAccessibilityValue({ now: 40 });
+  });
+
+  test('Cancel stops the search and returns to the roster', async () => {
+    holdNextRun();
+    const { user } = await renderAutoFill();
+
+    await user.press(await findButton('Cancel'));
+
+    expect(getLastRunOptions().signal.aborted).toBe(true);
+    expect(getCurrentRoute().name).toBe('RosterTab');
+  });
+});
+
+describe('the preview', () => {
+  test('reports full cover, no warnings and no flags', async () => {
+    await renderAutoFill();
+
+    expect(await screen.findByText('All covered')).toBeOnTheScreen();
+    expect(screen.getByText('No warnings')).toBeOnTheScreen();
+    expect(screen.getByText('No one flagged')).toBeOnTheScreen();
+  });
+
+  test('saves nothing when it is closed', async () => {
+    const { user, server } = await renderAutoFill();
+    await findButton('Keep 5 shifts');
+
+    await user.press(await findButton('Close'));
+    await settleApp();
+
+    expect(getSavedAssignments(server)).toHaveLength(1);
+  });
+
+  test('Try another searches again with a new seed', async () => {
+    const { user } = await renderAutoFill();
+
+    await user.press(await findButton('Try another'));
+    await findButton('Keep 5 shifts');
+
+    expect(runAutoFill.mock.calls.map(([, { seed }]) => seed)).toEqual([1, 2]);
+  });
+
+  test('is worked out again when someone else edits the roster', async () => {
+    const { server } = await renderAutoFill();
+    await findButton('Keep 5 shifts');
+
+    getSavedAssignments(server).push({ membershipId: 'C', date: '2027-03-03', shiftTypeId: 'M' });
+    await advanceTime(60_000);
+    await foregroundApp();
+
+    expect(await findButton('Keep 4 shifts')).toBeEnabled();
+  });
+
+  test('says why a shift could not be filled', async () => {
+    const { user } = await renderAutoFill({
+      shiftTypes: [MORNING, requireCover(NIGHT, '0000010')],
+      rosters: [buildRoster({ rows: { C: '------M', D: 'MM' } })],
+      leave: [buildLeave({ startDate: '2027-03-06' })],
+    });
+
+    await user.press(await findButton(/1 unfilled/));
+
+    expect(screen.getByText('Sat 6 March, Night')).toBeOnTheScreen();
+    expect(screen.getByText('1 on leave, 1 needs rest, 1 at their hours limit')).toBeOnTheScreen();
+  });
+
+  test('lists the warnings that the roster already had', async () => {
+    const { user } = await renderAutoFill({ rosters: [buildRoster({ rows: { B: 'NM' } })] });
+
+    await user.press(await findButton(/1 warning/));
+
+    expect(screen.getByText('Ben Carter has 1 hour of rest')).toBeOnTheScreen();
+  });
+
+  test('lists the flags that remain', async () => {
+    const { user } = await renderAutoFill({ rosters: [buildRoster({ rows: { B: 'MMM' } })] });
+
+    await user.press(await findButton(/2 flagged/));
+
+    expect(screen.getByText('8 h over target')).toBeOnTheScreen();
+  });
+
+  test('leads to a member who has no hours target', async () => {
+    const { user } = await renderAutoFill({ members: [AMARA, BEN] });
+
+    await user.press(await findButton(/1 has no hours target/));
+    await user.press(await findButton(/Set hours/));
+
+    expect(getCurrentRoute()).toMatchObject({ name: 'StaffDetail', params: { membershipId: 'B' } });
+  });
+});
+
+describe('Keep', () => {
+  test('saves the shifts and returns to the roster', async () => {
+    const { user, server } = await renderAutoFill();
+
+    await user.press(await findButton('Keep 5 shifts'));
+    await settleApp();
+
+    expect(getSavedAssignments(server)).toHaveLength(6);
+    expect(getCurrentRoute().name).toBe('RosterTab');
+  });
+
+  test('is taken back by one Undo', async () => {
+    const { user, server } = await renderAutoFill();
+    await user.press(await findButton('Keep 5 shifts'));
+
+    await user.press(await findButton('Undo'));
+    await settleApp();
+
+    expect(getSavedAssignments(server)).toHaveLength(1);
+  });
+
+  test('is disabled when no shift could be added', async () => {
+    await renderAutoFill({ members: [AMARA, { ...BEN, weeklyHoursTarget: 8 }] });
+
+    expect(await findButton('No shifts could be added')).toBeDisabled();
+  });
+
+  test('is disabled offline', async () => {
+    const { server } = await renderAutoFill();
+
+    server.setReachable(false);
+    await advanceTime(60_000);
+    await foregroundApp();
+
+    expect(await findButton('Keep 5 shifts')).toBeDisabled();
+  });
+});
+
+describe('with nothing to work on', () => {
+  test('leads to the cover editor when no cover is set', async () => {
+    const { user } = await renderAutoFill({ shiftTypes: [MORNING] });
+
+    await user.press(await findButton('Set people needed'));
+
+    expect(getCurrentRoute().name).toBe('CoverEditor');
+  });
+
+  test('leads to adding staff when the team has none', async () => {
+    const { user } = await renderAutoFill({ members: [AMARA], rosters: [buildRoster()] });
+
+    await user.press(await findButton('Add staff'));
+
+    expect(getCurrentRoute().name).toBe('AddStaff');
+  });
+
+  test('says so when every shift is covered', async () => {
+    await renderAutoFill({ rosters: [buildRoster({ rows: { B: 'MMMMMM' } })] });
+
+    expect(screen.getByText('Nothing to fill')).toBeOnTheScreen();
+    expect(runAutoFill).not.toHaveBeenCalled();
+  });
+});
+
+test('leads to the people needed when they are too few for the hours targets', async () => {
+  const { user } = await renderAutoFill({ shiftTypes: [requireCover(MORNING, '1110000')] });
+
+  await user.press(await findButton('Adjust people needed'));
+
+  expect(getCurrentRoute().name).toBe('CoverEditor');
+});
+
+test('points out a leave request that covers a proposed shift', async () => {
+  const leave = [buildLeave({ membershipId: 'D', endDate: '2027-03-07', status: 'requested' })];
+
+  await renderAutoFill({ leave });
+
+  expect(await screen.findByText('1 leave request waiting')).toBeOnTheScreen();
+});

@@ -1,0 +1,156 @@
+import { useNavigation } from '@react-navigation/native';
+import { useRef, useState } from 'react';
+import { useController, useForm, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { Button, Card, DateField, Note, Screen, UnsavedChangesDialog } from '../../components/common';
+import { AutoScrollView } from '../../components/setup/AutoScrollView';
+import { CycleCard } from '../../components/setup/CycleCard';
+import { DayPalette } from '../../components/setup/DayPalette';
+import { DeleteButton } from '../../components/setup/DeleteButton';
+import { NameField } from '../../components/setup/NameField';
+import { ShiftTypesRequired } from '../../components/setup/ShiftTypesRequired';
+import { useCycleEditor } from '../../hooks/setup/useCycleEditor';
+import { useMembers } from '../../hooks/staff/members';
+import {
+  useCreatePattern,
+  useDeletePattern,
+  usePatterns,
+  useUpdatePattern,
+} from '../../hooks/setup/patterns';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
+import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
+import { countPatternMembers } from '../../scheduling/setup/patternUsage';
+import { suggestStartDate } from '../../scheduling/roster/rosterPeriods';
+import { showToast } from '../../services/toast';
+import { pickChangedFields } from '../../utils/changedFields';
+
+function DeletePatternButton({ pattern, members, onDeleted }) {
+  const { t } = useTranslation();
+  const deletePattern = useDeletePattern();
+  const count = countPatternMembers(members, pattern.id);
+  return (
+    <DeleteButton
+      label={t('setup.patternEditor.delete')}
+      record={pattern}
+      message={t('setup.patternEditor.deleteMessage', { count })}
+      mutation={deletePattern}
+      onDeleted={onDeleted}
+    />
+  );
+}
+
+function PatternForm({ title, initialPattern, template, shiftTypes, members }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const nextMonday = suggestStartDate([], useTeamToday());
+  // Changes are measured from the record as it was when the form opened.
+  const [pattern] = useState(initialPattern);
+  const createPattern = useCreatePattern();
+  const updatePattern = useUpdatePattern();
+
+  const { name = '', cycle = [], anchorDate = nextMonday } = pattern ?? template ?? {};
+  const form = useForm({ defaultValues: { name, cycle, anchorDate } });
+  const { control } = form;
+  const { isDirty } = form.formState;
+  const guard = useUnsavedChangesGuard(isDirty);
+  const currentAnchorDate = useWatch({ control, name: 'anchorDate' });
+  const { field, fieldState } = useController({
+    control,
+    name: 'cycle',
+    rules: { validate: (days) => days.some(Boolean) || t('setup.patternEditor.shiftRequired') },
+  });
+  const editor = useCycleEditor(field.value, field.onChange);
+  const selectedDayRef = useRef(null);
+
+  function handleCreated() {
+    showToast({ type: 'success', message: t('setup.patternEditor.created') });
+    guard.allowLeaving();
+    // The list of ready-made patterns closes together with the editor that it opened.
+    navigation.pop(template ? 2 : 1);
+  }
+
+  const handleSave = form.handleSubmit((values) => {
+    const fields = { ...values, name: values.name.trim() };
+    if (pattern) {
+      const body = { id: pattern.id, ...pickChangedFields(pattern, fields) };
+      updatePattern.mutate(body, { form, onSuccess: guard.leaveScreen });
+    } else {
+      createPattern.mutate(fields, { form, onSuccess: handleCreated });
+    }
+  });
+
+  return (
+    <Screen
+      title={title}
+      scrollable={false}
+      actions={
+        pattern && (
+          <DeletePatternButton pattern={pattern} members={members} onDeleted={guard.leaveScreen} />
+        )
+      }
+      footer={
+        <>
+          <DayPalette editor={editor} shiftTypes={shiftTypes} anchorDate={currentAnchorDate} />
+          <Button
+            requiresConnection
+            loading={createPattern.isPending || updatePattern.isPending}
+            onPress={handleSave}
+          >
+            {t('setup.patternEditor.save')}
+          </Button>
+        </>
+      }
+    >
+      <AutoScrollView targetRef={selectedDayRef} targetKey={editor.selectedIndex}>
+        <Card>
+          <NameField control={control} />
+          <DateField
+            control={control}
+            name="anchorDate"
+            label={t('setup.patternEditor.anchorDate')}
+          />
+        </Card>
+        <CycleCard
+          editor={editor}
+          shiftTypes={shiftTypes}
+          error={fieldState.error}
+          selectedDayRef={selectedDayRef}
+        />
+        {!pattern && !template && <Note message={t('setup.patternEditor.instructions')} />}
+        {pattern && isDirty && <Note message={t('setup.patternEditor.editNote')} />}
+      </AutoScrollView>
+      <UnsavedChangesDialog guard={guard} />
+    </Screen>
+  );
+}
+
+/**
+ * Edits the pattern `patternId`. Without that route parameter it creates one, starting from the
+ * parameter `template`, a `{ name, cycle }`, if there is one.
+ */
+export function PatternEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const { patternId, template } = route.params ?? {};
+  const patternsQuery = usePatterns();
+  const membersQuery = useMembers();
+  const title = patternId ? t('setup.patternEditor.editTitle') : t('setup.patternEditor.newTitle');
+
+  return (
+    <ShiftTypesRequired
+      title={title}
+      message={t('setup.noShiftTypes.pattern')}
+      queries={[patternsQuery, membersQuery]}
+    >
+      {(shiftTypes) => (
+        <PatternForm
+          title={title}
+          initialPattern={patternsQuery.data.find(({ id }) => id === patternId)}
+          template={template}
+          shiftTypes={shiftTypes}
+          members={membersQuery.data}
+        />
+      )}
+    </ShiftTypesRequired>
+  );
+}

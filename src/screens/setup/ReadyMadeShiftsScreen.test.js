@@ -1,0 +1,66 @@
+import { screen } from '@testing-library/react-native';
+
+import { NIGHT } from '../../../dev/testing/builders';
+import { getCurrentRoute, renderApp, settleApp } from '../../../dev/testing/renderApp';
+
+const renderSets = (shiftTypes = []) => renderApp({ route: 'ReadyMadeShifts', shiftTypes });
+
+const listShiftNames = (server) => server.data.shiftTypes.map(({ name }) => name);
+
+async function addShifts(user) {
+  await user.press(screen.getByLabelText(/^Add \d shifts?$/));
+  await settleApp();
+}
+
+test.each([
+  ['Ward', ['Morning', 'Evening', 'Night']],
+  ['Cafe', ['Opening', 'Lunch', 'Closing']],
+  ['Clinic', ['Early', 'Late', 'Saturday']],
+  ['Security', ['Day', 'Night']],
+])('adds the shifts of the %s set', async (label, expectedNames) => {
+  const { user, server } = await renderSets();
+
+  await user.press(screen.getByText(label));
+  await addShifts(user);
+
+  expect(listShiftNames(server)).toEqual(expectedNames);
+});
+
+test('a ready-made night counts towards fairness and needs someone every day', async () => {
+  const { user, server } = await renderSets();
+
+  await addShifts(user);
+
+  expect(server.data.shiftTypes.at(-1)).toMatchObject({
+    category: 'night',
+    unpopular: true,
+    requiredCounts: [1, 1, 1, 1, 1, 1, 1],
+  });
+});
+
+test('skips a shift whose name the team already uses, in any case', async () => {
+  const { user, server } = await renderSets([{ ...NIGHT, name: 'NIGHT' }]);
+
+  await addShifts(user);
+
+  expect(listShiftNames(server)).toEqual(['NIGHT', 'Morning', 'Evening']);
+});
+
+test('Retry after a lost reply adds nothing twice', async () => {
+  const { user, server } = await renderSets();
+  server.loseNextReply('createShiftType');
+  await addShifts(user);
+
+  await user.press(screen.getByText('Retry'));
+  await settleApp();
+
+  expect(listShiftNames(server)).toEqual(['Morning', 'Evening', 'Night']);
+});
+
+test('“Make my own” opens the shift type editor', async () => {
+  const { user } = await renderSets();
+
+  await user.press(screen.getByLabelText('Make my own'));
+
+  expect(getCurrentRoute().name).toBe('ShiftTypeEditor');
+});

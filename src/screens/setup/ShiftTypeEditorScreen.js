@@ -1,0 +1,126 @@
+import { useState } from 'react';
+import { useController, useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useTheme } from 'react-native-paper';
+
+import {
+  Button,
+  Card,
+  ListCard,
+  Note,
+  Screen,
+  SectionHeader,
+  SwitchRow,
+  ToneText,
+  UnsavedChangesDialog,
+} from '../../components/common';
+import { CategoryField } from '../../components/setup/CategoryField';
+import { ColourField } from '../../components/setup/ColourField';
+import { DeleteShiftTypeButton } from '../../components/setup/DeleteShiftTypeButton';
+import { NameField } from '../../components/setup/NameField';
+import { RequiredCountsField } from '../../components/setup/RequiredCountsField';
+import { ShiftTimesFields } from '../../components/setup/ShiftTimesFields';
+import { useCreateShiftType, useShiftTypes, useUpdateShiftType } from '../../hooks/setup/shiftTypes';
+import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
+import { DAYS_PER_WEEK } from '../../utils/time/dates';
+import { listActiveShiftTypes, suggestCategory } from '../../scheduling/shifts/shifts';
+import { pickChangedFields } from '../../utils/changedFields';
+
+function getNewValues(colours, shiftTypes) {
+  const usedColours = new Set(listActiveShiftTypes(shiftTypes).map(({ colour }) => colour));
+  return {
+    name: '',
+    start: '09:00',
+    end: '17:00',
+    category: null,
+    colour: colours.find((colour) => !usedColours.has(colour)) ?? colours[0],
+    unpopular: false,
+    requiredCounts: Array(DAYS_PER_WEEK).fill(0),
+  };
+}
+
+function getSavedValues({ name, start, end, category, colour, unpopular, requiredCounts }) {
+  const chosenCategory = category === suggestCategory({ start, end }) ? null : category;
+  return { name, start, end, category: chosenCategory, colour, unpopular, requiredCounts };
+}
+
+function ShiftTypeForm({ title, shiftTypeId, shiftTypes }) {
+  const { t } = useTranslation();
+  const { shiftColors } = useTheme();
+  // Changes are measured from the record as it was when the form opened.
+  const [shiftType] = useState(() => shiftTypes.find(({ id }) => id === shiftTypeId));
+  const createShiftType = useCreateShiftType();
+  const updateShiftType = useUpdateShiftType();
+  const mutation = shiftType ? updateShiftType : createShiftType;
+  const form = useForm({
+    mode: 'onChange',
+    defaultValues: shiftType
+      ? getSavedValues(shiftType)
+      : getNewValues(Object.keys(shiftColors), shiftTypes),
+  });
+  const { control } = form;
+  const { isDirty, dirtyFields } = form.formState;
+  const { field: unpopularField } = useController({ control, name: 'unpopular' });
+  const guard = useUnsavedChangesGuard(isDirty);
+  const editsRosters = shiftType && (dirtyFields.name || dirtyFields.start || dirtyFields.end);
+
+  const handleSave = form.handleSubmit((values) => {
+    const category = values.category ?? suggestCategory(values);
+    const fields = { ...values, name: values.name.trim(), category };
+    const body = shiftType ? { id: shiftType.id, ...pickChangedFields(shiftType, fields) } : fields;
+    mutation.mutate(body, { form, onSuccess: guard.leaveScreen });
+  });
+
+  return (
+    <Screen
+      title={title}
+      actions={
+        shiftType && <DeleteShiftTypeButton shiftType={shiftType} onDeleted={guard.leaveScreen} />
+      }
+      footer={
+        <Button requiresConnection loading={mutation.isPending} onPress={handleSave}>
+          {t('setup.shiftTypeEditor.save')}
+        </Button>
+      }
+    >
+      <Card>
+        <NameField control={control} />
+        <ShiftTimesFields control={control} />
+      </Card>
+      {editsRosters && <Note message={t('setup.shiftTypeEditor.draftWarning')} />}
+      <Card>
+        <CategoryField control={control} />
+        <ColourField control={control} />
+      </Card>
+      <ListCard>
+        <SwitchRow
+          title={t('setup.shiftTypes.unpopular')}
+          subtitle={t('setup.shiftTypeEditor.unpopularHint')}
+          value={unpopularField.value}
+          onValueChange={unpopularField.onChange}
+        />
+      </ListCard>
+      <SectionHeader title={t('setup.cover.title')} />
+      <Card>
+        <ToneText>{t('setup.cover.hint')}</ToneText>
+        <RequiredCountsField control={control} name="requiredCounts" />
+      </Card>
+      <UnsavedChangesDialog guard={guard} />
+    </Screen>
+  );
+}
+
+/** Edits the shift type `shiftTypeId`, or creates one when the route has no such parameter. */
+export function ShiftTypeEditorScreen({ route }) {
+  const { t } = useTranslation();
+  const shiftTypeId = route.params?.shiftTypeId;
+  const shiftTypesQuery = useShiftTypes();
+  const title = shiftTypeId
+    ? t('setup.shiftTypeEditor.editTitle')
+    : t('setup.shiftTypeEditor.newTitle');
+
+  if (!shiftTypesQuery.data) return <Screen title={title} queries={[shiftTypesQuery]} />;
+  return (
+    <ShiftTypeForm title={title} shiftTypeId={shiftTypeId} shiftTypes={shiftTypesQuery.data} />
+  );
+}

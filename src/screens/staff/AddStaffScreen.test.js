@@ -1,0 +1,107 @@
+import { screen } from '@testing-library/react-native';
+
+import { AMARA, buildMember } from '../../../dev/testing/builders';
+import { pressInOrder } from '../../../dev/testing/interactions';
+import { getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
+
+async function renderWithNames(nameList, options) {
+  const app = await renderApp({ route: 'AddStaff', members: [AMARA], ...options });
+  await app.user.paste(screen.getByLabelText('Names'), nameList);
+  return app;
+}
+
+function listAddedNames(server) {
+  return server.data.members.slice(1).map(({ displayName }) => displayName);
+}
+
+test('previews the names of a pasted list', async () => {
+  await renderWithNames('1. Hana\tSato\r\n\r\n2. Ivan Petrov ');
+
+  expect(screen.getByText('Hana Sato')).toBeOnTheScreen();
+  expect(screen.getByText('Ivan Petrov')).toBeOnTheScreen();
+});
+
+test('gives everyone the same hours target', async () => {
+  const { user, server } = await renderWithNames('Hana\nIvan');
+  await user.paste(screen.getByLabelText('Hours a week'), '37,5');
+
+  await pressInOrder(user, 'Add 2 people');
+
+  expect(server.data.members.slice(1)).toMatchObject([
+    { displayName: 'Hana', contract: 'full_time', weeklyHoursTarget: 37.5 },
+    { displayName: 'Ivan', contract: 'full_time', weeklyHoursTarget: 37.5 },
+  ]);
+});
+
+test('closes after adding one person', async () => {
+  const { user } = await renderWithNames('Hana');
+
+  await pressInOrder(user, 'Add 1 person');
+
+  expect(getCurrentRoute().name).toBe('RosterTab');
+});
+
+test('points out and skips a name that is in the team', async () => {
+  const { user, server } = await renderWithNames('amara okafor\nHana');
+  expect(screen.getByText('Skipped: already in the team')).toBeOnTheScreen();
+
+  await pressInOrder(user, 'Add 1 person');
+
+  expect(listAddedNames(server)).toEqual(['Hana']);
+});
+
+test('adds nobody while a name is too long', async () => {
+  const { user, server } = await renderWithNames(`Hana\n${'a'.repeat(61)}`);
+
+  await pressInOrder(user, 'Add 1 person');
+
+  expect(screen.getByText(/Shorten the name marked below to 60/)).toBeOnTheScreen();
+  expect(listAddedNames(server)).toEqual([]);
+});
+
+test('asks for a name when the list is blank', async () => {
+  const { user } = await renderWithNames(' \n ');
+
+  await pressInOrder(user, 'Add');
+
+  expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
+});
+
+test('says how much room a nearly full team has', async () => {
+  const members = Array.from({ length: 199 }, (_, index) => buildMember({ id: `m${index}` }));
+  const { user } = await renderWithNames('Hana\nIvan', { members });
+
+  await pressInOrder(user, 'Add 2 people');
+
+  expect(screen.getByText(/up to 200 people. There’s room for 1 more/)).toBeOnTheScreen();
+});
+
+test('adds nobody twice when a lost reply is retried', async () => {
+  const { user, server } = await renderWithNames('Hana\nIvan');
+  server.loseNextReply('createMembers');
+  await pressInOrder(user, 'Add 2 people');
+
+  await pressInOrder(user, 'Retry');
+
+  expect(server.getRequests('createMembers')).toHaveLength(2);
+  expect(listAddedNames(server)).toEqual(['Hana', 'Ivan']);
+});
+
+test('adds nobody twice when the list is edited after a lost reply', async () => {
+  const { user, server } = await renderWithNames('Hana\nIvan');
+  server.loseNextReply('createMembers');
+  await pressInOrder(user, 'Add 2 people');
+  await user.paste(screen.getByLabelText('Names'), 'Hana\nIvan\nJo');
+
+  await pressInOrder(user, 'Add 1 person');
+
+  expect(listAddedNames(server)).toEqual(['Hana', 'Ivan', 'Jo']);
+});
+
+test('asks before discarding a pasted list', async () => {
+  const { user } = await renderWithNames('Hana');
+
+  await user.press(screen.getByLabelText('Back'));
+
+  expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});

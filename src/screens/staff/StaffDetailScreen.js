@@ -1,0 +1,51 @@
+import { useTranslation } from 'react-i18next';
+
+import { Button, EmptyState, Screen, Skeleton } from '../../components/common';
+import { MemberEditor } from '../../components/staff/MemberEditor';
+import { RemovedMember } from '../../components/staff/RemovedMember';
+import { useAvailability } from '../../hooks/availability/availability';
+import { useLeave } from '../../hooks/availability/leave';
+import { useMembers } from '../../hooks/staff/members';
+import { usePatterns } from '../../hooks/setup/patterns';
+import { useShiftTypes } from '../../hooks/setup/shiftTypes';
+
+export function StaffDetailScreen({ navigation, route }) {
+  const { t } = useTranslation();
+  const queries = {
+    members: useMembers(),
+    leave: useLeave(),
+    availability: useAvailability(),
+    patterns: usePatterns(),
+    shiftTypes: useShiftTypes(),
+  };
+  const member = queries.members.data?.find(({ id }) => id === route.params.membershipId);
+  const isLoaded = Object.values(queries).every(({ data }) => data);
+
+  if (isLoaded && member?.active) {
+    return <MemberEditor key={member.id} member={member} queries={queries} />;
+  }
+
+  function renderContent() {
+    if (member) return <RemovedMember member={member} />;
+    // The cached list lacks a member who has just joined.
+    if (Object.values(queries).some(({ isFetching }) => isFetching)) return <Skeleton />;
+    return (
+      <EmptyState
+        icon="account-question-outline"
+        tone="muted"
+        title={t('staff.detail.missingTitle')}
+        message={t('staff.detail.missingMessage')}
+      >
+        <Button onPress={() => navigation.popTo('Main', { screen: 'StaffTab' })}>
+          {t('staff.detail.openStaff')}
+        </Button>
+      </EmptyState>
+    );
+  }
+
+  return (
+    <Screen title={member?.displayName ?? t('common.tabs.staff')} queries={Object.values(queries)}>
+      {renderContent()}
+    </Screen>
+  );
+}

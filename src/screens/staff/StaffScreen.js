@@ -1,0 +1,52 @@
+import { useCallback } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { IconButton, QueryRefreshControl, Screen } from '../../components/common';
+import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { StaffList } from '../../components/staff/StaffList';
+import { useLeave } from '../../hooks/availability/leave';
+import { useMembers } from '../../hooks/staff/members';
+import { useTeam } from '../../hooks/teams/teams';
+
+export function StaffScreen({ navigation }) {
+  const { t } = useTranslation();
+  const teamQuery = useTeam();
+  const membersQuery = useMembers();
+  const leaveQuery = useLeave();
+  const queries = [teamQuery, membersQuery, leaveQuery];
+
+  const handleAddPress = () => navigation.navigate('AddStaff');
+  const handleMemberPress = useCallback(
+    (member) => navigation.navigate('StaffDetail', { membershipId: member.id }),
+    [navigation],
+  );
+
+  return (
+    <Screen
+      scrollable={false}
+      queries={queries}
+      actions={
+        <>
+          <IconButton
+            requiresConnection
+            icon="account-plus-outline"
+            label={t('staff.add.title')}
+            onPress={handleAddPress}
+          />
+          <NotificationBell />
+        </>
+      }
+    >
+      {() => (
+        <StaffList
+          team={teamQuery.data}
+          members={membersQuery.data}
+          leave={leaveQuery.data}
+          refreshControl={<QueryRefreshControl queries={queries} />}
+          onMemberPress={handleMemberPress}
+          onAddPress={handleAddPress}
+        />
+      )}
+    </Screen>
+  );
+}

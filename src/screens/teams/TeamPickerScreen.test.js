@@ -1,0 +1,36 @@
+import { screen } from '@testing-library/react-native';
+
+import { buildTeam } from '../../../dev/testing/builders';
+import { getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
+
+const teams = [buildTeam(), buildTeam({ id: 'cafe', name: 'Harbour Cafe', role: 'staff' })];
+
+test('invites a user without a team to create or join one', async () => {
+  await renderApp({ teams: [] });
+
+  expect(screen.getByText('Start with a team')).toBeVisible();
+});
+
+test('shows the role in each team', async () => {
+  await renderApp({ teams, teamId: null });
+
+  expect(screen.getByRole('button', { name: /Ward 3/ })).toHaveTextContent(/Manager/);
+  expect(screen.getByRole('button', { name: /Harbour Cafe/ })).toHaveTextContent(/Staff/);
+});
+
+test('switches to the tabs of the role in the chosen team', async () => {
+  const { user } = await renderApp({ teams, route: 'TeamPicker' });
+
+  await user.press(screen.getByRole('button', { name: /Harbour Cafe/ }));
+
+  expect(getCurrentRoute().name).toBe('MyShiftsTab');
+});
+
+test('returns to the same tab when the open team is chosen', async () => {
+  const { user } = await renderApp({ teams, route: 'TeamTab' });
+  await user.press(screen.getByRole('button', { name: 'Ward 3, switch team' }));
+
+  await user.press(screen.getByRole('button', { name: /Ward 3/, selected: true }));
+
+  expect(getCurrentRoute().name).toBe('TeamTab');
+});

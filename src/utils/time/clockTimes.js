@@ -1,0 +1,11 @@
+import { minutesInHour } from 'date-fns/constants';
+
+/** Converts `HH:mm` to minutes after midnight. */
+export function getMinuteOfDay(time) {
+  return Number(time.slice(0, 2)) * minutesInHour + Number(time.slice(3));
+}
+
+/** A shift that ends at 00:00 touches nothing on the next day, so it is not overnight. */
+export function isOvernight({ start, end }) {
+  return end < start && end !== '00:00';
+}
