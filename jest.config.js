@@ -11,11 +11,20 @@ const TRANSPILED_PACKAGES = [
   'yaml',
 ];
 
-function createProject(platform) {
+/** Directories whose modules import nothing from React Native. */
+const LOGIC_DIRECTORIES = ['<rootDir>/src/scheduling/', '<rootDir>/src/utils/'];
+
+const logicProject = {
+  displayName: 'logic',
+  testMatch: LOGIC_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
+};
+
+function createPhoneProject(platform, testFilePattern) {
   return {
     displayName: platform,
     preset: `jest-expo/${platform}`,
-    testMatch: ['<rootDir>/{src,dev}/**/*.test.js'],
+    testMatch: [`<rootDir>/{src,dev}/**/${testFilePattern}`],
+    testPathIgnorePatterns: LOGIC_DIRECTORIES,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
     transformIgnorePatterns: [
@@ -27,7 +36,12 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    logicProject,
+    createPhoneProject('ios', '*.test.js'),
+    // Tests of code that branches on the platform run under both presets.
+    createPhoneProject('android', '*.platform.test.js'),
+  ],
   // The first test of a file also pays for transpiling the modules that React Native loads lazily.
   testTimeout: 60_000,
   // A worker's heap grows with each test file, since each loads React Native into a new VM context.

@@ -70,7 +70,7 @@ test('acceptance 9: a republish on Pro resets acknowledgments and sends a push',
   expect(await countPushes(team)).toEqual([2, 2]);
 });
 
-test('Retry after a lost reply publishes once on the free plan', async ({ openApp }) => {
+test('Retry after a lost response publishes once on the free plan', async ({ openApp }) => {
   const { team } = await createDraft({ plan: 'free' });
   const page = await openApp(team.manager, team);
   await page.route(

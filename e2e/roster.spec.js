@@ -141,26 +141,29 @@ test('the second of two managers to fill a cell sees the double booking', async 
   await expectCell(secondPage, 'Ben', 'Monday', 'Morning');
 });
 
-test('an edit whose reply was lost does not revert a later change at the next start', async ({
+test('an edit whose response was lost does not revert a later change at the next start', async ({
   openApp,
 }) => {
   const { team, roster, listAssignments } = await createWard();
   const page = await openApp(team.manager, team);
   await pressButton(page, 'Quick assign');
-  let serverReply;
-  await page.route('**/assignments', async (route) => (serverReply = await route.fetch()), {
+  let serverResponse;
+  await page.route('**/assignments', async (route) => (serverResponse = await route.fetch()), {
     times: 1,
   });
   await getCell(page, 'Ben', 'Monday').click();
-  await expect.poll(() => serverReply).toBeDefined();
+  await expect.poll(() => serverResponse).toBeDefined();
   const [{ shiftTypeId, ...cell }] = await listAssignments();
   await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, {
     changes: [{ ...cell, expectedShiftTypeId: shiftTypeId, shiftTypeId: null }],
   });
 
-  const [repeatReply] = await Promise.all([page.waitForResponse('**/assignments'), page.reload()]);
+  const [repeatResponse] = await Promise.all([
+    page.waitForResponse('**/assignments'),
+    page.reload(),
+  ]);
 
-  expect(repeatReply.status()).toBe(409);
+  expect(repeatResponse.status()).toBe(409);
   await expectCell(page, 'Ben', 'Monday', 'no shift');
   expect(await listAssignments()).toEqual([]);
 });

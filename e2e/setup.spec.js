@@ -23,8 +23,8 @@ Zoë Šimek
 `;
 
 async function listRecords(team, path) {
-  const reply = await team.manager.request('GET', `/teams/${team.id}/${path}`);
-  return Object.values(reply)[0];
+  const responseBody = await team.manager.request('GET', `/teams/${team.id}/${path}`);
+  return Object.values(responseBody)[0];
 }
 
 async function openSetup(openApp, team) {

@@ -43,9 +43,9 @@ export function assertValidRequest(operation, body) {
   assertValidBody(operation.requestBody, body, `${operation.operationId} request`);
 }
 
-export function assertValidReply(operation, { status, body }) {
+export function assertValidResponse(operation, { status, body }) {
   const response = operation.responses[status] ?? contract.components.responses.Failure;
-  assertValidBody(response, body, `${operation.operationId} reply`);
+  assertValidBody(response, body, `${operation.operationId} response`);
 }
 
 function assertValidBody(definition, body, label) {

@@ -17,10 +17,10 @@ test('has a handler for every operation that the app calls', () => {
   );
 });
 
-test('rejects a reply that violates openapi.yaml', async () => {
+test('rejects a response that violates openapi.yaml', async () => {
   const { api } = connectApi({ teams: [buildTeam({ plan: 'gold' })] });
 
-  await expect(api.listTeams()).rejects.toThrow('listTeams reply violates openapi.yaml');
+  await expect(api.listTeams()).rejects.toThrow('listTeams response violates openapi.yaml');
 });
 
 test('rejects a request that violates openapi.yaml', async () => {

@@ -1,6 +1,11 @@
 import { AxiosError } from 'axios';
 
-import { assertValidReply, assertValidRequest, findOperation, getSuccessStatus } from './contract';
+import {
+  assertValidResponse,
+  assertValidRequest,
+  findOperation,
+  getSuccessStatus,
+} from './contract';
 import { RecordNotFoundError } from './records';
 import { rosterHandlers } from './rosterHandlers';
 import { teamHandlers } from './teamHandlers';
@@ -9,7 +14,7 @@ const handlers = { ...teamHandlers, ...rosterHandlers };
 
 /**
  * Serves the API from `data` as an axios adapter. It applies no business rule: a test says which
- * operation fails, by `operationId`. Requests and replies are checked against `openapi.yaml`.
+ * operation fails, by `operationId`. Requests and responses are checked against `openapi.yaml`.
  */
 export function createInMemoryApi(data) {
   const requests = [];
@@ -32,7 +37,7 @@ export function createInMemoryApi(data) {
     return fault;
   }
 
-  function createReply(operation, request, fault) {
+  function createResponse(operation, request, fault) {
     if (fault.error) {
       const { status, ...error } = fault.error;
       return { status, body: { error: { message: 'injected by a test', ...error } } };
@@ -61,20 +66,14 @@ export function createInMemoryApi(data) {
     requests.push(request);
 
     const fault = takeFault(operation.operationId);
-    const reply = createReply(operation, request, fault);
-    assertValidReply(operation, reply);
+    const { status, body } = createResponse(operation, request, fault);
+    assertValidResponse(operation, { status, body });
     await fault.released;
     if (fault.isLost) throw networkError;
 
-    const response = { status: reply.status, data: reply.body, headers: {}, config };
-    if (config.validateStatus(reply.status)) return response;
-    throw new AxiosError(
-      `status ${reply.status}`,
-      AxiosError.ERR_BAD_RESPONSE,
-      config,
-      null,
-      response,
-    );
+    const response = { status, data: body, headers: {}, config };
+    if (config.validateStatus(status)) return response;
+    throw new AxiosError(`status ${status}`, AxiosError.ERR_BAD_RESPONSE, config, null, response);
   }
 
   return {
@@ -99,20 +98,20 @@ export function createInMemoryApi(data) {
     failAll: (operationId, error) => addFault({ operationId, error, isPersistent: true }),
 
     /** Applies the next request, and then fails it with a network error. */
-    loseNextReply: (operationId) => addFault({ operationId, isLost: true }),
+    loseNextResponse: (operationId) => addFault({ operationId, isLost: true }),
 
-    /** Applies the next request at once, and delivers its reply when the returned function is called. */
-    holdNextReply(operationId, error) {
-      let releaseReply;
+    /** Applies the next request at once, and delivers its response when the returned function is called. */
+    holdNextResponse(operationId, error) {
+      let releaseResponse;
       const released = new Promise((resolve) => {
-        releaseReply = resolve;
+        releaseResponse = resolve;
       });
       addFault({ operationId, error, released });
-      return releaseReply;
+      return releaseResponse;
     },
 
     /** No later request is ever answered. */
-    holdAllReplies() {
+    holdAllResponses() {
       const released = new Promise(() => {});
       Object.keys(handlers).forEach((operationId) =>
         addFault({ operationId, released, isPersistent: true }),

@@ -1,4 +1,4 @@
-// A handler is `(data, { parameters, body }) => replyBody`.
+// A handler is `(data, { parameters, body }) => responseBody`.
 
 export class RecordNotFoundError extends Error {}
 

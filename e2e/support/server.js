@@ -1,13 +1,13 @@
 export const SERVER_ADDRESS = `127.0.0.1:${process.env.E2E_PORT ?? 8090}`;
 export const BASE_URL = `http://${SERVER_ADDRESS}`;
 
-/** A reply for `route.fulfill`. */
+/** A response for `route.fulfill`. */
 export const SERVER_ERROR = {
   status: 500,
   json: { error: { code: 'internal_error', message: 'injected by the test' } },
 };
 
-/** Calls the dev server and returns the parsed reply. Throws on an error status. */
+/** Calls the dev server and returns the parsed response. Throws on an error status. */
 export async function requestApi(method, path, { token, body } = {}) {
   const response = await fetch(BASE_URL + path, {
     method,

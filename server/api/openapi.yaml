@@ -1,22 +1,44 @@
+# Generated from contract/ by `npm run generate`. Do not edit.
 openapi: 3.0.3
 info:
   title: Evenrota API
   version: 1.0.0
-  description: A date is `YYYY-MM-DD` and a time is `HH:mm`, both in the team's time zone. Weekday 0
-    is Sunday. Surrounding white space in a string is ignored, and lengths count characters. A
-    non-member gets 404 `not_found` and the wrong role 403 `forbidden`. Unreadable input gets 400
-    `malformed_request`, a body over 2 MiB 413 `body_too_large`, and invalid input 422
-    `validation_failed` or `limit_exceeded`. A signed-in request can carry an `Idempotency-Key`
-    header of up to 64 letters, digits, `_`, `:` and `-`. Once it has succeeded, a request with the
-    same key in that session changes nothing and gets 409 `already_applied`.
+  description: A date is `YYYY-MM-DD` and a time is `HH:mm`, both in the team's
+    time zone. Weekday 0 is Sunday. Surrounding white space in a string is
+    ignored, and lengths count characters. A non-member gets 404 `not_found` and
+    the wrong role 403 `forbidden`. Unreadable input gets 400
+    `malformed_request`, a body over 2 MiB 413 `body_too_large`, and invalid
+    input 422 `validation_failed` or `limit_exceeded`. A signed-in request can
+    carry an `Idempotency-Key` header of up to 64 letters, digits, `_`, `:` and
+    `-`. Once it has succeeded, a request with the same key in that session
+    changes nothing and gets 409 `already_applied`.
 servers:
-  - { url: / }
+  - url: /
 security:
   - sessionToken: []
 paths:
+  /healthz:
+    get:
+      tags:
+        - Operations
+      operationId: getHealth
+      summary: Check that the server reaches its database
+      security: []
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Health"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /auth/request:
     post:
-      tags: [Account]
+      tags:
+        - Account
       operationId: requestSignInCode
       summary: E-mail a sign-in code
       description: 429 `rate_limited`; 503 `mail_unavailable`.
@@ -25,14 +47,19 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/SignInCodeRequest' }
+            schema:
+              $ref: "#/components/schemas/SignInCodeRequest"
       responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /auth/verify:
     post:
-      tags: [Account]
+      tags:
+        - Account
       operationId: verifySignInCode
       summary: Exchange a code for a session
       description: 401 `invalid_code` for a wrong, used or expired code.
@@ -41,558 +68,107 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/SignInVerification' }
+            schema:
+              $ref: "#/components/schemas/SignInVerification"
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Session' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/Session"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /auth/sign-out:
     post:
-      tags: [Account]
+      tags:
+        - Account
       operationId: signOut
       summary: Revoke the session and remove its push token
       responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /me:
     get:
-      tags: [Account]
+      tags:
+        - Account
       operationId: getUser
       summary: Get the caller
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/User' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/User"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     patch:
-      tags: [Account]
+      tags:
+        - Account
       operationId: updateUser
       summary: Update the caller
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/UserUpdate' }
+            schema:
+              $ref: "#/components/schemas/UserUpdate"
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/User' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/User"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     delete:
-      tags: [Account]
+      tags:
+        - Account
       operationId: deleteUser
       summary: Leave every team and erase the account
       description: 409 `last_manager`.
       responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /me/push-token:
-    put:
-      tags: [Notifications]
-      operationId: registerPushToken
-      summary: Register the device token
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/PushTokenUpdate' }
-      responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /me/notifications:
-    get:
-      tags: [Notifications]
-      operationId: listNotifications
-      summary: List the latest 100 notifications, newest first
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/NotificationList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /me/notifications/read:
-    post:
-      tags: [Notifications]
-      operationId: markNotificationsRead
-      summary: Mark notifications as read
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/NotificationSelection' }
-      responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams:
-    get:
-      tags: [Teams]
-      operationId: listTeams
-      summary: List the caller's teams
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/TeamList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-    post:
-      tags: [Teams]
-      operationId: createTeam
-      summary: Create a team with the caller as manager
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/TeamCreation' }
-      responses:
-        '201':
-          description: Created
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/TeamDetail' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/join:
-    post:
-      tags: [Teams]
-      operationId: joinTeam
-      summary: Join a team by invite code
-      description: 404 `invalid_invite_code`; 403 `removed_from_team`.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/JoinRequest' }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Team' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-    get:
-      tags: [Teams]
-      operationId: getTeam
-      summary: Get a team
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/TeamDetail' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-    patch:
-      tags: [Teams]
-      operationId: updateTeam
-      summary: Rename a team or change its time zone
-      description: Managers only.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/TeamUpdate' }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/TeamDetail' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-    delete:
-      tags: [Teams]
-      operationId: deleteTeam
-      summary: Delete a team and all its data
-      description: Managers only.
-      responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/invite-code:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-    post:
-      tags: [Teams]
-      operationId: regenerateInviteCode
-      summary: Replace the invite code
-      description: Managers only.
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/TeamDetail' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/receipts:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-    post:
-      tags: [Teams]
-      operationId: submitReceipt
-      summary: Verify a store receipt and set the plan
-      description:
-        Managers only. 422 `invalid_receipt` or `expired_receipt`; 409 `receipt_in_use`; 503
-        `store_unavailable`, also for a store that is not configured.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/Receipt' }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/TeamDetail' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/membership:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-    delete:
-      tags: [Members]
-      operationId: leaveTeam
-      summary: End the caller's membership
-      description: 409 `last_manager`.
-      responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/colleagues:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-    get:
-      tags: [Members]
-      operationId: listColleagues
-      summary: List active members' names and roles
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ColleagueList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/members:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-    get:
-      tags: [Members]
-      operationId: listMembers
-      summary: List members by name, removed ones included
-      description: Managers only.
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/MemberList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-    post:
-      tags: [Members]
-      operationId: createMembers
-      summary: Add staff by name
-      description: Managers only. Returns the added members.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/MemberCreationBatch' }
-      responses:
-        '201':
-          description: Created
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/MemberList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/members/{membershipId}:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/membershipIdParameter' }
-    patch:
-      tags: [Members]
-      operationId: updateMember
-      summary: Update a member
-      description:
-        Managers only. 409 `last_manager`; 409 `account_required` when promoting a member who
-        has no account.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/MemberUpdate' }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Member' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-    delete:
-      tags: [Members]
-      operationId: removeMember
-      summary: Remove a member and their assignments that have not started
-      description: Managers only. 409 `last_manager`.
-      responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/members/{membershipId}/restore:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/membershipIdParameter' }
-    post:
-      tags: [Members]
-      operationId: restoreMember
-      summary: Restore a removed member as staff
-      description: Managers only.
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Member' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/members/{membershipId}/link:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/membershipIdParameter' }
-    post:
-      tags: [Members]
-      operationId: linkMember
-      summary: Give a name-only member the account of someone who joined
-      description:
-        Managers only. The joiner's records move to this membership. 409 `invalid_link`; 409
-        `link_conflict` names colliding assignments.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/MemberLink' }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Member' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-    delete:
-      tags: [Members]
-      operationId: unlinkMember
-      summary: Move the linked account to a membership of its own
-      description:
-        Managers only. Returns the name-only member. The account gets its work settings back, and
-        takes the leave and availability added since the link. 409 `invalid_link`.
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Member' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/members/{membershipId}/assignments:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/membershipIdParameter' }
-    get:
-      tags: [Members]
-      operationId: listMemberAssignments
-      summary: List a member's working-copy assignments in a date range
-      description: Managers only. Names the shifts that leave would affect.
-      parameters:
-        - name: startDate
-          in: query
-          required: true
-          schema: { type: string, format: date }
-        - name: endDate
-          in: query
-          required: true
-          schema: { type: string, format: date }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/AssignmentList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/shift-types:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-    get:
-      tags: [Setup]
-      operationId: listShiftTypes
-      summary: List shift types by start time, archived ones included
-      description: Managers only.
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ShiftTypeList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-    post:
-      tags: [Setup]
-      operationId: createShiftType
-      summary: Create a shift type
-      description: Managers only. `end` differs from `start`, and the name is unique among those not archived.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/ShiftTypeCreation' }
-      responses:
-        '201':
-          description: Created
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ShiftType' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/shift-types/{shiftTypeId}:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/shiftTypeIdParameter' }
-    patch:
-      tags: [Setup]
-      operationId: updateShiftType
-      summary: Update a shift type
-      description: Managers only.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/ShiftTypeUpdate' }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/ShiftType' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-    delete:
-      tags: [Setup]
-      operationId: deleteShiftType
-      summary: Archive a shift type
-      description: Managers only. 409 `shift_type_in_use` names the patterns that use it.
-      responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/patterns:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-    get:
-      tags: [Setup]
-      operationId: listPatterns
-      summary: List duty patterns
-      description: Managers only.
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/PatternList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-    post:
-      tags: [Setup]
-      operationId: createPattern
-      summary: Create a duty pattern
-      description: Managers only.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/PatternCreation' }
-      responses:
-        '201':
-          description: Created
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Pattern' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/patterns/{patternId}:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/patternIdParameter' }
-    patch:
-      tags: [Setup]
-      operationId: updatePattern
-      summary: Update a duty pattern
-      description: Managers only.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema: { $ref: '#/components/schemas/PatternUpdate' }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Pattern' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-    delete:
-      tags: [Setup]
-      operationId: deletePattern
-      summary: Delete a duty pattern and take it off its members
-      description: Managers only.
-      responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/availability:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
     get:
-      tags: [Availability]
+      tags:
+        - Availability
       operationId: listAvailability
       summary: List weekly availability ranges
       description: Staff reach only their own entries.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/AvailabilityList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/AvailabilityList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     post:
-      tags: [Availability]
+      tags:
+        - Availability
       operationId: createAvailability
       summary: Create an availability range
       description: Staff reach only their own entries. 409 `inactive_member`.
@@ -600,21 +176,26 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/AvailabilityCreation' }
+            schema:
+              $ref: "#/components/schemas/AvailabilityCreation"
       responses:
-        '201':
+        "201":
           description: Created
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Availability' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/Availability"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/availability/{availabilityId}:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/availabilityIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/availabilityIdParameter"
     patch:
-      tags: [Availability]
+      tags:
+        - Availability
       operationId: updateAvailability
       summary: Update an availability range
       description: Staff reach only their own entries.
@@ -622,42 +203,55 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/AvailabilityUpdate' }
+            schema:
+              $ref: "#/components/schemas/AvailabilityUpdate"
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Availability' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/Availability"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     delete:
-      tags: [Availability]
+      tags:
+        - Availability
       operationId: deleteAvailability
       summary: Delete an availability range
       description: Staff reach only their own entries.
       responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/leave:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
     get:
-      tags: [Availability]
+      tags:
+        - Availability
       operationId: listLeave
       summary: List leave by start date
       description: Staff reach only their own entries.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/LeaveList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/LeaveList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     post:
-      tags: [Availability]
+      tags:
+        - Availability
       operationId: createLeave
       summary: Record or request leave
       description: Staff reach only their own entries. 409 `inactive_member`.
@@ -665,21 +259,26 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/LeaveCreation' }
+            schema:
+              $ref: "#/components/schemas/LeaveCreation"
       responses:
-        '201':
+        "201":
           description: Created
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Leave' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/Leave"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/leave/{leaveId}:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/leaveIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/leaveIdParameter"
     patch:
-      tags: [Availability]
+      tags:
+        - Availability
       operationId: updateLeave
       summary: Approve, decline or edit leave
       description: Managers only.
@@ -687,42 +286,519 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/LeaveUpdate' }
+            schema:
+              $ref: "#/components/schemas/LeaveUpdate"
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Leave' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/Leave"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     delete:
-      tags: [Availability]
+      tags:
+        - Availability
       operationId: deleteLeave
       summary: Delete leave
       description: Staff may only withdraw their own `requested` leave.
       responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/calendar-feed:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    post:
+      tags:
+        - Calendar
+      operationId: createCalendarFeed
+      summary: Get the caller's secret feed address
+      description: The address stays the same until it is revoked.
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/CalendarFeed"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    delete:
+      tags:
+        - Calendar
+      operationId: revokeCalendarFeed
+      summary: Revoke the caller's feed address
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /calendar-feeds/{feedToken}/shifts.ics:
+    parameters:
+      - $ref: "#/components/parameters/feedTokenParameter"
+    get:
+      tags:
+        - Calendar
+      operationId: getCalendar
+      summary: Get a member's published shifts as iCalendar
+      security: []
+      responses:
+        "200":
+          description: OK
+          content:
+            text/calendar:
+              schema:
+                type: string
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/membership:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    delete:
+      tags:
+        - Members
+      operationId: leaveTeam
+      summary: End the caller's membership
+      description: 409 `last_manager`.
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/colleagues:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    get:
+      tags:
+        - Members
+      operationId: listColleagues
+      summary: List active members' names and roles
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ColleagueList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/members:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    get:
+      tags:
+        - Members
+      operationId: listMembers
+      summary: List members by name, removed ones included
+      description: Managers only.
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    post:
+      tags:
+        - Members
+      operationId: createMembers
+      summary: Add staff by name
+      description: Managers only. Returns the added members.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MemberCreationBatch"
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/MemberList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/members/{membershipId}:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/membershipIdParameter"
+    patch:
+      tags:
+        - Members
+      operationId: updateMember
+      summary: Update a member
+      description: Managers only. 409 `last_manager`; 409 `account_required` when
+        promoting a member who has no account.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MemberUpdate"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    delete:
+      tags:
+        - Members
+      operationId: removeMember
+      summary: Remove a member and their assignments that have not started
+      description: Managers only. 409 `last_manager`.
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/members/{membershipId}/restore:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/membershipIdParameter"
+    post:
+      tags:
+        - Members
+      operationId: restoreMember
+      summary: Restore a removed member as staff
+      description: Managers only.
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/members/{membershipId}/link:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/membershipIdParameter"
+    post:
+      tags:
+        - Members
+      operationId: linkMember
+      summary: Give a name-only member the account of someone who joined
+      description: Managers only. The joiner's records move to this membership. 409
+        `invalid_link`; 409 `link_conflict` names colliding assignments.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MemberLink"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    delete:
+      tags:
+        - Members
+      operationId: unlinkMember
+      summary: Move the linked account to a membership of its own
+      description: Managers only. Returns the name-only member. The account gets its
+        work settings back, and takes the leave and availability added since the
+        link. 409 `invalid_link`.
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Member"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/members/{membershipId}/assignments:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/membershipIdParameter"
+    get:
+      tags:
+        - Members
+      operationId: listMemberAssignments
+      summary: List a member's working-copy assignments in a date range
+      description: Managers only. Names the shifts that leave would affect.
+      parameters:
+        - name: startDate
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date
+        - name: endDate
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AssignmentList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /me/push-token:
+    put:
+      tags:
+        - Notifications
+      operationId: registerPushToken
+      summary: Register the device token
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PushTokenUpdate"
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /me/notifications:
+    get:
+      tags:
+        - Notifications
+      operationId: listNotifications
+      summary: List the latest 100 notifications, newest first
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/NotificationList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /me/notifications/read:
+    post:
+      tags:
+        - Notifications
+      operationId: markNotificationsRead
+      summary: Mark notifications as read
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/NotificationSelection"
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /rosters/{rosterId}/publish:
+    parameters:
+      - $ref: "#/components/parameters/rosterIdParameter"
+    post:
+      tags:
+        - Publications
+      operationId: publishRoster
+      summary: Publish the reviewed revision
+      description: Managers only. A revision that is already published returns its
+        publication. 402 `quota_exceeded`; 409 `stale_revision` or
+        `leave_conflict`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PublishRequest"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PublishResult"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/publication/latest:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    get:
+      tags:
+        - Publications
+      operationId: listLatestPublications
+      summary: List the latest version of each current roster
+      description: Covers each published roster that ended yesterday or later, in date
+        order, or else the last one. The response has an `ETag`.
+      parameters:
+        - name: If-None-Match
+          in: header
+          schema:
+            type: string
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/PublicationList"
+        "304":
+          description: Not modified
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /publications/{publicationId}:
+    parameters:
+      - $ref: "#/components/parameters/publicationIdParameter"
+    get:
+      tags:
+        - Publications
+      operationId: getPublication
+      summary: Get a publication
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Publication"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /publications/{publicationId}/ack:
+    parameters:
+      - $ref: "#/components/parameters/publicationIdParameter"
+    post:
+      tags:
+        - Publications
+      operationId: acknowledgePublication
+      summary: Acknowledge a publication
+      description: A repeat keeps the first time. 409 `outdated_publication`.
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Acknowledgment"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /publications/{publicationId}/acknowledgments:
+    parameters:
+      - $ref: "#/components/parameters/publicationIdParameter"
+    get:
+      tags:
+        - Publications
+      operationId: getAcknowledgmentReport
+      summary: List who has acknowledged
+      description: Managers only.
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AcknowledgmentReport"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /publications/{publicationId}/reminders:
+    parameters:
+      - $ref: "#/components/parameters/publicationIdParameter"
+    post:
+      tags:
+        - Publications
+      operationId: sendReminders
+      summary: Remind pending staff
+      description: "Managers only. Once in 10 minutes: 429 `rate_limited`. 409
+        `outdated_publication`."
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ReminderResult"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/rosters:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
     get:
-      tags: [Rosters]
+      tags:
+        - Rosters
       operationId: listRosters
       summary: List rosters by start date
       description: Managers only.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/RosterList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/RosterList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     post:
-      tags: [Rosters]
+      tags:
+        - Rosters
       operationId: createRoster
       summary: Create a roster
       description: Managers only. 409 `roster_overlap`.
@@ -730,86 +806,108 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/RosterCreation' }
+            schema:
+              $ref: "#/components/schemas/RosterCreation"
       responses:
-        '201':
+        "201":
           description: Created
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Roster' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/Roster"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/rosters/{rosterId}:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/rosterIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/rosterIdParameter"
     delete:
-      tags: [Rosters]
+      tags:
+        - Rosters
       operationId: deleteRoster
       summary: Delete a roster that was never published
       description: Managers only. 409 `roster_already_published`.
       responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /rosters/{rosterId}:
     parameters:
-      - { $ref: '#/components/parameters/rosterIdParameter' }
+      - $ref: "#/components/parameters/rosterIdParameter"
     get:
-      tags: [Rosters]
+      tags:
+        - Rosters
       operationId: getRoster
       summary: Get a roster's working copy
       description: Managers only.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/RosterDetail' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/RosterDetail"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /rosters/{rosterId}/assignments:
     parameters:
-      - { $ref: '#/components/parameters/rosterIdParameter' }
+      - $ref: "#/components/parameters/rosterIdParameter"
     get:
-      tags: [Rosters]
+      tags:
+        - Rosters
       operationId: listAssignments
       summary: List the working copy's assignments
       description: Managers only.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/AssignmentList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/AssignmentList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     patch:
-      tags: [Rosters]
+      tags:
+        - Rosters
       operationId: updateAssignments
       summary: Apply an atomic compare-and-set batch
-      description: Managers only. A cell that already holds `shiftTypeId` is a no-op. 409
-        `double_booking`, `stale_assignment`, `leave_conflict` or `inactive_member`; 422 for a
-        repeated cell or a date outside the roster.
+      description: Managers only. A cell that already holds `shiftTypeId` is a no-op.
+        409 `double_booking`, `stale_assignment`, `leave_conflict` or
+        `inactive_member`; 422 for a repeated cell or a date outside the roster.
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/AssignmentBatch' }
+            schema:
+              $ref: "#/components/schemas/AssignmentBatch"
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/EditResult' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/EditResult"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /rosters/{rosterId}/day-notes/{date}:
     parameters:
-      - { $ref: '#/components/parameters/rosterIdParameter' }
-      - { $ref: '#/components/parameters/dateParameter' }
+      - $ref: "#/components/parameters/rosterIdParameter"
+      - $ref: "#/components/parameters/dateParameter"
     put:
-      tags: [Rosters]
+      tags:
+        - Rosters
       operationId: setDayNote
       summary: Set or delete a day's note
       description: Managers only. 409 `stale_day_note`.
@@ -817,435 +915,622 @@ paths:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/DayNoteUpdate' }
+            schema:
+              $ref: "#/components/schemas/DayNoteUpdate"
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/EditResult' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/EditResult"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /rosters/{rosterId}/changes:
     parameters:
-      - { $ref: '#/components/parameters/rosterIdParameter' }
+      - $ref: "#/components/parameters/rosterIdParameter"
     get:
-      tags: [Rosters]
+      tags:
+        - Rosters
       operationId: getRosterChanges
       summary: Compare the working copy with the latest publication
       description: Managers only. Empty before the first publish.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/RosterChanges' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/RosterChanges"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /rosters/{rosterId}/history:
     parameters:
-      - { $ref: '#/components/parameters/rosterIdParameter' }
+      - $ref: "#/components/parameters/rosterIdParameter"
     get:
-      tags: [Rosters]
+      tags:
+        - Rosters
       operationId: getRosterHistory
       summary: Get the latest snapshots of the 12 weeks before a roster
       description: Managers only.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/RosterHistory' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /rosters/{rosterId}/publish:
+              schema:
+                $ref: "#/components/schemas/RosterHistory"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/shift-types:
     parameters:
-      - { $ref: '#/components/parameters/rosterIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
+    get:
+      tags:
+        - Setup
+      operationId: listShiftTypes
+      summary: List shift types by start time, archived ones included
+      description: Managers only.
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShiftTypeList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     post:
-      tags: [Publications]
-      operationId: publishRoster
-      summary: Publish the reviewed revision
-      description: Managers only. A revision that is already published returns its publication. 402
-        `quota_exceeded`; 409 `stale_revision` or `leave_conflict`.
+      tags:
+        - Setup
+      operationId: createShiftType
+      summary: Create a shift type
+      description: Managers only. `end` differs from `start`, and the name is unique
+        among those not archived.
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/PublishRequest' }
+            schema:
+              $ref: "#/components/schemas/ShiftTypeCreation"
       responses:
-        '200':
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShiftType"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/shift-types/{shiftTypeId}:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/shiftTypeIdParameter"
+    patch:
+      tags:
+        - Setup
+      operationId: updateShiftType
+      summary: Update a shift type
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShiftTypeUpdate"
+      responses:
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/PublishResult' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/publication/latest:
+              schema:
+                $ref: "#/components/schemas/ShiftType"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    delete:
+      tags:
+        - Setup
+      operationId: deleteShiftType
+      summary: Archive a shift type
+      description: Managers only. 409 `shift_type_in_use` names the patterns that use it.
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/patterns:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
     get:
-      tags: [Publications]
-      operationId: listLatestPublications
-      summary: List the latest version of each current roster
-      description:
-        Covers each published roster that ended yesterday or later, in date order, or else the
-        last one. The reply has an `ETag`.
-      parameters:
-        - name: If-None-Match
-          in: header
-          schema: { type: string }
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/PublicationList' }
-        '304': { description: Not modified }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /publications/{publicationId}:
-    parameters:
-      - { $ref: '#/components/parameters/publicationIdParameter' }
-    get:
-      tags: [Publications]
-      operationId: getPublication
-      summary: Get a publication
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Publication' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /publications/{publicationId}/ack:
-    parameters:
-      - { $ref: '#/components/parameters/publicationIdParameter' }
-    post:
-      tags: [Publications]
-      operationId: acknowledgePublication
-      summary: Acknowledge a publication
-      description: A repeat keeps the first time. 409 `outdated_publication`.
-      responses:
-        '200':
-          description: OK
-          content:
-            application/json:
-              schema: { $ref: '#/components/schemas/Acknowledgment' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /publications/{publicationId}/acknowledgments:
-    parameters:
-      - { $ref: '#/components/parameters/publicationIdParameter' }
-    get:
-      tags: [Publications]
-      operationId: getAcknowledgmentReport
-      summary: List who has acknowledged
+      tags:
+        - Setup
+      operationId: listPatterns
+      summary: List duty patterns
       description: Managers only.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/AcknowledgmentReport' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /publications/{publicationId}/reminders:
-    parameters:
-      - { $ref: '#/components/parameters/publicationIdParameter' }
+              schema:
+                $ref: "#/components/schemas/PatternList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     post:
-      tags: [Publications]
-      operationId: sendReminders
-      summary: Remind pending staff
-      description: 'Managers only. Once in 10 minutes: 429 `rate_limited`. 409 `outdated_publication`.'
+      tags:
+        - Setup
+      operationId: createPattern
+      summary: Create a duty pattern
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PatternCreation"
       responses:
-        '200':
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Pattern"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/patterns/{patternId}:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/patternIdParameter"
+    patch:
+      tags:
+        - Setup
+      operationId: updatePattern
+      summary: Update a duty pattern
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/PatternUpdate"
+      responses:
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/ReminderResult' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/Pattern"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    delete:
+      tags:
+        - Setup
+      operationId: deletePattern
+      summary: Delete a duty pattern and take it off its members
+      description: Managers only.
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/shift-requests:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
     get:
-      tags: [Shift requests]
+      tags:
+        - Shift requests
       operationId: listShiftRequests
       summary: List pending requests and those closed in the last 14 days, newest first
       description: Staff see requests that involve them, and colleagues' open offers.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/ShiftRequestList' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/ShiftRequestList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     post:
-      tags: [Shift requests]
+      tags:
+        - Shift requests
       operationId: createShiftRequest
       summary: Offer a shift, propose a swap or claim an open shift
       description: Checked against the published version. 409 `shift_unavailable`,
-        `duplicate_shift_request`, `double_booking`, `account_required`, or `leave_conflict` for the
-        caller's own leave.
+        `duplicate_shift_request`, `double_booking`, `account_required`, or
+        `leave_conflict` for the caller's own leave.
       requestBody:
         required: true
         content:
           application/json:
-            schema: { $ref: '#/components/schemas/ShiftRequestCreation' }
+            schema:
+              $ref: "#/components/schemas/ShiftRequestCreation"
       responses:
-        '201':
+        "201":
           description: Created
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/ShiftRequest' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/ShiftRequest"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/shift-requests/{shiftRequestId}/accept:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/shiftRequestIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/shiftRequestIdParameter"
     post:
-      tags: [Shift requests]
+      tags:
+        - Shift requests
       operationId: acceptShiftRequest
       summary: Take an offer or agree to a swap
-      description:
-        A repeat changes nothing. 409 `double_booking`, `leave_conflict` for the caller's own
-        leave, or `duplicate_shift_request` when the caller has another pending request on that
-        date. 409 `shift_request_closed` when the status does not allow it.
+      description: A repeat changes nothing. 409 `double_booking`, `leave_conflict`
+        for the caller's own leave, or `duplicate_shift_request` when the caller
+        has another pending request on that date. 409 `shift_request_closed`
+        when the status does not allow it.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/ShiftRequest' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/ShiftRequest"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/shift-requests/{shiftRequestId}/approve:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/shiftRequestIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/shiftRequestIdParameter"
     post:
-      tags: [Shift requests]
+      tags:
+        - Shift requests
       operationId: approveShiftRequest
       summary: Apply an accepted request to the working copy
-      description:
-        Managers only. A repeat changes nothing. Refused with the assignment batch's errors, or
-        409 `shift_unavailable` when the working copy has no open slot left for a claim. 409
-        `shift_request_closed` when the status does not allow it.
+      description: Managers only. A repeat changes nothing. Refused with the
+        assignment batch's errors, or 409 `shift_unavailable` when the working
+        copy has no open slot left for a claim. 409 `shift_request_closed` when
+        the status does not allow it.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/ShiftRequest' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/ShiftRequest"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/shift-requests/{shiftRequestId}/decline:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/shiftRequestIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/shiftRequestIdParameter"
     post:
-      tags: [Shift requests]
+      tags:
+        - Shift requests
       operationId: declineShiftRequest
       summary: Decline a request
-      description:
-        For a manager, or the colleague of an open swap. An `approved` request can be declined
-        once its change is out of the working copy again. A repeat changes nothing. 409
-        `shift_request_closed` when the status does not allow it.
+      description: For a manager, or the colleague of an open swap. An `approved`
+        request can be declined once its change is out of the working copy
+        again. A repeat changes nothing. 409 `shift_request_closed` when the
+        status does not allow it.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/ShiftRequest' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/ShiftRequest"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/shift-requests/{shiftRequestId}/withdraw:
     parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
-      - { $ref: '#/components/parameters/shiftRequestIdParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/shiftRequestIdParameter"
     post:
-      tags: [Shift requests]
+      tags:
+        - Shift requests
       operationId: withdrawShiftRequest
       summary: Withdraw a request before approval
-      description:
-        For the requester. A repeat changes nothing. 409 `shift_request_closed` when the status
-        does not allow it.
+      description: For the requester. A repeat changes nothing. 409
+        `shift_request_closed` when the status does not allow it.
       responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/ShiftRequest' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /teams/{teamId}/calendar-feed:
-    parameters:
-      - { $ref: '#/components/parameters/teamIdParameter' }
+              schema:
+                $ref: "#/components/schemas/ShiftRequest"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams:
+    get:
+      tags:
+        - Teams
+      operationId: listTeams
+      summary: List the caller's teams
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
     post:
-      tags: [Calendar]
-      operationId: createCalendarFeed
-      summary: Get the caller's secret feed address
-      description: The address stays the same until it is revoked.
+      tags:
+        - Teams
+      operationId: createTeam
+      summary: Create a team with the caller as manager
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TeamCreation"
       responses:
-        '200':
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamDetail"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/join:
+    post:
+      tags:
+        - Teams
+      operationId: joinTeam
+      summary: Join a team by invite code
+      description: 404 `invalid_invite_code`; 403 `removed_from_team`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/JoinRequest"
+      responses:
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/CalendarFeed' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-    delete:
-      tags: [Calendar]
-      operationId: revokeCalendarFeed
-      summary: Revoke the caller's feed address
-      responses:
-        '204': { description: No content }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /calendar-feeds/{feedToken}/shifts.ics:
+              schema:
+                $ref: "#/components/schemas/Team"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}:
     parameters:
-      - { $ref: '#/components/parameters/feedTokenParameter' }
+      - $ref: "#/components/parameters/teamIdParameter"
     get:
-      tags: [Calendar]
-      operationId: getCalendar
-      summary: Get a member's published shifts as iCalendar
-      security: []
+      tags:
+        - Teams
+      operationId: getTeam
+      summary: Get a team
       responses:
-        '200':
-          description: OK
-          content:
-            text/calendar:
-              schema: { type: string }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
-  /healthz:
-    get:
-      tags: [Operations]
-      operationId: getHealth
-      summary: Check that the server reaches its database
-      security: []
-      responses:
-        '200':
+        "200":
           description: OK
           content:
             application/json:
-              schema: { $ref: '#/components/schemas/Health' }
-        4XX: { $ref: '#/components/responses/Failure' }
-        5XX: { $ref: '#/components/responses/Failure' }
+              schema:
+                $ref: "#/components/schemas/TeamDetail"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    patch:
+      tags:
+        - Teams
+      operationId: updateTeam
+      summary: Rename a team or change its time zone
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/TeamUpdate"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamDetail"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    delete:
+      tags:
+        - Teams
+      operationId: deleteTeam
+      summary: Delete a team and all its data
+      description: Managers only.
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/invite-code:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    post:
+      tags:
+        - Teams
+      operationId: regenerateInviteCode
+      summary: Replace the invite code
+      description: Managers only.
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamDetail"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/receipts:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    post:
+      tags:
+        - Teams
+      operationId: submitReceipt
+      summary: Verify a store receipt and set the plan
+      description: Managers only. 422 `invalid_receipt` or `expired_receipt`; 409
+        `receipt_in_use`; 503 `store_unavailable`, also for a store that is not
+        configured.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Receipt"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/TeamDetail"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
 components:
   securitySchemes:
-    sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
+    sessionToken:
+      type: http
+      scheme: bearer
+      bearerFormat: JWT
   parameters:
     teamIdParameter:
       name: teamId
       in: path
       required: true
-      schema: { type: string, format: uuid }
+      schema:
+        type: string
+        format: uuid
     membershipIdParameter:
       name: membershipId
       in: path
       required: true
-      schema: { type: string, format: uuid }
+      schema:
+        type: string
+        format: uuid
     shiftTypeIdParameter:
       name: shiftTypeId
       in: path
       required: true
-      schema: { type: string, format: uuid }
+      schema:
+        type: string
+        format: uuid
     patternIdParameter:
       name: patternId
       in: path
       required: true
-      schema: { type: string, format: uuid }
+      schema:
+        type: string
+        format: uuid
     availabilityIdParameter:
       name: availabilityId
       in: path
       required: true
-      schema: { type: string, format: uuid }
+      schema:
+        type: string
+        format: uuid
     leaveIdParameter:
       name: leaveId
       in: path
       required: true
-      schema: { type: string, format: uuid }
+      schema:
+        type: string
+        format: uuid
     rosterIdParameter:
       name: rosterId
       in: path
       required: true
-      schema: { type: string, format: uuid }
+      schema:
+        type: string
+        format: uuid
     dateParameter:
       name: date
       in: path
       required: true
-      schema: { type: string, format: date }
+      schema:
+        type: string
+        format: date
     publicationIdParameter:
       name: publicationId
       in: path
       required: true
-      schema: { type: string, format: uuid }
+      schema:
+        type: string
+        format: uuid
     shiftRequestIdParameter:
       name: shiftRequestId
       in: path
       required: true
-      schema: { type: string, format: uuid }
+      schema:
+        type: string
+        format: uuid
     feedTokenParameter:
       name: feedToken
       in: path
       required: true
-      schema: { type: string }
+      schema:
+        type: string
   responses:
     Failure:
       description: The request failed.
       content:
         application/json:
-          schema: { $ref: '#/components/schemas/ErrorResponse' }
+          schema:
+            $ref: "#/components/schemas/ErrorResponse"
   schemas:
-    Role:
-      type: string
-      enum: [manager, staff]
-    Plan:
-      type: string
-      enum: [free, pro]
-    Contract:
-      type: string
-      enum: [full_time, part_time, casual]
-    ShiftCategory:
-      type: string
-      enum: [morning, evening, night, other]
-    ShiftColour:
-      type: string
-      enum: [amber, teal, indigo, pink, sky, green, violet, coral]
-    AvailabilityKind:
-      type: string
-      enum: [unavailable, preferred]
-    LeaveType:
-      type: string
-      enum: [annual, sick, other]
-    LeaveStatus:
-      type: string
-      enum: [requested, approved, declined]
-    RosterStatus:
-      type: string
-      enum: [draft, published]
-    Store:
-      type: string
-      enum: [app_store, google_play]
-    NotificationKind:
-      type: string
-      enum:
-        - roster_published
-        - acknowledgment_reminder
-        - leave_requested
-        - leave_decided
-        - member_left
-        - shift_request
-    ShiftRequestKind:
-      type: string
-      enum: [offer, swap, claim]
-    ShiftRequestStatus:
-      type: string
-      enum: [open, accepted, approved, completed, declined, withdrawn, lapsed]
     ErrorCode:
       type: string
       enum:
@@ -1288,54 +1573,82 @@ components:
         - shift_request_closed
     ErrorResponse:
       type: object
-      required: [error]
+      required:
+        - error
       properties:
-        error: { $ref: '#/components/schemas/ErrorBody' }
+        error:
+          $ref: "#/components/schemas/ErrorBody"
     ErrorBody:
       type: object
-      required: [code, message]
+      required:
+        - code
+        - message
       properties:
-        code: { $ref: '#/components/schemas/ErrorCode' }
+        code:
+          $ref: "#/components/schemas/ErrorCode"
         message:
           type: string
           description: Technical English. The app maps `code` to the user's words.
         fieldErrors:
           type: array
-          items: { $ref: '#/components/schemas/FieldError' }
-        retryAfterSeconds: { type: integer, description: With `rate_limited`. }
-        limit: { $ref: '#/components/schemas/ExceededLimit' }
+          items:
+            $ref: "#/components/schemas/FieldError"
+        retryAfterSeconds:
+          type: integer
+          description: With `rate_limited`.
+        limit:
+          $ref: "#/components/schemas/ExceededLimit"
         patternNames:
           type: array
-          items: { type: string }
+          items:
+            type: string
           description: With `shift_type_in_use`.
         cells:
           type: array
-          items: { $ref: '#/components/schemas/ConflictingCell' }
-          description:
-            With `double_booking`, `stale_assignment`, `leave_conflict`, `inactive_member` and
-            `link_conflict`.
+          items:
+            $ref: "#/components/schemas/ConflictingCell"
+          description: With `double_booking`, `stale_assignment`, `leave_conflict`,
+            `inactive_member` and `link_conflict`.
     FieldError:
       type: object
-      required: [field, rule]
+      required:
+        - field
+        - rule
       properties:
         field:
           type: string
           description: The JSON path, such as `members[2].displayName`.
         rule:
           type: string
-          description: |
+          description: >
             The failed rule:
+
             - `required`, `required_if`: absent, null or blank.
+
             - `format`: the wrong JSON type, or not a date or UUID.
-            - `min`, `max`, `len`: the number, or the count of characters or items, against `parameter`.
+
+            - `min`, `max`, `len`: the number, or the count of characters or
+            items, against `parameter`.
+
             - `oneof`: not one of the values in `parameter`.
-            - `email`, `clocktime`, `timezone`: not an e-mail address, an `HH:mm` time or an IANA zone.
-            - `singleline`, `nonul`, `printascii`: holds a character that the field does not allow.
-            - `not_before`, `not_after`: a date beyond `parameter`, which is a date or another field.
+
+            - `email`, `clocktime`, `timezone`: not an e-mail address, an
+            `HH:mm` time or an IANA zone.
+
+            - `singleline`, `nonul`, `printascii`: holds a character that the
+            field does not allow.
+
+            - `not_before`, `not_after`: a date beyond `parameter`, which is a
+            date or another field.
+
             - `within_roster`: a date outside the roster.
+
             - `different`: equal to the field that `parameter` names.
+
             - `unique`: a repeated item or cell, or a name in use.
+
             - `unknown_id`: not a usable id in this team.
+
             - `read_only`: the caller cannot change the field.
         parameter:
           type: string
@@ -1343,64 +1656,103 @@ components:
     ExceededLimit:
       type: object
       description: With `limit_exceeded`.
-      required: [name, maximum]
+      required:
+        - name
+        - maximum
       properties:
         name:
           type: string
-          enum: [members, shift_types, patterns, availability_ranges, leave_days, teams]
-        maximum: { type: integer }
+          enum:
+            - members
+            - shift_types
+            - patterns
+            - availability_ranges
+            - leave_days
+            - teams
+        maximum:
+          type: integer
     ConflictingCell:
       type: object
-      required: [membershipId, displayName, date]
+      required:
+        - membershipId
+        - displayName
+        - date
       properties:
-        membershipId: { type: string, format: uuid }
-        displayName: { type: string }
-        date: { type: string, format: date }
+        membershipId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        date:
+          type: string
+          format: date
     Health:
       type: object
-      required: [status]
+      required:
+        - status
       properties:
-        status: { type: string }
+        status:
+          type: string
     SignInCodeRequest:
       type: object
-      required: [email]
+      required:
+        - email
       properties:
         email:
           type: string
           maxLength: 254
-          x-oapi-codegen-extra-tags: { binding: 'required,max=254,email' }
+          x-oapi-codegen-extra-tags:
+            binding: required,max=254,email
     SignInVerification:
       type: object
-      required: [email, code]
+      required:
+        - email
+        - code
       properties:
         email:
           type: string
           maxLength: 254
-          x-oapi-codegen-extra-tags: { binding: 'required,max=254,email' }
+          x-oapi-codegen-extra-tags:
+            binding: required,max=254,email
         code:
           type: string
           maxLength: 64
           description: Spaces are ignored.
-          x-oapi-codegen-extra-tags: { binding: 'required,max=64,nonul' }
+          x-oapi-codegen-extra-tags:
+            binding: required,max=64,nonul
     Session:
       type: object
-      required: [token, user]
+      required:
+        - token
+        - user
       properties:
-        token: { type: string }
-        user: { $ref: '#/components/schemas/User' }
+        token:
+          type: string
+        user:
+          $ref: "#/components/schemas/User"
     User:
       type: object
-      required: [id, displayName, email, emailWhenUnread, createdAt]
+      required:
+        - id
+        - displayName
+        - email
+        - emailWhenUnread
+        - createdAt
       properties:
-        id: { type: string, format: uuid }
+        id:
+          type: string
+          format: uuid
         displayName:
           type: string
           description: Empty until the user enters a name.
-        email: { type: string }
+        email:
+          type: string
         emailWhenUnread:
           type: boolean
           description: Whether a notification that stays unread for 10 minutes is e-mailed.
-        createdAt: { type: string, format: date-time }
+        createdAt:
+          type: string
+          format: date-time
     UserUpdate:
       type: object
       properties:
@@ -1408,154 +1760,242 @@ components:
           type: string
           minLength: 1
           maxLength: 60
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
-        emailWhenUnread: { type: boolean }
-    PushTokenUpdate:
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=60,singleline
+        emailWhenUnread:
+          type: boolean
+    AvailabilityKind:
+      type: string
+      enum:
+        - unavailable
+        - preferred
+    LeaveType:
+      type: string
+      enum:
+        - annual
+        - sick
+        - other
+    LeaveStatus:
+      type: string
+      enum:
+        - requested
+        - approved
+        - declined
+    Availability:
       type: object
-      required: [token]
-      properties:
-        token:
-          type: string
-          maxLength: 1024
-          x-oapi-codegen-extra-tags: { binding: 'required,max=1024,printascii' }
-    Notification:
-      type: object
-      required: [id, teamId, teamName, kind, title, body, membershipId, createdAt, readAt]
-      properties:
-        id: { type: string, format: uuid }
-        teamId: { type: string, format: uuid }
-        teamName: { type: string }
-        kind: { $ref: '#/components/schemas/NotificationKind' }
-        title: { type: string }
-        body: { type: string }
-        membershipId:
-          type: string
-          format: uuid
-          nullable: true
-          description: The member whom a leave request is about.
-        createdAt: { type: string, format: date-time }
-        readAt: { type: string, format: date-time, nullable: true }
-    NotificationList:
-      type: object
-      required: [notifications]
-      properties:
-        notifications:
-          type: array
-          items: { $ref: '#/components/schemas/Notification' }
-    NotificationSelection:
-      type: object
-      required: [ids]
-      properties:
-        ids:
-          type: array
-          maxItems: 100
-          items: { type: string, format: uuid }
-          x-oapi-codegen-extra-tags: { binding: 'required,max=100' }
-    Team:
-      type: object
-      description: A team as the caller sees it. It holds nothing secret, so the app caches it.
       required:
         - id
-        - name
-        - timeZone
-        - plan
-        - proUntil
-        - createdAt
         - membershipId
-        - role
-        - memberCount
+        - weekday
+        - from
+        - to
+        - kind
       properties:
-        id: { type: string, format: uuid }
-        name: { type: string }
-        timeZone: { type: string, description: An IANA time zone name. }
-        plan:
-          allOf:
-            - { $ref: '#/components/schemas/Plan' }
-          x-go-type: Plan
-          description: "`pro` while `proUntil` is the team's today or later."
-        proUntil: { type: string, format: date, nullable: true }
-        createdAt: { type: string, format: date-time }
+        id:
+          type: string
+          format: uuid
         membershipId:
           type: string
           format: uuid
-          description: The caller's membership.
-        role: { $ref: '#/components/schemas/Role' }
-        memberCount: { type: integer }
-    TeamDetail:
-      allOf:
-        - { $ref: '#/components/schemas/Team' }
-        - type: object
-          properties:
-            inviteCode: { type: string, description: For managers only. }
-            quota: { $ref: '#/components/schemas/Quota' }
-    Quota:
-      type: object
-      description: This month's publishes. For managers only.
-      required: [month, usedCount, limit, resetsOn]
-      properties:
-        month:
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+        from:
           type: string
-          description: "`YYYY-MM` in the team's time zone."
-        usedCount: { type: integer }
-        limit: { type: integer, nullable: true, description: Null on Pro. }
-        resetsOn: { type: string, format: date }
-    TeamList:
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        to:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          description: "`to <= from` runs past midnight, so 00:00 to 00:00 is the whole
+            day."
+        kind:
+          $ref: "#/components/schemas/AvailabilityKind"
+    AvailabilityList:
       type: object
-      required: [teams]
+      required:
+        - availability
       properties:
-        teams:
+        availability:
           type: array
-          items: { $ref: '#/components/schemas/Team' }
-    TeamCreation:
+          items:
+            $ref: "#/components/schemas/Availability"
+    AvailabilityCreation:
       type: object
-      required: [name, timeZone]
+      required:
+        - membershipId
+        - weekday
+        - from
+        - to
+        - kind
       properties:
         id:
           type: string
           format: uuid
           description: Generated by the client, so that a retry creates nothing twice.
-        name:
+        membershipId:
           type: string
-          minLength: 2
-          maxLength: 60
-          x-oapi-codegen-extra-tags: { binding: 'required,min=2,max=60,singleline' }
-        timeZone:
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          x-oapi-codegen-extra-tags:
+            binding: min=0,max=6
+        from:
           type: string
-          x-oapi-codegen-extra-tags: { binding: 'required,timezone' }
-    TeamUpdate:
-      type: object
-      properties:
-        name:
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags:
+            binding: required,clocktime
+        to:
           type: string
-          minLength: 2
-          maxLength: 60
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=2,max=60,singleline' }
-        timeZone:
-          type: string
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,timezone' }
-    JoinRequest:
-      type: object
-      required: [code]
-      properties:
-        code:
-          type: string
-          maxLength: 64
-          description: Case, spaces and hyphens are ignored.
-          x-oapi-codegen-extra-tags: { binding: 'required,max=64,nonul' }
-    Receipt:
-      type: object
-      required: [store, token]
-      properties:
-        store:
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags:
+            binding: required,clocktime
+        kind:
           allOf:
-            - { $ref: '#/components/schemas/Store' }
-          x-go-type: Store
-          x-oapi-codegen-extra-tags: { binding: 'required,oneof=app_store google_play' }
-        token:
+            - $ref: "#/components/schemas/AvailabilityKind"
+          x-go-type: AvailabilityKind
+          x-oapi-codegen-extra-tags:
+            binding: required,oneof=unavailable preferred
+    AvailabilityUpdate:
+      type: object
+      properties:
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=6
+        from:
           type: string
-          maxLength: 20000
-          description: An App Store signed transaction or a Google Play purchase token.
-          x-oapi-codegen-extra-tags: { binding: 'required,max=20000,printascii' }
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,clocktime
+        to:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,clocktime
+        kind:
+          allOf:
+            - $ref: "#/components/schemas/AvailabilityKind"
+          x-go-type: AvailabilityKind
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=unavailable preferred
+    Leave:
+      type: object
+      required:
+        - id
+        - membershipId
+        - startDate
+        - endDate
+        - type
+        - status
+      properties:
+        id:
+          type: string
+          format: uuid
+        membershipId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        type:
+          $ref: "#/components/schemas/LeaveType"
+        status:
+          $ref: "#/components/schemas/LeaveStatus"
+    LeaveList:
+      type: object
+      required:
+        - leave
+      properties:
+        leave:
+          type: array
+          items:
+            $ref: "#/components/schemas/Leave"
+    LeaveCreation:
+      type: object
+      description: A manager's entry is `approved` by default. Staff create only
+        `requested` leave, for themselves.
+      required:
+        - membershipId
+        - startDate
+        - endDate
+        - type
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        membershipId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        startDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags:
+            binding: required
+        endDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags:
+            binding: required
+        type:
+          allOf:
+            - $ref: "#/components/schemas/LeaveType"
+          x-go-type: LeaveType
+          x-oapi-codegen-extra-tags:
+            binding: required,oneof=annual sick other
+        status:
+          allOf:
+            - $ref: "#/components/schemas/LeaveStatus"
+          x-go-type: LeaveStatus
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=requested approved declined
+    LeaveUpdate:
+      type: object
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        type:
+          allOf:
+            - $ref: "#/components/schemas/LeaveType"
+          x-go-type: LeaveType
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=annual sick other
+        status:
+          allOf:
+            - $ref: "#/components/schemas/LeaveStatus"
+          x-go-type: LeaveStatus
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=requested approved declined
+    CalendarFeed:
+      type: object
+      required:
+        - url
+      properties:
+        url:
+          type: string
+    Contract:
+      type: string
+      enum:
+        - full_time
+        - part_time
+        - casual
     Member:
       type: object
       required:
@@ -1574,43 +2014,67 @@ components:
         - linked
         - joinedOn
       properties:
-        id: { type: string, format: uuid }
-        teamId: { type: string, format: uuid }
+        id:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
         userId:
           type: string
           format: uuid
           nullable: true
-          description: Null for a member who was added by name, or who deleted their account.
-        displayName: { type: string }
-        email: { type: string, nullable: true }
-        role: { $ref: '#/components/schemas/Role' }
-        contract: { $ref: '#/components/schemas/Contract' }
+          description: Null for a member who was added by name, or who deleted their
+            account.
+        displayName:
+          type: string
+        email:
+          type: string
+          nullable: true
+        role:
+          $ref: "#/components/schemas/Role"
+        contract:
+          $ref: "#/components/schemas/Contract"
         weeklyHoursTarget:
           type: number
           format: double
           description: 0 means no target.
         fixedDays:
           type: array
-          items: { type: integer, minimum: 0, maximum: 6 }
+          items:
+            type: integer
+            minimum: 0
+            maximum: 6
           description: 0 is Sunday. Empty means any day.
-        patternId: { type: string, format: uuid, nullable: true }
-        patternOffsetDays: { type: integer }
-        active: { type: boolean }
+        patternId:
+          type: string
+          format: uuid
+          nullable: true
+        patternOffsetDays:
+          type: integer
+        active:
+          type: boolean
         linked:
           type: boolean
-          description: Whether a manager linked this name-only entry to an account, so that it can be unlinked.
-        joinedOn: { type: string, format: date }
+          description: Whether a manager linked this name-only entry to an account, so
+            that it can be unlinked.
+        joinedOn:
+          type: string
+          format: date
     MemberList:
       type: object
-      required: [members]
+      required:
+        - members
       properties:
         members:
           type: array
-          items: { $ref: '#/components/schemas/Member' }
+          items:
+            $ref: "#/components/schemas/Member"
     MemberCreation:
       type: object
       description: Defaults to full-time with no hours target.
-      required: [displayName]
+      required:
+        - displayName
       properties:
         id:
           type: string
@@ -1620,28 +2084,34 @@ components:
           type: string
           minLength: 1
           maxLength: 60
-          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=60,singleline' }
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=60,singleline
         contract:
           allOf:
-            - { $ref: '#/components/schemas/Contract' }
+            - $ref: "#/components/schemas/Contract"
           x-go-type: Contract
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=full_time part_time casual' }
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=full_time part_time casual
         weeklyHoursTarget:
           type: number
           format: double
           minimum: 0
           maximum: 168
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=168' }
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=168
     MemberCreationBatch:
       type: object
-      required: [members]
+      required:
+        - members
       properties:
         members:
           type: array
           minItems: 1
           maxItems: 200
-          items: { $ref: '#/components/schemas/MemberCreation' }
-          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=200,dive' }
+          items:
+            $ref: "#/components/schemas/MemberCreation"
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=200,dive
     MemberUpdate:
       type: object
       properties:
@@ -1649,370 +2119,496 @@ components:
           type: string
           minLength: 1
           maxLength: 60
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=60,singleline
           description: Only for a member without an account.
         role:
           allOf:
-            - { $ref: '#/components/schemas/Role' }
+            - $ref: "#/components/schemas/Role"
           x-go-type: Role
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=manager staff' }
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=manager staff
         contract:
           allOf:
-            - { $ref: '#/components/schemas/Contract' }
+            - $ref: "#/components/schemas/Contract"
           x-go-type: Contract
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=full_time part_time casual' }
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=full_time part_time casual
         weeklyHoursTarget:
           type: number
           format: double
           minimum: 0
           maximum: 168
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=168' }
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=168
         fixedDays:
           type: array
           maxItems: 7
-          items: { type: integer, minimum: 0, maximum: 6 }
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,max=7,unique,dive,min=0,max=6' }
+          items:
+            type: integer
+            minimum: 0
+            maximum: 6
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,max=7,unique,dive,min=0,max=6
         patternId:
           type: string
           format: uuid
           nullable: true
           description: Null removes the pattern.
           x-go-type: nullable.Nullable[uuid.UUID]
-          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
           x-go-type-skip-optional-pointer: true
           x-omitempty: true
         patternOffsetDays:
           type: integer
           minimum: 0
           maximum: 83
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=83' }
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=83
     MemberLink:
       type: object
-      required: [joinedMembershipId]
+      required:
+        - joinedMembershipId
       properties:
         joinedMembershipId:
           type: string
           format: uuid
           description: The membership that the person got by joining.
-          x-oapi-codegen-extra-tags: { binding: required }
+          x-oapi-codegen-extra-tags:
+            binding: required
     Colleague:
       type: object
-      required: [id, displayName, role, hasAccount]
+      required:
+        - id
+        - displayName
+        - role
+        - hasAccount
       properties:
-        id: { type: string, format: uuid }
-        displayName: { type: string }
-        role: { $ref: '#/components/schemas/Role' }
-        hasAccount: { type: boolean }
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        role:
+          $ref: "#/components/schemas/Role"
+        hasAccount:
+          type: boolean
     ColleagueList:
       type: object
-      required: [colleagues]
+      required:
+        - colleagues
       properties:
         colleagues:
           type: array
-          items: { $ref: '#/components/schemas/Colleague' }
-    ShiftType:
+          items:
+            $ref: "#/components/schemas/Colleague"
+    NotificationKind:
+      type: string
+      enum:
+        - roster_published
+        - acknowledgment_reminder
+        - leave_requested
+        - leave_decided
+        - member_left
+        - shift_request
+    PushTokenUpdate:
+      type: object
+      required:
+        - token
+      properties:
+        token:
+          type: string
+          maxLength: 1024
+          x-oapi-codegen-extra-tags:
+            binding: required,max=1024,printascii
+    Notification:
       type: object
       required:
         - id
         - teamId
+        - teamName
+        - kind
+        - title
+        - body
+        - membershipId
+        - createdAt
+        - readAt
+      properties:
+        id:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        teamName:
+          type: string
+        kind:
+          $ref: "#/components/schemas/NotificationKind"
+        title:
+          type: string
+        body:
+          type: string
+        membershipId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The member whom a leave request is about.
+        createdAt:
+          type: string
+          format: date-time
+        readAt:
+          type: string
+          format: date-time
+          nullable: true
+    NotificationList:
+      type: object
+      required:
+        - notifications
+      properties:
+        notifications:
+          type: array
+          items:
+            $ref: "#/components/schemas/Notification"
+    NotificationSelection:
+      type: object
+      required:
+        - ids
+      properties:
+        ids:
+          type: array
+          maxItems: 100
+          items:
+            type: string
+            format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required,max=100
+    ShiftSummary:
+      type: object
+      required:
+        - shiftTypeId
         - name
         - start
         - end
-        - colour
-        - unpopular
-        - category
-        - requiredCounts
-        - archived
       properties:
-        id: { type: string, format: uuid }
-        teamId: { type: string, format: uuid }
-        name: { type: string }
-        start: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
-        end:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          description: An end before the start means overnight.
-        colour: { $ref: '#/components/schemas/ShiftColour' }
-        unpopular: { type: boolean }
-        category: { $ref: '#/components/schemas/ShiftCategory' }
-        requiredCounts:
-          type: array
-          items: { type: integer }
-          description: People required on each weekday, from Sunday.
-        archived: { type: boolean }
-    ShiftTypeList:
-      type: object
-      required: [shiftTypes]
-      properties:
-        shiftTypes:
-          type: array
-          items: { $ref: '#/components/schemas/ShiftType' }
-    ShiftTypeCreation:
-      type: object
-      required: [name, start, end, colour, unpopular, category]
-      properties:
-        id:
+        shiftTypeId:
           type: string
           format: uuid
-          description: Generated by the client, so that a retry creates nothing twice.
         name:
           type: string
-          minLength: 1
-          maxLength: 60
-          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=60,singleline' }
         start:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
         end:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
-        colour:
-          allOf:
-            - { $ref: '#/components/schemas/ShiftColour' }
-          x-go-type: ShiftColour
-          x-oapi-codegen-extra-tags:
-            binding: required,oneof=amber teal indigo pink sky green violet coral
-        unpopular: { type: boolean }
-        category:
-          allOf:
-            - { $ref: '#/components/schemas/ShiftCategory' }
-          x-go-type: ShiftCategory
-          x-oapi-codegen-extra-tags: { binding: 'required,oneof=morning evening night other' }
-        requiredCounts:
-          type: array
-          minItems: 7
-          maxItems: 7
-          items: { type: integer, minimum: 0, maximum: 200 }
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,len=7,dive,min=0,max=200' }
-    ShiftTypeUpdate:
+    ShiftChange:
       type: object
+      description: "`before` is absent for an added shift and `after` for a removed
+        one. A renamed or retimed shift has one `shiftTypeId` on both sides."
+      required:
+        - membershipId
+        - date
       properties:
-        name:
-          type: string
-          minLength: 1
-          maxLength: 60
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
-        start:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
-        end:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
-        colour:
-          allOf:
-            - { $ref: '#/components/schemas/ShiftColour' }
-          x-go-type: ShiftColour
-          x-oapi-codegen-extra-tags:
-            binding: omitnil,oneof=amber teal indigo pink sky green violet coral
-        unpopular: { type: boolean }
-        category:
-          allOf:
-            - { $ref: '#/components/schemas/ShiftCategory' }
-          x-go-type: ShiftCategory
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=morning evening night other' }
-        requiredCounts:
-          type: array
-          minItems: 7
-          maxItems: 7
-          items: { type: integer, minimum: 0, maximum: 200 }
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,len=7,dive,min=0,max=200' }
-    Pattern:
-      type: object
-      required: [id, teamId, name, cycle, anchorDate]
-      properties:
-        id: { type: string, format: uuid }
-        teamId: { type: string, format: uuid }
-        name: { type: string }
-        cycle:
-          type: array
-          items: { type: string, format: uuid, nullable: true }
-          description: A shift type id for each day; null is a day off.
-        anchorDate: { type: string, format: date }
-    PatternList:
-      type: object
-      required: [patterns]
-      properties:
-        patterns:
-          type: array
-          items: { $ref: '#/components/schemas/Pattern' }
-    PatternCreation:
-      type: object
-      required: [name, cycle, anchorDate]
-      properties:
-        id:
+        membershipId:
           type: string
           format: uuid
-          description: Generated by the client, so that a retry creates nothing twice.
-        name:
-          type: string
-          minLength: 1
-          maxLength: 60
-          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=60,singleline' }
-        cycle:
-          type: array
-          minItems: 1
-          maxItems: 84
-          items: { type: string, format: uuid, nullable: true }
-          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=84' }
-        anchorDate:
+        date:
           type: string
           format: date
-          x-oapi-codegen-extra-tags: { binding: required }
-    PatternUpdate:
+        before:
+          $ref: "#/components/schemas/ShiftSummary"
+        after:
+          $ref: "#/components/schemas/ShiftSummary"
+    DayNoteChange:
       type: object
+      description: An empty string is no note.
+      required:
+        - date
+        - before
+        - after
       properties:
-        name:
+        date:
           type: string
-          minLength: 1
-          maxLength: 60
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
-        cycle:
-          type: array
-          minItems: 1
-          maxItems: 84
-          items: { type: string, format: uuid, nullable: true }
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=84' }
-        anchorDate: { type: string, format: date }
-    Availability:
+          format: date
+        before:
+          type: string
+        after:
+          type: string
+    RosterChanges:
       type: object
-      required: [id, membershipId, weekday, from, to, kind]
+      required:
+        - revision
+        - shiftChanges
+        - dayNoteChanges
+        - timeZoneChanged
       properties:
-        id: { type: string, format: uuid }
-        membershipId: { type: string, format: uuid }
-        weekday: { type: integer, minimum: 0, maximum: 6 }
-        from: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
-        to:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          description: '`to <= from` runs past midnight, so 00:00 to 00:00 is the whole day.'
-        kind: { $ref: '#/components/schemas/AvailabilityKind' }
-    AvailabilityList:
-      type: object
-      required: [availability]
-      properties:
-        availability:
-          type: array
-          items: { $ref: '#/components/schemas/Availability' }
-    AvailabilityCreation:
-      type: object
-      required: [membershipId, weekday, from, to, kind]
-      properties:
-        id:
-          type: string
-          format: uuid
-          description: Generated by the client, so that a retry creates nothing twice.
-        membershipId:
-          type: string
-          format: uuid
-          x-oapi-codegen-extra-tags: { binding: required }
-        weekday:
+        revision:
           type: integer
-          minimum: 0
-          maximum: 6
-          x-oapi-codegen-extra-tags: { binding: 'min=0,max=6' }
-        from:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
-        to:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
-        kind:
-          allOf:
-            - { $ref: '#/components/schemas/AvailabilityKind' }
-          x-go-type: AvailabilityKind
-          x-oapi-codegen-extra-tags: { binding: 'required,oneof=unavailable preferred' }
-    AvailabilityUpdate:
-      type: object
-      properties:
-        weekday:
-          type: integer
-          minimum: 0
-          maximum: 6
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=6' }
-        from:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
-        to:
-          type: string
-          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
-        kind:
-          allOf:
-            - { $ref: '#/components/schemas/AvailabilityKind' }
-          x-go-type: AvailabilityKind
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=unavailable preferred' }
-    Leave:
-      type: object
-      required: [id, membershipId, startDate, endDate, type, status]
-      properties:
-        id: { type: string, format: uuid }
-        membershipId: { type: string, format: uuid }
-        startDate: { type: string, format: date }
-        endDate: { type: string, format: date, description: Inclusive. }
-        type: { $ref: '#/components/schemas/LeaveType' }
-        status: { $ref: '#/components/schemas/LeaveStatus' }
-    LeaveList:
-      type: object
-      required: [leave]
-      properties:
-        leave:
+        shiftChanges:
           type: array
-          items: { $ref: '#/components/schemas/Leave' }
-    LeaveCreation:
+          items:
+            $ref: "#/components/schemas/ShiftChange"
+        dayNoteChanges:
+          type: array
+          items:
+            $ref: "#/components/schemas/DayNoteChange"
+        timeZoneChanged:
+          type: boolean
+    RosterHistory:
       type: object
-      description:
-        A manager's entry is `approved` by default. Staff create only `requested` leave, for
-        themselves.
-      required: [membershipId, startDate, endDate, type]
+      required:
+        - startDate
+        - endDate
+        - snapshots
       properties:
-        id:
-          type: string
-          format: uuid
-          description: Generated by the client, so that a retry creates nothing twice.
-        membershipId:
-          type: string
-          format: uuid
-          x-oapi-codegen-extra-tags: { binding: required }
         startDate:
           type: string
           format: date
-          x-oapi-codegen-extra-tags: { binding: required }
         endDate:
           type: string
           format: date
-          x-oapi-codegen-extra-tags: { binding: required }
-        type:
-          allOf:
-            - { $ref: '#/components/schemas/LeaveType' }
-          x-go-type: LeaveType
-          x-oapi-codegen-extra-tags: { binding: 'required,oneof=annual sick other' }
-        status:
-          allOf:
-            - { $ref: '#/components/schemas/LeaveStatus' }
-          x-go-type: LeaveStatus
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=requested approved declined' }
-    LeaveUpdate:
+        snapshots:
+          type: array
+          items:
+            $ref: "#/components/schemas/Snapshot"
+          description: In date order. The first may start before `startDate`.
+    SnapshotMember:
       type: object
+      required:
+        - id
+        - displayName
       properties:
-        startDate: { type: string, format: date }
-        endDate: { type: string, format: date }
-        type:
-          allOf:
-            - { $ref: '#/components/schemas/LeaveType' }
-          x-go-type: LeaveType
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=annual sick other' }
-        status:
-          allOf:
-            - { $ref: '#/components/schemas/LeaveStatus' }
-          x-go-type: LeaveStatus
-          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=requested approved declined' }
+        id:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+    Snapshot:
+      type: object
+      description: A self-contained copy of a roster, which never changes.
+      required:
+        - startDate
+        - endDate
+        - weeks
+        - timeZone
+        - members
+        - shiftTypes
+        - assignments
+        - dayNotes
+      properties:
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        weeks:
+          type: integer
+        timeZone:
+          type: string
+        members:
+          type: array
+          items:
+            $ref: "#/components/schemas/SnapshotMember"
+          description: Everyone who was active or had a shift.
+        shiftTypes:
+          type: array
+          items:
+            $ref: "#/components/schemas/ShiftType"
+        assignments:
+          type: array
+          items:
+            $ref: "#/components/schemas/Assignment"
+        dayNotes:
+          type: array
+          items:
+            $ref: "#/components/schemas/DayNote"
+    Publication:
+      type: object
+      required:
+        - id
+        - rosterId
+        - teamId
+        - version
+        - publishedAt
+        - publishedBy
+        - snapshot
+        - acknowledgedAt
+        - acknowledgedVersion
+        - ownChanges
+      properties:
+        id:
+          type: string
+          format: uuid
+        rosterId:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        publishedAt:
+          type: string
+          format: date-time
+        publishedBy:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null once that user deleted their account.
+        snapshot:
+          $ref: "#/components/schemas/Snapshot"
+        acknowledgedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the caller acknowledged this version.
+        acknowledgedVersion:
+          type: integer
+          nullable: true
+          description: The last version of this roster that the caller acknowledged.
+        ownChanges:
+          type: array
+          items:
+            $ref: "#/components/schemas/ShiftChange"
+          description: The caller's changes since `acknowledgedVersion`; empty when that
+            is null or this version.
+        timeZoneChanged:
+          type: boolean
+          description: True if the time zone differs from that of `acknowledgedVersion`,
+            else absent.
+          x-go-type-skip-optional-pointer: true
+    PublicationList:
+      type: object
+      required:
+        - publications
+      properties:
+        publications:
+          type: array
+          items:
+            $ref: "#/components/schemas/Publication"
+    PublishRequest:
+      type: object
+      required:
+        - expectedRevision
+      properties:
+        expectedRevision:
+          type: integer
+          minimum: 0
+          maximum: 2147483647
+          x-oapi-codegen-extra-tags:
+            binding: min=0,max=2147483647
+    PublishResult:
+      allOf:
+        - $ref: "#/components/schemas/Publication"
+        - type: object
+          required:
+            - pushFailed
+          properties:
+            pushFailed:
+              type: boolean
+              description: The roster is published, but staff were not notified.
+    Acknowledgment:
+      type: object
+      required:
+        - publicationId
+        - membershipId
+        - acknowledgedAt
+      properties:
+        publicationId:
+          type: string
+          format: uuid
+        membershipId:
+          type: string
+          format: uuid
+        acknowledgedAt:
+          type: string
+          format: date-time
+    MemberAcknowledgment:
+      type: object
+      required:
+        - membershipId
+        - displayName
+        - hasAccount
+        - acknowledgedAt
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+        displayName:
+          type: string
+        hasAccount:
+          type: boolean
+        acknowledgedAt:
+          type: string
+          format: date-time
+          nullable: true
+    AcknowledgmentReport:
+      type: object
+      required:
+        - publicationId
+        - rosterId
+        - version
+        - publishedAt
+        - startDate
+        - endDate
+        - acknowledgedCount
+        - recipientCount
+        - nextReminderAt
+        - members
+      properties:
+        publicationId:
+          type: string
+          format: uuid
+        rosterId:
+          type: string
+          format: uuid
+        version:
+          type: integer
+        publishedAt:
+          type: string
+          format: date-time
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+        acknowledgedCount:
+          type: integer
+        recipientCount:
+          type: integer
+        nextReminderAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null when a reminder can be sent now.
+        members:
+          type: array
+          items:
+            $ref: "#/components/schemas/MemberAcknowledgment"
+          description: All active staff. The counts cover those who have an account.
+    ReminderResult:
+      type: object
+      required:
+        - recipientCount
+        - pushFailed
+        - nextReminderAt
+      properties:
+        recipientCount:
+          type: integer
+        pushFailed:
+          type: boolean
+        nextReminderAt:
+          type: string
+          format: date-time
+          nullable: true
+    RosterStatus:
+      type: string
+      enum:
+        - draft
+        - published
     Roster:
       type: object
       required:
@@ -2029,34 +2625,57 @@ components:
         - acknowledgedCount
         - recipientCount
       properties:
-        id: { type: string, format: uuid }
-        teamId: { type: string, format: uuid }
-        startDate: { type: string, format: date }
-        endDate: { type: string, format: date, description: Inclusive. }
-        weeks: { type: integer }
-        status: { $ref: '#/components/schemas/RosterStatus' }
-        version: { type: integer, description: 0 until the first publish. }
-        revision: { type: integer, description: Rises by 1 with each edit. }
-        publishedAt: { type: string, format: date-time, nullable: true }
+        id:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        startDate:
+          type: string
+          format: date
+        endDate:
+          type: string
+          format: date
+          description: Inclusive.
+        weeks:
+          type: integer
+        status:
+          $ref: "#/components/schemas/RosterStatus"
+        version:
+          type: integer
+          description: 0 until the first publish.
+        revision:
+          type: integer
+          description: Rises by 1 with each edit.
+        publishedAt:
+          type: string
+          format: date-time
+          nullable: true
         publicationId:
           type: string
           format: uuid
           nullable: true
           description: The latest publication.
-        acknowledgedCount: { type: integer }
+        acknowledgedCount:
+          type: integer
         recipientCount:
           type: integer
           description: Active staff who have an account.
     RosterList:
       type: object
-      required: [rosters]
+      required:
+        - rosters
       properties:
         rosters:
           type: array
-          items: { $ref: '#/components/schemas/Roster' }
+          items:
+            $ref: "#/components/schemas/Roster"
     RosterCreation:
       type: object
-      required: [startDate, weeks]
+      required:
+        - startDate
+        - weeks
       properties:
         id:
           type: string
@@ -2065,324 +2684,435 @@ components:
         startDate:
           type: string
           format: date
-          x-oapi-codegen-extra-tags: { binding: required }
+          x-oapi-codegen-extra-tags:
+            binding: required
         weeks:
           type: integer
           minimum: 1
           maximum: 4
-          x-oapi-codegen-extra-tags: { binding: 'min=1,max=4' }
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=4
     RosterDetail:
       allOf:
-        - { $ref: '#/components/schemas/Roster' }
+        - $ref: "#/components/schemas/Roster"
         - type: object
-          required: [changeCount, assignments, boundaryAssignments, dayNotes]
+          required:
+            - changeCount
+            - assignments
+            - boundaryAssignments
+            - dayNotes
           properties:
-            changeCount: { type: integer }
+            changeCount:
+              type: integer
             assignments:
               type: array
-              items: { $ref: '#/components/schemas/Assignment' }
+              items:
+                $ref: "#/components/schemas/Assignment"
             boundaryAssignments:
               type: array
-              items: { $ref: '#/components/schemas/Assignment' }
-              description: The 7 days before and after this roster, from the working copies of other rosters.
+              items:
+                $ref: "#/components/schemas/Assignment"
+              description: The 7 days before and after this roster, from the working copies of
+                other rosters.
             dayNotes:
               type: array
-              items: { $ref: '#/components/schemas/DayNote' }
+              items:
+                $ref: "#/components/schemas/DayNote"
     RosterState:
       type: object
-      required: [revision, status, changeCount]
+      required:
+        - revision
+        - status
+        - changeCount
       properties:
-        revision: { type: integer }
-        status: { $ref: '#/components/schemas/RosterStatus' }
+        revision:
+          type: integer
+        status:
+          $ref: "#/components/schemas/RosterStatus"
         changeCount:
           type: integer
           description: Differences from the latest publication; 0 before the first.
     EditResult:
       allOf:
-        - { $ref: '#/components/schemas/RosterState' }
+        - $ref: "#/components/schemas/RosterState"
         - type: object
-          required: [previousRevision]
+          required:
+            - previousRevision
           properties:
             previousRevision:
               type: integer
-              description: The revision that the request found. Equals `revision` after a no-op.
+              description: The revision that the request found. Equals `revision` after a
+                no-op.
     Assignment:
       type: object
-      required: [membershipId, date, shiftTypeId]
-      properties:
-        membershipId: { type: string, format: uuid }
-        date: { type: string, format: date }
-        shiftTypeId: { type: string, format: uuid }
-    AssignmentList:
-      type: object
-      required: [assignments]
-      properties:
-        assignments:
-          type: array
-          items: { $ref: '#/components/schemas/Assignment' }
-    AssignmentChange:
-      type: object
-      description: A compare-and-set on one cell. Null is an empty cell.
-      required: [membershipId, date, expectedShiftTypeId, shiftTypeId]
+      required:
+        - membershipId
+        - date
+        - shiftTypeId
       properties:
         membershipId:
           type: string
           format: uuid
-          x-oapi-codegen-extra-tags: { binding: required }
         date:
           type: string
           format: date
-          x-oapi-codegen-extra-tags: { binding: required }
-        expectedShiftTypeId: { type: string, format: uuid, nullable: true }
-        shiftTypeId: { type: string, format: uuid, nullable: true }
+        shiftTypeId:
+          type: string
+          format: uuid
+    AssignmentList:
+      type: object
+      required:
+        - assignments
+      properties:
+        assignments:
+          type: array
+          items:
+            $ref: "#/components/schemas/Assignment"
+    AssignmentChange:
+      type: object
+      description: A compare-and-set on one cell. Null is an empty cell.
+      required:
+        - membershipId
+        - date
+        - expectedShiftTypeId
+        - shiftTypeId
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        date:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags:
+            binding: required
+        expectedShiftTypeId:
+          type: string
+          format: uuid
+          nullable: true
+        shiftTypeId:
+          type: string
+          format: uuid
+          nullable: true
     AssignmentBatch:
       type: object
-      required: [changes]
+      required:
+        - changes
       properties:
         changes:
           type: array
           minItems: 1
           maxItems: 5600
-          items: { $ref: '#/components/schemas/AssignmentChange' }
-          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=5600,dive' }
+          items:
+            $ref: "#/components/schemas/AssignmentChange"
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=5600,dive
     DayNote:
       type: object
-      required: [date, text]
+      required:
+        - date
+        - text
       properties:
-        date: { type: string, format: date }
-        text: { type: string }
+        date:
+          type: string
+          format: date
+        text:
+          type: string
     DayNoteUpdate:
       type: object
-      required: [text]
+      required:
+        - text
       properties:
         text:
           type: string
           maxLength: 200
           description: Empty text deletes the note.
-          x-oapi-codegen-extra-tags: { binding: 'max=200,nonul' }
+          x-oapi-codegen-extra-tags:
+            binding: max=200,nonul
         expectedText:
           type: string
           description: Refuses the update if the note holds neither this nor `text`.
-    ShiftSummary:
-      type: object
-      required: [shiftTypeId, name, start, end]
-      properties:
-        shiftTypeId: { type: string, format: uuid }
-        name: { type: string }
-        start: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
-        end: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
-    ShiftChange:
-      type: object
-      description:
-        '`before` is absent for an added shift and `after` for a removed one. A renamed or
-        retimed shift has one `shiftTypeId` on both sides.'
-      required: [membershipId, date]
-      properties:
-        membershipId: { type: string, format: uuid }
-        date: { type: string, format: date }
-        before: { $ref: '#/components/schemas/ShiftSummary' }
-        after: { $ref: '#/components/schemas/ShiftSummary' }
-    DayNoteChange:
-      type: object
-      description: An empty string is no note.
-      required: [date, before, after]
-      properties:
-        date: { type: string, format: date }
-        before: { type: string }
-        after: { type: string }
-    RosterChanges:
-      type: object
-      required: [revision, shiftChanges, dayNoteChanges, timeZoneChanged]
-      properties:
-        revision: { type: integer }
-        shiftChanges:
-          type: array
-          items: { $ref: '#/components/schemas/ShiftChange' }
-        dayNoteChanges:
-          type: array
-          items: { $ref: '#/components/schemas/DayNoteChange' }
-        timeZoneChanged: { type: boolean }
-    RosterHistory:
-      type: object
-      required: [startDate, endDate, snapshots]
-      properties:
-        startDate: { type: string, format: date }
-        endDate: { type: string, format: date }
-        snapshots:
-          type: array
-          items: { $ref: '#/components/schemas/Snapshot' }
-          description: In date order. The first may start before `startDate`.
-    SnapshotMember:
-      type: object
-      required: [id, displayName]
-      properties:
-        id: { type: string, format: uuid }
-        displayName: { type: string }
-    Snapshot:
-      type: object
-      description: A self-contained copy of a roster, which never changes.
-      required:
-        - startDate
-        - endDate
-        - weeks
-        - timeZone
-        - members
-        - shiftTypes
-        - assignments
-        - dayNotes
-      properties:
-        startDate: { type: string, format: date }
-        endDate: { type: string, format: date }
-        weeks: { type: integer }
-        timeZone: { type: string }
-        members:
-          type: array
-          items: { $ref: '#/components/schemas/SnapshotMember' }
-          description: Everyone who was active or had a shift.
-        shiftTypes:
-          type: array
-          items: { $ref: '#/components/schemas/ShiftType' }
-        assignments:
-          type: array
-          items: { $ref: '#/components/schemas/Assignment' }
-        dayNotes:
-          type: array
-          items: { $ref: '#/components/schemas/DayNote' }
-    Publication:
+    ShiftCategory:
+      type: string
+      enum:
+        - morning
+        - evening
+        - night
+        - other
+    ShiftColour:
+      type: string
+      enum:
+        - amber
+        - teal
+        - indigo
+        - pink
+        - sky
+        - green
+        - violet
+        - coral
+    ShiftType:
       type: object
       required:
         - id
-        - rosterId
         - teamId
-        - version
-        - publishedAt
-        - publishedBy
-        - snapshot
-        - acknowledgedAt
-        - acknowledgedVersion
-        - ownChanges
+        - name
+        - start
+        - end
+        - colour
+        - unpopular
+        - category
+        - requiredCounts
+        - archived
       properties:
-        id: { type: string, format: uuid }
-        rosterId: { type: string, format: uuid }
-        teamId: { type: string, format: uuid }
-        version: { type: integer }
-        publishedAt: { type: string, format: date-time }
-        publishedBy:
+        id:
           type: string
           format: uuid
-          nullable: true
-          description: Null once that user deleted their account.
-        snapshot: { $ref: '#/components/schemas/Snapshot' }
-        acknowledgedAt:
+        teamId:
           type: string
-          format: date-time
-          nullable: true
-          description: When the caller acknowledged this version.
-        acknowledgedVersion:
-          type: integer
-          nullable: true
-          description: The last version of this roster that the caller acknowledged.
-        ownChanges:
-          type: array
-          items: { $ref: '#/components/schemas/ShiftChange' }
-          description:
-            The caller's changes since `acknowledgedVersion`; empty when that is null or this
-            version.
-        timeZoneChanged:
+          format: uuid
+        name:
+          type: string
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          description: An end before the start means overnight.
+        colour:
+          $ref: "#/components/schemas/ShiftColour"
+        unpopular:
           type: boolean
-          description: True if the time zone differs from that of `acknowledgedVersion`, else absent.
-          x-go-type-skip-optional-pointer: true
-    PublicationList:
-      type: object
-      required: [publications]
-      properties:
-        publications:
+        category:
+          $ref: "#/components/schemas/ShiftCategory"
+        requiredCounts:
           type: array
-          items: { $ref: '#/components/schemas/Publication' }
-    PublishRequest:
-      type: object
-      required: [expectedRevision]
-      properties:
-        expectedRevision:
-          type: integer
-          minimum: 0
-          maximum: 2147483647
-          x-oapi-codegen-extra-tags: { binding: 'min=0,max=2147483647' }
-    PublishResult:
-      allOf:
-        - { $ref: '#/components/schemas/Publication' }
-        - type: object
-          required: [pushFailed]
-          properties:
-            pushFailed:
-              type: boolean
-              description: The roster is published, but staff were not notified.
-    Acknowledgment:
-      type: object
-      required: [publicationId, membershipId, acknowledgedAt]
-      properties:
-        publicationId: { type: string, format: uuid }
-        membershipId: { type: string, format: uuid }
-        acknowledgedAt: { type: string, format: date-time }
-    MemberAcknowledgment:
-      type: object
-      required: [membershipId, displayName, hasAccount, acknowledgedAt]
-      properties:
-        membershipId: { type: string, format: uuid }
-        displayName: { type: string }
-        hasAccount: { type: boolean }
-        acknowledgedAt: { type: string, format: date-time, nullable: true }
-    AcknowledgmentReport:
+          items:
+            type: integer
+          description: People required on each weekday, from Sunday.
+        archived:
+          type: boolean
+    ShiftTypeList:
       type: object
       required:
-        - publicationId
-        - rosterId
-        - version
-        - publishedAt
-        - startDate
-        - endDate
-        - acknowledgedCount
-        - recipientCount
-        - nextReminderAt
-        - members
+        - shiftTypes
       properties:
-        publicationId: { type: string, format: uuid }
-        rosterId: { type: string, format: uuid }
-        version: { type: integer }
-        publishedAt: { type: string, format: date-time }
-        startDate: { type: string, format: date }
-        endDate: { type: string, format: date }
-        acknowledgedCount: { type: integer }
-        recipientCount: { type: integer }
-        nextReminderAt:
-          type: string
-          format: date-time
-          nullable: true
-          description: Null when a reminder can be sent now.
-        members:
+        shiftTypes:
           type: array
-          items: { $ref: '#/components/schemas/MemberAcknowledgment' }
-          description: All active staff. The counts cover those who have an account.
-    ReminderResult:
+          items:
+            $ref: "#/components/schemas/ShiftType"
+    ShiftTypeCreation:
       type: object
-      required: [recipientCount, pushFailed, nextReminderAt]
+      required:
+        - name
+        - start
+        - end
+        - colour
+        - unpopular
+        - category
       properties:
-        recipientCount: { type: integer }
-        pushFailed: { type: boolean }
-        nextReminderAt: { type: string, format: date-time, nullable: true }
-    CalendarFeed:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=60,singleline
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags:
+            binding: required,clocktime
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags:
+            binding: required,clocktime
+        colour:
+          allOf:
+            - $ref: "#/components/schemas/ShiftColour"
+          x-go-type: ShiftColour
+          x-oapi-codegen-extra-tags:
+            binding: required,oneof=amber teal indigo pink sky green violet coral
+        unpopular:
+          type: boolean
+        category:
+          allOf:
+            - $ref: "#/components/schemas/ShiftCategory"
+          x-go-type: ShiftCategory
+          x-oapi-codegen-extra-tags:
+            binding: required,oneof=morning evening night other
+        requiredCounts:
+          type: array
+          minItems: 7
+          maxItems: 7
+          items:
+            type: integer
+            minimum: 0
+            maximum: 200
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,len=7,dive,min=0,max=200
+    ShiftTypeUpdate:
       type: object
-      required: [url]
       properties:
-        url: { type: string }
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=60,singleline
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,clocktime
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,clocktime
+        colour:
+          allOf:
+            - $ref: "#/components/schemas/ShiftColour"
+          x-go-type: ShiftColour
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=amber teal indigo pink sky green violet coral
+        unpopular:
+          type: boolean
+        category:
+          allOf:
+            - $ref: "#/components/schemas/ShiftCategory"
+          x-go-type: ShiftCategory
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=morning evening night other
+        requiredCounts:
+          type: array
+          minItems: 7
+          maxItems: 7
+          items:
+            type: integer
+            minimum: 0
+            maximum: 200
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,len=7,dive,min=0,max=200
+    Pattern:
+      type: object
+      required:
+        - id
+        - teamId
+        - name
+        - cycle
+        - anchorDate
+      properties:
+        id:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        cycle:
+          type: array
+          items:
+            type: string
+            format: uuid
+            nullable: true
+          description: A shift type id for each day; null is a day off.
+        anchorDate:
+          type: string
+          format: date
+    PatternList:
+      type: object
+      required:
+        - patterns
+      properties:
+        patterns:
+          type: array
+          items:
+            $ref: "#/components/schemas/Pattern"
+    PatternCreation:
+      type: object
+      required:
+        - name
+        - cycle
+        - anchorDate
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=60,singleline
+        cycle:
+          type: array
+          minItems: 1
+          maxItems: 84
+          items:
+            type: string
+            format: uuid
+            nullable: true
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=84
+        anchorDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags:
+            binding: required
+    PatternUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=60,singleline
+        cycle:
+          type: array
+          minItems: 1
+          maxItems: 84
+          items:
+            type: string
+            format: uuid
+            nullable: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=84
+        anchorDate:
+          type: string
+          format: date
+    ShiftRequestKind:
+      type: string
+      enum:
+        - offer
+        - swap
+        - claim
+    ShiftRequestStatus:
+      type: string
+      enum:
+        - open
+        - accepted
+        - approved
+        - completed
+        - declined
+        - withdrawn
+        - lapsed
     ShiftRequest:
       type: object
-      description:
-        '`open` waits for a colleague, `accepted` for a manager and `approved` for the next
-        publish, which makes it `completed`. A claim starts as `accepted`. `colleague` is the other
-        side of a swap or the taker of an offer. A shift changes hands only at `completed`. A
-        request is `lapsed` once its shift starts, a party leaves, or a publish changes its shifts in
-        another way or omits its approved change.'
+      description: "`open` waits for a colleague, `accepted` for a manager and
+        `approved` for the next publish, which makes it `completed`. A claim
+        starts as `accepted`. `colleague` is the other side of a swap or the
+        taker of an offer. A shift changes hands only at `completed`. A request
+        is `lapsed` once its shift starts, a party leaves, or a publish changes
+        its shifts in another way or omits its approved change."
       required:
         - id
         - teamId
@@ -2396,35 +3126,60 @@ components:
         - createdAt
         - updatedAt
       properties:
-        id: { type: string, format: uuid }
-        teamId: { type: string, format: uuid }
-        rosterId: { type: string, format: uuid }
-        kind: { $ref: '#/components/schemas/ShiftRequestKind' }
-        status: { $ref: '#/components/schemas/ShiftRequestStatus' }
-        requester: { $ref: '#/components/schemas/SnapshotMember' }
-        colleague: { $ref: '#/components/schemas/SnapshotMember' }
-        date: { type: string, format: date }
-        shift: { $ref: '#/components/schemas/ShiftSummary' }
-        swapDate: { type: string, format: date }
-        swapShift: { $ref: '#/components/schemas/ShiftSummary' }
+        id:
+          type: string
+          format: uuid
+        teamId:
+          type: string
+          format: uuid
+        rosterId:
+          type: string
+          format: uuid
+        kind:
+          $ref: "#/components/schemas/ShiftRequestKind"
+        status:
+          $ref: "#/components/schemas/ShiftRequestStatus"
+        requester:
+          $ref: "#/components/schemas/SnapshotMember"
+        colleague:
+          $ref: "#/components/schemas/SnapshotMember"
+        date:
+          type: string
+          format: date
+        shift:
+          $ref: "#/components/schemas/ShiftSummary"
+        swapDate:
+          type: string
+          format: date
+        swapShift:
+          $ref: "#/components/schemas/ShiftSummary"
         changes:
           type: array
-          items: { $ref: '#/components/schemas/AssignmentChange' }
-          description:
-            The batch that approval applies, derived from the published version; empty unless
-            `accepted`.
-        createdAt: { type: string, format: date-time }
-        updatedAt: { type: string, format: date-time }
+          items:
+            $ref: "#/components/schemas/AssignmentChange"
+          description: The batch that approval applies, derived from the published
+            version; empty unless `accepted`.
+        createdAt:
+          type: string
+          format: date-time
+        updatedAt:
+          type: string
+          format: date-time
     ShiftRequestList:
       type: object
-      required: [shiftRequests]
+      required:
+        - shiftRequests
       properties:
         shiftRequests:
           type: array
-          items: { $ref: '#/components/schemas/ShiftRequest' }
+          items:
+            $ref: "#/components/schemas/ShiftRequest"
     ShiftRequestCreation:
       type: object
-      required: [kind, date, shiftTypeId]
+      required:
+        - kind
+        - date
+        - shiftTypeId
       properties:
         id:
           type: string
@@ -2432,24 +3187,190 @@ components:
           description: Generated by the client, so that a retry creates nothing twice.
         kind:
           allOf:
-            - { $ref: '#/components/schemas/ShiftRequestKind' }
+            - $ref: "#/components/schemas/ShiftRequestKind"
           x-go-type: ShiftRequestKind
-          x-oapi-codegen-extra-tags: { binding: 'required,oneof=offer swap claim' }
+          x-oapi-codegen-extra-tags:
+            binding: required,oneof=offer swap claim
         date:
           type: string
           format: date
-          x-oapi-codegen-extra-tags: { binding: required }
+          x-oapi-codegen-extra-tags:
+            binding: required
         shiftTypeId:
           type: string
           format: uuid
-          description: The caller's published shift on `date`, or the open shift that they claim.
-          x-oapi-codegen-extra-tags: { binding: required }
+          description: The caller's published shift on `date`, or the open shift that they
+            claim.
+          x-oapi-codegen-extra-tags:
+            binding: required
         colleagueId:
           type: string
           format: uuid
-          x-oapi-codegen-extra-tags: { binding: required_if=Kind swap }
+          x-oapi-codegen-extra-tags:
+            binding: required_if=Kind swap
         swapDate:
           type: string
           format: date
           description: The date of the colleague's shift, in the same roster.
-          x-oapi-codegen-extra-tags: { binding: required_if=Kind swap }
+          x-oapi-codegen-extra-tags:
+            binding: required_if=Kind swap
+    Role:
+      type: string
+      enum:
+        - manager
+        - staff
+    Plan:
+      type: string
+      enum:
+        - free
+        - pro
+    Store:
+      type: string
+      enum:
+        - app_store
+        - google_play
+    Team:
+      type: object
+      description: A team as the caller sees it. It holds nothing secret, so the app
+        caches it.
+      required:
+        - id
+        - name
+        - timeZone
+        - plan
+        - proUntil
+        - createdAt
+        - membershipId
+        - role
+        - memberCount
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+        timeZone:
+          type: string
+          description: An IANA time zone name.
+        plan:
+          allOf:
+            - $ref: "#/components/schemas/Plan"
+          x-go-type: Plan
+          description: "`pro` while `proUntil` is the team's today or later."
+        proUntil:
+          type: string
+          format: date
+          nullable: true
+        createdAt:
+          type: string
+          format: date-time
+        membershipId:
+          type: string
+          format: uuid
+          description: The caller's membership.
+        role:
+          $ref: "#/components/schemas/Role"
+        memberCount:
+          type: integer
+    TeamDetail:
+      allOf:
+        - $ref: "#/components/schemas/Team"
+        - type: object
+          properties:
+            inviteCode:
+              type: string
+              description: For managers only.
+            quota:
+              $ref: "#/components/schemas/Quota"
+    Quota:
+      type: object
+      description: This month's publishes. For managers only.
+      required:
+        - month
+        - usedCount
+        - limit
+        - resetsOn
+      properties:
+        month:
+          type: string
+          description: "`YYYY-MM` in the team's time zone."
+        usedCount:
+          type: integer
+        limit:
+          type: integer
+          nullable: true
+          description: Null on Pro.
+        resetsOn:
+          type: string
+          format: date
+    TeamList:
+      type: object
+      required:
+        - teams
+      properties:
+        teams:
+          type: array
+          items:
+            $ref: "#/components/schemas/Team"
+    TeamCreation:
+      type: object
+      required:
+        - name
+        - timeZone
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        name:
+          type: string
+          minLength: 2
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: required,min=2,max=60,singleline
+        timeZone:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: required,timezone
+    TeamUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 2
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=2,max=60,singleline
+        timeZone:
+          type: string
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,timezone
+    JoinRequest:
+      type: object
+      required:
+        - code
+      properties:
+        code:
+          type: string
+          maxLength: 64
+          description: Case, spaces and hyphens are ignored.
+          x-oapi-codegen-extra-tags:
+            binding: required,max=64,nonul
+    Receipt:
+      type: object
+      required:
+        - store
+        - token
+      properties:
+        store:
+          allOf:
+            - $ref: "#/components/schemas/Store"
+          x-go-type: Store
+          x-oapi-codegen-extra-tags:
+            binding: required,oneof=app_store google_play
+        token:
+          type: string
+          maxLength: 20000
+          description: An App Store signed transaction or a Google Play purchase token.
+          x-oapi-codegen-extra-tags:
+            binding: required,max=20000,printascii

@@ -47,7 +47,7 @@ func addDevRoutes(api http.Handler, mailer *fakes.Mailer, pushSender *fakes.Push
 	})
 }
 
-// serveWithRequestHost replaces publicURLPlaceholder in the reply with the address that the client used.
+// serveWithRequestHost replaces publicURLPlaceholder in the response with the address that the client used.
 func serveWithRequestHost(api http.Handler, writer http.ResponseWriter, request *http.Request) {
 	request.Header.Del("Accept-Encoding")
 	response := httptest.NewRecorder()

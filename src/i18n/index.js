@@ -2,7 +2,7 @@ import 'intl-pluralrules';
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
 
-import en from './en.json';
+import * as en from './en';
 
 i18next.use(initReactI18next).init({
   lng: 'en',

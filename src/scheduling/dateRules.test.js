@@ -18,7 +18,12 @@ import { getWeekday, listDates, parseDate, toDateString } from '../utils/time/da
 import { getPatternIndex } from './setup/patterns';
 import { getShiftMinutes } from './shifts/shifts';
 import vectors from './testdata/dateRuleVectors.json';
-import { getLocalDateTime, getToday, matchesDeviceClock, resolveLocalTime } from '../utils/time/timeZones';
+import {
+  getLocalDateTime,
+  getToday,
+  matchesDeviceClock,
+  resolveLocalTime,
+} from '../utils/time/timeZones';
 
 describe.each([
   { processTimeZone: 'UTC', januaryOffsetMinutes: 0 },

@@ -17,14 +17,14 @@ export function invalidateResources(queryClient, resources) {
   });
 }
 
-/** `queryClient.invalidateQueries`, which alone would keep the reply of a first fetch in flight. */
+/** `queryClient.invalidateQueries`, which alone would keep the response of a first fetch in flight. */
 export function invalidateQueries(queryClient, filters) {
   queryClient.cancelQueries({ ...filters, type: 'inactive' });
   cancelActiveFetches(queryClient, filters);
   return queryClient.invalidateQueries(filters);
 }
 
-/** Replaces each fetch in flight for the screen, whose reply can be out of date, with a new one. */
+/** Replaces each fetch in flight for the screen, whose response can be out of date, with a new one. */
 export function restartActiveFetches(queryClient) {
   cancelActiveFetches(queryClient);
   return queryClient.refetchQueries(ACTIVE_FETCH_FILTERS);

@@ -1,6 +1,6 @@
 import { createQueryClient, getQueryKey, invalidateResources } from './queryClient';
 
-test('a reply in flight does not make an invalidated, unobserved query fresh', async () => {
+test('a response in flight does not make an invalidated, unobserved query fresh', async () => {
   const queryClient = createQueryClient();
   const query = { queryKey: getQueryKey('members'), gcTime: Infinity };
   const outdatedFetch = queryClient.prefetchQuery({ ...query, queryFn: async () => 'outdated' });

@@ -3,7 +3,7 @@ import { create } from 'zustand';
 export const useConnectivityStore = create(() => ({
   /** Whether the phone has a network, as NetInfo reports it. */
   isConnected: true,
-  /** Whether the server replied to the latest request. */
+  /** Whether the server responded to the latest request. */
   isServerReachable: true,
 }));
 

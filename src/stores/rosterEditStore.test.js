@@ -42,7 +42,7 @@ test('shows a stored edit that is saved during the first load of its roster', as
   const app = await renderAppWithUnsentEdit();
   app.server.setReachable(true);
   app.server.failNext('updateAssignments', { status: 500, code: 'internal_error' });
-  const releaseRoster = app.server.holdNextReply('getRoster');
+  const releaseRoster = app.server.holdNextResponse('getRoster');
   await restartApp(app);
 
   await app.user.press(screen.getByRole('button', { name: 'Retry' }));
@@ -55,13 +55,13 @@ test('shows a stored edit that is saved during the first load of its roster', as
 test('shows the current cell when the server has already applied a stored edit', async () => {
   const app = await renderAppWithUnsentEdit();
   app.server.setReachable(true);
-  const releaseReply = app.server.holdNextReply('updateAssignments', {
+  const releaseResponse = app.server.holdNextResponse('updateAssignments', {
     status: 409,
     code: 'already_applied',
   });
   await restartApp(app);
 
-  releaseReply();
+  releaseResponse();
   await settleApp();
 
   expect(screen.getByRole('button', { name: /^Ben, Monday.*no shift$/ })).toBeOnTheScreen();

@@ -57,8 +57,8 @@ func startProductionServer(t *testing.T) *productionServer {
 	return &productionServer{t: t, url: "http://" + firstEntry.Address, smtp: smtpServer}
 }
 
-// sendRequest returns the reply's status, and decodes its body into reply unless that is nil.
-func (s *productionServer) sendRequest(method, path, token, body string, reply any) int {
+// sendRequest returns the responseBody's status, and decodes its body into responseBody unless that is nil.
+func (s *productionServer) sendRequest(method, path, token, body string, responseBody any) int {
 	s.t.Helper()
 	request, err := http.NewRequestWithContext(s.t.Context(), method, s.url+path, strings.NewReader(body))
 	require.NoError(s.t, err)
@@ -66,8 +66,8 @@ func (s *productionServer) sendRequest(method, path, token, body string, reply a
 	response, err := http.DefaultClient.Do(request)
 	require.NoError(s.t, err)
 	defer response.Body.Close()
-	if reply != nil {
-		require.NoError(s.t, json.NewDecoder(response.Body).Decode(reply))
+	if responseBody != nil {
+		require.NoError(s.t, json.NewDecoder(response.Body).Decode(responseBody))
 	}
 	return response.StatusCode
 }

@@ -65,7 +65,7 @@ func (c *Client) Patch(path string, body any) *Response { return c.Send(http.Met
 // Delete sends a DELETE request.
 func (c *Client) Delete(path string) *Response { return c.Send(http.MethodDelete, path, nil) }
 
-// Send sends a request, and fails the test if the reply departs from the OpenAPI document.
+// Send sends a request, and fails the test if the response departs from the OpenAPI document.
 func (c *Client) Send(method, path string, body any) *Response {
 	response := &Response{t: c.server.t}
 	assert.NoError(c.server.t, c.fetchResponse(method, path, body, response), "%s %s", method, path)

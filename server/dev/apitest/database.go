@@ -1,5 +1,5 @@
 // Package apitest runs the whole server for a test: real HTTP, a PostgreSQL database of the test's own,
-// a settable clock and recording fakes. Every reply is validated against api/openapi.yaml.
+// a settable clock and recording fakes. Every response is validated against api/openapi.yaml.
 package apitest
 
 import (

@@ -11,7 +11,7 @@ import (
 	"evenrota/internal/model"
 )
 
-// Response is a reply that has been read and validated.
+// Response is a response that has been read and validated.
 type Response struct {
 	Status int
 	Header http.Header
@@ -29,13 +29,13 @@ func Decode[Body any](response *Response, expectedStatus int) Body {
 	return body
 }
 
-// RequireStatus stops the test unless the reply has expectedStatus.
+// RequireStatus stops the test unless the response has expectedStatus.
 func (r *Response) RequireStatus(expectedStatus int) {
 	r.t.Helper()
 	require.Equal(r.t, expectedStatus, r.Status, "body: %s", r.Body)
 }
 
-// RequireError stops the test unless the reply is the expected error, which it returns.
+// RequireError stops the test unless the response is the expected error, which it returns.
 func (r *Response) RequireError(expectedStatus int, expectedCode model.ErrorCode) model.ErrorBody {
 	r.t.Helper()
 	actual := Decode[model.ErrorResponse](r, expectedStatus).Error
@@ -43,7 +43,7 @@ func (r *Response) RequireError(expectedStatus int, expectedCode model.ErrorCode
 	return actual
 }
 
-// RequireFieldError stops the test unless the reply says that only expectedField failed, on expectedRule.
+// RequireFieldError stops the test unless the response says that only expectedField failed, on expectedRule.
 func (r *Response) RequireFieldError(expectedField, expectedRule string) {
 	r.t.Helper()
 	actual := r.RequireError(http.StatusUnprocessableEntity, model.ErrorCodeValidationFailed)
@@ -52,14 +52,14 @@ func (r *Response) RequireFieldError(expectedField, expectedRule string) {
 	require.Equal(r.t, expectedRule, actual.FieldErrors[0].Rule)
 }
 
-// RequireLimitError stops the test unless the reply names the expected limit.
+// RequireLimitError stops the test unless the response names the expected limit.
 func (r *Response) RequireLimitError(expectedName model.ExceededLimitName, expectedMaximum int) {
 	r.t.Helper()
 	actual := r.RequireError(http.StatusUnprocessableEntity, model.ErrorCodeLimitExceeded)
 	require.Equal(r.t, &model.ExceededLimit{Name: expectedName, Maximum: expectedMaximum}, actual.Limit)
 }
 
-// SendConcurrently calls send requestCount times at once, and counts the replies by status.
+// SendConcurrently calls send requestCount times at once, and counts the responses by status.
 func SendConcurrently(requestCount int, send func(index int) *Response) map[int]int {
 	responses := make([]*Response, requestCount)
 	var waitGroup sync.WaitGroup

@@ -29,7 +29,7 @@ func (t *Team) ListLatestPublications(member *Member) []model.Publication {
 }
 
 // CacheLatestPublications reads the current versions as member, and returns a function that repeats
-// the request with the reply's ETag.
+// the request with the response's ETag.
 func (t *Team) CacheLatestPublications(member *Member) (revalidate func() *Response) {
 	path := t.Path("publication", "latest")
 	client := member.WithHeader("If-None-Match", member.Get(path).Header.Get("ETag"))

@@ -34,12 +34,12 @@ func (t *teamSeeder) createRoster(startDate civil.Date, rows schedule) *rosterSe
 			changes = append(changes, r.buildChange(member, startDate.AddDays(dayIndex), dayOff, initial))
 		}
 	}
-	r.applyChanges(changes...)
+	r.submitEdit(changes...)
 	return r
 }
 
 func (r *rosterSeeder) changeShift(member person, date civil.Date, previousInitial, initial rune) {
-	r.applyChanges(r.buildChange(member, date, previousInitial, initial))
+	r.submitEdit(r.buildChange(member, date, previousInitial, initial))
 }
 
 func (r *rosterSeeder) buildChange(member person, date civil.Date, previousInitial, initial rune) model.AssignmentChange {
@@ -51,7 +51,7 @@ func (r *rosterSeeder) buildChange(member person, date civil.Date, previousIniti
 	}
 }
 
-func (r *rosterSeeder) applyChanges(changes ...model.AssignmentChange) {
+func (r *rosterSeeder) submitEdit(changes ...model.AssignmentChange) {
 	r.sendRequest(r.manager, http.MethodPatch, r.path+"/assignments", model.AssignmentBatch{Changes: changes}, &r.state)
 }
 

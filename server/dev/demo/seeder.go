@@ -56,7 +56,7 @@ type seeder struct {
 	err            error
 }
 
-// sendRequest decodes the reply into result, unless result is nil.
+// sendRequest decodes the response into result, unless result is nil.
 func (s *seeder) sendRequest(caller person, method, path string, body, result any) {
 	if s.err != nil {
 		return

@@ -36,7 +36,7 @@ func EnsureDevelopment(ctx context.Context) (*pgxpool.Config, error) {
 		return config, createEmptyDatabase(ctx, config)
 	}
 	if err != nil {
-		return nil, addAdvice(err)
+		return nil, wrapConnectionError(err)
 	}
 	return config, connection.Close(ctx)
 }
@@ -70,7 +70,7 @@ func FormatURL(config *pgxpool.Config) string {
 func parseConfig() (*pgxpool.Config, error) {
 	config, err := pgxpool.ParseConfig(os.Getenv("DATABASE_URL"))
 	if err != nil {
-		return nil, addAdvice(err)
+		return nil, wrapConnectionError(err)
 	}
 	return config, nil
 }
@@ -85,11 +85,11 @@ func runMaintenance(ctx context.Context, config *pgxpool.Config, statement strin
 	maintenanceConfig.Database = maintenanceDatabaseName
 	connection, err := pgx.ConnectConfig(ctx, maintenanceConfig)
 	if err != nil {
-		return addAdvice(err)
+		return wrapConnectionError(err)
 	}
 	defer connection.Close(ctx)
 	if _, err := connection.Exec(ctx, statement); err != nil {
-		return addAdvice(err)
+		return wrapConnectionError(err)
 	}
 	return nil
 }
@@ -102,8 +102,8 @@ func quoteName(config *pgxpool.Config) string {
 	return pgx.Identifier{config.ConnConfig.Database}.Sanitize()
 }
 
-// addAdvice returns one line that says what to set.
-func addAdvice(err error) error {
+// wrapConnectionError returns one line that says what to set.
+func wrapConnectionError(err error) error {
 	return fmt.Errorf("start PostgreSQL and set DATABASE_URL to a role that can create databases (%s)",
 		strings.Join(strings.Fields(err.Error()), " "))
 }

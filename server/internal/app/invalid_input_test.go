@@ -101,7 +101,7 @@ func listValuesNearBounds(field bodyField, excess int) []any {
 	return values
 }
 
-// getFailedRule returns the rule that the reply names for the field at path, or "" if there is none.
+// getFailedRule returns the rule that the response names for the field at path, or "" if there is none.
 func getFailedRule(response *apitest.Response, path string) string {
 	if response.Status != http.StatusUnprocessableEntity {
 		return ""

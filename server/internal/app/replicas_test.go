@@ -18,7 +18,7 @@ import (
 // roundCount repeats a race, so that both orders are likely to occur.
 const roundCount = 7
 
-// sendBothAtOnce returns the replies of two simultaneous requests.
+// sendBothAtOnce returns the responses of two simultaneous requests.
 func sendBothAtOnce(sendFirst, sendSecond func() *apitest.Response) (first, second *apitest.Response) {
 	secondResult := make(chan *apitest.Response)
 	go func() { secondResult <- sendSecond() }()

@@ -28,7 +28,7 @@ type Caller struct {
 }
 
 // Authenticate checks a token's signature and expiry, and that its session has not been revoked.
-// A database failure is returned as such, because the app signs out on an unauthenticated reply.
+// A database failure is returned as such, because the app signs out on an unauthenticated response.
 func (s *Service) Authenticate(ctx context.Context, token string) (Caller, error) {
 	var claims jwt.RegisteredClaims
 	_, err := jwt.ParseWithClaims(token, &claims,

@@ -16,7 +16,7 @@ import (
 const (
 	maximumLeaveDays = 400
 
-	selectLeave = `SELECT id, membership_id, start_date, end_date, type, status FROM leave_entries` + whereReachable
+	selectLeave = `SELECT id, membership_id, start_date, end_date, type, status FROM leave_entries` + whereVisibleToCaller
 )
 
 // ListLeave returns the leave that the caller may see, by start date.

@@ -29,7 +29,7 @@ func readStaffRoutes(ward *apitest.Ward, member *apitest.Member, publicationID u
 	return bodiesByPath
 }
 
-func TestColleaguesSickLeaveChangesNoReplyToStaff(t *testing.T) {
+func TestColleaguesSickLeaveChangesNoResponseToStaff(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Roster.Assign(ward.Ada.MembershipID, "2027-02-03", ward.Morning)
 	publicationID := ward.Roster.Publish().ID

@@ -16,7 +16,7 @@ const (
 	maximumRangesPerMember = 50
 
 	selectRanges = `SELECT id, membership_id, weekday, from_time AS "from", to_time AS "to", kind
-		FROM availability_ranges` + whereReachable
+		FROM availability_ranges` + whereVisibleToCaller
 )
 
 // ListRanges returns the weekly ranges that the caller may see, by weekday and time.
@@ -30,7 +30,7 @@ func (s *Service) ListRanges(ctx context.Context, userID, teamID uuid.UUID) ([]m
 }
 
 // CreateRange adds a weekly range. A repeat with the same id updates it, so that a form which was edited
-// after a lost reply saves what it shows.
+// after a lost response saves what it shows.
 func (s *Service) CreateRange(ctx context.Context, userID, teamID uuid.UUID, creation model.AvailabilityCreation) (model.Availability, error) {
 	weeklyRange := model.Availability{
 		ID:           model.GetOrDefault(creation.ID, uuid.New()),

@@ -17,8 +17,8 @@ import (
 	"evenrota/internal/team"
 )
 
-// whereReachable takes the team as $1, whether the caller is a manager as $2, and their membership as $3.
-const whereReachable = ` WHERE team_id = $1 AND ($2 OR membership_id = $3)`
+// whereVisibleToCaller takes the team as $1, whether the caller is a manager as $2, and their membership as $3.
+const whereVisibleToCaller = ` WHERE team_id = $1 AND ($2 OR membership_id = $3)`
 
 // Service reads and writes availability ranges and leave.
 type Service struct {

@@ -87,7 +87,7 @@ func (c *googlePlayClient) getSubscription(ctx context.Context, purchaseToken st
 	}
 	var purchase googlePlayPurchase
 	if err := json.Unmarshal(body, &purchase); err != nil {
-		return Subscription{}, newStoreUnavailableError(fmt.Errorf("decode Google Play's reply: %w", err))
+		return Subscription{}, newStoreUnavailableError(fmt.Errorf("decode Google Play's response: %w", err))
 	}
 	itemIndex := slices.IndexFunc(purchase.LineItems, func(item googlePlayLineItem) bool {
 		return item.ProductID == c.config.ProductID
@@ -96,7 +96,7 @@ func (c *googlePlayClient) getSubscription(ctx context.Context, purchaseToken st
 		return Subscription{}, newInvalidReceiptError(fmt.Errorf("no line item has productId %q", c.config.ProductID))
 	}
 
-	// The stored expiry has PostgreSQL's precision, and must compare equal to the same reply.
+	// The stored expiry has PostgreSQL's precision, and must compare equal to the same response.
 	expiresAt := purchase.LineItems[itemIndex].ExpiryTime.Truncate(time.Microsecond)
 	now := c.clock.Now()
 	if expiresAt.After(now) && !slices.Contains(entitledStates, purchase.SubscriptionState) {
@@ -117,7 +117,7 @@ func (c *googlePlayClient) acknowledgePurchase(ctx context.Context, purchaseToke
 	return err
 }
 
-// sendRequest returns the body of a successful reply. Its errors omit the URL, which holds the purchase token.
+// sendRequest returns the body of a successful response. Its errors omit the URL, which holds the purchase token.
 func (c *googlePlayClient) sendRequest(ctx context.Context, method, path string) ([]byte, error) {
 	requestURL := c.config.BaseURL + "/androidpublisher/v3/applications/" + c.config.PackageName + path
 	request, err := http.NewRequestWithContext(ctx, method, requestURL, http.NoBody)
@@ -134,7 +134,7 @@ func (c *googlePlayClient) sendRequest(ctx context.Context, method, path string)
 	case http.StatusOK, http.StatusNoContent:
 		body, err := io.ReadAll(response.Body)
 		if err != nil {
-			return nil, newStoreUnavailableError(fmt.Errorf("read Google Play's reply: %w", err))
+			return nil, newStoreUnavailableError(fmt.Errorf("read Google Play's response: %w", err))
 		}
 		return body, nil
 	case http.StatusBadRequest, http.StatusNotFound, http.StatusGone:

@@ -36,7 +36,7 @@ type purchase struct {
 	expiryTime           string
 	linkedToken          string
 	acknowledgementState string
-	// lookupStatus and acknowledgeStatus are the HTTP statuses with which the two routes reply.
+	// lookupStatus and acknowledgeStatus are the HTTP statuses with which the two routes response.
 	lookupStatus      int
 	acknowledgeStatus int
 	lookupCount       int

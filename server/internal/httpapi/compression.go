@@ -9,9 +9,9 @@ import (
 	"github.com/klauspost/compress/gzip"
 )
 
-// newReplyCompression adapts gzhttp to Gin. Around the router, gzhttp would hold a compressor of about
+// newResponseCompression adapts gzhttp to Gin. Around the router, gzhttp would hold a compressor of about
 // 1 MB for each request that waits to write its log entry.
-func newReplyCompression() (gin.HandlerFunc, error) {
+func newResponseCompression() (gin.HandlerFunc, error) {
 	// A zstd encoder holds several times the memory of a gzip one.
 	wrapHandler, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
 	if err != nil {

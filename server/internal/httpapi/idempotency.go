@@ -17,7 +17,7 @@ const idempotencyKeyHeader = "Idempotency-Key"
 var idempotencyKeyPattern = regexp.MustCompile(`^[\w:-]{1,64}$`)
 
 // newIdempotencyCheck refuses a request whose Idempotency-Key has already succeeded in its session. The app
-// can repeat a request days after losing its reply, when applying it again would revert later changes.
+// can repeat a request days after losing its response, when applying it again would revert later changes.
 func newIdempotencyCheck(authService *auth.Service) gin.HandlerFunc {
 	return func(c *gin.Context) {
 		key := c.GetHeader(idempotencyKeyHeader)

@@ -59,7 +59,7 @@ func recoverFromPanic() gin.HandlerFunc {
 	})
 }
 
-// setDefaultHeaders keeps replies out of the phone's HTTP cache, which signing out would not erase.
+// setDefaultHeaders keeps responses out of the phone's HTTP cache, which signing out would not erase.
 func setDefaultHeaders(c *gin.Context) {
 	c.Header("Cache-Control", "no-store")
 	c.Header("X-Content-Type-Options", "nosniff")

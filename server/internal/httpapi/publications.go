@@ -25,7 +25,7 @@ func (h *handlers) ListLatestPublications(c *gin.Context, teamID uuid.UUID, para
 		return
 	}
 	defer latest.Release()
-	// The tag is weak because the compressed and the plain reply share it.
+	// The tag is weak because the compressed and the plain response share it.
 	c.Header("ETag", "W/"+latest.ETag)
 	if latest.Publications == nil {
 		c.Status(http.StatusNotModified)

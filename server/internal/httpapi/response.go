@@ -56,13 +56,13 @@ func respondWithJSON(c *gin.Context, status int, body any, err error) {
 	c.JSON(status, body)
 }
 
-// snapshotReply is a body that includes stored snapshots without copying them.
-type snapshotReply interface {
+// snapshotResponse is a body that includes stored snapshots without copying them.
+type snapshotResponse interface {
 	EncodeJSON() (net.Buffers, error)
 }
 
 // respondWithSnapshots sends err if there is one, and body with status 200 otherwise.
-func respondWithSnapshots(c *gin.Context, body snapshotReply, err error) {
+func respondWithSnapshots(c *gin.Context, body snapshotResponse, err error) {
 	var parts net.Buffers
 	if err == nil {
 		parts, err = body.EncodeJSON()

@@ -70,7 +70,7 @@ func NewRouter(options Options) (http.Handler, error) {
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
-	compressReplies, err := newReplyCompression()
+	compressResponses, err := newResponseCompression()
 	if err != nil {
 		return nil, err
 	}
@@ -89,7 +89,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		}
 		router.Use(cors.New(corsConfig))
 	}
-	router.Use(compressReplies, recoverFromPanic(), setDefaultHeaders, limitRequest)
+	router.Use(compressResponses, recoverFromPanic(), setDefaultHeaders, limitRequest)
 	router.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.NewNotFound("route")) })
 
 	limitByIPAddress := newIPAddressLimit(options.SignInLimiter)

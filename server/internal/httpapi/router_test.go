@@ -35,7 +35,7 @@ func requestCodeForwardedFor(server *apitest.Server, ipAddress string) *apitest.
 		Post("/auth/request", model.SignInCodeRequest{Email: uuid.NewString() + "@example.com"})
 }
 
-// serveRequest bypasses the HTTP client, which would decompress the reply and return before the log is written.
+// serveRequest bypasses the HTTP client, which would decompress the response and return before the log is written.
 func serveRequest(server *apitest.Server, method, path string, header http.Header) *httptest.ResponseRecorder {
 	request, response := httptest.NewRequest(method, path, nil), httptest.NewRecorder()
 	request.Header = header
@@ -87,7 +87,7 @@ func TestLogRecordsTheRoutePatternAndNotTheRequest(t *testing.T) {
 	assert.NotContains(t, logOutput.String(), "secret")
 }
 
-func TestLargeReplyIsCompressedOnRequest(t *testing.T) {
+func TestLargeResponseIsCompressedOnRequest(t *testing.T) {
 	ward := apitest.NewWard(t)
 	for day := 1; day <= 7; day++ {
 		ward.Roster.Assign(ward.Ada.MembershipID, fmt.Sprint("2027-02-0", day), ward.Night)
@@ -100,7 +100,7 @@ func TestLargeReplyIsCompressedOnRequest(t *testing.T) {
 	assert.Equal(t, "gzip", response.Header().Get("Content-Encoding"))
 }
 
-func TestRepliesAreNotStoredInHTTPCaches(t *testing.T) {
+func TestResponsesAreNotStoredInHTTPCaches(t *testing.T) {
 	response := apitest.NewServer(t).CreateUser("Amara").Get("/me")
 
 	assert.Equal(t, "no-store", response.Header.Get("Cache-Control"))

@@ -14,7 +14,7 @@ import (
 	"evenrota/internal/model"
 )
 
-// maximumFieldErrorCount keeps the reply to a large invalid batch small.
+// maximumFieldErrorCount keeps the response to a large invalid batch small.
 const maximumFieldErrorCount = 20
 
 var (

@@ -1,4 +1,4 @@
-// Package model holds the API's request and reply types, generated from api/openapi.yaml.
+// Package model holds the API's request and response types, generated from api/openapi.yaml.
 package model
 
 // GetOrDefault returns the value of an optional field, or defaultValue if the field is absent.

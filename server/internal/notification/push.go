@@ -11,7 +11,7 @@ import (
 	"evenrota/internal/model"
 )
 
-// deliveryTimeout keeps a reply within the app's 10 s timeout when a PushSender hangs.
+// deliveryTimeout keeps a response within the app's 10 s timeout when a PushSender hangs.
 const deliveryTimeout = 5 * time.Second
 
 // Message is one notification for one user. Title and Body are shown as they are.

@@ -8,8 +8,8 @@ import (
 	"slices"
 )
 
-// Snapshots are nearly all of these replies, and json.Marshal would parse and copy each one. EncodeJSON
-// returns a reply in parts instead, of which each stored snapshot is one.
+// Snapshots are nearly all of these responses, and json.Marshal would parse and copy each one. EncodeJSON
+// returns a response in parts instead, of which each stored snapshot is one.
 
 // EncodeJSON returns the parts of an encoded model.Publication.
 func (p Publication) EncodeJSON() (net.Buffers, error) {

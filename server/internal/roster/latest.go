@@ -63,7 +63,7 @@ func (s *Service) ListLatestPublications(ctx context.Context, userID, teamID uui
 }
 
 // queryCurrentVersions returns the rows of sql with their ETag. A snapshot never changes, so the
-// other columns determine the reply.
+// other columns determine the response.
 func queryCurrentVersions(ctx context.Context, db postgres.Querier, access team.Access, sql string) ([]publicationRow, string, error) {
 	rows, err := postgres.QueryAll[publicationRow](ctx, db, sql, access.TeamID, access.MembershipID, access.Today().AddDays(-1))
 	if err != nil {

@@ -101,7 +101,7 @@ func TestPublishAllowsANightThatRunsIntoLeave(t *testing.T) {
 	assert.Equal(t, 1, ward.Roster.Publish().Version)
 }
 
-func TestRetryAfterALostReplyReturnsTheSamePublication(t *testing.T) {
+func TestRetryAfterALostResponseReturnsTheSamePublication(t *testing.T) {
 	ward := newFreeWard(t)
 	state := ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 	expected := ward.Roster.Publish()

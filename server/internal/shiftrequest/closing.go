@@ -33,7 +33,7 @@ func ReconcileWithPublication(ctx context.Context, tx pgx.Tx, rosterID uuid.UUID
 	for _, request := range requests {
 		if published.hasOutcome(request) {
 			completedRequests = append(completedRequests, request)
-		} else if request.Status == model.ShiftRequestStatusApproved || !published.isStillPossible(request) {
+		} else if request.Status == model.ShiftRequestStatusApproved || !published.isApplicable(request) {
 			lapsedRequests = append(lapsedRequests, request)
 		}
 	}

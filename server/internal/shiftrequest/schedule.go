@@ -101,8 +101,8 @@ func (s schedule) checkShiftsRemain(request shiftRequest) error {
 	return nil
 }
 
-// isStillPossible reports whether the request can be carried out with the shifts that it was made for.
-func (s schedule) isStillPossible(request shiftRequest) bool {
+// isApplicable reports whether the request can be carried out with the shifts that it was made for.
+func (s schedule) isApplicable(request shiftRequest) bool {
 	current, err := s.resolveShifts(request)
 	return err == nil &&
 		current.Shift == request.Shift &&

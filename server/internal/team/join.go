@@ -41,7 +41,7 @@ func (s *Service) Join(ctx context.Context, userID uuid.UUID, typedCode string) 
 		if err != nil {
 			return nil, fmt.Errorf("lock team by invite code: %w", err)
 		}
-		return &team.ID, s.admitUser(ctx, tx, userID, team)
+		return &team.ID, s.addMembership(ctx, tx, userID, team)
 	})
 	if err != nil {
 		return model.Team{}, err
@@ -73,7 +73,7 @@ func (s *Service) checkFailedJoinLimit(ctx context.Context, tx pgx.Tx, userID uu
 	return nil
 }
 
-func (s *Service) admitUser(ctx context.Context, tx pgx.Tx, userID uuid.UUID, team model.Team) error {
+func (s *Service) addMembership(ctx context.Context, tx pgx.Tx, userID uuid.UUID, team model.Team) error {
 	status, err := postgres.QueryValue[string](ctx, tx,
 		`SELECT status FROM memberships WHERE user_id = $1 AND team_id = $2`, userID, team.ID)
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {

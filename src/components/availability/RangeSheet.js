@@ -3,7 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { useCreateWeeklyRanges, useUpdateAvailability } from '../../hooks/availability/availability';
+import {
+  useCreateWeeklyRanges,
+  useUpdateAvailability,
+} from '../../hooks/availability/availability';
 import { isWholeDay, WHOLE_DAY } from '../../utils/format/formatAvailability';
 import { formatWeekday } from '../../utils/format/formatDates';
 import { Button, SwitchRow, TimeField, WeekdaysField } from '../common';

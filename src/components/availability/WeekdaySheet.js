@@ -2,7 +2,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useCreateAvailability, useDeleteAvailability } from '../../hooks/availability/availability';
+import {
+  useCreateAvailability,
+  useDeleteAvailability,
+} from '../../hooks/availability/availability';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { showToast } from '../../services/toast';
 import { isWholeDay } from '../../utils/format/formatAvailability';

@@ -51,7 +51,7 @@ function expectMyShiftsLoaded({ services: { queryClient } }) {
 describe('a cold start', () => {
   test('shows My Shifts from the cache before any request is answered', async () => {
     const app = await renderStaffApp();
-    app.server.holdAllReplies();
+    app.server.holdAllResponses();
 
     const restartedApp = await restartApp(app);
 
@@ -151,13 +151,13 @@ describe('the end of a session', () => {
     expect(await readCache(device)).not.toMatch(/Ben|Ward 3/);
   });
 
-  test('a reply that arrives after sign-out is not stored', async () => {
+  test('a response that arrives after sign-out is not stored', async () => {
     const { server, services, device } = await renderStaffApp();
-    const releaseReply = server.holdNextReply('listLatestPublications');
+    const releaseResponse = server.holdNextResponse('listLatestPublications');
     await foregroundApp();
     await act(services.session.end);
 
-    releaseReply();
+    releaseResponse();
     await settleApp();
 
     expect(await readCache(device)).not.toContain('march-v1');
@@ -166,7 +166,7 @@ describe('the end of a session', () => {
   test('the next user of the phone sees nothing of the last', async () => {
     const { server, services } = await renderStaffApp({ notifications: [buildNotification()] });
     await act(services.session.end);
-    server.holdAllReplies();
+    server.holdAllResponses();
 
     await act(() => services.session.start({ token: 'next-token', user: buildUser() }));
     await openRoute('Notifications');
@@ -225,12 +225,12 @@ test('a screen refetches its data when it regains focus', async () => {
 describe('a return to the foreground', () => {
   test('shows a change that a refetch still in flight has missed', async () => {
     const { server } = await renderStaffApp({ route: 'Notifications' });
-    const releaseReply = server.holdNextReply('listTeams');
+    const releaseResponse = server.holdNextResponse('listTeams');
     await openRoute('MyShiftsTab');
     server.data.teams[0].name = 'Ward 4';
 
     await foregroundApp();
-    releaseReply();
+    releaseResponse();
     await settleApp();
 
     expect(screen.getByText('Ward 4')).toBeOnTheScreen();
@@ -238,7 +238,7 @@ describe('a return to the foreground', () => {
 
   test('shows a change that a first load still in flight has missed', async () => {
     const { server } = await renderStaffApp({
-      prepareServer: ({ holdNextReply }) => holdNextReply('listNotifications'),
+      prepareServer: ({ holdNextResponse }) => holdNextResponse('listNotifications'),
     });
     server.data.notifications = [buildNotification()];
 

@@ -18,7 +18,7 @@ export function CoverActions({ context, slot, selectedId, shortNames, onDone }) 
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const { applyChanges } = useRosterEditor(context.roster.id);
+  const { submitEdit } = useRosterEditor(context.roster.id);
   const [isSick, setIsSick] = useState(Boolean(slot.isSick));
   const { membershipId: holderId, date } = slot;
   const holderName = shortNames.get(holderId);
@@ -43,7 +43,7 @@ export function CoverActions({ context, slot, selectedId, shortNames, onDone }) 
     const sickLeave = recordsSickLeave
       ? { membershipId: holderId, startDate: date, endDate: date }
       : undefined;
-    applyChanges(createCoverChanges(slot, replacementId), { sickLeave });
+    submitEdit(createCoverChanges(slot, replacementId), { sickLeave });
     haptics.playSuccess();
     const requestAction = sickLeaveRequest && {
       actionLabel: t('findCover.openRequest'),

@@ -60,7 +60,7 @@ export function FindCoverSheet({ context, slot, onDismiss }) {
   const historyQuery = useRosterHistory(context.roster.id);
   const [pressedId, setPressedId] = useState(null);
   const { data: history, isFetched } = historyQuery;
-  // The ranking waits for the first reply, so that the preselection cannot change during a tap.
+  // The ranking waits for the first response, so that the preselection cannot change during a tap.
   const ranking = useMemo(
     () => (isFetched ? rankCoverCandidates(context, history, slot) : null),
     [context, history, isFetched, slot],

@@ -5,7 +5,11 @@ import { Divider } from 'react-native-paper';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { getShortNames } from '../../scheduling/shifts/labels';
-import { findShiftHolder, isRequestPending, listTransfers } from '../../scheduling/requests/shiftRequests';
+import {
+  findShiftHolder,
+  isRequestPending,
+  listTransfers,
+} from '../../scheduling/requests/shiftRequests';
 import { Card, ListRow, Pill, ShiftIcon, ToneText } from '../common';
 import { ShiftRow } from '../myShifts/ShiftRow';
 import { RequestActions } from './RequestActions';

@@ -51,7 +51,7 @@ describe('on Pro', () => {
 
   test('ignores a second tap while publishing', async () => {
     const { server } = await renderDraft();
-    server.holdNextReply('publishRoster');
+    server.holdNextResponse('publishRoster');
 
     await pressButton('Publish');
     await pressButton('Publish');
@@ -148,7 +148,7 @@ describe('a pending batch', () => {
   }
 
   test('disables Publish', async () => {
-    await editThenReview((server) => server.holdNextReply('updateAssignments'));
+    await editThenReview((server) => server.holdNextResponse('updateAssignments'));
 
     expect(screen.getByText('Saving your changes…')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();

@@ -55,12 +55,12 @@ function ShiftActions({ onFindCover, onClear }) {
 
 /**
  * Chooses a cell's shift and previews its conflicts. It closes without waiting for the server;
- * `onRefusal(error, change)` can reopen it with the refused choice as `cell.shiftTypeId`.
+ * `onError(error, change)` can reopen it with the refused choice as `cell.shiftTypeId`.
  */
-export function AssignSheet({ context, cell, onFindCover, onRefusal, onDismiss }) {
+export function AssignSheet({ context, cell, onFindCover, onError, onDismiss }) {
   const { t } = useTranslation();
   const { describeRun } = useFairnessText();
-  const { applyChanges } = useRosterEditor(context.roster.id);
+  const { submitEdit } = useRosterEditor(context.roster.id);
   const { data: history } = useRosterHistory(context.roster.id);
   const { membershipId, date } = cell;
   const { member, leave } = context.schedulesByMemberId.get(membershipId);
@@ -79,7 +79,7 @@ export function AssignSheet({ context, cell, onFindCover, onRefusal, onDismiss }
   function saveCell(shiftTypeId) {
     const change = createCellChange(context, cell, shiftTypeId);
     onDismiss();
-    applyChanges([change], { onRefusal: (error) => onRefusal(error, change) });
+    submitEdit([change], { onError: (error) => onError(error, change) });
   }
 
   const footer = (

@@ -26,8 +26,8 @@ export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
   const navigation = useNavigation();
   const onDismiss = () => onChange(null);
 
-  // The reply can arrive after the manager has moved on, and must not interrupt them then.
-  const handleRefusal = useStableCallback((error, change) => {
+  // The response can arrive after the manager has moved on, and must not interrupt them then.
+  const handleEditError = useStableCallback((error, change) => {
     const isCellInView = !overlay && navigation.isFocused() && week.dates.includes(change.date);
     if (isCellInView && CODES_EXPLAINED_IN_SHEET.includes(error.code)) {
       onChange({ kind: 'assign', cell: change });
@@ -59,7 +59,7 @@ export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
   switch (kind) {
     case 'assign':
       if (!hasCell(context, details.cell)) return null;
-      return <AssignSheet {...props} onFindCover={handleFindCover} onRefusal={handleRefusal} />;
+      return <AssignSheet {...props} onFindCover={handleFindCover} onError={handleEditError} />;
     case 'gaps':
       return <GapMenu {...props} onFindCover={handleFindCover} />;
     case 'findCover':

@@ -7,7 +7,11 @@ import { Text, useTheme } from 'react-native-paper';
 import { LIMITS } from '../../constants/limits';
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { stepRequiredCounts } from '../../scheduling/setup/requiredCounts';
-import { formatShortWeekday, formatWeekday, WEEKDAYS_FROM_MONDAY } from '../../utils/format/formatDates';
+import {
+  formatShortWeekday,
+  formatWeekday,
+  WEEKDAYS_FROM_MONDAY,
+} from '../../utils/format/formatDates';
 import { formatList } from '../../utils/format/formatNames';
 import { formatCountRange } from './formatSetup';
 import { Stepper, ToneText, Touchable } from '../common';

@@ -45,7 +45,7 @@ test('the list shows a created record', async () => {
 
 test('the list shows a record that was created during its first load', async () => {
   const { result, submitPattern } = await renderMutation({
-    prepareServer: ({ holdNextReply }) => holdNextReply('listPatterns'),
+    prepareServer: ({ holdNextResponse }) => holdNextResponse('listPatterns'),
   });
 
   await submitPattern();
@@ -55,7 +55,7 @@ test('the list shows a record that was created during its first load', async () 
 
 test('ignores a second tap while the first is pending', async () => {
   const { server, submitPattern } = await renderMutation();
-  server.holdNextReply('createPattern');
+  server.holdNextResponse('createPattern');
 
   await submitPattern();
   await submitPattern();
@@ -63,9 +63,9 @@ test('ignores a second tap while the first is pending', async () => {
   expect(server.getRequests('createPattern')).toHaveLength(1);
 });
 
-test('Retry after a lost reply creates nothing twice', async () => {
+test('Retry after a lost response creates nothing twice', async () => {
   const { server, submitPattern, pressToastAction } = await renderMutation();
-  server.loseNextReply('createPattern');
+  server.loseNextResponse('createPattern');
   await submitPattern();
 
   await pressToastAction();
@@ -74,9 +74,9 @@ test('Retry after a lost reply creates nothing twice', async () => {
   expect(server.data.patterns).toHaveLength(1);
 });
 
-test('a second Save after a lost reply creates nothing twice', async () => {
+test('a second Save after a lost response creates nothing twice', async () => {
   const { server, submitPattern } = await renderMutation();
-  server.loseNextReply('createPattern');
+  server.loseNextResponse('createPattern');
   await submitPattern();
 
   await submitPattern();
@@ -84,10 +84,10 @@ test('a second Save after a lost reply creates nothing twice', async () => {
   expect(server.data.patterns).toHaveLength(1);
 });
 
-test('saving a form that was edited after a lost reply updates the record that it created', async () => {
+test('saving a form that was edited after a lost response updates the record that it created', async () => {
   const { result, server, submitPattern } = await renderMutation();
   const { form } = result.current;
-  server.loseNextReply('createPattern');
+  server.loseNextResponse('createPattern');
   await submitPattern({ form });
 
   await submitPattern({ form }, { ...PATTERN, name: 'Late nights' });
@@ -139,13 +139,13 @@ test('a Retry after a team switch writes to the original team', async () => {
   expect(server.data.patterns).toMatchObject([{ teamId: 'ward' }]);
 });
 
-test('a reply that arrives after a team switch does not show in the new team', async () => {
+test('a response that arrives after a team switch does not show in the new team', async () => {
   const { result, server, submitPattern } = await renderMutation({ teams: TWO_TEAMS });
-  const releaseReply = server.holdNextReply('createPattern');
+  const releaseResponse = server.holdNextResponse('createPattern');
   await submitPattern();
   await selectTeam('cafe');
 
-  releaseReply();
+  releaseResponse();
   await settleApp();
 
   expect(result.current.patterns).toEqual([]);
@@ -153,11 +153,11 @@ test('a reply that arrives after a team switch does not show in the new team', a
 
 test('a failure that arrives after sign-out shows no toast', async () => {
   const { server, services, submitPattern, listToasts } = await renderMutation();
-  const releaseReply = server.holdNextReply('createPattern', SERVER_ERROR);
+  const releaseResponse = server.holdNextResponse('createPattern', SERVER_ERROR);
   await submitPattern();
   await act(services.session.end);
 
-  releaseReply();
+  releaseResponse();
   await settleApp();
 
   expect(listToasts()).toEqual([]);

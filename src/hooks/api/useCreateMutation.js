@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useApiMutation } from './useApiMutation';
 
 /**
- * A create for an editor screen, whose form stands for one record. When a reply is lost and the user
+ * A create for an editor screen, whose form stands for one record. When a response is lost and the user
  * edits the form before saving again, the record that may exist is updated rather than duplicated.
  *
  * @param {object} definition Any other property is passed to `useApiMutation`.

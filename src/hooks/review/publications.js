@@ -2,7 +2,10 @@ import { useQueries } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
 import { useServices } from '../../services/ServicesContext';
-import { getLatestPublicationsQuery, pairTeamsWithPublications } from '../../services/sharedQueries';
+import {
+  getLatestPublicationsQuery,
+  pairTeamsWithPublications,
+} from '../../services/sharedQueries';
 import { useSelectedTeamId } from '../../stores/selectedTeamStore';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery, useTeamQuery } from '../api/queries';

@@ -7,7 +7,7 @@ import { useSelectedTeamId } from '../../stores/selectedTeamStore';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery, useTeamQuery } from '../api/queries';
 
-// The history is the largest reply and changes only on a publish, so sheets reuse it for this long.
+// The history is the largest response and changes only on a publish, so sheets reuse it for this long.
 const HISTORY_STALE_TIME_MS = 10 * millisecondsInMinute;
 
 /** What becomes stale when the server edits a working copy. */

@@ -11,7 +11,7 @@ import { useRosterEditor } from './useRosterEditor';
  */
 export function useBulkEdit(rosterId) {
   const { t } = useTranslation();
-  const { applyChanges } = useRosterEditor(rosterId);
+  const { submitEdit } = useRosterEditor(rosterId);
 
   function describeSkipped(skipped) {
     const reasons = [...groupBy(skipped, (change) => change.reason)].map(([reason, changes]) =>
@@ -21,7 +21,7 @@ export function useBulkEdit(rosterId) {
   }
 
   return function applyPlan(action, { changes, skipped, noteChanges = [] }) {
-    applyChanges(changes, { noteChanges });
+    submitEdit(changes, { noteChanges });
 
     const count = changes.length + noteChanges.length;
     const sentences = [t(`roster.bulk.${action}`, { count })];

@@ -14,7 +14,7 @@ import { useRosterEditor } from './useRosterEditor';
 export function useQuickAssign(rosterId, context) {
   const { t } = useTranslation();
   const { haptics } = useServices();
-  const { applyChanges } = useRosterEditor(rosterId);
+  const { submitEdit } = useRosterEditor(rosterId);
 
   return function quickAssign(cell, shiftTypeId) {
     const { changes, skipped } = dropBlockedChanges(context, [
@@ -26,7 +26,7 @@ export function useQuickAssign(rosterId, context) {
       showToast({ type: 'error', message: t(`roster.blocked.${skipped[0].reason}`, { name }) });
     } else if (changes.length > 0) {
       haptics.playSelection();
-      applyChanges(changes);
+      submitEdit(changes);
     }
   };
 }

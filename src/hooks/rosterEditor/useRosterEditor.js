@@ -27,10 +27,10 @@ export function useRosterEditor(rosterId) {
 
   /**
    * Applies a batch as one step of Undo. The step can also carry `noteChanges` and `sickLeave`
-   * (`{membershipId, startDate, endDate}`). `onRefusal` replaces the default toast.
+   * (`{membershipId, startDate, endDate}`). `onError` replaces the default toast.
    */
-  const applyChanges = useCallback(
-    (changes, { noteChanges = [], sickLeave, onRefusal = showErrorToast } = {}) => {
+  const submitEdit = useCallback(
+    (changes, { noteChanges = [], sickLeave, onError = showErrorToast } = {}) => {
       const addedLeave = sickLeave && {
         ...sickLeave,
         id: randomUUID(),
@@ -41,11 +41,11 @@ export function useRosterEditor(rosterId) {
       if (isEmptyEdit(edit)) return;
 
       pushUndoStep(edit);
-      rosterEditQueue.enqueue({
+      rosterEditQueue.enqueueEdit({
         ...edit,
-        onRefusal: (error) => {
+        onError: (error) => {
           removeUndoStep(edit);
-          onRefusal(error);
+          onError(error);
         },
       });
     },
@@ -70,10 +70,10 @@ export function useRosterEditor(rosterId) {
     }
     if (isEmptyEdit(undoEdit)) return undefined;
 
-    rosterEditQueue.enqueue({
+    rosterEditQueue.enqueueEdit({
       ...undoEdit,
       // The refusal refetches the roster, so the next Undo leaves out the cells that caused it.
-      onRefusal: (error) => {
+      onError: (error) => {
         pushUndoStep(edit);
         showErrorToast(error);
       },
@@ -82,7 +82,7 @@ export function useRosterEditor(rosterId) {
   }, [queryClient, rosterEditQueue, rosterId, t, teamId]);
 
   return {
-    applyChanges,
+    submitEdit,
     undo,
     canUndo,
     isSaving,

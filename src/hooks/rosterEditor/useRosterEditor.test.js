@@ -50,8 +50,8 @@ async function renderEditor({ row = '', roster = buildRoster({ rows: { B: row } 
     ...toasts,
     shownRows,
     getStoredRow: () => formatRow(view.server.data.rosters[0].assignments, DATES, 'B'),
-    async applyChanges(changes, options) {
-      act(() => view.result.current.applyChanges(changes, options));
+    async submitEdit(changes, options) {
+      act(() => view.result.current.submitEdit(changes, options));
       await settleApp();
     },
     async undoStep() {
@@ -62,44 +62,44 @@ async function renderEditor({ row = '', roster = buildRoster({ rows: { B: row } 
 }
 
 describe('saving', () => {
-  test('shows an edit as a draft before the reply', async () => {
-    const { result, server, applyChanges, shownRows } = await renderEditor({
+  test('shows an edit as a draft before the response', async () => {
+    const { result, server, submitEdit, shownRows } = await renderEditor({
       roster: buildPublishedRoster(),
     });
-    server.holdNextReply('updateAssignments');
+    server.holdNextResponse('updateAssignments');
 
-    await applyChanges([buildChange(0, 'M')]);
+    await submitEdit([buildChange(0, 'M')]);
 
     expect(shownRows.at(-1)).toBe('M------');
     expect(result.current).toMatchObject({ isSaving: true, roster: { status: 'draft' } });
   });
 
-  test('takes the revision from the reply without a refetch', async () => {
-    const { result, server, applyChanges } = await renderEditor();
+  test('takes the revision from the response without a refetch', async () => {
+    const { result, server, submitEdit } = await renderEditor();
 
-    await applyChanges([buildChange(0, 'M')]);
+    await submitEdit([buildChange(0, 'M')]);
 
     expect(result.current).toMatchObject({ isSaving: false, roster: { revision: 1 } });
     expect(server.getRequests('getRoster')).toHaveLength(1);
   });
 
   test('sends a batch only after the previous one is confirmed', async () => {
-    const { server, applyChanges } = await renderEditor();
-    server.holdNextReply('updateAssignments');
+    const { server, submitEdit } = await renderEditor();
+    server.holdNextResponse('updateAssignments');
 
-    await applyChanges([buildChange(0, 'M')]);
-    await applyChanges([buildChange(0, 'E', 'M')]);
+    await submitEdit([buildChange(0, 'M')]);
+    await submitEdit([buildChange(0, 'E', 'M')]);
 
     expect(server.getRequests('updateAssignments')).toHaveLength(1);
   });
 
   test('stores and shows seven quick edits without flicker when a refetch lands between them', async () => {
-    const { server, applyChanges, shownRows, getStoredRow, listToasts } = await renderEditor();
-    const releaseReply = server.holdNextReply('updateAssignments');
-    for (const dayIndex of DATES.keys()) await applyChanges([buildChange(dayIndex, 'M')]);
+    const { server, submitEdit, shownRows, getStoredRow, listToasts } = await renderEditor();
+    const releaseResponse = server.holdNextResponse('updateAssignments');
+    for (const dayIndex of DATES.keys()) await submitEdit([buildChange(dayIndex, 'M')]);
 
     await foregroundApp();
-    releaseReply();
+    releaseResponse();
     await settleApp();
 
     expect(getStoredRow()).toBe('MMMMMMM');
@@ -110,10 +110,10 @@ describe('saving', () => {
   });
 
   test('keeps a confirmed edit when an older refetch arrives after it', async () => {
-    const { server, applyChanges, shownRows } = await renderEditor();
-    const releaseRefetch = server.holdNextReply('getRoster');
+    const { server, submitEdit, shownRows } = await renderEditor();
+    const releaseRefetch = server.holdNextResponse('getRoster');
     await foregroundApp();
-    await applyChanges([buildChange(0, 'M')]);
+    await submitEdit([buildChange(0, 'M')]);
 
     releaseRefetch();
     await settleApp();
@@ -122,10 +122,10 @@ describe('saving', () => {
   });
 
   test('untouched data keeps its identity through an edit and a refetch', async () => {
-    const { result, applyChanges } = await renderEditor({ row: 'ME' });
+    const { result, submitEdit } = await renderEditor({ row: 'ME' });
     const before = result.current.roster;
 
-    await applyChanges([buildChange(0, null, 'M')]);
+    await submitEdit([buildChange(0, null, 'M')]);
     await foregroundApp();
 
     expect(result.current.roster.assignments[0]).toBe(before.assignments[1]);
@@ -133,31 +133,31 @@ describe('saving', () => {
   });
 
   test('refetches when the revision shows that someone else edited', async () => {
-    const { server, applyChanges, shownRows } = await renderEditor();
+    const { server, submitEdit, shownRows } = await renderEditor();
     Object.assign(server.data.rosters[0], { revision: 1, assignments: parseRows({ B: '--N' }) });
 
-    await applyChanges([buildChange(0, 'M')]);
+    await submitEdit([buildChange(0, 'M')]);
 
     expect(shownRows.at(-1)).toBe('M-N----');
   });
 
   test("refetches when someone else's batch has already made the same edit", async () => {
-    const { server, applyChanges, shownRows } = await renderEditor();
+    const { server, submitEdit, shownRows } = await renderEditor();
     Object.assign(server.data.rosters[0], { revision: 1, assignments: parseRows({ B: 'M-N' }) });
 
-    await applyChanges([buildChange(2, 'N')]);
+    await submitEdit([buildChange(2, 'N')]);
 
     expect(shownRows.at(-1)).toBe('M-N----');
   });
 
   test('sign-out discards the edits that were not sent', async () => {
-    const { server, services, applyChanges } = await renderEditor();
-    const releaseReply = server.holdNextReply('updateAssignments');
-    await applyChanges([buildChange(0, 'M')]);
-    await applyChanges([buildChange(1, 'M')]);
+    const { server, services, submitEdit } = await renderEditor();
+    const releaseResponse = server.holdNextResponse('updateAssignments');
+    await submitEdit([buildChange(0, 'M')]);
+    await submitEdit([buildChange(1, 'M')]);
 
     await act(services.session.end);
-    releaseReply();
+    releaseResponse();
     await settleApp();
 
     expect(server.getRequests('updateAssignments')).toHaveLength(1);
@@ -166,22 +166,22 @@ describe('saving', () => {
 
 describe('a refusal', () => {
   test("shows the other manager's shift and the double-booking message", async () => {
-    const { server, applyChanges, shownRows, listToasts } = await renderEditor();
+    const { server, submitEdit, shownRows, listToasts } = await renderEditor();
     Object.assign(server.data.rosters[0], { revision: 1, assignments: parseRows({ B: 'M' }) });
     server.failNext('updateAssignments', DOUBLE_BOOKING);
 
-    await applyChanges([buildChange(0, 'E')]);
+    await submitEdit([buildChange(0, 'E')]);
 
     expect(shownRows.at(-1)).toBe('M------');
     expect(listToasts()).toEqual([{ message: expect.stringContaining('Double booking') }]);
   });
 
   test('rolls back only its own batch, without waiting for the refetch', async () => {
-    const { server, applyChanges, shownRows } = await renderEditor();
-    const releaseRefusal = server.holdNextReply('updateAssignments', DOUBLE_BOOKING);
-    server.holdNextReply('getRoster');
-    await applyChanges([buildChange(0, 'M')]);
-    await applyChanges([buildChange(1, 'E')]);
+    const { server, submitEdit, shownRows } = await renderEditor();
+    const releaseRefusal = server.holdNextResponse('updateAssignments', DOUBLE_BOOKING);
+    server.holdNextResponse('getRoster');
+    await submitEdit([buildChange(0, 'M')]);
+    await submitEdit([buildChange(1, 'E')]);
 
     releaseRefusal();
     await settleApp();
@@ -189,21 +189,21 @@ describe('a refusal', () => {
     expect(shownRows).toEqual(['-------', 'M------', 'ME-----', '-E-----']);
   });
 
-  test('reports its code to onRefusal', async () => {
-    const { server, applyChanges } = await renderEditor();
-    const onRefusal = jest.fn();
+  test('reports its code to onError', async () => {
+    const { server, submitEdit } = await renderEditor();
+    const onError = jest.fn();
     server.failNext('updateAssignments', DOUBLE_BOOKING);
 
-    await applyChanges([buildChange(0, 'M')], { onRefusal });
+    await submitEdit([buildChange(0, 'M')], { onError });
 
-    expect(onRefusal.mock.calls[0][0].code).toBe('double_booking');
+    expect(onError.mock.calls[0][0].code).toBe('double_booking');
   });
 
   test('leaves no step to undo', async () => {
-    const { result, server, applyChanges } = await renderEditor();
+    const { result, server, submitEdit } = await renderEditor();
     server.failNext('updateAssignments', DOUBLE_BOOKING);
 
-    await applyChanges([buildChange(0, 'M')]);
+    await submitEdit([buildChange(0, 'M')]);
 
     expect(result.current.canUndo).toBe(false);
   });
@@ -213,8 +213,8 @@ describe('a network failure', () => {
   async function renderEditorWithUnsentEdits() {
     const editor = await renderEditor();
     editor.server.setReachable(false);
-    await editor.applyChanges([buildChange(0, 'M')]);
-    await editor.applyChanges([buildChange(1, 'E')]);
+    await editor.submitEdit([buildChange(0, 'M')]);
+    await editor.submitEdit([buildChange(1, 'E')]);
     editor.server.setReachable(true);
     return editor;
   }
@@ -244,9 +244,9 @@ describe('a network failure', () => {
   });
 
   test('Retry repeats the idempotency key', async () => {
-    const { server, applyChanges, pressToastAction } = await renderEditor();
-    server.loseNextReply('updateAssignments');
-    await applyChanges([buildChange(0, 'M')]);
+    const { server, submitEdit, pressToastAction } = await renderEditor();
+    server.loseNextResponse('updateAssignments');
+    await submitEdit([buildChange(0, 'M')]);
 
     await pressToastAction();
 
@@ -256,10 +256,10 @@ describe('a network failure', () => {
     expect(keys).toEqual([expect.any(String), keys[0]]);
   });
 
-  test('Retry after a lost reply records sick leave once', async () => {
-    const { server, applyChanges, pressToastAction } = await renderEditor({ row: 'M' });
-    server.loseNextReply('createLeave');
-    await applyChanges([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
+  test('Retry after a lost response records sick leave once', async () => {
+    const { server, submitEdit, pressToastAction } = await renderEditor({ row: 'M' });
+    server.loseNextResponse('createLeave');
+    await submitEdit([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
 
     await pressToastAction();
 
@@ -269,8 +269,8 @@ describe('a network failure', () => {
 
 describe('Undo', () => {
   test('takes back a bulk change as one step', async () => {
-    const { result, applyChanges, undoStep, getStoredRow } = await renderEditor({ row: 'N' });
-    await applyChanges([buildChange(0, 'M', 'N'), buildChange(1, 'M'), buildChange(2, 'M')]);
+    const { result, submitEdit, undoStep, getStoredRow } = await renderEditor({ row: 'N' });
+    await submitEdit([buildChange(0, 'M', 'N'), buildChange(1, 'M'), buildChange(2, 'M')]);
 
     await undoStep();
 
@@ -279,9 +279,9 @@ describe('Undo', () => {
   });
 
   test('takes back the latest step first', async () => {
-    const { applyChanges, undoStep, getStoredRow } = await renderEditor();
-    await applyChanges([buildChange(0, 'M')]);
-    await applyChanges([buildChange(1, 'E')]);
+    const { submitEdit, undoStep, getStoredRow } = await renderEditor();
+    await submitEdit([buildChange(0, 'M')]);
+    await submitEdit([buildChange(1, 'E')]);
 
     await undoStep();
 
@@ -289,10 +289,10 @@ describe('Undo', () => {
   });
 
   test('leaves out a cell that leave now blocks, and says so', async () => {
-    const { server, applyChanges, undoStep, getStoredRow, listToasts } = await renderEditor({
+    const { server, submitEdit, undoStep, getStoredRow, listToasts } = await renderEditor({
       row: 'MM',
     });
-    await applyChanges([buildChange(0, null, 'M'), buildChange(1, null, 'M')]);
+    await submitEdit([buildChange(0, null, 'M'), buildChange(1, null, 'M')]);
     server.data.leave.push(buildLeave({ startDate: MONDAY }));
     await foregroundApp();
 
@@ -303,10 +303,10 @@ describe('Undo', () => {
   });
 
   test('takes back sick leave and restores the shift that it replaced', async () => {
-    const { result, server, applyChanges, undoStep, getStoredRow } = await renderEditor({
+    const { result, server, submitEdit, undoStep, getStoredRow } = await renderEditor({
       row: 'M',
     });
-    await applyChanges([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
+    await submitEdit([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
 
     await undoStep();
 
@@ -315,8 +315,8 @@ describe('Undo', () => {
   });
 
   test('keeps sick leave that has been extended since', async () => {
-    const { server, applyChanges, undoStep } = await renderEditor({ row: 'M' });
-    await applyChanges([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
+    const { server, submitEdit, undoStep } = await renderEditor({ row: 'M' });
+    await submitEdit([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
     server.data.leave[0].endDate = DATES.at(-1);
     await foregroundApp();
 
@@ -327,10 +327,10 @@ describe('Undo', () => {
 
   test('restores a day note', async () => {
     const dayNotes = [{ date: MONDAY, text: 'Audit' }];
-    const { server, applyChanges, undoStep } = await renderEditor({
+    const { server, submitEdit, undoStep } = await renderEditor({
       roster: buildRoster({ dayNotes }),
     });
-    await applyChanges([], { noteChanges: [{ date: MONDAY, expectedText: 'Audit', text: '' }] });
+    await submitEdit([], { noteChanges: [{ date: MONDAY, expectedText: 'Audit', text: '' }] });
 
     await undoStep();
 

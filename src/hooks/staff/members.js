@@ -35,7 +35,7 @@ export function useMemberAssignments({ membershipId, startDate, endDate }) {
 
 /**
  * `mutate({ members: [{ displayName, contract?, weeklyHoursTarget? }] })`. A name keeps its id until
- * it is saved, so saving an edited list after a lost reply adds nobody twice.
+ * it is saved, so saving an edited list after a lost response adds nobody twice.
  */
 export function useCreateMembers() {
   const idsByName = useRef(new Map());

@@ -1,4 +1,8 @@
-import { advanceTime, foregroundApp, renderDataHook } from '../../../dev/testing/createTestServices';
+import {
+  advanceTime,
+  foregroundApp,
+  renderDataHook,
+} from '../../../dev/testing/createTestServices';
 import { useNow } from './useNow';
 
 test('ticks on the full minute', async () => {

@@ -4,7 +4,12 @@ import {
   buildTeamContext,
   buildWeeklySnapshots,
 } from '../../../dev/testing/fairnessBuilders';
-import { buildLeave, buildShiftType, NIGHT, parseRows } from '../../../dev/testing/schedulingBuilders';
+import {
+  buildLeave,
+  buildShiftType,
+  NIGHT,
+  parseRows,
+} from '../../../dev/testing/schedulingBuilders';
 import { assessFairness, countHistoryDuties } from './fairness';
 
 function getRow({ rows }, membershipId) {

@@ -1,5 +1,11 @@
 // A roster covers `weeks` blocks of seven days from `startDate`, which may be any weekday.
-import { addCalendarDays, countDaysBetween, DAYS_PER_WEEK, getWeekday, listDates } from '../../utils/time/dates';
+import {
+  addCalendarDays,
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getWeekday,
+  listDates,
+} from '../../utils/time/dates';
 
 const MONDAY = 1;
 

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import {
   buildAvailability,
@@ -26,7 +25,7 @@ async function pickValue(user, fieldLabel, localDateTime) {
   await user.press(screen.getByLabelText(new RegExp(`^${fieldLabel}, `)));
   fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, new Date(localDateTime));
   await settleApp();
-  if (Platform.OS === 'ios') await pressInOrder(user, 'Done');
+  await pressInOrder(user, 'Done');
 }
 
 describe('weekly availability', () => {
@@ -144,9 +143,9 @@ describe('leave, for staff', () => {
     expect(screen.getByText('Night: Tue 2 and Wed 3 March')).toBeOnTheScreen();
   });
 
-  test('creates one entry when the form is edited after a lost reply', async () => {
+  test('creates one entry when the form is edited after a lost response', async () => {
     const { user, server } = await renderAsStaff();
-    server.loseNextReply('createLeave');
+    server.loseNextResponse('createLeave');
     await pressInOrder(user, 'Request leave', 'Send request');
     await foregroundApp();
 

@@ -128,9 +128,9 @@ describe('the schedule', () => {
     expect(screen.getByText(/Come 30 minutes early/)).toBeOnTheScreen();
   });
 
-  test('a cold start shows the cached shifts before any reply', async () => {
+  test('a cold start shows the cached shifts before any response', async () => {
     const app = await renderPublication({ rows: { B: 'E' } });
-    app.server.holdAllReplies();
+    app.server.holdAllResponses();
 
     await restartApp(app);
 

@@ -51,9 +51,9 @@ test('an offered shift is still held by the user and cannot be offered again', a
   expect(screen.queryByRole('button', { name: 'Offer shift' })).toBeNull();
 });
 
-test('Retry after a lost reply creates one offer', async () => {
+test('Retry after a lost response creates one offer', async () => {
   const { server } = await renderWednesday();
-  server.loseNextReply('createShiftRequest');
+  server.loseNextResponse('createShiftRequest');
 
   await pressButton('Offer shift');
   await pressButton('Offer it');

@@ -1,7 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { millisecondsInMinute } from 'date-fns/constants';
 
-import { BEN, buildAcknowledgment, buildPublication, CHLOE, DEV } from '../../../dev/testing/builders';
+import {
+  BEN,
+  buildAcknowledgment,
+  buildPublication,
+  CHLOE,
+  DEV,
+} from '../../../dev/testing/builders';
 import { advanceTime, getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
 
 const PENDING = buildAcknowledgment(BEN);

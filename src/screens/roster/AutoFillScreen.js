@@ -16,14 +16,14 @@ export function AutoFillScreen({ navigation, route }) {
   const { haptics } = useServices();
   const { context, queries } = useRosterContext(rosterId);
   const historyQuery = useRosterHistory(rosterId);
-  const { applyChanges } = useRosterEditor(rosterId);
+  const { submitEdit } = useRosterEditor(rosterId);
   // Keep changes the roster at once. The preview stays as it was while the screen closes.
   const [contextBeforeKeep, setContextBeforeKeep] = useState(null);
 
   function handleKeep(assignments) {
     if (contextBeforeKeep) return;
     setContextBeforeKeep(context);
-    applyChanges(assignments.map((assignment) => ({ ...assignment, expectedShiftTypeId: null })));
+    submitEdit(assignments.map((assignment) => ({ ...assignment, expectedShiftTypeId: null })));
     haptics.playSuccess();
     showToast({ type: 'success', message: t('autoFill.kept', { count: assignments.length }) });
     navigation.goBack();

@@ -21,7 +21,7 @@ import { countCharacters } from '../../utils/formRules';
 
 function DayNoteForm({ roster, date }) {
   const { t } = useTranslation();
-  const { applyChanges } = useRosterEditor(roster.id);
+  const { submitEdit } = useRosterEditor(roster.id);
   const savedText = getDayNote(roster, date);
   const { control, formState, handleSubmit } = useForm({
     mode: 'onChange',
@@ -35,7 +35,7 @@ function DayNoteForm({ roster, date }) {
 
   function saveNote(text) {
     if (text !== savedText) {
-      applyChanges([], { noteChanges: [{ date, expectedText: savedText, text }] });
+      submitEdit([], { noteChanges: [{ date, expectedText: savedText, text }] });
     }
     guard.leaveScreen();
   }

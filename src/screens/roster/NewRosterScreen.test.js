@@ -1,5 +1,4 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { Platform } from 'react-native';
 
 import { buildRoster, buildTeam } from '../../../dev/testing/builders';
 import { renderApp, settleApp } from '../../../dev/testing/renderApp';
@@ -34,7 +33,7 @@ test('an overlap names the other roster and sends nothing', async () => {
   const { user, server } = await renderNewRoster();
   await user.press(screen.getByLabelText(/^Start date/));
   fireEvent(screen.getByTestId('date-time-picker'), 'valueChange', {}, parseDate('2027-03-14'));
-  if (Platform.OS === 'ios') await user.press(screen.getByLabelText('Done'));
+  await user.press(screen.getByLabelText('Done'));
 
   await user.press(screen.getByLabelText('Create roster'));
   await settleApp();

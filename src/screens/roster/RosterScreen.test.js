@@ -164,9 +164,9 @@ describe('periods', () => {
 });
 
 describe('Quick assign', () => {
-  test('a tap replaces a filled cell before the server replies', async () => {
+  test('a tap replaces a filled cell before the server responses', async () => {
     const { server, pressLabel } = await renderRoster({ rows: { B: 'N' } });
-    server.holdNextReply('updateAssignments');
+    server.holdNextResponse('updateAssignments');
     await pressLabel('Quick assign');
 
     await pressLabel('Ben, Monday 1 March, Night');

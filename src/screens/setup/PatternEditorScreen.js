@@ -3,7 +3,14 @@ import { useRef, useState } from 'react';
 import { useController, useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, DateField, Note, Screen, UnsavedChangesDialog } from '../../components/common';
+import {
+  Button,
+  Card,
+  DateField,
+  Note,
+  Screen,
+  UnsavedChangesDialog,
+} from '../../components/common';
 import { AutoScrollView } from '../../components/setup/AutoScrollView';
 import { CycleCard } from '../../components/setup/CycleCard';
 import { DayPalette } from '../../components/setup/DayPalette';

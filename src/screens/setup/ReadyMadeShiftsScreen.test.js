@@ -46,9 +46,9 @@ test('skips a shift whose name the team already uses, in any case', async () => 
   expect(listShiftNames(server)).toEqual(['NIGHT', 'Morning', 'Evening']);
 });
 
-test('Retry after a lost reply adds nothing twice', async () => {
+test('Retry after a lost response adds nothing twice', async () => {
   const { user, server } = await renderSets();
-  server.loseNextReply('createShiftType');
+  server.loseNextResponse('createShiftType');
   await addShifts(user);
 
   await user.press(screen.getByText('Retry'));

@@ -1,7 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, ListCard, ListRow, Screen, SectionHeader } from '../../components/common';
+import {
+  Button,
+  EmptyState,
+  ListCard,
+  ListRow,
+  Screen,
+  SectionHeader,
+} from '../../components/common';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { PatternSection } from '../../components/setup/PatternSection';
 import { ShiftTypeSection } from '../../components/setup/ShiftTypeSection';

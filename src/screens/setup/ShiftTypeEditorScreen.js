@@ -20,7 +20,11 @@ import { DeleteShiftTypeButton } from '../../components/setup/DeleteShiftTypeBut
 import { NameField } from '../../components/setup/NameField';
 import { RequiredCountsField } from '../../components/setup/RequiredCountsField';
 import { ShiftTimesFields } from '../../components/setup/ShiftTimesFields';
-import { useCreateShiftType, useShiftTypes, useUpdateShiftType } from '../../hooks/setup/shiftTypes';
+import {
+  useCreateShiftType,
+  useShiftTypes,
+  useUpdateShiftType,
+} from '../../hooks/setup/shiftTypes';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { DAYS_PER_WEEK } from '../../utils/time/dates';
 import { listActiveShiftTypes, suggestCategory } from '../../scheduling/shifts/shifts';

@@ -77,7 +77,7 @@ export function AddStaffScreen() {
     );
     if (isAdded) return;
     setMembersAtSubmit(null);
-    // The request may have been stored although its reply was lost.
+    // The request may have been stored although its response was lost.
     membersQuery.refetch();
   });
 

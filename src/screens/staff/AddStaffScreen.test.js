@@ -76,9 +76,9 @@ test('says how much room a nearly full team has', async () => {
   expect(screen.getByText(/up to 200 people. There’s room for 1 more/)).toBeOnTheScreen();
 });
 
-test('adds nobody twice when a lost reply is retried', async () => {
+test('adds nobody twice when a lost response is retried', async () => {
   const { user, server } = await renderWithNames('Hana\nIvan');
-  server.loseNextReply('createMembers');
+  server.loseNextResponse('createMembers');
   await pressInOrder(user, 'Add 2 people');
 
   await pressInOrder(user, 'Retry');
@@ -87,9 +87,9 @@ test('adds nobody twice when a lost reply is retried', async () => {
   expect(listAddedNames(server)).toEqual(['Hana', 'Ivan']);
 });
 
-test('adds nobody twice when the list is edited after a lost reply', async () => {
+test('adds nobody twice when the list is edited after a lost response', async () => {
   const { user, server } = await renderWithNames('Hana\nIvan');
-  server.loseNextReply('createMembers');
+  server.loseNextResponse('createMembers');
   await pressInOrder(user, 'Add 2 people');
   await user.paste(screen.getByLabelText('Names'), 'Hana\nIvan\nJo');
 

@@ -10,7 +10,12 @@ import {
   buildRoster,
 } from '../../../dev/testing/builders';
 import { pressInOrder } from '../../../dev/testing/interactions';
-import { foregroundApp, getCurrentRoute, openRoute, renderApp } from '../../../dev/testing/renderApp';
+import {
+  foregroundApp,
+  getCurrentRoute,
+  openRoute,
+  renderApp,
+} from '../../../dev/testing/renderApp';
 
 const HANA = buildMember({ id: 'H', displayName: 'Hana', userId: null, email: null });
 
@@ -183,7 +188,7 @@ describe('leave request', () => {
   test('cannot be approved while the affected shifts are unknown', async () => {
     await renderDetail(BEN, {
       leave,
-      prepareServer: (server) => server.holdNextReply('listMemberAssignments'),
+      prepareServer: (server) => server.holdNextResponse('listMemberAssignments'),
     });
 
     expect(screen.getByLabelText('Approve')).toBeDisabled();
@@ -280,7 +285,7 @@ describe('membership', () => {
 
   test('waits for the staff list when the cached one lacks the member', async () => {
     const { server } = await renderDetail(AMARA, { members: [AMARA] });
-    server.holdNextReply('listMembers');
+    server.holdNextResponse('listMembers');
     await foregroundApp();
 
     await openRoute('StaffDetail', { membershipId: BEN.id });

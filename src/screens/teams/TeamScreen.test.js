@@ -26,7 +26,10 @@ test('shows when Pro ends, in place of Upgrade', async () => {
 });
 
 test('shows a skeleton until the team has loaded', async () => {
-  await renderApp({ route: 'TeamTab', prepareServer: (server) => server.holdNextReply('getTeam') });
+  await renderApp({
+    route: 'TeamTab',
+    prepareServer: (server) => server.holdNextResponse('getTeam'),
+  });
 
   expect(screen.getByLabelText('Loading')).toBeOnTheScreen();
 });

@@ -1,4 +1,4 @@
-/** Codes that the client assigns when there is no usable reply. The server's are in `ErrorCode`. */
+/** Codes that the client assigns when there is no usable response. The server's are in `ErrorCode`. */
 export const CLIENT_ERROR_CODES = {
   network: 'network_error',
   timeout: 'timeout',
@@ -10,7 +10,7 @@ export const CLIENT_ERROR_CODES = {
 export class ApiError extends Error {
   /**
    * @param {import('./schema').ErrorBody} body
-   * @param {number|null} status The HTTP status, or null without a reply.
+   * @param {number|null} status The HTTP status, or null without a response.
    */
   constructor(body, status = null) {
     super(body.message);

@@ -51,7 +51,7 @@ export function createIdempotentConfig(idempotencyKey) {
   return { headers: { 'Idempotency-Key': idempotencyKey } };
 }
 
-/** Makes a DELETE idempotent: after a lost reply, its retry finds the record gone. */
+/** Makes a DELETE idempotent: after a lost response, its retry finds the record gone. */
 export async function ignoreNotFound(request) {
   try {
     await request;
@@ -92,7 +92,7 @@ function toApiError({ code, message, response }) {
   }
   if (response.data?.error?.code) return new ApiError(response.data.error, response.status);
 
-  // A reply without the API's error body comes from a proxy, whose 502 to 504 mean "no server".
+  // A response without the API's error body comes from a proxy, whose 502 to 504 mean "no server".
   const isGatewayError = response.status >= HttpStatusCode.BadGateway;
   return new ApiError(
     { code: isGatewayError ? CLIENT_ERROR_CODES.network : 'internal_error', message },

@@ -77,7 +77,7 @@ test('keeps the session on a timeout', async () => {
   expect(onUnauthorized).not.toHaveBeenCalled();
 });
 
-test('discards a successful reply that arrives after the session ended', async () => {
+test('discards a successful response that arrives after the session ended', async () => {
   const { api, mock } = createMockedApi();
   mock.onGet('/me').reply(200, { displayName: 'Amara' });
 

@@ -21,8 +21,8 @@ export function createRosterEditQueue({ api, queryClient }) {
   let isSending = false;
   let hideRetryToast;
 
-  /** @param {RosterEdit & {onRefusal: (error: Error) => void}} edit */
-  function enqueue(edit) {
+  /** @param {RosterEdit & {onError: (error: Error) => void}} edit */
+  function enqueueEdit(edit) {
     setState(({ pendingEdits }) => ({
       pendingEdits: [...pendingEdits, { ...edit, id: randomUUID() }],
     }));
@@ -67,7 +67,7 @@ export function createRosterEditQueue({ api, queryClient }) {
 
   function handleSaved(edit, { isRepeat }) {
     dequeue(edit);
-    // The reply to a repeat has no revision, and the edit may have been overwritten since.
+    // The response to a repeat has no revision, and the edit may have been overwritten since.
     if (isRepeat) invalidateResources(queryClient, ['roster', 'rosters']);
     if (hasLeaveChanges(edit)) invalidateResources(queryClient, ['leave']);
     if (listPendingEdits(edit.rosterId).length > 0) return;
@@ -96,8 +96,8 @@ export function createRosterEditQueue({ api, queryClient }) {
         'shiftTypes',
         'leave',
       ]);
-      const { onRefusal = reportRestoredEditRefusal } = edit;
-      onRefusal(error);
+      const { onError = reportRestoredEditRefusal } = edit;
+      onError(error);
     }
   }
 
@@ -121,10 +121,10 @@ export function createRosterEditQueue({ api, queryClient }) {
     queryClient.setQueryData(queryKey, (data) => data && update(data));
   }
 
-  return { enqueue, sendPendingEdits };
+  return { enqueueEdit, sendPendingEdits };
 }
 
-/** An edit that was restored from storage has no `onRefusal`, and its roster may not be on screen. */
+/** An edit that was restored from storage has no `onError`, and its roster may not be on screen. */
 function reportRestoredEditRefusal(error) {
   const message = t('errors.restoredEditRefused', { reason: getErrorMessage(error) });
   showToast({ type: 'error', message });

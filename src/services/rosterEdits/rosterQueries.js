@@ -12,7 +12,7 @@ export function getRosterQuery(api, teamId, rosterId) {
     const fetched = await api.getRoster(rosterId);
     const cached = client.getQueryData(queryKey);
 
-    // An edit was confirmed while this reply was in transit, so the cached working copy is newer.
+    // An edit was confirmed while this response was in transit, so the cached working copy is newer.
     if (cached?.revision > Math.max(revisionAtStart, fetched.revision)) {
       const { revision, status, changeCount, assignments, dayNotes } = cached;
       return { ...fetched, revision, status, changeCount, assignments, dayNotes };

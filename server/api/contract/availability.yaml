@@ -1,0 +1,278 @@
+paths:
+  /teams/{teamId}/availability:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [Availability]
+      operationId: listAvailability
+      summary: List weekly availability ranges
+      description: Staff reach only their own entries.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AvailabilityList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [Availability]
+      operationId: createAvailability
+      summary: Create an availability range
+      description: Staff reach only their own entries. 409 `inactive_member`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AvailabilityCreation' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Availability' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/availability/{availabilityId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/availabilityIdParameter' }
+    patch:
+      tags: [Availability]
+      operationId: updateAvailability
+      summary: Update an availability range
+      description: Staff reach only their own entries.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AvailabilityUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Availability' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [Availability]
+      operationId: deleteAvailability
+      summary: Delete an availability range
+      description: Staff reach only their own entries.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/leave:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [Availability]
+      operationId: listLeave
+      summary: List leave by start date
+      description: Staff reach only their own entries.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/LeaveList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [Availability]
+      operationId: createLeave
+      summary: Record or request leave
+      description: Staff reach only their own entries. 409 `inactive_member`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LeaveCreation' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Leave' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/leave/{leaveId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/leaveIdParameter' }
+    patch:
+      tags: [Availability]
+      operationId: updateLeave
+      summary: Approve, decline or edit leave
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/LeaveUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Leave' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [Availability]
+      operationId: deleteLeave
+      summary: Delete leave
+      description: Staff may only withdraw their own `requested` leave.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+components:
+  schemas:
+    AvailabilityKind:
+      type: string
+      enum: [unavailable, preferred]
+    LeaveType:
+      type: string
+      enum: [annual, sick, other]
+    LeaveStatus:
+      type: string
+      enum: [requested, approved, declined]
+    Availability:
+      type: object
+      required: [id, membershipId, weekday, from, to, kind]
+      properties:
+        id: { type: string, format: uuid }
+        membershipId: { type: string, format: uuid }
+        weekday: { type: integer, minimum: 0, maximum: 6 }
+        from: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+        to:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          description: '`to <= from` runs past midnight, so 00:00 to 00:00 is the whole day.'
+        kind: { $ref: '#/components/schemas/AvailabilityKind' }
+    AvailabilityList:
+      type: object
+      required: [availability]
+      properties:
+        availability:
+          type: array
+          items: { $ref: '#/components/schemas/Availability' }
+    AvailabilityCreation:
+      type: object
+      required: [membershipId, weekday, from, to, kind]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        membershipId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: required }
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          x-oapi-codegen-extra-tags: { binding: 'min=0,max=6' }
+        from:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
+        to:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
+        kind:
+          allOf:
+            - { $ref: '#/components/schemas/AvailabilityKind' }
+          x-go-type: AvailabilityKind
+          x-oapi-codegen-extra-tags: { binding: 'required,oneof=unavailable preferred' }
+    AvailabilityUpdate:
+      type: object
+      properties:
+        weekday:
+          type: integer
+          minimum: 0
+          maximum: 6
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=6' }
+        from:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
+        to:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
+        kind:
+          allOf:
+            - { $ref: '#/components/schemas/AvailabilityKind' }
+          x-go-type: AvailabilityKind
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=unavailable preferred' }
+    Leave:
+      type: object
+      required: [id, membershipId, startDate, endDate, type, status]
+      properties:
+        id: { type: string, format: uuid }
+        membershipId: { type: string, format: uuid }
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date, description: Inclusive. }
+        type: { $ref: '#/components/schemas/LeaveType' }
+        status: { $ref: '#/components/schemas/LeaveStatus' }
+    LeaveList:
+      type: object
+      required: [leave]
+      properties:
+        leave:
+          type: array
+          items: { $ref: '#/components/schemas/Leave' }
+    LeaveCreation:
+      type: object
+      description:
+        A manager's entry is `approved` by default. Staff create only `requested` leave, for
+        themselves.
+      required: [membershipId, startDate, endDate, type]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        membershipId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: required }
+        startDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags: { binding: required }
+        endDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags: { binding: required }
+        type:
+          allOf:
+            - { $ref: '#/components/schemas/LeaveType' }
+          x-go-type: LeaveType
+          x-oapi-codegen-extra-tags: { binding: 'required,oneof=annual sick other' }
+        status:
+          allOf:
+            - { $ref: '#/components/schemas/LeaveStatus' }
+          x-go-type: LeaveStatus
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=requested approved declined' }
+    LeaveUpdate:
+      type: object
+      properties:
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        type:
+          allOf:
+            - { $ref: '#/components/schemas/LeaveType' }
+          x-go-type: LeaveType
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=annual sick other' }
+        status:
+          allOf:
+            - { $ref: '#/components/schemas/LeaveStatus' }
+          x-go-type: LeaveStatus
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=requested approved declined' }

@@ -1,0 +1,211 @@
+openapi: 3.0.3
+info:
+  title: Evenrota API
+  version: 1.0.0
+  description: A date is `YYYY-MM-DD` and a time is `HH:mm`, both in the team's time zone. Weekday 0
+    is Sunday. Surrounding white space in a string is ignored, and lengths count characters. A
+    non-member gets 404 `not_found` and the wrong role 403 `forbidden`. Unreadable input gets 400
+    `malformed_request`, a body over 2 MiB 413 `body_too_large`, and invalid input 422
+    `validation_failed` or `limit_exceeded`. A signed-in request can carry an `Idempotency-Key`
+    header of up to 64 letters, digits, `_`, `:` and `-`. Once it has succeeded, a request with the
+    same key in that session changes nothing and gets 409 `already_applied`.
+servers:
+  - { url: / }
+security:
+  - sessionToken: []
+paths:
+  /healthz:
+    get:
+      tags: [Operations]
+      operationId: getHealth
+      summary: Check that the server reaches its database
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Health' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+components:
+  securitySchemes:
+    sessionToken: { type: http, scheme: bearer, bearerFormat: JWT }
+  parameters:
+    teamIdParameter:
+      name: teamId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    membershipIdParameter:
+      name: membershipId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    shiftTypeIdParameter:
+      name: shiftTypeId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    patternIdParameter:
+      name: patternId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    availabilityIdParameter:
+      name: availabilityId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    leaveIdParameter:
+      name: leaveId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    rosterIdParameter:
+      name: rosterId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    dateParameter:
+      name: date
+      in: path
+      required: true
+      schema: { type: string, format: date }
+    publicationIdParameter:
+      name: publicationId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    shiftRequestIdParameter:
+      name: shiftRequestId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    feedTokenParameter:
+      name: feedToken
+      in: path
+      required: true
+      schema: { type: string }
+  responses:
+    Failure:
+      description: The request failed.
+      content:
+        application/json:
+          schema: { $ref: '#/components/schemas/ErrorResponse' }
+  schemas:
+    ErrorCode:
+      type: string
+      enum:
+        - malformed_request
+        - validation_failed
+        - limit_exceeded
+        - body_too_large
+        - unauthenticated
+        - invalid_code
+        - forbidden
+        - not_found
+        - rate_limited
+        - mail_unavailable
+        - internal_error
+        - id_conflict
+        - already_applied
+        - invalid_invite_code
+        - removed_from_team
+        - last_manager
+        - account_required
+        - inactive_member
+        - invalid_link
+        - link_conflict
+        - shift_type_in_use
+        - roster_overlap
+        - roster_already_published
+        - double_booking
+        - stale_assignment
+        - stale_day_note
+        - leave_conflict
+        - stale_revision
+        - quota_exceeded
+        - outdated_publication
+        - invalid_receipt
+        - expired_receipt
+        - receipt_in_use
+        - store_unavailable
+        - shift_unavailable
+        - duplicate_shift_request
+        - shift_request_closed
+    ErrorResponse:
+      type: object
+      required: [error]
+      properties:
+        error: { $ref: '#/components/schemas/ErrorBody' }
+    ErrorBody:
+      type: object
+      required: [code, message]
+      properties:
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        message:
+          type: string
+          description: Technical English. The app maps `code` to the user's words.
+        fieldErrors:
+          type: array
+          items: { $ref: '#/components/schemas/FieldError' }
+        retryAfterSeconds: { type: integer, description: With `rate_limited`. }
+        limit: { $ref: '#/components/schemas/ExceededLimit' }
+        patternNames:
+          type: array
+          items: { type: string }
+          description: With `shift_type_in_use`.
+        cells:
+          type: array
+          items: { $ref: '#/components/schemas/ConflictingCell' }
+          description:
+            With `double_booking`, `stale_assignment`, `leave_conflict`, `inactive_member` and
+            `link_conflict`.
+    FieldError:
+      type: object
+      required: [field, rule]
+      properties:
+        field:
+          type: string
+          description: The JSON path, such as `members[2].displayName`.
+        rule:
+          type: string
+          description: |
+            The failed rule:
+            - `required`, `required_if`: absent, null or blank.
+            - `format`: the wrong JSON type, or not a date or UUID.
+            - `min`, `max`, `len`: the number, or the count of characters or items, against `parameter`.
+            - `oneof`: not one of the values in `parameter`.
+            - `email`, `clocktime`, `timezone`: not an e-mail address, an `HH:mm` time or an IANA zone.
+            - `singleline`, `nonul`, `printascii`: holds a character that the field does not allow.
+            - `not_before`, `not_after`: a date beyond `parameter`, which is a date or another field.
+            - `within_roster`: a date outside the roster.
+            - `different`: equal to the field that `parameter` names.
+            - `unique`: a repeated item or cell, or a name in use.
+            - `unknown_id`: not a usable id in this team.
+            - `read_only`: the caller cannot change the field.
+        parameter:
+          type: string
+          description: The rule's parameter, such as `60` for `max`.
+    ExceededLimit:
+      type: object
+      description: With `limit_exceeded`.
+      required: [name, maximum]
+      properties:
+        name:
+          type: string
+          enum: [members, shift_types, patterns, availability_ranges, leave_days, teams]
+        maximum: { type: integer }
+    ConflictingCell:
+      type: object
+      required: [membershipId, displayName, date]
+      properties:
+        membershipId: { type: string, format: uuid }
+        displayName: { type: string }
+        date: { type: string, format: date }
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string }

@@ -1,0 +1,336 @@
+paths:
+  /teams/{teamId}/membership:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    delete:
+      tags: [Members]
+      operationId: leaveTeam
+      summary: End the caller's membership
+      description: 409 `last_manager`.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/colleagues:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [Members]
+      operationId: listColleagues
+      summary: List active members' names and roles
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ColleagueList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/members:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [Members]
+      operationId: listMembers
+      summary: List members by name, removed ones included
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [Members]
+      operationId: createMembers
+      summary: Add staff by name
+      description: Managers only. Returns the added members.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberCreationBatch' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/MemberList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/members/{membershipId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/membershipIdParameter' }
+    patch:
+      tags: [Members]
+      operationId: updateMember
+      summary: Update a member
+      description:
+        Managers only. 409 `last_manager`; 409 `account_required` when promoting a member who
+        has no account.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [Members]
+      operationId: removeMember
+      summary: Remove a member and their assignments that have not started
+      description: Managers only. 409 `last_manager`.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/members/{membershipId}/restore:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/membershipIdParameter' }
+    post:
+      tags: [Members]
+      operationId: restoreMember
+      summary: Restore a removed member as staff
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/members/{membershipId}/link:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/membershipIdParameter' }
+    post:
+      tags: [Members]
+      operationId: linkMember
+      summary: Give a name-only member the account of someone who joined
+      description:
+        Managers only. The joiner's records move to this membership. 409 `invalid_link`; 409
+        `link_conflict` names colliding assignments.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberLink' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [Members]
+      operationId: unlinkMember
+      summary: Move the linked account to a membership of its own
+      description:
+        Managers only. Returns the name-only member. The account gets its work settings back, and
+        takes the leave and availability added since the link. 409 `invalid_link`.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Member' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/members/{membershipId}/assignments:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/membershipIdParameter' }
+    get:
+      tags: [Members]
+      operationId: listMemberAssignments
+      summary: List a member's working-copy assignments in a date range
+      description: Managers only. Names the shifts that leave would affect.
+      parameters:
+        - name: startDate
+          in: query
+          required: true
+          schema: { type: string, format: date }
+        - name: endDate
+          in: query
+          required: true
+          schema: { type: string, format: date }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AssignmentList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+components:
+  schemas:
+    Contract:
+      type: string
+      enum: [full_time, part_time, casual]
+    Member:
+      type: object
+      required:
+        - id
+        - teamId
+        - userId
+        - displayName
+        - email
+        - role
+        - contract
+        - weeklyHoursTarget
+        - fixedDays
+        - patternId
+        - patternOffsetDays
+        - active
+        - linked
+        - joinedOn
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        userId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null for a member who was added by name, or who deleted their account.
+        displayName: { type: string }
+        email: { type: string, nullable: true }
+        role: { $ref: '#/components/schemas/Role' }
+        contract: { $ref: '#/components/schemas/Contract' }
+        weeklyHoursTarget:
+          type: number
+          format: double
+          description: 0 means no target.
+        fixedDays:
+          type: array
+          items: { type: integer, minimum: 0, maximum: 6 }
+          description: 0 is Sunday. Empty means any day.
+        patternId: { type: string, format: uuid, nullable: true }
+        patternOffsetDays: { type: integer }
+        active: { type: boolean }
+        linked:
+          type: boolean
+          description: Whether a manager linked this name-only entry to an account, so that it can be unlinked.
+        joinedOn: { type: string, format: date }
+    MemberList:
+      type: object
+      required: [members]
+      properties:
+        members:
+          type: array
+          items: { $ref: '#/components/schemas/Member' }
+    MemberCreation:
+      type: object
+      description: Defaults to full-time with no hours target.
+      required: [displayName]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=60,singleline' }
+        contract:
+          allOf:
+            - { $ref: '#/components/schemas/Contract' }
+          x-go-type: Contract
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=full_time part_time casual' }
+        weeklyHoursTarget:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 168
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=168' }
+    MemberCreationBatch:
+      type: object
+      required: [members]
+      properties:
+        members:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items: { $ref: '#/components/schemas/MemberCreation' }
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=200,dive' }
+    MemberUpdate:
+      type: object
+      properties:
+        displayName:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
+          description: Only for a member without an account.
+        role:
+          allOf:
+            - { $ref: '#/components/schemas/Role' }
+          x-go-type: Role
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=manager staff' }
+        contract:
+          allOf:
+            - { $ref: '#/components/schemas/Contract' }
+          x-go-type: Contract
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=full_time part_time casual' }
+        weeklyHoursTarget:
+          type: number
+          format: double
+          minimum: 0
+          maximum: 168
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=168' }
+        fixedDays:
+          type: array
+          maxItems: 7
+          items: { type: integer, minimum: 0, maximum: 6 }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,max=7,unique,dive,min=0,max=6' }
+        patternId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null removes the pattern.
+          x-go-type: nullable.Nullable[uuid.UUID]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        patternOffsetDays:
+          type: integer
+          minimum: 0
+          maximum: 83
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=83' }
+    MemberLink:
+      type: object
+      required: [joinedMembershipId]
+      properties:
+        joinedMembershipId:
+          type: string
+          format: uuid
+          description: The membership that the person got by joining.
+          x-oapi-codegen-extra-tags: { binding: required }
+    Colleague:
+      type: object
+      required: [id, displayName, role, hasAccount]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+        role: { $ref: '#/components/schemas/Role' }
+        hasAccount: { type: boolean }
+    ColleagueList:
+      type: object
+      required: [colleagues]
+      properties:
+        colleagues:
+          type: array
+          items: { $ref: '#/components/schemas/Colleague' }

@@ -1,0 +1,318 @@
+paths:
+  /rosters/{rosterId}/publish:
+    parameters:
+      - { $ref: '#/components/parameters/rosterIdParameter' }
+    post:
+      tags: [Publications]
+      operationId: publishRoster
+      summary: Publish the reviewed revision
+      description: Managers only. A revision that is already published returns its publication. 402
+        `quota_exceeded`; 409 `stale_revision` or `leave_conflict`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PublishRequest' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublishResult' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/publication/latest:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [Publications]
+      operationId: listLatestPublications
+      summary: List the latest version of each current roster
+      description:
+        Covers each published roster that ended yesterday or later, in date order, or else the
+        last one. The response has an `ETag`.
+      parameters:
+        - name: If-None-Match
+          in: header
+          schema: { type: string }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PublicationList' }
+        '304': { description: Not modified }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /publications/{publicationId}:
+    parameters:
+      - { $ref: '#/components/parameters/publicationIdParameter' }
+    get:
+      tags: [Publications]
+      operationId: getPublication
+      summary: Get a publication
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Publication' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /publications/{publicationId}/ack:
+    parameters:
+      - { $ref: '#/components/parameters/publicationIdParameter' }
+    post:
+      tags: [Publications]
+      operationId: acknowledgePublication
+      summary: Acknowledge a publication
+      description: A repeat keeps the first time. 409 `outdated_publication`.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Acknowledgment' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /publications/{publicationId}/acknowledgments:
+    parameters:
+      - { $ref: '#/components/parameters/publicationIdParameter' }
+    get:
+      tags: [Publications]
+      operationId: getAcknowledgmentReport
+      summary: List who has acknowledged
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AcknowledgmentReport' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /publications/{publicationId}/reminders:
+    parameters:
+      - { $ref: '#/components/parameters/publicationIdParameter' }
+    post:
+      tags: [Publications]
+      operationId: sendReminders
+      summary: Remind pending staff
+      description: 'Managers only. Once in 10 minutes: 429 `rate_limited`. 409 `outdated_publication`.'
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ReminderResult' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+components:
+  schemas:
+    ShiftSummary:
+      type: object
+      required: [shiftTypeId, name, start, end]
+      properties:
+        shiftTypeId: { type: string, format: uuid }
+        name: { type: string }
+        start: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+        end: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+    ShiftChange:
+      type: object
+      description:
+        '`before` is absent for an added shift and `after` for a removed one. A renamed or
+        retimed shift has one `shiftTypeId` on both sides.'
+      required: [membershipId, date]
+      properties:
+        membershipId: { type: string, format: uuid }
+        date: { type: string, format: date }
+        before: { $ref: '#/components/schemas/ShiftSummary' }
+        after: { $ref: '#/components/schemas/ShiftSummary' }
+    DayNoteChange:
+      type: object
+      description: An empty string is no note.
+      required: [date, before, after]
+      properties:
+        date: { type: string, format: date }
+        before: { type: string }
+        after: { type: string }
+    RosterChanges:
+      type: object
+      required: [revision, shiftChanges, dayNoteChanges, timeZoneChanged]
+      properties:
+        revision: { type: integer }
+        shiftChanges:
+          type: array
+          items: { $ref: '#/components/schemas/ShiftChange' }
+        dayNoteChanges:
+          type: array
+          items: { $ref: '#/components/schemas/DayNoteChange' }
+        timeZoneChanged: { type: boolean }
+    RosterHistory:
+      type: object
+      required: [startDate, endDate, snapshots]
+      properties:
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        snapshots:
+          type: array
+          items: { $ref: '#/components/schemas/Snapshot' }
+          description: In date order. The first may start before `startDate`.
+    SnapshotMember:
+      type: object
+      required: [id, displayName]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+    Snapshot:
+      type: object
+      description: A self-contained copy of a roster, which never changes.
+      required:
+        - startDate
+        - endDate
+        - weeks
+        - timeZone
+        - members
+        - shiftTypes
+        - assignments
+        - dayNotes
+      properties:
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        weeks: { type: integer }
+        timeZone: { type: string }
+        members:
+          type: array
+          items: { $ref: '#/components/schemas/SnapshotMember' }
+          description: Everyone who was active or had a shift.
+        shiftTypes:
+          type: array
+          items: { $ref: '#/components/schemas/ShiftType' }
+        assignments:
+          type: array
+          items: { $ref: '#/components/schemas/Assignment' }
+        dayNotes:
+          type: array
+          items: { $ref: '#/components/schemas/DayNote' }
+    Publication:
+      type: object
+      required:
+        - id
+        - rosterId
+        - teamId
+        - version
+        - publishedAt
+        - publishedBy
+        - snapshot
+        - acknowledgedAt
+        - acknowledgedVersion
+        - ownChanges
+      properties:
+        id: { type: string, format: uuid }
+        rosterId: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        version: { type: integer }
+        publishedAt: { type: string, format: date-time }
+        publishedBy:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null once that user deleted their account.
+        snapshot: { $ref: '#/components/schemas/Snapshot' }
+        acknowledgedAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: When the caller acknowledged this version.
+        acknowledgedVersion:
+          type: integer
+          nullable: true
+          description: The last version of this roster that the caller acknowledged.
+        ownChanges:
+          type: array
+          items: { $ref: '#/components/schemas/ShiftChange' }
+          description:
+            The caller's changes since `acknowledgedVersion`; empty when that is null or this
+            version.
+        timeZoneChanged:
+          type: boolean
+          description: True if the time zone differs from that of `acknowledgedVersion`, else absent.
+          x-go-type-skip-optional-pointer: true
+    PublicationList:
+      type: object
+      required: [publications]
+      properties:
+        publications:
+          type: array
+          items: { $ref: '#/components/schemas/Publication' }
+    PublishRequest:
+      type: object
+      required: [expectedRevision]
+      properties:
+        expectedRevision:
+          type: integer
+          minimum: 0
+          maximum: 2147483647
+          x-oapi-codegen-extra-tags: { binding: 'min=0,max=2147483647' }
+    PublishResult:
+      allOf:
+        - { $ref: '#/components/schemas/Publication' }
+        - type: object
+          required: [pushFailed]
+          properties:
+            pushFailed:
+              type: boolean
+              description: The roster is published, but staff were not notified.
+    Acknowledgment:
+      type: object
+      required: [publicationId, membershipId, acknowledgedAt]
+      properties:
+        publicationId: { type: string, format: uuid }
+        membershipId: { type: string, format: uuid }
+        acknowledgedAt: { type: string, format: date-time }
+    MemberAcknowledgment:
+      type: object
+      required: [membershipId, displayName, hasAccount, acknowledgedAt]
+      properties:
+        membershipId: { type: string, format: uuid }
+        displayName: { type: string }
+        hasAccount: { type: boolean }
+        acknowledgedAt: { type: string, format: date-time, nullable: true }
+    AcknowledgmentReport:
+      type: object
+      required:
+        - publicationId
+        - rosterId
+        - version
+        - publishedAt
+        - startDate
+        - endDate
+        - acknowledgedCount
+        - recipientCount
+        - nextReminderAt
+        - members
+      properties:
+        publicationId: { type: string, format: uuid }
+        rosterId: { type: string, format: uuid }
+        version: { type: integer }
+        publishedAt: { type: string, format: date-time }
+        startDate: { type: string, format: date }
+        endDate: { type: string, format: date }
+        acknowledgedCount: { type: integer }
+        recipientCount: { type: integer }
+        nextReminderAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Null when a reminder can be sent now.
+        members:
+          type: array
+          items: { $ref: '#/components/schemas/MemberAcknowledgment' }
+          description: All active staff. The counts cover those who have an account.
+    ReminderResult:
+      type: object
+      required: [recipientCount, pushFailed, nextReminderAt]
+      properties:
+        recipientCount: { type: integer }
+        pushFailed: { type: boolean }
+        nextReminderAt: { type: string, format: date-time, nullable: true }

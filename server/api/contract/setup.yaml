@@ -1,0 +1,306 @@
+paths:
+  /teams/{teamId}/shift-types:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [Setup]
+      operationId: listShiftTypes
+      summary: List shift types by start time, archived ones included
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftTypeList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [Setup]
+      operationId: createShiftType
+      summary: Create a shift type
+      description: Managers only. `end` differs from `start`, and the name is unique among those not archived.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ShiftTypeCreation' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftType' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/shift-types/{shiftTypeId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/shiftTypeIdParameter' }
+    patch:
+      tags: [Setup]
+      operationId: updateShiftType
+      summary: Update a shift type
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ShiftTypeUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftType' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [Setup]
+      operationId: deleteShiftType
+      summary: Archive a shift type
+      description: Managers only. 409 `shift_type_in_use` names the patterns that use it.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/patterns:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    get:
+      tags: [Setup]
+      operationId: listPatterns
+      summary: List duty patterns
+      description: Managers only.
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/PatternList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [Setup]
+      operationId: createPattern
+      summary: Create a duty pattern
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PatternCreation' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Pattern' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/patterns/{patternId}:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/patternIdParameter' }
+    patch:
+      tags: [Setup]
+      operationId: updatePattern
+      summary: Update a duty pattern
+      description: Managers only.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/PatternUpdate' }
+      responses:
+        '200':
+          description: OK
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/Pattern' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    delete:
+      tags: [Setup]
+      operationId: deletePattern
+      summary: Delete a duty pattern and take it off its members
+      description: Managers only.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+components:
+  schemas:
+    ShiftCategory:
+      type: string
+      enum: [morning, evening, night, other]
+    ShiftColour:
+      type: string
+      enum: [amber, teal, indigo, pink, sky, green, violet, coral]
+    ShiftType:
+      type: object
+      required:
+        - id
+        - teamId
+        - name
+        - start
+        - end
+        - colour
+        - unpopular
+        - category
+        - requiredCounts
+        - archived
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        name: { type: string }
+        start: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          description: An end before the start means overnight.
+        colour: { $ref: '#/components/schemas/ShiftColour' }
+        unpopular: { type: boolean }
+        category: { $ref: '#/components/schemas/ShiftCategory' }
+        requiredCounts:
+          type: array
+          items: { type: integer }
+          description: People required on each weekday, from Sunday.
+        archived: { type: boolean }
+    ShiftTypeList:
+      type: object
+      required: [shiftTypes]
+      properties:
+        shiftTypes:
+          type: array
+          items: { $ref: '#/components/schemas/ShiftType' }
+    ShiftTypeCreation:
+      type: object
+      required: [name, start, end, colour, unpopular, category]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=60,singleline' }
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'required,clocktime' }
+        colour:
+          allOf:
+            - { $ref: '#/components/schemas/ShiftColour' }
+          x-go-type: ShiftColour
+          x-oapi-codegen-extra-tags:
+            binding: required,oneof=amber teal indigo pink sky green violet coral
+        unpopular: { type: boolean }
+        category:
+          allOf:
+            - { $ref: '#/components/schemas/ShiftCategory' }
+          x-go-type: ShiftCategory
+          x-oapi-codegen-extra-tags: { binding: 'required,oneof=morning evening night other' }
+        requiredCounts:
+          type: array
+          minItems: 7
+          maxItems: 7
+          items: { type: integer, minimum: 0, maximum: 200 }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,len=7,dive,min=0,max=200' }
+    ShiftTypeUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
+        colour:
+          allOf:
+            - { $ref: '#/components/schemas/ShiftColour' }
+          x-go-type: ShiftColour
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,oneof=amber teal indigo pink sky green violet coral
+        unpopular: { type: boolean }
+        category:
+          allOf:
+            - { $ref: '#/components/schemas/ShiftCategory' }
+          x-go-type: ShiftCategory
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=morning evening night other' }
+        requiredCounts:
+          type: array
+          minItems: 7
+          maxItems: 7
+          items: { type: integer, minimum: 0, maximum: 200 }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,len=7,dive,min=0,max=200' }
+    Pattern:
+      type: object
+      required: [id, teamId, name, cycle, anchorDate]
+      properties:
+        id: { type: string, format: uuid }
+        teamId: { type: string, format: uuid }
+        name: { type: string }
+        cycle:
+          type: array
+          items: { type: string, format: uuid, nullable: true }
+          description: A shift type id for each day; null is a day off.
+        anchorDate: { type: string, format: date }
+    PatternList:
+      type: object
+      required: [patterns]
+      properties:
+        patterns:
+          type: array
+          items: { $ref: '#/components/schemas/Pattern' }
+    PatternCreation:
+      type: object
+      required: [name, cycle, anchorDate]
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=60,singleline' }
+        cycle:
+          type: array
+          minItems: 1
+          maxItems: 84
+          items: { type: string, format: uuid, nullable: true }
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=84' }
+        anchorDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags: { binding: required }
+    PatternUpdate:
+      type: object
+      properties:
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
+        cycle:
+          type: array
+          minItems: 1
+          maxItems: 84
+          items: { type: string, format: uuid, nullable: true }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=84' }
+        anchorDate: { type: string, format: date }
