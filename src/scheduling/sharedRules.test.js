@@ -7,7 +7,7 @@ import {
 } from '../../dev/testing/schedulingBuilders';
 import vectors from '../../server/testdata/shared-rule-vectors.json';
 import { findLeaveConflict } from './rules/conflictRules';
-import { countOpenSlots, listCover } from './cover/cover';
+import { countGaps, listCover } from './cover/cover';
 import { resolveLocalTime } from '../utils/time/timeZones';
 
 test.each(vectors.resolveLocalTime)('local time: $name', ({ date, time, timeZone, expected }) => {
@@ -18,7 +18,7 @@ test.each(vectors.isBlockedByLeave)('leave: $name', ({ date, leave, expected }) 
   expect(findLeaveConflict(buildShift({ date }), [leave]) !== null).toBe(expected);
 });
 
-test.each(vectors.countOpenSlots)('open slots: $name', ({ date, shiftType, ...vector }) => {
+test.each(vectors.countOpenSlots)('gaps: $name', ({ date, shiftType, ...vector }) => {
   const members = Array.from({ length: vector.assignedCount }, (_, id) => buildMember({ id }));
   const context = buildContext({
     startDate: date,
@@ -27,5 +27,5 @@ test.each(vectors.countOpenSlots)('open slots: $name', ({ date, shiftType, ...ve
     assignments: members.map(({ id }) => ({ membershipId: id, date, shiftTypeId: 'M' })),
   });
 
-  expect(countOpenSlots(listCover(context, [date]))).toBe(vector.expected);
+  expect(countGaps(listCover(context, [date]))).toBe(vector.expected);
 });

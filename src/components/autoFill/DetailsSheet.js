@@ -22,9 +22,7 @@ function GapItem({ item: gap, context }) {
       leading={<ShiftIcon shiftType={shiftType} />}
       title={t('autoFill.gaps.shift', { date: formatDate(gap.date), shift: shiftType.name })}
       subtitle={reasons.join(', ') || t('autoFill.gaps.nobodyElse')}
-      trailing={
-        <Pill tone="error" label={t('autoFill.gaps.shortfall', { count: gap.openCount })} />
-      }
+      trailing={<Pill tone="error" label={t('autoFill.gaps.shortfall', { count: gap.gapCount })} />}
     />
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { countOpenSlots } from '../../scheduling/cover/cover';
+import { countGaps } from '../../scheduling/cover/cover';
 import { Button, ButtonRow, Pill } from '../common';
 import { LowDemandNote } from './LowDemandNote';
 
@@ -13,7 +13,7 @@ export function PreviewFooter({ preview, onShowDetails, onTryAnother, onKeep }) 
   const checks = [
     {
       topic: 'gaps',
-      count: countOpenSlots(preview.gaps),
+      count: countGaps(preview.gaps),
       tone: 'error',
       passedLabel: t(
         preview.pastGaps.length > 0 ? 'autoFill.gaps.noneAhead' : 'autoFill.gaps.none',

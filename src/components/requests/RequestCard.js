@@ -82,7 +82,7 @@ export function RequestCard({ request, publications }) {
     const holderText = holder && t('requests.holder.heldBy', { name: getName(holder) });
     if (!isRequestPending(request) || !transfer.recipient) return holderText;
     return t(status === 'approved' ? 'requests.holder.willGoTo' : 'requests.holder.wouldGoTo', {
-      holder: holderText ?? t('requests.holder.unfilled'),
+      holder: holderText ?? t('requests.holder.gap'),
       name: getName(transfer.recipient),
     });
   }

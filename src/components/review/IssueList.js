@@ -25,13 +25,13 @@ export function IssueList({ context, review, shortNames, onOpenCell, onOpenMembe
     );
   }
 
-  function renderGap({ date, shiftTypeId, openCount }) {
+  function renderGap({ date, shiftTypeId, gapCount }) {
     const { name } = context.shiftTypesById.get(shiftTypeId);
     return (
       <ListRow
         icon="account-alert"
         iconTone="error"
-        title={t('review.issues.gap', { shift: name, count: openCount })}
+        title={t('review.issues.gap', { shift: name, count: gapCount })}
         subtitle={formatDate(date)}
         onPress={() => onOpenCell({ date, shiftTypeId })}
       />

@@ -14,7 +14,7 @@ export function PublishBar({
   roster,
   quota,
   blockingCount,
-  unfilledCount,
+  gapCount,
   onPublished,
   onOpenAcknowledgments,
 }) {
@@ -72,7 +72,7 @@ export function PublishBar({
 
   const status = describeStatus();
   const confirmSentences = [
-    unfilledCount > 0 && t('review.publish.confirmUnfilled', { count: unfilledCount }),
+    gapCount > 0 && t('review.publish.confirmGaps', { count: gapCount }),
     t('review.publish.confirmMessage', { resetDate }),
   ];
   return (

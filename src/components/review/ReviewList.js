@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { countOpenSlots } from '../../scheduling/cover/cover';
+import { countGaps } from '../../scheduling/cover/cover';
 import { getShortNames } from '../../scheduling/shifts/labels';
 import { FigureTiles, SectionHeader } from '../common';
 import { ChangeList } from './ChangeList';
@@ -45,7 +45,7 @@ export function ReviewList({
   const flaggedCount = rows.filter((row) => row.isFlagged).length;
   const figures = [
     { value: shiftCount, label: t('review.figures.shifts', { count: shiftCount }) },
-    createProblemFigure(countOpenSlots(review.gaps), t('review.figures.unfilled'), 'error'),
+    createProblemFigure(countGaps(review.gaps), t('review.figures.gaps'), 'error'),
     createProblemFigure(
       warningCount,
       t('review.figures.warnings', { count: warningCount }),

@@ -14,9 +14,9 @@ import { memoByValue } from './memoByValue';
 const MAXIMUM_UNCOLLAPSED_ROWS = 3;
 const ROW_HEIGHT = 24;
 
-function CoverCount({ cover: { assignedCount, requiredCount, openCount } }) {
+function CoverCount({ cover: { assignedCount, requiredCount, gapCount } }) {
   const { colors } = useTheme();
-  const hasGap = openCount > 0;
+  const hasGap = gapCount > 0;
   return (
     <View style={[styles.count, hasGap && { backgroundColor: colors.errorContainer }]}>
       <FittedText
@@ -63,7 +63,7 @@ function ShiftCoverRows({ rows, onGapsPress }) {
 
   function renderColumn({ date }, dayIndex) {
     const covers = rows.map(({ cells }) => cells[dayIndex]);
-    const gaps = covers.filter(({ openCount }) => openCount > 0);
+    const gaps = covers.filter(({ gapCount }) => gapCount > 0);
     const onPress = onGapsPress && gaps.length > 0 ? () => onGapsPress(gaps) : undefined;
     return <CoverColumn key={date} names={names} covers={covers} onPress={onPress} />;
   }

@@ -38,10 +38,10 @@ function ShiftHeader({ section: { shift, cover, data }, onGapPress }) {
               {isShiftInProgress(shift, now) && (
                 <Pill tone="success" label={t('roster.day.onNow')} />
               )}
-              {cover.openCount > 0 && <CoverPill cover={cover} />}
+              {cover.gapCount > 0 && <CoverPill cover={cover} />}
             </View>
           }
-          onPress={onGapPress && cover.openCount > 0 ? () => onGapPress(cover) : undefined}
+          onPress={onGapPress && cover.gapCount > 0 ? () => onGapPress(cover) : undefined}
         />
       </ListCardItem>
     </View>

@@ -24,7 +24,7 @@ function listOptionCosts(context, { member, availability }, options, lockedCells
   function isAllowed(option) {
     const lockedCell = lockedCells[option.dayIndex];
     if (option === lockedCell) return true;
-    if (lockedCell.shift || option.openCount === 0) return false;
+    if (lockedCell.shift || option.gapCount === 0) return false;
     const { date, shiftType } = option.shift;
     const assignment = { membershipId: member.id, date, shiftTypeId: shiftType.id };
     return findCandidateConflicts(context, assignment).length === 0;

@@ -19,18 +19,18 @@ import { FORBIDDEN_COST, isShiftTypeChange, WEIGHTS } from './score';
  * @property {import('../../services/api/schema').ShiftType | null} shiftType
  * @property {number} minutes
  * @property {number} packedDuties
- * @property {number} openCount People still needed; 0 once the shift has started.
+ * @property {number} gapCount People still needed; 0 once the shift has started.
  * @property {number} firstRestedIndex Every shift from this index on leaves enough rest after it.
  * @property {number[]} successionCosts By the `indexInDay` of the next day's option.
  */
 
-const DAY_OFF = { shift: null, openCount: 0 };
+const DAY_OFF = { shift: null, gapCount: 0 };
 
 export function hasShiftStarted(context, { date, shiftTypeId }, now) {
   return context.getShift(date, shiftTypeId).startsAt <= now;
 }
 
-function createOption({ shift, openCount, dayIndex, indexInDay }, index) {
+function createOption({ shift, gapCount, dayIndex, indexInDay }, index) {
   return {
     index,
     indexInDay,
@@ -41,7 +41,7 @@ function createOption({ shift, openCount, dayIndex, indexInDay }, index) {
     shiftType: shift ? shift.shiftType : null,
     minutes: shift ? shift.minutes : 0,
     packedDuties: shift ? packDuties(shift) : 0,
-    openCount,
+    gapCount,
     firstRestedIndex: 0,
     successionCosts: [],
   };
@@ -68,7 +68,7 @@ export function createOptionsByDay(context, now) {
   );
   const resolveCover = (cover) => ({
     shift: context.getShift(cover.date, cover.shiftTypeId),
-    openCount: hasShiftStarted(context, cover, now) ? 0 : cover.openCount,
+    gapCount: hasShiftStarted(context, cover, now) ? 0 : cover.gapCount,
   });
   const options = context.dates
     .flatMap((date, dayIndex) =>

@@ -46,7 +46,7 @@ describe('the reasons for a gap on Saturday night', () => {
   test('leave out those who are on the shift', async () => {
     const { gaps } = await previewRoster({ shiftTypes: [requireCover(NIGHT, '0000020')] });
 
-    expect(gaps).toMatchObject([{ openCount: 1, reasons: [] }]);
+    expect(gaps).toMatchObject([{ gapCount: 1, reasons: [] }]);
   });
 });
 

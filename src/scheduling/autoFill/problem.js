@@ -47,7 +47,7 @@ function listTeamDuties(context, options, historyCounts) {
     const countDuty = (option) => getDutyCount(option.packedDuties, dutyIndex);
     const rosterTotal =
       sumBy(assignedOptions, countDuty) +
-      sumBy(options, (option) => option.openCount * countDuty(option));
+      sumBy(options, (option) => option.gapCount * countDuty(option));
     const historyTotal = sumBy(members, (member) => historyCounts.get(member.id)[duty]);
     return {
       duty,
@@ -114,6 +114,6 @@ export function createProblem(context, { historyCounts, now }) {
     optionsByDay,
     members,
     candidatesByOption: options.map((option) => listCandidates(option, members)),
-    openSlotCount: sumBy(options, (option) => option.openCount),
+    openSlotCount: sumBy(options, (option) => option.gapCount),
   };
 }

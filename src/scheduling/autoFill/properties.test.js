@@ -4,7 +4,7 @@ import { arbitraryContext, buildProblem, fillRoster } from '../../../dev/testing
 import { getCellKey } from '../edits/assignmentChanges';
 import { sumBy } from '../../utils/collections';
 import { findRosterConflicts } from '../rules/conflicts';
-import { countOpenSlots, findCoverGaps } from '../cover/cover';
+import { countGaps, findCoverGaps } from '../cover/cover';
 import { addCalendarDays } from '../../utils/time/dates';
 import { createRosterContext, getAssignedShift, sumAssignedMinutes } from '../roster/rosterContext';
 import { findBestExchange } from './bestExchange';
@@ -37,8 +37,8 @@ test('every added shift takes an empty cell and an open slot', () =>
   assertForEveryResult(({ assignments, context, filledContext }) => {
     const cellKeys = filledContext.assignments.map(getCellKey);
     expect(new Set(cellKeys).size).toBe(cellKeys.length);
-    expect(countOpenSlots(findCoverGaps(filledContext))).toBe(
-      countOpenSlots(findCoverGaps(context)) - assignments.length,
+    expect(countGaps(findCoverGaps(filledContext))).toBe(
+      countGaps(findCoverGaps(context)) - assignments.length,
     );
   }));
 

@@ -90,7 +90,7 @@ export function createInitialSolution(problem) {
   const rows = problem.members.map((member) => createRow(member, member.lockedCells));
   const openSlots = problem.optionsByDay.flat().flatMap((option) => {
     const candidateCount = problem.candidatesByOption[option.index].length;
-    return Array(Math.min(option.openCount, candidateCount)).fill(option);
+    return Array(Math.min(option.gapCount, candidateCount)).fill(option);
   });
   const cost = WEIGHTS.unfilledSlotCount * problem.openSlotCount + sumBy(rows, (row) => row.cost);
   return { rows, openSlots, rowsAboveCapCount: 0, cost };

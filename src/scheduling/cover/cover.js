@@ -9,7 +9,7 @@ import { sortShiftTypes } from '../shifts/shifts';
  * @property {string} shiftTypeId
  * @property {number} assignedCount
  * @property {number} requiredCount
- * @property {number} openCount People still needed. A surplus never makes it negative.
+ * @property {number} gapCount People still needed. A surplus never makes it negative.
  */
 
 /** An archived shift type requires nobody. */
@@ -35,17 +35,17 @@ export function listCover(context, dates = context.dates) {
     return shiftTypes.map((shiftType) => {
       const assignedCount = countsByDate.get(date).get(shiftType.id) ?? 0;
       const requiredCount = getRequiredCount(shiftType, weekday);
-      const openCount = Math.max(0, requiredCount - assignedCount);
-      return { date, shiftTypeId: shiftType.id, assignedCount, requiredCount, openCount };
+      const gapCount = Math.max(0, requiredCount - assignedCount);
+      return { date, shiftTypeId: shiftType.id, assignedCount, requiredCount, gapCount };
     });
   });
 }
 
 /** @returns {Cover[]} */
 export function findCoverGaps(context) {
-  return listCover(context).filter((cover) => cover.openCount > 0);
+  return listCover(context).filter((cover) => cover.gapCount > 0);
 }
 
-export function countOpenSlots(coverEntries) {
-  return sumBy(coverEntries, (cover) => cover.openCount);
+export function countGaps(coverEntries) {
+  return sumBy(coverEntries, (cover) => cover.gapCount);
 }

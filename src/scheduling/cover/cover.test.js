@@ -1,5 +1,5 @@
 import { buildContext, buildShiftType, MONDAY } from '../../../dev/testing/schedulingBuilders';
-import { countOpenSlots, findCoverGaps, listCover } from './cover';
+import { countGaps, findCoverGaps, listCover } from './cover';
 
 test('reads the required count by weekday, from Sunday', () => {
   const shiftTypes = [buildShiftType({ requiredCounts: [7, 1, 2, 3, 4, 5, 6] })];
@@ -15,7 +15,7 @@ test('lists a shift with too few people as a gap', () => {
   const gaps = findCoverGaps(buildContext({ shiftTypes, rows: { A: 'MM' } }));
 
   expect(gaps).toEqual([
-    { date: MONDAY, shiftTypeId: 'M', assignedCount: 1, requiredCount: 3, openCount: 2 },
+    { date: MONDAY, shiftTypeId: 'M', assignedCount: 1, requiredCount: 3, gapCount: 2 },
   ]);
 });
 
@@ -24,7 +24,7 @@ test('a surplus on one day does not close a gap on another', () => {
 
   const cover = listCover(buildContext({ shiftTypes, rows: { A: 'M', B: 'M' } }));
 
-  expect(countOpenSlots(cover)).toBe(1);
+  expect(countGaps(cover)).toBe(1);
 });
 
 test('an archived shift type has no gaps', () => {

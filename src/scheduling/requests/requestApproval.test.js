@@ -57,7 +57,7 @@ describe('a swap of A’s Monday Night for B’s Tuesday Morning', () => {
 test.each([
   [1, true],
   [2, false],
-])('with 1 of %i slots filled, a claim’s isStale is %s', (requiredCount, expected) => {
+])('with 1 of %i people assigned, a claim’s isStale is %s', (requiredCount, expected) => {
   const shiftTypes = [{ ...MORNING, requiredCounts: Array(7).fill(requiredCount) }];
   const claim = {
     kind: 'claim',

@@ -53,8 +53,8 @@ export function buildCoverRows(context, dates) {
 export function summarizeCover(coverRows) {
   return coverRows[0].cells.map(({ date }, dayIndex) => {
     const sumField = (field) => sumBy(coverRows, ({ cells }) => cells[dayIndex][field]);
-    const [requiredCount, openCount] = [sumField('requiredCount'), sumField('openCount')];
-    const assignedCount = requiredCount > 0 ? requiredCount - openCount : sumField('assignedCount');
-    return { date, assignedCount, requiredCount, openCount };
+    const [requiredCount, gapCount] = [sumField('requiredCount'), sumField('gapCount')];
+    const assignedCount = requiredCount > 0 ? requiredCount - gapCount : sumField('assignedCount');
+    return { date, assignedCount, requiredCount, gapCount };
   });
 }

@@ -53,5 +53,5 @@ test('a surplus on one shift does not hide a gap in the day’s summary', () => 
 
   const [monday] = summarizeCover(buildCoverRows(context, context.dates));
 
-  expect(monday).toMatchObject({ assignedCount: 1, requiredCount: 2, openCount: 1 });
+  expect(monday).toMatchObject({ assignedCount: 1, requiredCount: 2, gapCount: 1 });
 });

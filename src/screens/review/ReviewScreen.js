@@ -8,7 +8,7 @@ import { ReviewSkeleton } from '../../components/review/ReviewSkeleton';
 import { useRosterContext } from '../../hooks/roster/useRosterContext';
 import { useRosterChanges, useRosterHistory } from '../../hooks/roster/rosters';
 import { useTeam } from '../../hooks/teams/teams';
-import { countOpenSlots } from '../../scheduling/cover/cover';
+import { countGaps } from '../../scheduling/cover/cover';
 import { reviewRoster } from '../../scheduling/fairness/review';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../services/toast';
@@ -58,7 +58,7 @@ export function ReviewScreen({ navigation, route }) {
             roster={context.roster}
             quota={quota}
             blockingCount={review.blockingConflicts.length}
-            unfilledCount={countOpenSlots(review.gaps)}
+            gapCount={countGaps(review.gaps)}
             onPublished={handlePublished}
             onOpenAcknowledgments={handleOpenAcknowledgments}
           />

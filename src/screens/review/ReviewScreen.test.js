@@ -30,7 +30,7 @@ function renderReview({ rows = { B: 'M' }, weeks, ...options } = {}) {
   });
 }
 
-test('counts shifts, unfilled slots, warnings and flagged people', async () => {
+test('counts shifts, gaps, warnings and flagged people', async () => {
   await renderReview({ rows: { B: 'NNE' }, shiftTypes: [SATURDAY_COVER, EVENING, NIGHT] });
 
   for (const label of ['3 Shifts', '2 Unfilled', '1 Warning', '1 Flagged']) {
