@@ -15,7 +15,7 @@ func (h *handlers) PublishRoster(c *gin.Context, rosterID uuid.UUID) {
 		return
 	}
 	result, err := h.Rosters.Publish(c.Request.Context(), getUserID(c), rosterID, request.ExpectedRevision)
-	respondWithSnapshots(c, result, err)
+	respondWithJSON(c, http.StatusOK, result, err)
 }
 
 func (h *handlers) ListLatestPublications(c *gin.Context, teamID uuid.UUID, params model.ListLatestPublicationsParams) {
@@ -24,19 +24,18 @@ func (h *handlers) ListLatestPublications(c *gin.Context, teamID uuid.UUID, para
 		respondWithError(c, err)
 		return
 	}
-	defer latest.Release()
 	// The tag is weak because the compressed and the plain response share it.
 	c.Header("ETag", "W/"+latest.ETag)
 	if latest.Publications == nil {
 		c.Status(http.StatusNotModified)
 		return
 	}
-	respondWithSnapshots(c, latest, nil)
+	c.JSON(http.StatusOK, model.PublicationList{Publications: latest.Publications})
 }
 
 func (h *handlers) GetPublication(c *gin.Context, publicationID uuid.UUID) {
 	publication, err := h.Rosters.GetPublication(c.Request.Context(), getUserID(c), publicationID)
-	respondWithSnapshots(c, publication, err)
+	respondWithJSON(c, http.StatusOK, publication, err)
 }
 
 func (h *handlers) AcknowledgePublication(c *gin.Context, publicationID uuid.UUID) {

@@ -3,7 +3,6 @@ package httpapi
 import (
 	"context"
 	"errors"
-	"net"
 	"net/http"
 	"strconv"
 	"strings"
@@ -54,28 +53,6 @@ func respondWithJSON(c *gin.Context, status int, body any, err error) {
 		return
 	}
 	c.JSON(status, body)
-}
-
-// snapshotResponse is a body that includes stored snapshots without copying them.
-type snapshotResponse interface {
-	EncodeJSON() (net.Buffers, error)
-}
-
-// respondWithSnapshots sends err if there is one, and body with status 200 otherwise.
-func respondWithSnapshots(c *gin.Context, body snapshotResponse, err error) {
-	var parts net.Buffers
-	if err == nil {
-		parts, err = body.EncodeJSON()
-	}
-	if err != nil {
-		respondWithError(c, err)
-		return
-	}
-	var byteCount int64
-	for _, part := range parts {
-		byteCount += int64(len(part))
-	}
-	c.DataFromReader(http.StatusOK, byteCount, "application/json; charset=utf-8", &parts, nil)
 }
 
 // respondNoContent sends err if there is one, and status 204 otherwise.

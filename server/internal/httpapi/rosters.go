@@ -68,5 +68,5 @@ func (h *handlers) GetRosterChanges(c *gin.Context, rosterID uuid.UUID) {
 
 func (h *handlers) GetRosterHistory(c *gin.Context, rosterID uuid.UUID) {
 	history, err := h.Rosters.GetHistory(c.Request.Context(), getUserID(c), rosterID)
-	respondWithSnapshots(c, history, err)
+	respondWithJSON(c, http.StatusOK, history, err)
 }

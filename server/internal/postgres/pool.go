@@ -27,7 +27,6 @@ func OpenPool(ctx context.Context, config *pgxpool.Config) (*pgxpool.Pool, error
 			OID:   pgtype.TimestamptzOID,
 			Codec: &pgtype.TimestamptzCodec{ScanLocation: time.UTC},
 		})
-		connection.TypeMap().RegisterType(&pgtype.Type{Name: "uuid", OID: pgtype.UUIDOID, Codec: uuidCodec{}})
 		return nil
 	}
 	pool, err := pgxpool.NewWithConfig(ctx, config)

@@ -9,6 +9,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"evenrota/internal/model"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
@@ -26,14 +27,7 @@ const (
 type LatestPublications struct {
 	ETag string
 	// Publications is nil if the caller's copy is current.
-	Publications []Publication
-}
-
-// Release gives the snapshots' memory to later queries. Call it at most once, after the last use of l.
-func (l LatestPublications) Release() {
-	for _, publication := range l.Publications {
-		snapshotBuffer(publication.Snapshot).release()
-	}
+	Publications []model.Publication
 }
 
 // ListLatestPublications returns the latest version of each roster that ended yesterday or later, or of
@@ -53,7 +47,7 @@ func (s *Service) ListLatestPublications(ctx context.Context, userID, teamID uui
 	if err != nil {
 		return LatestPublications{}, err
 	}
-	publications := make([]Publication, len(rows))
+	publications := make([]model.Publication, len(rows))
 	for index, row := range rows {
 		if publications[index], err = buildPublication(ctx, s.pool, access.MembershipID, row); err != nil {
 			return LatestPublications{}, err

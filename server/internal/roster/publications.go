@@ -2,7 +2,6 @@ package roster
 
 import (
 	"context"
-	"encoding/json"
 	"fmt"
 	"time"
 
@@ -22,12 +21,6 @@ const publicationColumns = `p.id, p.roster_id, p.team_id, p.version, p.published
 		WHERE roster_id = p.roster_id AND membership_id = $2 ORDER BY version DESC LIMIT 1) AS acknowledged_version`
 
 var errPublicationNotFound = apperror.NewNotFound("publication")
-
-// Publication is model.Publication with its snapshot left as JSON.
-type Publication struct {
-	model.Publication
-	Snapshot json.RawMessage `json:"snapshot,omitempty"`
-}
 
 // publicationStatus is a publication without its snapshot.
 type publicationStatus struct {
@@ -62,47 +55,51 @@ func (s *Service) authorizePublication(
 }
 
 // GetPublication returns any version of a roster to a member of its team.
-func (s *Service) GetPublication(ctx context.Context, userID, publicationID uuid.UUID) (Publication, error) {
+func (s *Service) GetPublication(ctx context.Context, userID, publicationID uuid.UUID) (model.Publication, error) {
 	status, access, err := s.authorizePublication(ctx, userID, publicationID, team.AnyMember)
 	if err != nil {
-		return Publication{}, err
+		return model.Publication{}, err
 	}
 	return loadPublication(ctx, s.pool, access.MembershipID, status.RosterID, status.Version)
 }
 
-func loadPublication(ctx context.Context, db postgres.Querier, membershipID, rosterID uuid.UUID, version int) (Publication, error) {
+func loadPublication(ctx context.Context, db postgres.Querier, membershipID, rosterID uuid.UUID, version int) (model.Publication, error) {
 	row, err := postgres.QueryOne[publicationRow](ctx, db,
 		`SELECT `+publicationColumns+`, `+snapshotColumns+` FROM publications p WHERE p.roster_id = $1 AND p.version = $3`,
 		rosterID, membershipID, version)
 	if err != nil {
-		return Publication{}, postgres.MapNoRows(err, errPublicationNotFound)
+		return model.Publication{}, postgres.MapNoRows(err, errPublicationNotFound)
 	}
 	return buildPublication(ctx, db, membershipID, row)
 }
 
-func buildPublication(ctx context.Context, db postgres.Querier, membershipID uuid.UUID, row publicationRow) (Publication, error) {
-	ownChanges, err := compareWithAcknowledged(ctx, db, membershipID, row)
+// buildPublication decodes row, and adds a member's changes since the last version that they acknowledged.
+func buildPublication(ctx context.Context, db postgres.Querier, membershipID uuid.UUID, row publicationRow) (model.Publication, error) {
+	snapshot, err := row.decodeSnapshot()
 	if err != nil {
-		return Publication{}, fmt.Errorf("compare with the acknowledged version: %w", err)
+		return model.Publication{}, err
 	}
-	row.OwnChanges, row.TimeZoneChanged = ownChanges.ShiftChanges, ownChanges.TimeZoneChanged
-	snapshotJSON, err := row.getSnapshotJSON()
-	return Publication{row.Publication, snapshotJSON}, err
+	publication := row.Publication
+	publication.Snapshot = snapshot
+	ownChanges, err := compareWithAcknowledged(ctx, db, membershipID, publication)
+	if err != nil {
+		return model.Publication{}, fmt.Errorf("compare with the acknowledged version: %w", err)
+	}
+	publication.OwnChanges, publication.TimeZoneChanged = ownChanges.ShiftChanges, ownChanges.TimeZoneChanged
+	return publication, nil
 }
 
-// compareWithAcknowledged compares row with the last version that a member acknowledged, and keeps only
-// that member's shift changes.
-func compareWithAcknowledged(ctx context.Context, db postgres.Querier, membershipID uuid.UUID, row publicationRow) (model.RosterChanges, error) {
-	if row.AcknowledgedVersion == nil || *row.AcknowledgedVersion >= row.Version {
+// compareWithAcknowledged compares publication with the last version that a member acknowledged, and keeps
+// only that member's shift changes.
+func compareWithAcknowledged(
+	ctx context.Context, db postgres.Querier, membershipID uuid.UUID, publication model.Publication,
+) (model.RosterChanges, error) {
+	if publication.AcknowledgedVersion == nil || *publication.AcknowledgedVersion >= publication.Version {
 		return model.RosterChanges{ShiftChanges: []model.ShiftChange{}}, nil
 	}
-	acknowledged, err := loadSnapshot(ctx, db, row.RosterID, *row.AcknowledgedVersion)
+	acknowledged, err := loadSnapshot(ctx, db, publication.RosterID, *publication.AcknowledgedVersion)
 	if err != nil {
 		return model.RosterChanges{}, err
 	}
-	current, err := row.decodeSnapshot()
-	if err != nil {
-		return model.RosterChanges{}, err
-	}
-	return compareSnapshots(FilterByMember(acknowledged, membershipID), FilterByMember(current, membershipID)), nil
+	return compareSnapshots(FilterByMember(acknowledged, membershipID), FilterByMember(publication.Snapshot, membershipID)), nil
 }

@@ -20,36 +20,30 @@ import (
 // react to it. The body of each message that it returns is added to that user's publish message.
 type PublishHook func(ctx context.Context, tx pgx.Tx, rosterID uuid.UUID, snapshot model.Snapshot, now time.Time) ([]notification.Message, error)
 
-// PublishResult is model.PublishResult with its snapshot left as JSON.
-type PublishResult struct {
-	Publication
-	PushFailed bool `json:"pushFailed"`
-}
-
 // Publish stores the reviewed revision as the next version, and notifies staff after the commit.
 // If that revision is already published, it returns the publication and changes nothing.
-func (s *Service) Publish(ctx context.Context, userID, rosterID uuid.UUID, expectedRevision int) (PublishResult, error) {
+func (s *Service) Publish(ctx context.Context, userID, rosterID uuid.UUID, expectedRevision int) (model.PublishResult, error) {
 	var messages []notification.Message
-	publication, err := runRosterWrite(ctx, s, userID, rosterID, func(tx pgx.Tx, access team.Access) (Publication, error) {
+	publication, err := runRosterWrite(ctx, s, userID, rosterID, func(tx pgx.Tx, access team.Access) (model.Publication, error) {
 		roster, err := getRosterRow(ctx, tx, rosterID)
 		if err != nil {
-			return Publication{}, err
+			return model.Publication{}, err
 		}
 		version, err := resolveVersion(ctx, tx, roster, expectedRevision)
 		if err != nil {
-			return Publication{}, err
+			return model.Publication{}, err
 		}
 		if version > roster.Version {
 			if messages, err = s.createVersion(ctx, tx, access, roster); err != nil {
-				return Publication{}, err
+				return model.Publication{}, err
 			}
 		}
 		return loadPublication(ctx, tx, access.MembershipID, rosterID, version)
 	})
 	if err != nil {
-		return PublishResult{}, err
+		return model.PublishResult{}, err
 	}
-	return PublishResult{Publication: publication, PushFailed: !notification.Deliver(ctx, s.pushSender, messages)}, nil
+	return model.PublishResult{Publication: publication, PushFailed: !notification.Deliver(ctx, s.pushSender, messages)}, nil
 }
 
 // resolveVersion returns the version that holds expectedRevision: an existing one, or the next.

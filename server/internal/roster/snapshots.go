@@ -1,12 +1,11 @@
 package roster
 
 import (
-	"bytes"
 	"context"
+	"encoding/json"
 	"fmt"
 	"time"
 
-	"github.com/goccy/go-json"
 	"github.com/google/uuid"
 
 	"evenrota/internal/civil"
@@ -33,18 +32,17 @@ const (
 // publicationRow is a publication as it is stored. Its embedded Snapshot field is not filled.
 type publicationRow struct {
 	model.Publication
-	SnapshotJSON snapshotBuffer
+	SnapshotJSON []byte
 	// LinkedIDs maps each membership that has shifts in the snapshot, and has since been linked, to the
 	// surviving membership. The stored snapshot never changes, so readers apply it.
 	LinkedIDs map[uuid.UUID]uuid.UUID
 }
 
-// decodeSnapshot uses goccy/go-json, which decodes a snapshot in a third of the time of encoding/json.
+// decodeSnapshot is the only decoder of stored snapshots. It resolves their members to present memberships.
 func (p publicationRow) decodeSnapshot() (model.Snapshot, error) {
-	// The capacity saves the decoder from growing the slice through several times its final size.
-	snapshot := model.Snapshot{Assignments: make([]model.Assignment, 0, bytes.Count(p.SnapshotJSON, []byte("{")))}
+	var snapshot model.Snapshot
 	if err := json.Unmarshal(p.SnapshotJSON, &snapshot); err != nil {
-		return model.Snapshot{}, fmt.Errorf("decode snapshot: %w", err)
+		return model.Snapshot{}, fmt.Errorf("decode version %d of roster %s: %w", p.Version, p.RosterID, err)
 	}
 	for joinedID, survivingID := range p.LinkedIDs {
 		replaceMember(&snapshot, joinedID, survivingID)
@@ -52,21 +50,10 @@ func (p publicationRow) decodeSnapshot() (model.Snapshot, error) {
 	return snapshot, nil
 }
 
-// getSnapshotJSON returns the stored text without decoding it, unless a link applies to it.
-func (p publicationRow) getSnapshotJSON() (json.RawMessage, error) {
-	if len(p.LinkedIDs) == 0 {
-		return json.RawMessage(p.SnapshotJSON), nil
-	}
-	snapshot, err := p.decodeSnapshot()
-	if err != nil {
-		return nil, err
-	}
-	return json.Marshal(snapshot)
-}
-
 func loadSnapshot(ctx context.Context, db postgres.Querier, rosterID uuid.UUID, version int) (model.Snapshot, error) {
 	row, err := postgres.QueryOne[publicationRow](ctx, db,
-		`SELECT `+snapshotColumns+` FROM publications p WHERE p.roster_id = $1 AND p.version = $2`, rosterID, version)
+		`SELECT p.roster_id, p.version, `+snapshotColumns+` FROM publications p WHERE p.roster_id = $1 AND p.version = $2`,
+		rosterID, version)
 	if err != nil {
 		// A read holds no lock, so the team may have been deleted since its previous statement.
 		return model.Snapshot{}, fmt.Errorf("read snapshot of version %d: %w", version, postgres.MapNoRows(err, errPublicationNotFound))
@@ -112,30 +99,23 @@ func ListPublishedVersions(ctx context.Context, db postgres.Querier, teamID uuid
 	return versions, nil
 }
 
-// History is model.RosterHistory with its snapshots left as JSON.
-type History struct {
-	StartDate civil.Date        `json:"startDate"`
-	EndDate   civil.Date        `json:"endDate"`
-	Snapshots []json.RawMessage `json:"snapshots,omitempty"`
-}
-
 // GetHistory returns the latest snapshots of the 12 weeks before a roster, in date order.
-func (s *Service) GetHistory(ctx context.Context, userID, rosterID uuid.UUID) (History, error) {
+func (s *Service) GetHistory(ctx context.Context, userID, rosterID uuid.UUID) (model.RosterHistory, error) {
 	roster, _, err := s.authorizeRoster(ctx, userID, rosterID)
 	if err != nil {
-		return History{}, err
+		return model.RosterHistory{}, err
 	}
-	history := History{StartDate: roster.StartDate.AddDays(-historyDayCount), EndDate: roster.StartDate.AddDays(-1)}
+	history := model.RosterHistory{StartDate: roster.StartDate.AddDays(-historyDayCount), EndDate: roster.StartDate.AddDays(-1)}
 	rows, err := postgres.QueryAll[publicationRow](ctx, s.pool,
 		selectLatestVersions+` AND r.end_date BETWEEN $2 AND $3 ORDER BY r.end_date`,
 		roster.TeamID, history.StartDate, history.EndDate)
 	if err != nil {
-		return History{}, fmt.Errorf("list earlier snapshots: %w", err)
+		return model.RosterHistory{}, fmt.Errorf("list earlier snapshots: %w", err)
 	}
-	history.Snapshots = make([]json.RawMessage, len(rows))
+	history.Snapshots = make([]model.Snapshot, len(rows))
 	for index, row := range rows {
-		if history.Snapshots[index], err = row.getSnapshotJSON(); err != nil {
-			return History{}, err
+		if history.Snapshots[index], err = row.decodeSnapshot(); err != nil {
+			return model.RosterHistory{}, err
 		}
 	}
 	return history, nil
