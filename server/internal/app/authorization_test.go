@@ -30,18 +30,20 @@ func TestEveryOperationRefusesEachCallerWithoutAccessAndChangesNothing(t *testin
 		{"manager of another team", f.otherTeam.Manager.Client, signedIn, http.StatusNotFound, model.ErrorCodeNotFound},
 		{"staff", f.Ada.Client, anyMember, http.StatusForbidden, model.ErrorCodeForbidden},
 	} {
-		expectedRows := f.Server.ListAllRows()
+		t.Run(caller.name, func(t *testing.T) {
+			expectedRows := f.Server.ListAllRows()
 
-		for _, operation := range listOperations() {
-			if request := f.getExample(t, operation); request.access > caller.access {
-				response := sendExample(caller.client, operation, request)
+			for _, operation := range f.listOperationsAbove(t, caller.access) {
+				t.Run(operation.ID, func(t *testing.T) {
+					response := sendExample(caller.client, operation, f.getExample(t, operation))
 
-				assert.Equal(t, caller.expectedStatus, response.Status, "%s as %s", operation.ID, caller.name)
-				assert.Contains(t, string(response.Body), caller.expectedCode, "%s as %s", operation.ID, caller.name)
+					assert.Equal(t, caller.expectedStatus, response.Status)
+					assert.Contains(t, string(response.Body), caller.expectedCode)
+				})
 			}
-		}
 
-		assert.Equal(t, expectedRows, f.Server.ListAllRows(), caller.name)
+			assert.Equal(t, expectedRows, f.Server.ListAllRows())
+		})
 	}
 }
 
@@ -65,11 +67,15 @@ func TestOperationsOpenToNonMembersNeverMentionTheTeam(t *testing.T) {
 		return f.getExample(t, operation).access != signedIn || endsAccess[operation.ID]
 	})
 
-	for _, client := range []*apitest.Client{f.nonMember, f.removedManager.Client, f.otherTeam.Manager.Client} {
+	for callerName, client := range map[string]*apitest.Client{
+		"non-member": f.nonMember, "removed manager": f.removedManager.Client, "manager of another team": f.otherTeam.Manager.Client,
+	} {
 		for _, operation := range operations {
-			response := sendExample(client, operation, f.getExample(t, operation))
+			t.Run(callerName+"/"+operation.ID, func(t *testing.T) {
+				response := sendExample(client, operation, f.getExample(t, operation))
 
-			assert.NotContains(t, string(response.Body), f.ID.String(), operation.ID)
+				assert.NotContains(t, string(response.Body), f.ID.String())
+			})
 		}
 	}
 }
@@ -83,13 +89,22 @@ func TestManagerCannotReachAnotherTeamsIDsThroughTheirOwnTeam(t *testing.T) {
 		request := f.getExample(t, operation)
 		request.parameters["teamId"] = f.otherTeam.ID
 		if slices.Contains(operation.ListParameterNames(), "teamId") && f.containsResourceID(operation, request) {
-			response := sendExample(f.otherTeam.Manager.Client, operation, request)
+			t.Run(operation.ID, func(t *testing.T) {
+				response := sendExample(f.otherTeam.Manager.Client, operation, request)
 
-			assert.Contains(t, expectedStatuses, response.Status, operation.ID)
+				assert.Contains(t, expectedStatuses, response.Status)
+			})
 		}
 	}
 
 	assert.Equal(t, expectedRows, f.Server.ListAllRows())
+}
+
+// listOperationsAbove returns the operations that a caller with the access level may not call.
+func (f *fixture) listOperationsAbove(t *testing.T, access accessLevel) []contract.Operation {
+	return slices.DeleteFunc(listOperations(), func(operation contract.Operation) bool {
+		return f.getExample(t, operation).access <= access
+	})
 }
 
 // containsResourceID reports whether a request under /teams/{teamId} holds one of the ward's other ids.

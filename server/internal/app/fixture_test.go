@@ -51,11 +51,9 @@ type fixture struct {
 	otherTeam             *apitest.Team
 	parameters            contract.Parameters
 	examplesByOperationID map[string]example
-}
 
-// fixtureIDs are the resources that only some examples use.
-type fixtureIDs struct {
-	linkedMembership, draftRoster, acceptedOffer uuid.UUID
+	// The resources that only some examples use.
+	linkedMembershipID, draftRosterID, acceptedOfferID uuid.UUID
 }
 
 func listOperations() []contract.Operation {
@@ -105,7 +103,10 @@ func newFixture(t *testing.T, options ...apitest.Option) *fixture {
 		"startDate":      monday,
 		"endDate":        thursday,
 	}
-	f.examplesByOperationID = f.buildExamples(fixtureIDs{nameOnlyIDs[1], ward.AddRoster("2027-02-08", 1).ID, offerID})
+	f.linkedMembershipID = nameOnlyIDs[1]
+	f.draftRosterID = ward.AddRoster("2027-02-08", 1).ID
+	f.acceptedOfferID = offerID
+	f.examplesByOperationID = f.buildExamples()
 	return f
 }
 

@@ -1,0 +1,26 @@
+package app_test
+
+import (
+	"github.com/google/uuid"
+
+	"evenrota/dev/contract"
+)
+
+func (f *fixture) buildMemberExamples() map[string]example {
+	member := object{
+		"id": uuid.New(), "displayName": "Ed", "role": "staff", "contract": "casual", "weeklyHoursTarget": 8,
+		"fixedDays": []any{1}, "patternId": f.parameters["patternId"], "patternOffsetDays": 0,
+	}
+	return map[string]example{
+		"leaveTeam":             {access: anyMember},
+		"listColleagues":        {access: anyMember},
+		"listMembers":           {access: managersOnly},
+		"createMembers":         {access: managersOnly, body: object{"members": []any{member}}},
+		"updateMember":          {access: managersOnly, body: member},
+		"removeMember":          {access: managersOnly},
+		"restoreMember":         {access: managersOnly, parameters: contract.Parameters{"membershipId": f.removedManager.MembershipID}},
+		"linkMember":            {access: managersOnly, body: object{"joinedMembershipId": f.Ben.MembershipID}},
+		"unlinkMember":          {access: managersOnly, parameters: contract.Parameters{"membershipId": f.linkedMembershipID}},
+		"listMemberAssignments": {access: managersOnly},
+	}
+}
