@@ -180,6 +180,10 @@ components:
     Contract:
       type: string
       enum: [full_time, part_time, casual]
+    MemberStatus:
+      type: string
+      description: Someone who `left` can rejoin by invite code. Someone who was `removed` must be restored.
+      enum: [active, left, removed]
     Member:
       type: object
       required:
@@ -194,6 +198,9 @@ components:
         - fixedDays
         - patternId
         - patternOffsetDays
+        - worksShifts
+        - rowHidden
+        - status
         - active
         - linked
         - joinedOn
@@ -219,7 +226,14 @@ components:
           description: 0 is Sunday. Empty means any day.
         patternId: { type: string, format: uuid, nullable: true }
         patternOffsetDays: { type: integer }
-        active: { type: boolean }
+        worksShifts:
+          type: boolean
+          description: Always true for staff, and for a manager with an hours target.
+        rowHidden:
+          type: boolean
+          description: Whether rosters in which they have no shift omit their row. Never true with `worksShifts`.
+        status: { $ref: '#/components/schemas/MemberStatus' }
+        active: { type: boolean, description: Whether `status` is `active`. }
         linked:
           type: boolean
           description: Whether a manager linked this name-only entry to an account, so that it can be unlinked.
@@ -310,6 +324,12 @@ components:
           minimum: 0
           maximum: 83
           x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=83' }
+        worksShifts:
+          type: boolean
+          description:
+            False applies only to a manager without an hours target. A promotion that omits it keeps
+            it true only for a member who has a target or a shift.
+        rowHidden: { type: boolean, description: True applies only while `worksShifts` is false. }
     MemberLink:
       type: object
       required: [joinedMembershipId]
@@ -321,11 +341,12 @@ components:
           x-oapi-codegen-extra-tags: { binding: required }
     Colleague:
       type: object
-      required: [id, displayName, role, hasAccount]
+      required: [id, displayName, role, worksShifts, hasAccount]
       properties:
         id: { type: string, format: uuid }
         displayName: { type: string }
         role: { $ref: '#/components/schemas/Role' }
+        worksShifts: { type: boolean }
         hasAccount: { type: boolean }
     ColleagueList:
       type: object

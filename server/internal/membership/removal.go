@@ -123,7 +123,8 @@ func (s *Service) endOwnMembership(ctx context.Context, tx pgx.Tx, userID, teamI
 // endMembership ends access, deletes the assignments that have not started, and returns the messages
 // about those and about the member's shift requests, which lapse.
 func endMembership(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID, status string) ([]notification.Message, error) {
-	result, err := tx.Exec(ctx, `UPDATE memberships SET status = $3, role = 'staff' WHERE team_id = $1 AND id = $2`,
+	result, err := tx.Exec(ctx, `
+		UPDATE memberships SET status = $3, role = 'staff', works_shifts = true, row_hidden = false WHERE team_id = $1 AND id = $2`,
 		access.TeamID, membershipID, status)
 	if err != nil {
 		return nil, fmt.Errorf("deactivate membership: %w", err)

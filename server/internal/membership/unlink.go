@@ -107,9 +107,10 @@ func splitMembership(ctx context.Context, tx pgx.Tx, member model.Member, link l
 	}
 	_, err = tx.Exec(ctx, `
 		INSERT INTO memberships (display_name, role, id, team_id, user_id, joined_on,
-			contract, weekly_hours_target, fixed_days, pattern_id, pattern_offset_days)
+			contract, weekly_hours_target, fixed_days, pattern_id, pattern_offset_days, works_shifts)
 		SELECT $1, $2, joiner.id, joiner.team_id, joiner.user_id, joiner.joined_on,
-			joiner.contract, joiner.weekly_hours_target, joiner.fixed_days, p.id, joiner.pattern_offset_days
+			joiner.contract, joiner.weekly_hours_target, joiner.fixed_days, p.id, joiner.pattern_offset_days,
+			$2 = 'staff' OR joiner.works_shifts
 		FROM jsonb_populate_record(NULL::memberships, $3) joiner LEFT JOIN patterns p ON p.id = joiner.pattern_id`,
 		member.DisplayName, member.Role, link.JoinedRow)
 	return postgres.MapConstraint(err, map[string]error{"memberships_pkey": apperror.NewIDConflict()})

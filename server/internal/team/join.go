@@ -96,8 +96,8 @@ func (s *Service) activateMembership(ctx context.Context, tx pgx.Tx, userID, tea
 		return err
 	}
 	_, err = tx.Exec(ctx, `
-		INSERT INTO memberships (user_id, team_id, role, joined_on, display_name)
-		SELECT id, $2, $3, $4, COALESCE(NULLIF(display_name, ''), $5) FROM users WHERE id = $1
+		INSERT INTO memberships (user_id, team_id, role, works_shifts, joined_on, display_name)
+		SELECT id, $2, $3, $3 = 'staff', $4, COALESCE(NULLIF(display_name, ''), $5) FROM users WHERE id = $1
 		ON CONFLICT (user_id, team_id) DO UPDATE SET status = 'active', role = excluded.role`,
 		userID, teamID, role, civil.DateOf(now), unnamedMemberName)
 	if err != nil {

@@ -15,7 +15,7 @@ import (
 
 const selectMembers = `
 	SELECT m.id, m.team_id, m.user_id, m.display_name, u.email, m.role, m.contract, m.weekly_hours_target,
-		m.fixed_days, m.pattern_id, m.pattern_offset_days, m.active, m.joined_on,
+		m.fixed_days, m.pattern_id, m.pattern_offset_days, m.works_shifts, m.row_hidden, m.status, m.active, m.joined_on,
 		m.user_id IS NOT NULL AND m.name_before_link IS NOT NULL AS linked
 	FROM memberships m LEFT JOIN users u ON u.id = m.user_id
 	WHERE m.team_id = $1`
@@ -40,7 +40,7 @@ func (s *Service) ListColleagues(ctx context.Context, userID, teamID uuid.UUID) 
 		return nil, err
 	}
 	return postgres.QueryAll[model.Colleague](ctx, s.pool, `
-		SELECT id, display_name, role, user_id IS NOT NULL AS has_account FROM memberships
+		SELECT id, display_name, role, works_shifts, user_id IS NOT NULL AS has_account FROM memberships
 		WHERE team_id = $1 AND active ORDER BY lower(display_name), id`, teamID)
 }
 
@@ -82,52 +82,4 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, c
 		}
 		return members, CheckMemberLimit(ctx, tx, teamID)
 	})
-}
-
-// UpdateMember changes the fields that are present in update.
-func (s *Service) UpdateMember(ctx context.Context, userID, teamID, membershipID uuid.UUID, update model.MemberUpdate) (model.Member, error) {
-	return RunLocked(ctx, s, userID, teamID, ManagersOnly, func(tx pgx.Tx, _ Access) (model.Member, error) {
-		member, err := GetMember(ctx, tx, teamID, membershipID)
-		if err != nil {
-			return model.Member{}, err
-		}
-		updated := applyMemberUpdate(member, update)
-		if updated.DisplayName != member.DisplayName && member.UserID != nil {
-			return model.Member{}, apperror.NewInvalidField("displayName", "read_only", "")
-		}
-		if updated.Role != member.Role && !member.Active {
-			return model.Member{}, apperror.New(model.ErrorCodeInactiveMember, "the role of an inactive member cannot change")
-		}
-		_, err = tx.Exec(ctx, `
-			UPDATE memberships SET display_name = $2, role = $3, contract = $4, weekly_hours_target = $5,
-				fixed_days = $6, pattern_id = $7, pattern_offset_days = $8
-			WHERE id = $1`,
-			membershipID, updated.DisplayName, updated.Role, updated.Contract, updated.WeeklyHoursTarget,
-			updated.FixedDays, updated.PatternID, updated.PatternOffsetDays)
-		if err != nil {
-			return model.Member{}, postgres.MapConstraint(err, map[string]error{
-				"memberships_pattern_fkey":        apperror.NewInvalidField("patternId", "unknown_id", ""),
-				"memberships_manager_has_account": apperror.New(model.ErrorCodeAccountRequired, "a manager must have an account"),
-			})
-		}
-		return updated, CheckManagerRemains(ctx, tx, teamID)
-	})
-}
-
-func applyMemberUpdate(member model.Member, update model.MemberUpdate) model.Member {
-	member.DisplayName = model.GetOrDefault(update.DisplayName, member.DisplayName)
-	member.Role = model.GetOrDefault(update.Role, member.Role)
-	member.Contract = model.GetOrDefault(update.Contract, member.Contract)
-	member.WeeklyHoursTarget = model.GetOrDefault(update.WeeklyHoursTarget, member.WeeklyHoursTarget)
-	member.PatternOffsetDays = model.GetOrDefault(update.PatternOffsetDays, member.PatternOffsetDays)
-	if update.FixedDays != nil {
-		member.FixedDays = slices.Clone(update.FixedDays)
-		slices.Sort(member.FixedDays)
-	}
-	if update.PatternID.IsNull() {
-		member.PatternID, member.PatternOffsetDays = nil, 0
-	} else if update.PatternID.IsSpecified() {
-		member.PatternID = new(update.PatternID.MustGet())
-	}
-	return member
 }

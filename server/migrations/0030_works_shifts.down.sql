@@ -1,0 +1,1 @@
+ALTER TABLE memberships DROP works_shifts, DROP row_hidden;
