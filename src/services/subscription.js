@@ -6,7 +6,7 @@ import { getQueryKey, invalidateResources } from './queryClient';
 /** The resources that show a team's plan. */
 export const PLAN_RESOURCES = ['teams', 'team'];
 
-/** Refusals that sending the same receipt again cannot change. */
+/** Errors that sending the same receipt again cannot change. */
 const FINAL_ERROR_CODES = ['invalid_receipt', 'expired_receipt', 'receipt_in_use'];
 
 const RENEWAL_LEAD_DAYS = 3;
@@ -32,27 +32,27 @@ function isRenewalDue({ proUntil, timeZone }) {
   return -RENEWAL_RETRY_DAYS <= remainingDays && remainingDays <= RENEWAL_LEAD_DAYS;
 }
 
-async function submitCurrentReceipt({ api, billing }, team) {
+/** The server applies the receipt to the team that its subscription already covers. */
+async function submitRenewal({ api, billing }) {
   const receipt = await billing.restore();
-  if (receipt) await api.submitReceipt(team.id, receipt);
+  if (receipt) await api.submitRenewal(receipt);
 }
 
 /**
  * For the teams that the user manages, resends an unconfirmed receipt, and sends the store's current
- * receipt near expiry. A failure is not reported, because the next call tries again.
+ * receipt near an expiry. A failure is not reported, because the next call tries again.
  */
 export async function syncSubscription(services) {
   const { api, queryClient } = services;
   if (!useReceiptStore.persist.hasHydrated()) await useReceiptStore.persist.rehydrate();
   const { unconfirmedPurchase } = useReceiptStore.getState();
   const teams = queryClient.getQueryData(getQueryKey('teams')) ?? [];
+  const managedTeams = teams.filter(({ role }) => role === 'manager');
 
   const submissions = [];
-  for (const team of teams.filter(({ role }) => role === 'manager')) {
-    if (team.id === unconfirmedPurchase?.teamId)
-      submissions.push(confirmPurchase(api, unconfirmedPurchase));
-    else if (isRenewalDue(team)) submissions.push(submitCurrentReceipt(services, team));
-  }
+  if (managedTeams.some(({ id }) => id === unconfirmedPurchase?.teamId))
+    submissions.push(confirmPurchase(api, unconfirmedPurchase));
+  if (managedTeams.some(isRenewalDue)) submissions.push(submitRenewal(services));
   if (submissions.length === 0) return;
 
   await Promise.allSettled(submissions);

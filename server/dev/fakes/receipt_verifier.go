@@ -31,5 +31,10 @@ func (v *ReceiptVerifier) Verify(_ context.Context, receipt model.Receipt) (bill
 	return billing.Subscription{Store: receipt.Store, ID: receipt.Token, ExpiresAt: expiresAt.(time.Time)}, nil
 }
 
+// VerifyNotification implements billing.ReceiptVerifier. A fake notification is its receipt's token.
+func (*ReceiptVerifier) VerifyNotification(signedPayload string) (*model.Receipt, error) {
+	return &model.Receipt{Store: model.StoreAppStore, Token: signedPayload}, nil
+}
+
 // Acknowledge implements billing.ReceiptVerifier. A fake subscription needs no acknowledgment.
 func (*ReceiptVerifier) Acknowledge(context.Context, billing.Subscription) error { return nil }

@@ -77,8 +77,13 @@ func (s *signer) signTransaction(t *testing.T, transaction jwt.MapClaims) model.
 	return signToken(t, s.buildToken(jwt.SigningMethodES256, transaction), s.key)
 }
 
+// buildTransaction returns the purchase of the month that ends at expiresAt, signed at apitest.StartTime.
 func buildTransaction(expiresAt string) jwt.MapClaims {
 	return jwt.MapClaims{
+		"transactionId": "transaction until " + expiresAt,
+		"transactionReason": "PURCHASE",
+		"purchaseDate": apitest.ParseTime(expiresAt).AddDate(0, -1, 0).UnixMilli(),
+		"signedDate": apitest.StartTime.UnixMilli(),
 		"originalTransactionId": "2000000000000001",
 		"bundleId":              "com.example.evenrota",
 		"productId":             "pro_monthly",
@@ -88,6 +93,12 @@ func buildTransaction(expiresAt string) jwt.MapClaims {
 }
 
 func buildActiveTransaction() jwt.MapClaims { return buildTransaction("2027-02-25T09:00:00Z") }
+
+func buildRenewal(expiresAt string) jwt.MapClaims {
+	transaction := buildTransaction(expiresAt)
+	transaction["transactionReason"] = "RENEWAL"
+	return transaction
+}
 
 // newAppStoreServer starts a server that trusts a new root, and returns a leaf under that root.
 func newAppStoreServer(t *testing.T) (*apitest.Server, *signer) {
@@ -115,7 +126,7 @@ func TestRenewalTransactionExtendsPro(t *testing.T) {
 	team := server.CreateTeam()
 	submitReceipt(team, leaf.signTransaction(t, buildTransaction("2027-02-25T09:00:00Z"))).RequireStatus(http.StatusOK)
 
-	submitReceipt(team, leaf.signTransaction(t, buildTransaction("2027-03-25T09:00:00Z"))).RequireStatus(http.StatusOK)
+	submitReceipt(team, leaf.signTransaction(t, buildRenewal("2027-03-25T09:00:00Z"))).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, "2027-03-25", getProUntil(team))
 }
@@ -124,7 +135,7 @@ func TestRenewalTransactionCannotCoverASecondTeam(t *testing.T) {
 	server, leaf := newAppStoreServer(t)
 	submitReceipt(server.CreateTeam(), leaf.signTransaction(t, buildTransaction("2027-02-25T09:00:00Z"))).RequireStatus(http.StatusOK)
 
-	response := submitReceipt(server.CreateTeam(), leaf.signTransaction(t, buildTransaction("2027-03-25T09:00:00Z")))
+	response := submitReceipt(server.CreateTeam(), leaf.signTransaction(t, buildRenewal("2027-03-25T09:00:00Z")))
 
 	response.RequireError(http.StatusConflict, model.ErrorCodeReceiptInUse)
 }
@@ -156,6 +167,7 @@ func TestTransactionWithAnUnexpectedFieldIsRefused(t *testing.T) {
 		"environment":           "Sandbox",
 		"revocationDate":        apitest.StartTime.UnixMilli(),
 		"originalTransactionId": "",
+		"transactionId": "",
 	}
 	for field, value := range valuesByField {
 		t.Run(field, func(t *testing.T) {
@@ -211,11 +223,23 @@ func TestReceiptWithoutTheAppStoresSignatureIsRefused(t *testing.T) {
 	}
 }
 
-func TestTransactionWithExpiredCertificatesIsRefused(t *testing.T) {
+func TestTransactionSignedAfterItsCertificatesExpiredIsRefused(t *testing.T) {
 	server, leaf := newAppStoreServer(t)
 	server.Clock.Set(apitest.ParseTime("2027-04-02T09:00:00Z"))
+	transaction := buildTransaction("2027-05-02T09:00:00Z")
+	transaction["signedDate"] = server.Clock.Now().UnixMilli()
 
-	response := submitReceipt(server.CreateTeam(), leaf.signTransaction(t, buildTransaction("2027-05-02T09:00:00Z")))
+	response := submitReceipt(server.CreateTeam(), leaf.signTransaction(t, transaction))
 
 	response.RequireError(http.StatusUnprocessableEntity, model.ErrorCodeInvalidReceipt)
+}
+
+func TestTransactionOutlivesTheCertificatesThatSignedIt(t *testing.T) {
+	server, leaf := newAppStoreServer(t)
+	server.Clock.Set(apitest.ParseTime("2027-04-02T09:00:00Z"))
+	team := server.CreateTeam()
+
+	submitReceipt(team, leaf.signTransaction(t, buildTransaction("2027-04-25T09:00:00Z"))).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, "2027-04-25", getProUntil(team))
 }

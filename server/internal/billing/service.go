@@ -3,7 +3,6 @@ package billing
 import (
 	"context"
 	"fmt"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -13,11 +12,8 @@ import (
 	"evenrota/internal/civil"
 	"evenrota/internal/clock"
 	"evenrota/internal/model"
-	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
-
-var errReceiptInUse = apperror.New(model.ErrorCodeReceiptInUse, "the subscription covers another team")
 
 // Service turns store subscriptions into teams' Pro plans.
 type Service struct {
@@ -38,15 +34,22 @@ func (s *Service) SubmitReceipt(ctx context.Context, userID, teamID uuid.UUID, r
 	if _, err := s.teams.Authorize(ctx, userID, teamID, team.ManagersOnly); err != nil {
 		return model.TeamDetail{}, err
 	}
-	subscription, err := s.verifier.Verify(ctx, receipt)
+	subscription, err := s.verifyReceipt(ctx, receipt)
 	if err != nil {
 		return model.TeamDetail{}, err
 	}
 	err = team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
-		if !subscription.ExpiresAt.After(access.Now) {
-			return apperror.New(model.ErrorCodeExpiredReceipt, "the subscription is not active")
+		isRevoked, err := isTransactionRevoked(ctx, tx, subscription.Transaction)
+		switch {
+		case err != nil:
+			return err
+		case isRevoked:
+			return newInvalidReceiptError(fmt.Errorf("transaction %s is revoked", subscription.Transaction.ID))
+		case !subscription.ExpiresAt.After(access.Now):
+			return apperror.New(model.ErrorCodeExpiredReceipt, "the subscription expired at %s", subscription.ExpiresAt)
+		default:
+			return extendPlan(ctx, tx, subscriptionOwner{TeamID: teamID, PurchaserID: &userID}, subscription, access.Now)
 		}
-		return extendPlan(ctx, tx, teamID, subscription, access.Now)
 	})
 	if err != nil {
 		return model.TeamDetail{}, err
@@ -66,6 +69,14 @@ func GrantPro(ctx context.Context, pool *pgxpool.Pool, teamID uuid.UUID, until c
 	return err
 }
 
+func (s *Service) verifyReceipt(ctx context.Context, receipt model.Receipt) (Subscription, error) {
+	subscription, err := s.verifier.Verify(ctx, receipt)
+	if err != nil {
+		return Subscription{}, err
+	}
+	return subscription, recordTransaction(ctx, s.pool, subscription.Transaction)
+}
+
 // acknowledgeIfNeeded runs after the grant has committed, so the store refunds a purchase that was refused.
 func (s *Service) acknowledgeIfNeeded(ctx context.Context, subscription Subscription) error {
 	if !subscription.NeedsAcknowledgment {
@@ -74,34 +85,3 @@ func (s *Service) acknowledgeIfNeeded(ctx context.Context, subscription Subscrip
 	return s.verifier.Acknowledge(ctx, subscription)
 }
 
-// extendPlan records an active subscription for the team and never shortens the team's plan. A
-// subscription that has run out for one team can pass to another. now is in the team's time zone.
-func extendPlan(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, subscription Subscription, now time.Time) error {
-	continuesOtherTeam, err := postgres.QueryValue[bool](ctx, tx,
-		`SELECT EXISTS (SELECT FROM subscriptions WHERE store = $1 AND id = $2 AND team_id <> $3 AND expires_at > $4)`,
-		subscription.Store, subscription.ReplacedID, teamID, now)
-	if err != nil {
-		return fmt.Errorf("look up replaced subscription: %w", err)
-	}
-	if continuesOtherTeam {
-		return errReceiptInUse
-	}
-
-	// pro_until moves only with the expiry. Otherwise a change of time zone and a repeat could add a day.
-	proUntil, err := postgres.QueryValue[civil.Date](ctx, tx, `
-		INSERT INTO subscriptions AS stored (store, id, team_id, expires_at, pro_until, checked_at)
-		VALUES ($1, $2, $3, $4, $5, $6)
-		ON CONFLICT (store, id) DO UPDATE
-		SET team_id = excluded.team_id,
-			expires_at = GREATEST(stored.expires_at, excluded.expires_at),
-			pro_until = CASE WHEN excluded.expires_at > stored.expires_at THEN excluded.pro_until ELSE stored.pro_until END
-		WHERE stored.team_id = excluded.team_id OR stored.expires_at <= $6
-		RETURNING pro_until`,
-		subscription.Store, subscription.ID, teamID, subscription.ExpiresAt,
-		civil.DateOf(subscription.ExpiresAt.In(now.Location())), now)
-	if err != nil {
-		return postgres.MapNoRows(err, errReceiptInUse)
-	}
-	_, err = tx.Exec(ctx, `UPDATE teams SET pro_until = GREATEST(pro_until, $2) WHERE id = $1`, teamID, proUntil)
-	return err
-}

@@ -18,8 +18,13 @@ type Subscription struct {
 	ID string
 	// ReplacedID is the ID of an earlier subscription that this one continues, or empty.
 	ReplacedID string
-	// ExpiresAt is the end of the entitlement. It is not in the future if the store grants none now.
+	// ExpiresAt is the end of the entitlement. It is not in the future if Google Play grants none now.
 	ExpiresAt time.Time
+	// PurchasedAt is set if the buyer paid for this period themselves, under an ID that an earlier purchase
+	// may have had. It is nil for an automatic renewal, and on Google Play, where each purchase has its own ID.
+	PurchasedAt *time.Time
+	// Transaction is the App Store transaction for this period. It is nil on Google Play, whose answers are current.
+	Transaction *SignedTransaction
 	// NeedsAcknowledgment is true while the store would refund the purchase for lack of an acknowledgment.
 	NeedsAcknowledgment bool
 }
@@ -28,6 +33,9 @@ type Subscription struct {
 type ReceiptVerifier interface {
 	// Verify returns invalid_receipt or store_unavailable if it cannot confirm receipt.
 	Verify(ctx context.Context, receipt model.Receipt) (Subscription, error)
+	// VerifyNotification returns the unverified receipt in an App Store Server Notification, or nil if it
+	// has none. Its errors are those of Verify.
+	VerifyNotification(signedPayload string) (*model.Receipt, error)
 	// Acknowledge tells the store that a subscription with NeedsAcknowledgment has been granted.
 	Acknowledge(ctx context.Context, subscription Subscription) error
 }
@@ -50,7 +58,7 @@ func NewStoreVerifier(config StoreConfig, clock clock.Clock) (*StoreVerifier, er
 	var verifier StoreVerifier
 	var err error
 	if config.AppStore.isEnabled() {
-		if verifier.appStore, err = newAppStoreVerifier(config.AppStore, clock); err != nil {
+		if verifier.appStore, err = newAppStoreVerifier(config.AppStore); err != nil {
 			return nil, err
 		}
 	}
@@ -70,8 +78,16 @@ func (v *StoreVerifier) Verify(ctx context.Context, receipt model.Receipt) (Subs
 	case receipt.Store == model.StoreGooglePlay && v.googlePlay != nil:
 		return v.googlePlay.getSubscription(ctx, receipt.Token)
 	default:
-		return Subscription{}, newStoreUnavailableError(fmt.Errorf("store %s is not configured", receipt.Store))
+		return Subscription{}, newUnconfiguredStoreError(receipt.Store)
 	}
+}
+
+// VerifyNotification implements ReceiptVerifier.
+func (v *StoreVerifier) VerifyNotification(signedPayload string) (*model.Receipt, error) {
+	if v.appStore == nil {
+		return nil, newUnconfiguredStoreError(model.StoreAppStore)
+	}
+	return v.appStore.verifyNotification(signedPayload)
 }
 
 // Acknowledge implements ReceiptVerifier. Only Google Play asks for an acknowledgment.
@@ -85,4 +101,8 @@ func newInvalidReceiptError(cause error) error {
 
 func newStoreUnavailableError(cause error) error {
 	return apperror.Wrap(cause, model.ErrorCodeStoreUnavailable, "the receipt cannot be checked with the store now")
+}
+
+func newUnconfiguredStoreError(store model.Store) error {
+	return newStoreUnavailableError(fmt.Errorf("store %s is not configured", store))
 }

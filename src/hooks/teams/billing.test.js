@@ -2,15 +2,30 @@ import { buildTeam } from '../../../dev/testing/builders';
 import { foregroundApp, renderDataHook } from '../../../dev/testing/createTestServices';
 import { useSubscriptionSync } from './billing';
 
-async function countReceiptsSentOnForeground(teamOverrides) {
+async function foregroundWithTeams(teams) {
   const { device, server } = await renderDataHook(useSubscriptionSync, {
     now: '2027-03-01T12:00:00Z',
-    teams: [buildTeam(teamOverrides)],
+    teams,
   });
   device.billing.restore.mockResolvedValue({ store: 'app_store', token: 'renewed' });
   await foregroundApp();
-  return server.getRequests('submitReceipt').length;
+  return server;
 }
+
+async function countReceiptsSentOnForeground(teamOverrides) {
+  const server = await foregroundWithTeams([buildTeam(teamOverrides)]);
+  return server.getRequests('submitRenewal').length;
+}
+
+test('sends a renewal once and for no particular team when two teams are due', async () => {
+  const server = await foregroundWithTeams([
+    buildTeam({ proUntil: '2027-02-01' }),
+    buildTeam({ id: 'cafe', proUntil: '2027-02-28' }),
+  ]);
+
+  expect(server.getRequests('submitRenewal')).toHaveLength(1);
+  expect(server.getRequests('submitReceipt')).toEqual([]);
+});
 
 test.each([
   ['3 days before expiry', { proUntil: '2027-03-04' }],

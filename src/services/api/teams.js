@@ -29,4 +29,7 @@ export const createTeamsApi = (client) => ({
 
   /** @type {(teamId: string, body: Receipt) => Promise<TeamDetail>} */
   submitReceipt: (teamId, body) => readBody(client.post(`/teams/${teamId}/receipts`, body)),
+
+  /** @type {(body: Receipt) => Promise<void>} */
+  submitRenewal: (body) => readBody(client.post('/subscription-renewals', body)),
 });

@@ -1,0 +1,2 @@
+DROP TABLE app_store_transactions;
+ALTER TABLE subscriptions DROP purchaser_id;
