@@ -45,6 +45,7 @@ paths:
     post:
       tags: [Members]
       operationId: createMembers
+      x-max-body-bytes: 262144
       summary: Add staff by name
       description: Managers only. Returns the added members.
       requestBody:
@@ -222,6 +223,7 @@ components:
           description: 0 means no target.
         fixedDays:
           type: array
+          maxItems: 7
           items: { type: integer, minimum: 0, maximum: 6 }
           description: 0 is Sunday. Empty means any day.
         patternId: { type: string, format: uuid, nullable: true }
@@ -244,6 +246,7 @@ components:
       properties:
         members:
           type: array
+          maxItems: 2000
           items: { $ref: '#/components/schemas/Member' }
     MemberCreation:
       type: object
@@ -354,4 +357,5 @@ components:
       properties:
         colleagues:
           type: array
+          maxItems: 200
           items: { $ref: '#/components/schemas/Colleague' }

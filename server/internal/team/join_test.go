@@ -38,7 +38,8 @@ func TestJoinerBecomesStaffFromTheTeamsToday(t *testing.T) {
 	expected := model.Member{
 		ID: staff.MembershipID, TeamID: team.ID, UserID: &staff.User.ID, Email: &staff.User.Email,
 		DisplayName: "Ben Carter", Role: model.RoleStaff, Contract: model.ContractFullTime,
-		FixedDays: []int{}, Active: true, JoinedOn: apitest.ParseDate("2027-01-24"),
+		FixedDays: []int{}, WorksShifts: true,
+		Status: model.MemberStatusActive, Active: true, JoinedOn: apitest.ParseDate("2027-01-24"),
 	}
 	assert.Equal(t, expected, team.GetMember(staff.MembershipID))
 }
