@@ -76,14 +76,16 @@ export const teamHandlers = {
     data.quota.limit = null;
     return getTeamDetail(data, request);
   },
+  submitRenewal: handleNoContent,
 
   listColleagues: ({ members }) => ({
     colleagues: members
       .filter(({ active }) => active)
-      .map(({ id, displayName, role, userId }) => ({
+      .map(({ id, displayName, role, worksShifts, userId }) => ({
         id,
         displayName,
         role,
+        worksShifts,
         hasAccount: userId !== null,
       })),
   }),
@@ -94,8 +96,8 @@ export const teamHandlers = {
     ),
   }),
   updateMember: buildUpdateHandler('members', 'membershipId'),
-  removeMember: buildUpdateHandler('members', 'membershipId', { active: false }),
-  restoreMember: buildUpdateHandler('members', 'membershipId', { active: true, role: 'staff' }),
+  removeMember: buildUpdateHandler('members', 'membershipId', { status: 'removed', active: false }),
+  restoreMember: buildUpdateHandler('members', 'membershipId', { status: 'active', active: true, role: 'staff' }),
   linkMember,
   unlinkMember: buildUpdateHandler('members', 'membershipId', {
     userId: null,

@@ -40,12 +40,14 @@ export function buildQuota(overrides) {
   return { month: '2027-03', usedCount: 0, limit: 1, resetsOn: '2027-04-01', ...overrides };
 }
 
-export function buildMember({ id = 'B', ...overrides } = {}) {
+export function buildMember({ id = 'B', status = 'active', ...overrides } = {}) {
   return scheduling.buildMember({
     id,
     teamId: TEAM_ID,
     userId: `user-${id}`,
     email: `${id.toLowerCase()}@example.com`,
+    status,
+    active: status === 'active',
     linked: false,
     joinedOn: '2026-11-02',
     ...overrides,

@@ -16,6 +16,8 @@ import (
 
 const (
 	maximumMembersPerTeam = 200
+	// maximumMembershipsPerTeam counts former members too.
+	maximumMembershipsPerTeam = 2000
 	maximumTeamsPerUser   = 50
 )
 
@@ -31,8 +33,13 @@ func CheckLimit(ctx context.Context, tx pgx.Tx, name model.ExceededLimitName, ma
 	return nil
 }
 
-// CheckMemberLimit returns limit_exceeded if the team has too many active members.
+// CheckMemberLimit returns limit_exceeded if the team has too many active members, or too many in all.
 func CheckMemberLimit(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) error {
+	err := CheckLimit(ctx, tx, model.ExceededLimitNameMembers, maximumMembershipsPerTeam,
+		`SELECT count(*) FROM memberships WHERE team_id = $1`, teamID)
+	if err != nil {
+		return err
+	}
 	return CheckLimit(ctx, tx, model.ExceededLimitNameMembers, maximumMembersPerTeam,
 		`SELECT count(*) FROM memberships WHERE team_id = $1 AND active`, teamID)
 }

@@ -230,3 +230,14 @@ func TestRemovedMemberCannotBePromoted(t *testing.T) {
 
 	response.RequireError(http.StatusConflict, model.ErrorCodeInactiveMember)
 }
+
+func TestTeamHoldsAtMost2000PresentAndFormerMembers(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	server.Exec(`INSERT INTO memberships (team_id, display_name, status, joined_on)
+		SELECT $1, 'Former', 'removed', '2027-01-01' FROM generate_series(1, 1999)`, team.ID)
+
+	response := team.Manager.Post(team.Path("members"), model.MemberCreationBatch{Members: []model.MemberCreation{{DisplayName: "Hana"}}})
+
+	response.RequireLimitError(model.ExceededLimitNameMembers, 2000)
+}
