@@ -312,6 +312,51 @@ paths:
           $ref: "#/components/responses/Failure"
         5XX:
           $ref: "#/components/responses/Failure"
+  /subscription-renewals:
+    post:
+      tags:
+        - Teams
+      operationId: submitRenewal
+      summary: Update the plan of the team that a subscription already covers
+      description: A receipt of an unknown subscription, or of a new purchase, changes
+        nothing. 422 `invalid_receipt`; 503 `store_unavailable`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/Receipt"
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /app-store-notifications:
+    post:
+      tags:
+        - Teams
+      operationId: receiveAppStoreNotification
+      x-max-body-bytes: 131072
+      summary: Receive an App Store Server Notification, version 2
+      description: Apple's signature authenticates the request. A repeated or late
+        notification undoes no later one. 422 `invalid_receipt`; 503
+        `store_unavailable` if the App Store is not configured.
+      security: []
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AppStoreNotification"
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/calendar-feed:
     parameters:
       - $ref: "#/components/parameters/teamIdParameter"
@@ -423,6 +468,7 @@ paths:
       tags:
         - Members
       operationId: createMembers
+      x-max-body-bytes: 262144
       summary: Add staff by name
       description: Managers only. Returns the added members.
       requestBody:
@@ -1983,6 +2029,16 @@ components:
           x-go-type: LeaveStatus
           x-oapi-codegen-extra-tags:
             binding: omitnil,oneof=requested approved declined
+    AppStoreNotification:
+      type: object
+      required:
+        - signedPayload
+      properties:
+        signedPayload:
+          type: string
+          maxLength: 60000
+          x-oapi-codegen-extra-tags:
+            binding: required,max=60000,printascii
     CalendarFeed:
       type: object
       required:
@@ -1996,6 +2052,14 @@ components:
         - full_time
         - part_time
         - casual
+    MemberStatus:
+      type: string
+      description: Someone who `left` can rejoin by invite code. Someone who was
+        `removed` must be restored.
+      enum:
+        - active
+        - left
+        - removed
     Member:
       type: object
       required:
@@ -2010,6 +2074,9 @@ components:
         - fixedDays
         - patternId
         - patternOffsetDays
+        - worksShifts
+        - rowHidden
+        - status
         - active
         - linked
         - joinedOn
@@ -2041,6 +2108,7 @@ components:
           description: 0 means no target.
         fixedDays:
           type: array
+          maxItems: 7
           items:
             type: integer
             minimum: 0
@@ -2052,8 +2120,18 @@ components:
           nullable: true
         patternOffsetDays:
           type: integer
+        worksShifts:
+          type: boolean
+          description: Always true for staff, and for a manager with an hours target.
+        rowHidden:
+          type: boolean
+          description: Whether rosters in which they have no shift omit their row. Never
+            true with `worksShifts`.
+        status:
+          $ref: "#/components/schemas/MemberStatus"
         active:
           type: boolean
+          description: Whether `status` is `active`.
         linked:
           type: boolean
           description: Whether a manager linked this name-only entry to an account, so
@@ -2068,6 +2146,7 @@ components:
       properties:
         members:
           type: array
+          maxItems: 2000
           items:
             $ref: "#/components/schemas/Member"
     MemberCreation:
@@ -2166,6 +2245,14 @@ components:
           maximum: 83
           x-oapi-codegen-extra-tags:
             binding: omitnil,min=0,max=83
+        worksShifts:
+          type: boolean
+          description: False applies only to a manager without an hours target. A
+            promotion that omits it keeps it true only for a member who has a
+            target or a shift.
+        rowHidden:
+          type: boolean
+          description: True applies only while `worksShifts` is false.
     MemberLink:
       type: object
       required:
@@ -2183,6 +2270,7 @@ components:
         - id
         - displayName
         - role
+        - worksShifts
         - hasAccount
       properties:
         id:
@@ -2192,6 +2280,8 @@ components:
           type: string
         role:
           $ref: "#/components/schemas/Role"
+        worksShifts:
+          type: boolean
         hasAccount:
           type: boolean
     ColleagueList:
@@ -2201,6 +2291,7 @@ components:
       properties:
         colleagues:
           type: array
+          maxItems: 200
           items:
             $ref: "#/components/schemas/Colleague"
     NotificationKind:
