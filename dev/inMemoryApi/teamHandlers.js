@@ -81,11 +81,10 @@ export const teamHandlers = {
   listColleagues: ({ members }) => ({
     colleagues: members
       .filter(({ active }) => active)
-      .map(({ id, displayName, role, worksShifts, userId }) => ({
+      .map(({ id, displayName, role, userId }) => ({
         id,
         displayName,
         role,
-        worksShifts,
         hasAccount: userId !== null,
       })),
   }),

@@ -344,12 +344,11 @@ components:
           x-oapi-codegen-extra-tags: { binding: required }
     Colleague:
       type: object
-      required: [id, displayName, role, worksShifts, hasAccount]
+      required: [id, displayName, role, hasAccount]
       properties:
         id: { type: string, format: uuid }
         displayName: { type: string }
         role: { $ref: '#/components/schemas/Role' }
-        worksShifts: { type: boolean }
         hasAccount: { type: boolean }
     ColleagueList:
       type: object

@@ -9,7 +9,7 @@ import (
 func (f *fixture) buildMemberExamples() map[string]example {
 	member := object{
 		"id": uuid.New(), "displayName": "Ed", "role": "staff", "contract": "casual", "weeklyHoursTarget": 8,
-		"fixedDays": []any{1}, "patternId": f.parameters["patternId"], "patternOffsetDays": 0,
+		"fixedDays": []any{1}, "patternId": f.parameters["patternId"], "patternOffsetDays": 0, "worksShifts": true, "rowHidden": false,
 	}
 	return map[string]example{
 		"leaveTeam":             {access: anyMember},

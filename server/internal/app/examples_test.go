@@ -9,6 +9,7 @@ func (f *fixture) buildExamples() map[string]example {
 	examples := map[string]example{"getHealth": {access: public}}
 	maps.Copy(examples, f.buildAccountExamples())
 	maps.Copy(examples, f.buildAvailabilityExamples())
+	maps.Copy(examples, buildBillingExamples())
 	maps.Copy(examples, f.buildCalendarExamples())
 	maps.Copy(examples, f.buildMemberExamples())
 	maps.Copy(examples, f.buildNotificationExamples())

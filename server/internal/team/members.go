@@ -40,7 +40,7 @@ func (s *Service) ListColleagues(ctx context.Context, userID, teamID uuid.UUID) 
 		return nil, err
 	}
 	return postgres.QueryAll[model.Colleague](ctx, s.pool, `
-		SELECT id, display_name, role, works_shifts, user_id IS NOT NULL AS has_account FROM memberships
+		SELECT id, display_name, role, user_id IS NOT NULL AS has_account FROM memberships
 		WHERE team_id = $1 AND active ORDER BY lower(display_name), id`, teamID)
 }
 
