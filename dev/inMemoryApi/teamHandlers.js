@@ -96,7 +96,11 @@ export const teamHandlers = {
   }),
   updateMember: buildUpdateHandler('members', 'membershipId'),
   removeMember: buildUpdateHandler('members', 'membershipId', { status: 'removed', active: false }),
-  restoreMember: buildUpdateHandler('members', 'membershipId', { status: 'active', active: true, role: 'staff' }),
+  restoreMember: buildUpdateHandler('members', 'membershipId', {
+    status: 'active',
+    active: true,
+    role: 'staff',
+  }),
   linkMember,
   unlinkMember: buildUpdateHandler('members', 'membershipId', {
     userId: null,

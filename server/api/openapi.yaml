@@ -2270,7 +2270,6 @@ components:
         - id
         - displayName
         - role
-        - worksShifts
         - hasAccount
       properties:
         id:
@@ -2280,8 +2279,6 @@ components:
           type: string
         role:
           $ref: "#/components/schemas/Role"
-        worksShifts:
-          type: boolean
         hasAccount:
           type: boolean
     ColleagueList:

@@ -4,8 +4,7 @@ paths:
       tags: [Teams]
       operationId: submitRenewal
       summary: Update the plan of the team that a subscription already covers
-      description:
-        A receipt of an unknown subscription, or of a new purchase, changes nothing. 422
+      description: A receipt of an unknown subscription, or of a new purchase, changes nothing. 422
         `invalid_receipt`; 503 `store_unavailable`.
       requestBody:
         required: true

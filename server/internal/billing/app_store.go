@@ -35,13 +35,13 @@ type appStoreVerifier struct {
 type appStoreTransaction struct {
 	signedPayload
 
-	TransactionID string `json:"transactionId"`
-	TransactionReason string `json:"transactionReason"`
+	TransactionID         string `json:"transactionId"`
+	TransactionReason     string `json:"transactionReason"`
 	OriginalTransactionID string `json:"originalTransactionId"`
 	BundleID              string `json:"bundleId"`
 	ProductID             string `json:"productId"`
 	Environment           string `json:"environment"`
-	PurchaseDate int64 `json:"purchaseDate"`
+	PurchaseDate          int64  `json:"purchaseDate"`
 	ExpiresDate           int64  `json:"expiresDate"`
 	RevocationDate        *int64 `json:"revocationDate"`
 }
@@ -123,4 +123,3 @@ func (v *appStoreVerifier) checkTransaction(transaction appStoreTransaction) err
 		return nil
 	}
 }
-

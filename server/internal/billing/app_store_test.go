@@ -80,10 +80,10 @@ func (s *signer) signTransaction(t *testing.T, transaction jwt.MapClaims) model.
 // buildTransaction returns the purchase of the month that ends at expiresAt, signed at apitest.StartTime.
 func buildTransaction(expiresAt string) jwt.MapClaims {
 	return jwt.MapClaims{
-		"transactionId": "transaction until " + expiresAt,
-		"transactionReason": "PURCHASE",
-		"purchaseDate": apitest.ParseTime(expiresAt).AddDate(0, -1, 0).UnixMilli(),
-		"signedDate": apitest.StartTime.UnixMilli(),
+		"transactionId":         "transaction until " + expiresAt,
+		"transactionReason":     "PURCHASE",
+		"purchaseDate":          apitest.ParseTime(expiresAt).AddDate(0, -1, 0).UnixMilli(),
+		"signedDate":            apitest.StartTime.UnixMilli(),
 		"originalTransactionId": "2000000000000001",
 		"bundleId":              "com.example.evenrota",
 		"productId":             "pro_monthly",
@@ -167,7 +167,7 @@ func TestTransactionWithAnUnexpectedFieldIsRefused(t *testing.T) {
 		"environment":           "Sandbox",
 		"revocationDate":        apitest.StartTime.UnixMilli(),
 		"originalTransactionId": "",
-		"transactionId": "",
+		"transactionId":         "",
 	}
 	for field, value := range valuesByField {
 		t.Run(field, func(t *testing.T) {

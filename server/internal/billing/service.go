@@ -84,4 +84,3 @@ func (s *Service) acknowledgeIfNeeded(ctx context.Context, subscription Subscrip
 	}
 	return s.verifier.Acknowledge(ctx, subscription)
 }
-

@@ -18,7 +18,7 @@ const (
 	maximumMembersPerTeam = 200
 	// maximumMembershipsPerTeam counts former members too.
 	maximumMembershipsPerTeam = 2000
-	maximumTeamsPerUser   = 50
+	maximumTeamsPerUser       = 50
 )
 
 // CheckLimit returns limit_exceeded if countQuery, which takes ownerID as $1, counts more than maximum rows.
