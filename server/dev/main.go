@@ -91,7 +91,7 @@ func serveAPI(ctx context.Context, database *pgxpool.Config) error {
 	defer pool.Close()
 
 	mailer := &fakes.Mailer{OnSend: func(message mail.Message) { console.Printf("mail to %s: %s", message.To, message.Subject) }}
-	pushSender := fakes.NewPushSender(notification.NewDatabasePushSender(pool, clock.System{}))
+	pushSender := fakes.NewPushSender(notification.NewDatabasePushSender(pool))
 	dependencies := app.Dependencies{
 		Pool:            pool,
 		Clock:           clock.System{},

@@ -44,7 +44,7 @@ func serveAPI(ctx context.Context, logOutput io.Writer) error {
 		Clock:           clock.System{},
 		Logger:          slog.Default(),
 		Mailer:          mailer,
-		PushSender:      notification.NewDatabasePushSender(pool, clock.System{}),
+		PushSender:      notification.NewDatabasePushSender(pool),
 		ReceiptVerifier: receiptVerifier,
 		PublicURL:       settings.PublicURL,
 		JWTSecret:       []byte(settings.JWTSecret),

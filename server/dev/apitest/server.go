@@ -30,7 +30,6 @@ func WithQueryHook(t testing.TB, hook localdb.QueryHook) Option {
 		config := dependencies.Pool.Config()
 		config.ConnConfig.Tracer = hook
 		dependencies.Pool = openPool(t, config)
-		dependencies.PushSender = notification.NewDatabasePushSender(dependencies.Pool, dependencies.Clock)
 	}
 }
 
@@ -53,7 +52,7 @@ type Server struct {
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
 	server := &Server{t: t, Pool: openPool(t, acquireDatabase(t)), Clock: fakes.NewClock(StartTime), Mailer: &fakes.Mailer{}}
-	server.Pushes = fakes.NewPushSender(notification.NewDatabasePushSender(server.Pool, server.Clock))
+	server.Pushes = fakes.NewPushSender(notification.NewDatabasePushSender(server.Pool))
 	server.dependencies = app.Dependencies{
 		Pool:            server.Pool,
 		Clock:           server.Clock,

@@ -36,7 +36,7 @@ func Seed(ctx context.Context, dependencies app.Dependencies) error {
 	now := dependencies.Clock.Now().In(location)
 	clock, mailer := fakes.NewClock(now), &fakes.Mailer{}
 	dependencies.Clock, dependencies.Mailer = clock, mailer
-	dependencies.PushSender = notification.NewDatabasePushSender(pool, clock)
+	dependencies.PushSender = notification.NewDatabasePushSender(pool)
 	application, err := app.New(dependencies)
 	if err != nil {
 		return err

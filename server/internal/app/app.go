@@ -27,6 +27,7 @@ import (
 	"evenrota/internal/setup"
 	"evenrota/internal/shiftrequest"
 	"evenrota/internal/team"
+	"evenrota/internal/transaction"
 )
 
 // RateLimits protect sign-in codes and invite codes from guessing, and mailboxes from flooding.
@@ -112,7 +113,9 @@ func (a *Application) Close() error {
 
 func newServices(dependencies Dependencies) httpapi.Services {
 	pool, clock := dependencies.Pool, dependencies.Clock
-	teams := team.NewService(pool, clock, dependencies.RateLimits.FailedJoinsPerHour)
+	notifications := notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer)
+	transactions := transaction.NewRunner(pool, notifications)
+	teams := team.NewService(pool, clock, transactions, dependencies.RateLimits.FailedJoinsPerHour)
 	return httpapi.Services{
 		Auth: auth.NewService(pool, clock, dependencies.Mailer, auth.Config{
 			JWTSecret:    dependencies.JWTSecret,
@@ -121,12 +124,12 @@ func newServices(dependencies Dependencies) httpapi.Services {
 		}),
 		Teams:         teams,
 		Setup:         setup.NewService(pool, teams),
-		Rosters:       roster.NewService(pool, teams, dependencies.PushSender, shiftrequest.ReconcileWithPublication),
-		Memberships:   membership.NewService(pool, teams, dependencies.PushSender),
-		Notifications: notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer),
-		Availability:  availability.NewService(pool, teams, dependencies.PushSender),
+		Rosters:       roster.NewService(pool, teams, shiftrequest.ReconcileWithPublication),
+		Memberships:   membership.NewService(pool, teams, transactions),
+		Notifications: notifications,
+		Availability:  availability.NewService(pool, teams),
 		Billing:       billing.NewService(pool, clock, teams, dependencies.ReceiptVerifier),
 		Calendars:     calendar.NewService(pool, clock, teams, dependencies.PublicURL),
-		ShiftRequests: shiftrequest.NewService(pool, clock, teams, dependencies.PushSender),
+		ShiftRequests: shiftrequest.NewService(pool, clock, teams, transactions),
 	}
 }

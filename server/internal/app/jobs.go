@@ -20,6 +20,7 @@ type job struct {
 
 func (a *Application) listJobs() []job {
 	return []job{
+		{"retry failed pushes", "* * * * *", a.Services.Notifications.RetryPushes},
 		{"email unread notifications", "* * * * *", a.Services.Notifications.EmailUnread},
 		{"lapse started shift requests", "* * * * *", a.Services.ShiftRequests.LapseStartedRequests},
 		{"delete expired codes and sessions", "5 * * * *", a.Services.Auth.DeleteExpired},

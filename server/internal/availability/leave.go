@@ -8,7 +8,6 @@ import (
 
 	"evenrota/internal/apperror"
 	"evenrota/internal/model"
-	"evenrota/internal/notification"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
@@ -67,8 +66,7 @@ func (s *Service) UpdateLeave(ctx context.Context, userID, teamID, leaveID uuid.
 
 // DeleteLeave deletes an entry. Staff can only withdraw a request that has not been decided.
 func (s *Service) DeleteLeave(ctx context.Context, userID, teamID, leaveID uuid.UUID) error {
-	var messages []notification.Message
-	err := team.ExecLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) error {
+	return team.ExecLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) error {
 		leave, err := getLeave(ctx, tx, access, leaveID)
 		if err != nil {
 			return err
@@ -79,15 +77,11 @@ func (s *Service) DeleteLeave(ctx context.Context, userID, teamID, leaveID uuid.
 		if _, err := tx.Exec(ctx, `DELETE FROM leave_entries WHERE id = $1`, leaveID); err != nil {
 			return err
 		}
-		if messages, err = composeCancellationMessages(ctx, tx, access, leave); err != nil {
+		if err := storeCancellationMessage(ctx, tx, access, leave); err != nil {
 			return err
 		}
 		return markAnsweredRequestsRead(ctx, tx, access, leave)
 	})
-	if err == nil {
-		notification.Deliver(ctx, s.pushSender, messages)
-	}
-	return err
 }
 
 // leaveChange is a write to one entry. before is the zero value for a new entry.
@@ -96,14 +90,12 @@ type leaveChange struct {
 	after  model.Leave
 }
 
-// writeLeave stores the change that prepareChange returns under the team's lock, and sends its
-// messages after the commit.
+// writeLeave stores the change that prepareChange returns under the team's lock, with its messages.
 func (s *Service) writeLeave(
 	ctx context.Context, userID, teamID uuid.UUID, permission team.Permission,
 	prepareChange func(tx pgx.Tx, access team.Access) (leaveChange, error),
 ) (model.Leave, error) {
 	var change leaveChange
-	var messages []notification.Message
 	err := team.ExecLocked(ctx, s.teams, userID, teamID, permission, func(tx pgx.Tx, access team.Access) (err error) {
 		if change, err = prepareChange(tx, access); err != nil {
 			return err
@@ -111,7 +103,7 @@ func (s *Service) writeLeave(
 		if err := saveLeave(ctx, tx, teamID, change.after); err != nil {
 			return err
 		}
-		if messages, err = composeLeaveMessages(ctx, tx, access, change); err != nil {
+		if err := storeLeaveMessages(ctx, tx, access, change); err != nil {
 			return err
 		}
 		return markAnsweredRequestsRead(ctx, tx, access, change.before)
@@ -119,7 +111,6 @@ func (s *Service) writeLeave(
 	if err != nil {
 		return model.Leave{}, err
 	}
-	notification.Deliver(ctx, s.pushSender, messages)
 	return change.after, nil
 }
 

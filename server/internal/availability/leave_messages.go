@@ -12,17 +12,17 @@ import (
 	"evenrota/internal/team"
 )
 
-// composeLeaveMessages tells the managers about a member's own request, and a member about a decision.
+// storeLeaveMessages tells the managers about a member's own request, and a member about a decision.
 // Nobody is told of their own action. The text omits the leave's type, because it reaches lock screens
 // and e-mail.
-func composeLeaveMessages(ctx context.Context, tx pgx.Tx, access team.Access, change leaveChange) ([]notification.Message, error) {
+func storeLeaveMessages(ctx context.Context, tx pgx.Tx, access team.Access, change leaveChange) error {
 	previous, leave := change.before, change.after
 	if leave.Status == previous.Status && leave.StartDate == previous.StartDate && leave.EndDate == previous.EndDate {
-		return nil, nil
+		return nil
 	}
 	recipients, err := notification.ListRecipients(ctx, tx, access.TeamID)
 	if err != nil {
-		return nil, err
+		return err
 	}
 
 	isDecided := leave.Status != model.LeaveStatusRequested
@@ -37,21 +37,21 @@ func composeLeaveMessages(ctx context.Context, tx pgx.Tx, access team.Access, ch
 			messages = append(messages, composeRequestMessage(access, leave, recipient))
 		}
 	}
-	return messages, nil
+	return notification.Store(ctx, tx, access.Now, messages)
 }
 
-// composeCancellationMessages tells a member that someone else has deleted their approved or requested leave.
-func composeCancellationMessages(ctx context.Context, tx pgx.Tx, access team.Access, leave model.Leave) ([]notification.Message, error) {
+// storeCancellationMessage tells a member that someone else has deleted their approved or requested leave.
+func storeCancellationMessage(ctx context.Context, tx pgx.Tx, access team.Access, leave model.Leave) error {
 	if leave.Status == model.LeaveStatusDeclined || leave.MembershipID == access.MembershipID {
-		return nil, nil
+		return nil
 	}
 	recipients, err := notification.ListRecipients(ctx, tx, access.TeamID)
 	for _, recipient := range recipients {
 		if recipient.MembershipID == leave.MembershipID {
-			return []notification.Message{composeDecisionMessage(access, leave, "cancelled", recipient)}, nil
+			return notification.Store(ctx, tx, access.Now, []notification.Message{composeDecisionMessage(access, leave, "cancelled", recipient)})
 		}
 	}
-	return nil, err
+	return err
 }
 
 // markAnsweredRequestsRead follows a write to the entry previous. Once a member has no undecided

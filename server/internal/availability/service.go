@@ -22,14 +22,13 @@ const whereVisibleToCaller = ` WHERE team_id = $1 AND ($2 OR membership_id = $3)
 
 // Service reads and writes availability ranges and leave.
 type Service struct {
-	pool       *pgxpool.Pool
-	teams      *team.Service
-	pushSender notification.PushSender
+	pool  *pgxpool.Pool
+	teams *team.Service
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, teams *team.Service, pushSender notification.PushSender) *Service {
-	return &Service{pool: pool, teams: teams, pushSender: pushSender}
+func NewService(pool *pgxpool.Pool, teams *team.Service) *Service {
+	return &Service{pool: pool, teams: teams}
 }
 
 // checkOwner returns an error unless the caller may create a record for membershipID.

@@ -38,7 +38,7 @@ func getHTTPStatus(code model.ErrorCode) int {
 		return http.StatusTooManyRequests
 	case model.ErrorCodeInternalError:
 		return http.StatusInternalServerError
-	case model.ErrorCodeMailUnavailable, model.ErrorCodeStoreUnavailable:
+	case model.ErrorCodeMailUnavailable, model.ErrorCodeStoreUnavailable, model.ErrorCodeTeamBusy:
 		return http.StatusServiceUnavailable
 	default:
 		// Every other code is a business rule that refuses the request in the current state.

@@ -104,7 +104,7 @@ func NewRouter(options Options) (http.Handler, error) {
 			requireSession(c)
 		}
 	})
-	operations.Use(newIdempotencyCheck(options.Services.Auth))
+	operations.Use(attachIdempotencyKey)
 	RegisterHandlersWithOptions(operations, &handlers{Services: options.Services, pool: options.Pool},
 		GinServerOptions{ErrorHandler: respondToInvalidParameter})
 	return router, nil

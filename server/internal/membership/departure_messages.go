@@ -11,11 +11,11 @@ import (
 	"evenrota/internal/team"
 )
 
-// composeDepartureMessages tells the managers that the caller has left, with shiftCount shifts to cover.
-func composeDepartureMessages(ctx context.Context, tx pgx.Tx, access team.Access, shiftCount int) ([]notification.Message, error) {
+// storeDepartureMessages tells the managers that the caller has left, with shiftCount shifts to cover.
+func storeDepartureMessages(ctx context.Context, tx pgx.Tx, access team.Access, shiftCount int) error {
 	recipients, err := notification.ListRecipients(ctx, tx, access.TeamID)
 	if err != nil {
-		return nil, err
+		return err
 	}
 	body := fmt.Sprintf("Their %d upcoming shifts were cleared. Check the cover in Roster.", shiftCount)
 	if shiftCount == 1 {
@@ -30,5 +30,5 @@ func composeDepartureMessages(ctx context.Context, tx pgx.Tx, access team.Access
 			})
 		}
 	}
-	return messages, nil
+	return notification.Store(ctx, tx, access.Now, messages)
 }

@@ -22,8 +22,7 @@ import (
 // Link gives the name-only membership the account, role and records of the joiner's membership, and
 // deletes the latter. A repeat changes nothing.
 func (s *Service) Link(ctx context.Context, userID, teamID, nameOnlyID, joinedID uuid.UUID) (model.Member, error) {
-	var messages []notification.Message
-	member, err := team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.Member, error) {
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.Member, error) {
 		nameOnlyMember, err := team.GetMember(ctx, tx, teamID, nameOnlyID)
 		if err != nil {
 			return model.Member{}, err
@@ -47,14 +46,12 @@ func (s *Service) Link(ctx context.Context, userID, teamID, nameOnlyID, joinedID
 		if err != nil {
 			return model.Member{}, err
 		}
-		messages, err = roster.BuildLinkMessages(ctx, tx, access, linkedMember)
-		return linkedMember, err
+		messages, err := roster.BuildLinkMessages(ctx, tx, access, linkedMember)
+		if err != nil {
+			return model.Member{}, err
+		}
+		return linkedMember, notification.Store(ctx, tx, access.Now, messages)
 	})
-	if err != nil {
-		return model.Member{}, err
-	}
-	notification.Deliver(ctx, s.pushSender, messages)
-	return member, nil
 }
 
 func validateLink(nameOnlyMember, joiner model.Member) error {

@@ -3,7 +3,6 @@ package membership
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -12,7 +11,6 @@ import (
 	"evenrota/internal/availability"
 	"evenrota/internal/calendar"
 	"evenrota/internal/model"
-	"evenrota/internal/notification"
 	"evenrota/internal/postgres"
 	"evenrota/internal/roster"
 	"evenrota/internal/shiftrequest"
@@ -27,41 +25,37 @@ const (
 
 // Remove ends a membership on a manager's request. A repeat changes nothing.
 func (s *Service) Remove(ctx context.Context, userID, teamID, membershipID uuid.UUID) error {
-	return s.commitAndNotify(ctx, func(tx pgx.Tx) ([]notification.Message, error) {
-		access, err := s.teams.LockAndAuthorize(ctx, tx, userID, teamID, team.ManagersOnly)
-		if err != nil {
-			return nil, err
-		}
+	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
 		return endMembership(ctx, tx, access, membershipID, statusRemoved)
 	})
 }
 
 // LeaveTeam ends the caller's own membership.
 func (s *Service) LeaveTeam(ctx context.Context, userID, teamID uuid.UUID) error {
-	return s.commitAndNotify(ctx, func(tx pgx.Tx) ([]notification.Message, error) {
-		return s.endOwnMembership(ctx, tx, userID, teamID)
+	return team.ExecLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) error {
+		return endMembership(ctx, tx, access, access.MembershipID, statusLeft)
 	})
 }
 
 // DeleteAccount leaves every team and erases the user with their sessions, leave and availability.
 // The memberships stay without an account, so rosters keep the name.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
-	return s.commitAndNotify(ctx, func(tx pgx.Tx) ([]notification.Message, error) {
+	_, err := s.transactions.Run(ctx, userID, func(tx pgx.Tx) error {
 		if err := team.LockUser(ctx, tx, userID); err != nil {
-			return nil, err
+			return err
 		}
-		messages, err := s.leaveAllTeams(ctx, tx, userID)
-		if err != nil {
-			return nil, err
+		if err := s.leaveAllTeams(ctx, tx, userID); err != nil {
+			return err
 		}
 		if err := availability.DeleteRecords(ctx, tx, userID); err != nil {
-			return nil, err
+			return err
 		}
 		if _, err := tx.Exec(ctx, `DELETE FROM users WHERE id = $1`, userID); err != nil {
-			return nil, fmt.Errorf("delete user: %w", err)
+			return fmt.Errorf("delete user: %w", err)
 		}
-		return slices.DeleteFunc(messages, func(message notification.Message) bool { return message.UserID == userID }), nil
+		return nil
 	})
+	return err
 }
 
 // Restore makes an inactive member active again, as staff. For an active member it changes nothing.
@@ -84,68 +78,55 @@ func (s *Service) Restore(ctx context.Context, userID, teamID, membershipID uuid
 	})
 }
 
-// commitAndNotify runs operation in a transaction and sends its messages after the commit.
-func (s *Service) commitAndNotify(ctx context.Context, operation func(pgx.Tx) ([]notification.Message, error)) error {
-	messages, err := postgres.RunTransaction(ctx, s.pool, operation)
+// leaveAllTeams locks teams in id order, so that two deletions cannot deadlock. It also locks the teams
+// in which the user is inactive, where a manager could otherwise restore them meanwhile.
+func (s *Service) leaveAllTeams(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
+	teamIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `SELECT team_id FROM memberships WHERE user_id = $1 ORDER BY team_id`, userID)
 	if err != nil {
-		return err
+		return fmt.Errorf("list the user's teams: %w", err)
 	}
-	notification.Deliver(ctx, s.pushSender, messages)
+	for _, teamID := range teamIDs {
+		err := s.endOwnMembership(ctx, tx, userID, teamID)
+		if err != nil && !apperror.HasCode(err, model.ErrorCodeNotFound) {
+			return err
+		}
+	}
 	return nil
 }
 
-// leaveAllTeams locks teams in id order, so that two deletions cannot deadlock. It also locks the teams
-// in which the user is inactive, where a manager could otherwise restore them meanwhile.
-func (s *Service) leaveAllTeams(ctx context.Context, tx pgx.Tx, userID uuid.UUID) ([]notification.Message, error) {
-	teamIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `SELECT team_id FROM memberships WHERE user_id = $1 ORDER BY team_id`, userID)
-	if err != nil {
-		return nil, fmt.Errorf("list the user's teams: %w", err)
-	}
-	var messages []notification.Message
-	for _, teamID := range teamIDs {
-		teamMessages, err := s.endOwnMembership(ctx, tx, userID, teamID)
-		if err != nil && !apperror.HasCode(err, model.ErrorCodeNotFound) {
-			return nil, err
-		}
-		messages = append(messages, teamMessages...)
-	}
-	return messages, nil
-}
-
-func (s *Service) endOwnMembership(ctx context.Context, tx pgx.Tx, userID, teamID uuid.UUID) ([]notification.Message, error) {
+func (s *Service) endOwnMembership(ctx context.Context, tx pgx.Tx, userID, teamID uuid.UUID) error {
 	access, err := s.teams.LockAndAuthorize(ctx, tx, userID, teamID, team.AnyMember)
 	if err != nil {
-		return nil, err
+		return err
 	}
 	return endMembership(ctx, tx, access, access.MembershipID, statusLeft)
 }
 
-// endMembership ends access, deletes the assignments that have not started, and returns the messages
-// about those and about the member's shift requests, which lapse.
-func endMembership(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID, status string) ([]notification.Message, error) {
+// endMembership ends access, deletes the assignments that have not started, and lapses the member's
+// shift requests.
+func endMembership(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID, status string) error {
 	result, err := tx.Exec(ctx, `
 		UPDATE memberships SET status = $3, role = 'staff', works_shifts = true, row_hidden = false WHERE team_id = $1 AND id = $2`,
 		access.TeamID, membershipID, status)
 	if err != nil {
-		return nil, fmt.Errorf("deactivate membership: %w", err)
+		return fmt.Errorf("deactivate membership: %w", err)
 	}
 	if result.RowsAffected() == 0 {
-		return nil, apperror.NewNotFound("member")
+		return apperror.NewNotFound("member")
 	}
 	if err := team.CheckManagerRemains(ctx, tx, access.TeamID); err != nil {
-		return nil, err
+		return err
 	}
 	shiftCount, err := roster.DeleteUnstartedAssignments(ctx, tx, access, membershipID)
 	if err != nil {
-		return nil, err
+		return err
 	}
 	if err := calendar.RevokeFeed(ctx, tx, membershipID); err != nil {
-		return nil, err
+		return err
 	}
-	lapseMessages, err := shiftrequest.LapseMemberRequests(ctx, tx, membershipID, access.Now)
+	err = shiftrequest.LapseMemberRequests(ctx, tx, membershipID, access.Now)
 	if err != nil || status != statusLeft || shiftCount == 0 {
-		return lapseMessages, err
+		return err
 	}
-	departureMessages, err := composeDepartureMessages(ctx, tx, access, shiftCount)
-	return append(departureMessages, lapseMessages...), err
+	return storeDepartureMessages(ctx, tx, access, shiftCount)
 }

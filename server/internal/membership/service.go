@@ -4,18 +4,18 @@ package membership
 import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
-	"evenrota/internal/notification"
 	"evenrota/internal/team"
+	"evenrota/internal/transaction"
 )
 
 // Service implements the use cases that end, restore or link a membership.
 type Service struct {
-	pool       *pgxpool.Pool
-	teams      *team.Service
-	pushSender notification.PushSender
+	pool         *pgxpool.Pool
+	teams        *team.Service
+	transactions *transaction.Runner
 }
 
-// NewService returns a Service that sends its messages through pushSender.
-func NewService(pool *pgxpool.Pool, teams *team.Service, pushSender notification.PushSender) *Service {
-	return &Service{pool: pool, teams: teams, pushSender: pushSender}
+// NewService returns a Service.
+func NewService(pool *pgxpool.Pool, teams *team.Service, transactions *transaction.Runner) *Service {
+	return &Service{pool: pool, teams: teams, transactions: transactions}
 }

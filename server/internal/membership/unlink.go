@@ -13,7 +13,6 @@ import (
 	"evenrota/internal/availability"
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
-	"evenrota/internal/notification"
 	"evenrota/internal/postgres"
 	"evenrota/internal/roster"
 	"evenrota/internal/shiftrequest"
@@ -33,11 +32,7 @@ type linkRow struct {
 // with its work settings and the shifts published under its id. The name-only member keeps only the leave
 // and availability from before the link, because whoever is linked next can read them.
 func (s *Service) Unlink(ctx context.Context, userID, teamID, membershipID uuid.UUID) (model.Member, error) {
-	err := s.commitAndNotify(ctx, func(tx pgx.Tx) ([]notification.Message, error) {
-		access, err := s.teams.LockAndAuthorize(ctx, tx, userID, teamID, team.ManagersOnly)
-		if err != nil {
-			return nil, err
-		}
+	err := team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
 		return unlinkAccount(ctx, tx, access, membershipID)
 	})
 	if err != nil {
@@ -46,32 +41,31 @@ func (s *Service) Unlink(ctx context.Context, userID, teamID, membershipID uuid.
 	return team.GetMember(ctx, s.pool, teamID, membershipID)
 }
 
-func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID) ([]notification.Message, error) {
+func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID) error {
 	member, err := team.GetMember(ctx, tx, access.TeamID, membershipID)
 	if err != nil {
-		return nil, err
+		return err
 	}
 	if !member.Active || !member.Linked {
-		return nil, apperror.New(model.ErrorCodeInvalidLink, "membershipId must be an active, linked member")
+		return apperror.New(model.ErrorCodeInvalidLink, "membershipId must be an active, linked member")
 	}
 	// The account may have offered shifts that stay with the name-only member.
-	messages, err := shiftrequest.LapseMemberRequests(ctx, tx, member.ID, access.Now)
-	if err != nil {
-		return nil, err
+	if err := shiftrequest.LapseMemberRequests(ctx, tx, member.ID, access.Now); err != nil {
+		return err
 	}
 	link, err := postgres.QueryOne[linkRow](ctx, tx, `
 		DELETE FROM membership_links WHERE user_id = $1 AND team_id = $2
 		RETURNING joined_membership_id, joined_row, name_only_row, moved_assignment_dates, name_only_record_ids`,
 		member.UserID, access.TeamID)
 	if err != nil {
-		return nil, fmt.Errorf("delete link: %w", err)
+		return fmt.Errorf("delete link: %w", err)
 	}
 	if err := splitMembership(ctx, tx, member, link); err != nil {
-		return nil, err
+		return err
 	}
 	recordIDs, err := availability.ListRecordIDs(ctx, tx, member.ID)
 	if err != nil {
-		return nil, fmt.Errorf("list the member's availability and leave: %w", err)
+		return fmt.Errorf("list the member's availability and leave: %w", err)
 	}
 	recordIDs = slices.DeleteFunc(recordIDs, func(id uuid.UUID) bool { return slices.Contains(link.NameOnlyRecordIDs, id) })
 	move := roster.AccountMove{
@@ -79,9 +73,9 @@ func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershi
 		AssignmentDates: link.MovedAssignmentDates,
 	}
 	if err := moveRecords(ctx, tx, access, move, recordIDs); err != nil {
-		return nil, err
+		return err
 	}
-	return messages, team.CheckMemberLimit(ctx, tx, access.TeamID)
+	return team.CheckMemberLimit(ctx, tx, access.TeamID)
 }
 
 // splitMembership reverses mergeMemberships. A work setting that a manager has changed since the link

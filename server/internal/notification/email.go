@@ -21,11 +21,12 @@ const (
 
 // dueEmail is an unread notification that one replica has claimed.
 type dueEmail struct {
-	NotificationID uuid.UUID
-	Address        string
-	TeamName       string
-	Title          string
-	Body           string
+	NotificationID  uuid.UUID
+	Address         string
+	TeamName        string
+	Title           string
+	Body            string
+	Uses12HourClock bool
 	// IsDeliverable is false if the attempts are used up, or the user has turned these e-mails off or may
 	// no longer read the notification.
 	IsDeliverable bool
@@ -57,7 +58,7 @@ func (s *Service) claimDueEmail(ctx context.Context, dueBy time.Time) (dueEmail,
 			email_attempt_count = n.email_attempt_count + 1
 		FROM due, users u, teams t
 		WHERE n.id = due.id AND u.id = n.user_id AND t.id = n.team_id
-		RETURNING n.id AS notification_id, u.email AS address, t.name AS team_name, n.title, n.body,
+		RETURNING n.id AS notification_id, u.email AS address, t.name AS team_name, n.title, n.body, u.uses_12_hour_clock,
 			u.email_when_unread AND n.email_attempt_count <= $3 AND `+isVisible+` AS is_deliverable`,
 		dueBy, s.clock.Now(), maximumEmailAttempts)
 }
@@ -68,6 +69,8 @@ func (s *Service) sendEmail(ctx context.Context, email dueEmail) error {
 	defer cancel()
 
 	if email.IsDeliverable {
+		reader := s.newReader(email.Uses12HourClock)
+		email.Title, email.Body = reader.renderText(email.Title), reader.renderText(email.Body)
 		if err := s.mailer.Send(ctx, composeEmail(email)); err != nil {
 			return err
 		}

@@ -61,7 +61,7 @@ func TestSignOutRemovesOnlyThatSessionsToken(t *testing.T) {
 	assert.Equal(t, []string{"tablet"}, listTokens(t, server, tablet))
 }
 
-func TestSendGivesEachUserTheirOwnText(t *testing.T) {
+func TestStoreGivesEachUserTheirOwnText(t *testing.T) {
 	server := apitest.NewServer(t)
 	team := server.CreateTeam()
 	memberA, memberB := team.AddStaff("A"), team.AddStaff("B")
@@ -72,7 +72,7 @@ func TestSendGivesEachUserTheirOwnText(t *testing.T) {
 	assert.Equal(t, []string{"For B"}, listTitles(memberB))
 }
 
-func TestSendDeliversTheRestOfABatchThatNamesADeletedUser(t *testing.T) {
+func TestStoreKeepsTheRestOfABatchThatNamesADeletedUser(t *testing.T) {
 	server := apitest.NewServer(t)
 	team := server.CreateTeam()
 	orphanedMessage := buildMessage(team, team.Manager, "For a deleted user")
@@ -93,7 +93,7 @@ func waitUntilBlocked(t *testing.T, tx pgx.Tx) {
 	}, time.Minute, 10*time.Millisecond)
 }
 
-func TestSendDeliversTheRestOfABatchWhileOneAccountIsBeingDeleted(t *testing.T) {
+func TestStoreKeepsTheRestOfABatchWhileOneAccountIsBeingDeleted(t *testing.T) {
 	server := apitest.NewServer(t)
 	team := server.CreateTeam()
 	member := team.AddStaff("A")
@@ -103,7 +103,10 @@ func TestSendDeliversTheRestOfABatchWhileOneAccountIsBeingDeleted(t *testing.T) 
 	require.NoError(t, pgx.BeginFunc(t.Context(), server.Pool, func(tx pgx.Tx) error {
 		_, err := tx.Exec(t.Context(), `DELETE FROM users WHERE id = $1`, member.User.ID)
 		require.NoError(t, err)
-		go func() { sendResult <- server.Pushes.Send(t.Context(), messages) }()
+		go func() {
+			_, err := commitMessages(t.Context(), server, messages...)
+			sendResult <- err
+		}()
 		waitUntilBlocked(t, tx)
 		return nil
 	}))
@@ -112,24 +115,68 @@ func TestSendDeliversTheRestOfABatchWhileOneAccountIsBeingDeleted(t *testing.T) 
 	assert.Equal(t, []string{"For the manager"}, listTitles(team.Manager))
 }
 
-func TestDeliverContinuesAfterTheRequestIsCancelled(t *testing.T) {
+func TestSendPushesContinuesAfterTheRequestIsCancelled(t *testing.T) {
 	server := apitest.NewServer(t)
 	team := server.CreateTeam()
+	expected := buildMessage(team, team.Manager, "New roster")
 	ctx, cancel := context.WithCancel(t.Context())
 	cancel()
 
-	isDelivered := notification.Deliver(ctx, server.Pushes, []notification.Message{buildMessage(team, team.Manager, "New roster")})
+	err := server.Services.Notifications.SendPushes(ctx, []notification.Push{{Message: expected, IsDeliverable: true}})
 
-	assert.True(t, isDelivered)
-	assert.Equal(t, []string{"New roster"}, listTitles(team.Manager))
+	require.NoError(t, err)
+	assert.Equal(t, []notification.Message{expected}, server.Pushes.ListMessages(team.Manager.User.ID))
 }
 
-func TestDeliverReportsAFailedSend(t *testing.T) {
+// newTeamWithFailedPush returns a team whose manager has one message, of which the first push failed.
+func newTeamWithFailedPush(t *testing.T) (*apitest.Server, *apitest.Team) {
+	t.Helper()
 	server := apitest.NewServer(t)
 	team := server.CreateTeam()
 	server.Pushes.SetFailing(team.ID, true)
+	outcome, err := commitMessages(t.Context(), server, buildMessage(team, team.Manager, "New roster"))
+	require.NoError(t, err)
+	require.True(t, outcome.PushFailed)
+	server.Pushes.SetFailing(team.ID, false)
+	return server, team
+}
 
-	isDelivered := notification.Deliver(t.Context(), server.Pushes, []notification.Message{buildMessage(team, team.Manager, "New roster")})
+func retryPushesAfter(t *testing.T, server *apitest.Server, delay time.Duration) {
+	t.Helper()
+	server.Clock.Advance(delay)
+	require.NoError(t, server.Services.Notifications.RetryPushes(t.Context()))
+}
 
-	assert.False(t, isDelivered)
+func TestMessageIsListedAlthoughItsPushFailed(t *testing.T) {
+	_, team := newTeamWithFailedPush(t)
+
+	assert.Equal(t, []string{"New roster"}, listTitles(team.Manager))
+}
+
+func TestFailedPushIsSentOnceByTheJob(t *testing.T) {
+	server, team := newTeamWithFailedPush(t)
+
+	retryPushesAfter(t, server, time.Minute)
+	retryPushesAfter(t, server, time.Hour)
+
+	assert.Len(t, server.Pushes.ListMessages(team.Manager.User.ID), 1)
+}
+
+func TestFailedPushIsNotRetriedOnceTheMessageIsRead(t *testing.T) {
+	server, team := newTeamWithFailedPush(t)
+	markRead(team.Manager, listNotifications(team.Manager)[0].ID)
+
+	retryPushesAfter(t, server, time.Minute)
+
+	assert.Empty(t, server.Pushes.ListMessages(team.Manager.User.ID))
+}
+
+func TestSuccessfulPushIsNotRepeatedByTheJob(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	sendMessages(t, server, buildMessage(team, team.Manager, "New roster"))
+
+	retryPushesAfter(t, server, time.Hour)
+
+	assert.Len(t, server.Pushes.ListMessages(team.Manager.User.ID), 1)
 }

@@ -20,10 +20,10 @@ const (
 
 	// isVisible is the condition under which a user may read the notification n. A leave request is
 	// hidden from someone who has since lost the manager role.
-	isVisible = `EXISTS (
+	isVisible = `(n.kind = 'member_removed' OR EXISTS (
 		SELECT FROM memberships m
 		WHERE m.user_id = n.user_id AND m.team_id = n.team_id AND m.active
-			AND (n.kind <> 'leave_requested' OR m.role = 'manager'))`
+			AND (n.kind <> 'leave_requested' OR m.role = 'manager')))`
 )
 
 // Service gives users access to their notifications, and runs the jobs on them.
@@ -46,13 +46,23 @@ func (s *Service) RegisterPushToken(ctx context.Context, sessionID uuid.UUID, to
 
 // List returns the user's latest notifications from the teams that they are in, newest first.
 func (s *Service) List(ctx context.Context, userID uuid.UUID) ([]model.Notification, error) {
-	return postgres.QueryAll[model.Notification](ctx, s.pool, `
+	uses12HourClock, err := postgres.QueryValue[bool](ctx, s.pool,
+		`SELECT EXISTS (SELECT FROM users WHERE id = $1 AND uses_12_hour_clock)`, userID)
+	if err != nil {
+		return nil, fmt.Errorf("read the clock format of user %s: %w", userID, err)
+	}
+	messages, err := postgres.QueryAll[model.Notification](ctx, s.pool, `
 		SELECT n.id, n.team_id, t.name AS team_name, n.kind, n.title, n.body,
 			n.subject_membership_id AS membership_id, n.created_at, n.read_at
 		FROM notifications n JOIN teams t ON t.id = n.team_id
 		WHERE n.user_id = $1 AND `+isVisible+`
 		ORDER BY n.created_at DESC, n.sequence_number DESC
 		LIMIT $2`, userID, listLimit)
+	reader := s.newReader(uses12HourClock)
+	for index, message := range messages {
+		messages[index].Title, messages[index].Body = reader.renderText(message.Title), reader.renderText(message.Body)
+	}
+	return messages, err
 }
 
 // MarkRead keeps the first read time of each notification, and ignores ids that are not the user's.

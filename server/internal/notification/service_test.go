@@ -1,18 +1,21 @@
 package notification_test
 
 import (
+	"context"
 	"net/http"
 	"strconv"
 	"testing"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
 	"evenrota/dev/apitest"
 	"evenrota/internal/model"
 	"evenrota/internal/notification"
+	"evenrota/internal/transaction"
 )
 
 func TestMain(m *testing.M) { apitest.RunTests(m) }
@@ -25,7 +28,14 @@ func buildMessage(team *apitest.Team, member *apitest.Member, title string) noti
 
 func sendMessages(t *testing.T, server *apitest.Server, messages ...notification.Message) {
 	t.Helper()
-	require.NoError(t, server.Pushes.Send(t.Context(), messages))
+	_, err := commitMessages(t.Context(), server, messages...)
+	require.NoError(t, err)
+}
+
+func commitMessages(ctx context.Context, server *apitest.Server, messages ...notification.Message) (transaction.Outcome, error) {
+	return transaction.NewRunner(server.Pool, server.Services.Notifications).Run(ctx, uuid.Nil, func(tx pgx.Tx) error {
+		return notification.Store(ctx, tx, server.Clock.Now(), messages)
+	})
 }
 
 func listNotifications(member *apitest.Member) []model.Notification {

@@ -14,6 +14,7 @@ import (
 	"evenrota/internal/notification"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
+	"evenrota/internal/transaction"
 )
 
 const (
@@ -30,16 +31,16 @@ func (p publicationStatus) getNextReminderTime(now time.Time) *time.Time {
 	return new(p.RemindedAt.Add(reminderInterval))
 }
 
-// execPublicationWrite is team.ExecLocked for a publication's team. It refuses an outdated publication.
-func (s *Service) execPublicationWrite(
+// commitPublicationWrite is team.CommitLocked for a publication's team. It refuses an outdated publication.
+func (s *Service) commitPublicationWrite(
 	ctx context.Context, userID, publicationID uuid.UUID, permission team.Permission,
 	operation func(tx pgx.Tx, access team.Access, status publicationStatus) error,
-) error {
+) (transaction.Outcome, error) {
 	statusBeforeLock, err := getPublicationStatus(ctx, s.pool, publicationID)
 	if err != nil {
-		return err
+		return transaction.Outcome{}, err
 	}
-	return team.ExecLocked(ctx, s.teams, userID, statusBeforeLock.TeamID, permission, func(tx pgx.Tx, access team.Access) error {
+	return team.CommitLocked(ctx, s.teams, userID, statusBeforeLock.TeamID, permission, func(tx pgx.Tx, access team.Access) error {
 		status, err := getPublicationStatus(ctx, tx, publicationID)
 		if err != nil {
 			return err
@@ -54,7 +55,7 @@ func (s *Service) execPublicationWrite(
 // Acknowledge records that the caller has seen a roster's latest version. A repeat keeps the first time.
 func (s *Service) Acknowledge(ctx context.Context, userID, publicationID uuid.UUID) (model.Acknowledgment, error) {
 	var acknowledgment model.Acknowledgment
-	err := s.execPublicationWrite(ctx, userID, publicationID, team.AnyMember, func(tx pgx.Tx, access team.Access, _ publicationStatus) (err error) {
+	_, err := s.commitPublicationWrite(ctx, userID, publicationID, team.AnyMember, func(tx pgx.Tx, access team.Access, _ publicationStatus) (err error) {
 		acknowledgment, err = postgres.QueryOne[model.Acknowledgment](ctx, tx, `
 			INSERT INTO acknowledgments (team_id, publication_id, membership_id, acknowledged_at) VALUES ($1, $2, $3, $4)
 			ON CONFLICT (publication_id, membership_id) DO UPDATE SET acknowledged_at = acknowledgments.acknowledged_at
@@ -109,30 +110,24 @@ func (s *Service) GetAcknowledgmentReport(ctx context.Context, userID, publicati
 	return report, nil
 }
 
-// SendReminders notifies the staff who have not acknowledged. A call that reaches nobody, because none
-// is pending or the push fails, does not start reminderInterval.
+// SendReminders messages the staff who have not acknowledged. With nobody pending, it does not start reminderInterval.
 func (s *Service) SendReminders(ctx context.Context, userID, publicationID uuid.UUID) (model.ReminderResult, error) {
-	var (
-		result   model.ReminderResult
-		messages []notification.Message
-	)
-	err := s.execPublicationWrite(ctx, userID, publicationID, team.ManagersOnly, func(tx pgx.Tx, access team.Access, status publicationStatus) (err error) {
+	var result model.ReminderResult
+	outcome, err := s.commitPublicationWrite(ctx, userID, publicationID, team.ManagersOnly, func(tx pgx.Tx, access team.Access, status publicationStatus) error {
 		if nextReminderAt := status.getNextReminderTime(access.Now); nextReminderAt != nil {
 			return apperror.NewRateLimited(nextReminderAt.Sub(access.Now))
 		}
-		messages, err = buildReminders(ctx, tx, publicationID, status)
+		messages, err := buildReminders(ctx, tx, publicationID, status)
 		if err != nil || len(messages) == 0 {
 			return err
 		}
+		if _, err := tx.Exec(ctx, `UPDATE publications SET reminded_at = $2 WHERE id = $1`, publicationID, access.Now); err != nil {
+			return fmt.Errorf("record the reminder for publication %s: %w", publicationID, err)
+		}
 		result = model.ReminderResult{RecipientCount: len(messages), NextReminderAt: new(access.Now.UTC().Add(reminderInterval))}
-		_, err = tx.Exec(ctx, `UPDATE publications SET reminded_at = $2 WHERE id = $1`, publicationID, access.Now)
-		return err
+		return notification.Store(ctx, tx, access.Now, messages)
 	})
-	if err != nil || notification.Deliver(ctx, s.pushSender, messages) {
-		return result, err
-	}
-	result.PushFailed, result.NextReminderAt = true, nil
-	_, err = s.pool.Exec(ctx, `UPDATE publications SET reminded_at = NULL WHERE id = $1`, publicationID)
+	result.PushFailed = outcome.PushFailed
 	return result, err
 }
 

@@ -184,15 +184,17 @@ func TestSimultaneousRemindersAreSentOnce(t *testing.T) {
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusTooManyRequests: 3}, actual)
 }
 
-func TestFailedReminderStartsNoWait(t *testing.T) {
+func TestReminderIsStoredWhenThePushFails(t *testing.T) {
 	ward := apitest.NewWard(t)
 	publication := ward.Roster.Publish()
 	ward.Server.Pushes.SetFailing(ward.ID, true)
 
 	actual := apitest.Decode[model.ReminderResult](sendReminders(ward.Manager, publication.ID), http.StatusOK)
 
-	assert.Equal(t, model.ReminderResult{RecipientCount: 2, PushFailed: true}, actual)
-	assert.Nil(t, getReport(ward, publication.ID).NextReminderAt)
+	expected := model.ReminderResult{RecipientCount: 2, PushFailed: true, NextReminderAt: new(apitest.StartTime.Add(10 * time.Minute))}
+	assert.Equal(t, expected, actual)
+	messages := apitest.Decode[model.NotificationList](ward.Ada.Get("/me/notifications"), http.StatusOK).Notifications
+	assert.Equal(t, model.NotificationKindAcknowledgmentReminder, messages[0].Kind)
 }
 
 func TestReminderWithNobodyPendingStartsNoWait(t *testing.T) {

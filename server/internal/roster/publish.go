@@ -2,7 +2,6 @@ package roster
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"time"
 
@@ -18,77 +17,77 @@ import (
 
 // PublishHook runs in the transaction that creates a version, and lets a package that imports roster
 // react to it. The body of each message that it returns is added to that user's publish message.
-type PublishHook func(ctx context.Context, tx pgx.Tx, rosterID uuid.UUID, snapshot model.Snapshot, now time.Time) ([]notification.Message, error)
+type PublishHook func(
+	ctx context.Context, tx pgx.Tx, rosterID uuid.UUID, snapshot model.Snapshot, changes []model.ShiftChange, now time.Time,
+) ([]notification.Message, error)
 
-// Publish stores the reviewed revision as the next version, and notifies staff after the commit.
+// Publish stores the reviewed revision as the next version, with a message to each member of staff.
 // If that revision is already published, it returns the publication and changes nothing.
 func (s *Service) Publish(ctx context.Context, userID, rosterID uuid.UUID, expectedRevision int) (model.PublishResult, error) {
-	var messages []notification.Message
-	publication, err := runRosterWrite(ctx, s, userID, rosterID, func(tx pgx.Tx, access team.Access) (model.Publication, error) {
-		roster, err := getRosterRow(ctx, tx, rosterID)
-		if err != nil {
-			return model.Publication{}, err
-		}
-		version, err := resolveVersion(ctx, tx, roster, expectedRevision)
-		if err != nil {
-			return model.Publication{}, err
-		}
-		if version > roster.Version {
-			if messages, err = s.createVersion(ctx, tx, access, roster); err != nil {
-				return model.Publication{}, err
-			}
-		}
-		return loadPublication(ctx, tx, access.MembershipID, rosterID, version)
-	})
+	rosterBeforeLock, err := getRosterRow(ctx, s.pool, rosterID)
 	if err != nil {
 		return model.PublishResult{}, err
 	}
-	return model.PublishResult{Publication: publication, PushFailed: !notification.Deliver(ctx, s.pushSender, messages)}, nil
+	var publication model.Publication
+	outcome, err := team.CommitLocked(ctx, s.teams, userID, rosterBeforeLock.TeamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
+		version, err := s.publishRevision(ctx, tx, access, rosterID, expectedRevision)
+		if err != nil {
+			return err
+		}
+		publication, err = loadPublication(ctx, tx, access.MembershipID, rosterID, version)
+		return err
+	})
+	return model.PublishResult{Publication: publication, PushFailed: outcome.PushFailed}, err
 }
 
-// resolveVersion returns the version that holds expectedRevision: an existing one, or the next.
-func resolveVersion(ctx context.Context, tx pgx.Tx, roster rosterRow, expectedRevision int) (int, error) {
-	version, err := postgres.QueryValue[int](ctx, tx,
-		`SELECT version FROM publications WHERE roster_id = $1 AND revision = $2`, roster.ID, expectedRevision)
+// publishRevision returns the latest version, after creating it unless it already holds expectedRevision.
+func (s *Service) publishRevision(ctx context.Context, tx pgx.Tx, access team.Access, rosterID uuid.UUID, expectedRevision int) (int, error) {
+	roster, err := getRosterRow(ctx, tx, rosterID)
+	if err != nil {
+		return 0, err
+	}
+	isRepeat, err := postgres.QueryValue[bool](ctx, tx,
+		`SELECT EXISTS (SELECT FROM publications WHERE roster_id = $1 AND version = $2 AND revision = $3)`,
+		roster.ID, roster.Version, expectedRevision)
 	switch {
-	case !errors.Is(err, pgx.ErrNoRows):
-		return version, err
+	case err != nil || isRepeat:
+		return roster.Version, err
 	case expectedRevision != roster.Revision:
 		return 0, apperror.New(model.ErrorCodeStaleRevision,
 			"expectedRevision is %d, but the roster's revision is %d", expectedRevision, roster.Revision)
 	case roster.Status == model.RosterStatusPublished:
 		return roster.Version, nil
-	default:
-		return roster.Version + 1, nil
-	}
-}
-
-// createVersion stores the working copy as the next version and returns the messages that announce it.
-func (s *Service) createVersion(ctx context.Context, tx pgx.Tx, access team.Access, roster rosterRow) ([]notification.Message, error) {
-	if err := consumeQuota(ctx, tx, access); err != nil {
-		return nil, err
 	}
 	result, err := compareWithPublished(ctx, tx, access, roster)
 	if err != nil {
-		return nil, err
+		return 0, err
+	}
+	return roster.Version + 1, s.storeVersion(ctx, tx, access, roster, result)
+}
+
+// storeVersion stores result.workingCopy as the next version, with the messages that announce result.changes.
+func (s *Service) storeVersion(ctx context.Context, tx pgx.Tx, access team.Access, roster rosterRow, result comparison) error {
+	if err := consumeQuota(ctx, tx, access); err != nil {
+		return err
 	}
 	if err := checkLeaveConflicts(ctx, tx, roster.TeamID, result.workingCopy); err != nil {
-		return nil, err
+		return err
 	}
 	if err := insertPublication(ctx, tx, access, roster.ID, result.workingCopy); err != nil {
-		return nil, fmt.Errorf("insert publication: %w", err)
+		return fmt.Errorf("insert version %d of roster %s: %w", roster.Version+1, roster.ID, err)
 	}
-	hookMessages, err := s.publishHook(ctx, tx, roster.ID, result.workingCopy, access.Now)
+	hookMessages, err := s.publishHook(ctx, tx, roster.ID, result.workingCopy, result.changes.ShiftChanges, access.Now)
 	if err != nil {
-		return nil, fmt.Errorf("run publish hook: %w", err)
+		return fmt.Errorf("run publish hook: %w", err)
 	}
 	members, err := postgres.QueryAll[model.Member](ctx, tx,
 		`SELECT id, team_id, user_id, role FROM memberships WHERE team_id = $1 AND active AND user_id <> $2`,
 		roster.TeamID, access.UserID)
 	if err != nil {
-		return nil, fmt.Errorf("list members with an account: %w", err)
+		return fmt.Errorf("list members with an account: %w", err)
 	}
-	return mergeMessagesByUser(append(buildPublishMessages(members, roster.Version+1, result), hookMessages...)), nil
+	messages := append(buildPublishMessages(members, roster.Version+1, result), hookMessages...)
+	return notification.Store(ctx, tx, access.Now, mergeMessagesByUser(messages))
 }
 
 // consumeQuota counts one publish, or returns quota_exceeded. The team's lock makes the check and the
@@ -109,14 +108,17 @@ func consumeQuota(ctx context.Context, tx pgx.Tx, access team.Access) error {
 }
 
 func insertPublication(ctx context.Context, tx pgx.Tx, access team.Access, rosterID uuid.UUID, snapshot model.Snapshot) error {
+	var assignedMembershipIDs []uuid.UUID
+	for _, assignment := range snapshot.Assignments {
+		assignedMembershipIDs = append(assignedMembershipIDs, assignment.MembershipID)
+	}
 	_, err := tx.Exec(ctx, `
 		WITH r AS (
 			UPDATE rosters SET version = version + 1, status = 'published', change_count = 0, has_setup_edit = false
 			WHERE id = $1 RETURNING *
 		)
 		INSERT INTO publications (team_id, roster_id, version, revision, published_at, published_by, snapshot, assigned_membership_ids)
-		SELECT r.team_id, r.id, r.version, r.revision, $2, $3, $4,
-			ARRAY(SELECT DISTINCT membership_id FROM assignments WHERE roster_id = r.id)
-		FROM r`, rosterID, access.Now, access.UserID, snapshot)
+		SELECT r.team_id, r.id, r.version, r.revision, $2, $3, $4, ARRAY(SELECT DISTINCT unnest($5::uuid[]))
+		FROM r`, rosterID, access.Now, access.UserID, snapshot, assignedMembershipIDs)
 	return err
 }

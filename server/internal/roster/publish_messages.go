@@ -107,7 +107,7 @@ func describeShift(shift model.ShiftSummary) string {
 }
 
 func describeTimes(shift model.ShiftSummary) string {
-	return shift.Start + "–" + shift.End
+	return notification.FormatTimeRange(shift.Start, shift.End)
 }
 
 // mergeMessagesByUser keeps each user's first message and adds the bodies of their other messages to it.

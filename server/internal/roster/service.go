@@ -14,7 +14,6 @@ import (
 	"evenrota/internal/apperror"
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
-	"evenrota/internal/notification"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
@@ -25,13 +24,12 @@ var errRosterNotFound = apperror.NewNotFound("roster")
 type Service struct {
 	pool        *pgxpool.Pool
 	teams       *team.Service
-	pushSender  notification.PushSender
 	publishHook PublishHook
 }
 
 // NewService returns a Service that calls publishHook for each new version.
-func NewService(pool *pgxpool.Pool, teams *team.Service, pushSender notification.PushSender, publishHook PublishHook) *Service {
-	return &Service{pool: pool, teams: teams, pushSender: pushSender, publishHook: publishHook}
+func NewService(pool *pgxpool.Pool, teams *team.Service, publishHook PublishHook) *Service {
+	return &Service{pool: pool, teams: teams, publishHook: publishHook}
 }
 
 // rosterRow is a row of the rosters table.

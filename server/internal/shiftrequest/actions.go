@@ -72,30 +72,29 @@ func (s *Service) Withdraw(ctx context.Context, userID, teamID, requestID uuid.U
 
 // runTransition returns a request that has already taken the step unchanged, so a retry is safe.
 func (s *Service) runTransition(ctx context.Context, userID, teamID, requestID uuid.UUID, step transition) (model.ShiftRequest, error) {
-	return s.writeRequest(ctx, userID, teamID, step.permission, func(tx pgx.Tx, access team.Access) (writeResult, error) {
+	return s.writeRequest(ctx, userID, teamID, step.permission, func(tx pgx.Tx, access team.Access) (shiftRequest, error) {
 		request, err := lockKnownRequest(ctx, tx, access, requestID)
 		switch {
 		case err != nil:
-			return writeResult{}, err
+			return shiftRequest{}, err
 		case step.isAllowed != nil && !step.isAllowed(request, access):
-			return writeResult{}, apperror.New(model.ErrorCodeForbidden, "the caller cannot set this shift request to %s", step.status)
+			return shiftRequest{}, apperror.New(model.ErrorCodeForbidden, "the caller cannot set this shift request to %s", step.status)
 		case isRepeat(request, access, step.status):
-			return writeResult{request: request}, nil
+			return request, nil
 		case !request.canBecome(step.status):
-			return writeResult{}, newClosedError(request)
+			return shiftRequest{}, newClosedError(request)
 		}
 
 		if step.apply != nil {
 			if err := step.apply(ctx, tx, access, &request); err != nil {
-				return writeResult{}, err
+				return shiftRequest{}, err
 			}
 		}
 		request.Status, request.UpdatedAt = step.status, access.Now.UTC()
 		if err := updateRequest(ctx, tx, request); err != nil {
-			return writeResult{}, err
+			return shiftRequest{}, err
 		}
-		messages, err := composeActionMessages(ctx, tx, access, request)
-		return writeResult{request, messages}, err
+		return request, storeActionMessages(ctx, tx, access, request)
 	})
 }
 

@@ -18,20 +18,20 @@ import (
 // Create checks a request against the published version, never the draft, and stores it. A repeat with
 // the same id returns the request as it now stands.
 func (s *Service) Create(ctx context.Context, userID, teamID uuid.UUID, creation model.ShiftRequestCreation) (model.ShiftRequest, error) {
-	return s.writeRequest(ctx, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) (writeResult, error) {
+	return s.writeRequest(ctx, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) (shiftRequest, error) {
 		request := buildRequest(access, creation)
 		existing, err := lockRequest(ctx, tx, teamID, request.ID)
 		if err == nil && existing.Requester.ID != access.MembershipID {
-			return writeResult{}, apperror.NewIDConflict()
+			return shiftRequest{}, apperror.NewIDConflict()
 		}
 		if !apperror.HasCode(err, model.ErrorCodeNotFound) {
-			return writeResult{request: existing}, err
+			return existing, err
 		}
 
 		if request.Kind == model.ShiftRequestKindSwap {
 			request.SwapDate = creation.SwapDate
 			if request.Colleague, err = getSwapColleague(ctx, tx, access, *creation.ColleagueID); err != nil {
-				return writeResult{}, err
+				return shiftRequest{}, err
 			}
 		}
 		return storeNewRequest(ctx, tx, access, request)
@@ -71,25 +71,24 @@ func getSwapColleague(ctx context.Context, tx pgx.Tx, access team.Access, member
 	return &colleague, nil
 }
 
-func storeNewRequest(ctx context.Context, tx pgx.Tx, access team.Access, request shiftRequest) (writeResult, error) {
+func storeNewRequest(ctx context.Context, tx pgx.Tx, access team.Access, request shiftRequest) (shiftRequest, error) {
 	published, err := loadPublishedSchedule(ctx, tx, access.TeamID, request.Date)
 	if err != nil {
-		return writeResult{}, err
+		return shiftRequest{}, err
 	}
 	if request, err = published.resolveShifts(request); err != nil {
-		return writeResult{}, err
+		return shiftRequest{}, err
 	}
 	if !access.Now.Before(request.StartsAt) {
-		return writeResult{}, apperror.New(model.ErrorCodeShiftUnavailable, "a shift of the request has started")
+		return shiftRequest{}, apperror.New(model.ErrorCodeShiftUnavailable, "a shift of the request has started")
 	}
 	if err := checkCallerIsFree(ctx, tx, access, request); err != nil {
-		return writeResult{}, err
+		return shiftRequest{}, err
 	}
 	if err := insertRequest(ctx, tx, request); err != nil {
-		return writeResult{}, err
+		return shiftRequest{}, err
 	}
-	messages, err := composeActionMessages(ctx, tx, access, request)
-	return writeResult{request, messages}, err
+	return request, storeActionMessages(ctx, tx, access, request)
 }
 
 // checkCallerIsFree refuses a request that the caller cannot agree to: one on a date of another pending

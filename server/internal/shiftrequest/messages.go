@@ -13,12 +13,12 @@ import (
 	"evenrota/internal/team"
 )
 
-// composeActionMessages tells the other parties, and whoever acts next, that the caller gave the request
+// storeActionMessages tells the other parties, and whoever acts next, that the caller gave the request
 // its current status.
-func composeActionMessages(ctx context.Context, tx pgx.Tx, access team.Access, request shiftRequest) ([]notification.Message, error) {
+func storeActionMessages(ctx context.Context, tx pgx.Tx, access team.Access, request shiftRequest) error {
 	recipients, err := listActionRecipients(ctx, tx, request)
 	if err != nil {
-		return nil, err
+		return err
 	}
 	var messages []notification.Message
 	for _, recipient := range recipients {
@@ -26,7 +26,7 @@ func composeActionMessages(ctx context.Context, tx pgx.Tx, access team.Access, r
 			messages = append(messages, newMessage(request, recipient, composeText(request, access.DisplayName, recipient.MembershipID)))
 		}
 	}
-	return messages, nil
+	return notification.Store(ctx, tx, access.Now, messages)
 }
 
 func listActionRecipients(ctx context.Context, tx pgx.Tx, request shiftRequest) ([]notification.Recipient, error) {

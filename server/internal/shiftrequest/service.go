@@ -11,9 +11,9 @@ import (
 
 	"evenrota/internal/clock"
 	"evenrota/internal/model"
-	"evenrota/internal/notification"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
+	"evenrota/internal/transaction"
 )
 
 // closedRequestVisibility is how long a request stays in the list after it closed.
@@ -21,15 +21,15 @@ const closedRequestVisibility = 14 * 24 * time.Hour
 
 // Service creates, lists and advances shift requests.
 type Service struct {
-	pool       *pgxpool.Pool
-	clock      clock.Clock
-	teams      *team.Service
-	pushSender notification.PushSender
+	pool         *pgxpool.Pool
+	clock        clock.Clock
+	teams        *team.Service
+	transactions *transaction.Runner
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, teams *team.Service, pushSender notification.PushSender) *Service {
-	return &Service{pool: pool, clock: clock, teams: teams, pushSender: pushSender}
+func NewService(pool *pgxpool.Pool, clock clock.Clock, teams *team.Service, transactions *transaction.Runner) *Service {
+	return &Service{pool: pool, clock: clock, teams: teams, transactions: transactions}
 }
 
 // List returns pending and recently closed requests, newest first. Staff get those that involve them,
@@ -54,23 +54,16 @@ func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) ([]model.S
 	return results, nil
 }
 
-// writeResult is a request after a member's action, with the messages about that action.
-type writeResult struct {
-	request  shiftRequest
-	messages []notification.Message
-}
-
-// writeRequest runs operation under the team's lock, and sends its messages after the commit.
+// writeRequest runs operation under the team's lock, and returns the request as it then stands.
 func (s *Service) writeRequest(
 	ctx context.Context, userID, teamID uuid.UUID, permission team.Permission,
-	operation func(tx pgx.Tx, access team.Access) (writeResult, error),
+	operation func(tx pgx.Tx, access team.Access) (shiftRequest, error),
 ) (model.ShiftRequest, error) {
-	result, err := team.RunLocked(ctx, s.teams, userID, teamID, permission, operation)
+	request, err := team.RunLocked(ctx, s.teams, userID, teamID, permission, operation)
 	if err != nil {
 		return model.ShiftRequest{}, err
 	}
-	notification.Deliver(ctx, s.pushSender, result.messages)
-	return result.request.toModel(s.clock.Now()), nil
+	return request.toModel(s.clock.Now()), nil
 }
 
 // MoveRequests gives a joiner's requests to the membership that they are linked to. A request between

@@ -12,6 +12,7 @@ import (
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
+	"evenrota/internal/transaction"
 )
 
 // Permission says which active members may perform an operation.
@@ -64,7 +65,21 @@ func (s *Service) LockAndAuthorize(ctx context.Context, tx pgx.Tx, userID, teamI
 	return s.readAccess(ctx, tx, userID, teamID, permission)
 }
 
-// RunLocked runs operation in a transaction that starts with LockAndAuthorize, and returns its result.
+// CommitLocked runs operation through transaction.Runner, in a transaction that starts with LockAndAuthorize.
+func CommitLocked(
+	ctx context.Context, teams *Service, userID, teamID uuid.UUID, permission Permission,
+	operation func(tx pgx.Tx, access Access) error,
+) (transaction.Outcome, error) {
+	return teams.transactions.Run(ctx, teamID, func(tx pgx.Tx) error {
+		access, err := teams.LockAndAuthorize(ctx, tx, userID, teamID, permission)
+		if err != nil {
+			return err
+		}
+		return operation(tx, access)
+	})
+}
+
+// RunLocked is CommitLocked for a caller that needs the result of operation.
 func RunLocked[Result any](
 	ctx context.Context, teams *Service, userID, teamID uuid.UUID, permission Permission,
 	operation func(tx pgx.Tx, access Access) (Result, error),
@@ -77,18 +92,13 @@ func RunLocked[Result any](
 	return result, err
 }
 
-// ExecLocked is RunLocked for an operation without a result.
+// ExecLocked is CommitLocked for a caller that needs only the error.
 func ExecLocked(
 	ctx context.Context, teams *Service, userID, teamID uuid.UUID, permission Permission,
 	operation func(tx pgx.Tx, access Access) error,
 ) error {
-	return pgx.BeginFunc(ctx, teams.pool, func(tx pgx.Tx) error {
-		access, err := teams.LockAndAuthorize(ctx, tx, userID, teamID, permission)
-		if err != nil {
-			return err
-		}
-		return operation(tx, access)
-	})
+	_, err := CommitLocked(ctx, teams, userID, teamID, permission, operation)
+	return err
 }
 
 func (s *Service) readAccess(ctx context.Context, db postgres.Querier, userID, teamID uuid.UUID, permission Permission) (Access, error) {

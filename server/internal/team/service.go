@@ -8,18 +8,20 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"evenrota/internal/clock"
+	"evenrota/internal/transaction"
 )
 
 // Service implements teams, joining and members.
 type Service struct {
 	pool               *pgxpool.Pool
 	clock              clock.Clock
+	transactions       *transaction.Runner
 	failedJoinsPerHour int
 }
 
 // NewService returns a Service that allows each user failedJoinsPerHour wrong invite codes.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, failedJoinsPerHour int) *Service {
-	return &Service{pool: pool, clock: clock, failedJoinsPerHour: failedJoinsPerHour}
+func NewService(pool *pgxpool.Pool, clock clock.Clock, transactions *transaction.Runner, failedJoinsPerHour int) *Service {
+	return &Service{pool: pool, clock: clock, transactions: transactions, failedJoinsPerHour: failedJoinsPerHour}
 }
 
 // DeleteExpired deletes failed joins that the rate limit no longer counts, and the publish usage of
