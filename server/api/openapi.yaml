@@ -8,10 +8,12 @@ info:
     ignored, and lengths count characters. A non-member gets 404 `not_found` and
     the wrong role 403 `forbidden`. Unreadable input gets 400
     `malformed_request`, a body over 2 MiB 413 `body_too_large`, and invalid
-    input 422 `validation_failed` or `limit_exceeded`. A signed-in request can
-    carry an `Idempotency-Key` header of up to 64 letters, digits, `_`, `:` and
-    `-`. Once it has succeeded, a request with the same key in that session
-    changes nothing and gets 409 `already_applied`.
+    input 422 `validation_failed` or `limit_exceeded`. A request that changes a
+    team can carry an `Idempotency-Key` header of up to 64 letters, digits, `_`,
+    `:` and `-`. Once it has succeeded, a request with the same key in that
+    session changes nothing and gets 409 `already_applied`. A write that waits
+    too long for another write to its team changes nothing and gets 503
+    `team_busy`.
 servers:
   - url: /
 security:
@@ -1589,6 +1591,7 @@ components:
         - forbidden
         - not_found
         - rate_limited
+        - team_busy
         - mail_unavailable
         - internal_error
         - id_conflict
