@@ -1,6 +1,7 @@
 // Builders for the tests of src/scheduling. Ids are readable, and 1 March 2027 is a Monday.
 import { addCalendarDays } from '../../src/utils/time/dates';
 import { createRosterContext } from '../../src/scheduling/roster/rosterContext';
+import { DEFAULT_RULES } from '../../src/scheduling/rules/workingRules';
 import { createShift } from '../../src/scheduling/shifts/shifts';
 
 export const MONDAY = '2027-03-01';
@@ -43,8 +44,8 @@ export const NIGHT = buildShiftType({
   unpopular: true,
 });
 
-export function buildShift({ date = MONDAY, timeZone = TIME_ZONE, ...shiftType } = {}) {
-  return createShift(date, buildShiftType(shiftType), timeZone);
+export function buildShift({ date = MONDAY, timeZone = TIME_ZONE, details, ...shiftType } = {}) {
+  return createShift(date, buildShiftType(shiftType), timeZone, details);
 }
 
 export function buildMember({ id = 'A', ...overrides } = {}) {
@@ -84,6 +85,18 @@ export function buildRange(overrides) {
     kind: 'unavailable',
     ...overrides,
   };
+}
+
+export function buildDateEntry(overrides) {
+  return { membershipId: 'A', date: MONDAY, kind: 'unavailable', shiftTypeIds: [], ...overrides };
+}
+
+export function buildSpecialDate(overrides) {
+  return { date: MONDAY, isPublicHoliday: false, name: '', requiredCounts: [], ...overrides };
+}
+
+export function buildRules(overrides) {
+  return { ...DEFAULT_RULES, ...overrides };
 }
 
 /** Converts rows such as `{ A: 'MM-N' }`, one shift type id a day and `-` for off, to assignments. */

@@ -32,7 +32,6 @@ function ConflictItem({ item: conflict, context }) {
     <ConflictRow
       conflict={conflict}
       memberName={context.membersById.get(conflict.membershipId).displayName}
-      shiftType={context.shiftTypesById.get(conflict.shiftTypeId)}
     />
   );
 }

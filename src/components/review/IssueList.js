@@ -14,12 +14,11 @@ export function IssueList({ context, review, shortNames, onOpenCell, onOpenMembe
   const { t } = useTranslation();
 
   function renderConflict(conflict) {
-    const { membershipId, date, shiftTypeId } = conflict;
+    const { membershipId, date } = conflict;
     return (
       <ConflictRow
         conflict={conflict}
         memberName={shortNames.get(membershipId)}
-        shiftType={context.shiftTypesById.get(shiftTypeId)}
         onPress={() => onOpenCell({ date, membershipId })}
       />
     );

@@ -24,7 +24,7 @@ function describeCell(cell, memberName) {
     describeContent(cell),
     cell.isProposed && t('roster.grid.proposed'),
     cell.hasLeaveRequest && t('roster.grid.leaveRequested'),
-    ...[...conflictCodes].map((code) => t(`roster.grid.conflicts.${code}`)),
+    ...[...conflictCodes].map((code) => t(`conflicts.${code}.label`)),
   ]
     .filter(Boolean)
     .join(', ');

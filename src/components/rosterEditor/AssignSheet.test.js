@@ -92,10 +92,15 @@ test('approved leave blocks saving', async () => {
 });
 
 test.each([
-  ['Only 1 hour of rest', 'Night ends at 06:00 on Tuesday.', 'Morning', { rows: { B: 'N' } }],
+  [
+    'Only 1 hour of rest',
+    'Night ends at 06:00 on Tuesday. The minimum is 11 h.',
+    'Morning',
+    { rows: { B: 'N' } },
+  ],
   [
     'Only 9 hours of rest',
-    'Morning starts at 07:00 on Wednesday.',
+    'Morning starts at 07:00 on Wednesday. The minimum is 11 h.',
     'Evening',
     { rows: { B: '--M' } },
   ],

@@ -2,80 +2,129 @@ import { minutesInHour } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
 import { CONFLICT_CODES } from '../../scheduling/rules/conflictRules';
+import { isWholeDay } from '../../utils/format/formatAvailability';
+import {
+  formatDate,
+  formatDateRange,
+  formatShortDate,
+  formatWeekday,
+} from '../../utils/format/formatDates';
+import { formatDuration, formatMinutesAsHours } from '../../utils/format/formatHours';
 import { getWeekday } from '../../utils/time/dates';
-import { formatDateRange, formatWeekday } from '../../utils/format/formatDates';
-import { formatDuration } from '../../utils/format/formatHours';
 import { useTimeFormat } from '../time/useTimeFormat';
 
-function formatWeekdayOf(date) {
-  return formatWeekday(getWeekday(date));
+/** Returns the section of conflicts.json that words `conflict`. */
+function getSection({ code, restMinutes }) {
+  if (code !== CONFLICT_CODES.insufficientRest || restMinutes > 0) return code;
+  return restMinutes === 0 ? 'no_rest' : 'overlap';
 }
 
-/** `describeConflict(conflict)` returns its `{ title, detail }` in the manager's words. */
+/** Returns the values that the wording of any rule may use. A rule's bare result has no cell. */
+function getCommonValues({ date, shifts, limit, count, total }) {
+  if (!shifts) return { limit };
+  return {
+    date: formatDate(date),
+    weekday: formatWeekday(getWeekday(date)),
+    shift: shifts.at(-1).shiftType.name,
+    dates: formatDateRange(shifts[0].date, shifts.at(-1).date),
+    limit,
+    count: count ?? total,
+  };
+}
+
+function getLeaveDates({ leaveEntry }) {
+  return formatDateRange(leaveEntry.startDate, leaveEntry.endDate);
+}
+
+/**
+ * Both functions return `{ title, detail }` in the manager's words. `describeConflict(conflict)` is
+ * for a screen that shows the member and the date, and `describeIssue(conflict, name)` names them.
+ */
 export function useConflictText() {
   const { t } = useTranslation();
   const { formatTime, formatTimeRange } = useTimeFormat();
 
-  function describeRestLength(restMinutes) {
-    if (restMinutes < 0) return t('roster.conflicts.overlap');
-    if (restMinutes === 0) return t('roster.conflicts.noRest');
-    return restMinutes % minutesInHour === 0
-      ? t('roster.conflicts.restHours', { count: restMinutes / minutesInHour })
-      : t('roster.conflicts.restDuration', { duration: formatDuration(restMinutes) });
-  }
-
   function describeAdjacentShift({ date, previousShift, nextShift }) {
-    if (nextShift.date === date) {
-      const { name, end } = previousShift.shiftType;
-      const weekday = formatWeekdayOf(previousShift.lastDate);
-      return t('roster.conflicts.previousShift', { name, time: formatTime(end), weekday });
-    }
-    const { name, start } = nextShift.shiftType;
-    const weekday = formatWeekdayOf(nextShift.date);
-    return t('roster.conflicts.nextShift', { name, time: formatTime(start), weekday });
+    return nextShift.date === date
+      ? t('conflicts.rest.previousShift', {
+          name: previousShift.shiftType.name,
+          time: formatTime(previousShift.end),
+          weekday: formatWeekday(getWeekday(previousShift.lastDate)),
+        })
+      : t('conflicts.rest.nextShift', {
+          name: nextShift.shiftType.name,
+          time: formatTime(nextShift.start),
+          weekday: formatWeekday(nextShift.weekday),
+        });
   }
 
-  function describeRange({ weekday, from, to }) {
-    const isAllDay = from === '00:00' && to === '00:00';
-    return t(
-      isAllDay ? 'roster.conflicts.unavailableAllDay' : 'roster.conflicts.unavailableRange',
-      {
-        weekday: formatWeekday(weekday),
-        times: formatTimeRange(from, to),
-      },
-    );
+  function getRestValues(conflict) {
+    const { previousShift, nextShift } = conflict;
+    const restMinutes = Math.max(0, conflict.restMinutes);
+    return {
+      rest:
+        restMinutes % minutesInHour === 0
+          ? t('conflicts.rest.hours', { count: restMinutes / minutesInHour })
+          : formatDuration(restMinutes),
+      adjacentShift: describeAdjacentShift(conflict),
+      pair: t('conflicts.rest.pair', {
+        firstDate: formatShortDate(previousShift.date),
+        firstShift: previousShift.shiftType.name,
+        secondDate: formatShortDate(nextShift.date),
+        secondShift: nextShift.shiftType.name,
+      }),
+    };
   }
 
-  function describeLeave({ startDate, endDate }) {
-    return t('roster.conflicts.leaveDates', { dates: formatDateRange(startDate, endDate) });
-  }
-
-  const describersByCode = {
+  const valueGettersByCode = {
     [CONFLICT_CODES.doubleBooking]: ({ existingShift }) => ({
-      title: t('roster.conflicts.doubleBooking'),
-      detail: t('roster.conflicts.doubleBookingDetail', { name: existingShift.shiftType.name }),
+      existingShift: existingShift.shiftType.name,
     }),
-    [CONFLICT_CODES.leave]: ({ leaveEntry }) => ({
-      title: t(`roster.conflicts.onLeave.${leaveEntry.type}`),
-      detail: describeLeave(leaveEntry),
+    [CONFLICT_CODES.leave]: (conflict) => ({
+      leave: t(`conflicts.onLeave.${conflict.leaveEntry.type}`),
+      leaveDates: getLeaveDates(conflict),
     }),
-    [CONFLICT_CODES.runsIntoLeave]: ({ leaveEntry }) => ({
-      title: t('roster.conflicts.runsIntoLeave'),
-      detail: describeLeave(leaveEntry),
+    [CONFLICT_CODES.runsIntoLeave]: (conflict) => ({ leaveDates: getLeaveDates(conflict) }),
+    [CONFLICT_CODES.outsideEmployment]: ({ date, employment: { startDate, endDate } }) => ({
+      employment:
+        startDate && date < startDate
+          ? t('conflicts.employment.starts', { date: formatDate(startDate) })
+          : t('conflicts.employment.ends', { date: formatDate(endDate) }),
     }),
+    [CONFLICT_CODES.missingSkill]: ({ skill }) => ({ skill: skill.name }),
     [CONFLICT_CODES.unavailable]: ({ range }) => ({
-      title: t('roster.conflicts.unavailable'),
-      detail: describeRange(range),
+      range: t(isWholeDay(range) ? 'conflicts.range.allDay' : 'conflicts.range.times', {
+        weekday: formatWeekday(range.weekday),
+        times: formatTimeRange(range.from, range.to),
+      }),
     }),
-    [CONFLICT_CODES.insufficientRest]: (conflict) => ({
-      title: describeRestLength(conflict.restMinutes),
-      detail: describeAdjacentShift(conflict),
-    }),
-    [CONFLICT_CODES.outsideFixedDays]: ({ date }) => ({
-      title: t('roster.conflicts.outsideFixedDays'),
-      detail: t('roster.conflicts.outsideFixedDaysDetail', { weekday: formatWeekdayOf(date) }),
-    }),
+    [CONFLICT_CODES.maxShiftHours]: ({ minutes }) => ({ hours: formatMinutesAsHours(minutes) }),
+    [CONFLICT_CODES.insufficientRest]: getRestValues,
+    [CONFLICT_CODES.insufficientRestAfterNights]: getRestValues,
+    [CONFLICT_CODES.maxHoursInSevenDays]: ({ total }) => ({ hours: formatMinutesAsHours(total) }),
   };
 
-  return { describeConflict: (conflict) => describersByCode[conflict.code](conflict) };
+  function getValues(conflict) {
+    return { ...getCommonValues(conflict), ...valueGettersByCode[conflict.code]?.(conflict) };
+  }
+
+  function describeConflict(conflict) {
+    const section = getSection(conflict);
+    const values = getValues(conflict);
+    return {
+      title: t(`conflicts.${section}.title`, values),
+      detail: t(`conflicts.${section}.detail`, values),
+    };
+  }
+
+  function describeIssue(conflict, name) {
+    const section = getSection(conflict);
+    const values = { ...getValues(conflict), name };
+    return {
+      title: t(`conflicts.${section}.issue`, values),
+      detail: t([`conflicts.${section}.issueDetail`, 'conflicts.shiftOnDate'], values),
+    };
+  }
+
+  return { describeConflict, describeIssue };
 }

@@ -5,6 +5,7 @@ export { default as autoFill } from './autoFill.json';
 export { default as availability } from './availability.json';
 export { default as billing } from './billing.json';
 export { default as common } from './common.json';
+export { default as conflicts } from './conflicts.json';
 export { default as errors } from './errors.json';
 export { default as findCover } from './findCover.json';
 export { default as myShifts } from './myShifts.json';

@@ -3,7 +3,6 @@ import { minutesInHour, minutesInDay } from 'date-fns/constants';
 
 import { sumBy } from '../../utils/collections';
 import { findFixedDaysConflict, findLeaveOnDate } from '../rules/conflictRules';
-import { getRequiredCount } from '../cover/cover';
 import { DAYS_PER_WEEK, getWeekday } from '../../utils/time/dates';
 import { getTargetMinutes, HOURS_TOLERANCE_PERCENT } from '../fairness/fairnessRules';
 import { sumAssignedMinutes } from '../roster/rosterContext';
@@ -39,7 +38,7 @@ export function getEvenShareMinutes(shiftTypes, members) {
     const weekdays = [...shiftType.requiredCounts.keys()];
     return (
       getShiftMinutes(shiftType) *
-      sumBy(weekdays, (weekday) => getRequiredCount(shiftType, weekday))
+      sumBy(weekdays, (weekday) => (shiftType.archived ? 0 : shiftType.requiredCounts[weekday]))
     );
   });
   const targetMinutes = sumBy(members, (member) => getTargetMinutes(member.weeklyHoursTarget, 1));

@@ -1,20 +1,62 @@
-// Cover compares the people assigned to a shift with its type's `requiredCounts`.
-import { sumBy } from '../../utils/collections';
+// Cover compares the people assigned to a shift with the people and skills that it needs.
+import { groupBy, sumBy } from '../../utils/collections';
 import { getWeekday } from '../../utils/time/dates';
 import { sortShiftTypes } from '../shifts/shifts';
 
 /**
+ * @typedef {object} SkillCover
+ * @property {string} skillId
+ * @property {number} assignedCount
+ * @property {number} requiredCount
+ * @property {number} gapCount
+ *
  * @typedef {object} Cover
  * @property {string} date
  * @property {string} shiftTypeId
  * @property {number} assignedCount
  * @property {number} requiredCount
- * @property {number} gapCount People still needed. A surplus never makes it negative.
+ * @property {number} gapCount The fewest people who could complete the head count and every skill.
+ * @property {SkillCover[]} skillGaps The skills that are short.
  */
 
-/** An archived shift type requires nobody. */
-export function getRequiredCount(shiftType, weekday) {
-  return shiftType.archived ? 0 : shiftType.requiredCounts[weekday];
+/** A special date's own number comes before the weekday's. An archived shift type needs nobody. */
+export function getRequiredCount(context, shiftType, date) {
+  if (shiftType.archived) return 0;
+  const datedEntry = context.specialDatesByDate
+    .get(date)
+    ?.requiredCounts.find(({ shiftTypeId }) => shiftTypeId === shiftType.id);
+  return datedEntry ? datedEntry.count : shiftType.requiredCounts[getWeekday(date)];
+}
+
+/**
+ * Returns the cover that `members` would give a shift. A member counts for each of their skills, and
+ * no skill needs more people than the shift does.
+ *
+ * @returns {Cover}
+ */
+export function getShiftCover(context, { date, shiftType }, members) {
+  const requiredCount = getRequiredCount(context, shiftType, date);
+  const skillGaps = shiftType.skillMinimums
+    .map(({ skillId, count }) => {
+      const assignedCount = members.filter(({ skillIds }) => skillIds.includes(skillId)).length;
+      const skillCount = Math.min(count, requiredCount);
+      return {
+        skillId,
+        assignedCount,
+        requiredCount: skillCount,
+        gapCount: skillCount - assignedCount,
+      };
+    })
+    .filter(({ gapCount }) => gapCount > 0);
+
+  return {
+    date,
+    shiftTypeId: shiftType.id,
+    assignedCount: members.length,
+    requiredCount,
+    gapCount: Math.max(0, requiredCount - members.length, ...skillGaps.map((gap) => gap.gapCount)),
+    skillGaps,
+  };
 }
 
 /**
@@ -24,19 +66,17 @@ export function getRequiredCount(shiftType, weekday) {
  */
 export function listCover(context, dates = context.dates) {
   const shiftTypes = sortShiftTypes(context.shiftTypes);
-  const countsByDate = new Map(dates.map((date) => [date, new Map()]));
-  for (const { date, shiftTypeId } of context.assignments) {
-    const counts = countsByDate.get(date);
-    counts?.set(shiftTypeId, (counts.get(shiftTypeId) ?? 0) + 1);
-  }
-
+  const assignmentsByDate = groupBy(context.assignments, ({ date }) => date);
   return dates.flatMap((date) => {
-    const weekday = getWeekday(date);
+    const assignmentsByType = groupBy(
+      assignmentsByDate.get(date) ?? [],
+      (cell) => cell.shiftTypeId,
+    );
     return shiftTypes.map((shiftType) => {
-      const assignedCount = countsByDate.get(date).get(shiftType.id) ?? 0;
-      const requiredCount = getRequiredCount(shiftType, weekday);
-      const gapCount = Math.max(0, requiredCount - assignedCount);
-      return { date, shiftTypeId: shiftType.id, assignedCount, requiredCount, gapCount };
+      const members = (assignmentsByType.get(shiftType.id) ?? []).map(({ membershipId }) =>
+        context.membersById.get(membershipId),
+      );
+      return getShiftCover(context, { date, shiftType }, members);
     });
   });
 }

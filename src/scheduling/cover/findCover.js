@@ -32,14 +32,12 @@ const CAPACITY_RANKS = {
   noTarget: 1,
   withinTolerance: 2,
   aboveTolerance: 3,
-  unrosteredManager: 4,
+  worksNoShifts: 4,
 };
 
-function getCapacityRank({ member, assignedMinutes, targetMinutes, overtimeMinutes }) {
-  if (targetMinutes === 0) {
-    const isUnrosteredManager = member.role === 'manager' && assignedMinutes === 0;
-    return isUnrosteredManager ? CAPACITY_RANKS.unrosteredManager : CAPACITY_RANKS.noTarget;
-  }
+function getCapacityRank({ member, targetMinutes, overtimeMinutes }) {
+  if (!member.worksShifts) return CAPACITY_RANKS.worksNoShifts;
+  if (targetMinutes === 0) return CAPACITY_RANKS.noTarget;
   if (overtimeMinutes === 0) return CAPACITY_RANKS.withinTarget;
   return getHoursFlag(targetMinutes + overtimeMinutes, targetMinutes) === HOURS_FLAGS.over
     ? CAPACITY_RANKS.aboveTolerance

@@ -49,7 +49,7 @@ describe('order', () => {
   });
 
   test('a manager who works no shifts ranks below staff on overtime', () => {
-    const members = { A: { role: 'manager' }, B: { weeklyHoursTarget: 8 } };
+    const members = { A: { role: 'manager', worksShifts: false }, B: { weeklyHoursTarget: 8 } };
 
     expect(listRankedIds({ rows: { A: '', B: 'NN' }, members })).toEqual(['B', 'A']);
   });

@@ -2,12 +2,12 @@
 import { isWeekend } from '../../utils/time/dates';
 
 /** @typedef {'night' | 'weekend' | 'unpopular'} Duty */
-/** @typedef {Pick<import('../shifts/shifts').Shift, 'date' | 'shiftType'>} DatedShift */
+/** @typedef {Pick<import('../shifts/shifts').Shift, 'date' | 'shiftType' | 'isPublicHoliday'>} DatedShift */
 
 const DUTY_PREDICATES = {
   night: (shift) => shift.shiftType.category === 'night',
   weekend: (shift) => isWeekend(shift.date),
-  unpopular: (shift) => shift.shiftType.unpopular,
+  unpopular: (shift) => Boolean(shift.shiftType.unpopular || shift.isPublicHoliday),
 };
 
 /** @type {Duty[]} */

@@ -13,6 +13,7 @@ const RUN_RULES = [
 function listKnownShifts(context, history, membershipId) {
   const publishedShifts = (history?.snapshots ?? []).flatMap((snapshot) =>
     resolveSnapshotShifts(
+      context,
       snapshot,
       snapshot.assignments.filter((assignment) => assignment.membershipId === membershipId),
     ),

@@ -32,7 +32,7 @@ function isIncludedInMean(context, periods, member) {
   if (!member.active) return false;
   const record = getMemberRecord(periods, member.id);
   if (record.shifts.length > 0) return true;
-  if (member.role === 'manager' || member.contract === 'casual') return false;
+  if (!member.worksShifts || member.contract === 'casual') return false;
   const dates = record.periods.flatMap((period) => period.dates);
   return countLeaveDays(context, member.id, dates) < dates.length;
 }

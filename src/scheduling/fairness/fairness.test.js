@@ -79,7 +79,7 @@ describe('the mean', () => {
   });
 
   describe.each([
-    ['manager', { role: 'manager' }],
+    ['manager', { role: 'manager', worksShifts: false }],
     ['casual member', { contract: 'casual' }],
   ])('a %s', (_, member) => {
     test('is excluded without a shift', () => {
@@ -108,7 +108,9 @@ describe('the mean', () => {
   });
 
   test('is 0 when it covers nobody', () => {
-    expect(getNightMean({ rows: { A: '' }, members: { A: { role: 'manager' } } })).toBe(0);
+    expect(
+      getNightMean({ rows: { A: '' }, members: { A: { role: 'manager', worksShifts: false } } }),
+    ).toBe(0);
   });
 });
 

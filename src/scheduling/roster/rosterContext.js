@@ -1,14 +1,18 @@
 import { groupBy, indexById, sumBy } from '../../utils/collections';
-import { listRosterDates } from './rosterPeriods';
 import { createShift } from '../shifts/shifts';
+import { addFieldDefaults } from './fieldDefaults';
+import { listRosterDates } from './rosterPeriods';
+import { addCalendarDays, DAYS_PER_WEEK, getDayNumber } from '../../utils/time/dates';
 
 /**
  * Everything that the rules know about one member.
  *
  * @typedef {object} MemberSchedule
  * @property {import('../../services/api/schema').Member} member
+ * @property {import('../rules/workingRules').WorkingRules} rules The team's, with the member's own.
  * @property {import('../shifts/shifts').Shift[]} shifts In date order, adjacent rosters included.
- * @property {import('../../services/api/schema').Availability[]} availability
+ * @property {import('../../services/api/schema').Availability[]} availability Weekly ranges.
+ * @property {{ date: string, kind: string, shiftTypeIds: string[] }[]} dateAvailability
  * @property {import('../../services/api/schema').Leave[]} leave Entries of every status.
  */
 
@@ -16,36 +20,57 @@ import { createShift } from '../shifts/shifts';
 
 const getMembershipId = (item) => item.membershipId;
 
-// Members share Shift objects, so the cost of resolving instants does not grow with the team.
-function createShiftLookup(shiftTypes, timeZone) {
-  const caches = new Map(
-    shiftTypes.map((shiftType) => [shiftType.id, { shiftType, shiftsByDate: new Map() }]),
-  );
-  return function getShift(date, shiftTypeId) {
-    const { shiftType, shiftsByDate } = caches.get(shiftTypeId);
-    if (!shiftsByDate.has(date)) shiftsByDate.set(date, createShift(date, shiftType, timeZone));
+// Assignments without details share Shift objects, so resolving them costs the same for any team.
+function createShiftLookup(shiftTypesById, timeZone, isPublicHoliday) {
+  const caches = new Map([...shiftTypesById.keys()].map((id) => [id, new Map()]));
+  const resolveShift = (date, shiftTypeId, details) => ({
+    ...createShift(date, shiftTypesById.get(shiftTypeId), timeZone, details),
+    isPublicHoliday: isPublicHoliday(date),
+  });
+  return function getShift(date, shiftTypeId, details) {
+    if (details) return resolveShift(date, shiftTypeId, details);
+    const shiftsByDate = caches.get(shiftTypeId);
+    if (!shiftsByDate.has(date)) shiftsByDate.set(date, resolveShift(date, shiftTypeId));
     return shiftsByDate.get(date);
+  };
+}
+
+// Beyond a planned edge, an empty cell is a day off. Beyond any other, it is not yet decided.
+function getPlannedEdges(dates, boundaryAssignments) {
+  const hasShiftBetween = (startDate, endDate) =>
+    boundaryAssignments.some(({ date }) => startDate <= date && date <= endDate);
+  return {
+    isPlannedBefore: hasShiftBetween(addCalendarDays(dates[0], -DAYS_PER_WEEK), dates[0]),
+    isPlannedAfter: hasShiftBetween(dates.at(-1), addCalendarDays(dates.at(-1), DAYS_PER_WEEK)),
   };
 }
 
 /**
  * Indexes a roster and its team's data once, for every rule to read. `members` and `shiftTypes`
- * include removed and archived ones. `boundaryAssignments` lie outside the roster and count for
- * rest only.
+ * include removed and archived ones. `boundaryAssignments` lie outside the roster and count for the
+ * rules only. A context is itself valid `sources`, so `{ ...context, assignments }` tries a change.
  */
-export function createRosterContext({
-  roster,
-  timeZone,
-  members,
-  shiftTypes,
-  assignments,
-  boundaryAssignments = [],
-  availability = [],
-  leave = [],
-}) {
+export function createRosterContext(sources) {
+  const {
+    roster,
+    timeZone,
+    rules,
+    members,
+    shiftTypes,
+    assignments,
+    skills = [],
+    specialDates = [],
+    boundaryAssignments = [],
+    availability = [],
+    dateAvailability = [],
+    leave = [],
+  } = addFieldDefaults(sources);
+  const dates = listRosterDates(roster);
   const membersById = indexById(members);
   const shiftTypesById = indexById(shiftTypes);
-  const getShift = createShiftLookup(shiftTypes, timeZone);
+  const specialDatesByDate = new Map(specialDates.map((entry) => [entry.date, entry]));
+  const isPublicHoliday = (date) => specialDatesByDate.get(date)?.isPublicHoliday ?? false;
+  const getShift = createShiftLookup(shiftTypesById, timeZone, isPublicHoliday);
 
   // The lists are fetched separately, so an assignment can arrive before what it refers to.
   const isResolvable = ({ membershipId, shiftTypeId }) =>
@@ -56,32 +81,45 @@ export function createRosterContext({
     getMembershipId,
   );
   const availabilityByMember = groupBy(availability, getMembershipId);
+  const dateAvailabilityByMember = groupBy(dateAvailability, getMembershipId);
   const leaveByMember = groupBy(leave, getMembershipId);
 
   const createSchedule = (member) => ({
     member,
+    rules: { ...rules, ...member.rules },
     shifts: (assignmentsByMember.get(member.id) ?? [])
-      .map(({ date, shiftTypeId }) => getShift(date, shiftTypeId))
-      .sort((first, second) => first.startsAt - second.startsAt),
+      .map(({ date, shiftTypeId, details }) => getShift(date, shiftTypeId, details))
+      .sort((first, second) => first.dayNumber - second.dayNumber),
     availability: availabilityByMember.get(member.id) ?? [],
+    dateAvailability: dateAvailabilityByMember.get(member.id) ?? [],
     leave: leaveByMember.get(member.id) ?? [],
   });
 
   return {
     roster,
     timeZone,
+    rules,
     members,
     shiftTypes,
     assignments: rosterAssignments,
+    skills,
+    specialDates,
     boundaryAssignments,
     availability,
+    dateAvailability,
     leave,
-    dates: listRosterDates(roster),
+    dates,
+    firstDayNumber: getDayNumber(dates[0]),
+    lastDayNumber: getDayNumber(dates.at(-1)),
+    ...getPlannedEdges(dates, boundaryAssignments),
     membersById,
     shiftTypesById,
+    skillsById: indexById(skills),
+    specialDatesByDate,
     /** @type {Map<string, MemberSchedule>} */
     schedulesByMemberId: new Map(members.map((member) => [member.id, createSchedule(member)])),
     getShift,
+    isPublicHoliday,
   };
 }
 
@@ -127,9 +165,9 @@ export function hasAssignments(context, dates) {
   return context.assignments.some((assignment) => dates.includes(assignment.date));
 }
 
-/** Returns the members assigned to `shift`, in the order of `context.members`. */
-export function listShiftMembers(context, shift) {
-  return context.members.filter((member) =>
-    context.schedulesByMemberId.get(member.id).shifts.includes(shift),
+/** Returns the members who have the type of `shift` on its date, in the order of `context.members`. */
+export function listShiftMembers(context, { date, shiftType }) {
+  return context.members.filter(
+    ({ id }) => getAssignedShift(context, id, date)?.shiftType.id === shiftType.id,
   );
 }

@@ -1,5 +1,10 @@
-import { buildContext, buildShiftType, parseRows } from '../../../dev/testing/schedulingBuilders';
-import { sumAssignedMinutes } from './rosterContext';
+import {
+  buildContext,
+  buildShiftType,
+  MONDAY,
+  parseRows,
+} from '../../../dev/testing/schedulingBuilders';
+import { listShiftMembers, sumAssignedMinutes } from './rosterContext';
 
 const shiftTypes = [buildShiftType({ id: 'L', start: '19:30', end: '07:45' })];
 const lastNight = parseRows({ A: 'L' }, '2027-02-28');
@@ -30,4 +35,18 @@ test('ignores assignments whose member or shift type has not loaded', () => {
   const context = buildContext({ rows: { A: 'MX', Z: 'M' } });
 
   expect(context.assignments).toEqual(parseRows({ A: 'M' }));
+});
+
+describe('a shift with its own times', () => {
+  const assignments = [{ ...parseRows({ A: 'M' })[0], details: { start: '09:00' } }];
+
+  test('counts its own paid minutes', () => {
+    expect(sumAssignedMinutes(buildContext({ assignments }), 'A')).toBe(360);
+  });
+
+  test('is still a shift of its type', () => {
+    const context = buildContext({ assignments });
+
+    expect(listShiftMembers(context, context.getShift(MONDAY, 'M'))).toMatchObject([{ id: 'A' }]);
+  });
 });

@@ -8,10 +8,16 @@ import { getAssignedShift, listAssignedShifts, sumAssignedMinutes } from './rost
 
 const NAME_COLLATOR = new Intl.Collator(undefined, { numeric: true });
 
-/** Lists active members by name, then removed members who still have a shift on `dates`. */
+/**
+ * Lists active members by name, then removed members who still have a shift on `dates`. A hidden row
+ * appears only if it has a shift in the roster.
+ */
 export function listGridMembers(context, dates) {
+  const hasShift = (id, shiftDates) => listAssignedShifts(context, id, shiftDates).length > 0;
   return context.members
-    .filter(({ id, active }) => active || listAssignedShifts(context, id, dates).length > 0)
+    .filter(({ id, active, rowHidden }) =>
+      active ? !rowHidden || hasShift(id, context.dates) : hasShift(id, dates),
+    )
     .sort(
       (first, second) =>
         Number(second.active) - Number(first.active) ||

@@ -1,12 +1,13 @@
 // Calendar arithmetic on `YYYY-MM-DD` strings, which also compare correctly with `<` and `>`.
 import { addDays } from 'date-fns/addDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 
 export const DAYS_PER_WEEK = 7;
 
-const SUNDAY = 0;
-const SATURDAY = 6;
+export const SUNDAY = 0;
+export const SATURDAY = 6;
 
 // Fairness reads the weekday of every shift in 16 weeks, which have only 112 distinct dates.
 const cachedWeekdays = new Map();
@@ -29,6 +30,11 @@ export function addCalendarDays(date, dayCount) {
 /** Returns `endDate` minus `startDate` in calendar days; negative when `endDate` is earlier. */
 export function countDaysBetween(startDate, endDate) {
   return differenceInCalendarDays(parseDate(endDate), parseDate(startDate));
+}
+
+/** Returns the days from 1970-01-01 to `date`. */
+export function getDayNumber(date) {
+  return Date.parse(date) / millisecondsInDay;
 }
 
 /** Returns 0 for Sunday through 6 for Saturday. */

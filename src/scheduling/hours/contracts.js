@@ -1,0 +1,34 @@
+// What a member's contract says about one date.
+import { minutesInHour } from 'date-fns/constants';
+
+import { getWeekday } from '../../utils/time/dates';
+
+const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
+
+/** Both ends are inclusive, and an end that is not set is no limit. */
+export function isWithinDates(date, { startDate, endDate }) {
+  return (!startDate || startDate <= date) && (!endDate || date <= endDate);
+}
+
+/** Returns the `weeklyHoursTarget` and `hourlyRate` in effect on `date`. */
+export function getTermsOnDate({ terms }, date) {
+  return terms.findLast(({ effectiveDate }) => effectiveDate === null || effectiveDate <= date);
+}
+
+/**
+ * Returns part `index` of `hours` divided into `partCount` near-equal whole numbers of minutes. The
+ * parts add up exactly, and so do the totals of adjoining date ranges.
+ */
+export function getEvenPartMinutes(hours, index, partCount) {
+  const minutes = Math.round(hours * minutesInHour);
+  const getPartStart = (partIndex) => Math.floor((minutes * partIndex) / partCount);
+  return getPartStart(index + 1) - getPartStart(index);
+}
+
+/** Spreads the weekly target over the fixed days, or over all seven. It is 0 outside employment. */
+export function getDailyTargetMinutes(member, date) {
+  const weekdays = member.fixedDays.length > 0 ? member.fixedDays : ALL_WEEKDAYS;
+  const index = weekdays.indexOf(getWeekday(date));
+  if (index < 0 || !isWithinDates(date, member)) return 0;
+  return getEvenPartMinutes(getTermsOnDate(member, date).weeklyHoursTarget, index, weekdays.length);
+}

@@ -1,0 +1,56 @@
+// The hours that leave stands for, and the dates on which they count.
+import { sumBy } from '../../utils/collections';
+import {
+  countDaysBetween,
+  DAYS_PER_WEEK,
+  getDayNumber,
+  getWeekday,
+  isDateInRange,
+  listDates,
+} from '../../utils/time/dates';
+import { getEvenPartMinutes, getTermsOnDate, isWithinDates } from './contracts';
+
+const WORKING_DAYS_PER_WEEK = 5;
+
+/**
+ * Each fixed day counts the weekly target ÷ the fixed days. With no fixed days, the first five of
+ * every seven days count a fifth of it. The result is rounded to two decimal places.
+ */
+export function getDefaultLeaveHours(member, { startDate, endDate }) {
+  const { fixedDays } = member;
+  const isCounted = (date, index) =>
+    fixedDays.length > 0
+      ? fixedDays.includes(getWeekday(date))
+      : index % DAYS_PER_WEEK < WORKING_DAYS_PER_WEEK;
+  const dates = listDates(startDate, countDaysBetween(startDate, endDate) + 1).filter(isCounted);
+  const targetSum = sumBy(dates, (date) => getTermsOnDate(member, date).weeklyHoursTarget);
+  return Math.round((100 * targetSum) / (fixedDays.length || WORKING_DAYS_PER_WEEK)) / 100;
+}
+
+// An entry's hours are spread over its fixed days, or over all its days if it contains none.
+function getEntryMinutes({ startDate, endDate, hours }, fixedDays, date) {
+  const getOffset = (otherDate) => getDayNumber(otherDate) - getDayNumber(startDate);
+  const offsets = [...Array(getOffset(endDate) + 1).keys()];
+  const fixedOffsets = offsets.filter((offset) =>
+    fixedDays.includes((getWeekday(startDate) + offset) % DAYS_PER_WEEK),
+  );
+  const paidOffsets = fixedOffsets.length > 0 ? fixedOffsets : offsets;
+  const index = paidOffsets.indexOf(getOffset(date));
+  return index < 0 ? 0 : getEvenPartMinutes(hours, index, paidOffsets.length);
+}
+
+/**
+ * Returns the `{ entry, minutes }` of approved leave that counts on `date`, or null. Of overlapping
+ * entries one counts: a sick one before any other, and then the one with the most minutes.
+ *
+ * @param {Pick<import('../roster/rosterContext').MemberSchedule, 'member' | 'leave'>} schedule
+ */
+export function findCountedLeave({ member, leave }, date) {
+  if (!isWithinDates(date, member)) return null;
+  const isSick = ({ entry }) => Number(entry.type === 'sick');
+  const [countedLeave = null] = leave
+    .filter((entry) => entry.status === 'approved' && isDateInRange(date, entry))
+    .map((entry) => ({ entry, minutes: getEntryMinutes(entry, member.fixedDays, date) }))
+    .sort((first, second) => isSick(second) - isSick(first) || second.minutes - first.minutes);
+  return countedLeave;
+}
