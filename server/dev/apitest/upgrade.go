@@ -1,0 +1,104 @@
+package apitest
+
+import (
+	"context"
+	"encoding/json"
+	"testing"
+	"time"
+
+	"github.com/golang-migrate/migrate/v4"
+	migratepgx "github.com/golang-migrate/migrate/v4/database/pgx/v5"
+	"github.com/golang-migrate/migrate/v4/source/iofs"
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/jackc/pgx/v5/stdlib"
+	"github.com/stretchr/testify/require"
+
+	"evenrota/dev/fakes"
+	"evenrota/dev/localdb"
+	"evenrota/internal/app"
+	"evenrota/internal/notification"
+	"evenrota/internal/postgres"
+	"evenrota/migrations"
+	"evenrota/testdata/release1"
+)
+
+// UpgradedServer is the current server on the database that release 1.0.0 wrote. The fields after
+// Server come from testdata/release1/manifest.json, whose names the README beside it describes.
+type UpgradedServer struct {
+	*Server `json:"-"`
+
+	CapturedAt       time.Time
+	InviteCode       string
+	CalendarFeedPath string
+	SessionTokens    map[string]string
+
+	Teams, Members, ShiftTypes, Rosters, Publications, ShiftRequests, Leave map[string]uuid.UUID
+}
+
+// NewUpgradedServer loads the release's data into the release's schema, applies the later migrations,
+// and starts a server whose clock reads the time of the capture.
+func NewUpgradedServer(t testing.TB) *UpgradedServer {
+	t.Helper()
+	database, err := localdb.CreateTemporary(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, localdb.Drop(context.Background(), database)) })
+	database.MaxConns = connectionsPerPool
+	restoreReleaseDatabase(t, database)
+	require.NoError(t, postgres.Migrate(database.ConnConfig))
+
+	server := &UpgradedServer{Server: startServerOnDatabase(t, database, func(dependencies *app.Dependencies) {
+		dependencies.JWTSecret = []byte(release1.JWTSecret)
+	})}
+	require.NoError(t, json.Unmarshal(release1.Manifest, server))
+	server.Clock.Set(server.CapturedAt)
+	return server
+}
+
+// WithTest returns a copy of the server that reports failures to the subtest t.
+func (s *UpgradedServer) WithTest(t testing.TB) *UpgradedServer {
+	server := *s
+	server.Server = new(*s.Server)
+	server.t = t
+	return &server
+}
+
+// ResumeSession returns a client with the session that the release issued to the user with firstName.
+func (s *UpgradedServer) ResumeSession(firstName string) *Client {
+	s.t.Helper()
+	require.Contains(s.t, s.SessionTokens, firstName)
+	return s.NewClient().WithHeader("Authorization", "Bearer "+s.SessionTokens[firstName])
+}
+
+// WardPath returns /teams/{teamId} for Ward 3, followed by segments as in JoinPath.
+func (s *UpgradedServer) WardPath(segments ...any) string {
+	return JoinPath("teams", s.Teams["Ward"]) + JoinPath(segments...)
+}
+
+func restoreReleaseDatabase(t testing.TB, database *pgxpool.Config) {
+	t.Helper()
+	db := stdlib.OpenDB(*database.ConnConfig)
+	driver, err := migratepgx.WithInstance(db, &migratepgx.Config{})
+	require.NoError(t, err)
+	defer driver.Close()
+	source, err := iofs.New(migrations.Files, ".")
+	require.NoError(t, err)
+	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
+	require.NoError(t, err)
+
+	require.NoError(t, migrator.Migrate(release1.SchemaVersion))
+	_, err = db.ExecContext(t.Context(), release1.DatabaseDump)
+	require.NoError(t, err)
+}
+
+// startServerOnDatabase is NewServer on an existing database.
+func startServerOnDatabase(t testing.TB, database *pgxpool.Config, option Option) *Server {
+	t.Helper()
+	pool := openPool(t, database)
+	pushes := fakes.NewPushSender(notification.NewDatabasePushSender(pool))
+	server := NewServer(t, option, func(dependencies *app.Dependencies) {
+		dependencies.Pool, dependencies.PushSender = pool, pushes
+	})
+	server.Pool, server.Pushes = pool, pushes
+	return server
+}
