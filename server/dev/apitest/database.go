@@ -19,46 +19,43 @@ import (
 // connectionsPerPool keeps all packages, which `go test` runs in parallel, under PostgreSQL's default of 100 connections.
 const connectionsPerPool = 4
 
-// idleDatabases are migrated, empty and not in use. Emptying a database takes milliseconds, whereas
-// CREATE DATABASE copies some 300 files and DROP DATABASE waits for a checkpoint.
-var idleDatabases struct {
+// idlePools connect to databases that are migrated, empty and not in use. Tests reuse them, because creating
+// a database, and preparing the statements of a new connection, each take longer than a typical test.
+var idlePools struct {
 	sync.Mutex
-	configs []*pgxpool.Config
+	pools []*pgxpool.Pool
 }
 
 // RunTests is the body of TestMain in a package that uses NewServer. It drops the databases after the last test.
 func RunTests(m *testing.M) {
 	m.Run()
-	for _, database := range idleDatabases.configs {
-		if err := localdb.Drop(context.Background(), database); err != nil {
+	for _, pool := range idlePools.pools {
+		pool.Close()
+		if err := localdb.Drop(context.Background(), pool.Config()); err != nil {
 			log.Fatal(err)
 		}
 	}
 }
 
-// acquireDatabase returns a migrated, empty database that no other test uses until this one ends.
-func acquireDatabase(t testing.TB) *pgxpool.Config {
+// acquirePool connects to a migrated, empty database that no other test uses until this one ends.
+func acquirePool(t testing.TB) *pgxpool.Pool {
 	t.Helper()
-	database, err := takeOrCreateDatabase(t.Context())
+	pool, err := takeOrCreatePool()
 	require.NoError(t, err)
-	t.Cleanup(func() {
-		require.NoError(t, localdb.DeleteAllRows(context.Background(), database))
-		idleDatabases.Lock()
-		defer idleDatabases.Unlock()
-		idleDatabases.configs = append(idleDatabases.configs, database)
-	})
-	return database
+	t.Cleanup(func() { require.NoError(t, releasePool(pool)) })
+	return pool
 }
 
-func takeOrCreateDatabase(ctx context.Context) (*pgxpool.Config, error) {
-	idleDatabases.Lock()
-	defer idleDatabases.Unlock()
-	if len(idleDatabases.configs) > 0 {
-		database := idleDatabases.configs[0]
-		idleDatabases.configs = idleDatabases.configs[1:]
-		return database, nil
+func takeOrCreatePool() (*pgxpool.Pool, error) {
+	idlePools.Lock()
+	defer idlePools.Unlock()
+	if len(idlePools.pools) > 0 {
+		pool := idlePools.pools[0]
+		idlePools.pools = idlePools.pools[1:]
+		return pool, nil
 	}
 
+	ctx := context.Background()
 	database, err := localdb.CreateTemporary(ctx)
 	if err != nil {
 		return nil, err
@@ -68,5 +65,24 @@ func takeOrCreateDatabase(ctx context.Context) (*pgxpool.Config, error) {
 	if err := postgres.Migrate(database.ConnConfig); err != nil {
 		return nil, errors.Join(err, localdb.Drop(ctx, database))
 	}
-	return database, nil
+	return postgres.OpenPool(ctx, database)
+}
+
+// releasePool empties the database. It replaces a pool that does not hold exactly one working connection,
+// as a test can close the pool, fill it or terminate its connections.
+func releasePool(pool *pgxpool.Pool) (err error) {
+	ctx := context.Background()
+	if pool.Stat().TotalConns() != 1 || pool.Ping(ctx) != nil {
+		pool.Close()
+		if pool, err = postgres.OpenPool(ctx, pool.Config()); err != nil {
+			return err
+		}
+	}
+	if err := localdb.DeleteAllRows(ctx, pool); err != nil {
+		return err
+	}
+	idlePools.Lock()
+	defer idlePools.Unlock()
+	idlePools.pools = append(idlePools.pools, pool)
+	return nil
 }

@@ -51,7 +51,7 @@ type Server struct {
 // NewServer starts a server on an empty database. Server errors appear in the test's log.
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	server := &Server{t: t, Pool: openPool(t, acquireDatabase(t)), Clock: fakes.NewClock(StartTime), Mailer: &fakes.Mailer{}}
+	server := &Server{t: t, Pool: acquirePool(t), Clock: fakes.NewClock(StartTime), Mailer: &fakes.Mailer{}}
 	server.Pushes = fakes.NewPushSender(notification.NewDatabasePushSender(server.Pool))
 	server.dependencies = app.Dependencies{
 		Pool:            server.Pool,

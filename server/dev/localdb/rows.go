@@ -3,9 +3,6 @@ package localdb
 import (
 	"context"
 
-	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgxpool"
-
 	"evenrota/internal/postgres"
 )
 
@@ -13,19 +10,14 @@ const fromApplicationTables = ` FROM pg_tables WHERE schemaname = 'public' AND t
 
 // DeleteAllRows empties every table of a migrated database. TRUNCATE would create and sync a file for
 // each table and index.
-func DeleteAllRows(ctx context.Context, config *pgxpool.Config) error {
-	connection, err := pgx.ConnectConfig(ctx, config.ConnConfig)
-	if err != nil {
-		return err
-	}
-	defer connection.Close(ctx)
+func DeleteAllRows(ctx context.Context, db postgres.Querier) error {
 	// Users are deleted last, because a constraint refuses a manager without an account.
-	statements, err := postgres.QueryValue[string](ctx, connection,
+	statements, err := postgres.QueryValue[string](ctx, db,
 		`SELECT string_agg(format('DELETE FROM %I', tablename), ';' ORDER BY tablename = 'users')`+fromApplicationTables)
 	if err != nil {
 		return err
 	}
-	_, err = connection.Exec(ctx, statements)
+	_, err = db.Exec(ctx, statements)
 	return err
 }
 
