@@ -16,6 +16,7 @@ import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"evenrota/internal/apperror"
+	"evenrota/internal/concurrency"
 	"evenrota/internal/idempotency"
 	"evenrota/internal/model"
 	"evenrota/internal/notification"
@@ -30,7 +31,7 @@ var transactionOptions = pgx.TxOptions{BeginQuery: fmt.Sprintf("BEGIN; SET LOCAL
 type Runner struct {
 	pool          *pgxpool.Pool
 	notifications *notification.Service
-	queues        *keyedMutex
+	queues        *concurrency.Limiter[uuid.UUID]
 }
 
 // Outcome describes what followed a commit.
@@ -41,7 +42,7 @@ type Outcome struct {
 
 // NewRunner returns a Runner that pushes messages through notifications.
 func NewRunner(pool *pgxpool.Pool, notifications *notification.Service) *Runner {
-	return &Runner{pool: pool, notifications: notifications, queues: newKeyedMutex()}
+	return &Runner{pool: pool, notifications: notifications, queues: concurrency.NewLimiter[uuid.UUID](1)}
 }
 
 // Run claims the Idempotency-Key of ctx, runs operation and commits, or rolls back on an error. After the
@@ -66,11 +67,11 @@ func (r *Runner) Run(ctx context.Context, queueID uuid.UUID, operation func(tx p
 }
 
 func (r *Runner) commitInTurn(ctx context.Context, queueID uuid.UUID, operation func(tx pgx.Tx) error) ([]notification.Push, error) {
-	unlock, err := r.queues.lock(ctx, queueID, lockTimeout)
+	release, err := r.queues.Acquire(ctx, queueID, lockTimeout)
 	if err != nil {
 		return nil, err
 	}
-	defer unlock()
+	defer release()
 
 	var pushes []notification.Push
 	err = pgx.BeginTxFunc(ctx, r.pool, transactionOptions, func(tx pgx.Tx) (err error) {
@@ -90,7 +91,7 @@ func isLockFailure(err error) bool {
 	if databaseError, ok := errors.AsType[*pgconn.PgError](err); ok {
 		return databaseError.Code == pgerrcode.LockNotAvailable || databaseError.Code == pgerrcode.DeadlockDetected
 	}
-	return errors.Is(err, errLockTimeout)
+	return errors.Is(err, concurrency.ErrTimeout)
 }
 
 func newBusyError(cause error) error {
