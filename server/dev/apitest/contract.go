@@ -9,12 +9,12 @@ import (
 	"github.com/getkin/kin-openapi/routers"
 	"github.com/getkin/kin-openapi/routers/gorillamux"
 
-	"evenrota/dev/contract"
+	"evenrota/api"
 )
 
 var loadContractRouter = sync.OnceValues(func() (routers.Router, error) {
 	openapi3filter.RegisterBodyDecoder("text/calendar", openapi3filter.PlainBodyDecoder)
-	return gorillamux.NewRouter(contract.LoadDocument())
+	return gorillamux.NewRouter(api.LoadDocument())
 })
 
 // validateResponse checks the status and body against the request's operation. A request that matches

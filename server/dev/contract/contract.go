@@ -1,4 +1,4 @@
-// Package contract lists the operations of api/openapi.yaml, so that tests and benchmarks cover every one.
+// Package contract lists the operations of api/openapi.yaml, so that tests cover every one.
 package contract
 
 import (
@@ -25,19 +25,10 @@ type Operation struct {
 // Parameters are the values of path and query parameters, by name.
 type Parameters map[string]any
 
-// LoadDocument parses the OpenAPI document once, and panics if it is invalid.
-var LoadDocument = sync.OnceValue(func() *openapi3.T {
-	document, err := openapi3.NewLoader().LoadFromData(api.Document)
-	if err != nil {
-		panic(fmt.Errorf("load openapi.yaml: %w", err))
-	}
-	return document
-})
-
 // IndexOperations returns every operation by its operationId.
 var IndexOperations = sync.OnceValue(func() map[string]Operation {
 	operationsByID := map[string]Operation{}
-	for path, item := range LoadDocument().Paths.Map() {
+	for path, item := range api.LoadDocument().Paths.Map() {
 		for method, definition := range item.Operations() {
 			operation := Operation{ID: definition.OperationID, Method: method, PathTemplate: path + buildQueryTemplate(definition)}
 			if definition.RequestBody != nil {
