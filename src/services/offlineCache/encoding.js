@@ -1,9 +1,10 @@
 // Android cannot read an AsyncStorage item above 2 MB. As plain JSON, three 4-week rosters of 200
 // people pass that, because each assignment repeats two UUIDs.
 
-const ASSIGNMENT_FIELDS = ['membershipId', 'date', 'shiftTypeId'];
-
-/** Stores each distinct string once in `values`, and each assignment as three indexes into it. */
+/**
+ * Stores each distinct string once in `values`, and each assignment as indexes into it: its member,
+ * date and shift type, then the JSON of any other fields.
+ */
 function encodeAssignments(assignments) {
   const indexesByValue = new Map();
 
@@ -12,16 +13,18 @@ function encodeAssignments(assignments) {
     return indexesByValue.get(value);
   }
 
-  const rows = assignments.map((assignment) =>
-    ASSIGNMENT_FIELDS.map((field) => getIndex(assignment[field])),
+  const rows = assignments.map(({ membershipId, date, shiftTypeId, ...otherFields }) =>
+    [membershipId, date, shiftTypeId, JSON.stringify(otherFields)].map(getIndex),
   );
   return { values: [...indexesByValue.keys()], rows };
 }
 
 function decodeAssignments({ values, rows }) {
-  return rows.map((row) =>
-    Object.fromEntries(ASSIGNMENT_FIELDS.map((field, index) => [field, values[row[index]]])),
-  );
+  return rows.map((row) => {
+    // A row of format version 1 has three indexes.
+    const [membershipId, date, shiftTypeId, otherJson = '{}'] = row.map((index) => values[index]);
+    return { membershipId, date, shiftTypeId, ...JSON.parse(otherJson) };
+  });
 }
 
 /** Data other than a list of publications is returned as it is. */

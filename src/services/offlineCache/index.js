@@ -4,19 +4,12 @@ import {
   persistQueryClientSave,
 } from '@tanstack/react-query-persist-client';
 
-import { decodeQueryData, encodeQueryData } from './cacheEncoding';
-import { getQueryKey } from './queryClient';
+import { getQueryKey } from '../queryClient';
+import { decodeQueryData, encodeQueryData } from './encoding';
+import { FORMAT_VERSION, migrateQueryData } from './migrations';
+import { assertResourceShape, OFFLINE_RESOURCES } from './shapes';
 
 export const OFFLINE_CACHE_KEY = 'evenrota.offlineCache';
-
-/**
- * A released format must open whole in every later version. The persister discards a cache whose
- * version differs, so an increment needs a `deserialize` option that converts the earlier formats.
- */
-const FORMAT_VERSION = '1';
-
-/** None of these holds a draft or an invite code. */
-const OFFLINE_RESOURCES = ['user', 'teams', 'latestPublications'];
 
 /** Mirrors the offline resources of `queryClient` to `storage`, with no expiry. */
 export function createOfflineCache(queryClient, storage) {
@@ -24,13 +17,13 @@ export function createOfflineCache(queryClient, storage) {
     storage,
     key: OFFLINE_CACHE_KEY,
     throttleTime: 0,
+    deserialize: deserializeCache,
   });
   const options = {
     queryClient,
     persister,
-    buster: FORMAT_VERSION,
+    buster: String(FORMAT_VERSION),
     maxAge: Infinity,
-    hydrateOptions: { defaultOptions: { deserializeData: decodeQueryData } },
     dehydrateOptions: {
       serializeData: encodeQueryData,
       // The default would drop a query whose latest refetch failed.
@@ -60,6 +53,21 @@ export function createOfflineCache(queryClient, storage) {
       return persister.removeClient();
     },
   };
+}
+
+/** Returns the stored cache in the current format. Throws if the app could not render it. */
+function deserializeCache(text) {
+  const cache = JSON.parse(text);
+  const storedVersion = Number(cache.buster);
+  // The library discards a cache whose `buster` differs.
+  if (storedVersion > FORMAT_VERSION) return cache;
+
+  for (const { queryKey, state } of cache.clientState.queries) {
+    const [{ resource }] = queryKey;
+    state.data = migrateQueryData(resource, decodeQueryData(state.data), storedVersion);
+    assertResourceShape(resource, state.data);
+  }
+  return { ...cache, buster: String(FORMAT_VERSION) };
 }
 
 function isOfflineQuery({ queryKey }) {

@@ -1,0 +1,21 @@
+// Converts the data of each released cache format into the next. When a cached response gains a
+// field, give it here the value that the server's migration gives to existing rows.
+
+/** Version 1 is release 1.0.0. */
+const VERSION_1_MIGRATIONS = {
+  // Without its `etag`, the list is replaced by the first response instead of being revalidated.
+  latestPublications: ({ publications }) => ({ publications }),
+};
+
+/** Index 0 converts version 1 into version 2. A resource without an entry is unchanged. */
+const MIGRATIONS = [VERSION_1_MIGRATIONS];
+
+export const FORMAT_VERSION = MIGRATIONS.length + 1;
+
+/** Returns the decoded `data` of `resource`, stored under `storedVersion`, in the current format. */
+export function migrateQueryData(resource, data, storedVersion) {
+  return MIGRATIONS.slice(storedVersion - 1).reduce(
+    (migratedData, migrations) => migrations[resource]?.(migratedData) ?? migratedData,
+    data,
+  );
+}
