@@ -185,13 +185,30 @@ describe('connectivity', () => {
     return app;
   }
 
-  test('a phone without a network shows the offline banner', async () => {
-    await renderStaffApp();
+  async function renderWithoutNetwork() {
+    const app = await renderStaffApp();
     const [notifyNetworkChange] = NetInfo.addEventListener.mock.lastCall;
-
+    app.server.setReachable(false);
     await act(async () => notifyNetworkChange({ isConnected: false }));
+    return app;
+  }
+
+  test('a phone without a network shows the offline banner', async () => {
+    await renderWithoutNetwork();
 
     expect(screen.getByText(OFFLINE_TITLE)).toBeOnTheScreen();
+  });
+
+  test.each([
+    ['on foreground', foregroundApp],
+    ['within 3 seconds', () => advanceTime(3000)],
+  ])('a reconnection that NetInfo does not report is detected %s', async (_, triggerCheck) => {
+    const { server } = await renderWithoutNetwork();
+    server.setReachable(true);
+
+    await triggerCheck();
+
+    expect(screen.queryByText(OFFLINE_TITLE)).not.toBeOnTheScreen();
   });
 
   test('an unreachable server shows the offline banner', async () => {

@@ -1,8 +1,9 @@
 import NetInfo from '@react-native-community/netinfo';
 import { onlineManager } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useCallback, useEffect } from 'react';
 
-import { useConnectivityStore } from '../../stores/connectivityStore';
+import { selectIsOffline, useConnectivityStore } from '../../stores/connectivityStore';
+import { useOnForeground } from '../ui/useOnForeground';
 import { useIsOffline } from './useIsOffline';
 
 const HEALTH_CHECK_INTERVAL_MS = 3000;
@@ -13,20 +14,30 @@ NetInfo.configure({ reachabilityShouldRun: () => false });
 /** Keeps the connectivity store current, and makes queries refetch when the app is back online. */
 export function useConnectivityMonitor(api) {
   const isOffline = useIsOffline();
-  const needsHealthCheck = useConnectivityStore(
-    (state) => state.isConnected && !state.isServerReachable,
-  );
 
   useEffect(() => NetInfo.addEventListener(handleNetworkChange), []);
 
   useEffect(() => onlineManager.setOnline(!isOffline), [isOffline]);
 
+  useOnForeground(useCallback(() => checkHealthIfOffline(api), [api]));
+
   useEffect(() => {
-    if (!needsHealthCheck) return undefined;
-    // The API client records the outcome of every request in the store, so the result is not needed.
-    const intervalId = setInterval(() => api.getHealth().catch(() => {}), HEALTH_CHECK_INTERVAL_MS);
+    if (!isOffline) return undefined;
+    const intervalId = setInterval(() => checkHealthIfOffline(api), HEALTH_CHECK_INTERVAL_MS);
     return () => clearInterval(intervalId);
-  }, [api, needsHealthCheck]);
+  }, [api, isOffline]);
+}
+
+/**
+ * A response overrides NetInfo, which on iOS misses a reconnection in the background and then
+ * returns its stale state from `refresh` too. The API client records `isServerReachable`.
+ */
+function checkHealthIfOffline(api) {
+  if (!selectIsOffline(useConnectivityStore.getState())) return;
+  api.getHealth().then(
+    () => useConnectivityStore.setState({ isConnected: true }),
+    () => {},
+  );
 }
 
 /** NetInfo also reports changes of signal strength, and `isConnected` is null while unknown. */
