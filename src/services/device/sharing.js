@@ -12,19 +12,17 @@ export const sharing = {
   openUrl: (url) => Linking.openURL(url),
 };
 
-/** Opens the share sheet with a file whose `content` is a string or bytes. */
-async function shareFile({ fileName, mimeType, content }) {
+/** Opens the share sheet with a file. `encoding` is that of `content`: 'utf8' or 'base64'. */
+async function shareFile({ fileName, mimeType, content, encoding = 'utf8' }) {
   const file = new File(Paths.cache, fileName);
   file.create({ overwrite: true });
-  file.write(content);
+  file.write(content, { encoding });
   await Sharing.shareAsync(file.uri, { mimeType });
 }
 
 /** Prints `html` to an A4 landscape PDF and opens the share sheet with it. */
 async function sharePdf({ fileName, html }) {
-  const { uri } = await Print.printToFileAsync({ html, ...A4_LANDSCAPE_POINTS });
-  const printedFile = new File(uri);
-  const content = await printedFile.bytes();
-  printedFile.delete();
-  await shareFile({ fileName, mimeType: 'application/pdf', content });
+  // Expo Go on Android denies access to the directory of the printed file.
+  const { base64 } = await Print.printToFileAsync({ html, base64: true, ...A4_LANDSCAPE_POINTS });
+  await shareFile({ fileName, mimeType: 'application/pdf', content: base64, encoding: 'base64' });
 }

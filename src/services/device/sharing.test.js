@@ -22,15 +22,17 @@ test('sharing a file name again replaces its content', async () => {
   expect(await readSharedFile()).toEqual({ ...csv, content: 'version 2' });
 });
 
-test('shares an A4 landscape PDF under the given name', async () => {
-  const printedFile = new File(Paths.cache, 'printed.pdf');
-  printedFile.write('%PDF');
-  Print.printToFileAsync.mockResolvedValue({ uri: printedFile.uri });
+test('shares an A4 landscape PDF under the given name, without reading the printed file', async () => {
+  Print.printToFileAsync.mockImplementation(async ({ base64 }) => ({
+    uri: 'file:///inaccessible/Print/printed.pdf',
+    base64: base64 ? btoa('%PDF') : null,
+  }));
 
   await sharing.sharePdf({ fileName: 'roster.pdf', html: '<p>Roster</p>' });
 
   expect(Print.printToFileAsync).toHaveBeenCalledWith({
     html: '<p>Roster</p>',
+    base64: true,
     width: 842,
     height: 595,
   });
