@@ -41,7 +41,7 @@ export function createFakeNotifications(overrides) {
     async showNotification(notification) {
       fake.shownNotifications.push(notification);
     },
-    async replaceReminders(reminders) {
+    async reconcileReminders(reminders) {
       fake.reminders = reminders;
     },
     async clearAll() {

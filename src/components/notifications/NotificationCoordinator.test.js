@@ -84,6 +84,17 @@ describe('delivery', () => {
     expect(listShownIds(device)).toEqual([]);
   });
 
+  test('finishes the background task when the system rejects a notification', async () => {
+    const app = await renderApp({ role: 'staff' });
+    app.device.notifications.showNotification = () => Promise.reject(new Error('rejected'));
+    app.server.data.notifications = [buildNotification()];
+    app.server.data.publications = [buildPublication({ rows: { B: 'N' } })];
+
+    await runBackgroundTaskWithAppClosed(app);
+
+    expect(listReminderIds(app.device)).toEqual(['ward/2027-03-01']);
+  });
+
   test('does not ask for permission at launch', async () => {
     const { device } = await renderApp({ role: 'staff', device: buildDevice('undetermined') });
 

@@ -69,17 +69,23 @@ export const notifications = {
       await scheduleNotification(notification, { channelId: UPDATES_CHANNEL_ID });
     }),
 
-  /** @param {Array<LocalNotification & {date: Date}>} reminders */
-  replaceReminders: (reminders) =>
+  /**
+   * Makes the scheduled reminders equal to `reminders`. An unchanged one is not touched, because
+   * Android can fire an inexact alarm after its date, when it could not be scheduled again.
+   *
+   * @param {Array<LocalNotification & {date: Date}>} reminders
+   */
+  reconcileReminders: (reminders) =>
     runSerially(async () => {
+      const missingReminders = new Set(reminders);
+      for (const request of await Notifications.getAllScheduledNotificationsAsync()) {
+        const reminder = reminders.find((candidate) => matchesRequest(candidate, request));
+        if (reminder) missingReminders.delete(reminder);
+        else await Notifications.cancelScheduledNotificationAsync(request.identifier);
+      }
       await createChannels();
-      await Notifications.cancelAllScheduledNotificationsAsync();
-      for (const { date, ...reminder } of reminders) {
-        await scheduleNotification(reminder, {
-          type: Notifications.SchedulableTriggerInputTypes.DATE,
-          date,
-          channelId: REMINDERS_CHANNEL_ID,
-        });
+      for (const reminder of missingReminders) {
+        if (reminder.date > Date.now()) await scheduleReminder(reminder);
       }
     }),
 
@@ -107,18 +113,39 @@ export const notifications = {
   },
 };
 
-/** Without this, a replacement in progress could schedule reminders after a later cancellation. */
+/** Without this, a reconciliation in progress could schedule reminders after a later cancellation. */
 function runSerially(operation) {
   lastOperation = lastOperation.then(operation, operation);
   return lastOperation;
 }
 
-function scheduleNotification({ id, ...content }, trigger) {
+function scheduleNotification({ id, data, ...content }, trigger) {
+  // iOS stores `data` in `userInfo`, a property list, which cannot hold null.
+  const dataEntries = Object.entries(data).filter(
+    ([, value]) => value !== null && value !== undefined,
+  );
   return Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { ...content, sound: true },
+    content: { ...content, data: Object.fromEntries(dataEntries), sound: true },
     trigger,
   });
+}
+
+/** `data` repeats the date, because iOS reports a scheduled date only as an interval. */
+function scheduleReminder({ date, data, ...reminder }) {
+  return scheduleNotification(
+    { ...reminder, data: { ...data, triggerAt: date.toISOString() } },
+    { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: REMINDERS_CHANNEL_ID },
+  );
+}
+
+function matchesRequest(reminder, { identifier, content }) {
+  return (
+    reminder.id === identifier &&
+    reminder.title === content.title &&
+    reminder.body === content.body &&
+    reminder.date.toISOString() === content.data.triggerAt
+  );
 }
 
 function toPermissionStatus({ granted, canAskAgain }) {
@@ -126,9 +153,12 @@ function toPermissionStatus({ granted, canAskAgain }) {
   return canAskAgain ? 'undetermined' : 'denied';
 }
 
-/** Idempotent on Android, and a no-op on iOS. */
+/**
+ * Idempotent on Android, and a no-op on iOS. Expo Go on Android rejects the call, and the library
+ * then posts on its fallback channel.
+ */
 function createChannels() {
-  return Promise.all(
+  return Promise.allSettled(
     [UPDATES_CHANNEL_ID, REMINDERS_CHANNEL_ID].map((channelId) =>
       Notifications.setNotificationChannelAsync(channelId, {
         name: t(`notifications.channels.${channelId}`),

@@ -22,7 +22,7 @@ test("names the user's own shift at the lead time before it", () => {
   expect(buildShiftReminders([ward], PREFERENCES, NOW)).toMatchObject([
     {
       date: new Date('2027-03-01T21:00:00Z'),
-      title: 'Night starts in 1 h',
+      title: 'Night starts Mon at 22:00',
       body: 'Ward 3 · Mon 1 March, 22:00 – Tue 06:00',
     },
   ]);
@@ -39,10 +39,18 @@ test("orders several teams' shifts by their instants in each team's zone", () =>
   expect(listInstants(reminders)).toEqual(['2027-03-02T00:30:00.000Z', '2027-03-02T06:00:00.000Z']);
 });
 
-test('leaves out a shift whose reminder time has passed', () => {
+test('lists a reminder whose time has passed until its shift starts', () => {
   const ward = buildTeamPublications([{ rows: { B: 'M' } }]);
 
-  expect(buildShiftReminders([ward], PREFERENCES, Date.parse('2027-03-01T06:00:00Z'))).toEqual([]);
+  const reminders = buildShiftReminders([ward], PREFERENCES, Date.parse('2027-03-01T06:59:00Z'));
+
+  expect(listInstants(reminders)).toEqual(['2027-03-01T06:00:00.000Z']);
+});
+
+test('leaves out a shift that has started', () => {
+  const ward = buildTeamPublications([{ rows: { B: 'M' } }]);
+
+  expect(buildShiftReminders([ward], PREFERENCES, Date.parse('2027-03-01T07:00:00Z'))).toEqual([]);
 });
 
 test('builds nothing when reminders are off', () => {

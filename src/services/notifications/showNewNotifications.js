@@ -18,7 +18,8 @@ export async function showNewNotifications(deviceNotifications, notifications) {
     ({ id, readAt }) => !readAt && !knownIds.includes(id),
   );
   if ((await deviceNotifications.getPermissionStatus()) === 'granted') {
-    await Promise.all(
+    // A notification that the system rejects is still listed in the app, and still counts as new.
+    await Promise.allSettled(
       newNotifications.reverse().map(toLocalNotification).map(deviceNotifications.showNotification),
     );
   }

@@ -27,7 +27,7 @@ export async function syncInBackground({ api, notifications, queryClient, sessio
   if ((await notifications.getPermissionStatus()) !== 'granted') return;
 
   const publicationLists = queries.map(({ queryKey }) => queryClient.getQueryData(queryKey));
-  await notifications.replaceReminders(
+  await notifications.reconcileReminders(
     buildShiftReminders(
       pairTeamsWithPublications(teams, publicationLists),
       usePreferencesStore.getState(),
