@@ -1,8 +1,14 @@
 import { act, cleanupAsync, screen } from '@testing-library/react-native';
 
 import { createFakeNotifications } from '../../../dev/fakes/createFakeNotifications';
-import { buildNotification, buildPublication, buildTeam } from '../../../dev/testing/builders';
+import {
+  buildNotification,
+  buildPublication,
+  buildShiftRequest,
+  buildTeam,
+} from '../../../dev/testing/builders';
 import { restartServices } from '../../../dev/testing/createTestServices';
+import { pressButton } from '../../../dev/testing/interactions';
 import {
   advanceTime,
   foregroundApp,
@@ -116,6 +122,15 @@ describe('delivery', () => {
   });
 });
 
+test('opening Notifications clears the unread badge', async () => {
+  await renderApp({ role: 'staff', notifications: [buildNotification()] });
+
+  await pressButton('Notifications, 1 unread');
+  await pressButton('Back');
+
+  expect(screen.getByRole('button', { name: 'Notifications' })).toBeOnTheScreen();
+});
+
 describe('the push token', () => {
   test('is registered once in a session', async () => {
     const { server, device } = await renderApp();
@@ -155,6 +170,30 @@ describe('a tap', () => {
     await tapNotification(device, notification);
 
     expect(getOpenScreen()).toEqual(['cafe', 'AvailabilityTab']);
+  });
+
+  test('on a reminder from another team opens that shift, ready to offer', async () => {
+    const publications = [buildPublication({ teamId: 'cafe', rows: { A: '-N' } })];
+    const { device } = await renderApp({ teams: TWO_TEAMS, publications });
+
+    await tapNotification(device, device.notifications.reminders[0].data);
+
+    expect(screen.getByText('Harbour Cafe · 8 h')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Offer shift' })).toBeEnabled();
+  });
+
+  test('on an offer opens it, ready to take', async () => {
+    const publications = [buildPublication({ rows: { C: '--M' } })];
+    const { server, device } = await renderApp({ role: 'staff', publications });
+    server.data.shiftRequests = [
+      buildShiftRequest({ requester: { id: 'C', displayName: 'Chloe Tan' } }),
+    ];
+    server.data.notifications = [buildNotification({ kind: 'shift_request' })];
+    await foregroundApp();
+
+    await tapNotification(device, device.notifications.shownNotifications[0].data);
+
+    expect(screen.getByRole('button', { name: 'Take shift' })).toBeEnabled();
   });
 
   test('opens the team and screen from a cold start without a network', async () => {

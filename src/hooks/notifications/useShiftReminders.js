@@ -16,7 +16,9 @@ export function useShiftReminders() {
 
   const scheduleReminders = useCallback(() => {
     if (!isGranted) return;
-    notifications.reconcileReminders(buildShiftReminders(teamPublications, preferences, Date.now()));
+    notifications.reconcileReminders(
+      buildShiftReminders(teamPublications, preferences, Date.now()),
+    );
   }, [isGranted, notifications, preferences, teamPublications]);
 
   useEffect(scheduleReminders, [scheduleReminders]);

@@ -50,6 +50,7 @@ test('shows the retry message for a wrong code', async () => {
   await pasteCode(user, '004217');
 
   expect(screen.getByText('We couldn’t sign you in')).toBeOnTheScreen();
+  expect(screen.getByText(/^That code is wrong or has expired/)).toBeOnTheScreen();
 });
 
 test('accepts a code that is typed straight after a wrong one', async () => {

@@ -135,7 +135,11 @@ function scheduleNotification({ id, data, ...content }, trigger) {
 function scheduleReminder({ date, data, ...reminder }) {
   return scheduleNotification(
     { ...reminder, data: { ...data, triggerAt: date.toISOString() } },
-    { type: Notifications.SchedulableTriggerInputTypes.DATE, date, channelId: REMINDERS_CHANNEL_ID },
+    {
+      type: Notifications.SchedulableTriggerInputTypes.DATE,
+      date,
+      channelId: REMINDERS_CHANNEL_ID,
+    },
   );
 }
 

@@ -2,9 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as SecureStore from 'expo-secure-store';
 
 import { buildUser } from '../../../dev/testing/builders';
-import { createTestServices, restartServices } from '../../../dev/testing/createTestServices';
+import { createTestServices } from '../../../dev/testing/createTestServices';
 import staffStorage from '../../../dev/testing/release1/staffStorage.json';
 import { useSessionStore } from '../../stores/sessionStore';
+import { createServices } from '../createServices';
 import { tokenStorage } from './tokenStorage';
 
 // Like the iOS keychain, this outlives the app's other storage.
@@ -18,16 +19,16 @@ jest.mock('expo-secure-store', () => {
   };
 });
 
-let environment;
+let device;
 
 async function launchApp() {
-  const { session } = await restartServices(environment);
+  const { session } = createServices({ ...device, tokenStorage });
   await session.restore();
   return { session, token: useSessionStore.getState().token };
 }
 
 beforeEach(async () => {
-  environment = createTestServices({ device: { tokenStorage } });
+  ({ device } = createTestServices());
   await AsyncStorage.clear();
   const { session } = await launchApp();
   await session.start({ token: 'token', user: buildUser() });

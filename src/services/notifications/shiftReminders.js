@@ -25,7 +25,11 @@ export function buildShiftReminders(teamPublications, { reminderLeadMinutes, clo
     .map(({ team, date, shiftType, startsAt }) => ({
       id: `${team.id}/${date}`,
       date: new Date(startsAt - leadMs),
-      title: t('notifications.reminder.title', { shiftName: shiftType.name, weekday: formatShortWeekday(getWeekday(date)), time: formatTime(shiftType.start) }),
+      title: t('notifications.reminder.title', {
+        shiftName: shiftType.name,
+        weekday: formatShortWeekday(getWeekday(date)),
+        time: formatTime(shiftType.start),
+      }),
       body: t('notifications.reminder.body', {
         teamName: team.name,
         date: formatDate(date),
