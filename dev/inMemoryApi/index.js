@@ -6,7 +6,7 @@ import {
   findOperation,
   getSuccessStatus,
 } from './contract';
-import { RecordNotFoundError } from './records';
+import { HandlerError } from './records';
 import { rosterHandlers } from './rosterHandlers';
 import { teamHandlers } from './teamHandlers';
 
@@ -47,8 +47,8 @@ export function createInMemoryApi(data) {
       const body = handlers[operation.operationId](data, request);
       return { status: getSuccessStatus(operation), body: JSON.parse(JSON.stringify(body ?? '')) };
     } catch (error) {
-      if (!(error instanceof RecordNotFoundError)) throw error;
-      return { status: 404, body: { error: { code: 'not_found', message: error.message } } };
+      if (!(error instanceof HandlerError)) throw error;
+      return error.response;
     }
   }
 

@@ -1,10 +1,20 @@
 // A handler is `(data, { parameters, body }) => responseBody`.
 
-export class RecordNotFoundError extends Error {}
+import { buildUpdate } from '../../src/utils/recordChanges';
+
+/** Thrown by a handler to answer with `status` and an error body. */
+export class HandlerError extends Error {
+  constructor(status, body) {
+    super(body.message);
+    this.response = { status, body: { error: JSON.parse(JSON.stringify(body)) } };
+  }
+}
 
 export function findRecord(records, id) {
   const record = records.find((candidate) => candidate.id === id);
-  if (!record) throw new RecordNotFoundError(`no record has the id ${id}`);
+  if (!record) {
+    throw new HandlerError(404, { code: 'not_found', message: `no record has the id ${id}` });
+  }
   return record;
 }
 
@@ -12,6 +22,24 @@ export function findRecord(records, id) {
 export function insertRecord(records, record) {
   if (!records.some(({ id }) => id === record.id)) records.push(record);
   return findRecord(records, record.id);
+}
+
+/** A repeated id overwrites the existing record, as the server does for a form's record. */
+export function upsertRecord(records, record) {
+  return Object.assign(insertRecord(records, record), record);
+}
+
+/** Throws `stale_record` if `current` matches neither `expected` nor the changes. */
+export function checkExpected(current, { expected = {}, ...changes }) {
+  if (buildUpdate(current, changes) && buildUpdate(current, expected)) {
+    const message = `the stored values differ from ${JSON.stringify(expected)}`;
+    throw new HandlerError(409, { code: 'stale_record', message, current });
+  }
+}
+
+export function updateRecord(record, { expected, ...changes }) {
+  checkExpected(record, { expected, ...changes });
+  return Object.assign(record, changes);
 }
 
 export function deleteRecord(records, id) {
@@ -32,12 +60,12 @@ export const buildListHandler =
 export const buildCreateHandler =
   (name, buildRecord) =>
   (data, { parameters, body }) =>
-    insertRecord(data[name], buildRecord({ ...parameters, ...body }));
+    upsertRecord(data[name], buildRecord({ ...parameters, ...body }));
 
 export const buildUpdateHandler =
   (name, idParameter, fields) =>
   (data, { parameters, body }) =>
-    Object.assign(findRecord(data[name], parameters[idParameter]), fields ?? body);
+    updateRecord(findRecord(data[name], parameters[idParameter]), fields ?? body);
 
 export const buildDeleteHandler =
   (name, idParameter) =>

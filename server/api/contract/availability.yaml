@@ -193,6 +193,7 @@ components:
     AvailabilityUpdate:
       type: object
       properties:
+        expected: { $ref: '#/components/schemas/FieldValues' }
         weekday:
           type: integer
           minimum: 0
@@ -264,6 +265,7 @@ components:
     LeaveUpdate:
       type: object
       properties:
+        expected: { $ref: '#/components/schemas/FieldValues' }
         startDate: { type: string, format: date }
         endDate: { type: string, format: date }
         type:

@@ -216,6 +216,7 @@ components:
     ShiftTypeUpdate:
       type: object
       properties:
+        expected: { $ref: '#/components/schemas/FieldValues' }
         name:
           type: string
           minLength: 1
@@ -292,6 +293,7 @@ components:
     PatternUpdate:
       type: object
       properties:
+        expected: { $ref: '#/components/schemas/FieldValues' }
         name:
           type: string
           minLength: 1

@@ -214,6 +214,7 @@ components:
     TeamUpdate:
       type: object
       properties:
+        expected: { $ref: '#/components/schemas/FieldValues' }
         name:
           type: string
           minLength: 2

@@ -8,6 +8,7 @@ import (
 
 	"evenrota/internal/apperror"
 	"evenrota/internal/model"
+	"evenrota/internal/patch"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
@@ -58,10 +59,9 @@ func (s *Service) UpdateRange(ctx context.Context, userID, teamID, rangeID uuid.
 		if err != nil {
 			return model.Availability{}, err
 		}
-		weeklyRange.Weekday = model.GetOrDefault(update.Weekday, weeklyRange.Weekday)
-		weeklyRange.From = model.GetOrDefault(update.From, weeklyRange.From)
-		weeklyRange.To = model.GetOrDefault(update.To, weeklyRange.To)
-		weeklyRange.Kind = model.GetOrDefault(update.Kind, weeklyRange.Kind)
+		if weeklyRange, err = patch.Apply(weeklyRange, update); err != nil {
+			return model.Availability{}, err
+		}
 		return weeklyRange, saveRange(ctx, tx, teamID, weeklyRange)
 	})
 }

@@ -10,6 +10,7 @@ import (
 
 	"evenrota/internal/apperror"
 	"evenrota/internal/model"
+	"evenrota/internal/patch"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
@@ -52,10 +53,8 @@ func (s *Service) UpdatePattern(ctx context.Context, userID, teamID, patternID u
 		if err != nil {
 			return model.Pattern{}, err
 		}
-		pattern.Name = model.GetOrDefault(update.Name, pattern.Name)
-		pattern.AnchorDate = model.GetOrDefault(update.AnchorDate, pattern.AnchorDate)
-		if update.Cycle != nil {
-			pattern.Cycle = update.Cycle
+		if pattern, err = patch.Apply(pattern, update); err != nil {
+			return model.Pattern{}, err
 		}
 		return pattern, savePattern(ctx, tx, pattern)
 	})

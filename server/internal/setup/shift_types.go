@@ -10,6 +10,7 @@ import (
 	"evenrota/internal/apperror"
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
+	"evenrota/internal/patch"
 	"evenrota/internal/postgres"
 	"evenrota/internal/roster"
 	"evenrota/internal/team"
@@ -25,52 +26,30 @@ func (s *Service) ListShiftTypes(ctx context.Context, userID, teamID uuid.UUID) 
 	return team.ListShiftTypes(ctx, s.pool, teamID)
 }
 
-// CreateShiftType adds a shift type. A repeat with the same id returns that shift type.
+// CreateShiftType adds a shift type. A repeat with the same id overwrites that shift type, so that a form
+// which was edited after a lost response saves what it shows.
 func (s *Service) CreateShiftType(ctx context.Context, userID, teamID uuid.UUID, creation model.ShiftTypeCreation) (model.ShiftType, error) {
-	shiftTypeID := model.GetOrDefault(creation.ID, uuid.New())
-	if creation.RequiredCounts == nil {
-		creation.RequiredCounts = make([]int, civil.DaysPerWeek)
-	}
-	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) (model.ShiftType, error) {
-		_, err := tx.Exec(ctx, `
-			INSERT INTO shift_types (id, team_id, name, start_time, end_time, colour, unpopular, category, required_counts)
-			VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9) ON CONFLICT (team_id, id) DO NOTHING`,
-			shiftTypeID, teamID, creation.Name, creation.Start, creation.End,
-			creation.Colour, creation.Unpopular, creation.Category, creation.RequiredCounts)
-		if err != nil {
-			return model.ShiftType{}, mapShiftTypeConstraint(err)
-		}
-		err = team.CheckLimit(ctx, tx, model.ExceededLimitNameShiftTypes, maximumShiftTypesPerTeam,
-			`SELECT count(*) FROM shift_types WHERE team_id = $1 AND NOT archived`, teamID)
-		if err != nil {
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.ShiftType, error) {
+		shiftType := buildShiftType(teamID, creation)
+		if err := saveShiftType(ctx, tx, access, shiftType); err != nil {
 			return model.ShiftType{}, err
 		}
-		return team.GetShiftType(ctx, tx, teamID, shiftTypeID)
+		return shiftType, team.CheckLimit(ctx, tx, model.ExceededLimitNameShiftTypes, maximumShiftTypesPerTeam,
+			`SELECT count(*) FROM shift_types WHERE team_id = $1 AND NOT archived`, teamID)
 	})
 }
 
-// UpdateShiftType changes the fields that are present. A new name or time is an edit of each roster
-// that uses the shift type and has not ended.
+// UpdateShiftType changes the fields that are present.
 func (s *Service) UpdateShiftType(ctx context.Context, userID, teamID, shiftTypeID uuid.UUID, update model.ShiftTypeUpdate) (model.ShiftType, error) {
 	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.ShiftType, error) {
-		previous, err := team.GetShiftType(ctx, tx, teamID, shiftTypeID)
+		shiftType, err := getActiveShiftType(ctx, tx, teamID, shiftTypeID)
 		if err != nil {
 			return model.ShiftType{}, err
 		}
-		updated := applyShiftTypeUpdate(previous, update)
-		_, err = tx.Exec(ctx, `
-		UPDATE shift_types
-		SET name = $2, start_time = $3, end_time = $4, colour = $5, unpopular = $6, category = $7, required_counts = $8
-		WHERE id = $1`,
-			shiftTypeID, updated.Name, updated.Start, updated.End,
-			updated.Colour, updated.Unpopular, updated.Category, updated.RequiredCounts)
-		if err != nil {
-			return model.ShiftType{}, mapShiftTypeConstraint(err)
+		if shiftType, err = patch.Apply(shiftType, update); err != nil {
+			return model.ShiftType{}, err
 		}
-		if updated.Name == previous.Name && updated.Start == previous.Start && updated.End == previous.End {
-			return updated, nil
-		}
-		return updated, roster.RecordShiftTypeEdit(ctx, tx, access, shiftTypeID)
+		return shiftType, saveShiftType(ctx, tx, access, shiftType)
 	})
 }
 
@@ -83,29 +62,73 @@ func (s *Service) ArchiveShiftType(ctx context.Context, userID, teamID, shiftTyp
 		patternNames, err := postgres.QueryColumn[string](ctx, tx,
 			`SELECT name FROM patterns WHERE team_id = $1 AND $2 = ANY(cycle) ORDER BY lower(name)`, teamID, shiftTypeID)
 		if err != nil {
-			return fmt.Errorf("list patterns that use the shift type: %w", err)
+			return fmt.Errorf("list patterns that use shift type %s: %w", shiftTypeID, err)
 		}
 		if len(patternNames) > 0 {
-			refusal := apperror.New(model.ErrorCodeShiftTypeInUse, "shift type is used by the patterns %q", patternNames)
-			refusal.PatternNames = patternNames
-			return refusal
+			inUseError := apperror.New(model.ErrorCodeShiftTypeInUse, "shift type is used by the patterns %q", patternNames)
+			inUseError.PatternNames = patternNames
+			return inUseError
 		}
 		_, err = tx.Exec(ctx, `UPDATE shift_types SET archived = true WHERE id = $1`, shiftTypeID)
 		return err
 	})
 }
 
-func applyShiftTypeUpdate(shiftType model.ShiftType, update model.ShiftTypeUpdate) model.ShiftType {
-	shiftType.Name = model.GetOrDefault(update.Name, shiftType.Name)
-	shiftType.Start = model.GetOrDefault(update.Start, shiftType.Start)
-	shiftType.End = model.GetOrDefault(update.End, shiftType.End)
-	shiftType.Colour = model.GetOrDefault(update.Colour, shiftType.Colour)
-	shiftType.Unpopular = model.GetOrDefault(update.Unpopular, shiftType.Unpopular)
-	shiftType.Category = model.GetOrDefault(update.Category, shiftType.Category)
-	if update.RequiredCounts != nil {
-		shiftType.RequiredCounts = update.RequiredCounts
+func buildShiftType(teamID uuid.UUID, creation model.ShiftTypeCreation) model.ShiftType {
+	if creation.RequiredCounts == nil {
+		creation.RequiredCounts = make([]int, civil.DaysPerWeek)
 	}
-	return shiftType
+	return model.ShiftType{
+		ID:             model.GetOrDefault(creation.ID, uuid.New()),
+		TeamID:         teamID,
+		Name:           creation.Name,
+		Start:          creation.Start,
+		End:            creation.End,
+		Colour:         creation.Colour,
+		Unpopular:      creation.Unpopular,
+		Category:       creation.Category,
+		RequiredCounts: creation.RequiredCounts,
+	}
+}
+
+// getActiveShiftType returns not_found for an archived shift type, which users know as deleted.
+func getActiveShiftType(ctx context.Context, tx pgx.Tx, teamID, shiftTypeID uuid.UUID) (model.ShiftType, error) {
+	shiftType, err := team.GetShiftType(ctx, tx, teamID, shiftTypeID)
+	if shiftType.Archived {
+		return model.ShiftType{}, newArchivedError(shiftTypeID)
+	}
+	return shiftType, err
+}
+
+func newArchivedError(shiftTypeID uuid.UUID) error {
+	return apperror.New(model.ErrorCodeNotFound, "shift type %s is archived", shiftTypeID)
+}
+
+// saveShiftType inserts or updates a shift type. A new name or time is an edit of each roster that uses
+// the shift type and has not ended.
+func saveShiftType(ctx context.Context, tx pgx.Tx, access team.Access, shiftType model.ShiftType) error {
+	previous, err := team.GetShiftType(ctx, tx, access.TeamID, shiftType.ID)
+	isNew := apperror.HasCode(err, model.ErrorCodeNotFound)
+	if err != nil && !isNew {
+		return err
+	}
+	if previous.Archived {
+		return newArchivedError(shiftType.ID)
+	}
+	_, err = tx.Exec(ctx, `
+		INSERT INTO shift_types (id, team_id, name, start_time, end_time, colour, unpopular, category, required_counts)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+		ON CONFLICT (team_id, id) DO UPDATE
+		SET name = $3, start_time = $4, end_time = $5, colour = $6, unpopular = $7, category = $8, required_counts = $9`,
+		shiftType.ID, access.TeamID, shiftType.Name, shiftType.Start, shiftType.End,
+		shiftType.Colour, shiftType.Unpopular, shiftType.Category, shiftType.RequiredCounts)
+	if err != nil {
+		return mapShiftTypeConstraint(err)
+	}
+	if isNew || shiftType.Name == previous.Name && shiftType.Start == previous.Start && shiftType.End == previous.End {
+		return nil
+	}
+	return roster.RecordShiftTypeEdit(ctx, tx, access, shiftType.ID)
 }
 
 func mapShiftTypeConstraint(err error) error {

@@ -56,7 +56,9 @@ func (s *Service) Get(ctx context.Context, userID, teamID uuid.UUID) (model.Team
 	return detail, err
 }
 
-// Create makes the user the manager of a new team. A repeat with the same id returns that team.
+// Create makes the user the manager of a new team. A repeat with the same id returns that team. Until the
+// team has a roster, the repeat also overwrites its settings, so that a form which was edited after a lost
+// response saves what it shows.
 func (s *Service) Create(ctx context.Context, userID uuid.UUID, creation model.TeamCreation) (model.TeamDetail, error) {
 	teamID := model.GetOrDefault(creation.ID, uuid.New())
 	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
@@ -65,7 +67,13 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, creation model.T
 		}
 		isRepeat, err := postgres.QueryValue[bool](ctx, tx,
 			`SELECT EXISTS (SELECT`+fromTeamsOfUser+` WHERE t.id = $2 AND m.role = 'manager')`, userID, teamID)
-		if err != nil || isRepeat {
+		if err != nil {
+			return err
+		}
+		if isRepeat {
+			_, err := tx.Exec(ctx,
+				`UPDATE teams SET name = $2, time_zone = $3 WHERE id = $1 AND NOT EXISTS (SELECT FROM rosters WHERE team_id = $1)`,
+				teamID, creation.Name, creation.TimeZone)
 			return err
 		}
 		inviteCode, err := generateUnusedInviteCode(ctx, tx)

@@ -1,11 +1,19 @@
 import { useState } from 'react';
 
+import { hideToast } from '../../services/toast';
 import { Sheet, UnsavedChangesDialog } from '../common';
 
 /** A `Sheet` that asks before it is dismissed while it `hasChanges`. */
 export function FormSheet({ hasChanges, onDismiss, ...sheetProps }) {
   const [isBlocking, setIsBlocking] = useState(false);
-  const guard = { isBlocking, discardChanges: onDismiss, keepEditing: () => setIsBlocking(false) };
+
+  function discardChanges() {
+    // The Retry of a failed save would send the discarded values.
+    hideToast();
+    onDismiss();
+  }
+
+  const guard = { isBlocking, discardChanges, keepEditing: () => setIsBlocking(false) };
 
   return (
     <>

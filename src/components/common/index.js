@@ -1,3 +1,4 @@
+export { AnswerableCard } from './layout/AnswerableCard';
 export { Avatar } from './display/Avatar';
 export { Button, ButtonRow } from './controls/Button';
 export { Card, ListCard, ListCardItem } from './layout/Card';
@@ -10,6 +11,7 @@ export { ErrorBoundary } from './feedback/ErrorBoundary';
 export { CodeField } from './fields/CodeField';
 export { DateField, TimeField } from './fields/DateTimeFields';
 export { DecimalField } from './fields/DecimalField';
+export { FieldMessage } from './fields/FieldMessage';
 export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';
 export { WeekdaysField } from './fields/WeekdaysField';

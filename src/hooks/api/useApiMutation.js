@@ -1,8 +1,8 @@
 import { hashKey, useMutation } from '@tanstack/react-query';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { get as getAtPath } from 'react-hook-form';
 
+import { createClientIdCache } from '../../services/api/clientIds';
 import { getErrorMessage, getFieldErrorMessage } from '../../services/api/errorMessages';
 import { showErrorToast } from '../../services/errorToast';
 import { invalidateResources, refetchTeamsIfAccessDenied } from '../../services/queryClient';
@@ -16,16 +16,16 @@ import { useSelectedTeamId } from '../../stores/selectedTeamStore';
  * @typedef {object} MutateOptions
  * @property {(result: any) => void} [onSuccess] Also called after a successful Retry.
  * @property {import('react-hook-form').UseFormReturn} [form] Receives the server's field errors.
- * @property {string} [errorField] The field of `form` that shows any other refusal.
+ * @property {string} [errorField] The field of `form` that shows any other non-retryable error.
  * @property {Record<string, (error: ApiError) => void>} [errorHandlers] Handlers by error code.
  * @property {(error: ApiError) => void} [onError] Takes every error that `errorHandlers` does not.
  *
  * @typedef {object} RequestContext
  * @property {object} api
  * @property {string} teamId The team that was selected when `mutate` was called.
- * @property {(index?: number) => string} getClientId An id for a new record. It stays the same for
- *   the same variables until they succeed, so that sending them again creates nothing twice.
- * @property {boolean} isFromForm
+ * @property {(recordKey?: any) => string} getClientId Returns the id of a new record. A `recordKey`
+ *   keeps its id until a request with it succeeds, so a retry creates nothing twice. The default key
+ *   is the variables. A form passes a key that its edits do not change.
  *
  * @typedef {import('../../services/api/ApiError').ApiError} ApiError
  */
@@ -44,6 +44,7 @@ export function useApiMutation({ request, applyResult, invalidates = [], awaitsR
   const teamId = useSelectedTeamId();
   const mutation = useMutation({ mutationFn: ({ sendRequest }) => sendRequest() });
   const submissionsByKey = useRef(new Map());
+  const [clientIds] = useState(createClientIdCache);
   const isMounted = useRef(false);
 
   useEffect(() => {
@@ -57,11 +58,16 @@ export function useApiMutation({ request, applyResult, invalidates = [], awaitsR
   function mutate(variables, options = {}) {
     const submissions = submissionsByKey.current;
     const key = hashKey([teamId, variables]);
-    if (!submissions.has(key)) submissions.set(key, { clientIds: [], isPending: false });
+    if (!submissions.has(key)) submissions.set(key, { isPending: false });
     const submission = submissions.get(key);
 
-    const getClientId = (index = 0) => (submission.clientIds[index] ??= randomUUID());
-    const context = { api, teamId, getClientId, isFromForm: Boolean(options.form) };
+    const clientIdKeys = [];
+    function getClientId(recordKey = variables) {
+      clientIdKeys.push([teamId, recordKey]);
+      return clientIds.getId([teamId, recordKey]);
+    }
+
+    const context = { api, teamId, getClientId };
     const getOptions = () => (isMounted.current ? options : {});
 
     async function sendRequest() {
@@ -72,12 +78,13 @@ export function useApiMutation({ request, applyResult, invalidates = [], awaitsR
       const refetch = invalidateResources(queryClient, invalidates);
       if (awaitsRefetch) await refetch;
       submissions.delete(key);
+      clientIdKeys.forEach(clientIds.releaseId);
       onSuccess?.(result);
     }
 
     function handleError(error) {
       if (error.isSessionEnded) return;
-      // A refusal suggests stale data, and a server error may follow a write that was applied.
+      // A 4xx error suggests stale data, and a server error may follow a write that was applied.
       if (!error.isUnreachable) invalidateResources(queryClient, invalidates);
       refetchTeamsIfAccessDenied(queryClient, error);
       if (!reportToCaller(error, variables, getOptions())) {

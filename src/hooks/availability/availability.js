@@ -1,5 +1,3 @@
-import { useRef } from 'react';
-
 import { useApiMutation } from '../api/useApiMutation';
 import { useTeamQuery } from '../api/queries';
 
@@ -22,14 +20,11 @@ export function useCreateAvailability() {
  * keeps its id until all are saved, so saving an edited form after a failure duplicates nothing.
  */
 export function useCreateWeeklyRanges() {
-  const idsByWeekday = useRef({});
-
   async function request({ api, teamId, getClientId }, { weekdays, ...fields }) {
     for (const weekday of weekdays) {
-      const id = (idsByWeekday.current[weekday] ??= getClientId(weekday));
+      const id = getClientId(weekday);
       await api.createAvailability(teamId, { id, weekday, ...fields });
     }
-    idsByWeekday.current = {};
   }
 
   return useApiMutation({ request, invalidates: ['availability'] });

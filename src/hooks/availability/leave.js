@@ -3,7 +3,6 @@ import { useServices } from '../../services/ServicesContext';
 import { useSelectedTeamId } from '../../stores/selectedTeamStore';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery } from '../api/queries';
-import { useCreateMutation } from '../api/useCreateMutation';
 
 /** The whole team's leave for a manager; their own for staff. */
 export function useLeave() {
@@ -14,10 +13,9 @@ export function useLeave() {
 
 /** `mutate(fields)` */
 export function useCreateLeave() {
-  return useCreateMutation({
-    create: ({ api, teamId }, body) => api.createLeave(teamId, body),
-    // Staff may not call updateLeave; createLeave with a repeated id updates their request.
-    update: ({ api, teamId }, id, body) => api.createLeave(teamId, { id, ...body }),
+  return useApiMutation({
+    request: ({ api, teamId, getClientId }, body) =>
+      api.createLeave(teamId, { id: getClientId('leave'), ...body }),
     invalidates: ['leave'],
   });
 }

@@ -1,6 +1,5 @@
 import { useApiMutation } from '../api/useApiMutation';
 import { useTeamQuery } from '../api/queries';
-import { useCreateMutation } from '../api/useCreateMutation';
 
 /** The duty patterns. For managers. */
 export function usePatterns() {
@@ -9,9 +8,9 @@ export function usePatterns() {
 
 /** `mutate(fields)` */
 export function useCreatePattern() {
-  return useCreateMutation({
-    create: ({ api, teamId }, body) => api.createPattern(teamId, body),
-    update: ({ api, teamId }, id, body) => api.updatePattern(teamId, id, body),
+  return useApiMutation({
+    request: ({ api, teamId, getClientId }, body) =>
+      api.createPattern(teamId, { id: getClientId('pattern'), ...body }),
     invalidates: ['patterns'],
   });
 }

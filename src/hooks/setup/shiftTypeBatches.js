@@ -6,8 +6,8 @@ import { useApiMutation } from '../api/useApiMutation';
 export function useCreateShiftTypes() {
   return useApiMutation({
     async request({ api, teamId, getClientId }, creations) {
-      for (const [index, body] of creations.entries()) {
-        await api.createShiftType(teamId, { id: getClientId(index), ...body });
+      for (const body of creations) {
+        await api.createShiftType(teamId, { id: getClientId(body.name), ...body });
       }
     },
     invalidates: ['shiftTypes'],

@@ -1,6 +1,5 @@
 import { useApiMutation } from '../api/useApiMutation';
 import { useTeamQuery } from '../api/queries';
-import { useCreateMutation } from '../api/useCreateMutation';
 import { ROSTER_RESOURCES } from '../roster/rosters';
 
 /** All shift types, archived ones included. For managers. */
@@ -10,9 +9,9 @@ export function useShiftTypes() {
 
 /** `mutate(fields)` */
 export function useCreateShiftType() {
-  return useCreateMutation({
-    create: ({ api, teamId }, body) => api.createShiftType(teamId, body),
-    update: ({ api, teamId }, id, body) => api.updateShiftType(teamId, id, body),
+  return useApiMutation({
+    request: ({ api, teamId, getClientId }, body) =>
+      api.createShiftType(teamId, { id: getClientId('shiftType'), ...body }),
     invalidates: ['shiftTypes'],
   });
 }

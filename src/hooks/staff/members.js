@@ -1,5 +1,3 @@
-import { useRef } from 'react';
-
 import { useApiMutation } from '../api/useApiMutation';
 import { useTeamQuery } from '../api/queries';
 import { ROSTER_RESOURCES } from '../roster/rosters';
@@ -38,21 +36,13 @@ export function useMemberAssignments({ membershipId, startDate, endDate }) {
  * it is saved, so saving an edited list after a lost response adds nobody twice.
  */
 export function useCreateMembers() {
-  const idsByName = useRef(new Map());
-
-  async function request({ api, teamId, getClientId }, { members }) {
-    const ids = idsByName.current;
-    members.forEach(({ displayName }, index) => {
-      if (!ids.has(displayName)) ids.set(displayName, getClientId(index));
-    });
-    const createdMembers = await api.createMembers(teamId, {
-      members: members.map((member) => ({ id: ids.get(member.displayName), ...member })),
-    });
-    ids.clear();
-    return createdMembers;
-  }
-
-  return useApiMutation({ request, invalidates: MEMBER_RESOURCES });
+  return useApiMutation({
+    request: ({ api, teamId, getClientId }, { members }) =>
+      api.createMembers(teamId, {
+        members: members.map((member) => ({ id: getClientId(member.displayName), ...member })),
+      }),
+    invalidates: MEMBER_RESOURCES,
+  });
 }
 
 /** `mutate({ id, ...changedFields })` */

@@ -3,7 +3,6 @@ import { useServices } from '../../services/ServicesContext';
 import { getTeamsQuery } from '../../services/sharedQueries';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery, useTeamQuery } from '../api/queries';
-import { useCreateMutation } from '../api/useCreateMutation';
 import { ROSTER_RESOURCES } from '../roster/rosters';
 
 /** The user's teams. Available offline. */
@@ -20,9 +19,8 @@ export function useTeam() {
 /** `mutate({ name, timeZone })` */
 export function useCreateTeam() {
   const { queryClient } = useServices();
-  return useCreateMutation({
-    create: ({ api }, body) => api.createTeam(body),
-    update: ({ api }, id, body) => api.updateTeam(id, body),
+  return useApiMutation({
+    request: ({ api, getClientId }, body) => api.createTeam({ id: getClientId('team'), ...body }),
     applyResult: (team) => addCachedTeam(queryClient, team),
     invalidates: ['teams'],
   });
@@ -38,10 +36,10 @@ export function useJoinTeam() {
   });
 }
 
-/** `mutate({ name?, timeZone? })` */
+/** `mutate({ id, ...changedFields, expected })` */
 export function useUpdateTeam() {
   return useApiMutation({
-    request: ({ api, teamId }, body) => api.updateTeam(teamId, body),
+    request: ({ api }, { id, ...body }) => api.updateTeam(id, body),
     invalidates: ['teams', 'team', ...ROSTER_RESOURCES],
   });
 }

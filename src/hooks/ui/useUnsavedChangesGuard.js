@@ -19,6 +19,7 @@ export function useUnsavedChangesGuard(hasChanges) {
 
   function allowLeaving() {
     isLeavingAllowed.current = true;
+    setBlockedAction(null);
   }
 
   function leaveScreen() {

@@ -20,6 +20,7 @@ export class ApiError extends Error {
     this.fieldErrors = body.fieldErrors ?? [];
     this.cells = body.cells ?? [];
     this.patternNames = body.patternNames ?? [];
+    this.current = body.current;
     this.limit = body.limit;
     this.retryAfterSeconds = body.retryAfterSeconds;
   }

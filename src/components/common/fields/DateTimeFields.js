@@ -55,7 +55,8 @@ function PickerField({ mode, control, name, rules, label, hint, style, formatVal
       <FieldButton
         label={label}
         icon={icon}
-        valueText={formatValue(value)}
+        value={value}
+        formatValue={formatValue}
         error={error}
         hint={hint}
         style={style}

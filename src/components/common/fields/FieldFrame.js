@@ -9,7 +9,7 @@ import { Touchable } from '../controls/Touchable';
 import { FieldMessage } from './FieldMessage';
 
 /** Gives a picker the outline, label and message of a text field. */
-export function FieldFrame({ label, error, hint, style, children }) {
+export function FieldFrame({ label, error, hint, formatValue, style, children }) {
   const { colors } = useTheme();
   return (
     <View style={style}>
@@ -25,14 +25,15 @@ export function FieldFrame({ label, error, hint, style, children }) {
           {label}
         </ToneText>
       </View>
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage error={error} hint={hint} formatValue={formatValue} />
     </View>
   );
 }
 
-/** A field that shows `valueText` and opens a picker. */
-export function FieldButton({ icon, trailingIcon, valueText, onPress, ...frameProps }) {
+/** A field that shows the text of `value` and opens a picker. */
+export function FieldButton({ icon, trailingIcon, value, onPress, ...frameProps }) {
   const { t } = useTranslation();
+  const valueText = frameProps.formatValue(value);
   return (
     <FieldFrame {...frameProps}>
       <Touchable

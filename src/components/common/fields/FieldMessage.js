@@ -1,16 +1,25 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { ToneText } from '../display/ToneText';
 
-/** The line under a field: its react-hook-form `error`, or else its `hint`. */
-export function FieldMessage({ error, hint }) {
-  useAnnouncement(error?.message);
-  const message = error?.message || hint;
+/**
+ * The line under a field: its react-hook-form `error`, or else its `hint`. `formatValue` gives the
+ * text of the other person's value in a `stale` error of `useRecordForm`.
+ */
+export function FieldMessage({ error, hint, formatValue = (value) => String(value ?? ''), style }) {
+  const { t } = useTranslation();
+  const errorMessage =
+    error?.type === 'stale'
+      ? t('common.staleValue', { value: formatValue(error.remoteValue) || t('common.noValue') })
+      : error?.message;
+  useAnnouncement(errorMessage);
+  const message = errorMessage || hint;
   if (!message) return null;
   return (
-    <ToneText tone={error ? 'error' : 'muted'} style={styles.message}>
+    <ToneText tone={error ? 'error' : 'muted'} style={[styles.message, style]}>
       {message}
     </ToneText>
   );

@@ -13,7 +13,8 @@ export function SelectField({ control, name, rules, label, options, hint, style 
   const { colors, fonts } = useTheme();
   const { field, fieldState } = useController({ control, name, rules });
   const [isOpen, setIsOpen] = useState(false);
-  const frameProps = { label, hint, style, error: fieldState.error };
+  const formatValue = (value) => options.find((option) => option.value === value)?.label ?? value;
+  const frameProps = { label, hint, style, formatValue, error: fieldState.error };
   const colorStyle = { color: colors.onSurface, backgroundColor: colors.surface };
 
   const picker = (
@@ -38,7 +39,7 @@ export function SelectField({ control, name, rules, label, options, hint, style 
     <>
       <FieldButton
         {...frameProps}
-        valueText={options.find((option) => option.value === field.value)?.label}
+        value={field.value}
         trailingIcon="menu-down"
         onPress={() => setIsOpen(true)}
       />

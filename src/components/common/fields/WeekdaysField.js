@@ -8,9 +8,15 @@ import {
   formatWeekday,
   WEEKDAYS_FROM_MONDAY,
 } from '../../../utils/format/formatDates';
+import { formatList } from '../../../utils/format/formatNames';
 import { ToneText } from '../display/ToneText';
 import { Touchable } from '../controls/Touchable';
 import { FieldMessage } from './FieldMessage';
+
+function formatWeekdays(weekdays) {
+  const orderedWeekdays = WEEKDAYS_FROM_MONDAY.filter((weekday) => weekdays.includes(weekday));
+  return formatList(orderedWeekdays.map(formatShortWeekday));
+}
 
 /** Seven chips. The form value is an ascending list of weekday numbers, where 0 is Sunday. */
 export function WeekdaysField({ control, name, rules, label }) {
@@ -55,7 +61,7 @@ export function WeekdaysField({ control, name, rules, label }) {
           );
         })}
       </View>
-      <FieldMessage error={fieldState.error} />
+      <FieldMessage error={fieldState.error} formatValue={formatWeekdays} />
     </View>
   );
 }
