@@ -1,5 +1,6 @@
 import { AxiosError } from 'axios';
 
+import { availabilityHandlers } from './availabilityHandlers';
 import {
   assertValidResponse,
   assertValidRequest,
@@ -8,9 +9,10 @@ import {
 } from './contract';
 import { HandlerError } from './records';
 import { rosterHandlers } from './rosterHandlers';
+import { setupHandlers } from './setupHandlers';
 import { teamHandlers } from './teamHandlers';
 
-const handlers = { ...teamHandlers, ...rosterHandlers };
+const handlers = { ...teamHandlers, ...setupHandlers, ...availabilityHandlers, ...rosterHandlers };
 
 /**
  * Serves the API from `data` as an axios adapter. It applies no business rule: a test says which

@@ -62,6 +62,14 @@ export const buildCreateHandler =
   (data, { parameters, body }) =>
     upsertRecord(data[name], buildRecord({ ...parameters, ...body }));
 
+export const buildBatchCreateHandler =
+  (name, buildRecord) =>
+  (data, { parameters, body }) => ({
+    [name]: body[name].map((item) =>
+      upsertRecord(data[name], buildRecord({ ...parameters, ...item })),
+    ),
+  });
+
 export const buildUpdateHandler =
   (name, idParameter, fields) =>
   (data, { parameters, body }) =>

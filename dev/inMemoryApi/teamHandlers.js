@@ -1,9 +1,5 @@
 import {
-  buildAvailability,
-  buildLeave,
   buildMember,
-  buildPattern,
-  buildShiftType,
   buildTeam,
 } from '../testing/builders';
 import {
@@ -34,14 +30,6 @@ function linkMember(data, { parameters, body }) {
     email,
     linked: true,
   });
-}
-
-function createLeave(data, { parameters, body }) {
-  const { role } = findRecord(data.teams, parameters.teamId);
-  return insertRecord(
-    data.leave,
-    buildLeave({ status: role === 'manager' ? 'approved' : 'requested', ...body }),
-  );
 }
 
 export const teamHandlers = {
@@ -107,26 +95,6 @@ export const teamHandlers = {
     email: null,
     linked: false,
   }),
-
-  listShiftTypes: buildListHandler('shiftTypes'),
-  createShiftType: buildCreateHandler('shiftTypes', buildShiftType),
-  updateShiftType: buildUpdateHandler('shiftTypes', 'shiftTypeId'),
-  deleteShiftType: buildUpdateHandler('shiftTypes', 'shiftTypeId', { archived: true }),
-
-  listPatterns: buildListHandler('patterns'),
-  createPattern: buildCreateHandler('patterns', buildPattern),
-  updatePattern: buildUpdateHandler('patterns', 'patternId'),
-  deletePattern: buildDeleteHandler('patterns', 'patternId'),
-
-  listAvailability: buildListHandler('availability'),
-  createAvailability: buildCreateHandler('availability', buildAvailability),
-  updateAvailability: buildUpdateHandler('availability', 'availabilityId'),
-  deleteAvailability: buildDeleteHandler('availability', 'availabilityId'),
-
-  listLeave: buildListHandler('leave'),
-  createLeave,
-  updateLeave: buildUpdateHandler('leave', 'leaveId'),
-  deleteLeave: buildDeleteHandler('leave', 'leaveId'),
 
   createCalendarFeed: () => ({ url: 'https://api.example.com/calendar-feeds/secret/shifts.ics' }),
   revokeCalendarFeed: handleNoContent,

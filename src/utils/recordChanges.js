@@ -1,7 +1,7 @@
 import { hashKey } from '@tanstack/react-query';
 
 /** Compares JSON values. The order of an object's keys does not matter. */
-function isEqual(first, second) {
+export function isEqual(first, second) {
   return hashKey([first]) === hashKey([second]);
 }
 

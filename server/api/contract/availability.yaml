@@ -33,6 +33,27 @@ paths:
               schema: { $ref: '#/components/schemas/Availability' }
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/availability/batch:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    post:
+      tags: [Availability]
+      operationId: createAvailabilityRanges
+      summary: Create several availability ranges, all or none
+      description: The rules are those of `createAvailability`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/AvailabilityCreationBatch' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/AvailabilityList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
   /teams/{teamId}/availability/{availabilityId}:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
@@ -190,6 +211,16 @@ components:
             - { $ref: '#/components/schemas/AvailabilityKind' }
           x-go-type: AvailabilityKind
           x-oapi-codegen-extra-tags: { binding: 'required,oneof=unavailable preferred' }
+    AvailabilityCreationBatch:
+      type: object
+      required: [availability]
+      properties:
+        availability:
+          type: array
+          minItems: 1
+          maxItems: 50
+          items: { $ref: '#/components/schemas/AvailabilityCreation' }
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=50,dive' }
     AvailabilityUpdate:
       type: object
       properties:

@@ -33,6 +33,44 @@ paths:
               schema: { $ref: '#/components/schemas/ShiftType' }
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/shift-types/batch:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    post:
+      tags: [Setup]
+      operationId: createShiftTypes
+      summary: Create several shift types, all or none
+      description: Managers only. The rules are those of `createShiftType`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/ShiftTypeCreationBatch' }
+      responses:
+        '201':
+          description: Created
+          content:
+            application/json:
+              schema: { $ref: '#/components/schemas/ShiftTypeList' }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/required-counts:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    patch:
+      tags: [Setup]
+      operationId: updateRequiredCounts
+      summary: Set the `requiredCounts` of several shift types, all or none
+      description: Managers only. `expected` and `current` hold `requiredCounts` by shift type id.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/RequiredCountsUpdate' }
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
   /teams/{teamId}/shift-types/{shiftTypeId}:
     parameters:
       - { $ref: '#/components/parameters/teamIdParameter' }
@@ -41,7 +79,7 @@ paths:
       tags: [Setup]
       operationId: updateShiftType
       summary: Update a shift type
-      description: Managers only.
+      description: Managers only. An archived shift type gets 404 `not_found`.
       requestBody:
         required: true
         content:
@@ -129,6 +167,25 @@ paths:
         '204': { description: No content }
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/member-patterns:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+    patch:
+      tags: [Setup]
+      operationId: updateMemberPatterns
+      x-max-body-bytes: 65536
+      summary: Set the duty patterns of several members, all or none
+      description: Managers only. A member whose pattern changes gets `patternOffsetDays` 0. `expected` and
+        `current` hold `patternId` by membership id.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema: { $ref: '#/components/schemas/MemberPatternsUpdate' }
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
 components:
   schemas:
     ShiftCategory:
@@ -164,6 +221,7 @@ components:
         category: { $ref: '#/components/schemas/ShiftCategory' }
         requiredCounts:
           type: array
+          maxItems: 7
           items: { type: integer }
           description: People required on each weekday, from Sunday.
         archived: { type: boolean }
@@ -173,6 +231,7 @@ components:
       properties:
         shiftTypes:
           type: array
+          maxItems: 1000
           items: { $ref: '#/components/schemas/ShiftType' }
     ShiftTypeCreation:
       type: object
@@ -213,6 +272,16 @@ components:
           maxItems: 7
           items: { type: integer, minimum: 0, maximum: 200 }
           x-oapi-codegen-extra-tags: { binding: 'omitnil,len=7,dive,min=0,max=200' }
+    ShiftTypeCreationBatch:
+      type: object
+      required: [shiftTypes]
+      properties:
+        shiftTypes:
+          type: array
+          minItems: 1
+          maxItems: 30
+          items: { $ref: '#/components/schemas/ShiftTypeCreation' }
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=30,dive' }
     ShiftTypeUpdate:
       type: object
       properties:
@@ -248,6 +317,31 @@ components:
           maxItems: 7
           items: { type: integer, minimum: 0, maximum: 200 }
           x-oapi-codegen-extra-tags: { binding: 'omitnil,len=7,dive,min=0,max=200' }
+    RequiredCountsUpdate:
+      type: object
+      required: [changes]
+      properties:
+        changes:
+          type: array
+          minItems: 1
+          maxItems: 30
+          items: { $ref: '#/components/schemas/RequiredCountsChange' }
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=30,unique=ShiftTypeID,dive' }
+        expected: { $ref: '#/components/schemas/FieldValues' }
+    RequiredCountsChange:
+      type: object
+      required: [shiftTypeId, requiredCounts]
+      properties:
+        shiftTypeId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: required }
+        requiredCounts:
+          type: array
+          minItems: 7
+          maxItems: 7
+          items: { type: integer, minimum: 0, maximum: 200 }
+          x-oapi-codegen-extra-tags: { binding: 'required,len=7,dive,min=0,max=200' }
     Pattern:
       type: object
       required: [id, teamId, name, cycle, anchorDate]
@@ -257,6 +351,7 @@ components:
         name: { type: string }
         cycle:
           type: array
+          maxItems: 84
           items: { type: string, format: uuid, nullable: true }
           description: A shift type id for each day; null is a day off.
         anchorDate: { type: string, format: date }
@@ -266,6 +361,7 @@ components:
       properties:
         patterns:
           type: array
+          maxItems: 50
           items: { $ref: '#/components/schemas/Pattern' }
     PatternCreation:
       type: object
@@ -306,3 +402,27 @@ components:
           items: { type: string, format: uuid, nullable: true }
           x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=84' }
         anchorDate: { type: string, format: date }
+    MemberPatternsUpdate:
+      type: object
+      required: [changes]
+      properties:
+        changes:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items: { $ref: '#/components/schemas/MemberPatternChange' }
+          x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=200,unique=MembershipID,dive' }
+        expected: { $ref: '#/components/schemas/FieldValues' }
+    MemberPatternChange:
+      type: object
+      required: [membershipId, patternId]
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: required }
+        patternId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null removes the pattern.

@@ -30,26 +30,34 @@ func (s *Service) ListRanges(ctx context.Context, userID, teamID uuid.UUID) ([]m
 		teamID, access.IsManager(), access.MembershipID)
 }
 
-// CreateRange adds a weekly range. A repeat with the same id updates it, so that a form which was edited
-// after a lost response saves what it shows.
-func (s *Service) CreateRange(ctx context.Context, userID, teamID uuid.UUID, creation model.AvailabilityCreation) (model.Availability, error) {
-	weeklyRange := model.Availability{
-		ID:           model.GetOrDefault(creation.ID, uuid.New()),
-		MembershipID: creation.MembershipID,
-		Weekday:      creation.Weekday,
-		From:         creation.From,
-		To:           creation.To,
-		Kind:         creation.Kind,
-	}
-	return weeklyRange, team.ExecLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) error {
-		if err := checkOwner(ctx, tx, access, weeklyRange.MembershipID); err != nil {
-			return err
+// CreateRanges adds weekly ranges, all or none. A repeat with the same id updates that range, so that a form
+// which was edited after a lost response saves what it shows.
+func (s *Service) CreateRanges(ctx context.Context, userID, teamID uuid.UUID, creations []model.AvailabilityCreation) ([]model.Availability, error) {
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) ([]model.Availability, error) {
+		weeklyRanges := make([]model.Availability, len(creations))
+		for index, creation := range creations {
+			weeklyRanges[index] = buildRange(creation)
+			if err := checkOwner(ctx, tx, access, creation.MembershipID); err != nil {
+				return nil, err
+			}
+			if err := saveRange(ctx, tx, teamID, weeklyRanges[index]); err != nil {
+				return nil, err
+			}
+			if err := checkRangeLimit(ctx, tx, creation.MembershipID); err != nil {
+				return nil, err
+			}
 		}
-		if err := saveRange(ctx, tx, teamID, weeklyRange); err != nil {
-			return err
-		}
-		return checkRangeLimit(ctx, tx, weeklyRange.MembershipID)
+		return weeklyRanges, nil
 	})
+}
+
+// CreateRange is CreateRanges for one range.
+func (s *Service) CreateRange(ctx context.Context, userID, teamID uuid.UUID, creation model.AvailabilityCreation) (model.Availability, error) {
+	weeklyRanges, err := s.CreateRanges(ctx, userID, teamID, []model.AvailabilityCreation{creation})
+	if err != nil {
+		return model.Availability{}, err
+	}
+	return weeklyRanges[0], nil
 }
 
 // UpdateRange changes the fields that are present.
@@ -75,6 +83,17 @@ func (s *Service) DeleteRange(ctx context.Context, userID, teamID, rangeID uuid.
 		_, err := tx.Exec(ctx, `DELETE FROM availability_ranges WHERE id = $1`, rangeID)
 		return err
 	})
+}
+
+func buildRange(creation model.AvailabilityCreation) model.Availability {
+	return model.Availability{
+		ID:           model.GetOrDefault(creation.ID, uuid.New()),
+		MembershipID: creation.MembershipID,
+		Weekday:      creation.Weekday,
+		From:         creation.From,
+		To:           creation.To,
+		Kind:         creation.Kind,
+	}
 }
 
 func getRange(ctx context.Context, tx pgx.Tx, access team.Access, rangeID uuid.UUID) (model.Availability, error) {

@@ -134,3 +134,33 @@ func TestMemberHasAtMost50Ranges(t *testing.T) {
 	response.RequireLimitError(model.ExceededLimitNameAvailabilityRanges, 50)
 	assert.Len(t, listRanges(team, team.Manager), 50)
 }
+
+func TestRangeBatchCreatesEachRange(t *testing.T) {
+	ward := apitest.NewWard(t)
+	creations := []model.AvailabilityCreation{buildRange(ward.Ada.MembershipID), buildRange(ward.Ada.MembershipID)}
+
+	response := ward.Ada.Post(ward.Path("availability", "batch"), model.AvailabilityCreationBatch{Availability: creations})
+
+	response.RequireStatus(http.StatusCreated)
+	assert.Len(t, listRanges(ward.Team, ward.Ada), 2)
+}
+
+func TestRangeBatchWithAColleaguesRangeCreatesNothing(t *testing.T) {
+	ward := apitest.NewWard(t)
+	creations := []model.AvailabilityCreation{buildRange(ward.Ada.MembershipID), buildRange(ward.Ben.MembershipID)}
+
+	response := ward.Ada.Post(ward.Path("availability", "batch"), model.AvailabilityCreationBatch{Availability: creations})
+
+	response.RequireError(http.StatusForbidden, model.ErrorCodeForbidden)
+	assert.Empty(t, listRanges(ward.Team, ward.Manager))
+}
+
+func TestStaleRangeUpdateIsNotSaved(t *testing.T) {
+	ward := apitest.NewWard(t)
+	expected := createRange(ward.Team, ward.Ada, buildRange(ward.Ada.MembershipID))
+	update := model.AvailabilityUpdate{To: new("14:00"), Expected: model.FieldValues{"to": "13:00"}}
+
+	ward.Manager.Patch(ward.Path("availability", expected.ID), update).RequireError(http.StatusConflict, model.ErrorCodeStaleRecord)
+
+	assert.Equal(t, []model.Availability{expected}, listRanges(ward.Team, ward.Ada))
+}

@@ -23,6 +23,15 @@ func (h *handlers) CreateAvailability(c *gin.Context, teamID uuid.UUID) {
 	respondWithJSON(c, http.StatusCreated, weeklyRange, err)
 }
 
+func (h *handlers) CreateAvailabilityRanges(c *gin.Context, teamID uuid.UUID) {
+	var batch model.AvailabilityCreationBatch
+	if !bindBody(c, &batch) {
+		return
+	}
+	weeklyRanges, err := h.Availability.CreateRanges(c.Request.Context(), getUserID(c), teamID, batch.Availability)
+	respondWithJSON(c, http.StatusCreated, model.AvailabilityList{Availability: weeklyRanges}, err)
+}
+
 func (h *handlers) UpdateAvailability(c *gin.Context, teamID, availabilityID uuid.UUID) {
 	var update model.AvailabilityUpdate
 	if !bindBody(c, &update) {

@@ -23,6 +23,23 @@ func (h *handlers) CreateShiftType(c *gin.Context, teamID uuid.UUID) {
 	respondWithJSON(c, http.StatusCreated, shiftType, err)
 }
 
+func (h *handlers) CreateShiftTypes(c *gin.Context, teamID uuid.UUID) {
+	var batch model.ShiftTypeCreationBatch
+	if !bindBody(c, &batch) {
+		return
+	}
+	shiftTypes, err := h.Setup.CreateShiftTypes(c.Request.Context(), getUserID(c), teamID, batch.ShiftTypes)
+	respondWithJSON(c, http.StatusCreated, model.ShiftTypeList{ShiftTypes: shiftTypes}, err)
+}
+
+func (h *handlers) UpdateRequiredCounts(c *gin.Context, teamID uuid.UUID) {
+	var update model.RequiredCountsUpdate
+	if !bindBody(c, &update) {
+		return
+	}
+	respondNoContent(c, h.Setup.UpdateRequiredCounts(c.Request.Context(), getUserID(c), teamID, update))
+}
+
 func (h *handlers) UpdateShiftType(c *gin.Context, teamID, shiftTypeID uuid.UUID) {
 	var update model.ShiftTypeUpdate
 	if !bindBody(c, &update) {
@@ -61,4 +78,12 @@ func (h *handlers) UpdatePattern(c *gin.Context, teamID, patternID uuid.UUID) {
 
 func (h *handlers) DeletePattern(c *gin.Context, teamID, patternID uuid.UUID) {
 	respondNoContent(c, h.Setup.DeletePattern(c.Request.Context(), getUserID(c), teamID, patternID))
+}
+
+func (h *handlers) UpdateMemberPatterns(c *gin.Context, teamID uuid.UUID) {
+	var update model.MemberPatternsUpdate
+	if !bindBody(c, &update) {
+		return
+	}
+	respondNoContent(c, h.Setup.UpdateMemberPatterns(c.Request.Context(), getUserID(c), teamID, update))
 }

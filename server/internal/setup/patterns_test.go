@@ -136,3 +136,13 @@ func TestDeletePatternUnassignsItsMembers(t *testing.T) {
 	assert.Nil(t, team.GetMember(membershipID).PatternID)
 	assert.Zero(t, team.GetMember(membershipID).PatternOffsetDays)
 }
+
+func TestStaleCycleIsNotSaved(t *testing.T) {
+	ward := apitest.NewWard(t)
+	pattern := ward.AddPattern("Rotation", &ward.Morning, nil)
+	update := model.PatternUpdate{Cycle: []*uuid.UUID{&ward.Night}, Expected: model.FieldValues{"cycle": []any{ward.Morning}}}
+
+	ward.Manager.Patch(ward.Path("patterns", pattern.ID), update).RequireError(http.StatusConflict, model.ErrorCodeStaleRecord)
+
+	assert.Equal(t, []model.Pattern{pattern}, listPatterns(ward.Team))
+}

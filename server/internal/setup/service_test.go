@@ -42,3 +42,12 @@ func TestStaffCannotUpdateTheTeam(t *testing.T) {
 
 	response.RequireError(http.StatusForbidden, model.ErrorCodeForbidden)
 }
+
+func TestStaleTeamUpdateReturnsTheCurrentSettings(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	update := model.TeamUpdate{TimeZone: new("Asia/Tokyo"), Expected: model.FieldValues{"timeZone": "Europe/Paris"}}
+
+	actual := team.Manager.Patch(team.Path(), update).RequireError(http.StatusConflict, model.ErrorCodeStaleRecord)
+
+	assert.Subset(t, actual.Current, model.FieldValues{"id": team.ID.String(), "timeZone": "Europe/London"})
+}

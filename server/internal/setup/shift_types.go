@@ -16,7 +16,11 @@ import (
 	"evenrota/internal/team"
 )
 
-const maximumShiftTypesPerTeam = 30
+const (
+	maximumActiveShiftTypes = 30
+	// maximumStoredShiftTypes includes archived ones, and so bounds the list.
+	maximumStoredShiftTypes = 1000
+)
 
 // ListShiftTypes returns the shift types by start time, archived ones included.
 func (s *Service) ListShiftTypes(ctx context.Context, userID, teamID uuid.UUID) ([]model.ShiftType, error) {
@@ -26,17 +30,28 @@ func (s *Service) ListShiftTypes(ctx context.Context, userID, teamID uuid.UUID) 
 	return team.ListShiftTypes(ctx, s.pool, teamID)
 }
 
-// CreateShiftType adds a shift type. A repeat with the same id overwrites that shift type, so that a form
-// which was edited after a lost response saves what it shows.
-func (s *Service) CreateShiftType(ctx context.Context, userID, teamID uuid.UUID, creation model.ShiftTypeCreation) (model.ShiftType, error) {
-	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.ShiftType, error) {
-		shiftType := buildShiftType(teamID, creation)
-		if err := saveShiftType(ctx, tx, access, shiftType); err != nil {
-			return model.ShiftType{}, err
+// CreateShiftTypes adds shift types, all or none. A repeat with the same id overwrites that shift type, so
+// that a form which was edited after a lost response saves what it shows.
+func (s *Service) CreateShiftTypes(ctx context.Context, userID, teamID uuid.UUID, creations []model.ShiftTypeCreation) ([]model.ShiftType, error) {
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) ([]model.ShiftType, error) {
+		shiftTypes := make([]model.ShiftType, len(creations))
+		for index, creation := range creations {
+			shiftTypes[index] = buildShiftType(teamID, creation)
+			if err := saveShiftType(ctx, tx, access, shiftTypes[index]); err != nil {
+				return nil, err
+			}
 		}
-		return shiftType, team.CheckLimit(ctx, tx, model.ExceededLimitNameShiftTypes, maximumShiftTypesPerTeam,
-			`SELECT count(*) FROM shift_types WHERE team_id = $1 AND NOT archived`, teamID)
+		return shiftTypes, checkShiftTypeLimits(ctx, tx, teamID)
 	})
+}
+
+// CreateShiftType is CreateShiftTypes for one shift type.
+func (s *Service) CreateShiftType(ctx context.Context, userID, teamID uuid.UUID, creation model.ShiftTypeCreation) (model.ShiftType, error) {
+	shiftTypes, err := s.CreateShiftTypes(ctx, userID, teamID, []model.ShiftTypeCreation{creation})
+	if err != nil {
+		return model.ShiftType{}, err
+	}
+	return shiftTypes[0], nil
 }
 
 // UpdateShiftType changes the fields that are present.
@@ -129,6 +144,15 @@ func saveShiftType(ctx context.Context, tx pgx.Tx, access team.Access, shiftType
 		return nil
 	}
 	return roster.RecordShiftTypeEdit(ctx, tx, access, shiftType.ID)
+}
+
+func checkShiftTypeLimits(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) error {
+	const countShiftTypes = `SELECT count(*) FROM shift_types WHERE team_id = $1`
+	err := team.CheckLimit(ctx, tx, model.ExceededLimitNameShiftTypes, maximumActiveShiftTypes, countShiftTypes+` AND NOT archived`, teamID)
+	if err != nil {
+		return err
+	}
+	return team.CheckLimit(ctx, tx, model.ExceededLimitNameShiftTypes, maximumStoredShiftTypes, countShiftTypes, teamID)
 }
 
 func mapShiftTypeConstraint(err error) error {

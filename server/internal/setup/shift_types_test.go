@@ -160,7 +160,66 @@ func TestDeletingAShiftTypeInUseNamesItsPatterns(t *testing.T) {
 	team.AddPattern("Rotation", &morning.ID, nil, &night.ID)
 	team.AddPattern("Mornings", &morning.ID, nil)
 
-	refusal := team.Manager.Delete(team.Path("shift-types", night.ID)).RequireError(http.StatusConflict, model.ErrorCodeShiftTypeInUse)
+	actual := team.Manager.Delete(team.Path("shift-types", night.ID)).RequireError(http.StatusConflict, model.ErrorCodeShiftTypeInUse)
 
-	assert.Equal(t, []string{"Rotation"}, refusal.PatternNames)
+	assert.Equal(t, []string{"Rotation"}, actual.PatternNames)
+}
+
+func TestRepeatedShiftTypeCreationStoresItsNewValues(t *testing.T) {
+	team, creation := apitest.NewServer(t).CreateTeam(), buildShiftType("Early")
+	team.AddShiftType(creation)
+	creation.Name = "Opening"
+
+	expected := team.AddShiftType(creation)
+
+	assert.Equal(t, "Opening", expected.Name)
+	assert.Equal(t, []model.ShiftType{expected}, listShiftTypes(team))
+}
+
+func TestShiftTypeBatchCreatesEachShiftType(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	batch := model.ShiftTypeCreationBatch{ShiftTypes: []model.ShiftTypeCreation{apitest.Morning, apitest.Night}}
+
+	team.Manager.Post(team.Path("shift-types", "batch"), batch).RequireStatus(http.StatusCreated)
+
+	assert.Len(t, listShiftTypes(team), 2)
+}
+
+func TestShiftTypeBatchWithANameInUseCreatesNothing(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	night := team.AddShiftType(apitest.Night)
+	batch := model.ShiftTypeCreationBatch{ShiftTypes: []model.ShiftTypeCreation{apitest.Morning, apitest.Night}}
+
+	team.Manager.Post(team.Path("shift-types", "batch"), batch).RequireFieldError("name", "unique")
+
+	assert.Equal(t, []model.ShiftType{night}, listShiftTypes(team))
+}
+
+func TestStaleShiftTypeUpdateReturnsTheCurrentValues(t *testing.T) {
+	ward := apitest.NewWard(t)
+	update := model.ShiftTypeUpdate{Start: new("21:00"), Expected: model.FieldValues{"start": "23:00"}}
+
+	response := ward.Manager.Patch(ward.Path("shift-types", ward.Night), update)
+
+	assert.Equal(t, "22:00", response.RequireError(http.StatusConflict, model.ErrorCodeStaleRecord).Current["start"])
+}
+
+func TestOneOfConcurrentUpdatesFromTheSameValueSucceeds(t *testing.T) {
+	ward := apitest.NewWard(t)
+
+	countsByStatus := apitest.SendConcurrently(3, func(index int) *apitest.Response {
+		update := model.ShiftTypeUpdate{Name: new(fmt.Sprint("Night ", index)), Expected: model.FieldValues{"name": "Night"}}
+		return ward.Manager.Patch(ward.Path("shift-types", ward.Night), update)
+	})
+
+	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusConflict: 2}, countsByStatus)
+}
+
+func TestDeletedShiftTypeCannotBeUpdated(t *testing.T) {
+	ward := apitest.NewWard(t)
+	archiveShiftType(ward.Team, ward.Night)
+
+	response := ward.Manager.Patch(ward.Path("shift-types", ward.Night), model.ShiftTypeUpdate{Start: new("21:00")})
+
+	response.RequireError(http.StatusNotFound, model.ErrorCodeNotFound)
 }

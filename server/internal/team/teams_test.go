@@ -55,6 +55,16 @@ func TestRepeatedCreationMakesOneTeam(t *testing.T) {
 	assert.Len(t, listTeams(user), 1)
 }
 
+func TestRepeatedCreationStoresItsNewName(t *testing.T) {
+	user, creation := apitest.NewServer(t).CreateUser("Amara"), buildTeam("Ward 3")
+	user.Post("/teams", creation).RequireStatus(http.StatusCreated)
+	creation.Name = "Ward 4"
+
+	user.Post("/teams", creation).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, "Ward 4", listTeams(user)[0].Name)
+}
+
 func TestCreationWithAnExistingTeamsIDDoesNotPromoteStaff(t *testing.T) {
 	team := apitest.NewServer(t).CreateTeam()
 	staff, creation := team.AddStaff("Ben"), buildTeam("Mine")

@@ -1,8 +1,10 @@
-import { Controller, useForm, useWatch } from 'react-hook-form';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
+import { useRecordForm } from '../../hooks/api/useRecordForm';
 import {
   useCreateWeeklyRanges,
   useUpdateAvailability,
@@ -14,31 +16,35 @@ import { FormSheet } from './FormSheet';
 import { SegmentedField } from './SegmentedField';
 
 const KINDS = ['unavailable', 'preferred'];
-const NEW_RANGE = { kind: 'unavailable', ...WHOLE_DAY };
 const DEFAULT_TIMES = { from: '09:00', to: '17:00' };
-
-function getDefaultValues(range, weekday) {
-  const { from, to } = isWholeDay(range) ? DEFAULT_TIMES : range;
-  return { kind: range.kind, isAllDay: isWholeDay(range), from, to, weekdays: [weekday] };
-}
 
 /** Edits `range`, or without one adds a range to `weekday` and any other days that are chosen. */
 export function RangeSheet({ membershipId, weekday, range, onDismiss }) {
   const { t } = useTranslation();
-  const { control, formState, handleSubmit } = useForm({
-    defaultValues: getDefaultValues(range ?? NEW_RANGE, weekday),
+  const { form, isSaving, saveRecord } = useRecordForm({
+    record: range,
+    defaultValues: { membershipId, kind: 'unavailable', ...WHOLE_DAY, weekdays: [weekday] },
+    toValues: ({ kind, from, to }) => ({ kind, from, to }),
+    createMutation: useCreateWeeklyRanges(),
+    updateMutation: useUpdateAvailability(),
   });
-  const { kind, isAllDay, from, to, weekdays } = useWatch({ control });
-  const createRanges = useCreateWeeklyRanges();
-  const updateRange = useUpdateAvailability();
+  const { control } = form;
+  const { isDirty, errors } = form.formState;
+  const { kind, from, to, weekdays = [weekday] } = useWatch({ control });
+  // The times that switching All day off restores. Null while it is off.
+  const [previousTimes, setPreviousTimes] = useState(
+    isWholeDay({ from, to }) ? DEFAULT_TIMES : null,
+  );
+  const isAllDay = previousTimes !== null && isWholeDay({ from, to });
+  const showsTimes = !isAllDay || Boolean(errors.from ?? errors.to);
   const endsNextDay = to <= from && to !== WHOLE_DAY.to;
 
-  const handleSave = handleSubmit(() => {
-    const fields = { kind, ...(isAllDay ? WHOLE_DAY : { from, to }) };
-    const options = { onSuccess: onDismiss };
-    if (range) updateRange.mutate({ id: range.id, ...fields }, options);
-    else createRanges.mutate({ membershipId, weekdays, ...fields }, options);
-  });
+  function handleAllDayChange(isOn) {
+    const times = isOn ? WHOLE_DAY : previousTimes;
+    setPreviousTimes(isOn ? { from, to } : null);
+    form.setValue('from', times.from, { shouldDirty: true });
+    form.setValue('to', times.to, { shouldDirty: true });
+  }
 
   return (
     <FormSheet
@@ -48,13 +54,13 @@ export function RangeSheet({ membershipId, weekday, range, onDismiss }) {
           : t('availability.everyWeek')
       }
       subtitle={t(`availability.kindHints.${kind}`)}
-      hasChanges={formState.isDirty}
+      hasChanges={isDirty}
       onDismiss={onDismiss}
       footer={
         <Button
           requiresConnection
-          loading={createRanges.isPending || updateRange.isPending}
-          onPress={handleSave}
+          loading={isSaving}
+          onPress={() => saveRecord({ onSuccess: onDismiss })}
         >
           {t('common.save')}
         </Button>
@@ -67,19 +73,13 @@ export function RangeSheet({ membershipId, weekday, range, onDismiss }) {
         values={KINDS}
         getLabel={(value) => t(`availability.kinds.${value}`)}
       />
-      <Controller
-        control={control}
-        name="isAllDay"
-        render={({ field }) => (
-          <SwitchRow
-            title={t('availability.allDay')}
-            value={field.value}
-            onValueChange={field.onChange}
-            style={styles.switchRow}
-          />
-        )}
+      <SwitchRow
+        title={t('availability.allDay')}
+        value={isAllDay}
+        onValueChange={handleAllDayChange}
+        style={styles.switchRow}
       />
-      {!isAllDay && (
+      {showsTimes && (
         <View style={styles.times}>
           <TimeField
             control={control}

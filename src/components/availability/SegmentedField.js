@@ -1,16 +1,19 @@
 import { useController } from 'react-hook-form';
 
-import { SegmentedControl } from '../common';
+import { FieldMessage, SegmentedControl } from '../common';
 
 /** A `SegmentedControl` of a form. `getLabel` gives the text of each of `values`. */
 export function SegmentedField({ control, name, label, values, getLabel }) {
-  const { field } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name });
   return (
+    <>
     <SegmentedControl
       label={label}
       options={values.map((value) => ({ value, label: getLabel(value) }))}
       value={field.value}
       onValueChange={field.onChange}
     />
+<FieldMessage isInset={false} error={fieldState.error} formatValue={getLabel} />
+</>
   );
 }

@@ -7,6 +7,7 @@ import {
   useDeleteAvailability,
 } from '../../hooks/availability/availability';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { useRetainedItems } from '../../hooks/ui/useRetainedItems';
 import { showToast } from '../../services/toast';
 import { isWholeDay } from '../../utils/format/formatAvailability';
 import { formatWeekday } from '../../utils/format/formatDates';
@@ -18,6 +19,7 @@ function RangeRow({ range, onEdit }) {
   const { formatTimeRange } = useTimeFormat();
   const createRange = useCreateAvailability();
   const deleteRange = useDeleteAvailability();
+  const isDisabled = deleteRange.isPending || range.isDeleted;
   const { icon, tone } = APPEARANCE_BY_KIND[range.kind];
   const kind = t(`availability.kinds.${range.kind}`);
   const times = isWholeDay(range)
@@ -36,9 +38,9 @@ function RangeRow({ range, onEdit }) {
   return (
     <ListRow
       icon={icon}
-      iconTone={tone}
+      iconTone={range.isDeleted ? 'muted' : tone}
       title={times}
-      subtitle={kind}
+      subtitle={range.isDeleted ? t('availability.removed') : kind}
       style={styles.row}
       trailing={
         <View style={styles.actions}>
@@ -46,14 +48,14 @@ function RangeRow({ range, onEdit }) {
             requiresConnection
             icon="pencil-outline"
             label={t('availability.editRange', { kind, times })}
-            disabled={deleteRange.isPending}
+            disabled={isDisabled}
             onPress={onEdit}
           />
           <IconButton
             requiresConnection
             icon="trash-can-outline"
             label={t('availability.removeRange', { kind, times })}
-            disabled={deleteRange.isPending}
+            disabled={isDisabled}
             onPress={() => deleteRange.mutate(range.id, { onSuccess: offerUndo })}
           />
         </View>
@@ -65,6 +67,7 @@ function RangeRow({ range, onEdit }) {
 /** Lists the `ranges` of one weekday. */
 export function WeekdaySheet({ weekday, ranges, onAdd, onEdit, onDismiss }) {
   const { t } = useTranslation();
+  const retainedRanges = useRetainedItems(ranges);
   return (
     <Sheet
       title={t('availability.everyWeekday', { day: formatWeekday(weekday) })}
@@ -80,7 +83,7 @@ export function WeekdaySheet({ weekday, ranges, onAdd, onEdit, onDismiss }) {
       }
     >
       <View>
-        {ranges.map((range) => (
+        {retainedRanges.map((range) => (
           <RangeRow key={range.id} range={range} onEdit={() => onEdit(range)} />
         ))}
       </View>

@@ -14,6 +14,7 @@ export { DecimalField } from './fields/DecimalField';
 export { FieldMessage } from './fields/FieldMessage';
 export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';
+export { WeekdayChips } from './controls/WeekdayChips';
 export { WeekdaysField } from './fields/WeekdaysField';
 export { FigureTiles } from './display/FigureTiles';
 export { FittedText } from './display/FittedText';

@@ -4,14 +4,15 @@ import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES, SPACING } from '../../constants/theme';
-import { ToneText, Touchable } from '../common';
+import { FieldMessage, ToneText, Touchable } from '../common';
 
 /** The field `colour`, as one named swatch for each of the theme's shift colours. */
 export function ColourField({ control }) {
   const { t } = useTranslation();
   const { colors, shiftColors } = useTheme();
-  const { field } = useController({ control, name: 'colour' });
+  const { field, fieldState } = useController({ control, name: 'colour' });
   const label = t('setup.shiftTypeEditor.colour');
+  const formatColour = (colour) => t(`setup.colours.${colour}`);
 
   return (
     <>
@@ -32,12 +33,13 @@ export function ColourField({ control }) {
                 maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
                 style={{ color: text }}
               >
-                {t(`setup.colours.${colour}`)}
+                {formatColour(colour)}
               </Text>
             </Touchable>
           );
         })}
       </View>
+      <FieldMessage isInset={false} error={fieldState.error} formatValue={formatColour} />
     </>
   );
 }

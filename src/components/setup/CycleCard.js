@@ -7,7 +7,7 @@ import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES, SPACING } from '../../constant
 import { indexById } from '../../utils/collections';
 import { getShiftLabels } from '../../scheduling/shifts/labels';
 import { formatCycleHours } from './formatSetup';
-import { Card, Icon, ShiftChip, Stepper, ToneText, Touchable } from '../common';
+import { Card, FieldMessage, Icon, ShiftChip, Stepper, ToneText, Touchable } from '../common';
 import { cycleStyles } from './cycleLayout';
 
 function DayButton({ editor, selectedDayRef, index, label, children }) {
@@ -45,16 +45,14 @@ function NextDayChip({ selected }) {
   );
 }
 
-/** `error` is a sparse array when the server refused one day, as in `cycle[2]`. */
-function CycleError({ error }) {
+/** `error` is a sparse array when the server's field error names one day, as in `cycle[2]`. */
+function CycleError({ error, labels }) {
   const { t } = useTranslation();
-  return (
-    <ToneText aria-live="polite" tone="error">
-      {Array.isArray(error)
-        ? t('setup.patternEditor.deletedShift', { number: error.findIndex(Boolean) + 1 })
-        : error.message}
-    </ToneText>
-  );
+  const formatCycle = (cycle) => cycle.map((id) => labels.get(id) ?? t('common.off')).join(', ');
+  const dayError = Array.isArray(error) && {
+    message: t('setup.patternEditor.deletedShift', { number: error.findIndex(Boolean) + 1 }),
+  };
+  return <FieldMessage isInset={false} error={dayError || error} formatValue={formatCycle} />;
 }
 
 /** A cycle's length, hours and days. `editor` is the result of `useCycleEditor`. */
@@ -120,7 +118,7 @@ export function CycleCard({ editor, shiftTypes, error, selectedDayRef }) {
       {isFull && (
         <ToneText>{t('setup.patternEditor.limitReached', { maximum: LIMITS.cycleDays })}</ToneText>
       )}
-      {error && <CycleError error={error} />}
+      <CycleError error={error} labels={labels} />
     </Card>
   );
 }

@@ -5,9 +5,9 @@ import { ConfirmDialog, IconButton } from '../common';
 
 /**
  * A header button that deletes `record` through `mutation` once the user has confirmed `message`.
- * `refusal`, the props of a `ConfirmDialog`, replaces the confirmation while deleting is not allowed.
+ * `blockedDialog`, the props of a `ConfirmDialog`, replaces the confirmation while deleting is not allowed.
  */
-export function DeleteButton({ label, record, message, refusal, mutation, onDeleted }) {
+export function DeleteButton({ label, record, message, blockedDialog, mutation, onDeleted }) {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
   const handleDismiss = () => setIsOpen(false);
@@ -17,9 +17,9 @@ export function DeleteButton({ label, record, message, refusal, mutation, onDele
     onDeleted();
   }
 
-  function handleRefusalConfirm() {
+  function handleBlockedConfirm() {
     handleDismiss();
-    refusal.onConfirm();
+    blockedDialog.onConfirm();
   }
 
   return (
@@ -30,10 +30,10 @@ export function DeleteButton({ label, record, message, refusal, mutation, onDele
         label={label}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && refusal && (
-        <ConfirmDialog {...refusal} onConfirm={handleRefusalConfirm} onDismiss={handleDismiss} />
+      {isOpen && blockedDialog && (
+        <ConfirmDialog {...blockedDialog} onConfirm={handleBlockedConfirm} onDismiss={handleDismiss} />
       )}
-      {isOpen && !refusal && (
+      {isOpen && !blockedDialog && (
         <ConfirmDialog
           destructive
           requiresConnection

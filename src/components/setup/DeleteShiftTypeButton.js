@@ -13,7 +13,7 @@ export function DeleteShiftTypeButton({ shiftType, onDeleted }) {
   const deleteShiftType = useDeleteShiftType();
   const { data: patterns = [] } = usePatterns();
   const blockingPatterns = listPatternsUsingShiftType(patterns, shiftType.id);
-  const refusal = blockingPatterns.length > 0 && {
+  const blockedDialog = blockingPatterns.length > 0 && {
     title: t('setup.shiftTypeEditor.inUseTitle', { name: shiftType.name }),
     message: getErrorMessage({ patternNames: blockingPatterns.map(({ name }) => name) }),
     confirmLabel: t('setup.shiftTypeEditor.openPattern'),
@@ -25,7 +25,7 @@ export function DeleteShiftTypeButton({ shiftType, onDeleted }) {
       label={t('setup.shiftTypeEditor.delete')}
       record={shiftType}
       message={t('setup.shiftTypeEditor.deleteMessage')}
-      refusal={refusal}
+      blockedDialog={blockedDialog}
       mutation={deleteShiftType}
       onDeleted={onDeleted}
     />

@@ -1,29 +1,43 @@
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
-import { Avatar, Icon, ListRow } from '../common';
+import { SPACING } from '../../constants/theme';
+import { Avatar, FieldMessage, Icon, ListRow } from '../common';
 
-/** A checkbox for one member. `otherPattern` is the one that checking it would replace. */
-export function PatternMemberRow({ member, otherPattern, isChecked, onPress }) {
+/** A checkbox for whether `member` works `patternId`. Its field holds the member's pattern id. */
+export function PatternMemberRow({ control, member, patternId, patternsById }) {
   const { t } = useTranslation();
+  const { field, fieldState } = useController({ control, name: member.id });
+  const isChecked = field.value === patternId;
+  const otherPatternId = member.patternId === patternId ? null : member.patternId;
+  const getPatternName = (id) => patternsById.get(id)?.name;
   const subtitleKey = isChecked ? 'setup.patternMembers.replaces' : 'setup.patternMembers.current';
 
   return (
-    <ListRow
-      role="checkbox"
-      aria-checked={isChecked}
-      showsChevron={false}
-      leading={<Avatar name={member.displayName} />}
-      title={member.displayName}
-      subtitle={otherPattern && t(subtitleKey, { name: otherPattern.name })}
-      subtitleTone={isChecked ? 'warning' : 'muted'}
-      trailing={
-        isChecked ? (
-          <Icon name="checkbox-marked" tone="primary" />
-        ) : (
-          <Icon name="checkbox-blank-outline" />
-        )
-      }
-      onPress={onPress}
-    />
+    <>
+      <ListRow
+        role="checkbox"
+        aria-checked={isChecked}
+        showsChevron={false}
+        leading={<Avatar name={member.displayName} />}
+        title={member.displayName}
+        subtitle={otherPatternId && t(subtitleKey, { name: getPatternName(otherPatternId) })}
+        subtitleTone={isChecked ? 'warning' : 'muted'}
+        trailing={
+          isChecked ? (
+            <Icon name="checkbox-marked" tone="primary" />
+          ) : (
+            <Icon name="checkbox-blank-outline" />
+          )
+        }
+        onPress={() => field.onChange(isChecked ? otherPatternId : patternId)}
+      />
+      <FieldMessage error={fieldState.error} formatValue={getPatternName} style={styles.message} />
+    </>
   );
 }
+
+const styles = StyleSheet.create({
+  message: { paddingTop: 0, paddingBottom: SPACING.md },
+});

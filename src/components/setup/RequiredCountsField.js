@@ -2,10 +2,10 @@ import { useState } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text, useTheme } from 'react-native-paper';
+import { Text } from 'react-native-paper';
 
 import { LIMITS } from '../../constants/limits';
-import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES, SPACING } from '../../constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../constants/theme';
 import { stepRequiredCounts } from '../../scheduling/setup/requiredCounts';
 import {
   formatShortWeekday,
@@ -14,40 +14,28 @@ import {
 } from '../../utils/format/formatDates';
 import { formatList } from '../../utils/format/formatNames';
 import { formatCountRange } from './formatSetup';
-import { Stepper, ToneText, Touchable } from '../common';
+import { FieldMessage, Stepper, ToneText, WeekdayChips } from '../common';
 
-function DayCount({ weekday, count, isSelected, onPress }) {
-  const { t } = useTranslation();
-  const { tones } = useTheme();
-  const tone = isSelected ? 'primary' : 'muted';
-  const { fill: backgroundColor, text } = tones[tone];
-  const textProps = { maxFontSizeMultiplier: COMPACT_FONT_SCALE_LIMIT };
-
+function DayCount({ count }) {
   return (
-    <Touchable
-      role="checkbox"
-      aria-checked={isSelected}
-      aria-label={t('setup.cover.day', { weekday: formatWeekday(weekday), count })}
-      onPress={onPress}
-      style={[styles.day, { backgroundColor, borderColor: isSelected ? text : backgroundColor }]}
+    <ToneText
+      variant="titleMedium"
+      tone={count > 0 ? 'neutral' : 'muted'}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
     >
-      <ToneText {...textProps} variant="labelSmall" tone={tone}>
-        {formatShortWeekday(weekday)}
-      </ToneText>
-      <ToneText {...textProps} variant="titleMedium" tone={count > 0 ? 'neutral' : 'muted'}>
-        {count}
-      </ToneText>
-    </Touchable>
+      {count}
+    </ToneText>
   );
 }
 
 /**
- * A field whose value is a shift type's `requiredCounts`. Its stepper changes the selected days, or
- * every day while none is selected.
+ * A field whose value is a shift type's `requiredCounts` as an object by weekday, so that two
+ * managers' changes to different days merge. Its stepper changes the selected days, or every day
+ * while none is selected.
  */
 export function RequiredCountsField({ control, name }) {
   const { t } = useTranslation();
-  const { field } = useController({ control, name });
+  const { field, fieldState } = useController({ control, name });
   const [selectedWeekdays, setSelectedWeekdays] = useState([]);
   const weekdays = WEEKDAYS_FROM_MONDAY.filter(
     (weekday) => selectedWeekdays.length === 0 || selectedWeekdays.includes(weekday),
@@ -55,31 +43,21 @@ export function RequiredCountsField({ control, name }) {
   const counts = weekdays.map((weekday) => field.value[weekday]);
   const highestCount = Math.max(...counts);
 
-  function handleToggle(weekday) {
-    setSelectedWeekdays(
-      selectedWeekdays.includes(weekday)
-        ? selectedWeekdays.filter((selectedWeekday) => selectedWeekday !== weekday)
-        : [...selectedWeekdays, weekday],
-    );
-  }
-
   function handleStep(nextCount) {
-    field.onChange(stepRequiredCounts(field.value, weekdays, nextCount - highestCount));
+    const step = nextCount - highestCount;
+    field.onChange({ ...stepRequiredCounts(Object.values(field.value), weekdays, step) });
   }
 
   return (
     <>
-      <View style={styles.days}>
-        {WEEKDAYS_FROM_MONDAY.map((weekday) => (
-          <DayCount
-            key={weekday}
-            weekday={weekday}
-            count={field.value[weekday]}
-            isSelected={selectedWeekdays.includes(weekday)}
-            onPress={() => handleToggle(weekday)}
-          />
-        ))}
-      </View>
+      <WeekdayChips
+        value={selectedWeekdays}
+        onValueChange={setSelectedWeekdays}
+        getLabel={(weekday) =>
+          t('setup.cover.day', { weekday: formatWeekday(weekday), count: field.value[weekday] })
+        }
+        renderDetail={(weekday) => <DayCount count={field.value[weekday]} />}
+      />
       <View style={styles.stepperRow}>
         <Text variant="bodyLarge" style={styles.scope}>
           {weekdays.length === WEEKDAYS_FROM_MONDAY.length
@@ -94,19 +72,21 @@ export function RequiredCountsField({ control, name }) {
           onValueChange={handleStep}
         />
       </View>
+      {WEEKDAYS_FROM_MONDAY.map((weekday) => (
+        <FieldMessage
+          key={weekday}
+          isInset={false}
+          error={fieldState.error?.[weekday]}
+          formatValue={(count) =>
+            t('setup.cover.countOnDays', { count, days: formatWeekday(weekday) })
+          }
+        />
+      ))}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  days: { flexDirection: 'row', gap: SPACING.xs },
-  day: {
-    flex: 1,
-    alignItems: 'center',
-    paddingVertical: SPACING.xs,
-    borderWidth: SIZES.selectedBorder,
-    borderRadius: RADIUS.sm,
-  },
   stepperRow: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   scope: { flex: 1 },
 });

@@ -8,7 +8,8 @@ export const cycleStyles = StyleSheet.create({
     flexDirection: 'row',
     flexWrap: 'wrap',
     rowGap: SPACING.xs,
-    marginHorizontal: -SPACING.xs,
+    // Leaves each day a full touch target, and each chip its full width, on a 360 pt phone.
+    marginHorizontal: -SPACING.sm,
   },
   // Just under a seventh, so that rounding never wraps the seventh day.
   day: { width: '14.28%', alignItems: 'center', paddingHorizontal: SPACING.xxs },

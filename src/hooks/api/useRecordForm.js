@@ -19,7 +19,8 @@ import { useStableCallback } from '../ui/useStableCallback';
  * @param {(record: object) => object} options.toValues Returns the form values of a record.
  * @param {(values: object) => object} [options.toFields] Returns the API's fields for form values.
  * @param {object} [options.createMutation] Takes `mutate(fields)`.
- * @param {object} options.updateMutation Takes `mutate({ id, ...changedFields, expected })`.
+ * @param {object} options.updateMutation Takes `mutate({ id, ...changedFields, expected })`. A record
+ *   that maps several ids to their values has no `id`.
  */
 export function useRecordForm({
   record,
@@ -85,10 +86,9 @@ export function useRecordForm({
       stale_record: (error) => handleStaleRecord(error, options),
       ...options.errorHandlers,
     };
-    return updateMutation.mutate(
-      { id: baseRecord.current.id, ...update },
-      { form, ...options, errorHandlers },
-    );
+    const { id } = baseRecord.current;
+    const variables = id ? { id, ...update } : update;
+    return updateMutation.mutate(variables, { form, ...options, errorHandlers });
   }
 
   /** @param {import('./useApiMutation').MutateOptions} options */

@@ -20,17 +20,16 @@ export function useCreateAvailability() {
  * keeps its id until all are saved, so saving an edited form after a failure duplicates nothing.
  */
 export function useCreateWeeklyRanges() {
-  async function request({ api, teamId, getClientId }, { weekdays, ...fields }) {
-    for (const weekday of weekdays) {
-      const id = getClientId(weekday);
-      await api.createAvailability(teamId, { id, weekday, ...fields });
-    }
-  }
-
-  return useApiMutation({ request, invalidates: ['availability'] });
+  return useApiMutation({
+    request: ({ api, teamId, getClientId }, { weekdays, ...fields }) =>
+      api.createAvailabilityRanges(teamId, {
+        availability: weekdays.map((weekday) => ({ id: getClientId(weekday), weekday, ...fields })),
+      }),
+    invalidates: ['availability'],
+  });
 }
 
-/** `mutate({ id, ...changedFields })` */
+/** `mutate({ id, ...changedFields, expected })` */
 export function useUpdateAvailability() {
   return useApiMutation({
     request: ({ api, teamId }, { id, ...body }) => api.updateAvailability(teamId, id, body),

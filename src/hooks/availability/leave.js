@@ -20,7 +20,7 @@ export function useCreateLeave() {
   });
 }
 
-/** `mutate({ id, ...changedFields })` */
+/** `mutate({ id, ...changedFields, expected })` */
 export function useUpdateLeave() {
   return useApiMutation({
     request: ({ api, teamId }, { id, ...body }) => api.updateLeave(teamId, id, body),

@@ -16,7 +16,32 @@ export function useCreateShiftType() {
   });
 }
 
-/** `mutate({ id, ...changedFields })` */
+/** `mutate([fields, ...])` */
+export function useCreateShiftTypes() {
+  return useApiMutation({
+    request: ({ api, teamId, getClientId }, creations) =>
+      api.createShiftTypes(teamId, {
+        shiftTypes: creations.map((body) => ({ id: getClientId(body.name), ...body })),
+      }),
+    invalidates: ['shiftTypes'],
+  });
+}
+
+/** `mutate({ [shiftTypeId]: requiredCounts, expected })` */
+export function useUpdateRequiredCounts() {
+  return useApiMutation({
+    request({ api, teamId }, { expected, ...countsByShiftTypeId }) {
+      const changes = Object.entries(countsByShiftTypeId).map(([shiftTypeId, requiredCounts]) => ({
+        shiftTypeId,
+        requiredCounts,
+      }));
+      return api.updateRequiredCounts(teamId, { changes, expected });
+    },
+    invalidates: ['shiftTypes'],
+  });
+}
+
+/** `mutate({ id, ...changedFields, expected })` */
 export function useUpdateShiftType() {
   return useApiMutation({
     request: ({ api, teamId }, { id, ...body }) => api.updateShiftType(teamId, id, body),

@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
@@ -16,19 +15,16 @@ import { RequiredCountsField } from '../../components/setup/RequiredCountsField'
 import { ShiftTypeRow } from '../../components/setup/ShiftTypeRow';
 import { ShiftTypesRequired } from '../../components/setup/ShiftTypesRequired';
 import { SPACING } from '../../constants/theme';
+import { useRecordForm } from '../../hooks/api/useRecordForm';
 import { useMembers } from '../../hooks/staff/members';
-import { useUpdateRequiredCounts } from '../../hooks/setup/shiftTypeBatches';
+import { useUpdateRequiredCounts } from '../../hooks/setup/shiftTypes';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { getWeeklyDemand, sumWeeklyTargetMinutes } from '../../scheduling/setup/requiredCounts';
-import { pickChangedFields } from '../../utils/changedFields';
 import { formatMinutesAsHours } from '../../utils/format/formatHours';
 
-function DemandCard({ control, shiftTypes, members }) {
+function DemandCard({ shiftTypes, members }) {
   const { t } = useTranslation();
-  const countsById = useWatch({ control });
-  const { shiftCount, minutes } = getWeeklyDemand(
-    shiftTypes.map((shiftType) => ({ ...shiftType, requiredCounts: countsById[shiftType.id] })),
-  );
+  const { shiftCount, minutes } = getWeeklyDemand(shiftTypes);
   const hours = formatMinutesAsHours(minutes);
   const targetMinutes = sumWeeklyTargetMinutes(members);
   const targetHours = formatMinutesAsHours(targetMinutes);
@@ -45,33 +41,46 @@ function DemandCard({ control, shiftTypes, members }) {
   );
 }
 
-function CoverForm({ initialShiftTypes, members }) {
-  const { t } = useTranslation();
-  // The form has one field for each of these, so a refetch must not change them.
-  const [shiftTypes] = useState(initialShiftTypes);
-  const savedCounts = Object.fromEntries(
-    shiftTypes.map(({ id, requiredCounts }) => [id, requiredCounts]),
-  );
-  const { control, formState, handleSubmit } = useForm({ defaultValues: savedCounts });
-  const guard = useUnsavedChangesGuard(formState.isDirty);
-  const updateCounts = useUpdateRequiredCounts();
+function getCountsById(shiftTypes) {
+  return Object.fromEntries(shiftTypes.map(({ id, requiredCounts }) => [id, requiredCounts]));
+}
 
-  const handleSave = handleSubmit((counts) =>
-    updateCounts.mutate(pickChangedFields(savedCounts, counts), { onSuccess: guard.leaveScreen }),
-  );
+function toValues(countsById) {
+  return Object.fromEntries(Object.entries(countsById).map(([id, counts]) => [id, { ...counts }]));
+}
+
+/** Leaves out a shift type that was added or deleted after `values` were last merged. */
+function applyValues(shiftTypes, values) {
+  return shiftTypes
+    .filter(({ id }) => values[id])
+    .map((shiftType) => ({ ...shiftType, requiredCounts: Object.values(values[shiftType.id]) }));
+}
+
+function CoverForm({ shiftTypes, members }) {
+  const { t } = useTranslation();
+  const { form, isSaving, saveRecord } = useRecordForm({
+    record: getCountsById(shiftTypes),
+    toValues,
+    toFields: (values) => getCountsById(applyValues(shiftTypes, values)),
+    updateMutation: useUpdateRequiredCounts(),
+  });
+  const { control } = form;
+  const editedShiftTypes = applyValues(shiftTypes, useWatch({ control }));
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+  const handleSave = () => saveRecord({ onSuccess: guard.leaveScreen });
 
   return (
     <Screen
       title={t('setup.cover.title')}
       footer={
-        <Button requiresConnection loading={updateCounts.isPending} onPress={handleSave}>
+        <Button requiresConnection loading={isSaving} onPress={handleSave}>
           {t('common.save')}
         </Button>
       }
     >
-      <DemandCard control={control} shiftTypes={shiftTypes} members={members} />
+      <DemandCard shiftTypes={editedShiftTypes} members={members} />
       <ToneText style={styles.hint}>{t('setup.cover.hint')}</ToneText>
-      {shiftTypes.map((shiftType) => (
+      {editedShiftTypes.map((shiftType) => (
         <Card key={shiftType.id} role="group" aria-label={shiftType.name}>
           <ShiftTypeRow shiftType={shiftType} style={styles.shiftType} />
           <RequiredCountsField control={control} name={shiftType.id} />
@@ -93,7 +102,7 @@ export function CoverEditorScreen() {
       message={t('setup.noShiftTypes.cover')}
       queries={[membersQuery]}
     >
-      {(shiftTypes) => <CoverForm initialShiftTypes={shiftTypes} members={membersQuery.data} />}
+      {(shiftTypes) => <CoverForm shiftTypes={shiftTypes} members={membersQuery.data} />}
     </ShiftTypesRequired>
   );
 }

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { useRef, useState } from 'react';
-import { useController, useForm, useWatch } from 'react-hook-form';
+import { useRef } from 'react';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import {
@@ -17,6 +17,7 @@ import { DayPalette } from '../../components/setup/DayPalette';
 import { DeleteButton } from '../../components/setup/DeleteButton';
 import { NameField } from '../../components/setup/NameField';
 import { ShiftTypesRequired } from '../../components/setup/ShiftTypesRequired';
+import { useRecordForm } from '../../hooks/api/useRecordForm';
 import { useCycleEditor } from '../../hooks/setup/useCycleEditor';
 import { useMembers } from '../../hooks/staff/members';
 import {
@@ -30,7 +31,6 @@ import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { countPatternMembers } from '../../scheduling/setup/patternUsage';
 import { suggestStartDate } from '../../scheduling/roster/rosterPeriods';
 import { showToast } from '../../services/toast';
-import { pickChangedFields } from '../../utils/changedFields';
 
 function DeletePatternButton({ pattern, members, onDeleted }) {
   const { t } = useTranslation();
@@ -47,17 +47,18 @@ function DeletePatternButton({ pattern, members, onDeleted }) {
   );
 }
 
-function PatternForm({ title, initialPattern, template, shiftTypes, members }) {
+function PatternForm({ title, pattern, isNew, template, shiftTypes, members }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const nextMonday = suggestStartDate([], useTeamToday());
-  // Changes are measured from the record as it was when the form opened.
-  const [pattern] = useState(initialPattern);
-  const createPattern = useCreatePattern();
-  const updatePattern = useUpdatePattern();
-
-  const { name = '', cycle = [], anchorDate = nextMonday } = pattern ?? template ?? {};
-  const form = useForm({ defaultValues: { name, cycle, anchorDate } });
+  const { form, isSaving, saveRecord } = useRecordForm({
+    record: pattern,
+    defaultValues: { name: '', cycle: [], anchorDate: nextMonday, ...template },
+    toValues: ({ name, cycle, anchorDate }) => ({ name, cycle, anchorDate }),
+    toFields: (values) => ({ ...values, name: values.name.trim() }),
+    createMutation: useCreatePattern(),
+    updateMutation: useUpdatePattern(),
+  });
   const { control } = form;
   const { isDirty } = form.formState;
   const guard = useUnsavedChangesGuard(isDirty);
@@ -77,15 +78,7 @@ function PatternForm({ title, initialPattern, template, shiftTypes, members }) {
     navigation.pop(template ? 2 : 1);
   }
 
-  const handleSave = form.handleSubmit((values) => {
-    const fields = { ...values, name: values.name.trim() };
-    if (pattern) {
-      const body = { id: pattern.id, ...pickChangedFields(pattern, fields) };
-      updatePattern.mutate(body, { form, onSuccess: guard.leaveScreen });
-    } else {
-      createPattern.mutate(fields, { form, onSuccess: handleCreated });
-    }
-  });
+  const handleSave = () => saveRecord({ onSuccess: isNew ? handleCreated : guard.leaveScreen });
 
   return (
     <Screen
@@ -101,7 +94,7 @@ function PatternForm({ title, initialPattern, template, shiftTypes, members }) {
           <DayPalette editor={editor} shiftTypes={shiftTypes} anchorDate={currentAnchorDate} />
           <Button
             requiresConnection
-            loading={createPattern.isPending || updatePattern.isPending}
+            loading={isSaving}
             onPress={handleSave}
           >
             {t('setup.patternEditor.save')}
@@ -124,7 +117,7 @@ function PatternForm({ title, initialPattern, template, shiftTypes, members }) {
           error={fieldState.error}
           selectedDayRef={selectedDayRef}
         />
-        {!pattern && !template && <Note message={t('setup.patternEditor.instructions')} />}
+        {isNew && !template && <Note message={t('setup.patternEditor.instructions')} />}
         {pattern && isDirty && <Note message={t('setup.patternEditor.editNote')} />}
       </AutoScrollView>
       <UnsavedChangesDialog guard={guard} />
@@ -152,7 +145,8 @@ export function PatternEditorScreen({ route }) {
       {(shiftTypes) => (
         <PatternForm
           title={title}
-          initialPattern={patternsQuery.data.find(({ id }) => id === patternId)}
+          pattern={patternsQuery.data.find(({ id }) => id === patternId)}
+          isNew={!patternId}
           template={template}
           shiftTypes={shiftTypes}
           members={membersQuery.data}

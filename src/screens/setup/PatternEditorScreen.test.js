@@ -82,6 +82,7 @@ test('names the day whose shift type another manager deleted', async () => {
   const { user, server } = await renderSavedEditor(['M', 'N']);
   const fieldErrors = [{ field: 'cycle[1]', rule: 'unknown_id' }];
   server.failNext('updatePattern', { status: 422, code: 'validation_failed', fieldErrors });
+  await user.press(screen.getByLabelText('Increase cycle length'));
 
   await savePattern(user);
 
@@ -114,4 +115,15 @@ test('asks before leaving a cycle that gained a day off', async () => {
   await user.press(screen.getByLabelText('Back'));
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+test('shows the cycle that another manager saved first', async () => {
+  const { user, server } = await renderSavedEditor(['M']);
+  await user.press(screen.getByText('Evening'));
+  server.data.patterns[0].cycle = ['N', null];
+
+  await savePattern(user);
+
+  expect(screen.getByLabelText('Day 1, Evening')).toBeOnTheScreen();
+  expect(screen.getByText('Changed to N, Off while you were editing.')).toBeOnTheScreen();
 });

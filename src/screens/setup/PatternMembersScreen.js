@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 
@@ -11,45 +10,32 @@ import {
 } from '../../components/common';
 import { PatternMemberRow } from '../../components/setup/PatternMemberRow';
 import { SPACING } from '../../constants/theme';
+import { useRecordForm } from '../../hooks/api/useRecordForm';
 import { useMembers } from '../../hooks/staff/members';
-import { useUpdateMemberPatterns } from '../../hooks/setup/useUpdateMemberPatterns';
-import { usePatterns } from '../../hooks/setup/patterns';
+import { usePatterns, useUpdateMemberPatterns } from '../../hooks/setup/patterns';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { indexById } from '../../utils/collections';
 
-/** Chooses everyone who works the pattern `patternId`, with one tap a person. */
-export function PatternMembersScreen({ route }) {
-  const { patternId } = route.params;
+function PatternMembersForm({ patternId, members, patterns }) {
   const { t } = useTranslation();
-  const queries = [useMembers(), usePatterns()];
-  const [members = [], patterns = []] = queries.map((query) => query.data);
   const patternsById = indexById(patterns);
   const activeMembers = members.filter((member) => member.active);
-  const updatePatterns = useUpdateMemberPatterns();
-
-  const [choicesByMemberId, setChoicesByMemberId] = useState({});
-  const hasPattern = (member) => member.patternId === patternId;
-  const isChecked = (member) => choicesByMemberId[member.id] ?? hasPattern(member);
-  const changedMembers = activeMembers.filter((member) => isChecked(member) !== hasPattern(member));
-  const guard = useUnsavedChangesGuard(changedMembers.length > 0);
-
-  function handleSave() {
-    const entries = changedMembers.map((member) => [
-      member.id,
-      isChecked(member) ? patternId : null,
-    ]);
-    updatePatterns.mutate(Object.fromEntries(entries), { onSuccess: guard.leaveScreen });
-  }
+  const { form, isSaving, saveRecord } = useRecordForm({
+    record: Object.fromEntries(members.map((member) => [member.id, member.patternId])),
+    toValues: (patternIdsByMemberId) => patternIdsByMemberId,
+    toFields: (values) => Object.fromEntries(activeMembers.map(({ id }) => [id, values[id]])),
+    updateMutation: useUpdateMemberPatterns(),
+  });
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+  const handleSave = () => saveRecord({ onSuccess: guard.leaveScreen });
 
   const renderMember = ({ item: member, index }) => (
     <ListCardItem index={index} count={activeMembers.length}>
       <PatternMemberRow
+        control={form.control}
         member={member}
-        otherPattern={hasPattern(member) ? undefined : patternsById.get(member.patternId)}
-        isChecked={isChecked(member)}
-        onPress={() =>
-          setChoicesByMemberId({ ...choicesByMemberId, [member.id]: !isChecked(member) })
-        }
+        patternId={patternId}
+        patternsById={patternsById}
       />
     </ListCardItem>
   );
@@ -57,10 +43,9 @@ export function PatternMembersScreen({ route }) {
   return (
     <Screen
       title={t('setup.patternMembers.title')}
-      queries={queries}
       scrollable={false}
       footer={
-        <Button requiresConnection loading={updatePatterns.isPending} onPress={handleSave}>
+        <Button requiresConnection loading={isSaving} onPress={handleSave}>
           {t('common.save')}
         </Button>
       }
@@ -79,6 +64,20 @@ export function PatternMembersScreen({ route }) {
       />
       <UnsavedChangesDialog guard={guard} />
     </Screen>
+  );
+}
+
+/** Chooses everyone who works the pattern `patternId`, with one tap a person. */
+export function PatternMembersScreen({ route }) {
+  const { t } = useTranslation();
+  const queries = [useMembers(), usePatterns()];
+  const [members, patterns] = queries.map((query) => query.data);
+
+  if (!members || !patterns) {
+    return <Screen title={t('setup.patternMembers.title')} queries={queries} />;
+  }
+  return (
+    <PatternMembersForm patternId={route.params.patternId} members={members} patterns={patterns} />
   );
 }
 

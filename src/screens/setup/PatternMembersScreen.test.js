@@ -62,3 +62,15 @@ test('asks before leaving with an unsaved tick', async () => {
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('saves nobody, and names the pattern that another manager gave a ticked member', async () => {
+  const { user, server } = await renderMembers();
+  await user.press(getCheckbox(/Amara/));
+  await user.press(getCheckbox(/Ben/));
+  server.data.members[0].patternId = 'nights';
+
+  await pressButton('Save');
+
+  expect(screen.getByText('Changed to Nights while you were editing.')).toBeOnTheScreen();
+  expect(server.data.members[1].patternId).toBe('rotation');
+});

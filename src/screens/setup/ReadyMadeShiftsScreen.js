@@ -14,8 +14,7 @@ import {
 import { ShiftTypeRow } from '../../components/setup/ShiftTypeRow';
 import { TileGroup } from '../../components/setup/TileGroup';
 import { SHIFT_SETS } from '../../constants/setupTemplates';
-import { useCreateShiftTypes } from '../../hooks/setup/shiftTypeBatches';
-import { useShiftTypes } from '../../hooks/setup/shiftTypes';
+import { useCreateShiftTypes, useShiftTypes } from '../../hooks/setup/shiftTypes';
 import { getWeeklyDemand } from '../../scheduling/setup/requiredCounts';
 import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
 import { showToast } from '../../services/toast';

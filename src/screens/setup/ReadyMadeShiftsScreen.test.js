@@ -48,7 +48,7 @@ test('skips a shift whose name the team already uses, in any case', async () => 
 
 test('Retry after a lost response adds nothing twice', async () => {
   const { user, server } = await renderSets();
-  server.loseNextResponse('createShiftType');
+  server.loseNextResponse('createShiftTypes');
   await addShifts(user);
 
   await user.press(screen.getByText('Retry'));

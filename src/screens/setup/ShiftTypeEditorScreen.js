@@ -1,5 +1,4 @@
-import { useState } from 'react';
-import { useController, useForm } from 'react-hook-form';
+import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 
@@ -20,6 +19,7 @@ import { DeleteShiftTypeButton } from '../../components/setup/DeleteShiftTypeBut
 import { NameField } from '../../components/setup/NameField';
 import { RequiredCountsField } from '../../components/setup/RequiredCountsField';
 import { ShiftTimesFields } from '../../components/setup/ShiftTimesFields';
+import { useRecordForm } from '../../hooks/api/useRecordForm';
 import {
   useCreateShiftType,
   useShiftTypes,
@@ -28,7 +28,6 @@ import {
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { DAYS_PER_WEEK } from '../../utils/time/dates';
 import { listActiveShiftTypes, suggestCategory } from '../../scheduling/shifts/shifts';
-import { pickChangedFields } from '../../utils/changedFields';
 
 function getNewValues(colours, shiftTypes) {
   const usedColours = new Set(listActiveShiftTypes(shiftTypes).map(({ colour }) => colour));
@@ -39,41 +38,50 @@ function getNewValues(colours, shiftTypes) {
     category: null,
     colour: colours.find((colour) => !usedColours.has(colour)) ?? colours[0],
     unpopular: false,
-    requiredCounts: Array(DAYS_PER_WEEK).fill(0),
+    requiredCounts: { ...Array(DAYS_PER_WEEK).fill(0) },
   };
 }
 
-function getSavedValues({ name, start, end, category, colour, unpopular, requiredCounts }) {
-  const chosenCategory = category === suggestCategory({ start, end }) ? null : category;
-  return { name, start, end, category: chosenCategory, colour, unpopular, requiredCounts };
+function toValues({ name, start, end, category, colour, unpopular, requiredCounts }) {
+  return {
+    name,
+    start,
+    end,
+    category: category === suggestCategory({ start, end }) ? null : category,
+    colour,
+    unpopular,
+    requiredCounts: { ...requiredCounts },
+  };
+}
+
+function toFields(values) {
+  return {
+    ...values,
+    name: values.name.trim(),
+    category: values.category ?? suggestCategory(values),
+    requiredCounts: Object.values(values.requiredCounts),
+  };
 }
 
 function ShiftTypeForm({ title, shiftTypeId, shiftTypes }) {
   const { t } = useTranslation();
   const { shiftColors } = useTheme();
-  // Changes are measured from the record as it was when the form opened.
-  const [shiftType] = useState(() => shiftTypes.find(({ id }) => id === shiftTypeId));
-  const createShiftType = useCreateShiftType();
-  const updateShiftType = useUpdateShiftType();
-  const mutation = shiftType ? updateShiftType : createShiftType;
-  const form = useForm({
+  const shiftType = shiftTypes.find(({ id }) => id === shiftTypeId);
+  const { form, isSaving, saveRecord } = useRecordForm({
     mode: 'onChange',
-    defaultValues: shiftType
-      ? getSavedValues(shiftType)
-      : getNewValues(Object.keys(shiftColors), shiftTypes),
+    record: shiftType,
+    defaultValues: getNewValues(Object.keys(shiftColors), shiftTypes),
+    toValues,
+    toFields,
+    createMutation: useCreateShiftType(),
+    updateMutation: useUpdateShiftType(),
   });
   const { control } = form;
   const { isDirty, dirtyFields } = form.formState;
   const { field: unpopularField } = useController({ control, name: 'unpopular' });
   const guard = useUnsavedChangesGuard(isDirty);
   const editsRosters = shiftType && (dirtyFields.name || dirtyFields.start || dirtyFields.end);
-
-  const handleSave = form.handleSubmit((values) => {
-    const category = values.category ?? suggestCategory(values);
-    const fields = { ...values, name: values.name.trim(), category };
-    const body = shiftType ? { id: shiftType.id, ...pickChangedFields(shiftType, fields) } : fields;
-    mutation.mutate(body, { form, onSuccess: guard.leaveScreen });
-  });
+  const handleSave = () => saveRecord({ onSuccess: guard.leaveScreen });
 
   return (
     <Screen
@@ -82,7 +90,7 @@ function ShiftTypeForm({ title, shiftTypeId, shiftTypes }) {
         shiftType && <DeleteShiftTypeButton shiftType={shiftType} onDeleted={guard.leaveScreen} />
       }
       footer={
-        <Button requiresConnection loading={mutation.isPending} onPress={handleSave}>
+        <Button requiresConnection loading={isSaving} onPress={handleSave}>
           {t('setup.shiftTypeEditor.save')}
         </Button>
       }

@@ -142,3 +142,14 @@ test('asks before leaving an edited shift type', async () => {
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
+
+test('keeps the input, and says so, when another manager has deleted the shift type', async () => {
+  const { user, server } = await renderNightEditor();
+  await user.press(screen.getByText('Coral'));
+  server.failNext('updateShiftType', { status: 404, code: 'not_found' });
+
+  await saveShiftType(user);
+
+  expect(screen.getByText(/Someone may have deleted it/)).toBeOnTheScreen();
+  expect(screen.getByRole('radio', { name: 'Coral' })).toBeChecked();
+});

@@ -1,6 +1,9 @@
 import { ignoreNotFound, readBody } from './client';
 
-/** @import { Availability, AvailabilityCreation, AvailabilityUpdate } from './schema' */
+/**
+ * @import { Availability, AvailabilityCreation } from './schema'
+ * @import { AvailabilityCreationBatch, AvailabilityUpdate } from './schema'
+ */
 
 export const createAvailabilityApi = (client) => ({
   /** @type {(teamId: string) => Promise<Availability[]>} */
@@ -10,6 +13,10 @@ export const createAvailabilityApi = (client) => ({
   /** @type {(teamId: string, body: AvailabilityCreation) => Promise<Availability>} */
   createAvailability: (teamId, body) =>
     readBody(client.post(`/teams/${teamId}/availability`, body)),
+
+  /** @type {(teamId: string, body: AvailabilityCreationBatch) => Promise<Availability[]>} */
+  createAvailabilityRanges: async (teamId, body) =>
+    (await readBody(client.post(`/teams/${teamId}/availability/batch`, body))).availability,
 
   /** @type {(teamId: string, id: string, body: AvailabilityUpdate) => Promise<Availability>} */
   updateAvailability: (teamId, id, body) =>

@@ -1,6 +1,6 @@
 import { ignoreNotFound, readBody } from './client';
 
-/** @import { Pattern, PatternCreation, PatternUpdate } from './schema' */
+/** @import { MemberPatternsUpdate, Pattern, PatternCreation, PatternUpdate } from './schema' */
 
 export const createPatternsApi = (client) => ({
   /** @type {(teamId: string) => Promise<Pattern[]>} */
@@ -13,6 +13,10 @@ export const createPatternsApi = (client) => ({
   /** @type {(teamId: string, id: string, body: PatternUpdate) => Promise<Pattern>} */
   updatePattern: (teamId, id, body) =>
     readBody(client.patch(`/teams/${teamId}/patterns/${id}`, body)),
+
+  /** @type {(teamId: string, body: MemberPatternsUpdate) => Promise<void>} */
+  updateMemberPatterns: (teamId, body) =>
+    readBody(client.patch(`/teams/${teamId}/member-patterns`, body)),
 
   /** @type {(teamId: string, id: string) => Promise<void>} */
   deletePattern: (teamId, id) => ignoreNotFound(client.delete(`/teams/${teamId}/patterns/${id}`)),

@@ -7,9 +7,10 @@ import { ToneText } from '../display/ToneText';
 
 /**
  * The line under a field: its react-hook-form `error`, or else its `hint`. `formatValue` gives the
- * text of the other person's value in a `stale` error of `useRecordForm`.
+ * text of the other person's value in a `stale` error of `useRecordForm`. `isInset` aligns the line
+ * with the text of an outlined field.
  */
-export function FieldMessage({ error, hint, formatValue = (value) => String(value ?? ''), style }) {
+export function FieldMessage({ error, hint, formatValue = (value) => String(value ?? ''), isInset = true, style }) {
   const { t } = useTranslation();
   const errorMessage =
     error?.type === 'stale'
@@ -19,12 +20,12 @@ export function FieldMessage({ error, hint, formatValue = (value) => String(valu
   const message = errorMessage || hint;
   if (!message) return null;
   return (
-    <ToneText tone={error ? 'error' : 'muted'} style={[styles.message, style]}>
+    <ToneText tone={error ? 'error' : 'muted'} style={[isInset && styles.inset, style]}>
       {message}
     </ToneText>
   );
 }
 
 const styles = StyleSheet.create({
-  message: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
+  inset: { paddingTop: SPACING.xs, paddingHorizontal: SPACING.lg },
 });
