@@ -1,4 +1,4 @@
-export { AnswerableCard } from './layout/AnswerableCard';
+export { AnswerableCard, AnswerArea } from './layout/AnswerableCard';
 export { Avatar } from './display/Avatar';
 export { Button, ButtonRow } from './controls/Button';
 export { Card, ListCard, ListCardItem } from './layout/Card';

@@ -19,26 +19,43 @@ function Answer({ tone, icon, label }) {
   );
 }
 
+/** Returns the props of a view that keeps its height once there is an `answer`. */
+function useRetainedHeight(answer) {
+  const [unansweredHeight, setUnansweredHeight] = useState(0);
+  return {
+    style: answer && { minHeight: unansweredHeight },
+    onLayout({ nativeEvent }) {
+      if (!answer) setUnansweredHeight(nativeEvent.layout.height);
+    },
+  };
+}
+
 /**
  * A card that ends in `actions` until it has an `answer`, a `{ tone, icon, label }`. It then keeps its
  * height, so that a second tap cannot reach the next card. List it with `useRetainedItems`.
  */
 export function AnswerableCard({ answer, actions, children, ...cardProps }) {
-  const [unansweredHeight, setUnansweredHeight] = useState(0);
-
-  function handleLayout({ nativeEvent }) {
-    if (!answer) setUnansweredHeight(nativeEvent.layout.height);
-  }
-
+  const heightProps = useRetainedHeight(answer);
   return (
-    <Card {...cardProps} onLayout={handleLayout} style={answer && { minHeight: unansweredHeight }}>
+    <Card {...cardProps} {...heightProps}>
       {children}
       {answer ? <Answer {...answer} /> : actions}
     </Card>
   );
 }
 
+/** A part of a card that is answered on its own. `answer` replaces its children, at their height. */
+export function AnswerArea({ answer, children }) {
+  const { style, onLayout } = useRetainedHeight(answer);
+  return (
+    <View style={[styles.area, style]} onLayout={onLayout}>
+      {answer ? <Answer {...answer} /> : children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
+  area: { gap: SPACING.md },
   answer: {
     flexDirection: 'row',
     flexGrow: 1,
