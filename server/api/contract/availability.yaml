@@ -92,7 +92,12 @@ paths:
       tags: [Availability]
       operationId: listLeave
       summary: List leave by start date
-      description: Staff reach only their own entries.
+      description: Staff reach only their own entries. `startDate` and `endDate` select the entries that
+        overlap them. A `requested` entry is listed whatever its dates.
+      parameters:
+        - { name: membershipId, in: query, schema: { type: string, format: uuid } }
+        - { name: startDate, in: query, schema: { type: string, format: date } }
+        - { name: endDate, in: query, schema: { type: string, format: date } }
       responses:
         '200':
           description: OK
@@ -180,6 +185,7 @@ components:
       properties:
         availability:
           type: array
+          maxItems: 100000
           items: { $ref: '#/components/schemas/Availability' }
     AvailabilityCreation:
       type: object
@@ -259,6 +265,7 @@ components:
       properties:
         leave:
           type: array
+          maxItems: 100000
           items: { $ref: '#/components/schemas/Leave' }
     LeaveCreation:
       type: object

@@ -4,6 +4,7 @@ func (f *fixture) buildAvailabilityExamples() map[string]example {
 	return map[string]example{
 		"listAvailability":   {access: anyMember},
 		"createAvailability": {access: anyMember, body: f.buildAvailability()},
+		"createAvailabilityRanges": {access: anyMember, body: object{"availability": []any{f.buildAvailability()}}},
 		"updateAvailability": {access: anyMember, body: f.buildAvailability()},
 		"deleteAvailability": {access: anyMember},
 		"listLeave":          {access: anyMember},

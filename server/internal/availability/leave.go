@@ -8,6 +8,7 @@ import (
 
 	"evenrota/internal/apperror"
 	"evenrota/internal/model"
+	"evenrota/internal/patch"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
@@ -18,14 +19,23 @@ const (
 	selectLeave = `SELECT id, membership_id, start_date, end_date, type, status FROM leave_entries` + whereVisibleToCaller
 )
 
-// ListLeave returns the leave that the caller may see, by start date.
-func (s *Service) ListLeave(ctx context.Context, userID, teamID uuid.UUID) ([]model.Leave, error) {
+// ListLeave returns the leave that the caller may see, by start date. An undecided request needs an answer
+// whatever its dates, so the filter's dates do not apply to it.
+func (s *Service) ListLeave(ctx context.Context, userID, teamID uuid.UUID, filter model.ListLeaveParams) ([]model.Leave, error) {
 	access, err := s.teams.Authorize(ctx, userID, teamID, team.AnyMember)
 	if err != nil {
 		return nil, err
 	}
-	return postgres.QueryAll[model.Leave](ctx, s.pool, selectLeave+` ORDER BY start_date, id`,
-		teamID, access.IsManager(), access.MembershipID)
+	if filter.MembershipID != nil {
+		if _, err := team.GetMember(ctx, s.pool, teamID, *filter.MembershipID); err != nil {
+			return nil, err
+		}
+	}
+	return postgres.QueryAll[model.Leave](ctx, s.pool, selectLeave+`
+			AND ($4::uuid IS NULL OR membership_id = $4)
+			AND (status = 'requested' OR (end_date >= coalesce($5, '-infinity'::date) AND start_date <= coalesce($6, 'infinity'::date)))
+		ORDER BY start_date, id`,
+		teamID, access.IsManager(), access.MembershipID, filter.MembershipID, filter.StartDate, filter.EndDate)
 }
 
 // CreateLeave records a manager's entry or a staff member's request. A repeat with the same id updates
@@ -55,11 +65,10 @@ func (s *Service) CreateLeave(ctx context.Context, userID, teamID uuid.UUID, cre
 func (s *Service) UpdateLeave(ctx context.Context, userID, teamID, leaveID uuid.UUID, update model.LeaveUpdate) (model.Leave, error) {
 	return s.writeLeave(ctx, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (leaveChange, error) {
 		previous, err := getLeave(ctx, tx, access, leaveID)
-		leave := previous
-		leave.StartDate = model.GetOrDefault(update.StartDate, leave.StartDate)
-		leave.EndDate = model.GetOrDefault(update.EndDate, leave.EndDate)
-		leave.Type = model.GetOrDefault(update.Type, leave.Type)
-		leave.Status = model.GetOrDefault(update.Status, leave.Status)
+		if err != nil {
+			return leaveChange{}, err
+		}
+		leave, err := patch.Apply(previous, update)
 		return leaveChange{before: previous, after: leave}, err
 	})
 }
@@ -89,6 +98,8 @@ type leaveChange struct {
 	before model.Leave
 	after  model.Leave
 }
+
+func (c leaveChange) isCreation() bool { return c.before.Status == "" }
 
 // writeLeave stores the change that prepareChange returns under the team's lock, with its messages.
 func (s *Service) writeLeave(

@@ -12,9 +12,9 @@ import (
 	"evenrota/internal/team"
 )
 
-// storeLeaveMessages tells the managers about a member's own request, and a member about a decision.
-// Nobody is told of their own action. The text omits the leave's type, because it reaches lock screens
-// and e-mail.
+// storeLeaveMessages tells the managers about a member's own request, and a member about a manager's change
+// to the status or dates. Nobody is told of their own action. The text omits the leave's type, because it
+// reaches lock screens and e-mail.
 func storeLeaveMessages(ctx context.Context, tx pgx.Tx, access team.Access, change leaveChange) error {
 	previous, leave := change.before, change.after
 	if leave.Status == previous.Status && leave.StartDate == previous.StartDate && leave.EndDate == previous.EndDate {
@@ -31,8 +31,9 @@ func storeLeaveMessages(ctx context.Context, tx pgx.Tx, access team.Access, chan
 		switch {
 		case recipient.MembershipID == access.MembershipID:
 			continue
-		case isDecided && recipient.MembershipID == leave.MembershipID:
-			messages = append(messages, composeDecisionMessage(access, leave, string(leave.Status), recipient))
+		case (isDecided || !change.isCreation()) && recipient.MembershipID == leave.MembershipID:
+			title, body := describeLeaveChange(access.DisplayName, change)
+			messages = append(messages, composeDecisionMessage(access, recipient, title, body))
 		case !isDecided && leave.MembershipID == access.MembershipID && recipient.IsManager:
 			messages = append(messages, composeRequestMessage(access, leave, recipient))
 		}
@@ -48,7 +49,8 @@ func storeCancellationMessage(ctx context.Context, tx pgx.Tx, access team.Access
 	recipients, err := notification.ListRecipients(ctx, tx, access.TeamID)
 	for _, recipient := range recipients {
 		if recipient.MembershipID == leave.MembershipID {
-			return notification.Store(ctx, tx, access.Now, []notification.Message{composeDecisionMessage(access, leave, "cancelled", recipient)})
+			title, body := describeDecision(access.DisplayName, "cancelled", leave)
+			return notification.Store(ctx, tx, access.Now, []notification.Message{composeDecisionMessage(access, recipient, title, body)})
 		}
 	}
 	return err
@@ -74,18 +76,11 @@ func composeRequestMessage(access team.Access, leave model.Leave, manager notifi
 		TeamID:       access.TeamID,
 		Kind:         model.NotificationKindLeaveRequested,
 		Title:        "Leave request",
-		Body:         fmt.Sprintf("%s requested leave for %s.", access.DisplayName, notification.FormatDateRange(leave.StartDate, leave.EndDate)),
+		Body:         fmt.Sprintf("%s requested leave for %s.", access.DisplayName, formatLeaveDates(leave)),
 		MembershipID: &leave.MembershipID,
 	}
 }
 
-func composeDecisionMessage(access team.Access, leave model.Leave, decision string, member notification.Recipient) notification.Message {
-	return notification.Message{
-		UserID: member.UserID,
-		TeamID: access.TeamID,
-		Kind:   model.NotificationKindLeaveDecided,
-		Title:  "Leave " + decision,
-		Body: fmt.Sprintf("%s %s your leave for %s.",
-			access.DisplayName, decision, notification.FormatDateRange(leave.StartDate, leave.EndDate)),
-	}
+func composeDecisionMessage(access team.Access, member notification.Recipient, title, body string) notification.Message {
+	return notification.Message{UserID: member.UserID, TeamID: access.TeamID, Kind: model.NotificationKindLeaveDecided, Title: title, Body: body}
 }

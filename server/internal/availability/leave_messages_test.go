@@ -7,6 +7,7 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"evenrota/dev/apitest"
+	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/notification"
 )
@@ -127,4 +128,59 @@ func TestRequestsAreReadOnceEachIsDecided(t *testing.T) {
 
 	decideLeave(ward.Team, second.ID, model.LeaveStatusDeclined)
 	assert.NotNil(t, getLatestNotification(ward.Manager).ReadAt)
+}
+
+func TestChangeToLeaveTellsTheMemberWhatWasTakenAway(t *testing.T) {
+	parseFebruaryDay := func(day string) *civil.Date { return new(apitest.ParseDate("2027-02-" + day)) }
+	const approved, requested = model.LeaveStatusApproved, model.LeaveStatusRequested
+	for name, testCase := range map[string]struct {
+		status        model.LeaveStatus
+		update        model.LeaveUpdate
+		expectedTitle string
+		expectedBody  string
+	}{
+		"back to requested": {
+			approved, model.LeaveUpdate{Status: new(requested)}, "Leave no longer approved",
+			"Manager took back the approval of your leave for 10–12 Feb. It is a request again.",
+		},
+		"declined with new dates": {
+			approved, model.LeaveUpdate{Status: new(model.LeaveStatusDeclined), EndDate: parseFebruaryDay("10")}, "Leave declined",
+			"Manager declined your leave for 10–12 Feb.",
+		},
+		"shortened": {
+			approved, model.LeaveUpdate{EndDate: parseFebruaryDay("11")}, "Leave changed",
+			"Manager changed your leave to 10–11 Feb. It no longer includes Fri 12 Feb.",
+		},
+		"shortened at both ends": {
+			approved, model.LeaveUpdate{StartDate: parseFebruaryDay("11"), EndDate: parseFebruaryDay("11")}, "Leave changed",
+			"Manager changed your leave to Thu 11 Feb. It no longer includes Wed 10 Feb or Fri 12 Feb.",
+		},
+		"moved": {
+			approved, model.LeaveUpdate{StartDate: parseFebruaryDay("17"), EndDate: parseFebruaryDay("19")}, "Leave changed",
+			"Manager changed your leave to 17–19 Feb. It no longer includes 10–12 Feb.",
+		},
+		"extended": {
+			approved, model.LeaveUpdate{EndDate: parseFebruaryDay("14")}, "Leave changed",
+			"Manager changed your leave to 10–14 Feb.",
+		},
+		"approved in part": {
+			requested, model.LeaveUpdate{Status: new(approved), StartDate: parseFebruaryDay("12")}, "Leave approved",
+			"Manager approved your leave for Fri 12 Feb. It no longer includes 10–11 Feb.",
+		},
+		"request shortened": {
+			requested, model.LeaveUpdate{EndDate: parseFebruaryDay("11")}, "Leave request changed",
+			"Manager changed your leave to a request for 10–11 Feb. It no longer includes Fri 12 Feb.",
+		},
+	} {
+		t.Run(name, func(t *testing.T) {
+			ward := apitest.NewWard(t)
+			leave := ward.RecordLeave(ward.Ada.MembershipID, "2027-02-10", "2027-02-12", testCase.status)
+
+			ward.Manager.Patch(ward.Path("leave", leave.ID), testCase.update).RequireStatus(http.StatusOK)
+
+			actual := getLatestNotification(ward.Ada)
+			assert.Equal(t, testCase.expectedTitle, actual.Title)
+			assert.Equal(t, testCase.expectedBody, actual.Body)
+		})
+	}
 }

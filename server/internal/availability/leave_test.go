@@ -191,3 +191,13 @@ func TestLeaveSpansAtMost400Days(t *testing.T) {
 	team.Manager.Post(team.Path("leave"), longest).RequireStatus(http.StatusCreated)
 	team.Manager.Post(team.Path("leave"), tooLong).RequireLimitError(model.ExceededLimitNameLeaveDays, 400)
 }
+
+func TestDecisionFromAnOldCardDoesNotReplaceAnApproval(t *testing.T) {
+	ward := apitest.NewWard(t)
+	expected := decideLeave(ward.Team, requestLeave(ward.Team, ward.Ada).ID, model.LeaveStatusApproved)
+	update := model.LeaveUpdate{Status: new(model.LeaveStatusDeclined), Expected: model.FieldValues{"status": "requested"}}
+
+	ward.Manager.Patch(ward.Path("leave", expected.ID), update).RequireError(http.StatusConflict, model.ErrorCodeStaleRecord)
+
+	assert.Equal(t, []model.Leave{expected}, listLeave(ward.Team, ward.Ada))
+}

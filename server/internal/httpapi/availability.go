@@ -45,8 +45,8 @@ func (h *handlers) DeleteAvailability(c *gin.Context, teamID, availabilityID uui
 	respondNoContent(c, h.Availability.DeleteRange(c.Request.Context(), getUserID(c), teamID, availabilityID))
 }
 
-func (h *handlers) ListLeave(c *gin.Context, teamID uuid.UUID) {
-	leave, err := h.Availability.ListLeave(c.Request.Context(), getUserID(c), teamID)
+func (h *handlers) ListLeave(c *gin.Context, teamID uuid.UUID, filter model.ListLeaveParams) {
+	leave, err := h.Availability.ListLeave(c.Request.Context(), getUserID(c), teamID, filter)
 	respondWithJSON(c, http.StatusOK, model.LeaveList{Leave: leave}, err)
 }
 
