@@ -112,6 +112,7 @@ components:
         - internal_error
         - id_conflict
         - already_applied
+        - stale_record
         - invalid_invite_code
         - removed_from_team
         - last_manager
@@ -153,6 +154,7 @@ components:
           type: array
           items: { $ref: '#/components/schemas/FieldError' }
         retryAfterSeconds: { type: integer, description: With `rate_limited`. }
+        current: { $ref: '#/components/schemas/FieldValues' }
         limit: { $ref: '#/components/schemas/ExceededLimit' }
         patternNames:
           type: array
@@ -164,6 +166,14 @@ components:
           description:
             With `double_booking`, `stale_assignment`, `leave_conflict`, `inactive_member` and
             `link_conflict`.
+    FieldValues:
+      type: object
+      additionalProperties: true
+      x-go-type-skip-optional-pointer: true
+      description: Properties of a record. An update's `expected` holds the values that its sender last
+        saw, and a property that it omits is not compared. If a stored value differs from both the
+        expected and the new one, the update gets 409 `stale_record` with the stored record as
+        `current`. An update that is already in place succeeds.
     FieldError:
       type: object
       required: [field, rule]
