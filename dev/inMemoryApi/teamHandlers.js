@@ -1,7 +1,4 @@
-import {
-  buildMember,
-  buildTeam,
-} from '../testing/builders';
+import { buildMember, buildTeam } from '../testing/builders';
 import {
   buildCreateHandler,
   buildDeleteHandler,

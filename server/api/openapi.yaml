@@ -191,6 +191,32 @@ paths:
           $ref: "#/components/responses/Failure"
         5XX:
           $ref: "#/components/responses/Failure"
+  /teams/{teamId}/availability/batch:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    post:
+      tags:
+        - Availability
+      operationId: createAvailabilityRanges
+      summary: Create several availability ranges, all or none
+      description: The rules are those of `createAvailability`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/AvailabilityCreationBatch"
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/AvailabilityList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/availability/{availabilityId}:
     parameters:
       - $ref: "#/components/parameters/teamIdParameter"
@@ -239,7 +265,25 @@ paths:
         - Availability
       operationId: listLeave
       summary: List leave by start date
-      description: Staff reach only their own entries.
+      description: Staff reach only their own entries. `startDate` and `endDate`
+        select the entries that overlap them. A `requested` entry is listed
+        whatever its dates.
+      parameters:
+        - name: membershipId
+          in: query
+          schema:
+            type: string
+            format: uuid
+        - name: startDate
+          in: query
+          schema:
+            type: string
+            format: date
+        - name: endDate
+          in: query
+          schema:
+            type: string
+            format: date
       responses:
         "200":
           description: OK
@@ -1060,6 +1104,55 @@ paths:
           $ref: "#/components/responses/Failure"
         5XX:
           $ref: "#/components/responses/Failure"
+  /teams/{teamId}/shift-types/batch:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    post:
+      tags:
+        - Setup
+      operationId: createShiftTypes
+      summary: Create several shift types, all or none
+      description: Managers only. The rules are those of `createShiftType`.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShiftTypeCreationBatch"
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShiftTypeList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/required-counts:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    patch:
+      tags:
+        - Setup
+      operationId: updateRequiredCounts
+      summary: Set the `requiredCounts` of several shift types, all or none
+      description: Managers only. `expected` and `current` hold `requiredCounts` by
+        shift type id.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/RequiredCountsUpdate"
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/shift-types/{shiftTypeId}:
     parameters:
       - $ref: "#/components/parameters/teamIdParameter"
@@ -1069,7 +1162,7 @@ paths:
         - Setup
       operationId: updateShiftType
       summary: Update a shift type
-      description: Managers only.
+      description: Managers only. An archived shift type gets 404 `not_found`.
       requestBody:
         required: true
         content:
@@ -1176,6 +1269,31 @@ paths:
       operationId: deletePattern
       summary: Delete a duty pattern and take it off its members
       description: Managers only.
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/member-patterns:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    patch:
+      tags:
+        - Setup
+      operationId: updateMemberPatterns
+      x-max-body-bytes: 65536
+      summary: Set the duty patterns of several members, all or none
+      description: Managers only. A member whose pattern changes gets
+        `patternOffsetDays` 0. `expected` and `current` hold `patternId` by
+        membership id.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/MemberPatternsUpdate"
       responses:
         "204":
           description: No content
@@ -1596,6 +1714,7 @@ components:
         - internal_error
         - id_conflict
         - already_applied
+        - stale_record
         - invalid_invite_code
         - removed_from_team
         - last_manager
@@ -1645,6 +1764,8 @@ components:
         retryAfterSeconds:
           type: integer
           description: With `rate_limited`.
+        current:
+          $ref: "#/components/schemas/FieldValues"
         limit:
           $ref: "#/components/schemas/ExceededLimit"
         patternNames:
@@ -1658,6 +1779,15 @@ components:
             $ref: "#/components/schemas/ConflictingCell"
           description: With `double_booking`, `stale_assignment`, `leave_conflict`,
             `inactive_member` and `link_conflict`.
+    FieldValues:
+      type: object
+      additionalProperties: true
+      x-go-type-skip-optional-pointer: true
+      description: Properties of a record. An update's `expected` holds the values
+        that its sender last saw, and a property that it omits is not compared.
+        If a stored value differs from both the expected and the new one, the
+        update gets 409 `stale_record` with the stored record as `current`. An
+        update that is already in place succeeds.
     FieldError:
       type: object
       required:
@@ -1867,6 +1997,7 @@ components:
       properties:
         availability:
           type: array
+          maxItems: 100000
           items:
             $ref: "#/components/schemas/Availability"
     AvailabilityCreation:
@@ -1909,9 +2040,24 @@ components:
           x-go-type: AvailabilityKind
           x-oapi-codegen-extra-tags:
             binding: required,oneof=unavailable preferred
+    AvailabilityCreationBatch:
+      type: object
+      required:
+        - availability
+      properties:
+        availability:
+          type: array
+          minItems: 1
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/AvailabilityCreation"
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=50,dive
     AvailabilityUpdate:
       type: object
       properties:
+        expected:
+          $ref: "#/components/schemas/FieldValues"
         weekday:
           type: integer
           minimum: 0
@@ -1968,6 +2114,7 @@ components:
       properties:
         leave:
           type: array
+          maxItems: 100000
           items:
             $ref: "#/components/schemas/Leave"
     LeaveCreation:
@@ -2014,6 +2161,8 @@ components:
     LeaveUpdate:
       type: object
       properties:
+        expected:
+          $ref: "#/components/schemas/FieldValues"
         startDate:
           type: string
           format: date
@@ -2979,6 +3128,7 @@ components:
           $ref: "#/components/schemas/ShiftCategory"
         requiredCounts:
           type: array
+          maxItems: 7
           items:
             type: integer
           description: People required on each weekday, from Sunday.
@@ -2991,6 +3141,7 @@ components:
       properties:
         shiftTypes:
           type: array
+          maxItems: 1000
           items:
             $ref: "#/components/schemas/ShiftType"
     ShiftTypeCreation:
@@ -3047,9 +3198,24 @@ components:
             maximum: 200
           x-oapi-codegen-extra-tags:
             binding: omitnil,len=7,dive,min=0,max=200
+    ShiftTypeCreationBatch:
+      type: object
+      required:
+        - shiftTypes
+      properties:
+        shiftTypes:
+          type: array
+          minItems: 1
+          maxItems: 30
+          items:
+            $ref: "#/components/schemas/ShiftTypeCreation"
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=30,dive
     ShiftTypeUpdate:
       type: object
       properties:
+        expected:
+          $ref: "#/components/schemas/FieldValues"
         name:
           type: string
           minLength: 1
@@ -3090,6 +3256,42 @@ components:
             maximum: 200
           x-oapi-codegen-extra-tags:
             binding: omitnil,len=7,dive,min=0,max=200
+    RequiredCountsUpdate:
+      type: object
+      required:
+        - changes
+      properties:
+        changes:
+          type: array
+          minItems: 1
+          maxItems: 30
+          items:
+            $ref: "#/components/schemas/RequiredCountsChange"
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=30,unique=ShiftTypeID,dive
+        expected:
+          $ref: "#/components/schemas/FieldValues"
+    RequiredCountsChange:
+      type: object
+      required:
+        - shiftTypeId
+        - requiredCounts
+      properties:
+        shiftTypeId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        requiredCounts:
+          type: array
+          minItems: 7
+          maxItems: 7
+          items:
+            type: integer
+            minimum: 0
+            maximum: 200
+          x-oapi-codegen-extra-tags:
+            binding: required,len=7,dive,min=0,max=200
     Pattern:
       type: object
       required:
@@ -3109,6 +3311,7 @@ components:
           type: string
         cycle:
           type: array
+          maxItems: 84
           items:
             type: string
             format: uuid
@@ -3124,6 +3327,7 @@ components:
       properties:
         patterns:
           type: array
+          maxItems: 50
           items:
             $ref: "#/components/schemas/Pattern"
     PatternCreation:
@@ -3161,6 +3365,8 @@ components:
     PatternUpdate:
       type: object
       properties:
+        expected:
+          $ref: "#/components/schemas/FieldValues"
         name:
           type: string
           minLength: 1
@@ -3180,6 +3386,37 @@ components:
         anchorDate:
           type: string
           format: date
+    MemberPatternsUpdate:
+      type: object
+      required:
+        - changes
+      properties:
+        changes:
+          type: array
+          minItems: 1
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/MemberPatternChange"
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=200,unique=MembershipID,dive
+        expected:
+          $ref: "#/components/schemas/FieldValues"
+    MemberPatternChange:
+      type: object
+      required:
+        - membershipId
+        - patternId
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        patternId:
+          type: string
+          format: uuid
+          nullable: true
+          description: Null removes the pattern.
     ShiftRequestKind:
       type: string
       enum:
@@ -3426,6 +3663,8 @@ components:
     TeamUpdate:
       type: object
       properties:
+        expected:
+          $ref: "#/components/schemas/FieldValues"
         name:
           type: string
           minLength: 2

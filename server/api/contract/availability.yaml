@@ -92,7 +92,8 @@ paths:
       tags: [Availability]
       operationId: listLeave
       summary: List leave by start date
-      description: Staff reach only their own entries. `startDate` and `endDate` select the entries that
+      description:
+        Staff reach only their own entries. `startDate` and `endDate` select the entries that
         overlap them. A `requested` entry is listed whatever its dates.
       parameters:
         - { name: membershipId, in: query, schema: { type: string, format: uuid } }

@@ -170,7 +170,8 @@ components:
       type: object
       additionalProperties: true
       x-go-type-skip-optional-pointer: true
-      description: Properties of a record. An update's `expected` holds the values that its sender last
+      description:
+        Properties of a record. An update's `expected` holds the values that its sender last
         saw, and a property that it omits is not compared. If a stored value differs from both the
         expected and the new one, the update gets 409 `stale_record` with the stored record as
         `current`. An update that is already in place succeeds.

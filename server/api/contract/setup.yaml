@@ -175,7 +175,8 @@ paths:
       operationId: updateMemberPatterns
       x-max-body-bytes: 65536
       summary: Set the duty patterns of several members, all or none
-      description: Managers only. A member whose pattern changes gets `patternOffsetDays` 0. `expected` and
+      description:
+        Managers only. A member whose pattern changes gets `patternOffsetDays` 0. `expected` and
         `current` hold `patternId` by membership id.
       requestBody:
         required: true

@@ -11,16 +11,16 @@ func (f *fixture) buildSetupExamples() map[string]example {
 	countsChange := object{"shiftTypeId": f.Morning, "requiredCounts": shiftType["requiredCounts"]}
 	patternChange := object{"membershipId": f.Ada.MembershipID, "patternId": f.parameters["patternId"]}
 	return map[string]example{
-		"listShiftTypes":  {access: managersOnly},
-		"createShiftType": {access: managersOnly, body: shiftType},
-		"createShiftTypes": {access: managersOnly, body: object{"shiftTypes": []any{shiftType}}},
+		"listShiftTypes":       {access: managersOnly},
+		"createShiftType":      {access: managersOnly, body: shiftType},
+		"createShiftTypes":     {access: managersOnly, body: object{"shiftTypes": []any{shiftType}}},
 		"updateRequiredCounts": {access: managersOnly, body: object{"changes": []any{countsChange}}},
-		"updateShiftType": {access: managersOnly, body: shiftType},
-		"deleteShiftType": {access: managersOnly},
-		"listPatterns":    {access: managersOnly},
-		"createPattern":   {access: managersOnly, body: pattern},
-		"updatePattern":   {access: managersOnly, body: pattern},
+		"updateShiftType":      {access: managersOnly, body: shiftType},
+		"deleteShiftType":      {access: managersOnly},
+		"listPatterns":         {access: managersOnly},
+		"createPattern":        {access: managersOnly, body: pattern},
+		"updatePattern":        {access: managersOnly, body: pattern},
 		"updateMemberPatterns": {access: managersOnly, body: object{"changes": []any{patternChange}}},
-		"deletePattern":   {access: managersOnly},
+		"deletePattern":        {access: managersOnly},
 	}
 }

@@ -7,13 +7,13 @@ export function SegmentedField({ control, name, label, values, getLabel }) {
   const { field, fieldState } = useController({ control, name });
   return (
     <>
-    <SegmentedControl
-      label={label}
-      options={values.map((value) => ({ value, label: getLabel(value) }))}
-      value={field.value}
-      onValueChange={field.onChange}
-    />
-<FieldMessage isInset={false} error={fieldState.error} formatValue={getLabel} />
-</>
+      <SegmentedControl
+        label={label}
+        options={values.map((value) => ({ value, label: getLabel(value) }))}
+        value={field.value}
+        onValueChange={field.onChange}
+      />
+      <FieldMessage isInset={false} error={fieldState.error} formatValue={getLabel} />
+    </>
   );
 }

@@ -31,7 +31,11 @@ export function DeleteButton({ label, record, message, blockedDialog, mutation, 
         onPress={() => setIsOpen(true)}
       />
       {isOpen && blockedDialog && (
-        <ConfirmDialog {...blockedDialog} onConfirm={handleBlockedConfirm} onDismiss={handleDismiss} />
+        <ConfirmDialog
+          {...blockedDialog}
+          onConfirm={handleBlockedConfirm}
+          onDismiss={handleDismiss}
+        />
       )}
       {isOpen && !blockedDialog && (
         <ConfirmDialog

@@ -92,11 +92,7 @@ function PatternForm({ title, pattern, isNew, template, shiftTypes, members }) {
       footer={
         <>
           <DayPalette editor={editor} shiftTypes={shiftTypes} anchorDate={currentAnchorDate} />
-          <Button
-            requiresConnection
-            loading={isSaving}
-            onPress={handleSave}
-          >
+          <Button requiresConnection loading={isSaving} onPress={handleSave}>
             {t('setup.patternEditor.save')}
           </Button>
         </>

@@ -10,7 +10,13 @@ import { ToneText } from '../display/ToneText';
  * text of the other person's value in a `stale` error of `useRecordForm`. `isInset` aligns the line
  * with the text of an outlined field.
  */
-export function FieldMessage({ error, hint, formatValue = (value) => String(value ?? ''), isInset = true, style }) {
+export function FieldMessage({
+  error,
+  hint,
+  formatValue = (value) => String(value ?? ''),
+  isInset = true,
+  style,
+}) {
   const { t } = useTranslation();
   const errorMessage =
     error?.type === 'stale'
