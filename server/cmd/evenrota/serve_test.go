@@ -57,7 +57,7 @@ func startProductionServer(t *testing.T) *productionServer {
 	return &productionServer{t: t, url: "http://" + firstEntry.Address, smtp: smtpServer}
 }
 
-// sendRequest returns the responseBody's status, and decodes its body into responseBody unless that is nil.
+// sendRequest returns the response's status, and decodes its body into responseBody unless that is nil.
 func (s *productionServer) sendRequest(method, path, token, body string, responseBody any) int {
 	s.t.Helper()
 	request, err := http.NewRequestWithContext(s.t.Context(), method, s.url+path, strings.NewReader(body))

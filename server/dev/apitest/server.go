@@ -51,7 +51,12 @@ type Server struct {
 // NewServer starts a server on an empty database. Server errors appear in the test's log.
 func NewServer(t testing.TB, options ...Option) *Server {
 	t.Helper()
-	server := &Server{t: t, Pool: acquirePool(t), Clock: fakes.NewClock(StartTime), Mailer: &fakes.Mailer{}}
+	return startServer(t, acquirePool(t), options...)
+}
+
+func startServer(t testing.TB, pool *pgxpool.Pool, options ...Option) *Server {
+	t.Helper()
+	server := &Server{t: t, Pool: pool, Clock: fakes.NewClock(StartTime), Mailer: &fakes.Mailer{}}
 	server.Pushes = fakes.NewPushSender(notification.NewDatabasePushSender(server.Pool))
 	server.dependencies = app.Dependencies{
 		Pool:            server.Pool,

@@ -14,10 +14,8 @@ import (
 	"github.com/jackc/pgx/v5/stdlib"
 	"github.com/stretchr/testify/require"
 
-	"evenrota/dev/fakes"
 	"evenrota/dev/localdb"
 	"evenrota/internal/app"
-	"evenrota/internal/notification"
 	"evenrota/internal/postgres"
 	"evenrota/migrations"
 	"evenrota/testdata/release1"
@@ -47,7 +45,7 @@ func NewUpgradedServer(t testing.TB) *UpgradedServer {
 	restoreReleaseDatabase(t, database)
 	require.NoError(t, postgres.Migrate(database.ConnConfig))
 
-	server := &UpgradedServer{Server: startServerOnDatabase(t, database, func(dependencies *app.Dependencies) {
+	server := &UpgradedServer{Server: startServer(t, openPool(t, database), func(dependencies *app.Dependencies) {
 		dependencies.JWTSecret = []byte(release1.JWTSecret)
 	})}
 	require.NoError(t, json.Unmarshal(release1.Manifest, server))
@@ -89,16 +87,4 @@ func restoreReleaseDatabase(t testing.TB, database *pgxpool.Config) {
 	require.NoError(t, migrator.Migrate(release1.SchemaVersion))
 	_, err = db.ExecContext(t.Context(), release1.DatabaseDump)
 	require.NoError(t, err)
-}
-
-// startServerOnDatabase is NewServer on an existing database.
-func startServerOnDatabase(t testing.TB, database *pgxpool.Config, option Option) *Server {
-	t.Helper()
-	pool := openPool(t, database)
-	pushes := fakes.NewPushSender(notification.NewDatabasePushSender(pool))
-	server := NewServer(t, option, func(dependencies *app.Dependencies) {
-		dependencies.Pool, dependencies.PushSender = pool, pushes
-	})
-	server.Pool, server.Pushes = pool, pushes
-	return server
 }

@@ -47,17 +47,23 @@ func TestEveryOperationRefusesEachCallerWithoutAccessAndChangesNothing(t *testin
 	}
 }
 
-func TestEveryOperationSucceedsForTheLeastPrivilegedCallerWithAccess(t *testing.T) {
+func TestEveryReadSucceedsForTheLeastPrivilegedCallerWithAccess(t *testing.T) {
+	f := newFixture(t)
 	for _, operation := range listOperations() {
-		t.Run(operation.ID, func(t *testing.T) {
-			t.Parallel()
-			f := newFixture(t)
-			request := f.getExample(t, operation)
+		if operation.Method == http.MethodGet {
+			t.Run(operation.ID, func(t *testing.T) { f.assertExampleSucceeds(t, operation) })
+		}
+	}
+}
 
-			response := sendExample(f.getPermittedCaller(request.access), operation, request)
-
-			assert.Less(t, response.Status, http.StatusMultipleChoices, "body: %s", response.Body)
-		})
+func TestEveryWriteSucceedsForTheLeastPrivilegedCallerWithAccess(t *testing.T) {
+	for _, operation := range listOperations() {
+		if operation.Method != http.MethodGet {
+			t.Run(operation.ID, func(t *testing.T) {
+				t.Parallel()
+				newFixture(t).assertExampleSucceeds(t, operation)
+			})
+		}
 	}
 }
 
@@ -98,6 +104,15 @@ func TestManagerCannotReachAnotherTeamsIDsThroughTheirOwnTeam(t *testing.T) {
 	}
 
 	assert.Equal(t, expectedRows, f.Server.ListAllRows())
+}
+
+func (f *fixture) assertExampleSucceeds(t *testing.T, operation contract.Operation) {
+	t.Helper()
+	request := f.getExample(t, operation)
+
+	response := sendExample(f.getPermittedCaller(request.access), operation, request)
+
+	assert.Less(t, response.Status, http.StatusMultipleChoices, "body: %s", response.Body)
 }
 
 // listOperationsAbove returns the operations that a caller with the access level may not call.

@@ -61,6 +61,7 @@ func listNestedFields(parent bodyField) []bodyField {
 }
 
 func runForEachBodyField(t *testing.T, test func(*testing.T, bodyField)) {
+	t.Parallel()
 	f := newFixture(t)
 	for _, operation := range listOperations() {
 		if operation.BodySchema == nil {
