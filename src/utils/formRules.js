@@ -2,6 +2,9 @@ import i18next from 'i18next';
 
 import { LIMITS } from '../constants/limits';
 
+// U+2800 is the blank Braille pattern, which Unicode classes as a symbol.
+const VISIBLE_PATTERN = /[^\s\p{Cc}\p{Cf}\p{M}\p{Default_Ignorable_Code_Point}\u2800]/u;
+
 /** Counts code points without surrounding white space, as the server does. */
 export function countCharacters(text) {
   return [...text.trim()].length;
@@ -13,7 +16,7 @@ export function getNameRules(minimum = 1) {
   return {
     validate(name) {
       const characterCount = countCharacters(name);
-      if (characterCount === 0) return i18next.t('common.validation.nameRequired');
+      if (!VISIBLE_PATTERN.test(name)) return i18next.t('common.validation.nameRequired');
       if (characterCount < minimum) return i18next.t('common.validation.tooShort', { minimum });
       return characterCount <= maximum || i18next.t('common.validation.tooLong', { maximum });
     },

@@ -16,8 +16,13 @@ test.each([
 describe('name rules', () => {
   const { validate } = getNameRules();
 
-  test('refuse white space alone', () => {
-    expect(validate('  ')).toBe('Enter a name.');
+  test.each([
+    ['white space', '  '],
+    ['zero-width characters', '\u200b\u200d'],
+    ['a Hangul filler', '\u3164'],
+    ['a blank Braille pattern', '\u2800'],
+  ])('refuse %s alone', (_, name) => {
+    expect(validate(name)).toBe('Enter a name.');
   });
 
   test('accept 60 characters that take two UTF-16 units each', () => {

@@ -4,6 +4,9 @@ import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
+import { ColumnMappingCard } from '../../components/addStaff/ColumnMappingCard';
+import { NameListField } from '../../components/addStaff/NameListField';
+import { PreviewRow } from '../../components/addStaff/PreviewRow';
 import {
   Button,
   Card,
@@ -11,70 +14,87 @@ import {
   Note,
   Screen,
   SectionHeader,
-  TextField,
   UnsavedChangesDialog,
 } from '../../components/common';
 import { ContractFields } from '../../components/staff/ContractFields';
-import { NamePreviewRow } from '../../components/staff/NamePreviewRow';
 import { LIMITS } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
 import { useCreateMembers, useMembers } from '../../hooks/staff/members';
+import { usePastedTable } from '../../hooks/staff/usePastedTable';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { showToast } from '../../services/toast';
-import { previewNameList } from '../../utils/names/nameList';
+import { BLOCKING_PROBLEMS, listStaffEntries } from '../../utils/names/staffEntries';
 
 const DEFAULT_VALUES = { nameList: '', contract: 'full_time', weeklyHoursTarget: 0 };
-const NAME_LIST_HEIGHT = 148;
 
-function listNewNames(entries) {
-  return entries.filter(({ problem }) => problem === null).map(({ name }) => name);
+function listNewEntries(entries) {
+  return entries.filter(({ problem }) => problem === null);
 }
 
-/** Returns true, or the message for the field. A duplicate is skipped and refuses nothing. */
-function validateNameList(nameList, members) {
-  const entries = previewNameList(nameList, members);
-  if (entries.length === 0) return i18next.t('common.validation.nameRequired');
-  if (entries.some(({ problem }) => problem === 'tooLong')) {
-    return i18next.t('staff.add.tooLong', { maximum: LIMITS.nameLength });
+/** Returns why `entries` cannot be added to `members`, or null. A skipped row blocks nothing. */
+function findEntriesError(entries, mapping, members) {
+  if (!mapping.roles.includes('name')) return i18next.t('addStaff.noNameColumn');
+  if (entries.every(({ problem }) => problem === 'noName')) {
+    return i18next.t('common.validation.nameRequired');
   }
-  const newCount = listNewNames(entries).length;
-  if (newCount === 0) return i18next.t('staff.add.nobodyNew');
+  const invalidEntry = entries.find(({ problem }) => BLOCKING_PROBLEMS.includes(problem));
+  if (invalidEntry) {
+    const { problem, displayName } = invalidEntry;
+    return i18next.t(`addStaff.corrections.${problem}`, { ...LIMITS, name: displayName });
+  }
+  const newCount = listNewEntries(entries).length;
+  if (newCount === 0) return i18next.t('addStaff.nobodyNew');
   const remainingCount = LIMITS.members - members.filter(({ active }) => active).length;
-  return (
-    newCount <= remainingCount ||
-    i18next.t('staff.add.overLimit', { maximum: LIMITS.members, count: remainingCount })
-  );
+  if (newCount <= remainingCount) return null;
+  return i18next.t('addStaff.overLimit', { maximum: LIMITS.members, count: remainingCount });
 }
 
 export function AddStaffScreen() {
   const { t } = useTranslation();
   const membersQuery = useMembers();
   const createMembers = useCreateMembers();
-  const { control, formState, handleSubmit } = useForm({ defaultValues: DEFAULT_VALUES });
-  const guard = useUnsavedChangesGuard(formState.isDirty);
+  const form = useForm({ defaultValues: DEFAULT_VALUES });
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+  const { nameList, weeklyHoursTarget: defaultHours } = useWatch({ control: form.control });
+  const { rows, isTable, mapping, setMapping } = usePastedTable(nameList);
 
   // Kept from the submit onwards, or the closing screen would mark the added names as duplicates.
   const [membersAtSubmit, setMembersAtSubmit] = useState(null);
   const members = membersAtSubmit ?? membersQuery.data;
-  const nameList = useWatch({ control, name: 'nameList' });
-  const entries = useMemo(() => previewNameList(nameList, members ?? []), [nameList, members]);
-  const newNames = listNewNames(entries);
-  const count = newNames.length;
+  const entries = useMemo(
+    () => listStaffEntries(rows, mapping, members ?? []),
+    [rows, mapping, members],
+  );
+  const newEntries = listNewEntries(entries);
+  const count = newEntries.length;
 
-  const handleAdd = handleSubmit(async ({ contract, weeklyHoursTarget }) => {
+  function handleMappingChange(newMapping) {
+    setMapping(newMapping);
+    form.clearErrors('nameList');
+  }
+
+  const handleAdd = form.handleSubmit(async ({ contract }) => {
+    const message = findEntriesError(entries, mapping, members);
+    if (message) {
+      form.setError('nameList', { message }, { shouldFocus: true });
+      return;
+    }
+    const newMembers = newEntries.map(({ displayName, weeklyHoursTarget }) => ({
+      displayName,
+      contract,
+      weeklyHoursTarget: weeklyHoursTarget ?? defaultHours,
+    }));
     let isAdded = false;
 
     function handleSuccess() {
       isAdded = true;
-      showToast({ type: 'success', message: t('staff.add.added', { count, name: newNames[0] }) });
+      const name = newMembers[0].displayName;
+      showToast({ type: 'success', message: t('addStaff.added', { count, name }) });
       guard.leaveScreen();
     }
 
     setMembersAtSubmit(members);
-    await createMembers.mutate(
-      { members: newNames.map((displayName) => ({ displayName, contract, weeklyHoursTarget })) },
-      { onSuccess: handleSuccess },
-    );
+    await createMembers.mutate({ members: newMembers }, { onSuccess: handleSuccess });
     if (isAdded) return;
     setMembersAtSubmit(null);
     // The request may have been stored although its response was lost.
@@ -83,12 +103,12 @@ export function AddStaffScreen() {
 
   return (
     <Screen
-      title={t('staff.add.title')}
+      title={t('addStaff.title')}
       scrollable={false}
       queries={[membersQuery]}
       footer={
         <Button requiresConnection loading={createMembers.isPending} onPress={handleAdd}>
-          {t('staff.add.submit', { count })}
+          {t('addStaff.submit', { count })}
         </Button>
       }
     >
@@ -98,38 +118,28 @@ export function AddStaffScreen() {
         contentContainerStyle={styles.content}
         ListHeaderComponent={
           <View style={styles.header}>
+            <NameListField form={form} />
+            {isTable && (
+              <ColumnMappingCard rows={rows} mapping={mapping} onMappingChange={handleMappingChange} />
+            )}
             <Card>
-              <TextField
-                control={control}
-                name="nameList"
-                label={t('staff.add.names')}
-                hint={t('staff.add.namesHint')}
-                rules={{ validate: (text) => validateNameList(text, members) }}
-                multiline
-                autoFocus
-                autoCapitalize="words"
-                autoComplete="off"
-                autoCorrect={false}
-                inputStyle={styles.nameList}
-                contentStyle={styles.nameListText}
-              />
-              <ContractFields control={control} />
+              <ContractFields control={form.control} />
             </Card>
             {entries.length > 0 && (
               <SectionHeader
-                title={t('staff.add.preview')}
+                title={t('addStaff.preview')}
                 detail={
                   count < entries.length &&
-                  t('staff.add.readyCount', { count, total: entries.length })
+                  t('addStaff.readyCount', { count, total: entries.length })
                 }
               />
             )}
           </View>
         }
-        ListEmptyComponent={<Note message={t('staff.add.explanation')} />}
+        ListEmptyComponent={<Note message={t('addStaff.explanation')} />}
         renderItem={({ item, index }) => (
           <ListCardItem index={index} count={entries.length}>
-            <NamePreviewRow {...item} />
+            <PreviewRow {...item} weeklyHoursTarget={item.weeklyHoursTarget ?? defaultHours} />
           </ListCardItem>
         )}
       />

@@ -1,8 +1,11 @@
 import { screen } from '@testing-library/react-native';
+import * as Clipboard from 'expo-clipboard';
 
 import { AMARA, buildMember } from '../../../dev/testing/builders';
-import { pressInOrder } from '../../../dev/testing/interactions';
+import { pressButton, pressInOrder } from '../../../dev/testing/interactions';
 import { getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
+
+jest.mock('expo-clipboard');
 
 async function renderWithNames(nameList, options) {
   const app = await renderApp({ route: 'AddStaff', members: [AMARA], ...options });
@@ -15,7 +18,7 @@ function listAddedNames(server) {
 }
 
 test('previews the names of a pasted list', async () => {
-  await renderWithNames('1. Hana\tSato\r\n\r\n2. Ivan Petrov ');
+  await renderWithNames('1. Hana Sato\r\n\r\n2. Ivan Petrov ');
 
   expect(screen.getByText('Hana Sato')).toBeOnTheScreen();
   expect(screen.getByText('Ivan Petrov')).toBeOnTheScreen();
@@ -31,6 +34,92 @@ test('gives everyone the same hours target', async () => {
     { displayName: 'Hana', contract: 'full_time', weeklyHoursTarget: 37.5 },
     { displayName: 'Ivan', contract: 'full_time', weeklyHoursTarget: 37.5 },
   ]);
+});
+
+describe('a pasted table', () => {
+  async function chooseColumnRole(user, columnNumber, roleName) {
+    await pressButton(new RegExp(`^Column ${columnNumber},`));
+    await user.press(screen.getByRole('radio', { name: new RegExp(`^${roleName}`) }));
+  }
+
+  test("gives each person their row's hours, or else those of the form", async () => {
+    const { user, server } = await renderWithNames('Employee\tHours\nHana\t37,5\nIvan\t');
+    await user.paste(screen.getByLabelText('Hours a week'), '20');
+
+    await pressButton('Add 2 people');
+
+    expect(server.data.members.slice(1)).toMatchObject([
+      { displayName: 'Hana', weeklyHoursTarget: 37.5 },
+      { displayName: 'Ivan', weeklyHoursTarget: 20 },
+    ]);
+  });
+
+  test('keeps a chosen surname column while a cell is corrected', async () => {
+    const { user, server } = await renderWithNames('E1\tHana\tSato\nE2\tIvan\tPetro');
+    await chooseColumnRole(user, 3, 'Surname');
+    await user.paste(screen.getByLabelText('Names'), 'E1\tHana\tSato\nE2\tIvan\tPetrov');
+
+    await pressButton('Add 2 people');
+
+    expect(listAddedNames(server)).toEqual(['Hana Sato', 'Ivan Petrov']);
+  });
+
+  test('drops a chosen role when a table of another layout replaces it', async () => {
+    const { user } = await renderWithNames('Hana\tSato\nIvan\tPetrov');
+    await chooseColumnRole(user, 2, 'Surname');
+
+    await user.paste(screen.getByLabelText('Names'), 'Name\tJob\nHana\tNurse');
+
+    expect(screen.getByRole('button', { name: /^Column 2, Ignore/ })).toBeOnTheScreen();
+  });
+
+  test('starts on the chosen row', async () => {
+    const { server } = await renderWithNames('Nom\tPoste\nHana\tChef');
+    await pressButton('Increase the first row');
+
+    await pressButton('Add 1 person');
+
+    expect(listAddedNames(server)).toEqual(['Hana']);
+  });
+
+  test('adds nobody while hours are not a number', async () => {
+    const { server } = await renderWithNames('Name\tHours\nHana\t20\nIvan\tBank');
+
+    await pressButton('Add 1 person');
+
+    expect(screen.getByText(/^Change the hours for Ivan to a number up to 168/)).toBeOnTheScreen();
+    expect(listAddedNames(server)).toEqual([]);
+  });
+
+  test('asks for a column of names', async () => {
+    const { user } = await renderWithNames('Hana\t20\nIvan\t8');
+    await chooseColumnRole(user, 1, 'Ignore');
+
+    await pressButton('Add');
+
+    expect(screen.getByText('Tap the column that holds the names.')).toBeOnTheScreen();
+  });
+});
+
+describe('the Paste button', () => {
+  test('appends to the typed names once, however often it is pressed', async () => {
+    Clipboard.getStringAsync.mockResolvedValue('Ivan\nJo');
+    await renderWithNames('Hana');
+
+    await pressButton('Paste');
+    await pressButton('Paste');
+
+    expect(screen.getByLabelText('Names')).toHaveDisplayValue('Hana\nIvan\nJo');
+  });
+
+  test('says so when the clipboard is empty', async () => {
+    Clipboard.getStringAsync.mockResolvedValue('');
+    await renderWithNames('');
+
+    await pressButton('Paste');
+
+    expect(screen.getByText(/^Nothing to paste/)).toBeOnTheScreen();
+  });
 });
 
 test('closes after adding one person', async () => {

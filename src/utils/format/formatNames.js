@@ -1,11 +1,13 @@
 import i18next from 'i18next';
 
+import { removeTitles } from '../names/titles';
+
 // A letter or digit with its combining marks.
 const INITIAL_PATTERN = /[\p{L}\p{N}]\p{M}*/u;
 
 /** "AO" for "Amara Okafor, RN": the first and last word before any comma. */
 export function getInitials(name) {
-  const [firstInitial = '', ...otherInitials] = name
+  const [firstInitial = '', ...otherInitials] = removeTitles(name)
     .split(',')[0]
     .split(/\s+/)
     .flatMap((word) => word.match(INITIAL_PATTERN) ?? []);

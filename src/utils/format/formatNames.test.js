@@ -3,6 +3,7 @@ import { formatList, getInitials } from './formatNames';
 
 test.each([
   ['Amara Okafor', 'AO'],
+  ['Dr Ben Cole', 'BC'],
   ['Ward 3', 'W3'],
   ['hana', 'H'],
   ['Zoë "Zo" Šimek, RN', 'ZŠ'],

@@ -1,3 +1,5 @@
+import { removeTitles } from './titles';
+
 // Latin accents only: in many other scripts a combining mark changes the name.
 const ACCENT_PATTERN = /[\u0300-\u036f]/g;
 const APOSTROPHE_PATTERN = /['’]/g;
@@ -5,24 +7,32 @@ const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 
 const NAME_MATCH_SCORES = { none: 0, partial: 1, exact: 2 };
 
-function listNormalizedWords(name) {
-  const normalizedName = name
-    .normalize('NFKD')
-    .replace(ACCENT_PATTERN, '')
-    .replace(APOSTROPHE_PATTERN, '')
-    .toLowerCase();
-  return normalizedName.match(WORD_PATTERN) ?? [];
+function listWords(name) {
+  return name.normalize('NFKD').replace(APOSTROPHE_PATTERN, '').toLowerCase().match(WORD_PATTERN) ?? [];
+}
+
+function listUnaccentedWords(name) {
+  return listWords(name).map((word) => word.replace(ACCENT_PATTERN, ''));
+}
+
+function listComparableWords(name) {
+  return listUnaccentedWords(removeTitles(name));
+}
+
+/** Returns a key that is equal for names with the same letters and accents. */
+export function getExactNameKey(name) {
+  return listWords(name).join(' ');
 }
 
 /** Returns a key that ignores case, accents, punctuation and spacing. */
-export function getNameKey(name) {
-  return listNormalizedWords(name).join(' ');
+export function getSearchKey(name) {
+  return listUnaccentedWords(name).join(' ');
 }
 
 /** True when `name` contains each word of `searchText`, in any order. */
 export function matchesSearch(name, searchText) {
-  const nameKey = getNameKey(name);
-  return listNormalizedWords(searchText).every((word) => nameKey.includes(word));
+  const searchKey = getSearchKey(name);
+  return listUnaccentedWords(searchText).every((word) => searchKey.includes(word));
 }
 
 // "Ben" and "Ben C" abbreviate "Ben Carter", which abbreviates "Benjamin J Carter".
@@ -38,7 +48,7 @@ function isAbbreviation(shortWords, longWords) {
 
 /** Returns 0 for different names, more for an abbreviation, and most for the same words. */
 function scoreNameMatch(name, otherName) {
-  return scoreWords(listNormalizedWords(name), listNormalizedWords(otherName));
+  return scoreWords(listComparableWords(name), listComparableWords(otherName));
 }
 
 function scoreWords(words, otherWords) {
@@ -94,12 +104,12 @@ export function listLinkCandidates(member, members) {
 export function findLinkSuggestions(members) {
   const candidates = members
     .filter(isLinkableName)
-    .map((member) => ({ member, words: listNormalizedWords(member.displayName) }));
+    .map((member) => ({ member, words: listComparableWords(member.displayName) }));
 
   return members
     .filter(isLinkableAccount)
     .flatMap((joinedMember) => {
-      const joinedWords = listNormalizedWords(joinedMember.displayName);
+      const joinedWords = listComparableWords(joinedMember.displayName);
       const [bestMatch, nextMatch] = candidates
         .map(({ member, words }) => ({
           nameOnlyMember: member,

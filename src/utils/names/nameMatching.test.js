@@ -10,7 +10,7 @@ function listSuggestedNames(entryNames, joinerFields) {
 }
 
 describe('findLinkSuggestions', () => {
-  test.each(['BEN CARTER', 'Bén Carter', 'Carter, Ben', 'Ben', 'Ben C.', 'Benjamin J Carter'])(
+  test.each(['BEN CARTER', 'Bén Carter', 'Carter, Ben', 'Ben', 'Ben C.', 'Benjamin J Carter', 'Dr Ben Carter'])(
     'suggests %s for Ben Carter',
     (name) => {
       expect(listSuggestedNames([name])).toEqual([name]);

@@ -4,24 +4,27 @@ import { StyleSheet } from 'react-native';
 
 import { LIMITS } from '../../constants/limits';
 import { SIZES, SPACING } from '../../constants/theme';
+import { formatHours } from '../../utils/format/formatHours';
+import { BLOCKING_PROBLEMS } from '../../utils/names/staffEntries';
 import { Avatar, Icon, ListRow } from '../common';
 
 function getAppearance(problem) {
   if (problem === null) return { icon: 'check', tone: 'success' };
-  if (problem === 'tooLong') return { icon: 'alert-octagon', tone: 'error' };
+  if (BLOCKING_PROBLEMS.includes(problem)) return { icon: 'alert-octagon', tone: 'error' };
   return { icon: 'minus-circle-outline', tone: 'warning' };
 }
 
-/** One result of `previewNameList`. */
-export const NamePreviewRow = memo(function NamePreviewRow({ name, problem }) {
+/** One result of `listStaffEntries`. */
+export const PreviewRow = memo(function PreviewRow({ displayName, weeklyHoursTarget, problem }) {
   const { t } = useTranslation();
   const { icon, tone } = getAppearance(problem);
   return (
     <ListRow
-      leading={<Avatar name={name} size={SPACING.xxl} tone={problem ? 'muted' : 'primary'} />}
-      title={name}
-      subtitle={problem && t(`staff.add.problems.${problem}`, { maximum: LIMITS.nameLength })}
+      leading={<Avatar name={displayName} size={SPACING.xxl} tone={problem ? 'muted' : 'primary'} />}
+      title={displayName}
+      subtitle={problem && t(`addStaff.problems.${problem}`, LIMITS)}
       subtitleTone={tone}
+      value={!problem && weeklyHoursTarget > 0 && formatHours(weeklyHoursTarget)}
       trailing={<Icon name={icon} tone={tone} />}
       style={styles.row}
     />

@@ -1,0 +1,94 @@
+// Says what each column of a pasted table holds, and on which row its people start.
+import { getSearchKey } from './nameMatching';
+import { hasSeveralCells } from './pastedTable';
+
+/**
+ * @typedef {object} ColumnMapping
+ * @property {string[]} roles One of `COLUMN_ROLES` for each column. Only 'ignore' can repeat.
+ * @property {number} firstRowIndex
+ */
+
+/** The headings that preselect each role, best first, in lower case without spaces or punctuation. */
+const HEADING_PATTERNS = {
+  name: [
+    /^(first|fore|given)names?$/,
+    /^(full|staff|employee)?s?names?$/,
+    /^(first|employees?|person|staff(list|members?)?|teammembers?)$/,
+  ],
+  surname: [/^(last|family|sur)names?$/, /^last$/],
+  hours: [/^(weekly|contract(ed)?|target)*(hours|hrs)(weekly|(a|per)?(week|wk)|pw)?$/],
+};
+
+export const COLUMN_ROLES = [...Object.keys(HEADING_PATTERNS), 'ignore'];
+
+function matchesHeading(cell, pattern) {
+  return pattern.test(getSearchKey(cell).replaceAll(' ', ''));
+}
+
+function isHeading(cell) {
+  return Object.values(HEADING_PATTERNS)
+    .flat()
+    .some((pattern) => matchesHeading(cell, pattern));
+}
+
+export function isNameHeading(cell) {
+  return /name/i.test(cell) && isHeading(cell);
+}
+
+/** A word such as "Staff" can also be a value, so it is a heading only at the top, and only once. */
+function findHeadingRowIndex(rows) {
+  // Rows of one cell above a table are its title.
+  const topRowIndex = Math.max(rows.findIndex(hasSeveralCells), 0);
+  const tableRows = rows.slice(topRowIndex);
+  const nameRowOffset = tableRows.findIndex((cells) => cells.some(isNameHeading));
+  if (nameRowOffset >= 0) return topRowIndex + nameRowOffset;
+
+  const [topRow = [], ...otherRows] = tableRows;
+  const hasHeading = topRow.some(
+    (cell, index) => isHeading(cell) && otherRows.every((cells) => cells[index] !== cell),
+  );
+  return hasHeading ? topRowIndex : -1;
+}
+
+function findColumnByHeading(headings, patterns) {
+  return patterns
+    .map((pattern) => headings.findIndex((heading) => matchesHeading(heading, pattern)))
+    .find((columnIndex) => columnIndex >= 0);
+}
+
+/** True unless most of the column's cells are blank, or are numbers, codes or addresses. */
+function isTextColumn(rows, columnIndex) {
+  const textRows = rows.filter((cells) => /^[^@]*\p{L}[^\d@]*$/u.test(cells[columnIndex]));
+  return textRows.length > rows.length / 2;
+}
+
+/**
+ * Preselects each role from its heading. Without a heading for names, it takes the first column of
+ * text, and no other.
+ *
+ * @returns {ColumnMapping}
+ */
+export function suggestMapping(rows) {
+  const headingRowIndex = findHeadingRowIndex(rows);
+  const firstRowIndex = headingRowIndex + 1;
+  const roles = (rows[0] ?? []).map(() => 'ignore');
+
+  for (const [role, patterns] of Object.entries(HEADING_PATTERNS)) {
+    const columnIndex = findColumnByHeading(rows[headingRowIndex] ?? [], patterns);
+    if (columnIndex !== undefined) roles[columnIndex] = role;
+  }
+  if (!roles.includes('name')) {
+    const columnIndex = roles.findIndex(
+      (role, index) => role === 'ignore' && isTextColumn(rows.slice(firstRowIndex), index),
+    );
+    roles[Math.max(columnIndex, 0)] = 'name';
+  }
+  return { roles, firstRowIndex };
+}
+
+/** Gives `role` to one column, and takes it from the column that had it. */
+export function assignColumnRole(mapping, columnIndex, role) {
+  const roles = mapping.roles.map((otherRole) => (otherRole === role ? 'ignore' : otherRole));
+  roles[columnIndex] = role;
+  return { ...mapping, roles };
+}

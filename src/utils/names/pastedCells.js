@@ -1,0 +1,43 @@
+// Reads the value of one cell of a pasted table.
+import { minutesInHour } from 'date-fns/constants';
+
+import { parseDecimal } from '../formRules';
+
+// An e-mail address or a phone number, with the brackets or dash that set it apart.
+const CONTACT_PATTERN = /[\s:–—-]*[<(]?(?:[^\s<(@]+@\S+|\+?\d[\d ().-]{5,}\d\)?)/g;
+const LEADING_BULLET_PATTERN = /^[^\p{L}\p{N}"'“‘„«(=]+/u;
+const NUMBERING_PATTERN = /^\(?\d{1,3}[\s.):–—-]+/;
+const TRAILING_SEPARATOR_PATTERN = /[\s,;|*_]+$/;
+const QUOTED_PATTERN = /^(?:"((?:[^"]|"")*)"|['‘](.*)['’]|[“„«]([^“”»]*)[”“»])$/;
+const HOURS_AND_MINUTES_PATTERN = /^(\d+) ?[:h] ?([0-5]\d)(?::00| ?m(?:ins?)?)?$/i;
+const HOURS_UNIT_PATTERN = /(\d) ?(?:h|hrs?|hours?)\.?$/i;
+const BLANK_PATTERN = /^(?:[-–—]|n\/a)?$/i;
+
+function removeQuotes(text) {
+  const [, ...groups] = text.match(QUOTED_PATTERN) ?? [];
+  const quotedText = groups.find((group) => group !== undefined);
+  return quotedText?.replaceAll('""', '"').trim() ?? text;
+}
+
+function removeListMarkers(text) {
+  return text
+    .replace(LEADING_BULLET_PATTERN, '')
+    .replace(NUMBERING_PATTERN, '')
+    .replace(TRAILING_SEPARATOR_PATTERN, '');
+}
+
+/** Returns `cell` without contact details, list markers or quotes, or '' if that leaves no letter. */
+export function parseNameCell(cell) {
+  // A marker can be outside the quotes or inside them.
+  const name = removeListMarkers(removeQuotes(removeListMarkers(cell.replace(CONTACT_PATTERN, ''))));
+  return /\p{L}/u.test(name) ? name : '';
+}
+
+/** Reads "37.5", "37,5 h" or "37:30". A blank cell is null, and anything else is NaN. */
+export function parseHoursCell(cell) {
+  const text = cell.normalize('NFKC');
+  if (BLANK_PATTERN.test(text)) return null;
+  const [, hours, minutes] = text.match(HOURS_AND_MINUTES_PATTERN) ?? [];
+  if (hours) return Number(hours) + minutes / minutesInHour;
+  return parseDecimal(text.replace(HOURS_UNIT_PATTERN, '$1'));
+}
