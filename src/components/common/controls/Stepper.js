@@ -3,11 +3,13 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
 import { SPACING } from '../../../constants/theme';
+import { useChangeAnnouncement } from '../../../hooks/ui/useChangeAnnouncement';
 import { IconButton } from './IconButton';
 
 /** Steps an integer by 1. Its buttons are named "Decrease `label`" and "Increase `label`". */
 export function Stepper({ label, value, valueText = value, minimum = 0, maximum, onValueChange }) {
   const { t } = useTranslation();
+  useChangeAnnouncement(String(valueText));
   return (
     <View style={styles.stepper}>
       <IconButton
@@ -17,7 +19,7 @@ export function Stepper({ label, value, valueText = value, minimum = 0, maximum,
         disabled={value <= minimum}
         onPress={() => onValueChange(value - 1)}
       />
-      <Text aria-live="polite" variant="titleMedium" style={styles.value}>
+      <Text variant="titleMedium" style={styles.value}>
         {valueText}
       </Text>
       <IconButton

@@ -10,7 +10,7 @@ export function SwitchRow({ value, onValueChange, disabled, requiresConnection, 
     <ListRow
       trailing={
         <Switch
-          aria-label={rowProps.title}
+          accessibilityLabel={rowProps.title}
           value={value}
           disabled={isDisabled}
           onValueChange={onValueChange}
