@@ -4,7 +4,6 @@ import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
-  KeyboardAvoidingView,
   ScrollView,
   StyleSheet,
   useWindowDimensions,
@@ -21,6 +20,7 @@ import {
   RosterIllustration,
   TextField,
 } from '../../components/common';
+import { KeyboardFrame } from '../../components/common/layout/KeyboardFrame';
 import { lightTheme, RADIUS, SPACING } from '../../constants/theme';
 import { useRequestSignInCode } from '../../hooks/account/session';
 import { useServices } from '../../services/ServicesContext';
@@ -79,8 +79,7 @@ export function SignInScreen({ navigation }) {
   });
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardFrame
       style={[styles.screen, { backgroundColor: colors.surface }]}
     >
       {isFocused && <StatusBar style="light" />}
@@ -110,7 +109,7 @@ export function SignInScreen({ navigation }) {
         </Button>
         {SignInAccessory && <SignInAccessory />}
       </ScrollView>
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 

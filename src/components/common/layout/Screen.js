@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation, useNavigationState, useRoute } from '@react-navigation/native';
 import { useContext } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -13,6 +13,7 @@ import { IconButton } from '../controls/IconButton';
 import { Note } from '../feedback/Note';
 import { QueryRefreshControl } from '../feedback/QueryRefreshControl';
 import { hasData, QueryState } from '../feedback/QueryState';
+import { KeyboardFrame } from './KeyboardFrame';
 import { ScreenHeader } from './ScreenHeader';
 
 function BackButton() {
@@ -73,10 +74,9 @@ export function Screen({
   );
 
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
+    <KeyboardFrame
       // The keyboard covers the home indicator, so its inset needs no room.
-      keyboardVerticalOffset={-bottomInset}
+      bottomInset={bottomInset}
       style={[styles.fill, { backgroundColor, paddingTop: insets.top }]}
     >
       <ScreenHeader title={title} leading={leading} actions={actions} />
@@ -118,7 +118,7 @@ export function Screen({
           {footer}
         </View>
       )}
-    </KeyboardAvoidingView>
+    </KeyboardFrame>
   );
 }
 
