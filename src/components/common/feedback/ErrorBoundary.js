@@ -2,6 +2,8 @@ import { ErrorBoundary as ReactErrorBoundary } from 'react-error-boundary';
 import { useTranslation } from 'react-i18next';
 import { useTheme } from 'react-native-paper';
 
+import { useIsOffline } from '../../../hooks/api/useIsOffline';
+import { useServices } from '../../../services/ServicesContext';
 import { useSelectedTeamStore } from '../../../stores/selectedTeamStore';
 import { Button } from '../controls/Button';
 import { EmptyState } from './EmptyState';
@@ -30,8 +32,17 @@ function ErrorFallback({ resetErrorBoundary }) {
  */
 export function ErrorBoundary({ children }) {
   const selectTeam = useSelectedTeamStore((state) => state.selectTeam);
+  const { queryClient } = useServices();
+  const isOffline = useIsOffline();
+
+  function handleReset() {
+    selectTeam(null);
+    // Cached data may be the cause. Offline it is kept, because nothing could replace it.
+    if (!isOffline) queryClient.removeQueries();
+  }
+
   return (
-    <ReactErrorBoundary FallbackComponent={ErrorFallback} onReset={() => selectTeam(null)}>
+    <ReactErrorBoundary FallbackComponent={ErrorFallback} onReset={handleReset}>
       {children}
     </ReactErrorBoundary>
   );
