@@ -1,5 +1,6 @@
 // Short texts for the grid, each unique within its team.
 import { groupBy } from '../../utils/collections';
+import { removeTitles } from '../../utils/names/titles';
 
 // A base character with its combining marks, so that no script is cut inside a letter.
 const CHARACTER_PATTERN = /\P{M}\p{M}*/gu;
@@ -64,13 +65,14 @@ export function getShiftLabels(shiftTypes) {
 }
 
 export function getFirstName(displayName) {
-  return splitWords(displayName)[0].replace(/,$/, '');
+  return splitWords(removeTitles(displayName))[0].replace(/,$/, '');
 }
 
 function getFirstNameWithInitial({ displayName }) {
+  const name = removeTitles(displayName);
   // What follows a comma is usually a qualification, as in "Zoë Šimek, RN".
-  const nameWords = splitWords(displayName.split(',')[0]);
-  const words = nameWords.length > 1 ? nameWords : splitWords(displayName);
+  const nameWords = splitWords(name.split(',')[0]);
+  const words = nameWords.length > 1 ? nameWords : splitWords(name);
   if (words.length === 1) return words[0];
   return `${getFirstName(displayName)} ${takeCharacters(words.at(-1), 1)}`;
 }

@@ -28,6 +28,7 @@ describe('getShiftLabels', () => {
 describe('getShortNames', () => {
   test.each([
     ['first names', ['Elena Rossi', 'Ben'], ['Elena', 'Ben']],
+    ['the name after a title', ['Dr Ben Cole', 'Dr. Tan'], ['Ben', 'Tan']],
     ['an initial where two match', ['Sam Okafor', 'sam Tan'], ['Sam O', 'sam T']],
     ['no initial for a single name', ['Sam', 'Sam Tan'], ['Sam', 'Sam T']],
     ['whole names where initials match', ['Sam Tan', 'Sam Tait'], ['Sam Tan', 'Sam Tait']],

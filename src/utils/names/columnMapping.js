@@ -1,5 +1,5 @@
 // Says what each column of a pasted table holds, and on which row its people start.
-import { getSearchKey } from './nameMatching';
+import { HEADING_PATTERNS, isHeading, isNameHeading, matchesHeading } from './headings';
 import { hasSeveralCells } from './pastedTable';
 
 /**
@@ -8,32 +8,7 @@ import { hasSeveralCells } from './pastedTable';
  * @property {number} firstRowIndex
  */
 
-/** The headings that preselect each role, best first, in lower case without spaces or punctuation. */
-const HEADING_PATTERNS = {
-  name: [
-    /^(first|fore|given)names?$/,
-    /^(full|staff|employee)?s?names?$/,
-    /^(first|employees?|person|staff(list|members?)?|teammembers?)$/,
-  ],
-  surname: [/^(last|family|sur)names?$/, /^last$/],
-  hours: [/^(weekly|contract(ed)?|target)*(hours|hrs)(weekly|(a|per)?(week|wk)|pw)?$/],
-};
-
 export const COLUMN_ROLES = [...Object.keys(HEADING_PATTERNS), 'ignore'];
-
-function matchesHeading(cell, pattern) {
-  return pattern.test(getSearchKey(cell).replaceAll(' ', ''));
-}
-
-function isHeading(cell) {
-  return Object.values(HEADING_PATTERNS)
-    .flat()
-    .some((pattern) => matchesHeading(cell, pattern));
-}
-
-export function isNameHeading(cell) {
-  return /name/i.test(cell) && isHeading(cell);
-}
 
 /** A word such as "Staff" can also be a value, so it is a heading only at the top, and only once. */
 function findHeadingRowIndex(rows) {

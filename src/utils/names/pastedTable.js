@@ -1,6 +1,8 @@
 // Splits text, as typed or as pasted from a spreadsheet or a chat, into rows and columns.
 import Papa from 'papaparse';
 
+import { isNameHeading } from './headings';
+
 /** In order of preference. The comma is last, because names and decimals contain commas. */
 const DELIMITERS = ['\t', ';', '|', ','];
 const LINE_BREAK_PATTERN = /\r\n|[\r\v\u2028\u2029]/g;
@@ -60,15 +62,15 @@ function removeBlankColumns(rows) {
 }
 
 /**
- * Returns rows of equal length, without blank rows or columns. A single row is a list, so each of
- * its items becomes a row.
+ * Returns rows of equal length, without blank rows or columns. A single row without headings is a
+ * list, so each of its items becomes a row.
  *
  * @returns {string[][]}
  */
 export function parsePastedTable(pastedText) {
   const text = pastedText.replace(INVISIBLE_PATTERN, '').replace(LINE_BREAK_PATTERN, '\n');
   const rows = parseWithBestDelimiter(text);
-  if (rows.length === 1) {
+  if (rows.length === 1 && !rows[0].some(isNameHeading)) {
     // A typed list can mix delimiters.
     const cells = parseRows(text.replace(/[\t;|]/g, ','), ',').flat();
     return listRowItems(cells).map((item) => [item]);

@@ -1,7 +1,7 @@
 // Turns the rows of a pasted table into the people whom Add staff previews.
 import { LIMITS } from '../../constants/limits';
 import { countCharacters } from '../formRules';
-import { isNameHeading } from './columnMapping';
+import { isNameHeading } from './headings';
 import { getExactNameKey } from './nameMatching';
 import { parseHoursCell, parseNameCell } from './pastedCells';
 

@@ -77,6 +77,7 @@ describe('names', () => {
     ['"Carter, Ben"', ['Carter, Ben']],
     ['Carter, Ben\t20\nTan, Chloe\t8', ['Carter, Ben', 'Tan, Chloe']],
     ['"Zo" Šimek\nBen', ['"Zo" Šimek', 'Ben']],
+    ['Name,Hours,Notes', []],
     ['Bo Reyes,bo@example.com,12.60', ['Bo Reyes']],
     ['Forename(s)\tSurname\nAnn\tSmith\nTom\tSmith', ['Ann Smith', 'Tom Smith']],
   ])('in %j are %j', (text, expected) => {

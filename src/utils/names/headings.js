@@ -1,0 +1,28 @@
+// Recognises the column headings of a pasted table.
+import { getSearchKey } from './nameMatching';
+
+/** The headings that preselect each role, best first, in lower case without spaces or punctuation. */
+export const HEADING_PATTERNS = {
+  name: [
+    /^(first|fore|given)names?$/,
+    /^(full|staff|employee)?s?names?$/,
+    /^(first|employees?|person|staff(list|members?)?|teammembers?)$/,
+  ],
+  surname: [/^(last|family|sur)names?$/, /^last$/],
+  hours: [/^(weekly|contract(ed)?|target)*(hours|hrs)(weekly|(a|per)?(week|wk)|pw)?$/],
+};
+
+export function matchesHeading(cell, pattern) {
+  return pattern.test(getSearchKey(cell).replaceAll(' ', ''));
+}
+
+export function isHeading(cell) {
+  return Object.values(HEADING_PATTERNS)
+    .flat()
+    .some((pattern) => matchesHeading(cell, pattern));
+}
+
+export function isNameHeading(cell) {
+  return /name/i.test(cell) && isHeading(cell);
+}
+
