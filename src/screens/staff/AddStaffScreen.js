@@ -151,12 +151,4 @@ export function AddStaffScreen() {
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg, paddingTop: SPACING.xs },
   header: { gap: SPACING.md, marginBottom: SPACING.md },
-  nameList: { height: NAME_LIST_HEIGHT },
-  // A margin, unlike padding, keeps scrolled text clear of the label and the outline.
-  nameListText: {
-    height: NAME_LIST_HEIGHT - 2 * SPACING.md,
-    marginVertical: SPACING.md,
-    paddingTop: SPACING.xs,
-    paddingBottom: 0,
-  },
 });

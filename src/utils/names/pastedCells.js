@@ -9,6 +9,7 @@ const LEADING_BULLET_PATTERN = /^[^\p{L}\p{N}"'“‘„«(=]+/u;
 const NUMBERING_PATTERN = /^\(?\d{1,3}[\s.):–—-]+/;
 const TRAILING_SEPARATOR_PATTERN = /[\s,;|*_]+$/;
 const QUOTED_PATTERN = /^(?:"((?:[^"]|"")*)"|['‘](.*)['’]|[“„«]([^“”»]*)[”“»])$/;
+const NUMERIC_PATTERN = /^[\p{N}\p{P}\p{Sc} ]*$/u;
 const HOURS_AND_MINUTES_PATTERN = /^(\d+) ?[:h] ?([0-5]\d)(?::00| ?m(?:ins?)?)?$/i;
 const HOURS_UNIT_PATTERN = /(\d) ?(?:h|hrs?|hours?)\.?$/i;
 const BLANK_PATTERN = /^(?:[-–—]|n\/a)?$/i;
@@ -26,11 +27,11 @@ function removeListMarkers(text) {
     .replace(TRAILING_SEPARATOR_PATTERN, '');
 }
 
-/** Returns `cell` without contact details, list markers or quotes, or '' if that leaves no letter. */
+/** Returns `cell` without contact details, list markers or quotes, or '' for a number or a date. */
 export function parseNameCell(cell) {
   // A marker can be outside the quotes or inside them.
   const name = removeListMarkers(removeQuotes(removeListMarkers(cell.replace(CONTACT_PATTERN, ''))));
-  return /\p{L}/u.test(name) ? name : '';
+  return NUMERIC_PATTERN.test(name) ? '' : name;
 }
 
 /** Reads "37.5", "37,5 h" or "37:30". A blank cell is null, and anything else is NaN. */
