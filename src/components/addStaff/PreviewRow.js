@@ -20,7 +20,9 @@ export const PreviewRow = memo(function PreviewRow({ displayName, weeklyHoursTar
   const { icon, tone } = getAppearance(problem);
   return (
     <ListRow
-      leading={<Avatar name={displayName} size={SPACING.xxl} tone={problem ? 'muted' : 'primary'} />}
+      leading={
+        <Avatar name={displayName} size={SPACING.xxl} tone={problem ? 'muted' : 'primary'} />
+      }
       title={displayName}
       subtitle={problem && t(`addStaff.problems.${problem}`, LIMITS)}
       subtitleTone={tone}

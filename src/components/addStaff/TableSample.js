@@ -68,7 +68,11 @@ export function TableSample({ rows, mapping: { roles, firstRowIndex }, onColumnP
           </View>
         ))}
       </View>
-      <ScrollView horizontal keyboardShouldPersistTaps="handled" contentContainerStyle={styles.columns}>
+      <ScrollView
+        horizontal
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.columns}
+      >
         {roles.map((role, columnIndex) => (
           <Column
             key={columnIndex}

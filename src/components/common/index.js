@@ -22,6 +22,7 @@ export { FormIntro } from './layout/FormIntro';
 export { GradientCard } from './layout/GradientCard';
 export { Icon } from './display/Icon';
 export { IconButton } from './controls/IconButton';
+export { KeyboardFrame } from './layout/KeyboardFrame';
 export { ListRow } from './layout/ListRow';
 export { Note } from './feedback/Note';
 export { OptionCard } from './controls/OptionCard';

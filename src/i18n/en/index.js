@@ -1,5 +1,6 @@
 export { default as account } from './account.json';
 export { default as acknowledgments } from './acknowledgments.json';
+export { default as addStaff } from './addStaff.json';
 export { default as auth } from './auth.json';
 export { default as autoFill } from './autoFill.json';
 export { default as availability } from './availability.json';

@@ -3,12 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useState } from 'react';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import {
-  ScrollView,
-  StyleSheet,
-  useWindowDimensions,
-  View,
-} from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text, ThemeProvider, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,10 +12,10 @@ import {
   Button,
   FormIntro,
   GradientCard,
+  KeyboardFrame,
   RosterIllustration,
   TextField,
 } from '../../components/common';
-import { KeyboardFrame } from '../../components/common/layout/KeyboardFrame';
 import { lightTheme, RADIUS, SPACING } from '../../constants/theme';
 import { useRequestSignInCode } from '../../hooks/account/session';
 import { useServices } from '../../services/ServicesContext';
@@ -79,9 +74,7 @@ export function SignInScreen({ navigation }) {
   });
 
   return (
-    <KeyboardFrame
-      style={[styles.screen, { backgroundColor: colors.surface }]}
-    >
+    <KeyboardFrame style={[styles.screen, { backgroundColor: colors.surface }]}>
       {isFocused && <StatusBar style="light" />}
       <Hero />
       <ScrollView

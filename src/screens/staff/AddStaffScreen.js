@@ -120,7 +120,11 @@ export function AddStaffScreen() {
           <View style={styles.header}>
             <NameListField form={form} />
             {isTable && (
-              <ColumnMappingCard rows={rows} mapping={mapping} onMappingChange={handleMappingChange} />
+              <ColumnMappingCard
+                rows={rows}
+                mapping={mapping}
+                onMappingChange={handleMappingChange}
+              />
             )}
             <Card>
               <ContractFields control={form.control} />

@@ -25,4 +25,3 @@ export function isHeading(cell) {
 export function isNameHeading(cell) {
   return /name/i.test(cell) && isHeading(cell);
 }
-

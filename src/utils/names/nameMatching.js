@@ -8,7 +8,9 @@ const WORD_PATTERN = /[\p{L}\p{M}\p{N}]+/gu;
 const NAME_MATCH_SCORES = { none: 0, partial: 1, exact: 2 };
 
 function listWords(name) {
-  return name.normalize('NFKD').replace(APOSTROPHE_PATTERN, '').toLowerCase().match(WORD_PATTERN) ?? [];
+  return (
+    name.normalize('NFKD').replace(APOSTROPHE_PATTERN, '').toLowerCase().match(WORD_PATTERN) ?? []
+  );
 }
 
 function listUnaccentedWords(name) {

@@ -10,12 +10,17 @@ function listSuggestedNames(entryNames, joinerFields) {
 }
 
 describe('findLinkSuggestions', () => {
-  test.each(['BEN CARTER', 'Bén Carter', 'Carter, Ben', 'Ben', 'Ben C.', 'Benjamin J Carter', 'Dr Ben Carter'])(
-    'suggests %s for Ben Carter',
-    (name) => {
-      expect(listSuggestedNames([name])).toEqual([name]);
-    },
-  );
+  test.each([
+    'BEN CARTER',
+    'Bén Carter',
+    'Carter, Ben',
+    'Ben',
+    'Ben C.',
+    'Benjamin J Carter',
+    'Dr Ben Carter',
+  ])('suggests %s for Ben Carter', (name) => {
+    expect(listSuggestedNames([name])).toEqual([name]);
+  });
 
   test.each(['Ben Smith', 'Chloe Carter', 'Benedict', '🙂'])(
     'does not suggest %s for Ben Carter',

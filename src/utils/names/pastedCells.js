@@ -30,7 +30,9 @@ function removeListMarkers(text) {
 /** Returns `cell` without contact details, list markers or quotes, or '' for a number or a date. */
 export function parseNameCell(cell) {
   // A marker can be outside the quotes or inside them.
-  const name = removeListMarkers(removeQuotes(removeListMarkers(cell.replace(CONTACT_PATTERN, ''))));
+  const name = removeListMarkers(
+    removeQuotes(removeListMarkers(cell.replace(CONTACT_PATTERN, ''))),
+  );
   return NUMERIC_PATTERN.test(name) ? '' : name;
 }
 

@@ -93,7 +93,9 @@ describe('names', () => {
   });
 
   test('join the columns that are mapped as name and surname', () => {
-    const names = listNewNames('"Carter"\t"Ben"\nSmith\tMary Ann\t\t', { roles: ['surname', 'name'] });
+    const names = listNewNames('"Carter"\t"Ben"\nSmith\tMary Ann\t\t', {
+      roles: ['surname', 'name'],
+    });
 
     expect(names).toEqual(['Ben Carter', 'Mary Ann Smith']);
   });

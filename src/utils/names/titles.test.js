@@ -7,6 +7,9 @@ test.each(['Dr Ben Cole', 'dr. Ben Cole', 'Dr.Ben Cole', 'Prof Dr Ben Cole'])(
   },
 );
 
-test.each(['Drew Cole', 'Missy Tan', 'Dr', 'Nurse 2', 'Mr T'])('keeps "%s" whole', (displayName) => {
-  expect(removeTitles(displayName)).toBe(displayName);
-});
+test.each(['Drew Cole', 'Missy Tan', 'Dr', 'Nurse 2', 'Mr T'])(
+  'keeps "%s" whole',
+  (displayName) => {
+    expect(removeTitles(displayName)).toBe(displayName);
+  },
+);
