@@ -121,6 +121,10 @@ components:
           type: string
           description: Empty until the user enters a name.
         email: { type: string }
+        uses12HourClock:
+          type: boolean
+          description: True if the user's messages give times as 7:30 pm, else absent.
+          x-go-type-skip-optional-pointer: true
         emailWhenUnread:
           type: boolean
           description: Whether a notification that stays unread for 10 minutes is e-mailed.
@@ -134,3 +138,4 @@ components:
           maxLength: 60
           x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
         emailWhenUnread: { type: boolean }
+        uses12HourClock: { type: boolean }

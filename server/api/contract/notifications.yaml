@@ -40,6 +40,39 @@ paths:
         '204': { description: No content }
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
+  /unsubscribe/{unsubscribeToken}:
+    parameters:
+      - name: unsubscribeToken
+        in: path
+        required: true
+        schema: { type: string, format: uuid }
+    get:
+      tags: [Notifications]
+      operationId: getUnsubscribePage
+      summary: Get the page that an e-mail's unsubscribe link opens
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            text/html:
+              schema: { type: string }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+    post:
+      tags: [Notifications]
+      operationId: unsubscribe
+      summary: Turn off e-mails about unread messages
+      description: The one-click request of RFC 8058. Its body is ignored.
+      security: []
+      responses:
+        '200':
+          description: OK
+          content:
+            text/html:
+              schema: { type: string }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
 components:
   schemas:
     NotificationKind:
@@ -82,6 +115,7 @@ components:
       properties:
         notifications:
           type: array
+          maxItems: 100
           items: { $ref: '#/components/schemas/Notification' }
     NotificationSelection:
       type: object

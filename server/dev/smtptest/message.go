@@ -9,6 +9,7 @@ import (
 
 // Message is a received e-mail, decoded by the standard library and not by the library that wrote it.
 type Message struct {
+	EHLODomain string
 	Recipients []string
 	Header     mail.Header
 	Subject    string

@@ -65,8 +65,8 @@ func NewTLSServer(t testing.TB, mode string) *Server {
 }
 
 func (s *Server) startServing(listener net.Listener, tlsConfig *tls.Config) {
-	smtpServer := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) {
-		return &session{server: s, isAuthorized: tlsConfig == nil}, nil
+	smtpServer := smtp.NewServer(smtp.BackendFunc(func(connection *smtp.Conn) (smtp.Session, error) {
+		return &session{server: s, ehloDomain: connection.Hostname(), isAuthorized: tlsConfig == nil}, nil
 	}))
 	smtpServer.TLSConfig = tlsConfig
 	smtpServer.ErrorLog = log.New(io.Discard, "", 0)
@@ -117,6 +117,7 @@ func (s *Server) ListMessages() []Message {
 // session implements smtp.AuthSession.
 type session struct {
 	server       *Server
+	ehloDomain   string
 	isAuthorized bool
 	recipients   []string
 }
@@ -156,7 +157,7 @@ func (s *session) Data(content io.Reader) error {
 	if err != nil {
 		return err
 	}
-	message.Recipients = s.recipients
+	message.EHLODomain, message.Recipients = s.ehloDomain, s.recipients
 	s.server.mutex.Lock()
 	defer s.server.mutex.Unlock()
 	s.server.messages = append(s.server.messages, message)

@@ -113,7 +113,7 @@ func (a *Application) Close() error {
 
 func newServices(dependencies Dependencies) httpapi.Services {
 	pool, clock := dependencies.Pool, dependencies.Clock
-	notifications := notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer)
+	notifications := notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer, dependencies.PublicURL)
 	transactions := transaction.NewRunner(pool, notifications)
 	teams := team.NewService(pool, clock, transactions, dependencies.RateLimits.FailedJoinsPerHour)
 	return httpapi.Services{

@@ -7,11 +7,12 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"evenrota/internal/idempotency"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
 )
 
-const userColumns = `id, email, display_name, email_when_unread, created_at`
+const userColumns = `id, email, display_name, email_when_unread, uses_12_hour_clock, created_at`
 
 // GetUser returns the caller's account.
 func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (model.User, error) {
@@ -22,10 +23,14 @@ func (s *Service) GetUser(ctx context.Context, userID uuid.UUID) (model.User, er
 // UpdateUser changes the fields that are present. A new name also replaces the name in each of the user's teams.
 func (s *Service) UpdateUser(ctx context.Context, userID uuid.UUID, update model.UserUpdate) (model.User, error) {
 	return postgres.RunTransaction(ctx, s.pool, func(tx pgx.Tx) (model.User, error) {
+		if err := idempotency.ClaimKey(ctx, tx); err != nil {
+			return model.User{}, err
+		}
 		user, err := postgres.QueryOne[model.User](ctx, tx, `
 			UPDATE users
-			SET display_name = COALESCE($2, display_name), email_when_unread = COALESCE($3, email_when_unread)
-			WHERE id = $1 RETURNING `+userColumns, userID, update.DisplayName, update.EmailWhenUnread)
+			SET display_name = COALESCE($2, display_name), email_when_unread = COALESCE($3, email_when_unread),
+				uses_12_hour_clock = COALESCE($4, uses_12_hour_clock)
+			WHERE id = $1 RETURNING `+userColumns, userID, update.DisplayName, update.EmailWhenUnread, update.Uses12HourClock)
 		if err != nil {
 			return model.User{}, postgres.MapNoRows(err, errUnauthenticated)
 		}

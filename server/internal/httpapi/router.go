@@ -96,7 +96,7 @@ func NewRouter(options Options) (http.Handler, error) {
 	requireSession := newSessionCheck(options.Services.Auth)
 	operations := router.Group("", func(c *gin.Context) {
 		switch c.FullPath() {
-		case "/healthz", "/app-store-notifications", "/calendar-feeds/:feedToken/shifts.ics":
+		case "/healthz", "/app-store-notifications", "/calendar-feeds/:feedToken/shifts.ics", "/unsubscribe/:unsubscribeToken":
 			c.Next()
 		case "/auth/request", "/auth/verify":
 			limitByIPAddress(c)

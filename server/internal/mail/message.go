@@ -25,14 +25,31 @@ type Message struct {
 	Subject    string
 	Heading    string
 	Paragraphs []string
+	Sections   []Section
 	// Code, if set, is shown large below the paragraphs.
 	Code     string
 	Footnote string
+	// UnsubscribeURL, if set, must accept a one-click POST as RFC 8058 describes it.
+	UnsubscribeURL string
+}
+
+// Section is one of several items below the paragraphs.
+type Section struct {
+	Caption string
+	Heading string
+	Text    string
 }
 
 // RenderText returns the plain-text body.
 func (m Message) RenderText() string {
-	blocks := slices.Concat([]string{m.Heading}, m.Paragraphs, []string{m.Code, m.Footnote})
+	blocks := append([]string{m.Heading}, m.Paragraphs...)
+	for _, section := range m.Sections {
+		blocks = append(blocks, section.Caption+": "+section.Heading+"\n"+section.Text)
+	}
+	blocks = append(blocks, m.Code, m.Footnote)
+	if m.UnsubscribeURL != "" {
+		blocks = append(blocks, "Turn off these e-mails: "+m.UnsubscribeURL)
+	}
 	blocks = slices.DeleteFunc(blocks, func(block string) bool { return block == "" })
 	return strings.Join(blocks, "\n\n") + "\n"
 }

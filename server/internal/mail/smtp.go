@@ -6,8 +6,11 @@ import (
 	"crypto/x509"
 	"errors"
 	"fmt"
+	netmail "net/mail"
+	"strings"
 	"time"
 
+	"github.com/google/uuid"
 	gomail "github.com/wneessen/go-mail"
 )
 
@@ -34,6 +37,8 @@ var tlsOptionsByName = map[string]gomail.Option{
 // SMTPMailer opens a connection for each message, so concurrent sends do not wait for each other.
 type SMTPMailer struct {
 	config SMTPConfig
+	// senderDomain goes into EHLO and Message-ID, where strict relays refuse a bare host name.
+	senderDomain string
 	// roots is nil for the system's roots.
 	roots *x509.CertPool
 }
@@ -43,10 +48,11 @@ func NewSMTPMailer(config SMTPConfig) (*SMTPMailer, error) {
 	if _, ok := tlsOptionsByName[config.TLS]; !ok {
 		return nil, fmt.Errorf("SMTP_TLS must be starttls, tls or none, not %q", config.TLS)
 	}
-	if err := gomail.NewMsg().From(config.From); err != nil {
+	sender, err := netmail.ParseAddress(config.From)
+	if err != nil {
 		return nil, fmt.Errorf("SMTP_FROM: %w", err)
 	}
-	mailer := &SMTPMailer{config: config}
+	mailer := &SMTPMailer{config: config, senderDomain: sender.Address[strings.LastIndex(sender.Address, "@")+1:]}
 	if config.RootCertificates != "" {
 		mailer.roots = x509.NewCertPool()
 		if !mailer.roots.AppendCertsFromPEM([]byte(config.RootCertificates)) {
@@ -84,6 +90,12 @@ func (m *SMTPMailer) deliverMessage(ctx context.Context, message Message) error 
 		return fmt.Errorf("set recipient: %w", err)
 	}
 	mimeMessage.Subject(message.Subject)
+	mimeMessage.SetMessageIDWithValue(uuid.NewString() + "@" + m.senderDomain)
+	mimeMessage.SetGenHeader("Auto-Submitted", "auto-generated")
+	if message.UnsubscribeURL != "" {
+		mimeMessage.SetGenHeaderPreformatted(gomail.HeaderListUnsubscribe, "<"+message.UnsubscribeURL+">")
+		mimeMessage.SetGenHeader(gomail.HeaderListUnsubscribePost, "List-Unsubscribe=One-Click")
+	}
 	mimeMessage.SetBodyString(gomail.TypeTextPlain, message.RenderText())
 	if err := mimeMessage.AddAlternativeHTMLTemplate(htmlTemplate, message); err != nil {
 		return fmt.Errorf("render HTML body: %w", err)
@@ -102,6 +114,7 @@ func (m *SMTPMailer) deliverMessage(ctx context.Context, message Message) error 
 func (m *SMTPMailer) newClient() (*gomail.Client, error) {
 	options := []gomail.Option{
 		gomail.WithPort(m.config.Port),
+		gomail.WithHELO(m.senderDomain),
 		gomail.WithTimeout(m.config.Timeout),
 		tlsOptionsByName[m.config.TLS],
 		gomail.WithTLSConfig(&tls.Config{ServerName: m.config.Host, RootCAs: m.roots}),

@@ -40,6 +40,36 @@ func TestSendDeliversTextAndHTML(t *testing.T) {
 	assert.Regexp(t, `(?s)>Heading<.*>Zoë<.*>李<.*>004217<.*>Footnote<`, actual.HTML)
 }
 
+func TestEHLOAndMessageIDUseTheSendersDomain(t *testing.T) {
+	actual := sendAndReceive(t, mail.Message{})
+
+	assert.Equal(t, "example.com", actual.EHLODomain)
+	assert.Regexp(t, `^<[\w-]+@example\.com>$`, actual.Header.Get("Message-ID"))
+}
+
+func TestMailIsMarkedAsAutomatic(t *testing.T) {
+	actual := sendAndReceive(t, mail.Message{})
+
+	assert.Equal(t, "auto-generated", actual.Header.Get("Auto-Submitted"))
+}
+
+func TestUnsubscribeURLIsOfferedForOneClickAndAsALink(t *testing.T) {
+	const url = "https://roster.example.com/unsubscribe/token"
+
+	actual := sendAndReceive(t, mail.Message{UnsubscribeURL: url})
+
+	assert.Equal(t, "<"+url+">", actual.Header.Get("List-Unsubscribe"))
+	assert.Equal(t, "List-Unsubscribe=One-Click", actual.Header.Get("List-Unsubscribe-Post"))
+	assert.Contains(t, actual.Text, url)
+	assert.Contains(t, actual.HTML, `href="`+url+`"`)
+}
+
+func TestMailWithoutAnUnsubscribeURLHasNoListHeader(t *testing.T) {
+	actual := sendAndReceive(t, mail.Message{Code: "004217"})
+
+	assert.NotContains(t, actual.Header, "List-Unsubscribe")
+}
+
 func TestMarkupInAParagraphStaysText(t *testing.T) {
 	actual := sendAndReceive(t, mail.Message{Paragraphs: []string{`<b>Fish & "Chips"</b>`}})
 

@@ -2,12 +2,15 @@ package notification
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
 
-	"evenrota/internal/mail"
+	"evenrota/internal/apperror"
 	"evenrota/internal/postgres"
 )
 
@@ -19,72 +22,102 @@ const (
 	emailAttemptTimeout = 30 * time.Second
 )
 
-// dueEmail is an unread notification that one replica has claimed.
-type dueEmail struct {
-	NotificationID  uuid.UUID
-	Address         string
-	TeamName        string
-	Title           string
-	Body            string
-	Uses12HourClock bool
+// digest is a user with the unread messages that one replica has claimed for an e-mail attempt.
+type digest struct {
+	Address          string
+	UnsubscribeToken uuid.UUID
+	Uses12HourClock  bool
+	// Messages are oldest first.
+	Messages []digestMessage
+}
+
+type digestMessage struct {
+	ID       uuid.UUID
+	TeamName string
+	Title    string
+	Body     string
 	// IsDeliverable is false if the attempts are used up, or the user has turned these e-mails off or may
-	// no longer read the notification.
+	// no longer read the message.
 	IsDeliverable bool
 }
 
-// EmailUnread e-mails each notification that has stayed unread for emailDelay. A failed e-mail does not
-// stop the others, and a later run retries it. Replicas can run this at the same time.
+// EmailUnread sends one e-mail to each user with a message that has stayed unread for emailDelay. It holds
+// all their unread messages that no earlier e-mail held. Teams take turns, one user each. A failed e-mail
+// does not stop the others, and a later run retries it. Replicas can run this at the same time.
 func (s *Service) EmailUnread(ctx context.Context) error {
-	startedAt := s.clock.Now()
-	claimEmail := func() (dueEmail, error) { return s.claimDueEmail(ctx, startedAt) }
-	return postgres.DrainQueue(claimEmail, func(email dueEmail) error {
-		if err := s.sendEmail(ctx, email); err != nil {
-			return fmt.Errorf("e-mail notification %s: %w", email.NotificationID, err)
+	attemptedUserIDs := []uuid.UUID{}
+	var failures []error
+	for {
+		userIDs, err := postgres.QueryColumn[uuid.UUID](ctx, s.pool, `
+			SELECT DISTINCT ON (team_id) user_id FROM notifications WHERE email_due_at <= $1 AND user_id <> ALL ($2)
+			ORDER BY team_id, email_due_at, sequence_number`, s.clock.Now(), attemptedUserIDs)
+		if err != nil || len(userIDs) == 0 {
+			return errors.Join(append(failures, err)...)
 		}
-		return nil
-	})
+		for _, userID := range userIDs {
+			if err := s.emailUser(ctx, userID); err != nil {
+				failures = append(failures, fmt.Errorf("e-mail user %s: %w", userID, err))
+			}
+		}
+		attemptedUserIDs = append(attemptedUserIDs, userIDs...)
+	}
 }
 
-// claimDueEmail takes one notification by scheduling its retry in advance. No lock or connection is
-// held while SMTP runs, and an attempt that fails or is cut short needs no further write.
-func (s *Service) claimDueEmail(ctx context.Context, dueBy time.Time) (dueEmail, error) {
-	return postgres.QueryOne[dueEmail](ctx, s.pool, `
-		WITH due AS (
-			SELECT id FROM notifications WHERE email_due_at <= $1
-			ORDER BY email_due_at, sequence_number LIMIT 1 FOR UPDATE SKIP LOCKED
-		)
-		UPDATE notifications n
-		SET email_due_at = $2::timestamptz + interval '1 minute' * 2 ^ n.email_attempt_count,
-			email_attempt_count = n.email_attempt_count + 1
-		FROM due, users u, teams t
-		WHERE n.id = due.id AND u.id = n.user_id AND t.id = n.team_id
-		RETURNING n.id AS notification_id, u.email AS address, t.name AS team_name, n.title, n.body, u.uses_12_hour_clock,
-			u.email_when_unread AND n.email_attempt_count <= $3 AND `+isVisible+` AS is_deliverable`,
-		dueBy, s.clock.Now(), maximumEmailAttempts)
-}
-
-// sendEmail continues through a shutdown, which could otherwise leave a sent e-mail scheduled for a retry.
-func (s *Service) sendEmail(ctx context.Context, email dueEmail) error {
+func (s *Service) emailUser(ctx context.Context, userID uuid.UUID) error {
+	claimed, err := s.claimDigest(ctx, userID)
+	if err != nil {
+		return postgres.MapNoRows(err, nil)
+	}
+	// A shutdown could otherwise leave a sent e-mail scheduled for a retry.
 	ctx, cancel := context.WithTimeout(context.WithoutCancel(ctx), emailAttemptTimeout)
 	defer cancel()
 
-	if email.IsDeliverable {
-		reader := s.newReader(email.Uses12HourClock)
-		email.Title, email.Body = reader.renderText(email.Title), reader.renderText(email.Body)
-		if err := s.mailer.Send(ctx, composeEmail(email)); err != nil {
+	var messageIDs []uuid.UUID
+	for _, message := range claimed.Messages {
+		messageIDs = append(messageIDs, message.ID)
+	}
+	claimed.Messages = slices.DeleteFunc(claimed.Messages, func(message digestMessage) bool { return !message.IsDeliverable })
+	if len(claimed.Messages) > 0 {
+		if err := s.mailer.Send(ctx, s.composeEmail(claimed)); err != nil {
 			return err
 		}
 	}
-	_, err := s.pool.Exec(ctx, `UPDATE notifications SET email_due_at = NULL WHERE id = $1`, email.NotificationID)
+	_, err = s.pool.Exec(ctx, `UPDATE notifications SET email_due_at = NULL WHERE id = ANY ($1)`, messageIDs)
 	return err
 }
 
-func composeEmail(email dueEmail) mail.Message {
-	return mail.Message{
-		To:         email.Address,
-		Subject:    email.TeamName + ": " + email.Title,
-		Heading:    email.Title,
-		Paragraphs: []string{email.Body, "Open Evenrota to see the latest for " + email.TeamName + "."},
-		Footnote:   "You got this e-mail because the message is still unread in the app. You can turn these e-mails off under Account.",
-	}
+// claimDigest takes a user's messages by scheduling their retry in advance. No lock or connection is held
+// while SMTP runs, and an attempt that fails or is cut short needs no further write. It returns
+// pgx.ErrNoRows if the user is deleted, or locked by another replica.
+func (s *Service) claimDigest(ctx context.Context, userID uuid.UUID) (digest, error) {
+	return postgres.RunTransaction(ctx, s.pool, func(tx pgx.Tx) (digest, error) {
+		claimed, err := postgres.QueryOne[digest](ctx, tx, `
+			SELECT email AS address, unsubscribe_token, uses_12_hour_clock
+			FROM users WHERE id = $1 FOR NO KEY UPDATE SKIP LOCKED`, userID)
+		if err != nil {
+			return digest{}, err
+		}
+		claimed.Messages, err = postgres.QueryAll[digestMessage](ctx, tx, `
+			WITH unsent AS (
+				SELECT id, email_due_at FROM notifications WHERE user_id = $1 AND email_due_at IS NOT NULL FOR UPDATE SKIP LOCKED
+			), n AS (
+				UPDATE notifications
+				SET email_due_at = $2::timestamptz + interval '1 minute' * 2 ^ email_attempt_count,
+					email_attempt_count = email_attempt_count + 1
+				WHERE id IN (SELECT id FROM unsent) AND EXISTS (SELECT FROM unsent WHERE unsent.email_due_at <= $2)
+				RETURNING *
+			)
+			SELECT n.id, t.name AS team_name, n.title, n.body,
+				u.email_when_unread AND n.email_attempt_count <= $3 AND `+isVisible+` AS is_deliverable
+			FROM n JOIN users u ON u.id = n.user_id JOIN teams t ON t.id = n.team_id
+			ORDER BY n.sequence_number`, userID, s.clock.Now(), maximumEmailAttempts)
+		return claimed, err
+	})
+}
+
+// Unsubscribe turns off the e-mails of the user whose unsubscribe link holds token.
+func (s *Service) Unsubscribe(ctx context.Context, token uuid.UUID) error {
+	_, err := postgres.QueryValue[uuid.UUID](ctx, s.pool,
+		`UPDATE users SET email_when_unread = false WHERE unsubscribe_token = $1 RETURNING id`, token)
+	return postgres.MapNoRows(err, apperror.NewNotFound("unsubscribe token"))
 }

@@ -32,11 +32,12 @@ type Service struct {
 	clock      clock.Clock
 	pushSender PushSender
 	mailer     mail.Mailer
+	publicURL  string
 }
 
-// NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, pushSender PushSender, mailer mail.Mailer) *Service {
-	return &Service{pool: pool, clock: clock, pushSender: pushSender, mailer: mailer}
+// NewService returns a Service whose e-mails link to publicURL.
+func NewService(pool *pgxpool.Pool, clock clock.Clock, pushSender PushSender, mailer mail.Mailer, publicURL string) *Service {
+	return &Service{pool: pool, clock: clock, pushSender: pushSender, mailer: mailer, publicURL: publicURL}
 }
 
 // RegisterPushToken assigns a device token to the caller's session.
