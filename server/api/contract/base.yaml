@@ -128,6 +128,7 @@ components:
         - stale_day_note
         - leave_conflict
         - stale_revision
+        - empty_roster
         - quota_exceeded
         - outdated_publication
         - invalid_receipt

@@ -6,8 +6,9 @@ paths:
       tags: [Publications]
       operationId: publishRoster
       summary: Publish the reviewed revision
-      description: Managers only. A revision that is already published returns its publication. 402
-        `quota_exceeded`; 409 `stale_revision` or `leave_conflict`.
+      description: Managers only. The revision of the latest version returns that version. 402
+        `quota_exceeded`; 409 `stale_revision`, `leave_conflict`, or `empty_roster` for a first version
+        without shifts.
       requestBody:
         required: true
         content:
@@ -117,13 +118,19 @@ components:
         name: { type: string }
         start: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
         end: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+    ShiftChangeKind:
+      type: string
+      description: A `retimed` shift keeps its name, and a `replaced` one has another. `redefined` is one
+        shift type with both a new name and new times.
+      enum: [added, removed, retimed, redefined, replaced]
     ShiftChange:
       type: object
       description:
         '`before` is absent for an added shift and `after` for a removed one. A renamed or
         retimed shift has one `shiftTypeId` on both sides.'
-      required: [membershipId, date]
+      required: [kind, membershipId, date]
       properties:
+        kind: { $ref: '#/components/schemas/ShiftChangeKind' }
         membershipId: { type: string, format: uuid }
         date: { type: string, format: date }
         before: { $ref: '#/components/schemas/ShiftSummary' }
@@ -143,9 +150,11 @@ components:
         revision: { type: integer }
         shiftChanges:
           type: array
+          maxItems: 56000
           items: { $ref: '#/components/schemas/ShiftChange' }
         dayNoteChanges:
           type: array
+          maxItems: 28
           items: { $ref: '#/components/schemas/DayNoteChange' }
         timeZoneChanged: { type: boolean }
     RosterHistory:
@@ -156,6 +165,7 @@ components:
         endDate: { type: string, format: date }
         snapshots:
           type: array
+          maxItems: 12
           items: { $ref: '#/components/schemas/Snapshot' }
           description: In date order. The first may start before `startDate`.
     SnapshotMember:
@@ -183,16 +193,20 @@ components:
         timeZone: { type: string }
         members:
           type: array
+          maxItems: 2000
           items: { $ref: '#/components/schemas/SnapshotMember' }
           description: Everyone who was active or had a shift.
         shiftTypes:
           type: array
+          maxItems: 5630
           items: { $ref: '#/components/schemas/ShiftType' }
         assignments:
           type: array
+          maxItems: 56000
           items: { $ref: '#/components/schemas/Assignment' }
         dayNotes:
           type: array
+          maxItems: 28
           items: { $ref: '#/components/schemas/DayNote' }
     Publication:
       type: object
@@ -207,6 +221,8 @@ components:
         - acknowledgedAt
         - acknowledgedVersion
         - ownChanges
+        - ownNoteChanges
+        - ownLeave
       properties:
         id: { type: string, format: uuid }
         rosterId: { type: string, format: uuid }
@@ -230,13 +246,23 @@ components:
           description: The last version of this roster that the caller acknowledged.
         ownChanges:
           type: array
+          maxItems: 28
           items: { $ref: '#/components/schemas/ShiftChange' }
-          description:
-            The caller's changes since `acknowledgedVersion`; empty when that is null or this
-            version.
+          description: Each date on which the caller's shift differs from `acknowledgedVersion` (or else
+            version 1) or from one of the last three versions since. Empty for a manager.
+        ownNoteChanges:
+          type: array
+          maxItems: 28
+          items: { $ref: '#/components/schemas/DayNoteChange' }
+          description: The same for the notes of the dates that the caller works.
+        ownLeave:
+          type: array
+          maxItems: 28
+          items: { $ref: '#/components/schemas/Leave' }
+          description: The caller's approved leave in the roster's dates, at most one entry for each date.
         timeZoneChanged:
           type: boolean
-          description: True if the time zone differs from that of `acknowledgedVersion`, else absent.
+          description: True if the time zone differs from that of one of those versions, else absent.
           x-go-type-skip-optional-pointer: true
     PublicationList:
       type: object
@@ -244,6 +270,7 @@ components:
       properties:
         publications:
           type: array
+          maxItems: 12000
           items: { $ref: '#/components/schemas/Publication' }
     PublishRequest:
       type: object
@@ -262,7 +289,7 @@ components:
           properties:
             pushFailed:
               type: boolean
-              description: The roster is published, but staff were not notified.
+              description: The messages are stored, but their push failed and will be retried.
     Acknowledgment:
       type: object
       required: [publicationId, membershipId, acknowledgedAt]
@@ -307,6 +334,7 @@ components:
           description: Null when a reminder can be sent now.
         members:
           type: array
+          maxItems: 200
           items: { $ref: '#/components/schemas/MemberAcknowledgment' }
           description: All active staff. The counts cover those who have an account.
     ReminderResult:

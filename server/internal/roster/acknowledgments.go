@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -17,19 +16,8 @@ import (
 	"evenrota/internal/transaction"
 )
 
-const (
-	reminderInterval = 10 * time.Minute
-	// isRecipient holds for a membership m whose acknowledgment is counted.
-	isRecipient = `m.active AND m.role = 'staff' AND m.user_id IS NOT NULL`
-)
-
-// getNextReminderTime returns nil if a reminder can be sent at now.
-func (p publicationStatus) getNextReminderTime(now time.Time) *time.Time {
-	if p.RemindedAt == nil || now.Sub(*p.RemindedAt) >= reminderInterval {
-		return nil
-	}
-	return new(p.RemindedAt.Add(reminderInterval))
-}
+// isRecipient holds for a membership m whose acknowledgment is counted.
+const isRecipient = `m.active AND m.role = 'staff' AND m.user_id IS NOT NULL`
 
 // commitPublicationWrite is team.CommitLocked for a publication's team. It refuses an outdated publication.
 func (s *Service) commitPublicationWrite(
@@ -108,46 +96,4 @@ func (s *Service) GetAcknowledgmentReport(ctx context.Context, userID, publicati
 		}
 	}
 	return report, nil
-}
-
-// SendReminders messages the staff who have not acknowledged. With nobody pending, it does not start reminderInterval.
-func (s *Service) SendReminders(ctx context.Context, userID, publicationID uuid.UUID) (model.ReminderResult, error) {
-	var result model.ReminderResult
-	outcome, err := s.commitPublicationWrite(ctx, userID, publicationID, team.ManagersOnly, func(tx pgx.Tx, access team.Access, status publicationStatus) error {
-		if nextReminderAt := status.getNextReminderTime(access.Now); nextReminderAt != nil {
-			return apperror.NewRateLimited(nextReminderAt.Sub(access.Now))
-		}
-		messages, err := buildReminders(ctx, tx, publicationID, status)
-		if err != nil || len(messages) == 0 {
-			return err
-		}
-		if _, err := tx.Exec(ctx, `UPDATE publications SET reminded_at = $2 WHERE id = $1`, publicationID, access.Now); err != nil {
-			return fmt.Errorf("record the reminder for publication %s: %w", publicationID, err)
-		}
-		result = model.ReminderResult{RecipientCount: len(messages), NextReminderAt: new(access.Now.UTC().Add(reminderInterval))}
-		return notification.Store(ctx, tx, access.Now, messages)
-	})
-	result.PushFailed = outcome.PushFailed
-	return result, err
-}
-
-func buildReminders(ctx context.Context, tx pgx.Tx, publicationID uuid.UUID, status publicationStatus) ([]notification.Message, error) {
-	pendingUserIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
-		SELECT m.user_id FROM memberships m
-		WHERE m.team_id = $1 AND `+isRecipient+`
-			AND m.id NOT IN (SELECT membership_id FROM acknowledgments WHERE publication_id = $2)`,
-		status.TeamID, publicationID)
-	if err != nil {
-		return nil, fmt.Errorf("list pending staff: %w", err)
-	}
-	period := notification.FormatDateRange(status.StartDate, status.EndDate)
-	messages := make([]notification.Message, len(pendingUserIDs))
-	for index, userID := range pendingUserIDs {
-		messages[index] = notification.Message{
-			UserID: userID, TeamID: status.TeamID, Kind: model.NotificationKindAcknowledgmentReminder,
-			Title: "Have you seen the roster for " + period + "?",
-			Body:  "Check your shifts and tap Acknowledge, so your manager knows.",
-		}
-	}
-	return messages, nil
 }

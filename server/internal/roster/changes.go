@@ -68,6 +68,7 @@ func compareShifts(before, after model.Snapshot) []model.ShiftChange {
 	changes := []model.ShiftChange{}
 	addChange := func(cell Cell) {
 		changes = append(changes, model.ShiftChange{
+			Kind: getChangeKind(shiftsBefore[cell], shiftsAfter[cell]),
 			MembershipID: cell.MembershipID,
 			Date:         cell.Date,
 			Before:       shiftsBefore[cell],
@@ -88,6 +89,21 @@ func compareShifts(before, after model.Snapshot) []model.ShiftChange {
 		return cmp.Or(a.Date.Compare(b.Date), bytes.Compare(a.MembershipID[:], b.MembershipID[:]))
 	})
 	return changes
+}
+
+func getChangeKind(before, after *model.ShiftSummary) model.ShiftChangeKind {
+	switch {
+	case before == nil:
+		return model.ShiftChangeKindAdded
+	case after == nil:
+		return model.ShiftChangeKindRemoved
+	case before.Name == after.Name:
+		return model.ShiftChangeKindRetimed
+	case before.ShiftTypeID == after.ShiftTypeID && (before.Start != after.Start || before.End != after.End):
+		return model.ShiftChangeKindRedefined
+	default:
+		return model.ShiftChangeKindReplaced
+	}
 }
 
 func compareDayNotes(before, after model.Snapshot) []model.DayNoteChange {

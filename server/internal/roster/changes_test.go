@@ -19,8 +19,8 @@ func newSummary(shiftTypeID uuid.UUID, shiftType model.ShiftTypeCreation) *model
 	return &model.ShiftSummary{ShiftTypeID: shiftTypeID, Name: shiftType.Name, Start: shiftType.Start, End: shiftType.End}
 }
 
-func newShiftChange(member *apitest.Member, date string, before, after *model.ShiftSummary) model.ShiftChange {
-	return model.ShiftChange{MembershipID: member.MembershipID, Date: apitest.ParseDate(date), Before: before, After: after}
+func newShiftChange(kind model.ShiftChangeKind, member *apitest.Member, date string, before, after *model.ShiftSummary) model.ShiftChange {
+	return model.ShiftChange{Kind: kind, MembershipID: member.MembershipID, Date: apitest.ParseDate(date), Before: before, After: after}
 }
 
 func TestChangesAreEmptyBeforeTheFirstPublish(t *testing.T) {
@@ -44,9 +44,9 @@ func TestChangesListAddedChangedAndRemovedShiftsByDate(t *testing.T) {
 
 	morning, night := newSummary(ward.Morning, apitest.Morning), newSummary(ward.Night, apitest.Night)
 	expected := []model.ShiftChange{
-		newShiftChange(ward.Ada, monday, morning, nil),
-		newShiftChange(ward.Ada, tuesday, morning, night),
-		newShiftChange(ward.Ben, wednesday, nil, night),
+		newShiftChange(model.ShiftChangeKindRemoved, ward.Ada, monday, morning, nil),
+		newShiftChange(model.ShiftChangeKindReplaced, ward.Ada, tuesday, morning, night),
+		newShiftChange(model.ShiftChangeKindAdded, ward.Ben, wednesday, nil, night),
 	}
 	assert.Equal(t, expected, getChanges(ward).ShiftChanges)
 }
@@ -57,7 +57,7 @@ func TestChangesListARetimedShiftWithBothTimes(t *testing.T) {
 	retimeNight(ward, "21:00", "07:00")
 
 	retimed := &model.ShiftSummary{ShiftTypeID: ward.Night, Name: "Night", Start: "21:00", End: "07:00"}
-	expected := []model.ShiftChange{newShiftChange(ward.Ada, monday, newSummary(ward.Night, apitest.Night), retimed)}
+	expected := []model.ShiftChange{newShiftChange(model.ShiftChangeKindRetimed, ward.Ada, monday, newSummary(ward.Night, apitest.Night), retimed)}
 	assert.Equal(t, expected, getChanges(ward).ShiftChanges)
 }
 

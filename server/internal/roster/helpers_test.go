@@ -59,6 +59,6 @@ func getUsedPublishCount(ward *apitest.Ward) int {
 
 // publishNextVersion makes an edit that changes nobody's shifts, and publishes it.
 func publishNextVersion(ward *apitest.Ward) model.PublishResult {
-	ward.Roster.SetDayNote(monday, uuid.NewString())
+	ward.Roster.SetDayNote(sunday, uuid.NewString())
 	return ward.Roster.Publish()
 }

@@ -65,7 +65,7 @@ func queryCurrentVersions(ctx context.Context, db postgres.Querier, access team.
 	}
 	inputs := []any{access.MembershipID}
 	for _, row := range rows {
-		inputs = append(inputs, row.ID, row.PublishedBy, row.AcknowledgedAt, row.AcknowledgedVersion, row.LinkedIDs)
+		inputs = append(inputs, row.ID, row.PublishedBy, row.AcknowledgedAt, row.AcknowledgedVersion, row.IsStaff, row.OwnLeave, row.LinkedIDs)
 	}
 	inputsJSON, err := json.Marshal(inputs)
 	return rows, fmt.Sprintf(`"%x"`, sha256.Sum256(inputsJSON)), err

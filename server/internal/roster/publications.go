@@ -2,7 +2,6 @@ package roster
 
 import (
 	"context"
-	"fmt"
 	"time"
 
 	"github.com/google/uuid"
@@ -18,7 +17,15 @@ import (
 const publicationColumns = `p.id, p.roster_id, p.team_id, p.version, p.published_at, p.published_by,
 	(SELECT acknowledged_at FROM acknowledgments WHERE publication_id = p.id AND membership_id = $2) AS acknowledged_at,
 	(SELECT version FROM publications JOIN acknowledgments ON publication_id = id
-		WHERE roster_id = p.roster_id AND membership_id = $2 ORDER BY version DESC LIMIT 1) AS acknowledged_version`
+		WHERE roster_id = p.roster_id AND membership_id = $2 ORDER BY version DESC LIMIT 1) AS acknowledged_version,
+	EXISTS (SELECT FROM memberships WHERE id = $2 AND role = 'staff') AS is_staff,
+	(SELECT COALESCE(json_agg(own), '[]') FROM (
+		SELECT DISTINCT ON (GREATEST(l.start_date, roster.start_date))
+			l.id, l.membership_id AS "membershipId", l.start_date AS "startDate", l.end_date AS "endDate", l.type, l.status
+		FROM leave_entries l JOIN rosters roster ON l.start_date <= roster.end_date AND l.end_date >= roster.start_date
+		WHERE roster.id = p.roster_id AND l.membership_id = $2 AND l.status = 'approved'
+		ORDER BY GREATEST(l.start_date, roster.start_date), l.end_date DESC, l.id
+	) own) AS own_leave`
 
 var errPublicationNotFound = apperror.NewNotFound("publication")
 
@@ -73,7 +80,7 @@ func loadPublication(ctx context.Context, db postgres.Querier, membershipID, ros
 	return buildPublication(ctx, db, membershipID, row)
 }
 
-// buildPublication decodes row, and adds a member's changes since the last version that they acknowledged.
+// buildPublication decodes row, and adds the changes that a member has yet to acknowledge.
 func buildPublication(ctx context.Context, db postgres.Querier, membershipID uuid.UUID, row publicationRow) (model.Publication, error) {
 	snapshot, err := row.decodeSnapshot()
 	if err != nil {
@@ -81,25 +88,12 @@ func buildPublication(ctx context.Context, db postgres.Querier, membershipID uui
 	}
 	publication := row.Publication
 	publication.Snapshot = snapshot
-	ownChanges, err := compareWithAcknowledged(ctx, db, membershipID, publication)
-	if err != nil {
-		return model.Publication{}, fmt.Errorf("compare with the acknowledged version: %w", err)
+	var comparedVersions []int
+	if row.IsStaff {
+		comparedVersions = listComparedVersions(row.AcknowledgedVersion, row.Version)
 	}
-	publication.OwnChanges, publication.TimeZoneChanged = ownChanges.ShiftChanges, ownChanges.TimeZoneChanged
-	return publication, nil
-}
-
-// compareWithAcknowledged compares publication with the last version that a member acknowledged, and keeps
-// only that member's shift changes.
-func compareWithAcknowledged(
-	ctx context.Context, db postgres.Querier, membershipID uuid.UUID, publication model.Publication,
-) (model.RosterChanges, error) {
-	if publication.AcknowledgedVersion == nil || *publication.AcknowledgedVersion >= publication.Version {
-		return model.RosterChanges{ShiftChanges: []model.ShiftChange{}}, nil
-	}
-	acknowledged, err := loadSnapshot(ctx, db, publication.RosterID, *publication.AcknowledgedVersion)
-	if err != nil {
-		return model.RosterChanges{}, err
-	}
-	return compareSnapshots(FilterByMember(acknowledged, membershipID), FilterByMember(publication.Snapshot, membershipID)), nil
+	changes, err := loadOwnChanges(ctx, db, membershipID, publication, comparedVersions)
+	publication.OwnChanges, publication.OwnNoteChanges = changes.ShiftChanges, changes.DayNoteChanges
+	publication.TimeZoneChanged = changes.TimeZoneChanged
+	return publication, err
 }

@@ -43,7 +43,7 @@ func TestOwnChangesStartFromTheLastAcknowledgedVersion(t *testing.T) {
 
 	actual := ward.ListLatestPublications(ward.Ada)[0]
 
-	expected := newShiftChange(ward.Ada, monday, newSummary(ward.Morning, apitest.Morning), newSummary(ward.Night, apitest.Night))
+	expected := newShiftChange(model.ShiftChangeKindReplaced, ward.Ada, monday, newSummary(ward.Morning, apitest.Morning), newSummary(ward.Night, apitest.Night))
 	assert.Equal(t, []model.ShiftChange{expected}, actual.OwnChanges)
 	assert.Equal(t, new(1), actual.AcknowledgedVersion)
 	assert.Nil(t, actual.AcknowledgedAt)
@@ -69,17 +69,6 @@ func TestAcknowledgingClearsOwnChanges(t *testing.T) {
 	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
 
 	assert.Empty(t, ward.ListLatestPublications(ward.Ada)[0].OwnChanges)
-}
-
-func TestOwnChangesAreEmptyWithoutAnAcknowledgedVersion(t *testing.T) {
-	ward := newPublishedWard(t)
-	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
-	ward.Roster.Publish()
-
-	actual := ward.ListLatestPublications(ward.Ada)[0]
-
-	assert.Nil(t, actual.AcknowledgedVersion)
-	assert.Empty(t, actual.OwnChanges)
 }
 
 func TestHistoryCoversTheTwelveWeeksBeforeTheRoster(t *testing.T) {

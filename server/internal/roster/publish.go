@@ -62,6 +62,9 @@ func (s *Service) publishRevision(ctx context.Context, tx pgx.Tx, access team.Ac
 	if err != nil {
 		return 0, err
 	}
+	if roster.Version == 0 && len(result.workingCopy.Assignments) == 0 {
+		return 0, apperror.New(model.ErrorCodeEmptyRoster, "roster %s has no assignments for its first version", roster.ID)
+	}
 	return roster.Version + 1, s.storeVersion(ctx, tx, access, roster, result)
 }
 
@@ -86,7 +89,7 @@ func (s *Service) storeVersion(ctx context.Context, tx pgx.Tx, access team.Acces
 	if err != nil {
 		return fmt.Errorf("list members with an account: %w", err)
 	}
-	messages := append(buildPublishMessages(members, roster.Version+1, result), hookMessages...)
+	messages := append(buildPublishMessages(members, roster.Version+1, result, access.Today()), hookMessages...)
 	return notification.Store(ctx, tx, access.Now, mergeMessagesByUser(messages))
 }
 

@@ -2,20 +2,28 @@ package roster
 
 import (
 	"fmt"
+	"math"
 	"strings"
 
 	"github.com/google/uuid"
 
+	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/notification"
 )
 
-// maximumNamedChanges keeps a message short enough for a phone's notification. The app lists every change.
-const maximumNamedChanges = 7
+const (
+	// maximumNamedChanges keeps a message short enough for a phone's notification. My Shifts lists every change.
+	maximumNamedChanges = 7
+	// allChanges replaces maximumNamedChanges for a roster that has ended, which My Shifts drops.
+	allChanges = math.MaxInt
+
+	unchangedText = "Your shifts are unchanged."
+)
 
 // buildPublishMessages returns a message for each staff member, and for each manager whose own shifts
 // changed. All of members have an account.
-func buildPublishMessages(members []model.Member, version int, published comparison) []notification.Message {
+func buildPublishMessages(members []model.Member, version int, published comparison, today civil.Date) []notification.Message {
 	snapshot := published.workingCopy
 	period := notification.FormatDateRange(snapshot.StartDate, snapshot.EndDate)
 	title, shiftChanges := "Roster updated: "+period, published.changes.ShiftChanges
@@ -23,7 +31,10 @@ func buildPublishMessages(members []model.Member, version int, published compari
 		title, shiftChanges = "New roster: "+period, compareShifts(model.Snapshot{}, snapshot)
 	}
 	changesByMembershipID := groupChangesByMember(shiftChanges)
-	shiftsByCell := IndexShifts(snapshot)
+	namedChangeLimit := maximumNamedChanges
+	if snapshot.EndDate.Before(today) {
+		namedChangeLimit = allChanges
+	}
 
 	var messages []notification.Message
 	for _, member := range members {
@@ -37,8 +48,13 @@ func buildPublishMessages(members []model.Member, version int, published compari
 		if version == 1 {
 			message.Body = summarizeShifts(ownChanges)
 		} else {
-			message.Body = describeOwnChanges(ownChanges, published) + describeNoteChanges(member.ID, shiftsByCell, published)
+			message.Body = describeOwnChanges(model.RosterChanges{
+				ShiftChanges:    ownChanges,
+				DayNoteChanges:  filterByWorkingDays(published.changes.DayNoteChanges, FilterByMember(snapshot, member.ID)),
+				TimeZoneChanged: published.changes.TimeZoneChanged,
+			}, snapshot.TimeZone, namedChangeLimit)
 		}
+		message.SkipEmail = message.Body == unchangedText
 		messages = append(messages, message)
 	}
 	return messages
@@ -55,50 +71,44 @@ func summarizeShifts(addedShifts []model.ShiftChange) string {
 	return fmt.Sprintf("You have %d shifts, starting %s", len(addedShifts), firstShift)
 }
 
-func describeOwnChanges(ownChanges []model.ShiftChange, published comparison) string {
+// describeOwnChanges writes one member's changes, a line each, and counts the shift changes past namedChangeLimit.
+func describeOwnChanges(changes model.RosterChanges, timeZone string, namedChangeLimit int) string {
 	var lines []string
-	for _, change := range ownChanges[:min(len(ownChanges), maximumNamedChanges)] {
-		lines = append(lines, notification.FormatDate(change.Date)+": "+describeChange(change.Before, change.After))
+	for _, change := range changes.ShiftChanges[:min(len(changes.ShiftChanges), namedChangeLimit)] {
+		lines = append(lines, notification.FormatDate(change.Date)+": "+describeChange(change))
 	}
-	if unnamedCount := len(ownChanges) - maximumNamedChanges; unnamedCount > 0 {
+	if unnamedCount := len(changes.ShiftChanges) - namedChangeLimit; unnamedCount > 0 {
 		lines = append(lines, fmt.Sprintf("And %d more in My Shifts.", unnamedCount))
 	}
-	if published.changes.TimeZoneChanged {
-		lines = append(lines, fmt.Sprintf("Shift times are now in the %s time zone.", strings.ReplaceAll(published.workingCopy.TimeZone, "_", " ")))
+	if changes.TimeZoneChanged {
+		lines = append(lines, fmt.Sprintf("Shift times are now in the %s time zone.", strings.ReplaceAll(timeZone, "_", " ")))
 	}
 	if len(lines) == 0 {
-		return "Your shifts are unchanged."
+		lines = append(lines, unchangedText)
+	}
+
+	var noteDates []string
+	for _, change := range changes.DayNoteChanges {
+		noteDates = append(noteDates, notification.FormatDate(change.Date))
+	}
+	if len(noteDates) > 0 {
+		lines = append(lines, "The day's note has changed for "+strings.Join(noteDates, ", ")+".")
 	}
 	return strings.Join(lines, "\n")
 }
 
-// describeNoteChanges returns a further line about changed notes on the days that a member works, or "".
-func describeNoteChanges(membershipID uuid.UUID, shiftsByCell map[Cell]*model.ShiftSummary, published comparison) string {
-	var dates []string
-	for _, change := range published.changes.DayNoteChanges {
-		if _, isWorking := shiftsByCell[Cell{membershipID, change.Date}]; isWorking {
-			dates = append(dates, notification.FormatDate(change.Date))
-		}
-	}
-	if len(dates) == 0 {
-		return ""
-	}
-	return "\nThe day's note has changed for " + strings.Join(dates, ", ") + "."
-}
-
-func describeChange(before, after *model.ShiftSummary) string {
-	switch {
-	case before == nil:
-		return describeShift(*after) + " added"
-	case after == nil:
-		return before.Name + " removed"
-	case before.Name == after.Name:
-		return before.Name + " is now " + describeTimes(*after)
-	// Without the times, a shift type that was both renamed and retimed would read as only renamed.
-	case before.ShiftTypeID == after.ShiftTypeID && describeTimes(*before) != describeTimes(*after):
-		return before.Name + " is now " + describeShift(*after)
+func describeChange(change model.ShiftChange) string {
+	switch change.Kind {
+	case model.ShiftChangeKindAdded:
+		return describeShift(*change.After) + " added"
+	case model.ShiftChangeKindRemoved:
+		return change.Before.Name + " removed"
+	case model.ShiftChangeKindRetimed:
+		return change.Before.Name + " is now " + describeTimes(*change.After)
+	case model.ShiftChangeKindRedefined:
+		return change.Before.Name + " is now " + describeShift(*change.After)
 	default:
-		return before.Name + " is now " + after.Name
+		return change.Before.Name + " is now " + change.After.Name
 	}
 }
 
@@ -117,6 +127,7 @@ func mergeMessagesByUser(messages []notification.Message) []notification.Message
 	for _, message := range messages {
 		if index, exists := indexesByUserID[message.UserID]; exists {
 			merged[index].Body += "\n" + message.Body
+			merged[index].SkipEmail = merged[index].SkipEmail && message.SkipEmail
 		} else {
 			indexesByUserID[message.UserID] = len(merged)
 			merged = append(merged, message)

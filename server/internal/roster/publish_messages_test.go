@@ -4,6 +4,7 @@ import (
 	"net/http"
 	"strings"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
@@ -76,6 +77,42 @@ func TestRepublishTellsOthersThatTheirShiftsAreUnchanged(t *testing.T) {
 	ward.Roster.Assign(ward.Ben.MembershipID, tuesday, ward.Morning)
 
 	assert.Equal(t, "Your shifts are unchanged.", publishAndGetMessage(t, ward, ward.Ada).Body)
+}
+
+func TestUnchangedShiftsAreNotEmailed(t *testing.T) {
+	ward := newAcknowledgedWard(t)
+	ward.Roster.Assign(ward.Ben.MembershipID, tuesday, ward.Morning)
+	ward.Roster.Publish()
+
+	ward.Server.Clock.Advance(time.Hour)
+	require.NoError(t, ward.Server.Services.Notifications.EmailUnread(t.Context()))
+
+	assert.Empty(t, ward.Server.Mailer.ListMessages(ward.Ada.User.Email))
+	assert.Len(t, ward.Server.Mailer.ListMessages(ward.Ben.User.Email), 1)
+}
+
+func TestCorrectionOfAnEndedRosterNamesEveryChange(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster = ward.AddRoster("2027-01-04", 2)
+	ward.Roster.Publish()
+	for dayIndex := range 9 {
+		ward.Roster.Assign(ward.Ada.MembershipID, apitest.ParseDate("2027-01-04").AddDays(dayIndex).String(), ward.Morning)
+	}
+
+	assert.Equal(t, 9, strings.Count(publishAndGetMessage(t, ward, ward.Ada).Body, " added"))
+}
+
+func TestReminderForAnEndedRosterListsTheChangesAndAsksForNoAcknowledgment(t *testing.T) {
+	ward := newAcknowledgedWard(t)
+	ward.SetTime("2027-02-10T09:00:00Z")
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
+	ward.Roster.Publish()
+	ward.Roster.Assign(ward.Ada.MembershipID, wednesday, ward.Morning)
+
+	sendReminders(ward.Manager, ward.Roster.Publish().ID).RequireStatus(http.StatusOK)
+
+	messages := ward.Server.Pushes.ListMessages(ward.Ada.User.ID)
+	assert.Equal(t, "Mon 1 Feb: Night is now Morning\nWed 3 Feb: Morning 07:00–15:00 added", messages[len(messages)-1].Body)
 }
 
 func TestPushGivesTheNewTimesOfARetimedShift(t *testing.T) {

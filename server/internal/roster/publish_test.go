@@ -82,6 +82,34 @@ func TestPublishRefusesAnOutdatedRevision(t *testing.T) {
 	assert.Equal(t, 0, getUsedPublishCount(ward))
 }
 
+func TestPublishRefusesTheRevisionOfASupersededVersion(t *testing.T) {
+	ward := apitest.NewWard(t)
+	reviewed := ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
+	ward.Roster.Publish()
+	publishNextVersion(ward)
+
+	response := ward.Roster.SendPublish(reviewed.Revision)
+
+	response.RequireError(http.StatusConflict, model.ErrorCodeStaleRevision)
+}
+
+func TestEmptyRosterCannotBeTheFirstVersion(t *testing.T) {
+	ward := newFreeWard(t)
+
+	ward.Roster.SendPublish(0).RequireError(http.StatusConflict, model.ErrorCodeEmptyRoster)
+
+	assert.Equal(t, 0, getUsedPublishCount(ward))
+}
+
+func TestLaterVersionCanRemoveEveryShift(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
+	ward.Roster.Publish()
+	ward.Roster.Clear(ward.Ada.MembershipID, monday)
+
+	assert.Empty(t, ward.Roster.Publish().Snapshot.Assignments)
+}
+
 func TestPublishRefusesShiftsDuringApprovedLeave(t *testing.T) {
 	ward := newFreeWard(t)
 	state := ward.Roster.Assign(ward.Ada.MembershipID, wednesday, ward.Morning)
@@ -115,10 +143,11 @@ func TestRetryAfterALostResponseReturnsTheSamePublication(t *testing.T) {
 
 func TestRetryDoesNotPublishALaterEdit(t *testing.T) {
 	ward := apitest.NewWard(t)
+	revision := ward.Roster.MakePublishable()
 	expected := ward.Roster.Publish()
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 
-	actual := apitest.Decode[model.PublishResult](ward.Roster.SendPublish(0), http.StatusOK)
+	actual := apitest.Decode[model.PublishResult](ward.Roster.SendPublish(revision), http.StatusOK)
 
 	assert.Equal(t, expected, actual)
 	assert.Equal(t, model.RosterStatusDraft, ward.Roster.GetDetail().Status)
@@ -138,8 +167,9 @@ func TestPublishAfterUndoCreatesNoVersion(t *testing.T) {
 
 func TestSimultaneousPublishesOfOneRevisionCreateOneVersion(t *testing.T) {
 	ward := newFreeWard(t)
+	revision := ward.Roster.MakePublishable()
 
-	actual := apitest.SendConcurrently(10, func(int) *apitest.Response { return ward.Roster.SendPublish(0) })
+	actual := apitest.SendConcurrently(10, func(int) *apitest.Response { return ward.Roster.SendPublish(revision) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 10}, actual)
 	assert.Equal(t, 1, ward.Server.CountRows("publications"))

@@ -35,8 +35,9 @@ func TestProTeamPublishesWithoutLimit(t *testing.T) {
 func TestFreeTeamPublishingTwoRostersAtOnceGetsOneRefusal(t *testing.T) {
 	ward := newFreeWard(t)
 	rosters := []*apitest.Roster{ward.Roster, ward.AddRoster("2027-02-08", 1)}
+	revisions := []int{rosters[0].MakePublishable(), rosters[1].MakePublishable()}
 
-	actual := apitest.SendConcurrently(2, func(index int) *apitest.Response { return rosters[index].SendPublish(0) })
+	actual := apitest.SendConcurrently(2, func(index int) *apitest.Response { return rosters[index].SendPublish(revisions[index]) })
 
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusPaymentRequired: 1}, actual)
 }
@@ -52,11 +53,12 @@ func TestQuotaResetsAtMidnightInTheTeamsZone(t *testing.T) {
 			team := server.CreateTeamInZone(timeZone)
 			team.AddRoster("2027-04-05", 1).Publish()
 			secondRoster := team.AddRoster("2027-04-12", 1)
-			secondRoster.SendPublish(0).RequireStatus(http.StatusPaymentRequired)
+			revision := secondRoster.MakePublishable()
+			secondRoster.SendPublish(revision).RequireStatus(http.StatusPaymentRequired)
 
 			server.Clock.Advance(time.Second)
 
-			secondRoster.SendPublish(0).RequireStatus(http.StatusOK)
+			secondRoster.SendPublish(revision).RequireStatus(http.StatusOK)
 		})
 	}
 }

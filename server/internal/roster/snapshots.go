@@ -33,6 +33,8 @@ const (
 type publicationRow struct {
 	model.Publication
 	SnapshotJSON []byte
+	// IsStaff is false for a manager, who acknowledges nothing.
+	IsStaff bool
 	// LinkedIDs maps each membership that has shifts in the snapshot, and has since been linked, to the
 	// surviving membership. The stored snapshot never changes, so readers apply it.
 	LinkedIDs map[uuid.UUID]uuid.UUID
