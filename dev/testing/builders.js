@@ -156,6 +156,8 @@ export function buildPublication({ rosterId = ROSTER_ID, version = 1, rows, ...o
     acknowledgedAt: null,
     acknowledgedVersion: null,
     ownChanges: [],
+    ownNoteChanges: [],
+    ownLeave: [],
     ...overrides,
   };
 }

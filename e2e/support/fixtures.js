@@ -37,8 +37,17 @@ export const test = baseTest.extend({
   },
 });
 
+/** Runs in the page. Without the Date header of responses, the app keeps to the phone's clock. */
+function hideServerTime() {
+  const { getAllResponseHeaders } = XMLHttpRequest.prototype;
+  XMLHttpRequest.prototype.getAllResponseHeaders = function getHeadersWithoutDate() {
+    return getAllResponseHeaders.call(this).replace(/^date: .*\r\n/m, '');
+  };
+}
+
 /** Restarts the app with the phone's clock running from `time` on `date`, in the team's time zone. */
 export async function restartAppAt(page, { timeZone }, date, time) {
+  await page.addInitScript(hideServerTime);
   await page.clock.setSystemTime(resolveLocalTime(date, time, timeZone));
   await page.reload();
 }

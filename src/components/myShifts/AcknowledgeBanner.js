@@ -11,18 +11,17 @@ import { Button, Note, ToneText, Touchable } from '../common';
 
 const COLLAPSED_LINE_COUNT = 3;
 
-function ChangeLines({ changes }) {
+function ChangeLines({ lines }) {
   const { t } = useTranslation();
-  const { describeChange } = useShiftText();
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleChanges = isExpanded ? changes : changes.slice(0, COLLAPSED_LINE_COUNT);
-  const hiddenCount = changes.length - visibleChanges.length;
+  const visibleLines = isExpanded ? lines : lines.slice(0, COLLAPSED_LINE_COUNT);
+  const hiddenCount = lines.length - visibleLines.length;
 
   return (
     <>
-      {visibleChanges.map((change) => (
-        <ToneText key={change.date} tone="neutral">
-          {`${formatShortDate(change.date)}: ${describeChange(change)}`}
+      {visibleLines.map(({ date, text }) => (
+        <ToneText key={`${date} ${text}`} tone="neutral" numberOfLines={3}>
+          {`${formatShortDate(date)}: ${text}`}
         </ToneText>
       ))}
       {hiddenCount > 0 && (
@@ -41,8 +40,16 @@ export function AcknowledgeBanner({ publication, team, showsTeam }) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const acknowledgePublication = useAcknowledgePublication();
-  const { id, snapshot, acknowledgedVersion, ownChanges, timeZoneChanged } = publication;
+  const { describeChange } = useShiftText();
+  const { id, snapshot, acknowledgedVersion, ownChanges, ownNoteChanges, timeZoneChanged } = publication;
   const period = formatDateRange(snapshot.startDate, snapshot.endDate);
+  const lines = [
+    ...ownChanges.map((change) => ({ date: change.date, text: describeChange(change) })),
+    ...ownNoteChanges.map(({ date, after: text }) => ({
+      date,
+      text: text ? t('myShifts.changes.note', { text }) : t('myShifts.changes.noteRemoved'),
+    })),
+  ];
 
   function describeShifts() {
     if (acknowledgedVersion !== null) return t('myShifts.banner.unchanged');
@@ -75,8 +82,8 @@ export function AcknowledgeBanner({ publication, team, showsTeam }) {
           {t('myShifts.banner.timeZoneChanged', { city: formatTimeZone(snapshot.timeZone) })}
         </ToneText>
       )}
-      <ChangeLines changes={ownChanges} />
-      {ownChanges.length === 0 && !timeZoneChanged && (
+      <ChangeLines lines={lines} />
+      {lines.length === 0 && !timeZoneChanged && (
         <ToneText tone="neutral">{describeShifts()}</ToneText>
       )}
     </Note>

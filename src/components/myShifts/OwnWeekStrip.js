@@ -7,12 +7,13 @@ import { getShiftLabels } from '../../scheduling/shifts/labels';
 import { Card, ShiftChip, Touchable } from '../common';
 import { CornerBadge } from '../roster/CornerBadge';
 import { DayLabel, describeDay } from '../roster/DayLabel';
+import { LeaveTile } from '../roster/LeaveTile';
 
 function ShiftButton({ day, shift, showsDay, onPress }) {
   const { t } = useTranslation();
-  const { shiftType, publication, change } = shift;
+  const { shiftType, publication, change, isOnLeave } = shift;
   const label = getShiftLabels(publication.snapshot.shiftTypes).get(shiftType.id);
-  const description = [describeDay(day), shiftType.name, change && t('myShifts.changed')];
+  const description = [describeDay(day), shiftType.name, change && t('myShifts.changed'), isOnLeave && t('myShifts.onLeave')];
 
   return (
     <Touchable
@@ -22,7 +23,7 @@ function ShiftButton({ day, shift, showsDay, onPress }) {
     >
       {showsDay && <DayLabel {...day} />}
       <View>
-        <ShiftChip shiftType={shiftType} label={label} />
+        {isOnLeave ? <LeaveTile leaveType="other" /> : <ShiftChip shiftType={shiftType} label={label} />}
         {change && <CornerBadge icon="pencil" tone="primary" />}
       </View>
     </Touchable>

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useNow } from '../../hooks/time/useNow';
-import { useTeamToday } from '../../hooks/time/useTeamToday';
 import {
   buildPersonalSchedule,
   listUnacknowledgedPublications,
@@ -22,10 +22,10 @@ export function PersonalSchedule({ teams }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const today = useTeamToday();
+  const { timeZone } = useSelectedTeam();
   const { nextShift, days, weeks } = useMemo(
-    () => buildPersonalSchedule(teams, now, today),
-    [teams, now, today],
+    () => buildPersonalSchedule(teams, now, timeZone),
+    [teams, now, timeZone],
   );
   const showsTeam = teams.length > 1;
   // Someone who joined after the last publish may be on the roster as a name-only member.

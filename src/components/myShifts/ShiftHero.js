@@ -24,7 +24,8 @@ export function ShiftHero({ shift, isNext, details }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { describeStatus, describeTimes } = useShiftText();
-  const timeZoneHint = useTimeZoneHint(shift.publication.snapshot.timeZone);
+  const { publication, startsAt, endsAt } = shift;
+  const timeZoneHint = useTimeZoneHint(publication.snapshot.timeZone, [startsAt, endsAt]);
   const { name, category } = shift.shiftType;
 
   return (

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
+import { createShift } from '../../scheduling/shifts/shifts';
 import { formatDate } from '../../utils/format/formatDates';
 import { ListRow, ShiftIcon } from '../common';
 
@@ -20,7 +21,8 @@ export function ShiftRow({
 }) {
   const { t } = useTranslation();
   const { formatShiftTimes } = useTimeFormat();
-  const timeZoneHint = useTimeZoneHint(timeZone);
+  const { startsAt, endsAt } = createShift(date, shiftType, timeZone);
+  const timeZoneHint = useTimeZoneHint(timeZone, [startsAt, endsAt]);
   const lines = [
     `${shiftType.name} · ${formatShiftTimes(shiftType, date)}`,
     [caption, timeZoneHint].filter(Boolean).join(' · '),

@@ -1,8 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { useLeave } from '../../hooks/availability/leave';
 import { useShiftRequests } from '../../hooks/requests/shiftRequests';
-import { findLeaveOnDate } from '../../scheduling/rules/conflictRules';
 import { listRequestsForShift } from '../../scheduling/requests/shiftRequests';
 import { formatDateRange } from '../../utils/format/formatDates';
 import { formatMinutesAsHours } from '../../utils/format/formatHours';
@@ -12,7 +10,6 @@ import { ShiftRow } from './ShiftRow';
 /** One of `buildPersonalSchedule`'s weeks: its shifts under its hours. */
 export function WeekSection({ week, showsTeam, onShiftPress }) {
   const { t } = useTranslation();
-  const { data: leave = [] } = useLeave();
   const { data: requests = [] } = useShiftRequests();
   const { dates, weeksFromToday, shifts, minutes } = week;
 
@@ -22,11 +19,9 @@ export function WeekSection({ week, showsTeam, onShiftPress }) {
     return formatDateRange(dates[0], dates.at(-1));
   }
 
-  function renderPill({ change, date, team }) {
+  function renderPill({ change, date, isOnLeave, team }) {
+    if (isOnLeave) return <Pill tone="warning" label={t('myShifts.onLeave')} />;
     if (change) return <Pill tone="primary" label={t('myShifts.changed')} />;
-    const ownLeave = leave.filter(({ membershipId }) => membershipId === team.membershipId);
-    if (findLeaveOnDate(ownLeave, date))
-      return <Pill tone="warning" label={t('myShifts.onLeave')} />;
     const [request] = listRequestsForShift(requests, team.membershipId, date);
     return request && <Pill tone="warning" label={t(`myShifts.requested.${request.kind}`)} />;
   }

@@ -1,3 +1,4 @@
+import { useClockFormatSync } from '../../hooks/notifications/useClockFormatSync';
 import { useNotificationDelivery } from '../../hooks/notifications/useNotificationDelivery';
 import { useNotificationNavigation } from '../../hooks/notifications/useNotificationNavigation';
 import { useShiftReminders } from '../../hooks/notifications/useShiftReminders';
@@ -10,6 +11,7 @@ export function NotificationCoordinator() {
 
 function SessionNotifications() {
   useNotificationDelivery();
+  useClockFormatSync();
   useShiftReminders();
   useNotificationNavigation();
   return null;

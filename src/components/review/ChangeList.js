@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
-import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { useShiftText } from '../../hooks/myShifts/useShiftText';
 import { groupBy } from '../../utils/collections';
-import { getShiftChangeKind } from '../../scheduling/publications/shiftChanges';
 import { formatTimeZone } from '../../utils/time/timeZoneOptions';
 import { Avatar, CollapsibleList, ListCard, ListRow, SectionHeader, ShiftIcon } from '../common';
 import { ChangeGroup } from './ChangeGroup';
@@ -12,26 +11,20 @@ const TONES_BY_KIND = {
   added: 'success',
   removed: 'error',
   retimed: 'neutral',
+  redefined: 'neutral',
   replaced: 'neutral',
 };
 
 /** What differs from the published version, person by person. Renders nothing without changes. */
 export function ChangeList({ context, changes }) {
   const { t } = useTranslation();
-  const { formatTimeRange } = useTimeFormat();
+  const { describeChange } = useShiftText();
   const { shiftChanges, dayNoteChanges, timeZoneChanged } = changes;
   const changeCount = shiftChanges.length + dayNoteChanges.length + Number(timeZoneChanged);
   if (changeCount === 0) return null;
 
   function describeShiftChange(change) {
-    const { date, before, after } = change;
-    const kind = getShiftChangeKind(change);
-    const text = t(`review.changes.${kind}`, {
-      before: before?.name,
-      after: after?.name,
-      times: after && formatTimeRange(after.start, after.end),
-    });
-    return { date, text, tone: TONES_BY_KIND[kind] };
+    return { date: change.date, text: describeChange(change), tone: TONES_BY_KIND[change.kind] };
   }
 
   function describeNoteChange({ date, after }) {

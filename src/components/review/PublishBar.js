@@ -13,6 +13,7 @@ import { Button, ConfirmDialog, Note, ToneText } from '../common';
 export function PublishBar({
   roster,
   quota,
+  shiftCount,
   blockingCount,
   gapCount,
   onPublished,
@@ -23,6 +24,7 @@ export function PublishBar({
   const flow = usePublishFlow({ roster, quota, onPublished });
   const resetDate = formatDayAndMonth(quota.resetsOn);
   const hasFailedSave = isSaving && Boolean(saveError);
+  const isEmpty = roster.version === 0 && shiftCount === 0;
   const isUpToDate = roster.status === 'published' && blockingCount === 0 && !flow.isPublishing;
 
   function describeStatus() {
@@ -32,6 +34,7 @@ export function PublishBar({
       const title = t('review.publish.upToDate', { version: roster.version });
       return { title, text: t('review.publish.noChanges'), tone: 'success' };
     }
+    if (isEmpty) return { text: t('review.publish.empty') };
     if (blockingCount > 0) {
       return { text: t('review.publish.blocked', { count: blockingCount }), tone: 'error' };
     }
@@ -61,7 +64,7 @@ export function PublishBar({
       <Button
         icon="send"
         requiresConnection
-        disabled={isSaving || blockingCount > 0}
+        disabled={isSaving || isEmpty || blockingCount > 0}
         loading={flow.isPublishing}
         onPress={flow.requestPublish}
       >

@@ -32,6 +32,13 @@ function listSentRevisions(server) {
   return server.getRequests('publishRoster').map(({ body }) => body.expectedRevision);
 }
 
+test('a first version without shifts cannot be published', async () => {
+  await renderDraft({ rosters: [buildRoster()] });
+
+  expect(screen.getByText('Add a shift before you publish')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Publish' })).toBeDisabled();
+});
+
 describe('on Pro', () => {
   test('publishes the revision on screen with one tap', async () => {
     const { server } = await renderDraft();

@@ -5,6 +5,7 @@ import { SIZES, SPACING } from '../../constants/theme';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
 import { formatDateRange } from '../../utils/format/formatDates';
+import { resolveLocalTime } from '../../utils/time/timeZones';
 import { FittedText, Icon, IconButton, ToneText, Touchable } from '../common';
 
 const MENU_ICON_SIZE = 20;
@@ -20,7 +21,11 @@ export function PeriodSwitcher({ week, onLabelPress, onAddRoster }) {
   const position = t('roster.period.position', { number: weekIndex + 1, count: roster.weeks });
   const team = useSelectedTeam();
   // A snapshot keeps the zone that it was published in.
-  const timeZoneHint = useTimeZoneHint(roster.timeZone ?? team.timeZone);
+  const timeZone = roster.timeZone ?? team.timeZone;
+  const timeZoneHint = useTimeZoneHint(timeZone, [
+    resolveLocalTime(dates[0], '00:00', timeZone),
+    resolveLocalTime(dates.at(-1), '23:59', timeZone),
+  ]);
   const LabelContainer = onLabelPress ? Touchable : View;
 
   return (

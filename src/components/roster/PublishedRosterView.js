@@ -4,18 +4,17 @@ import { Divider } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
-import { createSnapshotContext } from '../../scheduling/publications/publishedShifts';
+import { createReaderContext } from '../../scheduling/publications/publishedShifts';
 import { DayView } from './DayView';
 import { PeriodSwitcher } from './PeriodSwitcher';
 import { RosterGrid } from './RosterGrid';
 import { ViewSwitch } from './ViewSwitch';
 
 /** A read-only roster by week or by day. `week` is `useRosterWeek` over publications' snapshots. */
-export function PublishedRosterView({ week, refreshControl }) {
+export function PublishedRosterView({ publication, week, refreshControl }) {
   const ownMembershipId = useSelectedTeam().membershipId;
   const [view, setView] = useState('week');
-  const snapshot = week.roster;
-  const context = useMemo(() => createSnapshotContext({ snapshot }), [snapshot]);
+  const context = useMemo(() => createReaderContext(publication, ownMembershipId), [publication, ownMembershipId]);
   const sharedProps = { context, ownMembershipId, refreshControl };
 
   function handleDayPress(date) {

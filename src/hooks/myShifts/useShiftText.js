@@ -1,8 +1,8 @@
 import { millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { useTranslation } from 'react-i18next';
 
+import { convertFromDeviceTime } from '../../utils/time/clock';
 import { countDaysBetween } from '../../utils/time/dates';
-import { getShiftChangeKind } from '../../scheduling/publications/shiftChanges';
 import { getLocalDateTime, getToday } from '../../utils/time/timeZones';
 import { formatDate } from '../../utils/format/formatDates';
 import { formatDuration } from '../../utils/format/formatHours';
@@ -36,8 +36,9 @@ export function useShiftText() {
     });
   }
 
-  /** "Next shift · in 4 h 19 min", "Starts in 3 days", "On now · 2 h left" or "Finished" */
-  function describeStatus({ date, startsAt, endsAt, publication }, isNext) {
+  /** "Next shift · in 4 h 19 min", "Starts in 3 days", "On now · 2 h left", "Finished" or "On leave" */
+  function describeStatus({ date, startsAt, endsAt, isOnLeave, publication }, isNext) {
+    if (isOnLeave) return t('myShifts.onLeave');
     if (endsAt <= now) return t('myShifts.status.finished');
     if (startsAt <= now) {
       return t('myShifts.status.onNow', { duration: formatDuration(countMinutesUntil(endsAt)) });
@@ -51,19 +52,19 @@ export function useShiftText() {
   }
 
   /** "Evening is now Night" */
-  function describeChange({ before, after }) {
-    return t(`myShifts.changes.${getShiftChangeKind({ before, after })}`, {
+  function describeChange({ kind, before, after }) {
+    return t(`myShifts.changes.${kind}`, {
       before: before?.name,
       after: after?.name,
       times: after && formatTimeRange(after.start, after.end),
     });
   }
 
-  /** "today, 07:12" */
-  function describeInstant(instant, timeZone) {
-    const { date, time } = getLocalDateTime(instant, timeZone);
+  /** "today, 07:12", for a query's `dataUpdatedAt`. */
+  function describeFetchTime(dataUpdatedAt, timeZone) {
+    const { date, time } = getLocalDateTime(convertFromDeviceTime(dataUpdatedAt), timeZone);
     return t('myShifts.instant', { ...getDayOptions(date, timeZone), time: formatTime(time) });
   }
 
-  return { describeTimes, describeStatus, describeChange, describeInstant };
+  return { describeTimes, describeStatus, describeChange, describeFetchTime };
 }

@@ -3,6 +3,7 @@ import { useCallback, useEffect } from 'react';
 import { buildShiftReminders } from '../../services/notifications/shiftReminders';
 import { useServices } from '../../services/ServicesContext';
 import { usePreferencesStore } from '../../stores/preferencesStore';
+import { getNow, subscribeToClockChanges } from '../../utils/time/clock';
 import { useNotificationPermission } from './useNotificationPermission';
 import { useOnForeground } from '../ui/useOnForeground';
 import { useAllTeamPublications } from '../review/publications';
@@ -16,11 +17,10 @@ export function useShiftReminders() {
 
   const scheduleReminders = useCallback(() => {
     if (!isGranted) return;
-    notifications.reconcileReminders(
-      buildShiftReminders(teamPublications, preferences, Date.now()),
-    );
+    notifications.reconcileReminders(buildShiftReminders(teamPublications, preferences, getNow()));
   }, [isGranted, notifications, preferences, teamPublications]);
 
   useEffect(scheduleReminders, [scheduleReminders]);
+  useEffect(() => subscribeToClockChanges(scheduleReminders), [scheduleReminders]);
   useOnForeground(scheduleReminders);
 }

@@ -6,6 +6,7 @@ import { runAutoFill } from '../../scheduling/autoFill/runAutoFill';
 import { countHistoryDuties } from '../../scheduling/fairness/fairness';
 import { listOverlappingLeaveRequests } from '../../scheduling/requests/leaveRequests';
 import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
+import { getNow } from '../../utils/time/clock';
 
 /**
  * Runs Auto-fill while `isEnabled`, and again whenever `context` or `history` changes, so that a
@@ -13,7 +14,7 @@ import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
  */
 export function useAutoFill({ context, history, isEnabled }) {
   const { showBoundary } = useErrorBoundary();
-  const [attempt, setAttempt] = useState(() => ({ seed: 1, now: Date.now() }));
+  const [attempt, setAttempt] = useState(() => ({ seed: 1, now: getNow() }));
   const [latestRun, setLatestRun] = useState(null);
 
   const request = useMemo(() => ({ context, history, ...attempt }), [context, history, attempt]);
@@ -41,7 +42,7 @@ export function useAutoFill({ context, history, isEnabled }) {
   }, [request, shouldRun, showBoundary]);
 
   function tryAnother() {
-    setAttempt({ seed: attempt.seed + 1, now: Date.now() });
+    setAttempt({ seed: attempt.seed + 1, now: getNow() });
   }
 
   return { unmetPrecondition, progress, preview, tryAnother };

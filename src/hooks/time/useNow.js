@@ -2,28 +2,38 @@ import { millisecondsInMinute } from 'date-fns/constants';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
-/** Returns the current instant, updated on each full minute and on foreground. */
+import { getNow, subscribeToClockChanges } from '../../utils/time/clock';
+
+/** Returns the current instant as a Date, updated as `subscribeToMinutes` describes. */
 export function useNow() {
-  const [now, setNow] = useState(() => new Date());
-  useEffect(() => subscribeToMinutes(() => setNow(new Date())), []);
+  const [now, setNow] = useState(() => new Date(getNow()));
+  useEffect(() => subscribeToMinutes(() => setNow(new Date(getNow()))), []);
   return now;
 }
 
-/** Calls `onTick` on each full minute, and on foreground, because timers stop in the background. */
+/**
+ * Calls `onTick` on each full minute, when the server's time moves the clock, and on foreground,
+ * because timers stop in the background.
+ */
 export function subscribeToMinutes(onTick) {
   let timeoutId;
+
   function scheduleTick() {
-    const delayMs = millisecondsInMinute - (Date.now() % millisecondsInMinute);
-    timeoutId = setTimeout(() => {
-      scheduleTick();
-      onTick();
-    }, delayMs);
+    clearTimeout(timeoutId);
+    timeoutId = setTimeout(handleTick, millisecondsInMinute - (getNow() % millisecondsInMinute));
+  }
+
+  function handleTick() {
+    scheduleTick();
+    onTick();
   }
 
   scheduleTick();
-  const subscription = AppState.addEventListener('change', onTick);
+  const appStateSubscription = AppState.addEventListener('change', handleTick);
+  const unsubscribeFromClock = subscribeToClockChanges(handleTick);
   return () => {
     clearTimeout(timeoutId);
-    subscription.remove();
+    appStateSubscription.remove();
+    unsubscribeFromClock();
   };
 }

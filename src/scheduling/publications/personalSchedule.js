@@ -1,8 +1,10 @@
 // The user's own published shifts, in one team or across several.
 import { groupBy, sumBy } from '../../utils/collections';
-import { listPublishedShifts } from './publishedShifts';
+import { getLocalDateTime, getToday } from '../../utils/time/timeZones';
 import { findNearestWeek, getWeekIndex, listWeekDates } from '../roster/rosterPeriods';
+import { findLeaveOnDate } from '../rules/conflictRules';
 import { createShift } from '../shifts/shifts';
+import { listPublishedShifts } from './publishedShifts';
 
 /**
  * @typedef {object} TeamPublications
@@ -12,7 +14,9 @@ import { createShift } from '../shifts/shifts';
  * @typedef {import('./publishedShifts').PublishedShift & {
  *   team: import('../../services/api/schema').Team,
  *   change?: import('../../services/api/schema').ShiftChange,
- * }} OwnShift `change` is set until the user acknowledges it.
+ *   isOnLeave: boolean,
+ * }} OwnShift `change` is set until the user acknowledges it. `isOnLeave` means that leave was
+ *   approved over the shift after it was published.
  */
 
 /** Acknowledgments count staff only, so a manager has none to give. */
@@ -32,6 +36,7 @@ function listTeamShifts({ team, publications }) {
     ...shift,
     team,
     change: changes.find(({ date }) => date === shift.date),
+    isOnLeave: findLeaveOnDate(shift.publication.ownLeave, shift.date) !== null,
   }));
 }
 
@@ -43,9 +48,13 @@ export function listOwnShifts(teams) {
   return teams.flatMap(listTeamShifts).sort(compareStarts);
 }
 
-/** Returns the pairs of `ownShifts` that overlap, are in different teams and have not ended. */
+function isStillToWork({ endsAt, isOnLeave }, now) {
+  return endsAt > now && !isOnLeave;
+}
+
+/** Returns the pairs of `ownShifts` that overlap, are in different teams and are still to work. */
 export function listTeamOverlaps(ownShifts, now) {
-  const upcomingShifts = ownShifts.filter(({ endsAt }) => endsAt > now);
+  const upcomingShifts = ownShifts.filter((shift) => isStillToWork(shift, now));
   return upcomingShifts.flatMap((shift, index) =>
     upcomingShifts
       .slice(index + 1)
@@ -67,45 +76,47 @@ function listRemovedShifts({ team, publications }) {
   );
 }
 
-function groupByWeek(shifts, roster, today) {
-  const shiftsByWeekIndex = groupBy(shifts, ({ date }) => getWeekIndex(roster, date));
-  return [...shiftsByWeekIndex].map(([weekIndex, weekShifts]) => ({
-    dates: listWeekDates(roster, weekIndex),
-    weeksFromToday: weekIndex - getWeekIndex(roster, today),
-    shifts: weekShifts,
-    minutes: sumBy(weekShifts, ({ isRemoved, minutes }) => (isRemoved ? 0 : minutes)),
-  }));
+function countWorkMinutes({ isRemoved, isOnLeave, minutes }) {
+  return isRemoved || isOnLeave ? 0 : minutes;
 }
 
 /**
  * Returns `nextShift`, which is in progress or starts first; `days`, the roster week nearest to
- * `today`; and `weeks`, the upcoming shifts with the unacknowledged removals among them.
+ * today; and `weeks`, the upcoming shifts with the unacknowledged removals among them.
  *
  * @param {TeamPublications[]} teams At least one of them has a publication.
+ * @param {string} timeZone Where a week begins for all teams, so that `weeks` is in instant order.
  */
-export function buildPersonalSchedule(teams, now, today) {
+export function buildPersonalSchedule(teams, now, timeZone) {
+  const today = getToday(timeZone, now);
   const snapshots = teams
     .flatMap(({ publications }) => publications.map(({ snapshot }) => snapshot))
     .sort((first, second) => first.startDate.localeCompare(second.startDate));
-  const { roster, weekIndex } = findNearestWeek(snapshots, today);
+  const { roster, weekIndex: nearestWeekIndex } = findNearestWeek(snapshots, today);
+  const currentWeekIndex = getWeekIndex(roster, today);
+  const getStartWeekIndex = ({ startsAt }) =>
+    getWeekIndex(roster, getLocalDateTime(startsAt, timeZone).date);
   const shifts = listOwnShifts(teams);
-  const isUpcoming = ({ endsAt }) => endsAt > now;
-  const nextShift = shifts.find(isUpcoming);
+  const nextShift = shifts.find((shift) => isStillToWork(shift, now));
 
   // A future week keeps `nextShift`, so that its total is that of the whole week.
-  const isInFutureWeek = ({ date }) => getWeekIndex(roster, date) > getWeekIndex(roster, today);
   const listedShifts = shifts
-    .filter((shift) => shift !== nextShift || isInFutureWeek(shift))
+    .filter((shift) => shift !== nextShift || getStartWeekIndex(shift) > currentWeekIndex)
     .concat(teams.flatMap(listRemovedShifts))
-    .filter(isUpcoming)
+    .filter(({ endsAt }) => endsAt > now)
     .sort(compareStarts);
 
   return {
     nextShift,
-    days: listWeekDates(roster, weekIndex).map((date) => ({
+    days: listWeekDates(roster, nearestWeekIndex).map((date) => ({
       date,
       shifts: shifts.filter((shift) => shift.date === date),
     })),
-    weeks: groupByWeek(listedShifts, roster, today),
+    weeks: [...groupBy(listedShifts, getStartWeekIndex)].map(([weekIndex, weekShifts]) => ({
+      dates: listWeekDates(roster, weekIndex),
+      weeksFromToday: weekIndex - currentWeekIndex,
+      shifts: weekShifts,
+      minutes: sumBy(weekShifts, countWorkMinutes),
+    })),
   };
 }

@@ -1,6 +1,7 @@
 // Reads publications, which is all that staff and the offline cache have.
 import { getDayNote } from '../roster/dayNotes';
 import { createRosterContext, listAssignedShifts, listShiftMembers } from '../roster/rosterContext';
+import { findLeaveOnDate } from '../rules/conflictRules';
 
 /**
  * @typedef {import('../shifts/shifts').Shift & {
@@ -10,8 +11,8 @@ import { createRosterContext, listAssignedShifts, listShiftMembers } from '../ro
  * }} PublishedShift
  */
 
-/** A snapshot holds no contracts, leave or availability, so its context has none. */
-export function createSnapshotContext({ snapshot }) {
+/** A snapshot holds no contracts or availability, so its context has none. */
+export function createSnapshotContext({ snapshot }, leave = []) {
   return createRosterContext({
     roster: snapshot,
     timeZone: snapshot.timeZone,
@@ -23,7 +24,17 @@ export function createSnapshotContext({ snapshot }) {
     })),
     shiftTypes: snapshot.shiftTypes,
     assignments: snapshot.assignments,
+    leave,
   });
+}
+
+/** The roster as `membershipId` sees it: their approved leave takes the place of their shifts. */
+export function createReaderContext({ snapshot, ownLeave }, membershipId) {
+  const assignments = snapshot.assignments.filter(
+    (assignment) =>
+      assignment.membershipId !== membershipId || !findLeaveOnDate(ownLeave, assignment.date),
+  );
+  return createSnapshotContext({ snapshot: { ...snapshot, assignments } }, ownLeave);
 }
 
 /**

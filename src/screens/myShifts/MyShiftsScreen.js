@@ -22,7 +22,7 @@ const SCOPES = ['selectedTeam', 'allTeams'];
 /** A tab for staff, and a stack screen for a manager who works shifts. */
 export function MyShiftsScreen() {
   const { t } = useTranslation();
-  const { describeInstant } = useShiftText();
+  const { describeFetchTime } = useShiftText();
   const { id: teamId, role, timeZone } = useSelectedTeam();
   const { data: teams } = useTeams();
   const { shiftScope, setShiftScope } = usePreferencesStore();
@@ -38,7 +38,7 @@ export function MyShiftsScreen() {
     .map(({ name }) => name);
   const headerProps =
     role === 'manager' ? { title: t('common.tabs.myShifts') } : { leading: <AccountButton /> };
-  const fetchTime = describeInstant(scheduleQuery.dataUpdatedAt, timeZone);
+  const fetchTime = describeFetchTime(scheduleQuery.dataUpdatedAt, timeZone);
 
   return (
     <Screen

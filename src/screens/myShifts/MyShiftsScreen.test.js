@@ -35,8 +35,9 @@ function renderPublication(publicationFields, options) {
   });
 }
 
-function buildChange(date, before, after) {
+function buildChange(kind, date, before, after) {
   return {
+    kind,
     membershipId: 'B',
     date,
     before: before && buildShiftSummary(before),
@@ -164,12 +165,16 @@ describe('the schedule', () => {
     expect(screen.getByRole('button', { name: /^Wed 3 March/ })).toHaveTextContent(/On offer/);
   });
 
-  test('a shift that is still published during approved leave is marked', async () => {
-    const leave = [buildLeave({ startDate: '2027-03-03' })];
+  test('a shift during approved leave is marked and is not the next one, offline too', async () => {
+    const ownLeave = [buildLeave({ startDate: '2027-03-01' })];
+    const app = await renderPublication({ rows: { B: 'EM' }, ownLeave });
+    app.server.setReachable(false);
 
-    await renderPublication({ rows: { B: 'M-M' } }, { leave });
+    await restartApp(app);
 
-    expect(screen.getByRole('button', { name: /^Wed 3 March/ })).toHaveTextContent(/On leave/);
+    expect(screen.getByRole('button', { name: /^Mon 1 March/ })).toHaveTextContent(/On leave/);
+    expect(screen.getByRole('button', { name: /^Monday .*Evening, On leave$/ })).toBeOnTheScreen();
+    expect(screen.getByText('Tomorrow, 07:00 – 15:00')).toBeOnTheScreen();
   });
 
   test('the link to requests counts only the offers that the user can take', async () => {
@@ -239,12 +244,21 @@ describe('the banner', () => {
     expect(screen.queryByText('Your shifts are unchanged')).toBeNull();
   });
 
+  test('names a changed note instead of calling the shifts unchanged', async () => {
+    const ownNoteChanges = [{ date: '2027-03-02', before: '', after: 'Come early' }];
+
+    await renderPublication({ rows: { B: '-M' }, version: 2, acknowledgedVersion: 1, ownNoteChanges });
+
+    expect(screen.getByText('Tue 2: Note “Come early”')).toBeOnTheScreen();
+    expect(screen.queryByText('Your shifts are unchanged')).toBeNull();
+  });
+
   test('names each kind of change', async () => {
     await renderSecondVersion('MM-NM', [
-      buildChange('2027-03-02', undefined, MORNING),
-      buildChange('2027-03-03', EVENING, undefined),
-      buildChange('2027-03-04', EVENING, NIGHT),
-      buildChange('2027-03-05', { ...MORNING, start: '08:00' }, MORNING),
+      buildChange('added', '2027-03-02', undefined, MORNING),
+      buildChange('removed', '2027-03-03', EVENING, undefined),
+      buildChange('replaced', '2027-03-04', EVENING, NIGHT),
+      buildChange('retimed', '2027-03-05', { ...MORNING, start: '08:00' }, MORNING),
     ]);
 
     await pressButton('Show 1 more change');
@@ -259,8 +273,8 @@ describe('the banner', () => {
 
   test('changed and removed shifts are marked until they are acknowledged', async () => {
     await renderSecondVersion('M--N', [
-      buildChange('2027-03-03', EVENING, undefined),
-      buildChange('2027-03-04', EVENING, NIGHT),
+      buildChange('removed', '2027-03-03', EVENING, undefined),
+      buildChange('replaced', '2027-03-04', EVENING, NIGHT),
     ]);
     const markPattern = /^(Changed|Removed|New roster version)$/;
     expect(screen.getAllByText(markPattern)).toHaveLength(3);

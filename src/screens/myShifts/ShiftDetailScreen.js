@@ -79,7 +79,7 @@ export function ShiftDetailScreen({ navigation, route }) {
   const handleSwitchTeam = () => setTappedNotification(getShiftLink(teamId, date));
 
   function renderFooter() {
-    if (!shift || shift.startsAt <= now) return null;
+    if (!shift || shift.isOnLeave || shift.startsAt <= now) return null;
     if (!isSelectedTeam) {
       return (
         <Button mode="contained-tonal" onPress={handleSwitchTeam}>

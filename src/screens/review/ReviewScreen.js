@@ -57,6 +57,7 @@ export function ReviewScreen({ navigation, route }) {
           <PublishBar
             roster={context.roster}
             quota={quota}
+            shiftCount={context.assignments.length}
             blockingCount={review.blockingConflicts.length}
             gapCount={countGaps(review.gaps)}
             onPublished={handlePublished}

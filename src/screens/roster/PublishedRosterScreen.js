@@ -14,11 +14,12 @@ import { useShiftText } from '../../hooks/myShifts/useShiftText';
 
 function PublishedRoster({ publicationsQuery }) {
   const { t } = useTranslation();
-  const { describeInstant } = useShiftText();
+  const { describeFetchTime } = useShiftText();
   const [isSharing, setIsSharing] = useState(false);
   const { data: publications, dataUpdatedAt } = publicationsQuery;
   const week = useRosterWeek(publications.map(({ snapshot }) => snapshot));
-  const fetchTime = describeInstant(dataUpdatedAt, week.roster.timeZone);
+  const publication = publications.find(({ snapshot }) => snapshot === week.roster);
+  const fetchTime = describeFetchTime(dataUpdatedAt, week.roster.timeZone);
 
   return (
     <Screen
@@ -37,12 +38,13 @@ function PublishedRoster({ publicationsQuery }) {
       offlineMessage={t('myShifts.rosterOffline', { fetchTime })}
     >
       <PublishedRosterView
+        publication={publication}
         week={week}
         refreshControl={<QueryRefreshControl queries={[publicationsQuery]} />}
       />
       {isSharing && (
         <ShareRosterSheet
-          publication={publications.find(({ snapshot }) => snapshot === week.roster)}
+          publication={publication}
           onDismiss={() => setIsSharing(false)}
         />
       )}

@@ -2,6 +2,7 @@ import { AxiosError, create as createAxios, HttpStatusCode, isAxiosError } from 
 
 import { useConnectivityStore } from '../../stores/connectivityStore';
 import { useSessionStore } from '../../stores/sessionStore';
+import { synchronizeClock } from '../../utils/time/clock';
 import { ApiError, CLIENT_ERROR_CODES } from './ApiError';
 
 const TIMEOUT_MS = 10_000;
@@ -18,6 +19,7 @@ export function createApiClient({ baseUrl, adapter, onUnauthorized }) {
 
   function handleResponse(response) {
     useConnectivityStore.setState({ isServerReachable: true });
+    if (response.headers.date) synchronizeClock(Date.parse(response.headers.date));
     assertCurrentSession(response.config);
     return response;
   }

@@ -3,6 +3,7 @@ import AxiosMockAdapter from 'axios-mock-adapter';
 
 import { useConnectivityStore } from '../../stores/connectivityStore';
 import { useSessionStore } from '../../stores/sessionStore';
+import { getNow } from '../../utils/time/clock';
 import { createApi } from '.';
 
 const UNAUTHENTICATED_BODY = { error: { code: 'unauthenticated', message: 'session revoked' } };
@@ -25,6 +26,15 @@ test('sends the session token as a bearer header', async () => {
   await api.getUser();
 
   expect(mock.history.get[0].headers.Authorization).toBe('Bearer first-token');
+});
+
+test('takes the current time from the Date header', async () => {
+  const { api, mock } = createMockedApi();
+  mock.onGet('/me').reply(200, {}, { date: 'Sun, 01 Mar 2020 09:00:00 GMT' });
+
+  await api.getUser();
+
+  expect(new Date(getNow()).toISOString()).toMatch(/^2020-03-01T09:00/);
 });
 
 test('times out after 10 seconds with a retryable error', async () => {

@@ -4,6 +4,7 @@ import { t } from 'i18next';
 import { listOwnShifts } from '../../scheduling/publications/personalSchedule';
 import { formatDate, formatShortWeekday } from '../../utils/format/formatDates';
 import { createTimeFormat } from '../../utils/format/formatTimes';
+import { convertToDeviceTime } from '../../utils/time/clock';
 import { getWeekday } from '../../utils/time/dates';
 import { getShiftLink } from './notificationRoutes';
 
@@ -20,11 +21,11 @@ export function buildShiftReminders(teamPublications, { reminderLeadMinutes, clo
   const { formatShiftTimes, formatTime } = createTimeFormat(clockFormat);
 
   return listOwnShifts(teamPublications)
-    .filter(({ startsAt }) => startsAt > now)
+    .filter(({ isOnLeave, startsAt }) => !isOnLeave && startsAt > now)
     .slice(0, REMINDER_LIMIT)
     .map(({ team, date, shiftType, startsAt }) => ({
       id: `${team.id}/${date}`,
-      date: new Date(startsAt - leadMs),
+      date: new Date(convertToDeviceTime(startsAt - leadMs)),
       title: t('notifications.reminder.title', {
         shiftName: shiftType.name,
         weekday: formatShortWeekday(getWeekday(date)),

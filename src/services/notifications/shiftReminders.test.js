@@ -1,4 +1,4 @@
-import { buildPublication, buildSnapshot, buildTeam } from '../../../dev/testing/builders';
+import { buildLeave, buildPublication, buildSnapshot, buildTeam } from '../../../dev/testing/builders';
 import '../../i18n';
 import { buildShiftReminders } from './shiftReminders';
 
@@ -26,6 +26,15 @@ test("names the user's own shift at the lead time before it", () => {
       body: 'Ward 3 · Mon 1 March, 22:00 – Tue 06:00',
     },
   ]);
+});
+
+test('skips a shift during approved leave', () => {
+  const ward = buildTeamPublications([{ rows: { B: 'NN' } }]);
+  ward.publications[0].ownLeave = [buildLeave({ startDate: '2027-03-01' })];
+
+  const reminders = buildShiftReminders([ward], PREFERENCES, NOW);
+
+  expect(listInstants(reminders)).toEqual(['2027-03-02T21:00:00.000Z']);
 });
 
 test("orders several teams' shifts by their instants in each team's zone", () => {

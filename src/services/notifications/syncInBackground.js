@@ -1,5 +1,6 @@
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { useSessionStore } from '../../stores/sessionStore';
+import { getNow } from '../../utils/time/clock';
 import {
   getLatestPublicationsQuery,
   getNotificationsQuery,
@@ -31,7 +32,7 @@ export async function syncInBackground({ api, notifications, queryClient, sessio
     buildShiftReminders(
       pairTeamsWithPublications(teams, publicationLists),
       usePreferencesStore.getState(),
-      Date.now(),
+      getNow(),
     ),
   );
 }

@@ -1,10 +1,21 @@
 // Converts the data of each released cache format into the next. When a cached response gains a
 // field, give it here the value that the server's migration gives to existing rows.
 
+/** Version 1 stored no `kind`. The wording of `redefined` is true of any change with both sides. */
+function migrateShiftChange(change) {
+  if (!change.before) return { ...change, kind: 'added' };
+  return { ...change, kind: change.after ? 'redefined' : 'removed' };
+}
+
+function migratePublication(publication) {
+  const ownChanges = publication.ownChanges.map(migrateShiftChange);
+  return { ...publication, ownChanges, ownNoteChanges: [], ownLeave: [] };
+}
+
 /** Version 1 is release 1.0.0. */
 const VERSION_1_MIGRATIONS = {
   // Without its `etag`, the list is replaced by the first response instead of being revalidated.
-  latestPublications: ({ publications }) => ({ publications }),
+  latestPublications: ({ publications }) => ({ publications: publications.map(migratePublication) }),
 };
 
 /** Index 0 converts version 1 into version 2. A resource without an entry is unchanged. */

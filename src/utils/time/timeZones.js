@@ -7,6 +7,7 @@ import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 import { getTimezoneOffset } from 'date-fns-tz/getTimezoneOffset';
 import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
 
+import { getNow } from './clock';
 import { getSupportedTimeZone } from './supportedTimeZone';
 
 // An offset lookup goes through Intl, which would otherwise dominate the time to check a roster.
@@ -44,11 +45,12 @@ export function getLocalDateTime(instant, timeZone) {
   return { date: wallClock.slice(0, 10), time: wallClock.slice(11, 16) };
 }
 
-export function getToday(timeZone, now = Date.now()) {
+export function getToday(timeZone, now = getNow()) {
   return getLocalDateTime(now, timeZone).date;
 }
 
-/** Compares offsets at the Date `now`, not names, because one zone can have several names. */
-export function matchesDeviceClock(timeZone, now) {
-  return getOffset(now, timeZone) === -now.getTimezoneOffset() * millisecondsInMinute;
+/** Compares the offsets at `instant`, not names, because one zone can have several names. */
+export function matchesDeviceClock(timeZone, instant) {
+  const deviceOffset = -new Date(instant).getTimezoneOffset() * millisecondsInMinute;
+  return getOffset(instant, timeZone) === deviceOffset;
 }
