@@ -732,6 +732,49 @@ paths:
           $ref: "#/components/responses/Failure"
         5XX:
           $ref: "#/components/responses/Failure"
+  /unsubscribe/{unsubscribeToken}:
+    parameters:
+      - name: unsubscribeToken
+        in: path
+        required: true
+        schema:
+          type: string
+          format: uuid
+    get:
+      tags:
+        - Notifications
+      operationId: getUnsubscribePage
+      summary: Get the page that an e-mail's unsubscribe link opens
+      security: []
+      responses:
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    post:
+      tags:
+        - Notifications
+      operationId: unsubscribe
+      summary: Turn off e-mails about unread messages
+      description: The one-click request of RFC 8058. Its body is ignored.
+      security: []
+      responses:
+        "200":
+          description: OK
+          content:
+            text/html:
+              schema:
+                type: string
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /rosters/{rosterId}/publish:
     parameters:
       - $ref: "#/components/parameters/rosterIdParameter"
@@ -740,9 +783,9 @@ paths:
         - Publications
       operationId: publishRoster
       summary: Publish the reviewed revision
-      description: Managers only. A revision that is already published returns its
-        publication. 402 `quota_exceeded`; 409 `stale_revision` or
-        `leave_conflict`.
+      description: Managers only. The revision of the latest version returns that
+        version. 402 `quota_exceeded`; 409 `stale_revision`, `leave_conflict`,
+        or `empty_roster` for a first version without shifts.
       requestBody:
         required: true
         content:
@@ -1730,6 +1773,7 @@ components:
         - stale_day_note
         - leave_conflict
         - stale_revision
+        - empty_roster
         - quota_exceeded
         - outdated_publication
         - invalid_receipt
@@ -1926,6 +1970,10 @@ components:
           description: Empty until the user enters a name.
         email:
           type: string
+        uses12HourClock:
+          type: boolean
+          description: True if the user's messages give times as 7:30 pm, else absent.
+          x-go-type-skip-optional-pointer: true
         emailWhenUnread:
           type: boolean
           description: Whether a notification that stays unread for 10 minutes is e-mailed.
@@ -1942,6 +1990,8 @@ components:
           x-oapi-codegen-extra-tags:
             binding: omitnil,min=1,max=60,singleline
         emailWhenUnread:
+          type: boolean
+        uses12HourClock:
           type: boolean
     AvailabilityKind:
       type: string
@@ -2508,6 +2558,7 @@ components:
       properties:
         notifications:
           type: array
+          maxItems: 100
           items:
             $ref: "#/components/schemas/Notification"
     NotificationSelection:
@@ -2542,14 +2593,27 @@ components:
         end:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+    ShiftChangeKind:
+      type: string
+      description: A `retimed` shift keeps its name, and a `replaced` one has another.
+        `redefined` is one shift type with both a new name and new times.
+      enum:
+        - added
+        - removed
+        - retimed
+        - redefined
+        - replaced
     ShiftChange:
       type: object
       description: "`before` is absent for an added shift and `after` for a removed
         one. A renamed or retimed shift has one `shiftTypeId` on both sides."
       required:
+        - kind
         - membershipId
         - date
       properties:
+        kind:
+          $ref: "#/components/schemas/ShiftChangeKind"
         membershipId:
           type: string
           format: uuid
@@ -2587,10 +2651,12 @@ components:
           type: integer
         shiftChanges:
           type: array
+          maxItems: 56000
           items:
             $ref: "#/components/schemas/ShiftChange"
         dayNoteChanges:
           type: array
+          maxItems: 28
           items:
             $ref: "#/components/schemas/DayNoteChange"
         timeZoneChanged:
@@ -2610,6 +2676,7 @@ components:
           format: date
         snapshots:
           type: array
+          maxItems: 12
           items:
             $ref: "#/components/schemas/Snapshot"
           description: In date order. The first may start before `startDate`.
@@ -2649,19 +2716,23 @@ components:
           type: string
         members:
           type: array
+          maxItems: 2000
           items:
             $ref: "#/components/schemas/SnapshotMember"
           description: Everyone who was active or had a shift.
         shiftTypes:
           type: array
+          maxItems: 5630
           items:
             $ref: "#/components/schemas/ShiftType"
         assignments:
           type: array
+          maxItems: 56000
           items:
             $ref: "#/components/schemas/Assignment"
         dayNotes:
           type: array
+          maxItems: 28
           items:
             $ref: "#/components/schemas/DayNote"
     Publication:
@@ -2677,6 +2748,8 @@ components:
         - acknowledgedAt
         - acknowledgedVersion
         - ownChanges
+        - ownNoteChanges
+        - ownLeave
       properties:
         id:
           type: string
@@ -2710,13 +2783,28 @@ components:
           description: The last version of this roster that the caller acknowledged.
         ownChanges:
           type: array
+          maxItems: 28
           items:
             $ref: "#/components/schemas/ShiftChange"
-          description: The caller's changes since `acknowledgedVersion`; empty when that
-            is null or this version.
+          description: Each date on which the caller's shift differs from
+            `acknowledgedVersion` (or else version 1) or from one of the last
+            three versions since. Empty for a manager.
+        ownNoteChanges:
+          type: array
+          maxItems: 28
+          items:
+            $ref: "#/components/schemas/DayNoteChange"
+          description: The same for the notes of the dates that the caller works.
+        ownLeave:
+          type: array
+          maxItems: 28
+          items:
+            $ref: "#/components/schemas/Leave"
+          description: The caller's approved leave in the roster's dates, at most one
+            entry for each date.
         timeZoneChanged:
           type: boolean
-          description: True if the time zone differs from that of `acknowledgedVersion`,
+          description: True if the time zone differs from that of one of those versions,
             else absent.
           x-go-type-skip-optional-pointer: true
     PublicationList:
@@ -2726,6 +2814,7 @@ components:
       properties:
         publications:
           type: array
+          maxItems: 12000
           items:
             $ref: "#/components/schemas/Publication"
     PublishRequest:
@@ -2748,7 +2837,7 @@ components:
           properties:
             pushFailed:
               type: boolean
-              description: The roster is published, but staff were not notified.
+              description: The messages are stored, but their push failed and will be retried.
     Acknowledgment:
       type: object
       required:
@@ -2826,6 +2915,7 @@ components:
           description: Null when a reminder can be sent now.
         members:
           type: array
+          maxItems: 200
           items:
             $ref: "#/components/schemas/MemberAcknowledgment"
           description: All active staff. The counts cover those who have an account.

@@ -120,7 +120,8 @@ components:
         end: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
     ShiftChangeKind:
       type: string
-      description: A `retimed` shift keeps its name, and a `replaced` one has another. `redefined` is one
+      description:
+        A `retimed` shift keeps its name, and a `replaced` one has another. `redefined` is one
         shift type with both a new name and new times.
       enum: [added, removed, retimed, redefined, replaced]
     ShiftChange:
@@ -248,7 +249,8 @@ components:
           type: array
           maxItems: 28
           items: { $ref: '#/components/schemas/ShiftChange' }
-          description: Each date on which the caller's shift differs from `acknowledgedVersion` (or else
+          description:
+            Each date on which the caller's shift differs from `acknowledgedVersion` (or else
             version 1) or from one of the last three versions since. Empty for a manager.
         ownNoteChanges:
           type: array

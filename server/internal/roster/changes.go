@@ -68,7 +68,7 @@ func compareShifts(before, after model.Snapshot) []model.ShiftChange {
 	changes := []model.ShiftChange{}
 	addChange := func(cell Cell) {
 		changes = append(changes, model.ShiftChange{
-			Kind: getChangeKind(shiftsBefore[cell], shiftsAfter[cell]),
+			Kind:         getChangeKind(shiftsBefore[cell], shiftsAfter[cell]),
 			MembershipID: cell.MembershipID,
 			Date:         cell.Date,
 			Before:       shiftsBefore[cell],

@@ -41,7 +41,8 @@ export function AcknowledgeBanner({ publication, team, showsTeam }) {
   const { haptics } = useServices();
   const acknowledgePublication = useAcknowledgePublication();
   const { describeChange } = useShiftText();
-  const { id, snapshot, acknowledgedVersion, ownChanges, ownNoteChanges, timeZoneChanged } = publication;
+  const { id, snapshot, acknowledgedVersion, ownChanges, ownNoteChanges, timeZoneChanged } =
+    publication;
   const period = formatDateRange(snapshot.startDate, snapshot.endDate);
   const lines = [
     ...ownChanges.map((change) => ({ date: change.date, text: describeChange(change) })),

@@ -13,7 +13,12 @@ function ShiftButton({ day, shift, showsDay, onPress }) {
   const { t } = useTranslation();
   const { shiftType, publication, change, isOnLeave } = shift;
   const label = getShiftLabels(publication.snapshot.shiftTypes).get(shiftType.id);
-  const description = [describeDay(day), shiftType.name, change && t('myShifts.changed'), isOnLeave && t('myShifts.onLeave')];
+  const description = [
+    describeDay(day),
+    shiftType.name,
+    change && t('myShifts.changed'),
+    isOnLeave && t('myShifts.onLeave'),
+  ];
 
   return (
     <Touchable
@@ -23,7 +28,11 @@ function ShiftButton({ day, shift, showsDay, onPress }) {
     >
       {showsDay && <DayLabel {...day} />}
       <View>
-        {isOnLeave ? <LeaveTile leaveType="other" /> : <ShiftChip shiftType={shiftType} label={label} />}
+        {isOnLeave ? (
+          <LeaveTile leaveType="other" />
+        ) : (
+          <ShiftChip shiftType={shiftType} label={label} />
+        )}
         {change && <CornerBadge icon="pencil" tone="primary" />}
       </View>
     </Touchable>

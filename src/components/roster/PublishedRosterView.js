@@ -14,7 +14,10 @@ import { ViewSwitch } from './ViewSwitch';
 export function PublishedRosterView({ publication, week, refreshControl }) {
   const ownMembershipId = useSelectedTeam().membershipId;
   const [view, setView] = useState('week');
-  const context = useMemo(() => createReaderContext(publication, ownMembershipId), [publication, ownMembershipId]);
+  const context = useMemo(
+    () => createReaderContext(publication, ownMembershipId),
+    [publication, ownMembershipId],
+  );
   const sharedProps = { context, ownMembershipId, refreshControl };
 
   function handleDayPress(date) {

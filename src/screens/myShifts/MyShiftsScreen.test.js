@@ -247,7 +247,12 @@ describe('the banner', () => {
   test('names a changed note instead of calling the shifts unchanged', async () => {
     const ownNoteChanges = [{ date: '2027-03-02', before: '', after: 'Come early' }];
 
-    await renderPublication({ rows: { B: '-M' }, version: 2, acknowledgedVersion: 1, ownNoteChanges });
+    await renderPublication({
+      rows: { B: '-M' },
+      version: 2,
+      acknowledgedVersion: 1,
+      ownNoteChanges,
+    });
 
     expect(screen.getByText('Tue 2: Note “Come early”')).toBeOnTheScreen();
     expect(screen.queryByText('Your shifts are unchanged')).toBeNull();

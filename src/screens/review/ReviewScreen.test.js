@@ -227,8 +227,14 @@ describe('changes since the last version', () => {
     ['Morning added', { kind: 'added', after: morning }],
     ['Morning removed', { kind: 'removed', before: morning }],
     ['Morning is now Evening', { kind: 'replaced', before: morning, after: evening }],
-    ['Morning is now 06:30 – 15:00', { kind: 'retimed', before: morning, after: { ...morning, start: '06:30' } }],
-    ['Morning is now Evening, 14:00 – 22:00', { kind: 'redefined', before: morning, after: evening }],
+    [
+      'Morning is now 06:30 – 15:00',
+      { kind: 'retimed', before: morning, after: { ...morning, start: '06:30' } },
+    ],
+    [
+      'Morning is now Evening, 14:00 – 22:00',
+      { kind: 'redefined', before: morning, after: evening },
+    ],
   ])('lists "%s" under the person', async (expected, change) => {
     await renderChanges({ shiftChanges: [{ membershipId: 'B', date: MONDAY, ...change }] });
 

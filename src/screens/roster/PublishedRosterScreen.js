@@ -43,10 +43,7 @@ function PublishedRoster({ publicationsQuery }) {
         refreshControl={<QueryRefreshControl queries={[publicationsQuery]} />}
       />
       {isSharing && (
-        <ShareRosterSheet
-          publication={publication}
-          onDismiss={() => setIsSharing(false)}
-        />
+        <ShareRosterSheet publication={publication} onDismiss={() => setIsSharing(false)} />
       )}
     </Screen>
   );

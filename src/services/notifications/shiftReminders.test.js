@@ -1,4 +1,9 @@
-import { buildLeave, buildPublication, buildSnapshot, buildTeam } from '../../../dev/testing/builders';
+import {
+  buildLeave,
+  buildPublication,
+  buildSnapshot,
+  buildTeam,
+} from '../../../dev/testing/builders';
 import '../../i18n';
 import { buildShiftReminders } from './shiftReminders';
 

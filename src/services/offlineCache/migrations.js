@@ -15,7 +15,9 @@ function migratePublication(publication) {
 /** Version 1 is release 1.0.0. */
 const VERSION_1_MIGRATIONS = {
   // Without its `etag`, the list is replaced by the first response instead of being revalidated.
-  latestPublications: ({ publications }) => ({ publications: publications.map(migratePublication) }),
+  latestPublications: ({ publications }) => ({
+    publications: publications.map(migratePublication),
+  }),
 };
 
 /** Index 0 converts version 1 into version 2. A resource without an entry is unchanged. */

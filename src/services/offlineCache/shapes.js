@@ -20,7 +20,15 @@ const SHAPES_BY_RESOURCE = {
   ],
   latestPublications: {
     publications: [
-      { id: 'string', version: 'number', publishedAt: 'string', snapshot: SNAPSHOT_SHAPE, ownChanges: [{ kind: 'string', date: 'string' }], ownNoteChanges: [{ date: 'string', after: 'string' }], ownLeave: [{ startDate: 'string', endDate: 'string' }] },
+      {
+        id: 'string',
+        version: 'number',
+        publishedAt: 'string',
+        snapshot: SNAPSHOT_SHAPE,
+        ownChanges: [{ kind: 'string', date: 'string' }],
+        ownNoteChanges: [{ date: 'string', after: 'string' }],
+        ownLeave: [{ startDate: 'string', endDate: 'string' }],
+      },
     ],
   },
 };
