@@ -77,6 +77,13 @@ func TestNameLengthCountsCharacters(t *testing.T) {
 	renameUser(user, strings.Repeat("a", 61)).RequireFieldError("displayName", "max")
 }
 
+func TestNameOfInvisibleCharactersIsRejected(t *testing.T) {
+	user := apitest.NewServer(t).CreateUser("Amara")
+	for _, displayName := range []string{"\u200b \u200d", "\u3164", "\u2800"} {
+		renameUser(user, displayName).RequireFieldError("displayName", "singleline")
+	}
+}
+
 func TestNameWithAControlCharacterIsRejected(t *testing.T) {
 	user := apitest.NewServer(t).CreateUser("Amara")
 	for _, displayName := range []string{"A\nB", "A\x00B", "A\u2028B"} {

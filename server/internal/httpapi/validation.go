@@ -36,7 +36,7 @@ func newBodyValidator() *validator.Validate {
 	validate.RegisterStructValidation(checkDateRange, civil.Date{})
 	for tag, isValid := range map[string]func(string) bool{
 		"clocktime":  clockTimePattern.MatchString,
-		"singleline": func(text string) bool { return !strings.ContainsFunc(text, isControlOrLineBreak) },
+		"singleline": isSingleLine,
 		"nonul":      func(text string) bool { return !strings.ContainsRune(text, 0) },
 		"timezone":   isTimeZone,
 	} {
@@ -70,6 +70,17 @@ func checkDateRange(level validator.StructLevel) {
 	} else if date.After(latestDate) {
 		level.ReportError(date, "", "", "not_after", latestDate.String())
 	}
+}
+
+// isSingleLine rejects control characters, and text that is not empty but renders as nothing.
+func isSingleLine(text string) bool {
+	return text == "" || strings.ContainsFunc(text, isVisible) && !strings.ContainsFunc(text, isControlOrLineBreak)
+}
+
+func isVisible(character rune) bool {
+	const blankBraillePattern = '\u2800'
+	return character != blankBraillePattern &&
+		!unicode.In(character, unicode.White_Space, unicode.Cf, unicode.M, unicode.Other_Default_Ignorable_Code_Point)
 }
 
 func isControlOrLineBreak(character rune) bool {
