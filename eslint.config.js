@@ -39,6 +39,18 @@ const APIS_MISSING_FROM_HERMES = [
   { object: 'Intl', property: 'supportedValuesOf' },
 ];
 
+/** React Native for Web and Testing Library map these, so no test would notice. */
+const PROPS_IGNORED_ON_PHONES = [
+  {
+    selector: "JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name='aria-live']",
+    message: 'Text ignores aria-live on a phone. Call useChangeAnnouncement.',
+  },
+  {
+    selector: "JSXOpeningElement[name.name='Switch'] > JSXAttribute[name.name='aria-label']",
+    message: 'Switch ignores aria-label on a phone. Pass accessibilityLabel.',
+  },
+];
+
 module.exports = defineConfig([
   globalIgnores(['build', '**/dist', '**/.expo', 'server', 'playwright-report', '**/*.d.ts']),
   expoConfig,
@@ -58,6 +70,7 @@ module.exports = defineConfig([
         'error',
         ...APIS_MISSING_FROM_HERMES.map((api) => ({ ...api, message: 'Hermes lacks this API.' })),
       ],
+      'no-restricted-syntax': ['error', ...PROPS_IGNORED_ON_PHONES],
       'no-restricted-imports': [
         'error',
         {

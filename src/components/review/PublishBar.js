@@ -5,6 +5,7 @@ import { Text } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { PUBLISH_PROMPTS, usePublishFlow } from '../../hooks/review/usePublishFlow';
 import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
+import { useChangeAnnouncement } from '../../hooks/ui/useChangeAnnouncement';
 import { formatDateRange, formatDayAndMonth } from '../../utils/format/formatDates';
 import { UpgradeSheet } from '../billing/UpgradeSheet';
 import { Button, ConfirmDialog, Note, ToneText } from '../common';
@@ -74,6 +75,7 @@ export function PublishBar({
   }
 
   const status = describeStatus();
+  useChangeAnnouncement(status.text);
   const confirmSentences = [
     gapCount > 0 && t('review.publish.confirmGaps', { count: gapCount }),
     t('review.publish.confirmMessage', { resetDate }),
@@ -92,9 +94,7 @@ export function PublishBar({
           <Text variant="titleMedium">
             {status.title ?? formatDateRange(roster.startDate, roster.endDate)}
           </Text>
-          <ToneText aria-live="polite" tone={status.tone}>
-            {status.text}
-          </ToneText>
+          <ToneText tone={status.tone}>{status.text}</ToneText>
         </View>
         {renderAction()}
       </View>
