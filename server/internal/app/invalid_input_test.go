@@ -129,7 +129,10 @@ func TestValuePastABoundNamesItsField(t *testing.T) {
 func TestValueAtABoundPassesItsRule(t *testing.T) {
 	runForEachBodyField(t, func(t *testing.T, field bodyField) {
 		for _, value := range listValuesNearBounds(field, 0) {
-			assert.NotContains(t, boundRules, getFailedRule(field.sendValue(value), field.path))
+			response := field.sendValue(value)
+
+			assert.NotContains(t, boundRules, getFailedRule(response, field.path))
+			assert.NotEqual(t, http.StatusRequestEntityTooLarge, response.Status, "raise the operation's x-max-body-bytes")
 		}
 	})
 }
@@ -181,7 +184,10 @@ func TestEveryOperationRefusesAnUnreadableBody(t *testing.T) {
 	} {
 		for _, operation := range listOperations() {
 			if request := f.getExample(t, operation); operation.BodySchema != nil {
-				response := f.getPermittedCaller(request.access).Send(operation.Method, operation.BuildPath(request.parameters), body)
+				// Without Expect, the server could close the connection while the client is still sending.
+				caller := f.getPermittedCaller(request.access).WithHeader("Expect", "100-continue")
+
+				response := caller.Send(operation.Method, operation.BuildPath(request.parameters), body)
 
 				assert.Equal(t, expectedStatus, response.Status, operation.ID)
 			}

@@ -4,7 +4,6 @@ import (
 	"context"
 	"fmt"
 	"log/slog"
-	"net/http"
 	"net/netip"
 	"runtime/debug"
 	"strings"
@@ -19,7 +18,6 @@ import (
 )
 
 const (
-	maximumBodyBytes = 2 << 20
 	// requestTimeout is below the app's 10 s, so the app receives an error before it gives up.
 	requestTimeout = 9 * time.Second
 	// ipv6SubnetBits is the prefix that one subscriber controls, and so the unit of the IPv6 rate limit.
@@ -65,12 +63,10 @@ func setDefaultHeaders(c *gin.Context) {
 	c.Header("X-Content-Type-Options", "nosniff")
 }
 
-// limitRequest bounds the size of the body and the duration of the handler.
-func limitRequest(c *gin.Context) {
+func limitDuration(c *gin.Context) {
 	ctx, cancel := context.WithTimeout(c.Request.Context(), requestTimeout)
 	defer cancel()
 	c.Request = c.Request.WithContext(ctx)
-	c.Request.Body = http.MaxBytesReader(c.Writer, c.Request.Body, maximumBodyBytes)
 	c.Next()
 }
 

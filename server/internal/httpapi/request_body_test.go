@@ -26,14 +26,6 @@ func TestBodyThatIsNotAJSONObjectIsMalformed(t *testing.T) {
 	}
 }
 
-func TestBodyHasAtMost2MiB(t *testing.T) {
-	user := apitest.NewServer(t).CreateUser("Amara")
-	largestBody := apitest.RawBody("{}" + strings.Repeat(" ", 2<<20-2))
-
-	user.Patch("/me", largestBody).RequireStatus(http.StatusOK)
-	user.Patch("/me", largestBody+" ").RequireError(http.StatusRequestEntityTooLarge, model.ErrorCodeBodyTooLarge)
-}
-
 func TestValueOfTheWrongTypeNamesItsField(t *testing.T) {
 	user := apitest.NewServer(t).CreateUser("Amara")
 
@@ -122,4 +114,30 @@ func TestPropertyNameInAnotherCaseDoesNotReplaceAValue(t *testing.T) {
 	response := user.Patch("/me", apitest.RawBody(`{"displayName": "Zoë", "DISPLAYNAME": "Ben"}`))
 
 	assert.Equal(t, "Zoë", apitest.Decode[model.User](response, http.StatusOK).DisplayName)
+}
+
+func TestLastValueOfARepeatedPropertyIsValidated(t *testing.T) {
+	user := apitest.NewServer(t).CreateUser("Amara")
+
+	user.Patch("/me", apitest.RawBody(`{"displayName": "Zoë", "displayName": " "}`)).RequireFieldError("displayName", "min")
+}
+
+func TestRepeatedArrayIsNotMergedWithTheFirst(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+
+	response := team.Manager.Post(team.Path("members"), apitest.RawBody(`{"members": [{"displayName": "Ben"}], "members": [{}]}`))
+
+	response.RequireFieldError("members[0].displayName", "required")
+}
+
+func TestNullForAnOptionalPropertyLeavesItUnchanged(t *testing.T) {
+	response := apitest.NewServer(t).CreateUser("Amara").Patch("/me", apitest.RawBody(`{"displayName": null}`))
+
+	assert.Equal(t, "Amara", apitest.Decode[model.User](response, http.StatusOK).DisplayName)
+}
+
+func TestIntegerBeyond64BitsNamesItsField(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+
+	team.Manager.Post(team.Path("rosters"), map[string]any{"startDate": "2027-02-01", "weeks": 1e300}).RequireFieldError("weeks", "format")
 }

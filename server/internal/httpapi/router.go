@@ -11,6 +11,8 @@ import (
 	"github.com/gin-contrib/cors"
 	"github.com/gin-gonic/gin"
 	"github.com/jackc/pgx/v5/pgxpool"
+	"github.com/klauspost/compress/gzhttp"
+	"github.com/klauspost/compress/gzip"
 	"github.com/sethvargo/go-limiter"
 
 	"evenrota/internal/apperror"
@@ -24,6 +26,11 @@ import (
 	"evenrota/internal/setup"
 	"evenrota/internal/shiftrequest"
 	"evenrota/internal/team"
+)
+
+const (
+	healthPath       = "/healthz"
+	calendarFeedPath = "/calendar-feeds/:feedToken/shifts.ics"
 )
 
 // Services are the use cases behind the handlers.
@@ -70,9 +77,10 @@ func NewRouter(options Options) (http.Handler, error) {
 	if err := router.SetTrustedProxies(options.TrustedProxies); err != nil {
 		return nil, fmt.Errorf("TRUSTED_PROXIES: %w", err)
 	}
-	compressResponses, err := newResponseCompression()
+	// A zstd encoder holds several times the memory of a gzip one.
+	compressResponses, err := gzhttp.NewWrapper(gzhttp.CompressionLevel(gzip.BestSpeed), gzhttp.EnableZstd(false))
 	if err != nil {
-		return nil, err
+		return nil, fmt.Errorf("configure compression: %w", err)
 	}
 
 	router.Use(logRequests(options.Logger))
@@ -89,14 +97,14 @@ func NewRouter(options Options) (http.Handler, error) {
 		}
 		router.Use(cors.New(corsConfig))
 	}
-	router.Use(compressResponses, recoverFromPanic(), setDefaultHeaders, limitRequest)
+	router.Use(recoverFromPanic(), setDefaultHeaders, limitDuration)
 	router.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.NewNotFound("route")) })
 
 	limitByIPAddress := newIPAddressLimit(options.SignInLimiter)
 	requireSession := newSessionCheck(options.Services.Auth)
 	operations := router.Group("", func(c *gin.Context) {
 		switch c.FullPath() {
-		case "/healthz", "/app-store-notifications", "/calendar-feeds/:feedToken/shifts.ics", "/unsubscribe/:unsubscribeToken":
+		case healthPath, "/app-store-notifications", calendarFeedPath, "/unsubscribe/:unsubscribeToken":
 			c.Next()
 		case "/auth/request", "/auth/verify":
 			limitByIPAddress(c)
@@ -105,7 +113,11 @@ func NewRouter(options Options) (http.Handler, error) {
 		}
 	})
 	operations.Use(attachIdempotencyKey)
+	operations.Use(limitBodySize)
+	for _, limit := range concurrencyLimits {
+		operations.Use(newConcurrencyCheck(limit))
+	}
 	RegisterHandlersWithOptions(operations, &handlers{Services: options.Services, pool: options.Pool},
 		GinServerOptions{ErrorHandler: respondToInvalidParameter})
-	return router, nil
+	return compressResponses(router), nil
 }

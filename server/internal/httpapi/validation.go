@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"errors"
+	"reflect"
 	"regexp"
 	"strings"
 	"time"
@@ -46,6 +47,11 @@ func newBodyValidator() *validator.Validate {
 		}
 	}
 	return validate
+}
+
+func getJSONName(field reflect.StructField) string {
+	name, _, _ := strings.Cut(field.Tag.Get("json"), ",")
+	return name
 }
 
 func validateBody(body any) error {
