@@ -44,6 +44,7 @@ export function createSession({ tokenStorage, notifications, queryClient, offlin
     /** @param {import('./api/schema').Session} session */
     async start({ token, user }) {
       await tokenStorage.setToken(token);
+      usePreferencesStore.getState().switchUser(user.id);
       queryClient.setQueryData(getQueryKey('user'), user);
       useSessionStore.setState({ token });
     },

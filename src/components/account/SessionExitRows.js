@@ -2,9 +2,11 @@ import { useTranslation } from 'react-i18next';
 
 import { useDeleteUser } from '../../hooks/account/user';
 import { useSignOut } from '../../hooks/account/session';
+import { useTeams } from '../../hooks/teams/teams';
 import { showToast } from '../../services/toast';
 import { useRosterEditStore } from '../../stores/rosterEditStore';
 import { ConfirmRow, Note } from '../common';
+import { DepartureRow } from '../teams/DepartureRow';
 
 export function SignOutRow() {
   const { t } = useTranslation();
@@ -33,13 +35,13 @@ export function SignOutRow() {
 
 export function DeleteAccountRow() {
   const { t } = useTranslation();
+  const { data: teams = [] } = useTeams();
   const deleteUser = useDeleteUser();
   const onSuccess = () => showToast({ type: 'info', message: t('account.deleted') });
 
   return (
-    <ConfirmRow
-      destructive
-      requiresConnection
+    <DepartureRow
+      teams={teams}
       icon="trash-can-outline"
       title={t('account.delete')}
       dialog={{

@@ -2,17 +2,17 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useRemoveMember, useUnlinkMember } from '../../hooks/staff/members';
+import { useUnlinkMember } from '../../hooks/staff/members';
 import { showToast } from '../../services/toast';
 import { listLinkCandidates } from '../../utils/names/nameMatching';
 import { ConfirmDialog, OverflowMenu } from '../common';
 import { LinkSheet } from './LinkSheet';
+import { DeleteMemberDialog, RemoveMemberDialog } from './MemberExitDialogs';
 
-/** Link, Unlink and Remove. Managers end their own membership with "Leave team" on the Team tab. */
+/** Link, Unlink, Remove and Delete. Managers end their own membership on the Team tab. */
 export function MembershipMenu({ member, members, isSelf }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const removeMember = useRemoveMember();
   const unlinkMember = useUnlinkMember();
   const [dialog, setDialog] = useState(null);
   const handleDismiss = () => setDialog(null);
@@ -49,6 +49,14 @@ export function MembershipMenu({ member, members, isSelf }) {
       requiresConnection: true,
       onPress: () => setDialog('remove'),
     },
+    member.deletable && {
+      icon: 'trash-can-outline',
+      title: t('staff.delete.title'),
+      subtitle: t('staff.delete.purpose'),
+      destructive: true,
+      requiresConnection: true,
+      onPress: () => setDialog('delete'),
+    },
   ];
 
   return (
@@ -73,17 +81,8 @@ export function MembershipMenu({ member, members, isSelf }) {
         onConfirm={() => unlinkMember.mutate(id, { onSuccess: handleUnlinked })}
         onDismiss={handleDismiss}
       />
-      <ConfirmDialog
-        visible={dialog === 'remove'}
-        destructive
-        requiresConnection
-        title={t('staff.remove.confirmTitle', { name })}
-        message={t('staff.remove.confirmMessage')}
-        confirmLabel={t('staff.remove.confirm')}
-        loading={removeMember.isPending}
-        onConfirm={() => removeMember.mutate(id)}
-        onDismiss={handleDismiss}
-      />
+      {dialog === 'remove' && <RemoveMemberDialog action="remove" member={member} onDismiss={handleDismiss} />}
+      {dialog === 'delete' && <DeleteMemberDialog member={member} onDismiss={handleDismiss} />}
     </>
   );
 }

@@ -57,11 +57,11 @@ export function StaffList({ team, members, leave, refreshControl, onMemberPress,
       title: t('teams.memberCount', { count: activeMembers.length }),
       data: activeMembers,
     },
-    {
-      key: 'removed',
-      title: t('staff.removed'),
-      data: visibleMembers.filter(({ active }) => !active),
-    },
+    ...['left', 'removed'].map((status) => ({
+      key: status,
+      title: t(`staff.former.${status}.label`),
+      data: visibleMembers.filter((member) => member.status === status),
+    })),
   ].filter(({ data }) => data.length > 0);
 
   return (

@@ -3,17 +3,18 @@ import { useTranslation } from 'react-i18next';
 import { useDeleteTeam, useLeaveTeam } from '../../hooks/teams/teams';
 import { showToast } from '../../services/toast';
 import { ConfirmRow, Note } from '../common';
+import { DepartureRow } from './DepartureRow';
 
 /** `team` is the selected team. */
-export function LeaveTeamRow({ team: { name } }) {
+export function LeaveTeamRow({ team }) {
   const { t } = useTranslation();
+  const { name } = team;
   const leaveTeam = useLeaveTeam();
   const onSuccess = () => showToast({ type: 'info', message: t('team.hasLeft', { name }) });
 
   return (
-    <ConfirmRow
-      destructive
-      requiresConnection
+    <DepartureRow
+      teams={[team]}
       icon="account-arrow-right-outline"
       title={t('team.leave', { name })}
       dialog={{

@@ -8,11 +8,12 @@ const MEMBER_RECORD_RESOURCES = [
   ...MEMBER_RESOURCES,
   ...ROSTER_RESOURCES,
   'availability',
+  'latestPublications',
   'leave',
   'shiftRequests',
 ];
 
-/** All members, removed ones included. For managers. */
+/** All members, former ones included. For managers. */
 export function useMembers() {
   return useTeamQuery('members', (api, teamId) => api.listMembers(teamId));
 }
@@ -57,6 +58,15 @@ export function useUpdateMember() {
 export function useRemoveMember() {
   return useApiMutation({
     request: ({ api, teamId }, id) => api.removeMember(teamId, id),
+    // `team` holds the invite code, which a removal replaces.
+    invalidates: [...MEMBER_RECORD_RESOURCES, 'team'],
+  });
+}
+
+/** `mutate(id)` */
+export function useDeleteMember() {
+  return useApiMutation({
+    request: ({ api, teamId }, id) => api.deleteMember(teamId, id),
     invalidates: MEMBER_RECORD_RESOURCES,
   });
 }

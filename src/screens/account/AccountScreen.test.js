@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildRoster } from '../../../dev/testing/builders';
+import { buildRoster, buildTeam } from '../../../dev/testing/builders';
 import { pressButton } from '../../../dev/testing/interactions';
 import { getCurrentRoute, openRoute, renderApp } from '../../../dev/testing/renderApp';
 import { darkTheme } from '../../constants/theme';
@@ -77,4 +77,23 @@ test('lets staff leave the selected team', async () => {
   await pressButton('Leave team');
 
   expect(screen.getByText('Start with a team')).toBeOnTheScreen();
+});
+
+describe.each(['Leave Ward 3', 'Delete account'])('%s', (rowTitle) => {
+  test('names the team of an only manager in place of the confirmation', async () => {
+    await renderApp({ route: 'Account', teams: [buildTeam({ onlyManager: true })] });
+
+    await pressButton(rowTitle);
+
+    expect(screen.getByText(/^Ward 3 needs a manager/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cancel' })).toBeNull();
+  });
+
+  test('warns the subscriber that Pro renews', async () => {
+    await renderApp({ route: 'Account', teams: [buildTeam({ paysForPro: true })] });
+
+    await pressButton(rowTitle);
+
+    expect(screen.getByText(/doesn’t cancel the subscription for Ward 3/)).toBeOnTheScreen();
+  });
 });

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, EmptyState, Screen, Skeleton } from '../../components/common';
+import { FormerMember } from '../../components/staff/FormerMember';
 import { MemberEditor } from '../../components/staff/MemberEditor';
-import { RemovedMember } from '../../components/staff/RemovedMember';
 import { useAvailability } from '../../hooks/availability/availability';
 import { useLeave } from '../../hooks/availability/leave';
 import { useMembers } from '../../hooks/staff/members';
@@ -26,7 +26,7 @@ export function StaffDetailScreen({ navigation, route }) {
   }
 
   function renderContent() {
-    if (member) return <RemovedMember member={member} />;
+    if (member) return <FormerMember member={member} />;
     // The cached list lacks a member who has just joined.
     if (Object.values(queries).some(({ isFetching }) => isFetching)) return <Skeleton />;
     return (

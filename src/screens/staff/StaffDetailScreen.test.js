@@ -242,6 +242,33 @@ describe('membership', () => {
     expect(server.data.members[1].active).toBe(false);
   });
 
+  test('says that a removal changes the invite code', async () => {
+    const { user } = await renderDetail(BEN);
+    await user.press(screen.getByLabelText('More options'));
+
+    await pressInOrder(user, 'Remove from team');
+
+    expect(screen.getByText(/gets a new invite code/)).toBeOnTheScreen();
+  });
+
+  test('blocks a member who left', async () => {
+    const { user, server } = await renderDetail(buildMember({ status: 'left' }));
+
+    await pressInOrder(user, 'Block from rejoining', 'Block');
+
+    expect(server.data.members[1].status).toBe('removed');
+  });
+
+  test('deletes an entry that was never published, and closes', async () => {
+    const { user, server } = await renderDetail({ ...HANA, deletable: true });
+    await user.press(screen.getByLabelText('More options'));
+
+    await pressInOrder(user, 'Delete entry', 'Delete');
+
+    expect(server.data.members).toEqual([AMARA]);
+    expect(getCurrentRoute().name).not.toBe('StaffDetail');
+  });
+
   test('offers a manager no removal of themselves', async () => {
     await renderDetail(AMARA, { members: [AMARA] });
 
@@ -249,7 +276,7 @@ describe('membership', () => {
   });
 
   test('restores a removed member', async () => {
-    const { user, server } = await renderDetail({ ...BEN, active: false });
+    const { user, server } = await renderDetail(buildMember({ status: 'removed' }));
 
     await pressInOrder(user, 'Restore to team');
 

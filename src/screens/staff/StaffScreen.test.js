@@ -54,11 +54,14 @@ describe('rows', () => {
     expect(getRow('Chloe Tan')).not.toHaveTextContent(/Leave request/);
   });
 
-  test('lists removed members apart and leaves them out of the count', async () => {
-    await renderStaff({ members: [AMARA, { ...BEN, active: false }] });
+  test.each([
+    ['left', 'Left'],
+    ['removed', 'Removed'],
+  ])('lists a member with status %s apart, outside the count', async (status, heading) => {
+    await renderStaff({ members: [AMARA, buildMember({ status })] });
 
     expect(screen.getByText('1 person')).toBeOnTheScreen();
-    expect(screen.getByRole('heading', { name: 'Removed' })).toBeOnTheScreen();
+    expect(screen.getByRole('heading', { name: heading })).toBeOnTheScreen();
   });
 
   test('leads a manager without staff to Add staff', async () => {

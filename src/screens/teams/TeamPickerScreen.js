@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AccountButton } from '../../components/account/AccountButton';
 import { Button, EmptyState, Screen, Skeleton } from '../../components/common';
+import { RemovalNotices } from '../../components/teams/RemovalNotices';
 import { TeamCard } from '../../components/teams/TeamCard';
 import { useOpenTeam } from '../../hooks/teams/useOpenTeam';
 import { useTeams } from '../../hooks/teams/teams';
@@ -36,6 +37,7 @@ export function TeamPickerScreen({ navigation }) {
         </>
       }
     >
+      <RemovalNotices />
       {teams.length === 0 && (
         <EmptyState title={t('teams.emptyTitle')} message={t('teams.emptyMessage')} />
       )}

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildTeam } from '../../../dev/testing/builders';
+import { buildNotification, buildTeam } from '../../../dev/testing/builders';
+import { pressButton } from '../../../dev/testing/interactions';
 import { getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
 
 const teams = [buildTeam(), buildTeam({ id: 'cafe', name: 'Harbour Cafe', role: 'staff' })];
@@ -33,4 +34,23 @@ test('returns to the same tab when the open team is chosen', async () => {
   await user.press(screen.getByRole('button', { name: /Ward 3/, selected: true }));
 
   expect(getCurrentRoute().name).toBe('TeamTab');
+});
+
+describe('after a removal', () => {
+  const title = 'You were removed from Ward 3';
+  const notifications = [buildNotification({ kind: 'member_removed', title })];
+
+  test('says why the team has gone', async () => {
+    await renderApp({ teams: [], notifications });
+
+    expect(screen.getByText(title)).toBeOnTheScreen();
+  });
+
+  test('drops the message once it is dismissed', async () => {
+    await renderApp({ teams: [], notifications });
+
+    await pressButton('Dismiss');
+
+    expect(screen.queryByText(title)).toBeNull();
+  });
 });

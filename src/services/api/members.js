@@ -1,4 +1,4 @@
-import { readBody } from './client';
+import { ignoreNotFound, readBody } from './client';
 
 /**
  * @import { Assignment, Colleague, Member } from './schema'
@@ -23,6 +23,9 @@ export const createMembersApi = (client) => ({
 
   /** @type {(teamId: string, id: string) => Promise<void>} */
   removeMember: (teamId, id) => readBody(client.delete(`/teams/${teamId}/members/${id}`)),
+
+  /** @type {(teamId: string, id: string) => Promise<void>} */
+  deleteMember: (teamId, id) => ignoreNotFound(client.delete(`/teams/${teamId}/members/${id}/entry`)),
 
   /** @type {(teamId: string, id: string) => Promise<Member>} */
   restoreMember: (teamId, id) => readBody(client.post(`/teams/${teamId}/members/${id}/restore`)),
