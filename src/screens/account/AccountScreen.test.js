@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 
 import { buildRoster, buildTeam } from '../../../dev/testing/builders';
 import { pressButton } from '../../../dev/testing/interactions';
-import { getCurrentRoute, openRoute, renderApp } from '../../../dev/testing/renderApp';
+import { getCurrentRoute, openRoute, renderApp, restartApp } from '../../../dev/testing/renderApp';
 import { darkTheme } from '../../constants/theme';
 
 test('shows a saved name', async () => {
@@ -21,6 +21,15 @@ test('applies the dark theme at once', async () => {
   await user.press(screen.getByRole('radio', { name: 'Dark' }));
 
   expect(screen.getByText('Appearance')).toHaveStyle({ color: darkTheme.colors.onSurface });
+});
+
+test('keeps the chosen theme after a restart', async () => {
+  const app = await renderApp({ teams: [], route: 'Account' });
+  await app.user.press(screen.getByRole('radio', { name: 'Dark' }));
+
+  await restartApp(app);
+
+  expect(screen.getByText('Start with a team')).toHaveStyle({ color: darkTheme.colors.onSurface });
 });
 
 test('applies the 12-hour clock to shift chips', async () => {
