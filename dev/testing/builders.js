@@ -49,6 +49,7 @@ export function buildMember({ id = 'B', status = 'active', ...overrides } = {}) 
     status,
     active: status === 'active',
     linked: false,
+    deletable: false,
     joinedOn: '2026-11-02',
     ...overrides,
   });

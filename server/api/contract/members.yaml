@@ -32,7 +32,7 @@ paths:
     get:
       tags: [Members]
       operationId: listMembers
-      summary: List members by name, removed ones included
+      summary: List members by name, former ones included
       description: Managers only.
       responses:
         '200':
@@ -89,7 +89,22 @@ paths:
       tags: [Members]
       operationId: removeMember
       summary: Remove a member and their assignments that have not started
-      description: Managers only. 409 `last_manager`.
+      description:
+        Managers only. Replaces the team's invite code, and tells the member. Someone who had left
+        can no longer rejoin. 409 `last_manager`.
+      responses:
+        '204': { description: No content }
+        4XX: { $ref: '#/components/responses/Failure' }
+        5XX: { $ref: '#/components/responses/Failure' }
+  /teams/{teamId}/members/{membershipId}/entry:
+    parameters:
+      - { $ref: '#/components/parameters/teamIdParameter' }
+      - { $ref: '#/components/parameters/membershipIdParameter' }
+    delete:
+      tags: [Members]
+      operationId: deleteMember
+      summary: Erase a member with their draft assignments, leave and availability
+      description: Managers only. 409 `member_in_use` unless the member is `deletable`.
       responses:
         '204': { description: No content }
         4XX: { $ref: '#/components/responses/Failure' }
@@ -101,8 +116,10 @@ paths:
     post:
       tags: [Members]
       operationId: restoreMember
-      summary: Restore a removed member as staff
-      description: Managers only.
+      summary: Restore a former member as staff
+      description:
+        Managers only. Their cleared assignments that have not started return to each roster that
+        has not been published since, as they do when someone who left rejoins.
       responses:
         '200':
           description: OK
@@ -141,7 +158,7 @@ paths:
       summary: Move the linked account to a membership of its own
       description:
         Managers only. Returns the name-only member. The account gets its work settings back, and
-        takes the leave and availability added since the link. 409 `invalid_link`.
+        the leave, availability and shift requests that it brought or entered itself. 409 `invalid_link`.
       responses:
         '200':
           description: OK
@@ -204,6 +221,7 @@ components:
         - status
         - active
         - linked
+        - deletable
         - joinedOn
       properties:
         id: { type: string, format: uuid }
@@ -239,6 +257,9 @@ components:
         linked:
           type: boolean
           description: Whether a manager linked this name-only entry to an account, so that it can be unlinked.
+        deletable:
+          type: boolean
+          description: Whether the member has no account, and never had a link or a published shift.
         joinedOn: { type: string, format: date }
     MemberList:
       type: object

@@ -101,10 +101,13 @@ func (t *Team) GrantPro() *Team {
 	return t
 }
 
-// Join makes an existing user a staff member, by invite code.
+// Join makes an existing user a staff member, by invite code. It discards the messages about the join, so
+// that a test sees only those that it causes.
 func (t *Team) Join(user *Client) *Member {
 	t.server.t.Helper()
 	team := Decode[model.Team](user.Post("/teams/join", model.JoinRequest{Code: t.InviteCode}), http.StatusOK)
+	t.server.Exec(`DELETE FROM notifications WHERE kind = $1`, model.NotificationKindMemberJoined)
+	t.server.Pushes.DeleteMessages(model.NotificationKindMemberJoined)
 	return &Member{user, team.MembershipID}
 }
 

@@ -50,10 +50,11 @@ func (w *Ward) SetTime(instant string) {
 	w.Server.Clock.Set(ParseTime(instant).UTC())
 }
 
-// RemoveMember removes a member as the manager.
+// RemoveMember removes a member as the manager, and reads the new InviteCode.
 func (w *Ward) RemoveMember(membershipID uuid.UUID) {
 	w.server.t.Helper()
 	w.Manager.Delete(w.Path("members", membershipID)).RequireStatus(http.StatusNoContent)
+	w.InviteCode = *Decode[model.TeamDetail](w.Manager.Get(w.Path()), http.StatusOK).InviteCode
 }
 
 // NewAssignment builds an expected assignment.

@@ -47,6 +47,7 @@ func (t *teamSeeder) addMember(member person, contract model.Contract, weeklyHou
 		var joined model.Team
 		t.sendRequest(member, http.MethodPost, "/teams/join", model.JoinRequest{Code: model.GetOrDefault(t.team.InviteCode, "")}, &joined)
 		t.membershipIDsByPerson[member] = joined.MembershipID
+		t.readNotifications(t.manager, t.team.ID)
 	} else {
 		creation := model.MemberCreation{ID: new(uuid.New()), DisplayName: string(member)}
 		t.postToTeam(t.manager, "members", model.MemberCreationBatch{Members: []model.MemberCreation{creation}})

@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"evenrota/internal/model"
 	"evenrota/internal/notification"
 )
 
@@ -48,6 +49,13 @@ func (s *PushSender) ListMessages(userID uuid.UUID) []notification.Message {
 	return slices.DeleteFunc(slices.Clone(s.messages), func(message notification.Message) bool {
 		return message.UserID != userID
 	})
+}
+
+// DeleteMessages deletes the recorded messages of one kind.
+func (s *PushSender) DeleteMessages(kind model.NotificationKind) {
+	s.mutex.Lock()
+	defer s.mutex.Unlock()
+	s.messages = slices.DeleteFunc(s.messages, func(message notification.Message) bool { return message.Kind == kind })
 }
 
 func (s *PushSender) recordMessages(messages []notification.Message) error {

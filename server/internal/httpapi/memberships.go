@@ -13,6 +13,10 @@ func (h *handlers) RemoveMember(c *gin.Context, teamID, membershipID uuid.UUID) 
 	respondNoContent(c, h.Memberships.Remove(c.Request.Context(), getUserID(c), teamID, membershipID))
 }
 
+func (h *handlers) DeleteMember(c *gin.Context, teamID, membershipID uuid.UUID) {
+	respondNoContent(c, h.Memberships.DeleteMember(c.Request.Context(), getUserID(c), teamID, membershipID))
+}
+
 func (h *handlers) RestoreMember(c *gin.Context, teamID, membershipID uuid.UUID) {
 	member, err := h.Memberships.Restore(c.Request.Context(), getUserID(c), teamID, membershipID)
 	respondWithJSON(c, http.StatusOK, member, err)

@@ -28,7 +28,7 @@ func (h *handlers) JoinTeam(c *gin.Context) {
 	if !bindBody(c, &request) {
 		return
 	}
-	team, err := h.Teams.Join(c.Request.Context(), getUserID(c), request.Code)
+	team, err := h.Memberships.Join(c.Request.Context(), getUserID(c), request.Code)
 	respondWithJSON(c, http.StatusOK, team, err)
 }
 

@@ -57,9 +57,9 @@ func (s *Service) Link(ctx context.Context, userID, teamID, nameOnlyID, joinedID
 func validateLink(nameOnlyMember, joiner model.Member) error {
 	switch {
 	case !nameOnlyMember.Active || nameOnlyMember.UserID != nil:
-		return apperror.New(model.ErrorCodeInvalidLink, "membershipId must be an active member without an account")
+		return apperror.New(model.ErrorCodeInvalidLink, "membershipId %s is not an active member without an account", nameOnlyMember.ID)
 	case !joiner.Active || joiner.UserID == nil || joiner.Linked:
-		return apperror.New(model.ErrorCodeInvalidLink, "joinedMembershipId must be an active, unlinked member with an account")
+		return apperror.New(model.ErrorCodeInvalidLink, "joinedMembershipId %s is not an active, unlinked member with an account", joiner.ID)
 	default:
 		return nil
 	}
@@ -80,12 +80,12 @@ func linkAccount(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID 
 	if err != nil {
 		return model.Member{}, fmt.Errorf("list the joiner's availability and leave: %w", err)
 	}
-	if err := insertLink(ctx, tx, nameOnlyID, joiner.ID, assignmentDates); err != nil {
+	if err := insertLink(ctx, tx, nameOnlyID, joiner.ID, assignmentDates, recordIDs); err != nil {
 		return model.Member{}, fmt.Errorf("insert link: %w", err)
 	}
 
 	move := roster.AccountMove{SourceID: joiner.ID, DestinationID: nameOnlyID, JoinedID: joiner.ID, AssignmentDates: assignmentDates}
-	if err := moveRecords(ctx, tx, access, move, recordIDs); err != nil {
+	if err := moveRecords(ctx, tx, access, move, recordIDs, []uuid.UUID{}); err != nil {
 		return model.Member{}, err
 	}
 	if err := mergeMemberships(ctx, tx, nameOnlyID, joiner.ID); err != nil {
@@ -95,17 +95,17 @@ func linkAccount(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID 
 }
 
 // insertLink records what Unlink needs in order to separate the two members again.
-func insertLink(ctx context.Context, tx pgx.Tx, nameOnlyID, joinedID uuid.UUID, assignmentDates []civil.Date) error {
-	nameOnlyRecordIDs, err := availability.ListRecordIDs(ctx, tx, nameOnlyID)
+func insertLink(ctx context.Context, tx pgx.Tx, nameOnlyID, joinedID uuid.UUID, assignmentDates []civil.Date, accountRecordIDs []uuid.UUID) error {
+	nameOnlyRequestIDs, err := shiftrequest.ListRequestIDs(ctx, tx, nameOnlyID)
 	if err != nil {
 		return err
 	}
 	_, err = tx.Exec(ctx, `
 		INSERT INTO membership_links (joined_membership_id, team_id, membership_id, user_id,
-			joined_row, name_only_row, moved_assignment_dates, name_only_record_ids)
-		SELECT joiner.id, joiner.team_id, name_only.id, joiner.user_id, to_jsonb(joiner), to_jsonb(name_only), $3, $4
+			joined_row, name_only_row, moved_assignment_dates, account_record_ids, name_only_request_ids)
+		SELECT joiner.id, joiner.team_id, name_only.id, joiner.user_id, to_jsonb(joiner), to_jsonb(name_only), $3, $4, $5
 		FROM memberships name_only, memberships joiner WHERE name_only.id = $1 AND joiner.id = $2`,
-		nameOnlyID, joinedID, assignmentDates, nameOnlyRecordIDs)
+		nameOnlyID, joinedID, assignmentDates, accountRecordIDs, nameOnlyRequestIDs)
 	return err
 }
 
@@ -133,14 +133,15 @@ func mergeMemberships(ctx context.Context, tx pgx.Tx, nameOnlyID, joinedID uuid.
 }
 
 // moveRecords moves what belongs to an account. recordIDs are its availability ranges and leave entries.
-func moveRecords(ctx context.Context, tx pgx.Tx, access team.Access, move roster.AccountMove, recordIDs []uuid.UUID) error {
+// excludedRequestIDs are the source's shift requests that an earlier account made.
+func moveRecords(ctx context.Context, tx pgx.Tx, access team.Access, move roster.AccountMove, recordIDs, excludedRequestIDs []uuid.UUID) error {
 	if err := roster.MoveRecords(ctx, tx, access, move); err != nil {
 		return err
 	}
 	if err := availability.MoveRecords(ctx, tx, recordIDs, move.DestinationID); err != nil {
 		return err
 	}
-	if err := shiftrequest.MoveRequests(ctx, tx, move.SourceID, move.DestinationID); err != nil {
+	if err := shiftrequest.MoveRequests(ctx, tx, move.SourceID, move.DestinationID, excludedRequestIDs); err != nil {
 		return err
 	}
 	if err := notification.MoveSubject(ctx, tx, move.SourceID, move.DestinationID); err != nil {

@@ -49,6 +49,9 @@ func TestLinkNeedsNoRepublishForTheNameOnlyMembersShifts(t *testing.T) {
 
 	linkAda(ward, nameOnlyID)
 
+	expected.Members = []model.SnapshotMember{
+		{ID: nameOnlyID, DisplayName: "Ada"}, {ID: ward.Ben.MembershipID, DisplayName: "Ben"}, {ID: ward.Manager.MembershipID, DisplayName: "Manager"},
+	}
 	assert.Equal(t, expected, getPublishedSnapshot(ward))
 	assert.Equal(t, model.RosterStatusPublished, ward.Roster.GetDetail().Status)
 }
@@ -248,7 +251,8 @@ func TestPastPublishedCollisionKeepsBothRowsInTheSnapshot(t *testing.T) {
 
 	linkAda(ward, nameOnlyID)
 
-	assert.Equal(t, expected, getPublishedSnapshot(ward))
+	assert.Equal(t, expected.Assignments, getPublishedSnapshot(ward).Assignments)
+	assert.Equal(t, []string{"Ada", "Ada", "Ben", "Manager"}, listPublishedNames(ward))
 }
 
 func TestLinkNeedsAnActiveNameOnlyMemberAndAnActiveUnlinkedAccount(t *testing.T) {

@@ -4,13 +4,11 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"evenrota/internal/apperror"
-	"evenrota/internal/availability"
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
@@ -25,12 +23,13 @@ type linkRow struct {
 	JoinedRow            json.RawMessage
 	NameOnlyRow          json.RawMessage
 	MovedAssignmentDates []civil.Date
-	NameOnlyRecordIDs    []uuid.UUID
+	AccountRecordIDs []uuid.UUID
+	NameOnlyRequestIDs []uuid.UUID
 }
 
 // Unlink reverses Link and returns the name-only member. The account gets its former membership back,
-// with its work settings and the shifts published under its id. The name-only member keeps only the leave
-// and availability from before the link, because whoever is linked next can read them.
+// with its work settings, the shifts published under its id, and the leave, availability and shift requests
+// that it brought or entered itself. What managers entered while it was linked stays with the name-only member.
 func (s *Service) Unlink(ctx context.Context, userID, teamID, membershipID uuid.UUID) (model.Member, error) {
 	err := team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
 		return unlinkAccount(ctx, tx, access, membershipID)
@@ -47,7 +46,7 @@ func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershi
 		return err
 	}
 	if !member.Active || !member.Linked {
-		return apperror.New(model.ErrorCodeInvalidLink, "membershipId must be an active, linked member")
+		return apperror.New(model.ErrorCodeInvalidLink, "membershipId %s is not an active, linked member", membershipID)
 	}
 	// The account may have offered shifts that stay with the name-only member.
 	if err := shiftrequest.LapseMemberRequests(ctx, tx, member.ID, access.Now); err != nil {
@@ -55,7 +54,7 @@ func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershi
 	}
 	link, err := postgres.QueryOne[linkRow](ctx, tx, `
 		DELETE FROM membership_links WHERE user_id = $1 AND team_id = $2
-		RETURNING joined_membership_id, joined_row, name_only_row, moved_assignment_dates, name_only_record_ids`,
+		RETURNING joined_membership_id, joined_row, name_only_row, moved_assignment_dates, account_record_ids, name_only_request_ids`,
 		member.UserID, access.TeamID)
 	if err != nil {
 		return fmt.Errorf("delete link: %w", err)
@@ -63,16 +62,11 @@ func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershi
 	if err := splitMembership(ctx, tx, member, link); err != nil {
 		return err
 	}
-	recordIDs, err := availability.ListRecordIDs(ctx, tx, member.ID)
-	if err != nil {
-		return fmt.Errorf("list the member's availability and leave: %w", err)
-	}
-	recordIDs = slices.DeleteFunc(recordIDs, func(id uuid.UUID) bool { return slices.Contains(link.NameOnlyRecordIDs, id) })
 	move := roster.AccountMove{
 		SourceID: member.ID, DestinationID: link.JoinedMembershipID, JoinedID: link.JoinedMembershipID,
 		AssignmentDates: link.MovedAssignmentDates,
 	}
-	if err := moveRecords(ctx, tx, access, move, recordIDs); err != nil {
+	if err := moveRecords(ctx, tx, access, move, link.AccountRecordIDs, link.NameOnlyRequestIDs); err != nil {
 		return err
 	}
 	return team.CheckMemberLimit(ctx, tx, access.TeamID)

@@ -52,10 +52,12 @@ func TestUnlinkGivesTheAccountOnlyItsOwnLeaveBack(t *testing.T) {
 	assert.Equal(t, []model.Leave{expected}, listLeave(ward, ward.Ada))
 }
 
-func TestRecordsAddedWhileLinkedFollowTheAccount(t *testing.T) {
+func TestRecordsThatTheAccountEnteredWhileLinkedFollowIt(t *testing.T) {
 	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
 	linkAda(ward, nameOnlyID)
-	ward.RecordLeave(nameOnlyID, monday, monday, model.LeaveStatusApproved)
+	date := apitest.ParseDate(monday)
+	creation := model.LeaveCreation{MembershipID: nameOnlyID, StartDate: date, EndDate: date, Type: model.LeaveTypeAnnual}
+	ward.Ada.Post(ward.Path("leave"), creation).RequireStatus(http.StatusCreated)
 	addAvailability(ward, &apitest.Member{Client: ward.Ada.Client, MembershipID: nameOnlyID})
 
 	sendUnlink(ward, nameOnlyID).RequireStatus(http.StatusOK)
@@ -65,6 +67,29 @@ func TestRecordsAddedWhileLinkedFollowTheAccount(t *testing.T) {
 	assert.Len(t, listAvailability(ward, ward.Ada), 1)
 	assert.Empty(t, listLeave(ward, ward.Ben))
 	assert.Empty(t, listAvailability(ward, ward.Ben))
+}
+
+func TestLeaveThatAManagerEnteredWhileLinkedStaysWithTheEntry(t *testing.T) {
+	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
+	linkAda(ward, nameOnlyID)
+	expected := ward.RecordLeave(nameOnlyID, monday, monday, model.LeaveStatusApproved)
+
+	sendUnlink(ward, nameOnlyID).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, []model.Leave{expected}, listLeave(ward, ward.Manager))
+	assert.Empty(t, listLeave(ward, ward.Ada))
+}
+
+func TestUnlinkLeavesADeletedAccountsShiftRequestWithItsEntry(t *testing.T) {
+	ward := newWardWithPublishedShifts(t)
+	offerMorning(ward)
+	deleteAccount(ward.Ada)
+	sendRestore(ward, ward.Ada).RequireStatus(http.StatusOK)
+	sendLink(ward, ward.Ada.MembershipID, ward.Ben.MembershipID).RequireStatus(http.StatusOK)
+
+	sendUnlink(ward, ward.Ada.MembershipID).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, ward.Ada.MembershipID, getLatestShiftRequest(ward).Requester.ID)
 }
 
 // makeAdaPartTime sets each of Ada's work settings, and returns her pattern's id.

@@ -66,9 +66,14 @@ func (s *Service) writeRequest(
 	return request.toModel(s.clock.Now()), nil
 }
 
+// ListRequestIDs returns the ids of the requests to which a member is a party.
+func ListRequestIDs(ctx context.Context, tx pgx.Tx, membershipID uuid.UUID) ([]uuid.UUID, error) {
+	return postgres.QueryColumn[uuid.UUID](ctx, tx, `SELECT id FROM shift_requests WHERE $1 IN (requester_id, colleague_id)`, membershipID)
+}
+
 // MoveRequests gives a joiner's requests to the membership that they are linked to. A request between
-// the two would have one person on both sides, and is deleted.
-func MoveRequests(ctx context.Context, tx pgx.Tx, fromMembershipID, toMembershipID uuid.UUID) error {
+// the two would have one person on both sides, and is deleted. The requests in excludedIDs do not move.
+func MoveRequests(ctx context.Context, tx pgx.Tx, fromMembershipID, toMembershipID uuid.UUID, excludedIDs []uuid.UUID) error {
 	const whereJoinerIsParty = ` WHERE team_id = (SELECT team_id FROM memberships WHERE id = $1) AND $1 IN (requester_id, colleague_id)`
 	_, err := tx.Exec(ctx, `DELETE FROM shift_requests`+whereJoinerIsParty+` AND $2 IN (requester_id, colleague_id)`,
 		fromMembershipID, toMembershipID)
@@ -78,8 +83,8 @@ func MoveRequests(ctx context.Context, tx pgx.Tx, fromMembershipID, toMembership
 	_, err = tx.Exec(ctx, `
 		UPDATE shift_requests
 		SET requester_id = CASE requester_id WHEN $1 THEN $2 ELSE requester_id END,
-			colleague_id = CASE colleague_id WHEN $1 THEN $2 ELSE colleague_id END`+whereJoinerIsParty,
-		fromMembershipID, toMembershipID)
+			colleague_id = CASE colleague_id WHEN $1 THEN $2 ELSE colleague_id END`+whereJoinerIsParty+` AND id <> ALL ($3)`,
+		fromMembershipID, toMembershipID, excludedIDs)
 	if err != nil {
 		return fmt.Errorf("move shift requests: %w", err)
 	}

@@ -51,14 +51,14 @@ func CheckTeamLimit(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
 }
 
 // CheckManagerRemains returns last_manager if the team has no active manager.
-func CheckManagerRemains(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) error {
+func CheckManagerRemains(ctx context.Context, tx pgx.Tx, access Access) error {
 	hasManager, err := postgres.QueryValue[bool](ctx, tx,
-		`SELECT EXISTS (SELECT FROM memberships WHERE team_id = $1 AND active AND role = 'manager')`, teamID)
+		`SELECT EXISTS (SELECT FROM memberships WHERE team_id = $1 AND active AND role = 'manager')`, access.TeamID)
 	if err != nil {
-		return fmt.Errorf("look up managers: %w", err)
+		return fmt.Errorf("look up managers of team %s: %w", access.TeamID, err)
 	}
 	if !hasManager {
-		return apperror.New(model.ErrorCodeLastManager, "team %s would have no manager", teamID)
+		return apperror.New(model.ErrorCodeLastManager, "team %q would have no manager", access.TeamName)
 	}
 	return nil
 }

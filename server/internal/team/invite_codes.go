@@ -24,17 +24,22 @@ const (
 // RegenerateInviteCode replaces the team's invite code. The old one stops working at once.
 func (s *Service) RegenerateInviteCode(ctx context.Context, userID, teamID uuid.UUID) (model.TeamDetail, error) {
 	err := ExecLocked(ctx, s, userID, teamID, ManagersOnly, func(tx pgx.Tx, _ Access) error {
-		inviteCode, err := generateUnusedInviteCode(ctx, tx)
-		if err != nil {
-			return err
-		}
-		_, err = tx.Exec(ctx, `UPDATE teams SET invite_code = $2 WHERE id = $1`, teamID, inviteCode)
-		return err
+		return ReplaceInviteCode(ctx, tx, teamID)
 	})
 	if err != nil {
 		return model.TeamDetail{}, err
 	}
 	return s.Get(ctx, userID, teamID)
+}
+
+// ReplaceInviteCode gives the team a new invite code. tx must hold the team's lock.
+func ReplaceInviteCode(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) error {
+	inviteCode, err := generateUnusedInviteCode(ctx, tx)
+	if err != nil {
+		return err
+	}
+	_, err = tx.Exec(ctx, `UPDATE teams SET invite_code = $2 WHERE id = $1`, teamID, inviteCode)
+	return err
 }
 
 func generateUnusedInviteCode(ctx context.Context, tx pgx.Tx) (string, error) {

@@ -21,27 +21,32 @@ const (
 	unnamedMemberName = "New member"
 )
 
-// Join makes the user a staff member of the team that has the invite code. For an active member it
-// changes nothing.
-func (s *Service) Join(ctx context.Context, userID uuid.UUID, typedCode string) (model.Team, error) {
-	// An unknown code gives a nil id and no error, so that the failed attempt is committed.
-	teamID, err := postgres.RunTransaction(ctx, s.pool, func(tx pgx.Tx) (*uuid.UUID, error) {
+// JoinHook runs in the transaction of a join, under the team's lock, with the new member's access.
+type JoinHook func(tx pgx.Tx, access Access) error
+
+// Join makes the user a staff member of the team that has the invite code, and calls onJoin. For an
+// active member it does neither.
+func (s *Service) Join(ctx context.Context, userID uuid.UUID, typedCode string, onJoin JoinHook) (model.Team, error) {
+	// An unknown code leaves teamID nil without an error, so that the failed attempt is committed.
+	var teamID *uuid.UUID
+	_, err := s.transactions.Run(ctx, userID, func(tx pgx.Tx) error {
 		if err := LockUser(ctx, tx, userID); err != nil {
-			return nil, err
+			return err
 		}
 		if err := s.checkFailedJoinLimit(ctx, tx, userID); err != nil {
-			return nil, err
+			return err
 		}
 		team, err := postgres.QueryOne[model.Team](ctx, tx,
 			`SELECT id, time_zone FROM teams WHERE invite_code = $1 FOR NO KEY UPDATE`, normalizeInviteCode(typedCode))
 		if errors.Is(err, pgx.ErrNoRows) {
 			_, err = tx.Exec(ctx, `INSERT INTO failed_joins (user_id, attempted_at) VALUES ($1, $2)`, userID, s.clock.Now())
-			return nil, err
+			return err
 		}
 		if err != nil {
-			return nil, fmt.Errorf("lock team by invite code: %w", err)
+			return fmt.Errorf("lock team by invite code: %w", err)
 		}
-		return &team.ID, s.addMembership(ctx, tx, userID, team)
+		teamID = &team.ID
+		return s.addMembership(ctx, tx, userID, team, onJoin)
 	})
 	if err != nil {
 		return model.Team{}, err
@@ -73,20 +78,26 @@ func (s *Service) checkFailedJoinLimit(ctx context.Context, tx pgx.Tx, userID uu
 	return nil
 }
 
-func (s *Service) addMembership(ctx context.Context, tx pgx.Tx, userID uuid.UUID, team model.Team) error {
-	status, err := postgres.QueryValue[string](ctx, tx,
+func (s *Service) addMembership(ctx context.Context, tx pgx.Tx, userID uuid.UUID, team model.Team, onJoin JoinHook) error {
+	status, err := postgres.QueryValue[model.MemberStatus](ctx, tx,
 		`SELECT status FROM memberships WHERE user_id = $1 AND team_id = $2`, userID, team.ID)
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return fmt.Errorf("read membership status: %w", err)
 	}
-	switch status {
-	case "active":
+	if status == model.MemberStatusActive {
 		return nil
-	case "removed":
-		return apperror.New(model.ErrorCodeRemovedFromTeam, "a removed member cannot rejoin by invite code")
-	default:
-		return s.activateMembership(ctx, tx, userID, team.ID, team.TimeZone, model.RoleStaff)
 	}
+	if status == model.MemberStatusRemoved {
+		return apperror.New(model.ErrorCodeRemovedFromTeam, "a member with status removed cannot rejoin by invite code")
+	}
+	if err := s.activateMembership(ctx, tx, userID, team.ID, team.TimeZone, model.RoleStaff); err != nil {
+		return err
+	}
+	access, err := s.readAccess(ctx, tx, userID, team.ID, AnyMember)
+	if err != nil {
+		return err
+	}
+	return onJoin(tx, access)
 }
 
 // activateMembership creates the user's membership, or reactivates the one that they left.

@@ -15,7 +15,7 @@ import (
 
 // UpdateMember changes the fields that are present in update.
 func (s *Service) UpdateMember(ctx context.Context, userID, teamID, membershipID uuid.UUID, update model.MemberUpdate) (model.Member, error) {
-	return RunLocked(ctx, s, userID, teamID, ManagersOnly, func(tx pgx.Tx, _ Access) (model.Member, error) {
+	return RunLocked(ctx, s, userID, teamID, ManagersOnly, func(tx pgx.Tx, access Access) (model.Member, error) {
 		member, err := GetMember(ctx, tx, teamID, membershipID)
 		if err != nil {
 			return model.Member{}, err
@@ -46,7 +46,7 @@ func (s *Service) UpdateMember(ctx context.Context, userID, teamID, membershipID
 				"memberships_manager_has_account": apperror.New(model.ErrorCodeAccountRequired, "role manager requires an account, and membership %s has none", membershipID),
 			})
 		}
-		return updated, CheckManagerRemains(ctx, tx, teamID)
+		return updated, CheckManagerRemains(ctx, tx, access)
 	})
 }
 

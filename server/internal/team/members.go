@@ -16,7 +16,10 @@ import (
 const selectMembers = `
 	SELECT m.id, m.team_id, m.user_id, m.display_name, u.email, m.role, m.contract, m.weekly_hours_target,
 		m.fixed_days, m.pattern_id, m.pattern_offset_days, m.works_shifts, m.row_hidden, m.status, m.active, m.joined_on,
-		m.user_id IS NOT NULL AND m.name_before_link IS NOT NULL AS linked
+		m.user_id IS NOT NULL AND m.name_before_link IS NOT NULL AS linked,
+		m.user_id IS NULL
+			AND NOT EXISTS (SELECT FROM membership_links WHERE team_id = m.team_id AND membership_id = m.id)
+			AND NOT EXISTS (SELECT FROM publications WHERE team_id = m.team_id AND assigned_membership_ids @> ARRAY[m.id]) AS deletable
 	FROM memberships m LEFT JOIN users u ON u.id = m.user_id
 	WHERE m.team_id = $1`
 

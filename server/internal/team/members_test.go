@@ -37,7 +37,7 @@ func TestMemberAddedByNameIsStaffWithoutAnAccount(t *testing.T) {
 	expected := model.Member{
 		ID: membershipID, TeamID: team.ID, DisplayName: "Hana", Role: model.RoleStaff, Contract: model.ContractPartTime,
 		WeeklyHoursTarget: 22.5, FixedDays: []int{}, WorksShifts: true,
-		Status: model.MemberStatusActive, Active: true, JoinedOn: apitest.ParseDate("2027-01-25"),
+		Status: model.MemberStatusActive, Active: true, Deletable: true, JoinedOn: apitest.ParseDate("2027-01-25"),
 	}
 	assert.Equal(t, expected, team.GetMember(membershipID))
 }

@@ -11,7 +11,9 @@ const APPEARANCES_BY_KIND = {
   acknowledgment_reminder: { icon: 'bell-ring', tone: 'warning' },
   leave_requested: { icon: 'beach', tone: 'warning' },
   leave_decided: { icon: 'beach', tone: 'primary' },
+  member_joined: { icon: 'account-plus', tone: 'primary' },
   member_left: { icon: 'account-arrow-right', tone: 'error' },
+  member_removed: { icon: 'account-off', tone: 'error' },
   shift_request: { icon: 'swap-horizontal', tone: 'success' },
 };
 

@@ -16,6 +16,8 @@ function getDestination({ kind, teamId, membershipId, date }, isManager) {
       return isManager ? { tab: 'StaffTab', screen: 'StaffDetail', params: { membershipId } } : {};
     case 'leave_decided':
       return isManager ? { screen: 'Availability' } : { tab: 'AvailabilityTab' };
+    case 'member_joined':
+      return { tab: isManager ? 'StaffTab' : 'MyShiftsTab' };
     case 'member_left':
       return isManager ? { tab: 'RosterTab' } : {};
     case 'shift_request':

@@ -10,7 +10,7 @@ import { ToneText } from '../display/ToneText';
 
 /**
  * Asks before an action; `message` states its consequence. `destructive`, `loading` and
- * `requiresConnection` apply to the confirm button.
+ * `requiresConnection` apply to the confirm button. Without `onConfirm` it only informs.
  */
 export function ConfirmDialog({
   visible = true,
@@ -51,14 +51,14 @@ export function ConfirmDialog({
             <Button mode="outlined" onPress={onDismiss}>
               {cancelLabel ?? t('common.cancel')}
             </Button>
-            <Button
+            {onConfirm && (<Button
               destructive={destructive}
               loading={loading}
               requiresConnection={requiresConnection}
               onPress={onConfirm}
             >
               {confirmLabel}
-            </Button>
+            </Button>)}
           </ButtonRow>
         </View>
       </Dialog>

@@ -2,7 +2,6 @@ package roster
 
 import (
 	"context"
-	"errors"
 	"fmt"
 	"slices"
 
@@ -15,28 +14,6 @@ import (
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
-
-// DeleteUnstartedAssignments deletes a member's assignments that start after access.Now from every
-// working copy, and returns their number.
-func DeleteUnstartedAssignments(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID) (int, error) {
-	firstDate := access.Today()
-	start, err := postgres.QueryValue[string](ctx, tx, `
-		SELECT s.start_time FROM assignments a JOIN shift_types s ON s.id = a.shift_type_id
-		WHERE a.membership_id = $1 AND a.date = $2`, membershipID, firstDate)
-	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
-		return 0, fmt.Errorf("read today's assignment: %w", err)
-	}
-	if err == nil && !ResolveLocalTime(firstDate, start, access.Now.Location()).After(access.Now) {
-		firstDate = firstDate.AddDays(1)
-	}
-	rosterIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
-		WITH deleted AS (DELETE FROM assignments WHERE membership_id = $1 AND date >= $2 RETURNING roster_id)
-		SELECT roster_id FROM deleted ORDER BY roster_id`, membershipID, firstDate)
-	if err != nil {
-		return 0, fmt.Errorf("delete assignments: %w", err)
-	}
-	return len(rosterIDs), recordEdits(ctx, tx, access, slices.Compact(rosterIDs))
-}
 
 // ListAssignedDates returns the dates of a member's assignments in all working copies.
 func ListAssignedDates(ctx context.Context, db postgres.Querier, membershipID uuid.UUID) ([]civil.Date, error) {
@@ -139,35 +116,4 @@ func BuildLinkMessages(ctx context.Context, db postgres.Querier, access team.Acc
 		UserID: *member.UserID, TeamID: access.TeamID, Kind: model.NotificationKindRosterPublished,
 		Title: "Your shifts are now in the app", Body: summarizeShifts(shifts),
 	}}, nil
-}
-
-// replaceMember gives the shifts of joinedID in a decoded snapshot to survivingID. A shift on a date
-// that survivingID also works, possible in past dates and superseded versions, stays in the joiner's row.
-func replaceMember(snapshot *model.Snapshot, joinedID, survivingID uuid.UUID) {
-	isAssigned := indexAssignedDates(*snapshot, survivingID)
-	for index, assignment := range snapshot.Assignments {
-		if assignment.MembershipID == joinedID && !isAssigned[assignment.Date] {
-			snapshot.Assignments[index].MembershipID = survivingID
-		}
-	}
-	if len(indexAssignedDates(*snapshot, joinedID)) > 0 {
-		return
-	}
-	findMemberIndex := func(id uuid.UUID) int {
-		return slices.IndexFunc(snapshot.Members, func(member model.SnapshotMember) bool { return member.ID == id })
-	}
-	joinedIndex := findMemberIndex(joinedID)
-	if findMemberIndex(survivingID) < 0 {
-		snapshot.Members[joinedIndex].ID = survivingID
-	} else {
-		snapshot.Members = slices.Delete(snapshot.Members, joinedIndex, joinedIndex+1)
-	}
-}
-
-func indexAssignedDates(snapshot model.Snapshot, membershipID uuid.UUID) map[civil.Date]bool {
-	isAssigned := map[civil.Date]bool{}
-	for _, assignment := range FilterByMember(snapshot, membershipID).Assignments {
-		isAssigned[assignment.Date] = true
-	}
-	return isAssigned
 }

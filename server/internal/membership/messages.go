@@ -1,0 +1,78 @@
+package membership
+
+import (
+	"context"
+	"fmt"
+
+	"github.com/jackc/pgx/v5"
+
+	"evenrota/internal/model"
+	"evenrota/internal/notification"
+	"evenrota/internal/team"
+)
+
+// buildJoinMessage tells managers that the caller has joined, and got restoredShiftCount shifts back.
+func buildJoinMessage(access team.Access, restoredShiftCount int) notification.Message {
+	message := notification.Message{
+		Kind: model.NotificationKindMemberJoined, Title: access.DisplayName + " joined the team",
+		Body: "They used the invite code. If you don’t know them, remove them in Staff.",
+	}
+	if restoredShiftCount > 0 {
+		message.Body = formatShiftOutcome(restoredShiftCount, "put back")
+	}
+	return message
+}
+
+// buildDepartureMessage tells managers that the caller has left, with clearedShiftCount shifts to cover.
+func buildDepartureMessage(access team.Access, clearedShiftCount int) notification.Message {
+	return notification.Message{
+		Kind: model.NotificationKindMemberLeft, Title: access.DisplayName + " left the team",
+		Body: formatShiftOutcome(clearedShiftCount, "cleared"),
+	}
+}
+
+func buildRemovalMessage(access team.Access) notification.Message {
+	return notification.Message{
+		Kind: model.NotificationKindMemberRemoved, Title: "You were removed from " + access.TeamName,
+		Body: "You no longer have shifts there or see its rosters. If that’s a mistake, ask a manager to restore you.",
+	}
+}
+
+func buildRestorationMessage(access team.Access) notification.Message {
+	return notification.Message{
+		Kind: model.NotificationKindMemberJoined, Title: "You’re back in " + access.TeamName,
+		Body: "A manager restored you to the team. Check My Shifts.",
+	}
+}
+
+func formatShiftOutcome(shiftCount int, outcome string) string {
+	if shiftCount == 1 {
+		return fmt.Sprintf("Their 1 upcoming shift was %s. Check the cover in Roster.", outcome)
+	}
+	return fmt.Sprintf("Their %d upcoming shifts were %s. Check the cover in Roster.", shiftCount, outcome)
+}
+
+// notifyManagers stores a copy of message for each manager.
+func notifyManagers(ctx context.Context, tx pgx.Tx, access team.Access, message notification.Message) error {
+	recipients, err := notification.ListRecipients(ctx, tx, access.TeamID)
+	if err != nil {
+		return err
+	}
+	var messages []notification.Message
+	for _, recipient := range recipients {
+		if recipient.IsManager {
+			message.UserID, message.TeamID = recipient.UserID, access.TeamID
+			messages = append(messages, message)
+		}
+	}
+	return notification.Store(ctx, tx, access.Now, messages)
+}
+
+// notifyMember stores message for a member who has an account and is not the caller.
+func notifyMember(ctx context.Context, tx pgx.Tx, access team.Access, member model.Member, message notification.Message) error {
+	if member.UserID == nil || member.ID == access.MembershipID {
+		return nil
+	}
+	message.UserID, message.TeamID, message.SubjectID = *member.UserID, access.TeamID, &member.ID
+	return notification.Store(ctx, tx, access.Now, []notification.Message{message})
+}

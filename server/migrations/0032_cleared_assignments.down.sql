@@ -1,0 +1,2 @@
+DROP INDEX publications_assigned_memberships;
+DROP TABLE cleared_assignments;
