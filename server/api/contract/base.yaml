@@ -118,6 +118,7 @@ components:
         - last_manager
         - account_required
         - inactive_member
+        - member_in_use
         - invalid_link
         - link_conflict
         - shift_type_in_use

@@ -82,7 +82,9 @@ components:
         - acknowledgment_reminder
         - leave_requested
         - leave_decided
+        - member_joined
         - member_left
+        - member_removed
         - shift_request
     PushTokenUpdate:
       type: object

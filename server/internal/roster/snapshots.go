@@ -17,11 +17,7 @@ const historyDayCount = 12 * civil.DaysPerWeek
 
 // The fragments refer to a publication p and its roster r.
 const (
-	linkedIDsColumn = `(
-		SELECT jsonb_object_agg(l.joined_membership_id, l.membership_id) FROM membership_links l
-		WHERE l.team_id = p.team_id AND l.joined_membership_id = ANY(p.assigned_membership_ids)
-	) AS linked_ids`
-	snapshotColumns = `p.snapshot AS snapshot_json, ` + linkedIDsColumn
+	snapshotColumns = `p.snapshot AS snapshot_json, ` + presentMembersColumn
 	// fromLatestVersions takes the team id as $1.
 	fromLatestVersions = `
 		FROM rosters r JOIN publications p ON p.roster_id = r.id AND p.version = r.version
@@ -35,9 +31,8 @@ type publicationRow struct {
 	SnapshotJSON []byte
 	// IsStaff is false for a manager, who acknowledges nothing.
 	IsStaff bool
-	// LinkedIDs maps each membership that has shifts in the snapshot, and has since been linked, to the
-	// surviving membership. The stored snapshot never changes, so readers apply it.
-	LinkedIDs map[uuid.UUID]uuid.UUID
+	// PresentMembersJSON is the value of presentMembersColumn. The stored snapshot never changes, so readers apply it.
+	PresentMembersJSON []byte
 }
 
 // decodeSnapshot is the only decoder of stored snapshots. It resolves their members to present memberships.
@@ -46,8 +41,8 @@ func (p publicationRow) decodeSnapshot() (model.Snapshot, error) {
 	if err := json.Unmarshal(p.SnapshotJSON, &snapshot); err != nil {
 		return model.Snapshot{}, fmt.Errorf("decode version %d of roster %s: %w", p.Version, p.RosterID, err)
 	}
-	for joinedID, survivingID := range p.LinkedIDs {
-		replaceMember(&snapshot, joinedID, survivingID)
+	if err := resolveMembers(&snapshot, p.PresentMembersJSON); err != nil {
+		return model.Snapshot{}, err
 	}
 	return snapshot, nil
 }
