@@ -34,7 +34,7 @@ paths:
       tags: [Teams]
       operationId: joinTeam
       summary: Join a team by invite code
-      description: 404 `invalid_invite_code`; 403 `removed_from_team`.
+      description: The team's managers are told. 404 `invalid_invite_code`; 403 `removed_from_team`.
       requestBody:
         required: true
         content:
@@ -170,6 +170,18 @@ components:
           description: The caller's membership.
         role: { $ref: '#/components/schemas/Role' }
         memberCount: { type: integer }
+        worksShifts:
+          type: boolean
+          description: The caller's `Member.worksShifts`. Omitted when false.
+          x-go-type-skip-optional-pointer: true
+        onlyManager:
+          type: boolean
+          description: Whether the caller is the only manager, and so cannot leave. Omitted when false.
+          x-go-type-skip-optional-pointer: true
+        paysForPro:
+          type: boolean
+          description: Whether the caller bought the team's running subscription. Omitted when false.
+          x-go-type-skip-optional-pointer: true
     TeamDetail:
       allOf:
         - { $ref: '#/components/schemas/Team' }

@@ -51,7 +51,7 @@ func (s *Service) CreateLeave(ctx context.Context, userID, teamID uuid.UUID, cre
 		}
 		previous, err := getLeave(ctx, tx, access, leave.ID)
 		if apperror.HasCode(err, model.ErrorCodeNotFound) {
-			return leaveChange{after: leave}, nil
+			return leaveChange{after: leave}, trackLinkedAccountRecord(ctx, tx, access, leave.MembershipID, leave.ID)
 		}
 		if !isEditable(previous, access) {
 			leave = previous

@@ -14,15 +14,22 @@ import (
 )
 
 const (
-	teamColumns = `t.id, t.name, t.time_zone, t.pro_until, t.created_at, m.id AS membership_id, m.role,
-		(SELECT count(*) FROM memberships WHERE team_id = t.id AND active) AS member_count`
+	// teamColumns takes the current time as $2. A subscription with no recorded purchaser counts for every manager.
+	teamColumns = `t.id, t.name, t.time_zone, t.pro_until, t.created_at, m.id AS membership_id, m.role, m.works_shifts,
+		(SELECT count(*) FROM memberships WHERE team_id = t.id AND active) AS member_count,
+		m.role = 'manager' AND NOT EXISTS (
+			SELECT FROM memberships WHERE team_id = t.id AND active AND role = 'manager' AND id <> m.id
+		) AS only_manager,
+		EXISTS (
+			SELECT FROM subscriptions WHERE team_id = t.id AND expires_at > $2 AND COALESCE(purchaser_id = $1, m.role = 'manager')
+		) AS pays_for_pro`
 	fromTeamsOfUser = ` FROM teams t JOIN memberships m ON m.team_id = t.id AND m.user_id = $1 AND m.active`
 )
 
 // List returns the teams in which the user is an active member, by name.
 func (s *Service) List(ctx context.Context, userID uuid.UUID) ([]model.Team, error) {
 	teams, err := postgres.QueryAll[model.Team](ctx, s.pool,
-		`SELECT `+teamColumns+fromTeamsOfUser+` ORDER BY lower(t.name), t.id`, userID)
+		`SELECT `+teamColumns+fromTeamsOfUser+` ORDER BY lower(t.name), t.id`, userID, s.clock.Now())
 	if err != nil {
 		return nil, fmt.Errorf("list teams: %w", err)
 	}
@@ -43,7 +50,7 @@ func (s *Service) Get(ctx context.Context, userID, teamID uuid.UUID) (model.Team
 		return model.TeamDetail{}, err
 	}
 	detail, err := postgres.QueryOne[model.TeamDetail](ctx, s.pool,
-		`SELECT t.invite_code, `+teamColumns+fromTeamsOfUser+` WHERE t.id = $2`, userID, teamID)
+		`SELECT t.invite_code, `+teamColumns+fromTeamsOfUser+` WHERE t.id = $3`, userID, access.Now, teamID)
 	if err != nil {
 		return model.TeamDetail{}, postgres.MapNoRows(err, errTeamNotFound)
 	}
@@ -61,7 +68,7 @@ func (s *Service) Get(ctx context.Context, userID, teamID uuid.UUID) (model.Team
 // response saves what it shows.
 func (s *Service) Create(ctx context.Context, userID uuid.UUID, creation model.TeamCreation) (model.TeamDetail, error) {
 	teamID := model.GetOrDefault(creation.ID, uuid.New())
-	err := pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
+	_, err := s.transactions.Run(ctx, userID, func(tx pgx.Tx) error {
 		if err := LockUser(ctx, tx, userID); err != nil {
 			return err
 		}
