@@ -86,6 +86,7 @@ export const teamHandlers = {
     active: true,
     role: 'staff',
   }),
+  deleteMember: buildDeleteHandler('members', 'membershipId'),
   linkMember,
   unlinkMember: buildUpdateHandler('members', 'membershipId', {
     userId: null,

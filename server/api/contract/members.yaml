@@ -70,7 +70,7 @@ paths:
       operationId: updateMember
       summary: Update a member
       description:
-        Managers only. 409 `last_manager`; 409 `account_required` when promoting a member who
+        Managers only. 409 `stale_record`; 409 `last_manager`; 409 `account_required` when promoting a member who
         has no account.
       requestBody:
         required: true
@@ -354,6 +354,7 @@ components:
             False applies only to a manager without an hours target. A promotion that omits it keeps
             it true only for a member who has a target or a shift.
         rowHidden: { type: boolean, description: True applies only while `worksShifts` is false. }
+        expected: { $ref: '#/components/schemas/FieldValues' }
     MemberLink:
       type: object
       required: [joinedMembershipId]

@@ -43,6 +43,9 @@ func (s *Service) CreateRanges(ctx context.Context, userID, teamID uuid.UUID, cr
 			if err := saveRange(ctx, tx, teamID, weeklyRanges[index]); err != nil {
 				return nil, err
 			}
+			if err := trackLinkedAccountRecord(ctx, tx, access, creation.MembershipID, weeklyRanges[index].ID); err != nil {
+				return nil, err
+			}
 			if err := checkRangeLimit(ctx, tx, creation.MembershipID); err != nil {
 				return nil, err
 			}

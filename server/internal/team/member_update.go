@@ -10,24 +10,21 @@ import (
 
 	"evenrota/internal/apperror"
 	"evenrota/internal/model"
+	"evenrota/internal/patch"
 	"evenrota/internal/postgres"
 )
 
-// UpdateMember changes the fields that are present in update.
+// UpdateMember changes the fields that are present in update, or returns stale_record.
 func (s *Service) UpdateMember(ctx context.Context, userID, teamID, membershipID uuid.UUID, update model.MemberUpdate) (model.Member, error) {
 	return RunLocked(ctx, s, userID, teamID, ManagersOnly, func(tx pgx.Tx, access Access) (model.Member, error) {
 		member, err := GetMember(ctx, tx, teamID, membershipID)
 		if err != nil {
 			return model.Member{}, err
 		}
-		if isPromotion(member, update) && update.WorksShifts == nil {
-			member.WorksShifts, err = postgres.QueryValue[bool](ctx, tx,
-				`SELECT EXISTS (SELECT FROM assignments WHERE membership_id = $1)`, membershipID)
-			if err != nil {
-				return model.Member{}, fmt.Errorf("look up assignments of membership %s: %w", membershipID, err)
-			}
+		updated, err := applyMemberUpdate(ctx, tx, member, update)
+		if err != nil {
+			return model.Member{}, err
 		}
-		updated := applyMemberUpdate(member, update)
 		if updated.DisplayName != member.DisplayName && member.UserID != nil {
 			return model.Member{}, apperror.NewInvalidField("displayName", "read_only", "")
 		}
@@ -50,27 +47,23 @@ func (s *Service) UpdateMember(ctx context.Context, userID, teamID, membershipID
 	})
 }
 
-func isPromotion(member model.Member, update model.MemberUpdate) bool {
-	return member.Role == model.RoleStaff && model.GetOrDefault(update.Role, member.Role) == model.RoleManager
-}
-
-func applyMemberUpdate(member model.Member, update model.MemberUpdate) model.Member {
-	member.DisplayName = model.GetOrDefault(update.DisplayName, member.DisplayName)
-	member.Role = model.GetOrDefault(update.Role, member.Role)
-	member.Contract = model.GetOrDefault(update.Contract, member.Contract)
-	member.WeeklyHoursTarget = model.GetOrDefault(update.WeeklyHoursTarget, member.WeeklyHoursTarget)
-	member.PatternOffsetDays = model.GetOrDefault(update.PatternOffsetDays, member.PatternOffsetDays)
-	if update.FixedDays != nil {
-		member.FixedDays = slices.Clone(update.FixedDays)
-		slices.Sort(member.FixedDays)
+// applyMemberUpdate returns member with the fields of update, and with the values that follow from them.
+func applyMemberUpdate(ctx context.Context, tx pgx.Tx, member model.Member, update model.MemberUpdate) (model.Member, error) {
+	slices.Sort(update.FixedDays)
+	updated, err := patch.Apply(member, update)
+	if err != nil {
+		return model.Member{}, err
 	}
 	if update.PatternID.IsNull() {
-		member.PatternID, member.PatternOffsetDays = nil, 0
-	} else if update.PatternID.IsSpecified() {
-		member.PatternID = new(update.PatternID.MustGet())
+		updated.PatternOffsetDays = 0
 	}
-	member.WorksShifts = member.Role == model.RoleStaff || member.WeeklyHoursTarget > 0 ||
-		model.GetOrDefault(update.WorksShifts, member.WorksShifts)
-	member.RowHidden = !member.WorksShifts && model.GetOrDefault(update.RowHidden, member.RowHidden)
-	return member
+	if isPromotion := member.Role == model.RoleStaff && updated.Role == model.RoleManager; isPromotion && update.WorksShifts == nil {
+		updated.WorksShifts, err = postgres.QueryValue[bool](ctx, tx, `SELECT EXISTS (SELECT FROM assignments WHERE membership_id = $1)`, member.ID)
+		if err != nil {
+			return model.Member{}, fmt.Errorf("look up assignments of membership %s: %w", member.ID, err)
+		}
+	}
+	updated.WorksShifts = updated.WorksShifts || updated.Role == model.RoleStaff || updated.WeeklyHoursTarget > 0
+	updated.RowHidden = updated.RowHidden && !updated.WorksShifts
+	return updated, nil
 }

@@ -241,3 +241,14 @@ func TestTeamHoldsAtMost2000PresentAndFormerMembers(t *testing.T) {
 
 	response.RequireLimitError(model.ExceededLimitNameMembers, 2000)
 }
+
+func TestMemberUpdateFromAStaleFormIsRefused(t *testing.T) {
+	ward := apitest.NewWard(t)
+	patchMember(ward, ward.Ada, model.MemberUpdate{WeeklyHoursTarget: new(32.0)})
+
+	update := model.MemberUpdate{WeeklyHoursTarget: new(20.0), Expected: model.FieldValues{"weeklyHoursTarget": 0}}
+	response := ward.Manager.Patch(ward.Path("members", ward.Ada.MembershipID), update)
+
+	response.RequireError(http.StatusConflict, model.ErrorCodeStaleRecord)
+	assert.InDelta(t, 32, ward.GetMember(ward.Ada.MembershipID).WeeklyHoursTarget, 0)
+}

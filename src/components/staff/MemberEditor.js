@@ -1,11 +1,11 @@
-import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useRecordForm } from '../../hooks/api/useRecordForm';
 import { useUpdateMember } from '../../hooks/staff/members';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
-import { pickChangedFields } from '../../utils/changedFields';
 import { getNameRules } from '../../utils/formRules';
+import { pickFields } from '../../utils/recordChanges';
 import {
   Button,
   Card,
@@ -23,12 +23,18 @@ import { LinkRow } from './LinkRow';
 import { MembershipMenu } from './MembershipMenu';
 import { PatternRow } from './PatternRow';
 import { RoleRow } from './RoleRow';
+import { WorksShiftsCard } from './WorksShiftsCard';
 
-function getFormValues(member) {
-  const { displayName, contract, weeklyHoursTarget, fixedDays, patternId, patternOffsetDays } =
-    member;
-  return { displayName, contract, weeklyHoursTarget, fixedDays, patternId, patternOffsetDays };
-}
+const FIELD_NAMES = [
+  'displayName',
+  'contract',
+  'weeklyHoursTarget',
+  'fixedDays',
+  'patternId',
+  'patternOffsetDays',
+  'worksShifts',
+  'rowHidden',
+];
 
 /** The name of a member with an account is theirs to change. */
 function getEditableValues({ displayName, ...workSettings }, member) {
@@ -40,12 +46,14 @@ function getEditableValues({ displayName, ...workSettings }, member) {
 export function MemberEditor({ member, queries }) {
   const { t } = useTranslation();
   const isSelf = useSelectedTeam().membershipId === member.id;
-  const form = useForm({ values: getFormValues(member), resetOptions: { keepDirtyValues: true } });
+  const { form, isSaving, saveRecord } = useRecordForm({
+    record: member,
+    toValues: (record) => pickFields(record, FIELD_NAMES),
+    toFields: (values) => getEditableValues(values, member),
+    updateMutation: useUpdateMember(),
+  });
   const { control } = form;
-  const changedFields = pickChangedFields(member, getEditableValues(useWatch({ control }), member));
-  const hasChanges = Object.keys(changedFields).length > 0;
-  const guard = useUnsavedChangesGuard(hasChanges);
-  const updateMember = useUpdateMember();
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
 
   const members = queries.members.data;
   const isMemberRecord = ({ membershipId }) => membershipId === member.id;
@@ -53,16 +61,7 @@ export function MemberEditor({ member, queries }) {
   const ranges = queries.availability.data.filter(isMemberRecord);
   const isNameOnly = member.userId === null;
 
-  const handleSave = form.handleSubmit(() => {
-    if (hasChanges) {
-      updateMember.mutate(
-        { id: member.id, ...changedFields },
-        { form, onSuccess: guard.leaveScreen },
-      );
-    } else {
-      guard.leaveScreen();
-    }
-  });
+  const handleSave = () => saveRecord({ onSuccess: guard.leaveScreen });
 
   return (
     <Screen
@@ -70,7 +69,7 @@ export function MemberEditor({ member, queries }) {
       queries={Object.values(queries)}
       actions={<MembershipMenu member={member} members={members} isSelf={isSelf} />}
       footer={
-        <Button requiresConnection loading={updateMember.isPending} onPress={handleSave}>
+        <Button requiresConnection loading={isSaving} onPress={handleSave}>
           {t('common.save')}
         </Button>
       }
@@ -94,6 +93,7 @@ export function MemberEditor({ member, queries }) {
           />
         </Card>
       )}
+      {member.role === 'manager' && <WorksShiftsCard form={form} />}
       <SectionHeader title={t('staff.contract')} />
       <Card>
         <ContractFields control={control} />

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
-import { useController, useWatch } from 'react-hook-form';
+import { useController, useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { Button, ListRow, Note, SelectField, Sheet, Stepper } from '../common';
+import { Button, FieldMessage, ListRow, Note, SelectField, Sheet, Stepper } from '../common';
 import { PatternPreview } from './PatternPreview';
 
 /** The row and sheet that set a member form's `patternId` and `patternOffsetDays`. */
@@ -15,7 +15,9 @@ export function PatternRow({ control, patterns, shiftTypes }) {
   const [isOpen, setIsOpen] = useState(false);
   const [patternId, fixedDays] = useWatch({ control, name: ['patternId', 'fixedDays'] });
   const { field: offsetField } = useController({ control, name: 'patternOffsetDays' });
-  const pattern = patterns.find(({ id }) => id === patternId);
+  const { errors } = useFormState({ control });
+  const findPattern = (id) => patterns.find((candidate) => candidate.id === id);
+  const pattern = findPattern(patternId);
   // A stored offset can exceed a cycle that was shortened later.
   const offsetDays = pattern ? offsetField.value % pattern.cycle.length : 0;
   const hasPatterns = patterns.length > 0;
@@ -38,6 +40,8 @@ export function PatternRow({ control, patterns, shiftTypes }) {
         }
         onPress={() => setIsOpen(true)}
       />
+      <FieldMessage error={errors.patternId} formatValue={(id) => findPattern(id)?.name} style={styles.error} />
+      <FieldMessage error={errors.patternOffsetDays} formatValue={(count) => t('staff.pattern.offsetDays', { count })} style={styles.error} />
       <Sheet
         visible={isOpen}
         title={t('staff.pattern.title')}
@@ -97,5 +101,6 @@ export function PatternRow({ control, patterns, shiftTypes }) {
 }
 
 const styles = StyleSheet.create({
+  error: { paddingBottom: SPACING.md },
   offsetRow: { paddingHorizontal: 0, paddingVertical: SPACING.xs },
 });

@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUpdateMember } from '../../hooks/staff/members';
+import { buildUpdate } from '../../utils/recordChanges';
 import { Button, ListRow, Note, OptionCard, Sheet } from '../common';
 
 const ICONS_BY_ROLE = { staff: 'account-outline', manager: 'shield-account-outline' };
@@ -9,11 +10,17 @@ const ICONS_BY_ROLE = { staff: 'account-outline', manager: 'shield-account-outli
 function RoleSheet({ member, members, isSelf, onDismiss }) {
   const { t } = useTranslation();
   const updateMember = useUpdateMember();
-  const [role, setRole] = useState(member.role);
+  // Until the user chooses, the sheet follows another manager's change.
+  const [chosenRole, setChosenRole] = useState(null);
+  const role = chosenRole ?? member.role;
   const isLastManager = !members.some(
     (other) => other.id !== member.id && other.active && other.role === 'manager',
   );
   const isChanged = role !== member.role;
+
+  function handleConfirm() {
+    updateMember.mutate({ id: member.id, ...buildUpdate(member, { role }) }, { onSuccess: onDismiss });
+  }
 
   return (
     <Sheet
@@ -25,7 +32,7 @@ function RoleSheet({ member, members, isSelf, onDismiss }) {
           <Button
             requiresConnection
             loading={updateMember.isPending}
-            onPress={() => updateMember.mutate({ id: member.id, role }, { onSuccess: onDismiss })}
+            onPress={handleConfirm}
           >
             {t(`staff.role.confirm.${role}`)}
           </Button>
@@ -42,7 +49,7 @@ function RoleSheet({ member, members, isSelf, onDismiss }) {
           subtitle={t(`staff.role.descriptions.${value}`)}
           selected={value === role}
           disabled={isLastManager && value !== member.role}
-          onPress={() => setRole(value)}
+          onPress={() => setChosenRole(value)}
         />
       ))}
       {isLastManager && <Note message={t('staff.role.lastManager')} />}

@@ -15,7 +15,7 @@ export function useUpdateUser() {
   return useApiMutation({
     request: ({ api }, body) => api.updateUser(body),
     applyResult: (user) => queryClient.setQueryData(getQueryKey('user'), user),
-    invalidates: ['user', 'members'],
+    invalidates: ['user', 'members', 'colleagues', 'latestPublications'],
   });
 }
 

@@ -46,11 +46,12 @@ export function useCreateMembers() {
   });
 }
 
-/** `mutate({ id, ...changedFields })` */
+/** `mutate({ id, ...changedFields, expected })` */
 export function useUpdateMember() {
   return useApiMutation({
     request: ({ api, teamId }, { id, ...body }) => api.updateMember(teamId, id, body),
-    invalidates: MEMBER_RESOURCES,
+    // Published rosters show each member's present name.
+    invalidates: [...MEMBER_RESOURCES, 'latestPublications'],
   });
 }
 

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import {
   AMARA,
@@ -29,7 +29,7 @@ function renderDetail(member, options) {
 }
 
 function listUpdates(server) {
-  return server.getRequests('updateMember').map(({ body }) => body);
+  return server.getRequests('updateMember').map(({ body: { expected, ...fields } }) => fields);
 }
 
 describe('form', () => {
@@ -63,6 +63,18 @@ describe('form', () => {
     await pressInOrder(user, 'Save');
 
     expect(listUpdates(server)).toEqual([{ weeklyHoursTarget: 20, fixedDays: [1] }]);
+  });
+
+  test('keeps the input and shows the hours that another manager saved first', async () => {
+    const { user, server } = await renderDetail(BEN);
+    await user.paste(screen.getByLabelText('Hours a week'), '20');
+    server.data.members[1].weeklyHoursTarget = 32;
+
+    await pressInOrder(user, 'Save');
+
+    expect(server.data.members[1].weeklyHoursTarget).toBe(32);
+    expect(screen.getByLabelText('Hours a week')).toHaveDisplayValue('20');
+    expect(screen.getByText(/32/)).toBeOnTheScreen();
   });
 
   test('keeps the form and offers Retry when saving fails', async () => {
@@ -109,6 +121,25 @@ describe('form', () => {
     });
 
     expect(screen.getByText('Unavailable Monday, part of Thursday')).toBeOnTheScreen();
+  });
+});
+
+describe('works shifts', () => {
+  test('is no choice for staff', async () => {
+    await renderDetail(BEN);
+
+    expect(screen.queryByText('Works shifts')).toBeNull();
+  });
+
+  test('turned off, drops a manager’s target and lets them hide their row', async () => {
+    const manager = { ...AMARA, worksShifts: true, weeklyHoursTarget: 20 };
+    const { user, server } = await renderDetail(manager, { members: [manager] });
+    fireEvent(screen.getByLabelText('Works shifts'), 'valueChange', false);
+    fireEvent(screen.getByLabelText('Hide from rosters'), 'valueChange', true);
+
+    await pressInOrder(user, 'Save');
+
+    expect(listUpdates(server)).toEqual([{ weeklyHoursTarget: 0, worksShifts: false, rowHidden: true }]);
   });
 });
 
