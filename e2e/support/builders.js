@@ -91,7 +91,9 @@ export async function createTeam({
   for (const user of staff) await user.request('POST', '/teams/join', { code: team.inviteCode });
   // A flow starts with no unread message about those joins.
   const { notifications } = await manager.request('GET', '/me/notifications');
-  await manager.request('POST', '/me/notifications/read', { ids: notifications.map(({ id }) => id) });
+  await manager.request('POST', '/me/notifications/read', {
+    ids: notifications.map(({ id }) => id),
+  });
 
   if (nameOnlyNames.length > 0) {
     await createResource('members', {

@@ -18,7 +18,7 @@ func (f *fixture) buildMemberExamples() map[string]example {
 		"createMembers":         {access: managersOnly, body: object{"members": []any{member}}},
 		"updateMember":          {access: managersOnly, body: member},
 		"removeMember":          {access: managersOnly},
-		"deleteMember": {access: managersOnly},
+		"deleteMember":          {access: managersOnly},
 		"restoreMember":         {access: managersOnly, parameters: contract.Parameters{"membershipId": f.removedManager.MembershipID}},
 		"linkMember":            {access: managersOnly, body: object{"joinedMembershipId": f.Ben.MembershipID}},
 		"unlinkMember":          {access: managersOnly, parameters: contract.Parameters{"membershipId": f.linkedMembershipID}},

@@ -23,8 +23,8 @@ type linkRow struct {
 	JoinedRow            json.RawMessage
 	NameOnlyRow          json.RawMessage
 	MovedAssignmentDates []civil.Date
-	AccountRecordIDs []uuid.UUID
-	NameOnlyRequestIDs []uuid.UUID
+	AccountRecordIDs     []uuid.UUID
+	NameOnlyRequestIDs   []uuid.UUID
 }
 
 // Unlink reverses Link and returns the name-only member. The account gets its former membership back,

@@ -93,11 +93,10 @@ func TestManagerWhoLeftRejoinsAsStaff(t *testing.T) {
 }
 
 func TestRemovedMemberCannotRejoin(t *testing.T) {
-	team := apitest.NewServer(t).CreateTeam()
-	staff := team.AddStaff("Ben")
-	team.Manager.Delete(team.Path("members", staff.MembershipID)).RequireStatus(http.StatusNoContent)
+	ward := apitest.NewWard(t)
+	ward.RemoveMember(ward.Ben.MembershipID)
 
-	joinTeam(staff.Client, team.InviteCode).RequireError(http.StatusForbidden, model.ErrorCodeRemovedFromTeam)
+	joinTeam(ward.Ben.Client, ward.InviteCode).RequireError(http.StatusForbidden, model.ErrorCodeRemovedFromTeam)
 }
 
 func TestUserCanJoinAfter9FailedAttempts(t *testing.T) {

@@ -40,7 +40,7 @@ func TestCreatorManagesANewFreeTeam(t *testing.T) {
 
 	expected := model.Team{
 		ID: created.ID, MembershipID: created.MembershipID, Name: "Ward 3", TimeZone: "Europe/London",
-		Plan: model.PlanFree, Role: model.RoleManager, MemberCount: 1, CreatedAt: apitest.StartTime,
+		Plan: model.PlanFree, Role: model.RoleManager, OnlyManager: true, MemberCount: 1, CreatedAt: apitest.StartTime,
 	}
 	assert.Equal(t, expected, created.Team)
 	assert.Equal(t, []model.Team{expected}, listTeams(user))

@@ -81,7 +81,9 @@ export function MembershipMenu({ member, members, isSelf }) {
         onConfirm={() => unlinkMember.mutate(id, { onSuccess: handleUnlinked })}
         onDismiss={handleDismiss}
       />
-      {dialog === 'remove' && <RemoveMemberDialog action="remove" member={member} onDismiss={handleDismiss} />}
+      {dialog === 'remove' && (
+        <RemoveMemberDialog action="remove" member={member} onDismiss={handleDismiss} />
+      )}
       {dialog === 'delete' && <DeleteMemberDialog member={member} onDismiss={handleDismiss} />}
     </>
   );

@@ -40,8 +40,16 @@ export function PatternRow({ control, patterns, shiftTypes }) {
         }
         onPress={() => setIsOpen(true)}
       />
-      <FieldMessage error={errors.patternId} formatValue={(id) => findPattern(id)?.name} style={styles.error} />
-      <FieldMessage error={errors.patternOffsetDays} formatValue={(count) => t('staff.pattern.offsetDays', { count })} style={styles.error} />
+      <FieldMessage
+        error={errors.patternId}
+        formatValue={(id) => findPattern(id)?.name}
+        style={styles.error}
+      />
+      <FieldMessage
+        error={errors.patternOffsetDays}
+        formatValue={(count) => t('staff.pattern.offsetDays', { count })}
+        style={styles.error}
+      />
       <Sheet
         visible={isOpen}
         title={t('staff.pattern.title')}

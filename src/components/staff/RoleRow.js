@@ -19,7 +19,10 @@ function RoleSheet({ member, members, isSelf, onDismiss }) {
   const isChanged = role !== member.role;
 
   function handleConfirm() {
-    updateMember.mutate({ id: member.id, ...buildUpdate(member, { role }) }, { onSuccess: onDismiss });
+    updateMember.mutate(
+      { id: member.id, ...buildUpdate(member, { role }) },
+      { onSuccess: onDismiss },
+    );
   }
 
   return (
@@ -29,11 +32,7 @@ function RoleSheet({ member, members, isSelf, onDismiss }) {
       onDismiss={onDismiss}
       footer={
         isChanged ? (
-          <Button
-            requiresConnection
-            loading={updateMember.isPending}
-            onPress={handleConfirm}
-          >
+          <Button requiresConnection loading={updateMember.isPending} onPress={handleConfirm}>
             {t(`staff.role.confirm.${role}`)}
           </Button>
         ) : (

@@ -139,7 +139,9 @@ describe('works shifts', () => {
 
     await pressInOrder(user, 'Save');
 
-    expect(listUpdates(server)).toEqual([{ weeklyHoursTarget: 0, worksShifts: false, rowHidden: true }]);
+    expect(listUpdates(server)).toEqual([
+      { weeklyHoursTarget: 0, worksShifts: false, rowHidden: true },
+    ]);
   });
 });
 

@@ -25,7 +25,8 @@ export const createMembersApi = (client) => ({
   removeMember: (teamId, id) => readBody(client.delete(`/teams/${teamId}/members/${id}`)),
 
   /** @type {(teamId: string, id: string) => Promise<void>} */
-  deleteMember: (teamId, id) => ignoreNotFound(client.delete(`/teams/${teamId}/members/${id}/entry`)),
+  deleteMember: (teamId, id) =>
+    ignoreNotFound(client.delete(`/teams/${teamId}/members/${id}/entry`)),
 
   /** @type {(teamId: string, id: string) => Promise<Member>} */
   restoreMember: (teamId, id) => readBody(client.post(`/teams/${teamId}/members/${id}/restore`)),

@@ -51,14 +51,16 @@ export function ConfirmDialog({
             <Button mode="outlined" onPress={onDismiss}>
               {cancelLabel ?? t('common.cancel')}
             </Button>
-            {onConfirm && (<Button
-              destructive={destructive}
-              loading={loading}
-              requiresConnection={requiresConnection}
-              onPress={onConfirm}
-            >
-              {confirmLabel}
-            </Button>)}
+            {onConfirm && (
+              <Button
+                destructive={destructive}
+                loading={loading}
+                requiresConnection={requiresConnection}
+                onPress={onConfirm}
+              >
+                {confirmLabel}
+              </Button>
+            )}
           </ButtonRow>
         </View>
       </Dialog>
