@@ -497,7 +497,7 @@ paths:
       tags:
         - Members
       operationId: listMembers
-      summary: List members by name, removed ones included
+      summary: List members by name, former ones included
       description: Managers only.
       responses:
         "200":
@@ -543,8 +543,8 @@ paths:
         - Members
       operationId: updateMember
       summary: Update a member
-      description: Managers only. 409 `last_manager`; 409 `account_required` when
-        promoting a member who has no account.
+      description: Managers only. 409 `stale_record`; 409 `last_manager`; 409
+        `account_required` when promoting a member who has no account.
       requestBody:
         required: true
         content:
@@ -567,7 +567,25 @@ paths:
         - Members
       operationId: removeMember
       summary: Remove a member and their assignments that have not started
-      description: Managers only. 409 `last_manager`.
+      description: Managers only. Replaces the team's invite code, and tells the
+        member. Someone who had left can no longer rejoin. 409 `last_manager`.
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/members/{membershipId}/entry:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/membershipIdParameter"
+    delete:
+      tags:
+        - Members
+      operationId: deleteMember
+      summary: Erase a member with their draft assignments, leave and availability
+      description: Managers only. 409 `member_in_use` unless the member is `deletable`.
       responses:
         "204":
           description: No content
@@ -583,8 +601,10 @@ paths:
       tags:
         - Members
       operationId: restoreMember
-      summary: Restore a removed member as staff
-      description: Managers only.
+      summary: Restore a former member as staff
+      description: Managers only. Their cleared assignments that have not started
+        return to each roster that has not been published since, as they do when
+        someone who left rejoins.
       responses:
         "200":
           description: OK
@@ -630,8 +650,8 @@ paths:
       operationId: unlinkMember
       summary: Move the linked account to a membership of its own
       description: Managers only. Returns the name-only member. The account gets its
-        work settings back, and takes the leave and availability added since the
-        link. 409 `invalid_link`.
+        work settings back, and the leave, availability and shift requests that
+        it brought or entered itself. 409 `invalid_link`.
       responses:
         "200":
           description: OK
@@ -1528,7 +1548,8 @@ paths:
         - Teams
       operationId: joinTeam
       summary: Join a team by invite code
-      description: 404 `invalid_invite_code`; 403 `removed_from_team`.
+      description: The team's managers are told. 404 `invalid_invite_code`; 403
+        `removed_from_team`.
       requestBody:
         required: true
         content:
@@ -1763,6 +1784,7 @@ components:
         - last_manager
         - account_required
         - inactive_member
+        - member_in_use
         - invalid_link
         - link_conflict
         - shift_type_in_use
@@ -2281,6 +2303,7 @@ components:
         - status
         - active
         - linked
+        - deletable
         - joinedOn
       properties:
         id:
@@ -2338,6 +2361,10 @@ components:
           type: boolean
           description: Whether a manager linked this name-only entry to an account, so
             that it can be unlinked.
+        deletable:
+          type: boolean
+          description: Whether the member has no account, and never had a link or a
+            published shift.
         joinedOn:
           type: string
           format: date
@@ -2455,6 +2482,8 @@ components:
         rowHidden:
           type: boolean
           description: True applies only while `worksShifts` is false.
+        expected:
+          $ref: "#/components/schemas/FieldValues"
     MemberLink:
       type: object
       required:
@@ -2500,7 +2529,9 @@ components:
         - acknowledgment_reminder
         - leave_requested
         - leave_decided
+        - member_joined
         - member_left
+        - member_removed
         - shift_request
     PushTokenUpdate:
       type: object
@@ -3690,6 +3721,20 @@ components:
           $ref: "#/components/schemas/Role"
         memberCount:
           type: integer
+        worksShifts:
+          type: boolean
+          description: The caller's `Member.worksShifts`. Omitted when false.
+          x-go-type-skip-optional-pointer: true
+        onlyManager:
+          type: boolean
+          description: Whether the caller is the only manager, and so cannot leave.
+            Omitted when false.
+          x-go-type-skip-optional-pointer: true
+        paysForPro:
+          type: boolean
+          description: Whether the caller bought the team's running subscription. Omitted
+            when false.
+          x-go-type-skip-optional-pointer: true
     TeamDetail:
       allOf:
         - $ref: "#/components/schemas/Team"
