@@ -28,13 +28,16 @@ func sendBothAtOnce(sendFirst, sendSecond func() *apitest.Response) (first, seco
 func TestFiftySimultaneousPublishesByAFreeTeamGiveOnePublication(t *testing.T) {
 	server := apitest.NewServer(t)
 	servers, team := []*apitest.Server{server, server.StartReplica()}, server.CreateTeam()
-	rosters := make([]*apitest.Roster, 50)
+	shiftTypeID := team.AddShiftType(apitest.Morning).ID
+	rosters, requests := make([]*apitest.Roster, 50), make([]model.PublishRequest, 50)
 	for index := range rosters {
-		rosters[index] = team.AddRoster(apitest.ParseDate(monday).AddDays(7*index).String(), 1)
+		startDate := apitest.ParseDate(monday).AddDays(7 * index).String()
+		rosters[index] = team.AddRoster(startDate, 1)
+		requests[index].ExpectedRevision = rosters[index].Assign(team.Manager.MembershipID, startDate, shiftTypeID).Revision
 	}
 
 	actual := apitest.SendConcurrently(len(rosters), func(index int) *apitest.Response {
-		return team.Manager.WithServer(servers[index%2]).Post(rosters[index].Path("publish"), model.PublishRequest{})
+		return team.Manager.WithServer(servers[index%2]).Post(rosters[index].Path("publish"), requests[index])
 	})
 
 	assert.Equal(t, map[int]int{http.StatusOK: 1, http.StatusPaymentRequired: 49}, actual)
