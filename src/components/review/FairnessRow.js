@@ -61,7 +61,7 @@ export const FairnessRow = memo(function FairnessRow({ row, name, includesHistor
   const detail = includesHistory
     ? { text: t('review.fairness.weeks', { count: row.weekCount }) }
     : describeHours(t, row);
-  const removedText = !member.active && t('review.fairness.removed');
+  const removedText = !member.active && t('review.fairness.removed', { context: member.status });
   const reasons = describeFlags(row);
   const labelParts = [
     member.displayName,
