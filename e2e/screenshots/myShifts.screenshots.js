@@ -77,6 +77,31 @@ test('My Shifts', async ({ openApp }) => {
   await captureLoadingAndErrorScenes(page, 'my-shifts', '**/publication/latest');
 });
 
+test('leave that was approved over the next shift', async ({ openApp }) => {
+  const { team, roster, elena } = await createChangedWard();
+  const tuesday = addCalendarDays(roster.startDate, 1);
+  await team.manager.request('POST', `/teams/${team.id}/leave`, {
+    membershipId: team.members.Elena.id,
+    startDate: tuesday,
+    endDate: tuesday,
+    type: 'annual',
+  });
+  const page = await openApp(elena, team);
+  await restartAppAt(page, team, tuesday, '09:41');
+  await pressButton(page, 'Turn on');
+  await expect(page.getByText(/Note “Fire drill/)).toBeVisible();
+  await captureScene(page, 'my-shifts-on-leave-changed');
+  await pressButton(page, 'Acknowledge');
+  await expect(page.getByText('New roster version')).toBeHidden();
+  await captureScene(page, 'my-shifts-on-leave');
+
+  await pressButton(page, /^Tuesday .*, On leave/);
+  await captureScene(page, 'shift-detail-on-leave');
+  await pressButton(page, 'Back');
+  await openTab(page, 'Roster');
+  await captureScene(page, 'roster-on-leave');
+});
+
 test('a shift that is opened from an outdated reminder', async ({ openApp }) => {
   const { team, roster, elena } = await createChangedWard();
   const page = await openApp(elena, team);

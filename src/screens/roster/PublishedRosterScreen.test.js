@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildPublication, buildSnapshot } from '../../../dev/testing/builders';
+import { buildLeave, buildPublication, buildSnapshot } from '../../../dev/testing/builders';
 import { pressButton } from '../../../dev/testing/interactions';
 import { foregroundApp, renderApp } from '../../../dev/testing/renderApp';
 
@@ -22,6 +22,15 @@ test('keeps showing colleagues’ shifts offline, with the time of the last fetc
 
   expect(screen.getByLabelText('Chloe, Tuesday 2 March, Night')).toBeOnTheScreen();
   expect(screen.getByText('Showing the roster as of today, 05:00.')).toBeOnTheScreen();
+});
+
+test('shows the user’s approved leave in place of their published shift', async () => {
+  const ownLeave = [buildLeave({ startDate: '2027-03-02' })];
+
+  await renderRoster([buildPublication({ rows: { B: '-N', C: '-N' }, ownLeave })]);
+
+  expect(screen.getByLabelText(/^(Ben|You), Tuesday 2 March, .*leave$/i)).toBeOnTheScreen();
+  expect(screen.getByLabelText('Chloe, Tuesday 2 March, Night')).toBeOnTheScreen();
 });
 
 test('shares the roster that is on screen', async () => {
