@@ -10,13 +10,16 @@ import { PeriodSwitcher } from './PeriodSwitcher';
 import { RosterGrid } from './RosterGrid';
 import { ViewSwitch } from './ViewSwitch';
 
+const NO_LEAVE = [];
+
 /** A read-only roster by week or by day. `week` is `useRosterWeek` over publications' snapshots. */
-export function PublishedRosterView({ publication, week, refreshControl }) {
+export function PublishedRosterView({ week, ownLeave = NO_LEAVE, refreshControl }) {
   const ownMembershipId = useSelectedTeam().membershipId;
   const [view, setView] = useState('week');
+  const snapshot = week.roster;
   const context = useMemo(
-    () => createReaderContext(publication, ownMembershipId),
-    [publication, ownMembershipId],
+    () => createReaderContext({ snapshot, ownLeave }, ownMembershipId),
+    [snapshot, ownLeave, ownMembershipId],
   );
   const sharedProps = { context, ownMembershipId, refreshControl };
 

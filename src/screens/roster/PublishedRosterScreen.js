@@ -38,8 +38,8 @@ function PublishedRoster({ publicationsQuery }) {
       offlineMessage={t('myShifts.rosterOffline', { fetchTime })}
     >
       <PublishedRosterView
-        publication={publication}
         week={week}
+        ownLeave={publication.ownLeave}
         refreshControl={<QueryRefreshControl queries={[publicationsQuery]} />}
       />
       {isSharing && (
