@@ -7,9 +7,12 @@ import {
   SHIFT_TYPES,
   test,
 } from './support';
-import { createShiftRequest } from './support/shiftRequests';
+import { createShiftRequest, updateShiftRequest } from './support/shiftRequests';
 
 const SATURDAY_ONLY = [0, 0, 0, 0, 0, 0, 1];
+
+/** Ben's Morning on Wednesday. */
+const OFFER = { kind: 'offer', dayIndex: 2, shift: 'M' };
 
 /** A published week whose only gap is Saturday's Morning. */
 async function createWard() {
@@ -29,27 +32,11 @@ function openShiftRequests(page) {
 
 async function openApprovals(openApp, team) {
   const page = await openApp(team.manager, team);
-  await pressButton(page, '1 shift request to approve');
+  await pressButton(page, /shift requests? to approve$/);
   return page;
 }
 
-async function publishApprovedRequest(page) {
-  await pressButton(page, 'Review and publish');
-  await pressButton(page, 'Publish');
-  await expect(page.getByText('Version 2 is published')).toBeVisible();
-}
-
-/** Restarts the app and checks the week strip. `expectedDays` maps a weekday to a shift or "Off". */
-async function expectOwnWeek(page, expectedDays) {
-  await page.reload();
-  for (const [weekday, shiftName] of Object.entries(expectedDays)) {
-    await expect(page.getByLabel(new RegExp(`^${weekday} .*, ${shiftName}`))).toBeVisible();
-  }
-}
-
-test('an offered shift stays with its owner until it is taken, approved and published', async ({
-  openApp,
-}) => {
+test('an offered shift stays with its owner when a colleague takes it', async ({ openApp }) => {
   const { team, ben, chloe } = await createWard();
 
   const benPage = await openApp(ben, team);
@@ -62,22 +49,11 @@ test('an offered shift stays with its owner until it is taken, approved and publ
   await openShiftRequests(chloePage);
   await pressButton(chloePage, 'Take shift');
   await pressButton(chloePage, 'Take it');
-  await expect(chloePage.getByText('Held by Ben · would go to you')).toBeVisible();
-
-  const managerPage = await openApprovals(openApp, team);
-  await expect(managerPage.getByText('Chloe: Only 1 hour of rest')).toBeVisible();
-  await pressButton(managerPage, 'Approve anyway');
-  await expect(managerPage.getByText('Held by Ben · will go to Chloe')).toBeVisible();
-  await expectOwnWeek(benPage, { Wednesday: 'Morning' });
-
-  await publishApprovedRequest(managerPage);
-  await expectOwnWeek(benPage, { Wednesday: 'Off' });
-  await expectOwnWeek(chloePage, { Wednesday: 'Morning' });
+  await expect(chloePage.getByText('Sent for approval')).toBeVisible();
+  await expect(chloePage.getByText('Not yours until approved')).toBeVisible();
 });
 
-test('a swap exchanges two shifts once it is accepted, approved and published', async ({
-  openApp,
-}) => {
+test('a swap goes to a manager once the colleague accepts it', async ({ openApp }) => {
   const { team, ben, chloe } = await createWard();
 
   const benPage = await openApp(ben, team);
@@ -92,59 +68,59 @@ test('a swap exchanges two shifts once it is accepted, approved and published', 
   await pressButton(chloePage, /^Shift requests 1 to answer/);
   await pressButton(chloePage, 'Accept');
   await pressButton(chloePage, 'Accept it');
-  await expect(chloePage.getByText('Waiting for a manager')).toBeVisible();
-
-  const managerPage = await openApprovals(openApp, team);
-  await pressButton(managerPage, 'Approve');
-  await publishApprovedRequest(managerPage);
-
-  await expectOwnWeek(benPage, { Monday: 'Off', Friday: 'Evening' });
-  await expectOwnWeek(chloePage, { Monday: 'Morning', Friday: 'Off' });
+  await expect(chloePage.getByText('Sent for approval')).toBeVisible();
 });
 
-test('a claim fills an open shift once it is approved and published', async ({ openApp }) => {
+test('a claim for an open shift goes to a manager', async ({ openApp }) => {
   const { team, dev } = await createWard();
+  const page = await openApp(dev, team);
+  await openShiftRequests(page);
 
-  const devPage = await openApp(dev, team);
-  await openShiftRequests(devPage);
-  await pressButton(devPage, /^Claim Morning, Saturday/);
-  await expect(devPage.getByText('Unfilled · would go to you')).toBeVisible();
+  await pressButton(page, /^Claim Morning, Saturday/);
 
-  const managerPage = await openApprovals(openApp, team);
-  await pressButton(managerPage, 'Approve');
-  await publishApprovedRequest(managerPage);
-
-  await expectOwnWeek(devPage, { Saturday: 'Morning' });
+  await expect(page.getByText('Waiting for a manager')).toBeVisible();
 });
 
-test('two colleagues who take an offer at once yield one taker', async ({ openApp }) => {
+test('approving a request publishes its change', async ({ openApp }) => {
+  const ward = await createWard();
+  const { team, ben, chloe } = ward;
+  await updateShiftRequest(chloe, await createShiftRequest(ben, ward, OFFER), 'accept');
+  const managerPage = await openApprovals(openApp, team);
+  await expect(managerPage.getByText('Chloe has 1 hour of rest')).toBeVisible();
+
+  await pressButton(managerPage, 'Approve and publish');
+
+  await expect(managerPage.getByText('Approved', { exact: true })).toBeVisible();
+  const chloePage = await openApp(chloe, team);
+  await expect(chloePage.getByLabel(/^Wednesday .*, Morning/)).toBeVisible();
+});
+
+test('an approved card keeps its size, so the next card does not move', async ({ openApp }) => {
   const ward = await createWard();
   const { team, ben, chloe, dev } = ward;
-  await createShiftRequest(ben, ward, { kind: 'offer', dayIndex: 2, shift: 'M' });
-  const pages = [await openApp(chloe, team), await openApp(dev, team)];
-  const heldRoutes = [];
-  for (const page of pages) {
-    await page.route('**/accept', (route) => heldRoutes.push(route));
-    await openShiftRequests(page);
-    await pressButton(page, 'Take shift');
-  }
+  await updateShiftRequest(chloe, await createShiftRequest(ben, ward, OFFER), 'accept');
+  await createShiftRequest(dev, ward, { kind: 'claim', dayIndex: 5, shift: 'M' });
+  const page = await openApprovals(openApp, team);
+  const approveButtons = page.getByRole('button', { name: 'Approve and publish' });
+  await expect(approveButtons).toHaveCount(2);
+  const expectedBox = await approveButtons.last().boundingBox();
 
-  await Promise.all(pages.map((page) => pressButton(page, 'Take it')));
-  await expect.poll(() => heldRoutes.length).toBe(2);
-  await Promise.all(heldRoutes.map((route) => route.continue()));
+  await approveButtons.first().click();
 
-  // The toast expires, so it is awaited before anything else.
-  const refusedPage = await Promise.any(
-    pages.map(async (page) => {
-      await page.getByText('That request is no longer open.').waitFor();
-      return page;
-    }),
-  );
-  for (const page of pages) await expect(page.getByText('Offered by colleagues')).toBeHidden();
-  const { shiftRequests } = await ben.request('GET', `/teams/${team.id}/shift-requests`);
-  const isChloeTaker = shiftRequests[0].colleague.id === team.members.Chloe.id;
-  const [takerPage, otherPage] = isChloeTaker ? pages : [pages[1], pages[0]];
-  expect(refusedPage).toBe(otherPage);
-  await expect(otherPage.getByText('Your requests')).toBeHidden();
-  await expect(takerPage.getByText('Held by Ben · would go to you')).toBeVisible();
+  await expect(approveButtons).toHaveCount(1);
+  expect((await approveButtons.boundingBox()).y).toBe(expectedBox.y);
+});
+
+test('an offer that a colleague took first is no longer available', async ({ openApp }) => {
+  const ward = await createWard();
+  const offer = await createShiftRequest(ward.ben, ward, OFFER);
+  const page = await openApp(ward.chloe, ward.team);
+  await openShiftRequests(page);
+  await pressButton(page, 'Take shift');
+  await updateShiftRequest(ward.dev, offer, 'accept');
+
+  await pressButton(page, 'Take it');
+
+  await expect(page.getByText('That request is no longer open.')).toBeVisible();
+  await expect(page.getByText('No longer available')).toBeVisible();
 });

@@ -10,9 +10,10 @@ import {
 import { HandlerError } from './records';
 import { rosterHandlers } from './rosterHandlers';
 import { setupHandlers } from './setupHandlers';
+import { shiftRequestHandlers } from './shiftRequestHandlers';
 import { teamHandlers } from './teamHandlers';
 
-const handlers = { ...teamHandlers, ...setupHandlers, ...availabilityHandlers, ...rosterHandlers };
+const handlers = { ...teamHandlers, ...setupHandlers, ...availabilityHandlers, ...rosterHandlers, ...shiftRequestHandlers };
 
 /**
  * Serves the API from `data` as an axios adapter. It applies no business rule: a test says which

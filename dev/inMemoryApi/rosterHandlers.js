@@ -5,8 +5,6 @@ import { isDateInRange } from '../../src/utils/time/dates';
 import {
   buildPublication,
   buildRoster,
-  buildShiftRequest,
-  buildShiftSummary,
   buildSnapshot,
 } from '../testing/builders';
 import {
@@ -106,28 +104,6 @@ function sendReminders(data, request) {
   };
 }
 
-function createShiftRequest(data, { parameters, body: { shiftTypeId, colleagueId, ...fields } }) {
-  const { membershipId } = findRecord(data.teams, parameters.teamId);
-  const { rosterId, snapshot } = data.publications.find((publication) =>
-    isDateInRange(fields.date, publication.snapshot),
-  );
-  const swapAssignment = snapshot.assignments.find(
-    (cell) => cell.membershipId === colleagueId && cell.date === fields.swapDate,
-  );
-  const findShift = (id) => buildShiftSummary(findRecord(snapshot.shiftTypes, id));
-  const shiftRequest = buildShiftRequest({
-    ...parameters,
-    ...fields,
-    rosterId,
-    status: fields.kind === 'claim' ? 'accepted' : 'open',
-    requester: findRecord(snapshot.members, membershipId),
-    colleague: colleagueId && findRecord(snapshot.members, colleagueId),
-    shift: findShift(shiftTypeId),
-    swapShift: swapAssignment && findShift(swapAssignment.shiftTypeId),
-  });
-  return insertRecord(data.shiftRequests, shiftRequest);
-}
-
 export const rosterHandlers = {
   listRosters: buildListHandler('rosters'),
   createRoster: buildCreateHandler('rosters', buildRoster),
@@ -173,24 +149,4 @@ export const rosterHandlers = {
   },
   getAcknowledgmentReport,
   sendReminders,
-
-  listShiftRequests: buildListHandler('shiftRequests'),
-  createShiftRequest,
-  acceptShiftRequest(data, request) {
-    const { membershipId } = findRecord(data.teams, request.parameters.teamId);
-    const colleague = { id: membershipId, displayName: data.user.displayName };
-    return buildUpdateHandler('shiftRequests', 'shiftRequestId', { status: 'accepted', colleague })(
-      data,
-      request,
-    );
-  },
-  approveShiftRequest: buildUpdateHandler('shiftRequests', 'shiftRequestId', {
-    status: 'approved',
-  }),
-  declineShiftRequest: buildUpdateHandler('shiftRequests', 'shiftRequestId', {
-    status: 'declined',
-  }),
-  withdrawShiftRequest: buildUpdateHandler('shiftRequests', 'shiftRequestId', {
-    status: 'withdrawn',
-  }),
 };

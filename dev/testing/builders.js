@@ -177,6 +177,7 @@ export function buildShiftRequest(overrides) {
     requester: { id: BEN.id, displayName: BEN.displayName },
     date: '2027-03-03',
     shift: buildShiftSummary(MORNING),
+    isNobodyFree: false,
     changes: [],
     createdAt: PUBLISHED_AT,
     updatedAt: PUBLISHED_AT,

@@ -90,11 +90,58 @@ test('requests for a manager with no publish left', async ({ openApp }) => {
 
   const page = await openApp(ward.team.manager, ward.team);
   await pressButton(page, '2 shift requests to approve');
-  await expect(page.getByText('No conflicts or warnings')).toBeVisible();
+  const approveButton = page.getByRole('button', { name: 'Approve and publish' }).first();
+  await expect(approveButton).toBeVisible();
   await captureOnlineAndOfflineScenes(page, 'manager');
-  await page.getByRole('button', { name: 'Approve anyway' }).first().click();
-  await page.getByRole('button', { name: 'Review and publish' }).scrollIntoViewIfNeeded();
-  await captureScene(page, 'manager-approved');
+  await approveButton.click();
+  await expect(page.getByRole('button', { name: 'Upgrade' })).toBeVisible();
+  await captureScene(page, 'manager-upgrade');
+});
+
+test('competing claims, approved with a swap as one version', async ({ openApp }) => {
+  const ward = await createWard();
+  const [elena, ben, chloe] = ward.team.staff;
+  await updateShiftRequest(elena, await createShiftRequest(ben, ward, SWAP), 'accept');
+  for (const claimant of [chloe, ben]) {
+    await createShiftRequest(claimant, ward, { kind: 'claim', dayIndex: 0, shift: 'M' });
+  }
+
+  const page = await openApp(ward.team.manager, ward.team);
+  await pressButton(page, '3 shift requests to approve');
+  await expect(page.getByRole('button', { name: 'Approve several' })).toBeEnabled();
+  await captureScene(page, 'competing-claims');
+  await pressButton(page, 'Approve several');
+  await captureScene(page, 'approve-several');
+  await pressButton(page, 'Approve and publish');
+  await expect(page.getByRole('dialog').getByText('Approved', { exact: true })).toBeVisible();
+  await captureScene(page, 'approve-several-done');
+  await page.getByRole('button', { name: 'Close' }).click({ position: { x: 10, y: 10 } });
+  await captureScene(page, 'competing-claims-answered');
+
+  const benPage = await openApp(ben, ward.team);
+  await openShiftRequests(benPage);
+  await expect(benPage.getByText('The shift went to Chloe')).toBeVisible();
+  await benPage.getByText(/Went to/).last().scrollIntoViewIfNeeded();
+  await captureScene(benPage, 'closed');
+});
+
+test('an offer that nobody is free for, and backing out', async ({ openApp }) => {
+  const ward = await createWard();
+  const [elena, ben, chloe] = ward.team.staff;
+  const offer = await createShiftRequest(ben, ward, { kind: 'offer', dayIndex: 2, shift: 'M' });
+  await updateShiftRequest(elena, offer, 'accept');
+
+  const chloePage = await openApp(chloe, ward.team);
+  await pressButton(chloePage, /^Wednesday .*, Evening/);
+  await pressButton(chloePage, 'Offer shift');
+  await pressButton(chloePage, 'Offer it');
+  await expect(chloePage.getByText('Your manager has been told.')).toBeVisible();
+  await captureScene(chloePage, 'nobody-free');
+
+  const elenaPage = await openApp(elena, ward.team);
+  await openShiftRequests(elenaPage);
+  await pressButton(elenaPage, 'Back out');
+  await captureScene(elenaPage, 'back-out-confirmation');
 });
 
 test('an approval', async ({ openApp }) => {
@@ -106,19 +153,17 @@ test('an approval', async ({ openApp }) => {
     await openShiftRequests(page);
     await expect(page.getByText('Chloe claimed a shift')).toBeVisible();
   });
-  await captureWriteScenes(page, 'approval', 'Approve');
+  await captureWriteScenes(page, 'approval', 'Approve and publish');
 });
 
-test('approvals that are blocked, stale or reverted', async ({ openApp }) => {
+test('approvals that are blocked by leave or by the draft', async ({ openApp }) => {
   const ward = await createWard();
   const { team, roster } = ward;
   const [elena, ben, chloe] = team.staff;
-  const [saturday, sunday] = [5, 6].map((dayIndex) => addCalendarDays(roster.startDate, dayIndex));
+  const saturday = addCalendarDays(roster.startDate, 5);
   const swap = await createShiftRequest(ben, ward, SWAP);
   await updateShiftRequest(elena, swap, 'accept');
   await createShiftRequest(chloe, ward, { kind: 'claim', dayIndex: 5, shift: 'M' });
-  const claim = await createShiftRequest(ben, ward, { kind: 'claim', dayIndex: 6, shift: 'M' });
-  await updateShiftRequest(team.manager, claim, 'approve');
 
   await createMemberRecord(team, 'Chloe', 'leave', {
     startDate: saturday,
@@ -126,20 +171,25 @@ test('approvals that are blocked, stale or reverted', async ({ openApp }) => {
     type: 'annual',
   });
   await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, {
-    changes: [swap.date, sunday].map((date) => ({
+    changes: [{
       membershipId: team.members.Ben.id,
-      date,
+      date: swap.date,
       expectedShiftTypeId: team.shiftTypes.M.id,
       shiftTypeId: null,
-    })),
+    }],
   });
 
   const page = await openApp(team.manager, team);
   await pressButton(page, '2 shift requests to approve');
-  await expect(page.getByText('Your draft has changed this shift')).toBeVisible();
+  await expect(page.getByText('This no longer fits your draft')).toBeVisible();
   await captureScene(page, 'manager-stale');
-  await page.getByRole('button', { name: 'Decline' }).nth(2).scrollIntoViewIfNeeded();
-  await captureScene(page, 'manager-blocked-and-reverted');
+  await page.getByRole('button', { name: 'Decline' }).last().scrollIntoViewIfNeeded();
+  await captureScene(page, 'manager-blocked');
+
+  await pressButton(page, 'Back');
+  await pressButton(page, /^Review/);
+  await expect(page.getByText('Publishing ends a shift request')).toBeVisible();
+  await captureScene(page, 'review-lapsing');
 });
 
 test('empty, loading and failed requests', async ({ openApp }) => {

@@ -173,7 +173,7 @@ func checkAvailability(t *testing.T, server *apitest.UpgradedServer) {
 
 func checkShiftRequests(t *testing.T, server *apitest.UpgradedServer) {
 	actual := map[uuid.UUID]model.ShiftRequestStatus{}
-	for _, request := range fetchBody[model.ShiftRequestList](server, "Amara", server.WardPath("shift-requests")).ShiftRequests {
+	for _, request := range fetchBody[model.ShiftRequestOverview](server, "Amara", server.WardPath("shift-requests")).ShiftRequests {
 		actual[request.ID] = request.Status
 	}
 
@@ -182,7 +182,7 @@ func checkShiftRequests(t *testing.T, server *apitest.UpgradedServer) {
 		server.ShiftRequests["OpenSwap"]:       "open",
 		server.ShiftRequests["AcceptedOffer"]:  "accepted",
 		server.ShiftRequests["AcceptedClaim"]:  "accepted",
-		server.ShiftRequests["ApprovedSwap"]:   "approved",
+		server.ShiftRequests["ApprovedSwap"]:   "accepted",
 		server.ShiftRequests["CompletedOffer"]: "completed",
 		server.ShiftRequests["DeclinedOffer"]:  "declined",
 		server.ShiftRequests["WithdrawnOffer"]: "withdrawn",

@@ -18,7 +18,7 @@ test.each(vectors.isBlockedByLeave)('leave: $name', ({ date, leave, expected }) 
   expect(findLeaveConflict(buildShift({ date }), [leave]) !== null).toBe(expected);
 });
 
-test.each(vectors.countOpenSlots)('gaps: $name', ({ date, shiftType, ...vector }) => {
+test.each(vectors.countGaps)('gaps: $name', ({ date, shiftType, ...vector }) => {
   const members = Array.from({ length: vector.assignedCount }, (_, id) => buildMember({ id }));
   const context = buildContext({
     startDate: date,

@@ -116,6 +116,7 @@ func newServices(dependencies Dependencies) httpapi.Services {
 	notifications := notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer, dependencies.PublicURL)
 	transactions := transaction.NewRunner(pool, notifications)
 	teams := team.NewService(pool, clock, transactions, dependencies.RateLimits.FailedJoinsPerHour)
+	rosters := roster.NewService(pool, teams, shiftrequest.ReconcileWithPublication)
 	return httpapi.Services{
 		Auth: auth.NewService(pool, clock, dependencies.Mailer, auth.Config{
 			JWTSecret:    dependencies.JWTSecret,
@@ -124,12 +125,12 @@ func newServices(dependencies Dependencies) httpapi.Services {
 		}),
 		Teams:         teams,
 		Setup:         setup.NewService(pool, teams),
-		Rosters:       roster.NewService(pool, teams, shiftrequest.ReconcileWithPublication),
+		Rosters:       rosters,
 		Memberships:   membership.NewService(pool, teams, transactions),
 		Notifications: notifications,
 		Availability:  availability.NewService(pool, teams),
 		Billing:       billing.NewService(pool, clock, teams, dependencies.ReceiptVerifier),
 		Calendars:     calendar.NewService(pool, clock, teams, dependencies.PublicURL),
-		ShiftRequests: shiftrequest.NewService(pool, clock, teams, transactions),
+		ShiftRequests: shiftrequest.NewService(pool, clock, teams, transactions, rosters),
 	}
 }

@@ -21,6 +21,7 @@ const (
 	tuesday   = "2027-02-02"
 	wednesday = "2027-02-03"
 	thursday  = "2027-02-04"
+	sunday    = "2027-02-07"
 )
 
 type object = map[string]any
@@ -82,6 +83,7 @@ func newFixture(t *testing.T, options ...apitest.Option) *fixture {
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 	ward.Roster.Assign(ward.Ada.MembershipID, tuesday, ward.Morning)
 	ward.Roster.Assign(ward.Ben.MembershipID, wednesday, ward.Morning)
+	ward.Roster.Assign(ward.Ben.MembershipID, sunday, ward.Morning)
 	publicationID := ward.Roster.Publish().ID
 	requestsPath := ward.Path("shift-requests")
 	offerID := createResource(ward.Ada, requestsPath, object{"kind": "offer", "date": monday, "shiftTypeId": ward.Morning})

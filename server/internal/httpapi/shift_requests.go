@@ -10,7 +10,12 @@ import (
 )
 
 func (h *handlers) ListShiftRequests(c *gin.Context, teamID uuid.UUID) {
-	requests, err := h.ShiftRequests.List(c.Request.Context(), getUserID(c), teamID)
+	overview, err := h.ShiftRequests.List(c.Request.Context(), getUserID(c), teamID)
+	respondWithJSON(c, http.StatusOK, overview, err)
+}
+
+func (h *handlers) ListLapsingShiftRequests(c *gin.Context, rosterID uuid.UUID) {
+	requests, err := h.ShiftRequests.ListLapsing(c.Request.Context(), getUserID(c), rosterID)
 	respondWithJSON(c, http.StatusOK, model.ShiftRequestList{ShiftRequests: requests}, err)
 }
 
@@ -28,13 +33,32 @@ func (h *handlers) AcceptShiftRequest(c *gin.Context, teamID, shiftRequestID uui
 	respondWithJSON(c, http.StatusOK, request, err)
 }
 
-func (h *handlers) ApproveShiftRequest(c *gin.Context, teamID, shiftRequestID uuid.UUID) {
-	request, err := h.ShiftRequests.Approve(c.Request.Context(), getUserID(c), teamID, shiftRequestID)
+func (h *handlers) ReopenShiftRequest(c *gin.Context, teamID, shiftRequestID uuid.UUID) {
+	request, err := h.ShiftRequests.Reopen(c.Request.Context(), getUserID(c), teamID, shiftRequestID)
 	respondWithJSON(c, http.StatusOK, request, err)
 }
 
-func (h *handlers) DeclineShiftRequest(c *gin.Context, teamID, shiftRequestID uuid.UUID) {
-	request, err := h.ShiftRequests.Decline(c.Request.Context(), getUserID(c), teamID, shiftRequestID)
+func (h *handlers) ApproveShiftRequest(c *gin.Context, teamID, shiftRequestID uuid.UUID, params model.ApproveShiftRequestParams) {
+	approvals := []model.ShiftRequestApproval{{ID: shiftRequestID, ExpectedColleagueID: params.ExpectedColleagueID}}
+	requests, err := h.ShiftRequests.Approve(c.Request.Context(), getUserID(c), teamID, approvals)
+	if err != nil {
+		respondWithError(c, err)
+		return
+	}
+	respondWithJSON(c, http.StatusOK, requests[0], nil)
+}
+
+func (h *handlers) ApproveShiftRequests(c *gin.Context, teamID uuid.UUID) {
+	var batch model.ShiftRequestApprovalBatch
+	if !bindBody(c, &batch) {
+		return
+	}
+	requests, err := h.ShiftRequests.Approve(c.Request.Context(), getUserID(c), teamID, batch.Approvals)
+	respondWithJSON(c, http.StatusOK, model.ShiftRequestList{ShiftRequests: requests}, err)
+}
+
+func (h *handlers) DeclineShiftRequest(c *gin.Context, teamID, shiftRequestID uuid.UUID, params model.DeclineShiftRequestParams) {
+	request, err := h.ShiftRequests.Decline(c.Request.Context(), getUserID(c), teamID, shiftRequestID, params.ExpectedColleagueID)
 	respondWithJSON(c, http.StatusOK, request, err)
 }
 

@@ -7,19 +7,19 @@ import (
 	"evenrota/internal/model"
 )
 
-// CountOpenSlots returns how many more people a shift type requires on date. An archived shift type
+// CountGaps returns how many more people a shift type requires on date. An archived shift type
 // requires nobody.
-func CountOpenSlots(snapshot model.Snapshot, date civil.Date, shiftTypeID uuid.UUID) int {
-	openCount := 0
+func CountGaps(snapshot model.Snapshot, date civil.Date, shiftTypeID uuid.UUID) int {
+	gapCount := 0
 	for _, shiftType := range snapshot.ShiftTypes {
 		if shiftType.ID == shiftTypeID && !shiftType.Archived {
-			openCount = shiftType.RequiredCounts[date.Weekday()]
+			gapCount = shiftType.RequiredCounts[date.Weekday()]
 		}
 	}
 	for _, assignment := range snapshot.Assignments {
 		if assignment.Date == date && assignment.ShiftTypeID == shiftTypeID {
-			openCount--
+			gapCount--
 		}
 	}
-	return max(openCount, 0)
+	return max(gapCount, 0)
 }

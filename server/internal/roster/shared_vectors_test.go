@@ -55,8 +55,8 @@ func TestResolveLocalTimeMatchesTheSharedVectors(t *testing.T) {
 	})
 }
 
-func TestCountOpenSlotsMatchesTheSharedVectors(t *testing.T) {
-	runVectors(t, "countOpenSlots", func(t *testing.T, vector ruleVector[int]) {
+func TestCountGapsMatchesTheSharedVectors(t *testing.T) {
+	runVectors(t, "countGaps", func(t *testing.T, vector ruleVector[int]) {
 		vector.ShiftType.ID = uuid.New()
 		assignments := slices.Repeat([]model.Assignment{{Date: vector.Date, ShiftTypeID: vector.ShiftType.ID}}, vector.AssignedCount)
 		onAnotherDate := model.Assignment{Date: vector.Date.AddDays(1), ShiftTypeID: vector.ShiftType.ID}
@@ -65,7 +65,7 @@ func TestCountOpenSlotsMatchesTheSharedVectors(t *testing.T) {
 			ShiftTypes: []model.ShiftType{vector.ShiftType}, Assignments: append(assignments, onAnotherDate, ofAnotherType),
 		}
 
-		actual := roster.CountOpenSlots(snapshot, vector.Date, vector.ShiftType.ID)
+		actual := roster.CountGaps(snapshot, vector.Date, vector.ShiftType.ID)
 
 		assert.Equal(t, vector.Expected, actual)
 	})

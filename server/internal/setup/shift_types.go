@@ -13,6 +13,7 @@ import (
 	"evenrota/internal/patch"
 	"evenrota/internal/postgres"
 	"evenrota/internal/roster"
+	"evenrota/internal/shiftrequest"
 	"evenrota/internal/team"
 )
 
@@ -70,7 +71,7 @@ func (s *Service) UpdateShiftType(ctx context.Context, userID, teamID, shiftType
 
 // ArchiveShiftType takes a shift type out of the pickers, unless a pattern uses it. Existing assignments keep it.
 func (s *Service) ArchiveShiftType(ctx context.Context, userID, teamID, shiftTypeID uuid.UUID) error {
-	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) error {
+	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
 		if _, err := team.GetShiftType(ctx, tx, teamID, shiftTypeID); err != nil {
 			return err
 		}
@@ -84,8 +85,10 @@ func (s *Service) ArchiveShiftType(ctx context.Context, userID, teamID, shiftTyp
 			inUseError.PatternNames = patternNames
 			return inUseError
 		}
-		_, err = tx.Exec(ctx, `UPDATE shift_types SET archived = true WHERE id = $1`, shiftTypeID)
-		return err
+		if _, err := tx.Exec(ctx, `UPDATE shift_types SET archived = true WHERE id = $1`, shiftTypeID); err != nil {
+			return fmt.Errorf("archive shift type %s: %w", shiftTypeID, err)
+		}
+		return shiftrequest.LapseUnneededClaims(ctx, tx, access)
 	})
 }
 
@@ -139,6 +142,9 @@ func saveShiftType(ctx context.Context, tx pgx.Tx, access team.Access, shiftType
 		shiftType.Colour, shiftType.Unpopular, shiftType.Category, shiftType.RequiredCounts)
 	if err != nil {
 		return mapShiftTypeConstraint(err)
+	}
+	if err := shiftrequest.LapseUnneededClaims(ctx, tx, access); err != nil {
+		return err
 	}
 	if isNew || shiftType.Name == previous.Name && shiftType.Start == previous.Start && shiftType.End == previous.End {
 		return nil

@@ -8,17 +8,15 @@ import (
 
 	"evenrota/internal/apperror"
 	"evenrota/internal/model"
-	"evenrota/internal/roster"
 	"evenrota/internal/team"
 )
 
-// transition is a step of the state machine that a member takes.
+// transition is a step of the state machine that changes no roster.
 type transition struct {
-	status     model.ShiftRequestStatus
-	permission team.Permission
-	// isAllowed, if set, narrows permission by the caller's part in the request.
+	status model.ShiftRequestStatus
+	// isAllowed authorizes the caller by their role and their part in the request.
 	isAllowed func(request shiftRequest, access team.Access) bool
-	// apply, if set, runs the step's own checks and writes before the status changes.
+	// apply, if set, runs the step's own checks and changes before the status changes.
 	apply func(ctx context.Context, tx pgx.Tx, access team.Access, request *shiftRequest) error
 }
 
@@ -26,44 +24,46 @@ type transition struct {
 // shift_request_closed.
 func (s *Service) Accept(ctx context.Context, userID, teamID, requestID uuid.UUID) (model.ShiftRequest, error) {
 	return s.runTransition(ctx, userID, teamID, requestID, transition{
-		status:     model.ShiftRequestStatusAccepted,
-		permission: team.AnyMember,
+		status: model.ShiftRequestStatusAccepted,
 		isAllowed: func(request shiftRequest, access team.Access) bool {
-			if request.Kind == model.ShiftRequestKindOffer {
-				return request.Requester.ID != access.MembershipID
-			}
-			return request.isColleague(access.MembershipID)
+			return isOfferedToCaller(request, access) || request.isColleague(access.MembershipID)
 		},
 		apply: applyAcceptance,
 	})
 }
 
-// Approve applies an accepted request to the working copy, through the assignment batch.
-func (s *Service) Approve(ctx context.Context, userID, teamID, requestID uuid.UUID) (model.ShiftRequest, error) {
+// Reopen lets the taker of an offer back out, which opens the offer to colleagues again.
+func (s *Service) Reopen(ctx context.Context, userID, teamID, requestID uuid.UUID) (model.ShiftRequest, error) {
 	return s.runTransition(ctx, userID, teamID, requestID, transition{
-		status:     model.ShiftRequestStatusApproved,
-		permission: team.ManagersOnly,
-		apply:      applyApproval,
+		status:    model.ShiftRequestStatusOpen,
+		isAllowed: isOfferedToCaller,
+		apply: func(_ context.Context, _ pgx.Tx, access team.Access, request *shiftRequest) error {
+			if err := checkColleague(*request, &access.MembershipID); err != nil {
+				return err
+			}
+			request.Colleague = nil
+			return nil
+		},
 	})
 }
 
-// Decline ends a request, for a manager or for the colleague of an open swap.
-func (s *Service) Decline(ctx context.Context, userID, teamID, requestID uuid.UUID) (model.ShiftRequest, error) {
+// Decline ends a pending request, for a manager or for the colleague of a swap. expectedColleagueID may be nil.
+func (s *Service) Decline(ctx context.Context, userID, teamID, requestID uuid.UUID, expectedColleagueID *uuid.UUID) (model.ShiftRequest, error) {
 	return s.runTransition(ctx, userID, teamID, requestID, transition{
-		status:     model.ShiftRequestStatusDeclined,
-		permission: team.AnyMember,
+		status: model.ShiftRequestStatusDeclined,
 		isAllowed: func(request shiftRequest, access team.Access) bool {
 			return access.IsManager() || (request.Kind == model.ShiftRequestKindSwap && request.isColleague(access.MembershipID))
 		},
-		apply: checkDeclinable,
+		apply: func(_ context.Context, _ pgx.Tx, _ team.Access, request *shiftRequest) error {
+			return checkColleague(*request, expectedColleagueID)
+		},
 	})
 }
 
-// Withdraw ends the caller's own request before its approval.
+// Withdraw ends the caller's own pending request.
 func (s *Service) Withdraw(ctx context.Context, userID, teamID, requestID uuid.UUID) (model.ShiftRequest, error) {
 	return s.runTransition(ctx, userID, teamID, requestID, transition{
-		status:     model.ShiftRequestStatusWithdrawn,
-		permission: team.AnyMember,
+		status: model.ShiftRequestStatusWithdrawn,
 		isAllowed: func(request shiftRequest, access team.Access) bool {
 			return request.Requester.ID == access.MembershipID
 		},
@@ -72,35 +72,32 @@ func (s *Service) Withdraw(ctx context.Context, userID, teamID, requestID uuid.U
 
 // runTransition returns a request that has already taken the step unchanged, so a retry is safe.
 func (s *Service) runTransition(ctx context.Context, userID, teamID, requestID uuid.UUID, step transition) (model.ShiftRequest, error) {
-	return s.writeRequest(ctx, userID, teamID, step.permission, func(tx pgx.Tx, access team.Access) (shiftRequest, error) {
-		request, err := lockKnownRequest(ctx, tx, access, requestID)
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) (model.ShiftRequest, error) {
+		request, err := lockVisibleRequest(ctx, tx, access, requestID)
 		switch {
 		case err != nil:
-			return shiftRequest{}, err
-		case step.isAllowed != nil && !step.isAllowed(request, access):
-			return shiftRequest{}, apperror.New(model.ErrorCodeForbidden, "the caller cannot set this shift request to %s", step.status)
+			return model.ShiftRequest{}, err
+		case !step.isAllowed(request, access):
+			return model.ShiftRequest{}, apperror.New(model.ErrorCodeForbidden, "the caller cannot set shift request %s to %s", requestID, step.status)
 		case isRepeat(request, access, step.status):
-			return request, nil
+			return request.toModel(access.Now), nil
 		case !request.canBecome(step.status):
-			return shiftRequest{}, newClosedError(request)
+			return model.ShiftRequest{}, newClosedError(request)
 		}
 
 		if step.apply != nil {
 			if err := step.apply(ctx, tx, access, &request); err != nil {
-				return shiftRequest{}, err
+				return model.ShiftRequest{}, err
 			}
 		}
 		request.Status, request.UpdatedAt = step.status, access.Now.UTC()
-		if err := updateRequest(ctx, tx, request); err != nil {
-			return shiftRequest{}, err
-		}
-		return request, storeActionMessages(ctx, tx, access, request)
+		return storeAndNotify(ctx, tx, access, request, updateRequest)
 	})
 }
 
-// lockKnownRequest returns a request as it stands now. Offers are known to the whole team, and swaps and
-// claims only to their parties and the managers.
-func lockKnownRequest(ctx context.Context, tx pgx.Tx, access team.Access, requestID uuid.UUID) (shiftRequest, error) {
+// lockVisibleRequest returns a request as it stands now. Offers are visible to the whole team, and swaps
+// and claims only to their parties and the managers.
+func lockVisibleRequest(ctx context.Context, tx pgx.Tx, access team.Access, requestID uuid.UUID) (shiftRequest, error) {
 	request, err := lockRequest(ctx, tx, access.TeamID, requestID)
 	if err != nil {
 		return shiftRequest{}, err
@@ -109,6 +106,10 @@ func lockKnownRequest(ctx context.Context, tx pgx.Tx, access team.Access, reques
 		return shiftRequest{}, errRequestNotFound
 	}
 	return request.lapseIfStarted(access.Now), nil
+}
+
+func isOfferedToCaller(request shiftRequest, access team.Access) bool {
+	return request.Kind == model.ShiftRequestKindOffer && request.Requester.ID != access.MembershipID
 }
 
 func isRepeat(request shiftRequest, access team.Access, status model.ShiftRequestStatus) bool {
@@ -124,37 +125,20 @@ func applyAcceptance(ctx context.Context, tx pgx.Tx, access team.Access, request
 	if err := published.checkDoubleBooking(*request); err != nil {
 		return err
 	}
-	return checkCallerIsFree(ctx, tx, access, *request)
-}
-
-func applyApproval(ctx context.Context, tx pgx.Tx, access team.Access, request *shiftRequest) error {
-	draft, err := loadDraftSchedule(ctx, tx, access, request.RosterID)
-	if err != nil || draft.hasOutcome(*request) {
+	if err := checkCallerIsFree(ctx, tx, access, *request); err != nil {
 		return err
 	}
-	if err := draft.checkShiftsRemain(*request); err != nil {
-		return err
-	}
-	_, err = roster.ApplyChanges(ctx, tx, access, request.RosterID, request.listChanges())
-	return err
+	return consumeRateLimit(ctx, tx, access)
 }
 
-// checkDeclinable lets a colleague decline only before they accept, and a manager decline an approved
-// request only once its change has been taken out of the working copy again.
-func checkDeclinable(ctx context.Context, tx pgx.Tx, access team.Access, request *shiftRequest) error {
-	if !access.IsManager() && request.Status != model.ShiftRequestStatusOpen {
-		return newClosedError(*request)
-	}
-	if request.Status != model.ShiftRequestStatusApproved {
+// checkColleague rejects an action meant for an offer's former taker. A nil expectedID matches any colleague.
+func checkColleague(request shiftRequest, expectedID *uuid.UUID) error {
+	if expectedID == nil || request.isColleague(*expectedID) {
 		return nil
 	}
-	draft, err := loadDraftSchedule(ctx, tx, access, request.RosterID)
-	if err == nil && draft.hasOutcome(*request) {
-		return newClosedError(*request)
-	}
-	return err
+	return apperror.New(model.ErrorCodeShiftRequestClosed, "membership %s is not the colleague of shift request %s", expectedID, request.ID)
 }
 
 func newClosedError(request shiftRequest) error {
-	return apperror.New(model.ErrorCodeShiftRequestClosed, "status %s does not allow this operation", request.Status)
+	return apperror.New(model.ErrorCodeShiftRequestClosed, "status %s of shift request %s does not allow this operation", request.Status, request.ID)
 }

@@ -15,30 +15,37 @@ import (
 
 var mondayNightStart = apitest.ParseTime("2027-02-01T22:00:00Z")
 
-// swapEditsByName change, each in its own way, what the swap of Ada's Monday for Ben's Tuesday was about.
-var swapEditsByName = map[string]func(ward fixture){
-	"requester's shift cleared":  func(ward fixture) { ward.Roster.Clear(ward.Ada.MembershipID, monday) },
-	"colleague's shift replaced": func(ward fixture) { ward.Roster.Assign(ward.Ben.MembershipID, tuesday, ward.Evening) },
-	"colleague's day off filled": func(ward fixture) { ward.Roster.Assign(ward.Ben.MembershipID, monday, ward.Morning) },
-	"shift retimed": func(ward fixture) {
-		ward.Manager.Patch(ward.Path("shift-types", ward.Night), model.ShiftTypeUpdate{End: new("08:00")}).RequireStatus(http.StatusOK)
+// swapEdits change, each in its own way, what the swap of Ada's Monday for Ben's Tuesday was about.
+var swapEdits = []struct {
+	name            string
+	editDraft       func(ward fixture)
+	expectedReason  model.LapseReason
+	expectedMember  string
+	expectedHolders []string
+}{
+	{"shift reassigned", fixture.reassignMondayToCai, model.LapseReasonShiftReassigned, "Cai", []string{"Cai", "Ben"}},
+	{
+		"requester's shift cleared", func(ward fixture) { ward.Roster.Clear(ward.Ada.MembershipID, monday) },
+		model.LapseReasonShiftRemoved, "", []string{"", "Ben"},
 	},
-	"time zone changed": func(ward fixture) {
-		ward.Manager.Patch(ward.Path(), model.TeamUpdate{TimeZone: new("Europe/Paris")}).RequireStatus(http.StatusOK)
+	{
+		"colleague's shift replaced", func(ward fixture) { ward.Roster.Assign(ward.Ben.MembershipID, tuesday, ward.Evening) },
+		model.LapseReasonShiftRemoved, "", []string{"Ada", ""},
 	},
-}
-
-func TestPublishCompletesAnApprovedRequest(t *testing.T) {
-	for kind, createAcceptedRequest := range acceptedRequestCreatorsByKind {
-		t.Run(kind, func(t *testing.T) {
-			ward := newFixture(t)
-			request := ward.runAction(ward.Manager, "approve", createAcceptedRequest(ward))
-
-			ward.Roster.Publish()
-
-			assert.Equal(t, model.ShiftRequestStatusCompleted, ward.getStatus(request))
-		})
-	}
+	{
+		"colleague's day off filled", func(ward fixture) { ward.Roster.Assign(ward.Ben.MembershipID, monday, ward.Morning) },
+		model.LapseReasonMemberDoubleBooked, "Ben", []string{"Ada", "Ben"},
+	},
+	{
+		"shift retimed", func(ward fixture) { ward.updateShiftType(ward.Night, model.ShiftTypeUpdate{End: new("08:00")}) },
+		model.LapseReasonShiftRetimed, "", []string{"Ada", "Ben"},
+	},
+	{
+		"time zone changed", func(ward fixture) {
+			ward.Manager.Patch(ward.Path(), model.TeamUpdate{TimeZone: new("Europe/Paris")}).RequireStatus(http.StatusOK)
+		},
+		model.LapseReasonShiftRetimed, "", []string{"Ada", "Ben"},
+	},
 }
 
 func TestPublishCompletesARequestThatTheManagerEnteredInTheGrid(t *testing.T) {
@@ -52,16 +59,65 @@ func TestPublishCompletesARequestThatTheManagerEnteredInTheGrid(t *testing.T) {
 }
 
 func TestChangeLapsesARequestOnlyOnceItIsPublished(t *testing.T) {
-	for name, editDraft := range swapEditsByName {
-		t.Run(name, func(t *testing.T) {
+	for _, testCase := range swapEdits {
+		t.Run(testCase.name, func(t *testing.T) {
 			ward := newFixture(t)
 			swap := ward.createSwap()
-			editDraft(ward)
+			testCase.editDraft(ward)
 			require.Equal(t, []model.ShiftRequest{swap}, ward.listRequests(ward.Ada))
 
 			ward.Roster.Publish()
 
-			assert.Equal(t, model.ShiftRequestStatusLapsed, ward.getStatus(swap))
+			actual := ward.getRequest(swap)
+			assert.Equal(t, model.ShiftRequestStatusLapsed, actual.Status)
+			assert.Equal(t, &testCase.expectedReason, actual.LapseReason)
+			assert.Equal(t, testCase.expectedMember, getName(actual.LapseMember))
+			assert.Equal(t, testCase.expectedHolders, []string{getName(actual.Holder), getName(actual.SwapHolder)})
+		})
+	}
+}
+
+func TestLapsingListsOnlyTheRequestsThatTheDraftWouldLapse(t *testing.T) {
+	ward := newFixture(t)
+	offer := ward.createOffer()
+	ward.createClaim(ward.Ben)
+	ward.reassignMondayToCai()
+
+	actual := apitest.Decode[model.ShiftRequestList](ward.Manager.Get(apitest.JoinPath("rosters", offer.RosterID, "lapsing-shift-requests")), http.StatusOK).ShiftRequests
+
+	require.Len(t, actual, 1)
+	assert.Equal(t, offer.ID, actual[0].ID)
+	assert.Equal(t, "Cai", getName(actual[0].LapseMember))
+	assert.Equal(t, offer, ward.getRequest(offer))
+}
+
+func TestRequestStandsUnderItsShiftsNewName(t *testing.T) {
+	ward := newFixture(t)
+	expected := ward.createAcceptedSwap()
+	expected.Shift.Name = "Waking night"
+	ward.updateShiftType(ward.Night, model.ShiftTypeUpdate{Name: new("Waking night")})
+
+	ward.Roster.Publish()
+
+	assert.Equal(t, expected, ward.getRequest(expected))
+}
+
+func TestOpenShiftAndItsClaimsEndWhenSetupNoLongerNeedsIt(t *testing.T) {
+	setupEditsByName := map[string]func(ward fixture){
+		"shift type deleted": func(ward fixture) { ward.deleteShiftType(ward.Evening) },
+		"nobody needed": func(ward fixture) {
+			ward.updateShiftType(ward.Evening, model.ShiftTypeUpdate{RequiredCounts: make([]int, 7)})
+		},
+	}
+	for name, editSetup := range setupEditsByName {
+		t.Run(name, func(t *testing.T) {
+			ward := newFixture(t)
+			claim := ward.createClaim(ward.Ben)
+
+			editSetup(ward)
+
+			assert.Equal(t, new(model.LapseReasonShiftNotNeeded), ward.getRequest(claim).LapseReason)
+			ward.sendCreation(ward.Cai, ward.buildClaim(wednesday)).RequireError(http.StatusConflict, model.ErrorCodeShiftUnavailable)
 		})
 	}
 }
@@ -86,25 +142,14 @@ func TestOfferWithoutATakerLapsesWhenItsShiftIsRemoved(t *testing.T) {
 	assert.Equal(t, model.ShiftRequestStatusLapsed, ward.getStatus(offer))
 }
 
-func TestClaimLapsesWhenAnotherClaimFillsItsSlot(t *testing.T) {
+func TestApprovingAClaimTellsTheOtherClaimantWhoGotTheShift(t *testing.T) {
 	ward := newFixture(t)
 	unapprovedClaim := ward.createClaim(ward.Ben)
+
 	ward.runAction(ward.Manager, "approve", ward.createClaim(ward.Cai))
 
-	ward.Roster.Publish()
-
 	assert.Equal(t, model.ShiftRequestStatusLapsed, ward.getStatus(unapprovedClaim))
-}
-
-func TestApprovedRequestLapsesWhenTheNextVersionOmitsIt(t *testing.T) {
-	ward := newFixture(t)
-	offer := ward.createApprovedOffer()
-	ward.undoApprovedOffer()
-	ward.Roster.SetDayNote(monday, "Fire drill")
-
-	ward.Roster.Publish()
-
-	assert.Equal(t, model.ShiftRequestStatusLapsed, ward.getStatus(offer))
+	assert.Contains(t, ward.getLastMessageBody(ward.Ben), "Your claim for Evening on Wed 3 Feb has lapsed because the shift went to Cai.")
 }
 
 func TestRequestLapsesAtTheStartOfItsShift(t *testing.T) {

@@ -2,7 +2,6 @@ package shiftrequest
 
 import (
 	"context"
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -18,20 +17,20 @@ import (
 // Create checks a request against the published version, never the draft, and stores it. A repeat with
 // the same id returns the request as it now stands.
 func (s *Service) Create(ctx context.Context, userID, teamID uuid.UUID, creation model.ShiftRequestCreation) (model.ShiftRequest, error) {
-	return s.writeRequest(ctx, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) (shiftRequest, error) {
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) (model.ShiftRequest, error) {
 		request := buildRequest(access, creation)
 		existing, err := lockRequest(ctx, tx, teamID, request.ID)
 		if err == nil && existing.Requester.ID != access.MembershipID {
-			return shiftRequest{}, apperror.NewIDConflict()
+			return model.ShiftRequest{}, apperror.NewIDConflict()
 		}
 		if !apperror.HasCode(err, model.ErrorCodeNotFound) {
-			return existing, err
+			return existing.toModel(access.Now), err
 		}
 
 		if request.Kind == model.ShiftRequestKindSwap {
 			request.SwapDate = creation.SwapDate
 			if request.Colleague, err = getSwapColleague(ctx, tx, access, *creation.ColleagueID); err != nil {
-				return shiftRequest{}, err
+				return model.ShiftRequest{}, err
 			}
 		}
 		return storeNewRequest(ctx, tx, access, request)
@@ -71,41 +70,36 @@ func getSwapColleague(ctx context.Context, tx pgx.Tx, access team.Access, member
 	return &colleague, nil
 }
 
-func storeNewRequest(ctx context.Context, tx pgx.Tx, access team.Access, request shiftRequest) (shiftRequest, error) {
+func storeNewRequest(ctx context.Context, tx pgx.Tx, access team.Access, request shiftRequest) (model.ShiftRequest, error) {
 	published, err := loadPublishedSchedule(ctx, tx, access.TeamID, request.Date)
 	if err != nil {
-		return shiftRequest{}, err
+		return model.ShiftRequest{}, err
 	}
 	if request, err = published.resolveShifts(request); err != nil {
-		return shiftRequest{}, err
+		return model.ShiftRequest{}, err
 	}
 	if !access.Now.Before(request.StartsAt) {
-		return shiftRequest{}, apperror.New(model.ErrorCodeShiftUnavailable, "a shift of the request has started")
+		return model.ShiftRequest{}, apperror.New(model.ErrorCodeShiftUnavailable, "a shift of the request started at %s", request.StartsAt)
 	}
 	if err := checkCallerIsFree(ctx, tx, access, request); err != nil {
-		return shiftRequest{}, err
+		return model.ShiftRequest{}, err
 	}
-	if err := insertRequest(ctx, tx, request); err != nil {
-		return shiftRequest{}, err
+	if err := consumeRateLimit(ctx, tx, access); err != nil {
+		return model.ShiftRequest{}, err
 	}
-	return request, storeActionMessages(ctx, tx, access, request)
+	request = request.withHolders(func(shift transfer) *model.SnapshotMember { return shift.owner })
+	return storeAndNotify(ctx, tx, access, request, insertRequest)
 }
 
-// checkCallerIsFree refuses a request that the caller cannot agree to: one on a date of another pending
+// checkCallerIsFree rejects a request that the caller cannot agree to: one on a date of another pending
 // request that they have agreed to, or one that gives them a shift during their leave. The other party's
-// leave is not checked, because the refusal would reveal it.
+// leave is not checked, because the error would reveal it.
 func checkCallerIsFree(ctx context.Context, tx pgx.Tx, access team.Access, request shiftRequest) error {
-	hasOverlap, err := postgres.QueryValue[bool](ctx, tx, `
-		SELECT EXISTS (
-			SELECT FROM shift_requests
-			WHERE roster_id = $1 AND is_pending AND starts_at > $2
-				AND (requester_id = $3 OR (colleague_id = $3 AND status <> 'open'))
-				AND (date = ANY ($4) OR swap_date = ANY ($4)))`,
-		request.RosterID, access.Now, access.MembershipID, request.listDates())
+	committedMembershipIDs, err := listCommittedMembers(ctx, tx, request, access.Now)
 	if err != nil {
-		return fmt.Errorf("look up overlapping shift requests: %w", err)
+		return err
 	}
-	if hasOverlap {
+	if slices.Contains(committedMembershipIDs, access.MembershipID) {
 		return apperror.New(model.ErrorCodeDuplicateShiftRequest, "the caller has a pending request on one of %v", request.listDates())
 	}
 
@@ -118,7 +112,7 @@ func checkCallerIsFree(ctx context.Context, tx pgx.Tx, access team.Access, reque
 			return err
 		}
 		if slices.Contains(membershipIDsOnLeave, access.MembershipID) {
-			return newCellError(model.ErrorCodeLeaveConflict, "has approved leave", request, change)
+			return newCellError(model.ErrorCodeLeaveConflict, "has approved leave", request.getParty(access.MembershipID), change.Date)
 		}
 	}
 	return nil

@@ -27,6 +27,7 @@ func TestSwapStartsOpenWithBothPublishedShifts(t *testing.T) {
 		Changes:   []model.AssignmentChange{},
 		CreatedAt: apitest.StartTime, UpdatedAt: apitest.StartTime,
 	}
+	expected.Holder, expected.SwapHolder = &expected.Requester, expected.Colleague
 	assert.Equal(t, expected, actual)
 	assert.Equal(t, []model.ShiftRequest{expected}, ward.listRequests(ward.Ben))
 }

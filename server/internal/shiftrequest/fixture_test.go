@@ -16,18 +16,19 @@ const (
 	monday    = "2027-02-01"
 	tuesday   = "2027-02-02"
 	wednesday = "2027-02-03"
+	friday = "2027-02-05"
 )
 
 var acceptedRequestCreatorsByKind = map[string]func(ward fixture) model.ShiftRequest{
 	"offer": fixture.createAcceptedOffer,
-	"swap":  func(ward fixture) model.ShiftRequest { return ward.runAction(ward.Ben, "accept", ward.createSwap()) },
+	"swap":  fixture.createAcceptedSwap,
 	"claim": func(ward fixture) model.ShiftRequest { return ward.createClaim(ward.Cai) },
 }
 
 func TestMain(m *testing.M) { apitest.RunTests(m) }
 
 // fixture is a ward with a published week: Ada has Night on Monday, Ben has Morning on Tuesday, Cai has no
-// shift, and Evening has one open slot on Tuesday and one on Wednesday.
+// shift, and Evening has one gap on Tuesday and one on Wednesday.
 type fixture struct {
 	*apitest.Ward
 	Cai *apitest.Member
@@ -94,6 +95,10 @@ func (f fixture) createSwap() model.ShiftRequest {
 	return f.createRequest(f.Ada, f.buildSwap(f.Ben.MembershipID, tuesday))
 }
 
+func (f fixture) createAcceptedSwap() model.ShiftRequest {
+	return f.runAction(f.Ben, "accept", f.createSwap())
+}
+
 // createClaim claims Wednesday's open Evening.
 func (f fixture) createClaim(caller *apitest.Member) model.ShiftRequest {
 	return f.createRequest(caller, f.buildClaim(wednesday))
@@ -108,27 +113,57 @@ func (f fixture) runAction(caller *apitest.Member, action string, request model.
 	return apitest.Decode[model.ShiftRequest](f.sendAction(caller, action, request), http.StatusOK)
 }
 
-func (f fixture) listRequests(caller *apitest.Member) []model.ShiftRequest {
-	f.t.Helper()
-	return apitest.Decode[model.ShiftRequestList](caller.Get(f.Path("shift-requests")), http.StatusOK).ShiftRequests
+func (f fixture) sendApprovals(requests ...model.ShiftRequest) *apitest.Response {
+	var batch model.ShiftRequestApprovalBatch
+	for _, request := range requests {
+		batch.Approvals = append(batch.Approvals, model.ShiftRequestApproval{ID: request.ID})
+	}
+	return f.Manager.Post(f.Path("shift-requests", "approve"), batch)
 }
 
-func (f fixture) getStatus(request model.ShiftRequest) model.ShiftRequestStatus {
+func (f fixture) listRequests(caller *apitest.Member) []model.ShiftRequest {
+	f.t.Helper()
+	return apitest.Decode[model.ShiftRequestOverview](caller.Get(f.Path("shift-requests")), http.StatusOK).ShiftRequests
+}
+
+func (f fixture) getRequest(request model.ShiftRequest) model.ShiftRequest {
 	f.t.Helper()
 	requests := f.listRequests(f.Manager)
 	index := slices.IndexFunc(requests, func(listed model.ShiftRequest) bool { return listed.ID == request.ID })
 	require.NotEqual(f.t, -1, index, "request %s is not listed", request.ID)
-	return requests[index].Status
+	return requests[index]
+}
+
+func (f fixture) getStatus(request model.ShiftRequest) model.ShiftRequestStatus {
+	return f.getRequest(request).Status
+}
+
+// getName returns "" for nil.
+func getName(member *model.SnapshotMember) string {
+	return model.GetOrDefault(member, model.SnapshotMember{}).DisplayName
 }
 
 func (f fixture) listPublishedAssignments() []model.Assignment {
 	return f.ListLatestPublications(f.Ada)[0].Snapshot.Assignments
 }
 
-// undoApprovedOffer gives Monday's Night back to Ada in the draft.
-func (f fixture) undoApprovedOffer() {
-	f.Roster.Clear(f.Ben.MembershipID, monday)
-	f.Roster.Assign(f.Ada.MembershipID, monday, f.Night)
+func (f fixture) updateShiftType(shiftTypeID uuid.UUID, update model.ShiftTypeUpdate) {
+	f.Manager.Patch(f.Path("shift-types", shiftTypeID), update).RequireStatus(http.StatusOK)
+}
+
+func (f fixture) deleteShiftType(shiftTypeID uuid.UUID) {
+	f.Manager.Delete(f.Path("shift-types", shiftTypeID)).RequireStatus(http.StatusNoContent)
+}
+
+// reassignMondayToCai gives Ada's Night on Monday to Cai in the draft.
+func (f fixture) reassignMondayToCai() {
+	f.Roster.Clear(f.Ada.MembershipID, monday)
+	f.Roster.Assign(f.Cai.MembershipID, monday, f.Night)
+}
+
+func (f fixture) getLastMessageBody(member *apitest.Member) string {
+	messages := f.Server.Pushes.ListMessages(member.User.ID)
+	return messages[len(messages)-1].Body
 }
 
 // listMessages returns the member's messages about requests as "title: body", oldest first.

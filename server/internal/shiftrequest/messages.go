@@ -4,7 +4,6 @@ import (
 	"context"
 	"slices"
 
-	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
 	"evenrota/internal/model"
@@ -13,38 +12,46 @@ import (
 	"evenrota/internal/team"
 )
 
-// storeActionMessages tells the other parties, and whoever acts next, that the caller gave the request
-// its current status.
-func storeActionMessages(ctx context.Context, tx pgx.Tx, access team.Access, request shiftRequest) error {
-	recipients, err := listActionRecipients(ctx, tx, request)
-	if err != nil {
-		return err
-	}
-	var messages []notification.Message
-	for _, recipient := range recipients {
-		if recipient.MembershipID != access.MembershipID {
-			messages = append(messages, newMessage(request, recipient, composeText(request, access.DisplayName, recipient.MembershipID)))
-		}
-	}
-	return notification.Store(ctx, tx, access.Now, messages)
-}
-
-func listActionRecipients(ctx context.Context, tx pgx.Tx, request shiftRequest) ([]notification.Recipient, error) {
+// storeAndNotify ends a member's action. It writes the request with store, and replaces the unread messages
+// about it with ones that tell the other parties, and whoever acts next, of its new status.
+func storeAndNotify(
+	ctx context.Context, tx pgx.Tx, access team.Access, request shiftRequest,
+	store func(ctx context.Context, tx pgx.Tx, request shiftRequest) error,
+) (model.ShiftRequest, error) {
 	recipients, err := notification.ListRecipients(ctx, tx, request.TeamID)
 	if err != nil {
-		return nil, err
+		return model.ShiftRequest{}, err
 	}
-	if request.Kind == model.ShiftRequestKindOffer && request.Status == model.ShiftRequestStatusOpen {
-		return filterPossibleTakers(ctx, tx, request, recipients)
+	var possibleTakers []notification.Recipient
+	if request.isOpenOffer() {
+		if possibleTakers, err = filterPossibleTakers(ctx, tx, access, request, recipients); err != nil {
+			return model.ShiftRequest{}, err
+		}
 	}
-	return slices.DeleteFunc(recipients, func(recipient notification.Recipient) bool {
-		isApprover := recipient.IsManager && request.Status == model.ShiftRequestStatusAccepted
-		return !isApprover && !request.isParty(recipient.MembershipID)
-	}), nil
+	request.IsNobodyFree = request.isOpenOffer() && len(possibleTakers) == 0
+	if err := store(ctx, tx, request); err != nil {
+		return model.ShiftRequest{}, err
+	}
+
+	needsManager := request.Status == model.ShiftRequestStatusAccepted || request.IsNobodyFree
+	var messages []notification.Message
+	for _, recipient := range recipients {
+		isConcerned := request.isParty(recipient.MembershipID) || (needsManager && recipient.IsManager) || slices.Contains(possibleTakers, recipient)
+		if isConcerned && recipient.MembershipID != access.MembershipID {
+			messages = append(messages, newMessage(request, recipient, composeActionText(request, access.DisplayName, recipient.MembershipID)))
+		}
+	}
+	if err := notification.Retract(ctx, tx, request.ID); err != nil {
+		return model.ShiftRequest{}, err
+	}
+	return request.toModel(access.Now), notification.Store(ctx, tx, access.Now, messages)
 }
 
-// filterPossibleTakers drops those who work or are on leave on the offer's date, and managers who work no shifts.
-func filterPossibleTakers(ctx context.Context, tx pgx.Tx, offer shiftRequest, recipients []notification.Recipient) ([]notification.Recipient, error) {
+// filterPossibleTakers drops the caller, those who work, are on leave or have agreed to another request on
+// the offer's date, and managers who work no shifts.
+func filterPossibleTakers(
+	ctx context.Context, tx pgx.Tx, access team.Access, offer shiftRequest, recipients []notification.Recipient,
+) ([]notification.Recipient, error) {
 	published, err := loadPublishedSchedule(ctx, tx, offer.TeamID, offer.Date)
 	if err != nil {
 		return nil, err
@@ -53,34 +60,29 @@ func filterPossibleTakers(ctx context.Context, tx pgx.Tx, offer shiftRequest, re
 	if err != nil {
 		return nil, err
 	}
-	return slices.DeleteFunc(recipients, func(recipient notification.Recipient) bool {
+	committedMembershipIDs, err := listCommittedMembers(ctx, tx, offer, access.Now)
+	if err != nil {
+		return nil, err
+	}
+	return slices.DeleteFunc(slices.Clone(recipients), func(recipient notification.Recipient) bool {
 		_, isWorking := published.findShift(recipient.MembershipID, offer.Date)
-		return isWorking ||
+		return isWorking || recipient.MembershipID == access.MembershipID ||
 			slices.Contains(membershipIDsOnLeave, recipient.MembershipID) ||
+			slices.Contains(committedMembershipIDs, recipient.MembershipID) ||
 			(recipient.IsManager && !published.hasAnyShift(recipient.MembershipID))
 	}), nil
 }
 
-// composeLapseMessages tells the parties of requests that still have their pending status. Managers are
-// told when an approved change stays behind in the working copy.
-func composeLapseMessages(ctx context.Context, tx pgx.Tx, requests []shiftRequest, reason lapseReason) ([]notification.Message, error) {
-	recipientsByTeamID := map[uuid.UUID][]notification.Recipient{}
+// composeOutcomeMessages tells the parties of a request that has completed or lapsed.
+func composeOutcomeMessages(ctx context.Context, tx pgx.Tx, request shiftRequest) ([]notification.Message, error) {
+	recipients, err := notification.ListRecipients(ctx, tx, request.TeamID)
+	if err != nil {
+		return nil, err
+	}
 	var messages []notification.Message
-	for _, request := range requests {
-		if _, isLoaded := recipientsByTeamID[request.TeamID]; !isLoaded {
-			recipients, err := notification.ListRecipients(ctx, tx, request.TeamID)
-			if err != nil {
-				return nil, err
-			}
-			recipientsByTeamID[request.TeamID] = recipients
-		}
-		isLeftInDraft := request.Status == model.ShiftRequestStatusApproved && reason != reasonPublication
-		for _, recipient := range recipientsByTeamID[request.TeamID] {
-			mustCheckDraft := isLeftInDraft && recipient.IsManager
-			if mustCheckDraft || request.isParty(recipient.MembershipID) {
-				text := composeLapseText(request, reason, recipient.MembershipID, mustCheckDraft)
-				messages = append(messages, newMessage(request, recipient, text))
-			}
+	for _, recipient := range recipients {
+		if request.isParty(recipient.MembershipID) {
+			messages = append(messages, newMessage(request, recipient, composeOutcomeText(request, recipient.MembershipID)))
 		}
 	}
 	return messages, nil
@@ -88,10 +90,12 @@ func composeLapseMessages(ctx context.Context, tx pgx.Tx, requests []shiftReques
 
 func newMessage(request shiftRequest, recipient notification.Recipient, text messageText) notification.Message {
 	return notification.Message{
-		UserID: recipient.UserID,
-		TeamID: request.TeamID,
-		Kind:   model.NotificationKindShiftRequest,
-		Title:  text.title,
-		Body:   text.body,
+		UserID:    recipient.UserID,
+		TeamID:    request.TeamID,
+		Kind:      model.NotificationKindShiftRequest,
+		Title:     text.title,
+		Body:      text.body,
+		SubjectID: &request.ID,
+		SkipEmail: request.Status == model.ShiftRequestStatusWithdrawn,
 	}
 }

@@ -1,12 +1,15 @@
 package shiftrequest_test
 
 import (
+	"net/http"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
+	"evenrota/dev/apitest"
 	"evenrota/internal/model"
+	"evenrota/internal/postgres"
 )
 
 func TestOfferNotifiesEachColleagueWhoIsFree(t *testing.T) {
@@ -60,7 +63,7 @@ func TestAcceptanceTellsTheRequesterThatTheyStillHoldTheShift(t *testing.T) {
 
 	ward.createAcceptedOffer()
 
-	expected := "Ben can take your shift: Night on Mon 1 Feb is still yours until the change is approved and published."
+	expected := "Ben can take your shift: Night on Mon 1 Feb is still yours until a manager approves the change."
 	assert.Equal(t, []string{expected}, ward.listMessages(ward.Ada))
 }
 
@@ -81,14 +84,57 @@ func TestAcceptedRequestAsksTheManagerForApproval(t *testing.T) {
 	}
 }
 
-func TestApprovalTellsBothPartiesToWaitForThePublish(t *testing.T) {
+func TestOfferThatNobodyCanTakeSaysSoAndTellsTheManager(t *testing.T) {
+	ward := newFixture(t)
+	ward.RecordLeave(ward.Ben.MembershipID, monday, monday, model.LeaveStatusApproved)
+	ward.RecordLeave(ward.Cai.MembershipID, monday, monday, model.LeaveStatusApproved)
+
+	offer := ward.createOffer()
+
+	assert.True(t, offer.IsNobodyFree)
+	expected := "Ada needs cover: Night on Mon 1 Feb, 22:00–06:00. No colleague is free to take it."
+	assert.Equal(t, []string{expected}, ward.listMessages(ward.Manager))
+}
+
+func TestBackingOutTellsTheOwnerAndAsksColleaguesAgain(t *testing.T) {
 	ward := newFixture(t)
 
-	ward.createApprovedOffer()
+	ward.runAction(ward.Ben, "reopen", ward.createAcceptedOffer())
 
-	const expectedEnding = " offer of Night on Mon 1 Feb is approved. It takes effect when the roster is next published."
-	assert.Contains(t, ward.listMessages(ward.Ada), "Shift request approved: Your"+expectedEnding)
-	assert.Contains(t, ward.listMessages(ward.Ben), "Shift request approved: Ada's"+expectedEnding)
+	expected := "Ben can no longer take your shift: Night on Mon 1 Feb is still yours. Your offer is open again."
+	assert.Contains(t, ward.listMessages(ward.Ada), expected)
+	assert.Len(t, ward.listMessages(ward.Cai), 2)
+}
+
+func TestClosingAnOfferRetractsItsUnreadMessages(t *testing.T) {
+	closersByName := map[string]func(ward fixture, offer model.ShiftRequest){
+		"withdrawn": func(ward fixture, offer model.ShiftRequest) { ward.runAction(ward.Ada, "withdraw", offer) },
+		"lapsed": func(ward fixture, _ model.ShiftRequest) {
+			ward.Ada.Delete(ward.Path("membership")).RequireStatus(http.StatusNoContent)
+		},
+	}
+	for name, closeOffer := range closersByName {
+		t.Run(name, func(t *testing.T) {
+			ward := newFixture(t)
+			expected := apitest.Decode[model.NotificationList](ward.Cai.Get("/me/notifications"), http.StatusOK)
+
+			closeOffer(ward, ward.createOffer())
+
+			assert.Equal(t, expected, apitest.Decode[model.NotificationList](ward.Cai.Get("/me/notifications"), http.StatusOK))
+		})
+	}
+}
+
+func TestWithdrawnRequestsAreNotEmailed(t *testing.T) {
+	ward := newFixture(t)
+
+	ward.runAction(ward.Ada, "withdraw", ward.createSwap())
+	ward.runAction(ward.Ada, "withdraw", ward.createOffer())
+
+	dueTitles, err := postgres.QueryColumn[string](t.Context(), ward.Server.Pool,
+		`SELECT title FROM notifications WHERE kind = 'shift_request' AND email_due_at IS NOT NULL`)
+	require.NoError(t, err)
+	assert.Empty(t, dueTitles)
 }
 
 func TestDeclineNamesWhoDeclined(t *testing.T) {
@@ -119,7 +165,7 @@ func TestLapseByAPublishIsPartOfThePublishMessage(t *testing.T) {
 
 	newMessages := ward.Server.Pushes.ListMessages(ward.Ada.User.ID)[earlierMessageCount:]
 	require.Len(t, newMessages, 1)
-	assert.Contains(t, newMessages[0].Body, "Your offer of Night on Mon 1 Feb has lapsed because the roster has changed.")
+	assert.Contains(t, newMessages[0].Body, "Your offer of Night on Mon 1 Feb has lapsed because the shift was taken off the roster.")
 }
 
 func TestRequestIsSavedWhenThePushFails(t *testing.T) {

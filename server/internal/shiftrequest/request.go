@@ -2,10 +2,11 @@
 //
 // A request moves through one state machine:
 //
-//	open ──accept──▶ accepted ──approve──▶ approved ──publish──▶ completed
+//	open ──accept──▶ accepted ──approve──▶ completed
+//	  ▲────reopen───────┘
 //
-// A claim starts as accepted. A pending request can also end as declined, withdrawn or lapsed. Only
-// approval touches the working copy, so a shift stays with its owner until a version is published.
+// A claim starts as accepted. A pending request can also end as declined, withdrawn or lapsed. Approval
+// publishes the change, so a shift stays with its owner for as long as its request is pending.
 package shiftrequest
 
 import (
@@ -25,12 +26,18 @@ var nextStatuses = map[model.ShiftRequestStatus][]model.ShiftRequestStatus{
 		model.ShiftRequestStatusCompleted, model.ShiftRequestStatusLapsed,
 	},
 	model.ShiftRequestStatusAccepted: {
-		model.ShiftRequestStatusApproved, model.ShiftRequestStatusDeclined, model.ShiftRequestStatusWithdrawn,
+		model.ShiftRequestStatusOpen, model.ShiftRequestStatusDeclined, model.ShiftRequestStatusWithdrawn,
 		model.ShiftRequestStatusCompleted, model.ShiftRequestStatusLapsed,
 	},
-	model.ShiftRequestStatusApproved: {
-		model.ShiftRequestStatusDeclined, model.ShiftRequestStatusCompleted, model.ShiftRequestStatusLapsed,
-	},
+}
+
+// transfer is one shift that a request hands over. An open shift has no owner, and an offer that nobody has
+// taken has no recipient.
+type transfer struct {
+	model.ShiftSummary
+
+	date             civil.Date
+	owner, recipient *model.SnapshotMember
 }
 
 // shiftRequest is a row of shift_requests with the names of its parties.
@@ -53,6 +60,45 @@ func (r shiftRequest) isParty(membershipID uuid.UUID) bool {
 	return r.Requester.ID == membershipID || r.isColleague(membershipID)
 }
 
+func (r shiftRequest) isOpenOffer() bool {
+	return r.Kind == model.ShiftRequestKindOffer && r.Status == model.ShiftRequestStatusOpen
+}
+
+// getParty requires that membershipID is the requester's or the colleague's.
+func (r shiftRequest) getParty(membershipID uuid.UUID) *model.SnapshotMember {
+	if r.isColleague(membershipID) {
+		return r.Colleague
+	}
+	return &r.Requester
+}
+
+// listTransfers returns the transfer of Shift, and for a swap also that of SwapShift.
+func (r shiftRequest) listTransfers() []transfer {
+	switch r.Kind {
+	case model.ShiftRequestKindClaim:
+		return []transfer{{r.Shift, r.Date, nil, &r.Requester}}
+	case model.ShiftRequestKindOffer:
+		return []transfer{{r.Shift, r.Date, &r.Requester, r.Colleague}}
+	default:
+		return []transfer{{r.Shift, r.Date, &r.Requester, r.Colleague}, {*r.SwapShift, *r.SwapDate, r.Colleague, &r.Requester}}
+	}
+}
+
+func (r shiftRequest) withHolders(getHolder func(shift transfer) *model.SnapshotMember) shiftRequest {
+	transfers := r.listTransfers()
+	r.Holder = getHolder(transfers[0])
+	if r.Kind == model.ShiftRequestKindSwap {
+		r.SwapHolder = getHolder(transfers[1])
+	}
+	return r
+}
+
+func (r shiftRequest) hasSameTimes(other shiftRequest) bool {
+	return r.StartsAt.Equal(other.StartsAt) && slices.EqualFunc(r.listTransfers(), other.listTransfers(), func(a, b transfer) bool {
+		return a.Start == b.Start && a.End == b.End
+	})
+}
+
 func (r shiftRequest) listDates() []civil.Date {
 	if r.SwapDate == nil {
 		return []civil.Date{r.Date}
@@ -64,10 +110,17 @@ func (r shiftRequest) canBecome(status model.ShiftRequestStatus) bool {
 	return slices.Contains(nextStatuses[r.Status], status)
 }
 
+// lapse returns the request as lapsed. member is the one whom reason concerns, or nil.
+func (r shiftRequest) lapse(reason model.LapseReason, member *model.SnapshotMember) shiftRequest {
+	r.Status, r.LapseReason, r.LapseMember = model.ShiftRequestStatusLapsed, &reason, member
+	return r
+}
+
 // lapseIfStarted returns the request as it stands at now, which the scheduled job stores up to a minute later.
 func (r shiftRequest) lapseIfStarted(now time.Time) shiftRequest {
 	if r.isPending() && !now.Before(r.StartsAt) {
-		r.Status, r.UpdatedAt = model.ShiftRequestStatusLapsed, r.StartsAt
+		r.UpdatedAt = r.StartsAt
+		return r.lapse(model.LapseReasonShiftStarted, nil)
 	}
 	return r
 }
@@ -100,6 +153,14 @@ func (r shiftRequest) listChanges() []model.AssignmentChange {
 		{MembershipID: r.Colleague.ID, Date: *r.SwapDate, ExpectedShiftTypeID: swapShiftTypeID},
 		{MembershipID: r.Requester.ID, Date: *r.SwapDate, ShiftTypeID: swapShiftTypeID},
 	}
+}
+
+func toModels(requests []shiftRequest, now time.Time) []model.ShiftRequest {
+	results := make([]model.ShiftRequest, len(requests))
+	for index, request := range requests {
+		results[index] = request.toModel(now)
+	}
+	return results
 }
 
 // toModel returns the request as the API shows it at now.

@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 
 	"evenrota/internal/apperror"
 	"evenrota/internal/civil"
@@ -23,30 +22,33 @@ type schedule struct {
 	snapshot     model.Snapshot
 	location     *time.Location
 	shiftsByCell map[roster.Cell]*model.ShiftSummary
+	// currentShiftTypes decide the gaps, because a change to the people needed takes no publish.
+	currentShiftTypes []model.ShiftType
 }
 
-func newSchedule(rosterID uuid.UUID, snapshot model.Snapshot) (schedule, error) {
+func loadSchedule(ctx context.Context, db postgres.Querier, teamID, rosterID uuid.UUID, snapshot model.Snapshot) (schedule, error) {
 	location, err := civil.LoadLocation(snapshot.TimeZone)
 	if err != nil {
-		return schedule{}, fmt.Errorf("load the snapshot's time zone: %w", err)
+		return schedule{}, fmt.Errorf("load time zone %q: %w", snapshot.TimeZone, err)
 	}
-	return schedule{rosterID, snapshot, location, roster.IndexShifts(snapshot)}, nil
+	currentShiftTypes, err := team.ListShiftTypes(ctx, db, teamID)
+	return schedule{rosterID, snapshot, location, roster.IndexShifts(snapshot), currentShiftTypes}, err
 }
 
-func loadPublishedSchedule(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, date civil.Date) (schedule, error) {
-	rosterID, snapshot, err := roster.FindPublishedSnapshot(ctx, tx, teamID, date)
+func loadPublishedSchedule(ctx context.Context, db postgres.Querier, teamID uuid.UUID, date civil.Date) (schedule, error) {
+	rosterID, snapshot, err := roster.FindPublishedSnapshot(ctx, db, teamID, date)
 	if err != nil {
 		return schedule{}, postgres.MapNoRows(err, newShiftUnavailableError(date))
 	}
-	return newSchedule(rosterID, snapshot)
+	return loadSchedule(ctx, db, teamID, rosterID, snapshot)
 }
 
-func loadDraftSchedule(ctx context.Context, tx pgx.Tx, access team.Access, rosterID uuid.UUID) (schedule, error) {
-	workingCopy, err := roster.LoadWorkingCopy(ctx, tx, access, rosterID)
+func loadDraftSchedule(ctx context.Context, db postgres.Querier, access team.Access, rosterID uuid.UUID) (schedule, error) {
+	workingCopy, err := roster.LoadWorkingCopy(ctx, db, access, rosterID)
 	if err != nil {
 		return schedule{}, err
 	}
-	return newSchedule(rosterID, workingCopy)
+	return loadSchedule(ctx, db, access.TeamID, rosterID, workingCopy)
 }
 
 // resolveShifts returns the request with its roster, shifts and start as this schedule has them. It
@@ -78,41 +80,55 @@ func (s schedule) resolveShifts(request shiftRequest) (shiftRequest, error) {
 	return request, s.checkDoubleBooking(request)
 }
 
-func (s schedule) checkDoubleBooking(request shiftRequest) error {
+// findDoubleBooking returns the first change of request that expects an empty cell and finds a shift.
+func (s schedule) findDoubleBooking(request shiftRequest) (model.AssignmentChange, bool) {
 	for _, change := range request.listChanges() {
 		if _, isFilled := s.findShift(change.MembershipID, change.Date); isFilled && change.ExpectedShiftTypeID == nil {
-			return newCellError(model.ErrorCodeDoubleBooking, "already has a published shift", request, change)
+			return change, true
 		}
+	}
+	return model.AssignmentChange{}, false
+}
+
+func (s schedule) checkDoubleBooking(request shiftRequest) error {
+	if change, isFound := s.findDoubleBooking(request); isFound {
+		return newCellError(model.ErrorCodeDoubleBooking, "already has a shift", request.getParty(change.MembershipID), change.Date)
 	}
 	return nil
 }
 
-// checkShiftsRemain returns an error if a shift that the request hands over may have gone to someone else.
-// The assignment batch cannot tell: it counts no open slots, and clearing an empty cell is a no-op.
+// checkShiftsRemain returns an error unless each shift of request is still available to its recipient.
 func (s schedule) checkShiftsRemain(request shiftRequest) error {
-	if request.Kind == model.ShiftRequestKindClaim && roster.CountOpenSlots(s.snapshot, request.Date, request.Shift.ShiftTypeID) == 0 {
-		return newShiftUnavailableError(request.Date)
-	}
-	for _, change := range request.listChanges() {
-		if _, isFilled := s.findShift(change.MembershipID, change.Date); !isFilled && change.ExpectedShiftTypeID != nil {
-			return newCellError(model.ErrorCodeStaleAssignment, "no longer has a shift", request, change)
+	for _, shift := range request.listTransfers() {
+		switch {
+		case s.isAvailable(shift):
+			continue
+		case shift.owner == nil:
+			return newShiftUnavailableError(shift.date)
+		default:
+			return newCellError(model.ErrorCodeStaleAssignment, "no longer has the shift", shift.owner, shift.date)
 		}
 	}
-	return nil
+	return s.checkDoubleBooking(request)
 }
 
-// isApplicable reports whether the request can be carried out with the shifts that it was made for.
-func (s schedule) isApplicable(request shiftRequest) bool {
-	current, err := s.resolveShifts(request)
-	return err == nil &&
-		current.Shift == request.Shift &&
-		(request.SwapShift == nil || *current.SwapShift == *request.SwapShift) &&
-		current.StartsAt.Equal(request.StartsAt)
+// isAvailable reports whether the owner still holds shift, or an open shift still has a gap.
+func (s schedule) isAvailable(shift transfer) bool {
+	if shift.owner != nil {
+		return s.isHeldBy(shift, shift.owner.ID)
+	}
+	_, isFound := s.findOpenShift(shift.ShiftTypeID, shift.date)
+	return isFound
+}
+
+func (s schedule) isHeldBy(shift transfer, membershipID uuid.UUID) bool {
+	heldShift, _ := s.findShift(membershipID, shift.date)
+	return heldShift.ShiftTypeID == shift.ShiftTypeID
 }
 
 // hasOutcome reports whether each cell of the request holds what the request asks for.
 func (s schedule) hasOutcome(request shiftRequest) bool {
-	if request.Kind == model.ShiftRequestKindOffer && request.Colleague == nil {
+	if request.isOpenOffer() {
 		return false
 	}
 	return !slices.ContainsFunc(request.listChanges(), func(change model.AssignmentChange) bool {
@@ -127,8 +143,10 @@ func (s schedule) findShift(membershipID uuid.UUID, date civil.Date) (model.Shif
 }
 
 func (s schedule) findOpenShift(shiftTypeID uuid.UUID, date civil.Date) (model.ShiftSummary, bool) {
+	currentCover := s.snapshot
+	currentCover.ShiftTypes = s.currentShiftTypes
 	for _, shiftType := range s.snapshot.ShiftTypes {
-		if shiftType.ID == shiftTypeID && roster.CountOpenSlots(s.snapshot, date, shiftTypeID) > 0 {
+		if shiftType.ID == shiftTypeID && roster.CountGaps(currentCover, date, shiftTypeID) > 0 {
 			return model.ShiftSummary{ShiftTypeID: shiftType.ID, Name: shiftType.Name, Start: shiftType.Start, End: shiftType.End}, true
 		}
 	}
@@ -145,12 +163,8 @@ func newShiftUnavailableError(date civil.Date) error {
 	return apperror.New(model.ErrorCodeShiftUnavailable, "the requested shift on %s is not available", date)
 }
 
-func newCellError(code model.ErrorCode, problem string, request shiftRequest, change model.AssignmentChange) error {
-	party := request.Requester
-	if request.isColleague(change.MembershipID) {
-		party = *request.Colleague
-	}
-	err := apperror.New(code, "membership %s %s on %s", party.ID, problem, change.Date)
-	err.Cells = []model.ConflictingCell{{MembershipID: party.ID, DisplayName: party.DisplayName, Date: change.Date}}
+func newCellError(code model.ErrorCode, problem string, party *model.SnapshotMember, date civil.Date) error {
+	err := apperror.New(code, "membership %s %s on %s", party.ID, problem, date)
+	err.Cells = []model.ConflictingCell{{MembershipID: party.ID, DisplayName: party.DisplayName, Date: date}}
 	return err
 }

@@ -12,6 +12,7 @@ import (
 	"evenrota/internal/clock"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
+	"evenrota/internal/roster"
 	"evenrota/internal/team"
 	"evenrota/internal/transaction"
 )
@@ -19,63 +20,53 @@ import (
 // closedRequestVisibility is how long a request stays in the list after it closed.
 const closedRequestVisibility = 14 * 24 * time.Hour
 
+// maxListedRequests is the contract's maxItems for a list of requests.
+const maxListedRequests = 2000
+
 // Service creates, lists and advances shift requests.
 type Service struct {
 	pool         *pgxpool.Pool
 	clock        clock.Clock
-	teams        *team.Service
 	transactions *transaction.Runner
+	teams        *team.Service
+	rosters      *roster.Service
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, clock clock.Clock, teams *team.Service, transactions *transaction.Runner) *Service {
-	return &Service{pool: pool, clock: clock, teams: teams, transactions: transactions}
+func NewService(pool *pgxpool.Pool, clock clock.Clock, teams *team.Service, transactions *transaction.Runner, rosters *roster.Service) *Service {
+	return &Service{pool: pool, clock: clock, transactions: transactions, teams: teams, rosters: rosters}
 }
 
-// List returns pending and recently closed requests, newest first. Staff get those that involve them,
-// and colleagues' open offers.
-func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) ([]model.ShiftRequest, error) {
+// List returns pending and then recently closed requests, each newest first. Staff get those that involve
+// them, and colleagues' open offers.
+func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) (model.ShiftRequestOverview, error) {
 	access, err := s.teams.Authorize(ctx, userID, teamID, team.AnyMember)
 	if err != nil {
-		return nil, err
+		return model.ShiftRequestOverview{}, err
 	}
 	requests, err := postgres.QueryAll[shiftRequest](ctx, s.pool, selectRequests+`
 		WHERE r.team_id = $1 AND (r.is_pending OR r.updated_at > $2)
 			AND ($3 OR $4 IN (r.requester_id, r.colleague_id) OR (r.kind = 'offer' AND r.status = 'open' AND r.starts_at > $5))
-		ORDER BY r.created_at DESC, r.id`,
-		teamID, access.Now.Add(-closedRequestVisibility), access.IsManager(), access.MembershipID, access.Now)
+		ORDER BY r.is_pending DESC, r.created_at DESC, r.id LIMIT $6`,
+		teamID, access.Now.Add(-closedRequestVisibility), access.IsManager(), access.MembershipID, access.Now, maxListedRequests)
 	if err != nil {
-		return nil, fmt.Errorf("list shift requests: %w", err)
+		return model.ShiftRequestOverview{}, fmt.Errorf("list shift requests of team %s: %w", teamID, err)
 	}
-	results := make([]model.ShiftRequest, len(requests))
-	for index, request := range requests {
-		results[index] = request.toModel(access.Now)
-	}
-	return results, nil
+	shiftTypes, err := team.ListShiftTypes(ctx, s.pool, teamID)
+	return model.ShiftRequestOverview{ShiftRequests: toModels(requests, access.Now), ShiftTypes: shiftTypes}, err
 }
 
-// writeRequest runs operation under the team's lock, and returns the request as it then stands.
-func (s *Service) writeRequest(
-	ctx context.Context, userID, teamID uuid.UUID, permission team.Permission,
-	operation func(tx pgx.Tx, access team.Access) (shiftRequest, error),
-) (model.ShiftRequest, error) {
-	request, err := team.RunLocked(ctx, s.teams, userID, teamID, permission, operation)
-	if err != nil {
-		return model.ShiftRequest{}, err
-	}
-	return request.toModel(s.clock.Now()), nil
-}
-
-// ListRequestIDs returns the ids of the requests to which a member is a party.
+// ListRequestIDs returns the ids of the requests that name a member as a party or a holder.
 func ListRequestIDs(ctx context.Context, tx pgx.Tx, membershipID uuid.UUID) ([]uuid.UUID, error) {
-	return postgres.QueryColumn[uuid.UUID](ctx, tx, `SELECT id FROM shift_requests WHERE $1 IN (requester_id, colleague_id)`, membershipID)
+	return postgres.QueryColumn[uuid.UUID](ctx, tx,
+		`SELECT id FROM shift_requests WHERE $1 IN (requester_id, colleague_id, holder_id, swap_holder_id)`, membershipID)
 }
 
 // MoveRequests gives a joiner's requests to the membership that they are linked to. A request between
 // the two would have one person on both sides, and is deleted. The requests in excludedIDs do not move.
 func MoveRequests(ctx context.Context, tx pgx.Tx, fromMembershipID, toMembershipID uuid.UUID, excludedIDs []uuid.UUID) error {
-	const whereJoinerIsParty = ` WHERE team_id = (SELECT team_id FROM memberships WHERE id = $1) AND $1 IN (requester_id, colleague_id)`
-	_, err := tx.Exec(ctx, `DELETE FROM shift_requests`+whereJoinerIsParty+` AND $2 IN (requester_id, colleague_id)`,
+	const whereSameTeam = ` WHERE team_id = (SELECT team_id FROM memberships WHERE id = $1)`
+	_, err := tx.Exec(ctx, `DELETE FROM shift_requests`+whereSameTeam+` AND $1 IN (requester_id, colleague_id) AND $2 IN (requester_id, colleague_id)`,
 		fromMembershipID, toMembershipID)
 	if err != nil {
 		return fmt.Errorf("delete shift requests between linked memberships: %w", err)
@@ -83,7 +74,11 @@ func MoveRequests(ctx context.Context, tx pgx.Tx, fromMembershipID, toMembership
 	_, err = tx.Exec(ctx, `
 		UPDATE shift_requests
 		SET requester_id = CASE requester_id WHEN $1 THEN $2 ELSE requester_id END,
-			colleague_id = CASE colleague_id WHEN $1 THEN $2 ELSE colleague_id END`+whereJoinerIsParty+` AND id <> ALL ($3)`,
+			colleague_id = CASE colleague_id WHEN $1 THEN $2 ELSE colleague_id END,
+			holder_id = CASE holder_id WHEN $1 THEN $2 ELSE holder_id END,
+			swap_holder_id = CASE swap_holder_id WHEN $1 THEN $2 ELSE swap_holder_id END,
+			lapse_member_id = CASE lapse_member_id WHEN $1 THEN $2 ELSE lapse_member_id END`+
+		whereSameTeam+` AND $1 IN (requester_id, colleague_id, holder_id, swap_holder_id) AND id <> ALL ($3)`,
 		fromMembershipID, toMembershipID, excludedIDs)
 	if err != nil {
 		return fmt.Errorf("move shift requests: %w", err)

@@ -10,36 +10,25 @@ import (
 	"evenrota/internal/notification"
 )
 
-// lapseReason completes the sentence "... has lapsed because".
-type lapseReason string
-
-const (
-	reasonShiftStarted  lapseReason = "the shift has started"
-	reasonPublication   lapseReason = "the roster has changed"
-	reasonMemberChanged lapseReason = "the team's members have changed"
-)
-
 // messageText is a notification in its reader's words.
 type messageText struct {
 	title string
 	body  string
 }
 
-// composeText tells the member readerID about the status that a member's action gave the request.
-func composeText(request shiftRequest, actorName string, readerID uuid.UUID) messageText {
+// composeActionText tells the member readerID about the status that a member's action gave the request.
+func composeActionText(request shiftRequest, actorName string, readerID uuid.UUID) messageText {
 	switch request.Status {
 	case model.ShiftRequestStatusOpen:
+		if request.Requester.ID == readerID {
+			return composeReopenedText(request, actorName)
+		}
 		return composeOpenText(request)
 	case model.ShiftRequestStatusAccepted:
 		if request.Requester.ID == readerID {
 			return composeAcceptedText(request)
 		}
 		return composeApprovalPromptText(request)
-	case model.ShiftRequestStatusApproved:
-		return messageText{
-			"Shift request approved",
-			describeRequest(request, readerID) + " is approved. It takes effect when the roster is next published.",
-		}
 	case model.ShiftRequestStatusDeclined:
 		return messageText{
 			"Shift request declined",
@@ -58,9 +47,21 @@ func composeOpenText(request shiftRequest) messageText {
 			fmt.Sprintf("You would work %s instead of %s.", shift, describeSwapShift(request)),
 		}
 	}
+	times := notification.FormatTimeRange(request.Shift.Start, request.Shift.End)
+	if request.IsNobodyFree {
+		return messageText{requesterName + " needs cover", fmt.Sprintf("%s, %s. No colleague is free to take it.", shift, times)}
+	}
+	return messageText{requesterName + " is offering a shift", fmt.Sprintf("%s, %s. Can you take it?", shift, times)}
+}
+
+func composeReopenedText(request shiftRequest, formerTakerName string) messageText {
+	nextStep := "Your offer is open again."
+	if request.IsNobodyFree {
+		nextStep = "Nobody else is free that day, so your manager has been told."
+	}
 	return messageText{
-		requesterName + " is offering a shift",
-		fmt.Sprintf("%s, %s–%s. Can you take it?", shift, request.Shift.Start, request.Shift.End),
+		formerTakerName + " can no longer take your shift",
+		describeShift(request.Shift, request.Date) + " is still yours. " + nextStep,
 	}
 }
 
@@ -71,7 +72,7 @@ func composeAcceptedText(request shiftRequest) messageText {
 	}
 	return messageText{
 		title,
-		describeShift(request.Shift, request.Date) + " is still yours until the change is approved and published.",
+		describeShift(request.Shift, request.Date) + " is still yours until a manager approves the change.",
 	}
 }
 
@@ -90,12 +91,34 @@ func composeApprovalPromptText(request shiftRequest) messageText {
 	return messageText{"Shift request to approve", body}
 }
 
-func composeLapseText(request shiftRequest, reason lapseReason, readerID uuid.UUID, mustCheckDraft bool) messageText {
-	body := fmt.Sprintf("%s has lapsed because %s.", describeRequest(request, readerID), reason)
-	if mustCheckDraft {
-		body += " It was approved but not published, so check the draft."
+// composeOutcomeText tells the member readerID that the request has completed or lapsed.
+func composeOutcomeText(request shiftRequest, readerID uuid.UUID) messageText {
+	if request.Status == model.ShiftRequestStatusCompleted {
+		return messageText{"Shift request approved", describeRequest(request, readerID) + " is approved."}
 	}
-	return messageText{"Shift request lapsed", body}
+	return messageText{
+		"Shift request lapsed",
+		fmt.Sprintf("%s has lapsed because %s.", describeRequest(request, readerID), describeLapseReason(request, readerID)),
+	}
+}
+
+// describeLapseReason completes the sentence "... has lapsed because".
+func describeLapseReason(request shiftRequest, readerID uuid.UUID) string {
+	member := model.GetOrDefault(request.LapseMember, model.SnapshotMember{})
+	name := member.DisplayName
+	if member.ID == readerID {
+		name = "you"
+	}
+	return map[model.LapseReason]string{
+		model.LapseReasonShiftStarted:       "the shift has started",
+		model.LapseReasonShiftReassigned:    "the shift went to " + name,
+		model.LapseReasonShiftRemoved:       "the shift was taken off the roster",
+		model.LapseReasonShiftRetimed:       "the shift's times have changed",
+		model.LapseReasonShiftNotNeeded:     "nobody is needed for it any more",
+		model.LapseReasonMemberDoubleBooked: name + " got another shift that day",
+		model.LapseReasonMemberLeft:         name + " left the team",
+		model.LapseReasonMemberUnlinked:     "a manager unlinked " + member.DisplayName + "'s account",
+	}[*request.LapseReason]
 }
 
 // describeRequest names the request at the start of a sentence: "Your offer of Night on Mon 1 Feb".

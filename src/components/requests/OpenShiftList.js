@@ -4,15 +4,22 @@ import { Divider } from 'react-native-paper';
 
 import { SIZES } from '../../constants/theme';
 import { useRestWarningLookup } from '../../hooks/requests/useRestWarningLookup';
-import { useCreateShiftRequest } from '../../hooks/requests/shiftRequests';
+import { useCreateShiftRequest, useShiftRequests } from '../../hooks/requests/shiftRequests';
+import { useRetainedItems } from '../../hooks/ui/useRetainedItems';
+import { isAwaitingApproval } from '../../scheduling/requests/shiftRequests';
 import { showToast } from '../../services/toast';
 import { formatLongDate } from '../../utils/format/formatDates';
 import { Button, CollapsibleList, ListCard, SectionHeader } from '../common';
 import { ShiftRow } from '../myShifts/ShiftRow';
 
-function OpenShiftRow({ shift: { date, shiftType, publication }, warning }) {
+function OpenShiftRow({ shift: { date, shiftType, publication, isDeleted }, warning }) {
   const { t } = useTranslation();
   const createRequest = useCreateShiftRequest();
+  const { data: requests = [] } = useShiftRequests();
+  const isClaimed = requests
+    .filter((request) => request.kind === 'claim' && isAwaitingApproval(request))
+    .some((claim) => claim.date === date && claim.shift.shiftTypeId === shiftType.id);
+  const context = isClaimed ? 'done' : undefined;
 
   function handleClaim() {
     createRequest.mutate(
@@ -33,34 +40,39 @@ function OpenShiftRow({ shift: { date, shiftType, publication }, warning }) {
           mode="contained-tonal"
           compact
           requiresConnection
+          disabled={isDeleted}
           loading={createRequest.isPending}
           accessibilityLabel={t('requests.openShifts.claimLabel', {
+            context,
             name: shiftType.name,
             date: formatLongDate(date),
           })}
           onPress={handleClaim}
           style={styles.claimButton}
         >
-          {t('requests.openShifts.claim')}
+          {t('requests.openShifts.claim', { context })}
         </Button>
       }
     />
   );
 }
 
-/** Gaps in the published cover, each with Claim. Renders nothing without any. */
+/** Gaps in the published cover, each with Claim. A row stays, disabled, once it cannot be claimed. */
 export function OpenShiftList({ shifts }) {
   const { t } = useTranslation();
   const findRestWarning = useRestWarningLookup();
-  if (shifts.length === 0) return null;
+  const listedShifts = useRetainedItems(
+    shifts.map((shift) => ({ ...shift, id: `${shift.date} ${shift.shiftType.id}` })),
+  );
+  if (listedShifts.length === 0) return null;
 
   return (
     <>
       <SectionHeader title={t('requests.openShifts.title')} detail={String(shifts.length)} />
       <ListCard>
         <CollapsibleList
-          items={shifts}
-          getKey={({ date, shiftType }) => `${date} ${shiftType.id}`}
+          items={listedShifts}
+          getKey={({ id }) => id}
           separator={<Divider bold horizontalInset />}
           renderItem={(shift) => <OpenShiftRow shift={shift} warning={findRestWarning(shift)} />}
         />
@@ -70,5 +82,5 @@ export function OpenShiftList({ shifts }) {
 }
 
 const styles = StyleSheet.create({
-  claimButton: { minWidth: 1.5 * SIZES.button },
+  claimButton: { minWidth: 2 * SIZES.touchTarget },
 });

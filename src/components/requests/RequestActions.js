@@ -1,15 +1,13 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
 import { useBusyReasonLookup } from '../../hooks/requests/requestOptions';
+import { useApprovalPreviewer } from '../../hooks/requests/useApprovalPreviewer';
 import { useRestWarningLookup } from '../../hooks/requests/useRestWarningLookup';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { getRequestCategory } from '../../scheduling/requests/shiftRequests';
 import { ButtonRow, Note } from '../common';
 import { ApprovalActions } from './ApprovalActions';
-import { PublishActions } from './PublishActions';
-import { AcceptButton, DeclineButton, WithdrawButton } from './RequestButtons';
+import { AcceptButton, BackOutButton, DeclineButton, WithdrawButton } from './RequestButtons';
 
 function AnswerActions({ request, canDecline = true }) {
   const findRestWarning = useRestWarningLookup();
@@ -37,30 +35,25 @@ function OfferActions({ request }) {
   return <Note tone="muted" message={t(`requests.busyReasons.${busyReason}`)} />;
 }
 
+function OwnActions({ request }) {
+  const isRequester = useSelectedTeam().membershipId === request.requester.id;
+  return isRequester ? <WithdrawButton request={request} /> : <BackOutButton request={request} />;
+}
+
+function SingleApprovalActions({ request }) {
+  return <ApprovalActions request={request} previewer={useApprovalPreviewer(request.rosterId)} />;
+}
+
 const COMPONENTS_BY_CATEGORY = {
-  toApprove: ApprovalActions,
-  toPublish: PublishActions,
+  toApprove: SingleApprovalActions,
   toAnswer: AnswerActions,
-  own: WithdrawButton,
+  own: OwnActions,
   offered: OfferActions,
   betweenColleagues: DeclineButton,
 };
 
-/** What the user can do with `request` now. Renders nothing when they can only wait. */
+/** What the user can do with a pending `request`. */
 export function RequestActions({ request }) {
-  const team = useSelectedTeam();
-  const category = getRequestCategory(request, team);
-  const canWithdraw = request.requester.id === team.membershipId && request.status !== 'approved';
-  if (category === 'closed' || (category === 'own' && !canWithdraw)) return null;
-
-  const Actions = COMPONENTS_BY_CATEGORY[category];
-  return (
-    <View style={styles.actions}>
-      <Actions request={request} />
-    </View>
-  );
+  const Actions = COMPONENTS_BY_CATEGORY[getRequestCategory(request, useSelectedTeam())];
+  return <Actions request={request} />;
 }
-
-const styles = StyleSheet.create({
-  actions: { gap: SPACING.md, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
-});

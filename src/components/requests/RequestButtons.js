@@ -5,6 +5,7 @@ import {
   useAcceptShiftRequest,
   useCreateShiftRequest,
   useDeclineShiftRequest,
+  useReopenShiftRequest,
   useWithdrawShiftRequest,
 } from '../../hooks/requests/shiftRequests';
 import { showToast } from '../../services/toast';
@@ -21,16 +22,12 @@ function ConfirmedActionButton({
   onSuccess,
 }) {
   const { t } = useTranslation();
-  const [isConfirming, setIsConfirming] = useState(false);
-
-  function handleSuccess() {
-    showToast({ type: 'success', message: t(`requests.actions.${action}.done`) });
-    onSuccess?.();
-  }
+  // A refetch while the confirmation is open must not change what is confirmed.
+  const [variablesToConfirm, setVariablesToConfirm] = useState(null);
 
   function handleConfirm() {
-    setIsConfirming(false);
-    mutation.mutate(variables, { onSuccess: handleSuccess });
+    setVariablesToConfirm(null);
+    mutation.mutate(variablesToConfirm, { onSuccess });
   }
 
   return (
@@ -40,26 +37,36 @@ function ConfirmedActionButton({
         compact={compact}
         requiresConnection
         loading={mutation.isPending}
-        onPress={() => setIsConfirming(true)}
+        onPress={() => setVariablesToConfirm(variables)}
       >
         {t(`requests.actions.${action}.label`)}
       </Button>
       <ConfirmDialog
-        visible={isConfirming}
+        visible={variablesToConfirm !== null}
         title={t(`requests.actions.${action}.title`)}
         message={t(`requests.actions.${action}.message`)}
         confirmLabel={t(`requests.actions.${action}.confirm`)}
         destructive={destructive}
         requiresConnection
         onConfirm={handleConfirm}
-        onDismiss={() => setIsConfirming(false)}
+        onDismiss={() => setVariablesToConfirm(null)}
       />
     </>
   );
 }
 
-export function OfferButton({ shift: { date, shiftType }, onSuccess }) {
+export function OfferButton({ shift: { date, shiftType } }) {
+  const { t } = useTranslation();
   const createRequest = useCreateShiftRequest();
+
+  function handleSuccess({ isNobodyFree }) {
+    showToast(
+      isNobodyFree
+        ? { type: 'info', message: t('requests.progress.nobodyFree') }
+        : { type: 'success', message: t('requests.actions.offer.done') },
+    );
+  }
+
   return (
     <ConfirmedActionButton
       action="offer"
@@ -67,7 +74,7 @@ export function OfferButton({ shift: { date, shiftType }, onSuccess }) {
       variables={{ kind: 'offer', date, shiftTypeId: shiftType.id }}
       mode="outlined"
       compact={false}
-      onSuccess={onSuccess}
+      onSuccess={handleSuccess}
     />
   );
 }
@@ -83,12 +90,27 @@ export function AcceptButton({ request }) {
   );
 }
 
-export function DeclineButton({ request }) {
+export function DeclineButton({ request, action = 'decline' }) {
   const declineRequest = useDeclineShiftRequest();
   return (
     <ConfirmedActionButton
-      action="decline"
+      action={action}
       mutation={declineRequest}
+      variables={request}
+      mode="outlined"
+      destructive
+    />
+  );
+}
+
+/** Takes back the user's agreement. An offer opens again, and a swap ends. */
+export function BackOutButton({ request }) {
+  const reopenRequest = useReopenShiftRequest();
+  if (request.kind === 'swap') return <DeclineButton request={request} action="backOutOfSwap" />;
+  return (
+    <ConfirmedActionButton
+      action="backOutOfOffer"
+      mutation={reopenRequest}
       variables={request.id}
       mode="outlined"
       destructive

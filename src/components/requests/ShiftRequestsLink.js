@@ -21,7 +21,7 @@ export function ShiftRequestsLink({ showsTeam }) {
   const takeableOffers = listRequests('offered').filter(({ date }) => !findBusyReason(date));
   const availableCount = takeableOffers.length + claimableShifts.length;
   const unansweredCount = listRequests('toAnswer', 'toApprove').length;
-  const pendingCount = listRequests('own', 'toPublish').length;
+  const pendingCount = listRequests('own').length;
   const summaries = [
     showsTeam && team.name,
     availableCount > 0 && t('requests.link.available', { count: availableCount }),

@@ -6,6 +6,7 @@ import { SPACING } from '../../constants/theme';
 import { countGaps } from '../../scheduling/cover/cover';
 import { getShortNames } from '../../scheduling/shifts/labels';
 import { FigureTiles, SectionHeader } from '../common';
+import { LapsingRequestNotes } from '../requests/LapsingRequestNotes';
 import { ChangeList } from './ChangeList';
 import { FairnessFooter } from './FairnessFooter';
 import { FairnessHeader } from './FairnessHeader';
@@ -29,6 +30,7 @@ export function ReviewList({
   context,
   review,
   changes,
+  lapsingRequests,
   historyQuery,
   refreshControl,
   onOpenCell,
@@ -68,6 +70,7 @@ export function ReviewList({
       ListHeaderComponent={
         <View style={styles.header}>
           <FigureTiles figures={figures} />
+          <LapsingRequestNotes requests={lapsingRequests} />
           <IssueList
             context={context}
             review={review}

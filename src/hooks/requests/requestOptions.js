@@ -5,7 +5,7 @@ import { useLeave } from '../availability/leave';
 import { useNow } from '../time/useNow';
 import { useLatestPublications } from '../review/publications';
 import { useSelectedTeam } from '../teams/selectedTeam';
-import { useShiftRequests } from './shiftRequests';
+import { useCurrentShiftTypes, useShiftRequests } from './shiftRequests';
 
 const NO_RECORDS = [];
 
@@ -26,10 +26,11 @@ export function useClaimableShifts() {
   const { role } = useSelectedTeam();
   const now = useNow();
   const { data: publications = NO_RECORDS } = useLatestPublications();
+  const { data: shiftTypes = NO_RECORDS } = useCurrentShiftTypes();
   const findBusyReason = useBusyReasonLookup();
   const openShifts = useMemo(
-    () => (role === 'staff' ? listOpenShifts(publications, now) : []),
-    [role, publications, now],
+    () => (role === 'staff' ? listOpenShifts(publications, shiftTypes, now) : []),
+    [role, publications, shiftTypes, now],
   );
   return openShifts.filter(({ date }) => !findBusyReason(date));
 }

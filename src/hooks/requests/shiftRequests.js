@@ -1,10 +1,38 @@
+import { getQueryKey } from '../../services/queryClient';
+import { useServices } from '../../services/ServicesContext';
+import { useSelectedTeamId } from '../../stores/selectedTeamStore';
 import { useApiMutation } from '../api/useApiMutation';
-import { useTeamQuery } from '../api/queries';
-import { ROSTER_RESOURCES } from '../roster/rosters';
+import { useApiQuery, useTeamQuery } from '../api/queries';
+import { PUBLISH_RESOURCES } from '../review/publications';
 
-/** Pending and recently closed requests, newest first. */
+function useOverviewField(fieldName) {
+  const { api } = useServices();
+  const teamId = useSelectedTeamId();
+  return useApiQuery({
+    queryKey: getQueryKey('shiftRequests', { teamId }),
+    queryFn: () => api.listShiftRequests(teamId),
+    select: (overview) => overview[fieldName],
+    enabled: Boolean(teamId),
+  });
+}
+
+/** Pending and recently closed requests. */
 export function useShiftRequests() {
-  return useTeamQuery('shiftRequests', (api, teamId) => api.listShiftRequests(teamId));
+  return useOverviewField('shiftRequests');
+}
+
+/** The shift types as Setup has them now, for any member. */
+export function useCurrentShiftTypes() {
+  return useOverviewField('shiftTypes');
+}
+
+/** The requests that publishing a roster's working copy would lapse. For managers. */
+export function useLapsingShiftRequests(rosterId) {
+  return useTeamQuery(
+    'rosterChanges',
+    (api) => api.listLapsingShiftRequests(rosterId),
+    { rosterId, subject: 'shiftRequests' },
+  );
 }
 
 /** `mutate({ kind, date, shiftTypeId, colleagueId?, swapDate? })` */
@@ -25,17 +53,29 @@ export function useAcceptShiftRequest() {
 }
 
 /** `mutate(id)` */
-export function useApproveShiftRequest() {
+export function useReopenShiftRequest() {
   return useApiMutation({
-    request: ({ api, teamId }, id) => api.approveShiftRequest(teamId, id),
-    invalidates: ['shiftRequests', ...ROSTER_RESOURCES],
+    request: ({ api, teamId }, id) => api.reopenShiftRequest(teamId, id),
+    invalidates: ['shiftRequests'],
   });
 }
 
-/** `mutate(id)` */
+/** `mutate(requests)`, with the requests as the manager saw them. */
+export function useApproveShiftRequests() {
+  return useApiMutation({
+    request: ({ api, teamId }, requests) =>
+      api.approveShiftRequests(teamId, {
+        approvals: requests.map(({ id, colleague }) => ({ id, expectedColleagueId: colleague?.id })),
+      }),
+    invalidates: PUBLISH_RESOURCES,
+  });
+}
+
+/** `mutate(request)`, with the request as the user saw it. */
 export function useDeclineShiftRequest() {
   return useApiMutation({
-    request: ({ api, teamId }, id) => api.declineShiftRequest(teamId, id),
+    request: ({ api, teamId }, { id, colleague }) =>
+      api.declineShiftRequest(teamId, id, colleague?.id),
     invalidates: ['shiftRequests'],
   });
 }

@@ -12,6 +12,9 @@ import { useApiQuery, useTeamQuery } from '../api/queries';
 import { ROSTER_RESOURCES } from '../roster/rosters';
 import { useTeams } from '../teams/teams';
 
+/** What a publish changes. `team` holds the quota, and `leave` explains a `leave_conflict`. */
+export const PUBLISH_RESOURCES = [...ROSTER_RESOURCES, 'rosterHistory', 'latestPublications', 'shiftRequests', 'team', 'leave'];
+
 const NO_TEAMS = [];
 
 const selectPublications = ({ publications }) => publications;
@@ -62,15 +65,7 @@ export function useAcknowledgmentReport(publicationId) {
 export function usePublishRoster() {
   return useApiMutation({
     request: ({ api }, { rosterId, ...body }) => api.publishRoster(rosterId, body),
-    // `team` holds the quota, and `leave` explains a `leave_conflict`.
-    invalidates: [
-      ...ROSTER_RESOURCES,
-      'rosterHistory',
-      'latestPublications',
-      'shiftRequests',
-      'team',
-      'leave',
-    ],
+    invalidates: PUBLISH_RESOURCES,
     awaitsRefetch: false,
   });
 }

@@ -1,49 +1,76 @@
-// Compares a shift request with the working copy, which only a manager has.
-import { applyChanges } from '../edits/assignmentChanges';
-import { findCandidateConflicts } from '../rules/conflicts';
+// Previews the approval of shift requests for a manager, who has the working copy.
 import { findCoverGaps } from '../cover/cover';
-import { createRosterContext } from '../roster/rosterContext';
-import { isShiftHeldBy, listTransfers } from './shiftRequests';
+import { applyChanges } from '../edits/assignmentChanges';
+import { reviewRoster } from '../fairness/review';
+import { createRosterContext, getAssignedShift } from '../roster/rosterContext';
+import { listAddedIssues } from './addedIssues';
 
-/** True when each shift of `request` has passed to its recipient in the working copy. */
-export function isRequestApplied({ assignments }, request) {
-  return listTransfers(request).every(
-    (transfer) =>
-      isShiftHeldBy(assignments, transfer, transfer.recipient) &&
-      !isShiftHeldBy(assignments, transfer, transfer.owner),
-  );
+function applyToContext(context, changes) {
+  return createRosterContext({
+    ...context,
+    assignments: applyChanges(context.assignments, changes),
+  });
 }
 
-function isShiftAvailable(context, transfer) {
-  if (transfer.owner) return isShiftHeldBy(context.assignments, transfer, transfer.owner);
+function getShiftTypeId(context, { membershipId, date }) {
+  return getAssignedShift(context, membershipId, date)?.shiftType.id ?? null;
+}
+
+function isApplied(context, { changes }) {
+  return changes.every((change) => getShiftTypeId(context, change) === change.shiftTypeId);
+}
+
+function hasGap(context, { date, shift }) {
   return findCoverGaps(context).some(
-    ({ date, shiftTypeId }) => date === transfer.date && shiftTypeId === transfer.shift.shiftTypeId,
+    (gap) => gap.date === date && gap.shiftTypeId === shift.shiftTypeId,
   );
 }
 
 /**
- * Returns the `conflicts` that approving an accepted request would cause. `isStale` means that the
- * working copy no longer has a shift that it hands over. Returns null while `context` lacks a party.
+ * Returns the first cell in which the working copy holds something else than `requests` expect, as
+ * `{ membershipId, date, shiftTypeId }`, or `{ date }` for a claim without a gap, or null.
  */
-export function previewApproval(context, request) {
-  const { changes } = request;
-  if (!changes.every(({ membershipId }) => context.membersById.has(membershipId))) return null;
+function findDraftConflict(draftContext, requests) {
+  let context = draftContext;
+  for (const request of requests.filter((candidate) => !isApplied(draftContext, candidate))) {
+    for (const { membershipId, date, expectedShiftTypeId } of request.changes) {
+      const shiftTypeId = getShiftTypeId(context, { membershipId, date });
+      if (shiftTypeId !== expectedShiftTypeId) return { membershipId, date, shiftTypeId };
+    }
+    if (request.kind === 'claim' && !hasGap(context, request)) return { date: request.date };
+    context = applyToContext(context, request.changes);
+  }
+  return null;
+}
 
-  const isStale =
-    !isRequestApplied(context, request) &&
-    !listTransfers(request).every((transfer) => isShiftAvailable(context, transfer));
-  if (isStale) return { isStale, conflicts: [] };
+/**
+ * Returns `previewApproval(requests)` for accepted requests of one roster. An approval changes the
+ * published version and the working copy, so it runs Review on both, before and after the change.
+ *
+ * A preview is null while the context lacks a party. Otherwise it has the `issues` that the change
+ * adds, and what prevents the approval: a `draftConflict`, or the new version's `blockingConflicts`.
+ */
+export function createApprovalPreviewer(draftContext, publishedAssignments, history) {
+  const contexts = [createRosterContext({ ...draftContext, assignments: publishedAssignments })];
+  if (draftContext.roster.status === 'draft') contexts.push(draftContext);
+  const reviewsBefore = contexts.map((context) => reviewRoster(context, history));
 
-  // A shift that a member gives up must not count against the one that they take.
-  const removals = changes
-    .filter(({ expectedShiftTypeId }) => expectedShiftTypeId !== null)
-    .map((change) => ({ ...change, shiftTypeId: null }));
-  const contextAfterRemovals = createRosterContext({
-    ...context,
-    assignments: applyChanges(context.assignments, removals),
-  });
-  const conflicts = changes
-    .filter(({ shiftTypeId }) => shiftTypeId !== null)
-    .flatMap((change) => findCandidateConflicts(contextAfterRemovals, change));
-  return { isStale, conflicts };
+  return function previewApproval(requests) {
+    const changes = requests.flatMap((request) => request.changes);
+    if (!changes.every(({ membershipId }) => draftContext.membersById.has(membershipId))) {
+      return null;
+    }
+    const draftConflict = findDraftConflict(draftContext, requests);
+    const reviewsAfter = contexts.map((context) =>
+      reviewRoster(applyToContext(context, changes), history),
+    );
+    const { blockingConflicts } = reviewsAfter[0];
+    return {
+      draftConflict,
+      blockingConflicts,
+      isBlocked: draftConflict !== null || blockingConflicts.length > 0,
+      isInDraft: requests.some((request) => isApplied(draftContext, request)),
+      issues: reviewsAfter.flatMap((after, index) => listAddedIssues(reviewsBefore[index], after)),
+    };
+  };
 }

@@ -1,22 +1,30 @@
-import { buildContext, MORNING } from '../../../dev/testing/schedulingBuilders';
-import { previewApproval } from './requestApproval';
+import {
+  buildContext,
+  buildLeave,
+  buildMember,
+  MONDAY,
+  MORNING,
+  NIGHT,
+  parseRows,
+} from '../../../dev/testing/schedulingBuilders';
+import { createApprovalPreviewer } from './requestApproval';
 
-const MONDAY = '2027-03-01';
 const TUESDAY = '2027-03-02';
 
 function buildChange(membershipId, date, expectedShiftTypeId, shiftTypeId) {
   return { membershipId, date, expectedShiftTypeId, shiftTypeId };
 }
 
+/** `rows` is the published version, and `draftRows` the working copy. */
+function previewApproval(requests, { rows, draftRows = rows, ...contextFields }) {
+  const roster = { startDate: MONDAY, weeks: 1, dayNotes: [], status: 'draft' };
+  const context = buildContext({ roster, rows: draftRows, ...contextFields });
+  return createApprovalPreviewer(context, parseRows(rows))(requests);
+}
+
 describe('a swap of A’s Monday Night for B’s Tuesday Morning', () => {
   const swap = {
     kind: 'swap',
-    requester: { id: 'A' },
-    colleague: { id: 'B' },
-    date: MONDAY,
-    shift: { shiftTypeId: 'N' },
-    swapDate: TUESDAY,
-    swapShift: { shiftTypeId: 'M' },
     changes: [
       buildChange('A', MONDAY, 'N', null),
       buildChange('B', MONDAY, null, 'N'),
@@ -24,50 +32,114 @@ describe('a swap of A’s Monday Night for B’s Tuesday Morning', () => {
       buildChange('A', TUESDAY, null, 'M'),
     ],
   };
+  const previewSwap = (options) =>
+    previewApproval([swap], { rows: { A: 'N', B: '-M' }, ...options });
 
   test('has no rest warning against the shifts that are given up', () => {
-    const context = buildContext({ rows: { A: 'N', B: '-M' } });
-
-    expect(previewApproval(context, swap)).toEqual({ isStale: false, conflicts: [] });
+    expect(previewSwap()).toMatchObject({ isBlocked: false, issues: [] });
   });
 
-  test('is a double booking when the draft has filled the receiving cell', () => {
-    const context = buildContext({ rows: { A: 'NN', B: '-M' } });
-
-    expect(previewApproval(context, swap).conflicts).toMatchObject([
-      { code: 'double_booking', membershipId: 'A', date: TUESDAY },
-    ]);
+  test('is blocked when the draft has filled the receiving cell', () => {
+    expect(previewSwap({ draftRows: { A: 'NN', B: '-M' } })).toMatchObject({
+      isBlocked: true,
+      draftConflict: { membershipId: 'A', date: TUESDAY, shiftTypeId: 'N' },
+    });
   });
 
-  test('is stale when the draft has cleared one of its shifts', () => {
-    expect(previewApproval(buildContext({ rows: { A: 'N' } }), swap).isStale).toBe(true);
+  test('is blocked when the draft has cleared one of its shifts', () => {
+    expect(previewSwap({ draftRows: { A: 'N' } })).toMatchObject({
+      isBlocked: true,
+      draftConflict: { membershipId: 'B', date: TUESDAY, shiftTypeId: null },
+    });
   });
 
-  test('is not stale when the draft already has its outcome', () => {
-    const context = buildContext({ rows: { A: '-M', B: 'N' } });
+  test('is not blocked when the draft already has its outcome', () => {
+    const preview = previewSwap({ draftRows: { A: '-M', B: 'N' } });
 
-    expect(previewApproval(context, swap)).toEqual({ isStale: false, conflicts: [] });
+    expect(preview).toMatchObject({ isBlocked: false, isInDraft: true });
   });
 
   test('has no preview until the context has both members', () => {
-    expect(previewApproval(buildContext({ members: [] }), swap)).toBeNull();
+    expect(previewSwap({ members: [] })).toBeNull();
+  });
+});
+
+describe('an offer of A’s Monday Night, taken by B', () => {
+  const offer = {
+    kind: 'offer',
+    changes: [buildChange('A', MONDAY, 'N', null), buildChange('B', MONDAY, null, 'N')],
+  };
+  const previewOffer = (options) => previewApproval([offer], { rows: { A: 'N' }, ...options });
+  const buildMembers = (weeklyHoursTarget) => [
+    buildMember(),
+    buildMember({ id: 'B', weeklyHoursTarget }),
+  ];
+
+  test('warns of leave that the taker has asked for', () => {
+    const leave = [buildLeave({ membershipId: 'B', status: 'requested' })];
+
+    expect(previewOffer({ leave }).issues).toContainEqual(
+      expect.objectContaining({ kind: 'leaveRequest', membershipId: 'B' }),
+    );
+  });
+
+  test('warns when the taker would pass their hours', () => {
+    const { issues } = previewOffer({ rows: { A: 'N', B: '---M' }, members: buildMembers(8) });
+
+    expect(issues).toContainEqual(expect.objectContaining({ kind: 'flag', hoursFlag: 'over' }));
+  });
+
+  test('does not warn when the taker comes closer to their hours', () => {
+    expect(previewOffer({ members: buildMembers(40) }).issues).toEqual([]);
+  });
+
+  test('warns when the taker would be flagged for nights', () => {
+    const [issue] = previewOffer({ rows: { A: 'N', B: '--N-N' } }).issues;
+
+    expect(issue).toMatchObject({ kind: 'flag', member: { id: 'B' }, hoursFlag: 'none' });
+  });
+
+  test('warns when the shift would lose a skill that it needs', () => {
+    const members = [buildMember({ skillIds: ['nurse'] }), buildMember({ id: 'B' })];
+    const skillMinimums = [{ skillId: 'nurse', count: 1 }];
+    const shiftTypes = [{ ...NIGHT, requiredCounts: Array(7).fill(2), skillMinimums }];
+
+    const [issue] = previewOffer({ members, shiftTypes }).issues;
+
+    expect(issue).toMatchObject({ kind: 'gap', date: MONDAY, skillId: 'nurse' });
+  });
+
+  test('does not repeat a warning that the roster already has', () => {
+    expect(previewOffer({ rows: { A: 'N', B: '---EM' } }).issues).toEqual([]);
+  });
+
+  test.each([
+    ['the published version', { rows: { A: 'N', B: '-M' }, draftRows: { A: 'N' } }],
+    ['the draft', { draftRows: { A: 'N', B: '-M' } }],
+  ])('warns of too little rest before a shift that only %s has', (_, options) => {
+    expect(previewOffer(options).issues).toMatchObject([{ code: 'insufficient_rest' }]);
+  });
+
+  test('is blocked while the published version has another shift during leave', () => {
+    const leave = [buildLeave({ startDate: '2027-03-04' })];
+
+    const preview = previewOffer({ rows: { A: 'N--M' }, draftRows: { A: 'N' }, leave });
+
+    expect(preview.isBlocked).toBe(true);
   });
 });
 
 test.each([
   [1, true],
   [2, false],
-])('with 1 of %i people assigned, a claim’s isStale is %s', (requiredCount, expected) => {
+])('with %i needed, two claims for one shift have isBlocked %s', (requiredCount, expected) => {
   const shiftTypes = [{ ...MORNING, requiredCounts: Array(7).fill(requiredCount) }];
-  const claim = {
+  const claims = ['A', 'B'].map((membershipId) => ({
     kind: 'claim',
-    requester: { id: 'A' },
     date: MONDAY,
     shift: { shiftTypeId: 'M' },
-    changes: [buildChange('A', MONDAY, null, 'M')],
-  };
+    changes: [buildChange(membershipId, MONDAY, null, 'M')],
+  }));
 
-  const preview = previewApproval(buildContext({ shiftTypes, rows: { B: 'M' } }), claim);
-
-  expect(preview.isStale).toBe(expected);
+  expect(previewApproval(claims, { rows: {}, shiftTypes }).isBlocked).toBe(expected);
 });

@@ -37,11 +37,15 @@ export function findOwnRestConflict(ownShifts, shift) {
   return conflicts.sort((first, second) => first.restMinutes - second.restMinutes)[0] ?? null;
 }
 
-/** Returns a Shift, with its `publication`, for each gap in the cover that has not started. */
-export function listOpenShifts(publications, now) {
+/**
+ * Returns a Shift, with its `publication`, for each gap in the cover that has not started.
+ * `currentShiftTypes` decide the gaps, because a change to the people needed takes no publish.
+ */
+export function listOpenShifts(publications, currentShiftTypes, now) {
   return publications.flatMap((publication) => {
     const context = createSnapshotContext(publication);
-    return findCoverGaps(context)
+    const shiftTypes = currentShiftTypes.filter(({ id }) => context.shiftTypesById.has(id));
+    return findCoverGaps({ ...context, shiftTypes })
       .map(({ date, shiftTypeId }) => ({ ...context.getShift(date, shiftTypeId), publication }))
       .filter(({ startsAt }) => startsAt > now);
   });

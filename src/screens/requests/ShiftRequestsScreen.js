@@ -1,65 +1,40 @@
-import { Fragment } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { CollapsibleList, EmptyState, Screen, SectionHeader } from '../../components/common';
+import { EmptyState, Screen } from '../../components/common';
+import { ApprovalList } from '../../components/requests/ApprovalList';
 import { OpenShiftList } from '../../components/requests/OpenShiftList';
-import { RequestCard } from '../../components/requests/RequestCard';
-import { useLatestPublications } from '../../hooks/review/publications';
+import { RequestList } from '../../components/requests/RequestList';
 import { useClaimableShifts } from '../../hooks/requests/requestOptions';
-import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useShiftRequests } from '../../hooks/requests/shiftRequests';
-import { groupRequestsByCategory } from '../../scheduling/requests/shiftRequests';
-
-/** In display order: what the user must act on comes first. */
-const PENDING_CATEGORIES = [
-  'toAnswer',
-  'toApprove',
-  'toPublish',
-  'own',
-  'offered',
-  'betweenColleagues',
-];
+import { useRequestEntries } from '../../hooks/requests/useRequestEntries';
+import { useLatestPublications } from '../../hooks/review/publications';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 
 export function ShiftRequestsScreen() {
   const { t } = useTranslation();
-  const team = useSelectedTeam();
+  const { role } = useSelectedTeam();
   const requestsQuery = useShiftRequests();
   const publicationsQuery = useLatestPublications();
   const claimableShifts = useClaimableShifts();
-  const requestsByCategory = groupRequestsByCategory(requestsQuery.data ?? [], team);
-
-  function renderSection(category) {
-    const requests = requestsByCategory.get(category);
-    if (!requests) return null;
-    return (
-      <Fragment key={category}>
-        <SectionHeader
-          title={t(`requests.sections.${category}`)}
-          detail={String(requests.length)}
-        />
-        <CollapsibleList
-          items={requests}
-          getKey={({ id }) => id}
-          renderItem={(request) => (
-            <RequestCard request={request} publications={publicationsQuery.data} />
-          )}
-        />
-      </Fragment>
-    );
-  }
+  const entriesByCategory = useRequestEntries(requestsQuery.data);
 
   return (
     <Screen title={t('requests.title')} queries={[requestsQuery, publicationsQuery]}>
-      {requestsByCategory.size === 0 && claimableShifts.length === 0 && (
+      {entriesByCategory.size === 0 && claimableShifts.length === 0 && (
         <EmptyState
           icon="swap-horizontal"
           title={t('requests.empty.title')}
-          message={t(`requests.empty.${team.role}`)}
+          message={t(`requests.empty.${role}`)}
         />
       )}
-      {PENDING_CATEGORIES.map(renderSection)}
+      <RequestList entries={entriesByCategory.get('toAnswer')} />
+      <ApprovalList entries={entriesByCategory.get('toApprove')} />
+      <RequestList entries={entriesByCategory.get('offered')} />
+      {/* A claim adds a card to the user's own requests, which must not move the Claim buttons. */}
       <OpenShiftList shifts={claimableShifts} />
-      {renderSection('closed')}
+      <RequestList entries={entriesByCategory.get('own')} />
+      <RequestList entries={entriesByCategory.get('betweenColleagues')} />
+      <RequestList entries={entriesByCategory.get('closed')} />
     </Screen>
   );
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, userEvent } from '@testing-library/react-native';
 
 import {
   BEN,
@@ -14,11 +14,9 @@ import {
   DEV,
   EVENING,
   MORNING,
-  parseRows,
-  ROSTER_ID,
 } from '../../../dev/testing/builders';
 import { pressButton } from '../../../dev/testing/interactions';
-import { getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
+import { renderApp } from '../../../dev/testing/renderApp';
 
 const WEDNESDAY = '2027-03-03';
 const [ben, chloe, dev] = [BEN, CHLOE, DEV].map(({ id, displayName }) => ({ id, displayName }));
@@ -34,13 +32,31 @@ describe('for staff', () => {
     });
   }
 
-  test('a taken offer is still held by its owner', async () => {
+  test('a taken offer keeps its section, without its button', async () => {
     await renderRequest();
 
     await pressButton('Take shift');
     await pressButton('Take it');
 
-    expect(screen.getByText('Held by Chloe · would go to you')).toBeOnTheScreen();
+    expect(screen.getByText('Offered by colleagues')).toBeOnTheScreen();
+    expect(screen.getByText('Sent for approval')).toBeOnTheScreen();
+    expect(screen.getByText(/Not yours until approved$/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Take shift' })).toBeNull();
+  });
+
+  test('the taker can back out of an offer', async () => {
+    await renderRequest({ colleague: ben, status: 'accepted' });
+
+    await pressButton('Back out');
+    await pressButton('Yes, back out');
+
+    expect(screen.getByText('Open to colleagues again')).toBeOnTheScreen();
+  });
+
+  test('an offer that nobody can take says so', async () => {
+    await renderRequest({ requester: ben, isNobodyFree: true });
+
+    expect(screen.getByText('Nobody is free that day. Your manager has been told.')).toBeOnTheScreen();
   });
 
   test('an offer warns when it would leave the user too little rest', async () => {
@@ -86,8 +102,9 @@ describe('for staff', () => {
     test('names the holder of each shift', async () => {
       await renderRequest(swap);
 
-      expect(screen.getByText('Held by Chloe · would go to you')).toBeOnTheScreen();
-      expect(screen.getByText('Held by you · would go to Chloe')).toBeOnTheScreen();
+      expect(screen.getByText('Chloe → You')).toBeOnTheScreen();
+      expect(screen.getByText('You → Chloe')).toBeOnTheScreen();
+      expect(screen.getByText(/^Fri 5 March.*Still yours for now$/)).toBeOnTheScreen();
     });
 
     test('has no rest warning against the shift that the user gives up', async () => {
@@ -116,17 +133,19 @@ describe('for staff', () => {
     expect(screen.getByText('Withdrawn')).toBeOnTheScreen();
   });
 
-  test('an approved request can no longer be withdrawn', async () => {
-    await renderRequest({ requester: ben, colleague: chloe, status: 'approved' });
+  test('an approved request names the new holder and cannot be withdrawn', async () => {
+    await renderRequest({ requester: ben, colleague: chloe, holder: chloe, status: 'completed' });
 
-    expect(screen.getByText('Held by you · will go to Chloe')).toBeOnTheScreen();
+    expect(screen.getByText(/Went to Chloe$/)).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Withdraw' })).toBeNull();
   });
 
-  test('a completed request names the new holder', async () => {
-    await renderRequest({ colleague: ben, status: 'completed' }, { B: '--M' });
+  test('a lapsed request gives its reason and the holder', async () => {
+    const lapse = { status: 'lapsed', lapseReason: 'member_left', lapseMember: dev };
+    await renderRequest({ requester: ben, colleague: dev, holder: ben, ...lapse });
 
-    expect(screen.getByText('Held by you')).toBeOnTheScreen();
+    expect(screen.getByText('Dev left the team')).toBeOnTheScreen();
+    expect(screen.getByText(/Stayed with you$/)).toBeOnTheScreen();
   });
 
   describe('open shifts', () => {
@@ -136,6 +155,7 @@ describe('for staff', () => {
       return renderApp({
         role: 'staff',
         route: 'ShiftRequests',
+        shiftTypes,
         publications: [buildPublication({ snapshot })],
         ...options,
       });
@@ -152,20 +172,26 @@ describe('for staff', () => {
       );
     });
 
-    test('become the user’s request when claimed', async () => {
+    test('go when their shift type is deleted', async () => {
+      await renderOpenMornings({ shiftTypes: [{ ...MORNING, requiredCounts: Array(7).fill(1), archived: true }] });
+
+      expect(screen.getByText('No shift requests')).toBeOnTheScreen();
+    });
+
+    test('keep their row, and become the user’s request, when claimed', async () => {
       await renderOpenMornings();
 
       await pressButton('Claim Morning, Wednesday 3 March');
 
-      expect(screen.getByText('Unfilled · would go to you')).toBeOnTheScreen();
-      expect(screen.queryByRole('button', { name: /^Claim .*Wednesday/ })).toBeNull();
+      expect(screen.getByText('Open shift → You')).toBeOnTheScreen();
+      expect(screen.getByRole('button', { name: /^Claimed .*Wednesday/ })).toBeDisabled();
     });
   });
 });
 
 describe('for a manager', () => {
   /** Dev has taken Chloe's Morning on Wednesday. `rows` is the working copy. */
-  function renderTakenOffer({ rows = { C: '--M' }, status = 'accepted', ...options } = {}) {
+  function renderTakenOffer({ rows = { C: '--M' }, ...options } = {}) {
     const changes = [
       { membershipId: 'C', date: WEDNESDAY, expectedShiftTypeId: 'M', shiftTypeId: null },
       { membershipId: 'D', date: WEDNESDAY, expectedShiftTypeId: null, shiftTypeId: 'M' },
@@ -174,72 +200,121 @@ describe('for a manager', () => {
       route: 'ShiftRequests',
       rosters: [buildPublishedRoster({ rows })],
       publications: [buildPublication({ rows: { C: '--M' } })],
-      shiftRequests: [buildShiftRequest({ requester: chloe, colleague: dev, status, changes })],
+      shiftRequests: [buildShiftRequest({ requester: chloe, colleague: dev, status: 'accepted', changes })],
       ...options,
     });
   }
 
-  test('approval leads on to Review', async () => {
-    const { server } = await renderTakenOffer();
-    server.data.rosters[0].assignments = parseRows({ D: '--M' }, '2027-03-01');
+  test('asks before an approval uses the free publish', async () => {
+    await renderTakenOffer({ quota: buildQuota() });
 
-    await pressButton('Approve');
-    await pressButton('Review and publish');
+    await pressButton('Approve and publish');
+    await pressButton('Publish now');
 
-    expect(getCurrentRoute()).toMatchObject({ name: 'Review', params: { rosterId: ROSTER_ID } });
+    expect(screen.getByText('Approved')).toBeOnTheScreen();
   });
 
   test('a warning is shown and still allows approval', async () => {
     await renderTakenOffer({ rows: { C: '--M', D: '-E' } });
 
-    expect(screen.getByText('Dev: Only 9 hours of rest')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Approve anyway' })).toBeEnabled();
+    expect(screen.getByText('Dev has 9 hours of rest')).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Approve and publish' })).toBeEnabled();
   });
 
   test('the taker’s approved leave prevents approval', async () => {
     await renderTakenOffer({ leave: [buildLeave({ membershipId: 'D', startDate: WEDNESDAY })] });
 
     expect(screen.getByText('Dev: On annual leave')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+    expect(screen.getByRole('button', { name: 'Approve and publish' })).toBeDisabled();
   });
 
   test('a shift that the draft has given to someone else prevents approval', async () => {
     await renderTakenOffer({ rows: { B: '--M' } });
 
-    expect(screen.getByText('Your draft has changed this shift')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Approve' })).toBeDisabled();
+    expect(screen.getByText(/^It has Chloe off on Wed 3 March/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Approve and publish' })).toBeDisabled();
   });
 
-  test('with no publish left, says so before approval', async () => {
-    await renderTakenOffer({ quota: buildQuota({ usedCount: 1 }) });
+  test('the taker’s leave request is a warning', async () => {
+    const leave = [buildLeave({ membershipId: 'D', startDate: WEDNESDAY, status: 'requested' })];
+    await renderTakenOffer({ leave });
 
-    expect(screen.getByText(/comes before your next free publish, on 1 April/)).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Approve anyway' })).toBeEnabled();
+    expect(screen.getByText(/^Dev .*leave/)).toBeOnTheScreen();
+    expect(screen.queryByText('No conflicts or warnings')).toBeNull();
   });
 
-  test('with no publish left, a shift after the reset only has to wait', async () => {
-    await renderTakenOffer({
-      now: '2027-02-25T12:00:00Z',
-      quota: buildQuota({ usedCount: 1, month: '2027-02', resetsOn: '2027-03-01' }),
+  test('with no publish left, approval opens the payment sheet', async () => {
+    const { server } = await renderTakenOffer({ quota: buildQuota({ usedCount: 1 }) });
+    server.failNext('approveShiftRequests', { status: 402, code: 'quota_exceeded' });
+
+    await pressButton('Approve and publish');
+
+    expect(screen.getByText(/the next free publish is on 1 April/)).toBeOnTheScreen();
+    expect(screen.getByRole('button', { name: 'Upgrade' })).toBeOnTheScreen();
+  });
+
+  test('a request can be approved after an upgrade', async () => {
+    const { server } = await renderTakenOffer({ quota: buildQuota({ usedCount: 1 }) });
+    server.failNext('approveShiftRequests', { status: 402, code: 'quota_exceeded' });
+    await pressButton('Approve and publish');
+    await pressButton('Upgrade');
+
+    await pressButton('Approve and publish');
+
+    expect(screen.getByText('Approved')).toBeOnTheScreen();
+  });
+
+  describe('with two claims', () => {
+    /** Ben has claimed Wednesday's Morning, and Dev the Morning of `secondDate`. */
+    function renderClaims(secondDate) {
+      const buildClaim = (requester, date) =>
+        buildShiftRequest({
+          id: requester.id,
+          kind: 'claim',
+          status: 'accepted',
+          requester,
+          date,
+          changes: [{ membershipId: requester.id, date, expectedShiftTypeId: null, shiftTypeId: 'M' }],
+        });
+      return renderApp({
+        route: 'ShiftRequests',
+        quota: buildQuota({ limit: null }),
+        shiftTypes: [{ ...MORNING, requiredCounts: Array(7).fill(1) }],
+        rosters: [buildPublishedRoster()],
+        publications: [buildPublication()],
+        shiftRequests: [buildClaim(ben, WEDNESDAY), buildClaim(dev, secondDate)],
+      });
+    }
+
+    function approveFirstRequest() {
+      return userEvent.press(screen.getAllByRole('button', { name: 'Approve and publish' })[0]);
+    }
+
+    test('for one shift, one card lists both', async () => {
+      await renderClaims(WEDNESDAY);
+
+      expect(screen.getByText('2 people claimed this shift')).toBeOnTheScreen();
+      expect(screen.getAllByRole('button', { name: 'Approve and publish' })).toHaveLength(2);
     });
 
-    expect(screen.getByText(/can’t take effect until 1 March/)).toBeOnTheScreen();
-  });
+    test('an approved card stays above the next one', async () => {
+      await renderClaims('2027-03-04');
 
-  test('an upgrade removes the note about publishes', async () => {
-    await renderTakenOffer({ quota: buildQuota({ usedCount: 1 }) });
+      await approveFirstRequest();
+      await screen.findByText('Approved');
 
-    await pressButton('Upgrade');
-    await pressButton('Upgrade');
+      const [firstAction, secondAction] = screen.getAllByText(/^(Approved|Approve and publish)$/);
+      expect(firstAction).toHaveTextContent('Approved');
+      expect(secondAction).toHaveTextContent('Approve and publish');
+    });
 
-    expect(screen.getByRole('button', { name: 'Approve' })).toBeEnabled();
-    expect(screen.queryByText('No publish left this month')).toBeNull();
-  });
+    test('both can be approved at once', async () => {
+      const { server } = await renderClaims('2027-03-04');
 
-  test('an approved request that has left the draft can be declined', async () => {
-    await renderTakenOffer({ status: 'approved' });
+      await pressButton('Approve several');
+      await pressButton('Approve and publish');
 
-    expect(screen.getByText('No longer in your draft')).toBeOnTheScreen();
-    expect(screen.getByRole('button', { name: 'Decline' })).toBeEnabled();
+      expect(server.data.shiftRequests).toMatchObject(Array(2).fill({ status: 'completed' }));
+    });
   });
 });

@@ -5,6 +5,7 @@ import { QueryRefreshControl, Screen } from '../../components/common';
 import { PublishBar } from '../../components/review/PublishBar';
 import { ReviewList } from '../../components/review/ReviewList';
 import { ReviewSkeleton } from '../../components/review/ReviewSkeleton';
+import { useLapsingShiftRequests } from '../../hooks/requests/shiftRequests';
 import { useRosterContext } from '../../hooks/roster/useRosterContext';
 import { useRosterChanges, useRosterHistory } from '../../hooks/roster/rosters';
 import { useTeam } from '../../hooks/teams/teams';
@@ -20,8 +21,9 @@ export function ReviewScreen({ navigation, route }) {
   const { context, queries: contextQueries } = useRosterContext(rosterId);
   const historyQuery = useRosterHistory(rosterId);
   const changesQuery = useRosterChanges(rosterId);
+  const lapsingRequestsQuery = useLapsingShiftRequests(rosterId);
   const teamQuery = useTeam();
-  const requiredQueries = [...contextQueries, changesQuery, teamQuery];
+  const requiredQueries = [...contextQueries, changesQuery, lapsingRequestsQuery, teamQuery];
   const queries = [...requiredQueries, historyQuery];
   const { data: history, isFetched: isHistorySettled } = historyQuery;
   const quota = teamQuery.data?.quota;
@@ -71,6 +73,7 @@ export function ReviewScreen({ navigation, route }) {
           context={context}
           review={review}
           changes={changesQuery.data}
+          lapsingRequests={lapsingRequestsQuery.data}
           historyQuery={historyQuery}
           refreshControl={<QueryRefreshControl queries={queries} />}
           onOpenCell={handleOpenCell}

@@ -1,11 +1,14 @@
 import { readBody } from './client';
 
-/** @import { ShiftRequest, ShiftRequestCreation } from './schema' */
+/** @import { ShiftRequest, ShiftRequestApprovalBatch, ShiftRequestCreation, ShiftRequestOverview } from './schema' */
 
 export const createShiftRequestsApi = (client) => ({
-  /** @type {(teamId: string) => Promise<ShiftRequest[]>} */
-  listShiftRequests: async (teamId) =>
-    (await readBody(client.get(`/teams/${teamId}/shift-requests`))).shiftRequests,
+  /** @type {(teamId: string) => Promise<ShiftRequestOverview>} */
+  listShiftRequests: (teamId) => readBody(client.get(`/teams/${teamId}/shift-requests`)),
+
+  /** @type {(rosterId: string) => Promise<ShiftRequest[]>} */
+  listLapsingShiftRequests: async (rosterId) =>
+    (await readBody(client.get(`/rosters/${rosterId}/lapsing-shift-requests`))).shiftRequests,
 
   /** @type {(teamId: string, body: ShiftRequestCreation) => Promise<ShiftRequest>} */
   createShiftRequest: (teamId, body) =>
@@ -16,12 +19,16 @@ export const createShiftRequestsApi = (client) => ({
     readBody(client.post(`/teams/${teamId}/shift-requests/${id}/accept`)),
 
   /** @type {(teamId: string, id: string) => Promise<ShiftRequest>} */
-  approveShiftRequest: (teamId, id) =>
-    readBody(client.post(`/teams/${teamId}/shift-requests/${id}/approve`)),
+  reopenShiftRequest: (teamId, id) =>
+    readBody(client.post(`/teams/${teamId}/shift-requests/${id}/reopen`)),
 
-  /** @type {(teamId: string, id: string) => Promise<ShiftRequest>} */
-  declineShiftRequest: (teamId, id) =>
-    readBody(client.post(`/teams/${teamId}/shift-requests/${id}/decline`)),
+  /** @type {(teamId: string, body: ShiftRequestApprovalBatch) => Promise<ShiftRequest[]>} */
+  approveShiftRequests: async (teamId, body) =>
+    (await readBody(client.post(`/teams/${teamId}/shift-requests/approve`, body))).shiftRequests,
+
+  /** @type {(teamId: string, id: string, expectedColleagueId?: string) => Promise<ShiftRequest>} */
+  declineShiftRequest: (teamId, id, expectedColleagueId) =>
+    readBody(client.post(`/teams/${teamId}/shift-requests/${id}/decline`, undefined, { params: { expectedColleagueId } })),
 
   /** @type {(teamId: string, id: string) => Promise<ShiftRequest>} */
   withdrawShiftRequest: (teamId, id) =>
