@@ -13,7 +13,13 @@ import { setupHandlers } from './setupHandlers';
 import { shiftRequestHandlers } from './shiftRequestHandlers';
 import { teamHandlers } from './teamHandlers';
 
-const handlers = { ...teamHandlers, ...setupHandlers, ...availabilityHandlers, ...rosterHandlers, ...shiftRequestHandlers };
+const handlers = {
+  ...teamHandlers,
+  ...setupHandlers,
+  ...availabilityHandlers,
+  ...rosterHandlers,
+  ...shiftRequestHandlers,
+};
 
 /**
  * Serves the API from `data` as an axios adapter. It applies no business rule: a test says which

@@ -2,19 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 
 import { applyChanges } from '../../src/scheduling/edits/assignmentChanges';
 import { isDateInRange } from '../../src/utils/time/dates';
-import {
-  buildPublication,
-  buildRoster,
-  buildSnapshot,
-} from '../testing/builders';
+import { buildPublication, buildRoster, buildSnapshot } from '../testing/builders';
 import {
   buildCreateHandler,
   buildDeleteHandler,
   buildListHandler,
-  buildUpdateHandler,
   findRecord,
   getTimestamp,
-  insertRecord,
 } from './records';
 
 function editRoster(data, rosterId, getChangedFields) {

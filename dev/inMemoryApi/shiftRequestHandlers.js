@@ -2,7 +2,8 @@ import { isDateInRange } from '../../src/utils/time/dates';
 import { buildShiftRequest, buildShiftSummary } from '../testing/builders';
 import { buildListHandler, buildUpdateHandler, findRecord, insertRecord } from './records';
 
-const buildTransitionHandler = (fields) => buildUpdateHandler('shiftRequests', 'shiftRequestId', fields);
+const buildTransitionHandler = (fields) =>
+  buildUpdateHandler('shiftRequests', 'shiftRequestId', fields);
 
 function createShiftRequest(data, { parameters, body: { shiftTypeId, colleagueId, ...fields } }) {
   const { membershipId } = findRecord(data.teams, parameters.teamId);

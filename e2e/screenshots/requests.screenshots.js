@@ -121,7 +121,10 @@ test('competing claims, approved with a swap as one version', async ({ openApp }
   const benPage = await openApp(ben, ward.team);
   await openShiftRequests(benPage);
   await expect(benPage.getByText('The shift went to Chloe')).toBeVisible();
-  await benPage.getByText(/Went to/).last().scrollIntoViewIfNeeded();
+  await benPage
+    .getByText(/Went to/)
+    .last()
+    .scrollIntoViewIfNeeded();
   await captureScene(benPage, 'closed');
 });
 
@@ -171,12 +174,14 @@ test('approvals that are blocked by leave or by the draft', async ({ openApp }) 
     type: 'annual',
   });
   await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, {
-    changes: [{
-      membershipId: team.members.Ben.id,
-      date: swap.date,
-      expectedShiftTypeId: team.shiftTypes.M.id,
-      shiftTypeId: null,
-    }],
+    changes: [
+      {
+        membershipId: team.members.Ben.id,
+        date: swap.date,
+        expectedShiftTypeId: team.shiftTypes.M.id,
+        shiftTypeId: null,
+      },
+    ],
   });
 
   const page = await openApp(team.manager, team);

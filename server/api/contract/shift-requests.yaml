@@ -128,8 +128,7 @@ paths:
       tags: [Shift requests]
       operationId: declineShiftRequest
       summary: Decline a request
-      description:
-        For a manager, or the colleague of a swap. A repeat changes nothing. 409
+      description: For a manager, or the colleague of a swap. A repeat changes nothing. 409
         `shift_request_closed` when the status does not allow it.
       parameters:
         - name: expectedColleagueId
@@ -192,8 +191,7 @@ components:
       enum: [open, accepted, completed, declined, withdrawn, lapsed]
     LapseReason:
       type: string
-      description:
-        '`lapseMember` got the shift (`shift_reassigned`), got another shift on that date
+      description: '`lapseMember` got the shift (`shift_reassigned`), got another shift on that date
         (`member_double_booked`), left the team (`member_left`) or was unlinked from their account
         (`member_unlinked`). `shift_not_needed` follows a change to Setup.'
       enum:

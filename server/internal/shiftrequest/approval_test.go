@@ -264,4 +264,3 @@ func TestWithdrawnRequestCannotBeApproved(t *testing.T) {
 
 	ward.sendAction(ward.Manager, "approve", offer).RequireError(http.StatusConflict, model.ErrorCodeShiftRequestClosed)
 }
-

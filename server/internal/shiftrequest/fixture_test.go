@@ -16,7 +16,7 @@ const (
 	monday    = "2027-02-01"
 	tuesday   = "2027-02-02"
 	wednesday = "2027-02-03"
-	friday = "2027-02-05"
+	friday    = "2027-02-05"
 )
 
 var acceptedRequestCreatorsByKind = map[string]func(ward fixture) model.ShiftRequest{

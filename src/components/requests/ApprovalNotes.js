@@ -52,7 +52,9 @@ export function ApprovalNotes({ context, preview }) {
 
   if (preview.draftConflict) {
     const title = t('requests.approval.draftConflict');
-    return <Note tone="error" title={title} message={describeDraftConflict(preview.draftConflict)} />;
+    return (
+      <Note tone="error" title={title} message={describeDraftConflict(preview.draftConflict)} />
+    );
   }
   if (preview.isBlocked) {
     const [conflict] = preview.blockingConflicts;
@@ -76,7 +78,9 @@ export function ApprovalNotes({ context, preview }) {
   );
   return (
     <>
-      {notesByText.size === 0 && <Note tone="success" message={t('requests.approval.noWarnings')} />}
+      {notesByText.size === 0 && (
+        <Note tone="success" message={t('requests.approval.noWarnings')} />
+      )}
       {[...notesByText].map(([text, note]) => (
         <Note key={text} tone="warning" {...note} />
       ))}

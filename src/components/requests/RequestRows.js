@@ -6,6 +6,7 @@ import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
 import { getShiftLabels } from '../../scheduling/shifts/labels';
+import { createShift } from '../../scheduling/shifts/shifts';
 import { formatDate } from '../../utils/format/formatDates';
 import { ListRow, ShiftChip, ShiftIcon } from '../common';
 
@@ -26,7 +27,8 @@ export function RequestShiftRow({ rosterId, date, shift, title, caption }) {
   const team = useSelectedTeam();
   const { formatShiftTimes } = useTimeFormat();
   const { shiftTypes, timeZone = team.timeZone } = useRequestSnapshot(rosterId);
-  const timeZoneHint = useTimeZoneHint(timeZone);
+  const { startsAt, endsAt } = createShift(date, shift, timeZone);
+  const timeZoneHint = useTimeZoneHint(timeZone, [startsAt, endsAt]);
   const shiftType = shiftTypes.find(({ id }) => id === shift.shiftTypeId);
   const times = [formatShiftTimes(shift, date), timeZoneHint].filter(Boolean).join(' · ');
   const lines = [

@@ -28,11 +28,10 @@ export function useCurrentShiftTypes() {
 
 /** The requests that publishing a roster's working copy would lapse. For managers. */
 export function useLapsingShiftRequests(rosterId) {
-  return useTeamQuery(
-    'rosterChanges',
-    (api) => api.listLapsingShiftRequests(rosterId),
-    { rosterId, subject: 'shiftRequests' },
-  );
+  return useTeamQuery('rosterChanges', (api) => api.listLapsingShiftRequests(rosterId), {
+    rosterId,
+    subject: 'shiftRequests',
+  });
 }
 
 /** `mutate({ kind, date, shiftTypeId, colleagueId?, swapDate? })` */
@@ -65,7 +64,10 @@ export function useApproveShiftRequests() {
   return useApiMutation({
     request: ({ api, teamId }, requests) =>
       api.approveShiftRequests(teamId, {
-        approvals: requests.map(({ id, colleague }) => ({ id, expectedColleagueId: colleague?.id })),
+        approvals: requests.map(({ id, colleague }) => ({
+          id,
+          expectedColleagueId: colleague?.id,
+        })),
       }),
     invalidates: PUBLISH_RESOURCES,
   });

@@ -13,7 +13,14 @@ import { ROSTER_RESOURCES } from '../roster/rosters';
 import { useTeams } from '../teams/teams';
 
 /** What a publish changes. `team` holds the quota, and `leave` explains a `leave_conflict`. */
-export const PUBLISH_RESOURCES = [...ROSTER_RESOURCES, 'rosterHistory', 'latestPublications', 'shiftRequests', 'team', 'leave'];
+export const PUBLISH_RESOURCES = [
+  ...ROSTER_RESOURCES,
+  'rosterHistory',
+  'latestPublications',
+  'shiftRequests',
+  'team',
+  'leave',
+];
 
 const NO_TEAMS = [];
 

@@ -10,7 +10,11 @@ function listIncreases(before, after, getKey, getCount = () => 1) {
 
 /** Returns a shift's shortfall of people and of each skill, as separate gaps. */
 function splitGap({ date, shiftTypeId, assignedCount, requiredCount, skillGaps }) {
-  return [{ gapCount: requiredCount - assignedCount }, ...skillGaps].map((gap) => ({ ...gap, date, shiftTypeId }));
+  return [{ gapCount: requiredCount - assignedCount }, ...skillGaps].map((gap) => ({
+    ...gap,
+    date,
+    shiftTypeId,
+  }));
 }
 
 function getHoursDeviation({ assignedMinutes, targetMinutes }) {

@@ -27,7 +27,11 @@ test('a request that is no longer listed stays as unavailable', () => {
 });
 
 test('an offer that is taken again awaits approval again', () => {
-  const [entry] = listEntries([{ status: 'accepted' }], [{ status: 'open' }], [{ status: 'accepted' }]);
+  const [entry] = listEntries(
+    [{ status: 'accepted' }],
+    [{ status: 'open' }],
+    [{ status: 'accepted' }],
+  );
 
   expect(entry.category).toBe('toApprove');
   expect(entry.outcome).toBeUndefined();

@@ -43,9 +43,14 @@ export function findOwnRestConflict(ownShifts, shift) {
  */
 export function listOpenShifts(publications, currentShiftTypes, now) {
   return publications.flatMap((publication) => {
-    const context = createSnapshotContext(publication);
-    const shiftTypes = currentShiftTypes.filter(({ id }) => context.shiftTypesById.has(id));
-    return findCoverGaps({ ...context, shiftTypes })
+    const shiftTypes = publication.snapshot.shiftTypes.flatMap((shiftType) => {
+      const current = currentShiftTypes.find(
+        ({ id, archived }) => id === shiftType.id && !archived,
+      );
+      return current ? [{ ...shiftType, requiredCounts: current.requiredCounts }] : [];
+    });
+    const context = createSnapshotContext({ snapshot: { ...publication.snapshot, shiftTypes } });
+    return findCoverGaps(context)
       .map(({ date, shiftTypeId }) => ({ ...context.getShift(date, shiftTypeId), publication }))
       .filter(({ startsAt }) => startsAt > now);
   });

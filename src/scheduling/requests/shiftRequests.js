@@ -31,7 +31,13 @@ export function listTransfers(request) {
   const { swapDate, swapShift, swapHolder } = request;
   return [
     transfer,
-    { date: swapDate, shift: swapShift, holder: swapHolder, owner: colleague, recipient: requester },
+    {
+      date: swapDate,
+      shift: swapShift,
+      holder: swapHolder,
+      owner: colleague,
+      recipient: requester,
+    },
   ];
 }
 

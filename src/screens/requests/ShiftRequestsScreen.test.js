@@ -56,7 +56,9 @@ describe('for staff', () => {
   test('an offer that nobody can take says so', async () => {
     await renderRequest({ requester: ben, isNobodyFree: true });
 
-    expect(screen.getByText('Nobody is free that day. Your manager has been told.')).toBeOnTheScreen();
+    expect(
+      screen.getByText('Nobody is free that day. Your manager has been told.'),
+    ).toBeOnTheScreen();
   });
 
   test('an offer warns when it would leave the user too little rest', async () => {
@@ -173,7 +175,9 @@ describe('for staff', () => {
     });
 
     test('go when their shift type is deleted', async () => {
-      await renderOpenMornings({ shiftTypes: [{ ...MORNING, requiredCounts: Array(7).fill(1), archived: true }] });
+      await renderOpenMornings({
+        shiftTypes: [{ ...MORNING, requiredCounts: Array(7).fill(1), archived: true }],
+      });
 
       expect(screen.getByText('No shift requests')).toBeOnTheScreen();
     });
@@ -198,9 +202,11 @@ describe('for a manager', () => {
     ];
     return renderApp({
       route: 'ShiftRequests',
-      rosters: [buildPublishedRoster({ rows })],
+      rosters: [buildPublishedRoster({ rows, status: 'draft' })],
       publications: [buildPublication({ rows: { C: '--M' } })],
-      shiftRequests: [buildShiftRequest({ requester: chloe, colleague: dev, status: 'accepted', changes })],
+      shiftRequests: [
+        buildShiftRequest({ requester: chloe, colleague: dev, status: 'accepted', changes }),
+      ],
       ...options,
     });
   }
@@ -274,7 +280,9 @@ describe('for a manager', () => {
           status: 'accepted',
           requester,
           date,
-          changes: [{ membershipId: requester.id, date, expectedShiftTypeId: null, shiftTypeId: 'M' }],
+          changes: [
+            { membershipId: requester.id, date, expectedShiftTypeId: null, shiftTypeId: 'M' },
+          ],
         });
       return renderApp({
         route: 'ShiftRequests',

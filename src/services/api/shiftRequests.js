@@ -28,7 +28,11 @@ export const createShiftRequestsApi = (client) => ({
 
   /** @type {(teamId: string, id: string, expectedColleagueId?: string) => Promise<ShiftRequest>} */
   declineShiftRequest: (teamId, id, expectedColleagueId) =>
-    readBody(client.post(`/teams/${teamId}/shift-requests/${id}/decline`, undefined, { params: { expectedColleagueId } })),
+    readBody(
+      client.post(`/teams/${teamId}/shift-requests/${id}/decline`, undefined, {
+        params: { expectedColleagueId },
+      }),
+    ),
 
   /** @type {(teamId: string, id: string) => Promise<ShiftRequest>} */
   withdrawShiftRequest: (teamId, id) =>
