@@ -1371,7 +1371,8 @@ paths:
       tags:
         - Shift requests
       operationId: listShiftRequests
-      summary: List pending requests and those closed in the last 14 days, newest first
+      summary: List pending requests, then those closed in the last 14 days, each
+        newest first
       description: Staff see requests that involve them, and colleagues' open offers.
       responses:
         "200":
@@ -1379,7 +1380,7 @@ paths:
           content:
             application/json:
               schema:
-                $ref: "#/components/schemas/ShiftRequestList"
+                $ref: "#/components/schemas/ShiftRequestOverview"
         4XX:
           $ref: "#/components/responses/Failure"
         5XX:
@@ -1391,7 +1392,8 @@ paths:
       summary: Offer a shift, propose a swap or claim an open shift
       description: Checked against the published version. 409 `shift_unavailable`,
         `duplicate_shift_request`, `double_booking`, `account_required`, or
-        `leave_conflict` for the caller's own leave.
+        `leave_conflict` for the caller's own leave. 429 once the caller has
+        made or accepted 30 requests in an hour.
       requestBody:
         required: true
         content:
@@ -1409,6 +1411,53 @@ paths:
           $ref: "#/components/responses/Failure"
         5XX:
           $ref: "#/components/responses/Failure"
+  /rosters/{rosterId}/lapsing-shift-requests:
+    parameters:
+      - $ref: "#/components/parameters/rosterIdParameter"
+    get:
+      tags:
+        - Shift requests
+      operationId: listLapsingShiftRequests
+      summary: List the requests that publishing a working copy would lapse
+      description: Managers only. Each request is shown as that publish would leave it.
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShiftRequestList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/shift-requests/approve:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    post:
+      tags:
+        - Shift requests
+      operationId: approveShiftRequests
+      summary: Approve several requests of one roster and publish them as one version
+      description: As `approveShiftRequest`, for all of the requests or none. It
+        counts as one publish.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/ShiftRequestApprovalBatch"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShiftRequestList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams/{teamId}/shift-requests/{shiftRequestId}/accept:
     parameters:
       - $ref: "#/components/parameters/teamIdParameter"
@@ -1421,7 +1470,7 @@ paths:
       description: A repeat changes nothing. 409 `double_booking`, `leave_conflict`
         for the caller's own leave, or `duplicate_shift_request` when the caller
         has another pending request on that date. 409 `shift_request_closed`
-        when the status does not allow it.
+        when the status does not allow it. 429 as for `createShiftRequest`.
       responses:
         "200":
           description: OK
@@ -1441,11 +1490,22 @@ paths:
       tags:
         - Shift requests
       operationId: approveShiftRequest
-      summary: Apply an accepted request to the working copy
-      description: Managers only. A repeat changes nothing. Refused with the
-        assignment batch's errors, or 409 `shift_unavailable` when the working
-        copy has no open slot left for a claim. 409 `shift_request_closed` when
+      summary: Approve an accepted request and publish its change
+      description: Managers only. Stores the latest version plus this change as the
+        next version, and applies the change to the working copy, whose other
+        edits stay unpublished. A repeat changes nothing. 402 `quota_exceeded`
+        and 409 `leave_conflict` as for a publish. 409 `stale_assignment`,
+        `double_booking` or `shift_unavailable` when the working copy holds
+        something else in the request's cells. 409 `shift_request_closed` when
         the status does not allow it.
+      parameters:
+        - name: expectedColleagueId
+          in: query
+          description: The `colleague` that the caller saw. 409 `shift_request_closed` if
+            it has changed.
+          schema:
+            type: string
+            format: uuid
       responses:
         "200":
           description: OK
@@ -1466,10 +1526,39 @@ paths:
         - Shift requests
       operationId: declineShiftRequest
       summary: Decline a request
-      description: For a manager, or the colleague of an open swap. An `approved`
-        request can be declined once its change is out of the working copy
-        again. A repeat changes nothing. 409 `shift_request_closed` when the
-        status does not allow it.
+      description: For a manager, or the colleague of a swap. A repeat changes
+        nothing. 409 `shift_request_closed` when the status does not allow it.
+      parameters:
+        - name: expectedColleagueId
+          in: query
+          description: The `colleague` that the caller saw. 409 `shift_request_closed` if
+            it has changed.
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/ShiftRequest"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/shift-requests/{shiftRequestId}/reopen:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/shiftRequestIdParameter"
+    post:
+      tags:
+        - Shift requests
+      operationId: reopenShiftRequest
+      summary: Back out of a taken offer, which opens it to colleagues again
+      description: For the taker, before approval. A repeat changes nothing. 409
+        `shift_request_closed` when the status does not allow it, or someone
+        else is the taker.
       responses:
         "200":
           description: OK
@@ -3549,19 +3638,33 @@ components:
       enum:
         - open
         - accepted
-        - approved
         - completed
         - declined
         - withdrawn
         - lapsed
+    LapseReason:
+      type: string
+      description: "`lapseMember` got the shift (`shift_reassigned`), got another
+        shift on that date (`member_double_booked`), left the team
+        (`member_left`) or was unlinked from their account (`member_unlinked`).
+        `shift_not_needed` follows a change to Setup."
+      enum:
+        - shift_started
+        - shift_reassigned
+        - shift_removed
+        - shift_retimed
+        - shift_not_needed
+        - member_double_booked
+        - member_left
+        - member_unlinked
     ShiftRequest:
       type: object
-      description: "`open` waits for a colleague, `accepted` for a manager and
-        `approved` for the next publish, which makes it `completed`. A claim
-        starts as `accepted`. `colleague` is the other side of a swap or the
-        taker of an offer. A shift changes hands only at `completed`. A request
-        is `lapsed` once its shift starts, a party leaves, or a publish changes
-        its shifts in another way or omits its approved change."
+      description: "`open` waits for a colleague and `accepted` for a manager, whose
+        approval publishes the change and makes it `completed`. A claim starts
+        as `accepted`. `colleague` is the other side of a swap or the taker of
+        an offer. `holder` and `swapHolder` hold `shift` and `swapShift`, or
+        held them when the request closed. A request that lapsed before reasons
+        were stored has no `lapseReason` and no holders."
       required:
         - id
         - teamId
@@ -3571,6 +3674,7 @@ components:
         - requester
         - date
         - shift
+        - isNobodyFree
         - changes
         - createdAt
         - updatedAt
@@ -3602,8 +3706,21 @@ components:
           format: date
         swapShift:
           $ref: "#/components/schemas/ShiftSummary"
+        holder:
+          $ref: "#/components/schemas/SnapshotMember"
+        swapHolder:
+          $ref: "#/components/schemas/SnapshotMember"
+        lapseReason:
+          $ref: "#/components/schemas/LapseReason"
+        lapseMember:
+          $ref: "#/components/schemas/SnapshotMember"
+        isNobodyFree:
+          type: boolean
+          description: No colleague could take the offer when it last opened, so managers
+            were told.
         changes:
           type: array
+          maxItems: 4
           items:
             $ref: "#/components/schemas/AssignmentChange"
           description: The batch that approval applies, derived from the published
@@ -3621,8 +3738,53 @@ components:
       properties:
         shiftRequests:
           type: array
+          maxItems: 2000
           items:
             $ref: "#/components/schemas/ShiftRequest"
+    ShiftRequestOverview:
+      type: object
+      required:
+        - shiftRequests
+        - shiftTypes
+      properties:
+        shiftRequests:
+          type: array
+          maxItems: 2000
+          items:
+            $ref: "#/components/schemas/ShiftRequest"
+        shiftTypes:
+          type: array
+          maxItems: 1000
+          items:
+            $ref: "#/components/schemas/ShiftType"
+          description: As Setup has them now. A shift can be claimed while the published
+            version has fewer people on it than these require.
+    ShiftRequestApproval:
+      type: object
+      required:
+        - id
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        expectedColleagueId:
+          type: string
+          format: uuid
+    ShiftRequestApprovalBatch:
+      type: object
+      required:
+        - approvals
+      properties:
+        approvals:
+          type: array
+          minItems: 1
+          maxItems: 100
+          items:
+            $ref: "#/components/schemas/ShiftRequestApproval"
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=100,unique=ID,dive
     ShiftRequestCreation:
       type: object
       required:
