@@ -15,7 +15,7 @@ test('a copied table of 24 people with hours is added in 3 taps', async ({ openA
   await openTab(page, 'Staff');
   const getTapCount = await startTapCounter(page);
 
-  await pressButton(page, 'Add staff');
+  await pressButton(page, 'Add staff by name');
   await pressButton(page, 'Paste');
   await pressButton(page, 'Add 24 people');
 

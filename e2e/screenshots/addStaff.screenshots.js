@@ -13,7 +13,7 @@ test('add staff: a pasted table', async ({ openApp }) => {
   const team = await createTeam();
   const page = await openApp(team.manager, team);
   await openTab(page, 'Staff');
-  await pressButton(page, 'Add staff');
+  await pressButton(page, 'Add staff by name');
   await captureScene(page, 'empty');
 
   await page.getByLabel('Names').fill(TABLE);
