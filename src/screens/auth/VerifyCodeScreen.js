@@ -3,9 +3,12 @@ import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { SignInError } from '../../components/auth/SignInError';
-import { Button, Card, CodeField, FormIntro, Screen } from '../../components/common';
+import { Button, Card, CodeField, FormIntro, Note, Screen } from '../../components/common';
 import { useRequestSignInCode, useVerifySignInCode } from '../../hooks/account/session';
 import { showToast } from '../../services/toast';
+
+/** After this many wrong attempts the server rejects the right code too, with the same error. */
+const ATTEMPTS_PER_CODE = 5;
 
 export function VerifyCodeScreen({ route }) {
   const { email } = route.params;
@@ -14,11 +17,15 @@ export function VerifyCodeScreen({ route }) {
   const verifyCode = useVerifySignInCode();
   const requestCode = useRequestSignInCode();
   const [error, setError] = useState(null);
+  const [wrongCodeCount, setWrongCodeCount] = useState(0);
+  const isCodeLocked = wrongCodeCount >= ATTEMPTS_PER_CODE && error?.code === 'invalid_code';
 
   function handleVerifyError(verifyError) {
     setError(verifyError);
+    if (verifyError.code !== 'invalid_code') return;
+    setWrongCodeCount((count) => count + 1);
     // Each digit typed into a full field would submit the wrong code again and use an attempt.
-    if (verifyError.code === 'invalid_code') form.reset();
+    form.reset();
   }
 
   const handleVerify = form.handleSubmit(({ code }) => {
@@ -28,6 +35,7 @@ export function VerifyCodeScreen({ route }) {
 
   function handleCodeResent() {
     form.reset();
+    setWrongCodeCount(0);
     showToast({ type: 'success', message: t('auth.codeResent') });
   }
 
@@ -59,7 +67,15 @@ export function VerifyCodeScreen({ route }) {
           onComplete={handleVerify}
           onSubmitEditing={handleVerify}
         />
-        <SignInError error={error} />
+        {isCodeLocked ? (
+          <Note
+            tone="error"
+            title={t('auth.codeLockedTitle')}
+            message={t('auth.codeLockedMessage')}
+          />
+        ) : (
+          <SignInError error={error} />
+        )}
       </Card>
       <Button mode="text" loading={requestCode.isPending} onPress={handleResend}>
         {t('auth.resendCode')}

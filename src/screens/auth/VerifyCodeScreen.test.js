@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildUser } from '../../../dev/testing/builders';
+import { pressButton } from '../../../dev/testing/interactions';
 import { getCurrentRoute, renderApp, settleApp } from '../../../dev/testing/renderApp';
 
 const email = 'amara@example.com';
@@ -63,6 +64,33 @@ test('accepts a code that is typed straight after a wrong one', async () => {
 
   const submittedCodes = server.getRequests('verifySignInCode').map(({ body }) => body.code);
   expect(submittedCodes).toEqual(['111111', '004217']);
+});
+
+describe('after five wrong codes', () => {
+  async function renderWithLockedCode() {
+    const app = await renderVerifyCode();
+    app.server.failAll('verifySignInCode', { status: 401, code: 'invalid_code' });
+    for (const digit of '12345') await pasteCode(app.user, digit.repeat(6));
+    return app;
+  }
+
+  test('says to send a new code, and does not call the right one wrong', async () => {
+    const { user } = await renderWithLockedCode();
+
+    await pasteCode(user, '004217');
+
+    expect(screen.getByText(/no longer works. Send a new code/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^That code is wrong/)).not.toBeOnTheScreen();
+  });
+
+  test('a new code starts the count again', async () => {
+    const { user } = await renderWithLockedCode();
+    await pressButton('Send a new code');
+
+    await pasteCode(user, '111111');
+
+    expect(screen.getByText(/^That code is wrong/)).toBeOnTheScreen();
+  });
 });
 
 test('says when a new code can be requested', async () => {
