@@ -28,8 +28,8 @@ type concurrencyLimit struct {
 // no entry: they work inside a transaction, which the size of the connection pool limits.
 var concurrencyLimits = []concurrencyLimit{
 	{isRead, getCallerKey, 4},
-	{isRead, getTeamKey, 4},
-	{isRead, getServerKey, 12},
+	{isRead, getTeamKey, 2},
+	{isRead, getServerKey, 8},
 	{hasLargeBody, getCallerKey, 1},
 	{hasLargeBody, getServerKey, 3},
 }

@@ -67,9 +67,9 @@ func TestBurstRunsALimitedNumberOfRequestsAtOnce(t *testing.T) {
 		expectedCount int64
 	}{
 		{"reads by one user", func(r *blockingRouter) { r.startRead(userID, newTeamPath()) }, 4},
-		{"reads of one team", func(r *blockingRouter) { r.startRead(uuid.New(), "/teams/ward") }, 4},
-		{"reads of many teams", func(r *blockingRouter) { r.startRead(uuid.New(), newTeamPath()) }, 12},
-		{"calendar feeds", func(r *blockingRouter) { r.startRead(uuid.Nil, "/calendar-feeds/"+uuid.NewString()+"/shifts.ics") }, 4},
+		{"reads of one team", func(r *blockingRouter) { r.startRead(uuid.New(), "/teams/ward") }, 2},
+		{"reads of many teams", func(r *blockingRouter) { r.startRead(uuid.New(), newTeamPath()) }, 8},
+		{"calendar feeds", func(r *blockingRouter) { r.startRead(uuid.Nil, "/calendar-feeds/"+uuid.NewString()+"/shifts.ics") }, 2},
 		{"health checks", func(r *blockingRouter) { r.startRead(uuid.Nil, healthPath) }, 20},
 		{"large bodies from one user", func(r *blockingRouter) { r.startRequest(userID, http.MethodPost, newTeamPath(), largeBodyBytes) }, 1},
 		{"large bodies from many users", func(r *blockingRouter) { r.startRequest(uuid.New(), http.MethodPost, newTeamPath(), largeBodyBytes) }, 3},
@@ -102,7 +102,7 @@ func TestOneTeamsBurstDoesNotQueueAnotherTeamsRead(t *testing.T) {
 
 func TestRequestThatWaitsForTheQueueTimeoutIsToldToRetry(t *testing.T) {
 	runWithBlockingRouter(t, func(t *testing.T, router *blockingRouter) {
-		for range 4 {
+		for range 2 {
 			router.startRead(uuid.New(), "/teams/ward")
 		}
 
