@@ -68,11 +68,6 @@ components:
       in: path
       required: true
       schema: { type: string, format: uuid }
-    dateParameter:
-      name: date
-      in: path
-      required: true
-      schema: { type: string, format: date }
     publicationIdParameter:
       name: publicationId
       in: path
@@ -127,6 +122,8 @@ components:
         - double_booking
         - stale_assignment
         - stale_day_note
+        - stale_sick_leave
+        - archived_shift_type
         - leave_conflict
         - stale_revision
         - empty_roster
@@ -166,8 +163,8 @@ components:
           type: array
           items: { $ref: '#/components/schemas/ConflictingCell' }
           description:
-            With `double_booking`, `stale_assignment`, `leave_conflict`, `inactive_member` and
-            `link_conflict`.
+            With `double_booking`, `stale_assignment`, `leave_conflict`, `inactive_member`,
+            `archived_shift_type` and `link_conflict`.
     FieldValues:
       type: object
       additionalProperties: true

@@ -53,9 +53,14 @@ func (r *Roster) GetDetail() model.RosterDetail {
 	return Decode[model.RosterDetail](r.team.Manager.Get(r.Path()), http.StatusOK)
 }
 
-// SendChanges sends an assignment batch, which may be refused.
+// SendEdit sends an edit, which may be refused.
+func (r *Roster) SendEdit(edit model.RosterEdit) *Response {
+	return r.team.Manager.Patch(r.Path("assignments"), edit)
+}
+
+// SendChanges sends an edit that has only changes.
 func (r *Roster) SendChanges(changes ...model.AssignmentChange) *Response {
-	return r.team.Manager.Patch(r.Path("assignments"), model.AssignmentBatch{Changes: changes})
+	return r.SendEdit(model.RosterEdit{Changes: changes})
 }
 
 // Assign fills a cell, replacing what it holds.
@@ -73,7 +78,13 @@ func (r *Roster) Clear(membershipID uuid.UUID, date string) model.RosterState {
 // SetDayNote sets a day's note, or deletes it if text is empty.
 func (r *Roster) SetDayNote(date, text string) model.RosterState {
 	r.team.server.t.Helper()
-	return Decode[model.RosterState](r.team.Manager.Put(r.Path("day-notes", date), model.DayNoteUpdate{Text: text}), http.StatusOK)
+	change := model.NoteChange{Date: ParseDate(date), Text: text}
+	for _, note := range r.GetDetail().DayNotes {
+		if note.Date == change.Date {
+			change.ExpectedText = note.Text
+		}
+	}
+	return Decode[model.RosterState](r.SendEdit(model.RosterEdit{NoteChanges: []model.NoteChange{change}}), http.StatusOK)
 }
 
 // SendPublish sends a publish request, which may be refused.

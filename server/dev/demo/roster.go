@@ -52,11 +52,12 @@ func (r *rosterSeeder) buildChange(member person, date civil.Date, previousIniti
 }
 
 func (r *rosterSeeder) submitEdit(changes ...model.AssignmentChange) {
-	r.sendRequest(r.manager, http.MethodPatch, r.path+"/assignments", model.AssignmentBatch{Changes: changes}, &r.state)
+	r.sendRequest(r.manager, http.MethodPatch, r.path+"/assignments", model.RosterEdit{Changes: changes}, &r.state)
 }
 
 func (r *rosterSeeder) setDayNote(date civil.Date, text string) {
-	r.sendRequest(r.manager, http.MethodPut, r.path+"/day-notes/"+date.String(), model.DayNoteUpdate{Text: text}, &r.state)
+	edit := model.RosterEdit{NoteChanges: []model.NoteChange{{Date: date, Text: text}}}
+	r.sendRequest(r.manager, http.MethodPatch, r.path+"/assignments", edit, &r.state)
 }
 
 func (r *rosterSeeder) publishVersion() {

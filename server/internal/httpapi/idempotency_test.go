@@ -16,7 +16,7 @@ const monday = "2027-02-01"
 func assignMorningWithKey(ward *apitest.Ward, client *apitest.Client, key string) *apitest.Response {
 	change := model.AssignmentChange{MembershipID: ward.Ada.MembershipID, Date: apitest.ParseDate(monday), ShiftTypeID: &ward.Morning}
 	return client.WithHeader("Idempotency-Key", key).
-		Patch(ward.Roster.Path("assignments"), model.AssignmentBatch{Changes: []model.AssignmentChange{change}})
+		Patch(ward.Roster.Path("assignments"), model.RosterEdit{Changes: []model.AssignmentChange{change}})
 }
 
 func TestRepeatedIdempotencyKeyKeepsALaterChange(t *testing.T) {

@@ -6,7 +6,6 @@ import (
 	"github.com/gin-gonic/gin"
 	"github.com/google/uuid"
 
-	"evenrota/internal/civil"
 	"evenrota/internal/model"
 )
 
@@ -44,21 +43,12 @@ func (h *handlers) ListMemberAssignments(c *gin.Context, teamID, membershipID uu
 }
 
 func (h *handlers) UpdateAssignments(c *gin.Context, rosterID uuid.UUID) {
-	var batch model.AssignmentBatch
-	if !bindBody(c, &batch) {
+	var edit model.RosterEdit
+	if !bindBody(c, &edit) {
 		return
 	}
-	state, err := h.Rosters.UpdateAssignments(c.Request.Context(), getUserID(c), rosterID, batch.Changes)
-	respondWithJSON(c, http.StatusOK, state, err)
-}
-
-func (h *handlers) SetDayNote(c *gin.Context, rosterID uuid.UUID, date civil.Date) {
-	var update model.DayNoteUpdate
-	if !bindBody(c, &update) {
-		return
-	}
-	state, err := h.Rosters.SetDayNote(c.Request.Context(), getUserID(c), rosterID, date, update)
-	respondWithJSON(c, http.StatusOK, state, err)
+	result, err := h.Rosters.ApplyEdit(c.Request.Context(), getUserID(c), rosterID, edit)
+	respondWithJSON(c, http.StatusOK, result, err)
 }
 
 func (h *handlers) GetRosterChanges(c *gin.Context, rosterID uuid.UUID) {

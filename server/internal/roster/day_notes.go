@@ -14,32 +14,56 @@ import (
 	"evenrota/internal/team"
 )
 
-// SetDayNote sets a day's note, or deletes it if text is empty. The same text again is not an edit.
-func (s *Service) SetDayNote(ctx context.Context, userID, rosterID uuid.UUID, date civil.Date, update model.DayNoteUpdate) (model.EditResult, error) {
-	return runRosterWrite(ctx, s, userID, rosterID, func(tx pgx.Tx, access team.Access) (model.EditResult, error) {
-		roster, err := getRosterRow(ctx, tx, rosterID)
-		if err != nil {
-			return model.EditResult{}, err
+func prepareNoteChanges(ctx context.Context, tx pgx.Tx, _ team.Access, roster rosterRow, edit model.RosterEdit) (editPart, error) {
+	if len(edit.NoteChanges) == 0 {
+		return absentPart, nil
+	}
+	if err := validateNoteChanges(roster, edit.NoteChanges); err != nil {
+		return editPart{}, err
+	}
+	notes, err := listDayNotes(ctx, tx, roster.ID)
+	if err != nil {
+		return editPart{}, fmt.Errorf("list day notes: %w", err)
+	}
+	textsByDate := make(map[civil.Date]string, len(notes))
+	for _, note := range notes {
+		textsByDate[note.Date] = note.Text
+	}
+
+	part := editPart{isInPlace: true, write: func() error { return writeNoteChanges(ctx, tx, roster.ID, edit.NoteChanges) }}
+	for _, change := range edit.NoteChanges {
+		if textsByDate[change.Date] != change.Text {
+			part.isInPlace = false
 		}
-		if !roster.includesDate(date) {
-			return model.EditResult{}, apperror.NewInvalidField("date", "within_roster", "")
+		if textsByDate[change.Date] != change.ExpectedText {
+			part.conflict = apperror.New(model.ErrorCodeStaleDayNote, "the note for date %s differs from expectedText", change.Date)
 		}
-		currentText, err := postgres.QueryValue[string](ctx, tx,
-			`SELECT coalesce((SELECT text FROM day_notes WHERE roster_id = $1 AND date = $2), '')`, rosterID, date)
-		if err != nil {
-			return model.EditResult{}, fmt.Errorf("read day note: %w", err)
+	}
+	return part, nil
+}
+
+func validateNoteChanges(roster rosterRow, changes []model.NoteChange) error {
+	isSeen := make(map[civil.Date]bool, len(changes))
+	for index, change := range changes {
+		field := fmt.Sprintf("noteChanges[%d].date", index)
+		if !roster.includesDate(change.Date) {
+			return apperror.NewInvalidField(field, "within_roster", "")
 		}
-		if currentText == update.Text {
-			return newEditResult(roster, roster.RosterState), nil
+		if isSeen[change.Date] {
+			return apperror.NewInvalidField(field, "unique", "")
 		}
-		if update.ExpectedText != nil && currentText != *update.ExpectedText {
-			return model.EditResult{}, apperror.New(model.ErrorCodeStaleDayNote, "the note for %s differs from expectedText", date)
+		isSeen[change.Date] = true
+	}
+	return nil
+}
+
+func writeNoteChanges(ctx context.Context, tx pgx.Tx, rosterID uuid.UUID, changes []model.NoteChange) error {
+	for _, change := range changes {
+		if err := writeDayNote(ctx, tx, rosterID, change.Date, change.Text); err != nil {
+			return err
 		}
-		if err := writeDayNote(ctx, tx, rosterID, date, update.Text); err != nil {
-			return model.EditResult{}, fmt.Errorf("write day note: %w", err)
-		}
-		return recordEdit(ctx, tx, access, roster)
-	})
+	}
+	return nil
 }
 
 func writeDayNote(ctx context.Context, tx pgx.Tx, rosterID uuid.UUID, date civil.Date, text string) error {

@@ -11,6 +11,11 @@ import (
 	"evenrota/internal/model"
 )
 
+func sendNoteChange(ward *apitest.Ward, date, expectedText, text string) *apitest.Response {
+	change := model.NoteChange{Date: apitest.ParseDate(date), ExpectedText: expectedText, Text: text}
+	return ward.Roster.SendEdit(model.RosterEdit{NoteChanges: []model.NoteChange{change}})
+}
+
 func TestDayNoteReplacesTheEarlierOne(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Roster.SetDayNote(monday, "Inspection")
@@ -42,7 +47,7 @@ func TestDayNoteThatDiffersFromExpectedTextIsKept(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Roster.SetDayNote(monday, "Inspection")
 
-	response := ward.Manager.Put(ward.Roster.Path("day-notes", monday), model.DayNoteUpdate{Text: "Fire drill", ExpectedText: new("")})
+	response := sendNoteChange(ward, monday, "", "Fire drill")
 
 	response.RequireError(http.StatusConflict, model.ErrorCodeStaleDayNote)
 	assert.Equal(t, "Inspection", ward.Roster.GetDetail().DayNotes[0].Text)
@@ -53,7 +58,7 @@ func TestExpectedTextMatchesTheDayNoteAsItWasTyped(t *testing.T) {
 	typedText := "\u200bCafe\u0301 closed"
 	ward.Roster.SetDayNote(monday, typedText)
 
-	response := ward.Manager.Put(ward.Roster.Path("day-notes", monday), model.DayNoteUpdate{Text: "Open", ExpectedText: &typedText})
+	response := sendNoteChange(ward, monday, typedText, "Open")
 
 	response.RequireStatus(http.StatusOK)
 }
@@ -62,15 +67,24 @@ func TestDayNoteLengthCountsCharacters(t *testing.T) {
 	ward := apitest.NewWard(t)
 
 	ward.Roster.SetDayNote(monday, strings.Repeat("夜", 200))
-	response := ward.Manager.Put(ward.Roster.Path("day-notes", monday), model.DayNoteUpdate{Text: strings.Repeat("夜", 201)})
+	response := sendNoteChange(ward, tuesday, "", strings.Repeat("夜", 201))
 
-	response.RequireFieldError("text", "max")
+	response.RequireFieldError("noteChanges[0].text", "max")
 }
 
 func TestDayNoteOutsideTheRosterIsRefused(t *testing.T) {
 	ward := apitest.NewWard(t)
 
-	response := ward.Manager.Put(ward.Roster.Path("day-notes", "2027-02-08"), model.DayNoteUpdate{Text: "Inspection"})
+	response := sendNoteChange(ward, "2027-02-08", "", "Inspection")
 
-	response.RequireFieldError("date", "within_roster")
+	response.RequireFieldError("noteChanges[0].date", "within_roster")
+}
+
+func TestEditRefusesARepeatedNoteDate(t *testing.T) {
+	ward := apitest.NewWard(t)
+	change := model.NoteChange{Date: apitest.ParseDate(monday), Text: "Inspection"}
+
+	response := ward.Roster.SendEdit(model.RosterEdit{NoteChanges: []model.NoteChange{change, change}})
+
+	response.RequireFieldError("noteChanges[1].date", "unique")
 }

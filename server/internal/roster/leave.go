@@ -24,7 +24,7 @@ func ListMembersOnLeave(ctx context.Context, db postgres.Querier, teamID uuid.UU
 
 func loadApprovedLeave(ctx context.Context, db postgres.Querier, teamID uuid.UUID, startDate, endDate civil.Date) (approvedLeave, error) {
 	entries, err := postgres.QueryAll[model.Leave](ctx, db, `
-		SELECT membership_id, start_date, end_date FROM leave_entries
+		SELECT id, membership_id, start_date, end_date FROM leave_entries
 		WHERE team_id = $1 AND status = 'approved' AND end_date >= $2 AND start_date <= $3`, teamID, startDate, endDate)
 	if err != nil {
 		return nil, fmt.Errorf("list approved leave: %w", err)
@@ -40,6 +40,10 @@ func (l approvedLeave) includesCell(cell Cell) bool {
 	return slices.ContainsFunc(l[cell.MembershipID], func(entry model.Leave) bool {
 		return !cell.Date.Before(entry.StartDate) && !cell.Date.After(entry.EndDate)
 	})
+}
+
+func (l approvedLeave) deleteEntry(membershipID, leaveID uuid.UUID) {
+	l[membershipID] = slices.DeleteFunc(l[membershipID], func(entry model.Leave) bool { return entry.ID == leaveID })
 }
 
 // checkLeaveConflicts returns leave_conflict if leave was approved over assignments of workingCopy.

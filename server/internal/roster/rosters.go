@@ -44,7 +44,7 @@ func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) ([]model.R
 
 // Get returns a roster with its working copy and the assignments on either side of it.
 func (s *Service) Get(ctx context.Context, userID, rosterID uuid.UUID) (model.RosterDetail, error) {
-	roster, _, err := s.authorizeRoster(ctx, userID, rosterID)
+	roster, access, err := s.authorizeRoster(ctx, userID, rosterID)
 	if err != nil {
 		return model.RosterDetail{}, err
 	}
@@ -66,6 +66,11 @@ func (s *Service) Get(ctx context.Context, userID, rosterID uuid.UUID) (model.Ro
 			detail.Assignments = append(detail.Assignments, assignment)
 		} else {
 			detail.BoundaryAssignments = append(detail.BoundaryAssignments, assignment)
+		}
+	}
+	if roster.usesPublishedSetup(access.Today()) {
+		if detail.PublishedSetup, err = loadPublishedSetup(ctx, s.pool, roster); err != nil {
+			return model.RosterDetail{}, err
 		}
 	}
 	detail.DayNotes, err = listDayNotes(ctx, s.pool, rosterID)

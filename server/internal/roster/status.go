@@ -51,12 +51,12 @@ func recordEdits(ctx context.Context, tx pgx.Tx, access team.Access, rosterIDs [
 
 // recordEdit follows every edit. It increments the revision and decides the status: a roster is
 // published exactly when its working copy equals its latest snapshot.
-func recordEdit(ctx context.Context, tx pgx.Tx, access team.Access, roster rosterRow) (model.EditResult, error) {
+func recordEdit(ctx context.Context, tx pgx.Tx, access team.Access, roster rosterRow) (model.RosterState, error) {
 	state := model.RosterState{Revision: roster.Revision + 1, Status: model.RosterStatusDraft}
 	if roster.Version > 0 {
 		result, err := compareWithPublished(ctx, tx, access, roster)
 		if err != nil {
-			return model.EditResult{}, err
+			return model.RosterState{}, err
 		}
 		state.ChangeCount = countChanges(result.changes)
 		if state.ChangeCount == 0 {
@@ -66,12 +66,7 @@ func recordEdit(ctx context.Context, tx pgx.Tx, access team.Access, roster roste
 	_, err := tx.Exec(ctx, `UPDATE rosters SET revision = $2, status = $3, change_count = $4, has_setup_edit = $5 WHERE id = $1`,
 		roster.ID, state.Revision, state.Status, state.ChangeCount, roster.HasSetupEdit && state.ChangeCount > 0)
 	if err != nil {
-		return model.EditResult{}, fmt.Errorf("update roster state: %w", err)
+		return model.RosterState{}, fmt.Errorf("update roster state: %w", err)
 	}
-	return newEditResult(roster, state), nil
-}
-
-// newEditResult takes roster as it was before the edit.
-func newEditResult(roster rosterRow, state model.RosterState) model.EditResult {
-	return model.EditResult{RosterState: state, PreviousRevision: roster.Revision}
+	return state, nil
 }

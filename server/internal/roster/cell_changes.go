@@ -8,7 +8,6 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
-	"github.com/jackc/pgx/v5/pgtype"
 
 	"evenrota/internal/apperror"
 	"evenrota/internal/civil"
@@ -17,48 +16,31 @@ import (
 	"evenrota/internal/team"
 )
 
-// UpdateAssignments applies a compare-and-set batch to the working copy: every change, or none.
-func (s *Service) UpdateAssignments(ctx context.Context, userID, rosterID uuid.UUID, changes []model.AssignmentChange) (model.EditResult, error) {
-	return runRosterWrite(ctx, s, userID, rosterID, func(tx pgx.Tx, access team.Access) (model.EditResult, error) {
-		return ApplyChanges(ctx, tx, access, rosterID, changes)
-	})
-}
-
-// ApplyChanges applies a compare-and-set batch inside tx. A batch whose cells already hold their new
-// values is not an edit, so a retry is safe.
-func ApplyChanges(ctx context.Context, tx pgx.Tx, access team.Access, rosterID uuid.UUID, changes []model.AssignmentChange) (model.EditResult, error) {
-	roster, err := getRosterRow(ctx, tx, rosterID)
-	if err != nil {
-		return model.EditResult{}, err
-	}
-	grid, err := loadGrid(ctx, tx, roster, changes)
-	if err != nil {
-		return model.EditResult{}, err
-	}
-	if err := grid.validateChanges(changes); err != nil {
-		return model.EditResult{}, err
-	}
-	changes = grid.dropAppliedChanges(changes)
-	if len(changes) == 0 {
-		return newEditResult(roster, roster.RosterState), nil
-	}
-	if err := grid.checkConflicts(changes); err != nil {
-		return model.EditResult{}, err
-	}
-	if err := writeChanges(ctx, tx, roster, changes); err != nil {
-		return model.EditResult{}, fmt.Errorf("write assignments: %w", err)
-	}
-	return recordEdit(ctx, tx, access, roster)
-}
-
-// grid is the state against which a batch is checked. It has the cells of only the batch's dates.
+// grid is the state against which an edit's changes are checked. It has the cells of only their dates.
 type grid struct {
-	roster      rosterRow
-	membersByID map[uuid.UUID]model.Member
-	// isTeamShiftType includes archived shift types, which Undo and Discard put back in cells.
-	isTeamShiftType    map[uuid.UUID]bool
-	shiftTypeIDsByCell map[Cell]uuid.UUID
-	leave              approvedLeave
+	roster            rosterRow
+	membersByID       map[uuid.UUID]model.Member
+	shiftTypesByID    map[uuid.UUID]model.ShiftType
+	assignmentsByCell map[Cell]model.Assignment
+	leave             approvedLeave
+}
+
+func prepareCellChanges(ctx context.Context, tx pgx.Tx, _ team.Access, roster rosterRow, edit model.RosterEdit) (editPart, error) {
+	grid, err := loadGrid(ctx, tx, roster, edit.Changes)
+	if err != nil {
+		return editPart{}, err
+	}
+	if err := grid.validateChanges(edit.Changes); err != nil {
+		return editPart{}, err
+	}
+	if edit.RemovedLeave != nil {
+		grid.leave.deleteEntry(edit.RemovedLeave.MembershipID, edit.RemovedLeave.ID)
+	}
+	return editPart{
+		isInPlace: grid.hasAllValues(edit.Changes),
+		conflict:  grid.checkConflicts(edit.Changes, model.GetOrDefault(edit.AllowArchivedShiftTypes, false)),
+		write:     func() error { return writeChanges(ctx, tx, roster, edit.Changes) },
+	}, nil
 }
 
 func loadGrid(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []model.AssignmentChange) (grid, error) {
@@ -67,9 +49,9 @@ func loadGrid(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []model.
 	if err != nil {
 		return grid{}, fmt.Errorf("list members: %w", err)
 	}
-	shiftTypeIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `SELECT id FROM shift_types WHERE team_id = $1`, roster.TeamID)
+	shiftTypes, err := postgres.QueryAll[model.ShiftType](ctx, tx, `SELECT id, archived FROM shift_types WHERE team_id = $1`, roster.TeamID)
 	if err != nil {
-		return grid{}, fmt.Errorf("list shift type ids: %w", err)
+		return grid{}, fmt.Errorf("list shift types: %w", err)
 	}
 	isChangedDate := map[civil.Date]bool{}
 	for _, change := range changes {
@@ -86,20 +68,20 @@ func loadGrid(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []model.
 	}
 
 	result := grid{
-		roster:             roster,
-		membersByID:        make(map[uuid.UUID]model.Member, len(members)),
-		isTeamShiftType:    make(map[uuid.UUID]bool, len(shiftTypeIDs)),
-		shiftTypeIDsByCell: make(map[Cell]uuid.UUID, len(assignments)),
-		leave:              leave,
+		roster:            roster,
+		membersByID:       make(map[uuid.UUID]model.Member, len(members)),
+		shiftTypesByID:    make(map[uuid.UUID]model.ShiftType, len(shiftTypes)),
+		assignmentsByCell: make(map[Cell]model.Assignment, len(assignments)),
+		leave:             leave,
 	}
 	for _, member := range members {
 		result.membersByID[member.ID] = member
 	}
-	for _, shiftTypeID := range shiftTypeIDs {
-		result.isTeamShiftType[shiftTypeID] = true
+	for _, shiftType := range shiftTypes {
+		result.shiftTypesByID[shiftType.ID] = shiftType
 	}
 	for _, assignment := range assignments {
-		result.shiftTypeIDsByCell[Cell{assignment.MembershipID, assignment.Date}] = assignment.ShiftTypeID
+		result.assignmentsByCell[Cell{assignment.MembershipID, assignment.Date}] = assignment
 	}
 	return result, nil
 }
@@ -113,9 +95,9 @@ func (g grid) validateChanges(changes []model.AssignmentChange) error {
 		switch {
 		case !isTeamMember:
 			return newInvalidChange(index, "membershipId", "unknown_id")
-		case change.ShiftTypeID != nil && !g.isTeamShiftType[*change.ShiftTypeID]:
+		case g.isUnknownShiftType(change.ShiftTypeID):
 			return newInvalidChange(index, "shiftTypeId", "unknown_id")
-		case change.ExpectedShiftTypeID != nil && !g.isTeamShiftType[*change.ExpectedShiftTypeID]:
+		case g.isUnknownShiftType(change.ExpectedShiftTypeID):
 			return newInvalidChange(index, "expectedShiftTypeId", "unknown_id")
 		case !g.roster.includesDate(change.Date):
 			return newInvalidChange(index, "date", "within_roster")
@@ -127,37 +109,44 @@ func (g grid) validateChanges(changes []model.AssignmentChange) error {
 	return nil
 }
 
+func (g grid) isUnknownShiftType(shiftTypeID *uuid.UUID) bool {
+	if shiftTypeID == nil {
+		return false
+	}
+	_, isKnown := g.shiftTypesByID[*shiftTypeID]
+	return !isKnown
+}
+
 func newInvalidChange(index int, field, rule string) error {
 	return apperror.NewInvalidField(fmt.Sprintf("changes[%d].%s", index, field), rule, "")
 }
 
 // hasValue reports whether cell holds shiftTypeID, where nil is an empty cell.
 func (g grid) hasValue(cell Cell, shiftTypeID *uuid.UUID) bool {
-	currentID, isFilled := g.shiftTypeIDsByCell[cell]
+	assignment, isFilled := g.assignmentsByCell[cell]
 	if shiftTypeID == nil {
 		return !isFilled
 	}
-	return isFilled && currentID == *shiftTypeID
+	return isFilled && assignment.ShiftTypeID == *shiftTypeID
 }
 
-func (g grid) dropAppliedChanges(changes []model.AssignmentChange) []model.AssignmentChange {
-	var remaining []model.AssignmentChange
+func (g grid) hasAllValues(changes []model.AssignmentChange) bool {
 	for _, change := range changes {
 		if !g.hasValue(Cell{change.MembershipID, change.Date}, change.ShiftTypeID) {
-			remaining = append(remaining, change)
+			return false
 		}
 	}
-	return remaining
+	return true
 }
 
 // checkConflicts returns the code of the first conflicting change, with every cell that has that code.
-func (g grid) checkConflicts(changes []model.AssignmentChange) error {
+func (g grid) checkConflicts(changes []model.AssignmentChange, allowArchivedShiftTypes bool) error {
 	var (
 		firstCode model.ErrorCode
 		cells     []model.ConflictingCell
 	)
 	for _, change := range changes {
-		code, hasConflict := g.findConflict(change)
+		code, hasConflict := g.findConflict(change, allowArchivedShiftTypes)
 		if hasConflict && (len(cells) == 0 || code == firstCode) {
 			firstCode = code
 			cells = append(cells, model.ConflictingCell{
@@ -168,7 +157,7 @@ func (g grid) checkConflicts(changes []model.AssignmentChange) error {
 	return refuseCells(firstCode, cells)
 }
 
-func (g grid) findConflict(change model.AssignmentChange) (model.ErrorCode, bool) {
+func (g grid) findConflict(change model.AssignmentChange, allowArchivedShiftTypes bool) (model.ErrorCode, bool) {
 	cell := Cell{change.MembershipID, change.Date}
 	isAsExpected := g.hasValue(cell, change.ExpectedShiftTypeID)
 	isClearing := change.ShiftTypeID == nil
@@ -181,6 +170,8 @@ func (g grid) findConflict(change model.AssignmentChange) (model.ErrorCode, bool
 		return model.ErrorCodeLeaveConflict, true
 	case !isClearing && !g.membersByID[change.MembershipID].Active:
 		return model.ErrorCodeInactiveMember, true
+	case !isClearing && !allowArchivedShiftTypes && g.shiftTypesByID[*change.ShiftTypeID].Archived:
+		return model.ErrorCodeArchivedShiftType, true
 	default:
 		return "", false
 	}
@@ -201,13 +192,11 @@ func refuseCells(code model.ErrorCode, cells []model.ConflictingCell) error {
 func writeChanges(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []model.AssignmentChange) error {
 	membershipIDs := make([]uuid.UUID, len(changes))
 	dates := make([]civil.Date, len(changes))
-	shiftTypeIDs := make([]pgtype.UUID, len(changes))
+	shiftTypeIDs := make([]*uuid.UUID, len(changes))
 	isFilled := make([]bool, len(changes))
 	for index, change := range changes {
-		membershipIDs[index], dates[index], isFilled[index] = change.MembershipID, change.Date, change.ExpectedShiftTypeID != nil
-		if change.ShiftTypeID != nil {
-			shiftTypeIDs[index] = pgtype.UUID{Bytes: *change.ShiftTypeID, Valid: true}
-		}
+		membershipIDs[index], dates[index] = change.MembershipID, change.Date
+		shiftTypeIDs[index], isFilled[index] = change.ShiftTypeID, change.ExpectedShiftTypeID != nil
 	}
 	_, err := tx.Exec(ctx, `
 		WITH changes (membership_id, date, shift_type_id, is_filled) AS (
@@ -220,7 +209,7 @@ func writeChanges(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []mo
 			WHERE c.is_filled AND c.shift_type_id IS NOT NULL AND a.membership_id = c.membership_id AND a.date = c.date
 		)
 		INSERT INTO assignments (team_id, roster_id, membership_id, date, shift_type_id)
-		SELECT $1, $2, membership_id, date, shift_type_id FROM changes WHERE NOT is_filled`,
+		SELECT $1, $2, membership_id, date, shift_type_id FROM changes WHERE NOT is_filled AND shift_type_id IS NOT NULL`,
 		roster.TeamID, roster.ID, membershipIDs, dates, shiftTypeIDs, isFilled)
 	return err
 }

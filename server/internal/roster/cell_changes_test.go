@@ -11,7 +11,7 @@ import (
 	"evenrota/internal/model"
 )
 
-func TestBatchFillsReplacesAndClearsCells(t *testing.T) {
+func TestEditFillsReplacesAndClearsCells(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Roster.Assign(ward.Ada.MembershipID, tuesday, ward.Morning)
 	ward.Roster.Assign(ward.Ada.MembershipID, sunday, ward.Morning)
@@ -30,7 +30,7 @@ func TestBatchFillsReplacesAndClearsCells(t *testing.T) {
 	assert.Equal(t, expected, actual.Assignments)
 }
 
-func TestBatchReturnsTheRevisionsBeforeAndAfterIt(t *testing.T) {
+func TestEditReturnsTheRevisionsBeforeAndAfterIt(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 
@@ -40,7 +40,7 @@ func TestBatchReturnsTheRevisionsBeforeAndAfterIt(t *testing.T) {
 	assert.Equal(t, 2, actual.Revision)
 }
 
-func TestRetriedBatchIsNotASecondEdit(t *testing.T) {
+func TestEditThatIsWhollyInPlaceChangesNothing(t *testing.T) {
 	ward := apitest.NewWard(t)
 	changes := []model.AssignmentChange{newChange(ward.Ada, monday, nil, &ward.Morning), newChange(ward.Ben, monday, nil, &ward.Night)}
 	ward.Roster.SendChanges(changes...).RequireStatus(http.StatusOK)
@@ -48,15 +48,16 @@ func TestRetriedBatchIsNotASecondEdit(t *testing.T) {
 	actual := apitest.Decode[model.EditResult](ward.Roster.SendChanges(changes...), http.StatusOK)
 
 	expectedState := model.RosterState{Revision: 1, Status: model.RosterStatusDraft}
-	assert.Equal(t, model.EditResult{RosterState: expectedState, PreviousRevision: 1}, actual)
+	assert.Equal(t, expectedState, actual.RosterState)
+	assert.Equal(t, 1, actual.PreviousRevision)
 }
 
 func TestSecondManagerFillingTheSameCellGetsDoubleBooking(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
-	batch := model.AssignmentBatch{Changes: []model.AssignmentChange{newChange(ward.Ada, monday, nil, &ward.Evening)}}
+	edit := model.RosterEdit{Changes: []model.AssignmentChange{newChange(ward.Ada, monday, nil, &ward.Evening)}}
 
-	response := ward.AddManager("Deputy").Patch(ward.Roster.Path("assignments"), batch)
+	response := ward.AddManager("Deputy").Patch(ward.Roster.Path("assignments"), edit)
 
 	actual := response.RequireError(http.StatusConflict, model.ErrorCodeDoubleBooking)
 	assert.Equal(t, []model.ConflictingCell{newConflictingCell(ward.Ada, monday)}, actual.Cells)
@@ -80,7 +81,7 @@ func TestCellThatWasClearedIsStale(t *testing.T) {
 	response.RequireError(http.StatusConflict, model.ErrorCodeStaleAssignment)
 }
 
-func TestRefusedBatchChangesNothing(t *testing.T) {
+func TestRefusedEditChangesNothing(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.RecordLeave(ward.Ada.MembershipID, wednesday, wednesday, model.LeaveStatusApproved)
 	expected := ward.Roster.GetDetail()
@@ -91,7 +92,7 @@ func TestRefusedBatchChangesNothing(t *testing.T) {
 	assert.Equal(t, expected, ward.Roster.GetDetail())
 }
 
-func TestRefusalListsEveryCellWithTheFirstConflictsCode(t *testing.T) {
+func TestErrorListsEveryCellWithTheFirstConflictsCode(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.RecordLeave(ward.Ada.MembershipID, monday, sunday, model.LeaveStatusApproved)
 
@@ -143,26 +144,45 @@ func TestUndoPutsAnArchivedShiftTypeBack(t *testing.T) {
 	archiveShiftType(ward, ward.Night)
 	ward.Roster.Clear(ward.Ada.MembershipID, monday)
 
-	actual := ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Night)
+	response := ward.Roster.SendEdit(model.RosterEdit{
+		Changes: []model.AssignmentChange{newChange(ward.Ada, monday, nil, &ward.Night)}, AllowArchivedShiftTypes: new(true),
+	})
 
-	assert.Equal(t, model.RosterStatusPublished, actual.Status)
+	assert.Equal(t, model.RosterStatusPublished, apitest.Decode[model.EditResult](response, http.StatusOK).Status)
 }
 
-func TestBatchRefusesARepeatedCell(t *testing.T) {
+func TestArchivedShiftTypeCannotBeAssigned(t *testing.T) {
+	ward := apitest.NewWard(t)
+	archiveShiftType(ward, ward.Night)
+
+	response := ward.Roster.SendChanges(newChange(ward.Ada, monday, nil, &ward.Night))
+
+	response.RequireError(http.StatusConflict, model.ErrorCodeArchivedShiftType)
+}
+
+func TestEditCanLeaveAnEmptyCellEmpty(t *testing.T) {
+	ward := apitest.NewWard(t)
+
+	ward.Roster.SendChanges(newChange(ward.Ada, monday, nil, nil), newChange(ward.Ben, monday, nil, &ward.Night)).RequireStatus(http.StatusOK)
+
+	assert.Len(t, ward.Roster.GetDetail().Assignments, 1)
+}
+
+func TestEditRefusesARepeatedCell(t *testing.T) {
 	ward := apitest.NewWard(t)
 	change := newChange(ward.Ada, monday, nil, &ward.Morning)
 
 	ward.Roster.SendChanges(change, change).RequireFieldError("changes[1].date", "unique")
 }
 
-func TestBatchRefusesADateOutsideTheRoster(t *testing.T) {
+func TestEditRefusesADateOutsideTheRoster(t *testing.T) {
 	ward := apitest.NewWard(t)
 	for _, date := range []string{"2027-01-31", "2027-02-08"} {
 		ward.Roster.SendChanges(newChange(ward.Ada, date, nil, &ward.Morning)).RequireFieldError("changes[0].date", "within_roster")
 	}
 }
 
-func TestBatchRefusesIDsOfAnotherTeam(t *testing.T) {
+func TestEditRefusesIDsOfAnotherTeam(t *testing.T) {
 	ward := apitest.NewWard(t)
 	otherTeam := ward.Server.CreateTeam()
 	otherShiftTypeID := otherTeam.AddShiftType(apitest.Morning).ID
@@ -176,7 +196,7 @@ func TestBatchRefusesIDsOfAnotherTeam(t *testing.T) {
 	}
 }
 
-func TestSimultaneousBatchesOnDifferentCellsAreAllStored(t *testing.T) {
+func TestSimultaneousEditsOnDifferentCellsAreAllStored(t *testing.T) {
 	ward := apitest.NewWard(t)
 
 	countsByStatus := apitest.SendConcurrently(7, func(index int) *apitest.Response {
@@ -189,7 +209,7 @@ func TestSimultaneousBatchesOnDifferentCellsAreAllStored(t *testing.T) {
 	assert.Equal(t, 7, actual.Revision)
 }
 
-func TestOneBatchFillsTheLargestRoster(t *testing.T) {
+func TestOneEditFillsTheLargestRoster(t *testing.T) {
 	server := apitest.NewServer(t)
 	team := server.CreateTeam()
 	morningID := team.AddShiftType(apitest.Morning).ID
