@@ -1,18 +1,22 @@
+import { createCoverChanges } from '../src/scheduling/cover/findCover';
+import { addCalendarDays } from '../src/utils/time/dates';
 import {
   createRoster,
   createTeam,
   expect,
+  holdNextRequest,
   pressButton,
   publishRoster,
   startTapCounter,
   test,
 } from './support';
+import { expectCell } from './support/rosterGrid';
 
 async function createPublishedTeam() {
   const team = await createTeam({ staffNames: ['Ben Carter', 'Chloe Tan', 'Dev Patel'] });
   const roster = await createRoster(team, { rows: { Ben: '----N', Chloe: '-----E', Dev: 'MM' } });
   await publishRoster(team, roster);
-  return team;
+  return { ...team, roster };
 }
 
 async function coverSickCall(page) {
@@ -58,9 +62,28 @@ test('one Undo returns the shift and deletes the sick leave', async ({ openApp }
   const page = await openApp(team.manager, team);
   await coverSickCall(page);
   await expect.poll(() => listLeave(team)).toHaveLength(1);
+  await expect(page.getByText('Draft · 2 changes')).toBeVisible();
 
   await pressButton(page, 'Undo');
 
   await expect(page.getByText('Published v1')).toBeVisible();
+  await expectCell(page, 'Ben', 'Friday', 'Night');
+  expect(await listLeave(team)).toEqual([]);
+});
+
+test('the second of two managers to cover one sick call is refused', async ({ openApp }) => {
+  const team = await createPublishedTeam();
+  const { manager, members, roster, shiftTypes } = team;
+  const page = await openApp(manager, team);
+  const releaseEdit = await holdNextRequest(page, '**/assignments');
+  await coverSickCall(page);
+  const slot = { membershipId: members.Ben.id, date: addCalendarDays(roster.startDate, 4), shiftTypeId: shiftTypes.N.id };
+  await manager.request('PATCH', `/rosters/${roster.id}/assignments`, { changes: createCoverChanges(slot, members.Chloe.id) });
+
+  releaseEdit();
+
+  await expect(page.getByText('3 changes weren’t saved')).toBeVisible();
+  await expectCell(page, 'Chloe', 'Friday', 'Night');
+  await expectCell(page, 'Dev', 'Friday', 'no shift');
   expect(await listLeave(team)).toEqual([]);
 });

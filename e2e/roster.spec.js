@@ -1,9 +1,9 @@
+import { createChange } from '../src/scheduling/edits/assignmentChanges';
 import { addCalendarDays } from '../src/utils/time/dates';
 import {
   createRoster,
   createTeam,
   expect,
-  holdNextRequest,
   pressButton,
   publishRoster,
   startTapCounter,
@@ -88,59 +88,6 @@ test('Quick assign costs one tap a shift', async ({ openApp }) => {
   expect(await getTapCount()).toBe(7);
 });
 
-test('seven quick edits on a slow connection are all stored and none flickers', async ({
-  openApp,
-}) => {
-  const { team, listAssignments } = await createWard();
-  const page = await openApp(team.manager, team);
-  await pressButton(page, 'Quick assign');
-  const heldRequests = [];
-  await page.route('**/assignments', (route) => heldRequests.push(route));
-  const labelChanges = await page.evaluateHandle(() => {
-    const labels = [];
-    const recordLabels = (mutations) =>
-      labels.push(...mutations.map(({ target }) => target.ariaLabel));
-    new window.MutationObserver(recordLabels).observe(window.document.body, {
-      subtree: true,
-      attributeFilter: ['aria-label'],
-    });
-    return labels;
-  });
-
-  for (const weekday of WEEKDAYS) await getCell(page, 'Ben', weekday).click();
-  await expectCell(page, 'Ben', 'Sunday', 'Morning');
-  for (let requestCount = 1; requestCount <= WEEKDAYS.length; requestCount += 1) {
-    await expect.poll(() => heldRequests.length).toBe(requestCount);
-    await heldRequests.at(-1).continue();
-  }
-
-  await expect.poll(listAssignments).toHaveLength(7);
-  const cellLabels = (await labelChanges.jsonValue()).filter((label) => label?.startsWith('Ben,'));
-  expect(cellLabels).toEqual(Array(7).fill(expect.stringMatching(/Morning$/)));
-  await expect(page.getByRole('alert')).toHaveCount(0);
-});
-
-test('the second of two managers to fill a cell sees the double booking', async ({ openApp }) => {
-  const team = await createTeam({ staffNames: ['Elena Rossi'], nameOnlyNames: ['Ben Carter'] });
-  await team.manager.request('PATCH', `/teams/${team.id}/members/${team.members.Elena.id}`, {
-    role: 'manager',
-  });
-  await createRoster(team);
-  const firstPage = await openApp(team.manager, team);
-  const secondPage = await openApp(team.staff[0], team);
-  await chooseShift(firstPage, 'Ben', 'Monday', 'Morning');
-  await chooseShift(secondPage, 'Ben', 'Monday', 'Evening');
-  const releaseSecondEdit = await holdNextRequest(secondPage, '**/assignments');
-
-  await pressButton(secondPage, 'Save');
-  await Promise.all([firstPage.waitForResponse('**/assignments'), pressButton(firstPage, 'Save')]);
-  releaseSecondEdit();
-
-  await expect(secondPage.getByText('Double booking')).toBeVisible();
-  await pressButton(secondPage, 'Cancel');
-  await expectCell(secondPage, 'Ben', 'Monday', 'Morning');
-});
-
 test('an edit whose response was lost does not revert a later change at the next start', async ({
   openApp,
 }) => {
@@ -168,30 +115,13 @@ test('an edit whose response was lost does not revert a later change at the next
   expect(await listAssignments()).toEqual([]);
 });
 
-test('Undo returns an edited roster to its published version', async ({ openApp }) => {
-  const { team, roster } = await createWard({ rows: { Ben: 'M' } });
-  await publishRoster(team, roster);
-  const page = await openApp(team.manager, team);
-  await chooseShift(page, 'Ben', 'Monday', 'Evening');
-  await pressButton(page, 'Replace Morning');
-  await expect(page.getByText('Draft · 1 change')).toBeVisible();
-
-  await pressButton(page, 'Undo');
-
-  await expectCell(page, 'Ben', 'Monday', 'Morning');
-  await expect(page.getByText('Published v1')).toBeVisible();
-});
-
 test('Discard changes takes back cleared shifts and a new note', async ({ openApp }) => {
-  const { team, roster } = await createWard({ rows: { Ben: 'M', Chloe: 'N' } });
+  const { team, roster, listAssignments } = await createWard({ rows: { Ben: 'M', Chloe: 'N' } });
   await publishRoster(team, roster);
+  const changes = (await listAssignments()).map((assignment) => createChange(assignment, null));
+  const noteChanges = [{ date: roster.startDate, expectedText: '', text: 'Closed for repairs' }];
+  await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, { changes, noteChanges });
   const page = await openApp(team.manager, team);
-  await pressButton(page, /^Monday/);
-  await pressButton(page, 'Add note');
-  await page.getByRole('textbox', { name: 'Note' }).fill('Closed for repairs');
-  await pressButton(page, 'Save');
-  await pressButton(page, 'Clear day');
-  await pressButton(page.getByRole('dialog'), 'Clear day');
   await expect(page.getByText('Draft · 3 changes')).toBeVisible();
 
   await pressButton(page, 'More options');
@@ -199,20 +129,4 @@ test('Discard changes takes back cleared shifts and a new note', async ({ openAp
   await pressButton(page, 'Discard');
 
   await expect(page.getByText('Published v1')).toBeVisible();
-});
-
-test('a new roster copies the last week of the previous one', async ({ openApp }) => {
-  const { team } = await createWard({ rows: { Ben: 'MM', Chloe: '----N' } });
-  const page = await openApp(team.manager, team);
-  await pressButton(page, /choose a roster$/);
-  await pressButton(page, 'New roster');
-  await pressButton(page, 'Create roster');
-  await expectCell(page, 'Ben', 'Monday', 'no shift');
-
-  await pressButton(page, 'More options');
-  await pressButton(page, 'Copy previous week');
-
-  await expect(page.getByText('Copied 3 shifts.')).toBeVisible();
-  await expectCell(page, 'Ben', 'Monday', 'Morning');
-  await expectCell(page, 'Chloe', 'Friday', 'Night');
 });

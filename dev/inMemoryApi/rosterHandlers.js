@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 
-import { applyChanges } from '../../src/scheduling/edits/assignmentChanges';
+import { applyEditToLeave, applyEditToRoster } from '../../src/scheduling/edits/rosterEdits';
 import { isDateInRange } from '../../src/utils/time/dates';
 import { buildPublication, buildRoster, buildSnapshot } from '../testing/builders';
 import {
@@ -11,19 +11,28 @@ import {
   getTimestamp,
 } from './records';
 
-function editRoster(data, rosterId, getChangedFields) {
-  const roster = findRecord(data.rosters, rosterId);
+function updateAssignments(data, { parameters, body }) {
+  const edit = { changes: [], noteChanges: [], ...body };
+  const roster = findRecord(data.rosters, parameters.rosterId);
   const previousRevision = roster.revision;
-  const editedRoster = { ...roster, ...getChangedFields(roster) };
-  if (!isDeepStrictEqual(editedRoster, roster)) {
+  const editedRoster = applyEditToRoster(roster, edit);
+  if (!isDeepStrictEqual({ ...editedRoster, status: roster.status }, roster)) {
     Object.assign(roster, editedRoster, {
       revision: previousRevision + 1,
-      status: 'draft',
       changeCount: roster.version === 0 ? 0 : roster.changeCount + 1,
     });
   }
-  const { revision, status, changeCount } = roster;
-  return { previousRevision, revision, status, changeCount };
+  data.leave = applyEditToLeave(data.leave, edit);
+
+  const { revision, status, changeCount, assignments } = roster;
+  const shiftCounts = edit.changes
+    .filter(({ shiftTypeId }) => shiftTypeId !== null)
+    .map(({ date, shiftTypeId }) => ({
+      date,
+      shiftTypeId,
+      assignedCount: assignments.filter((cell) => cell.date === date && cell.shiftTypeId === shiftTypeId).length,
+    }));
+  return { previousRevision, revision, status, changeCount, shiftCounts };
 }
 
 function listMemberAssignments(data, { parameters: { membershipId, startDate, endDate } }) {
@@ -104,16 +113,7 @@ export const rosterHandlers = {
   deleteRoster: buildDeleteHandler('rosters', 'rosterId'),
   getRoster: ({ rosters }, { parameters }) => findRecord(rosters, parameters.rosterId),
   listMemberAssignments,
-  updateAssignments: (data, { parameters, body }) =>
-    editRoster(data, parameters.rosterId, ({ assignments }) => ({
-      assignments: applyChanges(assignments, body.changes),
-    })),
-  setDayNote: (data, { parameters: { rosterId, date }, body: { text } }) =>
-    editRoster(data, rosterId, ({ dayNotes }) => ({
-      dayNotes: [...dayNotes.filter((note) => note.date !== date), { date, text }].filter(
-        (note) => note.text,
-      ),
-    })),
+  updateAssignments,
   getRosterChanges: ({ rosters, rosterChanges }, { parameters }) => ({
     revision: findRecord(rosters, parameters.rosterId).revision,
     shiftChanges: [],

@@ -1,6 +1,7 @@
 import { addCalendarDays } from '../../src/utils/time/dates';
 import { getShiftLink } from '../../src/services/notifications/notificationRoutes';
 import {
+  addDayNote,
   captureFormScenes,
   captureLoadingAndErrorScenes,
   captureOfflineScene,
@@ -41,9 +42,7 @@ async function createChangedWard() {
       { membershipId, date: saturday, expectedShiftTypeId: M.id, shiftTypeId: null },
     ],
   });
-  await team.manager.request('PUT', `/rosters/${roster.id}/day-notes/${friday}`, {
-    text: 'Fire drill at 23:00. Use the east stairs.',
-  });
+  await addDayNote(team, roster, friday, 'Fire drill at 23:00. Use the east stairs.');
   await publishRoster(team, roster);
   return { team, roster, elena };
 }

@@ -1,5 +1,6 @@
 import { addCalendarDays } from '../../src/utils/time/dates';
 import {
+  addDayNote,
   assignShifts,
   captureLoadingAndErrorScenes,
   captureOfflineScene,
@@ -97,9 +98,7 @@ test.describe('Review', () => {
     const { team, roster } = await createWard({ plan: 'free' });
     await publishRoster(team, roster);
     await assignShifts(team, roster, { Grace: 'MMMM-M', Chloe: '------E' });
-    await team.manager.request('PUT', `/rosters/${roster.id}/day-notes/${roster.startDate}`, {
-      text: 'Fire drill at 10:00',
-    });
+    await addDayNote(team, roster, roster.startDate, 'Fire drill at 10:00');
     const page = await openApp(team.manager, team);
     await pressButton(page, 'Check');
     await captureWithText(page, 'review-changes', 'Changes since version 1');

@@ -1,5 +1,6 @@
 import { addCalendarDays } from '../../src/utils/time/dates';
 import {
+  addDayNote,
   assignShifts,
   captureFormScenes,
   captureLoadingAndErrorScenes,
@@ -17,6 +18,7 @@ import {
 } from '../support';
 import { chooseShift, getCell } from '../support/rosterGrid';
 
+const DAY_NOTE = 'Fire drill at 10:00. Meet in the car park.';
 const LONG_NAME = 'Maximiliana-Alexandrina Featherstonehaugh-Cholmondeley Smyth';
 
 function requireDaily(shiftType, count) {
@@ -76,9 +78,7 @@ async function createWard() {
   const publication = await publishRoster(team, roster);
   await team.staff[0].request('POST', `/publications/${publication.id}/ack`);
   await assignShifts(team, roster, { Elena: '----E-M', Grace: '----M' });
-  await manager.request('PUT', `/rosters/${roster.id}/day-notes/${addCalendarDays(monday, 2)}`, {
-    text: 'Fire drill at 10:00. Meet in the car park.',
-  });
+  await addDayNote(team, roster, addCalendarDays(monday, 2), DAY_NOTE);
   await addLeave('Chloe', 2, 4);
   await addLeave('Dev', 0, 1, { type: 'sick' });
   await addLeave('Grace', 3, 4, { status: 'requested' });
@@ -95,18 +95,13 @@ async function createWard() {
     kind: 'unavailable',
   });
   await createRoster(team, { startDate: addCalendarDays(monday, 28) });
-  return team;
+  return { ...team, roster };
 }
 
 async function captureDialog(page, name, captureScenes = captureScene) {
   await expect(page.getByRole('dialog')).toBeVisible();
   await captureScenes(page, name);
   await pressButton(page, 'Cancel');
-}
-
-function refuseRequests(page, urlPattern, code) {
-  const json = { error: { code, message: 'injected by the test' } };
-  return page.route(urlPattern, (route) => route.fulfill({ status: 409, json }));
 }
 
 test('week grid', async ({ openApp }) => {
@@ -121,21 +116,6 @@ test('week grid', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'Night' }).click();
   await captureOnlineAndOfflineScenes(page, 'quick-assign');
 
-  await page.route('**/assignments', (route) => route.fulfill({ status: 500 }));
-  await getCell(page, 'Grace', 'Monday').click();
-  await expect(page.getByText('Not saved · Retry')).toBeVisible();
-  await captureScene(page, 'not-saved');
-  await pressButton(page, 'Done');
-  await openTab(page, 'Team');
-  await pressButton(page, 'Account');
-  await pressButton(page, 'Sign out');
-  await captureDialog(page, 'sign-out-not-saved');
-
-  await refuseRequests(page, '**/assignments', 'stale_assignment');
-  await page.reload();
-  await expect(page.getByText('An earlier roster change wasn’t saved.')).toBeVisible();
-  await captureScene(page, 'restored-edit-refused');
-
   await page.route(/\/(me|teams|rosters)\b/, (route) => route.abort());
   await page.reload();
   await expect(page.getByText('Showing published version 1.')).toBeVisible();
@@ -144,6 +124,59 @@ test('week grid', async ({ openApp }) => {
 
   await captureLoadingAndErrorScenes(page, 'grid', '**/members');
   await captureLoadingAndErrorScenes(page, 'rosters', '**/rosters');
+});
+
+test('unsaved edits', async ({ openApp }) => {
+  const team = await createWard();
+  const page = await openApp(team.manager, team);
+  await page.route('**/assignments', (route) => route.fulfill({ status: 500 }));
+  await pressButton(page, 'Next week');
+  await pressButton(page, 'Same as last week');
+  await chooseShift(page, 'Grace', 'Monday', 'Evening');
+  await pressButton(page, 'Save');
+  await pressButton(page, /^Monday/);
+  await pressButton(page, 'Add note');
+  await page.getByRole('textbox', { name: 'Note' }).fill('Inspection at 10:00.');
+  await pressButton(page, 'Save');
+  await page.getByRole('radio', { name: 'Week', exact: true }).click();
+  await expect(page.getByText('Not saved · Retry')).toBeVisible();
+  await captureScene(page, 'not-saved');
+  await openTab(page, 'Team');
+  await pressButton(page, 'Account');
+  await pressButton(page, 'Sign out');
+  await captureDialog(page, 'sign-out-not-saved');
+
+  await page.route(/\/(me|teams|rosters|healthz)\b/, (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText(/roster changes are waiting/)).toBeVisible();
+  await captureScene(page, 'not-saved-offline');
+
+  await assignShifts(team, team.roster, { Ben: '-------M', Grace: '-------N' });
+  await addDayNote(team, team.roster, getNextMonday(), 'Closed until noon.');
+  await page.unrouteAll();
+  await page.reload();
+  await expect(page.getByText('Someone else changed that note first.')).toBeVisible();
+  await captureScene(page, 'failed-edits-notice');
+  await pressButton(page, 'Show');
+  await expect(page.getByRole('button', { name: /^Apply the other/ })).toBeVisible();
+  await captureScene(page, 'failed-edits');
+});
+
+test('Off sick with the free publish used', async ({ openApp }) => {
+  const team = await createTeam({ plan: 'free', staffNames: ['Ben Carter', 'Chloe Tan'] });
+  await publishRoster(team, await createRoster(team, { rows: { Ben: 'N' } }));
+  const page = await openApp(team.manager, team);
+
+  await getCell(page, 'Ben', 'Monday').click();
+  await pressButton(page, 'Off sick');
+  await expect(page.getByText('Staff won’t see this change')).toBeVisible();
+  await captureScene(page, 'off-sick-no-publish');
+
+  await page.getByRole('checkbox', { name: /^Message/ }).click();
+  await pressButton(page, 'Give to Chloe');
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Discard changes');
+  await captureDialog(page, 'discard-sick-call');
 });
 
 test('Assign sheet', async ({ openApp }) => {
@@ -191,10 +224,13 @@ test('day view and note', async ({ openApp }) => {
   await pressButton(page, 'Edit note');
   await captureOnlineAndOfflineScenes(page, 'day-note');
 
-  await refuseRequests(page, '**/day-notes/*', 'stale_day_note');
+  const date = addCalendarDays(team.roster.startDate, 2);
+  await team.manager.request('PATCH', `/rosters/${team.roster.id}/assignments`, {
+    noteChanges: [{ date, expectedText: DAY_NOTE, text: 'Fire drill cancelled.' }],
+  });
   await page.getByRole('textbox', { name: 'Note' }).fill('Fire drill at 11:00.');
   await pressButton(page, 'Save');
-  await expect(page.getByText('Someone else changed that note first.')).toBeVisible();
+  await expect(page.getByText('Someone else saved this note first')).toBeVisible();
   await captureScene(page, 'day-note-refused');
 });
 

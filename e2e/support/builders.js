@@ -133,6 +133,11 @@ export async function assignShifts(team, roster, rows) {
   await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, { changes });
 }
 
+export function addDayNote({ manager }, roster, date, text) {
+  const noteChanges = [{ date, expectedText: '', text }];
+  return manager.request('PATCH', `/rosters/${roster.id}/assignments`, { noteChanges });
+}
+
 export async function createRoster(team, { startDate = getNextMonday(), weeks = 1, rows } = {}) {
   const roster = await team.manager.request('POST', `/teams/${team.id}/rosters`, {
     startDate,

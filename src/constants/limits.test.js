@@ -10,7 +10,7 @@ test('every limit equals the one in openapi.yaml', () => {
     nameLength: getProperty('TeamCreation', 'name').maxLength,
     minimumTeamNameLength: getProperty('TeamCreation', 'name').minLength,
     emailLength: getProperty('SignInCodeRequest', 'email').maxLength,
-    dayNoteLength: getProperty('DayNoteUpdate', 'text').maxLength,
+    dayNoteLength: getProperty('NoteChange', 'text').maxLength,
     members: getProperty('MemberCreationBatch', 'members').maxItems,
     weeklyHoursTarget: getProperty('MemberUpdate', 'weeklyHoursTarget').maximum,
     requiredCount: getProperty('ShiftTypeUpdate', 'requiredCounts').items.maximum,

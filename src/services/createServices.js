@@ -1,5 +1,6 @@
 import { t } from 'i18next';
 
+import { selectHasUnsavedEdits, useRosterEditStore } from '../stores/rosterEditStore';
 import { createApi } from './api';
 import { syncInBackground } from './notifications/syncInBackground';
 import { createOfflineCache } from './offlineCache';
@@ -30,8 +31,9 @@ export function createServices({
     baseUrl: apiUrl,
     adapter: apiAdapter,
     onUnauthorized: () => {
+      const context = selectHasUnsavedEdits(useRosterEditStore.getState()) ? 'edits' : undefined;
       session.end();
-      showToast({ type: 'info', message: t('errors.codes.unauthenticated') });
+      showToast({ type: 'info', message: t('errors.codes.unauthenticated', { context }) });
     },
   });
   const rosterEditQueue = createRosterEditQueue({ api, queryClient });

@@ -1,10 +1,10 @@
 import { useLinkSuggestionStore } from '../stores/linkSuggestionStore';
 import { setTappedNotification, useKnownNotificationStore } from '../stores/notificationStores';
 import { usePreferencesStore } from '../stores/preferencesStore';
-import { resetRosterEdits, useRosterEditStore } from '../stores/rosterEditStore';
 import { useSelectedTeamStore } from '../stores/selectedTeamStore';
 import { useSessionStore } from '../stores/sessionStore';
 import { getQueryKey } from './queryClient';
+import { eraseRosterEdits, restoreRosterEdits } from './rosterEdits/editRecords';
 import { hideToast } from './toast';
 
 /** Owns the session token, and the lifetime of everything that the phone holds about its user. */
@@ -19,7 +19,7 @@ export function createSession({ tokenStorage, notifications, queryClient, offlin
       useSelectedTeamStore.persist.rehydrate(),
       useKnownNotificationStore.persist.rehydrate(),
       useLinkSuggestionStore.persist.rehydrate(),
-      useRosterEditStore.persist.rehydrate(),
+      restoreRosterEdits(),
     ]);
     await (token ? offlineCache.restore() : eraseUserData());
     useSessionStore.setState({ token });
@@ -30,8 +30,7 @@ export function createSession({ tokenStorage, notifications, queryClient, offlin
     useKnownNotificationStore.setState({ knownIds: null });
     useLinkSuggestionStore.setState({ dismissedKeys: [] });
     setTappedNotification(null);
-    resetRosterEdits();
-    return offlineCache.erase();
+    return Promise.all([eraseRosterEdits(), offlineCache.erase()]);
   }
 
   return {

@@ -1,35 +1,47 @@
-import { createPersistedStore } from './createPersistedStore';
+import { create } from 'zustand';
 
-/** @import { RosterEdit } from '../services/rosterEdits/edits' */
+/**
+ * An edit on its way to the server.
+ *
+ * @typedef {object} EditRecord
+ * @property {string} id Also the request's idempotency key.
+ * @property {number} sequenceNumber Orders the stored records.
+ * @property {string} teamId
+ * @property {string} rosterId
+ * @property {import('../scheduling/edits/rosterEdits').RosterEdit} edit
+ * @property {import('../scheduling/edits/targetGaps').TargetGap[]} [targetGaps]
+ * @property {import('../services/api/schema').ErrorBody} [error] Why the server refused it.
+ */
 
 const UNDO_HISTORY_LENGTH = 500;
 
-/** Only `pendingEdits` is persisted, so that closing the app loses no edit. */
-export const useRosterEditStore = createPersistedStore(
-  'rosterEdits',
-  () => ({
-    /** @type {RosterEdit[]} Edits that the server has not confirmed, oldest first. */
-    pendingEdits: [],
-    /** The retryable error that paused sending, or null. */
-    saveError: null,
-    /** @type {RosterEdit[]} Edits of all rosters, oldest first. */
-    undoHistory: [],
-  }),
-  { partialize: ({ pendingEdits }) => ({ pendingEdits }) },
-);
+/** The edit queue writes the records, and keeps them on the phone as well. */
+export const useRosterEditStore = create(() => ({
+  /** @type {EditRecord[]} Edits that the server has not answered, oldest first. */
+  pendingEdits: [],
+  /** @type {EditRecord[]} Edits that the server refused, until the manager dismisses them. */
+  failedEdits: [],
+  /** Ids of the records that could not be written to the phone's storage. */
+  unstoredIds: [],
+  /** The retryable error that paused sending, or null. */
+  saveError: null,
+  /** `{ rosterId, version, edit }` for all rosters, oldest first. `version` is the roster's. */
+  undoHistory: [],
+}));
 
-export function pushUndoStep(edit) {
+export function pushUndoStep(step) {
   useRosterEditStore.setState(({ undoHistory }) => ({
-    undoHistory: [...undoHistory, edit].slice(-UNDO_HISTORY_LENGTH),
+    undoHistory: [...undoHistory, step].slice(-UNDO_HISTORY_LENGTH),
   }));
 }
 
-export function removeUndoStep(edit) {
+export function removeUndoStep(step) {
   useRosterEditStore.setState(({ undoHistory }) => ({
-    undoHistory: undoHistory.filter((step) => step !== edit),
+    undoHistory: undoHistory.filter((otherStep) => otherStep !== step),
   }));
 }
 
-export function resetRosterEdits() {
-  useRosterEditStore.setState(useRosterEditStore.getInitialState());
+/** Whether the end of the session would lose work. */
+export function selectHasUnsavedEdits({ pendingEdits, failedEdits }) {
+  return pendingEdits.length > 0 || failedEdits.length > 0;
 }

@@ -4,14 +4,14 @@ import { useDeleteUser } from '../../hooks/account/user';
 import { useSignOut } from '../../hooks/account/session';
 import { useTeams } from '../../hooks/teams/teams';
 import { showToast } from '../../services/toast';
-import { useRosterEditStore } from '../../stores/rosterEditStore';
+import { selectHasUnsavedEdits, useRosterEditStore } from '../../stores/rosterEditStore';
 import { ConfirmRow, Note } from '../common';
 import { DepartureRow } from '../teams/DepartureRow';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const signOut = useSignOut();
-  const hasUnsavedEdits = useRosterEditStore(({ pendingEdits }) => pendingEdits.length > 0);
+  const hasUnsavedEdits = useRosterEditStore(selectHasUnsavedEdits);
 
   return (
     <ConfirmRow

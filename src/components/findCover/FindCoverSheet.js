@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useRosterHistory } from '../../hooks/roster/rosters';
+import { useTeam } from '../../hooks/teams/teams';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
+import { listCover } from '../../scheduling/cover/cover';
 import { rankCoverCandidates } from '../../scheduling/cover/findCover';
 import { getShortNames } from '../../scheduling/shifts/labels';
 import { listGridMembers } from '../../scheduling/roster/weekGrid';
@@ -13,6 +15,7 @@ import { CollapsibleList, Note, Sheet, ShiftIcon, Skeleton } from '../common';
 import { HistoryErrorNote } from '../review/HistoryErrorNote';
 import { CandidateCard } from './CandidateCard';
 import { CoverActions } from './CoverActions';
+import { CoverNotes } from './CoverNotes';
 import { UnavailableMembers } from './UnavailableMembers';
 
 function CandidateList({ ranking, shiftType, selectedId, onSelect }) {
@@ -50,6 +53,12 @@ function CandidateList({ ranking, shiftType, selectedId, onSelect }) {
   );
 }
 
+/** Returns the team's quota if staff see a version of `roster` that cannot be replaced this month. */
+function findUsedQuota(roster, team) {
+  const isUsed = team?.quota?.limit > 0 && team.quota.usedCount >= team.quota.limit;
+  return isUsed && roster.version > 0 ? team.quota : null;
+}
+
 /**
  * Ranks who could take the shift in `slot`, with the best fit preselected, and saves the choice.
  * `slot` is a `CoverSlot`; with `isSick`, the sheet opens with sick leave ticked.
@@ -58,9 +67,11 @@ export function FindCoverSheet({ context, slot, onDismiss }) {
   const { t } = useTranslation();
   const { formatShiftTimes } = useTimeFormat();
   const historyQuery = useRosterHistory(context.roster.id);
+  const teamQuery = useTeam();
   const [pressedId, setPressedId] = useState(null);
-  const { data: history, isFetched } = historyQuery;
-  // The ranking waits for the first response, so that the preselection cannot change during a tap.
+  const history = historyQuery.data;
+  const isFetched = historyQuery.isFetched && teamQuery.isFetched;
+  // The ranking waits for the first responses, so that nothing moves or changes during a tap.
   const ranking = useMemo(
     () => (isFetched ? rankCoverCandidates(context, history, slot) : null),
     [context, history, isFetched, slot],
@@ -72,6 +83,10 @@ export function FindCoverSheet({ context, slot, onDismiss }) {
 
   const shiftType = context.shiftTypesById.get(slot.shiftTypeId);
   const holderName = shortNames.get(slot.membershipId);
+  const usedQuota = findUsedQuota(context.roster, teamQuery.data);
+  const gapCover = slot.membershipId
+    ? null
+    : listCover(context, [slot.date]).find(({ shiftTypeId }) => shiftTypeId === slot.shiftTypeId);
   const candidateIds = ranking?.candidates.map(({ member }) => member.id) ?? [];
   const selectedId = candidateIds.includes(pressedId) ? pressedId : candidateIds[0];
 
@@ -90,6 +105,8 @@ export function FindCoverSheet({ context, slot, onDismiss }) {
           <CoverActions
             context={context}
             slot={slot}
+            gapCover={gapCover}
+            offersMessage={Boolean(usedQuota)}
             selectedId={selectedId}
             shortNames={shortNames}
             onDone={onDismiss}
@@ -97,6 +114,7 @@ export function FindCoverSheet({ context, slot, onDismiss }) {
         )
       }
     >
+      <CoverNotes gapCover={gapCover} usedQuota={usedQuota} />
       {isFetched && !history && <HistoryErrorNote historyQuery={historyQuery} />}
       {ranking ? (
         <CandidateList

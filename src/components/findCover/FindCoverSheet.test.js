@@ -4,26 +4,30 @@ import {
   AMARA,
   BEN,
   buildLeave,
+  buildPublication,
+  buildPublishedRoster,
+  buildQuota,
   buildRoster,
   CHLOE,
   NIGHT,
+  parseRows,
   ROSTER_ID,
 } from '../../../dev/testing/builders';
 import { pressButton } from '../../../dev/testing/interactions';
-import { getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
+import { foregroundApp, getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
 
 const FRIDAY = '2027-03-05';
 
 /** Opens the sheet for Ben's Friday Night through `action` in the Assign sheet. */
 async function openFromCell({ action = 'Find cover', rows, ...options } = {}) {
-  const { server } = await renderApp({
+  const { server, device } = await renderApp({
     route: 'RosterTab',
     params: { rosterId: ROSTER_ID, date: FRIDAY, membershipId: 'B' },
     rosters: [buildRoster({ rows: { B: '----N', ...rows } })],
     ...options,
   });
   await pressButton(action);
-  return { server };
+  return { server, device };
 }
 
 function listHolderIds(server) {
@@ -93,16 +97,90 @@ test('moves the shift while the history cannot be loaded', async () => {
   expect(listHolderIds(server)).toEqual(['C']);
 });
 
-test('fills a gap', async () => {
-  const { server } = await renderApp({
-    rosters: [buildRoster()],
-    shiftTypes: [{ ...NIGHT, requiredCounts: [0, 0, 0, 0, 0, 1, 0] }],
+describe('a gap', () => {
+  async function openFromGap() {
+    const { server } = await renderApp({
+      rosters: [buildRoster()],
+      shiftTypes: [{ ...NIGHT, requiredCounts: [0, 0, 0, 0, 0, 1, 0] }],
+    });
+    await pressButton(/^Cover, Friday 5 March.*Night 0 of 1/);
+    return { server };
+  }
+
+  function fillAsOtherManager(server) {
+    Object.assign(server.data.rosters[0], { revision: 1, assignments: parseRows({ D: '----N' }) });
+  }
+
+  test('is filled by the chosen member', async () => {
+    const { server } = await openFromGap();
+
+    await pressButton('Give to Ben');
+
+    expect(listHolderIds(server)).toEqual(['B']);
   });
 
-  await pressButton(/^Cover, Friday 5 March.*Night 0 of 1/);
-  await pressButton('Give to Ben');
+  test('that another manager filled first is reported as 2 of 1', async () => {
+    const { server } = await openFromGap();
+    fillAsOtherManager(server);
 
-  expect(listHolderIds(server)).toEqual(['B']);
+    await pressButton('Give to Ben');
+
+    expect(screen.getByText(/Night on Fri 5 Mar.* is now 2 of 1/)).toBeOnTheScreen();
+  });
+
+  test('that is filled while the sheet is open says so', async () => {
+    const { server } = await openFromGap();
+
+    fillAsOtherManager(server);
+    await foregroundApp();
+
+    expect(screen.getByText('This gap has been filled')).toBeOnTheScreen();
+  });
+});
+
+describe('Off sick on a free team', () => {
+  function openOffSick(usedCount) {
+    const rows = { B: '----N' };
+    return openFromCell({
+      action: 'Off sick',
+      quota: buildQuota({ usedCount }),
+      rosters: [buildPublishedRoster({ rows })],
+      publications: [buildPublication({ rows })],
+      device: { sharing: { shareText: jest.fn(async () => {}) } },
+    });
+  }
+
+  test('says first that staff will not see the change once the publish is used', async () => {
+    await openOffSick(1);
+
+    expect(screen.getByText('Staff won’t see this change')).toBeOnTheScreen();
+    expect(screen.getByRole('checkbox', { name: 'Message Ben and Chloe' })).toBeChecked();
+  });
+
+  test('opens a message for the two people', async () => {
+    const { device } = await openOffSick(1);
+
+    await pressButton('Give to Chloe');
+
+    expect(device.sharing.shareText).toHaveBeenCalledWith(
+      expect.stringContaining('22:00 – 06:00. Chloe is now working it. Ben is off.'),
+    );
+  });
+
+  test('opens no message about a change that the server refuses', async () => {
+    const { server, device } = await openOffSick(1);
+    server.failNext('updateAssignments', { status: 409, code: 'stale_assignment' });
+
+    await pressButton('Give to Chloe');
+
+    expect(device.sharing.shareText).not.toHaveBeenCalled();
+  });
+
+  test('has no warning while a publish is left', async () => {
+    await openOffSick(0);
+
+    expect(screen.queryByText('Staff won’t see this change')).not.toBeOnTheScreen();
+  });
 });
 
 describe('sick leave', () => {

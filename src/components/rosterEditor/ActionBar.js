@@ -1,14 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { Button } from '../common';
 
-/** A secondary write action that shares a row with others. */
-export function ActionButton(props) {
+/** Three buttons with icons and full labels need this width, at the default text size. */
+const FULL_BAR_WIDTH = 360;
+
+/** True when the buttons must do without icons and long labels to stay on one line. */
+export function useIsNarrowBar() {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < FULL_BAR_WIDTH;
+}
+
+/** A write action that shares a row with others. */
+export function ActionButton({ icon, ...props }) {
+  const isNarrow = useIsNarrowBar();
   return (
-    <Button compact mode="contained-tonal" requiresConnection style={styles.button} {...props} />
+    <Button compact mode="contained-tonal" icon={isNarrow ? undefined : icon} requiresConnection style={styles.button} {...props} />
   );
 }
 
@@ -19,14 +29,9 @@ export function ActionBar({ rosterId, children }) {
   return (
     <View style={styles.bar}>
       {children}
-      <Button
-        compact
-        icon="check"
-        onPress={() => navigation.navigate('Review', { rosterId })}
-        style={styles.button}
-      >
+      <ActionButton mode="contained" icon="check" requiresConnection={false} onPress={() => navigation.navigate('Review', { rosterId })}>
         {t('roster.actions.check')}
-      </Button>
+      </ActionButton>
     </View>
   );
 }

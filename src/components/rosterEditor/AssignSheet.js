@@ -9,6 +9,7 @@ import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
 import { useRosterHistory } from '../../hooks/roster/rosters';
 import { findLeaveConflict, findLeaveOnDate } from '../../scheduling/rules/conflictRules';
 import { findCandidateConflicts, isBlocking } from '../../scheduling/rules/conflicts';
+import { listTargetGaps } from '../../scheduling/edits/targetGaps';
 import { findDutyRun } from '../../scheduling/fairness/dutyRuns';
 import { getFirstName } from '../../scheduling/shifts/labels';
 import {
@@ -79,7 +80,7 @@ export function AssignSheet({ context, cell, onFindCover, onError, onDismiss }) 
   function saveCell(shiftTypeId) {
     const change = createCellChange(context, cell, shiftTypeId);
     onDismiss();
-    submitEdit([change], { onError: (error) => onError(error, change) });
+    submitEdit([change], { targetGaps: listTargetGaps(context, [change]), onError: (error) => onError(error, change) });
   }
 
   const footer = (

@@ -8,6 +8,7 @@ import { useRosters } from '../../hooks/roster/rosters';
 import { useShiftTypes } from '../../hooks/setup/shiftTypes';
 import { Button, EmptyState, ListCard, ListRow, Screen } from '../common';
 import { NotificationBell } from '../notifications/NotificationBell';
+import { UnsavedEditsNotice } from './unsavedEdits/UnsavedEditsNotice';
 
 function Step({ isDone, title, hint, onPress }) {
   const { t } = useTranslation();
@@ -34,6 +35,7 @@ export function FirstRoster() {
 
   return (
     <Screen queries={queries} actions={<NotificationBell />}>
+      <UnsavedEditsNotice />
       <View style={styles.content}>
         <EmptyState
           title={t('roster.first.title')}

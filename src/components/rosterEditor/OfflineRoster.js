@@ -1,14 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useRosterWeek } from '../../hooks/roster/useRosterWeek';
 import { Screen } from '../common';
 import { PublishedRosterView } from '../roster/PublishedRosterView';
+import { UnsavedEditsNotice } from './unsavedEdits/UnsavedEditsNotice';
 
 /** Drafts are never cached, so `publication` stands in for one that cannot be loaded. */
 export function OfflinePublication({ publication: { version, snapshot }, week }) {
   const { t } = useTranslation();
   return (
     <Screen scrollable={false} offlineMessage={t('roster.offlinePublished', { version })}>
+      <UnsavedEditsNotice style={styles.notice} />
       <PublishedRosterView week={{ ...week, roster: snapshot }} />
     </Screen>
   );
@@ -20,3 +24,7 @@ export function OfflineRoster({ publications }) {
   const publication = publications.find(({ snapshot }) => snapshot === week.roster);
   return <OfflinePublication publication={publication} week={week} />;
 }
+
+const styles = StyleSheet.create({
+  notice: { marginHorizontal: SPACING.lg, marginBottom: SPACING.sm },
+});

@@ -8,7 +8,7 @@ import { useIsOffline } from '../../hooks/api/useIsOffline';
 import { usePatterns } from '../../hooks/setup/patterns';
 import { useQuickAssign } from '../../hooks/rosterEditor/useQuickAssign';
 import { useRosterContext } from '../../hooks/roster/useRosterContext';
-import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
+import { useUndo } from '../../hooks/rosterEditor/useUndo';
 import { useRosterMode } from '../../hooks/roster/useRosterMode';
 import { useRosterWeek } from '../../hooks/roster/useRosterWeek';
 import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
@@ -23,6 +23,7 @@ import { RosterBody } from './RosterBody';
 import { RosterMenu } from './RosterMenu';
 import { RosterOverlay } from './RosterOverlay';
 import { StatusChips } from './StatusChips';
+import { UnsavedEditsNotice } from './unsavedEdits/UnsavedEditsNotice';
 import { WeekActionBar } from './WeekActionBar';
 
 function getTargetOverlay({ date, membershipId, shiftTypeId }) {
@@ -43,7 +44,7 @@ export function RosterEditor({ rosters, publications, target }) {
   const { context, queries: contextQueries } = useRosterContext(rosterId);
   const patternsQuery = usePatterns();
   const queries = [...contextQueries, patternsQuery];
-  const { undo, canUndo } = useRosterEditor(rosterId);
+  const { canUndo, undoEdit } = useUndo(context);
   const quickAssign = useQuickAssign(rosterId, context);
   const [mode, setMode] = useRosterMode();
   const [overlay, setOverlay] = useState(null);
@@ -67,7 +68,7 @@ export function RosterEditor({ rosters, publications, target }) {
 
   // An undone edit in another week would otherwise go unseen.
   function handleUndo() {
-    const { changes = [], noteChanges = [] } = undo() ?? {};
+    const { changes, noteChanges } = undoEdit();
     const changedDates = [...changes, ...noteChanges].map(({ date }) => date);
     const visibleDates = mode === 'day' ? [week.selectedDate] : week.dates;
     if (changedDates.length > 0 && !changedDates.some((date) => visibleDates.includes(date))) {
@@ -142,7 +143,7 @@ export function RosterEditor({ rosters, publications, target }) {
         </>
       }
       actions={actions}
-      footer={context && patternsQuery.data && footersByMode[mode]}
+      footer={context && patternsQuery.data && <><UnsavedEditsNotice />{footersByMode[mode]}</>}
     >
       <PeriodSwitcher
         week={week}

@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 
 import { useStableCallback } from '../../hooks/ui/useStableCallback';
 import { CONFLICT_CODES } from '../../scheduling/rules/conflictRules';
-import { showErrorToast } from '../../services/errorToast';
 import { FindCoverSheet } from '../findCover/FindCoverSheet';
 import { ShareRosterSheet } from '../share/ShareRosterSheet';
 import { AssignSheet } from './AssignSheet';
@@ -29,11 +28,9 @@ export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
   // The response can arrive after the manager has moved on, and must not interrupt them then.
   const handleEditError = useStableCallback((error, change) => {
     const isCellInView = !overlay && navigation.isFocused() && week.dates.includes(change.date);
-    if (isCellInView && CODES_EXPLAINED_IN_SHEET.includes(error.code)) {
-      onChange({ kind: 'assign', cell: change });
-    } else {
-      showErrorToast(error);
-    }
+    const reopensSheet = isCellInView && CODES_EXPLAINED_IN_SHEET.includes(error.code);
+    if (reopensSheet) onChange({ kind: 'assign', cell: change });
+    return reopensSheet;
   });
 
   if (!overlay) return null;

@@ -4,12 +4,13 @@ import { useTranslation } from 'react-i18next';
 import { useBulkEdit } from '../../hooks/rosterEditor/useBulkEdit';
 import { planApplyPatterns } from '../../scheduling/edits/bulkActions';
 import { showToast } from '../../services/toast';
-import { ActionBar, ActionButton } from './ActionBar';
+import { ActionBar, ActionButton, useIsNarrowBar } from './ActionBar';
 
 export function WeekActionBar({ context, patterns }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const rosterId = context.roster.id;
+  const isNarrow = useIsNarrowBar();
   const applyPlan = useBulkEdit(rosterId);
 
   function showSetupToast(message) {
@@ -33,7 +34,7 @@ export function WeekActionBar({ context, patterns }) {
 
   return (
     <ActionBar rosterId={rosterId}>
-      <ActionButton onPress={handleApplyPatterns}>{t('roster.actions.applyPatterns')}</ActionButton>
+      <ActionButton accessibilityLabel={t('roster.actions.applyPatterns')} onPress={handleApplyPatterns}>{t(isNarrow ? 'roster.actions.patterns' : 'roster.actions.applyPatterns')}</ActionButton>
       <ActionButton icon="auto-fix" onPress={() => navigation.navigate('AutoFill', { rosterId })}>
         {t('roster.actions.autoFill')}
       </ActionButton>

@@ -7,7 +7,7 @@ import { useRosterEditor } from './useRosterEditor';
 
 /**
  * Returns `applyPlan(action, plan)`, which saves a `ChangePlan` as one step of Undo and reports
- * what it changed and skipped. `action` is `fill`, `copy`, `clear` or `discard`.
+ * what it changed and skipped. `action` is `fill`, `copy` or `clear`.
  */
 export function useBulkEdit(rosterId) {
   const { t } = useTranslation();
@@ -20,10 +20,10 @@ export function useBulkEdit(rosterId) {
     return t('roster.bulk.skipped', { reasons: formatList(reasons) });
   }
 
-  return function applyPlan(action, { changes, skipped, noteChanges = [] }) {
-    submitEdit(changes, { noteChanges });
+  return function applyPlan(action, { changes, skipped }) {
+    submitEdit(changes);
 
-    const count = changes.length + noteChanges.length;
+    const count = changes.length;
     const sentences = [t(`roster.bulk.${action}`, { count })];
     if (skipped.length > 0) sentences.push(describeSkipped(skipped));
     showToast({ type: count > 0 ? 'success' : 'info', message: sentences.join(' ') });

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { dropBlockedChanges } from '../../scheduling/edits/assignmentChanges';
+import { listTargetGaps } from '../../scheduling/edits/targetGaps';
 import { getFirstName } from '../../scheduling/shifts/labels';
 import { createCellChange } from '../../scheduling/roster/rosterContext';
 import { useServices } from '../../services/ServicesContext';
@@ -9,7 +10,7 @@ import { useRosterEditor } from './useRosterEditor';
 
 /**
  * Returns `quickAssign(cell, shiftTypeId)`, which replaces whatever the cell holds without asking.
- * Approved leave and removal still block it.
+ * Approved leave, removal and a deleted shift type still block it.
  */
 export function useQuickAssign(rosterId, context) {
   const { t } = useTranslation();
@@ -22,11 +23,12 @@ export function useQuickAssign(rosterId, context) {
     ]);
     if (skipped.length > 0) {
       const name = getFirstName(context.membersById.get(cell.membershipId).displayName);
+      const shiftName = context.shiftTypesById.get(shiftTypeId)?.name;
       haptics.playError();
-      showToast({ type: 'error', message: t(`roster.blocked.${skipped[0].reason}`, { name }) });
+      showToast({ type: 'error', message: t(`roster.blocked.${skipped[0].reason}`, { name, shiftName }) });
     } else if (changes.length > 0) {
       haptics.playSelection();
-      submitEdit(changes);
+      submitEdit(changes, { targetGaps: listTargetGaps(context, changes) });
     }
   };
 }

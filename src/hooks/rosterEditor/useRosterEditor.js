@@ -1,92 +1,43 @@
-import { randomUUID } from 'expo-crypto';
-import { useCallback } from 'react';
-import { useTranslation } from 'react-i18next';
-
-import { showErrorToast } from '../../services/errorToast';
+import { countEditChanges } from '../../scheduling/edits/rosterEdits';
 import { getQueryKey } from '../../services/queryClient';
-import { isEmptyEdit, planUndo } from '../../services/rosterEdits/edits';
 import { useServices } from '../../services/ServicesContext';
-import { showToast } from '../../services/toast';
 import { pushUndoStep, removeUndoStep, useRosterEditStore } from '../../stores/rosterEditStore';
 import { useSelectedTeamId } from '../../stores/selectedTeamStore';
 
 /**
- * Edits a roster's working copy; `useRoster` shows each edit at once. `isSaving` is true until the
- * server has confirmed them all, and `saveError` is set while they wait for `retrySave`.
- * The functions keep their identity.
+ * Edits a loaded roster's working copy; `useRoster` shows each edit at once. `isSaving` is true until
+ * the server has answered them all, and `saveError` is set while they wait for `retrySave`.
  */
 export function useRosterEditor(rosterId) {
-  const { t } = useTranslation();
   const { queryClient, rosterEditQueue } = useServices();
   const teamId = useSelectedTeamId();
-
-  const isOwnEdit = (edit) => edit.rosterId === rosterId;
-  const canUndo = useRosterEditStore((state) => state.undoHistory.some(isOwnEdit));
-  const isSaving = useRosterEditStore((state) => state.pendingEdits.some(isOwnEdit));
-  const saveError = useRosterEditStore((state) => state.saveError);
+  const isSaving = useRosterEditStore(({ pendingEdits }) =>
+    pendingEdits.some((record) => record.rosterId === rosterId),
+  );
+  const saveError = useRosterEditStore((state) => (isSaving ? state.saveError : null));
 
   /**
-   * Applies a batch as one step of Undo. The step can also carry `noteChanges` and `sickLeave`
-   * (`{membershipId, startDate, endDate}`). `onError` replaces the default toast.
+   * Saves `changes` as one step of Undo. Resolves to false if the server refuses the edit, and to
+   * true once it is saved or waits for a retry.
+   *
+   * @param {object} [options] `targetGaps` and `onError` are as in `enqueueEdit`. The others are
+   *   fields of the `RosterEdit`.
    */
-  const submitEdit = useCallback(
-    (changes, { noteChanges = [], sickLeave, onError = showErrorToast } = {}) => {
-      const addedLeave = sickLeave && {
-        ...sickLeave,
-        id: randomUUID(),
-        type: 'sick',
-        status: 'approved',
-      };
-      const edit = { teamId, rosterId, changes, noteChanges, addedLeave };
-      if (isEmptyEdit(edit)) return;
+  async function submitEdit(changes, { targetGaps, onError, ...fields } = {}) {
+    const edit = { changes, noteChanges: [], ...fields };
+    if (countEditChanges(edit) === 0) return true;
 
-      pushUndoStep(edit);
-      rosterEditQueue.enqueueEdit({
-        ...edit,
-        onError: (error) => {
-          removeUndoStep(edit);
-          onError(error);
-        },
-      });
-    },
-    [rosterEditQueue, rosterId, teamId],
-  );
-
-  /** Returns the edit that it applied, if any. */
-  const undo = useCallback(() => {
-    const edit = useRosterEditStore
-      .getState()
-      .undoHistory.findLast((step) => step.rosterId === rosterId);
-    if (!edit) return undefined;
-
-    const { undoEdit, skippedCount } = planUndo(edit, {
-      roster: queryClient.getQueryData(getQueryKey('roster', { teamId, rosterId })),
-      members: queryClient.getQueryData(getQueryKey('members', { teamId })),
-      leave: queryClient.getQueryData(getQueryKey('leave', { teamId })),
+    const { version } = queryClient.getQueryData(getQueryKey('roster', { teamId, rosterId }));
+    const undoStep = { rosterId, version, edit };
+    let isAccepted = true;
+    pushUndoStep(undoStep);
+    await rosterEditQueue.enqueueEdit({ teamId, rosterId, edit, targetGaps }, (error) => {
+      isAccepted = false;
+      removeUndoStep(undoStep);
+      return onError?.(error);
     });
-    removeUndoStep(edit);
-    if (skippedCount > 0) {
-      showToast({ type: 'info', message: t('errors.undoSkipped', { count: skippedCount }) });
-    }
-    if (isEmptyEdit(undoEdit)) return undefined;
+    return isAccepted;
+  }
 
-    rosterEditQueue.enqueueEdit({
-      ...undoEdit,
-      // The refusal refetches the roster, so the next Undo leaves out the cells that caused it.
-      onError: (error) => {
-        pushUndoStep(edit);
-        showErrorToast(error);
-      },
-    });
-    return undoEdit;
-  }, [queryClient, rosterEditQueue, rosterId, t, teamId]);
-
-  return {
-    submitEdit,
-    undo,
-    canUndo,
-    isSaving,
-    saveError,
-    retrySave: rosterEditQueue.sendPendingEdits,
-  };
+  return { submitEdit, isSaving, saveError, retrySave: rosterEditQueue.sendPendingEdits };
 }

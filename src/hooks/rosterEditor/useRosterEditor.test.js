@@ -16,15 +16,18 @@ import {
 } from '../../../dev/testing/createTestServices';
 import { formatRow } from '../../../dev/testing/schedulingBuilders';
 import { spyOnToasts } from '../../../dev/testing/spyOnToasts';
+import { useRosterEditStore } from '../../stores/rosterEditStore';
 import { listDates } from '../../utils/time/dates';
 import { useLeave } from '../availability/leave';
+import { useRoster } from '../roster/rosters';
+import { useShiftTypes } from '../setup/shiftTypes';
 import { useMembers } from '../staff/members';
 import { useRosterEditor } from './useRosterEditor';
-import { useRoster } from '../roster/rosters';
+import { useUndo } from './useUndo';
 
 const DATES = listDates(MONDAY, 7);
 const DOUBLE_BOOKING = { status: 409, code: 'double_booking' };
-const SICK_LEAVE = { membershipId: 'B', startDate: MONDAY, endDate: MONDAY };
+const SICK_LEAVE = { id: 'sick', membershipId: 'B', startDate: MONDAY, endDate: MONDAY };
 
 function buildChange(dayIndex, shiftTypeId, expectedShiftTypeId = null) {
   return { membershipId: 'B', date: DATES[dayIndex], expectedShiftTypeId, shiftTypeId };
@@ -37,10 +40,10 @@ async function renderEditor({ row = '', roster = buildRoster({ rows: { B: row } 
   const view = await renderDataHook(
     () => {
       const { data } = useRoster(ROSTER_ID);
+      const context = { roster: data, members: useMembers().data, shiftTypes: useShiftTypes().data, leave: useLeave().data };
       const shownRow = data && formatRow(data.assignments, DATES, 'B');
       if (data && shownRow !== shownRows.at(-1)) shownRows.push(shownRow);
-      useMembers();
-      return { roster: data, leave: useLeave().data, ...useRosterEditor(ROSTER_ID) };
+      return { ...context, otherSaveError: useRosterEditor('other').saveError, ...useRosterEditor(ROSTER_ID), ...useUndo(context) };
     },
     { rosters: [roster] },
   );
@@ -51,11 +54,13 @@ async function renderEditor({ row = '', roster = buildRoster({ rows: { B: row } 
     shownRows,
     getStoredRow: () => formatRow(view.server.data.rosters[0].assignments, DATES, 'B'),
     async submitEdit(changes, options) {
-      act(() => view.result.current.submitEdit(changes, options));
+      act(() => {
+view.result.current.submitEdit(changes, options);
+});
       await settleApp();
     },
     async undoStep() {
-      act(() => view.result.current.undo());
+      act(() => view.result.current.undoEdit());
       await settleApp();
     },
   };
@@ -83,7 +88,7 @@ describe('saving', () => {
     expect(server.getRequests('getRoster')).toHaveLength(1);
   });
 
-  test('sends a batch only after the previous one is confirmed', async () => {
+  test('sends an edit only after the previous one is confirmed', async () => {
     const { server, submitEdit } = await renderEditor();
     server.holdNextResponse('updateAssignments');
 
@@ -141,13 +146,25 @@ describe('saving', () => {
     expect(shownRows.at(-1)).toBe('M-N----');
   });
 
-  test("refetches when someone else's batch has already made the same edit", async () => {
+  test("refetches when someone else has already made the same edit", async () => {
     const { server, submitEdit, shownRows } = await renderEditor();
     Object.assign(server.data.rosters[0], { revision: 1, assignments: parseRows({ B: 'M-N' }) });
 
     await submitEdit([buildChange(2, 'N')]);
 
     expect(shownRows.at(-1)).toBe('M-N----');
+  });
+
+  test('sends cells, notes and sick leave in one request', async () => {
+    const { server, submitEdit } = await renderEditor({ row: 'M' });
+    const changes = [buildChange(0, null, 'M')];
+    const noteChanges = [{ date: MONDAY, expectedText: '', text: 'Audit' }];
+
+    await submitEdit(changes, { noteChanges, addedLeave: SICK_LEAVE });
+
+    expect(server.getRequests('updateAssignments').map(({ body }) => body)).toEqual([
+      { changes, noteChanges, addedLeave: SICK_LEAVE },
+    ]);
   });
 
   test('sign-out discards the edits that were not sent', async () => {
@@ -164,7 +181,7 @@ describe('saving', () => {
   });
 });
 
-describe('a refusal', () => {
+describe('a refused edit', () => {
   test("shows the other manager's shift and the double-booking message", async () => {
     const { server, submitEdit, shownRows, listToasts } = await renderEditor();
     Object.assign(server.data.rosters[0], { revision: 1, assignments: parseRows({ B: 'M' }) });
@@ -176,14 +193,14 @@ describe('a refusal', () => {
     expect(listToasts()).toEqual([{ message: expect.stringContaining('Double booking') }]);
   });
 
-  test('rolls back only its own batch, without waiting for the refetch', async () => {
+  test('rolls back only its own edit, without waiting for the refetch', async () => {
     const { server, submitEdit, shownRows } = await renderEditor();
-    const releaseRefusal = server.holdNextResponse('updateAssignments', DOUBLE_BOOKING);
+    const releaseError = server.holdNextResponse('updateAssignments', DOUBLE_BOOKING);
     server.holdNextResponse('getRoster');
     await submitEdit([buildChange(0, 'M')]);
     await submitEdit([buildChange(1, 'E')]);
 
-    releaseRefusal();
+    releaseError();
     await settleApp();
 
     expect(shownRows).toEqual(['-------', 'M------', 'ME-----', '-E-----']);
@@ -197,6 +214,15 @@ describe('a refusal', () => {
     await submitEdit([buildChange(0, 'M')], { onError });
 
     expect(onError.mock.calls[0][0].code).toBe('double_booking');
+  });
+
+  test('is not kept once onError has handled it', async () => {
+    const { server, submitEdit } = await renderEditor();
+    server.failNext('updateAssignments', DOUBLE_BOOKING);
+
+    await submitEdit([buildChange(0, 'M')], { onError: () => true });
+
+    expect(useRosterEditStore.getState().failedEdits).toEqual([]);
   });
 
   test('leaves no step to undo', async () => {
@@ -224,6 +250,12 @@ describe('a network failure', () => {
 
     expect(shownRows.at(-1)).toBe('ME-----');
     expect(result.current.isSaving).toBe(true);
+  });
+
+  test('is no error of another roster', async () => {
+    const { result } = await renderEditorWithUnsentEdits();
+
+    expect(result.current).toMatchObject({ saveError: { code: 'network_error' }, otherSaveError: null });
   });
 
   test('Retry sends every edit', async () => {
@@ -258,8 +290,8 @@ describe('a network failure', () => {
 
   test('Retry after a lost response records sick leave once', async () => {
     const { server, submitEdit, pressToastAction } = await renderEditor({ row: 'M' });
-    server.loseNextResponse('createLeave');
-    await submitEdit([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
+    server.loseNextResponse('updateAssignments');
+    await submitEdit([buildChange(0, null, 'M')], { addedLeave: SICK_LEAVE });
 
     await pressToastAction();
 
@@ -306,7 +338,7 @@ describe('Undo', () => {
     const { result, server, submitEdit, undoStep, getStoredRow } = await renderEditor({
       row: 'M',
     });
-    await submitEdit([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
+    await submitEdit([buildChange(0, null, 'M')], { addedLeave: SICK_LEAVE });
 
     await undoStep();
 
@@ -316,7 +348,7 @@ describe('Undo', () => {
 
   test('keeps sick leave that has been extended since', async () => {
     const { server, submitEdit, undoStep } = await renderEditor({ row: 'M' });
-    await submitEdit([buildChange(0, null, 'M')], { sickLeave: SICK_LEAVE });
+    await submitEdit([buildChange(0, null, 'M')], { addedLeave: SICK_LEAVE });
     server.data.leave[0].endDate = DATES.at(-1);
     await foregroundApp();
 
@@ -334,6 +366,26 @@ describe('Undo', () => {
 
     await undoStep();
 
-    expect(server.getRequests('setDayNote').map(({ body }) => body.text)).toEqual(['', 'Audit']);
+    const requests = server.getRequests('updateAssignments');
+    expect(requests.map(({ body }) => body.noteChanges[0].text)).toEqual(['', 'Audit']);
+  });
+
+  test('ends at a publish', async () => {
+    const { result, server, submitEdit } = await renderEditor({ row: 'M' });
+    await submitEdit([buildChange(0, null, 'M')], { addedLeave: SICK_LEAVE });
+
+    server.data.rosters[0].version = 1;
+    await foregroundApp();
+
+    expect(result.current.canUndo).toBe(false);
+  });
+
+  test('expects the version on screen, so that the server refuses it after an unseen publish', async () => {
+    const { server, submitEdit, undoStep } = await renderEditor({ roster: buildPublishedRoster() });
+    await submitEdit([buildChange(0, 'M')]);
+
+    await undoStep();
+
+    expect(server.getRequests('updateAssignments')[1].body.expectedVersion).toBe(1);
   });
 });

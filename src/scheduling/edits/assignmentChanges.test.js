@@ -3,9 +3,10 @@ import {
   buildLeave,
   buildMember,
   MONDAY,
+  MORNING,
   parseRows,
 } from '../../../dev/testing/schedulingBuilders';
-import { applyChanges, dropBlockedChanges } from './assignmentChanges';
+import { applyChanges, createChange, dropBlockedChanges, invertChanges } from './assignmentChanges';
 
 function buildChange(expectedShiftTypeId, shiftTypeId) {
   return { membershipId: 'A', date: MONDAY, expectedShiftTypeId, shiftTypeId };
@@ -27,6 +28,7 @@ describe('dropBlockedChanges', () => {
   test.each([
     ['leave_conflict', { leave: [buildLeave()] }],
     ['inactive_member', { members: [buildMember({ active: false })] }],
+    ['archived_shift_type', { shiftTypes: [{ ...MORNING, archived: true }] }],
     ['stale_assignment', { rows: { A: 'E' } }],
   ])('skips a change for %s', (reason, overrides) => {
     const change = buildChange(null, 'M');
@@ -48,5 +50,24 @@ describe('dropBlockedChanges', () => {
     const plan = dropBlockedChanges(buildContext({ rows: { A: 'M' } }), [buildChange(null, 'M')]);
 
     expect(plan).toEqual({ changes: [], skipped: [] });
+  });
+});
+
+describe('an assignment’s other fields', () => {
+  const assignment = { ...parseRows({ A: 'M' })[0], details: { end: '13:00' } };
+
+  test('are expected by the change that clears it', () => {
+    expect(createChange(assignment, null).expectedDetails).toEqual({ end: '13:00' });
+  });
+
+  test('come back with the inverse of that change', () => {
+    expect(applyChanges([], invertChanges([createChange(assignment, null)]))).toEqual([assignment]);
+  });
+
+  test('make a change although the shift type stays', () => {
+    const context = { ...buildContext(), assignments: [assignment] };
+    const change = createChange(assignment, { ...assignment, details: { end: '14:00' } });
+
+    expect(dropBlockedChanges(context, [change]).changes).toEqual([change]);
   });
 });

@@ -1,5 +1,5 @@
-// Each function returns a ChangePlan: one batch that the server accepts, and what it leaves out.
-import { dropBlockedChanges, getCellKey, indexByCell, SKIP_REASONS } from './assignmentChanges';
+// Each function returns a ChangePlan: the changes that the server accepts, and those left out.
+import { createChange, dropBlockedChanges, indexByCell, SKIP_REASONS } from './assignmentChanges';
 import { indexById } from '../../utils/collections';
 import { findFixedDaysConflict } from '../rules/conflictRules';
 import { addCalendarDays, DAYS_PER_WEEK } from '../../utils/time/dates';
@@ -8,7 +8,6 @@ import { getDayNote } from '../roster/dayNotes';
 
 function findFillSkipReason(context, { membershipId, date, shiftTypeId }) {
   const shift = context.getShift(date, shiftTypeId);
-  if (shift.shiftType.archived) return SKIP_REASONS.archivedShiftType;
   const { fixedDays } = context.membersById.get(membershipId);
   return findFixedDaysConflict(shift, fixedDays) ? SKIP_REASONS.outsideFixedDays : null;
 }
@@ -19,7 +18,7 @@ function planFill(context, assignments) {
     context,
     assignments
       .filter(({ shiftTypeId }) => context.shiftTypesById.has(shiftTypeId))
-      .map((assignment) => ({ ...assignment, expectedShiftTypeId: null })),
+      .map((assignment) => createChange(null, assignment)),
   );
   const plan = { changes: [], skipped };
   for (const change of changes) {
@@ -63,11 +62,7 @@ export function planClear(context, { dates, membershipId }) {
   const changes = context.assignments
     .filter((assignment) => dates.includes(assignment.date))
     .filter((assignment) => !membershipId || assignment.membershipId === membershipId)
-    .map((assignment) => ({
-      ...assignment,
-      expectedShiftTypeId: assignment.shiftTypeId,
-      shiftTypeId: null,
-    }));
+    .map((assignment) => createChange(assignment, null));
   return { changes, skipped: [] };
 }
 
@@ -75,13 +70,8 @@ export function planClear(context, { dates, membershipId }) {
 export function planDiscardChanges(context, snapshot) {
   const currentByCell = indexByCell(context.assignments);
   const publishedByCell = indexByCell(snapshot.assignments);
-  const cells = indexByCell([...context.assignments, ...snapshot.assignments]).values();
-  const changes = [...cells].map((cell) => ({
-    membershipId: cell.membershipId,
-    date: cell.date,
-    expectedShiftTypeId: currentByCell.get(getCellKey(cell))?.shiftTypeId ?? null,
-    shiftTypeId: publishedByCell.get(getCellKey(cell))?.shiftTypeId ?? null,
-  }));
+  const cellKeys = new Set([...currentByCell.keys(), ...publishedByCell.keys()]);
+  const changes = [...cellKeys].map((key) => createChange(currentByCell.get(key), publishedByCell.get(key)));
   const noteChanges = context.dates
     .map((date) => ({
       date,
@@ -89,5 +79,5 @@ export function planDiscardChanges(context, snapshot) {
       text: getDayNote(snapshot, date),
     }))
     .filter(({ expectedText, text }) => expectedText !== text);
-  return { ...dropBlockedChanges(context, changes), noteChanges };
+  return { ...dropBlockedChanges(context, changes, { allowArchivedShiftTypes: true }), noteChanges };
 }

@@ -7,6 +7,8 @@ import { RosterSkeleton } from '../../components/roster/RosterSkeleton';
 import { useRosterContext } from '../../hooks/roster/useRosterContext';
 import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
 import { useRosterHistory } from '../../hooks/roster/rosters';
+import { createChange } from '../../scheduling/edits/assignmentChanges';
+import { listTargetGaps } from '../../scheduling/edits/targetGaps';
 import { useServices } from '../../services/ServicesContext';
 import { showToast } from '../../services/toast';
 
@@ -23,7 +25,8 @@ export function AutoFillScreen({ navigation, route }) {
   function handleKeep(assignments) {
     if (contextBeforeKeep) return;
     setContextBeforeKeep(context);
-    submitEdit(assignments.map((assignment) => ({ ...assignment, expectedShiftTypeId: null })));
+    const changes = assignments.map((assignment) => createChange(null, assignment));
+    submitEdit(changes, { targetGaps: listTargetGaps(context, changes) });
     haptics.playSuccess();
     showToast({ type: 'success', message: t('autoFill.kept', { count: assignments.length }) });
     navigation.goBack();

@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
@@ -16,28 +18,51 @@ import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
 import { useRoster } from '../../hooks/roster/rosters';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { getDayNote } from '../../scheduling/roster/dayNotes';
+import { deleteEditRecord } from '../../services/rosterEdits/editRecords';
+import { useRosterEditStore } from '../../stores/rosterEditStore';
 import { formatDate } from '../../utils/format/formatDates';
 import { countCharacters } from '../../utils/formRules';
 
-function DayNoteForm({ roster, date }) {
+/** `failedEdit` is the record of a refused note, whose text the form starts with. */
+function DayNoteForm({ rosterQuery, date, failedEdit }) {
   const { t } = useTranslation();
-  const { submitEdit } = useRosterEditor(roster.id);
-  const savedText = getDayNote(roster, date);
+  const navigation = useNavigation();
+  const { submitEdit } = useRosterEditor(rosterQuery.data.id);
+  const [expectedText, setExpectedText] = useState(getDayNote(rosterQuery.data, date));
+  const [failedChange] = failedEdit?.edit.noteChanges ?? [];
+  const [isStale, setIsStale] = useState((failedChange?.expectedText ?? expectedText) !== expectedText);
+  const [isSaving, setIsSaving] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     mode: 'onChange',
-    defaultValues: { text: savedText },
+    defaultValues: { text: failedChange?.text ?? expectedText },
   });
-  const guard = useUnsavedChangesGuard(formState.isDirty);
+  const hasUnsavedText = formState.isDirty || (isStale && !failedEdit);
+  const guard = useUnsavedChangesGuard(hasUnsavedText && !isSaving);
   const length = countCharacters(useWatch({ control, name: 'text' }));
   const maximum = LIMITS.dayNoteLength;
   const validate = (text) =>
     countCharacters(text) <= maximum || t('common.validation.tooLong', { maximum });
 
-  function saveNote(text) {
-    if (text !== savedText) {
-      submitEdit([], { noteChanges: [{ date, expectedText: savedText, text }] });
+  async function showOtherNote() {
+    const { data: roster } = await rosterQuery.refetch();
+    setExpectedText(getDayNote(roster, date));
+    setIsStale(true);
+    setIsSaving(false);
+  }
+
+  async function saveNote(text) {
+    let keepsForm = false;
+    function handleError({ code }) {
+      keepsForm = code === 'stale_day_note' && navigation.isFocused();
+      return keepsForm;
     }
-    guard.leaveScreen();
+
+    setIsSaving(true);
+    if (failedEdit) deleteEditRecord(failedEdit);
+    const noteChanges = text === expectedText ? [] : [{ date, expectedText, text }];
+    await submitEdit([], { noteChanges, onError: handleError });
+    if (keepsForm) await showOtherNote();
+    else if (navigation.isFocused()) guard.leaveScreen();
   }
 
   return (
@@ -45,17 +70,24 @@ function DayNoteForm({ roster, date }) {
       title={formatDate(date)}
       footer={
         <ButtonRow>
-          {formState.defaultValues.text !== '' && (
-            <Button mode="outlined" destructive requiresConnection onPress={() => saveNote('')}>
+          {expectedText !== '' && (
+            <Button mode="outlined" destructive requiresConnection disabled={isSaving} onPress={() => saveNote('')}>
               {t('roster.note.remove')}
             </Button>
           )}
-          <Button requiresConnection onPress={handleSubmit(({ text }) => saveNote(text.trim()))}>
-            {t('common.save')}
+          <Button requiresConnection loading={isSaving} onPress={handleSubmit(({ text }) => saveNote(text.trim()))}>
+            {t(isStale && expectedText ? 'roster.note.replace' : 'common.save')}
           </Button>
         </ButtonRow>
       }
     >
+      {isStale && (
+        <Note
+          tone="warning"
+          title={t(expectedText ? 'roster.note.changedByOther' : 'roster.note.removedByOther')}
+          message={expectedText}
+        />
+      )}
       <Card>
         <TextField
           control={control}
@@ -76,10 +108,11 @@ function DayNoteForm({ roster, date }) {
 }
 
 export function DayNoteScreen({ route }) {
-  const { rosterId, date } = route.params;
+  const { rosterId, date, failedEditId } = route.params;
   const rosterQuery = useRoster(rosterId);
+  const failedEdit = useRosterEditStore(({ failedEdits }) => failedEdits.find(({ id }) => id === failedEditId));
   if (!rosterQuery.data) return <Screen title={formatDate(date)} queries={[rosterQuery]} />;
-  return <DayNoteForm roster={rosterQuery.data} date={date} />;
+  return <DayNoteForm rosterQuery={rosterQuery} date={date} failedEdit={failedEdit} />;
 }
 
 const styles = StyleSheet.create({

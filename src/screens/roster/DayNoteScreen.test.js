@@ -1,7 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRoster, MONDAY, ROSTER_ID } from '../../../dev/testing/builders';
-import { renderApp, settleApp } from '../../../dev/testing/renderApp';
+import { pressButton } from '../../../dev/testing/interactions';
+import { foregroundApp, renderApp, settleApp } from '../../../dev/testing/renderApp';
 
 function renderDayNote(dayNotes = []) {
   const params = { rosterId: ROSTER_ID, date: MONDAY };
@@ -34,7 +35,7 @@ test('refuses a note over the limit and names the limit', async () => {
   await user.press(screen.getByLabelText('Save'));
 
   expect(await screen.findByText('Use 200 characters or fewer.')).toBeOnTheScreen();
-  expect(server.getRequests('setDayNote')).toEqual([]);
+  expect(server.getRequests('updateAssignments')).toEqual([]);
 });
 
 test('asks before leaving an edited note', async () => {
@@ -44,4 +45,39 @@ test('asks before leaving an edited note', async () => {
   await user.press(screen.getByLabelText('Back'));
 
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
+});
+
+describe('when another manager saves a note first', () => {
+  async function saveStaleNote() {
+    const app = await renderDayNote();
+    await app.user.paste(screen.getByLabelText('Note'), 'Inspection');
+    app.server.data.rosters[0].dayNotes = [{ date: MONDAY, text: 'Fire drill' }];
+    await foregroundApp();
+    app.server.failNext('updateAssignments', { status: 409, code: 'stale_day_note' });
+    await pressButton('Save');
+    return app;
+  }
+
+  test('Save expects the text that the form opened with', async () => {
+    const { server } = await saveStaleNote();
+
+    expect(server.getRequests('updateAssignments')[0].body.noteChanges[0].expectedText).toBe('');
+  });
+
+  test('shows their text and keeps what was typed', async () => {
+    await saveStaleNote();
+
+    expect(screen.getByText('Fire drill')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Inspection');
+  });
+
+  test('Replace note expects their text', async () => {
+    const { server } = await saveStaleNote();
+
+    await pressButton('Replace note');
+
+    expect(server.getRequests('updateAssignments')[1].body.noteChanges).toEqual([
+      { date: MONDAY, expectedText: 'Fire drill', text: 'Inspection' },
+    ]);
+  });
 });

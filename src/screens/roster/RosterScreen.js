@@ -1,8 +1,9 @@
-import { Screen } from '../../components/common';
+import { QueryState, Screen } from '../../components/common';
 import { RosterSkeleton } from '../../components/roster/RosterSkeleton';
 import { FirstRoster } from '../../components/rosterEditor/FirstRoster';
 import { OfflineRoster } from '../../components/rosterEditor/OfflineRoster';
 import { RosterEditor } from '../../components/rosterEditor/RosterEditor';
+import { UnsavedEditsNotice } from '../../components/rosterEditor/unsavedEdits/UnsavedEditsNotice';
 import { useIsOffline } from '../../hooks/api/useIsOffline';
 import { useLatestPublications } from '../../hooks/review/publications';
 import { useRosters } from '../../hooks/roster/rosters';
@@ -19,5 +20,5 @@ export function RosterScreen({ route }) {
   }
   if (rosters) return <FirstRoster />;
   if (isOffline && publications.length > 0) return <OfflineRoster publications={publications} />;
-  return <Screen surface queries={[rostersQuery]} skeleton={<RosterSkeleton />} />;
+  return <Screen surface><UnsavedEditsNotice /><QueryState queries={[rostersQuery]} skeleton={<RosterSkeleton />} /></Screen>;
 }

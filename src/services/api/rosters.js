@@ -1,8 +1,8 @@
 import { createIdempotentConfig, ignoreNotFound, readBody } from './client';
 
 /**
- * @import { AssignmentBatch, DayNoteUpdate, EditResult, Roster, RosterChanges } from './schema'
- * @import { RosterCreation, RosterDetail, RosterHistory } from './schema'
+ * @import { EditResult, Roster, RosterChanges, RosterCreation } from './schema'
+ * @import { RosterDetail, RosterEdit, RosterHistory } from './schema'
  */
 
 export const createRostersApi = (client) => ({
@@ -18,16 +18,10 @@ export const createRostersApi = (client) => ({
   /** @type {(id: string) => Promise<RosterDetail>} */
   getRoster: (id) => readBody(client.get(`/rosters/${id}`)),
 
-  /** @type {(id: string, body: AssignmentBatch, idempotencyKey: string) => Promise<EditResult>} */
+  /** @type {(id: string, body: RosterEdit, idempotencyKey: string) => Promise<EditResult>} */
   updateAssignments: (id, body, idempotencyKey) =>
     readBody(
       client.patch(`/rosters/${id}/assignments`, body, createIdempotentConfig(idempotencyKey)),
-    ),
-
-  /** @type {(id: string, date: string, body: DayNoteUpdate, idempotencyKey: string) => Promise<EditResult>} */
-  setDayNote: (id, date, body, idempotencyKey) =>
-    readBody(
-      client.put(`/rosters/${id}/day-notes/${date}`, body, createIdempotentConfig(idempotencyKey)),
     ),
 
   /** @type {(id: string) => Promise<RosterChanges>} */

@@ -1,145 +1,125 @@
-import { randomUUID } from 'expo-crypto';
 import { t } from 'i18next';
 
+import { hasLeaveChanges, invertEdit } from '../../scheduling/edits/rosterEdits';
+import { listOverfilledGaps } from '../../scheduling/edits/targetGaps';
 import { useRosterEditStore } from '../../stores/rosterEditStore';
-import { getErrorMessage } from '../api/errorMessages';
+import { formatDate } from '../../utils/format/formatDates';
+import { createClientId } from '../api/clientIds';
 import { showErrorToast } from '../errorToast';
 import { getQueryKey, invalidateQueries, invalidateResources } from '../queryClient';
 import { showToast } from '../toast';
-import { applyEditToLeave, applyEditToRoster, hasLeaveChanges, invertEdit } from './edits';
-import { sendEdit } from './sendEdit';
-
-/** @import { RosterEdit } from './edits' */
+import { addPendingEdit, deleteEditRecord, markEditFailed } from './editRecords';
+import { applyEditToCache, applyResultToCache, listPendingEdits } from './rosterQueries';
 
 const { getState, setState } = useRosterEditStore;
 
+/** What can explain why the server refused an edit. */
+const CONFLICT_RESOURCES = ['roster', 'rosters', 'rosterChanges', 'members', 'shiftTypes', 'leave'];
+
 /**
  * The grid's one write path. An edit is applied to the cache at once and sent after all earlier
- * ones. A refusal rolls it back. A retryable failure pauses the queue with every edit kept.
+ * ones. A retryable error pauses the queue with every edit kept. Any other error rolls the edit
+ * back and moves it to `failedEdits`.
  */
 export function createRosterEditQueue({ api, queryClient }) {
-  let isSending = false;
+  const errorHandlersById = new Map();
+  let sendPromise = null;
   let hideRetryToast;
 
-  /** @param {RosterEdit & {onError: (error: Error) => void}} edit */
-  function enqueueEdit(edit) {
-    setState(({ pendingEdits }) => ({
-      pendingEdits: [...pendingEdits, { ...edit, id: randomUUID() }],
-    }));
-    applyToCache(edit);
-    sendPendingEdits();
+  /**
+   * Resolves once the queue is empty or paused.
+   *
+   * @param {object} fields The `teamId`, `rosterId`, `edit` and `targetGaps` of an `EditRecord`.
+   * @param {(error: Error) => boolean} onError Called if the server refuses the edit. It returns
+   *   true if it has shown the error and nothing is lost, which keeps the edit out of `failedEdits`.
+   */
+  function enqueueEdit(fields, onError) {
+    const id = createClientId();
+    errorHandlersById.set(id, onError);
+    addPendingEdit({ ...fields, id });
+    applyEditToCache(queryClient, fields);
+    return sendPendingEdits();
   }
 
-  async function sendPendingEdits() {
-    if (isSending || getState().pendingEdits.length === 0) return;
-    isSending = true;
+  function sendPendingEdits() {
+    if (getState().pendingEdits.length > 0) sendPromise ??= sendUntilPaused();
+    return sendPromise;
+  }
+
+  async function sendUntilPaused() {
     hideRetryToast?.();
     setState({ saveError: null });
 
     while (getState().pendingEdits.length > 0 && !getState().saveError) {
-      const [edit] = getState().pendingEdits;
-      await sendEdit(api, edit, (result) => recordRosterState(edit, result)).then(
-        (outcome) => handleSaved(edit, outcome),
-        (error) => handleFailure(edit, error),
+      const [record] = getState().pendingEdits;
+      await api.updateAssignments(record.rosterId, record.edit, record.id).then(
+        (result) => handleSaved(record, result),
+        (error) => handleError(record, error),
       );
     }
-    isSending = false;
+    sendPromise = null;
   }
 
-  function recordRosterState(edit, { previousRevision, ...rosterState }) {
-    const queryKey = getRosterKey(edit);
-    const hasLaterEdits = listPendingEdits(edit.rosterId).length > 1;
-    const state = hasLaterEdits ? { ...rosterState, status: 'draft' } : rosterState;
+  function handleSaved(record, { shiftCounts, ...result }) {
+    completeEdit(record);
+    applyResultToCache(queryClient, record, result);
+    reportOverfilledGaps(listOverfilledGaps(record.targetGaps ?? [], shiftCounts));
+  }
 
-    updateCache(getQueryKey('rosters', { teamId: edit.teamId }), (rosters) =>
-      rosters.map((roster) => (roster.id === edit.rosterId ? { ...roster, ...state } : roster)),
-    );
-
-    // A refetch can deliver the new revision first. Any other value means that someone else edited.
-    const cachedRevision = queryClient.getQueryData(queryKey)?.revision;
-    if (cachedRevision === previousRevision || cachedRevision === state.revision) {
-      updateCache(queryKey, (roster) => ({ ...roster, ...state }));
+  function handleError(record, error) {
+    if (error.isSessionEnded) {
+      deleteEditRecord(record);
+    } else if (error.isRetryable) {
+      setState({ saveError: error });
+      hideRetryToast = showErrorToast(error, sendPendingEdits);
+    } else if (error.code === 'already_applied') {
+      completeEdit(record);
+      // This response has no revision, and the edit may have been overwritten since.
+      invalidateResources(queryClient, ['roster', 'rosters']);
     } else {
-      invalidateQueries(queryClient, { queryKey, refetchType: 'all' });
-      invalidateResources(queryClient, ['rosters']);
+      failEdit(record, error);
     }
   }
 
-  function handleSaved(edit, { isRepeat }) {
-    dequeue(edit);
-    // The response to a repeat has no revision, and the edit may have been overwritten since.
-    if (isRepeat) invalidateResources(queryClient, ['roster', 'rosters']);
-    if (hasLeaveChanges(edit)) invalidateResources(queryClient, ['leave']);
-    if (listPendingEdits(edit.rosterId).length > 0) return;
+  function completeEdit(record) {
+    errorHandlersById.delete(record.id);
+    deleteEditRecord(record);
+    if (hasLeaveChanges(record.edit)) invalidateResources(queryClient, ['leave']);
+    if (listPendingEdits(record.rosterId).length > 0) return;
 
     invalidateResources(queryClient, ['rosterChanges', 'memberAssignments']);
     // Other rosters hold this one's first and last days as `boundaryAssignments`.
     invalidateQueries(queryClient, {
-      queryKey: getQueryKey('roster', { teamId: edit.teamId }),
-      predicate: ({ queryKey }) => queryKey[0].rosterId !== edit.rosterId,
+      queryKey: getQueryKey('roster', { teamId: record.teamId }),
+      predicate: ({ queryKey }) => queryKey[0].rosterId !== record.rosterId,
     });
   }
 
-  function handleFailure(edit, error) {
-    if (error.isSessionEnded) {
-      dequeue(edit);
-    } else if (error.isRetryable) {
-      setState({ saveError: error });
-      hideRetryToast = showErrorToast(error, sendPendingEdits);
+  function failEdit(record, error) {
+    rollBackFirstEdit(listPendingEdits(record.rosterId));
+    if (errorHandlersById.get(record.id)?.(error)) {
+      deleteEditRecord(record);
     } else {
-      rollBack(edit);
-      invalidateResources(queryClient, [
-        'roster',
-        'rosters',
-        'rosterChanges',
-        'members',
-        'shiftTypes',
-        'leave',
-      ]);
-      const { onError = reportRestoredEditRefusal } = edit;
-      onError(error);
+      markEditFailed(record, error);
+      showErrorToast(error);
     }
+    errorHandlersById.delete(record.id);
+    invalidateResources(queryClient, CONFLICT_RESOURCES);
   }
 
   /** Later edits can touch the same cells, so they are reverted first and then applied again. */
-  function rollBack(edit) {
-    listPendingEdits(edit.rosterId).reverse().map(invertEdit).forEach(applyToCache);
-    dequeue(edit);
-    listPendingEdits(edit.rosterId).forEach(applyToCache);
-  }
-
-  function applyToCache(edit) {
-    updateCache(getRosterKey(edit), (roster) => applyEditToRoster(roster, edit));
-    if (hasLeaveChanges(edit)) {
-      updateCache(getQueryKey('leave', { teamId: edit.teamId }), (leave) =>
-        applyEditToLeave(leave, edit),
-      );
+  function rollBackFirstEdit(records) {
+    const inverses = records.map((record) => ({ ...record, edit: invertEdit(record.edit) }));
+    for (const record of [...inverses.reverse(), ...records.slice(1)]) {
+      applyEditToCache(queryClient, record);
     }
-  }
-
-  function updateCache(queryKey, update) {
-    queryClient.setQueryData(queryKey, (data) => data && update(data));
   }
 
   return { enqueueEdit, sendPendingEdits };
 }
 
-/** An edit that was restored from storage has no `onError`, and its roster may not be on screen. */
-function reportRestoredEditRefusal(error) {
-  const message = t('errors.restoredEditRefused', { reason: getErrorMessage(error) });
-  showToast({ type: 'error', message });
-}
-
-function getRosterKey({ teamId, rosterId }) {
-  return getQueryKey('roster', { teamId, rosterId });
-}
-
-function listPendingEdits(rosterId) {
-  return getState().pendingEdits.filter((edit) => edit.rosterId === rosterId);
-}
-
-function dequeue(edit) {
-  setState(({ pendingEdits }) => ({
-    pendingEdits: pendingEdits.filter((pendingEdit) => pendingEdit !== edit),
-  }));
+function reportOverfilledGaps([gap, ...otherGaps]) {
+  if (!gap) return;
+  const values = { ...gap, date: formatDate(gap.date), count: otherGaps.length };
+  showToast({ type: 'error', message: t('roster.cover.overfilled', values) });
 }

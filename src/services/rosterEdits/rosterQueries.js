@@ -2,9 +2,9 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { getCellKey, indexByCell } from '../../scheduling/edits/assignmentChanges';
+import { applyEditToLeave, applyEditToRoster, hasLeaveChanges } from '../../scheduling/edits/rosterEdits';
 import { useRosterEditStore } from '../../stores/rosterEditStore';
-import { getQueryKey } from '../queryClient';
-import { applyEditToLeave, applyEditToRoster } from './edits';
+import { getQueryKey, invalidateQueries, invalidateResources } from '../queryClient';
 
 export function getRosterQuery(api, teamId, rosterId) {
   async function fetchRoster({ client, queryKey }) {
@@ -17,8 +17,8 @@ export function getRosterQuery(api, teamId, rosterId) {
       const { revision, status, changeCount, assignments, dayNotes } = cached;
       return { ...fetched, revision, status, changeCount, assignments, dayNotes };
     }
-    return getPendingEdits()
-      .filter((edit) => edit.rosterId === rosterId)
+    return listPendingEdits(rosterId)
+      .map(({ edit }) => edit)
       .reduce(applyEditToRoster, fetched);
   }
 
@@ -32,16 +32,52 @@ export function getRosterQuery(api, teamId, rosterId) {
 export function getLeaveQuery(api, teamId) {
   async function fetchLeave() {
     const fetched = await api.listLeave(teamId);
-    return getPendingEdits()
-      .filter((edit) => edit.teamId === teamId)
+    return useRosterEditStore.getState().pendingEdits
+      .filter((record) => record.teamId === teamId)
+      .map(({ edit }) => edit)
       .reduce(applyEditToLeave, fetched);
   }
 
   return { queryKey: getQueryKey('leave', { teamId }), queryFn: fetchLeave };
 }
 
-function getPendingEdits() {
-  return useRosterEditStore.getState().pendingEdits;
+export function listPendingEdits(rosterId) {
+  return useRosterEditStore.getState().pendingEdits.filter((record) => record.rosterId === rosterId);
+}
+
+export function applyEditToCache(queryClient, { teamId, rosterId, edit }) {
+  updateQueries(queryClient, getQueryKey('roster', { teamId, rosterId }), (roster) =>
+    applyEditToRoster(roster, edit),
+  );
+  if (hasLeaveChanges(edit)) {
+    updateQueries(queryClient, getQueryKey('leave', { teamId }), (leave) =>
+      applyEditToLeave(leave, edit),
+    );
+  }
+}
+
+/** Records the `EditResult` of an edit that has left the queue. */
+export function applyResultToCache(queryClient, { teamId, rosterId }, { previousRevision, ...rosterState }) {
+  const queryKey = getQueryKey('roster', { teamId, rosterId });
+  const hasLaterEdits = listPendingEdits(rosterId).length > 0;
+  const state = hasLaterEdits ? { ...rosterState, status: 'draft' } : rosterState;
+
+  updateQueries(queryClient, getQueryKey('rosters', { teamId }), (rosters) =>
+    rosters.map((roster) => (roster.id === rosterId ? { ...roster, ...state } : roster)),
+  );
+
+  // A refetch can deliver the new revision first. Any other value means that someone else edited.
+  const cachedRevision = queryClient.getQueryData(queryKey)?.revision;
+  if (cachedRevision === previousRevision || cachedRevision === state.revision) {
+    updateQueries(queryClient, queryKey, (roster) => ({ ...roster, ...state }));
+  } else {
+    invalidateQueries(queryClient, { queryKey, refetchType: 'all' });
+    invalidateResources(queryClient, ['rosters']);
+  }
+}
+
+function updateQueries(queryClient, queryKey, update) {
+  queryClient.setQueriesData({ queryKey }, (data) => data && update(data));
 }
 
 /** The default matches array items by index, so one inserted assignment would replace all after it. */
@@ -57,9 +93,9 @@ function shareAssignments(previous, next) {
   let isEqual = previous.length === next.length;
   const shared = next.map((assignment) => {
     const previousAssignment = previousByCell.get(getCellKey(assignment));
-    if (previousAssignment?.shiftTypeId === assignment.shiftTypeId) return previousAssignment;
-    isEqual = false;
-    return assignment;
+    const sharedAssignment = replaceEqualDeep(previousAssignment, assignment);
+    if (sharedAssignment !== previousAssignment) isEqual = false;
+    return sharedAssignment;
   });
   return isEqual ? previous : shared;
 }

@@ -1,0 +1,80 @@
+// Keeps the pending and failed edits in `useRosterEditStore` and on the phone. Each record is an
+// item of its own, because Android cannot read an item above 2 MB and an edit can be half of that.
+import AsyncStorage from '@react-native-async-storage/async-storage';
+
+import { useRosterEditStore } from '../../stores/rosterEditStore';
+import { migrateVersion0, VERSION_0_KEY } from './migrateStoredEdits';
+
+const KEY_PREFIX = 'evenrota.rosterEdit.';
+
+const { getState, setState } = useRosterEditStore;
+
+/** Reads the stored records into the store. */
+export async function restoreRosterEdits() {
+  const migratedRecords = await readMigratedRecords();
+  const storedItems = await AsyncStorage.multiGet(await listRecordKeys());
+  const storedRecords = storedItems.map(([, value]) => JSON.parse(value));
+  const storedIds = new Set(storedRecords.map(({ id }) => id));
+  const newRecords = migratedRecords.filter(({ id }) => !storedIds.has(id));
+  const records = [...newRecords, ...storedRecords].sort(
+    (first, second) => first.sequenceNumber - second.sequenceNumber,
+  );
+  setState({
+    pendingEdits: records.filter(({ error }) => !error),
+    failedEdits: records.filter(({ error }) => error),
+  });
+
+  await Promise.all(newRecords.map(writeRecord));
+  if (getState().unstoredIds.length === 0) await AsyncStorage.removeItem(VERSION_0_KEY);
+}
+
+export async function eraseRosterEdits() {
+  setState(useRosterEditStore.getInitialState());
+  await AsyncStorage.multiRemove([VERSION_0_KEY, ...(await listRecordKeys())]);
+}
+
+export function addPendingEdit(fields) {
+  const { pendingEdits, failedEdits } = getState();
+  const lastRecord = pendingEdits.at(-1) ?? failedEdits.at(-1);
+  const record = { ...fields, sequenceNumber: (lastRecord?.sequenceNumber ?? 0) + 1 };
+  setState({ pendingEdits: [...pendingEdits, record] });
+  writeRecord(record);
+}
+
+/** @param {import('../api/ApiError').ApiError} error */
+export function markEditFailed(record, { code, cells }) {
+  const failedRecord = { ...record, error: { code, cells } };
+  setState(({ pendingEdits, failedEdits }) => ({
+    pendingEdits: pendingEdits.filter(({ id }) => id !== record.id),
+    failedEdits: [...failedEdits, failedRecord],
+  }));
+  writeRecord(failedRecord);
+}
+
+export function deleteEditRecord(record) {
+  const isOther = ({ id }) => id !== record.id;
+  setState(({ pendingEdits, failedEdits }) => ({
+    pendingEdits: pendingEdits.filter(isOther),
+    failedEdits: failedEdits.filter(isOther),
+  }));
+  // A pending record that stays behind is harmless: its idempotency key stops a second write.
+  AsyncStorage.removeItem(KEY_PREFIX + record.id).catch(() => {});
+}
+
+async function writeRecord(record) {
+  try {
+    await AsyncStorage.setItem(KEY_PREFIX + record.id, JSON.stringify(record));
+  } catch {
+    setState(({ unstoredIds }) => ({ unstoredIds: [...unstoredIds, record.id] }));
+  }
+}
+
+async function readMigratedRecords() {
+  // Version 0 kept all edits in one item, which Android cannot read if it is above 2 MB.
+  const item = await AsyncStorage.getItem(VERSION_0_KEY).catch(() => null);
+  return item ? migrateVersion0(JSON.parse(item)) : [];
+}
+
+async function listRecordKeys() {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+}
