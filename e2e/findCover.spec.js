@@ -77,8 +77,14 @@ test('the second of two managers to cover one sick call is refused', async ({ op
   const page = await openApp(manager, team);
   const releaseEdit = await holdNextRequest(page, '**/assignments');
   await coverSickCall(page);
-  const slot = { membershipId: members.Ben.id, date: addCalendarDays(roster.startDate, 4), shiftTypeId: shiftTypes.N.id };
-  await manager.request('PATCH', `/rosters/${roster.id}/assignments`, { changes: createCoverChanges(slot, members.Chloe.id) });
+  const slot = {
+    membershipId: members.Ben.id,
+    date: addCalendarDays(roster.startDate, 4),
+    shiftTypeId: shiftTypes.N.id,
+  };
+  await manager.request('PATCH', `/rosters/${roster.id}/assignments`, {
+    changes: createCoverChanges(slot, members.Chloe.id),
+  });
 
   releaseEdit();
 

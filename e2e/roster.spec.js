@@ -120,7 +120,10 @@ test('Discard changes takes back cleared shifts and a new note', async ({ openAp
   await publishRoster(team, roster);
   const changes = (await listAssignments()).map((assignment) => createChange(assignment, null));
   const noteChanges = [{ date: roster.startDate, expectedText: '', text: 'Closed for repairs' }];
-  await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, { changes, noteChanges });
+  await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, {
+    changes,
+    noteChanges,
+  });
   const page = await openApp(team.manager, team);
   await expect(page.getByText('Draft · 3 changes')).toBeVisible();
 

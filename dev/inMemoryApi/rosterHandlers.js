@@ -30,7 +30,9 @@ function updateAssignments(data, { parameters, body }) {
     .map(({ date, shiftTypeId }) => ({
       date,
       shiftTypeId,
-      assignedCount: assignments.filter((cell) => cell.date === date && cell.shiftTypeId === shiftTypeId).length,
+      assignedCount: assignments.filter(
+        (cell) => cell.date === date && cell.shiftTypeId === shiftTypeId,
+      ).length,
     }));
   return { previousRevision, revision, status, changeCount, shiftCounts };
 }

@@ -21,7 +21,15 @@ import { Button, ButtonRow, CheckboxRow, Note } from '../common';
  * Saves the new holder, or none, together with any sick leave as one step of Undo. With
  * `offersMessage`, the phone's share sheet can then open with a message to the people affected.
  */
-export function CoverActions({ context, slot, gapCover, offersMessage, selectedId, shortNames, onDone }) {
+export function CoverActions({
+  context,
+  slot,
+  gapCover,
+  offersMessage,
+  selectedId,
+  shortNames,
+  onDone,
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useServices();
@@ -51,7 +59,12 @@ export function CoverActions({ context, slot, gapCover, offersMessage, selectedI
   }
 
   async function saveCover(replacementId) {
-    const sickLeave = { id: createClientId(), membershipId: holderId, startDate: date, endDate: date };
+    const sickLeave = {
+      id: createClientId(),
+      membershipId: holderId,
+      startDate: date,
+      endDate: date,
+    };
     const isAccepted = await submitEdit(createCoverChanges(slot, replacementId), {
       addedLeave: recordsSickLeave ? sickLeave : undefined,
       allowArchivedShiftTypes: Boolean(holderId),

@@ -18,7 +18,14 @@ export function useIsNarrowBar() {
 export function ActionButton({ icon, ...props }) {
   const isNarrow = useIsNarrowBar();
   return (
-    <Button compact mode="contained-tonal" icon={isNarrow ? undefined : icon} requiresConnection style={styles.button} {...props} />
+    <Button
+      compact
+      mode="contained-tonal"
+      icon={isNarrow ? undefined : icon}
+      requiresConnection
+      style={styles.button}
+      {...props}
+    />
   );
 }
 
@@ -29,7 +36,12 @@ export function ActionBar({ rosterId, children }) {
   return (
     <View style={styles.bar}>
       {children}
-      <ActionButton mode="contained" icon="check" requiresConnection={false} onPress={() => navigation.navigate('Review', { rosterId })}>
+      <ActionButton
+        mode="contained"
+        icon="check"
+        requiresConnection={false}
+        onPress={() => navigation.navigate('Review', { rosterId })}
+      >
         {t('roster.actions.check')}
       </ActionButton>
     </View>

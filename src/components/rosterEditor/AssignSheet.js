@@ -80,7 +80,10 @@ export function AssignSheet({ context, cell, onFindCover, onError, onDismiss }) 
   function saveCell(shiftTypeId) {
     const change = createCellChange(context, cell, shiftTypeId);
     onDismiss();
-    submitEdit([change], { targetGaps: listTargetGaps(context, [change]), onError: (error) => onError(error, change) });
+    submitEdit([change], {
+      targetGaps: listTargetGaps(context, [change]),
+      onError: (error) => onError(error, change),
+    });
   }
 
   const footer = (

@@ -1,6 +1,11 @@
 import { screen } from '@testing-library/react-native';
 
-import { buildLeave, buildPublication, buildPublishedRoster, parseRows } from '../../../dev/testing/builders';
+import {
+  buildLeave,
+  buildPublication,
+  buildPublishedRoster,
+  parseRows,
+} from '../../../dev/testing/builders';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -16,7 +21,10 @@ async function openDialog({ draftRows, publishedRows, ...options }) {
 }
 
 test('returns to the published version', async () => {
-  const { server } = await openDialog({ draftRows: { B: 'E', C: 'N' }, publishedRows: { B: 'MM' } });
+  const { server } = await openDialog({
+    draftRows: { B: 'E', C: 'N' },
+    publishedRows: { B: 'MM' },
+  });
 
   await pressButton('Discard');
 
@@ -34,7 +42,11 @@ test('has nothing to discard once another manager has published', async () => {
 });
 
 test('says before and after that a sick member’s shift is left with nobody', async () => {
-  await openDialog({ draftRows: { C: 'N' }, publishedRows: { B: 'N' }, leave: [buildLeave({ type: 'sick' })] });
+  await openDialog({
+    draftRows: { C: 'N' },
+    publishedRows: { B: 'N' },
+    leave: [buildLeave({ type: 'sick' })],
+  });
   expect(screen.getByText(/will have nobody in Ben’s place. Ben is on leave/)).toBeOnTheScreen();
 
   await pressButton('Discard');

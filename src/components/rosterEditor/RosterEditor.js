@@ -143,7 +143,15 @@ export function RosterEditor({ rosters, publications, target }) {
         </>
       }
       actions={actions}
-      footer={context && patternsQuery.data && <><UnsavedEditsNotice />{footersByMode[mode]}</>}
+      footer={
+        context &&
+        patternsQuery.data && (
+          <>
+            <UnsavedEditsNotice />
+            {footersByMode[mode]}
+          </>
+        )
+      }
     >
       <PeriodSwitcher
         week={week}

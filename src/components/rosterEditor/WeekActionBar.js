@@ -34,7 +34,12 @@ export function WeekActionBar({ context, patterns }) {
 
   return (
     <ActionBar rosterId={rosterId}>
-      <ActionButton accessibilityLabel={t('roster.actions.applyPatterns')} onPress={handleApplyPatterns}>{t(isNarrow ? 'roster.actions.patterns' : 'roster.actions.applyPatterns')}</ActionButton>
+      <ActionButton
+        accessibilityLabel={t('roster.actions.applyPatterns')}
+        onPress={handleApplyPatterns}
+      >
+        {t(isNarrow ? 'roster.actions.patterns' : 'roster.actions.applyPatterns')}
+      </ActionButton>
       <ActionButton icon="auto-fix" onPress={() => navigation.navigate('AutoFill', { rosterId })}>
         {t('roster.actions.autoFill')}
       </ActionButton>

@@ -25,7 +25,10 @@ export function useQuickAssign(rosterId, context) {
       const name = getFirstName(context.membersById.get(cell.membershipId).displayName);
       const shiftName = context.shiftTypesById.get(shiftTypeId)?.name;
       haptics.playError();
-      showToast({ type: 'error', message: t(`roster.blocked.${skipped[0].reason}`, { name, shiftName }) });
+      showToast({
+        type: 'error',
+        message: t(`roster.blocked.${skipped[0].reason}`, { name, shiftName }),
+      });
     } else if (changes.length > 0) {
       haptics.playSelection();
       submitEdit(changes, { targetGaps: listTargetGaps(context, changes) });

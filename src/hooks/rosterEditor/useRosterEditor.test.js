@@ -40,10 +40,20 @@ async function renderEditor({ row = '', roster = buildRoster({ rows: { B: row } 
   const view = await renderDataHook(
     () => {
       const { data } = useRoster(ROSTER_ID);
-      const context = { roster: data, members: useMembers().data, shiftTypes: useShiftTypes().data, leave: useLeave().data };
+      const context = {
+        roster: data,
+        members: useMembers().data,
+        shiftTypes: useShiftTypes().data,
+        leave: useLeave().data,
+      };
       const shownRow = data && formatRow(data.assignments, DATES, 'B');
       if (data && shownRow !== shownRows.at(-1)) shownRows.push(shownRow);
-      return { ...context, otherSaveError: useRosterEditor('other').saveError, ...useRosterEditor(ROSTER_ID), ...useUndo(context) };
+      return {
+        ...context,
+        otherSaveError: useRosterEditor('other').saveError,
+        ...useRosterEditor(ROSTER_ID),
+        ...useUndo(context),
+      };
     },
     { rosters: [roster] },
   );
@@ -55,8 +65,8 @@ async function renderEditor({ row = '', roster = buildRoster({ rows: { B: row } 
     getStoredRow: () => formatRow(view.server.data.rosters[0].assignments, DATES, 'B'),
     async submitEdit(changes, options) {
       act(() => {
-view.result.current.submitEdit(changes, options);
-});
+        view.result.current.submitEdit(changes, options);
+      });
       await settleApp();
     },
     async undoStep() {
@@ -146,7 +156,7 @@ describe('saving', () => {
     expect(shownRows.at(-1)).toBe('M-N----');
   });
 
-  test("refetches when someone else has already made the same edit", async () => {
+  test('refetches when someone else has already made the same edit', async () => {
     const { server, submitEdit, shownRows } = await renderEditor();
     Object.assign(server.data.rosters[0], { revision: 1, assignments: parseRows({ B: 'M-N' }) });
 
@@ -255,7 +265,10 @@ describe('a network failure', () => {
   test('is no error of another roster', async () => {
     const { result } = await renderEditorWithUnsentEdits();
 
-    expect(result.current).toMatchObject({ saveError: { code: 'network_error' }, otherSaveError: null });
+    expect(result.current).toMatchObject({
+      saveError: { code: 'network_error' },
+      otherSaveError: null,
+    });
   });
 
   test('Retry sends every edit', async () => {

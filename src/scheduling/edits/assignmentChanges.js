@@ -107,7 +107,8 @@ export function dropBlockedChanges(
 
   function findSkipReason(change, assignment) {
     const { membershipId, date, shiftTypeId } = change;
-    if (!hasValuesOf(assignment, getExpectedAssignment(change))) return SKIP_REASONS.staleAssignment;
+    if (!hasValuesOf(assignment, getExpectedAssignment(change)))
+      return SKIP_REASONS.staleAssignment;
     if (shiftTypeId === null) return null;
     if (!membersById.get(membershipId)?.active) return SKIP_REASONS.inactiveMember;
     if (findLeaveOnDate(leaveByMember.get(membershipId) ?? [], date)) return SKIP_REASONS.leave;

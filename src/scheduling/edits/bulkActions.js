@@ -71,7 +71,9 @@ export function planDiscardChanges(context, snapshot) {
   const currentByCell = indexByCell(context.assignments);
   const publishedByCell = indexByCell(snapshot.assignments);
   const cellKeys = new Set([...currentByCell.keys(), ...publishedByCell.keys()]);
-  const changes = [...cellKeys].map((key) => createChange(currentByCell.get(key), publishedByCell.get(key)));
+  const changes = [...cellKeys].map((key) =>
+    createChange(currentByCell.get(key), publishedByCell.get(key)),
+  );
   const noteChanges = context.dates
     .map((date) => ({
       date,
@@ -79,5 +81,8 @@ export function planDiscardChanges(context, snapshot) {
       text: getDayNote(snapshot, date),
     }))
     .filter(({ expectedText, text }) => expectedText !== text);
-  return { ...dropBlockedChanges(context, changes, { allowArchivedShiftTypes: true }), noteChanges };
+  return {
+    ...dropBlockedChanges(context, changes, { allowArchivedShiftTypes: true }),
+    noteChanges,
+  };
 }

@@ -66,7 +66,8 @@ export function planRemainingEdits(context, failedEdits) {
   const remainingEdits = [];
   for (const failedEdit of failedEdits) {
     const { edit } = dropBlockedParts({ ...context, roster, leave }, failedEdit);
-    const isIncomplete = isIndivisible(failedEdit) && edit.changes.length < failedEdit.changes.length;
+    const isIncomplete =
+      isIndivisible(failedEdit) && edit.changes.length < failedEdit.changes.length;
     const { expectedVersion = roster.version } = edit;
     if (countEditChanges(edit) > 0 && !isIncomplete && expectedVersion === roster.version) {
       remainingEdits.push(edit);

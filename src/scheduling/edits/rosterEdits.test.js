@@ -1,4 +1,9 @@
-import { buildContext, buildLeave, buildMember, MONDAY } from '../../../dev/testing/schedulingBuilders';
+import {
+  buildContext,
+  buildLeave,
+  buildMember,
+  MONDAY,
+} from '../../../dev/testing/schedulingBuilders';
 import { planRemainingEdits, planUndo } from './rosterEdits';
 
 const SICK_LEAVE = { id: 'sick', membershipId: 'A', startDate: MONDAY, endDate: MONDAY };

@@ -30,7 +30,9 @@ function DayNoteForm({ rosterQuery, date, failedEdit }) {
   const { submitEdit } = useRosterEditor(rosterQuery.data.id);
   const [expectedText, setExpectedText] = useState(getDayNote(rosterQuery.data, date));
   const [failedChange] = failedEdit?.edit.noteChanges ?? [];
-  const [isStale, setIsStale] = useState((failedChange?.expectedText ?? expectedText) !== expectedText);
+  const [isStale, setIsStale] = useState(
+    (failedChange?.expectedText ?? expectedText) !== expectedText,
+  );
   const [isSaving, setIsSaving] = useState(false);
   const { control, formState, handleSubmit } = useForm({
     mode: 'onChange',
@@ -71,11 +73,21 @@ function DayNoteForm({ rosterQuery, date, failedEdit }) {
       footer={
         <ButtonRow>
           {expectedText !== '' && (
-            <Button mode="outlined" destructive requiresConnection disabled={isSaving} onPress={() => saveNote('')}>
+            <Button
+              mode="outlined"
+              destructive
+              requiresConnection
+              disabled={isSaving}
+              onPress={() => saveNote('')}
+            >
               {t('roster.note.remove')}
             </Button>
           )}
-          <Button requiresConnection loading={isSaving} onPress={handleSubmit(({ text }) => saveNote(text.trim()))}>
+          <Button
+            requiresConnection
+            loading={isSaving}
+            onPress={handleSubmit(({ text }) => saveNote(text.trim()))}
+          >
             {t(isStale && expectedText ? 'roster.note.replace' : 'common.save')}
           </Button>
         </ButtonRow>
@@ -110,7 +122,9 @@ function DayNoteForm({ rosterQuery, date, failedEdit }) {
 export function DayNoteScreen({ route }) {
   const { rosterId, date, failedEditId } = route.params;
   const rosterQuery = useRoster(rosterId);
-  const failedEdit = useRosterEditStore(({ failedEdits }) => failedEdits.find(({ id }) => id === failedEditId));
+  const failedEdit = useRosterEditStore(({ failedEdits }) =>
+    failedEdits.find(({ id }) => id === failedEditId),
+  );
   if (!rosterQuery.data) return <Screen title={formatDate(date)} queries={[rosterQuery]} />;
   return <DayNoteForm rosterQuery={rosterQuery} date={date} failedEdit={failedEdit} />;
 }

@@ -20,5 +20,10 @@ export function RosterScreen({ route }) {
   }
   if (rosters) return <FirstRoster />;
   if (isOffline && publications.length > 0) return <OfflineRoster publications={publications} />;
-  return <Screen surface><UnsavedEditsNotice /><QueryState queries={[rostersQuery]} skeleton={<RosterSkeleton />} /></Screen>;
+  return (
+    <Screen surface>
+      <UnsavedEditsNotice />
+      <QueryState queries={[rostersQuery]} skeleton={<RosterSkeleton />} />
+    </Screen>
+  );
 }

@@ -329,7 +329,12 @@ test('an ended roster keeps the shift times that it was published with', async (
   await renderRoster({
     now: '2027-03-20T12:00:00Z',
     shiftTypes: [{ ...MORNING, end: '19:00' }],
-    rosters: [buildPublishedRoster({ rows: { B: 'M' }, publishedSetup: { timeZone: 'Europe/London', shiftTypes: [MORNING] } })],
+    rosters: [
+      buildPublishedRoster({
+        rows: { B: 'M' },
+        publishedSetup: { timeZone: 'Europe/London', shiftTypes: [MORNING] },
+      }),
+    ],
     publications: [buildPublication({ rows: { B: 'M' } })],
   });
 

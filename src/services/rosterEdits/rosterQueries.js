@@ -2,7 +2,11 @@
 import { replaceEqualDeep } from '@tanstack/react-query';
 
 import { getCellKey, indexByCell } from '../../scheduling/edits/assignmentChanges';
-import { applyEditToLeave, applyEditToRoster, hasLeaveChanges } from '../../scheduling/edits/rosterEdits';
+import {
+  applyEditToLeave,
+  applyEditToRoster,
+  hasLeaveChanges,
+} from '../../scheduling/edits/rosterEdits';
 import { useRosterEditStore } from '../../stores/rosterEditStore';
 import { getQueryKey, invalidateQueries, invalidateResources } from '../queryClient';
 
@@ -32,8 +36,9 @@ export function getRosterQuery(api, teamId, rosterId) {
 export function getLeaveQuery(api, teamId) {
   async function fetchLeave() {
     const fetched = await api.listLeave(teamId);
-    return useRosterEditStore.getState().pendingEdits
-      .filter((record) => record.teamId === teamId)
+    return useRosterEditStore
+      .getState()
+      .pendingEdits.filter((record) => record.teamId === teamId)
       .map(({ edit }) => edit)
       .reduce(applyEditToLeave, fetched);
   }
@@ -42,7 +47,9 @@ export function getLeaveQuery(api, teamId) {
 }
 
 export function listPendingEdits(rosterId) {
-  return useRosterEditStore.getState().pendingEdits.filter((record) => record.rosterId === rosterId);
+  return useRosterEditStore
+    .getState()
+    .pendingEdits.filter((record) => record.rosterId === rosterId);
 }
 
 export function applyEditToCache(queryClient, { teamId, rosterId, edit }) {
@@ -57,7 +64,11 @@ export function applyEditToCache(queryClient, { teamId, rosterId, edit }) {
 }
 
 /** Records the `EditResult` of an edit that has left the queue. */
-export function applyResultToCache(queryClient, { teamId, rosterId }, { previousRevision, ...rosterState }) {
+export function applyResultToCache(
+  queryClient,
+  { teamId, rosterId },
+  { previousRevision, ...rosterState },
+) {
   const queryKey = getQueryKey('roster', { teamId, rosterId });
   const hasLaterEdits = listPendingEdits(rosterId).length > 0;
   const state = hasLaterEdits ? { ...rosterState, status: 'draft' } : rosterState;

@@ -64,7 +64,9 @@ export function FailedEditSummary({ context, record: { edit, error }, onEditNote
         subtitle={getErrorMessage(error)}
         style={styles.row}
       />
-      {typedNote && <Note tone="neutral" icon={null} message={typedNote.text} action={editButton} />}
+      {typedNote && (
+        <Note tone="neutral" icon={null} message={typedNote.text} action={editButton} />
+      )}
     </>
   );
 }

@@ -1,13 +1,22 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen } from '@testing-library/react-native';
 
-import { buildRoster, MONDAY, parseRows, ROSTER_ID, TEAM_ID } from '../../../../dev/testing/builders';
+import {
+  buildRoster,
+  MONDAY,
+  parseRows,
+  ROSTER_ID,
+  TEAM_ID,
+} from '../../../../dev/testing/builders';
 import { pressButton } from '../../../../dev/testing/interactions';
 import { openRoute, renderApp, restartApp, settleApp } from '../../../../dev/testing/renderApp';
 import { createChange } from '../../../scheduling/edits/assignmentChanges';
 
 function buildFill(rows) {
-  return { changes: parseRows(rows).map((assignment) => createChange(null, assignment)), noteChanges: [] };
+  return {
+    changes: parseRows(rows).map((assignment) => createChange(null, assignment)),
+    noteChanges: [],
+  };
 }
 
 async function enqueueEdits({ services }, edits) {
