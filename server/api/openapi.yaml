@@ -1035,43 +1035,20 @@ paths:
       tags:
         - Rosters
       operationId: updateAssignments
-      summary: Apply an atomic compare-and-set batch
-      description: Managers only. A cell that already holds `shiftTypeId` is a no-op.
-        409 `double_booking`, `stale_assignment`, `leave_conflict` or
-        `inactive_member`; 422 for a repeated cell or a date outside the roster.
+      x-max-body-bytes: 2097152
+      summary: Apply one edit to the working copy, whole or not at all
+      description: Managers only. Every expected value must match, unless the whole
+        edit is already in place, which is a no-op. 409 `double_booking`,
+        `stale_assignment`, `leave_conflict`, `inactive_member`,
+        `archived_shift_type`, `stale_day_note`, `stale_sick_leave` or
+        `outdated_publication`; 422 for an empty edit, a repeated cell or note,
+        or a date outside the roster.
       requestBody:
         required: true
         content:
           application/json:
             schema:
-              $ref: "#/components/schemas/AssignmentBatch"
-      responses:
-        "200":
-          description: OK
-          content:
-            application/json:
-              schema:
-                $ref: "#/components/schemas/EditResult"
-        4XX:
-          $ref: "#/components/responses/Failure"
-        5XX:
-          $ref: "#/components/responses/Failure"
-  /rosters/{rosterId}/day-notes/{date}:
-    parameters:
-      - $ref: "#/components/parameters/rosterIdParameter"
-      - $ref: "#/components/parameters/dateParameter"
-    put:
-      tags:
-        - Rosters
-      operationId: setDayNote
-      summary: Set or delete a day's note
-      description: Managers only. 409 `stale_day_note`.
-      requestBody:
-        required: true
-        content:
-          application/json:
-            schema:
-              $ref: "#/components/schemas/DayNoteUpdate"
+              $ref: "#/components/schemas/RosterEdit"
       responses:
         "200":
           description: OK
@@ -1815,13 +1792,6 @@ components:
       schema:
         type: string
         format: uuid
-    dateParameter:
-      name: date
-      in: path
-      required: true
-      schema:
-        type: string
-        format: date
     publicationIdParameter:
       name: publicationId
       in: path
@@ -1882,6 +1852,8 @@ components:
         - double_booking
         - stale_assignment
         - stale_day_note
+        - stale_sick_leave
+        - archived_shift_type
         - leave_conflict
         - stale_revision
         - empty_roster
@@ -1933,7 +1905,7 @@ components:
           items:
             $ref: "#/components/schemas/ConflictingCell"
           description: With `double_booking`, `stale_assignment`, `leave_conflict`,
-            `inactive_member` and `link_conflict`.
+            `inactive_member`, `archived_shift_type` and `link_conflict`.
     FieldValues:
       type: object
       additionalProperties: true
@@ -3119,6 +3091,7 @@ components:
       properties:
         rosters:
           type: array
+          maxItems: 12000
           items:
             $ref: "#/components/schemas/Roster"
     RosterCreation:
@@ -3156,18 +3129,38 @@ components:
               type: integer
             assignments:
               type: array
+              maxItems: 11200
               items:
                 $ref: "#/components/schemas/Assignment"
             boundaryAssignments:
               type: array
+              maxItems: 5600
               items:
                 $ref: "#/components/schemas/Assignment"
               description: The 7 days before and after this roster, from the working copies of
                 other rosters.
             dayNotes:
               type: array
+              maxItems: 28
               items:
                 $ref: "#/components/schemas/DayNote"
+            publishedSetup:
+              $ref: "#/components/schemas/RosterSetup"
+    RosterSetup:
+      type: object
+      description: What an ended roster uses in place of the team's present time zone
+        and shift types.
+      required:
+        - timeZone
+        - shiftTypes
+      properties:
+        timeZone:
+          type: string
+        shiftTypes:
+          type: array
+          maxItems: 1000
+          items:
+            $ref: "#/components/schemas/ShiftType"
     RosterState:
       type: object
       required:
@@ -3188,11 +3181,33 @@ components:
         - type: object
           required:
             - previousRevision
+            - shiftCounts
           properties:
             previousRevision:
               type: integer
               description: The revision that the request found. Equals `revision` after a
                 no-op.
+            shiftCounts:
+              type: array
+              maxItems: 5600
+              items:
+                $ref: "#/components/schemas/ShiftCount"
+              description: How many people now work each shift that the edit assigns.
+    ShiftCount:
+      type: object
+      required:
+        - date
+        - shiftTypeId
+        - assignedCount
+      properties:
+        date:
+          type: string
+          format: date
+        shiftTypeId:
+          type: string
+          format: uuid
+        assignedCount:
+          type: integer
     Assignment:
       type: object
       required:
@@ -3216,6 +3231,7 @@ components:
       properties:
         assignments:
           type: array
+          maxItems: 11200
           items:
             $ref: "#/components/schemas/Assignment"
     AssignmentChange:
@@ -3245,19 +3261,84 @@ components:
           type: string
           format: uuid
           nullable: true
-    AssignmentBatch:
+    RosterEdit:
       type: object
-      required:
-        - changes
       properties:
         changes:
           type: array
-          minItems: 1
           maxItems: 5600
           items:
             $ref: "#/components/schemas/AssignmentChange"
           x-oapi-codegen-extra-tags:
-            binding: required,min=1,max=5600,dive
+            binding: max=5600,dive
+        noteChanges:
+          type: array
+          maxItems: 28
+          items:
+            $ref: "#/components/schemas/NoteChange"
+          x-oapi-codegen-extra-tags:
+            binding: max=28,dive
+        addedLeave:
+          $ref: "#/components/schemas/SickLeave"
+        removedLeave:
+          $ref: "#/components/schemas/SickLeave"
+        expectedVersion:
+          type: integer
+          description: Refuses the edit if the roster's `version` differs. Undo and
+            Discard send it.
+        allowArchivedShiftTypes:
+          type: boolean
+          description: For an edit that moves a shift or puts one back.
+    NoteChange:
+      type: object
+      description: A compare-and-set on one day's note. Empty text is no note.
+      required:
+        - date
+        - expectedText
+        - text
+      properties:
+        date:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags:
+            binding: required
+        expectedText:
+          type: string
+        text:
+          type: string
+          maxLength: 200
+          x-oapi-codegen-extra-tags:
+            binding: max=200,nonul
+    SickLeave:
+      type: object
+      description: Approved sick leave. Adding it expects no other approved sick leave
+        on its dates, and removing it expects the entry to be unchanged.
+      required:
+        - id
+        - membershipId
+        - startDate
+        - endDate
+      properties:
+        id:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        membershipId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        startDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags:
+            binding: required
+        endDate:
+          type: string
+          format: date
+          x-oapi-codegen-extra-tags:
+            binding: required
     DayNote:
       type: object
       required:
@@ -3269,20 +3350,6 @@ components:
           format: date
         text:
           type: string
-    DayNoteUpdate:
-      type: object
-      required:
-        - text
-      properties:
-        text:
-          type: string
-          maxLength: 200
-          description: Empty text deletes the note.
-          x-oapi-codegen-extra-tags:
-            binding: max=200,nonul
-        expectedText:
-          type: string
-          description: Refuses the update if the note holds neither this nor `text`.
     ShiftCategory:
       type: string
       enum:
