@@ -31,6 +31,7 @@ export function buildTeam(overrides) {
     createdAt: CREATED_AT,
     membershipId: 'A',
     role: 'manager',
+    worksShifts: overrides?.role === 'staff',
     memberCount: 4,
     ...overrides,
   };

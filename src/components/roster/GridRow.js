@@ -10,7 +10,7 @@ import { GRID_ROW_HEIGHT, GRID_TEXT_PROPS, gridStyles } from './gridLayout';
 import { memoByValue } from './memoByValue';
 
 function describeHours(t, { member, assignedMinutes }) {
-  if (!member.active) return t('roster.grid.removed');
+  if (!member.active) return t('roster.grid.removed', { context: member.status });
   if (member.weeklyHoursTarget === 0) return formatMinutesAsHours(assignedMinutes);
   return t('roster.grid.hoursOfTarget', {
     hours: formatNumber(assignedMinutes / minutesInHour),

@@ -21,16 +21,16 @@ export function useBusyReasonLookup() {
   );
 }
 
-/** The open shifts that the user could claim. A manager has none, and fills gaps in the grid. */
+/** The open shifts that the user could claim. A manager who works no shifts has none. */
 export function useClaimableShifts() {
-  const { role } = useSelectedTeam();
+  const { worksShifts } = useSelectedTeam();
   const now = useNow();
   const { data: publications = NO_RECORDS } = useLatestPublications();
   const { data: shiftTypes = NO_RECORDS } = useCurrentShiftTypes();
   const findBusyReason = useBusyReasonLookup();
   const openShifts = useMemo(
-    () => (role === 'staff' ? listOpenShifts(publications, shiftTypes, now) : []),
-    [role, publications, shiftTypes, now],
+    () => (worksShifts ? listOpenShifts(publications, shiftTypes, now) : []),
+    [worksShifts, publications, shiftTypes, now],
   );
   return openShifts.filter(({ date }) => !findBusyReason(date));
 }
