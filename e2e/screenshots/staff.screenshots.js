@@ -126,6 +126,8 @@ test('staff: linking and removing', async ({ openApp }) => {
   const page = await openApp(team.manager, team);
   await openTab(page, 'Staff');
   await captureScene(page, 'link-suggestion');
+  await pressButton(page, 'Not the same');
+  await captureScene(page, 'link-suggestion-dismissed');
 
   await getRow(page, 'Ben Carter').click();
   await pressButton(page, 'More options');

@@ -206,6 +206,7 @@ components:
       properties:
         teams:
           type: array
+          maxItems: 50
           items: { $ref: '#/components/schemas/Team' }
     TeamCreation:
       type: object

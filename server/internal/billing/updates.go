@@ -8,7 +8,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
-	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
 )
@@ -40,12 +39,8 @@ func (s *Service) ApplyReceipt(ctx context.Context, receipt model.Receipt) error
 	if err != nil {
 		return postgres.MapNoRows(err, nil)
 	}
-	err = pgx.BeginFunc(ctx, s.pool, func(tx pgx.Tx) error {
-		location, err := lockTeamLocation(ctx, tx, stored.TeamID)
-		if err != nil {
-			return err
-		}
-		return updatePlan(ctx, tx, stored.TeamID, subscription, s.clock.Now().In(location))
+	err = s.teams.ExecLockedWithoutCaller(ctx, stored.TeamID, func(tx pgx.Tx, now time.Time) error {
+		return updatePlan(ctx, tx, stored.TeamID, subscription, now)
 	})
 	if err != nil {
 		return err
@@ -80,13 +75,4 @@ func findSubscription(ctx context.Context, db postgres.Querier, subscription Sub
 		SELECT team_id, purchaser_id, expires_at FROM subscriptions
 		WHERE store = $1 AND id IN ($2, $3) ORDER BY id = $2 DESC LIMIT 1`,
 		subscription.Store, subscription.ID, subscription.ReplacedID)
-}
-
-// lockTeamLocation takes the team's lock without a caller to authorize, and returns its time zone.
-func lockTeamLocation(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) (*time.Location, error) {
-	timeZone, err := postgres.QueryValue[string](ctx, tx, `SELECT time_zone FROM teams WHERE id = $1 FOR NO KEY UPDATE`, teamID)
-	if err != nil {
-		return nil, fmt.Errorf("lock team %s: %w", teamID, err)
-	}
-	return civil.LoadLocation(timeZone)
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -5,51 +6,70 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { useLinkSuggestionStore } from '../../stores/linkSuggestionStore';
 import { findLinkSuggestions } from '../../utils/names/nameMatching';
-import { Button, ButtonRow, Note } from '../common';
+import { AnswerArea, Button, ButtonRow, Note } from '../common';
 import { LinkDialog } from './LinkDialog';
 
 function getSuggestionKey({ nameOnlyMember, joinedMember }) {
   return `${nameOnlyMember.id} ${joinedMember.id}`;
 }
 
-/** Offers to link one pair of `members` at a time: a joiner and the entry with a matching name. */
-export function LinkSuggestion({ members }) {
+function SuggestionNote({ suggestion, isDismissed, onDismiss, onAccept }) {
   const { t } = useTranslation();
+  const answer = isDismissed && {
+    tone: 'neutral',
+    icon: 'link-variant-off',
+    label: t('staff.link.dismissed'),
+  };
+  return (
+    <Note
+      icon="link-variant"
+      title={t('staff.link.suggestionTitle', { name: suggestion.joinedMember.displayName })}
+      message={t('staff.link.suggestionMessage', { entryName: suggestion.nameOnlyMember.displayName })}
+    >
+      <View style={styles.actions}>
+        <AnswerArea answer={answer}>
+          <ButtonRow>
+            <Button compact mode="outlined" onPress={onDismiss}>
+              {t('staff.link.dismiss')}
+            </Button>
+            <Button compact requiresConnection onPress={onAccept}>
+              {t('staff.link.accept')}
+            </Button>
+          </ButtonRow>
+        </AnswerArea>
+      </View>
+    </Note>
+  );
+}
+
+/**
+ * Offers to link one pair of `members` at a time: a joiner and the entry with a matching name. A
+ * dismissed pair stays until the screen loses focus, so that a second tap cannot dismiss the next.
+ */
+export function LinkSuggestion({ members }) {
   const { dismissedKeys, dismissSuggestion } = useLinkSuggestionStore();
+  const [retainedSuggestions, setRetainedSuggestions] = useState([]);
   const [confirmingSuggestion, setConfirmingSuggestion] = useState(null);
   const suggestions = useMemo(() => findLinkSuggestions(members), [members]);
-  const suggestion = suggestions.find((pair) => !dismissedKeys.includes(getSuggestionKey(pair)));
+  const nextSuggestion = suggestions.find((pair) => !dismissedKeys.includes(getSuggestionKey(pair)));
+  if (!useIsFocused() && retainedSuggestions.length > 0) setRetainedSuggestions([]);
+
+  function handleDismiss(suggestion) {
+    dismissSuggestion(getSuggestionKey(suggestion));
+    setRetainedSuggestions([...retainedSuggestions, suggestion]);
+  }
 
   return (
     <>
-      {suggestion && (
-        <Note
-          icon="link-variant"
-          title={t('staff.link.suggestionTitle', { name: suggestion.joinedMember.displayName })}
-          message={t('staff.link.suggestionMessage', {
-            entryName: suggestion.nameOnlyMember.displayName,
-          })}
-        >
-          <View style={styles.actions}>
-            <ButtonRow>
-              <Button
-                compact
-                mode="outlined"
-                onPress={() => dismissSuggestion(getSuggestionKey(suggestion))}
-              >
-                {t('staff.link.dismiss')}
-              </Button>
-              <Button
-                compact
-                requiresConnection
-                onPress={() => setConfirmingSuggestion(suggestion)}
-              >
-                {t('staff.link.accept')}
-              </Button>
-            </ButtonRow>
-          </View>
-        </Note>
-      )}
+      {[...retainedSuggestions, nextSuggestion].filter(Boolean).map((suggestion) => (
+        <SuggestionNote
+          key={getSuggestionKey(suggestion)}
+          suggestion={suggestion}
+          isDismissed={suggestion !== nextSuggestion}
+          onDismiss={() => handleDismiss(suggestion)}
+          onAccept={() => setConfirmingSuggestion(suggestion)}
+        />
+      ))}
       {confirmingSuggestion && (
         <LinkDialog {...confirmingSuggestion} onDismiss={() => setConfirmingSuggestion(null)} />
       )}

@@ -169,6 +169,15 @@ describe('link suggestion', () => {
     expect(screen.getByLabelText('Link these two?')).toHaveTextContent(/a shift on the same day/);
   });
 
+  test('keeps its place, without buttons, once dismissed', async () => {
+    const { user } = await renderStaff({ members: [AMARA, buildNameOnlyMember('Ben C'), BEN] });
+
+    await user.press(screen.getByLabelText('Not the same'));
+
+    expect(screen.getByText('Kept as two people')).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Not the same')).toBeNull();
+  });
+
   test('stays dismissed after a restart', async () => {
     const app = await renderStaff({ members: [AMARA, buildNameOnlyMember('Ben C'), BEN] });
     await app.user.press(screen.getByLabelText('Not the same'));
