@@ -4002,6 +4002,7 @@ components:
       properties:
         teams:
           type: array
+          maxItems: 50
           items:
             $ref: "#/components/schemas/Team"
     TeamCreation:
