@@ -49,6 +49,8 @@ export function createSession({ tokenStorage, notifications, queryClient, offlin
     },
 
     async end() {
+      const user = queryClient.getQueryData(getQueryKey('user'));
+      if (user) usePreferencesStore.setState({ userId: user.id });
       useSessionStore.setState({ token: null });
       hideToast();
       await Promise.all([eraseUserData(), tokenStorage.deleteToken(), notifications.clearAll()]);

@@ -13,7 +13,7 @@ export const usePreferencesStore = createPersistedStore('preferences', (set) => 
   theme: 'system',
   /** @type {'24h'|'12h'} */
   clockFormat: '24h',
-  /** The user who signed in last. */
+  /** The user of the latest session. */
   userId: null,
   ...DEFAULT_USER_PREFERENCES,
 

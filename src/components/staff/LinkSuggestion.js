@@ -24,7 +24,9 @@ function SuggestionNote({ suggestion, isDismissed, onDismiss, onAccept }) {
     <Note
       icon="link-variant"
       title={t('staff.link.suggestionTitle', { name: suggestion.joinedMember.displayName })}
-      message={t('staff.link.suggestionMessage', { entryName: suggestion.nameOnlyMember.displayName })}
+      message={t('staff.link.suggestionMessage', {
+        entryName: suggestion.nameOnlyMember.displayName,
+      })}
     >
       <View style={styles.actions}>
         <AnswerArea answer={answer}>
@@ -51,7 +53,9 @@ export function LinkSuggestion({ members }) {
   const [retainedSuggestions, setRetainedSuggestions] = useState([]);
   const [confirmingSuggestion, setConfirmingSuggestion] = useState(null);
   const suggestions = useMemo(() => findLinkSuggestions(members), [members]);
-  const nextSuggestion = suggestions.find((pair) => !dismissedKeys.includes(getSuggestionKey(pair)));
+  const nextSuggestion = suggestions.find(
+    (pair) => !dismissedKeys.includes(getSuggestionKey(pair)),
+  );
   if (!useIsFocused() && retainedSuggestions.length > 0) setRetainedSuggestions([]);
 
   function handleDismiss(suggestion) {
