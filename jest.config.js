@@ -8,11 +8,10 @@ const TRANSPILED_PACKAGES = [
   'react-error-boundary',
   'react-native',
   'standard-navigation',
-  'yaml',
 ];
 
 /** Directories whose modules import nothing from React Native. */
-const LOGIC_DIRECTORIES = ['<rootDir>/src/scheduling/', '<rootDir>/src/utils/'];
+const LOGIC_DIRECTORIES = ['i18n', 'scheduling', 'utils'].map((name) => `<rootDir>/src/${name}/`);
 
 const logicProject = {
   displayName: 'logic',
@@ -27,6 +26,14 @@ function createPhoneProject(platform, testFilePattern) {
     testPathIgnorePatterns: LOGIC_DIRECTORIES,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+    transform: {
+      '\\.yaml$': '<rootDir>/dev/testing/yamlTransformer.js',
+      // The preset's own entry, with the engine that the phone builds are compiled for.
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } },
+      ],
+    },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',

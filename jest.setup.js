@@ -35,3 +35,8 @@ void require('react-native').InteractionManager;
 warnSpy.mockRestore();
 
 configure({ asyncUtilTimeout: 10_000 });
+
+// React's development build reads the clock and captures a stack for each element. React Native's
+// mock of the clock would record every call, and Jest raises the stack depth from 10 to 100.
+performance.now = Date.now;
+Error.stackTraceLimit = 10;

@@ -1,16 +1,11 @@
-/* global __dirname */
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-
 import Ajv from 'ajv';
 import addFormats from 'ajv-formats';
-import { parse } from 'yaml';
+
+import contract from '../../server/api/openapi.yaml';
 
 const HTTP_METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 
-export const contract = parse(
-  readFileSync(join(__dirname, '../../server/api/openapi.yaml'), 'utf8'),
-);
+export { contract };
 
 const ajv = new Ajv({ strict: false, validateSchema: false });
 addFormats(ajv, ['date', 'date-time', 'double']);

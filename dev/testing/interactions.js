@@ -2,9 +2,9 @@ import { screen, userEvent } from '@testing-library/react-native';
 
 import { settleApp } from './createTestServices';
 
-/** Presses the topmost button named `name`, and lets the requests that it starts finish. */
+/** Presses the one button named `name`, and lets its requests finish. Throws if several match. */
 export async function pressButton(name) {
-  await userEvent.press(screen.getAllByRole('button', { name }).at(-1));
+  await userEvent.press(screen.getByRole('button', { name }));
   await settleApp();
 }
 
