@@ -6,7 +6,7 @@ import { DecimalField, SelectField } from '../common';
 const CONTRACTS = ['full_time', 'part_time', 'casual'];
 
 /** The `contract` and `weeklyHoursTarget` fields of a form. */
-export function ContractFields({ control }) {
+export function ContractFields({ control, showsHours = true, hoursHint }) {
   const { t } = useTranslation();
   return (
     <>
@@ -16,14 +16,16 @@ export function ContractFields({ control }) {
         label={t('staff.contract')}
         options={CONTRACTS.map((value) => ({ value, label: t(`staff.contracts.${value}`) }))}
       />
-      <DecimalField
-        control={control}
-        name="weeklyHoursTarget"
-        label={t('staff.weeklyHours')}
-        hint={t('staff.weeklyHoursHint')}
-        maximum={LIMITS.weeklyHoursTarget}
-        returnKeyType="done"
-      />
+      {showsHours && (
+        <DecimalField
+          control={control}
+          name="weeklyHoursTarget"
+          label={t('staff.weeklyHours')}
+          hint={hoursHint ?? t('staff.weeklyHoursHint')}
+          maximum={LIMITS.weeklyHoursTarget}
+          returnKeyType="done"
+        />
+      )}
     </>
   );
 }

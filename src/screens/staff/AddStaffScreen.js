@@ -67,6 +67,8 @@ export function AddStaffScreen() {
   );
   const newEntries = listNewEntries(entries);
   const count = newEntries.length;
+  const hasHoursColumn = mapping.roles.includes('hours');
+  const missingHoursCount = newEntries.filter((entry) => entry.weeklyHoursTarget === null).length;
 
   function handleMappingChange(newMapping) {
     setMapping(newMapping);
@@ -127,7 +129,13 @@ export function AddStaffScreen() {
               />
             )}
             <Card>
-              <ContractFields control={form.control} />
+              <ContractFields
+                control={form.control}
+                showsHours={!hasHoursColumn || missingHoursCount > 0}
+                hoursHint={
+                  hasHoursColumn ? t('addStaff.missingHours', { count: missingHoursCount }) : null
+                }
+              />
             </Card>
             {entries.length > 0 && (
               <SectionHeader

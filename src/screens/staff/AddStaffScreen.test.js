@@ -54,6 +54,12 @@ describe('a pasted table', () => {
     ]);
   });
 
+  test('asks for no hours when every row has them', async () => {
+    await renderWithNames('Name\tHours\nHana\t20');
+
+    expect(screen.queryByLabelText('Hours a week')).not.toBeOnTheScreen();
+  });
+
   test('keeps a chosen surname column while a cell is corrected', async () => {
     const { user, server } = await renderWithNames('E1\tHana\tSato\nE2\tIvan\tPetro');
     await chooseColumnRole(user, 3, 'Surname');
