@@ -266,8 +266,9 @@ components:
       properties:
         leave:
           type: array
-          maxItems: 100000
+          maxItems: 10000
           items: { $ref: '#/components/schemas/Leave' }
+          description: A filter that matches more entries gets `limit_exceeded`.
     LeaveCreation:
       type: object
       description:

@@ -14,7 +14,9 @@ import (
 )
 
 const (
-	maximumLeaveDays = 400
+	maximumLeaveDays             = 400
+	maximumLeaveEntriesPerMember = 1000
+	maximumListedLeaveEntries    = 10_000
 
 	selectLeave = `SELECT id, membership_id, start_date, end_date, type, status FROM leave_entries` + whereVisibleToCaller
 )
@@ -31,11 +33,15 @@ func (s *Service) ListLeave(ctx context.Context, userID, teamID uuid.UUID, filte
 			return nil, err
 		}
 	}
-	return postgres.QueryAll[model.Leave](ctx, s.pool, selectLeave+`
+	entries, err := postgres.QueryAll[model.Leave](ctx, s.pool, selectLeave+`
 			AND ($4::uuid IS NULL OR membership_id = $4)
 			AND (status = 'requested' OR (end_date >= coalesce($5, '-infinity'::date) AND start_date <= coalesce($6, 'infinity'::date)))
-		ORDER BY start_date, id`,
-		teamID, access.IsManager(), access.MembershipID, filter.MembershipID, filter.StartDate, filter.EndDate)
+		ORDER BY start_date, id LIMIT $7`,
+		teamID, access.IsManager(), access.MembershipID, filter.MembershipID, filter.StartDate, filter.EndDate, maximumListedLeaveEntries+1)
+	if len(entries) > maximumListedLeaveEntries {
+		return nil, apperror.NewLimitExceeded(model.ExceededLimitNameListedLeaveEntries, maximumListedLeaveEntries)
+	}
+	return entries, err
 }
 
 // CreateLeave records a manager's entry or a staff member's request. A repeat with the same id updates
@@ -114,6 +120,9 @@ func (s *Service) writeLeave(
 		if err := saveLeave(ctx, tx, teamID, change.after); err != nil {
 			return err
 		}
+		if err := checkLeaveEntryLimit(ctx, tx, change); err != nil {
+			return err
+		}
 		if err := storeLeaveMessages(ctx, tx, access, change); err != nil {
 			return err
 		}
@@ -123,6 +132,15 @@ func (s *Service) writeLeave(
 		return model.Leave{}, err
 	}
 	return change.after, nil
+}
+
+// checkLeaveEntryLimit refuses only a new entry, so that a member who is above the limit can still be answered.
+func checkLeaveEntryLimit(ctx context.Context, tx pgx.Tx, change leaveChange) error {
+	if !change.isCreation() {
+		return nil
+	}
+	return team.CheckLimit(ctx, tx, model.ExceededLimitNameLeaveEntries, maximumLeaveEntriesPerMember,
+		`SELECT count(*) FROM leave_entries WHERE membership_id = $1`, change.after.MembershipID)
 }
 
 func buildLeave(access team.Access, creation model.LeaveCreation) (model.Leave, error) {

@@ -51,9 +51,6 @@ func newBodyDefinition(operation *openapi3.Operation) bodyDefinition {
 	if !hasLimit {
 		limitBytes = defaultBodyLimitBytes
 	}
-	if operation.OperationID == "updateAssignments" {
-		limitBytes = 2 << 20
-	}
 	schema := operation.RequestBody.Value.Content.Get("application/json").Schema.Value
 	return bodyDefinition{limitBytes: int64(limitBytes), structure: extractStructure(schema)}
 }

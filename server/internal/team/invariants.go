@@ -21,9 +21,9 @@ const (
 	maximumTeamsPerUser       = 50
 )
 
-// CheckLimit returns limit_exceeded if countQuery, which takes ownerID as $1, counts more than maximum rows.
-func CheckLimit(ctx context.Context, tx pgx.Tx, name model.ExceededLimitName, maximum int, countQuery string, ownerID uuid.UUID) error {
-	rowCount, err := postgres.QueryValue[int](ctx, tx, countQuery, ownerID)
+// CheckLimit returns limit_exceeded if the result of countQuery is above maximum.
+func CheckLimit(ctx context.Context, tx pgx.Tx, name model.ExceededLimitName, maximum int, countQuery string, arguments ...any) error {
+	rowCount, err := postgres.QueryValue[int](ctx, tx, countQuery, arguments...)
 	if err != nil {
 		return fmt.Errorf("count %s: %w", name, err)
 	}
