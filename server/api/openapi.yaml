@@ -7,13 +7,15 @@ info:
     time zone. Weekday 0 is Sunday. Surrounding white space in a string is
     ignored, and lengths count characters. A non-member gets 404 `not_found` and
     the wrong role 403 `forbidden`. Unreadable input gets 400
-    `malformed_request`, a body over 2 MiB 413 `body_too_large`, and invalid
-    input 422 `validation_failed` or `limit_exceeded`. A request that changes a
-    team can carry an `Idempotency-Key` header of up to 64 letters, digits, `_`,
-    `:` and `-`. Once it has succeeded, a request with the same key in that
-    session changes nothing and gets 409 `already_applied`. A write that waits
-    too long for another write to its team changes nothing and gets 503
-    `team_busy`.
+    `malformed_request`, a body over the operation's `x-max-body-bytes` (by
+    default 32 KiB) 413 `body_too_large`, and invalid input 422
+    `validation_failed` or `limit_exceeded`. A request that changes a team can
+    carry an `Idempotency-Key` header of up to 64 letters, digits, `_`, `:` and
+    `-`. Once it has succeeded, a request with the same key in that session
+    changes nothing and gets 409 `already_applied`. A write that waits too long
+    for another write to its team changes nothing and gets 503 `team_busy`. A
+    read or a large body that waits too long for its turn gets 429
+    `rate_limited`.
 servers:
   - url: /
 security:
@@ -1886,6 +1888,7 @@ components:
           description: Technical English. The app maps `code` to the user's words.
         fieldErrors:
           type: array
+          maxItems: 20
           items:
             $ref: "#/components/schemas/FieldError"
         retryAfterSeconds:
@@ -1897,11 +1900,13 @@ components:
           $ref: "#/components/schemas/ExceededLimit"
         patternNames:
           type: array
+          maxItems: 50
           items:
             type: string
           description: With `shift_type_in_use`.
         cells:
           type: array
+          maxItems: 56000
           items:
             $ref: "#/components/schemas/ConflictingCell"
           description: With `double_booking`, `stale_assignment`, `leave_conflict`,
@@ -1974,6 +1979,9 @@ components:
             - patterns
             - availability_ranges
             - leave_days
+            - leave_entries
+            - listed_leave_entries
+            - roster_weeks
             - teams
         maximum:
           type: integer
@@ -2247,9 +2255,10 @@ components:
       properties:
         leave:
           type: array
-          maxItems: 100000
+          maxItems: 10000
           items:
             $ref: "#/components/schemas/Leave"
+          description: A filter that matches more entries gets `limit_exceeded`.
     LeaveCreation:
       type: object
       description: A manager's entry is `approved` by default. Staff create only
