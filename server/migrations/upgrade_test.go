@@ -15,7 +15,7 @@ import (
 
 func TestMain(m *testing.M) { apitest.RunTests(m) }
 
-// TestUpgrade's cases only read, so they share one upgraded database.
+// TestUpgrade's cases change no data, so they share one upgraded database.
 func TestUpgrade(t *testing.T) {
 	t.Parallel()
 	server := apitest.NewUpgradedServer(t)
@@ -34,6 +34,7 @@ func TestUpgrade(t *testing.T) {
 		"availability":                  checkAvailability,
 		"shift requests":                checkShiftRequests,
 		"notifications":                 checkNotifications,
+		"idempotency keys":              checkIdempotencyKey,
 		"calendar feed":                 checkCalendarFeed,
 	} {
 		t.Run("keeps "+name, func(t *testing.T) { check(t, server.WithTest(t)) })
@@ -203,4 +204,16 @@ func checkCalendarFeed(t *testing.T, server *apitest.UpgradedServer) {
 	response := server.NewClient().Get(server.CalendarFeedPath)
 
 	assert.Equal(t, release1.Calendar, string(response.Body))
+}
+
+// checkIdempotencyKey resends the first unsent edit of the manager's phone, which the release had applied.
+func checkIdempotencyKey(_ *testing.T, server *apitest.UpgradedServer) {
+	client := server.ResumeSession("Amara").WithHeader("Idempotency-Key", "b15beeed-cad2-4f0d-bdfb-7abbfc3bcb36:batch")
+	edit := model.RosterEdit{Changes: []model.AssignmentChange{
+		{MembershipID: server.Members["Noor"], Date: apitest.ParseDate("2027-01-11"), ShiftTypeID: new(server.ShiftTypes["Night"])},
+	}}
+
+	response := client.Patch(apitest.JoinPath("rosters", server.Rosters["Current"], "assignments"), edit)
+
+	response.RequireError(http.StatusConflict, model.ErrorCodeAlreadyApplied)
 }
