@@ -1,8 +1,10 @@
 export { AnswerableCard, AnswerArea } from './layout/AnswerableCard';
 export { Avatar } from './display/Avatar';
 export { Button, ButtonRow } from './controls/Button';
+export { CalendarGrid } from './layout/CalendarGrid';
 export { Card, ListCard, ListCardItem } from './layout/Card';
 export { CheckboxRow } from './controls/CheckboxRow';
+export { ChoiceChip, ChoiceChipGroup } from './controls/ChoiceChip';
 export { CollapsibleList } from './layout/CollapsibleList';
 export { ConfirmDialog } from './overlays/ConfirmDialog';
 export { ConfirmRow } from './controls/ConfirmRow';
