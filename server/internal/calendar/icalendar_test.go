@@ -218,3 +218,15 @@ func TestLongLinesAreFoldedAt75OctetsBetweenCharacters(t *testing.T) {
 	}
 	assert.Equal(t, note, readOnlyEvent(t, ward, ward.Ada).description)
 }
+
+func TestFeedOmitsAShiftDuringApprovedLeave(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Night)
+	ward.Roster.Assign(ward.Ben.MembershipID, monday, ward.Night)
+	ward.Roster.Publish()
+
+	ward.RecordLeave(ward.Ada.MembershipID, monday, monday, model.LeaveStatusApproved)
+
+	assert.Empty(t, readEvents(t, ward, ward.Ada))
+	assert.Len(t, readEvents(t, ward, ward.Ben), 1)
+}

@@ -78,6 +78,9 @@ func (s *Service) RenderFeed(ctx context.Context, token string) (string, error) 
 	if err != nil {
 		return "", err
 	}
+	if err := roster.RemoveShiftsOnLeave(ctx, s.pool, owner.TeamID, versions); err != nil {
+		return "", err
+	}
 	return renderCalendar(owner, versions)
 }
 

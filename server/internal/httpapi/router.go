@@ -89,7 +89,7 @@ func NewRouter(options Options) (http.Handler, error) {
 			AllowOrigins:  options.CORSOrigins,
 			AllowMethods:  []string{http.MethodGet, http.MethodPost, http.MethodPut, http.MethodPatch, http.MethodDelete},
 			AllowHeaders:  []string{"Authorization", "Content-Type", idempotencyKeyHeader, "If-None-Match"},
-			ExposeHeaders: []string{"ETag", "Retry-After"},
+			ExposeHeaders: []string{"Date", "ETag", "Retry-After"},
 			MaxAge:        2 * time.Hour,
 		}
 		if err := corsConfig.Validate(); err != nil {

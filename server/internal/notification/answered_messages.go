@@ -10,15 +10,16 @@ import (
 	"evenrota/internal/postgres"
 )
 
-// MarkRosterMessagesRead marks a user's publish messages and reminders in one team as read, which
-// cancels their e-mails.
-func MarkRosterMessagesRead(ctx context.Context, db postgres.Querier, userID, teamID uuid.UUID, now time.Time) error {
+// MarkRosterMessagesRead marks a user's publish messages and reminders as read, which cancels their
+// e-mails. It leaves those about the team's other rosters.
+func MarkRosterMessagesRead(ctx context.Context, db postgres.Querier, userID, teamID, rosterID uuid.UUID, now time.Time) error {
 	_, err := db.Exec(ctx, `
 		UPDATE notifications SET read_at = $3, email_due_at = NULL
-		WHERE user_id = $1 AND team_id = $2 AND read_at IS NULL AND kind IN ('roster_published', 'acknowledgment_reminder')`,
-		userID, teamID, now)
+		WHERE user_id = $1 AND team_id = $2 AND read_at IS NULL AND kind IN ('roster_published', 'acknowledgment_reminder')
+			AND (subject_id = $4 OR subject_id IS NULL)`,
+		userID, teamID, now, rosterID)
 	if err != nil {
-		return fmt.Errorf("mark roster notifications as read: %w", err)
+		return fmt.Errorf("mark the messages about roster %s as read: %w", rosterID, err)
 	}
 	return nil
 }
@@ -29,7 +30,7 @@ func MarkLeaveRequestsRead(ctx context.Context, db postgres.Querier, membershipI
 		`UPDATE notifications SET read_at = $2, email_due_at = NULL WHERE subject_membership_id = $1 AND read_at IS NULL`,
 		membershipID, now)
 	if err != nil {
-		return fmt.Errorf("mark leave request notifications as read: %w", err)
+		return fmt.Errorf("mark the leave requests of membership %s as read: %w", membershipID, err)
 	}
 	return nil
 }

@@ -3,7 +3,6 @@ package roster
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -43,7 +42,7 @@ func (s *Service) commitPublicationWrite(
 // Acknowledge records that the caller has seen a roster's latest version. A repeat keeps the first time.
 func (s *Service) Acknowledge(ctx context.Context, userID, publicationID uuid.UUID) (model.Acknowledgment, error) {
 	var acknowledgment model.Acknowledgment
-	_, err := s.commitPublicationWrite(ctx, userID, publicationID, team.AnyMember, func(tx pgx.Tx, access team.Access, _ publicationStatus) (err error) {
+	_, err := s.commitPublicationWrite(ctx, userID, publicationID, team.AnyMember, func(tx pgx.Tx, access team.Access, status publicationStatus) (err error) {
 		acknowledgment, err = postgres.QueryOne[model.Acknowledgment](ctx, tx, `
 			INSERT INTO acknowledgments (team_id, publication_id, membership_id, acknowledged_at) VALUES ($1, $2, $3, $4)
 			ON CONFLICT (publication_id, membership_id) DO UPDATE SET acknowledged_at = acknowledgments.acknowledged_at
@@ -52,19 +51,9 @@ func (s *Service) Acknowledge(ctx context.Context, userID, publicationID uuid.UU
 		if err != nil {
 			return fmt.Errorf("insert acknowledgment: %w", err)
 		}
-		return markAcknowledgedMessagesRead(ctx, tx, access)
+		return notification.MarkRosterMessagesRead(ctx, tx, access.UserID, access.TeamID, status.RosterID, access.Now)
 	})
 	return acknowledgment, err
-}
-
-// markAcknowledgedMessagesRead marks the caller's messages about rosters as read once they have
-// acknowledged every current version.
-func markAcknowledgedMessagesRead(ctx context.Context, tx pgx.Tx, access team.Access) error {
-	rows, _, err := queryCurrentVersions(ctx, tx, access, selectCurrentMetadata)
-	if err != nil || slices.ContainsFunc(rows, func(row publicationRow) bool { return row.AcknowledgedAt == nil }) {
-		return err
-	}
-	return notification.MarkRosterMessagesRead(ctx, tx, access.UserID, access.TeamID, access.Now)
 }
 
 // GetAcknowledgmentReport lists the active staff by name, each with the time of their acknowledgment.

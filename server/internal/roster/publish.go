@@ -89,7 +89,7 @@ func (s *Service) storeVersion(ctx context.Context, tx pgx.Tx, access team.Acces
 	if err != nil {
 		return fmt.Errorf("list members with an account: %w", err)
 	}
-	messages := append(buildPublishMessages(members, roster.Version+1, result, access.Today()), hookMessages...)
+	messages := append(buildPublishMessages(members, roster.ID, roster.Version+1, result, access.Today()), hookMessages...)
 	return notification.Store(ctx, tx, access.Now, mergeMessagesByUser(messages))
 }
 

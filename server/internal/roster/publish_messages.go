@@ -23,7 +23,7 @@ const (
 
 // buildPublishMessages returns a message for each staff member, and for each manager whose own shifts
 // changed. All of members have an account.
-func buildPublishMessages(members []model.Member, version int, published comparison, today civil.Date) []notification.Message {
+func buildPublishMessages(members []model.Member, rosterID uuid.UUID, version int, published comparison, today civil.Date) []notification.Message {
 	snapshot := published.workingCopy
 	period := notification.FormatDateRange(snapshot.StartDate, snapshot.EndDate)
 	title, shiftChanges := "Roster updated: "+period, published.changes.ShiftChanges
@@ -43,7 +43,7 @@ func buildPublishMessages(members []model.Member, version int, published compari
 			continue
 		}
 		message := notification.Message{
-			UserID: *member.UserID, TeamID: member.TeamID, Kind: model.NotificationKindRosterPublished, Title: title,
+			UserID: *member.UserID, TeamID: member.TeamID, Kind: model.NotificationKindRosterPublished, Title: title, SubjectID: &rosterID,
 		}
 		if version == 1 {
 			message.Body = summarizeShifts(ownChanges)

@@ -79,7 +79,8 @@ func buildReminders(ctx context.Context, tx pgx.Tx, access team.Access, status p
 		}
 		messages[index] = notification.Message{
 			UserID: member.UserID, TeamID: status.TeamID, Kind: model.NotificationKindAcknowledgmentReminder,
-			Title: "Have you seen the roster for " + period + "?", Body: body, SkipEmail: body == unchangedText,
+			Title: "Have you seen the roster for " + period + "?", Body: body,
+			SubjectID: &status.RosterID, SkipEmail: body == unchangedText,
 		}
 	}
 	return messages, nil

@@ -27,9 +27,15 @@ type JoinHook func(tx pgx.Tx, access Access) error
 // Join makes the user a staff member of the team that has the invite code, and calls onJoin. For an
 // active member it does neither.
 func (s *Service) Join(ctx context.Context, userID uuid.UUID, typedCode string, onJoin JoinHook) (model.Team, error) {
+	inviteCode := normalizeInviteCode(typedCode)
+	queueID, err := postgres.QueryValue[uuid.UUID](ctx, s.pool,
+		`SELECT COALESCE((SELECT id FROM teams WHERE invite_code = $1), $2)`, inviteCode, userID)
+	if err != nil {
+		return model.Team{}, fmt.Errorf("find team by invite code: %w", err)
+	}
 	// An unknown code leaves teamID nil without an error, so that the failed attempt is committed.
 	var teamID *uuid.UUID
-	_, err := s.transactions.Run(ctx, userID, func(tx pgx.Tx) error {
+	_, err = s.transactions.Run(ctx, queueID, func(tx pgx.Tx) error {
 		if err := LockUser(ctx, tx, userID); err != nil {
 			return err
 		}
@@ -37,7 +43,7 @@ func (s *Service) Join(ctx context.Context, userID uuid.UUID, typedCode string, 
 			return err
 		}
 		team, err := postgres.QueryOne[model.Team](ctx, tx,
-			`SELECT id, time_zone FROM teams WHERE invite_code = $1 FOR NO KEY UPDATE`, normalizeInviteCode(typedCode))
+			`SELECT id, time_zone FROM teams WHERE invite_code = $1 FOR NO KEY UPDATE`, inviteCode)
 		if errors.Is(err, pgx.ErrNoRows) {
 			_, err = tx.Exec(ctx, `INSERT INTO failed_joins (user_id, attempted_at) VALUES ($1, $2)`, userID, s.clock.Now())
 			return err
