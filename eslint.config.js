@@ -81,6 +81,20 @@ module.exports = defineConfig([
     },
   },
   {
+    files: ['App.js', 'src/**/*.js'],
+    ignores: ['**/*.test.js', 'src/utils/time/clock.js', 'src/services/device/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",
+          message: "The device's clock can be wrong. Use getNow from utils/time/clock, or useNow.",
+        },
+      ],
+    },
+  },
+  {
     files: ['**/*.test.js', 'jest.setup.js', 'dev/testing/**'],
     languageOptions: { globals: { ...globals.jest, ...globals.node } },
   },

@@ -101,6 +101,17 @@ test('leave that was approved over the next shift', async ({ openApp }) => {
   await captureScene(page, 'roster-on-leave');
 });
 
+test('one of two rosters acknowledged', async ({ openApp }) => {
+  const { team, roster, elena } = await createChangedWard();
+  const startDate = addCalendarDays(roster.startDate, 14);
+  await publishRoster(team, await createRoster(team, { startDate, rows: { Elena: 'MM' } }));
+  const page = await openApp(elena, team);
+
+  await page.getByRole('button', { name: 'Acknowledge' }).first().click();
+  await expect(page.getByText('Acknowledged')).toBeVisible();
+  await captureScene(page, 'my-shifts-one-acknowledged');
+});
+
 test('a shift that is opened from an outdated reminder', async ({ openApp }) => {
   const { team, roster, elena } = await createChangedWard();
   const page = await openApp(elena, team);

@@ -6,12 +6,11 @@ import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useNow } from '../../hooks/time/useNow';
 import {
   buildPersonalSchedule,
-  listUnacknowledgedPublications,
 } from '../../scheduling/publications/personalSchedule';
 import { EmptyState } from '../common';
 import { NotificationPermissionNote } from '../notifications/NotificationPermissionNote';
 import { ShiftRequestsLink } from '../requests/ShiftRequestsLink';
-import { AcknowledgeBanner } from './AcknowledgeBanner';
+import { AcknowledgeBanners } from './AcknowledgeBanners';
 import { NextShiftCard } from './NextShiftCard';
 import { OverlapNote } from './OverlapNote';
 import { OwnWeekStrip } from './OwnWeekStrip';
@@ -41,16 +40,7 @@ export function PersonalSchedule({ teams }) {
 
   return (
     <>
-      {teams.flatMap((entry) =>
-        listUnacknowledgedPublications(entry).map((publication) => (
-          <AcknowledgeBanner
-            key={publication.id}
-            publication={publication}
-            team={entry.team}
-            showsTeam={showsTeam}
-          />
-        )),
-      )}
+      <AcknowledgeBanners teams={teams} showsTeam={showsTeam} />
       {nextShift ? (
         <>
           <NextShiftCard

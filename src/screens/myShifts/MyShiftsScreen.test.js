@@ -305,6 +305,18 @@ describe('the banner', () => {
     expect(screen.getByText('1 – 7 February')).toBeOnTheScreen();
   });
 
+  test('an acknowledged banner keeps its place while another is pending', async () => {
+    const nextWeek = { rosterId: 'next', snapshot: buildSnapshot({ startDate: '2027-03-08' }) };
+    const publications = [buildPublication(), buildPublication(nextWeek)];
+    const { user } = await renderApp({ role: 'staff', publications });
+
+    await user.press(screen.getAllByRole('button', { name: 'Acknowledge' })[0]);
+    await settleApp();
+
+    const labels = screen.getAllByText(/^Acknowledged?$/).map(({ props }) => props.children);
+    expect(labels).toEqual(['Acknowledged', 'Acknowledge']);
+  });
+
   test('stays, with the new version, when the acknowledged one is outdated', async () => {
     const { server } = await renderPublication({ rows: { B: 'M' } });
     server.data.publications = [buildPublication({ version: 2, rows: { B: 'MM' } })];
