@@ -50,7 +50,7 @@ export function AcknowledgeBanner({ publication, team, showsTeam }) {
       date,
       text: text ? t('myShifts.changes.note', { text }) : t('myShifts.changes.noteRemoved'),
     })),
-  ];
+  ].sort((first, second) => first.date.localeCompare(second.date));
 
   function describeShifts() {
     if (acknowledgedVersion !== null) return t('myShifts.banner.unchanged');

@@ -4,9 +4,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useNow } from '../../hooks/time/useNow';
-import {
-  buildPersonalSchedule,
-} from '../../scheduling/publications/personalSchedule';
+import { buildPersonalSchedule } from '../../scheduling/publications/personalSchedule';
 import { EmptyState } from '../common';
 import { NotificationPermissionNote } from '../notifications/NotificationPermissionNote';
 import { ShiftRequestsLink } from '../requests/ShiftRequestsLink';

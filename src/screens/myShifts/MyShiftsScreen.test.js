@@ -296,9 +296,10 @@ describe('the banner', () => {
         snapshot: buildSnapshot({ startDate, rows: { B: '---MM' } }),
       }),
     );
-    await renderApp({ role: 'staff', publications, now: '2027-02-03T12:00:00Z' });
+    const { user } = await renderApp({ role: 'staff', publications, now: '2027-02-03T12:00:00Z' });
 
-    await pressButton('Acknowledge');
+    await user.press(screen.getAllByRole('button', { name: 'Acknowledge' })[1]);
+    await settleApp();
 
     expect(screen.getAllByText(/^Fri (5|12) February$/)).toHaveLength(2);
     expect(screen.queryByText('8 – 14 February')).toBeNull();

@@ -30,7 +30,7 @@ import { formatDuration } from '../../utils/format/formatHours';
 function ShiftDetail({ shift, requests }) {
   const { t } = useTranslation();
   const { describeChange } = useShiftText();
-  const { change, minutes, note, publication, team } = shift;
+  const { change, isOnLeave, minutes, note, publication, team } = shift;
 
   return (
     <>
@@ -38,6 +38,9 @@ function ShiftDetail({ shift, requests }) {
         shift={shift}
         details={[{ icon: 'briefcase-outline', text: `${team.name} · ${formatDuration(minutes)}` }]}
       />
+      {isOnLeave && (
+        <Note tone="warning" icon="calendar-remove" message={t('myShifts.detail.onLeave')} />
+      )}
       {change && (
         <Note
           icon="pencil-outline"
@@ -58,7 +61,7 @@ function ShiftDetail({ shift, requests }) {
       {requests.map((request) => (
         <RequestCard key={request.id} request={request} publications={[publication]} />
       ))}
-      <ShiftMembers shift={shift} />
+      {!isOnLeave && <ShiftMembers shift={shift} />}
     </>
   );
 }

@@ -245,6 +245,7 @@ describe('changes since the last version', () => {
   test("expands a person's long list", async () => {
     const { user } = await renderChanges({
       shiftChanges: listDates(MONDAY, 6).map((date) => ({
+        kind: 'added',
         membershipId: 'B',
         date,
         after: morning,
