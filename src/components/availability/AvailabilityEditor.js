@@ -1,5 +1,5 @@
 import { useAvailability } from '../../hooks/availability/availability';
-import { useLeave } from '../../hooks/availability/leave';
+import { useUpcomingLeave } from '../../hooks/availability/leave';
 import { Screen } from '../common';
 import { AddLeaveButton } from './AddLeaveButton';
 import { LeaveSection } from './LeaveSection';
@@ -8,17 +8,16 @@ import { WeeklyAvailability } from './WeeklyAvailability';
 /** A `Screen` of one member's weekly availability and leave, for that member or a manager. */
 export function AvailabilityEditor({ membershipId, ...screenProps }) {
   const availabilityQuery = useAvailability();
-  const leaveQuery = useLeave();
-  const memberLeave = leaveQuery.data?.filter((entry) => entry.membershipId === membershipId);
+  const leaveQuery = useUpcomingLeave(membershipId);
 
   return (
     <Screen
       queries={[availabilityQuery, leaveQuery]}
-      footer={<AddLeaveButton membershipId={membershipId} memberLeave={memberLeave} />}
+      footer={<AddLeaveButton membershipId={membershipId} />}
       {...screenProps}
     >
       <WeeklyAvailability membershipId={membershipId} availability={availabilityQuery.data} />
-      <LeaveSection membershipId={membershipId} memberLeave={memberLeave} />
+      <LeaveSection membershipId={membershipId} upcomingLeave={leaveQuery.data} />
     </Screen>
   );
 }

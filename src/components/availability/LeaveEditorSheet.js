@@ -1,6 +1,7 @@
-import { useForm, useWatch } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { useRecordForm } from '../../hooks/api/useRecordForm';
 import { useAffectedShifts } from '../../hooks/availability/useAffectedShifts';
 import { useCreateLeave, useUpdateLeave } from '../../hooks/availability/leave';
 import { useLeaveApprovalToast } from '../../hooks/availability/useLeaveApprovalToast';
@@ -9,33 +10,34 @@ import { Button, ButtonRow } from '../common';
 import { AffectedShiftsNote } from './AffectedShiftsNote';
 import { FormSheet } from './FormSheet';
 import { LeaveFields } from './LeaveFields';
+import { LeaveOverlapNote } from './LeaveOverlapNote';
 import { SegmentedField } from './SegmentedField';
 
 const STATUSES = ['requested', 'approved', 'declined'];
 
 /** The manager's form. It edits `entry`, or without one records approved leave. */
-export function LeaveEditorSheet({ membershipId, entry, memberLeave, onDelete, onDismiss }) {
+export function LeaveEditorSheet({ membershipId, entry, onDelete, onDismiss }) {
   const { t } = useTranslation();
   const today = useTeamToday();
-  const { type = 'annual', startDate = today, endDate = today, status = 'approved' } = entry ?? {};
-  const form = useForm({ defaultValues: { type, startDate, endDate, status } });
+  const { form, isSaving, saveRecord } = useRecordForm({
+    record: entry,
+    defaultValues: { type: 'annual', startDate: today, endDate: today, status: 'approved' },
+    toValues: ({ type, startDate, endDate, status }) => ({ type, startDate, endDate, status }),
+    toFields: (fields) => ({ membershipId, ...fields }),
+    createMutation: useCreateLeave(),
+    updateMutation: useUpdateLeave(),
+  });
   const values = useWatch({ control: form.control });
   const isApproved = values.status === 'approved';
   const affected = useAffectedShifts({ membershipId, ...values });
   const showApprovalToast = useLeaveApprovalToast(membershipId);
-  const createLeave = useCreateLeave();
-  const updateLeave = useUpdateLeave();
 
   function handleSuccess() {
     if (isApproved) showApprovalToast(affected.shifts);
     onDismiss();
   }
 
-  const handleSave = form.handleSubmit(() => {
-    const options = { form, errorField: 'endDate', onSuccess: handleSuccess };
-    if (entry) updateLeave.mutate({ id: entry.id, ...values }, options);
-    else createLeave.mutate({ membershipId, ...values }, options);
-  });
+  const handleSave = () => saveRecord({ errorField: 'endDate', onSuccess: handleSuccess });
 
   return (
     <FormSheet
@@ -52,7 +54,7 @@ export function LeaveEditorSheet({ membershipId, entry, memberLeave, onDelete, o
           <Button
             requiresConnection
             disabled={isApproved && !affected.shifts}
-            loading={createLeave.isPending || updateLeave.isPending}
+            loading={isSaving}
             onPress={handleSave}
           >
             {t('common.save')}
@@ -60,7 +62,8 @@ export function LeaveEditorSheet({ membershipId, entry, memberLeave, onDelete, o
         </ButtonRow>
       }
     >
-      <LeaveFields form={form} otherLeave={memberLeave.filter(({ id }) => id !== entry?.id)} />
+      <LeaveFields form={form} />
+      {!isSaving && <LeaveOverlapNote entry={{ id: entry?.id, membershipId, ...values }} />}
       {entry && (
         <SegmentedField
           control={form.control}

@@ -10,9 +10,10 @@ import { Button } from '../common';
 import { AffectedShiftsNote } from './AffectedShiftsNote';
 import { FormSheet } from './FormSheet';
 import { LeaveFields } from './LeaveFields';
+import { LeaveOverlapNote } from './LeaveOverlapNote';
 
-/** The form in which staff ask for leave. `memberLeave` holds their existing entries. */
-export function LeaveRequestSheet({ membershipId, memberLeave, onDismiss }) {
+/** The form in which staff ask for leave. */
+export function LeaveRequestSheet({ membershipId, onDismiss }) {
   const { t } = useTranslation();
   const today = useTeamToday();
   const form = useForm({ defaultValues: { type: 'annual', startDate: today, endDate: today } });
@@ -46,7 +47,8 @@ export function LeaveRequestSheet({ membershipId, memberLeave, onDismiss }) {
         </Button>
       }
     >
-      <LeaveFields form={form} otherLeave={memberLeave} />
+      <LeaveFields form={form} />
+      {!createLeave.isPending && <LeaveOverlapNote entry={{ membershipId, ...dateRange }} />}
       <AffectedShiftsNote shifts={affectedShifts} />
     </FormSheet>
   );

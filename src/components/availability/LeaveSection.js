@@ -1,10 +1,11 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { useLeave } from '../../hooks/availability/leave';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { formatLeaveDates, formatLeaveLength } from '../../utils/format/formatAvailability';
-import { Button, ListCard, ListRow, Pill, SectionHeader } from '../common';
+import { Button, ListCard, ListRow, Pill, QueryState, SectionHeader } from '../common';
 import { ICONS_BY_LEAVE_TYPE } from '../roster/LeaveTile';
 import { DeleteLeaveDialog } from './DeleteLeaveDialog';
 import { LeaveEditorSheet } from './LeaveEditorSheet';
@@ -27,17 +28,34 @@ function LeaveRow({ entry, today, onPress }) {
   );
 }
 
+/** A member's decided leave that has ended, latest first. */
+function PastLeave({ membershipId, today, getPressHandler }) {
+  const { t } = useTranslation();
+  const leaveQuery = useLeave({ membershipId, endDate: today });
+  const pastLeave = (leaveQuery.data ?? [])
+    .filter(({ endDate, status }) => endDate < today && status !== 'requested')
+    .reverse();
+
+  return (
+    <QueryState inline queries={[leaveQuery]}>
+      <ListCard>
+        {pastLeave.map((entry) => (
+          <LeaveRow key={entry.id} entry={entry} today={today} onPress={getPressHandler(entry)} />
+        ))}
+        {pastLeave.length === 0 && <ListRow icon="history" title={t('availability.leave.noPast')} />}
+      </ListCard>
+    </QueryState>
+  );
+}
+
 /** One member's leave, with the actions that the user's role allows. */
-export function LeaveSection({ membershipId, memberLeave }) {
+export function LeaveSection({ membershipId, upcomingLeave }) {
   const { t } = useTranslation();
   const today = useTeamToday();
   const isManager = useSelectedTeam().role === 'manager';
   const [showsPast, setShowsPast] = useState(false);
   const [overlay, setOverlay] = useState(null);
   const handleDismiss = () => setOverlay(null);
-
-  const isPast = ({ endDate, status }) => endDate < today && status !== 'requested';
-  const visibleLeave = memberLeave.filter((entry) => showsPast || !isPast(entry));
 
   function getPressHandler(entry) {
     if (isManager) return () => setOverlay({ kind: 'editor', entry });
@@ -49,7 +67,7 @@ export function LeaveSection({ membershipId, memberLeave }) {
       <SectionHeader
         title={t('availability.leave.title')}
         action={
-          memberLeave.some(isPast) && (
+          (
             <Button compact mode="text" onPress={() => setShowsPast(!showsPast)}>
               {showsPast ? t('availability.leave.hidePast') : t('availability.leave.showPast')}
             </Button>
@@ -57,10 +75,10 @@ export function LeaveSection({ membershipId, memberLeave }) {
         }
       />
       <ListCard>
-        {visibleLeave.map((entry) => (
+        {upcomingLeave.map((entry) => (
           <LeaveRow key={entry.id} entry={entry} today={today} onPress={getPressHandler(entry)} />
         ))}
-        {visibleLeave.length === 0 && (
+        {upcomingLeave.length === 0 && (
           <ListRow
             icon={ICONS_BY_LEAVE_TYPE.annual}
             title={t('availability.leave.emptyTitle')}
@@ -68,11 +86,13 @@ export function LeaveSection({ membershipId, memberLeave }) {
           />
         )}
       </ListCard>
+      {showsPast && (
+        <PastLeave membershipId={membershipId} today={today} getPressHandler={getPressHandler} />
+      )}
       {overlay?.kind === 'editor' && (
         <LeaveEditorSheet
           membershipId={membershipId}
-          memberLeave={memberLeave}
-          entry={overlay.entry}
+          entry={upcomingLeave.find(({ id }) => id === overlay.entry.id) ?? overlay.entry}
           onDelete={() => setOverlay({ ...overlay, kind: 'delete' })}
           onDismiss={handleDismiss}
         />

@@ -2,9 +2,12 @@ import { createIdempotentConfig, ignoreNotFound, readBody } from './client';
 
 /** @import { Leave, LeaveCreation, LeaveUpdate } from './schema' */
 
+/** @typedef {{membershipId?: string, startDate?: string, endDate?: string}} LeaveFilter */
+
 export const createLeaveApi = (client) => ({
-  /** @type {(teamId: string) => Promise<Leave[]>} */
-  listLeave: async (teamId) => (await readBody(client.get(`/teams/${teamId}/leave`))).leave,
+  /** @type {(teamId: string, filter?: LeaveFilter) => Promise<Leave[]>} */
+  listLeave: async (teamId, filter) =>
+    (await readBody(client.get(`/teams/${teamId}/leave`, { params: filter }))).leave,
 
   /** @type {(teamId: string, body: LeaveCreation, idempotencyKey?: string) => Promise<Leave>} */
   createLeave: (teamId, body, idempotencyKey) =>

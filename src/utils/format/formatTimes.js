@@ -50,9 +50,9 @@ export function createTimeFormat(clockFormat) {
   }
 
   /** "07–15" or "7a–3p". A longer range, such as one off the hour, gives the start alone. */
-  function formatChipHours({ start, end }) {
+  function formatChipHours({ start, end }, maximumLength = MAXIMUM_CHIP_LENGTH) {
     const range = `${formatCompactTime(start)}–${formatCompactTime(end)}`;
-    if (range.length <= MAXIMUM_CHIP_LENGTH) return range;
+    if (range.length <= maximumLength) return range;
     return is24Hour ? start : formatCompactTime(start);
   }
 

@@ -20,6 +20,10 @@ test.each([
   expect(createTimeFormat(clockFormat).formatChipHours({ start, end })).toBe(expected);
 });
 
+test('a chip with room for five characters gives the start alone', () => {
+  expect(createTimeFormat('12h').formatChipHours({ start: '22:00', end: '06:00' }, 5)).toBe('10p');
+});
+
 describe('on the 24-hour clock', () => {
   const { formatInstant, formatShiftTimes } = createTimeFormat('24h');
 

@@ -1,5 +1,5 @@
 import i18next from 'i18next';
-import { StyleSheet, View } from 'react-native';
+import { PixelRatio, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES } from '../../../constants/theme';
@@ -10,7 +10,8 @@ import { FittedText } from '../display/FittedText';
 const MAXIMUM_SCALABLE_LENGTH = 5;
 
 function ChipHours({ shiftType, color }) {
-  const hours = useTimeFormat().formatChipHours(shiftType);
+  const maximumLength = PixelRatio.getFontScale() > 1 ? MAXIMUM_SCALABLE_LENGTH : undefined;
+  const hours = useTimeFormat().formatChipHours(shiftType, maximumLength);
   const fontScaleLimit = hours.length > MAXIMUM_SCALABLE_LENGTH ? 1 : COMPACT_FONT_SCALE_LIMIT;
   return (
     <FittedText variant="labelTiny" maxFontSizeMultiplier={fontScaleLimit} style={{ color }}>
