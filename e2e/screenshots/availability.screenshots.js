@@ -92,3 +92,15 @@ test('availability: manager', async ({ openApp }) => {
   await pressButton(page, 'Delete');
   await captureFormScenes(page, 'leave-delete', 'Delete');
 });
+
+test('answered leave request', async ({ openApp }) => {
+  const team = await createTeamWithAvailability();
+  const { startDate } = await createRoster(team, { rows: { Farid: 'M' } });
+  const request = { startDate, endDate: startDate, type: 'other', status: 'requested' };
+  await createMemberRecord(team, 'Farid', 'leave', request);
+  const page = await openApp(team.manager, team);
+  await openStaffDetail(page, 'Farid Haddad');
+  await page.getByRole('button', { name: 'Approve' }).first().click();
+  await expect(page.getByText('Approved', { exact: true })).toBeVisible();
+  await captureScene(page, 'leave-answered');
+});

@@ -99,6 +99,29 @@ test('people needed', async ({ openApp }) => {
   await captureFormScenes(page, 'cover', 'Save');
 });
 
+test('stale setup forms', async ({ openApp }) => {
+  const team = await createTeam();
+  const updateMorning = (body) =>
+    team.manager.request('PATCH', `/teams/${team.id}/shift-types/${team.shiftTypes.M.id}`, body);
+  const page = await openApp(team.manager, team);
+  await openTab(page, 'Setup');
+  await pressButton(page, /^People needed/);
+  await pressButton(page.getByRole('group', { name: 'Morning' }), 'Increase people needed');
+  await updateMorning({ requiredCounts: [0, 0, 0, 0, 0, 0, 3] });
+  await pressButton(page, 'Save');
+  await expect(page.getByText('Changed to 3 on Saturday')).toBeVisible();
+  await captureScene(page, 'cover-stale');
+  await pressButton(page, 'Save');
+
+  await pressButton(page, /^Morning/);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Opening');
+  await pickTime(page, 'Start', '06:00');
+  await updateMorning({ name: 'Early', start: '06:30' });
+  await pressButton(page, 'Save shift type');
+  await expect(page.getByText('Changed to Early')).toBeVisible();
+  await captureScene(page, 'shift-type-stale');
+});
+
 test('pattern editor', async ({ openApp }) => {
   const page = await openDemoWard(openApp);
   await openTab(page, 'Setup');

@@ -7,7 +7,7 @@ import {
   buildRoster,
 } from '../../../dev/testing/builders';
 import { pressInOrder } from '../../../dev/testing/interactions';
-import { foregroundApp, renderApp, settleApp } from '../../../dev/testing/renderApp';
+import { foregroundApp, openRoute, renderApp, settleApp } from '../../../dev/testing/renderApp';
 
 const THURSDAY_AFTERNOON = buildAvailability({ weekday: 4, from: '15:00', to: '19:00' });
 const REQUEST = buildLeave({ startDate: '2027-03-29', endDate: '2027-04-02', status: 'requested' });
@@ -139,6 +139,7 @@ describe('leave, for staff', () => {
     await pressInOrder(user, 'Send request');
 
     expect(server.data.leave).toEqual([{ ...REQUEST, id: expect.any(String) }]);
+    expect(screen.getByRole('button', { name: /Annual · 5 days/ })).toHaveTextContent(/Requested/);
   });
 
   test('moves the last day when the first day passes it', async () => {
@@ -206,6 +207,16 @@ describe('leave, for staff', () => {
     await pressInOrder(user, '29 Mar – 2 Apr', 'Withdraw');
 
     expect(screen.getByText('Your manager has already answered this request.')).toBeOnTheScreen();
+  });
+
+  test('shows a decision when the tab is opened again', async () => {
+    const { server } = await renderAsStaff({ leave: [REQUEST] });
+    await openRoute('MyShiftsTab');
+    server.data.leave[0].status = 'approved';
+
+    await openRoute('AvailabilityTab');
+
+    expect(screen.getByText('Approved')).toBeOnTheScreen();
   });
 
   test('offers no action on approved leave', async () => {

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { AMARA, BEN, buildPattern, CHLOE, MORNING, NIGHT } from '../../../dev/testing/builders';
+import { pressButton, pressInOrder } from '../../../dev/testing/interactions';
 import { getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
 
 const renderSetup = (options) => renderApp({ route: 'SetupTab', ...options });
@@ -66,4 +67,43 @@ test.each([
   await user.press(screen.getByText(title));
 
   expect(getCurrentRoute()).toMatchObject(expectedRoute);
+});
+
+test('shows a ready-made set with the people that it needs', async () => {
+  const { user } = await renderSetup({ shiftTypes: [] });
+
+  await pressInOrder(user, 'Choose a ready-made set', 'Security', 'Add 2 shifts');
+
+  expect(screen.getByText(/12 h · overnight$/)).toBeOnTheScreen();
+  expect(screen.getByText('19 shifts a week · 228 h')).toBeOnTheScreen();
+});
+
+test('a team without patterns starts from a ready-made one', async () => {
+  const { user } = await renderSetup();
+
+  await pressInOrder(user, 'No patterns yet', 'Weekdays', 'Save pattern');
+
+  expect(screen.getByLabelText(/^Weekdays \(Morning\), 7 days/)).toBeOnTheScreen();
+});
+
+test('a pattern takes its people with one tap each', async () => {
+  const { user } = await renderSetup({ patterns: [buildPattern()] });
+
+  await pressInOrder(user, 'Choose people', BEN.displayName, CHLOE.displayName, 'Save');
+
+  expect(screen.getByText('4 days · 2 people')).toBeOnTheScreen();
+});
+
+test('a shift type can be deleted once its pattern is gone', async () => {
+  const { user } = await renderSetup({ patterns: [buildPattern({ cycle: ['N'] })] });
+  await pressInOrder(user, 'Night');
+  for (const name of ['Delete shift type', 'Open pattern', 'Delete pattern', 'Delete']) {
+    await pressButton(name);
+  }
+
+  await pressButton('Delete shift type');
+  await pressButton('Delete');
+
+  expect(screen.getByRole('button', { name: /Evening/ })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /Night/ })).toBeNull();
 });

@@ -6,7 +6,6 @@ import { useAffectedShifts } from '../../hooks/availability/useAffectedShifts';
 import { useUpdateLeave } from '../../hooks/availability/leave';
 import { useLeaveApprovalToast } from '../../hooks/availability/useLeaveApprovalToast';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
-import { useRetainedItems } from '../../hooks/ui/useRetainedItems';
 import { showToast } from '../../services/toast';
 import { formatLeaveDates, formatLeaveLength } from '../../utils/format/formatAvailability';
 import { pickFields } from '../../utils/recordChanges';
@@ -69,7 +68,7 @@ function DecisionButtons({ entry, canApprove, onDecided }) {
 }
 
 /** Approve is enabled only once the card can name the shifts that the leave affects. */
-function LeaveRequestCard({ entry }) {
+export function LeaveRequestCard({ entry }) {
   const { t } = useTranslation();
   const today = useTeamToday();
   const affected = useAffectedShifts(entry);
@@ -108,12 +107,6 @@ function LeaveRequestCard({ entry }) {
       {['requested', 'approved'].includes(status) && <AffectedShiftsNote {...affected} />}
     </AnswerableCard>
   );
-}
-
-/** A card for each request in `leave`. An answered card stays for as long as the screen is open. */
-export function LeaveRequestCards({ leave }) {
-  const requests = useRetainedItems(leave, ({ status }) => status === 'requested');
-  return requests.map((entry) => <LeaveRequestCard key={entry.id} entry={entry} />);
 }
 
 const styles = StyleSheet.create({
