@@ -110,7 +110,11 @@ function sendReminders(data, request) {
 }
 
 export const rosterHandlers = {
-  listRosters: buildListHandler('rosters'),
+  listRosters(data, request) {
+    const { rosters } = buildListHandler('rosters')(data, request);
+    const earlierIndex = rosters.findLastIndex(({ endDate }) => endDate < request.parameters.startDate);
+    return { rosters: rosters.slice(Math.max(earlierIndex, 0)) };
+  },
   createRoster: buildCreateHandler('rosters', buildRoster),
   deleteRoster: buildDeleteHandler('rosters', 'rosterId'),
   getRoster: ({ rosters }, { parameters }) => findRecord(rosters, parameters.rosterId),

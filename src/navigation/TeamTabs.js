@@ -6,7 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/common';
 import { COMPACT_FONT_SCALE_LIMIT, SIZES, SPACING } from '../constants/theme';
-import { useLeave } from '../hooks/availability/leave';
+import { useCurrentLeave } from '../hooks/availability/leave';
 import { useMembers } from '../hooks/staff/members';
 import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
 import { MyShiftsScreen } from '../screens/myShifts/MyShiftsScreen';
@@ -103,7 +103,7 @@ function TabNavigator({ tabs, optionsByName = {} }) {
 }
 
 function useLeaveRequestCount() {
-  const { data: leave = [] } = useLeave();
+  const { data: leave = [] } = useCurrentLeave();
   const { data: members = [] } = useMembers();
   const activeMemberIds = new Set(members.filter(({ active }) => active).map(({ id }) => id));
   return leave.filter(

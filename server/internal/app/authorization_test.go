@@ -125,5 +125,7 @@ func (f *fixture) listOperationsAbove(t *testing.T, access accessLevel) []contra
 // containsResourceID reports whether a request under /teams/{teamId} holds one of the ward's other ids.
 func (f *fixture) containsResourceID(operation contract.Operation, request example) bool {
 	isInBody := func(id uuid.UUID) bool { return strings.Contains(fmt.Sprint(request.body), id.String()) }
-	return len(operation.ListParameterNames()) > 1 || slices.ContainsFunc([]uuid.UUID{f.Ada.MembershipID, f.Morning, f.Evening}, isInBody)
+	isResourceParameter := func(name string) bool { return name != "teamId" && strings.HasSuffix(name, "Id") }
+	return slices.ContainsFunc(operation.ListParameterNames(), isResourceParameter) ||
+		slices.ContainsFunc([]uuid.UUID{f.Ada.MembershipID, f.Morning, f.Evening}, isInBody)
 }

@@ -9,8 +9,8 @@ import (
 	"evenrota/internal/model"
 )
 
-func (h *handlers) ListRosters(c *gin.Context, teamID uuid.UUID) {
-	rosters, err := h.Rosters.List(c.Request.Context(), getUserID(c), teamID)
+func (h *handlers) ListRosters(c *gin.Context, teamID uuid.UUID, filter model.ListRostersParams) {
+	rosters, err := h.Rosters.List(c.Request.Context(), getUserID(c), teamID, filter)
 	respondWithJSON(c, http.StatusOK, model.RosterList{Rosters: rosters}, err)
 }
 

@@ -26,12 +26,15 @@ const selectRosters = `
 	FROM rosters r LEFT JOIN publications p ON p.roster_id = r.id AND p.version = r.version
 	WHERE r.team_id = $1`
 
-// List returns the team's rosters by start date.
-func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) ([]model.Roster, error) {
+// List returns the team's rosters by start date. Of those that end before the filter's StartDate it returns
+// only the last, which tells the caller where the earlier ones continue.
+func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID, filter model.ListRostersParams) ([]model.Roster, error) {
 	if _, err := s.teams.Authorize(ctx, userID, teamID, team.ManagersOnly); err != nil {
 		return nil, err
 	}
-	details, err := postgres.QueryAll[model.RosterDetail](ctx, s.pool, selectRosters+` ORDER BY r.end_date`, teamID)
+	details, err := postgres.QueryAll[model.RosterDetail](ctx, s.pool, selectRosters+`
+		AND r.end_date >= coalesce((SELECT max(end_date) FROM rosters WHERE team_id = $1 AND end_date < $2), '-infinity')
+		ORDER BY r.end_date`, teamID, filter.StartDate)
 	if err != nil {
 		return nil, fmt.Errorf("list rosters: %w", err)
 	}

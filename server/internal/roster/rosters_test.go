@@ -188,3 +188,17 @@ func TestMemberAssignmentsOfAnotherTeamAreNotFound(t *testing.T) {
 
 	response.RequireError(http.StatusNotFound, model.ErrorCodeNotFound)
 }
+
+func TestStartDateListsOnlyOneEarlierRoster(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	team.AddRoster("2026-01-05", 1)
+	expected := []uuid.UUID{team.AddRoster("2026-06-01", 1).ID, team.AddRoster("2027-02-01", 1).ID, team.AddRoster("2027-02-08", 1).ID}
+
+	list := apitest.Decode[model.RosterList](team.Manager.Get(team.Path("rosters")+"?startDate=2027-02-07"), http.StatusOK)
+
+	var actual []uuid.UUID
+	for _, listed := range list.Rosters {
+		actual = append(actual, listed.ID)
+	}
+	assert.Equal(t, expected, actual)
+}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
@@ -34,11 +34,14 @@ function getTargetOverlay({ date, membershipId, shiftTypeId }) {
 /**
  * The Roster tab of a team that has rosters. Each new `target` (the route's params) selects its
  * `rosterId` or `date`, and opens the cell of its `membershipId` or the gap of its `shiftTypeId`.
+ * `rosterList` is the loaded result of `useRosterList`.
  */
-export function RosterEditor({ rosters, publications, target }) {
+export function RosterEditor({ rosterList, publications, target }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isOffline = useIsOffline();
+  const { includeDate } = rosterList;
+  const rosters = rosterList.query.data;
   const week = useRosterWeek(rosters);
   const rosterId = week.roster.id;
   const { context, queries: contextQueries } = useRosterContext(rosterId);
@@ -52,6 +55,9 @@ export function RosterEditor({ rosters, publications, target }) {
   const [appliedTarget, setAppliedTarget] = useState(null);
   const isQuickAssign = mode === 'quickAssign';
   const shiftTypes = listActiveShiftTypes(context?.shiftTypes ?? []);
+  const earliestDate = week.targetDate < week.roster.endDate ? week.targetDate : week.roster.endDate;
+
+  useEffect(() => includeDate(earliestDate), [earliestDate, includeDate]);
 
   if (target && target !== appliedTarget) {
     setAppliedTarget(target);
@@ -174,7 +180,7 @@ export function RosterEditor({ rosters, publications, target }) {
       </QueryState>
       <RosterOverlay
         overlay={overlay}
-        rosters={rosters}
+        rosterList={rosterList}
         week={week}
         context={context}
         onChange={setOverlay}

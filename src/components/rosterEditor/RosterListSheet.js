@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { formatDateRange } from '../../utils/format/formatDates';
+import { addCalendarDays } from '../../utils/time/dates';
 import { Button, IconButton, OptionCard, Sheet } from '../common';
 import { RosterStatusPill } from './RosterStatusPill';
 
-const PAGE_SIZE = 12;
+const PAGE_DAY_COUNT = 182;
 
 function RosterOption({ roster, isSelected, onSelect, onDelete }) {
   const { t } = useTranslation();
@@ -46,11 +46,15 @@ function RosterOption({ roster, isSelected, onSelect, onDelete }) {
   );
 }
 
-/** Lists the team's rosters, newest first. One that was never published can be deleted. */
-export function RosterListSheet({ rosters, week, onDelete, onDismiss }) {
+/**
+ * Lists the rosters of `useRosterList`, newest first. One that was never published can be deleted.
+ */
+export function RosterListSheet({ rosterList, week, onDelete, onDismiss }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const { query, startDate, includeDate } = rosterList;
+  const rosters = query.data.filter(({ endDate }) => endDate >= startDate);
+  const olderRoster = query.data.findLast(({ endDate }) => endDate < startDate);
 
   function handleSelect(roster) {
     onDismiss();
@@ -74,7 +78,6 @@ export function RosterListSheet({ rosters, week, onDelete, onDismiss }) {
     >
       <View style={styles.list}>
         {rosters
-          .slice(-visibleCount)
           .reverse()
           .map((roster) => (
             <RosterOption
@@ -86,8 +89,8 @@ export function RosterListSheet({ rosters, week, onDelete, onDismiss }) {
             />
           ))}
       </View>
-      {rosters.length > visibleCount && (
-        <Button mode="text" onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}>
+      {olderRoster && (
+        <Button mode="text" onPress={() => includeDate(addCalendarDays(olderRoster.endDate, -PAGE_DAY_COUNT))}>
           {t('roster.list.showOlder')}
         </Button>
       )}

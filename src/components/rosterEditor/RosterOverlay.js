@@ -21,7 +21,7 @@ function hasCell(context, { membershipId, date }) {
 }
 
 /** Draws the Roster tab's one open sheet or dialog. `overlay` is null or `{ kind, ...details }`. */
-export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
+export function RosterOverlay({ overlay, rosterList, week, context, onChange }) {
   const navigation = useNavigation();
   const onDismiss = () => onChange(null);
 
@@ -40,7 +40,7 @@ export function RosterOverlay({ overlay, rosters, week, context, onChange }) {
     const handleDelete = (roster) => onChange({ kind: 'deleteRoster', roster });
     return (
       <RosterListSheet
-        rosters={rosters}
+        rosterList={rosterList}
         week={week}
         onDelete={handleDelete}
         onDismiss={onDismiss}

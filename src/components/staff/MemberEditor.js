@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useRecordForm } from '../../hooks/api/useRecordForm';
 import { useUpdateMember } from '../../hooks/staff/members';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { useRetainedItems } from '../../hooks/ui/useRetainedItems';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { getNameRules } from '../../utils/formRules';
 import { pickFields } from '../../utils/recordChanges';
@@ -56,9 +57,9 @@ export function MemberEditor({ member, queries }) {
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
 
   const members = queries.members.data;
-  const isMemberRecord = ({ membershipId }) => membershipId === member.id;
-  const leave = queries.leave.data.filter(isMemberRecord);
-  const ranges = queries.availability.data.filter(isMemberRecord);
+  const leave = queries.leave.data;
+  const leaveRequests = useRetainedItems(leave, ({ status }) => status === 'requested');
+  const ranges = queries.availability.data.filter(({ membershipId }) => membershipId === member.id);
   const isNameOnly = member.userId === null;
 
   const handleSave = () => saveRecord({ onSuccess: guard.leaveScreen });
@@ -74,8 +75,7 @@ export function MemberEditor({ member, queries }) {
         </Button>
       }
     >
-      {leave
-        .filter(({ status }) => status === 'requested')
+      {leaveRequests
         .map((entry) => (
           <LeaveRequestCard key={entry.id} entry={entry} />
         ))}

@@ -17,7 +17,10 @@ const LEAVE_RESOURCES = ['leave', 'latestPublications'];
 export function useLeave(filter) {
   const { api } = useServices();
   const teamId = useSelectedTeamId();
-  return useApiQuery({ ...getLeaveQuery(api, teamId, filter), enabled: Boolean(teamId) && filter !== null });
+  // The cached list also holds the sick leave of every pending roster edit.
+  const selectMemberLeave = (leave) =>
+    leave.filter(({ membershipId }) => membershipId === filter.membershipId);
+  return useApiQuery({ ...getLeaveQuery(api, teamId, filter), select: filter?.membershipId ? selectMemberLeave : undefined, enabled: Boolean(teamId) && filter !== null });
 }
 
 /** One member's leave that has not ended, and their undecided requests. */

@@ -1,11 +1,17 @@
 import { millisecondsInMinute } from 'date-fns/constants';
+import { useState } from 'react';
 
 import { getQueryKey } from '../../services/queryClient';
 import { getRosterQuery } from '../../services/rosterEdits/rosterQueries';
 import { useServices } from '../../services/ServicesContext';
 import { useSelectedTeamId } from '../../stores/selectedTeamStore';
+import { addCalendarDays } from '../../utils/time/dates';
 import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery, useTeamQuery } from '../api/queries';
+import { useTeamToday } from '../time/useTeamToday';
+import { useStableCallback } from '../ui/useStableCallback';
+
+const RECENT_DAY_COUNT = 28;
 
 // The history is the largest response and changes only on a publish, so sheets reuse it for this long.
 const HISTORY_STALE_TIME_MS = 10 * millisecondsInMinute;
@@ -13,9 +19,34 @@ const HISTORY_STALE_TIME_MS = 10 * millisecondsInMinute;
 /** What becomes stale when the server edits a working copy. */
 export const ROSTER_RESOURCES = ['rosters', 'roster', 'rosterChanges', 'memberAssignments'];
 
-/** The team's rosters by start date, without their assignments. For managers. */
+/**
+ * The team's recent and upcoming rosters by start date, without their assignments, after the one
+ * roster that precedes them. `includeDate(date)` extends the list back to `date`. For managers.
+ */
+export function useRosterList() {
+  const { api } = useServices();
+  const teamId = useSelectedTeamId();
+  const today = useTeamToday();
+  const [{ startDate, shorterList }, setRange] = useState({
+    startDate: addCalendarDays(today, -RECENT_DAY_COUNT),
+  });
+  const query = useApiQuery({
+    queryKey: getQueryKey('rosters', { teamId, startDate }),
+    queryFn: () => api.listRosters(teamId, startDate),
+    enabled: Boolean(teamId),
+    // The shorter list stays on screen while the longer one loads, and if it fails.
+    initialData: () => shorterList,
+    initialDataUpdatedAt: 0,
+  });
+  const includeDate = useStableCallback((date) => {
+    if (date < startDate) setRange({ startDate: date, shorterList: query.data });
+  });
+  return { query, startDate, includeDate };
+}
+
+/** The query of `useRosterList`, for a screen that needs no older roster. */
 export function useRosters() {
-  return useTeamQuery('rosters', (api, teamId) => api.listRosters(teamId));
+  return useRosterList().query;
 }
 
 /** A roster's working copy (`RosterDetail`), including the edits that are still being saved. */

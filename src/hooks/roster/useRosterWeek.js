@@ -27,7 +27,7 @@ export function useRosterWeek(rosters) {
   }
 
   function selectRoster(nextRoster) {
-    if (nextRoster !== roster) selectPeriod(listRosterDates(nextRoster));
+    if (nextRoster.startDate !== roster.startDate) selectPeriod(listRosterDates(nextRoster));
   }
 
   function createWeekSelector(step) {
@@ -41,6 +41,8 @@ export function useRosterWeek(rosters) {
     weekIndex,
     dates,
     selectedDate: dates.includes(targetDate) ? targetDate : dates[0],
+    /** The date that was asked for, which `rosters` need not contain. */
+    targetDate,
     selectDate,
     selectRoster,
     /** Null on the first week. */

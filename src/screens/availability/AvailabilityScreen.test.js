@@ -200,6 +200,15 @@ describe('leave, for staff', () => {
     expect(server.data.leave).toEqual([]);
   });
 
+  test('offers no Keep while the withdrawal is being sent', async () => {
+    const { user, server } = await renderAsStaff({ leave: [REQUEST] });
+    server.holdNextResponse('deleteLeave');
+
+    await pressInOrder(user, '29 Mar – 2 Apr', 'Withdraw');
+
+    expect(screen.getByLabelText('Keep')).toBeDisabled();
+  });
+
   test('explains a withdrawal that came after the decision', async () => {
     const { user, server } = await renderAsStaff({ leave: [REQUEST] });
     server.failNext('deleteLeave', { status: 403, code: 'forbidden' });

@@ -62,9 +62,11 @@ function NewRosterForm({ rosters }) {
     );
   }
 
-  function handleCreated({ id: rosterId }) {
+  function handleCreated(roster) {
+    // The Roster tab can find a past roster, which it may not have loaded, only by its date.
+    const params = roster.endDate < today ? { date: roster.startDate } : { rosterId: roster.id };
     guard.allowLeaving();
-    navigation.popTo('Main', { screen: 'RosterTab', params: { rosterId } });
+    navigation.popTo('Main', { screen: 'RosterTab', params });
   }
 
   const handleCreate = form.handleSubmit((values) =>

@@ -4,7 +4,7 @@ import { Button, EmptyState, Screen, Skeleton } from '../../components/common';
 import { FormerMember } from '../../components/staff/FormerMember';
 import { MemberEditor } from '../../components/staff/MemberEditor';
 import { useAvailability } from '../../hooks/availability/availability';
-import { useLeave } from '../../hooks/availability/leave';
+import { useUpcomingLeave } from '../../hooks/availability/leave';
 import { useMembers } from '../../hooks/staff/members';
 import { usePatterns } from '../../hooks/setup/patterns';
 import { useShiftTypes } from '../../hooks/setup/shiftTypes';
@@ -13,7 +13,7 @@ export function StaffDetailScreen({ navigation, route }) {
   const { t } = useTranslation();
   const queries = {
     members: useMembers(),
-    leave: useLeave(),
+    leave: useUpcomingLeave(route.params.membershipId),
     availability: useAvailability(),
     patterns: usePatterns(),
     shiftTypes: useShiftTypes(),

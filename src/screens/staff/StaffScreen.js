@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { IconButton, QueryRefreshControl, Screen } from '../../components/common';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { StaffList } from '../../components/staff/StaffList';
-import { useLeave } from '../../hooks/availability/leave';
+import { useCurrentLeave } from '../../hooks/availability/leave';
 import { useMembers } from '../../hooks/staff/members';
 import { useTeam } from '../../hooks/teams/teams';
 
@@ -12,7 +12,7 @@ export function StaffScreen({ navigation }) {
   const { t } = useTranslation();
   const teamQuery = useTeam();
   const membersQuery = useMembers();
-  const leaveQuery = useLeave();
+  const leaveQuery = useCurrentLeave();
   const queries = [teamQuery, membersQuery, leaveQuery];
 
   const handleAddPress = () => navigation.navigate('AddStaff');

@@ -6,8 +6,9 @@ import { createIdempotentConfig, ignoreNotFound, readBody } from './client';
  */
 
 export const createRostersApi = (client) => ({
-  /** @type {(teamId: string) => Promise<Roster[]>} */
-  listRosters: async (teamId) => (await readBody(client.get(`/teams/${teamId}/rosters`))).rosters,
+  /** @type {(teamId: string, startDate?: string) => Promise<Roster[]>} */
+  listRosters: async (teamId, startDate) =>
+    (await readBody(client.get(`/teams/${teamId}/rosters`, { params: { startDate } }))).rosters,
 
   /** @type {(teamId: string, body: RosterCreation) => Promise<Roster>} */
   createRoster: (teamId, body) => readBody(client.post(`/teams/${teamId}/rosters`, body)),

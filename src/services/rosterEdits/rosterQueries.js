@@ -33,9 +33,9 @@ export function getRosterQuery(api, teamId, rosterId) {
   };
 }
 
-export function getLeaveQuery(api, teamId) {
+export function getLeaveQuery(api, teamId, filter) {
   async function fetchLeave() {
-    const fetched = await api.listLeave(teamId);
+    const fetched = await api.listLeave(teamId, filter);
     return useRosterEditStore
       .getState()
       .pendingEdits.filter((record) => record.teamId === teamId)
@@ -43,7 +43,7 @@ export function getLeaveQuery(api, teamId) {
       .reduce(applyEditToLeave, fetched);
   }
 
-  return { queryKey: getQueryKey('leave', { teamId }), queryFn: fetchLeave };
+  return { queryKey: getQueryKey('leave', { teamId, ...filter }), queryFn: fetchLeave };
 }
 
 export function listPendingEdits(rosterId) {

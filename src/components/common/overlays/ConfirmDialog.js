@@ -10,7 +10,7 @@ import { ToneText } from '../display/ToneText';
 
 /**
  * Asks before an action; `message` states its consequence. `destructive`, `loading` and
- * `requiresConnection` apply to the confirm button. Without `onConfirm` it only informs.
+ * `requiresConnection` apply to the confirm button. An action in progress cannot be cancelled. Without `onConfirm` it only informs.
  */
 export function ConfirmDialog({
   visible = true,
@@ -48,7 +48,7 @@ export function ConfirmDialog({
         </ScrollView>
         <View style={styles.actions}>
           <ButtonRow>
-            <Button mode="outlined" onPress={onDismiss}>
+            <Button mode="outlined" disabled={loading} onPress={onDismiss}>
               {cancelLabel ?? t('common.cancel')}
             </Button>
             {onConfirm && (
