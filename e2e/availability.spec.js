@@ -1,6 +1,14 @@
 import { addCalendarDays } from '../src/utils/time/dates';
 import { formatDate } from '../src/utils/format/formatDates';
-import { createRoster, createTeam, expect, openTab, pressButton, restartAppAt, test } from './support';
+import {
+  createRoster,
+  createTeam,
+  expect,
+  openTab,
+  pressButton,
+  restartAppAt,
+  test,
+} from './support';
 import { expectCell, getCell } from './support/rosterGrid';
 import { closeSheet, getRow, openStaffDetail, pickDate } from './support/staff';
 

@@ -112,7 +112,9 @@ function sendReminders(data, request) {
 export const rosterHandlers = {
   listRosters(data, request) {
     const { rosters } = buildListHandler('rosters')(data, request);
-    const earlierIndex = rosters.findLastIndex(({ endDate }) => endDate < request.parameters.startDate);
+    const earlierIndex = rosters.findLastIndex(
+      ({ endDate }) => endDate < request.parameters.startDate,
+    );
     return { rosters: rosters.slice(Math.max(earlierIndex, 0)) };
   },
   createRoster: buildCreateHandler('rosters', buildRoster),

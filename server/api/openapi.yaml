@@ -941,7 +941,14 @@ paths:
         - Rosters
       operationId: listRosters
       summary: List rosters by start date
-      description: Managers only.
+      description: Managers only. With `startDate`, the list begins with the last
+        roster that ends before that date, if there is one.
+      parameters:
+        - name: startDate
+          in: query
+          schema:
+            type: string
+            format: date
       responses:
         "200":
           description: OK

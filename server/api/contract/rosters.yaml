@@ -6,7 +6,8 @@ paths:
       tags: [Rosters]
       operationId: listRosters
       summary: List rosters by start date
-      description: Managers only. With `startDate`, the list begins with the last roster that ends before
+      description:
+        Managers only. With `startDate`, the list begins with the last roster that ends before
         that date, if there is one.
       parameters:
         - { name: startDate, in: query, schema: { type: string, format: date } }

@@ -42,7 +42,9 @@ function PastLeave({ membershipId, today, getPressHandler }) {
         {pastLeave.map((entry) => (
           <LeaveRow key={entry.id} entry={entry} today={today} onPress={getPressHandler(entry)} />
         ))}
-        {pastLeave.length === 0 && <ListRow icon="history" title={t('availability.leave.noPast')} />}
+        {pastLeave.length === 0 && (
+          <ListRow icon="history" title={t('availability.leave.noPast')} />
+        )}
       </ListCard>
     </QueryState>
   );
@@ -67,11 +69,9 @@ export function LeaveSection({ membershipId, upcomingLeave }) {
       <SectionHeader
         title={t('availability.leave.title')}
         action={
-          (
-            <Button compact mode="text" onPress={() => setShowsPast(!showsPast)}>
-              {showsPast ? t('availability.leave.hidePast') : t('availability.leave.showPast')}
-            </Button>
-          )
+          <Button compact mode="text" onPress={() => setShowsPast(!showsPast)}>
+            {showsPast ? t('availability.leave.hidePast') : t('availability.leave.showPast')}
+          </Button>
         }
       />
       <ListCard>

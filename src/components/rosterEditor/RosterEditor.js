@@ -55,7 +55,8 @@ export function RosterEditor({ rosterList, publications, target }) {
   const [appliedTarget, setAppliedTarget] = useState(null);
   const isQuickAssign = mode === 'quickAssign';
   const shiftTypes = listActiveShiftTypes(context?.shiftTypes ?? []);
-  const earliestDate = week.targetDate < week.roster.endDate ? week.targetDate : week.roster.endDate;
+  const earliestDate =
+    week.targetDate < week.roster.endDate ? week.targetDate : week.roster.endDate;
 
   useEffect(() => includeDate(earliestDate), [earliestDate, includeDate]);
 

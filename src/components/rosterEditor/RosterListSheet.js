@@ -77,20 +77,21 @@ export function RosterListSheet({ rosterList, week, onDelete, onDismiss }) {
       }
     >
       <View style={styles.list}>
-        {rosters
-          .reverse()
-          .map((roster) => (
-            <RosterOption
-              key={roster.id}
-              roster={roster}
-              isSelected={roster === week.roster}
-              onSelect={() => handleSelect(roster)}
-              onDelete={() => onDelete(roster)}
-            />
-          ))}
+        {rosters.reverse().map((roster) => (
+          <RosterOption
+            key={roster.id}
+            roster={roster}
+            isSelected={roster === week.roster}
+            onSelect={() => handleSelect(roster)}
+            onDelete={() => onDelete(roster)}
+          />
+        ))}
       </View>
       {olderRoster && (
-        <Button mode="text" onPress={() => includeDate(addCalendarDays(olderRoster.endDate, -PAGE_DAY_COUNT))}>
+        <Button
+          mode="text"
+          onPress={() => includeDate(addCalendarDays(olderRoster.endDate, -PAGE_DAY_COUNT))}
+        >
           {t('roster.list.showOlder')}
         </Button>
       )}

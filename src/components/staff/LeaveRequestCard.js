@@ -95,7 +95,13 @@ export function LeaveRequestCard({ entry }) {
   return (
     <AnswerableCard
       answer={answer}
-      actions={<DecisionButtons entry={entry} canApprove={Boolean(affected.shifts)} onDecided={handleDecided} />}
+      actions={
+        <DecisionButtons
+          entry={entry}
+          canApprove={Boolean(affected.shifts)}
+          onDecided={handleDecided}
+        />
+      }
     >
       <ListRow
         icon={ICONS_BY_LEAVE_TYPE[entry.type]}

@@ -75,10 +75,9 @@ export function MemberEditor({ member, queries }) {
         </Button>
       }
     >
-      {leaveRequests
-        .map((entry) => (
-          <LeaveRequestCard key={entry.id} entry={entry} />
-        ))}
+      {leaveRequests.map((entry) => (
+        <LeaveRequestCard key={entry.id} entry={entry} />
+      ))}
       {isNameOnly && (
         <Card>
           <TextField

@@ -20,7 +20,11 @@ export function useLeave(filter) {
   // The cached list also holds the sick leave of every pending roster edit.
   const selectMemberLeave = (leave) =>
     leave.filter(({ membershipId }) => membershipId === filter.membershipId);
-  return useApiQuery({ ...getLeaveQuery(api, teamId, filter), select: filter?.membershipId ? selectMemberLeave : undefined, enabled: Boolean(teamId) && filter !== null });
+  return useApiQuery({
+    ...getLeaveQuery(api, teamId, filter),
+    select: filter?.membershipId ? selectMemberLeave : undefined,
+    enabled: Boolean(teamId) && filter !== null,
+  });
 }
 
 /** One member's leave that has not ended, and their undecided requests. */

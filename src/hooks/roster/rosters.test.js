@@ -6,7 +6,9 @@ import { openRoute, renderApp } from '../../../dev/testing/renderApp';
 
 function renderLongHistory() {
   const startDates = ['2022-03-07', '2024-03-04', '2026-03-02', '2027-03-01'];
-  const rosters = startDates.map((startDate) => buildRoster({ id: startDate, startDate, weeks: 1 }));
+  const rosters = startDates.map((startDate) =>
+    buildRoster({ id: startDate, startDate, weeks: 1 }),
+  );
   return renderApp({ rosters });
 }
 

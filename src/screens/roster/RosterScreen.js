@@ -17,7 +17,9 @@ export function RosterScreen({ route }) {
   const rosters = rostersQuery.data;
 
   if (rosters?.length > 0) {
-    return <RosterEditor rosterList={rosterList} publications={publications} target={route.params} />;
+    return (
+      <RosterEditor rosterList={rosterList} publications={publications} target={route.params} />
+    );
   }
   if (rosters) return <FirstRoster />;
   if (isOffline && publications.length > 0) return <OfflineRoster publications={publications} />;
