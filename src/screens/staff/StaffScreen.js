@@ -30,7 +30,7 @@ export function StaffScreen({ navigation }) {
           <IconButton
             requiresConnection
             icon="account-plus-outline"
-            label={t('staff.add.title')}
+            label={t('addStaff.title')}
             onPress={handleAddPress}
           />
           <NotificationBell />
