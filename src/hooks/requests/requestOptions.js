@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 
 import { createBusyReasonLookup, listOpenShifts } from '../../scheduling/requests/requestOptions';
-import { useLeave } from '../availability/leave';
+import { useUpcomingLeave } from '../availability/leave';
 import { useNow } from '../time/useNow';
 import { useLatestPublications } from '../review/publications';
 import { useSelectedTeam } from '../teams/selectedTeam';
@@ -13,7 +13,7 @@ const NO_RECORDS = [];
 export function useBusyReasonLookup() {
   const { membershipId } = useSelectedTeam();
   const { data: publications = NO_RECORDS } = useLatestPublications();
-  const { data: leave = NO_RECORDS } = useLeave();
+  const { data: leave = NO_RECORDS } = useUpcomingLeave(membershipId);
   const { data: requests = NO_RECORDS } = useShiftRequests();
   return useMemo(
     () => createBusyReasonLookup({ membershipId, publications, leave, requests }),
