@@ -69,6 +69,8 @@ func TestEveryWriteSucceedsForTheLeastPrivilegedCallerWithAccess(t *testing.T) {
 
 func TestOperationsOpenToNonMembersNeverMentionTheTeam(t *testing.T) {
 	f := newFixture(t)
+	// The message about a removal names the team on purpose.
+	f.Server.Exec(`DELETE FROM notifications WHERE kind = $1`, model.NotificationKindMemberRemoved)
 	operations := slices.DeleteFunc(listOperations(), func(operation contract.Operation) bool {
 		return f.getExample(t, operation).access != signedIn || endsAccess[operation.ID]
 	})
