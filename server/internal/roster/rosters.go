@@ -83,7 +83,7 @@ func (s *Service) Get(ctx context.Context, userID, rosterID uuid.UUID) (model.Ro
 // Create adds an empty draft. A repeat with the same id returns that roster.
 func (s *Service) Create(ctx context.Context, userID, teamID uuid.UUID, creation model.RosterCreation) (model.Roster, error) {
 	rosterID := model.GetOrDefault(creation.ID, uuid.New())
-	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) (model.Roster, error) {
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.Roster, error) {
 		_, err := tx.Exec(ctx, `
 			INSERT INTO rosters (id, team_id, start_date, weeks) VALUES ($1, $2, $3, $4)
 			ON CONFLICT (id) DO NOTHING`, rosterID, teamID, creation.StartDate, creation.Weeks)
@@ -92,6 +92,9 @@ func (s *Service) Create(ctx context.Context, userID, teamID uuid.UUID, creation
 				"rosters_no_overlap": apperror.New(model.ErrorCodeRosterOverlap,
 					"startDate %s with weeks %d overlaps another roster", creation.StartDate, creation.Weeks),
 			})
+		}
+		if err := checkPlannedWeekLimit(ctx, tx, access); err != nil {
+			return model.Roster{}, err
 		}
 		detail, err := postgres.QueryOne[model.RosterDetail](ctx, tx, selectRosters+` AND r.id = $2`, teamID, rosterID)
 		return detail.Roster, postgres.MapNoRows(err, apperror.NewIDConflict())
