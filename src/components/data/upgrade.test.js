@@ -71,7 +71,7 @@ describe("a manager's phone, upgraded from release 1.0.0", () => {
   test('keeps the unsent edits, in order', async () => {
     await createUpgradedServices('manager');
 
-    expect(useRosterEditStore.getState().pendingEdits).toMatchObject([
+    expect(useRosterEditStore.getState().pendingEdits.map(({ edit }) => edit)).toMatchObject([
       { changes: [{ membershipId: members.Noor, shiftTypeId: shiftTypes.Night }] },
       { changes: [{ membershipId: members.Dev, shiftTypeId: shiftTypes.Evening }] },
       { changes: [{ membershipId: members.Elena, expectedShiftTypeId: shiftTypes.Evening }] },

@@ -88,7 +88,7 @@ function expectUndoToRestore(assignments, changes) {
   expect(indexByCell(restored)).toEqual(indexByCell(assignments));
 }
 
-test('any batch followed by its undo restores the roster', () => {
+test('any edit followed by its undo restores the roster', () => {
   const assignmentsArbitrary = generateAssignments(MONDAY, 7);
   const property = fc.property(
     assignmentsArbitrary,

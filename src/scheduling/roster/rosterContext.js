@@ -123,21 +123,6 @@ export function createRosterContext(sources) {
   };
 }
 
-/**
- * Returns the `timeZone` and `shiftTypes` of an ended roster. As on the server, later Setup edits
- * do not apply to hours already worked.
- */
-export function getPublishedSetup(shiftTypes, snapshot) {
-  const publishedTypesById = indexById(snapshot.shiftTypes);
-  return {
-    timeZone: snapshot.timeZone,
-    shiftTypes: shiftTypes.map((shiftType) => ({
-      ...(publishedTypesById.get(shiftType.id) ?? shiftType),
-      archived: shiftType.archived,
-    })),
-  };
-}
-
 /** Returns the shift in a cell, or null when the cell is empty. */
 export function getAssignedShift(context, membershipId, date) {
   const { shifts } = context.schedulesByMemberId.get(membershipId);

@@ -9,11 +9,10 @@ const KEY_PREFIX = 'evenrota.rosterEdit.';
 
 const { getState, setState } = useRosterEditStore;
 
-/** Reads the stored records into the store. */
+/** Reads the stored records into the store. What cannot be read stays on the phone for the next start. */
 export async function restoreRosterEdits() {
-  const migratedRecords = await readMigratedRecords();
-  const storedItems = await AsyncStorage.multiGet(await listRecordKeys());
-  const storedRecords = storedItems.map(([, value]) => JSON.parse(value));
+  const migratedRecords = await readMigratedRecords().catch(() => []);
+  const storedRecords = await readStoredRecords().catch(() => []);
   const storedIds = new Set(storedRecords.map(({ id }) => id));
   const newRecords = migratedRecords.filter(({ id }) => !storedIds.has(id));
   const records = [...newRecords, ...storedRecords].sort(
@@ -25,7 +24,7 @@ export async function restoreRosterEdits() {
   });
 
   await Promise.all(newRecords.map(writeRecord));
-  if (getState().unstoredIds.length === 0) await AsyncStorage.removeItem(VERSION_0_KEY);
+  if (migratedRecords.length > 0 && getState().unstoredIds.length === 0) await removeItem(VERSION_0_KEY);
 }
 
 export async function eraseRosterEdits() {
@@ -57,8 +56,12 @@ export function deleteEditRecord(record) {
     pendingEdits: pendingEdits.filter(isOther),
     failedEdits: failedEdits.filter(isOther),
   }));
-  // A pending record that stays behind is harmless: its idempotency key stops a second write.
-  AsyncStorage.removeItem(KEY_PREFIX + record.id).catch(() => {});
+  removeItem(KEY_PREFIX + record.id);
+}
+
+/** An edit that stays behind is harmless: its idempotency key stops a second write. */
+function removeItem(key) {
+  return AsyncStorage.removeItem(key).catch(() => {});
 }
 
 async function writeRecord(record) {
@@ -69,9 +72,13 @@ async function writeRecord(record) {
   }
 }
 
+async function readStoredRecords() {
+  const items = await AsyncStorage.multiGet(await listRecordKeys());
+  return items.map(([, value]) => JSON.parse(value));
+}
+
 async function readMigratedRecords() {
-  // Version 0 kept all edits in one item, which Android cannot read if it is above 2 MB.
-  const item = await AsyncStorage.getItem(VERSION_0_KEY).catch(() => null);
+  const item = await AsyncStorage.getItem(VERSION_0_KEY);
   return item ? migrateVersion0(JSON.parse(item)) : [];
 }
 
