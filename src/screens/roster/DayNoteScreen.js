@@ -67,10 +67,18 @@ function DayNoteForm({ rosterQuery, date, failedEdit }) {
     else if (navigation.isFocused()) guard.leaveScreen();
   }
 
+  const handleSave = handleSubmit(({ text }) => saveNote(text.trim()));
+  // It is away from the footer, so that a second tap on Save cannot replace the other note.
+  const replaceButton = isStale && expectedText !== '' && (
+    <Button compact requiresConnection loading={isSaving} onPress={handleSave}>
+      {t('roster.note.replace')}
+    </Button>
+  );
+
   return (
     <Screen
       title={formatDate(date)}
-      footer={
+      footer={!replaceButton &&
         <ButtonRow>
           {expectedText !== '' && (
             <Button
@@ -86,9 +94,9 @@ function DayNoteForm({ rosterQuery, date, failedEdit }) {
           <Button
             requiresConnection
             loading={isSaving}
-            onPress={handleSubmit(({ text }) => saveNote(text.trim()))}
+            onPress={handleSave}
           >
-            {t(isStale && expectedText ? 'roster.note.replace' : 'common.save')}
+            {t('common.save')}
           </Button>
         </ButtonRow>
       }
@@ -98,6 +106,7 @@ function DayNoteForm({ rosterQuery, date, failedEdit }) {
           tone="warning"
           title={t(expectedText ? 'roster.note.changedByOther' : 'roster.note.removedByOther')}
           message={expectedText}
+          action={replaceButton}
         />
       )}
       <Card>
