@@ -154,7 +154,7 @@ func (g grid) checkConflicts(changes []model.AssignmentChange, allowArchivedShif
 			})
 		}
 	}
-	return refuseCells(firstCode, cells)
+	return newCellsError(firstCode, cells)
 }
 
 func (g grid) findConflict(change model.AssignmentChange, allowArchivedShiftTypes bool) (model.ErrorCode, bool) {
@@ -177,8 +177,8 @@ func (g grid) findConflict(change model.AssignmentChange, allowArchivedShiftType
 	}
 }
 
-// refuseCells returns an error that lists cells, or nil if there are none.
-func refuseCells(code model.ErrorCode, cells []model.ConflictingCell) error {
+// newCellsError returns an error that lists cells, or nil if there are none.
+func newCellsError(code model.ErrorCode, cells []model.ConflictingCell) error {
 	if len(cells) == 0 {
 		return nil
 	}

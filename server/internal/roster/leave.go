@@ -64,5 +64,5 @@ func checkLeaveConflicts(ctx context.Context, db postgres.Querier, teamID uuid.U
 			})
 		}
 	}
-	return refuseCells(model.ErrorCodeLeaveConflict, cells)
+	return newCellsError(model.ErrorCodeLeaveConflict, cells)
 }

@@ -46,7 +46,7 @@ func CheckLinkCollisions(ctx context.Context, tx pgx.Tx, access team.Access, nam
 	for _, date := range slices.Compact(dates) {
 		cells = append(cells, model.ConflictingCell{MembershipID: joiner.ID, DisplayName: joiner.DisplayName, Date: date})
 	}
-	return refuseCells(model.ErrorCodeLinkConflict, cells)
+	return newCellsError(model.ErrorCodeLinkConflict, cells)
 }
 
 // DeleteAcknowledgmentsOfUnseenShifts precedes a link. It makes the joiner acknowledge again each

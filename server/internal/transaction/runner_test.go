@@ -104,6 +104,22 @@ func TestIdempotencyKeyCommitsWithItsWrite(t *testing.T) {
 	response.RequireError(http.StatusConflict, model.ErrorCodeAlreadyApplied)
 }
 
+func TestRetryOfAnEditWhoseCommitResponseWasLostKeepsALaterChange(t *testing.T) {
+	ward := newFixture(t)
+	const date = "2027-02-05"
+	manager := ward.Manager.WithHeader("Idempotency-Key", "edit:0")
+	change := model.AssignmentChange{MembershipID: ward.Ben.MembershipID, Date: apitest.ParseDate(date), ShiftTypeID: &ward.Night}
+	edit := model.RosterEdit{Changes: []model.AssignmentChange{change}}
+	ward.loseNextCommitResponse(t)
+	manager.Patch(ward.Roster.Path("assignments"), edit).RequireStatus(http.StatusInternalServerError)
+	ward.Roster.Clear(ward.Ben.MembershipID, date)
+
+	response := manager.Patch(ward.Roster.Path("assignments"), edit)
+
+	response.RequireError(http.StatusConflict, model.ErrorCodeAlreadyApplied)
+	assert.NotContains(t, ward.Roster.GetDetail().Assignments, apitest.NewAssignment(ward.Ben.MembershipID, date, ward.Night))
+}
+
 func TestWritesBehindAStalledCommitTimeOutWithoutTakingAConnection(t *testing.T) {
 	t.Parallel()
 	ward := newFixture(t)
