@@ -16,15 +16,15 @@ import { IconButton, QueryRefreshControl, QueryState, Screen } from '../common';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { PeriodSwitcher } from '../roster/PeriodSwitcher';
 import { RosterSkeleton } from '../roster/RosterSkeleton';
-import { DayActionBar } from './DayActionBar';
+import { DayActionBar } from './actionBars/DayActionBar';
 import { OfflinePublication } from './OfflineRoster';
-import { QuickAssignBar } from './QuickAssignBar';
+import { QuickAssignBar } from './actionBars/QuickAssignBar';
 import { RosterBody } from './RosterBody';
-import { RosterMenu } from './RosterMenu';
-import { RosterOverlay } from './RosterOverlay';
+import { RosterMenu } from './overlays/RosterMenu';
+import { RosterOverlay } from './overlays/RosterOverlay';
 import { StatusChips } from './StatusChips';
 import { UnsavedEditsNotice } from './unsavedEdits/UnsavedEditsNotice';
-import { WeekActionBar } from './WeekActionBar';
+import { WeekActionBar } from './actionBars/WeekActionBar';
 
 function getTargetOverlay({ date, membershipId, shiftTypeId }) {
   if (membershipId) return { kind: 'assign', cell: { membershipId, date } };

@@ -78,27 +78,25 @@ function DayNoteForm({ rosterQuery, date, failedEdit }) {
   return (
     <Screen
       title={formatDate(date)}
-      footer={!replaceButton &&
-        <ButtonRow>
-          {expectedText !== '' && (
-            <Button
-              mode="outlined"
-              destructive
-              requiresConnection
-              disabled={isSaving}
-              onPress={() => saveNote('')}
-            >
-              {t('roster.note.remove')}
+      footer={
+        !replaceButton && (
+          <ButtonRow>
+            {expectedText !== '' && (
+              <Button
+                mode="outlined"
+                destructive
+                requiresConnection
+                disabled={isSaving}
+                onPress={() => saveNote('')}
+              >
+                {t('roster.note.remove')}
+              </Button>
+            )}
+            <Button requiresConnection loading={isSaving} onPress={handleSave}>
+              {t('common.save')}
             </Button>
-          )}
-          <Button
-            requiresConnection
-            loading={isSaving}
-            onPress={handleSave}
-          >
-            {t('common.save')}
-          </Button>
-        </ButtonRow>
+          </ButtonRow>
+        )
       }
     >
       {isStale && (

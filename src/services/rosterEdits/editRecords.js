@@ -24,7 +24,8 @@ export async function restoreRosterEdits() {
   });
 
   await Promise.all(newRecords.map(writeRecord));
-  if (migratedRecords.length > 0 && getState().unstoredIds.length === 0) await removeItem(VERSION_0_KEY);
+  if (migratedRecords.length > 0 && getState().unstoredIds.length === 0)
+    await removeItem(VERSION_0_KEY);
 }
 
 export async function eraseRosterEdits() {

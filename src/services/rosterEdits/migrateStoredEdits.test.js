@@ -28,7 +28,12 @@ test('each edit of the release is sent whole and in order', async () => {
   const { server } = await sendUpgradedEdits();
 
   const bodies = server.getRequests('updateAssignments').map(({ body }) => body);
-  const getContent = (edit) => [edit.changes, edit.noteChanges, edit.addedLeave?.id, edit.removedLeave?.id];
+  const getContent = (edit) => [
+    edit.changes,
+    edit.noteChanges,
+    edit.addedLeave?.id,
+    edit.removedLeave?.id,
+  ];
   expect(bodies.map(getContent)).toEqual(RELEASE_EDITS.map(getContent));
 });
 
@@ -56,7 +61,10 @@ test('a sick call that may be half sent keeps the key of each of its requests', 
 
   expect(records).toMatchObject([
     { id: `${sickCall.id}:batch`, edit: { changes: sickCall.changes, addedLeave: undefined } },
-    { id: `${sickCall.id}:leave`, edit: { changes: [], addedLeave: { id: sickCall.addedLeave.id } } },
+    {
+      id: `${sickCall.id}:leave`,
+      edit: { changes: [], addedLeave: { id: sickCall.addedLeave.id } },
+    },
   ]);
 });
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { listAssignedShifts } from '../../scheduling/roster/rosterContext';
-import { ActionSheet, Avatar } from '../common';
+import { listAssignedShifts } from '../../../scheduling/roster/rosterContext';
+import { ActionSheet, Avatar } from '../../common';
 
 /** What a tap on a row's name offers. */
 export function MemberMenu({ context, dates, member, onClear, onDismiss }) {

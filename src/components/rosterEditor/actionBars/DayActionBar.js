@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getDayNote } from '../../scheduling/roster/dayNotes';
-import { hasAssignments } from '../../scheduling/roster/rosterContext';
+import { getDayNote } from '../../../scheduling/roster/dayNotes';
+import { hasAssignments } from '../../../scheduling/roster/rosterContext';
 import { ActionBar, ActionButton } from './ActionBar';
 
 export function DayActionBar({ context, date, onOpenOverlay }) {

@@ -11,8 +11,8 @@ import {
   MORNING,
   NIGHT,
   parseRows,
-} from '../../../dev/testing/builders';
-import { advanceTime, renderApp, settleApp } from '../../../dev/testing/renderApp';
+} from '../../../../dev/testing/builders';
+import { advanceTime, renderApp, settleApp } from '../../../../dev/testing/renderApp';
 
 const TUESDAY = '2027-03-02';
 

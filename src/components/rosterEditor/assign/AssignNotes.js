@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { useConflictText } from '../../hooks/review/useConflictText';
-import { CONFLICT_CODES } from '../../scheduling/rules/conflictRules';
-import { isBlocking } from '../../scheduling/rules/conflicts';
-import { Button, Note, ToneText } from '../common';
+import { SPACING } from '../../../constants/theme';
+import { useConflictText } from '../../../hooks/review/useConflictText';
+import { CONFLICT_CODES } from '../../../scheduling/rules/conflictRules';
+import { isBlocking } from '../../../scheduling/rules/conflicts';
+import { Button, Note, ToneText } from '../../common';
 
 function BlockingNote({ conflict, onReplace }) {
   const { t } = useTranslation();

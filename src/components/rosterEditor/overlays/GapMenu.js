@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 
-import { useTimeFormat } from '../../hooks/time/useTimeFormat';
-import { formatLongDate } from '../../utils/format/formatDates';
-import { ActionSheet, ShiftIcon } from '../common';
-import { CoverPill } from '../roster/CoverPill';
+import { useTimeFormat } from '../../../hooks/time/useTimeFormat';
+import { formatLongDate } from '../../../utils/format/formatDates';
+import { ActionSheet, ShiftIcon } from '../../common';
+import { CoverPill } from '../../roster/CoverPill';
 
 /** Asks which of one day's `gaps` to find cover for. */
 export function GapMenu({ context, gaps, onFindCover, onDismiss }) {

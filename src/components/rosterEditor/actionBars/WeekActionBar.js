@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useBulkEdit } from '../../hooks/rosterEditor/useBulkEdit';
-import { planApplyPatterns } from '../../scheduling/edits/bulkActions';
-import { showToast } from '../../services/toast';
+import { useBulkEdit } from '../../../hooks/rosterEditor/useBulkEdit';
+import { planApplyPatterns } from '../../../scheduling/edits/bulkActions';
+import { showToast } from '../../../services/toast';
 import { ActionBar, ActionButton, useIsNarrowBar } from './ActionBar';
 
 export function WeekActionBar({ context, patterns }) {

@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 
-import { useStableCallback } from '../../hooks/ui/useStableCallback';
-import { CONFLICT_CODES } from '../../scheduling/rules/conflictRules';
-import { FindCoverSheet } from '../findCover/FindCoverSheet';
-import { ShareRosterSheet } from '../share/ShareRosterSheet';
-import { AssignSheet } from './AssignSheet';
+import { useStableCallback } from '../../../hooks/ui/useStableCallback';
+import { CONFLICT_CODES } from '../../../scheduling/rules/conflictRules';
+import { FindCoverSheet } from '../../findCover/FindCoverSheet';
+import { ShareRosterSheet } from '../../share/ShareRosterSheet';
+import { AssignSheet } from '../assign/AssignSheet';
 import { ClearDialog } from './ClearDialog';
 import { DeleteRosterDialog } from './DeleteRosterDialog';
 import { DiscardDialog } from './DiscardDialog';

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/theme';
-import { formatDateRange } from '../../utils/format/formatDates';
-import { addCalendarDays } from '../../utils/time/dates';
-import { Button, IconButton, OptionCard, Sheet } from '../common';
-import { RosterStatusPill } from './RosterStatusPill';
+import { SIZES, SPACING } from '../../../constants/theme';
+import { formatDateRange } from '../../../utils/format/formatDates';
+import { addCalendarDays } from '../../../utils/time/dates';
+import { Button, IconButton, OptionCard, Sheet } from '../../common';
+import { RosterStatusPill } from '../RosterStatusPill';
 
 const PAGE_DAY_COUNT = 182;
 

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { Button } from '../common';
+import { SPACING } from '../../../constants/theme';
+import { Button } from '../../common';
 
 /** Three buttons with icons and full labels need this width, at the default text size. */
 const FULL_BAR_WIDTH = 360;

@@ -3,25 +3,25 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { useFairnessText } from '../../hooks/review/useFairnessText';
-import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
-import { useRosterHistory } from '../../hooks/roster/rosters';
-import { findLeaveConflict, findLeaveOnDate } from '../../scheduling/rules/conflictRules';
-import { findCandidateConflicts, isBlocking } from '../../scheduling/rules/conflicts';
-import { listTargetGaps } from '../../scheduling/edits/targetGaps';
-import { findDutyRun } from '../../scheduling/fairness/dutyRuns';
-import { getFirstName } from '../../scheduling/shifts/labels';
+import { SPACING } from '../../../constants/theme';
+import { useFairnessText } from '../../../hooks/review/useFairnessText';
+import { useRosterEditor } from '../../../hooks/rosterEditor/useRosterEditor';
+import { useRosterHistory } from '../../../hooks/roster/rosters';
+import { findLeaveConflict, findLeaveOnDate } from '../../../scheduling/rules/conflictRules';
+import { findCandidateConflicts, isBlocking } from '../../../scheduling/rules/conflicts';
+import { listTargetGaps } from '../../../scheduling/edits/targetGaps';
+import { findDutyRun } from '../../../scheduling/fairness/dutyRuns';
+import { getFirstName } from '../../../scheduling/shifts/labels';
 import {
   createCellChange,
   getAssignedShift,
   sumAssignedMinutes,
-} from '../../scheduling/roster/rosterContext';
-import { getWeekIndex, listWeekDates } from '../../scheduling/roster/rosterPeriods';
-import { formatLongDate } from '../../utils/format/formatDates';
-import { formatNumber } from '../../utils/format/formatHours';
-import { Avatar, Button, ButtonRow, Note, Sheet } from '../common';
-import { ActionButton } from './ActionBar';
+} from '../../../scheduling/roster/rosterContext';
+import { getWeekIndex, listWeekDates } from '../../../scheduling/roster/rosterPeriods';
+import { formatLongDate } from '../../../utils/format/formatDates';
+import { formatNumber } from '../../../utils/format/formatHours';
+import { Avatar, Button, ButtonRow, Note, Sheet } from '../../common';
+import { ActionButton } from '../actionBars/ActionBar';
 import { AssignNotes } from './AssignNotes';
 import { AssignOptions } from './AssignOptions';
 

@@ -5,9 +5,9 @@ import {
   buildPublication,
   buildPublishedRoster,
   parseRows,
-} from '../../../dev/testing/builders';
-import { pressButton } from '../../../dev/testing/interactions';
-import { renderApp } from '../../../dev/testing/renderApp';
+} from '../../../../dev/testing/builders';
+import { pressButton } from '../../../../dev/testing/interactions';
+import { renderApp } from '../../../../dev/testing/renderApp';
 
 async function openDialog({ draftRows, publishedRows, ...options }) {
   const app = await renderApp({

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { ConfirmDialog } from '../common';
+import { ConfirmDialog } from '../../common';
 
 export function NoShiftTypesDialog({ onDismiss }) {
   const { t } = useTranslation();

@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
-import { useDeleteRoster } from '../../hooks/roster/rosters';
-import { formatDateRange } from '../../utils/format/formatDates';
-import { ConfirmDialog } from '../common';
+import { useDeleteRoster } from '../../../hooks/roster/rosters';
+import { formatDateRange } from '../../../utils/format/formatDates';
+import { ConfirmDialog } from '../../common';
 
 export function DeleteRosterDialog({ roster, onDismiss }) {
   const { t } = useTranslation();

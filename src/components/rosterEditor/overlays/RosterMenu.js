@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { useBulkEdit } from '../../hooks/rosterEditor/useBulkEdit';
-import { usePublication } from '../../hooks/review/publications';
-import { planCopyPreviousWeek } from '../../scheduling/edits/bulkActions';
-import { hasAssignments } from '../../scheduling/roster/rosterContext';
-import { OverflowMenu } from '../common';
+import { useBulkEdit } from '../../../hooks/rosterEditor/useBulkEdit';
+import { usePublication } from '../../../hooks/review/publications';
+import { planCopyPreviousWeek } from '../../../scheduling/edits/bulkActions';
+import { hasAssignments } from '../../../scheduling/roster/rosterContext';
+import { OverflowMenu } from '../../common';
 
 export function RosterMenu({ context, dates, onShowDay, onOpenOverlay }) {
   const { t } = useTranslation();

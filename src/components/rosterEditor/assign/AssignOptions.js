@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { useTimeFormat } from '../../hooks/time/useTimeFormat';
-import { isPreferredShift } from '../../scheduling/rules/conflictRules';
-import { listCover } from '../../scheduling/cover/cover';
-import { getAssignedShift } from '../../scheduling/roster/rosterContext';
-import { OptionCard, Pill, ShiftIcon } from '../common';
-import { CoverPill } from '../roster/CoverPill';
+import { SPACING } from '../../../constants/theme';
+import { useTimeFormat } from '../../../hooks/time/useTimeFormat';
+import { isPreferredShift } from '../../../scheduling/rules/conflictRules';
+import { listCover } from '../../../scheduling/cover/cover';
+import { getAssignedShift } from '../../../scheduling/roster/rosterContext';
+import { OptionCard, Pill, ShiftIcon } from '../../common';
+import { CoverPill } from '../../roster/CoverPill';
 
 /** The shifts that a cell can hold. An archived type is offered only to a cell that has it. */
 export function AssignOptions({ context, cell: { membershipId, date }, selectedId, onSelect }) {

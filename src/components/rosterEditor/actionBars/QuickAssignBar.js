@@ -2,8 +2,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { SPACING } from '../../constants/theme';
-import { ShiftPalette, ToneText } from '../common';
+import { SPACING } from '../../../constants/theme';
+import { ShiftPalette, ToneText } from '../../common';
 
 /** Chooses what a tap on a cell assigns. A `selectedShiftType` of null clears the cell. */
 export function QuickAssignBar({ shiftTypes, selectedShiftType, onSelect }) {

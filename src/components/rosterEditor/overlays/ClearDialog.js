@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 
-import { useBulkEdit } from '../../hooks/rosterEditor/useBulkEdit';
-import { planClear } from '../../scheduling/edits/bulkActions';
-import { getFirstName } from '../../scheduling/shifts/labels';
-import { formatDateRange } from '../../utils/format/formatDates';
-import { ConfirmDialog } from '../common';
+import { useBulkEdit } from '../../../hooks/rosterEditor/useBulkEdit';
+import { planClear } from '../../../scheduling/edits/bulkActions';
+import { getFirstName } from '../../../scheduling/shifts/labels';
+import { formatDateRange } from '../../../utils/format/formatDates';
+import { ConfirmDialog } from '../../common';
 
 /** Confirms clearing `dates`. `scope` is `day`, `week`, or `row`, which also takes a `member`. */
 export function ClearDialog({ context, scope, dates, member, onDismiss }) {

@@ -1,11 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
-import { planDiscardChanges } from '../../scheduling/edits/bulkActions';
-import { getFirstName } from '../../scheduling/shifts/labels';
-import { showToast } from '../../services/toast';
-import { formatDate } from '../../utils/format/formatDates';
-import { ConfirmDialog, Note } from '../common';
+import { useRosterEditor } from '../../../hooks/rosterEditor/useRosterEditor';
+import { planDiscardChanges } from '../../../scheduling/edits/bulkActions';
+import { getFirstName } from '../../../scheduling/shifts/labels';
+import { showToast } from '../../../services/toast';
+import { formatDate } from '../../../utils/format/formatDates';
+import { ConfirmDialog, Note } from '../../common';
 
 /** Returns the translation values for the published shifts that cannot go back to their holders. */
 function describeLostShifts(t, snapshot, [{ membershipId, date, shiftTypeId, reason }, ...others]) {
