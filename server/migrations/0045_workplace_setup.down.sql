@@ -1,0 +1,2 @@
+DROP TABLE special_date_counts, special_dates, skills;
+ALTER TABLE teams DROP COLUMN rules;
