@@ -69,7 +69,7 @@ func filterPossibleTakers(
 		return isWorking || recipient.MembershipID == access.MembershipID ||
 			slices.Contains(membershipIDsOnLeave, recipient.MembershipID) ||
 			slices.Contains(committedMembershipIDs, recipient.MembershipID) ||
-			(recipient.IsManager && !published.hasAnyShift(recipient.MembershipID))
+			!recipient.WorksShifts
 	}), nil
 }
 

@@ -37,8 +37,7 @@ func TestOfferSkipsColleaguesWhoWorkOrAreOnLeave(t *testing.T) {
 func TestOfferNotifiesOnlyManagersWhoWorkShifts(t *testing.T) {
 	ward := newFixture(t)
 	workingManager := ward.AddManager("Dee")
-	ward.Roster.Assign(workingManager.MembershipID, wednesday, ward.Morning)
-	ward.Roster.Publish()
+	ward.Manager.Patch(ward.Path("members", workingManager.MembershipID), model.MemberUpdate{WorksShifts: new(true)}).RequireStatus(http.StatusOK)
 
 	ward.createOffer()
 

@@ -153,12 +153,6 @@ func (s schedule) findOpenShift(shiftTypeID uuid.UUID, date civil.Date) (model.S
 	return model.ShiftSummary{}, false
 }
 
-func (s schedule) hasAnyShift(membershipID uuid.UUID) bool {
-	return slices.ContainsFunc(s.snapshot.Assignments, func(assignment model.Assignment) bool {
-		return assignment.MembershipID == membershipID
-	})
-}
-
 func newShiftUnavailableError(date civil.Date) error {
 	return apperror.New(model.ErrorCodeShiftUnavailable, "the requested shift on %s is not available", date)
 }

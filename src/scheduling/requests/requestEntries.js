@@ -7,14 +7,14 @@ import { getRequestCategory } from './shiftRequests';
  * @property {string} id
  * @property {string} category The section that lists it.
  * @property {import('../../services/api/schema').ShiftRequest} request As it last was in that section.
- * @property {import('../../services/api/schema').ShiftRequest | { status: 'unavailable' }} [outcome]
- *   What the request has become, once it no longer belongs in that section.
+ * @property {import('../../services/api/schema').ShiftRequest} [outcome] What the request has become, once
+ *   it no longer belongs in that section. Its status is `unavailable` if the user can no longer read it.
  */
 
 /** Returns an entry for each of `requests` and `previousEntries`. Only a new need for approval moves one. */
 export function updateRequestEntries(previousEntries, requests, team) {
   const entriesById = indexById(
-    previousEntries.map((entry) => ({ ...entry, outcome: { status: 'unavailable' } })),
+    previousEntries.map((entry) => ({ ...entry, outcome: { ...entry.request, status: 'unavailable' } })),
   );
   for (const request of requests) {
     const { id } = request;

@@ -40,7 +40,7 @@ describe('for staff', () => {
 
     expect(screen.getByText('Offered by colleagues')).toBeOnTheScreen();
     expect(screen.getByText('Sent for approval')).toBeOnTheScreen();
-    expect(screen.getByText(/Not yours until approved$/)).toBeOnTheScreen();
+    expect(screen.getByText('Waiting for a manager')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Take shift' })).toBeNull();
   });
 

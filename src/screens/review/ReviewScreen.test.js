@@ -7,6 +7,7 @@ import {
   buildMember,
   buildPublishedRoster,
   buildRoster,
+  buildShiftRequest,
   buildShiftSummary,
   buildSnapshot,
   EVENING,
@@ -274,4 +275,13 @@ describe('changes since the last version', () => {
 
     expect(screen.queryByText(/^Changes since/)).not.toBeOnTheScreen();
   });
+});
+
+test('warns of a shift request that the publish would lapse', async () => {
+  const lapseMember = { id: 'C', displayName: 'Chloe' };
+  const request = buildShiftRequest({ status: 'lapsed', lapseReason: 'shift_reassigned', lapseMember });
+
+  await renderReview({ lapsingShiftRequests: [request] });
+
+  expect(screen.getByText(/offered a shift: Morning on Wed 3 March.*to Chloe/)).toBeOnTheScreen();
 });
