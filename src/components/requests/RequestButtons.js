@@ -55,7 +55,7 @@ function ConfirmedActionButton({
   );
 }
 
-export function OfferButton({ shift: { date, shiftType } }) {
+export function OfferButton({ shift: { date, shiftType }, onSuccess }) {
   const { t } = useTranslation();
   const createRequest = useCreateShiftRequest();
 
@@ -65,6 +65,7 @@ export function OfferButton({ shift: { date, shiftType } }) {
         ? { type: 'info', message: t('requests.progress.nobodyFree') }
         : { type: 'success', message: t('requests.actions.offer.done') },
     );
+    onSuccess?.();
   }
 
   return (

@@ -32,8 +32,12 @@ export function RequestCard({ request, outcome, children = <RequestActions reque
         icon={ICONS_BY_KIND[request.kind]}
         iconTone={isPending ? 'primary' : 'muted'}
         title={text.describeTitle(request)}
-        subtitle={hasJustClosed ? t('requests.progress.justClosed') : text.describeProgress(latestRequest)}
-        subtitleTone={latestRequest.status === 'open' && latestRequest.isNobodyFree ? 'warning' : 'muted'}
+        subtitle={
+          hasJustClosed ? t('requests.progress.justClosed') : text.describeProgress(latestRequest)
+        }
+        subtitleTone={
+          latestRequest.status === 'open' && latestRequest.isNobodyFree ? 'warning' : 'muted'
+        }
         trailing={!isPending && <StatusPill status={request.status} />}
       />
       {listTransfers(latestRequest).map((transfer, index) => (

@@ -14,7 +14,10 @@ import { getRequestCategory } from './shiftRequests';
 /** Returns an entry for each of `requests` and `previousEntries`. Only a new need for approval moves one. */
 export function updateRequestEntries(previousEntries, requests, team) {
   const entriesById = indexById(
-    previousEntries.map((entry) => ({ ...entry, outcome: { ...entry.request, status: 'unavailable' } })),
+    previousEntries.map((entry) => ({
+      ...entry,
+      outcome: { ...entry.request, status: 'unavailable' },
+    })),
   );
   for (const request of requests) {
     const { id } = request;

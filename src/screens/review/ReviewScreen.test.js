@@ -279,7 +279,11 @@ describe('changes since the last version', () => {
 
 test('warns of a shift request that the publish would lapse', async () => {
   const lapseMember = { id: 'C', displayName: 'Chloe' };
-  const request = buildShiftRequest({ status: 'lapsed', lapseReason: 'shift_reassigned', lapseMember });
+  const request = buildShiftRequest({
+    status: 'lapsed',
+    lapseReason: 'shift_reassigned',
+    lapseMember,
+  });
 
   await renderReview({ lapsingShiftRequests: [request] });
 
