@@ -149,13 +149,15 @@ func TestTurningEmailOnAgainSendsNoOldMessages(t *testing.T) {
 	assert.Empty(t, fixture.smtp.ListMessages())
 }
 
-func TestRemovedMemberIsNotEmailed(t *testing.T) {
+func TestRemovedMemberIsEmailedOnlyAboutTheRemoval(t *testing.T) {
 	fixture := newEmailFixture(t)
 	fixture.team.Manager.Delete(fixture.team.Path("members", fixture.member.MembershipID)).RequireStatus(http.StatusNoContent)
 
 	require.NoError(t, fixture.runJobAfter(10*time.Minute))
 
-	assert.Empty(t, fixture.smtp.ListMessages())
+	emails := fixture.smtp.ListMessages()
+	require.Len(t, emails, 1)
+	assert.Equal(t, "Ward 3: You were removed from Ward 3", emails[0].Subject)
 }
 
 func TestTwoReplicasEmailEachMessageOnce(t *testing.T) {

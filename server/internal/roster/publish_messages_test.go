@@ -178,6 +178,7 @@ func TestPushSkipsThePublisherUnaffectedManagersAndRemovedStaff(t *testing.T) {
 	ward := apitest.NewWard(t)
 	deputy := ward.AddManager("Deputy")
 	ward.RemoveMember(ward.Ben.MembershipID)
+	ward.Server.Pushes.DeleteMessages(model.NotificationKindMemberRemoved)
 	ward.Roster.Assign(ward.Manager.MembershipID, monday, ward.Morning)
 
 	ward.Roster.Publish()
