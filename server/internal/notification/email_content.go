@@ -18,7 +18,7 @@ func (s *Service) composeEmail(claimed digest) mail.Message {
 	if len(claimed.Messages) == 1 {
 		email.Heading = reader.renderText(first.Title)
 		email.Subject = first.TeamName + ": " + email.Heading
-		email.Paragraphs = []string{reader.renderText(first.Body), "Open Evenrota to see the latest for " + first.TeamName + "."}
+		email.Paragraphs = []string{reader.renderText(first.Body), "Open Evenrota to see the latest."}
 		return email
 	}
 
