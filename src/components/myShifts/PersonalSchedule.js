@@ -26,10 +26,13 @@ export function PersonalSchedule({ teams }) {
   );
   const showsTeam = teams.length > 1;
   // Someone who joined after the last publish may be on the roster as a name-only member.
-  const isUnlisted = !teams.some(({ team, publications }) =>
-    publications.some(({ snapshot }) =>
-      snapshot.members.some(({ id }) => id === team.membershipId),
-    ),
+  // A manager can be missing because they hid their row.
+  const isUnlisted = !teams.some(
+    ({ team, publications }) =>
+      team.role === 'manager' ||
+      publications.some(({ snapshot }) =>
+        snapshot.members.some(({ id }) => id === team.membershipId),
+      ),
   );
 
   function handleShiftPress({ team, date }) {
