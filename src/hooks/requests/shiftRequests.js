@@ -1,4 +1,4 @@
-import { getQueryKey } from '../../services/queryClient';
+import { getQueryKey, invalidateResources } from '../../services/queryClient';
 import { useServices } from '../../services/ServicesContext';
 import { useSelectedTeamId } from '../../stores/selectedTeamStore';
 import { useApiMutation } from '../api/useApiMutation';
@@ -61,6 +61,7 @@ export function useReopenShiftRequest() {
 
 /** `mutate(requests)`, with the requests as the manager saw them. */
 export function useApproveShiftRequests() {
+  const { queryClient } = useServices();
   return useApiMutation({
     request: ({ api, teamId }, requests) =>
       api.approveShiftRequests(teamId, {
@@ -69,6 +70,8 @@ export function useApproveShiftRequests() {
           expectedColleagueId: colleague?.id,
         })),
       }),
+    // Requests load first: a new roster would change the notes, and so the height, of unanswered cards.
+    applyResult: () => invalidateResources(queryClient, ['shiftRequests']),
     invalidates: PUBLISH_RESOURCES,
   });
 }
