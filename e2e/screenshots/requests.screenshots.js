@@ -192,7 +192,7 @@ test('approvals that are blocked by leave or by the draft', async ({ openApp }) 
   await captureScene(page, 'manager-blocked');
 
   await pressButton(page, 'Back');
-  await pressButton(page, /^Review/);
+  await pressButton(page, 'Check');
   await expect(page.getByText('Publishing ends a shift request')).toBeVisible();
   await captureScene(page, 'review-lapsing');
 });
