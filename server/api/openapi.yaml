@@ -2684,11 +2684,14 @@ components:
             binding: required,max=100
     ShiftSummary:
       type: object
+      description: A shift's times and break, with `details` already applied.
       required:
         - shiftTypeId
         - name
         - start
         - end
+        - breakMinutes
+        - breakStart
       properties:
         shiftTypeId:
           type: string
@@ -2701,16 +2704,32 @@ components:
         end:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        breakMinutes:
+          type: integer
+        breakStart:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+        details:
+          type: object
+          allOf:
+            - $ref: "#/components/schemas/ShiftDetails"
+          nullable: true
+          x-go-type: ShiftDetails
+          x-omitempty: false
     ShiftChangeKind:
       type: string
       description: A `retimed` shift keeps its name, and a `replaced` one has another.
-        `redefined` is one shift type with both a new name and new times.
+        `redefined` is one shift type with both a new name and new times. The
+        last two keep their name and times.
       enum:
         - added
         - removed
         - retimed
         - redefined
         - replaced
+        - break_changed
+        - note_changed
     ShiftChange:
       type: object
       description: "`before` is absent for an added shift and `after` for a removed
@@ -2843,6 +2862,11 @@ components:
           maxItems: 28
           items:
             $ref: "#/components/schemas/DayNote"
+        frozenShifts:
+          type: array
+          maxItems: 28000
+          items:
+            $ref: "#/components/schemas/FrozenShift"
     Publication:
       type: object
       required:
@@ -3150,33 +3174,61 @@ components:
                 $ref: "#/components/schemas/Assignment"
             boundaryAssignments:
               type: array
-              maxItems: 5600
+              maxItems: 22400
               items:
                 $ref: "#/components/schemas/Assignment"
-              description: The 7 days before and after this roster, from the working copies of
-                other rosters.
+              description: The 28 days before and after this roster, from the working copies
+                of other rosters.
             dayNotes:
               type: array
               maxItems: 28
               items:
                 $ref: "#/components/schemas/DayNote"
-            publishedSetup:
-              $ref: "#/components/schemas/RosterSetup"
-    RosterSetup:
+            frozenShifts:
+              type: array
+              maxItems: 28000
+              items:
+                $ref: "#/components/schemas/FrozenShift"
+    FrozenShift:
       type: object
-      description: What an ended roster uses in place of the team's present time zone
-        and shift types.
+      description: A shift type on one date, as it was published when it started.
+        These values replace those of the shift type and the time zone, which
+        Setup has changed since.
       required:
+        - date
+        - shiftTypeId
+        - name
+        - start
+        - end
+        - breakMinutes
+        - breakStart
+        - category
         - timeZone
-        - shiftTypes
       properties:
+        date:
+          type: string
+          format: date
+        shiftTypeId:
+          type: string
+          format: uuid
+        name:
+          type: string
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+        breakMinutes:
+          type: integer
+        breakStart:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+        category:
+          $ref: "#/components/schemas/ShiftCategory"
         timeZone:
           type: string
-        shiftTypes:
-          type: array
-          maxItems: 1000
-          items:
-            $ref: "#/components/schemas/ShiftType"
     RosterState:
       type: object
       required:
@@ -3240,6 +3292,51 @@ components:
         shiftTypeId:
           type: string
           format: uuid
+        details:
+          type: object
+          allOf:
+            - $ref: "#/components/schemas/ShiftDetails"
+          nullable: true
+          x-go-type: ShiftDetails
+          x-omitempty: false
+    ShiftDetails:
+      type: object
+      description: What one shift has in place of its shift type's values.
+      properties:
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,clocktime
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,clocktime
+        breakMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1439
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=1439
+        breakStart:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+          description: Null joins the parts of a split shift type.
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: dive,omitempty,clocktime
+        note:
+          type: string
+          maxLength: 200
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags:
+            binding: omitempty,max=200,singleline
     AssignmentList:
       type: object
       required:
@@ -3277,6 +3374,27 @@ components:
           type: string
           format: uuid
           nullable: true
+        details:
+          type: object
+          allOf:
+            - $ref: "#/components/schemas/ShiftDetails"
+          nullable: true
+          description: Absent or null for a shift with its shift type's values.
+          x-go-type: ShiftDetails
+          x-omitempty: false
+        expectedDetails:
+          type: object
+          allOf:
+            - $ref: "#/components/schemas/ShiftDetails"
+          nullable: true
+          description: Not compared if absent.
+          x-go-type: nullable.Nullable[ShiftDetails]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: dive
     RosterEdit:
       type: object
       properties:
@@ -3390,12 +3508,17 @@ components:
         - id
         - teamId
         - name
+        - label
         - start
         - end
+        - breakMinutes
+        - breakStart
         - colour
         - unpopular
         - category
         - requiredCounts
+        - requiredSkillId
+        - skillMinimums
         - archived
       properties:
         id:
@@ -3413,6 +3536,17 @@ components:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           description: An end before the start means overnight.
+        label:
+          type: string
+          description: The 1 to 3 characters on its chips.
+        breakMinutes:
+          type: integer
+          description: Unpaid.
+        breakStart:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+          description: Set for a split shift, whose second part starts `breakMinutes` later.
         colour:
           $ref: "#/components/schemas/ShiftColour"
         unpopular:
@@ -3425,8 +3559,36 @@ components:
           items:
             type: integer
           description: People required on each weekday, from Sunday.
+        requiredSkillId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The skill that everyone on the shift needs.
+        skillMinimums:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/SkillMinimum"
         archived:
           type: boolean
+    SkillMinimum:
+      type: object
+      description: At least `count` of the people on a shift have the skill.
+      required:
+        - skillId
+        - count
+      properties:
+        skillId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        count:
+          type: integer
+          minimum: 1
+          maximum: 200
+          x-oapi-codegen-extra-tags:
+            binding: min=1,max=200
     ShiftTypeList:
       type: object
       required:
@@ -3491,6 +3653,37 @@ components:
             maximum: 200
           x-oapi-codegen-extra-tags:
             binding: omitnil,len=7,dive,min=0,max=200
+        label:
+          type: string
+          minLength: 1
+          maxLength: 12
+          description: 1 to 3 characters, not counting combining marks. Suggested from the
+            name if absent.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=12,singleline
+        breakMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1439
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=1439
+        breakStart:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,clocktime
+        requiredSkillId:
+          type: string
+          format: uuid
+          nullable: true
+        skillMinimums:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/SkillMinimum"
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,max=20,unique=SkillID,dive
     ShiftTypeCreationBatch:
       type: object
       required:
@@ -3549,6 +3742,46 @@ components:
             maximum: 200
           x-oapi-codegen-extra-tags:
             binding: omitnil,len=7,dive,min=0,max=200
+        label:
+          type: string
+          minLength: 1
+          maxLength: 12
+          description: 1 to 3 characters, not counting combining marks.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=12,singleline
+        breakMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1439
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=1439
+        breakStart:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: dive,omitempty,clocktime
+        requiredSkillId:
+          type: string
+          format: uuid
+          nullable: true
+          x-go-type: nullable.Nullable[uuid.UUID]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        skillMinimums:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/SkillMinimum"
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,max=20,unique=SkillID,dive
     RequiredCountsUpdate:
       type: object
       required:

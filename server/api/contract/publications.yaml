@@ -112,18 +112,28 @@ components:
   schemas:
     ShiftSummary:
       type: object
-      required: [shiftTypeId, name, start, end]
+      description: A shift's times and break, with `details` already applied.
+      required: [shiftTypeId, name, start, end, breakMinutes, breakStart]
       properties:
         shiftTypeId: { type: string, format: uuid }
         name: { type: string }
         start: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
         end: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+        breakMinutes: { type: integer }
+        breakStart: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$', nullable: true }
+        details:
+          type: object
+          allOf:
+            - { $ref: '#/components/schemas/ShiftDetails' }
+          nullable: true
+          x-go-type: ShiftDetails
+          x-omitempty: false
     ShiftChangeKind:
       type: string
       description:
         A `retimed` shift keeps its name, and a `replaced` one has another. `redefined` is one
-        shift type with both a new name and new times.
-      enum: [added, removed, retimed, redefined, replaced]
+        shift type with both a new name and new times. The last two keep their name and times.
+      enum: [added, removed, retimed, redefined, replaced, break_changed, note_changed]
     ShiftChange:
       type: object
       description:
@@ -209,6 +219,10 @@ components:
           type: array
           maxItems: 28
           items: { $ref: '#/components/schemas/DayNote' }
+        frozenShifts:
+          type: array
+          maxItems: 28000
+          items: { $ref: '#/components/schemas/FrozenShift' }
     Publication:
       type: object
       required:

@@ -214,24 +214,32 @@ components:
               items: { $ref: '#/components/schemas/Assignment' }
             boundaryAssignments:
               type: array
-              maxItems: 5600
+              maxItems: 22400
               items: { $ref: '#/components/schemas/Assignment' }
-              description: The 7 days before and after this roster, from the working copies of other rosters.
+              description: The 28 days before and after this roster, from the working copies of other rosters.
             dayNotes:
               type: array
               maxItems: 28
               items: { $ref: '#/components/schemas/DayNote' }
-            publishedSetup: { $ref: '#/components/schemas/RosterSetup' }
-    RosterSetup:
+            frozenShifts:
+              type: array
+              maxItems: 28000
+              items: { $ref: '#/components/schemas/FrozenShift' }
+    FrozenShift:
       type: object
-      description: What an ended roster uses in place of the team's present time zone and shift types.
-      required: [timeZone, shiftTypes]
+      description: A shift type on one date, as it was published when it started. These values replace
+        those of the shift type and the time zone, which Setup has changed since.
+      required: [date, shiftTypeId, name, start, end, breakMinutes, breakStart, category, timeZone]
       properties:
+        date: { type: string, format: date }
+        shiftTypeId: { type: string, format: uuid }
+        name: { type: string }
+        start: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+        end: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$' }
+        breakMinutes: { type: integer }
+        breakStart: { type: string, pattern: '^([01][0-9]|2[0-3]):[0-5][0-9]$', nullable: true }
+        category: { $ref: '#/components/schemas/ShiftCategory' }
         timeZone: { type: string }
-        shiftTypes:
-          type: array
-          maxItems: 1000
-          items: { $ref: '#/components/schemas/ShiftType' }
     RosterState:
       type: object
       required: [revision, status, changeCount]
@@ -269,6 +277,45 @@ components:
         membershipId: { type: string, format: uuid }
         date: { type: string, format: date }
         shiftTypeId: { type: string, format: uuid }
+        details:
+          type: object
+          allOf:
+            - { $ref: '#/components/schemas/ShiftDetails' }
+          nullable: true
+          x-go-type: ShiftDetails
+          x-omitempty: false
+    ShiftDetails:
+      type: object
+      description: What one shift has in place of its shift type's values.
+      properties:
+        start:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
+        end:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
+        breakMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1439
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=1439' }
+        breakStart:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+          description: Null joins the parts of a split shift type.
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags: { binding: 'dive,omitempty,clocktime' }
+        note:
+          type: string
+          maxLength: 200
+          x-go-type-skip-optional-pointer: true
+          x-oapi-codegen-extra-tags: { binding: 'omitempty,max=200,singleline' }
     AssignmentList:
       type: object
       required: [assignments]
@@ -292,6 +339,25 @@ components:
           x-oapi-codegen-extra-tags: { binding: required }
         expectedShiftTypeId: { type: string, format: uuid, nullable: true }
         shiftTypeId: { type: string, format: uuid, nullable: true }
+        details:
+          type: object
+          allOf:
+            - { $ref: '#/components/schemas/ShiftDetails' }
+          nullable: true
+          description: Absent or null for a shift with its shift type's values.
+          x-go-type: ShiftDetails
+          x-omitempty: false
+        expectedDetails:
+          type: object
+          allOf:
+            - { $ref: '#/components/schemas/ShiftDetails' }
+          nullable: true
+          description: Not compared if absent.
+          x-go-type: nullable.Nullable[ShiftDetails]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags: { binding: dive }
     RosterEdit:
       type: object
       properties:

@@ -201,12 +201,17 @@ components:
         - id
         - teamId
         - name
+        - label
         - start
         - end
+        - breakMinutes
+        - breakStart
         - colour
         - unpopular
         - category
         - requiredCounts
+        - requiredSkillId
+        - skillMinimums
         - archived
       properties:
         id: { type: string, format: uuid }
@@ -217,6 +222,13 @@ components:
           type: string
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           description: An end before the start means overnight.
+        label: { type: string, description: The 1 to 3 characters on its chips. }
+        breakMinutes: { type: integer, description: Unpaid. }
+        breakStart:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+          description: Set for a split shift, whose second part starts `breakMinutes` later.
         colour: { $ref: '#/components/schemas/ShiftColour' }
         unpopular: { type: boolean }
         category: { $ref: '#/components/schemas/ShiftCategory' }
@@ -225,7 +237,30 @@ components:
           maxItems: 7
           items: { type: integer }
           description: People required on each weekday, from Sunday.
+        requiredSkillId:
+          type: string
+          format: uuid
+          nullable: true
+          description: The skill that everyone on the shift needs.
+        skillMinimums:
+          type: array
+          maxItems: 20
+          items: { $ref: '#/components/schemas/SkillMinimum' }
         archived: { type: boolean }
+    SkillMinimum:
+      type: object
+      description: At least `count` of the people on a shift have the skill.
+      required: [skillId, count]
+      properties:
+        skillId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags: { binding: required }
+        count:
+          type: integer
+          minimum: 1
+          maximum: 200
+          x-oapi-codegen-extra-tags: { binding: 'min=1,max=200' }
     ShiftTypeList:
       type: object
       required: [shiftTypes]
@@ -273,6 +308,31 @@ components:
           maxItems: 7
           items: { type: integer, minimum: 0, maximum: 200 }
           x-oapi-codegen-extra-tags: { binding: 'omitnil,len=7,dive,min=0,max=200' }
+        label:
+          type: string
+          minLength: 1
+          maxLength: 12
+          description: 1 to 3 characters, not counting combining marks. Suggested from the name if absent.
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=12,singleline' }
+        breakMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1439
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=1439' }
+        breakStart:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
+        requiredSkillId:
+          type: string
+          format: uuid
+          nullable: true
+        skillMinimums:
+          type: array
+          maxItems: 20
+          items: { $ref: '#/components/schemas/SkillMinimum' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,max=20,unique=SkillID,dive' }
     ShiftTypeCreationBatch:
       type: object
       required: [shiftTypes]
@@ -318,6 +378,39 @@ components:
           maxItems: 7
           items: { type: integer, minimum: 0, maximum: 200 }
           x-oapi-codegen-extra-tags: { binding: 'omitnil,len=7,dive,min=0,max=200' }
+        label:
+          type: string
+          minLength: 1
+          maxLength: 12
+          description: 1 to 3 characters, not counting combining marks.
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=12,singleline' }
+        breakMinutes:
+          type: integer
+          minimum: 0
+          maximum: 1439
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=1439' }
+        breakStart:
+          type: string
+          pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
+          nullable: true
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags: { binding: 'dive,omitempty,clocktime' }
+        requiredSkillId:
+          type: string
+          format: uuid
+          nullable: true
+          x-go-type: nullable.Nullable[uuid.UUID]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        skillMinimums:
+          type: array
+          maxItems: 20
+          items: { $ref: '#/components/schemas/SkillMinimum' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,max=20,unique=SkillID,dive' }
     RequiredCountsUpdate:
       type: object
       required: [changes]

@@ -2,6 +2,7 @@ package calendar
 
 import (
 	"fmt"
+	"slices"
 	"strings"
 	"unicode"
 
@@ -14,6 +15,9 @@ import (
 
 // refreshInterval is a hint. Some calendar apps refresh only once a day.
 const refreshInterval = "PT1H"
+
+// partSuffixes tell apart the UIDs of a split shift's events. The first keeps the UID of the unsplit shift.
+var partSuffixes = []string{"", "-2"}
 
 type feedOwner struct {
 	MembershipID uuid.UUID
@@ -44,37 +48,43 @@ func addUTCTimeZone(calendar *ics.Calendar) {
 	observance.AddProperty(ics.ComponentProperty(ics.PropertyTzoffsetto), "+0000")
 }
 
-// addShiftEvents adds the owner's shifts in one roster. A UID stands for a cell and SEQUENCE is the
-// roster's version, so a changed shift updates its event.
+// addShiftEvents adds an event for each part of the owner's shifts in one roster. A UID stands for a cell
+// and SEQUENCE is the roster's version, so a changed shift updates its event.
 func addShiftEvents(calendar *ics.Calendar, owner feedOwner, version roster.PublishedVersion) error {
-	snapshot := version.Snapshot
-	location, err := civil.LoadLocation(snapshot.TimeZone)
-	if err != nil {
-		return fmt.Errorf("load the snapshot's time zone: %w", err)
-	}
-	shiftsByCell := roster.IndexShifts(roster.FilterByMember(snapshot, owner.MembershipID))
-	notesByDate := make(map[civil.Date]string, len(snapshot.DayNotes))
+	snapshot := roster.FilterByMember(version.Snapshot, owner.MembershipID)
+	resolver := roster.NewShiftResolver(snapshot)
+	dayNotesByDate := make(map[civil.Date]string, len(snapshot.DayNotes))
 	for _, note := range snapshot.DayNotes {
-		notesByDate[note.Date] = note.Text
+		dayNotesByDate[note.Date] = note.Text
 	}
 
-	for date := snapshot.StartDate; !date.After(snapshot.EndDate); date = date.AddDays(1) {
-		shift, hasShift := shiftsByCell[roster.Cell{MembershipID: owner.MembershipID, Date: date}]
-		if !hasShift {
-			continue
+	for _, assignment := range snapshot.Assignments {
+		shift := resolver.Resolve(assignment)
+		intervals, err := shift.ListIntervals()
+		if err != nil {
+			return err
 		}
-		startsAt, endsAt := roster.ResolveShift(date, shift.Start, shift.End, location)
-		event := calendar.AddEvent(fmt.Sprintf("%s-%s@evenrota", date, owner.MembershipID))
-		event.SetDtStampTime(version.PublishedAt)
-		event.SetSequence(version.Version)
-		event.SetStartAt(startsAt)
-		event.SetEndAt(endsAt)
-		event.SetSummary(shift.Name + " · " + owner.TeamName)
-		if note, hasNote := notesByDate[date]; hasNote {
-			event.SetDescription(removeControlCharacters(note))
+		for index, interval := range intervals {
+			event := calendar.AddEvent(fmt.Sprintf("%s-%s%s@evenrota", shift.Date, owner.MembershipID, partSuffixes[index]))
+			event.SetDtStampTime(version.PublishedAt)
+			event.SetSequence(version.Version)
+			event.SetStartAt(interval.StartsAt)
+			event.SetEndAt(interval.EndsAt)
+			event.SetSummary(shift.Name + " · " + owner.TeamName)
+			if description := describeShift(shift, dayNotesByDate[shift.Date]); description != "" {
+				event.SetDescription(removeControlCharacters(description))
+			}
 		}
 	}
 	return nil
+}
+
+func describeShift(shift roster.Shift, dayNote string) string {
+	lines := []string{shift.GetNote(), dayNote}
+	if shift.BreakMinutes > 0 && shift.BreakStart == "" {
+		lines = append(lines, fmt.Sprintf("Unpaid break: %d min", shift.BreakMinutes))
+	}
+	return strings.Join(slices.DeleteFunc(lines, func(line string) bool { return line == "" }), "\n")
 }
 
 // removeControlCharacters keeps only tab and line feed, as iCalendar text can hold no other.

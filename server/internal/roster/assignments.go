@@ -12,7 +12,7 @@ import (
 	"evenrota/internal/team"
 )
 
-const selectAssignments = `SELECT membership_id, date, shift_type_id FROM assignments`
+const selectAssignments = `SELECT membership_id, date, shift_type_id, details FROM assignments`
 
 // ListAssignments returns the assignments of a roster's working copy in date order.
 func (s *Service) ListAssignments(ctx context.Context, userID, rosterID uuid.UUID) ([]model.Assignment, error) {

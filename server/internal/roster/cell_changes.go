@@ -4,6 +4,7 @@ import (
 	"context"
 	"fmt"
 	"maps"
+	"reflect"
 	"slices"
 
 	"github.com/google/uuid"
@@ -25,12 +26,15 @@ type grid struct {
 	leave             approvedLeave
 }
 
-func prepareCellChanges(ctx context.Context, tx pgx.Tx, _ team.Access, roster rosterRow, edit model.RosterEdit) (editPart, error) {
+func prepareCellChanges(ctx context.Context, tx pgx.Tx, access team.Access, roster rosterRow, edit model.RosterEdit) (editPart, error) {
 	grid, err := loadGrid(ctx, tx, roster, edit.Changes)
 	if err != nil {
 		return editPart{}, err
 	}
 	if err := grid.validateChanges(edit.Changes); err != nil {
+		return editPart{}, err
+	}
+	if err := validateDetails(ctx, tx, access, roster, edit); err != nil {
 		return editPart{}, err
 	}
 	if edit.RemovedLeave != nil {
@@ -121,8 +125,8 @@ func newInvalidChange(index int, field, rule string) error {
 	return apperror.NewInvalidField(fmt.Sprintf("changes[%d].%s", index, field), rule, "")
 }
 
-// hasValue reports whether cell holds shiftTypeID, where nil is an empty cell.
-func (g grid) hasValue(cell Cell, shiftTypeID *uuid.UUID) bool {
+// hasShiftType reports whether cell holds shiftTypeID, where nil is an empty cell.
+func (g grid) hasShiftType(cell Cell, shiftTypeID *uuid.UUID) bool {
 	assignment, isFilled := g.assignmentsByCell[cell]
 	if shiftTypeID == nil {
 		return !isFilled
@@ -130,9 +134,31 @@ func (g grid) hasValue(cell Cell, shiftTypeID *uuid.UUID) bool {
 	return isFilled && assignment.ShiftTypeID == *shiftTypeID
 }
 
+func (g grid) hasValue(cell Cell, shiftTypeID *uuid.UUID, details *model.ShiftDetails) bool {
+	return g.hasShiftType(cell, shiftTypeID) &&
+		(shiftTypeID == nil || reflect.DeepEqual(g.assignmentsByCell[cell].Details, normalizeDetails(details)))
+}
+
+func (g grid) hasExpectedValue(change model.AssignmentChange) bool {
+	cell := Cell{change.MembershipID, change.Date}
+	if !change.ExpectedDetails.IsSpecified() {
+		return g.hasShiftType(cell, change.ExpectedShiftTypeID)
+	}
+	expectedDetails, _ := change.ExpectedDetails.Get()
+	return g.hasValue(cell, change.ExpectedShiftTypeID, &expectedDetails)
+}
+
+// normalizeDetails returns nil for details without a field.
+func normalizeDetails(details *model.ShiftDetails) *model.ShiftDetails {
+	if details == nil || reflect.ValueOf(*details).IsZero() {
+		return nil
+	}
+	return details
+}
+
 func (g grid) hasAllValues(changes []model.AssignmentChange) bool {
 	for _, change := range changes {
-		if !g.hasValue(Cell{change.MembershipID, change.Date}, change.ShiftTypeID) {
+		if !g.hasValue(Cell{change.MembershipID, change.Date}, change.ShiftTypeID, change.Details) {
 			return false
 		}
 	}
@@ -159,8 +185,10 @@ func (g grid) checkConflicts(changes []model.AssignmentChange, allowArchivedShif
 
 func (g grid) findConflict(change model.AssignmentChange, allowArchivedShiftTypes bool) (model.ErrorCode, bool) {
 	cell := Cell{change.MembershipID, change.Date}
-	isAsExpected := g.hasValue(cell, change.ExpectedShiftTypeID)
+	isAsExpected := g.hasExpectedValue(change)
 	isClearing := change.ShiftTypeID == nil
+	// Correcting the details of a shift assigns nothing, so it is allowed for a former member or an archived shift type.
+	isAssigning := !isClearing && !g.hasShiftType(cell, change.ShiftTypeID)
 	switch {
 	case !isAsExpected && change.ExpectedShiftTypeID == nil:
 		return model.ErrorCodeDoubleBooking, true
@@ -168,9 +196,9 @@ func (g grid) findConflict(change model.AssignmentChange, allowArchivedShiftType
 		return model.ErrorCodeStaleAssignment, true
 	case !isClearing && g.leave.includesCell(cell):
 		return model.ErrorCodeLeaveConflict, true
-	case !isClearing && !g.membersByID[change.MembershipID].Active:
+	case isAssigning && !g.membersByID[change.MembershipID].Active:
 		return model.ErrorCodeInactiveMember, true
-	case !isClearing && !allowArchivedShiftTypes && g.shiftTypesByID[*change.ShiftTypeID].Archived:
+	case isAssigning && !allowArchivedShiftTypes && g.shiftTypesByID[*change.ShiftTypeID].Archived:
 		return model.ErrorCodeArchivedShiftType, true
 	default:
 		return "", false
@@ -193,23 +221,24 @@ func writeChanges(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []mo
 	membershipIDs := make([]uuid.UUID, len(changes))
 	dates := make([]civil.Date, len(changes))
 	shiftTypeIDs := make([]*uuid.UUID, len(changes))
+	details := make([]*model.ShiftDetails, len(changes))
 	isFilled := make([]bool, len(changes))
 	for index, change := range changes {
-		membershipIDs[index], dates[index] = change.MembershipID, change.Date
+		membershipIDs[index], dates[index], details[index] = change.MembershipID, change.Date, normalizeDetails(change.Details)
 		shiftTypeIDs[index], isFilled[index] = change.ShiftTypeID, change.ExpectedShiftTypeID != nil
 	}
 	_, err := tx.Exec(ctx, `
-		WITH changes (membership_id, date, shift_type_id, is_filled) AS (
-			SELECT * FROM unnest($3::uuid[], $4::date[], $5::uuid[], $6::boolean[])
+		WITH changes (membership_id, date, shift_type_id, is_filled, details) AS (
+			SELECT * FROM unnest($3::uuid[], $4::date[], $5::uuid[], $6::boolean[], $7::jsonb[])
 		), cleared AS (
 			DELETE FROM assignments a USING changes c
 			WHERE c.shift_type_id IS NULL AND a.membership_id = c.membership_id AND a.date = c.date
 		), replaced AS (
-			UPDATE assignments a SET shift_type_id = c.shift_type_id FROM changes c
+			UPDATE assignments a SET shift_type_id = c.shift_type_id, details = c.details FROM changes c
 			WHERE c.is_filled AND c.shift_type_id IS NOT NULL AND a.membership_id = c.membership_id AND a.date = c.date
 		)
-		INSERT INTO assignments (team_id, roster_id, membership_id, date, shift_type_id)
-		SELECT $1, $2, membership_id, date, shift_type_id FROM changes WHERE NOT is_filled AND shift_type_id IS NOT NULL`,
-		roster.TeamID, roster.ID, membershipIDs, dates, shiftTypeIDs, isFilled)
+		INSERT INTO assignments (team_id, roster_id, membership_id, date, shift_type_id, details)
+		SELECT $1, $2, membership_id, date, shift_type_id, details FROM changes WHERE NOT is_filled AND shift_type_id IS NOT NULL`,
+		roster.TeamID, roster.ID, membershipIDs, dates, shiftTypeIDs, isFilled, details)
 	return err
 }

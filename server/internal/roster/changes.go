@@ -17,19 +17,19 @@ type Cell struct {
 	Date         civil.Date
 }
 
-// IndexShifts returns the shift of each filled cell of snapshot. The cells of one shift type share a value.
+// IndexShifts returns the shift of each filled cell of snapshot.
 func IndexShifts(snapshot model.Snapshot) map[Cell]*model.ShiftSummary {
-	summariesByID := make(map[uuid.UUID]*model.ShiftSummary, len(snapshot.ShiftTypes))
-	for _, shiftType := range snapshot.ShiftTypes {
-		summariesByID[shiftType.ID] = &model.ShiftSummary{
-			ShiftTypeID: shiftType.ID, Name: shiftType.Name, Start: shiftType.Start, End: shiftType.End,
-		}
-	}
+	resolver := NewShiftResolver(snapshot)
 	shiftsByCell := make(map[Cell]*model.ShiftSummary, len(snapshot.Assignments))
 	for _, assignment := range snapshot.Assignments {
-		shiftsByCell[Cell{assignment.MembershipID, assignment.Date}] = summariesByID[assignment.ShiftTypeID]
+		shiftsByCell[Cell{assignment.MembershipID, assignment.Date}] = new(resolver.Resolve(assignment).GetSummary())
 	}
 	return shiftsByCell
+}
+
+// IsSameShift reports whether a and b are the same to the person who works them.
+func IsSameShift(a, b model.ShiftSummary) bool {
+	return a.ShiftTypeID == b.ShiftTypeID && a.Name == b.Name && GetTimes(a) == GetTimes(b) && getNote(a.Details) == getNote(b.Details)
 }
 
 // FilterByMember returns snapshot with only one member's assignments.
@@ -76,7 +76,7 @@ func compareShifts(before, after model.Snapshot) []model.ShiftChange {
 		})
 	}
 	for cell, shift := range shiftsAfter {
-		if previousShift := shiftsBefore[cell]; previousShift == nil || *previousShift != *shift {
+		if previousShift := shiftsBefore[cell]; previousShift == nil || !IsSameShift(*previousShift, *shift) {
 			addChange(cell)
 		}
 	}
@@ -97,12 +97,19 @@ func getChangeKind(before, after *model.ShiftSummary) model.ShiftChangeKind {
 		return model.ShiftChangeKindAdded
 	case after == nil:
 		return model.ShiftChangeKindRemoved
-	case before.Name == after.Name:
-		return model.ShiftChangeKindRetimed
-	case before.ShiftTypeID == after.ShiftTypeID && (before.Start != after.Start || before.End != after.End):
+	}
+	hasSameParts := slices.Equal(GetTimes(*before).ListParts(), GetTimes(*after).ListParts())
+	switch {
+	case before.Name != after.Name && before.ShiftTypeID == after.ShiftTypeID && !hasSameParts:
 		return model.ShiftChangeKindRedefined
-	default:
+	case before.Name != after.Name:
 		return model.ShiftChangeKindReplaced
+	case hasSameParts && before.BreakMinutes != after.BreakMinutes:
+		return model.ShiftChangeKindBreakChanged
+	case hasSameParts && getNote(before.Details) != getNote(after.Details):
+		return model.ShiftChangeKindNoteChanged
+	default:
+		return model.ShiftChangeKindRetimed
 	}
 }
 

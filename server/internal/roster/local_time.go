@@ -23,15 +23,6 @@ func ResolveLocalTime(date civil.Date, clockTime string, location *time.Location
 	return wallClock.Add(-offsetBefore)
 }
 
-// ResolveShift returns the instants of a shift that starts on date. An end before start is on the next day.
-func ResolveShift(date civil.Date, start, end string, location *time.Location) (startsAt, endsAt time.Time) {
-	endDate := date
-	if end < start {
-		endDate = date.AddDays(1)
-	}
-	return ResolveLocalTime(date, start, location), ResolveLocalTime(endDate, end, location)
-}
-
 func getUTCOffset(instant time.Time, location *time.Location) time.Duration {
 	_, offsetSeconds := instant.In(location).Zone()
 	return time.Duration(offsetSeconds) * time.Second

@@ -52,8 +52,9 @@ func ApplyToSnapshot(snapshot model.Snapshot, changes []model.AssignmentChange) 
 			return assignment.MembershipID == change.MembershipID && assignment.Date == change.Date
 		})
 		if change.ShiftTypeID != nil {
-			assignments = append(assignments,
-				model.Assignment{MembershipID: change.MembershipID, Date: change.Date, ShiftTypeID: *change.ShiftTypeID})
+			assignments = append(assignments, model.Assignment{
+				MembershipID: change.MembershipID, Date: change.Date, ShiftTypeID: *change.ShiftTypeID, Details: change.Details,
+			})
 		}
 	}
 	slices.SortFunc(assignments, func(a, b model.Assignment) int {

@@ -14,7 +14,7 @@ import (
 )
 
 // boundaryDayCount is how far the app's rules look into the neighbouring rosters.
-const boundaryDayCount = 7
+const boundaryDayCount = 28
 
 const selectRosters = `
 	WITH recipients AS (SELECT m.id FROM memberships m WHERE m.team_id = $1 AND ` + isRecipient + `)
@@ -71,11 +71,11 @@ func (s *Service) Get(ctx context.Context, userID, rosterID uuid.UUID) (model.Ro
 			detail.BoundaryAssignments = append(detail.BoundaryAssignments, assignment)
 		}
 	}
-	if roster.usesPublishedSetup(access.Today()) {
-		if detail.PublishedSetup, err = loadPublishedSetup(ctx, s.pool, roster); err != nil {
-			return model.RosterDetail{}, err
-		}
+	setup, err := loadRosterSetup(ctx, s.pool, access, roster)
+	if err != nil {
+		return model.RosterDetail{}, err
 	}
+	detail.FrozenShifts = setup.FrozenShifts
 	detail.DayNotes, err = listDayNotes(ctx, s.pool, rosterID)
 	return detail, err
 }

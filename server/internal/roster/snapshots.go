@@ -11,6 +11,7 @@ import (
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
+	"evenrota/internal/shifttype"
 )
 
 const historyDayCount = 12 * civil.DaysPerWeek
@@ -41,6 +42,7 @@ func (p publicationRow) decodeSnapshot() (model.Snapshot, error) {
 	if err := json.Unmarshal(p.SnapshotJSON, &snapshot); err != nil {
 		return model.Snapshot{}, fmt.Errorf("decode version %d of roster %s: %w", p.Version, p.RosterID, err)
 	}
+	shifttype.FillDefaults(snapshot.ShiftTypes)
 	if err := resolveMembers(&snapshot, p.PresentMembersJSON); err != nil {
 		return model.Snapshot{}, err
 	}

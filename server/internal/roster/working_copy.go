@@ -7,7 +7,6 @@ import (
 
 	"github.com/google/uuid"
 
-	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
@@ -54,44 +53,10 @@ func compareWithPublished(ctx context.Context, db postgres.Querier, access team.
 	if err != nil {
 		return comparison{}, err
 	}
-	if roster.usesPublishedSetup(access.Today()) {
-		setup := getPublishedSetup(workingCopy.ShiftTypes, published)
-		workingCopy.TimeZone, workingCopy.ShiftTypes = setup.TimeZone, setup.ShiftTypes
+	if workingCopy, err = freezeStartedShifts(workingCopy, published, access.Now); err != nil {
+		return comparison{}, err
 	}
 	return comparison{workingCopy, compareSnapshots(published, workingCopy)}, nil
-}
-
-// usesPublishedSetup reports whether the roster keeps the setup that it was published with, so that
-// correcting one of its cells does not apply later Setup edits to hours already worked.
-func (r rosterRow) usesPublishedSetup(today civil.Date) bool {
-	return r.Version > 0 && r.EndDate.Before(today) && !r.HasSetupEdit
-}
-
-func loadPublishedSetup(ctx context.Context, db postgres.Querier, roster rosterRow) (*model.RosterSetup, error) {
-	shiftTypes, err := team.ListShiftTypes(ctx, db, roster.TeamID)
-	if err != nil {
-		return nil, fmt.Errorf("list shift types: %w", err)
-	}
-	published, err := loadSnapshot(ctx, db, roster.ID, roster.Version)
-	if err != nil {
-		return nil, err
-	}
-	return new(getPublishedSetup(shiftTypes, published)), nil
-}
-
-// getPublishedSetup replaces each of shiftTypes with its published form, if it has one. Archived keeps
-// its present value, because it decides what can be assigned.
-func getPublishedSetup(shiftTypes []model.ShiftType, published model.Snapshot) model.RosterSetup {
-	setup := model.RosterSetup{TimeZone: published.TimeZone, ShiftTypes: slices.Clone(shiftTypes)}
-	for index, shiftType := range shiftTypes {
-		for _, publishedShiftType := range published.ShiftTypes {
-			if publishedShiftType.ID == shiftType.ID {
-				publishedShiftType.Archived = shiftType.Archived
-				setup.ShiftTypes[index] = publishedShiftType
-			}
-		}
-	}
-	return setup
 }
 
 // buildSnapshot reads the working copy. It includes an inactive member or an archived shift type only

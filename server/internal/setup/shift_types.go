@@ -3,6 +3,8 @@ package setup
 import (
 	"context"
 	"fmt"
+	"slices"
+	"strconv"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -14,6 +16,7 @@ import (
 	"evenrota/internal/postgres"
 	"evenrota/internal/roster"
 	"evenrota/internal/shiftrequest"
+	"evenrota/internal/shifttype"
 	"evenrota/internal/team"
 )
 
@@ -35,10 +38,12 @@ func (s *Service) ListShiftTypes(ctx context.Context, userID, teamID uuid.UUID) 
 // that a form which was edited after a lost response saves what it shows.
 func (s *Service) CreateShiftTypes(ctx context.Context, userID, teamID uuid.UUID, creations []model.ShiftTypeCreation) ([]model.ShiftType, error) {
 	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) ([]model.ShiftType, error) {
-		shiftTypes := make([]model.ShiftType, len(creations))
-		for index, creation := range creations {
-			shiftTypes[index] = buildShiftType(teamID, creation)
-			if err := saveShiftType(ctx, tx, access, shiftTypes[index]); err != nil {
+		shiftTypes, err := buildShiftTypes(ctx, tx, teamID, creations)
+		if err != nil {
+			return nil, err
+		}
+		for _, shiftType := range shiftTypes {
+			if err := saveShiftType(ctx, tx, access, shiftType); err != nil {
 				return nil, err
 			}
 		}
@@ -85,6 +90,9 @@ func (s *Service) ArchiveShiftType(ctx context.Context, userID, teamID, shiftTyp
 			inUseError.PatternNames = patternNames
 			return inUseError
 		}
+		if err := storeLabels(ctx, tx, teamID); err != nil {
+			return err
+		}
 		if _, err := tx.Exec(ctx, `UPDATE shift_types SET archived = true WHERE id = $1`, shiftTypeID); err != nil {
 			return fmt.Errorf("archive shift type %s: %w", shiftTypeID, err)
 		}
@@ -92,20 +100,54 @@ func (s *Service) ArchiveShiftType(ctx context.Context, userID, teamID, shiftTyp
 	})
 }
 
+// buildShiftTypes suggests a label for each creation that has none.
+func buildShiftTypes(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, creations []model.ShiftTypeCreation) ([]model.ShiftType, error) {
+	shiftTypes, err := team.ListShiftTypes(ctx, tx, teamID)
+	if err != nil {
+		return nil, fmt.Errorf("list shift types: %w", err)
+	}
+	newShiftTypes := make([]model.ShiftType, len(creations))
+	for index, creation := range creations {
+		newShiftTypes[index] = buildShiftType(teamID, creation)
+		shiftTypes = slices.DeleteFunc(shiftTypes, func(stored model.ShiftType) bool { return stored.ID == newShiftTypes[index].ID })
+	}
+	allShiftTypes := slices.Concat(shiftTypes, newShiftTypes)
+	shifttype.FillLabels(allShiftTypes)
+	return allShiftTypes[len(shiftTypes):], nil
+}
+
+// storeLabels precedes each write to a team's shift types. Those that version 1.0.0 stored have labels
+// that are derived from all the names, which the write could change.
+func storeLabels(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) error {
+	shiftTypes, err := team.ListShiftTypes(ctx, tx, teamID)
+	if err != nil {
+		return fmt.Errorf("list shift types: %w", err)
+	}
+	_, err = tx.Exec(ctx, `
+		UPDATE shift_types s SET label = derived.label FROM jsonb_to_recordset($1) AS derived (id uuid, label text)
+		WHERE s.id = derived.id AND s.label = ''`, shiftTypes)
+	return err
+}
+
 func buildShiftType(teamID uuid.UUID, creation model.ShiftTypeCreation) model.ShiftType {
 	if creation.RequiredCounts == nil {
 		creation.RequiredCounts = make([]int, civil.DaysPerWeek)
 	}
 	return model.ShiftType{
-		ID:             model.GetOrDefault(creation.ID, uuid.New()),
-		TeamID:         teamID,
-		Name:           creation.Name,
-		Start:          creation.Start,
-		End:            creation.End,
-		Colour:         creation.Colour,
-		Unpopular:      creation.Unpopular,
-		Category:       creation.Category,
-		RequiredCounts: creation.RequiredCounts,
+		ID:              model.GetOrDefault(creation.ID, uuid.New()),
+		TeamID:          teamID,
+		Name:            creation.Name,
+		Start:           creation.Start,
+		End:             creation.End,
+		Colour:          creation.Colour,
+		Unpopular:       creation.Unpopular,
+		Category:        creation.Category,
+		RequiredCounts:  creation.RequiredCounts,
+		Label:           model.GetOrDefault(creation.Label, ""),
+		BreakMinutes:    model.GetOrDefault(creation.BreakMinutes, 0),
+		BreakStart:      creation.BreakStart,
+		RequiredSkillID: creation.RequiredSkillID,
+		SkillMinimums:   append([]model.SkillMinimum{}, creation.SkillMinimums...),
 	}
 }
 
@@ -122,7 +164,7 @@ func newArchivedError(shiftTypeID uuid.UUID) error {
 	return apperror.New(model.ErrorCodeNotFound, "shift type %s is archived", shiftTypeID)
 }
 
-// saveShiftType inserts or updates a shift type. A new name or time is an edit of each roster that uses
+// saveShiftType inserts or updates a shift type. A new name, time or break is an edit of each roster that uses
 // the shift type and has not ended.
 func saveShiftType(ctx context.Context, tx pgx.Tx, access team.Access, shiftType model.ShiftType) error {
 	previous, err := team.GetShiftType(ctx, tx, access.TeamID, shiftType.ID)
@@ -133,23 +175,44 @@ func saveShiftType(ctx context.Context, tx pgx.Tx, access team.Access, shiftType
 	if previous.Archived {
 		return newArchivedError(shiftType.ID)
 	}
-	_, err = tx.Exec(ctx, `
-		INSERT INTO shift_types (id, team_id, name, start_time, end_time, colour, unpopular, category, required_counts)
-		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
-		ON CONFLICT (team_id, id) DO UPDATE
-		SET name = $3, start_time = $4, end_time = $5, colour = $6, unpopular = $7, category = $8, required_counts = $9`,
-		shiftType.ID, access.TeamID, shiftType.Name, shiftType.Start, shiftType.End,
-		shiftType.Colour, shiftType.Unpopular, shiftType.Category, shiftType.RequiredCounts)
-	if err != nil {
+	if err := validateShiftType(shiftType, previous); err != nil {
+		return err
+	}
+	if err := writeShiftType(ctx, tx, shiftType); err != nil {
 		return mapShiftTypeConstraint(err)
 	}
 	if err := shiftrequest.LapseUnneededClaims(ctx, tx, access); err != nil {
 		return err
 	}
-	if isNew || shiftType.Name == previous.Name && shiftType.Start == previous.Start && shiftType.End == previous.End {
+	if isNew || shiftType.Name == previous.Name && shifttype.GetTimes(shiftType) == shifttype.GetTimes(previous) {
 		return nil
 	}
 	return roster.RecordShiftTypeEdit(ctx, tx, access, shiftType.ID)
+}
+
+func validateShiftType(shiftType, previous model.ShiftType) error {
+	if shiftType.Label != previous.Label && shifttype.CountCharacters(shiftType.Label) > shifttype.MaximumLabelLength {
+		return apperror.NewInvalidField("label", "max", strconv.Itoa(shifttype.MaximumLabelLength))
+	}
+	return shifttype.GetTimes(shiftType).Validate("")
+}
+
+func writeShiftType(ctx context.Context, tx pgx.Tx, shiftType model.ShiftType) error {
+	if err := storeLabels(ctx, tx, shiftType.TeamID); err != nil {
+		return err
+	}
+	_, err := tx.Exec(ctx, `
+		INSERT INTO shift_types (
+			id, team_id, name, start_time, end_time, colour, unpopular, category, required_counts,
+			label, break_minutes, break_start, required_skill_id, skill_minimums
+		) VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14)
+		ON CONFLICT (team_id, id) DO UPDATE
+		SET name = $3, start_time = $4, end_time = $5, colour = $6, unpopular = $7, category = $8, required_counts = $9,
+			label = $10, break_minutes = $11, break_start = $12, required_skill_id = $13, skill_minimums = $14`,
+		shiftType.ID, shiftType.TeamID, shiftType.Name, shiftType.Start, shiftType.End,
+		shiftType.Colour, shiftType.Unpopular, shiftType.Category, shiftType.RequiredCounts,
+		shiftType.Label, shiftType.BreakMinutes, shiftType.BreakStart, shiftType.RequiredSkillID, shiftType.SkillMinimums)
+	return err
 }
 
 func checkShiftTypeLimits(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) error {
@@ -163,8 +226,7 @@ func checkShiftTypeLimits(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) erro
 
 func mapShiftTypeConstraint(err error) error {
 	return postgres.MapConstraint(err, map[string]error{
-		"shift_types_pkey":         apperror.NewIDConflict(),
-		"shift_types_name_key":     apperror.NewInvalidField("name", "unique", ""),
-		"shift_types_times_differ": apperror.NewInvalidField("end", "different", "start"),
+		"shift_types_pkey":     apperror.NewIDConflict(),
+		"shift_types_name_key": apperror.NewInvalidField("name", "unique", ""),
 	})
 }
