@@ -12,12 +12,17 @@ export function buildShiftType(overrides) {
   return {
     id: 'M',
     name: 'Morning',
+    label: overrides?.name?.[0] ?? 'M',
     start: '07:00',
     end: '15:00',
+    breakMinutes: 0,
+    breakStart: null,
     colour: 'amber',
     category: 'morning',
     unpopular: false,
     requiredCounts: [0, 0, 0, 0, 0, 0, 0],
+    requiredSkillId: null,
+    skillMinimums: [],
     archived: false,
     ...overrides,
   };

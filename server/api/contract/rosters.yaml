@@ -227,7 +227,8 @@ components:
               items: { $ref: '#/components/schemas/FrozenShift' }
     FrozenShift:
       type: object
-      description: A shift type on one date, as it was published when it started. These values replace
+      description:
+        A shift type on one date, as it was published when it started. These values replace
         those of the shift type and the time zone, which Setup has changed since.
       required: [date, shiftTypeId, name, start, end, breakMinutes, breakStart, category, timeZone]
       properties:

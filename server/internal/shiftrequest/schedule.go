@@ -69,7 +69,7 @@ func (s schedule) resolveShifts(request shiftRequest) (shiftRequest, error) {
 		if !isFound {
 			return shiftRequest{}, newShiftUnavailableError(*request.SwapDate)
 		}
-		if *request.SwapDate == request.Date && swapShift == shift {
+		if *request.SwapDate == request.Date && roster.IsSameShift(swapShift, shift) {
 			return shiftRequest{}, apperror.NewInvalidField("swapDate", "different", "date")
 		}
 		request.SwapShift = &swapShift

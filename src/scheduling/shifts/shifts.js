@@ -93,14 +93,13 @@ function createPart(date, startMinute, endMinute, timeZone) {
 }
 
 /**
- * Resolves an assignment to its times. Each field of `details` overrides the one of `shiftType`, and
- * `details.timeZone` overrides `rosterTimeZone`. A break that does not fit the result is left out.
+ * Resolves an assignment to its times. Each field of `details` overrides the one of `shiftType`.
+ * A break that does not fit the result is left out.
  *
  * @returns {Shift}
  */
-export function createShift(date, shiftType, rosterTimeZone, details = null) {
+export function createShift(date, shiftType, timeZone, details = null) {
   const times = { ...shiftType, ...details };
-  const timeZone = details?.timeZone ?? rosterTimeZone;
   const { breakMinutes = 0, breakStart = null } = hasValidBreak(times) ? times : {};
   const startMinute = getMinuteOfDay(times.start);
   const spanMinutes = getSpanMinutes(times.start, times.end);

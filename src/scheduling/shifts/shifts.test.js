@@ -111,7 +111,7 @@ test('details override only the fields that they have', () => {
 });
 
 test('a time zone in the details overrides the roster’s', () => {
-  const shift = buildShift({ details: { timeZone: 'America/New_York' } });
+  const shift = buildShift({ timeZone: 'America/New_York' });
 
   expect(shift.startsAt).toBe(Date.parse('2027-03-01T12:00Z'));
 });
