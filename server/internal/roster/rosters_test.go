@@ -86,19 +86,19 @@ func TestRostersAreListedByStartDate(t *testing.T) {
 	assert.Equal(t, []uuid.UUID{previous.ID, ward.Roster.ID, next.ID}, []uuid.UUID{actual[0].ID, actual[1].ID, actual[2].ID})
 }
 
-func TestBoundaryAssignmentsCoverSevenDaysOnEachSide(t *testing.T) {
+func TestBoundaryAssignmentsCoverFourWeeksOnEachSide(t *testing.T) {
 	ward := apitest.NewWard(t)
-	previous, next := ward.AddRoster("2027-01-18", 2), ward.AddRoster("2027-02-08", 2)
-	previous.Assign(ward.Ada.MembershipID, "2027-01-24", ward.Night)
-	previous.Assign(ward.Ada.MembershipID, "2027-01-25", ward.Night)
-	next.Assign(ward.Ada.MembershipID, "2027-02-14", ward.Morning)
-	next.Assign(ward.Ada.MembershipID, "2027-02-15", ward.Morning)
+	previous, next := ward.AddRoster("2026-12-28", 2), ward.AddRoster("2027-03-01", 2)
+	previous.Assign(ward.Ada.MembershipID, "2027-01-03", ward.Night)
+	previous.Assign(ward.Ada.MembershipID, "2027-01-04", ward.Night)
+	next.Assign(ward.Ada.MembershipID, "2027-03-07", ward.Morning)
+	next.Assign(ward.Ada.MembershipID, "2027-03-08", ward.Morning)
 
 	actual := ward.Roster.GetDetail()
 
 	expected := []model.Assignment{
-		apitest.NewAssignment(ward.Ada.MembershipID, "2027-01-25", ward.Night),
-		apitest.NewAssignment(ward.Ada.MembershipID, "2027-02-14", ward.Morning),
+		apitest.NewAssignment(ward.Ada.MembershipID, "2027-01-04", ward.Night),
+		apitest.NewAssignment(ward.Ada.MembershipID, "2027-03-07", ward.Morning),
 	}
 	assert.Equal(t, expected, actual.BoundaryAssignments)
 	assert.Empty(t, actual.Assignments)

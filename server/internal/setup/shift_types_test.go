@@ -40,6 +40,7 @@ func TestOvernightShiftTypeIsStoredWithNoRequiredCover(t *testing.T) {
 	expected := model.ShiftType{
 		ID: created.ID, TeamID: team.ID, Name: "Night", Start: "22:00", End: "06:00", Colour: model.ShiftColourIndigo,
 		Category: model.ShiftCategoryNight, Unpopular: true, RequiredCounts: []int{0, 0, 0, 0, 0, 0, 0},
+		Label: "N", SkillMinimums: []model.SkillMinimum{},
 	}
 	assert.Equal(t, expected, created)
 }

@@ -110,7 +110,7 @@ test('details override only the fields that they have', () => {
   expect(shift).toMatchObject({ start: '09:00', end: '15:00', minutes: 330, note: 'Dentist' });
 });
 
-test('a time zone in the details overrides the roster’s', () => {
+test('a shift starts by the clock of its time zone', () => {
   const shift = buildShift({ timeZone: 'America/New_York' });
 
   expect(shift.startsAt).toBe(Date.parse('2027-03-01T12:00Z'));

@@ -12,7 +12,6 @@ import {
   buildShiftRequest,
   buildSnapshot,
   MONDAY,
-  MORNING,
   NIGHT,
   parseRows,
   ROSTER_ID,
