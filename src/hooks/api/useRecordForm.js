@@ -1,11 +1,14 @@
 import { hashKey } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useForm } from 'react-hook-form';
 
 import { showErrorToast } from '../../services/errorToast';
 import { hideToast } from '../../services/toast';
 import { buildUpdate, mergeChanges } from '../../utils/recordChanges';
 import { useStableCallback } from '../ui/useStableCallback';
+
+// Longer than a double tap, whose second Save would overwrite a conflict before it is seen.
+const CONFLICT_COOLDOWN_MS = 700;
 
 /**
  * The form of a record that two people can edit. `saveRecord(mutateOptions)` sends the changed
@@ -37,6 +40,13 @@ export function useRecordForm({
     ...formOptions,
     defaultValues: record ? toValues(record) : defaultValues,
   });
+  const [isCoolingDown, setIsCoolingDown] = useState(false);
+
+  useEffect(() => {
+    if (!isCoolingDown) return undefined;
+    const timeoutId = setTimeout(() => setIsCoolingDown(false), CONFLICT_COOLDOWN_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isCoolingDown]);
 
   function mergeRecord(remoteRecord) {
     return mergeChanges({
@@ -72,6 +82,7 @@ export function useRecordForm({
     for (const { path, remoteValue } of conflicts) {
       form.setError(path, { type: 'stale', remoteValue });
     }
+    setIsCoolingDown(true);
     // The marked field can be scrolled out of view.
     showErrorToast(error);
   }
@@ -92,11 +103,12 @@ export function useRecordForm({
   }
 
   /** @param {import('./useApiMutation').MutateOptions} options */
-  function saveRecord(options = {}) {
+  async function saveRecord(options = {}) {
+    if (isCoolingDown) return;
     hideToast();
     // Validation alone would keep the `stale` error of a value that has no mounted field.
     form.clearErrors();
-    return form.handleSubmit((values) => void sendValues(values, options))();
+    await form.handleSubmit((values) => void sendValues(values, options))();
   }
 
   const isSaving = updateMutation.isPending || Boolean(createMutation?.isPending);

@@ -1,7 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { buildPattern } from '../../../dev/testing/builders';
-import { renderDataHook, settleApp } from '../../../dev/testing/createTestServices';
+import { advanceTime, renderDataHook, settleApp } from '../../../dev/testing/createTestServices';
 import { spyOnToasts } from '../../../dev/testing/spyOnToasts';
 import { useUpdatePattern } from '../setup/patterns';
 import { useRecordForm } from './useRecordForm';
@@ -76,10 +76,22 @@ test('the save after a conflict overwrites only the conflicting field', async ()
   enterName('Nights');
   Object.assign(storedPattern, { name: 'Days', anchorDate: '2027-03-08' });
   await saveForm();
+  await advanceTime(1000);
 
   await saveForm();
 
   expect(storedPattern).toMatchObject({ name: 'Nights', anchorDate: '2027-03-08' });
+});
+
+test('a double tap on Save does not overwrite a conflict', async () => {
+  const { storedPattern, enterName, saveForm } = await renderForm();
+  enterName('Nights');
+  storedPattern.name = 'Days';
+
+  await saveForm();
+  await saveForm();
+
+  expect(storedPattern.name).toBe('Days');
 });
 
 test('a refetch updates the fields that were not edited', async () => {

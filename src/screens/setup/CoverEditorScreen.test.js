@@ -1,7 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { AMARA, BEN, MORNING, NIGHT } from '../../../dev/testing/builders';
-import { getCurrentRoute, renderApp, settleApp } from '../../../dev/testing/renderApp';
+import { advanceTime, getCurrentRoute, renderApp, settleApp } from '../../../dev/testing/renderApp';
 
 const NO_COVER = [0, 0, 0, 0, 0, 0, 0];
 
@@ -113,6 +113,7 @@ test('saves the other counts after reporting that a shift type was deleted', asy
   server.data.shiftTypes[1].archived = true;
   await saveCover(user);
   expect(screen.getByText(/^Someone else changed this first/)).toBeOnTheScreen();
+  await advanceTime(1000);
 
   await saveCover(user);
 
