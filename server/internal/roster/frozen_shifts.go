@@ -10,6 +10,7 @@ import (
 
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
+	"evenrota/internal/shifttype"
 	"evenrota/internal/team"
 )
 
@@ -102,7 +103,7 @@ func freezeStartedShifts(workingCopy, published model.Snapshot, now time.Time) (
 
 // loadRosterSetup returns a snapshot with only what resolves the shifts of a roster's working copy.
 func loadRosterSetup(ctx context.Context, db postgres.Querier, access team.Access, roster rosterRow) (model.Snapshot, error) {
-	shiftTypes, err := team.ListShiftTypes(ctx, db, roster.TeamID)
+	shiftTypes, err := shifttype.List(ctx, db, roster.TeamID)
 	if err != nil {
 		return model.Snapshot{}, fmt.Errorf("list shift types: %w", err)
 	}

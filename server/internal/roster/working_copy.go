@@ -9,6 +9,7 @@ import (
 
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
+	"evenrota/internal/shifttype"
 	"evenrota/internal/team"
 )
 
@@ -73,7 +74,7 @@ func buildSnapshot(ctx context.Context, db postgres.Querier, roster rosterRow, t
 	if err != nil {
 		return model.Snapshot{}, fmt.Errorf("list members: %w", err)
 	}
-	shiftTypes, err := team.ListShiftTypes(ctx, db, roster.TeamID)
+	shiftTypes, err := shifttype.List(ctx, db, roster.TeamID)
 	if err != nil {
 		return model.Snapshot{}, fmt.Errorf("list shift types: %w", err)
 	}

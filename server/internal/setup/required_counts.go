@@ -10,6 +10,7 @@ import (
 	"evenrota/internal/apperror"
 	"evenrota/internal/model"
 	"evenrota/internal/patch"
+	"evenrota/internal/shifttype"
 	"evenrota/internal/team"
 )
 
@@ -43,7 +44,7 @@ func (s *Service) UpdateRequiredCounts(ctx context.Context, userID, teamID uuid.
 
 // getRequiredCountsByShiftType leaves out archived shift types.
 func getRequiredCountsByShiftType(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) (map[uuid.UUID][]int, error) {
-	shiftTypes, err := team.ListShiftTypes(ctx, tx, teamID)
+	shiftTypes, err := shifttype.List(ctx, tx, teamID)
 	countsByID := map[uuid.UUID][]int{}
 	for _, shiftType := range shiftTypes {
 		if !shiftType.Archived {

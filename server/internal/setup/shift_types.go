@@ -31,7 +31,7 @@ func (s *Service) ListShiftTypes(ctx context.Context, userID, teamID uuid.UUID) 
 	if _, err := s.teams.Authorize(ctx, userID, teamID, team.ManagersOnly); err != nil {
 		return nil, err
 	}
-	return team.ListShiftTypes(ctx, s.pool, teamID)
+	return shifttype.List(ctx, s.pool, teamID)
 }
 
 // CreateShiftTypes adds shift types, all or none. A repeat with the same id overwrites that shift type, so
@@ -77,7 +77,7 @@ func (s *Service) UpdateShiftType(ctx context.Context, userID, teamID, shiftType
 // ArchiveShiftType takes a shift type out of the pickers, unless a pattern uses it. Existing assignments keep it.
 func (s *Service) ArchiveShiftType(ctx context.Context, userID, teamID, shiftTypeID uuid.UUID) error {
 	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
-		if _, err := team.GetShiftType(ctx, tx, teamID, shiftTypeID); err != nil {
+		if _, err := shifttype.Get(ctx, tx, teamID, shiftTypeID); err != nil {
 			return err
 		}
 		patternNames, err := postgres.QueryColumn[string](ctx, tx,
@@ -102,7 +102,7 @@ func (s *Service) ArchiveShiftType(ctx context.Context, userID, teamID, shiftTyp
 
 // buildShiftTypes suggests a label for each creation that has none.
 func buildShiftTypes(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, creations []model.ShiftTypeCreation) ([]model.ShiftType, error) {
-	shiftTypes, err := team.ListShiftTypes(ctx, tx, teamID)
+	shiftTypes, err := shifttype.List(ctx, tx, teamID)
 	if err != nil {
 		return nil, fmt.Errorf("list shift types: %w", err)
 	}
@@ -119,7 +119,7 @@ func buildShiftTypes(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, creations
 // storeLabels precedes each write to a team's shift types. Those that version 1.0.0 stored have labels
 // that are derived from all the names, which the write could change.
 func storeLabels(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) error {
-	shiftTypes, err := team.ListShiftTypes(ctx, tx, teamID)
+	shiftTypes, err := shifttype.List(ctx, tx, teamID)
 	if err != nil {
 		return fmt.Errorf("list shift types: %w", err)
 	}
@@ -153,7 +153,7 @@ func buildShiftType(teamID uuid.UUID, creation model.ShiftTypeCreation) model.Sh
 
 // getActiveShiftType returns not_found for an archived shift type, which users know as deleted.
 func getActiveShiftType(ctx context.Context, tx pgx.Tx, teamID, shiftTypeID uuid.UUID) (model.ShiftType, error) {
-	shiftType, err := team.GetShiftType(ctx, tx, teamID, shiftTypeID)
+	shiftType, err := shifttype.Get(ctx, tx, teamID, shiftTypeID)
 	if shiftType.Archived {
 		return model.ShiftType{}, newArchivedError(shiftTypeID)
 	}
@@ -167,7 +167,7 @@ func newArchivedError(shiftTypeID uuid.UUID) error {
 // saveShiftType inserts or updates a shift type. A new name, time or break is an edit of each roster that uses
 // the shift type and has not ended.
 func saveShiftType(ctx context.Context, tx pgx.Tx, access team.Access, shiftType model.ShiftType) error {
-	previous, err := team.GetShiftType(ctx, tx, access.TeamID, shiftType.ID)
+	previous, err := shifttype.Get(ctx, tx, access.TeamID, shiftType.ID)
 	isNew := apperror.HasCode(err, model.ErrorCodeNotFound)
 	if err != nil && !isNew {
 		return err

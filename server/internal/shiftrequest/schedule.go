@@ -13,6 +13,7 @@ import (
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
 	"evenrota/internal/roster"
+	"evenrota/internal/shifttype"
 	"evenrota/internal/team"
 )
 
@@ -31,7 +32,7 @@ func loadSchedule(ctx context.Context, db postgres.Querier, teamID, rosterID uui
 	if err != nil {
 		return schedule{}, fmt.Errorf("load time zone %q: %w", snapshot.TimeZone, err)
 	}
-	currentShiftTypes, err := team.ListShiftTypes(ctx, db, teamID)
+	currentShiftTypes, err := shifttype.List(ctx, db, teamID)
 	return schedule{rosterID, snapshot, location, roster.IndexShifts(snapshot), currentShiftTypes}, err
 }
 

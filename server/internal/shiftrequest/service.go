@@ -13,6 +13,7 @@ import (
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
 	"evenrota/internal/roster"
+	"evenrota/internal/shifttype"
 	"evenrota/internal/team"
 	"evenrota/internal/transaction"
 )
@@ -52,7 +53,7 @@ func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) (model.Shi
 	if err != nil {
 		return model.ShiftRequestOverview{}, fmt.Errorf("list shift requests of team %s: %w", teamID, err)
 	}
-	shiftTypes, err := team.ListShiftTypes(ctx, s.pool, teamID)
+	shiftTypes, err := shifttype.List(ctx, s.pool, teamID)
 	return model.ShiftRequestOverview{ShiftRequests: toModels(requests, access.Now), ShiftTypes: shiftTypes}, err
 }
 

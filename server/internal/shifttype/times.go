@@ -1,4 +1,4 @@
-// Package shifttype holds the pure rules for a shift's times and a shift type's label.
+// Package shifttype reads shift types, and holds the rules for a shift's times and a shift type's label.
 // The app has the same rules, and both test them against the vectors in server/testdata.
 package shifttype
 

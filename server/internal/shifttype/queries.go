@@ -1,4 +1,4 @@
-package team
+package shifttype
 
 import (
 	"context"
@@ -8,7 +8,6 @@ import (
 	"evenrota/internal/apperror"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
-	"evenrota/internal/shifttype"
 )
 
 const selectShiftTypes = `
@@ -16,16 +15,16 @@ const selectShiftTypes = `
 		colour, unpopular, category, required_counts, required_skill_id, skill_minimums, archived
 	FROM shift_types WHERE team_id = $1`
 
-// ListShiftTypes returns the team's shift types by start time, archived ones included. It does not authorize.
-func ListShiftTypes(ctx context.Context, db postgres.Querier, teamID uuid.UUID) ([]model.ShiftType, error) {
+// List returns the team's shift types by start time, archived ones included. It does not authorize.
+func List(ctx context.Context, db postgres.Querier, teamID uuid.UUID) ([]model.ShiftType, error) {
 	shiftTypes, err := postgres.QueryAll[model.ShiftType](ctx, db, selectShiftTypes+` ORDER BY start_time, end_time, name, id`, teamID)
-	shifttype.FillLabels(shiftTypes)
+	FillLabels(shiftTypes)
 	return shiftTypes, err
 }
 
-// GetShiftType returns one of the team's shift types, or not_found. It does not authorize.
-func GetShiftType(ctx context.Context, db postgres.Querier, teamID, shiftTypeID uuid.UUID) (model.ShiftType, error) {
-	shiftTypes, err := ListShiftTypes(ctx, db, teamID)
+// Get returns one of the team's shift types, or not_found. It does not authorize.
+func Get(ctx context.Context, db postgres.Querier, teamID, shiftTypeID uuid.UUID) (model.ShiftType, error) {
+	shiftTypes, err := List(ctx, db, teamID)
 	if err != nil {
 		return model.ShiftType{}, err
 	}
