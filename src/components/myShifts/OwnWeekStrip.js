@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
-import { getShiftLabels } from '../../scheduling/shifts/labels';
 import { Card, ShiftChip, Touchable } from '../common';
 import { CornerBadge } from '../roster/CornerBadge';
 import { DayLabel, describeDay } from '../roster/DayLabel';
@@ -11,8 +10,7 @@ import { LeaveTile } from '../roster/LeaveTile';
 
 function ShiftButton({ day, shift, showsDay, onPress }) {
   const { t } = useTranslation();
-  const { shiftType, publication, change, isOnLeave } = shift;
-  const label = getShiftLabels(publication.snapshot.shiftTypes).get(shiftType.id);
+  const { shiftType, change, isOnLeave } = shift;
   const description = [
     describeDay(day),
     shiftType.name,
@@ -28,11 +26,7 @@ function ShiftButton({ day, shift, showsDay, onPress }) {
     >
       {showsDay && <DayLabel {...day} />}
       <View>
-        {isOnLeave ? (
-          <LeaveTile leaveType="other" />
-        ) : (
-          <ShiftChip shiftType={shiftType} label={label} />
-        )}
+        {isOnLeave ? <LeaveTile leaveType="other" /> : <ShiftChip shift={shift} />}
         {change && <CornerBadge icon="pencil" tone="primary" />}
       </View>
     </Touchable>

@@ -5,7 +5,6 @@ import { useRequestSnapshot } from '../../hooks/requests/useRequestText';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
-import { getShiftLabels } from '../../scheduling/shifts/labels';
 import { createShift } from '../../scheduling/shifts/shifts';
 import { formatDate } from '../../utils/format/formatDates';
 import { ListRow, ShiftChip, ShiftIcon } from '../common';
@@ -41,10 +40,7 @@ export function RequestShiftRow({ rosterId, date, shift, title, caption }) {
     <CardRow
       leading={
         shiftType ? (
-          <ShiftChip
-            shiftType={{ ...shiftType, ...shift }}
-            label={getShiftLabels(shiftTypes).get(shiftType.id)}
-          />
+          <ShiftChip shiftType={{ ...shiftType, ...shift }} />
         ) : (
           <ShiftIcon icon="history" />
         )

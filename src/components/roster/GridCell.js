@@ -30,7 +30,7 @@ function describeCell(cell, memberName) {
     .join(', ');
 }
 
-export function GridCell({ cell, memberName, shiftLabel, onPress }) {
+export function GridCell({ cell, memberName, onPress }) {
   const { colors } = useTheme();
   const { date, shiftType, leaveType, hasLeaveRequest, conflicts, isProposed } = cell;
   const isEmpty = !shiftType && !leaveType && !hasLeaveRequest;
@@ -46,7 +46,7 @@ export function GridCell({ cell, memberName, shiftLabel, onPress }) {
         {isEmpty && onPress && (
           <View style={[styles.placeholder, { backgroundColor: colors.outlineVariant }]} />
         )}
-        {shiftType && <ShiftChip shiftType={shiftType} label={shiftLabel} dashed={isProposed} />}
+        {shiftType && <ShiftChip shiftType={shiftType} dashed={isProposed} />}
         {!shiftType && leaveType && <LeaveTile leaveType={leaveType} />}
         {hasLeaveRequest && !leaveType && (
           <View style={[styles.outline, { borderColor: colors.outline }]}>

@@ -22,7 +22,6 @@ function describeHours(t, { member, assignedMinutes }) {
 export const GridRow = memoByValue(function GridRow({
   row,
   name,
-  shiftLabels,
   isOwnRow,
   onCellPress,
   onMemberPress,
@@ -48,13 +47,7 @@ export const GridRow = memoByValue(function GridRow({
         </FittedText>
       </NameContainer>
       {row.cells.map((cell, dayIndex) => (
-        <GridCell
-          key={dayIndex}
-          cell={cell}
-          memberName={name}
-          shiftLabel={shiftLabels.get(cell.shiftType?.id)}
-          onPress={onCellPress}
-        />
+        <GridCell key={dayIndex} cell={cell} memberName={name} onPress={onCellPress} />
       ))}
     </View>
   );

@@ -4,7 +4,7 @@ import { useTheme } from 'react-native-paper';
 
 import { useStableCallback } from '../../hooks/ui/useStableCallback';
 import { getCellKey } from '../../scheduling/edits/assignmentChanges';
-import { getShiftLabels, getShortNames } from '../../scheduling/shifts/labels';
+import { getShortNames } from '../../scheduling/shifts/labels';
 import { buildCoverRows, buildGridRow, listGridMembers } from '../../scheduling/roster/weekGrid';
 import { CoverRows } from './CoverRows';
 import { GridHeader } from './GridHeader';
@@ -43,7 +43,6 @@ export function RosterGrid({
   const { colors } = useTheme();
   const members = listGridMembers(context, dates);
   const names = getShortNames(members);
-  const shiftLabels = useMemo(() => getShiftLabels(context.shiftTypes), [context.shiftTypes]);
   const proposedCells = useMemo(
     () => new Set(proposedAssignments?.map(getCellKey)),
     [proposedAssignments],
@@ -58,7 +57,6 @@ export function RosterGrid({
     <GridRow
       row={buildGridRow(context, member.id, dates, { proposedCells, isPublished })}
       name={names.get(member.id)}
-      shiftLabels={shiftLabels}
       isOwnRow={member.id === ownMembershipId}
       onCellPress={handleCellPress}
       onMemberPress={handleMemberPress}

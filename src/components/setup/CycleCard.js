@@ -5,7 +5,6 @@ import { Text, useTheme } from 'react-native-paper';
 import { LIMITS } from '../../constants/limits';
 import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { indexById } from '../../utils/collections';
-import { getShiftLabels } from '../../scheduling/shifts/labels';
 import { formatCycleHours } from './formatSetup';
 import { Card, FieldMessage, Icon, ShiftChip, Stepper, ToneText, Touchable } from '../common';
 import { cycleStyles } from './cycleLayout';
@@ -46,9 +45,10 @@ function NextDayChip({ selected }) {
 }
 
 /** `error` is a sparse array when the server's field error names one day, as in `cycle[2]`. */
-function CycleError({ error, labels }) {
+function CycleError({ error, shiftTypesById }) {
   const { t } = useTranslation();
-  const formatCycle = (cycle) => cycle.map((id) => labels.get(id) ?? t('common.off')).join(', ');
+  const formatCycle = (cycle) =>
+    cycle.map((id) => shiftTypesById.get(id)?.label ?? t('common.off')).join(', ');
   const dayError = Array.isArray(error) && {
     message: t('setup.patternEditor.deletedShift', { number: error.findIndex(Boolean) + 1 }),
   };
@@ -60,7 +60,6 @@ export function CycleCard({ editor, shiftTypes, error, selectedDayRef }) {
   const { t } = useTranslation();
   const { cycle, selectedIndex, isFull } = editor;
   const shiftTypesById = indexById(shiftTypes);
-  const labels = getShiftLabels(shiftTypes);
   const dayProps = { editor, selectedDayRef };
 
   function renderDay(shiftTypeId, index) {
@@ -69,11 +68,7 @@ export function CycleCard({ editor, shiftTypes, error, selectedDayRef }) {
     const label = t('setup.patternEditor.day', { number: index + 1, shift });
     return (
       <DayButton key={index} {...dayProps} index={index} label={label}>
-        <ShiftChip
-          shiftType={shiftType}
-          label={labels.get(shiftTypeId)}
-          selected={index === selectedIndex}
-        />
+        <ShiftChip shiftType={shiftType} selected={index === selectedIndex} />
       </DayButton>
     );
   }
@@ -118,7 +113,7 @@ export function CycleCard({ editor, shiftTypes, error, selectedDayRef }) {
       {isFull && (
         <ToneText>{t('setup.patternEditor.limitReached', { maximum: LIMITS.cycleDays })}</ToneText>
       )}
-      <CycleError error={error} labels={labels} />
+      <CycleError error={error} shiftTypesById={shiftTypesById} />
     </Card>
   );
 }

@@ -3,7 +3,6 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { indexById } from '../../utils/collections';
-import { getShiftLabels } from '../../scheduling/shifts/labels';
 import { Card, ListRow, ShiftChip, ToneText, Touchable } from '../common';
 import { cycleStyles } from './cycleLayout';
 
@@ -13,7 +12,6 @@ const PREVIEW_DAY_COUNT = 14;
 export function PatternCard({ name, cycle, shiftTypes, detail, onPress, children }) {
   const { t } = useTranslation();
   const shiftTypesById = indexById(shiftTypes);
-  const labels = getShiftLabels(shiftTypes);
   const lengthText = t('setup.patterns.days', { count: cycle.length });
   const hiddenDayCount = cycle.length - PREVIEW_DAY_COUNT;
 
@@ -33,7 +31,7 @@ export function PatternCard({ name, cycle, shiftTypes, detail, onPress, children
         <View style={cycleStyles.grid}>
           {cycle.slice(0, PREVIEW_DAY_COUNT).map((id, index) => (
             <View key={index} style={cycleStyles.day}>
-              <ShiftChip shiftType={shiftTypesById.get(id)} label={labels.get(id)} />
+              <ShiftChip shiftType={shiftTypesById.get(id)} />
             </View>
           ))}
         </View>

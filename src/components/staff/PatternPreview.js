@@ -6,7 +6,6 @@ import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { indexById } from '../../utils/collections';
 import { findFixedDaysConflict } from '../../scheduling/rules/conflictRules';
 import { DAYS_PER_WEEK, getWeekday, listDates } from '../../utils/time/dates';
-import { getShiftLabels } from '../../scheduling/shifts/labels';
 import { expandPattern } from '../../scheduling/setup/patterns';
 import { formatDateRange, formatLongDate, formatShortDate } from '../../utils/format/formatDates';
 import { FittedText, ShiftChip, ToneText } from '../common';
@@ -18,7 +17,6 @@ export function PatternPreview({ pattern, offsetDays, fixedDays, shiftTypes }) {
   const { t } = useTranslation();
   const dates = listDates(useTeamToday(), PREVIEW_DAY_COUNT);
   const shiftTypesById = indexById(shiftTypes);
-  const labels = getShiftLabels(shiftTypes);
   const days = expandPattern(pattern, dates, offsetDays).map((shiftTypeId, index) => {
     const date = dates[index];
     const isSkipped =
@@ -40,7 +38,7 @@ export function PatternPreview({ pattern, offsetDays, fixedDays, shiftTypes }) {
             style={styles.day}
           >
             <FittedText variant="labelSmall">{formatShortDate(date)}</FittedText>
-            <ShiftChip shiftType={shiftType} label={labels.get(shiftType?.id)} />
+            <ShiftChip shiftType={shiftType} />
           </View>
         ))}
       </View>

@@ -1,5 +1,5 @@
 import { addCalendarDays, getWeekday } from '../time/dates';
-import { isOvernight } from '../time/clockTimes';
+import { isOvernight, listTimeRanges } from '../time/clockTimes';
 import { getLocalDateTime } from '../time/timeZones';
 import { formatDate, formatShortWeekday } from './formatDates';
 
@@ -36,9 +36,18 @@ export function createTimeFormat(clockFormat) {
     return `${formatTime(start)} – ${formatTime(end)}`;
   }
 
-  /** Like `formatTimeRange`, but names the day on which an overnight shift on `date` ends. */
-  function formatShiftTimes({ start, end }, date) {
-    if (!isOvernight({ start, end })) return formatTimeRange(start, end);
+  /** "07:00 – 15:00", or "11:00–15:00, 18:00–22:00" for a split shift. */
+  function formatShiftRange(times) {
+    if (!times.breakStart) return formatTimeRange(times.start, times.end);
+    return listTimeRanges(times)
+      .map(({ start, end }) => `${formatTime(start)}–${formatTime(end)}`)
+      .join(', ');
+  }
+
+  /** Like `formatShiftRange`, but names the day on which an unsplit overnight shift on `date` ends. */
+  function formatShiftTimes(times, date) {
+    if (times.breakStart || !isOvernight(times)) return formatShiftRange(times);
+    const { start, end } = times;
     const endWeekday = formatShortWeekday(getWeekday(addCalendarDays(date, 1)));
     return `${formatTime(start)} – ${endWeekday} ${formatTime(end)}`;
   }
@@ -49,11 +58,16 @@ export function createTimeFormat(clockFormat) {
     return digits + period[0];
   }
 
-  /** "07–15" or "7a–3p". A longer range, such as one off the hour, gives the start alone. */
-  function formatChipHours({ start, end }, maximumLength = MAXIMUM_CHIP_LENGTH) {
-    const range = `${formatCompactTime(start)}–${formatCompactTime(end)}`;
-    if (range.length <= maximumLength) return range;
-    return is24Hour ? start : formatCompactTime(start);
+  /**
+   * "07–15" or "7a–3p", a line for each part of the shift. Where a range is longer, such as one off
+   * the hour, the start and the end take a line each.
+   */
+  function listChipLines(times, maximumLength = MAXIMUM_CHIP_LENGTH) {
+    const ranges = listTimeRanges(times).map(
+      ({ start, end }) => `${formatCompactTime(start)}–${formatCompactTime(end)}`,
+    );
+    if (ranges.every((range) => range.length <= maximumLength)) return ranges;
+    return [times.start, times.end].map(is24Hour ? formatTime : formatCompactTime);
   }
 
   /** "Mon 22 February, 16:05" */
@@ -66,8 +80,9 @@ export function createTimeFormat(clockFormat) {
     is24Hour,
     formatTime,
     formatTimeRange,
+    formatShiftRange,
     formatShiftTimes,
-    formatChipHours,
+    listChipLines,
     formatInstant,
   };
 }

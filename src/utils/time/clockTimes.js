@@ -16,3 +16,12 @@ export function getClockTime(minute) {
 export function isOvernight({ start, end }) {
   return end < start && end !== '00:00';
 }
+
+/** Returns the `{ start, end }` of each unbroken stretch: two if there is a `breakStart`. */
+export function listTimeRanges({ start, end, breakStart, breakMinutes }) {
+  if (!breakStart) return [{ start, end }];
+  return [
+    { start, end: breakStart },
+    { start: getClockTime(getMinuteOfDay(breakStart) + breakMinutes), end },
+  ];
+}

@@ -5,9 +5,9 @@ import { Card } from '../layout/Card';
 import { ShiftChip } from '../shifts/ShiftChip';
 
 const SHIFT_TYPES_BY_LABEL = {
-  M: { colour: 'amber', start: '07:00', end: '15:00' },
-  E: { colour: 'teal', start: '14:00', end: '22:00' },
-  N: { colour: 'indigo', start: '22:00', end: '06:00' },
+  M: { label: 'M', colour: 'amber', start: '07:00', end: '15:00' },
+  E: { label: 'E', colour: 'teal', start: '14:00', end: '22:00' },
+  N: { label: 'N', colour: 'indigo', start: '22:00', end: '06:00' },
 };
 
 const LABEL_ROWS = [
@@ -22,7 +22,7 @@ export function RosterIllustration() {
       {LABEL_ROWS.map((labels, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
           {labels.map((label) => (
-            <ShiftChip key={label} label={label} shiftType={SHIFT_TYPES_BY_LABEL[label]} />
+            <ShiftChip key={label} shiftType={SHIFT_TYPES_BY_LABEL[label]} />
           ))}
         </View>
       ))}

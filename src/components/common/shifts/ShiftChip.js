@@ -9,34 +9,49 @@ import { FittedText } from '../display/FittedText';
 /** Longer hours, such as "10p–6a", fill the chip's width at the default text size. */
 const MAXIMUM_SCALABLE_LENGTH = 5;
 
-function ChipHours({ shiftType, color }) {
-  const maximumLength = PixelRatio.getFontScale() > 1 ? MAXIMUM_SCALABLE_LENGTH : undefined;
-  const hours = useTimeFormat().formatChipHours(shiftType, maximumLength);
-  const fontScaleLimit = hours.length > MAXIMUM_SCALABLE_LENGTH ? 1 : COMPACT_FONT_SCALE_LIMIT;
+function ChipText({ label, times, color }) {
+  const isScaled = PixelRatio.getFontScale() > 1;
+  const { listChipLines } = useTimeFormat();
+  const lines = listChipLines(times, isScaled ? MAXIMUM_SCALABLE_LENGTH : undefined);
+  // Larger text leaves room for only the first line.
+  const visibleLines = isScaled ? lines.slice(0, 1) : lines;
+  const isDense = visibleLines.length > 1;
   return (
-    <FittedText variant="labelTiny" maxFontSizeMultiplier={fontScaleLimit} style={{ color }}>
-      {hours}
-    </FittedText>
+    <>
+      <FittedText
+        variant={isDense ? 'labelMedium' : 'titleSmall'}
+        style={[styles.label, isDense && styles.denseLine, { color }]}
+      >
+        {label}
+      </FittedText>
+      {visibleLines.map((line) => (
+        <FittedText
+          key={line}
+          variant="labelTiny"
+          maxFontSizeMultiplier={
+            line.length > MAXIMUM_SCALABLE_LENGTH ? 1 : COMPACT_FONT_SCALE_LIMIT
+          }
+          style={[isDense && styles.denseLine, { color }]}
+        >
+          {line}
+        </FittedText>
+      ))}
+    </>
   );
 }
 
 /**
- * A shift type's short `label` above its hours, or "Off" without a `shiftType`.
- * `dashed` marks a proposal that is not saved yet.
+ * A label above the hours of a resolved `shift`, or of a `shiftType` where there is no date, or "Off"
+ * with neither. `dashed` marks a proposal that is not saved yet.
  */
-export function ShiftChip({ shiftType, label, dashed, selected, style }) {
+export function ShiftChip({ shift, shiftType = shift?.shiftType, dashed, selected, style }) {
   const { colors, shiftColors, tones } = useTheme();
   const { fill, text: color } = shiftType ? shiftColors[shiftType.colour] : tones.muted;
 
   return (
     <View style={[styles.chip, { backgroundColor: fill }, style]}>
       {shiftType ? (
-        <>
-          <FittedText variant="titleSmall" style={[styles.label, { color }]}>
-            {label}
-          </FittedText>
-          <ChipHours shiftType={shiftType} color={color} />
-        </>
+        <ChipText label={shiftType.label} times={shift ?? shiftType} color={color} />
       ) : (
         <FittedText style={{ color }}>{i18next.t('common.off')}</FittedText>
       )}
@@ -56,6 +71,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   label: { fontWeight: '700' },
+  denseLine: { marginVertical: -0.5 },
   // An overlay, so that the border takes no width from the hours.
   border: {
     position: 'absolute',
