@@ -12,10 +12,12 @@ import { rosterHandlers } from './rosterHandlers';
 import { setupHandlers } from './setupHandlers';
 import { shiftRequestHandlers } from './shiftRequestHandlers';
 import { teamHandlers } from './teamHandlers';
+import { workplaceHandlers } from './workplaceHandlers';
 
 const handlers = {
   ...teamHandlers,
   ...setupHandlers,
+  ...workplaceHandlers,
   ...availabilityHandlers,
   ...rosterHandlers,
   ...shiftRequestHandlers,

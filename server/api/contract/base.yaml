@@ -54,6 +54,16 @@ components:
       in: path
       required: true
       schema: { type: string, format: uuid }
+    skillIdParameter:
+      name: skillId
+      in: path
+      required: true
+      schema: { type: string, format: uuid }
+    dateParameter:
+      name: date
+      in: path
+      required: true
+      schema: { type: string, format: date }
     availabilityIdParameter:
       name: availabilityId
       in: path
@@ -216,6 +226,8 @@ components:
               members,
               shift_types,
               patterns,
+              skills,
+              special_dates,
               availability_ranges,
               leave_days,
               leave_entries,

@@ -153,6 +153,7 @@ components:
         - membershipId
         - role
         - memberCount
+        - rules
       properties:
         id: { type: string, format: uuid }
         name: { type: string }
@@ -170,6 +171,7 @@ components:
           description: The caller's membership.
         role: { $ref: '#/components/schemas/Role' }
         memberCount: { type: integer }
+        rules: { $ref: '#/components/schemas/WorkingRules' }
         worksShifts:
           type: boolean
           description: The caller's `Member.worksShifts`. Omitted when false.

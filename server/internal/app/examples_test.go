@@ -17,7 +17,10 @@ func (f *fixture) buildExamples() map[string]example {
 	maps.Copy(examples, f.buildRosterExamples())
 	maps.Copy(examples, f.buildSetupExamples())
 	maps.Copy(examples, f.buildShiftRequestExamples())
+	maps.Copy(examples, f.buildSkillExamples())
+	maps.Copy(examples, f.buildSpecialDateExamples())
 	maps.Copy(examples, f.buildTeamExamples())
+	maps.Copy(examples, buildWorkingRuleExamples())
 	return examples
 }
 

@@ -9,6 +9,7 @@ import (
 	"unicode"
 
 	"github.com/go-playground/validator/v10"
+	"github.com/oapi-codegen/nullable"
 
 	"evenrota/internal/apperror"
 	"evenrota/internal/civil"
@@ -35,6 +36,8 @@ func newBodyValidator() *validator.Validate {
 	validate.SetTagName("binding")
 	validate.RegisterTagNameFunc(getJSONName)
 	validate.RegisterStructValidation(checkDateRange, civil.Date{})
+	validate.RegisterCustomTypeFunc(unwrapNullable[int], nullable.Nullable[int]{})
+	validate.RegisterCustomTypeFunc(unwrapNullable[float64], nullable.Nullable[float64]{})
 	for tag, isValid := range map[string]func(string) bool{
 		"clocktime":  clockTimePattern.MatchString,
 		"singleline": isSingleLine,
@@ -47,6 +50,15 @@ func newBodyValidator() *validator.Validate {
 		}
 	}
 	return validate
+}
+
+// unwrapNullable makes a nullable field validate as a pointer, which is nil if the field is absent or null.
+func unwrapNullable[Value any](field reflect.Value) any {
+	value, err := field.Interface().(nullable.Nullable[Value]).Get()
+	if err != nil {
+		return (*Value)(nil)
+	}
+	return &value
 }
 
 func getJSONName(field reflect.StructField) string {

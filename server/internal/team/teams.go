@@ -15,7 +15,7 @@ import (
 
 const (
 	// teamColumns takes the current time as $2. A subscription with no recorded purchaser counts for every manager.
-	teamColumns = `t.id, t.name, t.time_zone, t.pro_until, t.created_at, m.id AS membership_id, m.role, m.works_shifts,
+	teamColumns = `t.id, t.name, t.time_zone, t.pro_until, t.created_at, t.rules, m.id AS membership_id, m.role, m.works_shifts,
 		(SELECT count(*) FROM memberships WHERE team_id = t.id AND active) AS member_count,
 		m.role = 'manager' AND NOT EXISTS (
 			SELECT FROM memberships WHERE team_id = t.id AND active AND role = 'manager' AND id <> m.id

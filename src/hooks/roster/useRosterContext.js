@@ -8,6 +8,8 @@ import { useMembers } from '../staff/members';
 import { useRoster } from './rosters';
 import { useSelectedTeam } from '../teams/selectedTeam';
 import { useShiftTypes } from '../setup/shiftTypes';
+import { useSkills } from '../setup/skills';
+import { useSpecialDates } from '../setup/specialDates';
 
 /** A shift on the roster's last date can run into leave that starts on the next. */
 function getLeavePeriod({ startDate, endDate }) {
@@ -19,7 +21,7 @@ function getLeavePeriod({ startDate, endDate }) {
  * all `queries` have data, and `context.roster` is the `RosterDetail`. For managers.
  */
 export function useRosterContext(rosterId) {
-  const timeZone = useSelectedTeam().timeZone;
+  const { timeZone, rules } = useSelectedTeam();
   const rosterQuery = useRoster(rosterId);
   const queries = [
     rosterQuery,
@@ -27,15 +29,18 @@ export function useRosterContext(rosterId) {
     useShiftTypes(),
     useAvailability(),
     useLeave(rosterQuery.data ? getLeavePeriod(rosterQuery.data) : null),
+    useSkills(),
+    // All of them: a team has a few a year, and fair shares and holiday counts look far back.
+    useSpecialDates(),
   ];
-  const [roster, members, shiftTypes, availability, leave] = queries.map((query) => query.data);
+  const [roster, members, shiftTypes, availability, leave, skills, specialDates] = queries.map((query) => query.data);
 
   const context = useMemo(() => {
-    const sources = { roster, timeZone, members, shiftTypes, availability, leave };
+    const sources = { roster, timeZone, rules, members, shiftTypes, availability, leave, skills, specialDates };
     if (!Object.values(sources).every(Boolean)) return null;
     const { assignments, boundaryAssignments, publishedSetup } = roster;
     return createRosterContext({ ...sources, ...publishedSetup, assignments, boundaryAssignments });
-  }, [roster, timeZone, members, shiftTypes, availability, leave]);
+  }, [roster, timeZone, rules, members, shiftTypes, availability, leave, skills, specialDates]);
 
   return { context, queries };
 }

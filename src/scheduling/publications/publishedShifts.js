@@ -24,6 +24,8 @@ export function createSnapshotContext({ snapshot }, leave = []) {
     })),
     shiftTypes: snapshot.shiftTypes,
     assignments: snapshot.assignments,
+    skills: snapshot.skills,
+    specialDates: snapshot.specialDates,
     leave,
   });
 }

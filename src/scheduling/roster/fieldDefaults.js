@@ -1,6 +1,5 @@
 // Values for the fields that the rules read and the API does not send yet.
 import { getDefaultLeaveHours } from '../hours/leaveHours';
-import { DEFAULT_RULES } from '../rules/workingRules';
 
 function addMemberDefaults(member) {
   return {
@@ -22,7 +21,6 @@ export function addFieldDefaults({ leave = [], ...sources }) {
   };
   return {
     ...sources,
-    rules: sources.rules ?? DEFAULT_RULES,
     members,
     shiftTypes: sources.shiftTypes.map((shiftType) => ({
       requiredSkillId: null,

@@ -1,4 +1,5 @@
 import { groupBy, indexById, sumBy } from '../../utils/collections';
+import { DEFAULT_RULES } from '../rules/workingRules';
 import { createShift } from '../shifts/shifts';
 import { addFieldDefaults } from './fieldDefaults';
 import { listRosterDates } from './rosterPeriods';
@@ -54,7 +55,7 @@ export function createRosterContext(sources) {
   const {
     roster,
     timeZone,
-    rules,
+    rules = DEFAULT_RULES,
     members,
     shiftTypes,
     assignments,

@@ -10,7 +10,10 @@ import { createPublicationsApi } from './publications';
 import { createRostersApi } from './rosters';
 import { createShiftRequestsApi } from './shiftRequests';
 import { createShiftTypesApi } from './shiftTypes';
+import { createSkillsApi } from './skills';
+import { createSpecialDatesApi } from './specialDates';
 import { createTeamsApi } from './teams';
+import { createWorkingRulesApi } from './workingRules';
 
 /** Returns one function for each operation of `openapi.yaml` that the app calls, by `operationId`. */
 export function createApi(clientOptions) {
@@ -27,7 +30,10 @@ export function createApi(clientOptions) {
     ...createRostersApi(client),
     ...createShiftRequestsApi(client),
     ...createShiftTypesApi(client),
+    ...createSkillsApi(client),
+    ...createSpecialDatesApi(client),
     ...createTeamsApi(client),
+    ...createWorkingRulesApi(client),
     getHealth: () => readBody(client.get('/healthz', { isPublic: true })),
   };
 }

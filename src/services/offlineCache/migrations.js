@@ -1,5 +1,6 @@
 // Converts the data of each released cache format into the next. When a cached response gains a
 // field, give it here the value that the server's migration gives to existing rows.
+import { DEFAULT_RULES } from '../../scheduling/rules/workingRules';
 
 /** Version 1 stored no `kind`. The wording of `redefined` is true of any change with both sides. */
 function migrateShiftChange(change) {
@@ -14,6 +15,7 @@ function migratePublication(publication) {
 
 /** Version 1 is release 1.0.0. */
 const VERSION_1_MIGRATIONS = {
+  teams: (teams) => teams.map((team) => ({ ...team, rules: DEFAULT_RULES })),
   // Without its `etag`, the list is replaced by the first response instead of being revalidated.
   latestPublications: ({ publications }) => ({
     publications: publications.map(migratePublication),

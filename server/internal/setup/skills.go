@@ -1,0 +1,117 @@
+package setup
+
+import (
+	"context"
+	"errors"
+	"fmt"
+
+	"github.com/google/uuid"
+	"github.com/jackc/pgx/v5"
+
+	"evenrota/internal/apperror"
+	"evenrota/internal/model"
+	"evenrota/internal/patch"
+	"evenrota/internal/postgres"
+	"evenrota/internal/shiftrequest"
+	"evenrota/internal/team"
+)
+
+const (
+	maximumSkillsPerTeam = 20
+	selectSkills         = `SELECT id, name FROM skills WHERE team_id = $1`
+)
+
+// ListSkills returns the skills in the team's order, to any member.
+func (s *Service) ListSkills(ctx context.Context, userID, teamID uuid.UUID) ([]model.Skill, error) {
+	if _, err := s.teams.Authorize(ctx, userID, teamID, team.AnyMember); err != nil {
+		return nil, err
+	}
+	return team.ListSkills(ctx, s.pool, teamID)
+}
+
+// CreateSkill adds a skill. A repeat with the same id overwrites that skill.
+func (s *Service) CreateSkill(ctx context.Context, userID, teamID uuid.UUID, creation model.SkillCreation) (model.Skill, error) {
+	skill := model.Skill{ID: model.GetOrDefault(creation.ID, uuid.New()), Name: creation.Name}
+	return skill, team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) error {
+		return saveSkill(ctx, tx, teamID, skill)
+	})
+}
+
+// CreateSkills returns a skill for each name, and adds those that the team lacks.
+func (s *Service) CreateSkills(ctx context.Context, userID, teamID uuid.UUID, names []string) ([]model.Skill, error) {
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) ([]model.Skill, error) {
+		skills := make([]model.Skill, len(names))
+		for index, name := range names {
+			skill, err := postgres.QueryOne[model.Skill](ctx, tx, selectSkills+` AND lower(name) = lower($2)`, teamID, name)
+			if errors.Is(err, pgx.ErrNoRows) {
+				skill = model.Skill{ID: uuid.New(), Name: name}
+				err = saveSkill(ctx, tx, teamID, skill)
+			}
+			if err != nil {
+				return nil, err
+			}
+			skills[index] = skill
+		}
+		return skills, nil
+	})
+}
+
+// UpdateSkill renames a skill.
+func (s *Service) UpdateSkill(ctx context.Context, userID, teamID, skillID uuid.UUID, update model.SkillUpdate) (model.Skill, error) {
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) (model.Skill, error) {
+		skill, err := getSkill(ctx, tx, teamID, skillID)
+		if err != nil {
+			return model.Skill{}, err
+		}
+		if skill, err = patch.Apply(skill, update); err != nil {
+			return model.Skill{}, err
+		}
+		return skill, saveSkill(ctx, tx, teamID, skill)
+	})
+}
+
+// UpdateSkillOrder puts skillIDs first. The other skills follow in their present order.
+func (s *Service) UpdateSkillOrder(ctx context.Context, userID, teamID uuid.UUID, skillIDs []uuid.UUID) error {
+	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) error {
+		_, err := tx.Exec(ctx, `
+			UPDATE skills SET position = ordered.position
+			FROM (
+				SELECT id, row_number() OVER (ORDER BY array_position($2, id), position) AS position FROM skills WHERE team_id = $1
+			) ordered
+			WHERE skills.id = ordered.id`, teamID, skillIDs)
+		return err
+	})
+}
+
+// DeleteSkill takes a skill off members and shift types, and deletes it.
+func (s *Service) DeleteSkill(ctx context.Context, userID, teamID, skillID uuid.UUID) error {
+	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
+		if _, err := getSkill(ctx, tx, teamID, skillID); err != nil {
+			return err
+		}
+		if _, err := tx.Exec(ctx, `DELETE FROM skills WHERE id = $1`, skillID); err != nil {
+			return fmt.Errorf("delete skill %s: %w", skillID, err)
+		}
+		return shiftrequest.LapseUnneededClaims(ctx, tx, access)
+	})
+}
+
+func getSkill(ctx context.Context, tx pgx.Tx, teamID, skillID uuid.UUID) (model.Skill, error) {
+	skill, err := postgres.QueryOne[model.Skill](ctx, tx, selectSkills+` AND id = $2`, teamID, skillID)
+	return skill, postgres.MapNoRows(err, apperror.NewNotFound("skill"))
+}
+
+// saveSkill renames a skill, or inserts it last in the team's order.
+func saveSkill(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, skill model.Skill) error {
+	_, err := tx.Exec(ctx, `
+		INSERT INTO skills (id, team_id, name, position)
+		VALUES ($1, $2, $3, (SELECT COALESCE(max(position), 0) + 1 FROM skills WHERE team_id = $2))
+		ON CONFLICT (team_id, id) DO UPDATE SET name = excluded.name`, skill.ID, teamID, skill.Name)
+	if err != nil {
+		return postgres.MapConstraint(err, map[string]error{
+			"skills_pkey":     apperror.NewIDConflict(),
+			"skills_name_key": apperror.NewInvalidField("name", "unique", ""),
+		})
+	}
+	return team.CheckLimit(ctx, tx, model.ExceededLimitNameSkills, maximumSkillsPerTeam, `SELECT count(*) FROM skills WHERE team_id = $1`, teamID)
+}

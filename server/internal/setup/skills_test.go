@@ -1,0 +1,105 @@
+package setup_test
+
+import (
+	"fmt"
+	"net/http"
+	"testing"
+
+	"github.com/google/uuid"
+	"github.com/stretchr/testify/assert"
+
+	"evenrota/dev/apitest"
+	"evenrota/internal/model"
+)
+
+func listSkillNames(team *apitest.Team) []string {
+	names := []string{}
+	for _, skill := range apitest.Decode[model.SkillList](team.Manager.Get(team.Path("skills")), http.StatusOK).Skills {
+		names = append(names, skill.Name)
+	}
+	return names
+}
+
+func sendSkillNames(team *apitest.Team, names ...string) *apitest.Response {
+	return team.Manager.Post(team.Path("skills", "batch"), model.SkillCreationBatch{Names: names})
+}
+
+func TestNewSkillIsLastInTheOrder(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	team.AddSkill("Nurse")
+
+	team.AddSkill("Carer")
+
+	assert.Equal(t, []string{"Nurse", "Carer"}, listSkillNames(team))
+}
+
+func TestSkillNameIsUniqueInAnyCase(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	team.AddSkill("Nurse")
+
+	team.Manager.Post(team.Path("skills"), model.SkillCreation{Name: " NURSE "}).RequireFieldError("name", "unique")
+}
+
+func TestRepeatedSkillCreationStoresOneSkill(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	skillID := team.AddSkill("Nures")
+
+	team.Manager.Post(team.Path("skills"), model.SkillCreation{ID: &skillID, Name: "Nurse"}).RequireStatus(http.StatusCreated)
+
+	assert.Equal(t, []string{"Nurse"}, listSkillNames(team))
+}
+
+func TestSkillIDOfAnotherTeamIsAConflict(t *testing.T) {
+	server := apitest.NewServer(t)
+	skillID, team := server.CreateTeam().AddSkill("Nurse"), server.CreateTeam()
+
+	response := team.Manager.Post(team.Path("skills"), model.SkillCreation{ID: &skillID, Name: "Cook"})
+
+	response.RequireError(http.StatusConflict, model.ErrorCodeIDConflict)
+}
+
+func TestSkillBatchReturnsTheExistingSkillForANameInUse(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	nurseID := team.AddSkill("Nurse")
+
+	skills := apitest.Decode[model.SkillList](sendSkillNames(team, "Carer", "nurse"), http.StatusCreated).Skills
+
+	assert.Equal(t, model.Skill{ID: nurseID, Name: "Nurse"}, skills[1])
+	assert.Equal(t, []string{"Nurse", "Carer"}, listSkillNames(team))
+}
+
+func TestTeamHasAtMostTwentySkills(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	var names []string
+	for index := range 19 {
+		names = append(names, fmt.Sprint("Skill ", index))
+	}
+	sendSkillNames(team, names...).RequireStatus(http.StatusCreated)
+
+	sendSkillNames(team, "Nurse", "Carer").RequireLimitError(model.ExceededLimitNameSkills, 20)
+
+	assert.Equal(t, names, listSkillNames(team))
+	sendSkillNames(team, "Nurse").RequireStatus(http.StatusCreated)
+}
+
+func TestStaleOrderKeepsANewSkillAndIgnoresADeletedOne(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	carerID, nurseID := team.AddSkill("Carer"), team.AddSkill("Nurse")
+	team.AddSkill("Cook")
+
+	order := model.SkillOrder{SkillIds: []uuid.UUID{nurseID, uuid.New(), carerID}}
+	team.Manager.Put(team.Path("skill-order"), order).RequireStatus(http.StatusNoContent)
+
+	assert.Equal(t, []string{"Nurse", "Carer", "Cook"}, listSkillNames(team))
+}
+
+func TestPublishedRosterIsReadWithThePresentSkills(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster.Publish()
+	revalidate := ward.CacheLatestPublications(ward.Ada)
+
+	nurseID := ward.AddSkill("Nurse")
+
+	revalidate().RequireStatus(http.StatusOK)
+	assert.Equal(t, []model.Skill{{ID: nurseID, Name: "Nurse"}}, ward.ListLatestPublications(ward.Ada)[0].Snapshot.Skills)
+}
