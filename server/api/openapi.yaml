@@ -1578,6 +1578,209 @@ paths:
           $ref: "#/components/responses/Failure"
         5XX:
           $ref: "#/components/responses/Failure"
+  /teams/{teamId}/skills:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    get:
+      tags:
+        - Setup
+      operationId: listSkills
+      summary: List skills in the team's order
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SkillList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    post:
+      tags:
+        - Setup
+      operationId: createSkill
+      summary: Create a skill, last in the order
+      description: Managers only. The name is unique, whatever its case.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SkillCreation"
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Skill"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/skills/batch:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    post:
+      tags:
+        - Setup
+      operationId: createSkills
+      summary: Create the skills that the team lacks, all or none
+      description: Managers only. Returns one skill for each name, which is the
+        existing one if the name is in use.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SkillCreationBatch"
+      responses:
+        "201":
+          description: Created
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SkillList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/skills/{skillId}:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/skillIdParameter"
+    patch:
+      tags:
+        - Setup
+      operationId: updateSkill
+      summary: Rename a skill, and give it to or take it from members, all or none
+      description: Managers only. A member who is in neither list is unchanged.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SkillUpdate"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/Skill"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    delete:
+      tags:
+        - Setup
+      operationId: deleteSkill
+      summary: Delete a skill, and take it off members and shift types
+      description: Managers only.
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/skill-order:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    put:
+      tags:
+        - Setup
+      operationId: updateSkillOrder
+      summary: Reorder skills
+      description: Managers only. Skills that are not listed follow in their present
+        order, and an unknown id is ignored.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SkillOrder"
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/special-dates:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    get:
+      tags:
+        - Setup
+      operationId: listSpecialDates
+      summary: List special dates in date order
+      parameters:
+        - name: startDate
+          in: query
+          schema:
+            type: string
+            format: date
+        - name: endDate
+          in: query
+          schema:
+            type: string
+            format: date
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SpecialDateList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/special-dates/{date}:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+      - $ref: "#/components/parameters/dateParameter"
+    patch:
+      tags:
+        - Setup
+      operationId: updateSpecialDate
+      summary: Create or update a special date
+      description: Managers only. An ordinary date counts as one with no name and no
+        counts that is not a holiday.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/SpecialDateUpdate"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/SpecialDate"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    delete:
+      tags:
+        - Setup
+      operationId: deleteSpecialDate
+      summary: Make a date ordinary again
+      description: Managers only.
+      responses:
+        "204":
+          description: No content
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
   /teams:
     get:
       tags:
@@ -1745,6 +1948,33 @@ paths:
           $ref: "#/components/responses/Failure"
         5XX:
           $ref: "#/components/responses/Failure"
+  /teams/{teamId}/rules:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    patch:
+      tags:
+        - Setup
+      operationId: updateWorkingRules
+      summary: Change working rules, which are read as `Team.rules`
+      description: Managers only. `expected` and `current` hold rules by name. The
+        server checks no roster against them.
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/WorkingRulesUpdate"
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/WorkingRules"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
 components:
   securitySchemes:
     sessionToken:
@@ -1780,6 +2010,20 @@ components:
       schema:
         type: string
         format: uuid
+    skillIdParameter:
+      name: skillId
+      in: path
+      required: true
+      schema:
+        type: string
+        format: uuid
+    dateParameter:
+      name: date
+      in: path
+      required: true
+      schema:
+        type: string
+        format: date
     availabilityIdParameter:
       name: availabilityId
       in: path
@@ -1984,6 +2228,8 @@ components:
             - members
             - shift_types
             - patterns
+            - skills
+            - special_dates
             - availability_ranges
             - leave_days
             - leave_entries
@@ -2867,6 +3113,18 @@ components:
           maxItems: 28000
           items:
             $ref: "#/components/schemas/FrozenShift"
+        skills:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/Skill"
+          description: The team's present skills. Omitted when empty.
+        specialDates:
+          type: array
+          maxItems: 28
+          items:
+            $ref: "#/components/schemas/SpecialDate"
+          description: The present special dates within the roster. Omitted when empty.
     Publication:
       type: object
       required:
@@ -4141,6 +4399,147 @@ components:
           description: The date of the colleague's shift, in the same roster.
           x-oapi-codegen-extra-tags:
             binding: required_if=Kind swap
+    Skill:
+      type: object
+      required:
+        - id
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+        name:
+          type: string
+    SkillList:
+      type: object
+      required:
+        - skills
+      properties:
+        skills:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/Skill"
+    SkillCreation:
+      type: object
+      required:
+        - name
+      properties:
+        id:
+          type: string
+          format: uuid
+          description: Generated by the client, so that a retry creates nothing twice.
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=60,singleline
+    SkillCreationBatch:
+      type: object
+      required:
+        - names
+      properties:
+        names:
+          type: array
+          minItems: 1
+          maxItems: 20
+          items:
+            type: string
+            minLength: 1
+            maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,dive,min=1,max=60,singleline
+    SkillUpdate:
+      type: object
+      properties:
+        expected:
+          $ref: "#/components/schemas/FieldValues"
+        name:
+          type: string
+          minLength: 1
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=60,singleline
+    SkillOrder:
+      type: object
+      required:
+        - skillIds
+      properties:
+        skillIds:
+          type: array
+          maxItems: 20
+          items:
+            type: string
+            format: uuid
+    SpecialDate:
+      type: object
+      required:
+        - date
+        - name
+        - isPublicHoliday
+        - requiredCounts
+      properties:
+        date:
+          type: string
+          format: date
+        name:
+          type: string
+          description: May be empty.
+        isPublicHoliday:
+          type: boolean
+        requiredCounts:
+          type: array
+          maxItems: 30
+          items:
+            $ref: "#/components/schemas/SpecialDateCount"
+          description: By `shiftTypeId`. A shift type that is not listed needs the people
+            of that weekday.
+    SpecialDateCount:
+      type: object
+      required:
+        - shiftTypeId
+        - count
+      properties:
+        shiftTypeId:
+          type: string
+          format: uuid
+        count:
+          type: integer
+          minimum: 0
+          maximum: 200
+          description: 0 is closed.
+          x-oapi-codegen-extra-tags:
+            binding: min=0,max=200
+    SpecialDateList:
+      type: object
+      required:
+        - specialDates
+      properties:
+        specialDates:
+          type: array
+          maxItems: 2000
+          items:
+            $ref: "#/components/schemas/SpecialDate"
+    SpecialDateUpdate:
+      type: object
+      properties:
+        expected:
+          $ref: "#/components/schemas/FieldValues"
+        name:
+          type: string
+          maxLength: 60
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,max=60,singleline
+        isPublicHoliday:
+          type: boolean
+        requiredCounts:
+          type: array
+          maxItems: 30
+          items:
+            $ref: "#/components/schemas/SpecialDateCount"
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,unique=ShiftTypeID,dive
     Role:
       type: string
       enum:
@@ -4170,6 +4569,7 @@ components:
         - membershipId
         - role
         - memberCount
+        - rules
       properties:
         id:
           type: string
@@ -4199,6 +4599,8 @@ components:
           $ref: "#/components/schemas/Role"
         memberCount:
           type: integer
+        rules:
+          $ref: "#/components/schemas/WorkingRules"
         worksShifts:
           type: boolean
           description: The caller's `Member.worksShifts`. Omitted when false.
@@ -4318,3 +4720,176 @@ components:
           description: An App Store signed transaction or a Google Play purchase token.
           x-oapi-codegen-extra-tags:
             binding: required,max=20000,printascii
+    WorkingRules:
+      type: object
+      description: A rule that is null is off.
+      required:
+        - minRestHours
+        - minRestHoursAfterNights
+        - maxConsecutiveDays
+        - maxConsecutiveNights
+        - maxHoursInSevenDays
+        - maxShiftHours
+        - maxWeekendsInFour
+        - minConsecutiveDays
+        - minConsecutiveDaysOff
+      properties:
+        minRestHours:
+          type: number
+          format: double
+          nullable: true
+          description: Between two shifts.
+        minRestHoursAfterNights:
+          type: number
+          format: double
+          nullable: true
+          description: From two or more nights in a row to the next shift that is not a
+            night.
+        maxConsecutiveDays:
+          type: integer
+          nullable: true
+        maxConsecutiveNights:
+          type: integer
+          nullable: true
+        maxHoursInSevenDays:
+          type: number
+          format: double
+          nullable: true
+          description: Paid hours of the shifts that start on any seven consecutive dates.
+        maxShiftHours:
+          type: number
+          format: double
+          nullable: true
+          description: Paid hours of one shift.
+        maxWeekendsInFour:
+          type: integer
+          nullable: true
+          description: Weekends with a shift, in any four.
+        minConsecutiveDays:
+          type: integer
+          nullable: true
+        minConsecutiveDaysOff:
+          type: integer
+          nullable: true
+    WorkingRuleOverrides:
+      type: object
+      description: Replaces the `WorkingRules` that are present, one by one. Null
+        turns a rule off.
+      properties:
+        minRestHours:
+          type: number
+          nullable: true
+          minimum: 1
+          maximum: 48
+          x-go-type: nullable.Nullable[float64]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=48
+        minRestHoursAfterNights:
+          type: number
+          nullable: true
+          minimum: 1
+          maximum: 168
+          x-go-type: nullable.Nullable[float64]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=168
+        maxConsecutiveDays:
+          type: integer
+          nullable: true
+          minimum: 1
+          maximum: 28
+          x-go-type: nullable.Nullable[int]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=28
+        maxConsecutiveNights:
+          type: integer
+          nullable: true
+          minimum: 1
+          maximum: 28
+          x-go-type: nullable.Nullable[int]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=28
+        maxHoursInSevenDays:
+          type: number
+          nullable: true
+          minimum: 1
+          maximum: 168
+          x-go-type: nullable.Nullable[float64]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=168
+        maxShiftHours:
+          type: number
+          nullable: true
+          minimum: 1
+          maximum: 24
+          x-go-type: nullable.Nullable[float64]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=24
+        maxWeekendsInFour:
+          type: integer
+          nullable: true
+          minimum: 0
+          maximum: 4
+          x-go-type: nullable.Nullable[int]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=4
+        minConsecutiveDays:
+          type: integer
+          nullable: true
+          minimum: 1
+          maximum: 7
+          x-go-type: nullable.Nullable[int]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=7
+        minConsecutiveDaysOff:
+          type: integer
+          nullable: true
+          minimum: 1
+          maximum: 7
+          x-go-type: nullable.Nullable[int]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=1,max=7
+    WorkingRulesUpdate:
+      type: object
+      required:
+        - rules
+      properties:
+        rules:
+          $ref: "#/components/schemas/WorkingRuleOverrides"
+        expected:
+          $ref: "#/components/schemas/FieldValues"

@@ -223,6 +223,16 @@ components:
           type: array
           maxItems: 28000
           items: { $ref: '#/components/schemas/FrozenShift' }
+        skills:
+          type: array
+          maxItems: 20
+          items: { $ref: '#/components/schemas/Skill' }
+          description: The team's present skills. Omitted when empty.
+        specialDates:
+          type: array
+          maxItems: 28
+          items: { $ref: '#/components/schemas/SpecialDate' }
+          description: The present special dates within the roster. Omitted when empty.
     Publication:
       type: object
       required:

@@ -95,7 +95,7 @@ func newFixture(t *testing.T, options ...apitest.Option) *fixture {
 		"membershipId":   nameOnlyIDs[0],
 		"shiftTypeId":    ward.Night,
 		"patternId":      ward.AddPattern("Mornings", &ward.Morning).ID,
-		"skillId": ward.AddSkill("Nurse"),
+		"skillId":        ward.AddSkill("Nurse"),
 		"availabilityId": createResource(ward.Ada, ward.Path("availability"), f.buildAvailability()),
 		"leaveId":        createResource(ward.Ada, ward.Path("leave"), f.buildLeave()),
 		"rosterId":       ward.Roster.ID,

@@ -19,7 +19,7 @@ const (
 	fromCurrentVersions = fromLatestVersions + `
 		AND r.end_date >= LEAST($3, (SELECT max(end_date) FROM rosters WHERE team_id = $1 AND version > 0))
 		ORDER BY r.end_date`
-	selectCurrentMetadata     = `SELECT ` + publicationColumns + `, ` + presentMembersColumn + fromCurrentVersions
+	selectCurrentMetadata     = `SELECT ` + publicationColumns + `, ` + presentColumns + fromCurrentVersions
 	selectCurrentPublications = `SELECT ` + publicationColumns + `, ` + snapshotColumns + fromCurrentVersions
 )
 
@@ -65,7 +65,8 @@ func queryCurrentVersions(ctx context.Context, db postgres.Querier, access team.
 	}
 	inputs := []any{access.MembershipID}
 	for _, row := range rows {
-		inputs = append(inputs, row.ID, row.PublishedBy, row.AcknowledgedAt, row.AcknowledgedVersion, row.IsStaff, row.OwnLeave, row.PresentMembersJSON)
+		inputs = append(inputs, row.ID, row.PublishedBy, row.AcknowledgedAt, row.AcknowledgedVersion, row.IsStaff, row.OwnLeave,
+			row.PresentMembersJSON, row.PresentSetupJSON)
 	}
 	inputsJSON, err := json.Marshal(inputs)
 	return rows, fmt.Sprintf(`"%x"`, sha256.Sum256(inputsJSON)), err

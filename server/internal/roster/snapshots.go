@@ -18,7 +18,8 @@ const historyDayCount = 12 * civil.DaysPerWeek
 
 // The fragments refer to a publication p and its roster r.
 const (
-	snapshotColumns = `p.snapshot AS snapshot_json, ` + presentMembersColumn
+	presentColumns  = presentMembersColumn + `, ` + presentSetupColumn
+	snapshotColumns = `p.snapshot AS snapshot_json, ` + presentColumns
 	// fromLatestVersions takes the team id as $1.
 	fromLatestVersions = `
 		FROM rosters r JOIN publications p ON p.roster_id = r.id AND p.version = r.version
@@ -32,8 +33,8 @@ type publicationRow struct {
 	SnapshotJSON []byte
 	// IsStaff is false for a manager, who acknowledges nothing.
 	IsStaff bool
-	// PresentMembersJSON is the value of presentMembersColumn. The stored snapshot never changes, so readers apply it.
-	PresentMembersJSON []byte
+	// The values of presentColumns. The stored snapshot never changes, so readers apply them.
+	PresentMembersJSON, PresentSetupJSON []byte
 }
 
 // decodeSnapshot is the only decoder of stored snapshots. It resolves their members to present memberships.
@@ -43,6 +44,9 @@ func (p publicationRow) decodeSnapshot() (model.Snapshot, error) {
 		return model.Snapshot{}, fmt.Errorf("decode version %d of roster %s: %w", p.Version, p.RosterID, err)
 	}
 	shifttype.FillDefaults(snapshot.ShiftTypes)
+	if err := resolveSetup(&snapshot, p.PresentSetupJSON); err != nil {
+		return model.Snapshot{}, err
+	}
 	if err := resolveMembers(&snapshot, p.PresentMembersJSON); err != nil {
 		return model.Snapshot{}, err
 	}

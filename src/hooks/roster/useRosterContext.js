@@ -33,10 +33,22 @@ export function useRosterContext(rosterId) {
     // All of them: a team has a few a year, and fair shares and holiday counts look far back.
     useSpecialDates(),
   ];
-  const [roster, members, shiftTypes, availability, leave, skills, specialDates] = queries.map((query) => query.data);
+  const [roster, members, shiftTypes, availability, leave, skills, specialDates] = queries.map(
+    (query) => query.data,
+  );
 
   const context = useMemo(() => {
-    const sources = { roster, timeZone, rules, members, shiftTypes, availability, leave, skills, specialDates };
+    const sources = {
+      roster,
+      timeZone,
+      rules,
+      members,
+      shiftTypes,
+      availability,
+      leave,
+      skills,
+      specialDates,
+    };
     if (!Object.values(sources).every(Boolean)) return null;
     const { assignments, boundaryAssignments, publishedSetup } = roster;
     return createRosterContext({ ...sources, ...publishedSetup, assignments, boundaryAssignments });

@@ -1,0 +1,35 @@
+package roster
+
+import (
+	"encoding/json"
+	"fmt"
+
+	"evenrota/internal/model"
+	"evenrota/internal/team"
+)
+
+// presentSetupColumn is the presentSetup of a publication p.
+const presentSetupColumn = `json_build_object(
+	'skills', (SELECT json_agg(json_build_object('id', id, 'name', name) ORDER BY position) FROM skills WHERE team_id = p.team_id),
+	'specialDates', (
+		SELECT json_agg(` + team.SpecialDateJSON + ` ORDER BY d.date)
+		FROM special_dates d JOIN rosters period ON d.date BETWEEN period.start_date AND period.end_date
+		WHERE d.team_id = p.team_id AND period.id = p.roster_id
+	)
+) AS present_setup_json`
+
+// presentSetup is the part of a team's setup that applies to its snapshots without a publish.
+type presentSetup struct {
+	Skills       []model.Skill       `json:"skills"`
+	SpecialDates []model.SpecialDate `json:"specialDates"`
+}
+
+// resolveSetup gives a decoded snapshot the team's present skills and special dates.
+func resolveSetup(snapshot *model.Snapshot, presentSetupJSON []byte) error {
+	var setup presentSetup
+	if err := json.Unmarshal(presentSetupJSON, &setup); err != nil {
+		return fmt.Errorf("decode present setup: %w", err)
+	}
+	snapshot.Skills, snapshot.SpecialDates = setup.Skills, setup.SpecialDates
+	return nil
+}
