@@ -3053,6 +3053,25 @@ components:
           items:
             $ref: "#/components/schemas/Snapshot"
           description: In date order. The first may start before `startDate`.
+        holidayCounts:
+          type: array
+          maxItems: 10000
+          items:
+            $ref: "#/components/schemas/HolidayCount"
+          description: For each member who had a published shift on a public holiday in
+            the 365 days before the roster. Omitted when empty.
+          x-go-type-skip-optional-pointer: true
+    HolidayCount:
+      type: object
+      required:
+        - membershipId
+        - count
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+        count:
+          type: integer
     SnapshotMember:
       type: object
       required:
@@ -3263,6 +3282,12 @@ components:
           type: string
           format: date-time
           nullable: true
+        changedShiftCount:
+          type: integer
+          description: The member's shifts that differ from the last earlier version that
+            they acknowledged, or else from the first. Without an account, from
+            the previous version. Omitted when 0.
+          x-go-type-skip-optional-pointer: true
     AcknowledgmentReport:
       type: object
       required:

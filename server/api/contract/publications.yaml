@@ -179,6 +179,19 @@ components:
           maxItems: 12
           items: { $ref: '#/components/schemas/Snapshot' }
           description: In date order. The first may start before `startDate`.
+        holidayCounts:
+          type: array
+          maxItems: 10000
+          items: { $ref: '#/components/schemas/HolidayCount' }
+          description: For each member who had a published shift on a public holiday in the 365 days
+            before the roster. Omitted when empty.
+          x-go-type-skip-optional-pointer: true
+    HolidayCount:
+      type: object
+      required: [membershipId, count]
+      properties:
+        membershipId: { type: string, format: uuid }
+        count: { type: integer }
     SnapshotMember:
       type: object
       required: [id, displayName]
@@ -331,6 +344,12 @@ components:
         displayName: { type: string }
         hasAccount: { type: boolean }
         acknowledgedAt: { type: string, format: date-time, nullable: true }
+        changedShiftCount:
+          type: integer
+          description: The member's shifts that differ from the last earlier version that they
+            acknowledged, or else from the first. Without an account, from the previous version.
+            Omitted when 0.
+          x-go-type-skip-optional-pointer: true
     AcknowledgmentReport:
       type: object
       required:

@@ -71,6 +71,9 @@ func (s *Service) GetAcknowledgmentReport(ctx context.Context, userID, publicati
 	if err != nil {
 		return model.AcknowledgmentReport{}, fmt.Errorf("list acknowledgments: %w", err)
 	}
+	if err := addChangedShiftCounts(ctx, s.pool, status, members); err != nil {
+		return model.AcknowledgmentReport{}, err
+	}
 	report := model.AcknowledgmentReport{
 		PublicationID: publicationID, RosterID: status.RosterID, Version: status.Version, PublishedAt: status.PublishedAt,
 		StartDate: status.StartDate, EndDate: status.EndDate,
@@ -85,4 +88,47 @@ func (s *Service) GetAcknowledgmentReport(ctx context.Context, userID, publicati
 		}
 	}
 	return report, nil
+}
+
+// knownVersion is an earlier version of a roster, with the members who last saw that one.
+type knownVersion struct {
+	Version       int
+	MembershipIDs []uuid.UUID
+}
+
+// addChangedShiftCounts sets the ChangedShiftCount of members, for a version after the first.
+func addChangedShiftCounts(ctx context.Context, db postgres.Querier, status publicationStatus, members []model.MemberAcknowledgment) error {
+	if status.Version == 1 {
+		return nil
+	}
+	knownVersions, err := postgres.QueryAll[knownVersion](ctx, db, `
+		SELECT version, array_agg(id) AS membership_ids FROM (
+			SELECT m.id, CASE WHEN m.user_id IS NULL THEN $3 - 1 ELSE (
+				SELECT COALESCE(max(version), 1) FROM publications p JOIN acknowledgments ON publication_id = p.id
+				WHERE roster_id = $2 AND version < $3 AND membership_id = m.id
+			) END AS version
+			FROM memberships m WHERE m.team_id = $1 AND m.active AND m.role = 'staff'
+		) known GROUP BY version`, status.TeamID, status.RosterID, status.Version)
+	if err != nil {
+		return fmt.Errorf("list the versions that members last saw: %w", err)
+	}
+	current, err := loadSnapshot(ctx, db, status.RosterID, status.Version)
+	if err != nil {
+		return err
+	}
+	countsByMembershipID := map[uuid.UUID]int{}
+	for _, known := range knownVersions {
+		earlier, err := loadSnapshot(ctx, db, status.RosterID, known.Version)
+		if err != nil {
+			return err
+		}
+		changesByMembershipID := groupChangesByMember(compareShifts(earlier, current))
+		for _, membershipID := range known.MembershipIDs {
+			countsByMembershipID[membershipID] = len(changesByMembershipID[membershipID])
+		}
+	}
+	for index, member := range members {
+		members[index].ChangedShiftCount = countsByMembershipID[member.MembershipID]
+	}
+	return nil
 }

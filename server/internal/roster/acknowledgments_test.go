@@ -212,3 +212,26 @@ func TestOutdatedVersionGetsNoReminders(t *testing.T) {
 
 	sendReminders(ward.Manager, outdated.ID).RequireError(http.StatusConflict, model.ErrorCodeOutdatedPublication)
 }
+
+func TestReportCountsTheShiftsThatChangedSinceEachMembersAcknowledgment(t *testing.T) {
+	ward := newPublishedWard(t)
+	ward.Roster.Clear(ward.Ada.MembershipID, monday)
+	ward.Roster.Assign(ward.Ben.MembershipID, monday, ward.Night)
+	ward.Ben.Acknowledge(ward.Roster.Publish().ID)
+
+	members := getReport(ward, publishNextVersion(ward).ID).Members
+
+	assert.Equal(t, []int{1, 0}, []int{members[0].ChangedShiftCount, members[1].ChangedShiftCount})
+}
+
+func TestReportComparesAMemberWithoutAnAccountWithThePreviousVersion(t *testing.T) {
+	ward := newPublishedWard(t)
+	cleoID := ward.AddMembersByName("Cleo")[0]
+	ward.Roster.Assign(cleoID, monday, ward.Night)
+	ward.Roster.Publish()
+	ward.Roster.Assign(cleoID, tuesday, ward.Night)
+
+	members := getReport(ward, ward.Roster.Publish().ID).Members
+
+	assert.Equal(t, 1, members[2].ChangedShiftCount)
+}

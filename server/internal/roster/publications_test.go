@@ -96,3 +96,17 @@ func TestHistoryHoldsLatestVersionsAndNoDrafts(t *testing.T) {
 
 	assert.Equal(t, []model.Snapshot{expected}, getHistory(ward).Snapshots)
 }
+
+func TestHistoryCountsTheHolidayShiftsOfTheLastYear(t *testing.T) {
+	ward := apitest.NewWard(t)
+	lastYear := ward.AddRoster("2026-01-31", 1)
+	for _, date := range []string{"2026-01-31", "2026-02-01", "2026-02-02"} {
+		ward.SetSpecialDate(date, model.SpecialDateUpdate{IsPublicHoliday: new(true)})
+		lastYear.Assign(ward.Ada.MembershipID, date, ward.Night)
+	}
+	lastYear.Assign(ward.Ben.MembershipID, "2026-02-03", ward.Night)
+	lastYear.Publish()
+
+	expected := []model.HolidayCount{{MembershipID: ward.Ada.MembershipID, Count: 2}}
+	assert.Equal(t, expected, getHistory(ward).HolidayCounts)
+}

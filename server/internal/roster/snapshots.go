@@ -102,7 +102,7 @@ func ListPublishedVersions(ctx context.Context, db postgres.Querier, teamID uuid
 	return versions, nil
 }
 
-// GetHistory returns the latest snapshots of the 12 weeks before a roster, in date order.
+// GetHistory returns the latest snapshots of the 12 weeks before a roster, in date order, and a year's holiday counts.
 func (s *Service) GetHistory(ctx context.Context, userID, rosterID uuid.UUID) (model.RosterHistory, error) {
 	roster, _, err := s.authorizeRoster(ctx, userID, rosterID)
 	if err != nil {
@@ -121,5 +121,6 @@ func (s *Service) GetHistory(ctx context.Context, userID, rosterID uuid.UUID) (m
 			return model.RosterHistory{}, err
 		}
 	}
-	return history, nil
+	history.HolidayCounts, err = countHolidayShifts(ctx, s.pool, roster.TeamID, history.EndDate)
+	return history, err
 }

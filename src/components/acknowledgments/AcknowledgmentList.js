@@ -13,10 +13,35 @@ function getStatus({ hasAccount, acknowledgedAt }) {
   return acknowledgedAt ? 'acknowledged' : 'pending';
 }
 
-function AcknowledgmentRow({ member: { displayName, acknowledgedAt }, status }) {
+/** Those whose shifts changed come first, and within them those who have yet to see it. */
+function listSections(t, members) {
+  const hasChanges = ({ changedShiftCount }) => changedShiftCount > 0;
+  const listMembers = (status) => members.filter((member) => getStatus(member) === status);
+  return [
+    {
+      key: 'changed',
+      title: t('acknowledgments.changed'),
+      data: ['pending', 'noAccount', 'acknowledged'].flatMap(listMembers).filter(hasChanges),
+    },
+    ...STATUSES.map((status) => ({
+      key: status,
+      title: t(`acknowledgments.statuses.${status}`),
+      data: listMembers(status).filter((member) => !hasChanges(member)),
+    })),
+  ].filter(({ data }) => data.length > 0);
+}
+
+function AcknowledgmentRow({ member }) {
   const { t } = useTranslation();
   const { formatInstant } = useTimeFormat();
   const { timeZone } = useSelectedTeam();
+  const { displayName, acknowledgedAt, changedShiftCount: count } = member;
+  const status = getStatus(member);
+  const details = [
+    count > 0 && t('acknowledgments.changedShifts', { count }),
+    count > 0 && status === 'noAccount' && t('acknowledgments.statuses.noAccount'),
+    status === 'acknowledged' && formatInstant(acknowledgedAt, timeZone),
+  ];
   const indicatorsByStatus = {
     pending: (
       <Pill tone="warning" icon="clock-outline" label={t('acknowledgments.statuses.pending')} />
@@ -30,36 +55,32 @@ function AcknowledgmentRow({ member: { displayName, acknowledgedAt }, status }) 
       accessible
       leading={<Avatar name={displayName} tone={status === 'noAccount' ? 'muted' : 'primary'} />}
       title={displayName}
-      subtitle={status === 'acknowledged' && formatInstant(acknowledgedAt, timeZone)}
+      subtitle={details.filter(Boolean).join(' · ')}
       trailing={indicatorsByStatus[status]}
     />
   );
 }
 
-/** Staff in one section for each status, below `children`. */
+/** Staff in sections, below `children`. */
 export function AcknowledgmentList({ members, refreshControl, children }) {
   const { t } = useTranslation();
-  const sections = STATUSES.map((status) => ({
-    key: status,
-    data: members.filter((member) => getStatus(member) === status),
-  })).filter(({ data }) => data.length > 0);
 
   return (
     <SectionList
-      sections={sections}
+      sections={listSections(t, members)}
       keyExtractor={(member) => member.membershipId}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       renderSectionHeader={({ section }) => (
         <SectionHeader
-          title={t(`acknowledgments.statuses.${section.key}`)}
+          title={section.title}
           detail={String(section.data.length)}
           style={styles.sectionHeader}
         />
       )}
       renderItem={({ item, index, section }) => (
         <ListCardItem index={index} count={section.data.length}>
-          <AcknowledgmentRow member={item} status={section.key} />
+          <AcknowledgmentRow member={item} />
         </ListCardItem>
       )}
       renderSectionFooter={({ section }) =>

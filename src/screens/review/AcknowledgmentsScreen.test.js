@@ -34,6 +34,16 @@ test('shows when a member acknowledged', async () => {
   expect(screen.getByText('Mon 22 February, 16:11')).toBeOnTheScreen();
 });
 
+test('lists first those whose shifts changed', async () => {
+  await renderAcknowledgments({
+    acknowledgments: [PENDING, { ...NAME_ONLY, changedShiftCount: 2 }],
+  });
+
+  const [firstName] = screen.getAllByText(new RegExp(`${BEN.displayName}|${DEV.displayName}`));
+  expect(firstName).toHaveTextContent(DEV.displayName);
+  expect(screen.getByText('2 shifts changed · Not on the app')).toBeOnTheScreen();
+});
+
 test('lists a member without an account as not on the app, and not as pending', async () => {
   await renderAcknowledgments({ acknowledgments: [ACKNOWLEDGED, NAME_ONLY] });
 
