@@ -109,7 +109,12 @@ const DARK_SHIFT_COLORS = {
   coral: { fill: '#63301F', text: '#FFCDBB' },
 };
 
-/** Paper's type scale with bold headings and no letter spacing. `labelTiny` is for chip hours. */
+const MONTH_LABEL_FONT = { ...MD3LightTheme.fonts.labelSmall, letterSpacing: 0, fontWeight: '700' };
+
+/**
+ * Paper's type scale with bold headings and no letter spacing. `labelTiny` is for chip hours, and
+ * `labelMonth` and `labelMonthDense` for the month grid's chips.
+ */
 const fonts = configureFonts({
   config: {
     displaySmall: { fontWeight: '700' },
@@ -130,6 +135,8 @@ const fonts = configureFonts({
       fontSize: 10,
       lineHeight: 13,
     },
+    labelMonth: { ...MONTH_LABEL_FONT, fontSize: 9, lineHeight: 11 },
+    labelMonthDense: { ...MONTH_LABEL_FONT, fontSize: 7, lineHeight: 7.5 },
   },
 });
 

@@ -14,6 +14,7 @@ export { default as notifications } from './notifications.json';
 export { default as requests } from './requests.json';
 export { default as review } from './review.json';
 export { default as roster } from './roster.json';
+export { default as rosterViews } from './rosterViews.json';
 export { default as setup } from './setup.json';
 export { default as share } from './share.json';
 export { default as staff } from './staff.json';

@@ -17,6 +17,11 @@ export function formatDayAndMonth(date) {
   return format(parseDate(date), 'd MMMM');
 }
 
+/** "12 Mar" */
+export function formatDayAndShortMonth(date) {
+  return format(parseDate(date), 'd MMM');
+}
+
 /** "Fri 12 March" */
 export function formatDate(date) {
   return format(parseDate(date), 'EEE d MMMM');
@@ -63,4 +68,9 @@ export function formatWeekday(weekday) {
 /** "Fri", for weekday 5. */
 export function formatShortWeekday(weekday) {
   return enUS.localize.day(weekday, { width: 'abbreviated' });
+}
+
+/** "F", for weekday 5. */
+export function formatNarrowWeekday(weekday) {
+  return enUS.localize.day(weekday, { width: 'narrow' });
 }
