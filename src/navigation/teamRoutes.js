@@ -18,6 +18,7 @@ import { ShiftTypeEditorScreen } from '../screens/setup/ShiftTypeEditorScreen';
 import { AddStaffScreen } from '../screens/staff/AddStaffScreen';
 import { StaffDetailScreen } from '../screens/staff/StaffDetailScreen';
 import { TeamSettingsScreen } from '../screens/teams/TeamSettingsScreen';
+import { WorkingRulesScreen } from '../screens/workplace/WorkingRulesScreen';
 
 /** Screens that act on the selected team. */
 export const TEAM_ROUTES = [
@@ -41,4 +42,5 @@ export const TEAM_ROUTES = [
   { name: 'AddStaff', component: AddStaffScreen },
   { name: 'StaffDetail', component: StaffDetailScreen },
   { name: 'TeamSettings', component: TeamSettingsScreen },
+  { name: 'WorkingRules', component: WorkingRulesScreen },
 ];
