@@ -28,7 +28,7 @@ export function AutoFillRun({ context, history, onKeep }) {
   if (unmetPrecondition) {
     return (
       <AutoFillFrame surface={false}>
-        <UnmetPrecondition precondition={unmetPrecondition} />
+        <UnmetPrecondition precondition={unmetPrecondition} roster={context.roster} />
       </AutoFillFrame>
     );
   }

@@ -4,30 +4,47 @@ import { Divider } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
 import { useFairnessText } from '../../hooks/review/useFairnessText';
-import { MAX_WEEKLY_HOURS_WITHOUT_TARGET } from '../../scheduling/autoFill/hoursLimits';
+import { useAutoFillText } from '../../hooks/rosterEditor/useAutoFillText';
+import { explainGap, explainUnmetPreference } from '../../scheduling/autoFill/explanations';
+import { MAX_WEEKLY_HOURS_WITHOUT_TARGET } from '../../scheduling/autoFill/profiles';
 import { formatDate } from '../../utils/format/formatDates';
 import { Avatar, CollapsibleList, ListRow, Pill, Sheet, ShiftIcon } from '../common';
 import { ConflictRow } from '../review/ConflictRow';
 import { LeaveRequestRow } from '../review/LeaveRequestRow';
 
-function GapItem({ item: gap, context }) {
+function GapItem({ item: gap, preview }) {
   const { t } = useTranslation();
-  const shiftType = context.shiftTypesById.get(gap.shiftTypeId);
-  const reasons = gap.reasons.map(({ reason, count }) =>
-    t(`autoFill.gaps.reasons.${reason}`, { count }),
-  );
+  const { describeGap } = useAutoFillText();
+  const shiftType = preview.context.shiftTypesById.get(gap.shiftTypeId);
 
   return (
     <ListRow
       leading={<ShiftIcon shiftType={shiftType} />}
       title={t('autoFill.gaps.shift', { date: formatDate(gap.date), shift: shiftType.name })}
-      subtitle={reasons.join(', ') || t('autoFill.gaps.nobodyElse')}
+      subtitle={describeGap(explainGap(preview, gap))}
       trailing={<Pill tone="error" label={t('autoFill.gaps.shortfall', { count: gap.gapCount })} />}
     />
   );
 }
 
-function ConflictItem({ item: conflict, context }) {
+function PreferenceItem({ item: preference, preview }) {
+  const { t } = useTranslation();
+  const { describeUnmetPreference } = useAutoFillText();
+  const name = preview.context.membersById.get(preference.membershipId).displayName;
+
+  return (
+    <ListRow
+      leading={<Avatar name={name} />}
+      title={t(`autoFill.unmetPreferences.${preference.kind}`, {
+        name,
+        date: formatDate(preference.date),
+      })}
+      subtitle={describeUnmetPreference(explainUnmetPreference(preview, preference))}
+    />
+  );
+}
+
+function ConflictItem({ item: conflict, preview: { context } }) {
   return (
     <ConflictRow
       conflict={conflict}
@@ -67,7 +84,7 @@ function MemberItem({ item: { id, displayName }, onOpenMember }) {
   );
 }
 
-function LeaveRequestItem({ item: request, context, onOpenMember }) {
+function LeaveRequestItem({ item: request, preview: { context }, onOpenMember }) {
   return (
     <LeaveRequestRow
       request={request}
@@ -79,6 +96,7 @@ function LeaveRequestItem({ item: request, context, onOpenMember }) {
 
 const ITEMS_BY_TOPIC = {
   gaps: GapItem,
+  unmetPreferences: PreferenceItem,
   conflicts: ConflictItem,
   flags: FlagItem,
   membersWithoutTarget: MemberItem,
@@ -100,9 +118,7 @@ export function DetailsSheet({ topic, preview, onOpenMember, onDismiss }) {
         <CollapsibleList
           items={preview[topic]}
           getKey={(_, index) => index}
-          renderItem={(item) => (
-            <Item item={item} context={preview.context} onOpenMember={onOpenMember} />
-          )}
+          renderItem={(item) => <Item item={item} preview={preview} onOpenMember={onOpenMember} />}
           separator={<Divider bold horizontalInset />}
         />
       </View>

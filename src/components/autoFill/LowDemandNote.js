@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { isAutoFillMember } from '../../scheduling/autoFill/problem';
+import { isAutoFillMember } from '../../scheduling/autoFill/profiles';
 import { getWeeklyDemand, isDemandLow } from '../../scheduling/setup/requiredCounts';
 import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
 import { formatMinutesAsHours } from '../../utils/format/formatHours';

@@ -10,6 +10,7 @@ import { LowDemandNote } from './LowDemandNote';
 export function PreviewFooter({ preview, onShowDetails, onTryAnother, onKeep }) {
   const { t } = useTranslation();
   const addedCount = preview.assignments.length;
+  const preferenceCheck = preview.checks.find(({ name }) => name === 'preferences');
   const checks = [
     {
       topic: 'gaps',
@@ -24,6 +25,14 @@ export function PreviewFooter({ preview, onShowDetails, onTryAnother, onKeep }) 
       count: preview.conflicts.length,
       tone: 'warning',
       passedLabel: t('autoFill.conflicts.none'),
+    },
+    {
+      topic: 'unmetPreferences',
+      count: preview.unmetPreferences.length,
+      tone: 'warning',
+      passedLabel:
+        preferenceCheck &&
+        t('autoFill.unmetPreferences.none', { count: preferenceCheck.checkedCount }),
     },
     {
       topic: 'flags',

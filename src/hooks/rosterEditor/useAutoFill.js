@@ -3,27 +3,33 @@ import { useErrorBoundary } from 'react-error-boundary';
 
 import { createPreview, findUnmetPrecondition } from '../../scheduling/autoFill/preview';
 import { runAutoFill } from '../../scheduling/autoFill/runAutoFill';
-import { countHistoryDuties } from '../../scheduling/fairness/fairness';
-import { listOverlappingLeaveRequests } from '../../scheduling/requests/leaveRequests';
-import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
+import { listWeekDates } from '../../scheduling/roster/rosterPeriods';
 import { getNow } from '../../utils/time/clock';
 
 /**
- * Runs Auto-fill while `isEnabled`, and again whenever `context` or `history` changes, so that a
- * preview never rests on outdated data. `preview` is null during a run. Nothing is saved.
+ * Runs Auto-fill while `isEnabled`, and again whenever an input changes identity, so that a preview
+ * never rests on outdated data. `preview` is null during a run. Nothing is saved. With `weekIndex`,
+ * only that week is filled. The other inputs are those of `runAutoFill`.
  */
-export function useAutoFill({ context, history, isEnabled }) {
+export function useAutoFill({
+  context,
+  history,
+  holidayCounts,
+  weekIndex = null,
+  allowsSurplus,
+  isEnabled,
+}) {
   const { showBoundary } = useErrorBoundary();
   const [attempt, setAttempt] = useState(() => ({ seed: 1, now: getNow() }));
   const [latestRun, setLatestRun] = useState(null);
 
-  const request = useMemo(() => ({ context, history, ...attempt }), [context, history, attempt]);
+  const request = useMemo(() => {
+    const dates = weekIndex === null ? context.dates : listWeekDates(context.roster, weekIndex);
+    return { context, history, holidayCounts, dates, allowsSurplus, ...attempt };
+  }, [context, history, holidayCounts, weekIndex, allowsSurplus, attempt]);
   const unmetPrecondition = useMemo(
-    () =>
-      listActiveShiftTypes(context.shiftTypes).length === 0
-        ? 'noShiftTypes'
-        : findUnmetPrecondition(context, attempt.now),
-    [context, attempt],
+    () => findUnmetPrecondition(request.context, request),
+    [request],
   );
   const { progress = 0, preview = null } = latestRun?.request === request ? latestRun : {};
   const shouldRun = isEnabled && !unmetPrecondition && !preview;
@@ -49,12 +55,8 @@ export function useAutoFill({ context, history, isEnabled }) {
 }
 
 /** Resolves to null if `signal` aborts first. */
-async function computePreview({ context, history, seed, now }, { signal, onProgress }) {
-  const historyCounts = countHistoryDuties(context, history);
-  const result = await runAutoFill(context, { historyCounts, now, seed, signal, onProgress });
-  if (!result) return null;
-  return {
-    ...createPreview(context, result, { history, now }),
-    leaveRequests: listOverlappingLeaveRequests(context, result.assignments),
-  };
+async function computePreview({ context, ...request }, { signal, onProgress }) {
+  const options = { ...request, signal, onProgress };
+  const result = await runAutoFill(context, options);
+  return result && createPreview(context, result, options);
 }

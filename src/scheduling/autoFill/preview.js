@@ -1,55 +1,139 @@
 // What the manager sees before and after a run.
-import { findCoverGaps, listCover } from '../cover/cover';
-import { reviewRoster } from '../fairness/review';
-import { createRosterContext } from '../roster/rosterContext';
-import { explainGap } from './gaps';
-import { takesEvenShare } from './hoursLimits';
+import { sumBy } from '../../utils/collections';
+import { getToday } from '../../utils/time/timeZones';
+import { listCover } from '../cover/cover';
+import { assessFairness } from '../fairness/fairness';
+import { listOverlappingLeaveRequests } from '../requests/leaveRequests';
+import { createRosterContext, getAssignedShift } from '../roster/rosterContext';
+import { findMemberConflicts } from '../rules/conflicts';
+import { isPreferenceMet, listPreferences } from '../rules/preferences';
+import { listActiveShiftTypes } from '../shifts/shifts';
 import { hasShiftStarted } from './options';
-import { isAutoFillMember } from './problem';
+import { isAutoFillMember, takesEvenShare } from './profiles';
+import { mapInSteps, runInSlices } from './slices';
+
+/**
+ * @typedef {object} Preview
+ * @property {object[]} assignments What Auto-fill adds.
+ * @property {string[]} dates The dates that it filled. Every list below concerns only these.
+ * @property {Map<string, number>} maxMinutesByMemberId Its overtime limits.
+ * @property {import('../roster/rosterContext').RosterContext} context With `assignments`.
+ * @property {import('../roster/rosterContext').RosterContext} initialContext Without them.
+ * @property {{ name: string, checkedCount: number, failedCount: number }[]} checks Of `cover`
+ *   (people), `skills` (minimums), `rules` (rows) and `preferences`, those with anything to check.
+ * @property {import('../cover/cover').Cover[]} gaps Those that it could not fill.
+ * @property {import('../cover/cover').Cover[]} pastGaps Those in shifts that have started.
+ * @property {import('../rules/conflicts').Conflict[]} conflicts Caused by cells that were filled before.
+ * @property {import('../rules/preferences').Preference[]} unmetPreferences
+ * @property {{ row: object, includesHistory: boolean }[]} flags Review's, for the whole roster.
+ * @property {object[]} membersWithoutTarget
+ * @property {object[]} leaveRequests Unanswered ones that cover an added shift.
+ */
 
 /**
  * Returns why Auto-fill has nothing to work on, or null when it can run.
  *
- * @returns {'noCover' | 'covered' | 'past' | 'noStaff' | null}
+ * @returns {'noShiftTypes' | 'noCover' | 'covered' | 'past' | 'noStaff' | null}
  */
-export function findUnmetPrecondition(context, now) {
-  if (listCover(context).every((cover) => cover.requiredCount === 0)) return 'noCover';
-  const gaps = findCoverGaps(context);
-  if (gaps.length === 0) return 'covered';
-  if (gaps.every((gap) => hasShiftStarted(context, gap, now))) return 'past';
+export function findUnmetPrecondition(context, { now, dates, allowsSurplus }) {
+  if (listActiveShiftTypes(context.shiftTypes).length === 0) return 'noShiftTypes';
+  const neededShifts = listCover(context, dates).filter((cover) => cover.requiredCount > 0);
+  if (neededShifts.length === 0) return 'noCover';
+  const openShifts = neededShifts.filter((cover) => allowsSurplus || cover.gapCount > 0);
+  if (openShifts.length === 0) return 'covered';
+  if (openShifts.every((cover) => hasShiftStarted(context, cover, now))) return 'past';
   return context.members.some(isAutoFillMember) ? null : 'noStaff';
 }
 
 // A member flagged only with the history is described by the row that includes it.
-function listFlags({ fairness, membersFlaggedByHistory }) {
-  return fairness.roster.rows.flatMap((row, index) => {
-    if (row.isFlagged) return [{ row, includesHistory: false }];
-    if (!membersFlaggedByHistory.includes(row.member)) return [];
-    return [{ row: fairness.history.rows[index], includesHistory: true }];
+function* listFlags(context, history) {
+  const [rosterRows, historyRows] = yield* mapInSteps(
+    [undefined, history],
+    (includedHistory) => assessFairness(context, includedHistory).rows,
+  );
+  return rosterRows
+    .map((row, index) => ({
+      row: row.isFlagged ? row : historyRows[index],
+      includesHistory: !row.isFlagged,
+    }))
+    .filter(({ row }) => row.isFlagged);
+}
+
+function listChecks(context, { covers, conflictsByMember, preferences, unmetPreferences }) {
+  const countMinimums = ({ shiftTypeId, requiredCount }) =>
+    requiredCount > 0 ? context.shiftTypesById.get(shiftTypeId).skillMinimums.length : 0;
+  return [
+    {
+      name: 'cover',
+      checkedCount: sumBy(covers, (cover) => cover.requiredCount),
+      failedCount: sumBy(covers, (cover) => Math.max(0, cover.requiredCount - cover.assignedCount)),
+    },
+    {
+      name: 'skills',
+      checkedCount: sumBy(covers, countMinimums),
+      failedCount: sumBy(covers, (cover) => cover.skillGaps.length),
+    },
+    {
+      name: 'rules',
+      checkedCount: conflictsByMember.length,
+      failedCount: conflictsByMember.filter((conflicts) => conflicts.length > 0).length,
+    },
+    { name: 'preferences', checkedCount: preferences.length, failedCount: unmetPreferences.length },
+  ].filter(({ checkedCount }) => checkedCount > 0);
+}
+
+function* buildPreview(initialContext, result, { history, now }) {
+  const { assignments, dates } = result;
+  const context = createRosterContext({
+    ...initialContext,
+    assignments: [...initialContext.assignments, ...assignments],
   });
+  const conflictsByMember = yield* mapInSteps(context.members, ({ id }) =>
+    findMemberConflicts(context, id, { includesReviewOnly: true }).filter(({ shifts }) =>
+      shifts.some(({ date }) => dates.includes(date)),
+    ),
+  );
+  const flags = yield* listFlags(context, history);
+
+  const members = context.members.filter(isAutoFillMember);
+  const today = getToday(context.timeZone, now);
+  const futureDates = dates.filter((date) => date >= today);
+  const preferencesByMember = yield* mapInSteps(members, ({ id }) =>
+    listPreferences(context.schedulesByMemberId.get(id), futureDates),
+  );
+  const preferences = preferencesByMember.flat();
+  const unmetPreferences = preferences.filter(
+    (preference) =>
+      !isPreferenceMet(
+        preference,
+        getAssignedShift(context, preference.membershipId, preference.date),
+      ),
+  );
+  const isPast = (cover) => hasShiftStarted(context, cover, now);
+  const allCovers = listCover(context, dates);
+  const covers = allCovers.filter((cover) => !isPast(cover));
+
+  return {
+    ...result,
+    context,
+    initialContext,
+    checks: listChecks(context, { covers, conflictsByMember, preferences, unmetPreferences }),
+    gaps: covers.filter((cover) => cover.gapCount > 0),
+    pastGaps: allCovers.filter((cover) => cover.gapCount > 0 && isPast(cover)),
+    conflicts: conflictsByMember.flat(),
+    unmetPreferences,
+    flags,
+    membersWithoutTarget: members.filter(takesEvenShare),
+    leaveRequests: listOverlappingLeaveRequests(context, assignments),
+  };
 }
 
 /**
- * Applies the result of `runAutoFill` to a copy of `context`, and checks it as Review would.
- * `gaps` are those that it could not fill, each with its `reasons`; `pastGaps` it left alone.
+ * Applies the `result` of `runAutoFill` to a copy of `context`, and checks it as Review would. It
+ * takes the same `options`, and resolves to null if their `signal` aborts first.
+ *
+ * @returns {Promise<Preview | null>}
  */
-export function createPreview(context, { assignments, solution }, { history, now }) {
-  const filledContext = createRosterContext({
-    ...context,
-    assignments: [...context.assignments, ...assignments],
-  });
-  const review = reviewRoster(filledContext, history);
-  const isPast = (gap) => hasShiftStarted(context, gap, now);
-
-  return {
-    assignments,
-    context: filledContext,
-    gaps: review.gaps
-      .filter((gap) => !isPast(gap))
-      .map((gap) => ({ ...gap, reasons: explainGap(filledContext, solution, gap) })),
-    pastGaps: review.gaps.filter(isPast),
-    conflicts: [...review.blockingConflicts, ...review.warnings],
-    flags: listFlags(review),
-    membersWithoutTarget: context.members.filter(isAutoFillMember).filter(takesEvenShare),
-  };
+export function createPreview(context, result, { history, now, getTime, signal }) {
+  return runInSlices(() => buildPreview(context, result, { history, now }), { getTime, signal });
 }

@@ -1,66 +1,76 @@
-import { fillRoster, requireCover } from '../../../dev/testing/autoFillBuilders';
+import { previewRoster, requireCover } from '../../../dev/testing/autoFillBuilders';
 import {
   buildHistory,
   buildTeamContext,
   buildWeeklySnapshots,
 } from '../../../dev/testing/fairnessBuilders';
-import { buildLeave, buildRange, MORNING, NIGHT } from '../../../dev/testing/schedulingBuilders';
-import { createPreview, findUnmetPrecondition } from './preview';
+import {
+  buildDateEntry,
+  buildLeave,
+  MORNING,
+  NIGHT,
+} from '../../../dev/testing/schedulingBuilders';
+import { listDates } from '../../utils/time/dates';
+import { findUnmetPrecondition } from './preview';
 
 const SATURDAY = '2027-03-06';
 const SUNDAY_NOON = Date.parse('2027-03-07T12:00:00Z');
-const shiftTypes = [MORNING, requireCover(NIGHT, '0000010')];
+const SECOND_WEEK = listDates('2027-03-08', 7);
+const SATURDAY_NIGHT = requireCover(NIGHT, '0000010');
 
-async function previewRoster(roster, { history = buildHistory(), now = 0 } = {}) {
-  const context = buildTeamContext({ rows: { A: '' }, shiftTypes, ...roster });
-  return createPreview(context, await fillRoster(context, { history, now }), { history, now });
+function buildWard(roster) {
+  return buildTeamContext({ rows: { A: '' }, shiftTypes: [MORNING, SATURDAY_NIGHT], ...roster });
 }
 
-describe('the reasons for a gap on Saturday night', () => {
-  test.each([
-    ['onLeave', { leave: [buildLeave({ startDate: SATURDAY })] }],
-    ['onLeave', { leave: [buildLeave({ startDate: '2027-03-07' })] }],
-    ['unavailable', { availability: [buildRange({ weekday: 6 })] }],
-    ['outsideFixedDays', { members: { A: { fixedDays: [1] } } }],
-    ['otherShift', { rows: { A: '-----M' } }],
-    ['needsRest', { rows: { A: '------M' } }],
-    ['consecutiveDays', { rows: { A: 'MMMMM-N' }, members: { A: { weeklyHoursTarget: 60 } } }],
-    ['hoursLimit', { rows: { A: 'M' }, members: { A: { weeklyHoursTarget: 8 } } }],
-  ])('include %s (case %#)', async (reason, roster) => {
-    const { gaps } = await previewRoster(roster);
+test('checks neither skills nor preferences for a team that has none', async () => {
+  const { checks } = await previewRoster(buildWard());
 
-    expect(gaps).toMatchObject([{ date: SATURDAY, reasons: [{ reason, count: 1 }] }]);
+  expect(checks).toEqual([
+    { name: 'cover', checkedCount: 1, failedCount: 0 },
+    { name: 'rules', checkedCount: 1, failedCount: 0 },
+  ]);
+});
+
+test('counts what each check found', async () => {
+  const context = buildWard({
+    rows: { A: 'NM' },
+    shiftTypes: [MORNING, { ...SATURDAY_NIGHT, skillMinimums: [{ skillId: 'nurse', count: 1 }] }],
+    dateAvailability: ['2027-03-05', SATURDAY].map((date) =>
+      buildDateEntry({ date, kind: 'undesired' }),
+    ),
   });
 
-  test('count each member once, under their first reason', async () => {
-    const rows = { A: '------M', B: '------M', C: '------M' };
+  const { checks } = await previewRoster(context);
 
-    const { gaps } = await previewRoster({ rows, leave: [buildLeave({ startDate: SATURDAY })] });
+  expect(checks).toEqual([
+    { name: 'cover', checkedCount: 1, failedCount: 0 },
+    { name: 'skills', checkedCount: 1, failedCount: 1 },
+    { name: 'rules', checkedCount: 1, failedCount: 1 },
+    { name: 'preferences', checkedCount: 2, failedCount: 1 },
+  ]);
+});
 
-    expect(gaps[0].reasons).toEqual([
-      { reason: 'onLeave', count: 1 },
-      { reason: 'needsRest', count: 2 },
-    ]);
+test('the preview of one week leaves out the gaps and conflicts of the others', async () => {
+  const preview = await previewRoster(buildWard({ weeks: 2, rows: { A: 'NM' } }), {
+    dates: SECOND_WEEK,
   });
 
-  test('leave out those who are on the shift', async () => {
-    const { gaps } = await previewRoster({ shiftTypes: [requireCover(NIGHT, '0000020')] });
-
-    expect(gaps).toMatchObject([{ gapCount: 1, reasons: [] }]);
-  });
+  expect(preview).toMatchObject({ assignments: [{ date: '2027-03-13' }], gaps: [], conflicts: [] });
 });
 
 test('lists a gap in a shift that has started apart from the others', async () => {
-  const preview = await previewRoster({}, { now: SUNDAY_NOON });
+  const preview = await previewRoster(buildWard(), { now: SUNDAY_NOON });
 
   expect(preview).toMatchObject({ gaps: [], pastGaps: [{ date: SATURDAY }] });
 });
 
 test('flags hours against the full target, as Review does, although leave lowered its own', async () => {
-  const { flags } = await previewRoster({
+  const context = buildWard({
     members: { A: { weeklyHoursTarget: 28 } },
-    leave: [buildLeave({ endDate: '2027-03-05' })],
+    leave: [buildLeave({ endDate: '2027-03-05', hours: 20 })],
   });
+
+  const { flags } = await previewRoster(context);
 
   expect(flags).toMatchObject([{ row: { assignedMinutes: 480, hoursFlag: 'under' } }]);
 });
@@ -68,7 +78,7 @@ test('flags hours against the full target, as Review does, although leave lowere
 test('includes a flag that only the history raises', async () => {
   const history = buildHistory(buildWeeklySnapshots(8, { A: '-----M', B: 'M' }));
 
-  const { flags } = await previewRoster({ rows: { A: '', B: '' } }, { history });
+  const { flags } = await previewRoster(buildWard({ rows: { A: '', B: '' } }), { history });
 
   expect(flags).toMatchObject([{ row: { member: { id: 'A' } }, includesHistory: true }]);
 });
@@ -81,19 +91,20 @@ test('points out staff with no hours target, but not casuals or managers', async
     D: { weeklyHoursTarget: 8 },
   };
 
-  const { membersWithoutTarget } = await previewRoster({ rows, members });
+  const { membersWithoutTarget } = await previewRoster(buildWard({ rows, members }));
 
   expect(membersWithoutTarget).toMatchObject([{ id: 'A' }]);
 });
 
 test.each([
-  ['noCover', { shiftTypes: [MORNING] }, 0],
-  ['covered', { rows: { A: '-----N' } }, 0],
-  ['past', {}, SUNDAY_NOON],
-  ['noStaff', { members: { A: { role: 'manager' } } }, 0],
-  [null, {}, 0],
-])('finds the unmet precondition %s', (expected, roster, now) => {
-  const context = buildTeamContext({ rows: { A: '' }, shiftTypes, ...roster });
-
-  expect(findUnmetPrecondition(context, now)).toBe(expected);
+  ['noShiftTypes', { shiftTypes: [] }, {}],
+  ['noCover', { shiftTypes: [MORNING] }, {}],
+  ['covered', { rows: { A: '-----N' } }, {}],
+  ['covered', { weeks: 2, rows: { A: '------------N' } }, { dates: SECOND_WEEK }],
+  ['past', {}, { now: SUNDAY_NOON }],
+  ['noStaff', { members: { A: { role: 'manager' } } }, {}],
+  [null, {}, {}],
+  [null, { rows: { A: '-----N' } }, { allowsSurplus: true }],
+])('finds the unmet precondition %s (case %#)', (expected, roster, options) => {
+  expect(findUnmetPrecondition(buildWard(roster), { now: 0, ...options })).toBe(expected);
 });

@@ -1,4 +1,9 @@
-import { fillRoster, requireCover } from '../../../dev/testing/autoFillBuilders';
+import {
+  countShifts,
+  fillRoster,
+  fillRows,
+  requireCover,
+} from '../../../dev/testing/autoFillBuilders';
 import {
   buildHistory,
   buildTeamContext,
@@ -7,7 +12,6 @@ import {
 import {
   buildShiftType,
   EVENING,
-  formatRow,
   MORNING,
   NIGHT,
   parseRows,
@@ -15,17 +19,6 @@ import {
 
 const DAILY_MORNING = requireCover(MORNING, '1111111');
 const WEEKDAY_MORNING = requireCover(MORNING, '1111100');
-
-/** Returns the added shifts of each member, in the notation of `rows`. */
-async function fillRows(roster, options) {
-  const context = buildTeamContext(roster);
-  const { assignments } = await fillRoster(context, options);
-  return Object.fromEntries(
-    context.members.map(({ id }) => [id, formatRow(assignments, context.dates, id)]),
-  );
-}
-
-const countShifts = (rows) => Object.values(rows).map((row) => row.replaceAll('-', '').length);
 
 function buildWard() {
   return buildTeamContext({
@@ -36,7 +29,7 @@ function buildWard() {
 }
 
 describe('cells', () => {
-  test('fills every slot when there are enough people', async () => {
+  test('fills every gap when there are enough people', async () => {
     const { assignments } = await fillRoster(buildWard());
 
     expect(assignments).toHaveLength(3 * 14);
@@ -86,8 +79,12 @@ describe('cells', () => {
 
 describe('members', () => {
   test.each([
-    ['does not use a manager with no hours target', { role: 'manager' }, '-------'],
-    ['uses a manager with an hours target', { role: 'manager', weeklyHoursTarget: 40 }, 'MMMMM--'],
+    [
+      'does not use a manager who works no shifts',
+      { role: 'manager', worksShifts: false },
+      '-------',
+    ],
+    ['uses a manager who works shifts', { role: 'manager', worksShifts: true }, 'MMMMM--'],
     ['does not use a removed member', { active: false, weeklyHoursTarget: 40 }, '-------'],
   ])('%s', async (_, member, expected) => {
     const rows = await fillRows({
@@ -234,7 +231,7 @@ describe('history', () => {
     expect(countShifts(rows)).toEqual([0, 2]);
   });
 
-  test('starts a recent joiner from the team mean', async () => {
+  test('does not make a recent joiner catch up on the weeks before they came', async () => {
     const history = buildHistory(buildWeeklySnapshots(8, { A: '-----M', B: '-----M' }));
     const members = { C: { joinedOn: '2027-03-01' } };
 
@@ -248,7 +245,7 @@ describe('history', () => {
 });
 
 describe('seeds', () => {
-  test('repeats its result for the same seed and move count', async () => {
+  test('repeats its result for the same seed and step count', async () => {
     const expected = await fillRoster(buildWard(), { seed: 7 });
 
     const actual = await fillRoster(buildWard(), { seed: 7 });
@@ -266,14 +263,33 @@ describe('seeds', () => {
 });
 
 describe('slices', () => {
-  const timedBudget = { moveCount: undefined, duration: 400 };
+  let time;
+  const timedBudget = { duration: 1000, getTime: () => (time += 1) };
 
   beforeEach(() => {
-    let milliseconds = 0;
-    jest.spyOn(performance, 'now').mockImplementation(() => (milliseconds += 5));
+    time = 0;
   });
 
-  afterEach(() => jest.restoreAllMocks());
+  test('are each under 50 ms', async () => {
+    const times = [0];
+
+    await fillRoster(buildWard(), { ...timedBudget, onProgress: () => times.push(time) });
+
+    const durations = [...times.slice(1), time].map((endTime, index) => endTime - times[index]);
+    expect(Math.max(...durations)).toBeLessThan(50);
+  });
+
+  test('end soon after the duration', async () => {
+    await fillRoster(buildWard(), timedBudget);
+
+    expect(time).toBeLessThan(1050);
+  });
+
+  test('end when the search has converged, although no time passes', async () => {
+    const { assignments } = await fillRoster(buildWard(), { getTime: () => 0 });
+
+    expect(assignments).toHaveLength(3 * 14);
+  });
 
   test('reports rising progress between slices', async () => {
     const reports = [];

@@ -3,7 +3,7 @@ import { sumBy } from '../../utils/collections';
 import { findLeaveOnDate } from '../rules/conflictRules';
 import { DAYS_PER_WEEK } from '../../utils/time/dates';
 import { countDuties, DUTIES, mapDuties } from './duties';
-import { getMemberRecord, listFairnessPeriods, listHistoryPeriods } from './fairnessPeriods';
+import { getMemberRecord, listFairnessPeriods } from './fairnessPeriods';
 import { getDutyFlagLimit, getHoursFlag, getTargetMinutes, HOURS_FLAGS } from './fairnessRules';
 import { sumAssignedMinutes } from '../roster/rosterContext';
 import { listGridMembers } from '../roster/weekGrid';
@@ -101,23 +101,4 @@ export function assessFairness(context, history) {
     means: mapDuties((duty) => getTeamBaseline(periods, duty).mean),
     weekCount: Math.round(sumBy(periods, (period) => period.dates.length) / DAYS_PER_WEEK),
   };
-}
-
-/**
- * Returns each member's whole-number duty counts in `history`, by membership id. Weeks in which a
- * member was not present count at the team's mean, so that a recent joiner does not start at zero.
- *
- * @returns {Map<string, Record<import('./duties').Duty, number>>}
- */
-export function countHistoryDuties(context, history) {
-  const periods = addTeamTotals(context, listHistoryPeriods(context, history));
-  return new Map(
-    context.members.map(({ id }) => {
-      const counts = countDuties(getMemberRecord(periods, id).shifts);
-      const missedPeriods = periods.filter((period) => !period.shiftsByMemberId.has(id));
-      const estimateCount = (duty) =>
-        counts[duty] + Math.round(getTeamBaseline(missedPeriods, duty).mean);
-      return [id, mapDuties(estimateCount)];
-    }),
-  );
 }

@@ -48,7 +48,7 @@ function splitIntoWeeks(context, snapshot, earliestDate) {
  * @param {import('../../services/api/schema').RosterHistory} history
  * @returns {FairnessPeriod[]}
  */
-export function listHistoryPeriods(context, history) {
+function listHistoryPeriods(context, history) {
   const [firstJoinDate] = context.members.map((member) => member.joinedOn).sort();
   const weeks = history.snapshots.flatMap((snapshot) =>
     splitIntoWeeks(context, snapshot, history.startDate),

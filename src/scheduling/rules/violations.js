@@ -1,5 +1,6 @@
 // Applies each kind of rule to a member's shifts.
 import { listStreakSteps } from './streaks';
+import { listShiftAmounts } from './windowRules';
 
 /**
  * A broken rule, before it is put on a cell.
@@ -24,21 +25,19 @@ function listStreakViolations(checkStreak, steps, { shifts, rules }) {
 
 // Returns each window that ends on a counted shift and is above the limit.
 function listWindowViolations({ dayCount, maxTotal, getAmount, conflict }, shifts) {
+  const entries = listShiftAmounts(shifts, getAmount);
   const violations = [];
-  const entries = [];
+  let firstIndex = 0;
   let total = 0;
-  shifts.forEach((shift, index) => {
-    const amount = getAmount(shift, shifts[index - 1]?.dayNumber === shift.dayNumber - 1);
-    if (amount === 0) return;
-    entries.push({ shift, amount });
+  entries.forEach(({ shift, amount }, index) => {
     total += amount;
-    while (entries[0].shift.dayNumber <= shift.dayNumber - dayCount)
-      total -= entries.shift().amount;
+    while (entries[firstIndex].shift.dayNumber <= shift.dayNumber - dayCount) {
+      total -= entries[firstIndex].amount;
+      firstIndex += 1;
+    }
     if (total <= maxTotal) return;
-    violations.push({
-      conflict: { ...conflict, total },
-      shifts: entries.map((entry) => entry.shift),
-    });
+    const windowShifts = entries.slice(firstIndex, index + 1).map((entry) => entry.shift);
+    violations.push({ conflict: { ...conflict, total }, shifts: windowShifts });
   });
   return violations;
 }

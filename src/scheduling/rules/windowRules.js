@@ -17,6 +17,16 @@ const SHIFT_LIMIT_DAY_COUNT = 28;
 // From a Saturday to the fourth Sunday.
 const FOUR_WEEKENDS_DAY_COUNT = 3 * DAYS_PER_WEEK + 2;
 
+/** Returns `{ shift, amount }` for each of a member's `shifts` that adds to a total. */
+export function listShiftAmounts(shifts, getAmount) {
+  return shifts
+    .map((shift, index) => ({
+      shift,
+      amount: getAmount(shift, shifts[index - 1]?.dayNumber === shift.dayNumber - 1),
+    }))
+    .filter(({ amount }) => amount > 0);
+}
+
 /** @returns {WindowLimit[]} */
 export function listHoursLimits({ rules: { maxHoursInSevenDays: limit } }) {
   if (limit === null) return [];

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
-import { requireCover } from '../../../dev/testing/autoFillBuilders';
+import { createStepBudget, requireCover } from '../../../dev/testing/autoFillBuilders';
 import {
   AMARA,
   BEN,
@@ -21,14 +21,14 @@ import {
 } from '../../../dev/testing/renderApp';
 import { runAutoFill } from '../../scheduling/autoFill/runAutoFill';
 
-// The real search runs for a fixed number of moves, so that no test depends on the clock.
+// The real search runs for a fixed number of steps, so that no test depends on the clock.
 jest.mock('../../scheduling/autoFill/runAutoFill');
 const actualModule = jest.requireActual('../../scheduling/autoFill/runAutoFill');
 
 beforeEach(() => {
   runAutoFill.mockReset();
   runAutoFill.mockImplementation((context, options) =>
-    actualModule.runAutoFill(context, { ...options, moveCount: 200 }),
+    actualModule.runAutoFill(context, { ...options, ...createStepBudget() }),
   );
 });
 
@@ -124,7 +124,18 @@ describe('the preview', () => {
     await user.press(await findButton(/1 unfilled/));
 
     expect(screen.getByText('Sat 6 March, Night')).toBeOnTheScreen();
-    expect(screen.getByText('1 on leave, 1 needs rest, 1 at their hours limit')).toBeOnTheScreen();
+    expect(
+      screen.getByText(/^1 on leave, 1 needs rest, 1 at their hours limit\.\sMore hours for Dev/),
+    ).toBeOnTheScreen();
+  });
+
+  test('says why a wish was not met', async () => {
+    const { user } = await renderAutoFill({ leave: [buildLeave({ status: 'requested' })] });
+
+    await user.press(await findButton(/1 wish not met/));
+
+    expect(screen.getByText('Ben Carter would rather not work Mon 1 March')).toBeOnTheScreen();
+    expect(screen.getByText(/^That day was already filled/)).toBeOnTheScreen();
   });
 
   test('lists the warnings that the roster already had', async () => {
@@ -213,6 +224,26 @@ describe('with nothing to work on', () => {
 
     expect(screen.getByText('Nothing to fill')).toBeOnTheScreen();
     expect(runAutoFill).not.toHaveBeenCalled();
+  });
+
+  test('offers a new roster when the covered one is the last', async () => {
+    const { user } = await renderAutoFill({ rosters: [buildRoster({ rows: { B: 'MMMMMM' } })] });
+
+    await user.press(await findButton('New roster'));
+
+    expect(getCurrentRoute().name).toBe('NewRoster');
+  });
+
+  test('offers to fill the next roster', async () => {
+    const rosters = [
+      buildRoster({ rows: { B: 'MMMMMM' } }),
+      buildRoster({ id: 'next', startDate: '2027-03-08' }),
+    ];
+    const { user } = await renderAutoFill({ rosters });
+
+    await user.press(await findButton('Fill 8 – 14 March'));
+
+    expect(await findButton('Keep 6 shifts')).toBeEnabled();
   });
 });
 

@@ -1,0 +1,173 @@
+// What Auto-fill minimises: the sum of each term's weight × its measure. The rules are not here,
+// since no weight can outbid them.
+import { sumBy } from '../../utils/collections';
+import { SUNDAY } from '../../utils/time/dates';
+import { DUTIES, isDuty } from '../fairness/duties';
+import { isPreferredShift } from '../rules/conflictRules';
+import { isPreferenceMet } from '../rules/preferences';
+import { EDGE_STREAK } from '../rules/streaks';
+import { countWeekendStart } from '../rules/windowRules';
+import { listWindowTotals } from './totals';
+
+/**
+ * A term has a `weight` and one of these functions.
+ *
+ * @typedef {object} Term
+ * @property {number} weight
+ * @property {Function} [measureCover] Of a `Requirement` with its `gapCount` and `surplusCount`.
+ * @property {Function} [measureCell] `({ date, shift }, profile)`, for one of a member's days.
+ * @property {Function} [measureStep] `({ streak, shift, weekday, conflicts })`, for a day after a streak.
+ * @property {Function} [listTotals] `(profile, context)` returns `TotalRange[]`. The measure of each
+ *   is the square of its distance from the range, in units.
+ */
+
+/** Hours are measured in shifts of this length. */
+export const UNIT_MINUTES = 480;
+
+const TWO_WEEKENDS = { dayCount: 9, maxTotal: 1, getAmount: countWeekendStart };
+
+export const getMinutes = (shift) => shift.minutes;
+
+function createTarget(dates, target, getAmount, unit = 1) {
+  return { dates, min: target, max: target, getAmount, unit };
+}
+
+/** @type {Record<string, Term>} In order of importance. */
+const TERMS = {
+  skillGap: {
+    weight: 600_000,
+    measureCover: ({ skillId, gapCount }) => (skillId ? gapCount : 0),
+  },
+  emptyShift: {
+    weight: 500_000,
+    measureCover: ({ skillId, shift, gapCount, requiredCount }) =>
+      !skillId && gapCount === requiredCount ? shift.minutes / UNIT_MINUTES : 0,
+  },
+  surplus: {
+    weight: 250_000,
+    measureCover: ({ skillId, surplusCount }) => (skillId ? 0 : surplusCount),
+  },
+  // By the hour, so that long shifts are not the ones left short. Each further gap in a shift costs more.
+  gapHours: {
+    weight: 40_000,
+    measureCover: ({ skillId, shift, gapCount, requiredCount }) =>
+      skillId
+        ? 0
+        : (shift.minutes / UNIT_MINUTES) * gapCount * (1 + gapCount / (2 * requiredCount)),
+  },
+  gap: { weight: 50, measureCover: ({ skillId, gapCount }) => (skillId ? 0 : gapCount) },
+  unevenSurplus: {
+    weight: 50,
+    measureCover: ({ skillId, surplusCount, requiredCount }) =>
+      skillId ? 0 : surplusCount ** 2 / requiredCount,
+  },
+  // Filled cells can leave a run too short, which added shifts can complete.
+  existingConflict: { weight: 20_000, measureStep: ({ conflicts }) => conflicts.length },
+
+  dueHours: {
+    weight: 3000,
+    listTotals: ({ dates, hours }) => (hours ? [{ dates, ...hours, getAmount: getMinutes }] : []),
+  },
+  weekHours: {
+    weight: 100,
+    listTotals: ({ hours, weeks }) =>
+      hours
+        ? weeks.map((week) => createTarget(week.dates, week.minutes, getMinutes, UNIT_MINUTES))
+        : [],
+  },
+  casualHours: {
+    weight: 400,
+    measureCell: ({ shift }, { member }) =>
+      shift && member.contract === 'casual' ? shift.minutes / UNIT_MINUTES : 0,
+  },
+  unevenCasualHours: {
+    weight: 5,
+    listTotals: ({ dates, hours }) =>
+      hours ? [] : [createTarget(dates, 0, getMinutes, UNIT_MINUTES)],
+  },
+
+  dutyShare: {
+    weight: 550,
+    listTotals: ({ dutyTargets }, { dates }) =>
+      DUTIES.filter((duty) => dutyTargets[duty] !== null).map((duty) =>
+        createTarget(dates, dutyTargets[duty], (shift) => Number(isDuty(shift, duty))),
+      ),
+  },
+  holidayShare: {
+    weight: 300,
+    listTotals: ({ holidayCount }, { dates }) => [
+      createTarget(dates, -holidayCount, (shift) => Number(shift.isPublicHoliday)),
+    ],
+  },
+  unmetPreference: {
+    weight: 1000,
+    measureCell: ({ date, shift }, { preferencesByDate }) =>
+      sumBy(preferencesByDate.get(date) ?? [], (preference) =>
+        isPreferenceMet(preference, shift) ? 0 : (preference.weight ?? 1),
+      ),
+  },
+  outsidePreferredTimes: {
+    weight: 150,
+    measureCell: ({ shift }, { preferredRanges }) =>
+      shift !== null && preferredRanges.length > 0 && !isPreferredShift(shift, preferredRanges),
+  },
+
+  splitWeekend: {
+    weight: 900,
+    measureStep: ({ streak, shift, weekday }) =>
+      weekday === SUNDAY && streak !== EDGE_STREAK && (shift !== null) !== streak.workDayCount > 0,
+  },
+  weekendBesideLeave: {
+    weight: 400,
+    measureCell: ({ date, shift }, { datesBesideLeave }) =>
+      shift !== null && isDuty(shift, 'weekend') && datesBesideLeave.includes(date),
+  },
+  singleDay: {
+    weight: 450,
+    measureStep: ({ streak, shift }) =>
+      shift ? streak.offDayCount === 1 : streak.workDayCount === 1 && !streak.isAtEdge,
+  },
+  consecutiveWeekends: {
+    weight: 150,
+    listTotals: ({ schedule }, context) => listWindowTotals(context, schedule, TWO_WEEKENDS),
+  },
+  backwardRotation: {
+    weight: 100,
+    measureStep: ({ streak, shift }) =>
+      shift !== null && streak.workDayCount > 0 && shift.startMinute < streak.lastShift.startMinute,
+  },
+  shiftTypeChange: {
+    weight: 80,
+    measureStep: ({ streak, shift }) =>
+      shift !== null &&
+      streak.workDayCount > 0 &&
+      shift.shiftType.id !== streak.lastShift.shiftType.id,
+  },
+};
+
+export const WEIGHTS = Object.fromEntries(
+  Object.entries(TERMS).map(([name, { weight }]) => [name, weight]),
+);
+
+/** With these, a surplus costs less than leaving someone a shift short of their hours. */
+export const SURPLUS_WEIGHTS = { ...WEIGHTS, surplus: 100 };
+
+/** Returns the cost functions for `weights`, in which a missing term weighs 0. */
+export function createObjective(weights) {
+  const listTerms = (kind) =>
+    Object.entries(TERMS)
+      .filter(([name, term]) => weights[name] > 0 && term[kind])
+      .map(([name, term]) => ({ weight: weights[name], measure: term[kind] }));
+  const createCostFunction = (terms) => (subject, profile) =>
+    Math.round(sumBy(terms, ({ weight, measure }) => weight * measure(subject, profile)));
+
+  return {
+    getCoverCost: createCostFunction(listTerms('measureCover')),
+    getCellCost: createCostFunction(listTerms('measureCell')),
+    getStepCost: createCostFunction(listTerms('measureStep')),
+    listTotals: (profile, context) =>
+      listTerms('listTotals').flatMap(({ weight, measure }) =>
+        measure(profile, context).map((range) => ({ ...range, weight })),
+      ),
+  };
+}

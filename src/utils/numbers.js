@@ -1,0 +1,3 @@
+export function clampValue(value, min, max) {
+  return Math.min(Math.max(value, min), max);
+}
