@@ -230,3 +230,32 @@ func TestFeedOmitsAShiftDuringApprovedLeave(t *testing.T) {
 	assert.Empty(t, readEvents(t, ward, ward.Ada))
 	assert.Len(t, readEvents(t, ward, ward.Ben), 1)
 }
+
+func TestSplittingAShiftKeepsItsEventAndAddsASecond(t *testing.T) {
+	ward := apitest.NewWard(t)
+	publishNightForAda(ward)
+	unsplit := readOnlyEvent(t, ward, ward.Ada)
+	ward.Roster.SetDetails(ward.Ada.MembershipID, monday, apitest.NewSplitDetails("01:00", 120))
+	ward.Roster.Publish()
+
+	actual := readEvents(t, ward, ward.Ada)
+
+	require.Len(t, actual, 2)
+	first, second := unsplit, unsplit
+	first.sequence, first.endsAt = "2", apitest.ParseTime("2027-02-02T01:00:00Z")
+	second.sequence, second.startsAt = "2", apitest.ParseTime("2027-02-02T03:00:00Z")
+	second.uid = strings.Replace(unsplit.uid, "@", "-2@", 1)
+	assert.Equal(t, []event{first, second}, actual)
+}
+
+func TestEventHasTheShiftsOwnStartNoteAndBreak(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
+	ward.Roster.SetDetails(ward.Ada.MembershipID, monday, &model.ShiftDetails{Start: new("09:00"), BreakMinutes: new(30), Note: "Dentist"})
+	ward.Roster.Publish()
+
+	actual := readOnlyEvent(t, ward, ward.Ada)
+
+	assert.Equal(t, apitest.ParseTime("2027-02-01T09:00:00Z"), actual.startsAt)
+	assert.Equal(t, "Dentist\nUnpaid break: 30 min", actual.description)
+}

@@ -100,7 +100,7 @@ func getChangeKind(before, after *model.ShiftSummary) model.ShiftChangeKind {
 	}
 	hasSameParts := slices.Equal(GetTimes(*before).ListParts(), GetTimes(*after).ListParts())
 	switch {
-	case before.Name != after.Name && before.ShiftTypeID == after.ShiftTypeID && !hasSameParts:
+	case before.Name != after.Name && !hasSameParts && (before.ShiftTypeID == after.ShiftTypeID || after.Details != nil):
 		return model.ShiftChangeKindRedefined
 	case before.Name != after.Name:
 		return model.ShiftChangeKindReplaced

@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"evenrota/internal/civil"
+	"evenrota/internal/model"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
 )
@@ -72,13 +73,26 @@ func DeleteMemberAssignments(ctx context.Context, tx pgx.Tx, access team.Access,
 // findFirstUnstartedDate returns tomorrow if today's assignment in fromAssignments has started, and else today.
 func findFirstUnstartedDate(ctx context.Context, tx pgx.Tx, access team.Access, fromAssignments string, membershipID uuid.UUID) (civil.Date, error) {
 	today := access.Today()
-	start, err := postgres.QueryValue[string](ctx, tx,
-		`SELECT s.start_time FROM shift_types s,`+fromAssignments+` AND a.date = $2 AND s.id = a.shift_type_id`, membershipID, today)
+	type rosterAssignment struct {
+		model.Assignment
+		RosterID uuid.UUID
+	}
+	assignment, err := postgres.QueryOne[rosterAssignment](ctx, tx,
+		`SELECT a.roster_id, a.date, a.shift_type_id, a.details FROM`+fromAssignments+` AND a.date = $2`, membershipID, today)
 	if err != nil {
 		return today, postgres.MapNoRows(err, nil)
 	}
-	if ResolveLocalTime(today, start, access.Now.Location()).After(access.Now) {
-		return today, nil
+	roster, err := getRosterRow(ctx, tx, assignment.RosterID)
+	if err != nil {
+		return today, err
+	}
+	setup, err := loadRosterSetup(ctx, tx, access, roster)
+	if err != nil {
+		return today, err
+	}
+	startsAt, err := NewShiftResolver(setup).Resolve(assignment.Assignment).GetStartInstant()
+	if err != nil || startsAt.After(access.Now) {
+		return today, err
 	}
 	return today.AddDays(1), nil
 }

@@ -62,6 +62,10 @@ func (s *Service) publishRevision(ctx context.Context, tx pgx.Tx, access team.Ac
 	if err != nil {
 		return 0, err
 	}
+	if roster.Version > 0 && countChanges(result.changes) == 0 {
+		// Every shift that a Setup edit changed has started since.
+		return roster.Version, nil
+	}
 	if roster.Version == 0 && len(result.workingCopy.Assignments) == 0 {
 		return 0, apperror.New(model.ErrorCodeEmptyRoster, "roster %s has no assignments for its first version", roster.ID)
 	}

@@ -98,26 +98,59 @@ func describeOwnChanges(changes model.RosterChanges, timeZone string, namedChang
 }
 
 func describeChange(change model.ShiftChange) string {
+	clauses := []string{describeKind(change)}
+	if change.After == nil {
+		return clauses[0]
+	}
+	before, after := model.GetOrDefault(change.Before, model.ShiftSummary{}), *change.After
+	if before.ShiftTypeID == after.ShiftTypeID && after.BreakStart == nil && before.BreakMinutes != after.BreakMinutes {
+		clauses = append(clauses, describeBreak(after.BreakMinutes))
+	}
+	switch note := getNote(after.Details); {
+	case note == getNote(before.Details):
+	case note == "":
+		clauses = append(clauses, "note removed")
+	default:
+		clauses = append(clauses, "note “"+note+"”")
+	}
+	return strings.Join(clauses, ", ")
+}
+
+func describeBreak(breakMinutes int) string {
+	if breakMinutes == 0 {
+		return "no unpaid break"
+	}
+	return fmt.Sprintf("unpaid break now %d min", breakMinutes)
+}
+
+func describeKind(change model.ShiftChange) string {
 	switch change.Kind {
 	case model.ShiftChangeKindAdded:
 		return describeShift(*change.After) + " added"
 	case model.ShiftChangeKindRemoved:
 		return change.Before.Name + " removed"
 	case model.ShiftChangeKindRetimed:
-		return change.Before.Name + " is now " + describeTimes(*change.After)
+		return change.Before.Name + " is now " + DescribeTimes(*change.After)
 	case model.ShiftChangeKindRedefined:
 		return change.Before.Name + " is now " + describeShift(*change.After)
+	case model.ShiftChangeKindBreakChanged, model.ShiftChangeKindNoteChanged:
+		return change.After.Name
 	default:
 		return change.Before.Name + " is now " + change.After.Name
 	}
 }
 
 func describeShift(shift model.ShiftSummary) string {
-	return shift.Name + " " + describeTimes(shift)
+	return shift.Name + " " + DescribeTimes(shift)
 }
 
-func describeTimes(shift model.ShiftSummary) string {
-	return notification.FormatTimeRange(shift.Start, shift.End)
+// DescribeTimes writes the times of each part of shift for a message.
+func DescribeTimes(shift model.ShiftSummary) string {
+	var ranges []string
+	for _, part := range GetTimes(shift).ListParts() {
+		ranges = append(ranges, notification.FormatTimeRange(part.Start, part.End))
+	}
+	return strings.Join(ranges, ", ")
 }
 
 // mergeMessagesByUser keeps each user's first message and adds the bodies of their other messages to it.

@@ -18,7 +18,7 @@ const boundaryDayCount = 28
 
 const selectRosters = `
 	WITH recipients AS (SELECT m.id FROM memberships m WHERE m.team_id = $1 AND ` + isRecipient + `)
-	SELECT r.id, r.team_id, r.start_date, r.end_date, r.weeks, r.status, r.version, r.revision, r.change_count,
+	SELECT r.id, r.team_id, r.start_date, r.end_date, r.weeks, r.status, r.version, r.revision, r.change_count, r.has_setup_edit,
 		p.id AS publication_id, p.published_at,
 		(SELECT count(*) FROM recipients) AS recipient_count,
 		(SELECT count(*) FILTER (WHERE membership_id IN (SELECT id FROM recipients))
@@ -26,20 +26,46 @@ const selectRosters = `
 	FROM rosters r LEFT JOIN publications p ON p.roster_id = r.id AND p.version = r.version
 	WHERE r.team_id = $1`
 
+// listedRoster is a row of selectRosters.
+type listedRoster struct {
+	model.RosterDetail
+	HasSetupEdit bool
+}
+
+// loadDetail recounts the changes of a roster with an unpublished Setup edit, which no longer changes
+// the shifts that have started since it was made.
+func (r listedRoster) loadDetail(ctx context.Context, db postgres.Querier, access team.Access) (model.RosterDetail, error) {
+	if !r.HasSetupEdit {
+		return r.RosterDetail, nil
+	}
+	roster, err := getRosterRow(ctx, db, r.ID)
+	if err != nil {
+		return model.RosterDetail{}, err
+	}
+	state, err := computeState(ctx, db, access, roster)
+	r.Status, r.ChangeCount = state.Status, state.ChangeCount
+	return r.RosterDetail, err
+}
+
 // List returns the team's rosters by start date. Of those that end before the filter's StartDate it returns
 // only the last, which tells the caller where the earlier ones continue.
 func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID, filter model.ListRostersParams) ([]model.Roster, error) {
-	if _, err := s.teams.Authorize(ctx, userID, teamID, team.ManagersOnly); err != nil {
+	access, err := s.teams.Authorize(ctx, userID, teamID, team.ManagersOnly)
+	if err != nil {
 		return nil, err
 	}
-	details, err := postgres.QueryAll[model.RosterDetail](ctx, s.pool, selectRosters+`
+	rows, err := postgres.QueryAll[listedRoster](ctx, s.pool, selectRosters+`
 		AND r.end_date >= coalesce((SELECT max(end_date) FROM rosters WHERE team_id = $1 AND end_date < $2), '-infinity')
 		ORDER BY r.end_date`, teamID, filter.StartDate)
 	if err != nil {
 		return nil, fmt.Errorf("list rosters: %w", err)
 	}
-	rosters := make([]model.Roster, len(details))
-	for index, detail := range details {
+	rosters := make([]model.Roster, len(rows))
+	for index, row := range rows {
+		detail, err := row.loadDetail(ctx, s.pool, access)
+		if err != nil {
+			return nil, err
+		}
 		rosters[index] = detail.Roster
 	}
 	return rosters, nil
@@ -51,9 +77,13 @@ func (s *Service) Get(ctx context.Context, userID, rosterID uuid.UUID) (model.Ro
 	if err != nil {
 		return model.RosterDetail{}, err
 	}
-	detail, err := postgres.QueryOne[model.RosterDetail](ctx, s.pool, selectRosters+` AND r.id = $2`, roster.TeamID, rosterID)
+	row, err := postgres.QueryOne[listedRoster](ctx, s.pool, selectRosters+` AND r.id = $2`, roster.TeamID, rosterID)
 	if err != nil {
 		return model.RosterDetail{}, postgres.MapNoRows(err, errRosterNotFound)
+	}
+	detail, err := row.loadDetail(ctx, s.pool, access)
+	if err != nil {
+		return model.RosterDetail{}, err
 	}
 	assignments, err := postgres.QueryAll[model.Assignment](ctx, s.pool, selectAssignments+`
 		WHERE roster_id IN (SELECT id FROM rosters WHERE team_id = $1 AND end_date >= $2 AND start_date <= $3)
@@ -96,8 +126,8 @@ func (s *Service) Create(ctx context.Context, userID, teamID uuid.UUID, creation
 		if err := checkPlannedWeekLimit(ctx, tx, access); err != nil {
 			return model.Roster{}, err
 		}
-		detail, err := postgres.QueryOne[model.RosterDetail](ctx, tx, selectRosters+` AND r.id = $2`, teamID, rosterID)
-		return detail.Roster, postgres.MapNoRows(err, apperror.NewIDConflict())
+		row, err := postgres.QueryOne[listedRoster](ctx, tx, selectRosters+` AND r.id = $2`, teamID, rosterID)
+		return row.Roster, postgres.MapNoRows(err, apperror.NewIDConflict())
 	})
 }
 

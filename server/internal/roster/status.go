@@ -12,7 +12,7 @@ import (
 	"evenrota/internal/team"
 )
 
-// RecordShiftTypeEdit follows a change to a shift type's name or times, which is an edit of each roster
+// RecordShiftTypeEdit follows a change to a shift type's name, times or break, which is an edit of each roster
 // that uses the shift type and has not ended.
 func RecordShiftTypeEdit(ctx context.Context, tx pgx.Tx, access team.Access, shiftTypeID uuid.UUID) error {
 	return recordSetupEdit(ctx, tx, access, &shiftTypeID)
@@ -49,21 +49,30 @@ func recordEdits(ctx context.Context, tx pgx.Tx, access team.Access, rosterIDs [
 	return nil
 }
 
-// recordEdit follows every edit. It increments the revision and decides the status: a roster is
-// published exactly when its working copy equals its latest snapshot.
-func recordEdit(ctx context.Context, tx pgx.Tx, access team.Access, roster rosterRow) (model.RosterState, error) {
-	state := model.RosterState{Revision: roster.Revision + 1, Status: model.RosterStatusDraft}
-	if roster.Version > 0 {
-		result, err := compareWithPublished(ctx, tx, access, roster)
-		if err != nil {
-			return model.RosterState{}, err
-		}
-		state.ChangeCount = countChanges(result.changes)
-		if state.ChangeCount == 0 {
-			state.Status = model.RosterStatusPublished
-		}
+// computeState decides the status: a roster is published exactly when its working copy equals its latest snapshot.
+func computeState(ctx context.Context, db postgres.Querier, access team.Access, roster rosterRow) (model.RosterState, error) {
+	state := model.RosterState{Revision: roster.Revision, Status: model.RosterStatusDraft}
+	if roster.Version == 0 {
+		return state, nil
 	}
-	_, err := tx.Exec(ctx, `UPDATE rosters SET revision = $2, status = $3, change_count = $4, has_setup_edit = $5 WHERE id = $1`,
+	result, err := compareWithPublished(ctx, db, access, roster)
+	if err != nil {
+		return model.RosterState{}, err
+	}
+	if state.ChangeCount = countChanges(result.changes); state.ChangeCount == 0 {
+		state.Status = model.RosterStatusPublished
+	}
+	return state, nil
+}
+
+// recordEdit follows every edit. It increments the revision and stores the status.
+func recordEdit(ctx context.Context, tx pgx.Tx, access team.Access, roster rosterRow) (model.RosterState, error) {
+	state, err := computeState(ctx, tx, access, roster)
+	if err != nil {
+		return model.RosterState{}, err
+	}
+	state.Revision++
+	_, err = tx.Exec(ctx, `UPDATE rosters SET revision = $2, status = $3, change_count = $4, has_setup_edit = $5 WHERE id = $1`,
 		roster.ID, state.Revision, state.Status, state.ChangeCount, roster.HasSetupEdit && state.ChangeCount > 0)
 	if err != nil {
 		return model.RosterState{}, fmt.Errorf("update roster state: %w", err)

@@ -44,7 +44,9 @@ function getThreeCharacterLabel({ name }) {
 
 function assignShiftLabels(labels, shiftTypes) {
   const candidateGetters = [getInitial, getTwoCharacterLabel, getThreeCharacterLabel];
-  for (const shiftType of assignUniqueLabels(labels, shiftTypes, candidateGetters)) {
+  for (const { id, label } of shiftTypes) if (label) labels.set(id, label);
+  const unlabelled = shiftTypes.filter(({ label }) => !label);
+  for (const shiftType of assignUniqueLabels(labels, unlabelled, candidateGetters)) {
     const takenLabels = new Set(labels.values());
     let number = 1;
     while (takenLabels.has(getInitial(shiftType) + number)) number += 1;
@@ -53,8 +55,8 @@ function assignShiftLabels(labels, shiftTypes) {
 }
 
 /**
- * Maps each shift type's id to its chip label: "M", or "Mo" and "Mi" where initials collide.
- * Archived types choose last, so that they never lengthen the label of one in use.
+ * Maps each shift type's id to its label, or else to a suggestion: "M", or "Mo" and "Mi" where
+ * initials collide. Archived types choose last, so that they never lengthen the label of one in use.
  */
 export function getShiftLabels(shiftTypes) {
   const labels = new Map();

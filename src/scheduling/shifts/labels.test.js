@@ -1,28 +1,10 @@
+import vectors from '../../../server/testdata/shift-label-vectors.json';
 import { getShiftLabels, getShortNames } from './labels';
 
-describe('getShiftLabels', () => {
-  test.each([
-    ['initials', ['morning', 'Evening'], ['M', 'E']],
-    ['two letters where initials match', ['Morning', 'Middle', 'Night'], ['Mo', 'Mi', 'N']],
-    ['the initials of several words', ['Long day', 'Long night'], ['LD', 'LN']],
-    ['three letters where two match', ['Late', 'Lab'], ['Lat', 'Lab']],
-    ['numbers for equal names', ['Day', 'Day'], ['D1', 'D2']],
-    ['a number that no other label has', ['Day', 'Day', 'Day 1'], ['D2', 'D3', 'D1']],
-    ['whole characters of any script', ['早番', 'रात', '𝒜lpha'], ['早', 'रा', '𝒜']],
-  ])('uses %s', (_, names, expected) => {
-    const labels = getShiftLabels(names.map((name, id) => ({ id, name })));
+test.each(vectors)('getShiftLabels uses $name', ({ shiftTypes, expected }) => {
+  const labels = getShiftLabels(shiftTypes.map((shiftType, id) => ({ id, ...shiftType })));
 
-    expect(names.map((_name, id) => labels.get(id))).toEqual(expected);
-  });
-
-  test('an archived type leaves the initial to the one in use', () => {
-    const labels = getShiftLabels([
-      { id: 'old', name: 'Morning', archived: true },
-      { id: 'new', name: 'Morning', archived: false },
-    ]);
-
-    expect(Object.fromEntries(labels)).toEqual({ new: 'M', old: 'Mo' });
-  });
+  expect(shiftTypes.map((_, id) => labels.get(id))).toEqual(expected);
 });
 
 describe('getShortNames', () => {
