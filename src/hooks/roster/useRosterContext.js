@@ -50,8 +50,8 @@ export function useRosterContext(rosterId) {
       specialDates,
     };
     if (!Object.values(sources).every(Boolean)) return null;
-    const { assignments, boundaryAssignments, publishedSetup } = roster;
-    return createRosterContext({ ...sources, ...publishedSetup, assignments, boundaryAssignments });
+    const { assignments, boundaryAssignments } = roster;
+    return createRosterContext({ ...sources, assignments, boundaryAssignments });
   }, [roster, timeZone, rules, members, shiftTypes, availability, leave, skills, specialDates]);
 
   return { context, queries };

@@ -1,5 +1,6 @@
 import { groupBy, indexById, sumBy } from '../../utils/collections';
 import { DEFAULT_RULES } from '../rules/workingRules';
+import { createChange } from '../edits/assignmentChanges';
 import { createShift } from '../shifts/shifts';
 import { addFieldDefaults } from './fieldDefaults';
 import { listRosterDates } from './rosterPeriods';
@@ -22,12 +23,17 @@ import { addCalendarDays, DAYS_PER_WEEK, getDayNumber } from '../../utils/time/d
 const getMembershipId = (item) => item.membershipId;
 
 // Assignments without details share Shift objects, so resolving them costs the same for any team.
-function createShiftLookup(shiftTypesById, timeZone, isPublicHoliday) {
+function createShiftLookup({ frozenShifts = [] }, shiftTypesById, rosterTimeZone, isPublicHoliday) {
+  const frozenShiftsByKey = new Map(frozenShifts.map(({ date, shiftTypeId, ...values }) => [`${date} ${shiftTypeId}`, values]));
   const caches = new Map([...shiftTypesById.keys()].map((id) => [id, new Map()]));
-  const resolveShift = (date, shiftTypeId, details) => ({
-    ...createShift(date, shiftTypesById.get(shiftTypeId), timeZone, details),
-    isPublicHoliday: isPublicHoliday(date),
-  });
+  function resolveShift(date, shiftTypeId, details) {
+    const shiftType = shiftTypesById.get(shiftTypeId);
+    const frozen = frozenShiftsByKey.get(`${date} ${shiftTypeId}`);
+    const shift = frozen
+      ? createShift(date, { ...shiftType, ...frozen }, frozen.timeZone, details)
+      : createShift(date, shiftType, rosterTimeZone, details);
+    return { ...shift, isPublicHoliday: isPublicHoliday(date) };
+  }
   return function getShift(date, shiftTypeId, details) {
     if (details) return resolveShift(date, shiftTypeId, details);
     const shiftsByDate = caches.get(shiftTypeId);
@@ -71,7 +77,7 @@ export function createRosterContext(sources) {
   const shiftTypesById = indexById(shiftTypes);
   const specialDatesByDate = new Map(specialDates.map((entry) => [entry.date, entry]));
   const isPublicHoliday = (date) => specialDatesByDate.get(date)?.isPublicHoliday ?? false;
-  const getShift = createShiftLookup(shiftTypesById, timeZone, isPublicHoliday);
+  const getShift = createShiftLookup(roster, shiftTypesById, timeZone, isPublicHoliday);
 
   // The lists are fetched separately, so an assignment can arrive before what it refers to.
   const isResolvable = ({ membershipId, shiftTypeId }) =>
@@ -141,10 +147,16 @@ export function sumAssignedMinutes(context, membershipId, dates = context.dates)
   return sumBy(listAssignedShifts(context, membershipId, dates), (shift) => shift.minutes);
 }
 
-/** Returns the change that sets a cell to `shiftTypeId`, expecting what the cell holds now. */
-export function createCellChange(context, { membershipId, date }, shiftTypeId) {
-  const expectedShiftTypeId = getAssignedShift(context, membershipId, date)?.shiftType.id ?? null;
-  return { membershipId, date, expectedShiftTypeId, shiftTypeId };
+/** Returns the assignment in a cell of the roster, or undefined when the cell is empty. */
+export function getCellAssignment(context, { membershipId, date }) {
+  return context.assignments.find((cell) => cell.membershipId === membershipId && cell.date === date);
+}
+
+/** Returns the change that sets a cell to `shiftTypeId` and `details`, expecting what it holds now. */
+export function createCellChange(context, cell, shiftTypeId, details) {
+  const { membershipId, date } = cell;
+  const assignment = { membershipId, date, shiftTypeId, ...(details && { details }) };
+  return createChange(getCellAssignment(context, cell), assignment);
 }
 
 export function hasAssignments(context, dates) {

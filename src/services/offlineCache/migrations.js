@@ -1,6 +1,7 @@
 // Converts the data of each released cache format into the next. When a cached response gains a
 // field, give it here the value that the server's migration gives to existing rows.
 import { DEFAULT_RULES } from '../../scheduling/rules/workingRules';
+import { getShiftLabels } from '../../scheduling/shifts/labels';
 
 /** Version 1 stored no `kind`. The wording of `redefined` is true of any change with both sides. */
 function migrateShiftChange(change) {
@@ -8,9 +9,23 @@ function migrateShiftChange(change) {
   return { ...change, kind: change.after ? 'redefined' : 'removed' };
 }
 
+function migrateShiftTypes(shiftTypes) {
+  const labels = getShiftLabels(shiftTypes);
+  return shiftTypes.map((shiftType) => ({
+    ...shiftType,
+    label: labels.get(shiftType.id),
+    breakMinutes: 0,
+    breakStart: null,
+    requiredSkillId: null,
+    skillMinimums: [],
+  }));
+}
+
 function migratePublication(publication) {
   const ownChanges = publication.ownChanges.map(migrateShiftChange);
-  return { ...publication, ownChanges, ownNoteChanges: [], ownLeave: [] };
+  const shiftTypes = migrateShiftTypes(publication.snapshot.shiftTypes);
+  const snapshot = { ...publication.snapshot, shiftTypes };
+  return { ...publication, snapshot, ownChanges, ownNoteChanges: [], ownLeave: [] };
 }
 
 /** Version 1 is release 1.0.0. */
