@@ -2205,6 +2205,8 @@ components:
 
             - `within_roster`: a date outside the roster.
 
+            - `within_shift`: a break that does not fit inside its shift.
+
             - `different`: equal to the field that `parameter` names.
 
             - `unique`: a repeated item or cell, or a name in use.

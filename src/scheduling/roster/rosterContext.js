@@ -24,7 +24,9 @@ const getMembershipId = (item) => item.membershipId;
 
 // Assignments without details share Shift objects, so resolving them costs the same for any team.
 function createShiftLookup({ frozenShifts = [] }, shiftTypesById, rosterTimeZone, isPublicHoliday) {
-  const frozenShiftsByKey = new Map(frozenShifts.map(({ date, shiftTypeId, ...values }) => [`${date} ${shiftTypeId}`, values]));
+  const frozenShiftsByKey = new Map(
+    frozenShifts.map(({ date, shiftTypeId, ...values }) => [`${date} ${shiftTypeId}`, values]),
+  );
   const caches = new Map([...shiftTypesById.keys()].map((id) => [id, new Map()]));
   function resolveShift(date, shiftTypeId, details) {
     const shiftType = shiftTypesById.get(shiftTypeId);
@@ -149,7 +151,9 @@ export function sumAssignedMinutes(context, membershipId, dates = context.dates)
 
 /** Returns the assignment in a cell of the roster, or undefined when the cell is empty. */
 export function getCellAssignment(context, { membershipId, date }) {
-  return context.assignments.find((cell) => cell.membershipId === membershipId && cell.date === date);
+  return context.assignments.find(
+    (cell) => cell.membershipId === membershipId && cell.date === date,
+  );
 }
 
 /** Returns the change that sets a cell to `shiftTypeId` and `details`, expecting what it holds now. */

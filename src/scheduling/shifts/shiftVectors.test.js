@@ -14,6 +14,9 @@ test.each(vectors)('resolves $name', ({ date, shiftType, details, frozenShift, e
   expect(shift).toMatchObject({
     ...times,
     minutes: paidMinutes,
-    parts: intervals.map(({ startsAt, endsAt }) => ({ startsAt: Date.parse(startsAt), endsAt: Date.parse(endsAt) })),
+    parts: intervals.map(({ startsAt, endsAt }) => ({
+      startsAt: Date.parse(startsAt),
+      endsAt: Date.parse(endsAt),
+    })),
   });
 });
