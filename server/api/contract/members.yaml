@@ -17,7 +17,7 @@ paths:
     get:
       tags: [Members]
       operationId: listColleagues
-      summary: List active members' names and roles
+      summary: List active members' names, roles and skills
       responses:
         '200':
           description: OK
@@ -119,7 +119,8 @@ paths:
       summary: Restore a former member as staff
       description:
         Managers only. Their cleared assignments that have not started return to each roster that
-        has not been published since, as they do when someone who left rejoins.
+        has not been published since, as they do when someone who left rejoins. An `endDate` that has
+        passed is removed.
       responses:
         '200':
           description: OK
@@ -200,10 +201,13 @@ components:
       enum: [full_time, part_time, casual]
     MemberStatus:
       type: string
-      description: Someone who `left` can rejoin by invite code. Someone who was `removed` must be restored.
+      description:
+        Someone who `left` can rejoin by invite code, unless their `endDate` has passed. Someone who was
+        `removed` must be restored.
       enum: [active, left, removed]
     Member:
       type: object
+      description: '`weeklyHoursTarget`, `fixedDays` and `hourlyRate` are the `terms` in effect today.'
       required:
         - id
         - teamId
@@ -214,6 +218,14 @@ components:
         - contract
         - weeklyHoursTarget
         - fixedDays
+        - hourlyRate
+        - terms
+        - skillIds
+        - shiftLimits
+        - rules
+        - startDate
+        - endDate
+        - phone
         - patternId
         - patternOffsetDays
         - worksShifts
@@ -223,6 +235,7 @@ components:
         - linked
         - deletable
         - joinedOn
+        - leftOn
       properties:
         id: { type: string, format: uuid }
         teamId: { type: string, format: uuid }
@@ -244,6 +257,36 @@ components:
           maxItems: 7
           items: { type: integer, minimum: 0, maximum: 6 }
           description: 0 is Sunday. Empty means any day.
+        hourlyRate:
+          type: integer
+          nullable: true
+          description: In the minor unit of the team's currency.
+        terms:
+          type: array
+          maxItems: 200
+          items: { $ref: '#/components/schemas/Terms' }
+          description: In date order. Each entry is in effect until the next.
+        skillIds:
+          type: array
+          maxItems: 20
+          items: { type: string, format: uuid }
+          description: Sorted by id.
+          x-go-name: SkillIDs
+        shiftLimits:
+          type: array
+          maxItems: 50
+          items: { $ref: '#/components/schemas/ShiftLimit' }
+          description: Sorted by `shiftTypeId`.
+        rules: { $ref: '#/components/schemas/WorkingRuleOverrides' }
+        startDate: { type: string, format: date, nullable: true }
+        endDate:
+          type: string
+          format: date
+          nullable: true
+          description:
+            The last day of employment. After it, once their last published shift is over, `status`
+            becomes `left`. The team's only manager stays until there is another.
+        phone: { type: string, nullable: true }
         patternId: { type: string, format: uuid, nullable: true }
         patternOffsetDays: { type: integer }
         worksShifts:
@@ -261,6 +304,37 @@ components:
           type: boolean
           description: Whether the member has no account, and never had a link or a published shift.
         joinedOn: { type: string, format: date }
+        leftOn:
+          type: string
+          format: date
+          nullable: true
+          description: The day on which a former member left or was removed, if it is known.
+    Terms:
+      type: object
+      required: [effectiveDate, weeklyHoursTarget, fixedDays, hourlyRate]
+      properties:
+        effectiveDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null in the first entry.
+        weeklyHoursTarget: { type: number, format: double }
+        fixedDays:
+          type: array
+          maxItems: 7
+          items: { type: integer, minimum: 0, maximum: 6 }
+        hourlyRate: { type: integer, nullable: true }
+    ShiftLimit:
+      type: object
+      required: [shiftTypeId, maxCount]
+      properties:
+        shiftTypeId: { type: string, format: uuid }
+        maxCount:
+          type: integer
+          minimum: 0
+          maximum: 28
+          description: The most shifts of this type in any 28 days. 0 means never.
+          x-oapi-codegen-extra-tags: { binding: 'min=0,max=28' }
     MemberList:
       type: object
       required: [members]
@@ -334,6 +408,62 @@ components:
           maxItems: 7
           items: { type: integer, minimum: 0, maximum: 6 }
           x-oapi-codegen-extra-tags: { binding: 'omitnil,max=7,unique,dive,min=0,max=6' }
+        hourlyRate:
+          type: integer
+          nullable: true
+          minimum: 0
+          maximum: 100000000
+          x-go-type: nullable.Nullable[int]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=100000000' }
+        effectiveDate:
+          type: string
+          format: date
+          description:
+            The date from which this update's `weeklyHoursTarget`, `fixedDays` and `hourlyRate` apply,
+            each until its next change. Without it they correct today's values, for the whole period
+            in which those apply. A member has at most 100 `terms`.
+        skillIds:
+          type: array
+          maxItems: 20
+          items: { type: string, format: uuid }
+          x-go-name: SkillIDs
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,unique' }
+        shiftLimits:
+          type: array
+          maxItems: 50
+          items: { $ref: '#/components/schemas/ShiftLimit' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,unique=ShiftTypeID,dive' }
+        rules: { $ref: '#/components/schemas/WorkingRuleOverrides' }
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          x-go-type: nullable.Nullable[civil.Date]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+          x-go-type: nullable.Nullable[civil.Date]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+          pattern: '^[+( ]*([0-9][ ()./-]*){3,}((x|ext\.?) ?[0-9]+)?$'
+          description: Stored as typed, such as `+44 (0)20 7946 0958 ext. 12`.
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,max=40,phone' }
         patternId:
           type: string
           format: uuid
@@ -366,12 +496,17 @@ components:
           x-oapi-codegen-extra-tags: { binding: required }
     Colleague:
       type: object
-      required: [id, displayName, role, hasAccount]
+      required: [id, displayName, role, hasAccount, skillIds]
       properties:
         id: { type: string, format: uuid }
         displayName: { type: string }
         role: { $ref: '#/components/schemas/Role' }
         hasAccount: { type: boolean }
+        skillIds:
+          type: array
+          maxItems: 20
+          items: { type: string, format: uuid }
+          x-go-name: SkillIDs
     ColleagueList:
       type: object
       required: [colleagues]

@@ -25,23 +25,26 @@ func (s *Service) Join(ctx context.Context, userID uuid.UUID, typedCode string) 
 	})
 }
 
-// Restore makes an inactive member active again, as staff and with their cleared assignments. For an
-// active member it changes nothing.
+// Restore makes an inactive member active again, as staff and with their cleared assignments. It removes
+// an end date that has passed. For an active member it changes nothing.
 func (s *Service) Restore(ctx context.Context, userID, teamID, membershipID uuid.UUID) (model.Member, error) {
 	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.Member, error) {
-		member, err := team.GetMember(ctx, tx, teamID, membershipID)
+		member, err := team.GetMember(ctx, tx, access, membershipID)
 		if err != nil || member.Active {
 			return member, err
 		}
 		if err := restoreMember(ctx, tx, access, member); err != nil {
 			return model.Member{}, err
 		}
-		return team.GetMember(ctx, tx, teamID, membershipID)
+		return team.GetMember(ctx, tx, access, membershipID)
 	})
 }
 
 func restoreMember(ctx context.Context, tx pgx.Tx, access team.Access, member model.Member) error {
-	if _, err := tx.Exec(ctx, `UPDATE memberships SET status = 'active' WHERE id = $1`, member.ID); err != nil {
+	_, err := tx.Exec(ctx, `
+		UPDATE memberships SET status = 'active', left_on = NULL, end_date = CASE WHEN end_date >= $2 THEN end_date END
+		WHERE id = $1`, member.ID, access.Today())
+	if err != nil {
 		return fmt.Errorf("activate membership %s: %w", member.ID, err)
 	}
 	if member.UserID != nil {

@@ -23,7 +23,7 @@ import (
 // deletes the latter. A repeat changes nothing.
 func (s *Service) Link(ctx context.Context, userID, teamID, nameOnlyID, joinedID uuid.UUID) (model.Member, error) {
 	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.Member, error) {
-		nameOnlyMember, err := team.GetMember(ctx, tx, teamID, nameOnlyID)
+		nameOnlyMember, err := team.GetMember(ctx, tx, access, nameOnlyID)
 		if err != nil {
 			return model.Member{}, err
 		}
@@ -32,7 +32,7 @@ func (s *Service) Link(ctx context.Context, userID, teamID, nameOnlyID, joinedID
 		if err != nil || isRepeat {
 			return nameOnlyMember, err
 		}
-		joiner, err := team.GetMember(ctx, tx, teamID, joinedID)
+		joiner, err := team.GetMember(ctx, tx, access, joinedID)
 		if apperror.HasCode(err, model.ErrorCodeNotFound) {
 			return model.Member{}, apperror.NewInvalidField("joinedMembershipId", "unknown_id", "")
 		}
@@ -88,10 +88,10 @@ func linkAccount(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID 
 	if err := moveRecords(ctx, tx, access, move, recordIDs, []uuid.UUID{}); err != nil {
 		return model.Member{}, err
 	}
-	if err := mergeMemberships(ctx, tx, nameOnlyID, joiner.ID); err != nil {
+	if err := mergeMemberships(ctx, tx, access, nameOnlyID, joiner); err != nil {
 		return model.Member{}, err
 	}
-	return team.GetMember(ctx, tx, access.TeamID, nameOnlyID)
+	return team.GetMember(ctx, tx, access, nameOnlyID)
 }
 
 // insertLink records what Unlink needs in order to separate the two members again.
@@ -102,16 +102,18 @@ func insertLink(ctx context.Context, tx pgx.Tx, nameOnlyID, joinedID uuid.UUID, 
 	}
 	_, err = tx.Exec(ctx, `
 		INSERT INTO membership_links (joined_membership_id, team_id, membership_id, user_id,
-			joined_row, name_only_row, moved_assignment_dates, account_record_ids, name_only_request_ids)
-		SELECT joiner.id, joiner.team_id, name_only.id, joiner.user_id, to_jsonb(joiner), to_jsonb(name_only), $3, $4, $5
+			joined_row, name_only_row, moved_assignment_dates, account_record_ids, name_only_request_ids,
+			joined_skill_ids, name_only_skill_ids)
+		SELECT joiner.id, joiner.team_id, name_only.id, joiner.user_id, to_jsonb(joiner), to_jsonb(name_only), $3, $4, $5,
+			ARRAY(SELECT skill_id FROM member_skills WHERE membership_id = $2),
+			ARRAY(SELECT skill_id FROM member_skills WHERE membership_id = $1)
 		FROM memberships name_only, memberships joiner WHERE name_only.id = $1 AND joiner.id = $2`,
 		nameOnlyID, joinedID, assignmentDates, accountRecordIDs, nameOnlyRequestIDs)
 	return err
 }
 
-// mergeMemberships replaces the two memberships with the name-only one. Each of its work settings that
-// still has the default value takes the joiner's.
-func mergeMemberships(ctx context.Context, tx pgx.Tx, nameOnlyID, joinedID uuid.UUID) error {
+// mergeMemberships replaces the two memberships with the name-only one.
+func mergeMemberships(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID uuid.UUID, joiner model.Member) error {
 	_, err := tx.Exec(ctx, `
 		WITH joiner AS (DELETE FROM memberships WHERE id = $2 RETURNING *)
 		UPDATE memberships m SET
@@ -119,17 +121,16 @@ func mergeMemberships(ctx context.Context, tx pgx.Tx, nameOnlyID, joinedID uuid.
 			role = joiner.role,
 			display_name = joiner.display_name,
 			name_before_link = m.display_name,
-			joined_on = LEAST(m.joined_on, joiner.joined_on),
-			contract = COALESCE(NULLIF(m.contract, 'full_time'), joiner.contract),
-			weekly_hours_target = COALESCE(NULLIF(m.weekly_hours_target, 0), joiner.weekly_hours_target),
-			fixed_days = COALESCE(NULLIF(m.fixed_days, '{}'), joiner.fixed_days),
-			pattern_id = COALESCE(m.pattern_id, joiner.pattern_id),
-			pattern_offset_days = CASE WHEN m.pattern_id IS NULL THEN joiner.pattern_offset_days ELSE m.pattern_offset_days END
-		FROM joiner WHERE m.id = $1`, nameOnlyID, joinedID)
+			joined_on = LEAST(m.joined_on, joiner.joined_on)
+		FROM joiner WHERE m.id = $1`, nameOnlyID, joiner.ID)
 	if err != nil {
 		return fmt.Errorf("merge memberships: %w", err)
 	}
-	return nil
+	member, err := team.GetMember(ctx, tx, access, nameOnlyID)
+	if err != nil {
+		return err
+	}
+	return team.SaveMember(ctx, tx, access, mergeSettings(member, joiner))
 }
 
 // moveRecords moves what belongs to an account. recordIDs are its availability ranges and leave entries.

@@ -19,7 +19,7 @@ import (
 // which the member could otherwise use with another account. A repeat changes nothing.
 func (s *Service) Remove(ctx context.Context, userID, teamID, membershipID uuid.UUID) error {
 	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
-		member, err := team.GetMember(ctx, tx, teamID, membershipID)
+		member, err := team.GetMember(ctx, tx, access, membershipID)
 		if err != nil || member.Status == model.MemberStatusRemoved {
 			return err
 		}
@@ -43,7 +43,7 @@ func (s *Service) LeaveTeam(ctx context.Context, userID, teamID uuid.UUID) error
 // DeleteMember erases a member who has no account and never had a published shift, with all their records.
 func (s *Service) DeleteMember(ctx context.Context, userID, teamID, membershipID uuid.UUID) error {
 	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
-		member, err := team.GetMember(ctx, tx, teamID, membershipID)
+		member, err := team.GetMember(ctx, tx, access, membershipID)
 		if err != nil {
 			return err
 		}
@@ -69,8 +69,10 @@ func endOwnMembership(ctx context.Context, tx pgx.Tx, access team.Access) error 
 // endMembership ends access, lapses the member's shift requests, and clears the assignments that have
 // not started, whose number it returns.
 func endMembership(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID, status model.MemberStatus) (int, error) {
-	_, err := tx.Exec(ctx,
-		`UPDATE memberships SET status = $2, role = 'staff', works_shifts = true, row_hidden = false WHERE id = $1`, membershipID, status)
+	_, err := tx.Exec(ctx, `
+		UPDATE memberships SET status = $2, role = 'staff', works_shifts = true, row_hidden = false,
+			left_on = CASE WHEN active THEN $3 ELSE left_on END
+		WHERE id = $1`, membershipID, status, access.Today())
 	if err != nil {
 		return 0, fmt.Errorf("set status of membership %s to %s: %w", membershipID, status, err)
 	}

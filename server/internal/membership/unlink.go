@@ -25,23 +25,24 @@ type linkRow struct {
 	MovedAssignmentDates []civil.Date
 	AccountRecordIDs     []uuid.UUID
 	NameOnlyRequestIDs   []uuid.UUID
+	JoinedSkillIDs []uuid.UUID
+	NameOnlySkillIDs []uuid.UUID
 }
 
 // Unlink reverses Link and returns the name-only member. The account gets its former membership back,
 // with its work settings, the shifts published under its id, and the leave, availability and shift requests
 // that it brought or entered itself. What managers entered while it was linked stays with the name-only member.
 func (s *Service) Unlink(ctx context.Context, userID, teamID, membershipID uuid.UUID) (model.Member, error) {
-	err := team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
-		return unlinkAccount(ctx, tx, access, membershipID)
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.Member, error) {
+		if err := unlinkAccount(ctx, tx, access, membershipID); err != nil {
+			return model.Member{}, err
+		}
+		return team.GetMember(ctx, tx, access, membershipID)
 	})
-	if err != nil {
-		return model.Member{}, err
-	}
-	return team.GetMember(ctx, s.pool, teamID, membershipID)
 }
 
 func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID) error {
-	member, err := team.GetMember(ctx, tx, access.TeamID, membershipID)
+	member, err := team.GetMember(ctx, tx, access, membershipID)
 	if err != nil {
 		return err
 	}
@@ -54,12 +55,13 @@ func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershi
 	}
 	link, err := postgres.QueryOne[linkRow](ctx, tx, `
 		DELETE FROM membership_links WHERE user_id = $1 AND team_id = $2
-		RETURNING joined_membership_id, joined_row, name_only_row, moved_assignment_dates, account_record_ids, name_only_request_ids`,
+		RETURNING joined_membership_id, joined_row, name_only_row, moved_assignment_dates, account_record_ids, name_only_request_ids,
+			joined_skill_ids, name_only_skill_ids`,
 		member.UserID, access.TeamID)
 	if err != nil {
 		return fmt.Errorf("delete link: %w", err)
 	}
-	if err := splitMembership(ctx, tx, member, link); err != nil {
+	if err := splitMembership(ctx, tx, access, member, link); err != nil {
 		return err
 	}
 	move := roster.AccountMove{
@@ -72,34 +74,45 @@ func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershi
 	return team.CheckMemberLimit(ctx, tx, access.TeamID)
 }
 
-// splitMembership reverses mergeMemberships. A work setting that a manager has changed since the link
-// stays with the name-only member, and a pattern that has been deleted is not restored.
-func splitMembership(ctx context.Context, tx pgx.Tx, member model.Member, link linkRow) error {
-	_, err := tx.Exec(ctx, `
-		UPDATE memberships m SET
-			user_id = NULL,
-			role = 'staff',
-			display_name = m.name_before_link,
-			name_before_link = NULL,
-			contract = COALESCE(NULLIF(m.contract, joiner.contract), former.contract),
-			weekly_hours_target = COALESCE(NULLIF(m.weekly_hours_target, joiner.weekly_hours_target), former.weekly_hours_target),
-			fixed_days = COALESCE(NULLIF(m.fixed_days, joiner.fixed_days), former.fixed_days),
-			pattern_id = CASE WHEN m.pattern_id = joiner.pattern_id THEN p.id ELSE m.pattern_id END,
-			pattern_offset_days = CASE WHEN m.pattern_id = joiner.pattern_id THEN former.pattern_offset_days ELSE m.pattern_offset_days END,
-			joined_on = former.joined_on
-		FROM jsonb_populate_record(NULL::memberships, $2) joiner,
-			jsonb_populate_record(NULL::memberships, $3) former LEFT JOIN patterns p ON p.id = former.pattern_id
-		WHERE m.id = $1`, member.ID, link.JoinedRow, link.NameOnlyRow)
+// splitMembership reverses mergeMemberships.
+func splitMembership(ctx context.Context, tx pgx.Tx, access team.Access, member model.Member, link linkRow) error {
+	joiner, err := decodeMemberBeforeLink(ctx, tx, link.JoinedRow, link.JoinedSkillIDs)
+	if err != nil {
+		return fmt.Errorf("decode joined_row: %w", err)
+	}
+	nameOnlyMember, err := decodeMemberBeforeLink(ctx, tx, link.NameOnlyRow, link.NameOnlySkillIDs)
+	if err != nil {
+		return fmt.Errorf("decode name_only_row: %w", err)
+	}
+	joiner.DisplayName, joiner.Role = member.DisplayName, member.Role
+	member.DisplayName, member.Role = nameOnlyMember.DisplayName, model.RoleStaff
+
+	if err := team.SaveMember(ctx, tx, access, splitSettings(member, nameOnlyMember, joiner)); err != nil {
+		return err
+	}
+	_, err = tx.Exec(ctx, `UPDATE memberships SET user_id = NULL, name_before_link = NULL, joined_on = $2 WHERE id = $1`,
+		member.ID, nameOnlyMember.JoinedOn)
 	if err != nil {
 		return fmt.Errorf("detach account: %w", err)
 	}
-	_, err = tx.Exec(ctx, `
-		INSERT INTO memberships (display_name, role, id, team_id, user_id, joined_on,
-			contract, weekly_hours_target, fixed_days, pattern_id, pattern_offset_days, works_shifts)
-		SELECT $1, $2, joiner.id, joiner.team_id, joiner.user_id, joiner.joined_on,
-			joiner.contract, joiner.weekly_hours_target, joiner.fixed_days, p.id, joiner.pattern_offset_days,
-			$2 = 'staff' OR joiner.works_shifts
-		FROM jsonb_populate_record(NULL::memberships, $3) joiner LEFT JOIN patterns p ON p.id = joiner.pattern_id`,
-		member.DisplayName, member.Role, link.JoinedRow)
-	return postgres.MapConstraint(err, map[string]error{"memberships_pkey": apperror.NewIDConflict()})
+	_, err = tx.Exec(ctx, `INSERT INTO memberships (id, team_id, user_id, display_name, joined_on) VALUES ($1, $2, $3, $4, $5)`,
+		joiner.ID, access.TeamID, member.UserID, joiner.DisplayName, joiner.JoinedOn)
+	if err != nil {
+		return postgres.MapConstraint(err, map[string]error{"memberships_pkey": apperror.NewIDConflict()})
+	}
+	return team.SaveMember(ctx, tx, access, joiner)
+}
+
+// decodeMemberBeforeLink reads a row that insertLink stored. It omits the pattern, skills and shift types
+// that have been deleted since.
+func decodeMemberBeforeLink(ctx context.Context, tx pgx.Tx, row json.RawMessage, skillIDs []uuid.UUID) (model.Member, error) {
+	return postgres.QueryOne[model.Member](ctx, tx, `
+		SELECT m.id, m.display_name, m.joined_on, m.contract, m.terms, m.rules, m.start_date, m.end_date, m.phone,
+			p.id AS pattern_id, m.pattern_offset_days, m.works_shifts IS NOT FALSE AS works_shifts,
+			ARRAY(SELECT id FROM skills WHERE team_id = m.team_id AND id = ANY ($2)) AS skill_ids,
+			to_jsonb(ARRAY(
+				SELECT shift_limit FROM jsonb_array_elements(m.shift_limits) shift_limit
+				JOIN shift_types s ON s.id = (shift_limit ->> 'shiftTypeId')::uuid AND NOT s.archived
+			)) AS shift_limits
+		FROM jsonb_populate_record(NULL::memberships, $1) m LEFT JOIN patterns p ON p.id = m.pattern_id`, row, skillIDs)
 }

@@ -85,16 +85,20 @@ func (s *Service) checkFailedJoinLimit(ctx context.Context, tx pgx.Tx, userID uu
 }
 
 func (s *Service) addMembership(ctx context.Context, tx pgx.Tx, userID uuid.UUID, team model.Team, onJoin JoinHook) error {
-	status, err := postgres.QueryValue[model.MemberStatus](ctx, tx,
-		`SELECT status FROM memberships WHERE user_id = $1 AND team_id = $2`, userID, team.ID)
+	member, err := postgres.QueryOne[model.Member](ctx, tx,
+		`SELECT status, end_date FROM memberships WHERE user_id = $1 AND team_id = $2`, userID, team.ID)
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
 		return fmt.Errorf("read membership status: %w", err)
 	}
-	if status == model.MemberStatusActive {
+	if member.Status == model.MemberStatusActive {
 		return nil
 	}
-	if status == model.MemberStatusRemoved {
-		return apperror.New(model.ErrorCodeRemovedFromTeam, "a member with status removed cannot rejoin by invite code")
+	now, err := s.getLocalTime(team.TimeZone)
+	if err != nil {
+		return err
+	}
+	if member.Status == model.MemberStatusRemoved || HasEmploymentEnded(member, civil.DateOf(now)) {
+		return apperror.New(model.ErrorCodeRemovedFromTeam, "a member with status removed or a past endDate cannot rejoin by invite code")
 	}
 	if err := s.activateMembership(ctx, tx, userID, team.ID, team.TimeZone, model.RoleStaff); err != nil {
 		return err
@@ -115,7 +119,7 @@ func (s *Service) activateMembership(ctx context.Context, tx pgx.Tx, userID, tea
 	_, err = tx.Exec(ctx, `
 		INSERT INTO memberships (user_id, team_id, role, works_shifts, joined_on, display_name)
 		SELECT id, $2, $3, $3 = 'staff', $4, COALESCE(NULLIF(display_name, ''), $5) FROM users WHERE id = $1
-		ON CONFLICT (user_id, team_id) DO UPDATE SET status = 'active', role = excluded.role`,
+		ON CONFLICT (user_id, team_id) DO UPDATE SET status = 'active', left_on = NULL, role = excluded.role`,
 		userID, teamID, role, civil.DateOf(now), unnamedMemberName)
 	if err != nil {
 		return fmt.Errorf("activate membership: %w", err)

@@ -11,11 +11,15 @@ import (
 	"evenrota/internal/apperror"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
+	"evenrota/internal/terms"
 )
 
+const skillIDsColumn = `ARRAY(SELECT skill_id FROM member_skills WHERE membership_id = m.id ORDER BY skill_id) AS skill_ids`
+
 const selectMembers = `
-	SELECT m.id, m.team_id, m.user_id, m.display_name, u.email, m.role, m.contract, m.weekly_hours_target,
-		m.fixed_days, m.pattern_id, m.pattern_offset_days, m.works_shifts, m.row_hidden, m.status, m.active, m.joined_on,
+	SELECT m.id, m.team_id, m.user_id, m.display_name, u.email, m.role, m.contract, m.terms, ` + skillIDsColumn + `,
+		m.shift_limits, m.rules, m.start_date, m.end_date, m.phone, m.left_on,
+		m.pattern_id, m.pattern_offset_days, m.works_shifts, m.row_hidden, m.status, m.active, m.joined_on,
 		m.user_id IS NOT NULL AND m.name_before_link IS NOT NULL AS linked,
 		m.user_id IS NULL
 			AND NOT EXISTS (SELECT FROM membership_links WHERE team_id = m.team_id AND membership_id = m.id)
@@ -23,18 +27,49 @@ const selectMembers = `
 	FROM memberships m LEFT JOIN users u ON u.id = m.user_id
 	WHERE m.team_id = $1`
 
-// GetMember returns an active or inactive member of the team, or not_found. It does not authorize.
-func GetMember(ctx context.Context, db postgres.Querier, teamID, membershipID uuid.UUID) (model.Member, error) {
-	member, err := postgres.QueryOne[model.Member](ctx, db, selectMembers+` AND m.id = $2`, teamID, membershipID)
-	return member, postgres.MapNoRows(err, apperror.NewNotFound("member"))
+// queryMembers appends clauses to selectMembers. Their parameters start at $2.
+func queryMembers(ctx context.Context, db postgres.Querier, access Access, clauses string, arguments ...any) ([]model.Member, error) {
+	members, err := postgres.QueryAll[model.Member](ctx, db, selectMembers+clauses, append([]any{access.TeamID}, arguments...)...)
+	if err != nil {
+		return nil, fmt.Errorf("read members of team %s: %w", access.TeamID, err)
+	}
+	for index := range members {
+		member := &members[index]
+		current := terms.GetOnDate(member.Terms, access.Today())
+		member.WeeklyHoursTarget, member.FixedDays, member.HourlyRate = current.WeeklyHoursTarget, current.FixedDays, current.HourlyRate
+	}
+	return members, nil
 }
 
-// ListMembers returns the active and inactive members by name.
+// GetMember returns an active or inactive member of access's team, or not_found. It does not check the caller's role.
+func GetMember(ctx context.Context, db postgres.Querier, access Access, membershipID uuid.UUID) (model.Member, error) {
+	members, err := queryMembers(ctx, db, access, ` AND m.id = $2`, membershipID)
+	if err != nil {
+		return model.Member{}, err
+	}
+	if len(members) == 0 {
+		return model.Member{}, apperror.NewNotFound("member")
+	}
+	return members[0], nil
+}
+
+// ListMembers returns the active and inactive members of access's team by name. It does not check the caller's role.
+func ListMembers(ctx context.Context, db postgres.Querier, access Access) ([]model.Member, error) {
+	return queryMembers(ctx, db, access, ` ORDER BY lower(m.display_name), m.id`)
+}
+
+// ListMembers returns the active and inactive members by name, to a manager.
 func (s *Service) ListMembers(ctx context.Context, userID, teamID uuid.UUID) ([]model.Member, error) {
-	if _, err := s.Authorize(ctx, userID, teamID, ManagersOnly); err != nil {
+	access, err := s.Authorize(ctx, userID, teamID, ManagersOnly)
+	if err != nil {
 		return nil, err
 	}
-	return postgres.QueryAll[model.Member](ctx, s.pool, selectMembers+` ORDER BY lower(m.display_name), m.id`, teamID)
+	return ListMembers(ctx, s.pool, access)
+}
+
+// HasEmploymentEnded reports whether member's end date is before today.
+func HasEmploymentEnded(member model.Member, today civil.Date) bool {
+	return member.EndDate != nil && member.EndDate.Before(today)
 }
 
 // ListColleagues returns what staff may know of the active members, by name.
@@ -43,7 +78,7 @@ func (s *Service) ListColleagues(ctx context.Context, userID, teamID uuid.UUID) 
 		return nil, err
 	}
 	return postgres.QueryAll[model.Colleague](ctx, s.pool, `
-		SELECT id, display_name, role, user_id IS NOT NULL AS has_account FROM memberships
+		SELECT id, display_name, role, user_id IS NOT NULL AS has_account, `+skillIDsColumn+` FROM memberships m
 		WHERE team_id = $1 AND active ORDER BY lower(display_name), id`, teamID)
 }
 
@@ -54,7 +89,7 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, c
 		ids          []uuid.UUID
 		displayNames []string
 		contracts    []model.Contract
-		hoursTargets []float64
+		histories [][]model.Terms
 	)
 	for index, creation := range creations {
 		id := model.GetOrDefault(creation.ID, uuid.New())
@@ -64,21 +99,20 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, c
 		ids = append(ids, id)
 		displayNames = append(displayNames, creation.DisplayName)
 		contracts = append(contracts, model.GetOrDefault(creation.Contract, model.ContractFullTime))
-		hoursTargets = append(hoursTargets, model.GetOrDefault(creation.WeeklyHoursTarget, 0))
+		histories = append(histories, terms.NewHistory(model.GetOrDefault(creation.WeeklyHoursTarget, 0)))
 	}
 
 	return RunLocked(ctx, s, userID, teamID, ManagersOnly, func(tx pgx.Tx, access Access) ([]model.Member, error) {
 		_, err := tx.Exec(ctx, `
-			INSERT INTO memberships (team_id, joined_on, id, display_name, contract, weekly_hours_target)
-			SELECT $1, $2, * FROM unnest($3::uuid[], $4::text[], $5::text[], $6::float8[])
-			ON CONFLICT (id) DO NOTHING`, teamID, access.Today(), ids, displayNames, contracts, hoursTargets)
+			INSERT INTO memberships (team_id, joined_on, id, display_name, contract, terms)
+			SELECT $1, $2, * FROM ROWS FROM (unnest($3::uuid[], $4::text[], $5::text[]), jsonb_array_elements($6))
+			ON CONFLICT (id) DO NOTHING`, teamID, access.Today(), ids, displayNames, contracts, histories)
 		if err != nil {
 			return nil, fmt.Errorf("insert members: %w", err)
 		}
-		members, err := postgres.QueryAll[model.Member](ctx, tx,
-			selectMembers+` AND m.id = ANY($2) ORDER BY array_position($2, m.id)`, teamID, ids)
+		members, err := queryMembers(ctx, tx, access, ` AND m.id = ANY($2) ORDER BY array_position($2, m.id)`, ids)
 		if err != nil {
-			return nil, fmt.Errorf("read inserted members: %w", err)
+			return nil, err
 		}
 		if len(members) < len(ids) {
 			return nil, apperror.NewIDConflict()
