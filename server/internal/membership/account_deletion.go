@@ -14,7 +14,7 @@ import (
 	"evenrota/internal/team"
 )
 
-// DeleteAccount leaves every team and erases the user with their sessions, leave and availability.
+// DeleteAccount leaves every team and erases the user with their sessions, phone numbers, leave and availability.
 // The memberships stay without an account, so rosters keep the name.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	_, err := s.transactions.Run(ctx, userID, func(tx pgx.Tx) error {
@@ -26,6 +26,11 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 		}
 		if err := availability.DeleteRecords(ctx, tx, userID); err != nil {
 			return err
+		}
+		if _, err := tx.Exec(ctx, `
+			WITH links AS (UPDATE membership_links SET joined_row = joined_row - 'phone', name_only_row = name_only_row - 'phone' WHERE user_id = $1)
+			UPDATE memberships SET phone = NULL WHERE user_id = $1`, userID); err != nil {
+			return fmt.Errorf("erase phone numbers of user %s: %w", userID, err)
 		}
 		if _, err := tx.Exec(ctx, `DELETE FROM users WHERE id = $1`, userID); err != nil {
 			return fmt.Errorf("delete user %s: %w", userID, err)
@@ -50,7 +55,7 @@ func (s *Service) leaveAllTeams(ctx context.Context, tx pgx.Tx, userID uuid.UUID
 		if err != nil {
 			return err
 		}
-		if err := endOwnMembership(ctx, tx, access); err != nil {
+		if err := recordDeparture(ctx, tx, access, access.MembershipID, access.DisplayName); err != nil {
 			return err
 		}
 	}

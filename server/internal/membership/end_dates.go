@@ -5,11 +5,14 @@ import (
 	"errors"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"evenrota/internal/civil"
 	"evenrota/internal/model"
+	"evenrota/internal/postgres"
 	"evenrota/internal/roster"
 	"evenrota/internal/team"
 )
@@ -17,32 +20,40 @@ import (
 // EndExpired gives the status left to each member whose end date has passed and whose last published
 // shift is over. A team's only manager stays until it has another.
 func (s *Service) EndExpired(ctx context.Context) error {
-	teamIDs, err := s.teams.ListIDsWithEndingMembers(ctx)
+	// No time zone is more than a day ahead of UTC.
+	teamIDs, err := postgres.QueryColumn[uuid.UUID](ctx, s.pool,
+		`SELECT DISTINCT team_id FROM memberships WHERE active AND end_date <= $1`, civil.DateOf(s.clock.Now().UTC()))
 	if err != nil {
 		return fmt.Errorf("list teams with members at their end date: %w", err)
 	}
 	for _, teamID := range teamIDs {
-		err = errors.Join(err, s.teams.ExecLockedAsTeam(ctx, teamID, func(tx pgx.Tx, access team.Access) error {
-			return endExpiredMemberships(ctx, tx, access)
+		err = errors.Join(err, s.teams.ExecLockedWithoutCaller(ctx, teamID, func(tx pgx.Tx, now time.Time) error {
+			return endExpiredMemberships(ctx, tx, teamID, now)
 		}))
 	}
 	return err
 }
 
-func endExpiredMemberships(ctx context.Context, tx pgx.Tx, access team.Access) error {
+func endExpiredMemberships(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, now time.Time) error {
+	access, err := postgres.QueryOne[team.Access](ctx, tx, `SELECT id AS team_id, name AS team_name, time_zone FROM teams WHERE id = $1`, teamID)
+	if err != nil {
+		return fmt.Errorf("read team %s: %w", teamID, err)
+	}
+	access.Now = now
 	members, err := team.ListMembers(ctx, tx, access)
 	if err != nil {
 		return err
 	}
-	hasUnfinishedShift, err := findMembersWithUnfinishedShifts(ctx, tx, access)
-	if err != nil {
-		return err
-	}
 	for index, member := range members {
-		hasOtherManager := slices.ContainsFunc(members, func(other model.Member) bool {
-			return other.Active && other.Role == model.RoleManager && other.ID != member.ID
-		})
-		if !member.Active || !team.HasEmploymentEnded(member, access.Today()) || hasUnfinishedShift[member.ID] || !hasOtherManager {
+		isOtherManager := func(other model.Member) bool { return other.Active && other.Role == model.RoleManager && other.ID != member.ID }
+		if !member.Active || !team.HasEmploymentEnded(member, access.Today()) || !slices.ContainsFunc(members, isOtherManager) {
+			continue
+		}
+		hasShift, err := hasUnfinishedPublishedShift(ctx, tx, access, member.ID)
+		if err != nil {
+			return err
+		}
+		if hasShift {
 			continue
 		}
 		members[index].Active = false
@@ -56,24 +67,25 @@ func endExpiredMemberships(ctx context.Context, tx pgx.Tx, access team.Access) e
 	return nil
 }
 
-// findMembersWithUnfinishedShifts returns the set of memberships with a published shift that ends after access.Now.
-func findMembersWithUnfinishedShifts(ctx context.Context, tx pgx.Tx, access team.Access) (map[uuid.UUID]bool, error) {
+func hasUnfinishedPublishedShift(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID) (bool, error) {
 	versions, err := roster.ListPublishedVersions(ctx, tx, access.TeamID, access.Today().AddDays(-1))
 	if err != nil {
-		return nil, err
+		return false, err
 	}
-	membershipIDs := map[uuid.UUID]bool{}
 	for _, version := range versions {
 		resolver := roster.NewShiftResolver(version.Snapshot)
 		for _, assignment := range version.Snapshot.Assignments {
+			if assignment.MembershipID != membershipID {
+				continue
+			}
 			intervals, err := resolver.Resolve(assignment).ListIntervals()
 			if err != nil {
-				return nil, err
+				return false, err
 			}
 			if intervals[len(intervals)-1].EndsAt.After(access.Now) {
-				membershipIDs[assignment.MembershipID] = true
+				return true, nil
 			}
 		}
 	}
-	return membershipIDs, nil
+	return false, nil
 }

@@ -23,10 +23,10 @@ func buildJoinMessage(access team.Access, restoredShiftCount int) notification.M
 	return message
 }
 
-// buildDepartureMessage tells managers that the caller has left, with clearedShiftCount shifts to cover.
-func buildDepartureMessage(access team.Access, clearedShiftCount int) notification.Message {
+// buildDepartureMessage tells managers that a member has left, with clearedShiftCount shifts to cover.
+func buildDepartureMessage(displayName string, clearedShiftCount int) notification.Message {
 	return notification.Message{
-		Kind: model.NotificationKindMemberLeft, Title: access.DisplayName + " left the team",
+		Kind: model.NotificationKindMemberLeft, Title: displayName + " left the team",
 		Body: formatShiftOutcome(clearedShiftCount, "cleared"),
 	}
 }
@@ -35,6 +35,13 @@ func buildRemovalMessage(access team.Access) notification.Message {
 	return notification.Message{
 		Kind: model.NotificationKindMemberRemoved, Title: "You were removed from " + access.TeamName,
 		Body: "You no longer have shifts there or see its rosters. If that’s a mistake, ask a manager to restore you.",
+	}
+}
+
+func buildEndDateMessage(access team.Access) notification.Message {
+	return notification.Message{
+		Kind: model.NotificationKindMemberRemoved, Title: "You’ve finished at " + access.TeamName,
+		Body: "Your last day has passed, so you no longer see its rosters. If that’s a mistake, ask a manager to restore you.",
 	}
 }
 

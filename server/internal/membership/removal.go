@@ -36,7 +36,7 @@ func (s *Service) Remove(ctx context.Context, userID, teamID, membershipID uuid.
 // LeaveTeam ends the caller's own membership.
 func (s *Service) LeaveTeam(ctx context.Context, userID, teamID uuid.UUID) error {
 	return team.ExecLocked(ctx, s.teams, userID, teamID, team.AnyMember, func(tx pgx.Tx, access team.Access) error {
-		return endOwnMembership(ctx, tx, access)
+		return recordDeparture(ctx, tx, access, access.MembershipID, access.DisplayName)
 	})
 }
 
@@ -58,12 +58,13 @@ func (s *Service) DeleteMember(ctx context.Context, userID, teamID, membershipID
 	})
 }
 
-func endOwnMembership(ctx context.Context, tx pgx.Tx, access team.Access) error {
-	shiftCount, err := endMembership(ctx, tx, access, access.MembershipID, model.MemberStatusLeft)
+// recordDeparture gives a member the status left, and tells the managers if that clears any shift.
+func recordDeparture(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID, displayName string) error {
+	shiftCount, err := endMembership(ctx, tx, access, membershipID, model.MemberStatusLeft)
 	if err != nil || shiftCount == 0 {
 		return err
 	}
-	return notifyManagers(ctx, tx, access, buildDepartureMessage(access, shiftCount))
+	return notifyManagers(ctx, tx, access, buildDepartureMessage(displayName, shiftCount))
 }
 
 // endMembership ends access, lapses the member's shift requests, and clears the assignments that have

@@ -4,6 +4,7 @@ package membership
 import (
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"evenrota/internal/clock"
 	"evenrota/internal/team"
 	"evenrota/internal/transaction"
 )
@@ -11,11 +12,12 @@ import (
 // Service implements the use cases that end, restore or link a membership.
 type Service struct {
 	pool         *pgxpool.Pool
+	clock clock.Clock
 	teams        *team.Service
 	transactions *transaction.Runner
 }
 
 // NewService returns a Service.
-func NewService(pool *pgxpool.Pool, teams *team.Service, transactions *transaction.Runner) *Service {
-	return &Service{pool: pool, teams: teams, transactions: transactions}
+func NewService(pool *pgxpool.Pool, clock clock.Clock, teams *team.Service, transactions *transaction.Runner) *Service {
+	return &Service{pool: pool, clock: clock, teams: teams, transactions: transactions}
 }

@@ -14,7 +14,7 @@ import (
 // setUpAda gives Ada a value in every work setting but the hours target.
 func setUpAda(ward *apitest.Ward) model.Member {
 	return updateMember(ward, ward.Ada.MembershipID, fields{
-		"skillIds": []uuid.UUID{ward.AddSkill("Nurse").ID}, "shiftLimits": []model.ShiftLimit{{ShiftTypeID: ward.Night, MaxCount: 4}},
+		"skillIds": []uuid.UUID{ward.AddSkill("Nurse")}, "shiftLimits": []model.ShiftLimit{{ShiftTypeID: ward.Night, MaxCount: 4}},
 		"rules": fields{"maxConsecutiveNights": nil}, "startDate": "2027-01-04", "endDate": "2027-12-31", "phone": "07700 900123",
 		"hourlyRate": 1300, "effectiveDate": monday,
 	})
@@ -23,7 +23,7 @@ func setUpAda(ward *apitest.Ward) model.Member {
 // addEntry adds a name-only member whose work settings differ from those of setUpAda.
 func addEntry(ward *apitest.Ward) model.Member {
 	return updateMember(ward, ward.AddMembersByName("Ada L")[0], fields{
-		"skillIds": []uuid.UUID{ward.AddSkill("Driver").ID}, "shiftLimits": []model.ShiftLimit{{ShiftTypeID: ward.Morning}},
+		"skillIds": []uuid.UUID{ward.AddSkill("Driver")}, "shiftLimits": []model.ShiftLimit{{ShiftTypeID: ward.Morning}},
 		"rules": fields{"maxConsecutiveDays": 3}, "phone": "020 7946 0958", "weeklyHoursTarget": 30,
 	})
 }
@@ -79,7 +79,7 @@ func TestUnlinkGivesEachMemberTheirSettingsBack(t *testing.T) {
 
 func TestSettingsChangedWhileLinkedStayWithTheEntry(t *testing.T) {
 	ward := apitest.NewWard(t)
-	ada, entry, cookID := setUpAda(ward), addEntry(ward), ward.AddSkill("Cook").ID
+	ada, entry, cookID := setUpAda(ward), addEntry(ward), ward.AddSkill("Cook")
 	linkAdaTo(ward, entry)
 	updateMember(ward, entry.ID, fields{"skillIds": append(ada.SkillIDs, cookID), "weeklyHoursTarget": 20})
 

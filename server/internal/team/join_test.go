@@ -6,6 +6,7 @@ import (
 	"testing"
 	"time"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
@@ -39,6 +40,7 @@ func TestJoinerBecomesStaffFromTheTeamsToday(t *testing.T) {
 		ID: staff.MembershipID, TeamID: team.ID, UserID: &staff.User.ID, Email: &staff.User.Email,
 		DisplayName: "Ben Carter", Role: model.RoleStaff, Contract: model.ContractFullTime,
 		FixedDays: []int{}, WorksShifts: true,
+		Terms: []model.Terms{{FixedDays: []int{}}}, SkillIDs: []uuid.UUID{}, ShiftLimits: []model.ShiftLimit{},
 		Status: model.MemberStatusActive, Active: true, JoinedOn: apitest.ParseDate("2027-01-24"),
 	}
 	assert.Equal(t, expected, team.GetMember(staff.MembershipID))

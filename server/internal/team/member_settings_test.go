@@ -86,7 +86,7 @@ func TestEmptyValuesClearTheSettings(t *testing.T) {
 	ward := apitest.NewWard(t)
 	expected := ward.GetMember(ward.Ada.MembershipID)
 	updateMember(ward.Team, expected.ID, fields{
-		"skillIds": []uuid.UUID{ward.AddSkill("Nurse").ID}, "shiftLimits": []model.ShiftLimit{{ShiftTypeID: ward.Night}},
+		"skillIds": []uuid.UUID{ward.AddSkill("Nurse")}, "shiftLimits": []model.ShiftLimit{{ShiftTypeID: ward.Night}},
 		"rules": fields{"maxConsecutiveDays": 3}, "startDate": "2027-01-04", "endDate": "2027-12-31",
 		"phone": "+44 (0)20 7946-0958 ext. 12", "hourlyRate": 1260,
 	}).RequireStatus(http.StatusOK)
@@ -105,7 +105,7 @@ func TestInvalidSettingNamesItsField(t *testing.T) {
 		update                      fields
 		expectedField, expectedRule string
 	}{
-		{fields{"skillIds": []uuid.UUID{otherTeam.AddSkill("Nurse").ID}}, "skillIds", "unknown_id"},
+		{fields{"skillIds": []uuid.UUID{otherTeam.AddSkill("Nurse")}}, "skillIds", "unknown_id"},
 		{fields{"shiftLimits": []model.ShiftLimit{{ShiftTypeID: otherTeam.AddShiftType(apitest.Night).ID}}}, "shiftLimits[0].shiftTypeId", "unknown_id"},
 		{fields{"shiftLimits": []model.ShiftLimit{{ShiftTypeID: ward.Night}, {ShiftTypeID: ward.Night, MaxCount: 2}}}, "shiftLimits", "unique"},
 		{fields{"startDate": "2027-03-02", "endDate": "2027-03-01"}, "endDate", "not_before"},

@@ -37,6 +37,7 @@ func TestMemberAddedByNameIsStaffWithoutAnAccount(t *testing.T) {
 	expected := model.Member{
 		ID: membershipID, TeamID: team.ID, DisplayName: "Hana", Role: model.RoleStaff, Contract: model.ContractPartTime,
 		WeeklyHoursTarget: 22.5, FixedDays: []int{}, WorksShifts: true,
+		Terms: []model.Terms{{WeeklyHoursTarget: 22.5, FixedDays: []int{}}}, SkillIDs: []uuid.UUID{}, ShiftLimits: []model.ShiftLimit{},
 		Status: model.MemberStatusActive, Active: true, Deletable: true, JoinedOn: apitest.ParseDate("2027-01-25"),
 	}
 	assert.Equal(t, expected, team.GetMember(membershipID))
@@ -111,9 +112,9 @@ func TestColleaguesShowOnlyTheNamesAndRolesOfActiveMembers(t *testing.T) {
 	response := staff.Get(team.Path("colleagues"))
 
 	expected := fmt.Sprintf(`{"colleagues": [
-		{"id": %q, "displayName": "Ben", "role": "staff", "hasAccount": true},
-		{"id": %q, "displayName": "hana", "role": "staff", "hasAccount": false},
-		{"id": %q, "displayName": "Manager", "role": "manager", "hasAccount": true}
+		{"id": %q, "displayName": "Ben", "role": "staff", "hasAccount": true, "skillIds": []},
+		{"id": %q, "displayName": "hana", "role": "staff", "hasAccount": false, "skillIds": []},
+		{"id": %q, "displayName": "Manager", "role": "manager", "hasAccount": true, "skillIds": []}
 	]}`, staff.MembershipID, membershipIDs[0], team.Manager.MembershipID)
 	assert.JSONEq(t, expected, string(response.Body))
 }
@@ -129,6 +130,7 @@ func TestUpdateMemberStoresEachField(t *testing.T) {
 
 	expected.DisplayName, expected.Contract, expected.WeeklyHoursTarget = "Hana", model.ContractCasual, 37.5
 	expected.FixedDays, expected.PatternID, expected.PatternOffsetDays = []int{0, 6}, &pattern.ID, 2
+	expected.Terms = []model.Terms{{WeeklyHoursTarget: 37.5, FixedDays: []int{0, 6}}}
 	assert.Equal(t, expected, team.GetMember(expected.ID))
 }
 
@@ -156,6 +158,7 @@ func TestUpdateMemberClearsFieldsWithEmptyValues(t *testing.T) {
 		RequireStatus(http.StatusOK)
 
 	expected.PatternID, expected.PatternOffsetDays, expected.FixedDays, expected.WeeklyHoursTarget = nil, 0, []int{}, 0
+	expected.Terms = []model.Terms{{FixedDays: []int{}}}
 	assert.Equal(t, expected, team.GetMember(expected.ID))
 }
 

@@ -10,7 +10,12 @@ export function isWithinDates(date, { startDate, endDate }) {
   return (!startDate || startDate <= date) && (!endDate || date <= endDate);
 }
 
-/** Returns the `weeklyHoursTarget` and `hourlyRate` in effect on `date`. */
+/** Employment also ends on the day on which a member leaves the team or is removed. */
+export function isEmployedOn(member, date) {
+  return isWithinDates(date, member) && isWithinDates(date, { endDate: member.leftOn });
+}
+
+/** Returns the `weeklyHoursTarget`, `fixedDays` and `hourlyRate` in effect on `date`. */
 export function getTermsOnDate({ terms }, date) {
   return terms.findLast(({ effectiveDate }) => effectiveDate === null || effectiveDate <= date);
 }
@@ -27,8 +32,9 @@ export function getEvenPartMinutes(hours, index, partCount) {
 
 /** Spreads the weekly target over the fixed days, or over all seven. It is 0 outside employment. */
 export function getDailyTargetMinutes(member, date) {
-  const weekdays = member.fixedDays.length > 0 ? member.fixedDays : ALL_WEEKDAYS;
+  const { fixedDays, weeklyHoursTarget } = getTermsOnDate(member, date);
+  const weekdays = fixedDays.length > 0 ? fixedDays : ALL_WEEKDAYS;
   const index = weekdays.indexOf(getWeekday(date));
-  if (index < 0 || !isWithinDates(date, member)) return 0;
-  return getEvenPartMinutes(getTermsOnDate(member, date).weeklyHoursTarget, index, weekdays.length);
+  if (index < 0 || !isEmployedOn(member, date)) return 0;
+  return getEvenPartMinutes(weeklyHoursTarget, index, weekdays.length);
 }

@@ -83,10 +83,26 @@ describe('due hours', () => {
     expect(getDueHours(schedule, TWO_WEEKS).dueMinutes).toBe(25 * 60);
   });
 
+  test('are spread over the fixed days that applied on each date', () => {
+    const terms = [
+      { effectiveDate: null, weeklyHoursTarget: 16, fixedDays: [1, 2] },
+      { effectiveDate: '2027-03-08', weeklyHoursTarget: 16, fixedDays: [4, 5] },
+    ];
+    const schedule = buildSchedule({ terms, fixedDays: [4, 5] });
+
+    expect(getDueHours(schedule, ['2027-03-01']).dueMinutes).toBe(8 * 60);
+  });
+
+  test('end on the day on which a member left', () => {
+    const schedule = buildSchedule({ weeklyHoursTarget: 35, leftOn: '2027-03-07' });
+
+    expect(getDueHours(schedule, TWO_WEEKS).dueMinutes).toBe(35 * 60);
+  });
+
   test('follow a change of terms from its effective date', () => {
     const terms = [
-      { effectiveDate: null, weeklyHoursTarget: 35 },
-      { effectiveDate: '2027-03-08', weeklyHoursTarget: 20 },
+      { effectiveDate: null, weeklyHoursTarget: 35, fixedDays: [] },
+      { effectiveDate: '2027-03-08', weeklyHoursTarget: 20, fixedDays: [] },
     ];
 
     expect(getDueHours(buildSchedule({ terms }), TWO_WEEKS).dueMinutes).toBe(55 * 60);

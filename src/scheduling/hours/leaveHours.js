@@ -8,7 +8,7 @@ import {
   isDateInRange,
   listDates,
 } from '../../utils/time/dates';
-import { getEvenPartMinutes, getTermsOnDate, isWithinDates } from './contracts';
+import { getEvenPartMinutes, getTermsOnDate, isEmployedOn } from './contracts';
 
 const WORKING_DAYS_PER_WEEK = 5;
 
@@ -17,18 +17,22 @@ const WORKING_DAYS_PER_WEEK = 5;
  * every seven days count a fifth of it. The result is rounded to two decimal places.
  */
 export function getDefaultLeaveHours(member, { startDate, endDate }) {
-  const { fixedDays } = member;
-  const isCounted = (date, index) =>
-    fixedDays.length > 0
-      ? fixedDays.includes(getWeekday(date))
-      : index % DAYS_PER_WEEK < WORKING_DAYS_PER_WEEK;
-  const dates = listDates(startDate, countDaysBetween(startDate, endDate) + 1).filter(isCounted);
-  const targetSum = sumBy(dates, (date) => getTermsOnDate(member, date).weeklyHoursTarget);
-  return Math.round((100 * targetSum) / (fixedDays.length || WORKING_DAYS_PER_WEEK)) / 100;
+  function getDateHours(date, index) {
+    const { fixedDays, weeklyHoursTarget } = getTermsOnDate(member, date);
+    const isCounted =
+      fixedDays.length > 0
+        ? fixedDays.includes(getWeekday(date))
+        : index % DAYS_PER_WEEK < WORKING_DAYS_PER_WEEK;
+    return isCounted ? weeklyHoursTarget / (fixedDays.length || WORKING_DAYS_PER_WEEK) : 0;
+  }
+  const dates = listDates(startDate, countDaysBetween(startDate, endDate) + 1);
+  return Math.round(100 * sumBy(dates.map(getDateHours), Number)) / 100;
 }
 
-// An entry's hours are spread over its fixed days, or over all its days if it contains none.
-function getEntryMinutes({ startDate, endDate, hours }, fixedDays, date) {
+// An entry's hours are spread over the fixed days that apply at its start, or over all its days if it
+// contains none.
+function getEntryMinutes({ startDate, endDate, hours }, member, date) {
+  const { fixedDays } = getTermsOnDate(member, startDate);
   const getOffset = (otherDate) => getDayNumber(otherDate) - getDayNumber(startDate);
   const offsets = [...Array(getOffset(endDate) + 1).keys()];
   const fixedOffsets = offsets.filter((offset) =>
@@ -46,11 +50,11 @@ function getEntryMinutes({ startDate, endDate, hours }, fixedDays, date) {
  * @param {Pick<import('../roster/rosterContext').MemberSchedule, 'member' | 'leave'>} schedule
  */
 export function findCountedLeave({ member, leave }, date) {
-  if (!isWithinDates(date, member)) return null;
+  if (!isEmployedOn(member, date)) return null;
   const isSick = ({ entry }) => Number(entry.type === 'sick');
   const [countedLeave = null] = leave
     .filter((entry) => entry.status === 'approved' && isDateInRange(date, entry))
-    .map((entry) => ({ entry, minutes: getEntryMinutes(entry, member.fixedDays, date) }))
+    .map((entry) => ({ entry, minutes: getEntryMinutes(entry, member, date) }))
     .sort((first, second) => isSick(second) - isSick(first) || second.minutes - first.minutes);
   return countedLeave;
 }
