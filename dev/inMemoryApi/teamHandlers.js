@@ -8,6 +8,7 @@ import {
   findRecord,
   getTimestamp,
   insertRecord,
+  updateRecord,
 } from './records';
 
 const handleNoContent = () => undefined;
@@ -17,6 +18,15 @@ function getTeamDetail(data, { parameters }) {
   return team.role === 'manager'
     ? { ...team, inviteCode: data.inviteCode, quota: data.quota }
     : team;
+}
+
+/** Unlike the server, it takes every change of terms to be the latest, and in effect today. */
+function updateMember({ members }, { parameters, body: { effectiveDate, ...update } }) {
+  const member = updateRecord(findRecord(members, parameters.membershipId), update);
+  const { weeklyHoursTarget, fixedDays, hourlyRate } = member;
+  if (effectiveDate) member.terms.push({ effectiveDate });
+  Object.assign(member.terms.at(-1), { weeklyHoursTarget, fixedDays, hourlyRate });
+  return member;
 }
 
 function linkMember(data, { parameters, body }) {
@@ -66,10 +76,11 @@ export const teamHandlers = {
   listColleagues: ({ members }) => ({
     colleagues: members
       .filter(({ active }) => active)
-      .map(({ id, displayName, role, userId }) => ({
+      .map(({ id, displayName, role, userId, skillIds }) => ({
         id,
         displayName,
         role,
+        skillIds,
         hasAccount: userId !== null,
       })),
   }),
@@ -79,7 +90,7 @@ export const teamHandlers = {
       insertRecord(members, buildMember({ ...parameters, ...member, userId: null, email: null })),
     ),
   }),
-  updateMember: buildUpdateHandler('members', 'membershipId'),
+  updateMember,
   removeMember: buildUpdateHandler('members', 'membershipId', { status: 'removed', active: false }),
   restoreMember: buildUpdateHandler('members', 'membershipId', {
     status: 'active',

@@ -126,7 +126,7 @@ func newServices(dependencies Dependencies) httpapi.Services {
 		Teams:         teams,
 		Setup:         setup.NewService(pool, teams),
 		Rosters:       rosters,
-		Memberships:   membership.NewService(pool, teams, transactions),
+		Memberships:   membership.NewService(pool, clock, teams, transactions),
 		Notifications: notifications,
 		Availability:  availability.NewService(pool, teams),
 		Billing:       billing.NewService(pool, clock, teams, dependencies.ReceiptVerifier),

@@ -23,6 +23,7 @@ func (a *Application) listJobs() []job {
 		{"retry failed pushes", "* * * * *", a.Services.Notifications.RetryPushes},
 		{"email unread notifications", "* * * * *", a.Services.Notifications.EmailUnread},
 		{"lapse started shift requests", "* * * * *", a.Services.ShiftRequests.LapseStartedRequests},
+		{"end expired memberships", "* * * * *", a.Services.Memberships.EndExpired},
 		{"delete expired codes and sessions", "5 * * * *", a.Services.Auth.DeleteExpired},
 		{"delete old failed joins and publish usage", "10 * * * *", a.Services.Teams.DeleteExpired},
 		{"delete old notifications", "15 3 * * *", a.Services.Notifications.DeleteExpired},

@@ -27,13 +27,14 @@ func (s *Service) ListAssignments(ctx context.Context, userID, rosterID uuid.UUI
 func (s *Service) ListMemberAssignments(
 	ctx context.Context, userID, teamID, membershipID uuid.UUID, startDate, endDate civil.Date,
 ) ([]model.Assignment, error) {
-	if _, err := s.teams.Authorize(ctx, userID, teamID, team.ManagersOnly); err != nil {
+	access, err := s.teams.Authorize(ctx, userID, teamID, team.ManagersOnly)
+	if err != nil {
 		return nil, err
 	}
 	if endDate.Before(startDate) {
 		return nil, apperror.NewInvalidField("endDate", "not_before", "startDate")
 	}
-	if _, err := team.GetMember(ctx, s.pool, teamID, membershipID); err != nil {
+	if _, err := team.GetMember(ctx, s.pool, access, membershipID); err != nil {
 		return nil, err
 	}
 	return postgres.QueryAll[model.Assignment](ctx, s.pool,
