@@ -457,7 +457,7 @@ components:
           type: string
           nullable: true
           maxLength: 40
-          pattern: '^[+( ]*([0-9][ ()./-]*){3,}((x|ext\.?) ?[0-9]+)?$'
+          pattern: '^[+( ]*([0-9][ ()./-]*){3,17}((x|ext\.?) ?[0-9]+)?$'
           description: Stored as typed, such as `+44 (0)20 7946 0958 ext. 12`.
           x-go-type: nullable.Nullable[string]
           x-go-type-import: { path: github.com/oapi-codegen/nullable }

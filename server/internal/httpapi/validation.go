@@ -25,7 +25,7 @@ var (
 	latestDate   = civil.NewDate(2199, time.December, 31)
 
 	clockTimePattern = regexp.MustCompile(`^([01][0-9]|2[0-3]):[0-5][0-9]$`)
-	phonePattern = regexp.MustCompile(`^[+( ]*([0-9][ ()./-]*){3,}((x|ext\.?) ?[0-9]+)?$`)
+	phonePattern = regexp.MustCompile(`^[+( ]*([0-9][ ()./-]*){3,17}((x|ext\.?) ?[0-9]+)?$`)
 	timeZonePattern  = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
 
 	bodyValidator = newBodyValidator()

@@ -53,7 +53,7 @@ function AcknowledgmentRow({ member }) {
   return (
     <ListRow
       accessible
-      leading={<Avatar name={displayName} tone={status === 'noAccount' ? 'muted' : 'primary'} />}
+      leading={<Avatar name={displayName} tone={status === 'noAccount' && 'muted'} />}
       title={displayName}
       subtitle={details.filter(Boolean).join(' · ')}
       trailing={indicatorsByStatus[status]}

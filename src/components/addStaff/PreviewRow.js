@@ -21,7 +21,7 @@ export const PreviewRow = memo(function PreviewRow({ displayName, weeklyHoursTar
   return (
     <ListRow
       leading={
-        <Avatar name={displayName} size={SPACING.xxl} tone={problem ? 'muted' : 'primary'} />
+        <Avatar name={displayName} size={SPACING.xxl} tone={problem && 'muted'} />
       }
       title={displayName}
       subtitle={problem && t(`addStaff.problems.${problem}`, LIMITS)}

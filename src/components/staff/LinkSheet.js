@@ -26,7 +26,7 @@ export function LinkSheet({ member, members, onLinked, onDismiss }) {
 
   const renderCandidate = ({ member: candidate, isMatch }) => (
     <ListRow
-      leading={<Avatar name={candidate.displayName} tone={isNameOnly ? 'primary' : 'muted'} />}
+      leading={<Avatar name={candidate.displayName} />}
       title={candidate.displayName}
       subtitle={candidate.email}
       trailing={isMatch && <Pill tone="success" label={t('staff.link.match')} />}
