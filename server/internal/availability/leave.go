@@ -29,7 +29,7 @@ func (s *Service) ListLeave(ctx context.Context, userID, teamID uuid.UUID, filte
 		return nil, err
 	}
 	if filter.MembershipID != nil {
-		if _, err := team.GetMember(ctx, s.pool, teamID, *filter.MembershipID); err != nil {
+		if _, err := team.GetMember(ctx, s.pool, access, *filter.MembershipID); err != nil {
 			return nil, err
 		}
 	}
