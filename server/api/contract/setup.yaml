@@ -397,7 +397,7 @@ components:
           x-go-type-import: { path: github.com/oapi-codegen/nullable }
           x-go-type-skip-optional-pointer: true
           x-omitempty: true
-          x-oapi-codegen-extra-tags: { binding: 'dive,omitempty,clocktime' }
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,clocktime' }
         requiredSkillId:
           type: string
           format: uuid

@@ -25,7 +25,7 @@ var (
 	latestDate   = civil.NewDate(2199, time.December, 31)
 
 	clockTimePattern = regexp.MustCompile(`^([01][0-9]|2[0-3]):[0-5][0-9]$`)
-	phonePattern = regexp.MustCompile(`^[+( ]*([0-9][ ()./-]*){3,17}((x|ext\.?) ?[0-9]+)?$`)
+	phonePattern     = regexp.MustCompile(`^[+( ]*([0-9][ ()./-]*){3,17}((x|ext\.?) ?[0-9]+)?$`)
 	timeZonePattern  = regexp.MustCompile(`^[A-Z][\w+-]*(/[A-Z][\w+-]*)*$`)
 
 	bodyValidator = newBodyValidator()
@@ -43,7 +43,7 @@ func newBodyValidator() *validator.Validate {
 	validate.RegisterCustomTypeFunc(unwrapNullable[civil.Date], nullable.Nullable[civil.Date]{})
 	for tag, isValid := range map[string]func(string) bool{
 		"clocktime":  clockTimePattern.MatchString,
-		"phone": phonePattern.MatchString,
+		"phone":      phonePattern.MatchString,
 		"singleline": isSingleLine,
 		"nonul":      func(text string) bool { return !strings.ContainsRune(text, 0) },
 		"timezone":   isTimeZone,

@@ -45,7 +45,9 @@ func endExpiredMemberships(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, now
 		return err
 	}
 	for index, member := range members {
-		isOtherManager := func(other model.Member) bool { return other.Active && other.Role == model.RoleManager && other.ID != member.ID }
+		isOtherManager := func(other model.Member) bool {
+			return other.Active && other.Role == model.RoleManager && other.ID != member.ID
+		}
 		if !member.Active || !team.HasEmploymentEnded(member, access.Today()) || !slices.ContainsFunc(members, isOtherManager) {
 			continue
 		}

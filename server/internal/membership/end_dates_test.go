@@ -101,7 +101,7 @@ func TestEndDatesOfAllManagersLeaveOneManager(t *testing.T) {
 func TestInviteCodeDoesNotReadmitAMemberAfterTheirEndDate(t *testing.T) {
 	ward := newWardAfterAdasEndDate(t)
 
-	response := ward.Ada.Post("/teams/join", fields{"inviteCode": ward.InviteCode})
+	response := ward.Ada.Post("/teams/join", fields{"code": ward.InviteCode})
 
 	response.RequireError(http.StatusForbidden, model.ErrorCodeRemovedFromTeam)
 }

@@ -12,7 +12,7 @@ import (
 // Service implements the use cases that end, restore or link a membership.
 type Service struct {
 	pool         *pgxpool.Pool
-	clock clock.Clock
+	clock        clock.Clock
 	teams        *team.Service
 	transactions *transaction.Runner
 }

@@ -25,8 +25,8 @@ type linkRow struct {
 	MovedAssignmentDates []civil.Date
 	AccountRecordIDs     []uuid.UUID
 	NameOnlyRequestIDs   []uuid.UUID
-	JoinedSkillIDs []uuid.UUID
-	NameOnlySkillIDs []uuid.UUID
+	JoinedSkillIDs       []uuid.UUID
+	NameOnlySkillIDs     []uuid.UUID
 }
 
 // Unlink reverses Link and returns the name-only member. The account gets its former membership back,

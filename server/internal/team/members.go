@@ -9,6 +9,7 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"evenrota/internal/apperror"
+	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
 	"evenrota/internal/terms"
@@ -89,7 +90,7 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, c
 		ids          []uuid.UUID
 		displayNames []string
 		contracts    []model.Contract
-		histories [][]model.Terms
+		histories    [][]model.Terms
 	)
 	for index, creation := range creations {
 		id := model.GetOrDefault(creation.ID, uuid.New())

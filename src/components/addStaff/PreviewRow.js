@@ -20,9 +20,7 @@ export const PreviewRow = memo(function PreviewRow({ displayName, weeklyHoursTar
   const { icon, tone } = getAppearance(problem);
   return (
     <ListRow
-      leading={
-        <Avatar name={displayName} size={SPACING.xxl} tone={problem && 'muted'} />
-      }
+      leading={<Avatar name={displayName} size={SPACING.xxl} tone={problem && 'muted'} />}
       title={displayName}
       subtitle={problem && t(`addStaff.problems.${problem}`, LIMITS)}
       subtitleTone={tone}

@@ -1,5 +1,9 @@
 /** Returns the work settings of a member who has no limits, and whose terms have never changed. */
-export function createWorkSettings({ weeklyHoursTarget = 0, fixedDays = [], hourlyRate = null } = {}) {
+export function createWorkSettings({
+  weeklyHoursTarget = 0,
+  fixedDays = [],
+  hourlyRate = null,
+} = {}) {
   return {
     weeklyHoursTarget,
     fixedDays,
