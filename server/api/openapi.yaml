@@ -480,7 +480,7 @@ paths:
       tags:
         - Members
       operationId: listColleagues
-      summary: List active members' names and roles
+      summary: List active members' names, roles and skills
       responses:
         "200":
           description: OK
@@ -606,7 +606,7 @@ paths:
       summary: Restore a former member as staff
       description: Managers only. Their cleared assignments that have not started
         return to each roster that has not been published since, as they do when
-        someone who left rejoins.
+        someone who left rejoins. An `endDate` that has passed is removed.
       responses:
         "200":
           description: OK
@@ -2603,14 +2603,16 @@ components:
         - casual
     MemberStatus:
       type: string
-      description: Someone who `left` can rejoin by invite code. Someone who was
-        `removed` must be restored.
+      description: Someone who `left` can rejoin by invite code, unless their
+        `endDate` has passed. Someone who was `removed` must be restored.
       enum:
         - active
         - left
         - removed
     Member:
       type: object
+      description: "`weeklyHoursTarget`, `fixedDays` and `hourlyRate` are the `terms`
+        in effect today."
       required:
         - id
         - teamId
@@ -2621,6 +2623,14 @@ components:
         - contract
         - weeklyHoursTarget
         - fixedDays
+        - hourlyRate
+        - terms
+        - skillIds
+        - shiftLimits
+        - rules
+        - startDate
+        - endDate
+        - phone
         - patternId
         - patternOffsetDays
         - worksShifts
@@ -2630,6 +2640,7 @@ components:
         - linked
         - deletable
         - joinedOn
+        - leftOn
       properties:
         id:
           type: string
@@ -2664,6 +2675,46 @@ components:
             minimum: 0
             maximum: 6
           description: 0 is Sunday. Empty means any day.
+        hourlyRate:
+          type: integer
+          nullable: true
+          description: In the minor unit of the team's currency.
+        terms:
+          type: array
+          maxItems: 200
+          items:
+            $ref: "#/components/schemas/Terms"
+          description: In date order. Each entry is in effect until the next.
+        skillIds:
+          type: array
+          maxItems: 20
+          items:
+            type: string
+            format: uuid
+          description: Sorted by id.
+          x-go-name: SkillIDs
+        shiftLimits:
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/ShiftLimit"
+          description: Sorted by `shiftTypeId`.
+        rules:
+          $ref: "#/components/schemas/WorkingRuleOverrides"
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+          description: The last day of employment. After it, once their last published
+            shift is over, `status` becomes `left`. The team's only manager
+            stays until there is another.
+        phone:
+          type: string
+          nullable: true
         patternId:
           type: string
           format: uuid
@@ -2693,6 +2744,53 @@ components:
         joinedOn:
           type: string
           format: date
+        leftOn:
+          type: string
+          format: date
+          nullable: true
+          description: The day on which a former member left or was removed, if it is known.
+    Terms:
+      type: object
+      required:
+        - effectiveDate
+        - weeklyHoursTarget
+        - fixedDays
+        - hourlyRate
+      properties:
+        effectiveDate:
+          type: string
+          format: date
+          nullable: true
+          description: Null in the first entry.
+        weeklyHoursTarget:
+          type: number
+          format: double
+        fixedDays:
+          type: array
+          maxItems: 7
+          items:
+            type: integer
+            minimum: 0
+            maximum: 6
+        hourlyRate:
+          type: integer
+          nullable: true
+    ShiftLimit:
+      type: object
+      required:
+        - shiftTypeId
+        - maxCount
+      properties:
+        shiftTypeId:
+          type: string
+          format: uuid
+        maxCount:
+          type: integer
+          minimum: 0
+          maximum: 28
+          description: The most shifts of this type in any 28 days. 0 means never.
+          x-oapi-codegen-extra-tags:
+            binding: min=0,max=28
     MemberList:
       type: object
       required:
@@ -2783,6 +2881,74 @@ components:
             maximum: 6
           x-oapi-codegen-extra-tags:
             binding: omitnil,max=7,unique,dive,min=0,max=6
+        hourlyRate:
+          type: integer
+          nullable: true
+          minimum: 0
+          maximum: 100000000
+          x-go-type: nullable.Nullable[int]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=100000000
+        effectiveDate:
+          type: string
+          format: date
+          description: The date from which this update's `weeklyHoursTarget`, `fixedDays`
+            and `hourlyRate` apply, each until its next change. Without it they
+            correct today's values, for the whole period in which those apply. A
+            member has at most 100 `terms`.
+        skillIds:
+          type: array
+          maxItems: 20
+          items:
+            type: string
+            format: uuid
+          x-go-name: SkillIDs
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,unique
+        shiftLimits:
+          type: array
+          maxItems: 50
+          items:
+            $ref: "#/components/schemas/ShiftLimit"
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,unique=ShiftTypeID,dive
+        rules:
+          $ref: "#/components/schemas/WorkingRuleOverrides"
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          x-go-type: nullable.Nullable[civil.Date]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+          x-go-type: nullable.Nullable[civil.Date]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        phone:
+          type: string
+          nullable: true
+          maxLength: 40
+          pattern: ^[+( ]*([0-9][ ()./-]*){3,17}((x|ext\.?) ?[0-9]+)?$
+          description: Stored as typed, such as `+44 (0)20 7946 0958 ext. 12`.
+          x-go-type: nullable.Nullable[string]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,max=40,phone
         patternId:
           type: string
           format: uuid
@@ -2827,6 +2993,7 @@ components:
         - displayName
         - role
         - hasAccount
+        - skillIds
       properties:
         id:
           type: string
@@ -2837,6 +3004,13 @@ components:
           $ref: "#/components/schemas/Role"
         hasAccount:
           type: boolean
+        skillIds:
+          type: array
+          maxItems: 20
+          items:
+            type: string
+            format: uuid
+          x-go-name: SkillIDs
     ColleagueList:
       type: object
       required:
@@ -3615,7 +3789,7 @@ components:
           x-go-type-skip-optional-pointer: true
           x-omitempty: true
           x-oapi-codegen-extra-tags:
-            binding: dive,omitempty,clocktime
+            binding: omitnil,clocktime
         note:
           type: string
           maxLength: 200
@@ -4050,7 +4224,7 @@ components:
           x-go-type-skip-optional-pointer: true
           x-omitempty: true
           x-oapi-codegen-extra-tags:
-            binding: dive,omitempty,clocktime
+            binding: omitnil,clocktime
         requiredSkillId:
           type: string
           format: uuid
