@@ -7,12 +7,12 @@ import { Icon } from '../common';
 const BADGE_SIZE = 14;
 const ICON_SIZE = 10;
 
-/** A small marker on the top right corner of a chip. */
-export function CornerBadge({ icon, tone }) {
+/** A small marker on a top corner of a chip. */
+export function CornerBadge({ icon, tone, side = 'right' }) {
   const { colors, tones } = useTheme();
   return (
     <View
-      style={[styles.badge, { backgroundColor: tones[tone].text, borderColor: colors.surface }]}
+      style={[styles.badge, styles[side], { backgroundColor: tones[tone].text, borderColor: colors.surface }]}
     >
       <Icon name={icon} size={ICON_SIZE} color={colors.surface} />
     </View>
@@ -23,7 +23,6 @@ const styles = StyleSheet.create({
   badge: {
     position: 'absolute',
     top: -3,
-    right: -2,
     width: BADGE_SIZE,
     height: BADGE_SIZE,
     borderRadius: RADIUS.pill,
@@ -31,4 +30,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  left: { left: -2 },
+  right: { right: -2 },
 });

@@ -6,31 +6,40 @@ import { RADIUS, SIZES } from '../../constants/theme';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { getWeekday, parseDate } from '../../utils/time/dates';
 import { formatLongDate, formatShortWeekday } from '../../utils/format/formatDates';
+import { Icon } from '../common';
 import { GRID_TEXT_PROPS } from './gridLayout';
 
+const HOLIDAY_ICON_SIZE = 11;
+
 /** Returns the `DayLabel` props of each of `dates`. */
-export function useDayLabels(dates, dayNotes) {
+export function useDayLabels(context, dates) {
   const today = useTeamToday();
   return dates.map((date) => ({
     date,
     isToday: date === today,
-    hasNote: dayNotes.some((note) => note.date === date),
+    hasNote: context.roster.dayNotes.some((note) => note.date === date),
+    isPublicHoliday: context.isPublicHoliday(date),
   }));
 }
 
 /** What a screen reader says for a `DayLabel`. */
-export function describeDay({ date, isToday, hasNote }) {
+export function describeDay({ date, isToday, hasNote, isPublicHoliday }) {
   return [
     formatLongDate(date),
-    isToday && t('roster.grid.today'),
-    hasNote && t('roster.grid.hasNote'),
+    isToday && t('rosterViews.date.today'),
+    isPublicHoliday && t('rosterViews.date.publicHoliday'),
+    hasNote && t('rosterViews.date.hasNote'),
   ]
     .filter(Boolean)
     .join(', ');
 }
 
+export function HolidayIcon({ color }) {
+  return <Icon name="star" size={HOLIDAY_ICON_SIZE} tone="warning" color={color} />;
+}
+
 /** A weekday above its day of the month. */
-export function DayLabel({ date, isToday, hasNote, isHighlighted = isToday }) {
+export function DayLabel({ date, isToday, hasNote, isPublicHoliday, isHighlighted = isToday }) {
   const { colors, fonts } = useTheme();
   const emphasis = (isHighlighted && colors.onPrimary) || (isToday && colors.primary);
   return (
@@ -47,6 +56,11 @@ export function DayLabel({ date, isToday, hasNote, isHighlighted = isToday }) {
       >
         {parseDate(date).getDate()}
       </Text>
+      {isPublicHoliday && (
+        <View style={styles.holidayMarker}>
+          <HolidayIcon color={isHighlighted ? colors.onPrimary : undefined} />
+        </View>
+      )}
       {hasNote && (
         <View style={[styles.noteMarker, { backgroundColor: emphasis || colors.primary }]} />
       )}
@@ -64,6 +78,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   day: { fontWeight: '700', lineHeight: 18 },
+  holidayMarker: { position: 'absolute', left: 0, bottom: 7 },
   noteMarker: {
     position: 'absolute',
     right: 3,

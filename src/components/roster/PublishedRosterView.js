@@ -5,7 +5,7 @@ import { Divider } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { createReaderContext } from '../../scheduling/publications/publishedShifts';
-import { DayView } from './DayView';
+import { DayView } from './day/DayView';
 import { PeriodSwitcher } from './PeriodSwitcher';
 import { RosterGrid } from './RosterGrid';
 import { ViewSwitch } from './ViewSwitch';

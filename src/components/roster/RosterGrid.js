@@ -1,19 +1,14 @@
-import { useMemo } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { useStableCallback } from '../../hooks/ui/useStableCallback';
-import { getCellKey } from '../../scheduling/edits/assignmentChanges';
-import { getShortNames } from '../../scheduling/shifts/labels';
-import { buildCoverRows, buildGridRow, listGridMembers } from '../../scheduling/roster/weekGrid';
-import { CoverRows } from './CoverRows';
-import { GridHeader } from './GridHeader';
+import { buildCoverRows } from '../../scheduling/roster/weekGrid';
+import { useDayLabels } from './DayLabel';
 import { GRID_ROW_HEIGHT } from './gridLayout';
-import { GridRow } from './GridRow';
-
-function getRowLayout(_members, index) {
-  return { length: GRID_ROW_HEIGHT, offset: GRID_ROW_HEIGHT * index, index };
-}
+import { MemberRows } from './MemberRows';
+import { CoverRows } from './week/CoverRows';
+import { GridHeader } from './week/GridHeader';
+import { GridRow } from './week/GridRow';
 
 /**
  * One week of a roster, filling its parent. A part whose handler is absent is read-only.
@@ -41,23 +36,17 @@ export function RosterGrid({
   onGapsPress,
 }) {
   const { colors } = useTheme();
-  const members = listGridMembers(context, dates);
-  const names = getShortNames(members);
-  const proposedCells = useMemo(
-    () => new Set(proposedAssignments?.map(getCellKey)),
-    [proposedAssignments],
-  );
+  const days = useDayLabels(context, dates);
   const handleCellPress = useStableCallback(onCellPress);
   const handleMemberPress = useStableCallback(onMemberPress);
   const handleDayPress = useStableCallback(onDayPress);
   const handleGapsPress = useStableCallback(onGapsPress);
 
-  // Rows are built here, so that an edit costs nothing for members who are far off screen.
-  const renderRow = ({ item: member }) => (
+  const renderRow = (row, name) => (
     <GridRow
-      row={buildGridRow(context, member.id, dates, { proposedCells, isPublished })}
-      name={names.get(member.id)}
-      isOwnRow={member.id === ownMembershipId}
+      row={row}
+      name={name}
+      isOwnRow={row.member.id === ownMembershipId}
       onCellPress={handleCellPress}
       onMemberPress={handleMemberPress}
     />
@@ -65,19 +54,25 @@ export function RosterGrid({
 
   return (
     <View style={[styles.fill, { backgroundColor: colors.surface }]}>
-      <GridHeader dates={dates} dayNotes={context.roster.dayNotes} onDayPress={handleDayPress} />
-      <FlatList
-        data={members}
-        renderItem={renderRow}
-        getItemLayout={getRowLayout}
+      <GridHeader days={days} onDayPress={handleDayPress} />
+      <MemberRows
+        context={context}
+        dates={dates}
+        proposedAssignments={proposedAssignments}
+        isPublished={isPublished}
+        rowHeight={GRID_ROW_HEIGHT}
+        renderRow={renderRow}
         initialNumToRender={14}
-        windowSize={5}
+        windowSize={3}
         ListFooterComponent={footer}
         refreshControl={refreshControl}
-        style={styles.fill}
       />
       {!isPublished && (
-        <CoverRows rows={buildCoverRows(context, dates)} onGapsPress={handleGapsPress} />
+        <CoverRows
+          rows={buildCoverRows(context, dates)}
+          skills={context.skills}
+          onGapsPress={handleGapsPress}
+        />
       )}
     </View>
   );

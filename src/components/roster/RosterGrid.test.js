@@ -12,11 +12,11 @@ import {
   NIGHT,
 } from '../../../dev/testing/builders';
 import { renderApp, settleApp } from '../../../dev/testing/renderApp';
-import { DayColumn } from './DayColumn';
+import { DayColumn } from './week/DayColumn';
 
 // Every cell of the header, the rows and the cover is a DayColumn, so its calls show what rendered.
-jest.mock('./DayColumn', () => ({
-  DayColumn: jest.fn(jest.requireActual('./DayColumn').DayColumn),
+jest.mock('./week/DayColumn', () => ({
+  DayColumn: jest.fn(jest.requireActual('./week/DayColumn').DayColumn),
 }));
 
 const TWO_EACH_DAY = [2, 2, 2, 2, 2, 2, 2];
@@ -34,7 +34,7 @@ test('a cell reads its person, day, shift and warning', async () => {
 test('a row shows the week’s hours against the target', async () => {
   await renderGrid({ rows: { B: 'MM' }, members: [AMARA, { ...BEN, weeklyHoursTarget: 37.5 }] });
 
-  expect(screen.getByText('16/37.5 h')).toBeOnTheScreen();
+  expect(screen.getByText('16 / 37.5 h')).toBeOnTheScreen();
 });
 
 test.each([

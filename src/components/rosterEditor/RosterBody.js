@@ -1,6 +1,6 @@
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { hasAssignments } from '../../scheduling/roster/rosterContext';
-import { DayView } from '../roster/DayView';
+import { DayView } from '../roster/day/DayView';
 import { RosterGrid } from '../roster/RosterGrid';
 import { ViewSwitch } from '../roster/ViewSwitch';
 import { EmptyWeekHint } from './EmptyWeekHint';

@@ -1,71 +1,84 @@
-import { useState } from 'react';
+import { useReducer } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { RADIUS, SIZES, SPACING } from '../../constants/theme';
-import { summarizeCover } from '../../scheduling/roster/weekGrid';
-import { formatLongDate } from '../../utils/format/formatDates';
-import { FittedText, Icon, ToneText, Touchable } from '../common';
+import { RADIUS, SIZES, SPACING } from '../../../constants/theme';
+import { findRequiredSkillId, summarizeCover } from '../../../scheduling/roster/weekGrid';
+import { indexById } from '../../../utils/collections';
+import { formatLongDate } from '../../../utils/format/formatDates';
+import { FittedText, Icon, ToneText, Touchable } from '../../common';
 import { DayColumn } from './DayColumn';
-import { GRID_TEXT_PROPS, gridStyles } from './gridLayout';
-import { memoByValue } from './memoByValue';
+import { GRID_TEXT_PROPS, gridStyles } from '../gridLayout';
+import { memoByValue } from '../memoByValue';
 
 const MAXIMUM_UNCOLLAPSED_ROWS = 3;
-const ROW_HEIGHT = 24;
+const ROW_HEIGHT = 22;
 
-function CoverCount({ cover: { assignedCount, requiredCount, gapCount } }) {
+const hasGap = (cover) => cover.gapCount > 0;
+
+/** "1/2", or the skill's name where only someone with that skill can fill the gap. */
+function CoverCount({ cover, skillsById }) {
   const { colors } = useTheme();
-  const hasGap = gapCount > 0;
+  const { assignedCount, requiredCount } = cover;
+  const isGap = hasGap(cover);
+  const skill = skillsById.get(findRequiredSkillId(cover));
+  const count = requiredCount > 0 ? `${assignedCount}/${requiredCount}` : assignedCount;
+  // A long name is truncated, since shrinking would make it illegible.
+  const CountText = skill ? ToneText : FittedText;
   return (
-    <View style={[styles.count, hasGap && { backgroundColor: colors.errorContainer }]}>
-      <FittedText
-        variant="labelSmall"
-        tone={hasGap ? 'error' : 'muted'}
-        style={hasGap ? styles.gapText : styles.text}
+    <View style={[styles.count, isGap && { backgroundColor: colors.errorContainer }]}>
+      <CountText
+        {...GRID_TEXT_PROPS}
+        variant={skill ? 'labelTiny' : 'labelSmall'}
+        tone={isGap ? 'error' : 'muted'}
+        style={[isGap ? styles.gapText : styles.text, skill && styles.skillName]}
       >
-        {requiredCount > 0 ? `${assignedCount}/${requiredCount}` : assignedCount}
-      </FittedText>
+        {skill?.name ?? count}
+      </CountText>
     </View>
   );
 }
 
 /** One day's counts as one touch target, since `ROW_HEIGHT` is too small for one. */
-function CoverColumn({ names, covers, onPress }) {
+const CoverColumn = memoByValue(function CoverColumn({ names, covers, skills, onPress }) {
   const { t } = useTranslation();
   const { date } = covers[0];
-  const counts = covers.map(({ assignedCount, requiredCount }, rowIndex) =>
-    t(requiredCount > 0 ? 'roster.cover.countOfRequired' : 'roster.cover.count', {
+  const skillsById = indexById(skills);
+  const counts = covers.flatMap(({ assignedCount, requiredCount, skillGaps }, rowIndex) => [
+    t(requiredCount > 0 ? 'rosterViews.cover.countOfRequired' : 'rosterViews.cover.count', {
       name: names[rowIndex],
       assignedCount,
       requiredCount,
     }),
-  );
-  const label = t('roster.cover.dayLabel', {
+    ...skillGaps.map(({ skillId, gapCount }) =>
+      t('rosterViews.cover.missingSkill', { gapCount, skillName: skillsById.get(skillId)?.name }),
+    ),
+  ]);
+  const label = t('rosterViews.cover.dayLabel', {
     date: formatLongDate(date),
     counts: counts.join(', '),
   });
 
   return (
-    <DayColumn date={date} label={label} onPress={onPress}>
+    <DayColumn date={date} label={label} onPress={onPress && (() => onPress(covers.filter(hasGap)))}>
       {covers.map((cover, rowIndex) => (
         <View key={rowIndex} style={[styles.cell, styles.countCell]}>
-          <CoverCount cover={cover} />
+          <CoverCount cover={cover} skillsById={skillsById} />
         </View>
       ))}
     </DayColumn>
   );
-}
+});
 
-function ShiftCoverRows({ rows, onGapsPress }) {
+function ShiftCoverRows({ rows, skills, onGapsPress }) {
   const names = rows.map(({ shiftType }) => shiftType.name);
   const height = Math.max(rows.length * ROW_HEIGHT, SIZES.touchTarget);
 
   function renderColumn({ date }, dayIndex) {
     const covers = rows.map(({ cells }) => cells[dayIndex]);
-    const gaps = covers.filter(({ gapCount }) => gapCount > 0);
-    const onPress = onGapsPress && gaps.length > 0 ? () => onGapsPress(gaps) : undefined;
-    return <CoverColumn key={date} names={names} covers={covers} onPress={onPress} />;
+    const onPress = covers.some(hasGap) ? onGapsPress : undefined;
+    return <CoverColumn key={date} names={names} covers={covers} skills={skills} onPress={onPress} />;
   }
 
   return (
@@ -84,18 +97,18 @@ function ShiftCoverRows({ rows, onGapsPress }) {
   );
 }
 
-function SummaryRow({ rows, isExpanded, onToggle }) {
+function SummaryRow({ rows, skills, isExpanded, onToggle }) {
   const { t } = useTranslation();
   return (
     <View style={[gridStyles.row, styles.summaryRow]}>
       <Touchable
-        aria-label={t('roster.cover.byShift')}
+        aria-label={t('rosterViews.cover.byShift')}
         aria-expanded={isExpanded}
         onPress={onToggle}
         style={[gridStyles.nameColumn, styles.toggle]}
       >
         <ToneText {...GRID_TEXT_PROPS} variant="labelMedium" tone="primary">
-          {t('roster.cover.title')}
+          {t('rosterViews.cover.title')}
         </ToneText>
         <Icon
           name={isExpanded ? 'chevron-down' : 'chevron-up'}
@@ -106,8 +119,8 @@ function SummaryRow({ rows, isExpanded, onToggle }) {
       {summarizeCover(rows).map((cover) => (
         <CoverColumn
           key={cover.date}
-          names={[t('roster.cover.allShifts')]}
-          covers={[cover]}
+          names={[t('rosterViews.cover.allShifts')]}
+          covers={[cover]} skills={skills}
           onPress={onToggle}
         />
       ))}
@@ -116,9 +129,9 @@ function SummaryRow({ rows, isExpanded, onToggle }) {
 }
 
 /** Assigned against required, under the grid. `rows` comes from `buildCoverRows`. */
-export const CoverRows = memoByValue(function CoverRows({ rows, onGapsPress }) {
+export const CoverRows = memoByValue(function CoverRows({ rows, skills, onGapsPress }) {
   const { colors } = useTheme();
-  const [isExpanded, setIsExpanded] = useState(false);
+  const [isExpanded, toggleExpanded] = useReducer((wasExpanded) => !wasExpanded, false);
   const isCollapsible = rows.length > MAXIMUM_UNCOLLAPSED_ROWS;
   if (rows.length === 0) return null;
 
@@ -126,14 +139,14 @@ export const CoverRows = memoByValue(function CoverRows({ rows, onGapsPress }) {
     <View style={[styles.container, { borderColor: colors.outlineVariant }]}>
       {isCollapsible && (
         <SummaryRow
-          rows={rows}
+          rows={rows} skills={skills}
           isExpanded={isExpanded}
-          onToggle={() => setIsExpanded(!isExpanded)}
+          onToggle={toggleExpanded}
         />
       )}
       {(!isCollapsible || isExpanded) && (
         <ScrollView alwaysBounceVertical={false}>
-          <ShiftCoverRows rows={rows} onGapsPress={onGapsPress} />
+          <ShiftCoverRows rows={rows} skills={skills} onGapsPress={onGapsPress} />
         </ScrollView>
       )}
     </View>

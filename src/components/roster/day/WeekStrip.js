@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/theme';
-import { Card, Touchable } from '../common';
-import { DayLabel, describeDay, useDayLabels } from './DayLabel';
+import { SIZES, SPACING } from '../../../constants/theme';
+import { Card, Touchable } from '../../common';
+import { DayLabel, describeDay, useDayLabels } from '../DayLabel';
 
 /** Chooses one of a week's days. */
-export function WeekStrip({ dates, dayNotes, selectedDate, onSelectDate }) {
-  const days = useDayLabels(dates, dayNotes);
+export function WeekStrip({ context, dates, selectedDate, onSelectDate }) {
+  const days = useDayLabels(context, dates);
   return (
     <Card role="radiogroup" style={styles.strip}>
       {days.map((day) => (

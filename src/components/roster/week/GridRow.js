@@ -1,22 +1,11 @@
-import { minutesInHour } from 'date-fns/constants';
-import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { formatMinutesAsHours, formatNumber } from '../../utils/format/formatHours';
-import { FittedText, ToneText, Touchable } from '../common';
+import { FittedText, ToneText, Touchable } from '../../common';
 import { GridCell } from './GridCell';
-import { GRID_ROW_HEIGHT, GRID_TEXT_PROPS, gridStyles } from './gridLayout';
-import { memoByValue } from './memoByValue';
-
-function describeHours(t, { member, assignedMinutes }) {
-  if (!member.active) return t('roster.grid.removed', { context: member.status });
-  if (member.weeklyHoursTarget === 0) return formatMinutesAsHours(assignedMinutes);
-  return t('roster.grid.hoursOfTarget', {
-    hours: formatNumber(assignedMinutes / minutesInHour),
-    target: formatNumber(member.weeklyHoursTarget),
-  });
-}
+import { GRID_ROW_HEIGHT, GRID_TEXT_PROPS, gridStyles } from '../gridLayout';
+import { describeRowHours } from '../gridText';
+import { memoByValue } from '../memoByValue';
 
 /** A member's week. `row` comes from `buildGridRow`. */
 export const GridRow = memoByValue(function GridRow({
@@ -26,16 +15,15 @@ export const GridRow = memoByValue(function GridRow({
   onCellPress,
   onMemberPress,
 }) {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const hoursText = describeHours(t, row);
+  const hours = describeRowHours(row);
   const NameContainer = onMemberPress ? Touchable : View;
 
   return (
     <View style={[gridStyles.row, styles.row, { borderColor: colors.outlineVariant }]}>
       <NameContainer
         accessible
-        aria-label={`${row.member.displayName}, ${hoursText}`}
+        aria-label={`${row.member.displayName}, ${hours.label}`}
         onPress={onMemberPress && (() => onMemberPress(row.member))}
         style={[gridStyles.nameColumn, isOwnRow && { backgroundColor: colors.primaryContainer }]}
       >
@@ -43,7 +31,7 @@ export const GridRow = memoByValue(function GridRow({
           {name}
         </ToneText>
         <FittedText variant="labelSmall" style={styles.hours}>
-          {hoursText}
+          {hours.text}
         </FittedText>
       </NameContainer>
       {row.cells.map((cell, dayIndex) => (

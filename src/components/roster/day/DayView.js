@@ -1,16 +1,16 @@
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { useNow } from '../../hooks/time/useNow';
-import { useTimeFormat } from '../../hooks/time/useTimeFormat';
-import { getDayNote } from '../../scheduling/roster/dayNotes';
-import { listShiftMembers } from '../../scheduling/roster/rosterContext';
-import { isShiftInProgress } from '../../scheduling/shifts/shifts';
-import { buildCoverRows } from '../../scheduling/roster/weekGrid';
-import { formatLongDate } from '../../utils/format/formatDates';
-import { Avatar, EmptyState, ListCardItem, ListRow, Note, Pill, ShiftIcon } from '../common';
-import { CoverPill } from './CoverPill';
+import { SPACING } from '../../../constants/theme';
+import { useNow } from '../../../hooks/time/useNow';
+import { useTimeFormat } from '../../../hooks/time/useTimeFormat';
+import { getDayNote } from '../../../scheduling/roster/dayNotes';
+import { listShiftMembers } from '../../../scheduling/roster/rosterContext';
+import { isShiftInProgress } from '../../../scheduling/shifts/shifts';
+import { buildCoverRows } from '../../../scheduling/roster/weekGrid';
+import { formatLongDate } from '../../../utils/format/formatDates';
+import { Avatar, EmptyState, ListCardItem, ListRow, Note, Pill, ShiftIcon } from '../../common';
+import { CoverPill } from '../CoverPill';
 import { WeekStrip } from './WeekStrip';
 
 function buildSections(context, date) {
@@ -92,7 +92,7 @@ export function DayView({
           {header}
           <WeekStrip
             dates={dates}
-            dayNotes={context.roster.dayNotes}
+            context={context}
             selectedDate={date}
             onSelectDate={selectDate}
           />

@@ -2,13 +2,12 @@ import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import { DayColumn } from './DayColumn';
-import { DayLabel, describeDay, useDayLabels } from './DayLabel';
-import { GRID_ROW_HEIGHT, gridStyles } from './gridLayout';
-import { memoByValue } from './memoByValue';
+import { DayLabel, describeDay } from '../DayLabel';
+import { GRID_ROW_HEIGHT, gridStyles } from '../gridLayout';
+import { memoByValue } from '../memoByValue';
 
-export const GridHeader = memoByValue(function GridHeader({ dates, dayNotes, onDayPress }) {
+export const GridHeader = memoByValue(function GridHeader({ days, onDayPress }) {
   const { colors } = useTheme();
-  const days = useDayLabels(dates, dayNotes);
 
   return (
     <View style={[gridStyles.row, styles.header, { borderColor: colors.outlineVariant }]}>

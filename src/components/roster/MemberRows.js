@@ -1,0 +1,101 @@
+import { memo, useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { SPACING } from '../../constants/theme';
+import { getCellKey } from '../../scheduling/edits/assignmentChanges';
+import { groupMembersBySkill } from '../../scheduling/roster/skillGroups';
+import { buildGridRow, listGridMembers } from '../../scheduling/roster/weekGrid';
+import { getShortNames } from '../../scheduling/shifts/labels';
+import { ToneText } from '../common';
+import { GRID_TEXT_PROPS, NAME_INSET } from './gridLayout';
+
+const GROUP_HEADING_HEIGHT = 20;
+
+const GroupHeading = memo(function GroupHeading({ skill, memberCount }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const name = skill?.name ?? t('rosterViews.group.noSkill');
+  return (
+    <View
+      accessible
+      role="heading"
+      aria-label={t('rosterViews.group.label', { name, count: memberCount })}
+      style={[styles.heading, { backgroundColor: colors.surfaceVariant }]}
+    >
+      <ToneText {...GRID_TEXT_PROPS} variant="labelSmall">
+        {name}
+      </ToneText>
+    </View>
+  );
+});
+
+/** Lists rows and group headings with their layout. A team without skills has no heading. */
+function listItems(context, members, rowHeight) {
+  const groups = groupMembersBySkill(context, members);
+  const hasHeadings = groups.some(({ skill }) => skill);
+  const items = [];
+  let offset = 0;
+  function addItem(item, length) {
+    items.push({ ...item, layout: { index: items.length, offset, length } });
+    offset += length;
+  }
+  for (const group of groups) {
+    if (hasHeadings) addItem({ key: group.skill?.id ?? 'noSkill', group }, GROUP_HEADING_HEIGHT);
+    for (const member of group.members) addItem({ key: member.id, member }, rowHeight);
+  }
+  return items;
+}
+
+function getItemLayout(items, index) {
+  return items[index].layout;
+}
+
+/**
+ * A grid's rows for `dates`, grouped by skill. `renderRow` receives the result of `buildGridRow` and
+ * the member's short name. Other props go to the `FlatList`.
+ */
+export function MemberRows({
+  context,
+  dates,
+  proposedAssignments,
+  isPublished,
+  rowHeight,
+  renderRow,
+  ...listProps
+}) {
+  const members = listGridMembers(context, dates);
+  const names = getShortNames(members);
+  const proposedCells = useMemo(
+    () => proposedAssignments && new Set(proposedAssignments.map(getCellKey)),
+    [proposedAssignments],
+  );
+
+  // Rows are built here, so that an edit costs nothing for members who are far off screen.
+  function renderItem({ item: { group, member } }) {
+    if (group) return <GroupHeading skill={group.skill} memberCount={group.members.length} />;
+    const row = buildGridRow(context, member.id, dates, { proposedCells, isPublished });
+    return renderRow(row, names.get(member.id));
+  }
+
+  return (
+    <FlatList
+      data={listItems(context, members, rowHeight)}
+      renderItem={renderItem}
+      getItemLayout={getItemLayout}
+      style={styles.list}
+      {...listProps}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  list: { flex: 1 },
+  heading: {
+    height: GROUP_HEADING_HEIGHT,
+    justifyContent: 'center',
+    paddingLeft: NAME_INSET,
+    paddingRight: SPACING.sm,
+  },
+});

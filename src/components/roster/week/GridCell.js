@@ -1,0 +1,128 @@
+import { t } from 'i18next';
+import { StyleSheet, View } from 'react-native';
+import { useTheme } from 'react-native-paper';
+
+import { RADIUS, SIZES, SPACING } from '../../../constants/theme';
+import { isBlocking } from '../../../scheduling/rules/conflicts';
+import { formatLongDate } from '../../../utils/format/formatDates';
+import { Icon, ShiftChip, ToneText } from '../../common';
+import { CornerBadge } from '../CornerBadge';
+import { GRID_TEXT_PROPS } from '../gridLayout';
+import { describeCellContent, listCellStates } from '../gridText';
+import { LeaveTile } from '../LeaveTile';
+import { memoByValue } from '../memoByValue';
+import { DayColumn } from './DayColumn';
+
+const DATE_KIND_STYLES = {
+  unavailable: { icon: 'cancel', tone: 'error' },
+  undesired: { icon: 'thumb-down', tone: 'warning' },
+  preferred: { icon: 'heart', tone: 'success' },
+};
+
+function describeDateEntry({ kind, shiftTypes }) {
+  return t(`rosterViews.cell.dateEntry.${kind}`, {
+    context: shiftTypes.length > 0 ? 'named' : undefined,
+    shiftNames: shiftTypes.map(({ name }) => name).join(', '),
+  });
+}
+
+/** "Elena, Friday 12 March, Evening, rest warning" */
+function describeCell(cell, memberName, formatShiftRange) {
+  return [
+    memberName,
+    formatLongDate(cell.date),
+    describeCellContent(cell) ?? t('rosterViews.cell.noShift'),
+    cell.shift?.isEdited && t('rosterViews.cell.edited', { times: formatShiftRange(cell.shift) }),
+    ...cell.dateEntries.map(describeDateEntry),
+    ...listCellStates(cell),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** A wish or a date that cannot be worked, above the labels of the shifts that it is limited to. */
+function DateEntryMark({ entry: { kind, shiftTypes } }) {
+  const { icon, tone } = DATE_KIND_STYLES[kind];
+  return (
+    <>
+      <Icon name={icon} size={SIZES.iconSmall} tone={tone} />
+      {shiftTypes.length > 0 && (
+        <ToneText {...GRID_TEXT_PROPS} variant="labelTiny" tone={tone}>
+          {shiftTypes.map(({ label }) => label).join(' ')}
+        </ToneText>
+      )}
+    </>
+  );
+}
+
+function CellContent({ cell, isEditable }) {
+  const { colors } = useTheme();
+  const { shift, leaveType, hasLeaveRequest, dateEntries, isEmployed, isProposed } = cell;
+  if (shift) return <ShiftChip shift={shift} dashed={isProposed} />;
+  if (!isEmployed) {
+    return <Icon name="account-off-outline" size={SIZES.iconSmall} color={colors.outline} />;
+  }
+  if (leaveType) return <LeaveTile leaveType={leaveType} />;
+  if (hasLeaveRequest) return <Icon name="timer-sand" size={SIZES.iconSmall} />;
+  if (dateEntries.length > 0) return <DateEntryMark entry={dateEntries[0]} />;
+  return (
+    isEditable && <View style={[styles.placeholder, { backgroundColor: colors.outlineVariant }]} />
+  );
+}
+
+/** A chip has two corners for badges, which go to the most important ones. */
+function ShiftBadges({ cell: { shift, conflicts, dateEntries }, isBlocked }) {
+  const wish = dateEntries.find(({ kind }) => kind !== 'unavailable');
+  const [firstBadge, secondBadge] = [
+    isBlocked && { icon: 'close-thick', tone: 'error' },
+    !isBlocked && conflicts.length > 0 && { icon: 'exclamation-thick', tone: 'warning' },
+    shift.isEdited && { icon: 'pencil', tone: 'primary' },
+    wish && DATE_KIND_STYLES[wish.kind],
+  ].filter(Boolean);
+
+  return (
+    <>
+      {firstBadge && <CornerBadge {...firstBadge} />}
+      {secondBadge && <CornerBadge {...secondBadge} side="left" />}
+    </>
+  );
+}
+
+export const GridCell = memoByValue(function GridCell({
+  cell,
+  memberName,
+  formatShiftRange,
+  onPress,
+}) {
+  const { colors } = useTheme();
+  const isBlocked = cell.conflicts.some(isBlocking);
+
+  return (
+    <DayColumn
+      date={cell.date}
+      label={describeCell(cell, memberName, formatShiftRange)}
+      onPress={onPress && (() => onPress(cell))}
+    >
+      <View style={styles.content}>
+        <CellContent cell={cell} isEditable={Boolean(onPress)} />
+        {cell.hasLeaveRequest && !cell.leaveType && (
+          <View style={[styles.outline, { borderColor: colors.outline }]} />
+        )}
+        {isBlocked && <View style={[styles.outline, { borderColor: colors.error }]} />}
+        {cell.shift && <ShiftBadges cell={cell} isBlocked={isBlocked} />}
+      </View>
+    </DayColumn>
+  );
+});
+
+const styles = StyleSheet.create({
+  content: {
+    width: SIZES.chip,
+    maxWidth: '100%',
+    height: SIZES.chip,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  placeholder: { width: SPACING.xs, height: SPACING.xs, borderRadius: RADIUS.pill },
+  outline: { position: 'absolute', inset: 0, borderRadius: RADIUS.sm, borderWidth: 1.5 },
+});
