@@ -12,7 +12,11 @@ export function CornerBadge({ icon, tone, side = 'right' }) {
   const { colors, tones } = useTheme();
   return (
     <View
-      style={[styles.badge, styles[side], { backgroundColor: tones[tone].text, borderColor: colors.surface }]}
+      style={[
+        styles.badge,
+        styles[side],
+        { backgroundColor: tones[tone].text, borderColor: colors.surface },
+      ]}
     >
       <Icon name={icon} size={ICON_SIZE} color={colors.surface} />
     </View>

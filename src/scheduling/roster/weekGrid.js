@@ -4,7 +4,7 @@ import { groupBy, sumBy } from '../../utils/collections';
 import { findLeaveOnDate } from '../rules/conflictRules';
 import { findMemberConflicts } from '../rules/conflicts';
 import { listCover } from '../cover/cover';
-import { isWithinDates } from '../hours/contracts';
+import { isEmployedOn } from '../hours/contracts';
 import { getDueHours } from '../hours/dueHours';
 import { getAssignedShift, listAssignedShifts, sumAssignedMinutes } from './rosterContext';
 
@@ -63,7 +63,7 @@ export function buildGridRow(context, membershipId, dates, { proposedCells, isPu
       leaveType: findLeaveOnDate(leave, date)?.type ?? null,
       hasLeaveRequest: findLeaveOnDate(leave, date, 'requested') !== null,
       dateEntries: listDateEntries(context, dateAvailability, date),
-      isEmployed: isWithinDates(date, member),
+      isEmployed: isEmployedOn(member, date),
       conflicts: (conflictsByDate.get(date) ?? []).map(({ code, severity }) => ({
         code,
         severity,

@@ -20,7 +20,10 @@ function Weekday({ day: { date, isToday, isPublicHoliday } }) {
   const color = isToday ? colors.onPrimary : colors.onSurfaceVariant;
   return (
     <View
-      style={[monthStyles.dayColumn, isToday && [styles.today, { backgroundColor: colors.primary }]]}
+      style={[
+        monthStyles.dayColumn,
+        isToday && [styles.today, { backgroundColor: colors.primary }],
+      ]}
     >
       {isPublicHoliday ? (
         <HolidayIcon color={isToday ? color : undefined} />

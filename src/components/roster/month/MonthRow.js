@@ -47,7 +47,13 @@ function AbsenceBar({ run: { value, startIndex, length }, weekCount }) {
       style={[getDaySpanStyle(startIndex, length), styles[value], { borderColor: colors.outline }]}
     >
       {value === 'leave' && (
-        <Hatching width={weekWidth} height={SIZES.chip} spacing={5} opacity={0.7} strokeWidth={0.75} />
+        <Hatching
+          width={weekWidth}
+          height={SIZES.chip}
+          spacing={5}
+          opacity={0.7}
+          strokeWidth={0.75}
+        />
       )}
     </View>
   );
@@ -104,7 +110,13 @@ export const MonthRow = memoByValue(function MonthRow({
       {cells.map(
         (cell, dayIndex) =>
           cell.shift && (
-            <MonthChip key={dayIndex} cell={cell} dayIndex={dayIndex} weekCount={weekCount} theme={theme} />
+            <MonthChip
+              key={dayIndex}
+              cell={cell}
+              dayIndex={dayIndex}
+              weekCount={weekCount}
+              theme={theme}
+            />
           ),
       )}
     </WeekColumn>
@@ -112,7 +124,11 @@ export const MonthRow = memoByValue(function MonthRow({
 
   return (
     <View
-      style={[monthStyles.row, styles.row, isOwnRow && { backgroundColor: theme.colors.primaryContainer }]}
+      style={[
+        monthStyles.row,
+        styles.row,
+        isOwnRow && { backgroundColor: theme.colors.primaryContainer },
+      ]}
     >
       <NameContainer
         accessible
@@ -120,7 +136,11 @@ export const MonthRow = memoByValue(function MonthRow({
         onPress={onMemberPress && (() => onMemberPress(row.member))}
         style={monthStyles.nameColumn}
       >
-        <ToneText {...GRID_TEXT_PROPS} variant="labelMedium" tone={isOwnRow ? 'primary' : 'neutral'}>
+        <ToneText
+          {...GRID_TEXT_PROPS}
+          variant="labelMedium"
+          tone={isOwnRow ? 'primary' : 'neutral'}
+        >
           {name}
         </ToneText>
       </NameContainer>

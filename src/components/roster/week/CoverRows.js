@@ -61,7 +61,11 @@ const CoverColumn = memoByValue(function CoverColumn({ names, covers, skills, on
   });
 
   return (
-    <DayColumn date={date} label={label} onPress={onPress && (() => onPress(covers.filter(hasGap)))}>
+    <DayColumn
+      date={date}
+      label={label}
+      onPress={onPress && (() => onPress(covers.filter(hasGap)))}
+    >
       {covers.map((cover, rowIndex) => (
         <View key={rowIndex} style={[styles.cell, styles.countCell]}>
           <CoverCount cover={cover} skillsById={skillsById} />
@@ -78,7 +82,9 @@ function ShiftCoverRows({ rows, skills, onGapsPress }) {
   function renderColumn({ date }, dayIndex) {
     const covers = rows.map(({ cells }) => cells[dayIndex]);
     const onPress = covers.some(hasGap) ? onGapsPress : undefined;
-    return <CoverColumn key={date} names={names} covers={covers} skills={skills} onPress={onPress} />;
+    return (
+      <CoverColumn key={date} names={names} covers={covers} skills={skills} onPress={onPress} />
+    );
   }
 
   return (
@@ -120,7 +126,8 @@ function SummaryRow({ rows, skills, isExpanded, onToggle }) {
         <CoverColumn
           key={cover.date}
           names={[t('rosterViews.cover.allShifts')]}
-          covers={[cover]} skills={skills}
+          covers={[cover]}
+          skills={skills}
           onPress={onToggle}
         />
       ))}
@@ -138,11 +145,7 @@ export const CoverRows = memoByValue(function CoverRows({ rows, skills, onGapsPr
   return (
     <View style={[styles.container, { borderColor: colors.outlineVariant }]}>
       {isCollapsible && (
-        <SummaryRow
-          rows={rows} skills={skills}
-          isExpanded={isExpanded}
-          onToggle={toggleExpanded}
-        />
+        <SummaryRow rows={rows} skills={skills} isExpanded={isExpanded} onToggle={toggleExpanded} />
       )}
       {(!isCollapsible || isExpanded) && (
         <ScrollView alwaysBounceVertical={false}>
@@ -173,4 +176,5 @@ const styles = StyleSheet.create({
   },
   text: { fontWeight: '400' },
   gapText: { fontWeight: '700' },
+  skillName: { maxWidth: '100%', paddingHorizontal: SPACING.xxs, paddingVertical: 1 },
 });

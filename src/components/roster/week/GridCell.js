@@ -27,7 +27,7 @@ function describeDateEntry({ kind, shiftTypes }) {
 }
 
 /** "Elena, Friday 12 March, Evening, rest warning" */
-function describeCell(cell, memberName, formatShiftRange) {
+export function describeCell(cell, { memberName, formatShiftRange }) {
   return [
     memberName,
     formatLongDate(cell.date),
@@ -55,7 +55,7 @@ function DateEntryMark({ entry: { kind, shiftTypes } }) {
   );
 }
 
-function CellContent({ cell, isEditable }) {
+function CellTile({ cell, isEditable }) {
   const { colors } = useTheme();
   const { shift, leaveType, hasLeaveRequest, dateEntries, isEmployed, isProposed } = cell;
   if (shift) return <ShiftChip shift={shift} dashed={isProposed} />;
@@ -88,29 +88,35 @@ function ShiftBadges({ cell: { shift, conflicts, dateEntries }, isBlocked }) {
   );
 }
 
+/** A cell of `buildGridRow` as a chip or tile, with its badges. */
+export function CellContent({ cell, isEditable }) {
+  const { colors } = useTheme();
+  const isBlocked = cell.conflicts.some(isBlocking);
+  return (
+    <View style={styles.content}>
+      <CellTile cell={cell} isEditable={isEditable} />
+      {cell.hasLeaveRequest && !cell.leaveType && (
+        <View style={[styles.outline, { borderColor: colors.outline }]} />
+      )}
+      {isBlocked && <View style={[styles.outline, { borderColor: colors.error }]} />}
+      {cell.shift && <ShiftBadges cell={cell} isBlocked={isBlocked} />}
+    </View>
+  );
+}
+
 export const GridCell = memoByValue(function GridCell({
   cell,
   memberName,
   formatShiftRange,
   onPress,
 }) {
-  const { colors } = useTheme();
-  const isBlocked = cell.conflicts.some(isBlocking);
-
   return (
     <DayColumn
       date={cell.date}
-      label={describeCell(cell, memberName, formatShiftRange)}
+      label={describeCell(cell, { memberName, formatShiftRange })}
       onPress={onPress && (() => onPress(cell))}
     >
-      <View style={styles.content}>
-        <CellContent cell={cell} isEditable={Boolean(onPress)} />
-        {cell.hasLeaveRequest && !cell.leaveType && (
-          <View style={[styles.outline, { borderColor: colors.outline }]} />
-        )}
-        {isBlocked && <View style={[styles.outline, { borderColor: colors.error }]} />}
-        {cell.shift && <ShiftBadges cell={cell} isBlocked={isBlocked} />}
-      </View>
+      <CellContent cell={cell} isEditable={Boolean(onPress)} />
     </DayColumn>
   );
 });

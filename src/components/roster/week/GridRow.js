@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
+import { useTimeFormat } from '../../../hooks/time/useTimeFormat';
 import { FittedText, ToneText, Touchable } from '../../common';
 import { GridCell } from './GridCell';
 import { GRID_ROW_HEIGHT, GRID_TEXT_PROPS, gridStyles } from '../gridLayout';
@@ -16,6 +17,7 @@ export const GridRow = memoByValue(function GridRow({
   onMemberPress,
 }) {
   const { colors } = useTheme();
+  const { formatShiftRange } = useTimeFormat();
   const hours = describeRowHours(row);
   const NameContainer = onMemberPress ? Touchable : View;
 
@@ -35,7 +37,13 @@ export const GridRow = memoByValue(function GridRow({
         </FittedText>
       </NameContainer>
       {row.cells.map((cell, dayIndex) => (
-        <GridCell key={dayIndex} cell={cell} memberName={name} onPress={onCellPress} />
+        <GridCell
+          key={dayIndex}
+          cell={cell}
+          memberName={name}
+          formatShiftRange={formatShiftRange}
+          onPress={onCellPress}
+        />
       ))}
     </View>
   );
