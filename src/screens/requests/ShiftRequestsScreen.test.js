@@ -220,6 +220,13 @@ describe('for a manager', () => {
     expect(screen.getByText('Approved')).toBeOnTheScreen();
   });
 
+  test('a manager who took the offer can back out of it', async () => {
+    const colleague = { id: 'A', displayName: 'Amara' };
+    await renderTakenOffer({ shiftRequests: [buildShiftRequest({ colleague, status: 'accepted' })] });
+
+    expect(screen.getByRole('button', { name: 'Back out' })).toBeEnabled();
+  });
+
   test('a warning is shown and still allows approval', async () => {
     await renderTakenOffer({ rows: { C: '--M', D: '-E' } });
 
