@@ -75,8 +75,8 @@ export const MORNING = buildShiftType(scheduling.MORNING);
 export const EVENING = buildShiftType(scheduling.EVENING);
 export const NIGHT = buildShiftType(scheduling.NIGHT);
 
-export function buildShiftSummary({ id, name, start, end }) {
-  return { shiftTypeId: id, name, start, end };
+export function buildShiftSummary({ id, name, start, end, breakMinutes, breakStart }) {
+  return { shiftTypeId: id, name, start, end, breakMinutes, breakStart };
 }
 
 export function buildPattern(overrides) {

@@ -222,7 +222,9 @@ describe('for a manager', () => {
 
   test('a manager who took the offer can back out of it', async () => {
     const colleague = { id: 'A', displayName: 'Amara' };
-    await renderTakenOffer({ shiftRequests: [buildShiftRequest({ colleague, status: 'accepted' })] });
+    await renderTakenOffer({
+      shiftRequests: [buildShiftRequest({ colleague, status: 'accepted' })],
+    });
 
     expect(screen.getByRole('button', { name: 'Back out' })).toBeEnabled();
   });
