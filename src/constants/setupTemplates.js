@@ -5,9 +5,14 @@ function buildRequiredCounts({ weekday, saturday = weekday, sunday = saturday })
   return [sunday, weekday, weekday, weekday, weekday, weekday, saturday];
 }
 
-function defineShift(id, start, end, colour, { unpopular = false, ...counts }) {
-  return { id, start, end, colour, unpopular, requiredCounts: buildRequiredCounts(counts) };
+/** `minimums` holds the least number of people with each of the set's `skills`. */
+function defineShift(id, start, end, colour, options) {
+  const { unpopular = false, breakMinutes = 0, minimums = {}, ...counts } = options;
+  const requiredCounts = buildRequiredCounts(counts);
+  return { id, start, end, colour, unpopular, breakMinutes, minimums, requiredCounts };
 }
+
+const CARE_SHIFT = { weekday: 2, breakMinutes: 60, minimums: { nurse: 1 } };
 
 /** Eight full-time people can meet the cover of any set. */
 export const SHIFT_SETS = [
@@ -18,6 +23,15 @@ export const SHIFT_SETS = [
       defineShift('morning', '07:00', '15:00', 'amber', { weekday: 2 }),
       defineShift('evening', '14:00', '22:00', 'teal', { weekday: 2, saturday: 1 }),
       defineShift('night', '22:00', '07:00', 'indigo', { weekday: 1, unpopular: true }),
+    ],
+  },
+  {
+    id: 'careHome',
+    icon: 'hand-heart-outline',
+    skills: ['nurse', 'seniorCarer', 'carer'],
+    shifts: [
+      defineShift('day', '08:00', '20:00', 'amber', CARE_SHIFT),
+      defineShift('night', '20:00', '08:00', 'indigo', { ...CARE_SHIFT, unpopular: true }),
     ],
   },
   {
@@ -51,6 +65,7 @@ export const SHIFT_SETS = [
 /** `days` starts on a Monday and has one character a day: `W` is worked and `-` is off. */
 export const PATTERN_TEMPLATES = [
   { id: 'weekdays', days: 'WWWWW--' },
+  { id: 'fourDayWeek', days: 'WWWW---' },
   { id: 'fourOnFourOff', days: 'WWWW----' },
   { id: 'twoTwoThree', days: 'WW--WWW--WW---' },
   { id: 'alternateWeekends', days: '-WWWW--WWWW-WW' },

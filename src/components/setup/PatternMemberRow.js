@@ -3,7 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { Avatar, FieldMessage, Icon, ListRow } from '../common';
+import { FieldMessage } from '../common';
+import { MemberCheckboxRow } from './MemberCheckboxRow';
 
 /** A checkbox for whether `member` works `patternId`. Its field holds the member's pattern id. */
 export function PatternMemberRow({ control, member, patternId, patternsById }) {
@@ -16,21 +17,11 @@ export function PatternMemberRow({ control, member, patternId, patternsById }) {
 
   return (
     <>
-      <ListRow
-        role="checkbox"
-        aria-checked={isChecked}
-        showsChevron={false}
-        leading={<Avatar name={member.displayName} />}
-        title={member.displayName}
+      <MemberCheckboxRow
+        member={member}
+        isChecked={isChecked}
         subtitle={otherPatternId && t(subtitleKey, { name: getPatternName(otherPatternId) })}
         subtitleTone={isChecked ? 'warning' : 'muted'}
-        trailing={
-          isChecked ? (
-            <Icon name="checkbox-marked" tone="primary" />
-          ) : (
-            <Icon name="checkbox-blank-outline" />
-          )
-        }
         onPress={() => field.onChange(isChecked ? otherPatternId : patternId)}
       />
       <FieldMessage error={fieldState.error} formatValue={getPatternName} style={styles.message} />

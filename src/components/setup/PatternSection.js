@@ -1,10 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { countPatternMembers } from '../../scheduling/setup/patternUsage';
-import { Button, ListCard, ListRow, ShiftIcon } from '../common';
+import { listPatternMembers } from '../../scheduling/setup/patternUsage';
+import { Button, ButtonRow, ListCard, ListRow, ShiftIcon } from '../common';
 import { AddSectionHeader } from './AddSectionHeader';
 import { PatternCard } from './PatternCard';
+import { StaggerSheet } from './StaggerSheet';
+
+function TeamPatternCard({ pattern, shiftTypes, members }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const [isStaggering, setIsStaggering] = useState(false);
+  const { id: patternId, name, cycle } = pattern;
+
+  return (
+    <PatternCard
+      name={name}
+      cycle={cycle}
+      shiftTypes={shiftTypes}
+      detail={t('setup.patterns.people', { count: members.length })}
+      onPress={() => navigation.navigate('PatternEditor', { patternId })}
+    >
+      <ButtonRow>
+        <Button
+          compact
+          mode="text"
+          icon="account-multiple-check-outline"
+          accessibilityLabel={t('setup.patternMembers.openLabel', { name })}
+          onPress={() => navigation.navigate('PatternMembers', { patternId })}
+        >
+          {t('setup.patternMembers.title')}
+        </Button>
+        {members.length > 1 && (
+          <Button
+            compact
+            mode="text"
+            icon="stairs"
+            accessibilityLabel={t('setup.stagger.title', { name })}
+            onPress={() => setIsStaggering(true)}
+          >
+            {t('setup.stagger.open')}
+          </Button>
+        )}
+      </ButtonRow>
+      {isStaggering && (
+        <StaggerSheet pattern={pattern} members={members} shiftTypes={shiftTypes} onDismiss={() => setIsStaggering(false)} />
+      )}
+    </PatternCard>
+  );
+}
 
 export function PatternSection({ patterns, shiftTypes, members }) {
   const { t } = useTranslation();
@@ -27,25 +72,8 @@ export function PatternSection({ patterns, shiftTypes, members }) {
           />
         </ListCard>
       )}
-      {patterns.map(({ id, name, cycle }) => (
-        <PatternCard
-          key={id}
-          name={name}
-          cycle={cycle}
-          shiftTypes={shiftTypes}
-          detail={t('setup.patterns.people', { count: countPatternMembers(members, id) })}
-          onPress={() => navigation.navigate('PatternEditor', { patternId: id })}
-        >
-          <Button
-            compact
-            mode="text"
-            icon="account-multiple-check-outline"
-            accessibilityLabel={t('setup.patternMembers.openLabel', { name })}
-            onPress={() => navigation.navigate('PatternMembers', { patternId: id })}
-          >
-            {t('setup.patternMembers.title')}
-          </Button>
-        </PatternCard>
+      {patterns.map((pattern) => (
+        <TeamPatternCard key={pattern.id} pattern={pattern} shiftTypes={shiftTypes} members={listPatternMembers(members, pattern.id)} />
       ))}
     </>
   );

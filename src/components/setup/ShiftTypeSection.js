@@ -1,20 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
-import { getWeeklyDemand } from '../../scheduling/setup/requiredCounts';
-import { formatMinutesAsHours } from '../../utils/format/formatHours';
-import { ListCard, ListRow, ShiftIcon } from '../common';
+import { ListCard } from '../common';
 import { AddSectionHeader } from './AddSectionHeader';
 import { ShiftTypeRow } from './ShiftTypeRow';
 
 export function ShiftTypeSection({ shiftTypes }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { shiftCount, minutes } = getWeeklyDemand(shiftTypes);
-  const demandText = [
-    t('setup.cover.weeklyShifts', { count: shiftCount }),
-    formatMinutesAsHours(minutes),
-  ].join(' · ');
 
   return (
     <>
@@ -31,14 +24,6 @@ export function ShiftTypeSection({ shiftTypes }) {
             onPress={() => navigation.navigate('ShiftTypeEditor', { shiftTypeId: shiftType.id })}
           />
         ))}
-      </ListCard>
-      <ListCard>
-        <ListRow
-          leading={<ShiftIcon icon="account-group-outline" />}
-          title={t('setup.cover.title')}
-          subtitle={shiftCount > 0 ? demandText : t('setup.cover.notSet')}
-          onPress={() => navigation.navigate('CoverEditor')}
-        />
       </ListCard>
     </>
   );

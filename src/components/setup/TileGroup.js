@@ -3,7 +3,9 @@ import { StyleSheet, View } from 'react-native';
 import { SPACING } from '../../constants/theme';
 import { Icon, OptionTile } from '../common';
 
-/** A radio group of equal tiles in one row. `options` is a list of `{ value, label, icon }`. */
+const MAXIMUM_TILES_IN_ONE_ROW = 4;
+
+/** A radio group of equal tiles. `options` is a list of `{ value, label, icon }`. */
 export function TileGroup({ label, options, value, onValueChange }) {
   return (
     <View role="radiogroup" aria-label={label} style={styles.group}>
@@ -13,7 +15,7 @@ export function TileGroup({ label, options, value, onValueChange }) {
           label={option.label}
           selected={option.value === value}
           onPress={() => onValueChange(option.value)}
-          style={styles.tile}
+          style={[styles.tile, options.length > MAXIMUM_TILES_IN_ONE_ROW && styles.wrappingTile]}
         >
           <Icon name={option.icon} tone={option.value === value ? 'primary' : 'muted'} />
         </OptionTile>
@@ -23,6 +25,7 @@ export function TileGroup({ label, options, value, onValueChange }) {
 }
 
 const styles = StyleSheet.create({
-  group: { flexDirection: 'row', gap: SPACING.sm },
+  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   tile: { width: 0, flexGrow: 1 },
+  wrappingTile: { width: '30%' },
 });

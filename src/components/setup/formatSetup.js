@@ -1,6 +1,7 @@
 import { t } from 'i18next';
 
 import { getAverageWeeklyHours } from '../../scheduling/setup/patterns';
+import { getCountsByShiftTypeId, isClosed } from '../../scheduling/setup/specialDates';
 import { formatShortWeekday, WEEKDAYS_FROM_MONDAY } from '../../utils/format/formatDates';
 import { formatHours } from '../../utils/format/formatHours';
 
@@ -39,4 +40,14 @@ export function formatRequiredCounts(requiredCounts) {
 export function formatCycleHours(cycle, shiftTypes) {
   const hours = Number(getAverageWeeklyHours(cycle, shiftTypes).toFixed(1));
   return t('setup.patterns.weeklyHours', { hours: formatHours(hours) });
+}
+
+/** "Closed", "5 people on Day · Night closed", or nothing if the usual people are needed. */
+export function formatSpecialCounts(specialDate, shiftTypes) {
+  const counts = getCountsByShiftTypeId(specialDate);
+  if (isClosed(counts, shiftTypes)) return t('specialDates.closed');
+  return shiftTypes
+    .filter(({ id }) => id in counts)
+    .map(({ id, name }) => t('specialDates.shiftCount', { name, count: counts[id] }))
+    .join(' · ');
 }

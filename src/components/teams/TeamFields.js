@@ -1,15 +1,13 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { LIMITS } from '../../constants/limits';
 import { getNameRules } from '../../utils/formRules';
-import { listTimeZoneOptions } from '../../utils/time/timeZoneOptions';
-import { SelectField, TextField } from '../common';
+import { TextField } from '../common';
+import { TimeZoneField } from './TimeZoneField';
 
 /** The `name` and `timeZone` fields of `form`. */
 export function TeamFields({ form, autoFocus }) {
   const { t } = useTranslation();
-  const [timeZoneOptions] = useState(() => listTimeZoneOptions(form.getValues('timeZone')));
 
   return (
     <>
@@ -23,13 +21,7 @@ export function TeamFields({ form, autoFocus }) {
         autoComplete="off"
         returnKeyType="done"
       />
-      <SelectField
-        control={form.control}
-        name="timeZone"
-        label={t('teams.timeZone')}
-        hint={t('teams.timeZoneHint')}
-        options={timeZoneOptions}
-      />
+      <TimeZoneField control={form.control} />
     </>
   );
 }

@@ -37,6 +37,17 @@ export function useUpdateMemberPatterns() {
   });
 }
 
+/** `mutate([{ membershipId, patternId, offsetDays }, ...])`, for members who have that pattern. */
+export function useStaggerPattern() {
+  return useApiMutation({
+    request({ api, teamId }, changes) {
+      const entries = changes.map(({ membershipId, patternId }) => [membershipId, patternId]);
+      return api.updateMemberPatterns(teamId, { changes, expected: Object.fromEntries(entries) });
+    },
+    invalidates: ['members'],
+  });
+}
+
 /** `mutate(id)` */
 export function useDeletePattern() {
   return useApiMutation({

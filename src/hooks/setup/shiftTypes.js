@@ -16,28 +16,17 @@ export function useCreateShiftType() {
   });
 }
 
-/** `mutate([fields, ...])` */
-export function useCreateShiftTypes() {
-  return useApiMutation({
-    request: ({ api, teamId, getClientId }, creations) =>
-      api.createShiftTypes(teamId, {
-        shiftTypes: creations.map((body) => ({ id: getClientId(body.name), ...body })),
-      }),
-    invalidates: ['shiftTypes'],
-  });
-}
-
-/** `mutate({ [shiftTypeId]: requiredCounts, expected })` */
+/** `mutate({ [shiftTypeId]: { requiredCounts, requiredSkillId, skillMinimums }, expected })` */
 export function useUpdateRequiredCounts() {
   return useApiMutation({
-    request({ api, teamId }, { expected, ...countsByShiftTypeId }) {
-      const changes = Object.entries(countsByShiftTypeId).map(([shiftTypeId, requiredCounts]) => ({
+    request({ api, teamId }, { expected, ...needsByShiftTypeId }) {
+      const changes = Object.entries(needsByShiftTypeId).map(([shiftTypeId, needs]) => ({
         shiftTypeId,
-        requiredCounts,
+        ...needs,
       }));
       return api.updateRequiredCounts(teamId, { changes, expected });
     },
-    invalidates: ['shiftTypes'],
+    invalidates: ['shiftTypes', 'latestPublications', 'shiftRequests'],
   });
 }
 
@@ -53,6 +42,6 @@ export function useUpdateShiftType() {
 export function useDeleteShiftType() {
   return useApiMutation({
     request: ({ api, teamId }, id) => api.deleteShiftType(teamId, id),
-    invalidates: ['shiftTypes'],
+    invalidates: ['shiftTypes', 'members', 'specialDates', 'dateAvailability', 'shiftRequests'],
   });
 }

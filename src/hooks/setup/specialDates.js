@@ -17,10 +17,20 @@ export function useSpecialDates(range = {}) {
   );
 }
 
-/** `mutate({ date, ...changedFields, expected })`, also for a date that is not yet special. */
-export function useUpdateSpecialDate() {
+/** `mutate({ date, ...fields })`. It does not replace what another manager stored for that date. */
+export function useCreateSpecialDate() {
+  const expected = { name: '', isPublicHoliday: false, requiredCounts: [] };
   return useApiMutation({
-    request: ({ api, teamId }, { date, ...body }) => api.updateSpecialDate(teamId, date, body),
+    request: ({ api, teamId }, { date, ...fields }) =>
+      api.updateSpecialDate(teamId, date, { ...fields, expected }),
+    invalidates: SPECIAL_DATE_RESOURCES,
+  });
+}
+
+/** `mutate({ ...changedFields, expected })` */
+export function useUpdateSpecialDate(date) {
+  return useApiMutation({
+    request: ({ api, teamId }, body) => api.updateSpecialDate(teamId, date, body),
     invalidates: SPECIAL_DATE_RESOURCES,
   });
 }

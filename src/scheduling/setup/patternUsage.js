@@ -1,5 +1,5 @@
-export function countPatternMembers(members, patternId) {
-  return members.filter((member) => member.active && member.patternId === patternId).length;
+export function listPatternMembers(members, patternId) {
+  return members.filter((member) => member.active && member.patternId === patternId);
 }
 
 /** Returns the patterns that keep a shift type from being deleted. */

@@ -16,6 +16,13 @@ export function expandPattern(pattern, dates, offsetDays = 0) {
   return dates.map((_, dayIndex) => pattern.cycle[(firstIndex + dayIndex) % pattern.cycle.length]);
 }
 
+/** Returns `memberCount` offsets, in days, that are spread evenly over a cycle. */
+export function listStaggeredOffsets(cycleLength, memberCount) {
+  return Array.from({ length: memberCount }, (_, index) =>
+    Math.floor((index * cycleLength) / memberCount),
+  );
+}
+
 export function getAverageWeeklyHours(cycle, shiftTypes) {
   const shiftTypesById = indexById(shiftTypes);
   const cycleShiftTypes = cycle.map((id) => shiftTypesById.get(id)).filter(Boolean);

@@ -8,17 +8,20 @@ import {
   Card,
   GradientCard,
   Screen,
-  ToneText,
   UnsavedChangesDialog,
 } from '../../components/common';
 import { RequiredCountsField } from '../../components/setup/RequiredCountsField';
+import { ScreenHint } from '../../components/setup/ScreenHint';
 import { ShiftTypeRow } from '../../components/setup/ShiftTypeRow';
 import { ShiftTypesRequired } from '../../components/setup/ShiftTypesRequired';
+import { SkillNeedsField } from '../../components/setup/skills/SkillNeedsField';
 import { SPACING } from '../../constants/theme';
 import { useRecordForm } from '../../hooks/api/useRecordForm';
 import { useMembers } from '../../hooks/staff/members';
 import { useUpdateRequiredCounts } from '../../hooks/setup/shiftTypes';
+import { useSkills } from '../../hooks/setup/skills';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
+import { applyCoverValues, getNeedsById, toCoverValues } from '../../scheduling/setup/coverForm';
 import { getWeeklyDemand, sumWeeklyTargetMinutes } from '../../scheduling/setup/requiredCounts';
 import { formatMinutesAsHours } from '../../utils/format/formatHours';
 
@@ -41,31 +44,16 @@ function DemandCard({ shiftTypes, members }) {
   );
 }
 
-function getCountsById(shiftTypes) {
-  return Object.fromEntries(shiftTypes.map(({ id, requiredCounts }) => [id, requiredCounts]));
-}
-
-function toValues(countsById) {
-  return Object.fromEntries(Object.entries(countsById).map(([id, counts]) => [id, { ...counts }]));
-}
-
-/** Leaves out a shift type that was added or deleted after `values` were last merged. */
-function applyValues(shiftTypes, values) {
-  return shiftTypes
-    .filter(({ id }) => values[id])
-    .map((shiftType) => ({ ...shiftType, requiredCounts: Object.values(values[shiftType.id]) }));
-}
-
-function CoverForm({ shiftTypes, members }) {
+function CoverForm({ shiftTypes, skills, members }) {
   const { t } = useTranslation();
   const { form, isSaving, saveRecord } = useRecordForm({
-    record: getCountsById(shiftTypes),
-    toValues,
-    toFields: (values) => getCountsById(applyValues(shiftTypes, values)),
+    record: getNeedsById(shiftTypes),
+    toValues: toCoverValues,
+    toFields: (values) => getNeedsById(applyCoverValues(shiftTypes, skills, values)),
     updateMutation: useUpdateRequiredCounts(),
   });
   const { control } = form;
-  const editedShiftTypes = applyValues(shiftTypes, useWatch({ control }));
+  const editedShiftTypes = applyCoverValues(shiftTypes, skills, useWatch({ control }));
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
   const handleSave = () => saveRecord({ onSuccess: guard.leaveScreen });
 
@@ -79,14 +67,15 @@ function CoverForm({ shiftTypes, members }) {
       }
     >
       <DemandCard shiftTypes={editedShiftTypes} members={members} />
-      <ToneText style={styles.hint}>{t('setup.cover.hint')}</ToneText>
+      <ScreenHint variant="bodySmall">{t('setup.cover.hint')}</ScreenHint>
       {editedShiftTypes.map((shiftType) => (
         <Card key={shiftType.id} role="group" aria-label={shiftType.name}>
           <ShiftTypeRow shiftType={shiftType} style={styles.shiftType} />
-          <RequiredCountsField control={control} name={shiftType.id} />
+          <RequiredCountsField control={control} name={`${shiftType.id}.countsByWeekday`} />
+          {skills.length > 0 && <SkillNeedsField control={control} shiftType={shiftType} skills={skills} members={members} />}
         </Card>
       ))}
-      <ToneText style={styles.hint}>{t('setup.cover.publishedHint')}</ToneText>
+      <ScreenHint variant="bodySmall">{t('setup.cover.publishedHint')}</ScreenHint>
       <UnsavedChangesDialog guard={guard} />
     </Screen>
   );
@@ -95,20 +84,20 @@ function CoverForm({ shiftTypes, members }) {
 /** Sets the people needed for every shift type at once. */
 export function CoverEditorScreen() {
   const { t } = useTranslation();
-  const membersQuery = useMembers();
+  const queries = [useSkills(), useMembers()];
+  const [skills, members] = queries.map((query) => query.data);
   return (
     <ShiftTypesRequired
       title={t('setup.cover.title')}
       message={t('setup.noShiftTypes.cover')}
-      queries={[membersQuery]}
+      queries={queries}
     >
-      {(shiftTypes) => <CoverForm shiftTypes={shiftTypes} members={membersQuery.data} />}
+      {(shiftTypes) => <CoverForm shiftTypes={shiftTypes} skills={skills} members={members} />}
     </ShiftTypesRequired>
   );
 }
 
 const styles = StyleSheet.create({
   demand: { gap: SPACING.xs },
-  hint: { paddingHorizontal: SPACING.xs },
   shiftType: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
 });

@@ -28,14 +28,14 @@ import {
 } from '../../hooks/setup/patterns';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
-import { countPatternMembers } from '../../scheduling/setup/patternUsage';
+import { listPatternMembers } from '../../scheduling/setup/patternUsage';
 import { suggestStartDate } from '../../scheduling/roster/rosterPeriods';
 import { showToast } from '../../services/toast';
 
 function DeletePatternButton({ pattern, members, onDeleted }) {
   const { t } = useTranslation();
   const deletePattern = useDeletePattern();
-  const count = countPatternMembers(members, pattern.id);
+  const count = listPatternMembers(members, pattern.id).length;
   return (
     <DeleteButton
       label={t('setup.patternEditor.delete')}

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Screen, SectionHeader, ShiftPalette } from '../../components/common';
+import { Note, Screen, SectionHeader, ShiftPalette } from '../../components/common';
 import { PatternCard } from '../../components/setup/PatternCard';
 import { ShiftTypesRequired } from '../../components/setup/ShiftTypesRequired';
 import { PATTERN_TEMPLATES } from '../../constants/setupTemplates';
 import { formatCycleHours } from '../../components/setup/formatSetup';
-import { buildCycle } from '../../scheduling/setup/readyMadeSetups';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { buildCycle, isWithinRules } from '../../scheduling/setup/readyMadeSetups';
+import { formatList } from '../../utils/format/formatNames';
 
 function TemplateCard({ template, shiftType, shiftTypes }) {
   const { t } = useTranslation();
@@ -30,13 +32,18 @@ function TemplateCard({ template, shiftType, shiftTypes }) {
 function TemplateList({ shiftTypes }) {
   const { t } = useTranslation();
   const [shiftType, setShiftType] = useState(shiftTypes[0]);
+  const { rules } = useSelectedTeam();
+  const templates = PATTERN_TEMPLATES.filter((entry) => isWithinRules(entry, shiftType, rules));
+  const omittedNames = PATTERN_TEMPLATES.filter((entry) => !templates.includes(entry)).map(
+    ({ id }) => t(`setup.readyMadePatterns.names.${id}`),
+  );
 
   return (
     <Screen title={t('setup.readyMadePatterns.title')}>
       <SectionHeader title={t('setup.readyMadePatterns.shift')} />
       <ShiftPalette shiftTypes={shiftTypes} selectedId={shiftType.id} onSelect={setShiftType} />
       <SectionHeader title={t('setup.readyMadePatterns.pattern')} />
-      {PATTERN_TEMPLATES.map((template) => (
+      {templates.map((template) => (
         <TemplateCard
           key={template.id}
           template={template}
@@ -44,6 +51,12 @@ function TemplateList({ shiftTypes }) {
           shiftTypes={shiftTypes}
         />
       ))}
+      {omittedNames.length > 0 && (
+        <Note
+          tone="muted"
+          message={t('setup.readyMadePatterns.omitted', { count: omittedNames.length, names: formatList(omittedNames), shift: shiftType.name })}
+        />
+      )}
     </Screen>
   );
 }

@@ -12,28 +12,36 @@ import {
   SectionHeader,
 } from '../../components/common';
 import { ShiftTypeRow } from '../../components/setup/ShiftTypeRow';
+import { formatSkillNeeds } from '../../components/setup/skills/formatSkills';
 import { TileGroup } from '../../components/setup/TileGroup';
 import { SHIFT_SETS } from '../../constants/setupTemplates';
-import { useCreateShiftTypes, useShiftTypes } from '../../hooks/setup/shiftTypes';
+import { useShiftTypes } from '../../hooks/setup/shiftTypes';
+import { useAddShiftSet } from '../../hooks/setup/useAddShiftSet';
 import { getWeeklyDemand } from '../../scheduling/setup/requiredCounts';
 import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
 import { showToast } from '../../services/toast';
 import { formatList } from '../../utils/format/formatNames';
 import { formatRequiredCounts } from '../../components/setup/formatSetup';
-import { buildShiftTypes, listMissingShiftTypes } from '../../scheduling/setup/readyMadeSetups';
+import { buildShiftTypes, listMissingShiftTypes, listSetSkills } from '../../scheduling/setup/readyMadeSetups';
 
-function formatShiftNames(shiftTypes) {
-  return formatList(shiftTypes.map(({ name }) => name));
+function formatNames(records) {
+  return formatList(records.map(({ name }) => name));
+}
+
+function formatNeeds(shiftType, skills) {
+  const parts = [formatRequiredCounts(shiftType.requiredCounts), formatSkillNeeds(shiftType, skills)];
+  return parts.filter(Boolean).join(' · ');
 }
 
 export function ReadyMadeShiftsScreen() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const shiftTypesQuery = useShiftTypes();
-  const createShiftTypes = useCreateShiftTypes();
+  const addShiftSet = useAddShiftSet();
   const [shiftSet, setShiftSet] = useState(SHIFT_SETS[0]);
 
-  const shiftTypes = buildShiftTypes(shiftSet);
+  const skills = listSetSkills(shiftSet);
+  const shiftTypes = buildShiftTypes(shiftSet, skills);
   const activeShiftTypes = listActiveShiftTypes(shiftTypesQuery.data ?? []);
   const missingShiftTypes = listMissingShiftTypes(shiftTypes, activeShiftTypes);
   const skippedShiftTypes = shiftTypes.filter((entry) => !missingShiftTypes.includes(entry));
@@ -44,9 +52,14 @@ export function ReadyMadeShiftsScreen() {
   }));
 
   function handleAdded() {
-    const names = formatShiftNames(missingShiftTypes);
+    const names = formatNames(missingShiftTypes);
     showToast({ type: 'success', message: t('setup.readyMadeShifts.added', { names }) });
     navigation.goBack();
+  }
+
+  function handleAdd() {
+    const shiftNames = missingShiftTypes.map(({ name }) => name);
+    addShiftSet.mutate({ shiftSet, shiftNames }, { onSuccess: handleAdded });
   }
 
   return (
@@ -65,8 +78,8 @@ export function ReadyMadeShiftsScreen() {
           <Button
             requiresConnection
             disabled={missingShiftTypes.length === 0}
-            loading={createShiftTypes.isPending}
-            onPress={() => createShiftTypes.mutate(missingShiftTypes, { onSuccess: handleAdded })}
+            loading={addShiftSet.isPending}
+            onPress={handleAdd}
           >
             {t('setup.readyMadeShifts.add', { count: missingShiftTypes.length })}
           </Button>
@@ -92,15 +105,16 @@ export function ReadyMadeShiftsScreen() {
           <ShiftTypeRow
             key={shiftType.name}
             shiftType={shiftType}
-            detail={formatRequiredCounts(shiftType.requiredCounts)}
+            detail={formatNeeds(shiftType, skills)}
           />
         ))}
       </ListCard>
+      {skills.length > 0 && <Note icon="account-star-outline" message={t('setup.readyMadeShifts.addsSkills', { names: formatNames(skills) })} />}
       {skippedShiftTypes.length > 0 && (
         <Note
           message={t('setup.readyMadeShifts.skipped', {
             count: skippedShiftTypes.length,
-            names: formatShiftNames(skippedShiftTypes),
+            names: formatNames(skippedShiftTypes),
           })}
         />
       )}

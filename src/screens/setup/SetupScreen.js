@@ -12,9 +12,12 @@ import {
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { PatternSection } from '../../components/setup/PatternSection';
 import { ShiftTypeSection } from '../../components/setup/ShiftTypeSection';
+import { WorkplaceSection } from '../../components/setup/WorkplaceSection';
 import { useMembers } from '../../hooks/staff/members';
 import { usePatterns } from '../../hooks/setup/patterns';
 import { useShiftTypes } from '../../hooks/setup/shiftTypes';
+import { useSkills } from '../../hooks/setup/skills';
+import { useSpecialDates } from '../../hooks/setup/specialDates';
 import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
 
 function EmptySetup() {
@@ -65,8 +68,8 @@ function ReadyMadeSection() {
 }
 
 export function SetupScreen() {
-  const queries = [useShiftTypes(), usePatterns(), useMembers()];
-  const [allShiftTypes = [], patterns = [], members = []] = queries.map((query) => query.data);
+  const queries = [useShiftTypes(), usePatterns(), useMembers(), useSkills(), useSpecialDates()];
+  const [allShiftTypes = [], patterns = [], members = [], skills, specialDates] = queries.map((query) => query.data);
   const shiftTypes = listActiveShiftTypes(allShiftTypes);
 
   return (
@@ -76,6 +79,7 @@ export function SetupScreen() {
       ) : (
         <>
           <ShiftTypeSection shiftTypes={shiftTypes} />
+          <WorkplaceSection shiftTypes={shiftTypes} skills={skills} specialDates={specialDates} />
           <PatternSection patterns={patterns} shiftTypes={shiftTypes} members={members} />
           <ReadyMadeSection />
         </>
