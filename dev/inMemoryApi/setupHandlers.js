@@ -1,3 +1,4 @@
+import { getNeedsById } from '../../src/scheduling/setup/coverForm';
 import { buildPattern, buildShiftType } from '../testing/builders';
 import {
   buildBatchCreateHandler,
@@ -15,13 +16,9 @@ function getValuesById(items, idField, valueField) {
 
 function updateRequiredCounts({ shiftTypes }, { body: { changes, expected } }) {
   const activeShiftTypes = shiftTypes.filter(({ archived }) => !archived);
-  checkExpected(getValuesById(activeShiftTypes, 'id', 'requiredCounts'), {
-    ...getValuesById(changes, 'shiftTypeId', 'requiredCounts'),
-    expected,
-  });
-  for (const { shiftTypeId, requiredCounts } of changes) {
-    findRecord(activeShiftTypes, shiftTypeId).requiredCounts = requiredCounts;
-  }
+  const updates = changes.map(({ shiftTypeId, ...needs }) => ({ id: shiftTypeId, ...needs }));
+  checkExpected(getNeedsById(activeShiftTypes), { ...getNeedsById(updates), expected });
+  for (const update of updates) Object.assign(findRecord(activeShiftTypes, update.id), update);
 }
 
 function updateMemberPatterns({ members }, { body: { changes, expected } }) {
@@ -29,8 +26,8 @@ function updateMemberPatterns({ members }, { body: { changes, expected } }) {
     ...getValuesById(changes, 'membershipId', 'patternId'),
     expected,
   });
-  for (const { membershipId, patternId } of changes) {
-    Object.assign(findRecord(members, membershipId), { patternId, patternOffsetDays: 0 });
+  for (const { membershipId, patternId, offsetDays = 0 } of changes) {
+    Object.assign(findRecord(members, membershipId), { patternId, patternOffsetDays: offsetDays });
   }
 }
 

@@ -1186,9 +1186,9 @@ paths:
       tags:
         - Setup
       operationId: updateRequiredCounts
-      summary: Set the `requiredCounts` of several shift types, all or none
-      description: Managers only. `expected` and `current` hold `requiredCounts` by
-        shift type id.
+      summary: Set the people and skills needed for several shift types, all or none
+      description: Managers only. `expected` and `current` hold the other fields of a
+        change, by `shiftTypeId`.
       requestBody:
         required: true
         content:
@@ -1335,8 +1335,8 @@ paths:
       x-max-body-bytes: 65536
       summary: Set the duty patterns of several members, all or none
       description: Managers only. A member whose pattern changes gets
-        `patternOffsetDays` 0. `expected` and `current` hold `patternId` by
-        membership id.
+        `patternOffsetDays` 0, unless the change has `offsetDays`. `expected`
+        and `current` hold `patternId` by membership id.
       requestBody:
         required: true
         content:
@@ -3259,6 +3259,14 @@ components:
           format: uuid
         displayName:
           type: string
+        skillIds:
+          type: array
+          maxItems: 20
+          items:
+            type: string
+            format: uuid
+          description: In a snapshot, the member's present skills. Omitted when empty.
+          x-go-name: SkillIDs
     Snapshot:
       type: object
       description: A self-contained copy of a roster, which never changes.
@@ -4261,6 +4269,8 @@ components:
       required:
         - shiftTypeId
         - requiredCounts
+        - requiredSkillId
+        - skillMinimums
       properties:
         shiftTypeId:
           type: string
@@ -4277,6 +4287,17 @@ components:
             maximum: 200
           x-oapi-codegen-extra-tags:
             binding: required,len=7,dive,min=0,max=200
+        requiredSkillId:
+          type: string
+          format: uuid
+          nullable: true
+        skillMinimums:
+          type: array
+          maxItems: 20
+          items:
+            $ref: "#/components/schemas/SkillMinimum"
+          x-oapi-codegen-extra-tags:
+            binding: unique=SkillID,dive
     Pattern:
       type: object
       required:
@@ -4402,6 +4423,12 @@ components:
           format: uuid
           nullable: true
           description: Null removes the pattern.
+        offsetDays:
+          type: integer
+          minimum: 0
+          maximum: 83
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=83
     ShiftRequestKind:
       type: string
       enum:
@@ -4636,6 +4663,14 @@ components:
           maxLength: 60
           x-oapi-codegen-extra-tags:
             binding: required,min=1,max=60,singleline
+        membershipIds:
+          type: array
+          maxItems: 200
+          items:
+            type: string
+            format: uuid
+          description: The members who have the skill.
+          x-go-name: MembershipIDs
     SkillCreationBatch:
       type: object
       required:
@@ -4662,6 +4697,20 @@ components:
           maxLength: 60
           x-oapi-codegen-extra-tags:
             binding: omitnil,min=1,max=60,singleline
+        addedMembershipIds:
+          type: array
+          maxItems: 200
+          items:
+            type: string
+            format: uuid
+          x-go-name: AddedMembershipIDs
+        removedMembershipIds:
+          type: array
+          maxItems: 200
+          items:
+            type: string
+            format: uuid
+          x-go-name: RemovedMembershipIDs
     SkillOrder:
       type: object
       required:
@@ -4673,6 +4722,7 @@ components:
           items:
             type: string
             format: uuid
+          x-go-name: SkillIDs
     SpecialDate:
       type: object
       required:

@@ -18,6 +18,10 @@ import { ShiftTypeEditorScreen } from '../screens/setup/ShiftTypeEditorScreen';
 import { AddStaffScreen } from '../screens/staff/AddStaffScreen';
 import { StaffDetailScreen } from '../screens/staff/StaffDetailScreen';
 import { TeamSettingsScreen } from '../screens/teams/TeamSettingsScreen';
+import { SkillEditorScreen } from '../screens/workplace/SkillEditorScreen';
+import { SkillsScreen } from '../screens/workplace/SkillsScreen';
+import { SpecialDateEditorScreen } from '../screens/workplace/SpecialDateEditorScreen';
+import { SpecialDatesScreen } from '../screens/workplace/SpecialDatesScreen';
 import { WorkingRulesScreen } from '../screens/workplace/WorkingRulesScreen';
 
 /** Screens that act on the selected team. */
@@ -42,5 +46,9 @@ export const TEAM_ROUTES = [
   { name: 'AddStaff', component: AddStaffScreen },
   { name: 'StaffDetail', component: StaffDetailScreen },
   { name: 'TeamSettings', component: TeamSettingsScreen },
+  { name: 'SkillEditor', component: SkillEditorScreen },
+  { name: 'Skills', component: SkillsScreen },
+  { name: 'SpecialDateEditor', component: SpecialDateEditorScreen },
+  { name: 'SpecialDates', component: SpecialDatesScreen },
   { name: 'WorkingRules', component: WorkingRulesScreen },
 ];

@@ -198,6 +198,12 @@ components:
       properties:
         id: { type: string, format: uuid }
         displayName: { type: string }
+        skillIds:
+          type: array
+          maxItems: 20
+          items: { type: string, format: uuid }
+          description: In a snapshot, the member's present skills. Omitted when empty.
+          x-go-name: SkillIDs
     Snapshot:
       type: object
       description: A self-contained copy of a roster, which never changes.

@@ -60,8 +60,8 @@ paths:
     patch:
       tags: [Setup]
       operationId: updateRequiredCounts
-      summary: Set the `requiredCounts` of several shift types, all or none
-      description: Managers only. `expected` and `current` hold `requiredCounts` by shift type id.
+      summary: Set the people and skills needed for several shift types, all or none
+      description: Managers only. `expected` and `current` hold the other fields of a change, by `shiftTypeId`.
       requestBody:
         required: true
         content:
@@ -176,8 +176,8 @@ paths:
       x-max-body-bytes: 65536
       summary: Set the duty patterns of several members, all or none
       description:
-        Managers only. A member whose pattern changes gets `patternOffsetDays` 0. `expected` and
-        `current` hold `patternId` by membership id.
+        Managers only. A member whose pattern changes gets `patternOffsetDays` 0, unless the change has
+        `offsetDays`. `expected` and `current` hold `patternId` by membership id.
       requestBody:
         required: true
         content:
@@ -424,7 +424,7 @@ components:
         expected: { $ref: '#/components/schemas/FieldValues' }
     RequiredCountsChange:
       type: object
-      required: [shiftTypeId, requiredCounts]
+      required: [shiftTypeId, requiredCounts, requiredSkillId, skillMinimums]
       properties:
         shiftTypeId:
           type: string
@@ -436,6 +436,12 @@ components:
           maxItems: 7
           items: { type: integer, minimum: 0, maximum: 200 }
           x-oapi-codegen-extra-tags: { binding: 'required,len=7,dive,min=0,max=200' }
+        requiredSkillId: { type: string, format: uuid, nullable: true }
+        skillMinimums:
+          type: array
+          maxItems: 20
+          items: { $ref: '#/components/schemas/SkillMinimum' }
+          x-oapi-codegen-extra-tags: { binding: 'unique=SkillID,dive' }
     Pattern:
       type: object
       required: [id, teamId, name, cycle, anchorDate]
@@ -520,3 +526,8 @@ components:
           format: uuid
           nullable: true
           description: Null removes the pattern.
+        offsetDays:
+          type: integer
+          minimum: 0
+          maximum: 83
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=83' }

@@ -130,6 +130,12 @@ components:
           minLength: 1
           maxLength: 60
           x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=60,singleline' }
+        membershipIds:
+          type: array
+          maxItems: 200
+          items: { type: string, format: uuid }
+          description: The members who have the skill.
+          x-go-name: MembershipIDs
     SkillCreationBatch:
       type: object
       required: [names]
@@ -149,6 +155,16 @@ components:
           minLength: 1
           maxLength: 60
           x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=60,singleline' }
+        addedMembershipIds:
+          type: array
+          maxItems: 200
+          items: { type: string, format: uuid }
+          x-go-name: AddedMembershipIDs
+        removedMembershipIds:
+          type: array
+          maxItems: 200
+          items: { type: string, format: uuid }
+          x-go-name: RemovedMembershipIDs
     SkillOrder:
       type: object
       required: [skillIds]
@@ -157,3 +173,4 @@ components:
           type: array
           maxItems: 20
           items: { type: string, format: uuid }
+          x-go-name: SkillIDs

@@ -8,10 +8,10 @@ import (
 	"evenrota/internal/model"
 )
 
-// AddSkill creates a skill and returns its id.
-func (t *Team) AddSkill(name string) uuid.UUID {
+// AddSkill creates a skill that the given members have, and returns its id.
+func (t *Team) AddSkill(name string, membershipIDs ...uuid.UUID) uuid.UUID {
 	t.server.t.Helper()
-	return Decode[model.Skill](t.Manager.Post(t.Path("skills"), model.SkillCreation{Name: name}), http.StatusCreated).ID
+	return Decode[model.Skill](t.Manager.Post(t.Path("skills"), model.SkillCreation{Name: name, MembershipIDs: membershipIDs}), http.StatusCreated).ID
 }
 
 // SetSpecialDate creates or updates a special date.

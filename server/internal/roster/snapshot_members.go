@@ -13,7 +13,8 @@ import (
 // presentMembersColumn lists a presentMember for each membership in the team of a publication p, by name.
 const presentMembersColumn = `(
 	SELECT json_agg(json_build_object(
-		'id', m.id, 'displayName', m.display_name, 'rowHidden', m.row_hidden, 'joinedIds', links.joined_ids
+		'id', m.id, 'displayName', m.display_name, 'rowHidden', m.row_hidden, 'joinedIds', links.joined_ids,
+		'skillIds', (SELECT array_agg(skill_id ORDER BY skill_id) FROM member_skills WHERE membership_id = m.id)
 	) ORDER BY lower(m.display_name), m.id)
 	FROM memberships m LEFT JOIN (
 		SELECT membership_id, array_agg(joined_membership_id ORDER BY joined_membership_id) AS joined_ids
@@ -24,14 +25,15 @@ const presentMembersColumn = `(
 
 // presentMember is what can change about a member after a snapshot is stored.
 type presentMember struct {
-	ID          uuid.UUID `json:"id"`
-	DisplayName string    `json:"displayName"`
-	RowHidden   bool      `json:"rowHidden"`
+	ID          uuid.UUID   `json:"id"`
+	DisplayName string      `json:"displayName"`
+	RowHidden   bool        `json:"rowHidden"`
+	SkillIDs    []uuid.UUID `json:"skillIds"`
 	// JoinedIDs are the memberships that links have merged into this one.
 	JoinedIDs []uuid.UUID `json:"joinedIds"`
 }
 
-// resolveMembers gives each person in a decoded snapshot one row, with their present id and name. It drops
+// resolveMembers gives each person in a decoded snapshot one row, with their present id, name and skills. It drops
 // the empty row of a member who is hidden or has been deleted.
 func resolveMembers(snapshot *model.Snapshot, presentMembersJSON []byte) error {
 	var members []presentMember
@@ -73,11 +75,11 @@ func listSnapshotRows(members []presentMember, isListed map[uuid.UUID]bool, assi
 	rows := []model.SnapshotMember{}
 	for _, member := range members {
 		if hasShift[member.ID] || (isListed[member.ID] && !member.RowHidden) {
-			rows = append(rows, model.SnapshotMember{ID: member.ID, DisplayName: member.DisplayName})
+			rows = append(rows, model.SnapshotMember{ID: member.ID, DisplayName: member.DisplayName, SkillIDs: member.SkillIDs})
 		}
 		for _, joinedID := range member.JoinedIDs {
 			if hasShift[joinedID] {
-				rows = append(rows, model.SnapshotMember{ID: joinedID, DisplayName: member.DisplayName})
+				rows = append(rows, model.SnapshotMember{ID: joinedID, DisplayName: member.DisplayName, SkillIDs: member.SkillIDs})
 			}
 		}
 	}

@@ -3,6 +3,9 @@ package roster
 import (
 	"encoding/json"
 	"fmt"
+	"slices"
+
+	"github.com/google/uuid"
 
 	"evenrota/internal/model"
 	"evenrota/internal/team"
@@ -24,12 +27,23 @@ type presentSetup struct {
 	SpecialDates []model.SpecialDate `json:"specialDates"`
 }
 
-// resolveSetup gives a decoded snapshot the team's present skills and special dates.
+// resolveSetup gives a decoded snapshot the team's present skills and special dates, and takes deleted
+// skills off its shift types.
 func resolveSetup(snapshot *model.Snapshot, presentSetupJSON []byte) error {
 	var setup presentSetup
 	if err := json.Unmarshal(presentSetupJSON, &setup); err != nil {
 		return fmt.Errorf("decode present setup: %w", err)
 	}
 	snapshot.Skills, snapshot.SpecialDates = setup.Skills, setup.SpecialDates
+	isDeleted := func(skillID uuid.UUID) bool {
+		return !slices.ContainsFunc(setup.Skills, func(skill model.Skill) bool { return skill.ID == skillID })
+	}
+	for index := range snapshot.ShiftTypes {
+		shiftType := &snapshot.ShiftTypes[index]
+		if shiftType.RequiredSkillID != nil && isDeleted(*shiftType.RequiredSkillID) {
+			shiftType.RequiredSkillID = nil
+		}
+		shiftType.SkillMinimums = slices.DeleteFunc(shiftType.SkillMinimums, func(minimum model.SkillMinimum) bool { return isDeleted(minimum.SkillID) })
+	}
 	return nil
 }

@@ -68,7 +68,8 @@ func buildSnapshot(ctx context.Context, db postgres.Querier, roster rosterRow, t
 		return model.Snapshot{}, fmt.Errorf("list assignments: %w", err)
 	}
 	members, err := postgres.QueryAll[model.SnapshotMember](ctx, db, `
-		SELECT id, display_name FROM memberships
+		SELECT id, display_name, (SELECT array_agg(skill_id ORDER BY skill_id) FROM member_skills WHERE membership_id = id) AS skill_ids
+		FROM memberships
 		WHERE team_id = $1 AND (active OR id IN (SELECT membership_id FROM assignments WHERE roster_id = $2))
 		ORDER BY lower(display_name), id`, roster.TeamID, roster.ID)
 	if err != nil {

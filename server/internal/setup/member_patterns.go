@@ -15,7 +15,7 @@ import (
 )
 
 // UpdateMemberPatterns sets the duty patterns of several members, all or none. A member whose pattern
-// changes gets the offset 0.
+// changes gets the offset 0, unless the change has one.
 func (s *Service) UpdateMemberPatterns(ctx context.Context, userID, teamID uuid.UUID, update model.MemberPatternsUpdate) error {
 	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) error {
 		storedPatternIDs, err := postgres.QueryValue[map[uuid.UUID]*uuid.UUID](ctx, tx,
@@ -35,9 +35,10 @@ func (s *Service) UpdateMemberPatterns(ctx context.Context, userID, teamID uuid.
 			if _, isMember := storedPatternIDs[change.MembershipID]; !isMember {
 				return apperror.NewInvalidField(fmt.Sprintf("changes[%d].membershipId", index), "unknown_id", "")
 			}
-			_, err := tx.Exec(ctx,
-				`UPDATE memberships SET pattern_id = $2, pattern_offset_days = 0 WHERE id = $1 AND pattern_id IS DISTINCT FROM $2`,
-				change.MembershipID, change.PatternID)
+			_, err := tx.Exec(ctx, `
+				UPDATE memberships
+				SET pattern_id = $2, pattern_offset_days = COALESCE($3, CASE WHEN pattern_id = $2 THEN pattern_offset_days ELSE 0 END)
+				WHERE id = $1`, change.MembershipID, change.PatternID, change.OffsetDays)
 			if err != nil {
 				return postgres.MapConstraint(err, map[string]error{
 					"memberships_pattern_fkey": apperror.New(model.ErrorCodeNotFound, "pattern %s not found", change.PatternID),

@@ -73,3 +73,13 @@ func TestDeletedPatternCannotBeAssigned(t *testing.T) {
 
 	sendMemberPatterns(ward, nil, new(uuid.New()), ward.Ada).RequireError(http.StatusNotFound, model.ErrorCodeNotFound)
 }
+
+func TestChangeWithAnOffsetReplacesTheStoredOne(t *testing.T) {
+	ward := apitest.NewWard(t)
+	change := model.MemberPatternChange{MembershipID: ward.Ada.MembershipID, PatternID: assignNewPattern(ward, ward.Ada), OffsetDays: new(0)}
+
+	update := model.MemberPatternsUpdate{Changes: []model.MemberPatternChange{change}}
+	ward.Manager.Patch(ward.Path("member-patterns"), update).RequireStatus(http.StatusNoContent)
+
+	assert.Zero(t, ward.GetMember(ward.Ada.MembershipID).PatternOffsetDays)
+}

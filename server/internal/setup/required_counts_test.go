@@ -21,8 +21,8 @@ var (
 func sendRequiredCounts(team *apitest.Team, counts []int, shiftTypeIDs ...uuid.UUID) *apitest.Response {
 	update := model.RequiredCountsUpdate{Expected: model.FieldValues{}}
 	for _, id := range shiftTypeIDs {
-		update.Changes = append(update.Changes, model.RequiredCountsChange{ShiftTypeID: id, RequiredCounts: counts})
-		update.Expected[id.String()] = zeroCounts
+		update.Changes = append(update.Changes, model.RequiredCountsChange{ShiftTypeID: id, RequiredCounts: counts, SkillMinimums: []model.SkillMinimum{}})
+		update.Expected[id.String()] = model.FieldValues{"requiredCounts": zeroCounts, "requiredSkillId": nil, "skillMinimums": []any{}}
 	}
 	return team.Manager.Patch(team.Path("required-counts"), update)
 }
@@ -50,7 +50,7 @@ func TestStaleRequiredCountsChangeNoShiftType(t *testing.T) {
 	response := sendRequiredCounts(ward.Team, tuesdayCounts, ward.Morning, ward.Night)
 
 	current := response.RequireError(http.StatusConflict, model.ErrorCodeStaleRecord).Current
-	assert.InDeltaSlice(t, saturdayCounts, current[ward.Night.String()], 0)
+	assert.InDeltaSlice(t, saturdayCounts, current[ward.Night.String()].(map[string]any)["requiredCounts"], 0)
 	assert.Equal(t, [][]int{zeroCounts, zeroCounts, saturdayCounts}, listRequiredCounts(ward.Team))
 }
 

@@ -96,6 +96,9 @@ func (s *Service) ArchiveShiftType(ctx context.Context, userID, teamID, shiftTyp
 		if _, err := tx.Exec(ctx, `UPDATE shift_types SET archived = true WHERE id = $1`, shiftTypeID); err != nil {
 			return fmt.Errorf("archive shift type %s: %w", shiftTypeID, err)
 		}
+		if err := removeShiftTypeReferences(ctx, tx, teamID, shiftTypeID); err != nil {
+			return err
+		}
 		return shiftrequest.LapseUnneededClaims(ctx, tx, access)
 	})
 }
@@ -176,6 +179,9 @@ func saveShiftType(ctx context.Context, tx pgx.Tx, access team.Access, shiftType
 		return newArchivedError(shiftType.ID)
 	}
 	if err := validateShiftType(shiftType, previous); err != nil {
+		return err
+	}
+	if err := checkSkillReferences(ctx, tx, shiftType, ""); err != nil {
 		return err
 	}
 	if err := writeShiftType(ctx, tx, shiftType); err != nil {

@@ -33,7 +33,13 @@ func (s *Service) ListSkills(ctx context.Context, userID, teamID uuid.UUID) ([]m
 func (s *Service) CreateSkill(ctx context.Context, userID, teamID uuid.UUID, creation model.SkillCreation) (model.Skill, error) {
 	skill := model.Skill{ID: model.GetOrDefault(creation.ID, uuid.New()), Name: creation.Name}
 	return skill, team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) error {
-		return saveSkill(ctx, tx, teamID, skill)
+		if err := saveSkill(ctx, tx, teamID, skill); err != nil {
+			return err
+		}
+		if _, err := tx.Exec(ctx, `DELETE FROM member_skills WHERE team_id = $1 AND skill_id = $2`, teamID, skill.ID); err != nil {
+			return fmt.Errorf("remove the holders of skill %s: %w", skill.ID, err)
+		}
+		return addSkillHolders(ctx, tx, teamID, skill.ID, creation.MembershipIDs)
 	})
 }
 
@@ -56,9 +62,9 @@ func (s *Service) CreateSkills(ctx context.Context, userID, teamID uuid.UUID, na
 	})
 }
 
-// UpdateSkill renames a skill.
+// UpdateSkill renames a skill, and gives it to or takes it from members, all or none.
 func (s *Service) UpdateSkill(ctx context.Context, userID, teamID, skillID uuid.UUID, update model.SkillUpdate) (model.Skill, error) {
-	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) (model.Skill, error) {
+	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.Skill, error) {
 		skill, err := getSkill(ctx, tx, teamID, skillID)
 		if err != nil {
 			return model.Skill{}, err
@@ -66,7 +72,17 @@ func (s *Service) UpdateSkill(ctx context.Context, userID, teamID, skillID uuid.
 		if skill, err = patch.Apply(skill, update); err != nil {
 			return model.Skill{}, err
 		}
-		return skill, saveSkill(ctx, tx, teamID, skill)
+		if err := saveSkill(ctx, tx, teamID, skill); err != nil {
+			return model.Skill{}, err
+		}
+		_, err = tx.Exec(ctx, `DELETE FROM member_skills WHERE skill_id = $1 AND membership_id = ANY ($2)`, skillID, update.RemovedMembershipIDs)
+		if err != nil {
+			return model.Skill{}, fmt.Errorf("remove holders of skill %s: %w", skillID, err)
+		}
+		if err := addSkillHolders(ctx, tx, teamID, skillID, update.AddedMembershipIDs); err != nil {
+			return model.Skill{}, err
+		}
+		return skill, shiftrequest.LapseUnneededClaims(ctx, tx, access)
 	})
 }
 
@@ -87,6 +103,9 @@ func (s *Service) UpdateSkillOrder(ctx context.Context, userID, teamID uuid.UUID
 func (s *Service) DeleteSkill(ctx context.Context, userID, teamID, skillID uuid.UUID) error {
 	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) error {
 		if _, err := getSkill(ctx, tx, teamID, skillID); err != nil {
+			return err
+		}
+		if err := removeSkillReferences(ctx, tx, teamID, skillID); err != nil {
 			return err
 		}
 		if _, err := tx.Exec(ctx, `DELETE FROM skills WHERE id = $1`, skillID); err != nil {
@@ -114,4 +133,10 @@ func saveSkill(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, skill model.Ski
 		})
 	}
 	return team.CheckLimit(ctx, tx, model.ExceededLimitNameSkills, maximumSkillsPerTeam, `SELECT count(*) FROM skills WHERE team_id = $1`, teamID)
+}
+
+func addSkillHolders(ctx context.Context, tx pgx.Tx, teamID, skillID uuid.UUID, membershipIDs []uuid.UUID) error {
+	_, err := tx.Exec(ctx, `INSERT INTO member_skills (team_id, skill_id, membership_id) SELECT $1, $2, unnest($3::uuid[]) ON CONFLICT DO NOTHING`,
+		teamID, skillID, membershipIDs)
+	return postgres.MapConstraint(err, map[string]error{"member_skills_membership_fkey": apperror.NewNotFound("member")})
 }

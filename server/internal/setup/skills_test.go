@@ -87,7 +87,7 @@ func TestStaleOrderKeepsANewSkillAndIgnoresADeletedOne(t *testing.T) {
 	carerID, nurseID := team.AddSkill("Carer"), team.AddSkill("Nurse")
 	team.AddSkill("Cook")
 
-	order := model.SkillOrder{SkillIds: []uuid.UUID{nurseID, uuid.New(), carerID}}
+	order := model.SkillOrder{SkillIDs: []uuid.UUID{nurseID, uuid.New(), carerID}}
 	team.Manager.Put(team.Path("skill-order"), order).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, []string{"Nurse", "Carer", "Cook"}, listSkillNames(team))
@@ -102,4 +102,40 @@ func TestPublishedRosterIsReadWithThePresentSkills(t *testing.T) {
 
 	revalidate().RequireStatus(http.StatusOK)
 	assert.Equal(t, []model.Skill{{ID: nurseID, Name: "Nurse"}}, ward.ListLatestPublications(ward.Ada)[0].Snapshot.Skills)
+}
+
+func TestSkillUpdateChangesOnlyTheListedMembers(t *testing.T) {
+	ward := apitest.NewWard(t)
+	nurseID := ward.AddSkill("Nurse", ward.Manager.MembershipID, ward.Ada.MembershipID)
+
+	update := model.SkillUpdate{AddedMembershipIDs: []uuid.UUID{ward.Ben.MembershipID}, RemovedMembershipIDs: []uuid.UUID{ward.Ada.MembershipID}}
+	ward.Manager.Patch(ward.Path("skills", nurseID), update).RequireStatus(http.StatusOK)
+
+	assert.Empty(t, ward.GetMember(ward.Ada.MembershipID).SkillIDs)
+	assert.Equal(t, []uuid.UUID{nurseID}, ward.GetMember(ward.Ben.MembershipID).SkillIDs)
+	assert.Equal(t, []uuid.UUID{nurseID}, ward.GetMember(ward.Manager.MembershipID).SkillIDs)
+}
+
+func TestSkillUpdateWithAnotherTeamsMemberChangesNothing(t *testing.T) {
+	ward := apitest.NewWard(t)
+	nurseID := ward.AddSkill("Nurse")
+	membershipIDs := []uuid.UUID{ward.Ada.MembershipID, ward.Server.CreateTeam().Manager.MembershipID}
+
+	response := ward.Manager.Patch(ward.Path("skills", nurseID), model.SkillUpdate{Name: new("RN"), AddedMembershipIDs: membershipIDs})
+
+	response.RequireError(http.StatusNotFound, model.ErrorCodeNotFound)
+	assert.Equal(t, []string{"Nurse"}, listSkillNames(ward.Team))
+	assert.Empty(t, ward.GetMember(ward.Ada.MembershipID).SkillIDs)
+}
+
+func TestNewSkillHolderInvalidatesColleaguesCaches(t *testing.T) {
+	ward := apitest.NewWard(t)
+	nurseID := ward.AddSkill("Nurse")
+	ward.Roster.Publish()
+	revalidate := ward.CacheLatestPublications(ward.Ben)
+
+	update := model.SkillUpdate{AddedMembershipIDs: []uuid.UUID{ward.Ada.MembershipID}}
+	ward.Manager.Patch(ward.Path("skills", nurseID), update).RequireStatus(http.StatusOK)
+
+	revalidate().RequireStatus(http.StatusOK)
 }

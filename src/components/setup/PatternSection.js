@@ -45,7 +45,12 @@ function TeamPatternCard({ pattern, shiftTypes, members }) {
         )}
       </ButtonRow>
       {isStaggering && (
-        <StaggerSheet pattern={pattern} members={members} shiftTypes={shiftTypes} onDismiss={() => setIsStaggering(false)} />
+        <StaggerSheet
+          pattern={pattern}
+          members={members}
+          shiftTypes={shiftTypes}
+          onDismiss={() => setIsStaggering(false)}
+        />
       )}
     </PatternCard>
   );
@@ -73,7 +78,12 @@ export function PatternSection({ patterns, shiftTypes, members }) {
         </ListCard>
       )}
       {patterns.map((pattern) => (
-        <TeamPatternCard key={pattern.id} pattern={pattern} shiftTypes={shiftTypes} members={listPatternMembers(members, pattern.id)} />
+        <TeamPatternCard
+          key={pattern.id}
+          pattern={pattern}
+          shiftTypes={shiftTypes}
+          members={listPatternMembers(members, pattern.id)}
+        />
       ))}
     </>
   );

@@ -90,7 +90,9 @@ export function TimeZoneField({ control }) {
         hint={t('teams.timeZoneHint')}
         trailingIcon="magnify"
         value={field.value}
-        formatValue={(timeZone) => options.find(({ value }) => value === timeZone)?.label ?? timeZone}
+        formatValue={(timeZone) =>
+          options.find(({ value }) => value === timeZone)?.label ?? timeZone
+        }
         error={fieldState.error}
         onPress={() => setIsOpen(true)}
       />

@@ -3,13 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import {
-  Button,
-  Card,
-  GradientCard,
-  Screen,
-  UnsavedChangesDialog,
-} from '../../components/common';
+import { Button, Card, GradientCard, Screen, UnsavedChangesDialog } from '../../components/common';
 import { RequiredCountsField } from '../../components/setup/RequiredCountsField';
 import { ScreenHint } from '../../components/setup/ScreenHint';
 import { ShiftTypeRow } from '../../components/setup/ShiftTypeRow';
@@ -72,7 +66,14 @@ function CoverForm({ shiftTypes, skills, members }) {
         <Card key={shiftType.id} role="group" aria-label={shiftType.name}>
           <ShiftTypeRow shiftType={shiftType} style={styles.shiftType} />
           <RequiredCountsField control={control} name={`${shiftType.id}.countsByWeekday`} />
-          {skills.length > 0 && <SkillNeedsField control={control} shiftType={shiftType} skills={skills} members={members} />}
+          {skills.length > 0 && (
+            <SkillNeedsField
+              control={control}
+              shiftType={shiftType}
+              skills={skills}
+              members={members}
+            />
+          )}
         </Card>
       ))}
       <ScreenHint variant="bodySmall">{t('setup.cover.publishedHint')}</ScreenHint>

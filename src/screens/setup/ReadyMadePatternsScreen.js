@@ -54,7 +54,11 @@ function TemplateList({ shiftTypes }) {
       {omittedNames.length > 0 && (
         <Note
           tone="muted"
-          message={t('setup.readyMadePatterns.omitted', { count: omittedNames.length, names: formatList(omittedNames), shift: shiftType.name })}
+          message={t('setup.readyMadePatterns.omitted', {
+            count: omittedNames.length,
+            names: formatList(omittedNames),
+            shift: shiftType.name,
+          })}
         />
       )}
     </Screen>

@@ -22,14 +22,21 @@ import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
 import { showToast } from '../../services/toast';
 import { formatList } from '../../utils/format/formatNames';
 import { formatRequiredCounts } from '../../components/setup/formatSetup';
-import { buildShiftTypes, listMissingShiftTypes, listSetSkills } from '../../scheduling/setup/readyMadeSetups';
+import {
+  buildShiftTypes,
+  listMissingShiftTypes,
+  listSetSkills,
+} from '../../scheduling/setup/readyMadeSetups';
 
 function formatNames(records) {
   return formatList(records.map(({ name }) => name));
 }
 
 function formatNeeds(shiftType, skills) {
-  const parts = [formatRequiredCounts(shiftType.requiredCounts), formatSkillNeeds(shiftType, skills)];
+  const parts = [
+    formatRequiredCounts(shiftType.requiredCounts),
+    formatSkillNeeds(shiftType, skills),
+  ];
   return parts.filter(Boolean).join(' · ');
 }
 
@@ -109,7 +116,12 @@ export function ReadyMadeShiftsScreen() {
           />
         ))}
       </ListCard>
-      {skills.length > 0 && <Note icon="account-star-outline" message={t('setup.readyMadeShifts.addsSkills', { names: formatNames(skills) })} />}
+      {skills.length > 0 && (
+        <Note
+          icon="account-star-outline"
+          message={t('setup.readyMadeShifts.addsSkills', { names: formatNames(skills) })}
+        />
+      )}
       {skippedShiftTypes.length > 0 && (
         <Note
           message={t('setup.readyMadeShifts.skipped', {

@@ -69,7 +69,9 @@ function ReadyMadeSection() {
 
 export function SetupScreen() {
   const queries = [useShiftTypes(), usePatterns(), useMembers(), useSkills(), useSpecialDates()];
-  const [allShiftTypes = [], patterns = [], members = [], skills, specialDates] = queries.map((query) => query.data);
+  const [allShiftTypes = [], patterns = [], members = [], skills, specialDates] = queries.map(
+    (query) => query.data,
+  );
   const shiftTypes = listActiveShiftTypes(allShiftTypes);
 
   return (

@@ -17,7 +17,12 @@ import { formatSkillNames } from '../../components/setup/skills/formatSkills';
 import { SPACING } from '../../constants/theme';
 import { useRecordForm } from '../../hooks/api/useRecordForm';
 import { useShiftTypes } from '../../hooks/setup/shiftTypes';
-import { useCreateSkill, useDeleteSkill, useSkills, useUpdateSkill } from '../../hooks/setup/skills';
+import {
+  useCreateSkill,
+  useDeleteSkill,
+  useSkills,
+  useUpdateSkill,
+} from '../../hooks/setup/skills';
 import { useMembers } from '../../hooks/staff/members';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { countSkillHolders, listShiftTypesUsingSkill } from '../../scheduling/setup/skills';

@@ -80,7 +80,11 @@ export function SkillsScreen() {
   return (
     <Screen title={t('skills.title')} queries={queries} footer={skills.length > 0 && addButton}>
       {skills.length > 0 ? (
-        <SkillList skills={skills} members={members} shiftTypes={listActiveShiftTypes(shiftTypes)} />
+        <SkillList
+          skills={skills}
+          members={members}
+          shiftTypes={listActiveShiftTypes(shiftTypes)}
+        />
       ) : (
         <EmptyState
           icon="account-star-outline"

@@ -43,7 +43,12 @@ function SpecialDateForm({ title, storedDate, specialDates, shiftTypes }) {
   const specialDate = findSpecialDate(storedDate);
   const { form, isSaving, saveRecord } = useRecordForm({
     record: specialDate,
-    defaultValues: { date: useTeamToday(), name: '', isPublicHoliday: false, countsByShiftTypeId: {} },
+    defaultValues: {
+      date: useTeamToday(),
+      name: '',
+      isPublicHoliday: false,
+      countsByShiftTypeId: {},
+    },
     toValues,
     toFields: ({ countsByShiftTypeId, ...values }) => ({
       ...values,

@@ -8,7 +8,9 @@ test.each([
 ])('lists the current zone %s once, as "%s"', (timeZone, label) => {
   const options = listTimeZoneOptions(timeZone);
 
-  expect(options.filter(({ value }) => value === timeZone)).toMatchObject([{ value: timeZone, label }]);
+  expect(options.filter(({ value }) => value === timeZone)).toMatchObject([
+    { value: timeZone, label },
+  ]);
 });
 
 test.each([
