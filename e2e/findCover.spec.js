@@ -62,7 +62,7 @@ test('one Undo returns the shift and deletes the sick leave', async ({ openApp }
   const page = await openApp(team.manager, team);
   await coverSickCall(page);
   await expect.poll(() => listLeave(team)).toHaveLength(1);
-  await expect(page.getByText('Draft · 2 changes')).toBeVisible();
+  await expect(page.getByLabel('Draft, 2 changes')).toBeVisible();
 
   await pressButton(page, 'Undo');
 

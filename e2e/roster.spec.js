@@ -125,7 +125,7 @@ test('Discard changes takes back cleared shifts and a new note', async ({ openAp
     noteChanges,
   });
   const page = await openApp(team.manager, team);
-  await expect(page.getByText('Draft · 3 changes')).toBeVisible();
+  await expect(page.getByLabel('Draft, 3 changes')).toBeVisible();
 
   await pressButton(page, 'More options');
   await pressButton(page, 'Discard changes');

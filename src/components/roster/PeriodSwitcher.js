@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
+import { listRosterDates } from '../../scheduling/roster/rosterPeriods';
 import { formatDateRange } from '../../utils/format/formatDates';
 import { resolveLocalTime } from '../../utils/time/timeZones';
 import { FittedText, Icon, IconButton, ToneText, Touchable } from '../common';
@@ -11,14 +12,21 @@ import { FittedText, Icon, IconButton, ToneText, Touchable } from '../common';
 const MENU_ICON_SIZE = 20;
 
 /**
- * Names the week on screen and steps through weeks. `week` is the result of `useRosterWeek`.
- * With `onAddRoster`, the last week offers the next roster instead of a disabled arrow.
+ * Names the week on screen and steps through weeks, or through rosters when `view` is `month`.
+ * `week` is the result of `useRosterWeek`. `detail` extends the second line. With `onAddRoster`, the
+ * last period offers the next roster instead of a disabled arrow.
  */
-export function PeriodSwitcher({ week, onLabelPress, onAddRoster }) {
+export function PeriodSwitcher({ week, view, detail, onLabelPress, onAddRoster }) {
   const { t } = useTranslation();
-  const { roster, weekIndex, dates, selectPreviousWeek, selectNextWeek } = week;
+  const { roster, weekIndex } = week;
+  const isMonth = view === 'month';
+  const dates = isMonth ? listRosterDates(roster) : week.dates;
+  const { onPrevious, onNext } = week.getStepHandlers(isMonth ? 'month' : 'week');
   const range = formatDateRange(dates[0], dates.at(-1));
-  const position = t('roster.period.position', { number: weekIndex + 1, count: roster.weeks });
+  const position = t(isMonth ? 'roster.list.weeks' : 'roster.period.position', {
+    number: weekIndex + 1,
+    count: roster.weeks,
+  });
   const team = useSelectedTeam();
   // A snapshot keeps the zone that it was published in.
   const timeZone = roster.timeZone ?? team.timeZone;
@@ -32,12 +40,18 @@ export function PeriodSwitcher({ week, onLabelPress, onAddRoster }) {
     <View style={styles.switcher}>
       <IconButton
         icon="chevron-left"
-        label={t('roster.period.previous')}
-        disabled={!selectPreviousWeek}
-        onPress={selectPreviousWeek}
+        label={t('roster.period.previous', { context: view })}
+        disabled={!onPrevious}
+        onPress={onPrevious}
       />
       <LabelContainer
-        aria-label={onLabelPress && t('roster.period.chooseRoster', { range, position })}
+        aria-label={
+          onLabelPress &&
+          t('roster.period.chooseRoster', {
+            range,
+            position: [position, detail].filter(Boolean).join(', '),
+          })
+        }
         onPress={onLabelPress}
         style={styles.label}
       >
@@ -48,10 +62,10 @@ export function PeriodSwitcher({ week, onLabelPress, onAddRoster }) {
           {onLabelPress && <Icon name="menu-down" size={MENU_ICON_SIZE} tone="neutral" />}
         </View>
         <ToneText numberOfLines={1}>
-          {timeZoneHint ? `${position} · ${timeZoneHint}` : position}
+          {[position, timeZoneHint, detail].filter(Boolean).join(' · ')}
         </ToneText>
       </LabelContainer>
-      {onAddRoster && !selectNextWeek ? (
+      {onAddRoster && !onNext ? (
         <IconButton
           icon="calendar-plus"
           label={t('roster.period.addRoster')}
@@ -61,9 +75,9 @@ export function PeriodSwitcher({ week, onLabelPress, onAddRoster }) {
       ) : (
         <IconButton
           icon="chevron-right"
-          label={t('roster.period.next')}
-          disabled={!selectNextWeek}
-          onPress={selectNextWeek}
+          label={t('roster.period.next', { context: view })}
+          disabled={!onNext}
+          onPress={onNext}
         />
       )}
     </View>

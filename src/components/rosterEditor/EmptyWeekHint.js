@@ -7,6 +7,23 @@ import { useBulkEdit } from '../../hooks/rosterEditor/useBulkEdit';
 import { planCopyPreviousWeek } from '../../scheduling/edits/bulkActions';
 import { Button, Icon, ToneText } from '../common';
 
+function TapHint({ message, children }) {
+  return (
+    <View style={styles.hint}>
+      <Icon name="gesture-tap" />
+      <ToneText variant="bodyMedium" style={styles.text}>
+        {message}
+      </ToneText>
+      {children}
+    </View>
+  );
+}
+
+export function EmptyMonthHint() {
+  const { t } = useTranslation();
+  return <TapHint message={t('roster.grid.emptyMonth')} />;
+}
+
 /** Under the rows of a week that has no shifts: how to start. */
 export function EmptyWeekHint({ context, dates }) {
   const { t } = useTranslation();
@@ -32,11 +49,7 @@ export function EmptyWeekHint({ context, dates }) {
   }
 
   return (
-    <View style={styles.hint}>
-      <Icon name="gesture-tap" />
-      <ToneText variant="bodyMedium" style={styles.text}>
-        {t('roster.grid.emptyWeek')}
-      </ToneText>
+    <TapHint message={t('roster.grid.emptyWeek')}>
       {!hasStaff && (
         <Button
           compact
@@ -47,7 +60,7 @@ export function EmptyWeekHint({ context, dates }) {
           {t('roster.first.addStaff')}
         </Button>
       )}
-    </View>
+    </TapHint>
   );
 }
 

@@ -8,12 +8,13 @@ import { PublishedRosterView } from '../roster/PublishedRosterView';
 import { UnsavedEditsNotice } from './unsavedEdits/UnsavedEditsNotice';
 
 /** Drafts are never cached, so `publication` stands in for one that cannot be loaded. */
-export function OfflinePublication({ publication: { version, snapshot }, week }) {
+export function OfflinePublication({ publication, week }) {
   const { t } = useTranslation();
+  const { version, snapshot } = publication;
   return (
     <Screen scrollable={false} offlineMessage={t('roster.offlinePublished', { version })}>
       <UnsavedEditsNotice style={styles.notice} />
-      <PublishedRosterView week={{ ...week, roster: snapshot }} />
+      <PublishedRosterView publication={publication} week={{ ...week, roster: snapshot }} />
     </Screen>
   );
 }

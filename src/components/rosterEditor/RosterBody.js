@@ -1,11 +1,11 @@
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { hasAssignments } from '../../scheduling/roster/rosterContext';
 import { DayView } from '../roster/day/DayView';
+import { MonthGrid } from '../roster/month/MonthGrid';
 import { RosterGrid } from '../roster/RosterGrid';
-import { ViewSwitch } from '../roster/ViewSwitch';
-import { EmptyWeekHint } from './EmptyWeekHint';
+import { EmptyMonthHint, EmptyWeekHint } from './EmptyWeekHint';
 
-/** The working copy as a week grid or a day view, whichever `mode` asks for. */
+/** The working copy by day, week or month, whichever `mode` asks for. */
 export function RosterBody({
   context,
   week,
@@ -26,8 +26,26 @@ export function RosterBody({
         {...sharedProps}
         week={week}
         ownMembershipId={ownMembershipId}
-        header={<ViewSwitch view={mode} onViewChange={onModeChange} />}
         onGapPress={handleGapPress}
+      />
+    );
+  }
+
+  const handleMemberPress = (member) => onOpenOverlay({ kind: 'member', member });
+
+  function handleWeekPress(dates) {
+    week.selectPeriod(dates);
+    onModeChange('week');
+  }
+
+  if (mode === 'month') {
+    return (
+      <MonthGrid
+        context={context}
+        footer={context.assignments.length === 0 ? <EmptyMonthHint /> : null}
+        refreshControl={refreshControl}
+        onWeekPress={handleWeekPress}
+        onMemberPress={handleMemberPress}
       />
     );
   }
@@ -52,7 +70,7 @@ export function RosterBody({
         )
       }
       onDayPress={mode === 'week' ? handleDayPress : undefined}
-      onMemberPress={(member) => onOpenOverlay({ kind: 'member', member })}
+      onMemberPress={handleMemberPress}
       onGapsPress={handleGapsPress}
     />
   );

@@ -16,13 +16,14 @@ import { IconButton, QueryRefreshControl, QueryState, Screen } from '../common';
 import { NotificationBell } from '../notifications/NotificationBell';
 import { PeriodSwitcher } from '../roster/PeriodSwitcher';
 import { RosterSkeleton } from '../roster/RosterSkeleton';
+import { SwipeArea } from '../roster/SwipeArea';
 import { DayActionBar } from './actionBars/DayActionBar';
 import { OfflinePublication } from './OfflineRoster';
 import { QuickAssignBar } from './actionBars/QuickAssignBar';
 import { RosterBody } from './RosterBody';
 import { RosterMenu } from './overlays/RosterMenu';
 import { RosterOverlay } from './overlays/RosterOverlay';
-import { StatusChips } from './StatusChips';
+import { RosterToolbar } from './RosterToolbar';
 import { UnsavedEditsNotice } from './unsavedEdits/UnsavedEditsNotice';
 import { WeekActionBar } from './actionBars/WeekActionBar';
 
@@ -49,11 +50,13 @@ export function RosterEditor({ rosterList, publications, target }) {
   const queries = [...contextQueries, patternsQuery];
   const { canUndo, undoEdit } = useUndo(context);
   const quickAssign = useQuickAssign(rosterId, context);
-  const [mode, setMode] = useRosterMode();
+  const [mode, setMode] = useRosterMode(week.roster.weeks);
   const [overlay, setOverlay] = useState(null);
   const [quickShiftType, setQuickShiftType] = useState(null);
   const [appliedTarget, setAppliedTarget] = useState(null);
   const isQuickAssign = mode === 'quickAssign';
+  const view = isQuickAssign ? 'week' : mode;
+  const roster = context?.roster ?? week.roster;
   const shiftTypes = listActiveShiftTypes(context?.shiftTypes ?? []);
   const earliestDate =
     week.targetDate < week.roster.endDate ? week.targetDate : week.roster.endDate;
@@ -77,7 +80,7 @@ export function RosterEditor({ rosterList, publications, target }) {
   function handleUndo() {
     const { changes, noteChanges } = undoEdit();
     const changedDates = [...changes, ...noteChanges].map(({ date }) => date);
-    const visibleDates = mode === 'day' ? [week.selectedDate] : week.dates;
+    const visibleDates = { day: [week.selectedDate], month: context.dates }[mode] ?? week.dates;
     if (changedDates.length > 0 && !changedDates.some((date) => visibleDates.includes(date))) {
       week.selectDate(changedDates[0]);
     }
@@ -120,8 +123,10 @@ export function RosterEditor({ rosterList, publications, target }) {
     )
   );
 
+  const rosterActionBar = <WeekActionBar context={context} patterns={patternsQuery.data} />;
   const footersByMode = {
-    week: <WeekActionBar context={context} patterns={patternsQuery.data} />,
+    month: rosterActionBar,
+    week: rosterActionBar,
     day: <DayActionBar context={context} date={week.selectedDate} onOpenOverlay={setOverlay} />,
     quickAssign: (
       <QuickAssignBar
@@ -162,23 +167,31 @@ export function RosterEditor({ rosterList, publications, target }) {
     >
       <PeriodSwitcher
         week={week}
+        view={view}
+        detail={
+          roster.status === 'draft' &&
+          roster.version > 0 &&
+          t('roster.status.staffSee', { version: roster.version })
+        }
         onLabelPress={() => setOverlay({ kind: 'rosterList' })}
         onAddRoster={() => navigation.navigate('NewRoster')}
       />
-      <StatusChips roster={context?.roster ?? week.roster} showsLinks={!isQuickAssign} />
-      <QueryState queries={queries} skeleton={<RosterSkeleton style={styles.skeleton} />}>
-        {context && (
-          <RosterBody
-            context={context}
-            week={week}
-            mode={mode}
-            refreshControl={<QueryRefreshControl queries={queries} />}
-            onModeChange={setMode}
-            onCellPress={handleCellPress}
-            onOpenOverlay={setOverlay}
-          />
-        )}
-      </QueryState>
+      <RosterToolbar roster={roster} mode={mode} onViewChange={setMode} />
+      <SwipeArea {...week.getStepHandlers(view)}>
+        <QueryState queries={queries} skeleton={<RosterSkeleton style={styles.skeleton} />}>
+          {context && (
+            <RosterBody
+              context={context}
+              week={week}
+              mode={mode}
+              refreshControl={<QueryRefreshControl queries={queries} />}
+              onModeChange={setMode}
+              onCellPress={handleCellPress}
+              onOpenOverlay={setOverlay}
+            />
+          )}
+        </QueryState>
+      </SwipeArea>
       <RosterOverlay
         overlay={overlay}
         rosterList={rosterList}

@@ -5,11 +5,15 @@ import { Pill } from '../common';
 export function RosterStatusPill({ status, version, changeCount = 0 }) {
   const { t } = useTranslation();
   if (status === 'published') {
-    return <Pill tone="success" icon="check" label={t('roster.status.published', { version })} />;
+    return <Pill tone="success" label={t('roster.status.published', { version })} />;
   }
-  const label =
-    changeCount > 0
-      ? t('roster.status.draftChanges', { count: changeCount })
-      : t('roster.status.draft');
-  return <Pill tone="warning" icon="pencil" label={label} />;
+  return (
+    <Pill
+      accessible
+      tone="warning"
+      icon="pencil"
+      label={t('roster.status.draft', { count: changeCount })}
+      aria-label={t('roster.status.draftChanges', { count: changeCount })}
+    />
+  );
 }

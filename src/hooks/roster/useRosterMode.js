@@ -2,13 +2,16 @@ import { useFocusEffect, useNavigation } from '@react-navigation/native';
 import { useCallback, useLayoutEffect, useState } from 'react';
 import { BackHandler } from 'react-native';
 
+import { resolveRosterView } from '../../scheduling/roster/rosterViews';
+
 /**
- * The Roster tab's mode: `week`, `day` or `quickAssign`. Android's back button returns to `week`,
+ * The Roster tab's mode: a view or `quickAssign`. Android's back button returns to `week`,
  * and Quick assign takes the tab bar's space.
  */
-export function useRosterMode() {
+export function useRosterMode(weekCount) {
   const navigation = useNavigation();
-  const [mode, setMode] = useState('week');
+  const [requestedMode, setMode] = useState('week');
+  const mode = resolveRosterView(requestedMode, weekCount);
 
   useLayoutEffect(() => {
     if (mode !== 'quickAssign') return undefined;

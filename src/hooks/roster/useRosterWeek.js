@@ -1,11 +1,11 @@
 import { useState } from 'react';
 
 import {
-  findAdjacentWeek,
   findNearestWeek,
   listRosterDates,
   listWeekDates,
 } from '../../scheduling/roster/rosterPeriods';
+import { findAdjacentDates } from '../../scheduling/roster/rosterViews';
 import { useTeamToday } from '../time/useTeamToday';
 
 /**
@@ -21,6 +21,7 @@ export function useRosterWeek(rosters) {
   const week = findNearestWeek(rosters, targetDate);
   const { roster, weekIndex } = week;
   const dates = listWeekDates(roster, weekIndex);
+  const selectedDate = dates.includes(targetDate) ? targetDate : dates[0];
 
   function selectPeriod(periodDates) {
     selectDate(periodDates.includes(today) ? today : periodDates[0]);
@@ -30,24 +31,25 @@ export function useRosterWeek(rosters) {
     if (nextRoster.startDate !== roster.startDate) selectPeriod(listRosterDates(nextRoster));
   }
 
-  function createWeekSelector(step) {
-    const adjacentWeek = findAdjacentWeek(rosters, week, step);
-    if (!adjacentWeek) return null;
-    return () => selectPeriod(listWeekDates(adjacentWeek.roster, adjacentWeek.weekIndex));
+  function createStepHandler(view, step) {
+    const adjacentDates = findAdjacentDates(rosters, { ...week, selectedDate }, view, step);
+    return adjacentDates && (() => selectPeriod(adjacentDates));
   }
 
   return {
     roster,
     weekIndex,
     dates,
-    selectedDate: dates.includes(targetDate) ? targetDate : dates[0],
+    selectedDate,
     /** The date that was asked for, which `rosters` need not contain. */
     targetDate,
     selectDate,
     selectRoster,
-    /** Null on the first week. */
-    selectPreviousWeek: createWeekSelector(-1),
-    /** Null on the last week. */
-    selectNextWeek: createWeekSelector(1),
+    selectPeriod,
+    /** Returns the handlers that move by one day, week or roster. Each is null at its end. */
+    getStepHandlers: (view) => ({
+      onPrevious: createStepHandler(view, -1),
+      onNext: createStepHandler(view, 1),
+    }),
   };
 }

@@ -1,12 +1,20 @@
 import {
   buildContext,
+  buildDateEntry,
   buildLeave,
   buildMember,
   EVENING,
+  MONDAY,
   MORNING,
   NIGHT,
 } from '../../../dev/testing/schedulingBuilders';
-import { buildCoverRows, buildGridRow, listGridMembers, summarizeCover } from './weekGrid';
+import {
+  buildCoverRows,
+  buildGridRow,
+  findRequiredSkillId,
+  listGridMembers,
+  summarizeCover,
+} from './weekGrid';
 
 const ONE_EACH_DAY = [1, 1, 1, 1, 1, 1, 1];
 
@@ -67,4 +75,55 @@ test('a surplus on one shift does not hide a gap in the day’s summary', () => 
   const [monday] = summarizeCover(buildCoverRows(context, context.dates));
 
   expect(monday).toMatchObject({ assignedCount: 1, requiredCount: 2, gapCount: 1 });
+});
+
+test('a row’s due hours are its target less approved leave', () => {
+  const members = [buildMember({ weeklyHoursTarget: 40 })];
+  const context = buildContext({ members, leave: [buildLeave({ hours: 8 })] });
+
+  expect(buildGridRow(context, 'A', context.dates).dueMinutes).toBe(32 * 60);
+});
+
+test('an edited shift has its own times and paid hours', () => {
+  const details = { start: '09:00', breakMinutes: 30 };
+  const assignments = [{ membershipId: 'A', date: MONDAY, shiftTypeId: 'M', details }];
+
+  const row = buildGridRow(buildContext({ assignments }), 'A', [MONDAY]);
+
+  expect(row).toMatchObject({
+    assignedMinutes: 330,
+    cells: [{ shift: { start: '09:00', end: '15:00', isEdited: true } }],
+  });
+});
+
+test('cells outside a member’s start and end dates are marked', () => {
+  const members = [buildMember({ startDate: '2027-03-02', endDate: '2027-03-03' })];
+  const context = buildContext({ members });
+
+  const { cells } = buildGridRow(context, 'A', context.dates.slice(0, 4));
+
+  expect(cells.map((cell) => cell.isEmployed)).toEqual([false, true, true, false]);
+});
+
+test('a cell lists its most restrictive date entry first', () => {
+  const dateAvailability = [
+    buildDateEntry({ kind: 'preferred', shiftTypeIds: ['M'] }),
+    buildDateEntry({ kind: 'unavailable', shiftTypeIds: ['N'] }),
+  ];
+
+  const { cells } = buildGridRow(buildContext({ dateAvailability }), 'A', [MONDAY]);
+
+  expect(cells[0].dateEntries).toEqual([
+    { kind: 'unavailable', shiftTypes: [NIGHT] },
+    { kind: 'preferred', shiftTypes: [MORNING] },
+  ]);
+});
+
+test.each([
+  [1, 'nurse'],
+  [2, null],
+])('a gap of %d that lacks one nurse requires the skill %s', (gapCount, expectedSkillId) => {
+  const cover = { gapCount, skillGaps: [{ skillId: 'nurse', gapCount: 1 }] };
+
+  expect(findRequiredSkillId(cover)).toBe(expectedSkillId);
 });

@@ -39,7 +39,7 @@ function PublishedRoster({ publicationsQuery }) {
     >
       <PublishedRosterView
         week={week}
-        ownLeave={publication.ownLeave}
+        publication={publication}
         refreshControl={<QueryRefreshControl queries={[publicationsQuery]} />}
       />
       {isSharing && (

@@ -69,8 +69,8 @@ describe('status', () => {
 
     await renderRoster({ rosters, publications: [buildPublication()] });
 
-    expect(screen.getByText('Draft · 3 changes')).toBeOnTheScreen();
-    expect(screen.getByText('Staff see v1')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Draft, 3 changes')).toBeOnTheScreen();
+    expect(screen.getByText(/ · staff see v1$/)).toBeOnTheScreen();
   });
 
   test('the acknowledgment count opens Acknowledgments', async () => {

@@ -1,109 +1,139 @@
 import { useTranslation } from 'react-i18next';
-import { SectionList, StyleSheet, View } from 'react-native';
+import { SectionList, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Divider, useTheme } from 'react-native-paper';
 
-import { SPACING } from '../../../constants/theme';
+import { RADIUS, SPACING } from '../../../constants/theme';
 import { useNow } from '../../../hooks/time/useNow';
+import { useTeamToday } from '../../../hooks/time/useTeamToday';
 import { useTimeFormat } from '../../../hooks/time/useTimeFormat';
 import { getDayNote } from '../../../scheduling/roster/dayNotes';
-import { listShiftMembers } from '../../../scheduling/roster/rosterContext';
-import { isShiftInProgress } from '../../../scheduling/shifts/shifts';
-import { buildCoverRows } from '../../../scheduling/roster/weekGrid';
+import { listDaySections, listUnfinishedSections } from '../../../scheduling/roster/daySections';
 import { formatLongDate } from '../../../utils/format/formatDates';
-import { Avatar, EmptyState, ListCardItem, ListRow, Note, Pill, ShiftIcon } from '../../common';
-import { CoverPill } from '../CoverPill';
+import { addCalendarDays } from '../../../utils/time/dates';
+import { EmptyState, Note } from '../../common';
+import { DayEntry } from './DayEntry';
+import { DayShiftHeader } from './DayShiftHeader';
 import { WeekStrip } from './WeekStrip';
 
-function buildSections(context, date) {
-  return buildCoverRows(context, [date]).map(({ shiftType, cells: [cover] }) => {
-    const shift = context.getShift(date, shiftType.id);
-    return { key: shiftType.id, shift, cover, data: listShiftMembers(context, shift) };
+/** Two names side by side need this screen width, at the default text size. */
+const TWO_COLUMN_WIDTH = 320;
+
+/** Fills rows of `columnCount` entries. Entries with their own times or a note follow, one a row. */
+function arrangeRows(entries, columnCount) {
+  const isWide = ({ ownTimes, shift }) => Boolean(ownTimes || shift.note);
+  const rows = [];
+  for (const entry of entries.filter((candidate) => !isWide(candidate))) {
+    if (rows.at(-1)?.length < columnCount) rows.at(-1).push(entry);
+    else rows.push([entry]);
+  }
+  return [...rows, ...entries.filter(isWide).map((entry) => [entry])];
+}
+
+function useSections(context, previousContext, date) {
+  const now = useNow();
+  const isToday = useTeamToday() === date;
+  const { formatShiftRange } = useTimeFormat();
+  const { width, fontScale } = useWindowDimensions();
+  const columnCount = width / fontScale < TWO_COLUMN_WIDTH ? 1 : 2;
+
+  return [
+    ...(isToday ? listUnfinishedSections(previousContext, addCalendarDays(date, -1), now) : []),
+    ...listDaySections(context, date, now),
+  ].map((section) => {
+    const usualTimes = formatShiftRange(section.shift);
+    const entries = section.entries.map((entry) => {
+      const times = formatShiftRange(entry.shift);
+      return { ...entry, ownTimes: times === usualTimes ? null : times };
+    });
+    const key = `${section.shift.date}:${section.shift.shiftType.id}`;
+    return { ...section, key, data: arrangeRows(entries, columnCount) };
   });
 }
 
-function ShiftHeader({ section: { shift, cover, data }, onGapPress }) {
+function DayNotes({ context, date }) {
   const { t } = useTranslation();
-  const { formatTimeRange } = useTimeFormat();
-  const now = useNow();
-  const { shiftType } = shift;
-
+  const note = getDayNote(context.roster, date);
+  const { name, isPublicHoliday } = context.specialDatesByDate.get(date) ?? {};
+  const occasion = [name, isPublicHoliday && t('rosterViews.day.publicHoliday')].filter(Boolean);
   return (
-    <View style={styles.shiftHeader}>
-      <ListCardItem index={0} count={data.length + 1}>
-        <ListRow
-          leading={<ShiftIcon shiftType={shiftType} />}
-          title={shiftType.name}
-          subtitle={formatTimeRange(shiftType.start, shiftType.end)}
-          trailing={
-            <View style={styles.pills}>
-              {isShiftInProgress(shift, now) && (
-                <Pill tone="success" label={t('roster.day.onNow')} />
-              )}
-              {cover.gapCount > 0 && <CoverPill cover={cover} />}
-            </View>
-          }
-          onPress={onGapPress && cover.gapCount > 0 ? () => onGapPress(cover) : undefined}
-        />
-      </ListCardItem>
-    </View>
+    <>
+      {occasion.length > 0 && <Note icon="star" tone="warning" message={occasion.join(' · ')} />}
+      {note !== '' && <Note icon="note-text-outline" message={note} />}
+    </>
   );
 }
 
 /**
- * Who is on each shift of `week.selectedDate`, under a strip that chooses the day and the day's
- * note. `header` scrolls above the strip. The handlers are those of `RosterGrid`.
+ * Who is on each shift of `week.selectedDate`. Today begins with those who are still on from the day
+ * before, whom `previousContext` holds. The handlers are those of `RosterGrid`.
  */
 export function DayView({
   context,
+  previousContext = context,
   week,
   ownMembershipId,
-  header,
   refreshControl,
   onCellPress,
   onGapPress,
 }) {
   const { t } = useTranslation();
+  const { colors } = useTheme();
   const { dates, selectedDate: date, selectDate } = week;
-  const note = getDayNote(context.roster, date);
+  const sections = useSections(context, previousContext, date);
 
-  const renderMember = ({ item: member, index, section }) => (
-    <ListCardItem index={index + 1} count={section.data.length + 1}>
-      <ListRow
-        leading={<Avatar name={member.displayName} />}
-        title={member.displayName}
-        trailing={
-          member.id === ownMembershipId && <Pill tone="primary" label={t('roster.day.you')} />
-        }
-        onPress={onCellPress && (() => onCellPress({ membershipId: member.id, date }))}
-      />
-    </ListCardItem>
+  const renderRow = ({ item: entries, index, section }) => (
+    <View
+      style={[
+        { backgroundColor: colors.surface },
+        styles.row,
+        index === section.data.length - 1 && styles.lastRow,
+      ]}
+    >
+      {index === 0 && <Divider bold />}
+      <View style={styles.entries}>
+        {entries.map((entry) => (
+          <DayEntry
+            key={entry.member.id}
+            entry={entry}
+            isOwnEntry={entry.member.id === ownMembershipId}
+            onPress={context.dates.includes(entry.shift.date) ? onCellPress : undefined}
+          />
+        ))}
+      </View>
+    </View>
   );
 
   return (
     <SectionList
-      sections={buildSections(context, date)}
-      renderItem={renderMember}
+      sections={sections}
+      keyExtractor={([{ member }]) => member.id}
+      renderItem={renderRow}
       renderSectionHeader={({ section }) => (
-        <ShiftHeader section={section} onGapPress={onGapPress} />
+        <DayShiftHeader
+          section={section}
+          date={date}
+          skillsById={context.skillsById}
+          onGapPress={onGapPress}
+        />
       )}
       stickySectionHeadersEnabled={false}
       initialNumToRender={20}
       ListHeaderComponent={
         <View style={styles.header}>
-          {header}
           <WeekStrip
-            dates={dates}
             context={context}
+            dates={dates}
             selectedDate={date}
             onSelectDate={selectDate}
           />
-          {note !== '' && <Note icon="note-text-outline" message={note} />}
+          <DayNotes context={context} date={date} />
         </View>
       }
       ListEmptyComponent={
         <EmptyState
           icon="calendar-blank-outline"
-          title={t('roster.day.emptyTitle')}
-          message={t('roster.day.emptyMessage', { date: formatLongDate(date) })}
+          title={t('rosterViews.day.emptyTitle')}
+          message={t('rosterViews.day.emptyMessage', { date: formatLongDate(date) })}
         />
       }
       refreshControl={refreshControl}
@@ -113,8 +143,13 @@ export function DayView({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: SPACING.lg, paddingTop: SPACING.xs },
-  header: { gap: SPACING.md },
-  shiftHeader: { paddingTop: SPACING.md },
-  pills: { alignItems: 'flex-end', gap: SPACING.xs },
+  content: { flexGrow: 1, padding: SPACING.md, paddingTop: SPACING.xs },
+  header: { gap: SPACING.sm },
+  row: { paddingHorizontal: SPACING.md },
+  entries: { flexDirection: 'row', gap: SPACING.sm },
+  lastRow: {
+    paddingBottom: SPACING.xxs,
+    borderBottomLeftRadius: RADIUS.lg,
+    borderBottomRightRadius: RADIUS.lg,
+  },
 });

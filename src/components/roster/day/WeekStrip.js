@@ -26,6 +26,6 @@ export function WeekStrip({ context, dates, selectedDate, onSelectDate }) {
 }
 
 const styles = StyleSheet.create({
-  strip: { flexDirection: 'row', gap: 0, padding: SPACING.sm },
+  strip: { flexDirection: 'row', gap: 0, padding: SPACING.xs },
   day: { flex: 1, minHeight: SIZES.touchTarget, alignItems: 'center', justifyContent: 'center' },
 });
