@@ -9,12 +9,17 @@ import { ToneText } from '../common';
 import { CellText, FairnessColumns } from './FairnessColumns';
 
 /** The bottom of the fairness card: the team's means, then the thresholds in words. */
-export function FairnessFooter({ means, includesHistory }) {
+export function FairnessFooter({ means, includesHistory, hasExplainedFlag }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { describeDutyCount } = useFairnessText();
   const title = t('review.fairness.teamMean');
   const meanTexts = DUTIES.map((duty) => describeDutyCount(duty, means[duty]));
+  const ruleTexts = [
+    t(includesHistory ? 'review.fairness.historyRule' : 'review.fairness.dutyRule'),
+    !includesHistory && t('review.fairness.hoursRule'),
+    hasExplainedFlag && t('review.fairness.explainedRule'),
+  ];
 
   return (
     <>
@@ -28,8 +33,7 @@ export function FairnessFooter({ means, includesHistory }) {
         />
       </View>
       <ToneText style={styles.explanation}>
-        {t('review.fairness.dutyRule')}{' '}
-        {includesHistory ? t('review.fairness.historyRule') : t('review.fairness.hoursRule')}
+        {ruleTexts.filter(Boolean).join(' ')}
       </ToneText>
     </>
   );

@@ -7,17 +7,20 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { useFairnessText } from '../../hooks/review/useFairnessText';
 import { DUTIES } from '../../scheduling/fairness/duties';
-import { HOURS_FLAGS, HOURS_TOLERANCE_PERCENT } from '../../scheduling/fairness/fairnessRules';
+import { HOURS_TOLERANCE_PERCENT } from '../../scheduling/fairness/fairnessRules';
+import { isRealFlag, listFlaggedMeasures } from '../../scheduling/fairness/flags';
 import { formatMinutesAsHours, formatNumber } from '../../utils/format/formatHours';
-import { Icon, ProgressBar, ToneText } from '../common';
+import { Icon, ProgressBar, ToneText, Touchable } from '../common';
 import { CellText, FairnessColumns } from './FairnessColumns';
 
 // The hours bar is full at the upper end of the tolerance.
 const FULL_BAR_RATIO = 1 + HOURS_TOLERANCE_PERCENT / 100;
 const FLAG_ICON_SIZE = 13;
+const ROW_PADDING = SPACING.sm + SPACING.xxs;
 
-function DutyCount({ count, isFlagged }) {
+function DutyCount({ row, duty }) {
   const { tones } = useTheme();
+  const { count, isFlagged } = row.duties[duty];
   if (!isFlagged) {
     return (
       <CellText variant="bodyMedium" tone={count === 0 ? 'muted' : 'neutral'}>
@@ -25,17 +28,19 @@ function DutyCount({ count, isFlagged }) {
       </CellText>
     );
   }
+  const tone = listFlaggedMeasures(row).includes(duty) ? 'warning' : 'neutral';
   return (
-    <View style={[styles.flag, { backgroundColor: tones.warning.fill }]}>
-      <Icon name="arrow-up" size={FLAG_ICON_SIZE} tone="warning" />
-      <CellText variant="titleSmall" tone="warning">
+    <View style={[styles.flaggedCount, { backgroundColor: tones[tone].fill }]}>
+      <Icon name="arrow-up" size={FLAG_ICON_SIZE} tone={tone} />
+      <CellText variant="titleSmall" tone={tone}>
         {count}
       </CellText>
     </View>
   );
 }
 
-function describeHours(t, { assignedMinutes, targetMinutes, hoursFlag, leaveDayCount }) {
+function describeHours(t, row) {
+  const { assignedMinutes, targetMinutes, leaveMinutes, leaveDayCount } = row;
   const leaveText = leaveDayCount > 0 && t('review.fairness.leaveDays', { count: leaveDayCount });
   if (targetMinutes === 0) return { text: formatMinutesAsHours(assignedMinutes), leaveText };
   return {
@@ -43,42 +48,68 @@ function describeHours(t, { assignedMinutes, targetMinutes, hoursFlag, leaveDayC
       hours: formatNumber(assignedMinutes / minutesInHour),
       target: formatMinutesAsHours(targetMinutes),
     }),
-    progress: assignedMinutes / (targetMinutes * FULL_BAR_RATIO),
-    tone: hoursFlag === HOURS_FLAGS.none ? undefined : 'warning',
+    bar: {
+      progress: assignedMinutes / (targetMinutes * FULL_BAR_RATIO),
+      secondaryProgress: (assignedMinutes + leaveMinutes) / (targetMinutes * FULL_BAR_RATIO),
+    },
+    tone: listFlaggedMeasures(row).includes('minutes') ? 'warning' : undefined,
     leaveText,
   };
 }
 
+function FlagLine({ flag, reason, label, onPress }) {
+  if (!isRealFlag(flag)) {
+    return (
+      <View aria-hidden style={[styles.flagLine, styles.explainedFlagLine]}>
+        <Icon name="flag-outline" size={FLAG_ICON_SIZE} />
+        <ToneText style={styles.reason}>{reason}</ToneText>
+      </View>
+    );
+  }
+  return (
+    <Touchable aria-label={label} onPress={onPress} style={[styles.flagLine, styles.realFlagLine]}>
+      <Icon name="flag" size={FLAG_ICON_SIZE} tone="warning" />
+      <ToneText tone="warning" style={styles.reason}>
+        {reason}
+      </ToneText>
+      <Icon name="chevron-right" size={SIZES.iconSmall} tone="warning" />
+    </Touchable>
+  );
+}
+
 /**
- * One member's figures, above the reason for each flag. With `includesHistory`, the second column
- * shows the number of weeks that the counts cover, in place of the hours.
+ * One member's figures, above the reason for each flag. With history, the second column shows the
+ * number of weeks that the counts cover, in place of the hours.
  */
-export const FairnessRow = memo(function FairnessRow({ row, name, includesHistory }) {
+export const FairnessRow = memo(function FairnessRow({ row, name, onFlagPress }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { describeDutyCount, describeFlags } = useFairnessText();
-  const { member, duties } = row;
-  const detail = includesHistory
+  const { describeDutyCount, describeFlag } = useFairnessText();
+  const { member, duties, flags } = row;
+  const detail = row.includesHistory
     ? { text: t('review.fairness.weeks', { count: row.weekCount }) }
     : describeHours(t, row);
   const removedText = !member.active && t('review.fairness.removed', { context: member.status });
-  const reasons = describeFlags(row);
   const labelParts = [
     member.displayName,
     removedText,
     detail.text,
     detail.leaveText,
     ...DUTIES.map((duty) => describeDutyCount(duty, duties[duty].count)),
-    ...reasons.map((reason) => t('review.fairness.flagged', { reason })),
+    ...flags.map((flag) =>
+      t(isRealFlag(flag) ? 'review.fairness.flagged' : 'review.fairness.explained', {
+        reason: describeFlag(row, flag),
+      }),
+    ),
   ];
 
   return (
-    <View
-      accessible
-      aria-label={labelParts.filter(Boolean).join(', ')}
-      style={[styles.container, { backgroundColor: colors.surface }]}
-    >
-      <View style={[styles.row, { borderColor: colors.outlineVariant }]}>
+    <View style={[styles.container, { backgroundColor: colors.surface }]}>
+      <View
+        accessible
+        aria-label={labelParts.filter(Boolean).join(', ')}
+        style={[styles.figures, flags.length > 0 && styles.figuresAboveFlags, { borderColor: colors.outlineVariant }]}
+      >
         <FairnessColumns
           name={
             <>
@@ -93,38 +124,40 @@ export const FairnessRow = memo(function FairnessRow({ row, name, includesHistor
               <CellText variant="labelMedium" tone={detail.tone} numberOfLines={2}>
                 {detail.text}
               </CellText>
-              {detail.progress !== undefined && (
-                <ProgressBar label={detail.text} progress={detail.progress} tone={detail.tone} />
-              )}
+              {detail.bar && <ProgressBar label={detail.text} tone={detail.tone} {...detail.bar} />}
               {detail.leaveText && <CellText variant="labelSmall">{detail.leaveText}</CellText>}
             </View>
           }
-          renderDuty={(duty) => <DutyCount {...duties[duty]} />}
+          renderDuty={(duty) => <DutyCount row={row} duty={duty} />}
         />
-        {reasons.map((reason, index) => (
-          <View key={reason} style={[styles.reason, index === 0 && styles.firstReason]}>
-            <Icon name="flag" size={FLAG_ICON_SIZE} tone="warning" />
-            <ToneText tone="warning" style={styles.reasonText}>
-              {reason}
-            </ToneText>
-          </View>
-        ))}
       </View>
+      {flags.map((flag) => {
+        const reason = describeFlag(row, flag);
+        return (
+          <FlagLine
+            key={flag.measures[0]}
+            flag={flag}
+            reason={reason}
+            label={t('review.exchanges.open', { name, reason })}
+            onPress={() => onFlagPress({ membershipId: member.id, measure: flag.measures[0] })}
+          />
+        );
+      })}
     </View>
   );
 });
 
 const styles = StyleSheet.create({
   container: { paddingHorizontal: SPACING.lg },
-  row: {
+  figures: {
     justifyContent: 'center',
-    gap: SPACING.xxs,
     minHeight: SIZES.button,
-    paddingVertical: SPACING.sm + SPACING.xxs,
+    paddingVertical: ROW_PADDING,
     borderTopWidth: StyleSheet.hairlineWidth,
   },
+  figuresAboveFlags: { marginBottom: -ROW_PADDING - SPACING.xs },
   detail: { gap: SPACING.xxs },
-  flag: {
+  flaggedCount: {
     flexDirection: 'row',
     alignItems: 'center',
     paddingVertical: SPACING.xxs,
@@ -132,7 +165,8 @@ const styles = StyleSheet.create({
     paddingRight: SPACING.sm,
     borderRadius: RADIUS.pill,
   },
-  reason: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  firstReason: { marginTop: SPACING.sm - SPACING.xxs },
-  reasonText: { flex: 1 },
+  flagLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
+  realFlagLine: { minHeight: SIZES.touchTarget, paddingVertical: ROW_PADDING },
+  explainedFlagLine: { paddingTop: SPACING.md, paddingBottom: ROW_PADDING },
+  reason: { flex: 1 },
 });

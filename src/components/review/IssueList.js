@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { Divider } from 'react-native-paper';
 
-import { formatDate } from '../../utils/format/formatDates';
-import { CollapsibleList, ListCard, ListRow, Note } from '../common';
+import { CollapsibleList, ListCard, Note } from '../common';
 import { ConflictRow } from './ConflictRow';
+import { GapRow } from './GapRow';
 import { LeaveRequestRow } from './LeaveRequestRow';
 
 /**
@@ -18,23 +18,16 @@ export function IssueList({ context, review, shortNames, onOpenCell, onOpenMembe
     return (
       <ConflictRow
         conflict={conflict}
+        member={context.membersById.get(membershipId)}
         memberName={shortNames.get(membershipId)}
         onPress={() => onOpenCell({ date, membershipId })}
       />
     );
   }
 
-  function renderGap({ date, shiftTypeId, gapCount }) {
-    const { name } = context.shiftTypesById.get(shiftTypeId);
-    return (
-      <ListRow
-        icon="account-alert"
-        iconTone="error"
-        title={t('review.issues.gap', { shift: name, count: gapCount })}
-        subtitle={formatDate(date)}
-        onPress={() => onOpenCell({ date, shiftTypeId })}
-      />
-    );
+  function renderGap(gap) {
+    const { date, shiftTypeId } = gap;
+    return <GapRow context={context} gap={gap} onPress={() => onOpenCell({ date, shiftTypeId })} />;
   }
 
   function renderLeaveRequest(request) {

@@ -1,28 +1,44 @@
+import { minutesInHour } from 'date-fns/constants';
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
+import { useApplyExchange } from '../../hooks/review/useApplyExchange';
 import { countGaps } from '../../scheduling/cover/cover';
+import { isRealFlag } from '../../scheduling/fairness/flags';
 import { getShortNames } from '../../scheduling/shifts/labels';
+import { sumBy } from '../../utils/collections';
 import { FigureTiles, SectionHeader } from '../common';
 import { LapsingRequestNotes } from '../requests/LapsingRequestNotes';
 import { ChangeList } from './ChangeList';
+import { ExchangeSheet } from './ExchangeSheet';
 import { FairnessFooter } from './FairnessFooter';
 import { FairnessHeader } from './FairnessHeader';
 import { FairnessRow } from './FairnessRow';
 import { IssueList } from './IssueList';
 
-const LONG_TABLE_ROW_COUNT = 15;
-
-// Rows are in name order, but a long table starts with its flagged rows so that none is missed.
+// Real flags come first and explained ones next, each group in name order.
 function orderRows(rows) {
-  if (rows.length < LONG_TABLE_ROW_COUNT) return rows;
-  return [...rows].sort((first, second) => Number(second.isFlagged) - Number(first.isFlagged));
+  const getRank = ({ isFlagged, flags }) => Number(isFlagged) + Number(flags.length > 0);
+  return [...rows].sort((first, second) => getRank(second) - getRank(first));
 }
 
 function createProblemFigure(value, label, tone) {
   return { value, label, tone: value > 0 ? tone : 'success' };
+}
+
+function listFigures(t, { gaps, warnings }, rows) {
+  const hourCount = Math.round(sumBy(rows, (row) => row.assignedMinutes) / minutesInHour);
+  const gapCount = countGaps(gaps);
+  const warningCount = warnings.length;
+  const flaggedCount = rows.filter((row) => row.isFlagged).length;
+  return [
+    { value: hourCount.toLocaleString('en'), label: t('review.figures.hours', { count: hourCount }) },
+    createProblemFigure(gapCount, t('review.figures.gaps', { count: gapCount }), 'error'),
+    createProblemFigure(warningCount, t('review.figures.warnings', { count: warningCount }), 'warning'),
+    createProblemFigure(flaggedCount, t('review.figures.flagged'), 'warning'),
+  ];
 }
 
 /** The body of Review: one virtualised list whose items are the rows of the fairness table. */
@@ -40,23 +56,22 @@ export function ReviewList({
   const [scope, setScope] = useState('roster');
   const { rows, means } = review.fairness[scope];
   const shortNames = useMemo(() => getShortNames(rows.map((row) => row.member)), [rows]);
-  const includesHistory = scope === 'history';
+  const applyExchange = useApplyExchange(context);
+  const [pressedFlag, setPressedFlag] = useState(null);
+  // Another manager's edit can remove the flag while its sheet is open.
+  const openRow = rows.find(({ member }) => member.id === pressedFlag?.membershipId);
+  const openFlag = openRow?.flags
+    .filter(isRealFlag)
+    .find(({ measures }) => measures.includes(pressedFlag.measure));
+  if (pressedFlag && !openFlag) setPressedFlag(null);
 
-  const shiftCount = context.assignments.length;
-  const warningCount = review.warnings.length;
-  const flaggedCount = rows.filter((row) => row.isFlagged).length;
-  const figures = [
-    { value: shiftCount, label: t('review.figures.shifts', { count: shiftCount }) },
-    createProblemFigure(countGaps(review.gaps), t('review.figures.gaps'), 'error'),
-    createProblemFigure(
-      warningCount,
-      t('review.figures.warnings', { count: warningCount }),
-      'warning',
-    ),
-    createProblemFigure(flaggedCount, t('review.figures.flagged'), 'warning'),
-  ];
+  function handleApply(exchange) {
+    setPressedFlag(null);
+    applyExchange(exchange);
+  }
 
   return (
+    <>
     <FlatList
       data={orderRows(rows)}
       keyExtractor={(row) => row.member.id}
@@ -64,12 +79,12 @@ export function ReviewList({
         <FairnessRow
           row={row}
           name={shortNames.get(row.member.id)}
-          includesHistory={includesHistory}
+          onFlagPress={setPressedFlag}
         />
       )}
       ListHeaderComponent={
         <View style={styles.header}>
-          <FigureTiles figures={figures} />
+          <FigureTiles figures={listFigures(t, review, rows)} />
           <LapsingRequestNotes requests={lapsingRequests} />
           <IssueList
             context={context}
@@ -89,10 +104,24 @@ export function ReviewList({
           />
         </View>
       }
-      ListFooterComponent={<FairnessFooter means={means} includesHistory={includesHistory} />}
+      ListFooterComponent={<FairnessFooter means={means} includesHistory={scope === 'history'} hasExplainedFlag={rows.some(({ flags }) => !flags.every(isRealFlag))} />}
       refreshControl={refreshControl}
       contentContainerStyle={styles.content}
     />
+    {openFlag && (
+      <ExchangeSheet
+        context={context}
+        fairness={review.fairness}
+        history={historyQuery.data}
+        scope={scope}
+        row={openRow}
+        flag={openFlag}
+        shortNames={shortNames}
+        onApply={handleApply}
+        onDismiss={() => setPressedFlag(null)}
+      />
+    )}
+    </>
   );
 }
 

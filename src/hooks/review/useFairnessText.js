@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { DUTIES } from '../../scheduling/fairness/duties';
-import { HOURS_FLAGS } from '../../scheduling/fairness/fairnessRules';
+import { isRealFlag } from '../../scheduling/fairness/flags';
 import { formatMinutesAsHours } from '../../utils/format/formatHours';
 
 /** Describes duty counts, fairness flags and runs in the manager's words. */
@@ -13,17 +12,48 @@ export function useFairnessText() {
     return t(`review.fairness.duties.${duty}`, { count });
   }
 
-  /** Returns the reason for each flag of a fairness row, hours first. */
-  function describeFlags({ duties, hoursFlag, assignedMinutes, targetMinutes }) {
-    const dutyReasons = DUTIES.filter((duty) => duties[duty].isFlagged).map((duty) =>
-      t('review.fairness.dutyFlag', {
-        duties: describeDutyCount(duty, duties[duty].count),
-        mean: duties[duty].mean,
-      }),
-    );
-    if (hoursFlag === HOURS_FLAGS.none) return dutyReasons;
-    const hours = formatMinutesAsHours(Math.abs(assignedMinutes - targetMinutes));
-    return [t(`review.fairness.hoursFlag.${hoursFlag}`, { hours }), ...dutyReasons];
+  function describeHoursFlag(row, { explanation }) {
+    const { hoursFlag, assignedMinutes, targetMinutes, dueMinutes, leaveMinutes } = row;
+    const deviationMinutes = Math.abs(assignedMinutes - targetMinutes);
+    const values = {
+      hours: formatMinutesAsHours(deviationMinutes),
+      leave: formatMinutesAsHours(leaveMinutes),
+      due: formatMinutesAsHours(dueMinutes),
+    };
+    if (explanation === 'contract') return t('review.fairness.hoursFlag.contract', values);
+    if (hoursFlag === 'over' || leaveMinutes === 0) {
+      return t(`review.fairness.hoursFlag.${hoursFlag}`, values);
+    }
+    const context = leaveMinutes >= deviationMinutes ? 'all' : undefined;
+    return t('review.fairness.hoursFlag.leave', { ...values, context });
+  }
+
+  function describeDutyFlag(row, { measures, explanation }) {
+    const { count, mean, share } = row.duties[measures[0]];
+    const values = {
+      duties: describeDutyCount(measures[0], count),
+      mean,
+      share: share && Number(share.toFixed(1)),
+      // The last duty is the most specific one.
+      kind: t(`review.fairness.kinds.${measures.findLast((name) => name in row.duties)}`),
+    };
+    const comparison = row.includesHistory ? 'aboveShare' : 'aboveMean';
+    const reason = t(`review.fairness.dutyFlag.${explanation ?? comparison}`, values);
+    if (!measures.includes('freeWeekends')) return reason;
+    return t('review.fairness.noFreeWeekend', {
+      context: row.duties[measures[0]].isFlagged ? 'withCount' : undefined,
+      weekendCount: row.weekendRunLength,
+      reason,
+    });
+  }
+
+  function describeFlag(row, flag) {
+    return flag.measures.includes('minutes') ? describeHoursFlag(row, flag) : describeDutyFlag(row, flag);
+  }
+
+  /** Returns the reason for each real flag of a fairness row. */
+  function describeFlags(row) {
+    return row.flags.filter(isRealFlag).map((flag) => describeFlag(row, flag));
   }
 
   /** "Third weekend in a row" or "12th weekend in a row" */
@@ -35,5 +65,5 @@ export function useFairnessText() {
     return t(`review.runs.${duty}`, { position });
   }
 
-  return { describeDutyCount, describeFlags, describeRun };
+  return { describeDutyCount, describeFlag, describeFlags, describeRun };
 }

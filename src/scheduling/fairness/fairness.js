@@ -2,9 +2,14 @@
 import { sumBy } from '../../utils/collections';
 import { findLeaveOnDate } from '../rules/conflictRules';
 import { DAYS_PER_WEEK } from '../../utils/time/dates';
-import { countDuties, DUTIES, mapDuties } from './duties';
+import { getTermsOnDate } from '../hours/contracts';
+import { getDueHours } from '../hours/dueHours';
+import { countDuties, mapDuties } from './duties';
+import { getFairShares } from './fairShares';
+import { getShareFlagLimit, isRealFlag, listFlags } from './flags';
+import { findWeekendRuns } from './freeWeekends';
 import { getMemberRecord, listFairnessPeriods } from './fairnessPeriods';
-import { getDutyFlagLimit, getHoursFlag, getTargetMinutes, HOURS_FLAGS } from './fairnessRules';
+import { getDutyFlagLimit, getHoursFlag, getTargetMinutes } from './fairnessRules';
 import { sumAssignedMinutes } from '../roster/rosterContext';
 import { listGridMembers } from '../roster/weekGrid';
 
@@ -15,12 +20,21 @@ import { listGridMembers } from '../roster/weekGrid';
  * @property {import('../../services/api/schema').Member} member
  * @property {number} assignedMinutes
  * @property {number} targetMinutes 0 means no target.
- * @property {'none' | 'under' | 'over'} hoursFlag
+ * @property {'none' | 'under' | 'over'} hoursFlag Against the target.
+ * @property {number} dueMinutes
+ * @property {number} leaveMinutes
  * @property {number} leaveDayCount
+ * @property {boolean} includesHistory
  * @property {number} weekCount The weeks that `duties` cover.
- * @property {Record<import('./duties').Duty, { count: number, mean: number, isFlagged: boolean }>}
- *   duties `mean` is the team's, over this member's weeks, rounded to one decimal place for display.
- * @property {boolean} isFlagged True when the hours or any duty is flagged.
+ * @property {Record<import('./duties').Duty, import('./fairShares').DutyShare & DutyFigures>} duties
+ * @property {number} weekendRunLength Weekends in a row with a shift, if that is flagged, or else 0.
+ * @property {import('./flags').Flag[]} flags
+ * @property {boolean} isFlagged True when any of `flags` is real.
+ *
+ * @typedef {object} DutyFigures
+ * @property {number} mean The team's, over this member's weeks, rounded to one decimal place.
+ * @property {boolean} isFlagged Against the mean or, with history, against the fair share.
+ * @property {number} acceptedCount The highest count that raises no real flag.
  */
 
 function countLeaveDays(context, membershipId, dates) {
@@ -61,28 +75,44 @@ function getTeamBaseline(periods, duty) {
   };
 }
 
-function createFairnessRow(context, periods, member) {
-  const record = getMemberRecord(periods, member.id);
-  const counts = countDuties(record.shifts);
-  const duties = mapDuties((duty) => {
-    const { mean, flagLimit } = getTeamBaseline(record.periods, duty);
-    return { count: counts[duty], mean, isFlagged: member.active && counts[duty] > flagLimit };
-  });
+function getHoursFigures(context, member) {
   const assignedMinutes = sumAssignedMinutes(context, member.id);
-  const weeklyHoursTarget = member.active ? member.weeklyHoursTarget : 0;
-  const targetMinutes = getTargetMinutes(weeklyHoursTarget, context.roster.weeks);
-  const hoursFlag = getHoursFlag(assignedMinutes, targetMinutes);
-
+  const { weeklyHoursTarget } = getTermsOnDate(member, context.dates[0]);
+  const targetMinutes = getTargetMinutes(member.active ? weeklyHoursTarget : 0, context.roster.weeks);
+  const schedule = context.schedulesByMemberId.get(member.id);
   return {
-    member,
+    ...getDueHours(schedule, context.dates),
     assignedMinutes,
     targetMinutes,
-    hoursFlag,
+    hoursFlag: getHoursFlag(assignedMinutes, targetMinutes),
     leaveDayCount: countLeaveDays(context, member.id, context.dates),
+  };
+}
+
+function createFairnessRow(context, member, { periods, sharesByMemberId, weekendRuns, includesHistory }) {
+  const record = getMemberRecord(periods, member.id);
+  const duties = mapDuties((duty) => {
+    const dutyShare = sharesByMemberId.get(member.id)[duty];
+    const shareLimit = getShareFlagLimit(dutyShare.share);
+    const { mean, flagLimit: meanLimit } = getTeamBaseline(record.periods, duty);
+    const flagLimit = includesHistory ? shareLimit : meanLimit;
+    return {
+      ...dutyShare,
+      mean,
+      isFlagged: member.active && dutyShare.count > flagLimit,
+      acceptedCount: Math.max(flagLimit, shareLimit),
+    };
+  });
+  const row = {
+    member,
+    ...getHoursFigures(context, member),
+    includesHistory,
     weekCount: Math.round(record.dayCount / DAYS_PER_WEEK),
     duties,
-    isFlagged: hoursFlag !== HOURS_FLAGS.none || DUTIES.some((duty) => duties[duty].isFlagged),
+    weekendRunLength: weekendRuns.get(member.id) ?? 0,
   };
+  const flags = listFlags(row, record.shifts);
+  return { ...row, flags, isFlagged: flags.some(isRealFlag) };
 }
 
 /**
@@ -94,9 +124,15 @@ function createFairnessRow(context, periods, member) {
  */
 export function assessFairness(context, history) {
   const periods = addTeamTotals(context, listFairnessPeriods(context, history));
+  const sharesByMemberId = getFairShares(context, history);
+  const weekendRuns = findWeekendRuns(
+    periods,
+    context.members.filter(({ id }) => sharesByMemberId.get(id).weekend.exclusion === null),
+  );
+  const teamFigures = { periods, sharesByMemberId, weekendRuns, includesHistory: Boolean(history) };
   return {
     rows: listGridMembers(context, context.dates).map((member) =>
-      createFairnessRow(context, periods, member),
+      createFairnessRow(context, member, teamFigures),
     ),
     means: mapDuties((duty) => getTeamBaseline(periods, duty).mean),
     weekCount: Math.round(sumBy(periods, (period) => period.dates.length) / DAYS_PER_WEEK),

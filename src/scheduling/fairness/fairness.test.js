@@ -147,7 +147,7 @@ describe('hours', () => {
     expect(getRow(assessFairness(context), 'A')).toMatchObject({
       targetMinutes: 2400,
       hoursFlag: 'under',
-      isFlagged: true,
+      flags: [{ measures: ['minutes'] }],
     });
   });
 
@@ -192,7 +192,7 @@ describe('with history', () => {
 
     const fairness = assessFairness(buildTeamContext({ rows: SATURDAY_ROWS }), history);
 
-    expect(getRow(fairness, 'A').duties.weekend).toEqual({ count: 8, mean: 2, isFlagged: true });
+    expect(getRow(fairness, 'A').duties.weekend).toMatchObject({ count: 8, mean: 2, share: 2, isFlagged: true });
   });
 
   test('ignores the part of a snapshot that is more than 12 weeks old', () => {
@@ -224,7 +224,7 @@ describe('with history', () => {
 
     const row = getRow(assessFairness(context, history), 'C');
 
-    expect(row.duties.night).toEqual({ count: 4, mean: 2, isFlagged: true });
+    expect(row.duties.night).toMatchObject({ count: 4, mean: 2, share: 2, isFlagged: true });
   });
 
   test('does not flag established members because someone joined', () => {

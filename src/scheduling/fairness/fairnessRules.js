@@ -13,12 +13,18 @@ export function getTargetMinutes(weeklyHoursTarget, weeks) {
   return Math.round(weeklyHoursTarget * minutesInHour) * weeks;
 }
 
+/** Returns the `{ min, max }` of whole minutes that lie within the tolerance of `targetMinutes`. */
+export function getToleratedMinutes(targetMinutes) {
+  const toleranceMinutes = Math.floor((targetMinutes * HOURS_TOLERANCE_PERCENT) / 100);
+  return { min: targetMinutes - toleranceMinutes, max: targetMinutes + toleranceMinutes };
+}
+
 /** Exactly ±10% is inside the tolerance, and a `targetMinutes` of 0 is never flagged. */
 export function getHoursFlag(assignedMinutes, targetMinutes) {
-  const deviation = assignedMinutes - targetMinutes;
-  const isWithinTolerance = Math.abs(deviation) * 100 <= targetMinutes * HOURS_TOLERANCE_PERCENT;
-  if (targetMinutes === 0 || isWithinTolerance) return HOURS_FLAGS.none;
-  return deviation < 0 ? HOURS_FLAGS.under : HOURS_FLAGS.over;
+  if (targetMinutes === 0) return HOURS_FLAGS.none;
+  const { min, max } = getToleratedMinutes(targetMinutes);
+  if (assignedMinutes < min) return HOURS_FLAGS.under;
+  return assignedMinutes > max ? HOURS_FLAGS.over : HOURS_FLAGS.none;
 }
 
 /**

@@ -1,7 +1,7 @@
 import { findRosterConflicts, isBlocking } from '../rules/conflicts';
 import { findCoverGaps } from '../cover/cover';
-import { DUTIES } from './duties';
 import { assessFairness } from './fairness';
+import { listFlaggedMeasures } from './flags';
 import { listOverlappingLeaveRequests } from '../requests/leaveRequests';
 
 function compareDates(first, second) {
@@ -10,7 +10,7 @@ function compareDates(first, second) {
 
 /**
  * Returns everything that a manager checks before publishing; conflicts and gaps are in date order.
- * `membersFlaggedByHistory` have a duty that is flagged only when `history` is counted.
+ * `membersFlaggedByHistory` have a real flag that only `history` raises.
  *
  * @param {import('../../services/api/schema').RosterHistory} [history]
  */
@@ -18,8 +18,8 @@ export function reviewRoster(context, history) {
   const conflicts = findRosterConflicts(context).sort(compareDates);
   const fairness = { roster: assessFairness(context), history: assessFairness(context, history) };
   const hasAdditionalFlag = (row, index) =>
-    DUTIES.some(
-      (duty) => row.duties[duty].isFlagged && !fairness.roster.rows[index].duties[duty].isFlagged,
+    listFlaggedMeasures(row).some(
+      (measure) => !listFlaggedMeasures(fairness.roster.rows[index]).includes(measure),
     );
 
   return {

@@ -1,6 +1,5 @@
 // Compares two results of `reviewRoster`, so that every rule of Review also applies to a request.
-import { DUTIES, mapDuties } from '../fairness/duties';
-import { HOURS_FLAGS } from '../fairness/fairnessRules';
+import { isRealFlag } from '../fairness/flags';
 
 /** Returns the items of `after` that `before` lacks, or has with a smaller count. */
 function listIncreases(before, after, getKey, getCount = () => 1) {
@@ -17,30 +16,33 @@ function splitGap({ date, shiftTypeId, assignedCount, requiredCount, skillGaps }
   }));
 }
 
-function getHoursDeviation({ assignedMinutes, targetMinutes }) {
-  return Math.abs(assignedMinutes - targetMinutes);
+/** Returns the shortfalls of people and of skills that `after` has and `before` lacks. */
+export function listAddedGaps(before, after) {
+  return listIncreases(
+    before.gaps.flatMap(splitGap),
+    after.gaps.flatMap(splitGap).filter(({ gapCount }) => gapCount > 0),
+    ({ date, shiftTypeId, skillId }) => [date, shiftTypeId, skillId].join(),
+    ({ gapCount }) => gapCount,
+  );
 }
 
-/** Returns `row` with only the flags whose figure is worse than in `previousRow`. */
-function keepWorsenedFlags(row, previousRow = row) {
-  const areHoursWorse =
-    row.hoursFlag !== previousRow.hoursFlag ||
-    getHoursDeviation(row) > getHoursDeviation(previousRow);
-  const hoursFlag = areHoursWorse ? row.hoursFlag : HOURS_FLAGS.none;
-  const duties = mapDuties((duty) => {
-    const { count, isFlagged } = row.duties[duty];
-    return { ...row.duties[duty], isFlagged: isFlagged && count > previousRow.duties[duty].count };
-  });
-  return { ...row, hoursFlag, duties };
+function isMeasureWorse(row, previousRow, measure) {
+  if (measure === 'freeWeekends') return row.weekendRunLength > previousRow.weekendRunLength;
+  if (measure !== 'minutes') return row.duties[measure].count > previousRow.duties[measure].count;
+  const addedMinutes = row.assignedMinutes - previousRow.assignedMinutes;
+  return row.hoursFlag === 'over' ? addedMinutes > 0 : addedMinutes < 0;
 }
 
-function listWorsenedRows(before, after) {
+/** Returns the rows of `after` with only the real flags that `isIncluded` and that have become worse. */
+function listWorsenedRows(before, after, isIncluded = () => true) {
   const previousRowsById = new Map(before.rows.map((row) => [row.member.id, row]));
-  return after.rows.map((row) => keepWorsenedFlags(row, previousRowsById.get(row.member.id)));
-}
-
-function hasFlag({ hoursFlag, duties }) {
-  return hoursFlag !== HOURS_FLAGS.none || DUTIES.some((duty) => duties[duty].isFlagged);
+  return after.rows.flatMap((row) => {
+    const previousRow = previousRowsById.get(row.member.id) ?? row;
+    const flags = row.flags
+      .filter((flag) => isRealFlag(flag) && isIncluded(row, flag))
+      .filter(({ measures }) => measures.some((name) => isMeasureWorse(row, previousRow, name)));
+    return flags.length > 0 ? [{ ...row, flags }] : [];
+  });
 }
 
 /**
@@ -51,12 +53,7 @@ function hasFlag({ hoursFlag, duties }) {
  */
 export function listAddedIssues(before, after) {
   const issuesByKind = {
-    gap: listIncreases(
-      before.gaps.flatMap(splitGap),
-      after.gaps.flatMap(splitGap),
-      ({ date, shiftTypeId, skillId }) => [date, shiftTypeId, skillId].join(),
-      ({ gapCount }) => gapCount,
-    ),
+    gap: listAddedGaps(before, after),
     warning: listIncreases(before.warnings, after.warnings, (warning) => JSON.stringify(warning)),
     leaveRequest: listIncreases(
       before.leaveRequests,
@@ -64,12 +61,14 @@ export function listAddedIssues(before, after) {
       ({ id }) => id,
       ({ shiftCount }) => shiftCount,
     ),
-    flag: listWorsenedRows(before.fairness.roster, after.fairness.roster).filter(hasFlag),
+    flag: listWorsenedRows(before.fairness.roster, after.fairness.roster),
     // Hours concern the roster alone, so `flag` has already reported them.
-    historyFlag: listWorsenedRows(before.fairness.history, after.fairness.history)
-      .filter(({ member }) => after.membersFlaggedByHistory.includes(member))
-      .map((row) => ({ ...row, hoursFlag: HOURS_FLAGS.none }))
-      .filter(hasFlag),
+    historyFlag: listWorsenedRows(
+      before.fairness.history,
+      after.fairness.history,
+      ({ member }, { measures }) =>
+        after.membersFlaggedByHistory.includes(member) && !measures.includes('minutes'),
+    ),
   };
   return Object.entries(issuesByKind).flatMap(([kind, issues]) =>
     issues.map((issue) => ({ ...issue, kind })),

@@ -16,6 +16,7 @@ import {
   NIGHT,
   ROSTER_ID,
 } from '../../../dev/testing/builders';
+import { pressButton } from '../../../dev/testing/interactions';
 import { getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
 import { listDates } from '../../utils/time/dates';
 
@@ -31,10 +32,10 @@ function renderReview({ rows = { B: 'M' }, weeks, ...options } = {}) {
   });
 }
 
-test('counts shifts, gaps, warnings and flagged people', async () => {
+test('counts hours, gaps, warnings and flagged people', async () => {
   await renderReview({ rows: { B: 'NNE' }, shiftTypes: [SATURDAY_COVER, EVENING, NIGHT] });
 
-  for (const label of ['3 Shifts', '2 Unfilled', '1 Warning', '1 Flagged']) {
+  for (const label of ['24 Hours', '2 Gaps', '1 Warning', '1 Flagged']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
 });
@@ -99,6 +100,17 @@ describe('conflicts and gaps', () => {
     expect(await screen.findByText(/^Friday 12 March/)).toBeOnTheScreen();
   });
 
+  test('opens the setting of a working rule', async () => {
+    await renderReview({ rows: { B: 'NNNNN' } });
+
+    await pressButton('Change this limit');
+
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'WorkingRules',
+      params: { setting: 'maxConsecutiveNights' },
+    });
+  });
+
   test('opens Find cover for a gap', async () => {
     const { user } = await renderReview({ shiftTypes: [SATURDAY_COVER] });
 
@@ -157,21 +169,22 @@ describe('fairness', () => {
   test('says why a count is flagged', async () => {
     await renderReview({ rows: { B: 'NNN' } });
 
-    expect(screen.getByText('3 nights; the average is 1')).toBeOnTheScreen();
+    expect(screen.getByText('3 unpopular shifts; the average is 1')).toBeOnTheScreen();
   });
 
-  test('shows leave days beside hours that are under target', async () => {
+  test('explains hours that leave puts under target, and does not count them', async () => {
     await renderReview({
       rows: { B: '--MMM' },
       members: [AMARA, { ...BEN, weeklyHoursTarget: 40 }],
-      leave: [buildLeave({ endDate: '2027-03-02' })],
+      leave: [buildLeave({ endDate: '2027-03-02', hours: 16 })],
     });
 
     expect(
       screen.getByLabelText(
-        /^Ben Carter, 24 of 40 h, 2 days’ leave, .*flagged: 16 h under target$/,
+        /^Ben Carter, 24 of 40 h, 2 days’ leave, .*explained: Under by 16 h, all of it leave$/,
       ),
     ).toBeOnTheScreen();
+    expect(screen.getByLabelText('0 Flagged')).toBeOnTheScreen();
   });
 
   test('points out a member whom only the last 12 weeks flag', async () => {
@@ -185,7 +198,7 @@ describe('fairness', () => {
 
     await user.press(screen.getByRole('radio', { name: 'With last 12 weeks' }));
 
-    expect(screen.getByText('3 weekend shifts; the average is 1')).toBeOnTheScreen();
+    expect(screen.getByText('3 weekend shifts; a fair share is 1')).toBeOnTheScreen();
   });
 
   test('says when there are no published weeks to add', async () => {

@@ -4,12 +4,15 @@ import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../../constants/theme';
 import { Card } from '../layout/Card';
 import { ToneText } from './ToneText';
 
+// Tiles are equally wide, unless a long value needs more than its part of this much of the row.
+const EQUAL_WIDTH_PERCENT = 84;
+
 /** A row of headline numbers. `figures` is a list of `{ value, label, tone? }`. */
 export function FigureTiles({ figures }) {
   return (
     <View style={styles.row}>
       {figures.map(({ value, label, tone = 'primary' }) => (
-        <Card key={label} accessible aria-label={`${value} ${label}`} style={styles.tile}>
+        <Card key={label} accessible aria-label={`${value} ${label}`} style={[styles.tile, { minWidth: `${EQUAL_WIDTH_PERCENT / figures.length}%` }]}>
           <ToneText
             variant="headlineSmall"
             tone={tone}
@@ -29,7 +32,8 @@ export function FigureTiles({ figures }) {
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: SPACING.sm },
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     gap: 0,
     paddingHorizontal: SPACING.xs,

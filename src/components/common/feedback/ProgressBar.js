@@ -3,10 +3,13 @@ import { useTheme } from 'react-native-paper';
 
 import { RADIUS } from '../../../constants/theme';
 
-/** `progress` runs from 0 to 1; a larger value fills the bar. */
-export function ProgressBar({ label, progress, tone = 'primary', style }) {
+/** `progress` runs from 0 to 1; a larger value fills the bar. `secondaryProgress` is paler, behind it. */
+export function ProgressBar({ label, progress, secondaryProgress = 0, tone = 'primary', style }) {
   const { colors, tones } = useTheme();
-  const percentage = Math.round(Math.min(progress, 1) * 100);
+  const [percentage, secondaryPercentage] = [progress, secondaryProgress].map((value) =>
+    Math.round(Math.min(value, 1) * 100),
+  );
+  const backgroundColor = tones[tone].text;
   return (
     <View
       accessible
@@ -17,11 +20,15 @@ export function ProgressBar({ label, progress, tone = 'primary', style }) {
       aria-valuenow={percentage}
       style={[styles.bar, { backgroundColor: colors.outlineVariant }, style]}
     >
-      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor: tones[tone].text }]} />
+      {secondaryPercentage > percentage && (
+        <View style={[styles.bar, styles.secondaryBar, { width: `${secondaryPercentage}%`, backgroundColor }]} />
+      )}
+      <View style={[styles.bar, { width: `${percentage}%`, backgroundColor }]} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { height: 6, borderRadius: RADIUS.pill },
+  secondaryBar: { position: 'absolute', opacity: 0.35 },
 });
