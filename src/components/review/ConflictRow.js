@@ -12,7 +12,9 @@ import { IconButton, ListRow } from '../common';
 function findSettingRoute({ code, setting, membershipId }, member) {
   if (code === CONFLICT_CODES.shiftLimit) return ['OwnLimits', { membershipId }];
   if (!setting) return null;
-  return setting in member.rules ? ['OwnLimits', { membershipId, setting }] : ['WorkingRules', { setting }];
+  return setting in member.rules
+    ? ['OwnLimits', { membershipId, setting }]
+    : ['WorkingRules', { setting }];
 }
 
 /** The row opens the conflict's cell. The button beside it opens the limit that it breaks. */

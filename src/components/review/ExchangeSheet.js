@@ -16,7 +16,10 @@ function ExchangeCard({ exchange, shortNames, onApply }) {
   const { t } = useTranslation();
   const optionStyle = useOptionStyle(false, SPACING.md);
   const getTitle = ({ ownerId, recipient }) =>
-    t('requests.transfer.title', { owner: shortNames.get(ownerId), recipient: shortNames.get(recipient.id) });
+    t('requests.transfer.title', {
+      owner: shortNames.get(ownerId),
+      recipient: shortNames.get(recipient.id),
+    });
   const describeShifts = ([shift, moves]) =>
     t('review.exchanges.shifts', {
       shift,
@@ -32,7 +35,9 @@ function ExchangeCard({ exchange, shortNames, onApply }) {
       <View style={styles.transfers}>
         {transfers.map(([title, shifts]) => (
           <View key={title}>
-            <ToneText variant="titleSmall" tone="neutral">{title}</ToneText>
+            <ToneText variant="titleSmall" tone="neutral">
+              {title}
+            </ToneText>
             <ToneText>{shifts}</ToneText>
           </View>
         ))}
@@ -41,7 +46,9 @@ function ExchangeCard({ exchange, shortNames, onApply }) {
         mode="contained-tonal"
         compact
         requiresConnection
-        accessibilityLabel={t('review.exchanges.applyLabel', { summary: transfers.flat().join(', ') })}
+        accessibilityLabel={t('review.exchanges.applyLabel', {
+          summary: transfers.flat().join(', '),
+        })}
         onPress={onApply}
       >
         {t('review.exchanges.apply')}
@@ -51,7 +58,17 @@ function ExchangeCard({ exchange, shortNames, onApply }) {
 }
 
 /** Proposes exchanges that remove `flag` from `row`, a row of `fairness[scope]`. */
-export function ExchangeSheet({ context, fairness, history, scope, row, flag, shortNames, onApply, onDismiss }) {
+export function ExchangeSheet({
+  context,
+  fairness,
+  history,
+  scope,
+  row,
+  flag,
+  shortNames,
+  onApply,
+  onDismiss,
+}) {
   const { t } = useTranslation();
   const { describeFlag } = useFairnessText();
   const now = useNow();
@@ -59,7 +76,10 @@ export function ExchangeSheet({ context, fairness, history, scope, row, flag, sh
   // The sheet opens with its skeleton before the search runs.
   const isMounted = useDeferredValue(true, false);
   const exchanges = useMemo(
-    () => isMounted ? findExchanges(context, { fairness, history, now }, { scope, membershipId, flag }) : null,
+    () =>
+      isMounted
+        ? findExchanges(context, { fairness, history, now }, { scope, membershipId, flag })
+        : null,
     [isMounted, context, fairness, history, now, scope, membershipId, flag],
   );
 
@@ -78,9 +98,16 @@ export function ExchangeSheet({ context, fairness, history, scope, row, flag, sh
           message={t('review.exchanges.emptyMessage', { context: scope })}
         />
       )}
-      {exchanges?.length > 0 && <ToneText>{t('review.exchanges.hint', { count: exchanges.length })}</ToneText>}
+      {exchanges?.length > 0 && (
+        <ToneText>{t('review.exchanges.hint', { count: exchanges.length })}</ToneText>
+      )}
       {exchanges?.map((exchange, index) => (
-        <ExchangeCard key={index} exchange={exchange} shortNames={shortNames} onApply={() => onApply(exchange)} />
+        <ExchangeCard
+          key={index}
+          exchange={exchange}
+          shortNames={shortNames}
+          onApply={() => onApply(exchange)}
+        />
       ))}
     </Sheet>
   );

@@ -32,9 +32,7 @@ export function FairnessFooter({ means, includesHistory, hasExplainedFlag }) {
           renderDuty={(duty) => <CellText>{means[duty]}</CellText>}
         />
       </View>
-      <ToneText style={styles.explanation}>
-        {ruleTexts.filter(Boolean).join(' ')}
-      </ToneText>
+      <ToneText style={styles.explanation}>{ruleTexts.filter(Boolean).join(' ')}</ToneText>
     </>
   );
 }

@@ -108,7 +108,11 @@ export const FairnessRow = memo(function FairnessRow({ row, name, onFlagPress })
       <View
         accessible
         aria-label={labelParts.filter(Boolean).join(', ')}
-        style={[styles.figures, flags.length > 0 && styles.figuresAboveFlags, { borderColor: colors.outlineVariant }]}
+        style={[
+          styles.figures,
+          flags.length > 0 && styles.figuresAboveFlags,
+          { borderColor: colors.outlineVariant },
+        ]}
       >
         <FairnessColumns
           name={

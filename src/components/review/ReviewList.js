@@ -34,9 +34,16 @@ function listFigures(t, { gaps, warnings }, rows) {
   const warningCount = warnings.length;
   const flaggedCount = rows.filter((row) => row.isFlagged).length;
   return [
-    { value: hourCount.toLocaleString('en'), label: t('review.figures.hours', { count: hourCount }) },
+    {
+      value: hourCount.toLocaleString('en'),
+      label: t('review.figures.hours', { count: hourCount }),
+    },
     createProblemFigure(gapCount, t('review.figures.gaps', { count: gapCount }), 'error'),
-    createProblemFigure(warningCount, t('review.figures.warnings', { count: warningCount }), 'warning'),
+    createProblemFigure(
+      warningCount,
+      t('review.figures.warnings', { count: warningCount }),
+      'warning',
+    ),
     createProblemFigure(flaggedCount, t('review.figures.flagged'), 'warning'),
   ];
 }
@@ -72,55 +79,61 @@ export function ReviewList({
 
   return (
     <>
-    <FlatList
-      data={orderRows(rows)}
-      keyExtractor={(row) => row.member.id}
-      renderItem={({ item: row }) => (
-        <FairnessRow
-          row={row}
-          name={shortNames.get(row.member.id)}
-          onFlagPress={setPressedFlag}
+      <FlatList
+        data={orderRows(rows)}
+        keyExtractor={(row) => row.member.id}
+        renderItem={({ item: row }) => (
+          <FairnessRow
+            row={row}
+            name={shortNames.get(row.member.id)}
+            onFlagPress={setPressedFlag}
+          />
+        )}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            <FigureTiles figures={listFigures(t, review, rows)} />
+            <LapsingRequestNotes requests={lapsingRequests} />
+            <IssueList
+              context={context}
+              review={review}
+              shortNames={shortNames}
+              onOpenCell={onOpenCell}
+              onOpenMember={onOpenMember}
+            />
+            <ChangeList context={context} changes={changes} />
+            <SectionHeader title={t('review.fairness.title')} />
+            <FairnessHeader
+              review={review}
+              shortNames={shortNames}
+              historyQuery={historyQuery}
+              scope={scope}
+              onScopeChange={setScope}
+            />
+          </View>
+        }
+        ListFooterComponent={
+          <FairnessFooter
+            means={means}
+            includesHistory={scope === 'history'}
+            hasExplainedFlag={rows.some(({ flags }) => !flags.every(isRealFlag))}
+          />
+        }
+        refreshControl={refreshControl}
+        contentContainerStyle={styles.content}
+      />
+      {openFlag && (
+        <ExchangeSheet
+          context={context}
+          fairness={review.fairness}
+          history={historyQuery.data}
+          scope={scope}
+          row={openRow}
+          flag={openFlag}
+          shortNames={shortNames}
+          onApply={handleApply}
+          onDismiss={() => setPressedFlag(null)}
         />
       )}
-      ListHeaderComponent={
-        <View style={styles.header}>
-          <FigureTiles figures={listFigures(t, review, rows)} />
-          <LapsingRequestNotes requests={lapsingRequests} />
-          <IssueList
-            context={context}
-            review={review}
-            shortNames={shortNames}
-            onOpenCell={onOpenCell}
-            onOpenMember={onOpenMember}
-          />
-          <ChangeList context={context} changes={changes} />
-          <SectionHeader title={t('review.fairness.title')} />
-          <FairnessHeader
-            review={review}
-            shortNames={shortNames}
-            historyQuery={historyQuery}
-            scope={scope}
-            onScopeChange={setScope}
-          />
-        </View>
-      }
-      ListFooterComponent={<FairnessFooter means={means} includesHistory={scope === 'history'} hasExplainedFlag={rows.some(({ flags }) => !flags.every(isRealFlag))} />}
-      refreshControl={refreshControl}
-      contentContainerStyle={styles.content}
-    />
-    {openFlag && (
-      <ExchangeSheet
-        context={context}
-        fairness={review.fairness}
-        history={historyQuery.data}
-        scope={scope}
-        row={openRow}
-        flag={openFlag}
-        shortNames={shortNames}
-        onApply={handleApply}
-        onDismiss={() => setPressedFlag(null)}
-      />
-    )}
     </>
   );
 }

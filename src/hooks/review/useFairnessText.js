@@ -48,7 +48,9 @@ export function useFairnessText() {
   }
 
   function describeFlag(row, flag) {
-    return flag.measures.includes('minutes') ? describeHoursFlag(row, flag) : describeDutyFlag(row, flag);
+    return flag.measures.includes('minutes')
+      ? describeHoursFlag(row, flag)
+      : describeDutyFlag(row, flag);
   }
 
   /** Returns the reason for each real flag of a fairness row. */

@@ -14,7 +14,9 @@ export function useSkillGapText() {
 
   /** "no nurse" or "only 1 of 2 with the nurse skill" */
   function describeSkillGap({ skillsById }, { skillId, assignedCount, requiredCount }) {
-    const skill = toSentenceCase(skillsById.get(skillId)?.name ?? t('review.skillGap.unknownSkill'));
+    const skill = toSentenceCase(
+      skillsById.get(skillId)?.name ?? t('review.skillGap.unknownSkill'),
+    );
     return t(assignedCount === 0 ? 'review.skillGap.none' : 'review.skillGap.tooFew', {
       skill,
       assignedCount,

@@ -64,7 +64,7 @@ test('lists a gap in a shift that has started apart from the others', async () =
   expect(preview).toMatchObject({ gaps: [], pastGaps: [{ date: SATURDAY }] });
 });
 
-test('flags hours against the full target, as Review does, although leave lowered its own', async () => {
+test('counts no hours flag that leave explains, as Review does', async () => {
   const context = buildWard({
     members: { A: { weeklyHoursTarget: 28 } },
     leave: [buildLeave({ endDate: '2027-03-05', hours: 20 })],
@@ -72,7 +72,7 @@ test('flags hours against the full target, as Review does, although leave lowere
 
   const { flags } = await previewRoster(context);
 
-  expect(flags).toMatchObject([{ row: { assignedMinutes: 480, hoursFlag: 'under' } }]);
+  expect(flags).toEqual([]);
 });
 
 test('includes a flag that only the history raises', async () => {

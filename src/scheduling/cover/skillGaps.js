@@ -15,14 +15,18 @@ export function listAddedSkillGaps(context, shift, members, { ownerId, recipient
 }
 
 /**
- * True when one more person with `skillIds` is of use to a shift: they have a skill that is short, or
- * it needs more people than its missing skills account for.
+ * Counts the people with `skillIds` that a shift could use: for a skill of theirs that is short, or for
+ * the head count that the skills they lack do not account for.
  *
  * @param {import('./cover').Cover} cover
  */
-export function canFillGap({ assignedCount, requiredCount, skillGaps }, skillIds) {
-  return (
-    skillGaps.some(({ skillId }) => skillIds.includes(skillId)) ||
-    requiredCount - assignedCount > Math.max(0, ...skillGaps.map(({ gapCount }) => gapCount))
-  );
+export function countFillableGaps({ assignedCount, requiredCount, skillGaps }, skillIds) {
+  const getLargestGap = (isHeld) =>
+    Math.max(
+      0,
+      ...skillGaps
+        .filter(({ skillId }) => skillIds.includes(skillId) === isHeld)
+        .map(({ gapCount }) => gapCount),
+    );
+  return Math.max(getLargestGap(true), requiredCount - assignedCount - getLargestGap(false));
 }

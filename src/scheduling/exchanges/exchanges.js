@@ -110,7 +110,13 @@ export function findExchanges(context, { fairness, history, now }, { scope, memb
   }
   const partners = [...firstTradesByPartner.keys()];
   const exchanges = [...firstTradesByPartner]
-    .map(([partner, trade]) => completeExchange(search, trade, partners.filter((other) => other !== partner)))
+    .map(([partner, trade]) =>
+      completeExchange(
+        search,
+        trade,
+        partners.filter((other) => other !== partner),
+      ),
+    )
     .filter(Boolean)
     .sort((first, second) => first.length - second.length)
     .map((moves) => createExchange(context, moves));

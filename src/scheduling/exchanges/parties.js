@@ -59,7 +59,11 @@ export function createParty(context, rows) {
   const [{ member, targetMinutes, dueMinutes }] = rows;
   const weekends = listWeekends(context.dates);
   const party = replaceShifts(
-    { member, dueMinutes: targetMinutes > 0 ? dueMinutes : null, weekends: weekends.filter(isWholeWeekend) },
+    {
+      member,
+      dueMinutes: targetMinutes > 0 ? dueMinutes : null,
+      weekends: weekends.filter(isWholeWeekend),
+    },
     listAssignedShifts(context, member.id),
   );
   const rangesByScope = rows.map((row) => getUnflaggedRanges(row, party.totals));
@@ -78,13 +82,15 @@ export function createParty(context, rows) {
 /** True when `shift`, or a day off if it is null, breaks no wish and no rule about a single shift. */
 export function canReceiveCell(context, { member }, date, shift) {
   const schedule = context.schedulesByMemberId.get(member.id);
-  if (!listPreferences(schedule, [date]).every((wish) => isPreferenceMet(wish, shift))) return false;
+  if (!listPreferences(schedule, [date]).every((wish) => isPreferenceMet(wish, shift)))
+    return false;
   return !shift || !RULES.some((rule) => rule.checkShift?.(shift, schedule, context));
 }
 
 function listConflictKeys(context, membershipId) {
   return findMemberConflicts(context, membershipId, { includesReviewOnly: true }).map(
-    ({ code, shifts }) => [code, ...shifts.map(({ startsAt, endsAt }) => [startsAt, endsAt])].join(),
+    ({ code, shifts }) =>
+      [code, ...shifts.map(({ startsAt, endsAt }) => [startsAt, endsAt])].join(),
   );
 }
 

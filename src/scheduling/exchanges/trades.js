@@ -64,7 +64,11 @@ function listBlockDates(search, subject, partner, usedDates) {
   const blocks = [];
   for (let firstIndex = 0; firstIndex < dates.length; firstIndex += 1) {
     const endDayNumber = dayNumbers[firstIndex] + DAYS_PER_WEEK;
-    for (let index = firstIndex; isTradable[index] && dayNumbers[index] < endDayNumber; index += 1) {
+    for (
+      let index = firstIndex;
+      isTradable[index] && dayNumbers[index] < endDayNumber;
+      index += 1
+    ) {
       blocks.push(dates.slice(firstIndex, index + 1));
     }
   }
@@ -81,7 +85,9 @@ function createTrade(subject, partner, dates) {
 }
 
 function isWithinRanges({ ranges }, totals) {
-  return MEASURES.every((name) => ranges[name].min <= totals[name] && totals[name] <= ranges[name].max);
+  return MEASURES.every(
+    (name) => ranges[name].min <= totals[name] && totals[name] <= ranges[name].max,
+  );
 }
 
 function getAddedDeviation({ dueMinutes, totals }, { minutes }) {
@@ -96,7 +102,9 @@ function getAddedDeviation({ dueMinutes, totals }, { minutes }) {
 function estimateValue({ getExcess }, subject, partner, [first, second]) {
   const sumTotals = (party, side) =>
     second
-      ? mapMeasures((name) => first[side].totals[name] + second[side].totals[name] - party.totals[name])
+      ? mapMeasures(
+          (name) => first[side].totals[name] + second[side].totals[name] - party.totals[name],
+        )
       : first[side].totals;
   const subjectTotals = sumTotals(subject, 'subject');
   const gain = getExcess(subject.totals) - getExcess(subjectTotals);
@@ -104,7 +112,8 @@ function estimateValue({ getExcess }, subject, partner, [first, second]) {
   const partnerTotals = sumTotals(partner, 'partner');
   if (!isWithinRanges(partner, partnerTotals)) return 0;
 
-  const deviation = getAddedDeviation(subject, subjectTotals) + getAddedDeviation(partner, partnerTotals);
+  const deviation =
+    getAddedDeviation(subject, subjectTotals) + getAddedDeviation(partner, partnerTotals);
   const moveCount = first.moves.length + (second?.moves.length ?? 0);
   return gain / (moveCount + Math.max(0, deviation) / MINUTES_PER_MOVE);
 }
@@ -139,8 +148,14 @@ export function findBestTrade(search, subject, partner, usedDates) {
     .filter(({ value }) => value > 0)
     .sort((first, second) => second.value - first.value);
   for (const { parts } of candidates.slice(0, MAX_CHECKED_TRADE_COUNT)) {
-    const trade = createTrade(subject, partner, parts.flatMap((part) => part.dates));
-    const isFair = [trade.subject, trade.partner].every((party) => isWithinRanges(party, party.totals));
+    const trade = createTrade(
+      subject,
+      partner,
+      parts.flatMap((part) => part.dates),
+    );
+    const isFair = [trade.subject, trade.partner].every((party) =>
+      isWithinRanges(party, party.totals),
+    );
     if (isFair && isHelpful(trade) && keepsRules(trade)) return trade;
   }
   return null;

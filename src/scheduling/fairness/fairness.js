@@ -78,7 +78,10 @@ function getTeamBaseline(periods, duty) {
 function getHoursFigures(context, member) {
   const assignedMinutes = sumAssignedMinutes(context, member.id);
   const { weeklyHoursTarget } = getTermsOnDate(member, context.dates[0]);
-  const targetMinutes = getTargetMinutes(member.active ? weeklyHoursTarget : 0, context.roster.weeks);
+  const targetMinutes = getTargetMinutes(
+    member.active ? weeklyHoursTarget : 0,
+    context.roster.weeks,
+  );
   const schedule = context.schedulesByMemberId.get(member.id);
   return {
     ...getDueHours(schedule, context.dates),
@@ -89,7 +92,11 @@ function getHoursFigures(context, member) {
   };
 }
 
-function createFairnessRow(context, member, { periods, sharesByMemberId, weekendRuns, includesHistory }) {
+function createFairnessRow(
+  context,
+  member,
+  { periods, sharesByMemberId, weekendRuns, includesHistory },
+) {
   const record = getMemberRecord(periods, member.id);
   const duties = mapDuties((duty) => {
     const dutyShare = sharesByMemberId.get(member.id)[duty];

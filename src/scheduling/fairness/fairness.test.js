@@ -192,7 +192,12 @@ describe('with history', () => {
 
     const fairness = assessFairness(buildTeamContext({ rows: SATURDAY_ROWS }), history);
 
-    expect(getRow(fairness, 'A').duties.weekend).toMatchObject({ count: 8, mean: 2, share: 2, isFlagged: true });
+    expect(getRow(fairness, 'A').duties.weekend).toMatchObject({
+      count: 8,
+      mean: 2,
+      share: 2,
+      isFlagged: true,
+    });
   });
 
   test('ignores the part of a snapshot that is more than 12 weeks old', () => {

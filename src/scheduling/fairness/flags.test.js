@@ -7,17 +7,21 @@ import {
 import { buildLeave } from '../../../dev/testing/schedulingBuilders';
 import { assessFairness } from './fairness';
 
-const NIGHTS_ONLY = { shiftLimits: ['M', 'E'].map((shiftTypeId) => ({ shiftTypeId, maxCount: 0 })) };
+const NIGHTS_ONLY = {
+  shiftLimits: ['M', 'E'].map((shiftTypeId) => ({ shiftTypeId, maxCount: 0 })),
+};
 
 function getFirstRow({ history, ...overrides }) {
   return assessFairness(buildTeamContext(overrides), history).rows[0];
 }
 
 describe('a duty flag', () => {
-  const rows = { A: 'NNNN', B: 'N', C: 'N' };
+  const rows = { A: 'NNNN', B: 'N', C: 'MN' };
 
   test('is one flag for two duties that count the same shifts', () => {
-    expect(getFirstRow({ rows }).flags).toEqual([{ measures: ['unpopular', 'night'], explanation: null }]);
+    expect(getFirstRow({ rows }).flags).toEqual([
+      { measures: ['unpopular', 'night'], explanation: null },
+    ]);
   });
 
   test('is separate from one that counts other shifts', () => {
@@ -27,7 +31,10 @@ describe('a duty flag', () => {
   test.each([
     ['worksOnly', { A: NIGHTS_ONLY }],
     ['casual', { A: { contract: 'casual' } }],
-    ['share', { A: { weeklyHoursTarget: 32 }, B: { weeklyHoursTarget: 8 }, C: { weeklyHoursTarget: 8 } }],
+    [
+      'share',
+      { A: { weeklyHoursTarget: 32 }, B: { weeklyHoursTarget: 8 }, C: { weeklyHoursTarget: 8 } },
+    ],
   ])('is kept, but explained by %s', (explanation, members) => {
     expect(getFirstRow({ rows, members })).toMatchObject({
       duties: { night: { isFlagged: true } },
@@ -72,7 +79,7 @@ describe('an hours flag', () => {
 
 describe('no free weekend', () => {
   const SATURDAY_ROW = '-----M-';
-  const rows = { A: SATURDAY_ROW.repeat(4), B: '-----MM'.repeat(2) };
+  const rows = { A: SATURDAY_ROW.repeat(4), B: 'M----MM'.repeat(2) };
 
   test('is flagged in four weeks, also at the mean count', () => {
     expect(getFirstRow({ weeks: 4, rows })).toMatchObject({ weekendRunLength: 4, isFlagged: true });

@@ -175,7 +175,7 @@ describe('fairness', () => {
   test('explains hours that leave puts under target, and does not count them', async () => {
     await renderReview({
       rows: { B: '--MMM' },
-      members: [AMARA, { ...BEN, weeklyHoursTarget: 40 }],
+      members: [AMARA, buildMember({ displayName: BEN.displayName, weeklyHoursTarget: 40 })],
       leave: [buildLeave({ endDate: '2027-03-02', hours: 16 })],
     });
 

@@ -12,7 +12,12 @@ export function FigureTiles({ figures }) {
   return (
     <View style={styles.row}>
       {figures.map(({ value, label, tone = 'primary' }) => (
-        <Card key={label} accessible aria-label={`${value} ${label}`} style={[styles.tile, { minWidth: `${EQUAL_WIDTH_PERCENT / figures.length}%` }]}>
+        <Card
+          key={label}
+          accessible
+          aria-label={`${value} ${label}`}
+          style={[styles.tile, { minWidth: `${EQUAL_WIDTH_PERCENT / figures.length}%` }]}
+        >
           <ToneText
             variant="headlineSmall"
             tone={tone}

@@ -21,7 +21,13 @@ export function ProgressBar({ label, progress, secondaryProgress = 0, tone = 'pr
       style={[styles.bar, { backgroundColor: colors.outlineVariant }, style]}
     >
       {secondaryPercentage > percentage && (
-        <View style={[styles.bar, styles.secondaryBar, { width: `${secondaryPercentage}%`, backgroundColor }]} />
+        <View
+          style={[
+            styles.bar,
+            styles.secondaryBar,
+            { width: `${secondaryPercentage}%`, backgroundColor },
+          ]}
+        />
       )}
       <View style={[styles.bar, { width: `${percentage}%`, backgroundColor }]} />
     </View>
