@@ -1,6 +1,6 @@
 import { createTeam, SHIFT_TYPES } from './builders';
 
-const STAFF_NAMES = [
+export const STAFF_NAMES = [
   'Ben Carter',
   'Chloe Tan',
   'Dev Patel',

@@ -17,3 +17,8 @@ export async function chooseShift(page, firstName, weekday, shiftName) {
   await getCell(page, firstName, weekday).click();
   await page.getByRole('radio', { name: shiftName }).click();
 }
+
+/** `name` is "Day", "Week" or "Month". */
+export function selectView(page, name) {
+  return page.getByRole('radio', { name, exact: true }).click();
+}
