@@ -1,3 +1,4 @@
+import { isDateInRange } from '../../src/utils/time/dates';
 import { buildAvailability, buildLeave } from '../testing/builders';
 import {
   buildBatchCreateHandler,
@@ -5,6 +6,7 @@ import {
   buildDeleteHandler,
   buildListHandler,
   buildUpdateHandler,
+  checkExpected,
   findRecord,
   upsertRecord,
 } from './records';
@@ -23,8 +25,36 @@ function createLeave(data, { parameters, body }) {
   const { role } = findRecord(data.teams, parameters.teamId);
   return upsertRecord(
     data.leave,
-    buildLeave({ status: role === 'manager' ? 'approved' : 'requested', ...body }),
+    buildLeave({
+      status: role === 'manager' ? 'approved' : 'requested',
+      hasCustomHours: 'hours' in body,
+      ...body,
+    }),
   );
+}
+
+function listDateAvailability({ dateAvailability }, { parameters }) {
+  const { membershipId, ...dateRange } = parameters;
+  return {
+    dateAvailability: dateAvailability
+      .filter((entry) => !membershipId || entry.membershipId === membershipId)
+      .filter(({ date }) => isDateInRange(date, dateRange))
+      .sort((first, second) => first.date.localeCompare(second.date)),
+  };
+}
+
+function updateDateAvailability(data, { body: { membershipId, value, dates } }) {
+  const replacedEntries = dates.map(({ date, expectedValue }) => {
+    const entry = data.dateAvailability.find(
+      (other) => other.membershipId === membershipId && other.date === date,
+    );
+    const storedValue = entry && { kind: entry.kind, shiftTypeIds: entry.shiftTypeIds };
+    checkExpected({ value: storedValue }, { value, expected: { value: expectedValue } });
+    return entry;
+  });
+  data.dateAvailability = data.dateAvailability
+    .filter((entry) => !replacedEntries.includes(entry))
+    .concat(value ? dates.map(({ date }) => ({ membershipId, date, ...value })) : []);
 }
 
 export const availabilityHandlers = {
@@ -33,6 +63,9 @@ export const availabilityHandlers = {
   createAvailabilityRanges: buildBatchCreateHandler('availability', buildAvailability),
   updateAvailability: buildUpdateHandler('availability', 'availabilityId'),
   deleteAvailability: buildDeleteHandler('availability', 'availabilityId'),
+
+  listDateAvailability,
+  updateDateAvailability,
 
   listLeave,
   createLeave,

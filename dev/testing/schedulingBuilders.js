@@ -1,5 +1,6 @@
 // Builders for the tests of src/scheduling. Ids are readable, and 1 March 2027 is a Monday.
 import { addCalendarDays } from '../../src/utils/time/dates';
+import { getDefaultLeaveHours } from '../../src/scheduling/hours/leaveHours';
 import { createRosterContext } from '../../src/scheduling/roster/rosterContext';
 import { createWorkSettings } from '../../src/scheduling/roster/workSettings';
 import { DEFAULT_RULES } from '../../src/scheduling/rules/workingRules';
@@ -126,11 +127,23 @@ export function formatRow(assignments, dates, membershipId = 'A') {
   return dates.map((date) => findCell(date)?.shiftTypeId ?? '-').join('');
 }
 
-export function buildContext({ startDate = MONDAY, weeks = 1, rows = {}, ...overrides } = {}) {
+export function buildContext({
+  startDate = MONDAY,
+  weeks = 1,
+  rows = {},
+  members = [buildMember({ id: 'A' }), buildMember({ id: 'B' })],
+  leave = [],
+  ...overrides
+} = {}) {
+  function addDefaultHours(entry) {
+    const member = members.find(({ id }) => id === entry.membershipId);
+    return { hours: member ? getDefaultLeaveHours(member, entry) : 0, ...entry };
+  }
   return createRosterContext({
     roster: { startDate, weeks, dayNotes: [] },
     timeZone: TIME_ZONE,
-    members: [buildMember({ id: 'A' }), buildMember({ id: 'B' })],
+    members,
+    leave: leave.map(addDefaultHours),
     shiftTypes: [MORNING, EVENING, NIGHT],
     assignments: parseRows(rows, startDate),
     ...overrides,

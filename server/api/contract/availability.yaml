@@ -111,7 +111,10 @@ paths:
       tags: [Availability]
       operationId: createLeave
       summary: Record or request leave
-      description: Staff reach only their own entries. 409 `inactive_member`.
+      description:
+        Staff reach only their own entries. 409 `inactive_member`. 409 `leave_overlap` if the member has
+        requested or approved leave on one of the dates, unless exactly one of the two is sick leave.
+        The error's `leave` is that entry.
       requestBody:
         required: true
         content:
@@ -133,7 +136,7 @@ paths:
       tags: [Availability]
       operationId: updateLeave
       summary: Approve, decline or edit leave
-      description: Managers only.
+      description: Managers only. 409 `leave_overlap` only for an overlap that the update adds.
       requestBody:
         required: true
         content:
@@ -169,7 +172,7 @@ components:
       enum: [requested, approved, declined]
     Availability:
       type: object
-      required: [id, membershipId, weekday, from, to, kind]
+      required: [id, membershipId, weekday, from, to, kind, startDate, endDate]
       properties:
         id: { type: string, format: uuid }
         membershipId: { type: string, format: uuid }
@@ -180,6 +183,12 @@ components:
           pattern: ^([01][0-9]|2[0-3]):[0-5][0-9]$
           description: '`to <= from` runs past midnight, so 00:00 to 00:00 is the whole day.'
         kind: { $ref: '#/components/schemas/AvailabilityKind' }
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          description: The first date on which the range applies. Null is no limit.
+        endDate: { type: string, format: date, nullable: true, description: Inclusive. }
     AvailabilityList:
       type: object
       required: [availability]
@@ -218,6 +227,8 @@ components:
             - { $ref: '#/components/schemas/AvailabilityKind' }
           x-go-type: AvailabilityKind
           x-oapi-codegen-extra-tags: { binding: 'required,oneof=unavailable preferred' }
+        startDate: { type: string, format: date, nullable: true }
+        endDate: { type: string, format: date, nullable: true }
     AvailabilityCreationBatch:
       type: object
       required: [availability]
@@ -250,9 +261,25 @@ components:
             - { $ref: '#/components/schemas/AvailabilityKind' }
           x-go-type: AvailabilityKind
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=unavailable preferred' }
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          x-go-type: nullable.Nullable[civil.Date]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+          x-go-type: nullable.Nullable[civil.Date]
+          x-go-type-import: { path: github.com/oapi-codegen/nullable }
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
     Leave:
       type: object
-      required: [id, membershipId, startDate, endDate, type, status]
+      required: [id, membershipId, startDate, endDate, type, status, hours, hasCustomHours]
       properties:
         id: { type: string, format: uuid }
         membershipId: { type: string, format: uuid }
@@ -260,6 +287,15 @@ components:
         endDate: { type: string, format: date, description: Inclusive. }
         type: { $ref: '#/components/schemas/LeaveType' }
         status: { $ref: '#/components/schemas/LeaveStatus' }
+        hours:
+          type: number
+          format: double
+          description:
+            By default, what the member's contract gave for these dates when they were set. Leave of
+            a member without an hours target has 0 until they get one.
+        hasCustomHours:
+          type: boolean
+          description: True if a manager set `hours`, which then do not follow a change of dates.
     LeaveList:
       type: object
       required: [leave]
@@ -302,6 +338,12 @@ components:
             - { $ref: '#/components/schemas/LeaveStatus' }
           x-go-type: LeaveStatus
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=requested approved declined' }
+        hours:
+          type: number
+          format: double
+          minimum: 0
+          description: Managers only. At most 24 for each day of the leave.
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0' }
     LeaveUpdate:
       type: object
       properties:
@@ -318,3 +360,11 @@ components:
             - { $ref: '#/components/schemas/LeaveStatus' }
           x-go-type: LeaveStatus
           x-oapi-codegen-extra-tags: { binding: 'omitnil,oneof=requested approved declined' }
+        hours:
+          type: number
+          format: double
+          minimum: 0
+          description: Managers only. At most 24 for each day of the leave.
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0' }
+        hasCustomHours:
+          { type: boolean, description: 'Without `hours`, false restores the default.' }

@@ -136,6 +136,7 @@ components:
         - stale_sick_leave
         - archived_shift_type
         - leave_conflict
+        - leave_overlap
         - stale_revision
         - empty_roster
         - quota_exceeded
@@ -167,6 +168,7 @@ components:
         retryAfterSeconds: { type: integer, description: With `rate_limited`. }
         current: { $ref: '#/components/schemas/FieldValues' }
         limit: { $ref: '#/components/schemas/ExceededLimit' }
+        leave: { $ref: '#/components/schemas/Leave' }
         patternNames:
           type: array
           maxItems: 50
@@ -230,6 +232,7 @@ components:
               skills,
               special_dates,
               availability_ranges,
+              availability_dates,
               leave_days,
               leave_entries,
               listed_leave_entries,

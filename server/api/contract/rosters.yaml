@@ -416,6 +416,12 @@ components:
           type: string
           format: date
           x-oapi-codegen-extra-tags: { binding: required }
+        hours:
+          type: number
+          format: double
+          minimum: 0
+          description: The hours of the shifts missed. Without it, the entry has the default hours.
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0' }
     DayNote:
       type: object
       required: [date, text]

@@ -2,6 +2,7 @@ package availability
 
 import (
 	"context"
+	"strconv"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -14,24 +15,21 @@ import (
 )
 
 const (
+	hoursPerDay                  = 24
 	maximumLeaveDays             = 400
 	maximumLeaveEntriesPerMember = 1000
 	maximumListedLeaveEntries    = 10_000
 
-	selectLeave = `SELECT id, membership_id, start_date, end_date, type, status FROM leave_entries` + whereVisibleToCaller
+	selectLeave = `SELECT id, membership_id, start_date, end_date, type, status, coalesce(hours, 0) AS hours, has_custom_hours
+		FROM leave_entries` + whereVisibleToCaller
 )
 
 // ListLeave returns the leave that the caller may see, by start date. An undecided request needs an answer
 // whatever its dates, so the filter's dates do not apply to it.
 func (s *Service) ListLeave(ctx context.Context, userID, teamID uuid.UUID, filter model.ListLeaveParams) ([]model.Leave, error) {
-	access, err := s.teams.Authorize(ctx, userID, teamID, team.AnyMember)
+	access, err := s.authorizeMemberFilter(ctx, userID, teamID, filter.MembershipID)
 	if err != nil {
 		return nil, err
-	}
-	if filter.MembershipID != nil {
-		if _, err := team.GetMember(ctx, s.pool, access, *filter.MembershipID); err != nil {
-			return nil, err
-		}
 	}
 	entries, err := postgres.QueryAll[model.Leave](ctx, s.pool, selectLeave+`
 			AND ($4::uuid IS NULL OR membership_id = $4)
@@ -57,7 +55,7 @@ func (s *Service) CreateLeave(ctx context.Context, userID, teamID uuid.UUID, cre
 		}
 		previous, err := getLeave(ctx, tx, access, leave.ID)
 		if apperror.HasCode(err, model.ErrorCodeNotFound) {
-			return leaveChange{after: leave}, trackLinkedAccountRecord(ctx, tx, access, leave.MembershipID, leave.ID)
+			return leaveChange{after: leave}, trackLinkedAccountRecords(ctx, tx, access, leave.MembershipID, leave.ID)
 		}
 		if !isEditable(previous, access) {
 			leave = previous
@@ -73,6 +71,9 @@ func (s *Service) UpdateLeave(ctx context.Context, userID, teamID, leaveID uuid.
 		previous, err := getLeave(ctx, tx, access, leaveID)
 		if err != nil {
 			return leaveChange{}, err
+		}
+		if update.Hours != nil {
+			update.HasCustomHours = new(true)
 		}
 		leave, err := patch.Apply(previous, update)
 		return leaveChange{before: previous, after: leave}, err
@@ -107,6 +108,10 @@ type leaveChange struct {
 
 func (c leaveChange) isCreation() bool { return c.before.Status == "" }
 
+func (c leaveChange) hasNewDates() bool {
+	return c.after.StartDate != c.before.StartDate || c.after.EndDate != c.before.EndDate
+}
+
 // writeLeave stores the change that prepareChange returns under the team's lock, with its messages.
 func (s *Service) writeLeave(
 	ctx context.Context, userID, teamID uuid.UUID, permission team.Permission,
@@ -117,7 +122,10 @@ func (s *Service) writeLeave(
 		if change, err = prepareChange(tx, access); err != nil {
 			return err
 		}
-		if err := saveLeave(ctx, tx, teamID, change.after); err != nil {
+		if change.after.Hours, err = saveLeave(ctx, tx, teamID, change); err != nil {
+			return err
+		}
+		if err := checkLeaveOverlap(ctx, tx, access, change); err != nil {
 			return err
 		}
 		if err := checkLeaveEntryLimit(ctx, tx, change); err != nil {
@@ -149,12 +157,17 @@ func buildLeave(access team.Access, creation model.LeaveCreation) (model.Leave, 
 		defaultStatus = model.LeaveStatusApproved
 	}
 	leave := model.Leave{
-		ID:           model.GetOrDefault(creation.ID, uuid.New()),
-		MembershipID: creation.MembershipID,
-		StartDate:    creation.StartDate,
-		EndDate:      creation.EndDate,
-		Type:         creation.Type,
-		Status:       model.GetOrDefault(creation.Status, defaultStatus),
+		ID:             model.GetOrDefault(creation.ID, uuid.New()),
+		MembershipID:   creation.MembershipID,
+		StartDate:      creation.StartDate,
+		EndDate:        creation.EndDate,
+		Type:           creation.Type,
+		Status:         model.GetOrDefault(creation.Status, defaultStatus),
+		Hours:          model.GetOrDefault(creation.Hours, 0),
+		HasCustomHours: creation.Hours != nil,
+	}
+	if leave.HasCustomHours && !access.IsManager() {
+		return model.Leave{}, apperror.NewInvalidField("hours", "read_only", "")
 	}
 	if !isEditable(leave, access) {
 		return model.Leave{}, apperror.New(model.ErrorCodeForbidden, "status %s requires the manager role", leave.Status)
@@ -172,22 +185,39 @@ func getLeave(ctx context.Context, tx pgx.Tx, access team.Access, leaveID uuid.U
 	return leave, postgres.MapNoRows(err, apperror.NewNotFound("leave"))
 }
 
-// saveLeave checks the dates, then inserts or updates the entry. It returns id_conflict if the id belongs
-// to another member.
-func saveLeave(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, leave model.Leave) error {
-	if leave.EndDate.Before(leave.StartDate) {
+func validateLeave(change leaveChange) error {
+	leave := change.after
+	dayCount := leave.EndDate.DaysSince(leave.StartDate) + 1
+	switch {
+	case dayCount < 1:
 		return apperror.NewInvalidField("endDate", "not_before", "startDate")
-	}
-	if dayCount := leave.EndDate.DaysSince(leave.StartDate) + 1; dayCount > maximumLeaveDays {
+	case dayCount > maximumLeaveDays:
 		return apperror.NewLimitExceeded(model.ExceededLimitNameLeaveDays, maximumLeaveDays)
+	// Unchanged hours are not checked, so that shortening always succeeds.
+	case leave.Hours != change.before.Hours && leave.Hours > float64(dayCount*hoursPerDay):
+		return apperror.NewInvalidField("hours", "max", strconv.Itoa(dayCount*hoursPerDay))
+	default:
+		return nil
 	}
-	_, err := postgres.QueryValue[uuid.UUID](ctx, tx, `
-		INSERT INTO leave_entries (id, team_id, membership_id, start_date, end_date, type, status)
-		VALUES ($1, $2, $3, $4, $5, $6, $7)
+}
+
+// saveLeave validates the entry, inserts or updates it, and returns its stored hours. Default hours are
+// computed again only if the dates change. It returns id_conflict if the id belongs to another member.
+func saveLeave(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, change leaveChange) (float64, error) {
+	if err := validateLeave(change); err != nil {
+		return 0, err
+	}
+	leave := change.after
+	keepsHours := !change.hasNewDates() && !change.before.HasCustomHours && !leave.HasCustomHours
+	hours, err := postgres.QueryValue[float64](ctx, tx, `
+		INSERT INTO leave_entries (id, team_id, membership_id, start_date, end_date, type, status, has_custom_hours, hours)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, CASE WHEN $8 THEN $9 ELSE get_default_leave_hours($3, $4, $5) END)
 		ON CONFLICT (id) DO UPDATE
-		SET start_date = excluded.start_date, end_date = excluded.end_date, type = excluded.type, status = excluded.status
+		SET start_date = excluded.start_date, end_date = excluded.end_date, type = excluded.type, status = excluded.status,
+			has_custom_hours = excluded.has_custom_hours, hours = CASE WHEN $10 THEN leave_entries.hours ELSE excluded.hours END
 		WHERE leave_entries.membership_id = excluded.membership_id
-		RETURNING id`,
-		leave.ID, teamID, leave.MembershipID, leave.StartDate, leave.EndDate, leave.Type, leave.Status)
-	return postgres.MapNoRows(err, apperror.NewIDConflict())
+		RETURNING coalesce(hours, 0)`,
+		leave.ID, teamID, leave.MembershipID, leave.StartDate, leave.EndDate, leave.Type, leave.Status,
+		leave.HasCustomHours, leave.Hours, keepsHours)
+	return hours, postgres.MapNoRows(err, apperror.NewIDConflict())
 }

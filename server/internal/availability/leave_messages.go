@@ -17,7 +17,7 @@ import (
 // reaches lock screens and e-mail.
 func storeLeaveMessages(ctx context.Context, tx pgx.Tx, access team.Access, change leaveChange) error {
 	previous, leave := change.before, change.after
-	if leave.Status == previous.Status && leave.StartDate == previous.StartDate && leave.EndDate == previous.EndDate {
+	if leave.Status == previous.Status && !change.hasNewDates() {
 		return nil
 	}
 	recipients, err := notification.ListRecipients(ctx, tx, access.TeamID)

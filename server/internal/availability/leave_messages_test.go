@@ -121,7 +121,9 @@ func TestWithdrawalMarksTheRequestReadAndNotifiesNobody(t *testing.T) {
 
 func TestRequestsAreReadOnceEachIsDecided(t *testing.T) {
 	ward := apitest.NewWard(t)
-	first, second := requestLeave(ward.Team, ward.Ada), requestLeave(ward.Team, ward.Ada)
+	sickLeave := buildLeave(ward.Ada.MembershipID)
+	sickLeave.Type = model.LeaveTypeSick
+	first, second := requestLeave(ward.Team, ward.Ada), createLeave(ward.Team, ward.Ada, sickLeave)
 
 	decideLeave(ward.Team, first.ID, model.LeaveStatusApproved)
 	assert.Nil(t, getLatestNotification(ward.Manager).ReadAt)

@@ -74,7 +74,7 @@ func TestOneDayOfLeaveKeepsItsDateInAnyTimeZone(t *testing.T) {
 func TestListLeaveOrdersByStartDate(t *testing.T) {
 	team := apitest.NewServer(t).CreateTeam()
 	earlierCreation := buildLeave(team.Manager.MembershipID)
-	earlierCreation.StartDate = apitest.ParseDate("2027-02-01")
+	earlierCreation.StartDate, earlierCreation.EndDate = apitest.ParseDate("2027-02-01"), apitest.ParseDate("2027-02-02")
 
 	later := createLeave(team, team.Manager, buildLeave(team.Manager.MembershipID))
 	earlier := createLeave(team, team.Manager, earlierCreation)

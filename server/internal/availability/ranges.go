@@ -16,7 +16,7 @@ import (
 const (
 	maximumRangesPerMember = 50
 
-	selectRanges = `SELECT id, membership_id, weekday, from_time AS "from", to_time AS "to", kind
+	selectRanges = `SELECT id, membership_id, weekday, from_time AS "from", to_time AS "to", kind, start_date, end_date
 		FROM availability_ranges` + whereVisibleToCaller
 )
 
@@ -43,7 +43,7 @@ func (s *Service) CreateRanges(ctx context.Context, userID, teamID uuid.UUID, cr
 			if err := saveRange(ctx, tx, teamID, weeklyRanges[index]); err != nil {
 				return nil, err
 			}
-			if err := trackLinkedAccountRecord(ctx, tx, access, creation.MembershipID, weeklyRanges[index].ID); err != nil {
+			if err := trackLinkedAccountRecords(ctx, tx, access, creation.MembershipID, weeklyRanges[index].ID); err != nil {
 				return nil, err
 			}
 			if err := checkRangeLimit(ctx, tx, creation.MembershipID); err != nil {
@@ -96,6 +96,8 @@ func buildRange(creation model.AvailabilityCreation) model.Availability {
 		From:         creation.From,
 		To:           creation.To,
 		Kind:         creation.Kind,
+		StartDate:    creation.StartDate,
+		EndDate:      creation.EndDate,
 	}
 }
 
@@ -107,14 +109,19 @@ func getRange(ctx context.Context, tx pgx.Tx, access team.Access, rangeID uuid.U
 
 // saveRange inserts or updates a range. It returns id_conflict if the id belongs to another member.
 func saveRange(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, weeklyRange model.Availability) error {
+	if weeklyRange.StartDate != nil && weeklyRange.EndDate != nil && weeklyRange.EndDate.Before(*weeklyRange.StartDate) {
+		return apperror.NewInvalidField("endDate", "not_before", "startDate")
+	}
 	_, err := postgres.QueryValue[uuid.UUID](ctx, tx, `
-		INSERT INTO availability_ranges (id, team_id, membership_id, weekday, from_time, to_time, kind)
-		VALUES ($1, $2, $3, $4, $5, $6, $7)
+		INSERT INTO availability_ranges (id, team_id, membership_id, weekday, from_time, to_time, kind, start_date, end_date)
+		VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
 		ON CONFLICT (id) DO UPDATE
-		SET weekday = excluded.weekday, from_time = excluded.from_time, to_time = excluded.to_time, kind = excluded.kind
+		SET weekday = excluded.weekday, from_time = excluded.from_time, to_time = excluded.to_time, kind = excluded.kind,
+			start_date = excluded.start_date, end_date = excluded.end_date
 		WHERE availability_ranges.membership_id = excluded.membership_id
 		RETURNING id`,
-		weeklyRange.ID, teamID, weeklyRange.MembershipID, weeklyRange.Weekday, weeklyRange.From, weeklyRange.To, weeklyRange.Kind)
+		weeklyRange.ID, teamID, weeklyRange.MembershipID, weeklyRange.Weekday, weeklyRange.From, weeklyRange.To, weeklyRange.Kind,
+		weeklyRange.StartDate, weeklyRange.EndDate)
 	return postgres.MapNoRows(err, apperror.NewIDConflict())
 }
 

@@ -164,3 +164,31 @@ func TestStaleRangeUpdateIsNotSaved(t *testing.T) {
 
 	assert.Equal(t, []model.Availability{expected}, listRanges(ward.Team, ward.Ada))
 }
+
+func createTermTimeRange(ward *apitest.Ward) model.Availability {
+	return apitest.Decode[model.Availability](ward.Ada.Post(ward.Path("availability"), model.AvailabilityCreation{
+		MembershipID: ward.Ada.MembershipID, Weekday: 1, From: "09:00", To: "15:00", Kind: model.AvailabilityKindUnavailable,
+		StartDate: new(apitest.ParseDate("2027-04-12")), EndDate: new(apitest.ParseDate("2027-07-21")),
+	}), http.StatusCreated)
+}
+
+func TestNullRemovesOneDateOfARange(t *testing.T) {
+	t.Parallel()
+	ward := apitest.NewWard(t)
+	expected := createTermTimeRange(ward)
+
+	ward.Ada.Patch(ward.Path("availability", expected.ID), map[string]any{"endDate": nil}).RequireStatus(http.StatusOK)
+
+	expected.EndDate = nil
+	actual := apitest.Decode[model.AvailabilityList](ward.Ada.Get(ward.Path("availability")), http.StatusOK).Availability
+	assert.Equal(t, []model.Availability{expected}, actual)
+}
+
+func TestRangeCannotEndBeforeItStarts(t *testing.T) {
+	t.Parallel()
+	ward := apitest.NewWard(t)
+
+	response := ward.Ada.Patch(ward.Path("availability", createTermTimeRange(ward).ID), map[string]any{"endDate": "2027-04-11"})
+
+	response.RequireFieldError("endDate", "not_before")
+}

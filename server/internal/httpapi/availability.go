@@ -71,3 +71,16 @@ func (h *handlers) UpdateLeave(c *gin.Context, teamID, leaveID uuid.UUID) {
 func (h *handlers) DeleteLeave(c *gin.Context, teamID, leaveID uuid.UUID) {
 	respondNoContent(c, h.Availability.DeleteLeave(c.Request.Context(), getUserID(c), teamID, leaveID))
 }
+
+func (h *handlers) ListDateAvailability(c *gin.Context, teamID uuid.UUID, filter model.ListDateAvailabilityParams) {
+	entries, err := h.Availability.ListDates(c.Request.Context(), getUserID(c), teamID, filter)
+	respondWithJSON(c, http.StatusOK, model.DateAvailabilityList{DateAvailability: entries}, err)
+}
+
+func (h *handlers) UpdateDateAvailability(c *gin.Context, teamID uuid.UUID) {
+	var update model.DateAvailabilityUpdate
+	if !bindBody(c, &update) {
+		return
+	}
+	respondNoContent(c, h.Availability.UpdateDates(c.Request.Context(), getUserID(c), teamID, update))
+}

@@ -21,7 +21,8 @@ const publicationColumns = `p.id, p.roster_id, p.team_id, p.version, p.published
 	EXISTS (SELECT FROM memberships WHERE id = $2 AND role = 'staff') AS is_staff,
 	(SELECT COALESCE(json_agg(own), '[]') FROM (
 		SELECT DISTINCT ON (GREATEST(l.start_date, roster.start_date))
-			l.id, l.membership_id AS "membershipId", l.start_date AS "startDate", l.end_date AS "endDate", l.type, l.status
+			l.id, l.membership_id AS "membershipId", l.start_date AS "startDate", l.end_date AS "endDate", l.type, l.status,
+			coalesce(l.hours, 0) AS hours, l.has_custom_hours AS "hasCustomHours"
 		FROM leave_entries l JOIN rosters roster ON l.start_date <= roster.end_date AND l.end_date >= roster.start_date
 		WHERE roster.id = p.roster_id AND l.membership_id = $2 AND l.status = 'approved'
 		ORDER BY GREATEST(l.start_date, roster.start_date), l.end_date DESC, l.id

@@ -2,7 +2,6 @@ package roster
 
 import (
 	"context"
-	"slices"
 
 	"github.com/jackc/pgx/v5"
 
@@ -24,7 +23,7 @@ func prepareLeaveAddition(ctx context.Context, tx pgx.Tx, access team.Access, _ 
 	}
 	isStored, err := availability.HasLeave(ctx, tx, access.TeamID, leave.ID)
 	part := editPart{
-		isInPlace: slices.Contains(overlappingLeave, leave),
+		isInPlace: availability.ContainsSickLeave(overlappingLeave, leave),
 		write:     func() error { return availability.AddSickLeave(ctx, tx, access, leave) },
 	}
 	if isStored || len(overlappingLeave) > 0 {
@@ -49,7 +48,7 @@ func prepareLeaveRemoval(ctx context.Context, tx pgx.Tx, access team.Access, _ r
 		isInPlace: !isStored,
 		write:     func() error { return availability.RemoveSickLeave(ctx, tx, access, leave.ID) },
 	}
-	if !slices.Contains(overlappingLeave, leave) {
+	if !availability.ContainsSickLeave(overlappingLeave, leave) {
 		part.conflict = apperror.New(model.ErrorCodeStaleSickLeave, "removedLeave with id %s has been changed or deleted", leave.ID)
 	}
 	return part, err

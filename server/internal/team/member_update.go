@@ -63,11 +63,25 @@ func SaveMember(ctx context.Context, tx pgx.Tx, access Access, member model.Memb
 		member.ID, access.TeamID, member.SkillIDs, member.DisplayName, member.Role, member.Contract, member.Terms,
 		member.PatternID, member.PatternOffsetDays, worksShifts, member.RowHidden && !worksShifts,
 		member.ShiftLimits, member.Rules, member.StartDate, member.EndDate, member.Phone)
-	return postgres.MapConstraint(err, map[string]error{
-		"member_skills_skill_fkey":        apperror.NewInvalidField("skillIds", "unknown_id", ""),
-		"memberships_pattern_fkey":        apperror.NewInvalidField("patternId", "unknown_id", ""),
-		"memberships_manager_has_account": apperror.New(model.ErrorCodeAccountRequired, "role manager requires an account, and membership %s has none", member.ID),
-	})
+	if err != nil {
+		return postgres.MapConstraint(err, map[string]error{
+			"member_skills_skill_fkey":        apperror.NewInvalidField("skillIds", "unknown_id", ""),
+			"memberships_pattern_fkey":        apperror.NewInvalidField("patternId", "unknown_id", ""),
+			"memberships_manager_has_account": apperror.New(model.ErrorCodeAccountRequired, "role manager requires an account, and membership %s has none", member.ID),
+		})
+	}
+	return fillMissingLeaveHours(ctx, tx, member.ID)
+}
+
+// fillMissingLeaveHours gives the default hours to leave that was entered while the member had no hours target.
+func fillMissingLeaveHours(ctx context.Context, tx pgx.Tx, membershipID uuid.UUID) error {
+	_, err := tx.Exec(ctx, `
+		UPDATE leave_entries SET hours = get_default_leave_hours(membership_id, start_date, end_date)
+		WHERE membership_id = $1 AND hours IS NULL`, membershipID)
+	if err != nil {
+		return fmt.Errorf("fill the leave hours of membership %s: %w", membershipID, err)
+	}
+	return nil
 }
 
 // checkShiftLimits requires each limit that member does not have already to name a shift type in use.

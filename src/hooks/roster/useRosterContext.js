@@ -3,6 +3,7 @@ import { useMemo } from 'react';
 import { createRosterContext } from '../../scheduling/roster/rosterContext';
 import { addCalendarDays } from '../../utils/time/dates';
 import { useAvailability } from '../availability/availability';
+import { useDateAvailability } from '../availability/dateAvailability';
 import { useLeave } from '../availability/leave';
 import { useMembers } from '../staff/members';
 import { useRoster } from './rosters';
@@ -28,14 +29,17 @@ export function useRosterContext(rosterId) {
     useMembers(),
     useShiftTypes(),
     useAvailability(),
+    useDateAvailability({
+      startDate: rosterQuery.data?.startDate,
+      endDate: rosterQuery.data?.endDate,
+    }),
     useLeave(rosterQuery.data ? getLeavePeriod(rosterQuery.data) : null),
     useSkills(),
     // All of them: a team has a few a year, and fair shares and holiday counts look far back.
     useSpecialDates(),
   ];
-  const [roster, members, shiftTypes, availability, leave, skills, specialDates] = queries.map(
-    (query) => query.data,
-  );
+  const [roster, members, shiftTypes, availability, dateAvailability, leave, skills, specialDates] =
+    queries.map((query) => query.data);
 
   const context = useMemo(() => {
     const sources = {
@@ -45,6 +49,7 @@ export function useRosterContext(rosterId) {
       members,
       shiftTypes,
       availability,
+      dateAvailability,
       leave,
       skills,
       specialDates,
@@ -52,7 +57,18 @@ export function useRosterContext(rosterId) {
     if (!Object.values(sources).every(Boolean)) return null;
     const { assignments, boundaryAssignments } = roster;
     return createRosterContext({ ...sources, assignments, boundaryAssignments });
-  }, [roster, timeZone, rules, members, shiftTypes, availability, leave, skills, specialDates]);
+  }, [
+    roster,
+    timeZone,
+    rules,
+    members,
+    shiftTypes,
+    availability,
+    dateAvailability,
+    leave,
+    skills,
+    specialDates,
+  ]);
 
   return { context, queries };
 }

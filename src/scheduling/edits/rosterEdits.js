@@ -114,7 +114,7 @@ function dropBlockedLeave(leave, { addedLeave, removedLeave }) {
   }
   const entry = leave.find(({ id }) => id === removedLeave?.id);
   if (!removedLeave || !entry) return {};
-  const isModified = Object.entries(createLeaveEntry(removedLeave)).some(
+  const isModified = Object.entries({ ...removedLeave, ...SICK_LEAVE_FIELDS }).some(
     ([field, value]) => entry[field] !== value,
   );
   return isModified ? { isLeaveSkipped: true } : { removedLeave };
@@ -130,8 +130,14 @@ function isOverlappingSickLeave(entry, { membershipId, startDate, endDate }) {
   );
 }
 
-function createLeaveEntry(sickLeave) {
-  return { ...sickLeave, ...SICK_LEAVE_FIELDS };
+/** Default hours are unknown until the server has stored the entry. */
+function createLeaveEntry({ hours, ...sickLeave }) {
+  return {
+    ...sickLeave,
+    ...SICK_LEAVE_FIELDS,
+    hours: hours ?? 0,
+    hasCustomHours: hours !== undefined,
+  };
 }
 
 function applyNoteChange(dayNotes, { date, text }) {

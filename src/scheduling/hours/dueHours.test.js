@@ -6,7 +6,8 @@ import {
   buildMember,
   MONDAY,
 } from '../../../dev/testing/schedulingBuilders';
-import { addCalendarDays, listDates } from '../../utils/time/dates';
+import leaveHoursVectors from '../../../server/testdata/default-leave-hours.json';
+import { listDates } from '../../utils/time/dates';
 import { getDueHours } from './dueHours';
 import { findCountedLeave, getDefaultLeaveHours } from './leaveHours';
 
@@ -18,19 +19,8 @@ function buildSchedule(member, leave = []) {
   return buildContext({ members, leave }).schedulesByMemberId.get('A');
 }
 
-describe('default leave hours', () => {
-  test.each([
-    [[], 3, 21],
-    [[], 7, 35],
-    [[], 9, 49],
-    [[2, 4], 3, 17.5],
-    [[6], 3, 0],
-  ])('with fixed days %j, %i days count %d hours', (fixedDays, dayCount, expected) => {
-    const { member } = buildSchedule({ fixedDays });
-    const entry = buildLeave({ endDate: addCalendarDays(MONDAY, dayCount - 1) });
-
-    expect(getDefaultLeaveHours(member, entry)).toBe(expected);
-  });
+test.each(leaveHoursVectors)('default leave hours: $name', ({ terms, expected, ...dateRange }) => {
+  expect(getDefaultLeaveHours({ terms }, dateRange)).toBe(expected);
 });
 
 describe('leave on a date', () => {

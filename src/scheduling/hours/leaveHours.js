@@ -12,21 +12,23 @@ import { getEvenPartMinutes, getTermsOnDate, isEmployedOn } from './contracts';
 
 const WORKING_DAYS_PER_WEEK = 5;
 
-/**
- * Each fixed day counts the weekly target ÷ the fixed days. With no fixed days, the first five of
- * every seven days count a fifth of it. The result is rounded to two decimal places.
- */
-export function getDefaultLeaveHours(member, { startDate, endDate }) {
-  function getDateHours(date, index) {
+/** Returns the fixed days of a leave period or, with no fixed days, the first five of every seven. */
+export function listWorkingDates(member, { startDate, endDate }) {
+  return listDates(startDate, countDaysBetween(startDate, endDate) + 1).filter((date, index) => {
+    const { fixedDays } = getTermsOnDate(member, date);
+    return fixedDays.length > 0
+      ? fixedDays.includes(getWeekday(date))
+      : index % DAYS_PER_WEEK < WORKING_DAYS_PER_WEEK;
+  });
+}
+
+/** Each working date counts its share of the weekly target. The sum is rounded to two decimal places. */
+export function getDefaultLeaveHours(member, dateRange) {
+  const hours = sumBy(listWorkingDates(member, dateRange), (date) => {
     const { fixedDays, weeklyHoursTarget } = getTermsOnDate(member, date);
-    const isCounted =
-      fixedDays.length > 0
-        ? fixedDays.includes(getWeekday(date))
-        : index % DAYS_PER_WEEK < WORKING_DAYS_PER_WEEK;
-    return isCounted ? weeklyHoursTarget / (fixedDays.length || WORKING_DAYS_PER_WEEK) : 0;
-  }
-  const dates = listDates(startDate, countDaysBetween(startDate, endDate) + 1);
-  return Math.round(100 * sumBy(dates.map(getDateHours), Number)) / 100;
+    return weeklyHoursTarget / (fixedDays.length || WORKING_DAYS_PER_WEEK);
+  });
+  return Math.round(100 * hours) / 100;
 }
 
 // An entry's hours are spread over the fixed days that apply at its start, or over all its days if it

@@ -2,7 +2,6 @@ import { groupBy, indexById, sumBy } from '../../utils/collections';
 import { DEFAULT_RULES } from '../rules/workingRules';
 import { createChange } from '../edits/assignmentChanges';
 import { createShift } from '../shifts/shifts';
-import { addFieldDefaults } from './fieldDefaults';
 import { listRosterDates } from './rosterPeriods';
 import { addCalendarDays, DAYS_PER_WEEK, getDayNumber } from '../../utils/time/dates';
 
@@ -14,7 +13,7 @@ import { addCalendarDays, DAYS_PER_WEEK, getDayNumber } from '../../utils/time/d
  * @property {import('../rules/workingRules').WorkingRules} rules The team's, with the member's own.
  * @property {import('../shifts/shifts').Shift[]} shifts In date order, adjacent rosters included.
  * @property {import('../../services/api/schema').Availability[]} availability Weekly ranges.
- * @property {{ date: string, kind: string, shiftTypeIds: string[] }[]} dateAvailability
+ * @property {import('../../services/api/schema').DateAvailability[]} dateAvailability
  * @property {import('../../services/api/schema').Leave[]} leave Entries of every status.
  */
 
@@ -73,7 +72,7 @@ export function createRosterContext(sources) {
     availability = [],
     dateAvailability = [],
     leave = [],
-  } = addFieldDefaults(sources);
+  } = sources;
   const dates = listRosterDates(roster);
   const membersById = indexById(members);
   const shiftTypesById = indexById(shiftTypes);

@@ -21,6 +21,7 @@ export class ApiError extends Error {
     this.cells = body.cells ?? [];
     this.patternNames = body.patternNames ?? [];
     this.current = body.current;
+    this.leave = body.leave;
     this.limit = body.limit;
     this.retryAfterSeconds = body.retryAfterSeconds;
   }

@@ -3,7 +3,10 @@ import { ignoreNotFound, readBody } from './client';
 /**
  * @import { Availability, AvailabilityCreation } from './schema'
  * @import { AvailabilityCreationBatch, AvailabilityUpdate } from './schema'
+ * @import { DateAvailability, DateAvailabilityUpdate } from './schema'
  */
+
+/** @typedef {{startDate: string, endDate: string, membershipId?: string}} DateFilter */
 
 export const createAvailabilityApi = (client) => ({
   /** @type {(teamId: string) => Promise<Availability[]>} */
@@ -25,4 +28,13 @@ export const createAvailabilityApi = (client) => ({
   /** @type {(teamId: string, id: string) => Promise<void>} */
   deleteAvailability: (teamId, id) =>
     ignoreNotFound(client.delete(`/teams/${teamId}/availability/${id}`)),
+
+  /** @type {(teamId: string, filter: DateFilter) => Promise<DateAvailability[]>} */
+  listDateAvailability: async (teamId, filter) =>
+    (await readBody(client.get(`/teams/${teamId}/date-availability`, { params: filter })))
+      .dateAvailability,
+
+  /** @type {(teamId: string, body: DateAvailabilityUpdate) => Promise<void>} */
+  updateDateAvailability: (teamId, body) =>
+    readBody(client.patch(`/teams/${teamId}/date-availability`, body)),
 });

@@ -1,7 +1,7 @@
 import { secondsInHour, secondsInMinute } from 'date-fns/constants';
 import { t } from 'i18next';
 
-import { formatDate } from '../../utils/format/formatDates';
+import { formatDate, formatDateRange } from '../../utils/format/formatDates';
 
 const LISTED_CELL_COUNT = 3;
 
@@ -9,6 +9,11 @@ const LISTED_CELL_COUNT = 3;
 export function getErrorMessage(error) {
   if (error.limit) {
     return t(`errors.limits.${error.limit.name}`, { maximum: error.limit.maximum });
+  }
+  if (error.leave) {
+    const { type, status, startDate, endDate } = error.leave;
+    const dates = formatDateRange(startDate, endDate);
+    return t(`errors.leaveOverlap.${status === 'requested' ? status : type}`, { dates });
   }
   if (error.retryAfterSeconds) {
     return t('errors.retryAfter', { delay: formatDelay(error.retryAfterSeconds) });

@@ -1,0 +1,2 @@
+DROP TABLE date_availability;
+ALTER TABLE availability_ranges DROP start_date, DROP end_date;
