@@ -302,7 +302,10 @@ paths:
         - Availability
       operationId: createLeave
       summary: Record or request leave
-      description: Staff reach only their own entries. 409 `inactive_member`.
+      description: Staff reach only their own entries. 409 `inactive_member`. 409
+        `leave_overlap` if the member has requested or approved leave on one of
+        the dates, unless exactly one of the two is sick leave. The error's
+        `leave` is that entry.
       requestBody:
         required: true
         content:
@@ -329,7 +332,8 @@ paths:
         - Availability
       operationId: updateLeave
       summary: Approve, decline or edit leave
-      description: Managers only.
+      description: Managers only. 409 `leave_overlap` only for an overlap that the
+        update adds.
       requestBody:
         required: true
         content:
@@ -453,6 +457,66 @@ paths:
             text/calendar:
               schema:
                 type: string
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+  /teams/{teamId}/date-availability:
+    parameters:
+      - $ref: "#/components/parameters/teamIdParameter"
+    get:
+      tags:
+        - Availability
+      operationId: listDateAvailability
+      summary: List availability by date
+      description: Staff reach only their own entries. The dates span at most 366 days.
+      parameters:
+        - name: startDate
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date
+        - name: endDate
+          in: query
+          required: true
+          schema:
+            type: string
+            format: date
+        - name: membershipId
+          in: query
+          schema:
+            type: string
+            format: uuid
+      responses:
+        "200":
+          description: OK
+          content:
+            application/json:
+              schema:
+                $ref: "#/components/schemas/DateAvailabilityList"
+        4XX:
+          $ref: "#/components/responses/Failure"
+        5XX:
+          $ref: "#/components/responses/Failure"
+    patch:
+      tags:
+        - Availability
+      operationId: updateDateAvailability
+      summary: Set or clear a member's availability on several dates, all or none
+      description: Staff reach only their own entries. A member has at most 400
+        entries from today on. 409 `inactive_member`. 409 `stale_record` if a
+        date holds neither its `expectedValue` nor `value`.
+      x-max-body-bytes: 1048576
+      requestBody:
+        required: true
+        content:
+          application/json:
+            schema:
+              $ref: "#/components/schemas/DateAvailabilityUpdate"
+      responses:
+        "204":
+          description: No content
         4XX:
           $ref: "#/components/responses/Failure"
         5XX:
@@ -2108,6 +2172,7 @@ components:
         - stale_sick_leave
         - archived_shift_type
         - leave_conflict
+        - leave_overlap
         - stale_revision
         - empty_roster
         - quota_exceeded
@@ -2149,6 +2214,8 @@ components:
           $ref: "#/components/schemas/FieldValues"
         limit:
           $ref: "#/components/schemas/ExceededLimit"
+        leave:
+          $ref: "#/components/schemas/Leave"
         patternNames:
           type: array
           maxItems: 50
@@ -2233,6 +2300,7 @@ components:
             - skills
             - special_dates
             - availability_ranges
+            - availability_dates
             - leave_days
             - leave_entries
             - listed_leave_entries
@@ -2365,6 +2433,8 @@ components:
         - from
         - to
         - kind
+        - startDate
+        - endDate
       properties:
         id:
           type: string
@@ -2386,6 +2456,16 @@ components:
             day."
         kind:
           $ref: "#/components/schemas/AvailabilityKind"
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          description: The first date on which the range applies. Null is no limit.
+        endDate:
+          type: string
+          format: date
+          nullable: true
+          description: Inclusive.
     AvailabilityList:
       type: object
       required:
@@ -2436,6 +2516,14 @@ components:
           x-go-type: AvailabilityKind
           x-oapi-codegen-extra-tags:
             binding: required,oneof=unavailable preferred
+        startDate:
+          type: string
+          format: date
+          nullable: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
     AvailabilityCreationBatch:
       type: object
       required:
@@ -2476,6 +2564,24 @@ components:
           x-go-type: AvailabilityKind
           x-oapi-codegen-extra-tags:
             binding: omitnil,oneof=unavailable preferred
+        startDate:
+          type: string
+          format: date
+          nullable: true
+          x-go-type: nullable.Nullable[civil.Date]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+        endDate:
+          type: string
+          format: date
+          nullable: true
+          x-go-type: nullable.Nullable[civil.Date]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
     Leave:
       type: object
       required:
@@ -2485,6 +2591,8 @@ components:
         - endDate
         - type
         - status
+        - hours
+        - hasCustomHours
       properties:
         id:
           type: string
@@ -2503,6 +2611,16 @@ components:
           $ref: "#/components/schemas/LeaveType"
         status:
           $ref: "#/components/schemas/LeaveStatus"
+        hours:
+          type: number
+          format: double
+          description: By default, what the member's contract gave for these dates when
+            they were set. Leave of a member without an hours target has 0 until
+            they get one.
+        hasCustomHours:
+          type: boolean
+          description: True if a manager set `hours`, which then do not follow a change of
+            dates.
     LeaveList:
       type: object
       required:
@@ -2555,6 +2673,13 @@ components:
           x-go-type: LeaveStatus
           x-oapi-codegen-extra-tags:
             binding: omitnil,oneof=requested approved declined
+        hours:
+          type: number
+          format: double
+          minimum: 0
+          description: Managers only. At most 24 for each day of the leave.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0
     LeaveUpdate:
       type: object
       properties:
@@ -2578,6 +2703,16 @@ components:
           x-go-type: LeaveStatus
           x-oapi-codegen-extra-tags:
             binding: omitnil,oneof=requested approved declined
+        hours:
+          type: number
+          format: double
+          minimum: 0
+          description: Managers only. At most 24 for each day of the leave.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0
+        hasCustomHours:
+          type: boolean
+          description: Without `hours`, false restores the default.
     AppStoreNotification:
       type: object
       required:
@@ -2595,6 +2730,106 @@ components:
       properties:
         url:
           type: string
+    DateAvailabilityKind:
+      type: string
+      enum:
+        - unavailable
+        - undesired
+        - preferred
+    DateAvailability:
+      type: object
+      description: Applies to the shifts that start on `date`. A member has one entry
+        a date.
+      required:
+        - membershipId
+        - date
+        - kind
+        - shiftTypeIds
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+        date:
+          type: string
+          format: date
+        kind:
+          $ref: "#/components/schemas/DateAvailabilityKind"
+        shiftTypeIds:
+          type: array
+          maxItems: 30
+          items:
+            type: string
+            format: uuid
+          description: Empty means any shift.
+          x-go-name: ShiftTypeIDs
+    DateAvailabilityList:
+      type: object
+      required:
+        - dateAvailability
+      properties:
+        dateAvailability:
+          type: array
+          maxItems: 732000
+          items:
+            $ref: "#/components/schemas/DateAvailability"
+    DateAvailabilityValue:
+      type: object
+      required:
+        - kind
+        - shiftTypeIds
+      properties:
+        kind:
+          allOf:
+            - $ref: "#/components/schemas/DateAvailabilityKind"
+          x-go-type: DateAvailabilityKind
+          x-oapi-codegen-extra-tags:
+            binding: required,oneof=unavailable undesired preferred
+        shiftTypeIds:
+          type: array
+          maxItems: 30
+          uniqueItems: true
+          items:
+            type: string
+            format: uuid
+          x-go-name: ShiftTypeIDs
+          x-oapi-codegen-extra-tags:
+            binding: max=30,unique
+    DateAvailabilityChange:
+      type: object
+      description: Without `expectedValue`, the date is expected to have no entry.
+      required:
+        - date
+      properties:
+        date:
+          type: string
+          format: date
+          description: Today or later.
+          x-oapi-codegen-extra-tags:
+            binding: required
+        expectedValue:
+          $ref: "#/components/schemas/DateAvailabilityValue"
+    DateAvailabilityUpdate:
+      type: object
+      description: Without `value`, the dates are cleared.
+      required:
+        - membershipId
+        - dates
+      properties:
+        membershipId:
+          type: string
+          format: uuid
+          x-oapi-codegen-extra-tags:
+            binding: required
+        value:
+          $ref: "#/components/schemas/DateAvailabilityValue"
+        dates:
+          type: array
+          minItems: 1
+          maxItems: 400
+          items:
+            $ref: "#/components/schemas/DateAvailabilityChange"
+          x-oapi-codegen-extra-tags:
+            binding: required,min=1,max=400,dive
     Contract:
       type: string
       enum:
@@ -3940,6 +4175,14 @@ components:
           format: date
           x-oapi-codegen-extra-tags:
             binding: required
+        hours:
+          type: number
+          format: double
+          minimum: 0
+          description: The hours of the shifts missed. Without it, the entry has the
+            default hours.
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0
     DayNote:
       type: object
       required:
