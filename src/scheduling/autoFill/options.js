@@ -1,5 +1,8 @@
 // The shifts that Auto-fill may add, and the cover that each would count toward.
+import { DAYS_PER_WEEK } from '../../utils/time/dates';
 import { listCover } from '../cover/cover';
+import { getAssignedShift } from '../roster/rosterContext';
+import { RULES } from '../rules/ruleList';
 
 /**
  * A shift's head count, or one of its skill minimums.
@@ -20,6 +23,10 @@ import { listCover } from '../cover/cover';
  * @property {import('../shifts/shifts').Shift | null} shift Null for the day off.
  * @property {Requirement[]} requirements
  */
+
+// A member's graph grows with the square of the shift types that they may take on a day.
+const MAX_TEAM_SHIFT_TYPE_PAIRS = 1800;
+const MIN_OFFERED_SHIFT_TYPES = 5;
 
 export function hasShiftStarted(context, { date, shiftTypeId }, now) {
   return context.getShift(date, shiftTypeId).startsAt <= now;
@@ -59,4 +66,32 @@ export function listOptions(context, date, objective, { dates, now, allowsSurplu
       return { date, shift, requirements };
     });
   return [{ date, shift: null, requirements: [] }, ...shiftOptions];
+}
+
+/** Narrows each day's options to the member's filled cell, or to what the shift rules allow. */
+export function listMemberOptions(context, schedule, optionsByDay) {
+  const shiftRules = RULES.filter((rule) => rule.checkShift);
+  const isAllowed = ({ shift }) =>
+    !shift || !shiftRules.some((rule) => rule.checkShift(shift, schedule, context));
+  return context.dates.map((date, dayIndex) => {
+    const shift = getAssignedShift(context, schedule.member.id, date);
+    return shift ? [{ date, shift, requirements: [] }] : optionsByDay[dayIndex].filter(isAllowed);
+  });
+}
+
+/**
+ * Bounds the time and memory of a team with many shift types. A member who could work too many is
+ * offered every n-th, starting at another one for each member and each week.
+ */
+export function sampleOptions(optionsByDay, memberIndex, memberCount) {
+  const maxCount = Math.max(MIN_OFFERED_SHIFT_TYPES, Math.sqrt(MAX_TEAM_SHIFT_TYPE_PAIRS / memberCount));
+  const getShiftTypeId = ({ shift }) => shift.shiftType.id;
+  const shiftTypeIds = [...new Set(optionsByDay.flatMap((options) => options.slice(1).map(getShiftTypeId)))];
+
+  return optionsByDay.map(([firstOption, ...options], dayIndex) => {
+    const stride = Math.ceil(options.length / maxCount);
+    const offset = memberIndex + Math.floor(dayIndex / DAYS_PER_WEEK);
+    const isOffered = (option) => (shiftTypeIds.indexOf(getShiftTypeId(option)) + offset) % stride === 0;
+    return [firstOption, ...options.filter(isOffered)];
+  });
 }

@@ -1,6 +1,5 @@
 // A plan holds the rows that one member could work, what each costs, and the one that they have now.
 import { sumBy } from '../../utils/collections';
-import { getAssignedShift } from '../roster/rosterContext';
 import { RULES } from '../rules/ruleList';
 import { getMinutes } from './objective';
 import { buildGraph } from './streakGraph';
@@ -31,16 +30,6 @@ import { createTotals, getTotalCost, listWindowTotals } from './totals';
  * @property {import('./streakGraph').Node[]} nodes
  * @property {Row} row
  */
-
-function listMemberOptions(context, schedule, optionsByDay) {
-  const shiftRules = RULES.filter((rule) => rule.checkShift);
-  const isAllowed = ({ shift }) =>
-    !shift || !shiftRules.some((rule) => rule.checkShift(shift, schedule, context));
-  return context.dates.map((date, dayIndex) => {
-    const shift = getAssignedShift(context, schedule.member.id, date);
-    return shift ? [{ date, shift, requirements: [] }] : optionsByDay[dayIndex].filter(isAllowed);
-  });
-}
 
 function listLimits(context, { schedule, dates, maxMinutes }) {
   const ruleRanges = RULES.flatMap((rule) => rule.listWindowLimits?.(schedule) ?? []).flatMap(
@@ -115,9 +104,8 @@ export function setRow(plan, row) {
 /** @returns {Generator<void, Plan>} Its row has the member's filled cells and nothing else. */
 export function* createPlan(context, profile, { objective, optionsByDay, getStepCache }) {
   const { member, schedule } = profile;
-  const memberOptions = listMemberOptions(context, schedule, optionsByDay);
   const ranges = [...listLimits(context, profile), ...objective.listTotals(profile, context)];
-  const totals = createTotals(ranges, context, memberOptions);
+  const totals = createTotals(ranges, context, optionsByDay);
 
   const choices = [];
   function addChoice(option, amounts) {
@@ -136,7 +124,7 @@ export function* createPlan(context, profile, { objective, optionsByDay, getStep
     return choices.at(-1);
   }
   // An option is a second choice after a working day only where its amounts differ, as a Sunday's do.
-  const choicesByDay = memberOptions.map((options, dayIndex) => {
+  const choicesByDay = optionsByDay.map((options, dayIndex) => {
     const dayTotals = totals.filter(
       (total) => total.firstIndex <= dayIndex && dayIndex <= total.lastIndex,
     );
@@ -159,7 +147,7 @@ export function* createPlan(context, profile, { objective, optionsByDay, getStep
   const nodes = yield* buildGraph(context, schedule, getStepCache(schedule.rules), listChoices);
   const row = findRow(
     { nodes, totals },
-    memberOptions.map(([option]) => option),
+    optionsByDay.map(([option]) => option),
   );
-  return { membershipId: member.id, choices, totals, nodes, row, optionsByDay: memberOptions };
+  return { membershipId: member.id, choices, totals, nodes, row, optionsByDay };
 }

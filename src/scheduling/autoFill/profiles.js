@@ -162,11 +162,12 @@ function createHoursTarget(weeks) {
   return { min: minutes - TOLERANCE_MINUTES, max: minutes + TOLERANCE_MINUTES, unit };
 }
 
-/** Returns a `Profile` for each member who may be given shifts. */
+/** Returns a `Profile` for each member who may be given shifts. Those with equal skills are adjacent. */
 export function* listProfiles(context, request) {
   const { dates, now, holidayCounts, hoursRanges } = request;
   const schedules = context.members
     .filter(isAutoFillMember)
+    .sort((first, second) => first.skillIds.join().localeCompare(second.skillIds.join()))
     .map(({ id }) => context.schedulesByMemberId.get(id));
   const weekDates = Array.from({ length: dates.length / DAYS_PER_WEEK }, (_, index) =>
     dates.slice(index * DAYS_PER_WEEK, (index + 1) * DAYS_PER_WEEK),

@@ -1,7 +1,7 @@
 // The entry point. docs/auto-fill.md explains the method.
 import { fillRemainingGaps, runLocalSearch } from './localSearch';
 import { createObjective, SURPLUS_WEIGHTS, WEIGHTS } from './objective';
-import { listOptions } from './options';
+import { listMemberOptions, listOptions, sampleOptions } from './options';
 import { createPlan } from './plans';
 import { runPriceSearch } from './priceSearch';
 import { isAutoFillMember, listProfiles } from './profiles';
@@ -31,14 +31,16 @@ function listAddedAssignments({ membershipId, optionsByDay, row }) {
 
 function* fillRoster(context, request, getProgress) {
   const objective = createObjective(request.weights);
-  const optionsByDay = yield* mapInSteps(context.dates, (date) =>
+  const teamOptions = yield* mapInSteps(context.dates, (date) =>
     listOptions(context, date, objective, request),
   );
-  const requirements = optionsByDay.flat().flatMap((option) => option.requirements);
+  const requirements = teamOptions.flat().flatMap((option) => option.requirements);
   const profiles = yield* listProfiles(context, request);
   const getStepCache = createStepCacheLookup(context, objective);
   const plans = [];
   for (const profile of profiles) {
+    const memberOptions = listMemberOptions(context, profile.schedule, teamOptions);
+    const optionsByDay = sampleOptions(memberOptions, plans.length, profiles.length);
     plans.push(yield* createPlan(context, profile, { objective, optionsByDay, getStepCache }));
   }
 

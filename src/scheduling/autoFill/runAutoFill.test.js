@@ -35,6 +35,18 @@ describe('cells', () => {
     expect(assignments).toHaveLength(3 * 14);
   });
 
+  test('fills 30 shift types, of which each member is offered only some', async () => {
+    const ids = Array.from({ length: 30 }, (_, index) => `id${index}`);
+    const context = buildTeamContext({
+      rows: Object.fromEntries(ids.concat('A', 'B').map((id) => [id, ''])),
+      shiftTypes: ids.map((id) => requireCover(buildShiftType({ id }), '1100000')),
+    });
+
+    const { assignments } = await fillRoster(context);
+
+    expect(assignments).toHaveLength(2 * 30);
+  });
+
   test('keeps filled cells and counts them toward cover', async () => {
     const rows = await fillRows({ rows: { A: 'ME' }, shiftTypes: [WEEKDAY_MORNING, EVENING] });
 

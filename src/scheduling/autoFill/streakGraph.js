@@ -78,8 +78,8 @@ export function* buildGraph(context, { shifts, rules }, { getState, getStep }, l
 
   // Follows the filled cells from `state` to `endIndex`, and on in a planned roster until rested.
   function listFilledSteps(state, endIndex = dayCount) {
-    if (state.dayIndex >= endIndex && !(context.isPlannedAfter && state.streak.lastShift))
-      return [];
+    const isFinal = !context.isPlannedAfter || !state.streak.lastShift;
+    if (state.dayIndex >= endIndex && isFinal) return [];
     const step = getStep(state, filledShifts.get(state.dayIndex) ?? null);
     return [step, ...listFilledSteps(step.nextState, endIndex)];
   }
