@@ -11,22 +11,15 @@ import { getNow } from '../../utils/time/clock';
  * never rests on outdated data. `preview` is null during a run. Nothing is saved. With `weekIndex`,
  * only that week is filled. The other inputs are those of `runAutoFill`.
  */
-export function useAutoFill({
-  context,
-  history,
-  holidayCounts,
-  weekIndex = null,
-  allowsSurplus,
-  isEnabled,
-}) {
+export function useAutoFill({ context, history, weekIndex = null, allowsSurplus, isEnabled }) {
   const { showBoundary } = useErrorBoundary();
   const [attempt, setAttempt] = useState(() => ({ seed: 1, now: getNow() }));
   const [latestRun, setLatestRun] = useState(null);
 
   const request = useMemo(() => {
     const dates = weekIndex === null ? context.dates : listWeekDates(context.roster, weekIndex);
-    return { context, history, holidayCounts, dates, allowsSurplus, ...attempt };
-  }, [context, history, holidayCounts, weekIndex, allowsSurplus, attempt]);
+    return { context, history, dates, allowsSurplus, ...attempt };
+  }, [context, history, weekIndex, allowsSurplus, attempt]);
   const unmetPrecondition = useMemo(
     () => findUnmetPrecondition(request.context, request),
     [request],

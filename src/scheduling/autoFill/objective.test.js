@@ -5,7 +5,7 @@ import {
   fillRows,
   requireCover,
 } from '../../../dev/testing/autoFillBuilders';
-import { buildTeamContext } from '../../../dev/testing/fairnessBuilders';
+import { buildHistory, buildTeamContext } from '../../../dev/testing/fairnessBuilders';
 import {
   buildDateEntry,
   buildLeave,
@@ -86,9 +86,9 @@ describe.each([
 
   test('for fewer public holidays worked', async () => {
     const specialDates = [buildSpecialDate({ isPublicHoliday: true })];
-    const holidayCounts = new Map([[otherId, 1]]);
+    const history = { ...buildHistory(), holidayCounts: [{ membershipId: otherId, count: 1 }] };
 
-    expect(await listAssignedIds({ specialDates }, { holidayCounts })).toEqual([chosenId]);
+    expect(await listAssignedIds({ specialDates }, { history })).toEqual([chosenId]);
   });
 });
 

@@ -84,14 +84,20 @@ export function listMemberOptions(context, schedule, optionsByDay) {
  * offered every n-th, starting at another one for each member and each week.
  */
 export function sampleOptions(optionsByDay, memberIndex, memberCount) {
-  const maxCount = Math.max(MIN_OFFERED_SHIFT_TYPES, Math.sqrt(MAX_TEAM_SHIFT_TYPE_PAIRS / memberCount));
+  const maxCount = Math.max(
+    MIN_OFFERED_SHIFT_TYPES,
+    Math.sqrt(MAX_TEAM_SHIFT_TYPE_PAIRS / memberCount),
+  );
   const getShiftTypeId = ({ shift }) => shift.shiftType.id;
-  const shiftTypeIds = [...new Set(optionsByDay.flatMap((options) => options.slice(1).map(getShiftTypeId)))];
+  const shiftTypeIds = [
+    ...new Set(optionsByDay.flatMap((options) => options.slice(1).map(getShiftTypeId))),
+  ];
 
   return optionsByDay.map(([firstOption, ...options], dayIndex) => {
     const stride = Math.ceil(options.length / maxCount);
     const offset = memberIndex + Math.floor(dayIndex / DAYS_PER_WEEK);
-    const isOffered = (option) => (shiftTypeIds.indexOf(getShiftTypeId(option)) + offset) % stride === 0;
+    const isOffered = (option) =>
+      (shiftTypeIds.indexOf(getShiftTypeId(option)) + offset) % stride === 0;
     return [firstOption, ...options.filter(isOffered)];
   });
 }

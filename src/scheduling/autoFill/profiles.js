@@ -164,7 +164,7 @@ function createHoursTarget(weeks) {
 
 /** Returns a `Profile` for each member who may be given shifts. Those with equal skills are adjacent. */
 export function* listProfiles(context, request) {
-  const { dates, now, holidayCounts, hoursRanges } = request;
+  const { dates, now, history, hoursRanges } = request;
   const schedules = context.members
     .filter(isAutoFillMember)
     .sort((first, second) => first.skillIds.join().localeCompare(second.skillIds.join()))
@@ -191,7 +191,8 @@ export function* listProfiles(context, request) {
       hours: isUsedLast ? null : { ...createHoursTarget(weeks), ...range },
       maxMinutes: Math.max(maxMinutes, sumAssignedMinutes(context, member.id, dates)),
       dutyTargets: getDutyTargets(member),
-      holidayCount: holidayCounts?.get(member.id) ?? 0,
+      holidayCount:
+        history?.holidayCounts?.find((entry) => entry.membershipId === member.id)?.count ?? 0,
       preferencesByDate: groupBy(listPreferences(schedule, dates), ({ date }) => date),
       preferredRanges: availability.filter(({ kind }) => kind === 'preferred'),
       datesBesideLeave: listDatesBesideLeave(leave),

@@ -67,8 +67,6 @@ function* fillRoster(context, request, getProgress) {
  * @param {number} options.now Unix milliseconds. Shifts that have started are left as they are.
  * @param {number} options.seed
  * @param {import('../../services/api/schema').RosterHistory} [options.history]
- * @param {Map<string, number>} [options.holidayCounts] Public holidays that each member worked in the
- *   12 months before the roster.
  * @param {string[]} [options.dates] The roster weeks to fill; by default, all.
  * @param {boolean} [options.allowsSurplus] Brings members up to their hours above the people needed.
  * @param {Record<string, number>} [options.weights] Replaces the weights of objective.js.
