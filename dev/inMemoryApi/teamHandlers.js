@@ -20,6 +20,24 @@ function getTeamDetail(data, { parameters }) {
     : team;
 }
 
+/** A skill that is created here has its name as its id. */
+function createMembers({ members, skills }, { parameters, body }) {
+  const getSkillId = (name) =>
+    (skills.find((skill) => skill.name === name) ?? insertRecord(skills, { id: name, name })).id;
+  const createMember = ({ skillNames = [], ...fields }) =>
+    insertRecord(
+      members,
+      buildMember({
+        ...parameters,
+        ...fields,
+        skillIds: skillNames.map(getSkillId),
+        userId: null,
+        email: null,
+      }),
+    );
+  return { members: body.members.map(createMember) };
+}
+
 /** Unlike the server, it takes every change of terms to be the latest, and in effect today. */
 function updateMember({ members }, { parameters, body: { effectiveDate, ...update } }) {
   const member = updateRecord(findRecord(members, parameters.membershipId), update);
@@ -85,11 +103,7 @@ export const teamHandlers = {
       })),
   }),
   listMembers: buildListHandler('members'),
-  createMembers: ({ members }, { parameters, body }) => ({
-    members: body.members.map((member) =>
-      insertRecord(members, buildMember({ ...parameters, ...member, userId: null, email: null })),
-    ),
-  }),
+  createMembers,
   updateMember,
   removeMember: buildUpdateHandler('members', 'membershipId', { status: 'removed', active: false }),
   restoreMember: buildUpdateHandler('members', 'membershipId', {

@@ -2,7 +2,6 @@ package setup
 
 import (
 	"context"
-	"errors"
 	"fmt"
 
 	"github.com/google/uuid"
@@ -14,11 +13,6 @@ import (
 	"evenrota/internal/postgres"
 	"evenrota/internal/shiftrequest"
 	"evenrota/internal/team"
-)
-
-const (
-	maximumSkillsPerTeam = 20
-	selectSkills         = `SELECT id, name FROM skills WHERE team_id = $1`
 )
 
 // ListSkills returns the skills in the team's order, to any member.
@@ -33,7 +27,7 @@ func (s *Service) ListSkills(ctx context.Context, userID, teamID uuid.UUID) ([]m
 func (s *Service) CreateSkill(ctx context.Context, userID, teamID uuid.UUID, creation model.SkillCreation) (model.Skill, error) {
 	skill := model.Skill{ID: model.GetOrDefault(creation.ID, uuid.New()), Name: creation.Name}
 	return skill, team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) error {
-		if err := saveSkill(ctx, tx, teamID, skill); err != nil {
+		if err := team.SaveSkill(ctx, tx, teamID, skill); err != nil {
 			return err
 		}
 		if _, err := tx.Exec(ctx, `DELETE FROM member_skills WHERE team_id = $1 AND skill_id = $2`, teamID, skill.ID); err != nil {
@@ -46,19 +40,7 @@ func (s *Service) CreateSkill(ctx context.Context, userID, teamID uuid.UUID, cre
 // CreateSkills returns a skill for each name, and adds those that the team lacks.
 func (s *Service) CreateSkills(ctx context.Context, userID, teamID uuid.UUID, names []string) ([]model.Skill, error) {
 	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) ([]model.Skill, error) {
-		skills := make([]model.Skill, len(names))
-		for index, name := range names {
-			skill, err := postgres.QueryOne[model.Skill](ctx, tx, selectSkills+` AND lower(name) = lower($2)`, teamID, name)
-			if errors.Is(err, pgx.ErrNoRows) {
-				skill = model.Skill{ID: uuid.New(), Name: name}
-				err = saveSkill(ctx, tx, teamID, skill)
-			}
-			if err != nil {
-				return nil, err
-			}
-			skills[index] = skill
-		}
-		return skills, nil
+		return team.EnsureSkills(ctx, tx, teamID, names)
 	})
 }
 
@@ -72,7 +54,7 @@ func (s *Service) UpdateSkill(ctx context.Context, userID, teamID, skillID uuid.
 		if skill, err = patch.Apply(skill, update); err != nil {
 			return model.Skill{}, err
 		}
-		if err := saveSkill(ctx, tx, teamID, skill); err != nil {
+		if err := team.SaveSkill(ctx, tx, teamID, skill); err != nil {
 			return model.Skill{}, err
 		}
 		_, err = tx.Exec(ctx, `DELETE FROM member_skills WHERE skill_id = $1 AND membership_id = ANY ($2)`, skillID, update.RemovedMembershipIDs)
@@ -116,23 +98,8 @@ func (s *Service) DeleteSkill(ctx context.Context, userID, teamID, skillID uuid.
 }
 
 func getSkill(ctx context.Context, tx pgx.Tx, teamID, skillID uuid.UUID) (model.Skill, error) {
-	skill, err := postgres.QueryOne[model.Skill](ctx, tx, selectSkills+` AND id = $2`, teamID, skillID)
+	skill, err := postgres.QueryOne[model.Skill](ctx, tx, `SELECT id, name FROM skills WHERE team_id = $1 AND id = $2`, teamID, skillID)
 	return skill, postgres.MapNoRows(err, apperror.NewNotFound("skill"))
-}
-
-// saveSkill renames a skill, or inserts it last in the team's order.
-func saveSkill(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, skill model.Skill) error {
-	_, err := tx.Exec(ctx, `
-		INSERT INTO skills (id, team_id, name, position)
-		VALUES ($1, $2, $3, (SELECT COALESCE(max(position), 0) + 1 FROM skills WHERE team_id = $2))
-		ON CONFLICT (team_id, id) DO UPDATE SET name = excluded.name`, skill.ID, teamID, skill.Name)
-	if err != nil {
-		return postgres.MapConstraint(err, map[string]error{
-			"skills_pkey":     apperror.NewIDConflict(),
-			"skills_name_key": apperror.NewInvalidField("name", "unique", ""),
-		})
-	}
-	return team.CheckLimit(ctx, tx, model.ExceededLimitNameSkills, maximumSkillsPerTeam, `SELECT count(*) FROM skills WHERE team_id = $1`, teamID)
 }
 
 func addSkillHolders(ctx context.Context, tx pgx.Tx, teamID, skillID uuid.UUID, membershipIDs []uuid.UUID) error {

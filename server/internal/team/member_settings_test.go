@@ -115,3 +115,45 @@ func TestInvalidSettingNamesItsField(t *testing.T) {
 		updateMember(ward.Team, ward.Ada.MembershipID, test.update).RequireFieldError(test.expectedField, test.expectedRule)
 	}
 }
+
+func TestCreatedMembersGetExistingAndNewSkillsInAnyCase(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	nurseID := team.AddSkill("Nurse")
+	batch := model.MemberCreationBatch{Members: []model.MemberCreation{
+		{DisplayName: "Hana", SkillNames: []string{"NURSE", "Driver"}},
+		{DisplayName: "Ivan", SkillNames: []string{"driver", "Driver"}, Phone: new("07700 900123")},
+	}}
+
+	members := apitest.Decode[model.MemberList](team.Manager.Post(team.Path("members"), batch), http.StatusCreated).Members
+
+	skills := apitest.Decode[model.SkillList](team.Manager.Get(team.Path("skills")), http.StatusOK).Skills
+	assert.Equal(t, []model.Skill{{ID: nurseID, Name: "Nurse"}, {ID: skills[1].ID, Name: "Driver"}}, skills)
+	assert.ElementsMatch(t, []uuid.UUID{nurseID, skills[1].ID}, members[0].SkillIDs)
+	assert.Equal(t, []uuid.UUID{skills[1].ID}, members[1].SkillIDs)
+	assert.Equal(t, new("07700 900123"), members[1].Phone)
+}
+
+func TestBatchWithATwentyFirstSkillAddsNothing(t *testing.T) {
+	server := apitest.NewServer(t)
+	team := server.CreateTeam()
+	var batch model.MemberCreationBatch
+	for index := range 21 {
+		batch.Members = append(batch.Members, model.MemberCreation{DisplayName: "Hana", SkillNames: []string{fmt.Sprint("Skill ", index)}})
+	}
+
+	team.Manager.Post(team.Path("members"), batch).RequireLimitError(model.ExceededLimitNameSkills, 20)
+
+	assert.Len(t, team.ListMembers(), 1)
+	assert.Zero(t, server.CountRows("skills"))
+}
+
+func TestOnlyAPublishedShiftSetsHasPublishedShifts(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster.Assign(ward.Ada.MembershipID, "2027-02-01", ward.Morning)
+	ward.Roster.Publish()
+
+	ward.Roster.Assign(ward.Ben.MembershipID, "2027-02-01", ward.Morning)
+
+	assert.True(t, ward.GetMember(ward.Ada.MembershipID).HasPublishedShifts)
+	assert.False(t, ward.GetMember(ward.Ben.MembershipID).HasPublishedShifts)
+}

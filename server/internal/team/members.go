@@ -22,10 +22,15 @@ const selectMembers = `
 		m.shift_limits, m.rules, m.start_date, m.end_date, m.phone, m.left_on,
 		m.pattern_id, m.pattern_offset_days, m.works_shifts, m.row_hidden, m.status, m.active, m.joined_on,
 		m.user_id IS NOT NULL AND m.name_before_link IS NOT NULL AS linked,
-		m.user_id IS NULL
-			AND NOT EXISTS (SELECT FROM membership_links WHERE team_id = m.team_id AND membership_id = m.id)
-			AND NOT EXISTS (SELECT FROM publications WHERE team_id = m.team_id AND assigned_membership_ids @> ARRAY[m.id]) AS deletable
+		published.id IS NOT NULL AS has_published_shifts,
+		m.user_id IS NULL AND joined_ids = '{}' AND published.id IS NULL AS deletable
 	FROM memberships m LEFT JOIN users u ON u.id = m.user_id
+	CROSS JOIN LATERAL (
+		SELECT ARRAY(SELECT joined_membership_id FROM membership_links WHERE team_id = m.team_id AND membership_id = m.id) AS joined_ids
+	) links
+	LEFT JOIN LATERAL (
+		SELECT id FROM publications WHERE team_id = m.team_id AND assigned_membership_ids && (m.id || joined_ids) LIMIT 1
+	) published ON true
 	WHERE m.team_id = $1`
 
 // queryMembers appends clauses to selectMembers. Their parameters start at $2.
@@ -90,6 +95,7 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, c
 		ids          []uuid.UUID
 		displayNames []string
 		contracts    []model.Contract
+		phones       []*string
 		histories    [][]model.Terms
 	)
 	for index, creation := range creations {
@@ -99,17 +105,21 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, c
 		}
 		ids = append(ids, id)
 		displayNames = append(displayNames, creation.DisplayName)
+		phones = append(phones, creation.Phone)
 		contracts = append(contracts, model.GetOrDefault(creation.Contract, model.ContractFullTime))
 		histories = append(histories, terms.NewHistory(model.GetOrDefault(creation.WeeklyHoursTarget, 0)))
 	}
 
 	return RunLocked(ctx, s, userID, teamID, ManagersOnly, func(tx pgx.Tx, access Access) ([]model.Member, error) {
 		_, err := tx.Exec(ctx, `
-			INSERT INTO memberships (team_id, joined_on, id, display_name, contract, terms)
-			SELECT $1, $2, * FROM ROWS FROM (unnest($3::uuid[], $4::text[], $5::text[]), jsonb_array_elements($6))
-			ON CONFLICT (id) DO NOTHING`, teamID, access.Today(), ids, displayNames, contracts, histories)
+			INSERT INTO memberships (team_id, joined_on, id, display_name, contract, phone, terms)
+			SELECT $1, $2, * FROM ROWS FROM (unnest($3::uuid[], $4::text[], $5::text[], $6::text[]), jsonb_array_elements($7))
+			ON CONFLICT (id) DO NOTHING`, teamID, access.Today(), ids, displayNames, contracts, phones, histories)
 		if err != nil {
 			return nil, fmt.Errorf("insert members: %w", err)
+		}
+		if err := addSkillsByName(ctx, tx, teamID, ids, creations); err != nil {
+			return nil, err
 		}
 		members, err := queryMembers(ctx, tx, access, ` AND m.id = ANY($2) ORDER BY array_position($2, m.id)`, ids)
 		if err != nil {
@@ -120,4 +130,29 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, c
 		}
 		return members, CheckMemberLimit(ctx, tx, teamID)
 	})
+}
+
+// addSkillsByName gives each of membershipIDs the SkillNames of the creation at its index.
+func addSkillsByName(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, membershipIDs []uuid.UUID, creations []model.MemberCreation) error {
+	var (
+		holderIDs            []uuid.UUID
+		names, distinctNames []string
+	)
+	for index, creation := range creations {
+		for _, name := range creation.SkillNames {
+			holderIDs, names = append(holderIDs, membershipIDs[index]), append(names, name)
+			if !slices.Contains(distinctNames, name) {
+				distinctNames = append(distinctNames, name)
+			}
+		}
+	}
+	if _, err := EnsureSkills(ctx, tx, teamID, distinctNames); err != nil {
+		return err
+	}
+	_, err := tx.Exec(ctx, `
+		INSERT INTO member_skills (team_id, membership_id, skill_id)
+		SELECT $1, holder.id, s.id FROM unnest($2::uuid[], $3::text[]) holder (id, skill_name)
+		JOIN skills s ON s.team_id = $1 AND lower(s.name) = lower(holder.skill_name)
+		ON CONFLICT DO NOTHING`, teamID, holderIDs, names)
+	return postgres.MapConstraint(err, map[string]error{"member_skills_membership_fkey": apperror.NewIDConflict()})
 }

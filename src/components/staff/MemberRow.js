@@ -2,11 +2,18 @@ import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
+import { listSkillNames } from '../../scheduling/members/memberSkills';
 import { formatHours } from '../../utils/format/formatHours';
 import { Avatar, ListRow, Pill } from '../common';
 
 /** A row has room for one pill, so a leave request moves "Manager" into the subtitle. */
-export const MemberRow = memo(function MemberRow({ member, hasLeaveRequest, onPress }) {
+export const MemberRow = memo(function MemberRow({
+  member,
+  skills,
+  patterns,
+  hasLeaveRequest,
+  onPress,
+}) {
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const { active, displayName, weeklyHoursTarget } = member;
@@ -18,6 +25,11 @@ export const MemberRow = memo(function MemberRow({ member, hasLeaveRequest, onPr
     weeklyHoursTarget > 0 ? formatHours(weeklyHoursTarget) : t('staff.noTarget'),
     active && !hasAccount && t('staff.noAccount'),
   ];
+  const work = [
+    listSkillNames(member, skills).join(', '),
+    patterns.find(({ id }) => id === member.patternId)?.name,
+  ];
+  const lines = [work, details].map((parts) => parts.filter(Boolean).join(' · '));
   const pill = hasLeaveRequest ? (
     <Pill tone="warning" label={t('staff.leaveRequest')} />
   ) : (
@@ -28,9 +40,9 @@ export const MemberRow = memo(function MemberRow({ member, hasLeaveRequest, onPr
 
   return (
     <ListRow
-      leading={<Avatar name={displayName} tone={active && hasAccount ? 'primary' : 'muted'} />}
+      leading={<Avatar name={displayName} tone={!active && 'muted'} />}
       title={displayName}
-      subtitle={details.filter(Boolean).join(' · ')}
+      subtitle={lines.filter(Boolean).join('\n')}
       {...pillProps}
       onPress={() => onPress(member)}
     />

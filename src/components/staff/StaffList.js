@@ -4,6 +4,7 @@ import { SectionList, StyleSheet, View } from 'react-native';
 import { Searchbar, useTheme } from 'react-native-paper';
 
 import { SIZES, SPACING } from '../../constants/theme';
+import { listSkillNames } from '../../scheduling/members/memberSkills';
 import { matchesSearch } from '../../utils/names/nameMatching';
 import { Button, EmptyState, ListCardItem, SectionHeader } from '../common';
 import { InviteCodeCard } from './InviteCodeCard';
@@ -11,7 +12,7 @@ import { LinkSuggestion } from './LinkSuggestion';
 import { MemberRow } from './MemberRow';
 
 /** From this many rows the list has a search field, and repeats its leave requests at the top. */
-const LONG_LIST_ROW_COUNT = 12;
+const LONG_LIST_ROW_COUNT = 15;
 
 function SearchField({ value, onChangeText }) {
   const { t } = useTranslation();
@@ -32,7 +33,16 @@ function SearchField({ value, onChangeText }) {
 }
 
 /** `onMemberPress` must keep its identity, or every row renders again on each search keystroke. */
-export function StaffList({ team, members, leave, refreshControl, onMemberPress, onAddPress }) {
+export function StaffList({
+  team,
+  members,
+  skills,
+  patterns,
+  leave,
+  refreshControl,
+  onMemberPress,
+  onAddPress,
+}) {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const isLongList = members.length >= LONG_LIST_ROW_COUNT;
@@ -43,7 +53,12 @@ export function StaffList({ team, members, leave, refreshControl, onMemberPress,
   );
   const hasLeaveRequest = (member) => member.active && requesterIds.has(member.id);
   const visibleMembers = isSearching
-    ? members.filter(({ displayName }) => matchesSearch(displayName, searchText))
+    ? members.filter((member) =>
+        matchesSearch(
+          [member.displayName, ...listSkillNames(member, skills)].join(' '),
+          searchText,
+        ),
+      )
     : members;
   const activeMembers = visibleMembers.filter(({ active }) => active);
   const sections = [
@@ -88,6 +103,8 @@ export function StaffList({ team, members, leave, refreshControl, onMemberPress,
         <ListCardItem index={index} count={section.data.length}>
           <MemberRow
             member={item}
+            skills={skills}
+            patterns={patterns}
             hasLeaveRequest={hasLeaveRequest(item)}
             onPress={onMemberPress}
           />

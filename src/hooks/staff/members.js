@@ -33,8 +33,8 @@ export function useMemberAssignments({ membershipId, startDate, endDate }) {
 }
 
 /**
- * `mutate({ members: [{ displayName, contract?, weeklyHoursTarget? }] })`. A name keeps its id until
- * it is saved, so saving an edited list after a lost response adds nobody twice.
+ * `mutate({ members: [{ displayName, contract?, weeklyHoursTarget?, phone?, skillNames? }] })`. A name
+ * keeps its id until it is saved, so saving an edited list after a lost response adds nobody twice.
  */
 export function useCreateMembers() {
   return useApiMutation({
@@ -42,7 +42,7 @@ export function useCreateMembers() {
       api.createMembers(teamId, {
         members: members.map((member) => ({ id: getClientId(member.displayName), ...member })),
       }),
-    invalidates: MEMBER_RESOURCES,
+    invalidates: [...MEMBER_RESOURCES, 'skills'],
   });
 }
 

@@ -5,6 +5,8 @@ import { IconButton, QueryRefreshControl, Screen } from '../../components/common
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { StaffList } from '../../components/staff/StaffList';
 import { useCurrentLeave } from '../../hooks/availability/leave';
+import { usePatterns } from '../../hooks/setup/patterns';
+import { useSkills } from '../../hooks/setup/skills';
 import { useMembers } from '../../hooks/staff/members';
 import { useTeam } from '../../hooks/teams/teams';
 
@@ -13,7 +15,9 @@ export function StaffScreen({ navigation }) {
   const teamQuery = useTeam();
   const membersQuery = useMembers();
   const leaveQuery = useCurrentLeave();
-  const queries = [teamQuery, membersQuery, leaveQuery];
+  const skillsQuery = useSkills();
+  const patternsQuery = usePatterns();
+  const queries = [teamQuery, membersQuery, skillsQuery, patternsQuery, leaveQuery];
 
   const handleAddPress = () => navigation.navigate('AddStaff');
   const handleMemberPress = useCallback(
@@ -41,6 +45,8 @@ export function StaffScreen({ navigation }) {
         <StaffList
           team={teamQuery.data}
           members={membersQuery.data}
+          skills={skillsQuery.data}
+          patterns={patternsQuery.data}
           leave={leaveQuery.data}
           refreshControl={<QueryRefreshControl queries={queries} />}
           onMemberPress={handleMemberPress}

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
-import { AMARA, BEN, buildLeave, buildMember } from '../../../dev/testing/builders';
+import { AMARA, BEN, buildLeave, buildMember, buildPattern } from '../../../dev/testing/builders';
 import {
   getCurrentRoute,
   openRoute,
@@ -31,6 +31,19 @@ describe('rows', () => {
     });
 
     expect(getRow('Ben Carter')).toHaveTextContent(/Part-time · 22.5 h/);
+  });
+
+  test('shows skills in the team’s order, and the pattern', async () => {
+    await renderStaff({
+      members: [AMARA, { ...BEN, skillIds: ['driver', 'nurse'], patternId: 'rotation' }],
+      skills: [
+        { id: 'nurse', name: 'Nurse' },
+        { id: 'driver', name: 'Driver' },
+      ],
+      patterns: [buildPattern({ id: 'rotation', name: '4 on, 4 off' })],
+    });
+
+    expect(getRow('Ben Carter')).toHaveTextContent(/Nurse, Driver · 4 on, 4 off/);
   });
 
   test('marks a manager', async () => {

@@ -6,14 +6,28 @@ import { FormSheet } from '../../availability/FormSheet';
 import { Button, ChoiceChip, ChoiceChipGroup, ListRow, Stepper } from '../../common';
 import { describeRule, formatRuleValue, RULE_SETTINGS } from './ruleSettings';
 
-/** Edits one rule. Its value is a number, null for off, or undefined for `inheritedValue`. */
-export function RuleSheet({ setting, initialValue, inheritedValue, isSaving, onSave, onDismiss }) {
+/**
+ * Edits one limit. Its value is a number, null for off, or undefined for `inheritedValue`. `range` has
+ * the `minimum`, `maximum`, `step` and `presets`.
+ */
+export function LimitSheet({
+  title,
+  subtitle,
+  range,
+  formatValue,
+  describeValue,
+  initialValue,
+  inheritedValue,
+  isSaving,
+  onSave,
+  onDismiss,
+}) {
   const { t } = useTranslation();
   const [value, setValue] = useState(initialValue);
-  const { minimum, maximum, step, presets } = RULE_SETTINGS[setting];
+  const { minimum, maximum, step, presets } = range;
   const limit = value === undefined ? inheritedValue : value;
 
-  const renderChoice = (choice, label = formatRuleValue(setting, choice)) => (
+  const renderChoice = (choice, label = formatValue(choice)) => (
     <ChoiceChip
       key={label}
       role="radio"
@@ -25,8 +39,8 @@ export function RuleSheet({ setting, initialValue, inheritedValue, isSaving, onS
 
   return (
     <FormSheet
-      title={t(`workingRules.settings.${setting}.title`)}
-      subtitle={t(`workingRules.settings.${setting}.hint`)}
+      title={title}
+      subtitle={subtitle}
       hasChanges={value !== initialValue}
       onDismiss={onDismiss}
       footer={
@@ -40,14 +54,14 @@ export function RuleSheet({ setting, initialValue, inheritedValue, isSaving, onS
         {[null, ...presets].map((choice) => renderChoice(choice))}
       </ChoiceChipGroup>
       <ListRow
-        title={describeRule(setting, limit)}
+        title={describeValue(limit)}
         style={styles.limit}
         trailing={
           limit !== null && (
             <Stepper
               label={t('workingRules.stepper')}
               value={Math.round(limit / step)}
-              valueText={formatRuleValue(setting, limit)}
+              valueText={formatValue(limit)}
               minimum={minimum / step}
               maximum={maximum / step}
               onValueChange={(stepCount) => setValue(stepCount * step)}
@@ -56,6 +70,21 @@ export function RuleSheet({ setting, initialValue, inheritedValue, isSaving, onS
         }
       />
     </FormSheet>
+  );
+}
+
+/** The `LimitSheet` of a working rule. */
+export function RuleSheet({ setting, ...sheetProps }) {
+  const { t } = useTranslation();
+  return (
+    <LimitSheet
+      title={t(`workingRules.settings.${setting}.title`)}
+      subtitle={t(`workingRules.settings.${setting}.hint`)}
+      range={RULE_SETTINGS[setting]}
+      formatValue={(value) => formatRuleValue(setting, value)}
+      describeValue={(value) => describeRule(setting, value)}
+      {...sheetProps}
+    />
   );
 }
 
