@@ -2976,6 +2976,11 @@ components:
           type: boolean
           description: Whether the member has no account, and never had a link or a
             published shift.
+        hasPublishedShifts:
+          type: boolean
+          description: Whether any version of a roster has given them a shift. Omitted
+            when false.
+          x-go-type-skip-optional-pointer: true
         joinedOn:
           type: string
           format: date
@@ -3065,6 +3070,23 @@ components:
           maximum: 168
           x-oapi-codegen-extra-tags:
             binding: omitnil,min=0,max=168
+        phone:
+          type: string
+          maxLength: 40
+          pattern: ^[+( ]*([0-9][ ()./-]*){3,17}((x|ext\.?) ?[0-9]+)?$
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,max=40,phone
+        skillNames:
+          type: array
+          maxItems: 20
+          items:
+            type: string
+            minLength: 1
+            maxLength: 60
+          description: Matched to the team's skills whatever their case. Those that it
+            lacks are created.
+          x-oapi-codegen-extra-tags:
+            binding: dive,min=1,max=60,singleline
     MemberCreationBatch:
       type: object
       required:
