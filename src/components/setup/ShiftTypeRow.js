@@ -9,9 +9,9 @@ import { ListRow, Pill, ShiftIcon } from '../common';
 /** A shift type's name, times and hours. `detail` adds a line; other props go to `ListRow`. */
 export function ShiftTypeRow({ shiftType, detail, ...rowProps }) {
   const { t } = useTranslation();
-  const { formatTimeRange } = useTimeFormat();
+  const { formatShiftRange } = useTimeFormat();
   const summaryParts = [
-    formatTimeRange(shiftType.start, shiftType.end),
+    formatShiftRange(shiftType),
     formatMinutesAsHours(getShiftMinutes(shiftType)),
     isOvernight(shiftType) && t('setup.shiftTypes.overnight'),
   ];

@@ -17,6 +17,7 @@ import { CONFLICT_CODES, findLeaveOnDate } from '../rules/conflictRules';
 export const SKIP_REASONS = {
   leave: CONFLICT_CODES.leave,
   outsideFixedDays: CONFLICT_CODES.outsideFixedDays,
+  outsideEmployment: CONFLICT_CODES.outsideEmployment,
   inactiveMember: 'inactive_member',
   staleAssignment: 'stale_assignment',
   archivedShiftType: 'archived_shift_type',
@@ -82,10 +83,10 @@ export function applyChanges(assignments, changes) {
   return [...assignmentsByCell.values()];
 }
 
-/** Returns the changes that undo `changes`. */
+/** Returns the changes that undo `changes`. A change without `details` wrote none, so none are expected. */
 export function invertChanges(changes) {
   return changes.map((change) =>
-    createChange(getNewAssignment(change), getExpectedAssignment(change)),
+    createChange({ details: null, ...getNewAssignment(change) }, getExpectedAssignment(change)),
   );
 }
 
@@ -110,9 +111,11 @@ export function dropBlockedChanges(
     if (!hasValuesOf(assignment, getExpectedAssignment(change)))
       return SKIP_REASONS.staleAssignment;
     if (shiftTypeId === null) return null;
-    if (!membersById.get(membershipId)?.active) return SKIP_REASONS.inactiveMember;
+    // Correcting the details of a shift assigns nothing.
+    const isAssigning = shiftTypeId !== assignment?.shiftTypeId;
+    if (isAssigning && !membersById.get(membershipId)?.active) return SKIP_REASONS.inactiveMember;
     if (findLeaveOnDate(leaveByMember.get(membershipId) ?? [], date)) return SKIP_REASONS.leave;
-    const isArchived = shiftTypesById.get(shiftTypeId)?.archived;
+    const isArchived = isAssigning && shiftTypesById.get(shiftTypeId)?.archived;
     return isArchived && !allowArchivedShiftTypes ? SKIP_REASONS.archivedShiftType : null;
   }
 

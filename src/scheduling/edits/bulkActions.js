@@ -1,18 +1,20 @@
 // Each function returns a ChangePlan: the changes that the server accepts, and those left out.
-import { createChange, dropBlockedChanges, indexByCell, SKIP_REASONS } from './assignmentChanges';
+import { createChange, dropBlockedChanges, indexByCell } from './assignmentChanges';
 import { indexById } from '../../utils/collections';
-import { findFixedDaysConflict } from '../rules/conflictRules';
-import { addCalendarDays, DAYS_PER_WEEK } from '../../utils/time/dates';
+import { findEmploymentConflict, findFixedDaysConflict } from '../rules/conflictRules';
+import { addCalendarDays, DAYS_PER_WEEK, getWeekday } from '../../utils/time/dates';
+import { getTermsOnDate } from '../hours/contracts';
 import { expandPattern } from '../setup/patterns';
 import { getDayNote } from '../roster/dayNotes';
 
 function findFillSkipReason(context, { membershipId, date, shiftTypeId }) {
   const shift = context.getShift(date, shiftTypeId);
-  const { fixedDays } = context.membersById.get(membershipId);
-  return findFixedDaysConflict(shift, fixedDays) ? SKIP_REASONS.outsideFixedDays : null;
+  const member = context.membersById.get(membershipId);
+  const { fixedDays } = getTermsOnDate(member, date);
+  return (findEmploymentConflict(shift, member) ?? findFixedDaysConflict(shift, fixedDays))?.code;
 }
 
-// Fills empty cells only, and skips approved leave and fixed non-working days.
+// Fills empty cells only, and skips approved leave, fixed non-working days and dates outside employment.
 function planFill(context, assignments) {
   const { changes, skipped } = dropBlockedChanges(
     context,
@@ -46,15 +48,23 @@ export function planApplyPatterns(context, patterns) {
   return planFill(context, assignments);
 }
 
+/** Fills `weekDates` with the shift types that `assignments` have on the same weekdays of `dates`. */
+export function planCopyWeek(context, weekDates, { dates, assignments }) {
+  const targetDates = new Map(weekDates.map((date) => [getWeekday(date), date]));
+  return planFill(
+    context,
+    assignments
+      .filter(({ date }) => dates.includes(date))
+      .map(({ membershipId, date, shiftTypeId }) => ({ membershipId, date: targetDates.get(getWeekday(date)), shiftTypeId })),
+  );
+}
+
 /** Fills `weekDates` from the seven days before them, which may belong to the previous roster. */
 export function planCopyPreviousWeek(context, weekDates) {
-  const targetDates = new Map(
-    weekDates.map((date) => [addCalendarDays(date, -DAYS_PER_WEEK), date]),
-  );
-  const assignments = [...context.boundaryAssignments, ...context.assignments]
-    .filter(({ date }) => targetDates.has(date))
-    .map((assignment) => ({ ...assignment, date: targetDates.get(assignment.date) }));
-  return planFill(context, assignments);
+  return planCopyWeek(context, weekDates, {
+    dates: weekDates.map((date) => addCalendarDays(date, -DAYS_PER_WEEK)),
+    assignments: [...context.boundaryAssignments, ...context.assignments],
+  });
 }
 
 /** Empties the cells on `dates`: one member's if `membershipId` is given, otherwise everyone's. */

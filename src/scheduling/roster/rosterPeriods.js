@@ -67,3 +67,13 @@ export function suggestStartDate(rosters, today) {
   if (rosters.length > 0) return addCalendarDays(getRosterEndDate(rosters.at(-1)), 1);
   return addCalendarDays(today, (MONDAY - getWeekday(today) + DAYS_PER_WEEK) % DAYS_PER_WEEK);
 }
+
+/** Returns the `{ rosterId, dates }` of each week that starts before `date`, latest first. */
+export function listEarlierWeeks(rosters, date) {
+  return rosters
+    .flatMap((roster) =>
+      Array.from({ length: roster.weeks }, (_, index) => ({ rosterId: roster.id, dates: listWeekDates(roster, index) })),
+    )
+    .filter(({ dates }) => dates[0] < date)
+    .reverse();
+}

@@ -5,6 +5,8 @@ import { removeTitles } from '../../utils/names/titles';
 // A base character with its combining marks, so that no script is cut inside a letter.
 const CHARACTER_PATTERN = /\P{M}\p{M}*/gu;
 
+const MAXIMUM_LABEL_LENGTH = 3;
+
 function takeCharacters(text, count) {
   return (text.match(CHARACTER_PATTERN) ?? []).slice(0, count).join('');
 }
@@ -64,6 +66,15 @@ export function getShiftLabels(shiftTypes) {
   assignShiftLabels(labels, groups.get(false) ?? []);
   assignShiftLabels(labels, groups.get(true) ?? []);
   return labels;
+}
+
+/** Returns the label that a new shift type named `name` gets beside `shiftTypes`. */
+export function suggestLabel(name, shiftTypes) {
+  return name && getShiftLabels([...shiftTypes, { id: null, name }]).get(null);
+}
+
+export function isValidLabel(text) {
+  return text !== '' && takeCharacters(text, MAXIMUM_LABEL_LENGTH) === text;
 }
 
 export function getFirstName(displayName) {

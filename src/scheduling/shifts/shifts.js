@@ -42,7 +42,7 @@ import { resolveLocalTime } from '../../utils/time/timeZones';
  */
 
 /** Returns (`end` − `start`) mod 24 hours, in minutes. */
-function getSpanMinutes(start, end) {
+export function getSpanMinutes(start, end) {
   return (getMinuteOfDay(end) - getMinuteOfDay(start) + minutesInDay) % minutesInDay;
 }
 

@@ -1,5 +1,6 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
 import {
@@ -18,7 +19,12 @@ import { ColourField } from '../../components/setup/ColourField';
 import { DeleteShiftTypeButton } from '../../components/setup/DeleteShiftTypeButton';
 import { NameField } from '../../components/setup/NameField';
 import { RequiredCountsField } from '../../components/setup/RequiredCountsField';
-import { ShiftTimesFields } from '../../components/setup/ShiftTimesFields';
+import { BreakField } from '../../components/shiftForm/BreakField';
+import { DurationSummary } from '../../components/shiftForm/DurationSummary';
+import { LabelField } from '../../components/shiftForm/LabelField';
+import { SplitShiftCard } from '../../components/shiftForm/SplitShiftCard';
+import { TimeRangeFields } from '../../components/shiftForm/TimeRangeFields';
+import { SPACING } from '../../constants/theme';
 import { useRecordForm } from '../../hooks/api/useRecordForm';
 import {
   useCreateShiftType,
@@ -27,14 +33,18 @@ import {
 } from '../../hooks/setup/shiftTypes';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { DAYS_PER_WEEK } from '../../utils/time/dates';
+import { toTimes, toTimeValues } from '../../scheduling/shifts/shiftForm';
 import { listActiveShiftTypes, suggestCategory } from '../../scheduling/shifts/shifts';
+
+/** A change to one of these is an edit of the rosters that use the shift type. */
+const ROSTER_FIELDS = ['name', 'start', 'end', 'breakMinutes', 'isSplit', 'breakStart', 'breakEnd'];
 
 function getNewValues(colours, shiftTypes) {
   const usedColours = new Set(listActiveShiftTypes(shiftTypes).map(({ colour }) => colour));
   return {
     name: '',
-    start: '09:00',
-    end: '17:00',
+    label: null,
+    ...toTimeValues({ start: '09:00', end: '17:00', breakMinutes: 0 }),
     category: null,
     colour: colours.find((colour) => !usedColours.has(colour)) ?? colours[0],
     unpopular: false,
@@ -42,11 +52,12 @@ function getNewValues(colours, shiftTypes) {
   };
 }
 
-function toValues({ name, start, end, category, colour, unpopular, requiredCounts }) {
+function toValues(shiftType) {
+  const { name, label, start, end, category, colour, unpopular, requiredCounts } = shiftType;
   return {
     name,
-    start,
-    end,
+    label,
+    ...toTimeValues(shiftType),
     category: category === suggestCategory({ start, end }) ? null : category,
     colour,
     unpopular,
@@ -55,8 +66,11 @@ function toValues({ name, start, end, category, colour, unpopular, requiredCount
 }
 
 function toFields(values) {
+  const { isSplit, breakEnd, label, ...fields } = values;
   return {
-    ...values,
+    ...fields,
+    ...toTimes(values),
+    ...(label && { label: label.trim() }),
     name: values.name.trim(),
     category: values.category ?? suggestCategory(values),
     requiredCounts: Object.values(values.requiredCounts),
@@ -80,7 +94,9 @@ function ShiftTypeForm({ title, shiftTypeId, shiftTypes }) {
   const { isDirty, dirtyFields } = form.formState;
   const { field: unpopularField } = useController({ control, name: 'unpopular' });
   const guard = useUnsavedChangesGuard(isDirty);
-  const editsRosters = shiftType && (dirtyFields.name || dirtyFields.start || dirtyFields.end);
+  const values = useWatch({ control });
+  const otherShiftTypes = listActiveShiftTypes(shiftTypes).filter(({ id }) => id !== shiftTypeId);
+  const editsRosters = shiftType && ROSTER_FIELDS.some((name) => dirtyFields[name]);
   const handleSave = () => saveRecord({ onSuccess: guard.leaveScreen });
 
   return (
@@ -96,9 +112,19 @@ function ShiftTypeForm({ title, shiftTypeId, shiftTypes }) {
       }
     >
       <Card>
-        <NameField control={control} />
-        <ShiftTimesFields control={control} />
+        <View style={styles.names}>
+          <View style={styles.name}>
+            <NameField control={control} />
+          </View>
+          <View style={styles.label}>
+            <LabelField control={control} storedLabel={shiftType?.label} otherShiftTypes={otherShiftTypes} />
+          </View>
+        </View>
+        <TimeRangeFields control={control} />
+        {!values.isSplit && <BreakField control={control} />}
+        <DurationSummary times={toTimes(values)} />
       </Card>
+      <SplitShiftCard form={form} />
       {editsRosters && <Note message={t('setup.shiftTypeEditor.draftWarning')} />}
       <Card>
         <CategoryField control={control} />
@@ -136,3 +162,9 @@ export function ShiftTypeEditorScreen({ route }) {
     <ShiftTypeForm title={title} shiftTypeId={shiftTypeId} shiftTypes={shiftTypesQuery.data} />
   );
 }
+
+const styles = StyleSheet.create({
+  names: { flexDirection: 'row', gap: SPACING.md },
+  name: { flex: 5 },
+  label: { flex: 2 },
+});

@@ -8,14 +8,15 @@ import { CoverPill } from '../../roster/CoverPill';
 /** Asks which of one day's `gaps` to find cover for. */
 export function GapMenu({ context, gaps, onFindCover, onDismiss }) {
   const { t } = useTranslation();
-  const { formatTimeRange } = useTimeFormat();
+  const { formatShiftRange } = useTimeFormat();
   const { date } = gaps[0];
   const items = gaps.map((gap) => {
-    const shiftType = context.shiftTypesById.get(gap.shiftTypeId);
+    const shift = context.getShift(date, gap.shiftTypeId);
+    const { shiftType } = shift;
     return {
       leading: <ShiftIcon shiftType={shiftType} />,
       title: shiftType.name,
-      subtitle: formatTimeRange(shiftType.start, shiftType.end),
+      subtitle: formatShiftRange(shift),
       trailing: <CoverPill cover={gap} />,
       showsChevron: true,
       onPress: () => onFindCover({ date, shiftTypeId: shiftType.id }),

@@ -4,11 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../../constants/theme';
 import { formatDateRange } from '../../../utils/format/formatDates';
-import { addCalendarDays } from '../../../utils/time/dates';
 import { Button, IconButton, OptionCard, Sheet } from '../../common';
 import { RosterStatusPill } from '../RosterStatusPill';
-
-const PAGE_DAY_COUNT = 182;
+import { OlderRostersButton } from './OlderRostersButton';
 
 function RosterOption({ roster, isSelected, onSelect, onDelete }) {
   const { t } = useTranslation();
@@ -52,9 +50,9 @@ function RosterOption({ roster, isSelected, onSelect, onDelete }) {
 export function RosterListSheet({ rosterList, week, onDelete, onDismiss }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { query, startDate, includeDate } = rosterList;
+  const { query, startDate } = rosterList;
   const rosters = query.data.filter(({ endDate }) => endDate >= startDate);
-  const olderRoster = query.data.findLast(({ endDate }) => endDate < startDate);
+
 
   function handleSelect(roster) {
     onDismiss();
@@ -87,14 +85,7 @@ export function RosterListSheet({ rosterList, week, onDelete, onDismiss }) {
           />
         ))}
       </View>
-      {olderRoster && (
-        <Button
-          mode="text"
-          onPress={() => includeDate(addCalendarDays(olderRoster.endDate, -PAGE_DAY_COUNT))}
-        >
-          {t('roster.list.showOlder')}
-        </Button>
-      )}
+      <OlderRostersButton rosterList={rosterList} />
     </Sheet>
   );
 }

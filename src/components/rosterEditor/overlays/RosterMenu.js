@@ -24,6 +24,12 @@ export function RosterMenu({ context, dates, onShowDay, onOpenOverlay }) {
       onPress: () => applyPlan('copy', planCopyPreviousWeek(context, dates)),
     },
     {
+      icon: 'calendar-arrow-left',
+      title: t('shift.copy.action'),
+      requiresConnection: true,
+      onPress: () => onOpenOverlay({ kind: 'copyWeek', dates }),
+    },
+    {
       icon: 'eraser',
       title: t('roster.clear.week'),
       requiresConnection: true,
