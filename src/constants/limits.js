@@ -4,6 +4,7 @@ export const LIMITS = {
   minimumTeamNameLength: 2,
   emailLength: 254,
   dayNoteLength: 200,
+  shiftNoteLength: 200,
   members: 200,
   weeklyHoursTarget: 168,
   requiredCount: 200,

@@ -358,7 +358,7 @@ components:
           x-go-type-import: { path: github.com/oapi-codegen/nullable }
           x-go-type-skip-optional-pointer: true
           x-omitempty: true
-          x-oapi-codegen-extra-tags: { binding: dive }
+          x-oapi-codegen-extra-tags: { binding: omitnil }
     RosterEdit:
       type: object
       properties:

@@ -40,6 +40,7 @@ func newBodyValidator() *validator.Validate {
 	validate.RegisterCustomTypeFunc(unwrapNullable[int], nullable.Nullable[int]{})
 	validate.RegisterCustomTypeFunc(unwrapNullable[float64], nullable.Nullable[float64]{})
 	validate.RegisterCustomTypeFunc(unwrapNullable[string], nullable.Nullable[string]{})
+	validate.RegisterCustomTypeFunc(unwrapNullable[model.ShiftDetails], nullable.Nullable[model.ShiftDetails]{})
 	validate.RegisterCustomTypeFunc(unwrapNullable[civil.Date], nullable.Nullable[civil.Date]{})
 	for tag, isValid := range map[string]func(string) bool{
 		"clocktime":  clockTimePattern.MatchString,

@@ -13,6 +13,8 @@ const TONES_BY_KIND = {
   retimed: 'neutral',
   redefined: 'neutral',
   replaced: 'neutral',
+  break_changed: 'neutral',
+  note_changed: 'neutral',
 };
 
 /** What differs from the published version, person by person. Renders nothing without changes. */

@@ -6,6 +6,7 @@ import { countDaysBetween } from '../../utils/time/dates';
 import { getLocalDateTime, getToday } from '../../utils/time/timeZones';
 import { formatDate } from '../../utils/format/formatDates';
 import { formatDuration } from '../../utils/format/formatHours';
+import { formatShiftChange } from '../../utils/format/formatShiftChange';
 import { useNow } from '../time/useNow';
 import { useTimeFormat } from '../time/useTimeFormat';
 
@@ -14,7 +15,7 @@ const DAY_NAMES_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 /** Describes the user's own shifts relative to the current minute. */
 export function useShiftText() {
   const { t } = useTranslation();
-  const { formatTime, formatTimeRange, formatShiftTimes } = useTimeFormat();
+  const { formatTime, formatTimeRange, formatShiftRange, formatShiftTimes } = useTimeFormat();
   const now = useNow();
 
   const countDaysUntil = (date, timeZone) => countDaysBetween(getToday(timeZone, now), date);
@@ -51,14 +52,7 @@ export function useShiftText() {
     return t(isNext ? 'myShifts.status.next' : 'myShifts.status.upcoming', { duration });
   }
 
-  /** "Evening is now Night" */
-  function describeChange({ kind, before, after }) {
-    return t(`myShifts.changes.${kind}`, {
-      before: before?.name,
-      after: after?.name,
-      times: after && formatTimeRange(after.start, after.end),
-    });
-  }
+  const describeChange = (change) => formatShiftChange(change, formatShiftRange);
 
   /** "today, 07:12", for a query's `dataUpdatedAt`. */
   function describeFetchTime(dataUpdatedAt, timeZone) {

@@ -19,6 +19,7 @@ export { default as setup } from './setup.json';
 export { default as share } from './share.json';
 export { default as skills } from './skills.json';
 export { default as specialDates } from './specialDates.json';
+export { default as shift } from './shift.json';
 export { default as staff } from './staff.json';
 export { default as team } from './team.json';
 export { default as teams } from './teams.json';

@@ -7,11 +7,13 @@ import {
   MONDAY,
   parseRows,
 } from '../../../dev/testing/schedulingBuilders';
+import { listDates } from '../../utils/time/dates';
 import { applyChanges } from './assignmentChanges';
 import {
   planApplyPatterns,
   planClear,
   planCopyPreviousWeek,
+  planCopyWeek,
   planDiscardChanges,
 } from './bulkActions';
 
@@ -157,4 +159,42 @@ describe('planDiscardChanges', () => {
     expect(getRowAfter(context, plan)).toBe('-M-----');
     expect(listSkipReasons(plan)).toEqual(['leave_conflict']);
   });
+});
+
+describe('planCopyWeek', () => {
+  const source = { dates: listDates('2027-01-06', 7), assignments: parseRows({ A: 'M----N' }, '2027-01-06') };
+
+  test('keeps the weekdays of a week that starts on another', () => {
+    const context = buildContext();
+
+    expect(getRowAfter(context, planCopyWeek(context, context.dates, source))).toBe('N-M----');
+  });
+
+  test('leaves the details behind', () => {
+    const context = buildContext();
+    const assignments = [{ ...source.assignments[0], details: { note: 'Dentist' } }];
+
+    const [change] = planCopyWeek(context, context.dates, { ...source, assignments }).changes;
+
+    expect(change).not.toHaveProperty('details');
+  });
+
+  test('skips a date outside employment', () => {
+    const context = buildContext({ members: [buildMember({ endDate: MONDAY })] });
+
+    const plan = planCopyWeek(context, context.dates, source);
+
+    expect(getRowAfter(context, plan)).toBe('N------');
+    expect(listSkipReasons(plan)).toEqual(['outside_employment']);
+  });
+});
+
+test('planDiscardChanges restores the published details', () => {
+  const [assignment] = parseRows({ A: 'M' });
+  const context = buildContext({ assignments: [{ ...assignment, details: { note: 'New' } }] });
+  const snapshot = { assignments: [{ ...assignment, details: { note: 'Old' } }], dayNotes: [] };
+
+  const { changes } = planDiscardChanges(context, snapshot);
+
+  expect(changes).toMatchObject([{ expectedDetails: { note: 'New' }, details: { note: 'Old' } }]);
 });

@@ -1,20 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 
 import { buildPattern, NIGHT } from '../../../dev/testing/builders';
+import { pickTime } from '../../../dev/testing/pickTime';
 import { renderApp, settleApp } from '../../../dev/testing/renderApp';
 
 const renderNewEditor = (options) => renderApp({ route: 'ShiftTypeEditor', ...options });
 const renderNightEditor = (options) =>
   renderNewEditor({ params: { shiftTypeId: 'N' }, ...options });
-
-async function pickTime(user, label, time) {
-  await user.press(screen.getByLabelText(new RegExp(`^${label}, `)));
-  const picker = screen.getByTestId('date-time-picker');
-  await act(async () => fireEvent(picker, 'valueChange', {}, new Date(`2027-03-01T${time}`)));
-  // Android's dialog closes by itself; iOS shows a sheet with a button.
-  const doneButton = screen.queryByLabelText('Done');
-  if (doneButton) await user.press(doneButton);
-}
 
 async function saveShiftType(user) {
   await user.press(screen.getByLabelText('Save shift type'));
@@ -152,4 +144,25 @@ test('keeps the input, and says so, when another manager has deleted the shift t
 
   expect(screen.getByText(/Someone may have deleted it/)).toBeOnTheScreen();
   expect(screen.getByRole('radio', { name: 'Coral' })).toBeChecked();
+});
+
+test('suggests a label that is free, and saves a split shift', async () => {
+  const { user, server } = await renderNewEditor();
+
+  await user.paste(screen.getByLabelText('Name'), 'Midday');
+  await act(async () => fireEvent(screen.getByLabelText('Split shift'), 'valueChange', true));
+  expect(screen.getByLabelText('Label')).toHaveDisplayValue('Mi');
+  await saveShiftType(user);
+
+  expect(server.data.shiftTypes.at(-1)).toMatchObject({ breakStart: '12:00', breakMinutes: 120 });
+});
+
+test('a new name and a break leave the label as it is', async () => {
+  const { user, server } = await renderNightEditor({ shiftTypes: [NIGHT] });
+
+  await user.paste(screen.getByLabelText('Name'), 'Waking night');
+  await user.press(screen.getByLabelText('30 min'));
+  await saveShiftType(user);
+
+  expect(server.data.shiftTypes).toMatchObject([{ label: 'N', breakMinutes: 30 }]);
 });

@@ -111,6 +111,7 @@ export function AssignNotes({ context, conflicts, canSave, onReplace, onLeave })
 
 const styles = StyleSheet.create({
   replace: { alignSelf: 'flex-start', maxWidth: '100%', marginTop: SPACING.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm, marginTop: SPACING.sm },
   otherWarning: { marginTop: SPACING.xs },
   otherTitle: { fontWeight: '700' },
 });

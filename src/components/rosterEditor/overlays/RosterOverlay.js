@@ -6,6 +6,7 @@ import { FindCoverSheet } from '../../findCover/FindCoverSheet';
 import { ShareRosterSheet } from '../../share/ShareRosterSheet';
 import { AssignSheet } from '../assign/AssignSheet';
 import { ClearDialog } from './ClearDialog';
+import { CopyWeekSheet } from './CopyWeekSheet';
 import { DeleteRosterDialog } from './DeleteRosterDialog';
 import { DiscardDialog } from './DiscardDialog';
 import { GapMenu } from './GapMenu';
@@ -21,7 +22,7 @@ function hasCell(context, { membershipId, date }) {
 }
 
 /** Draws the Roster tab's one open sheet or dialog. `overlay` is null or `{ kind, ...details }`. */
-export function RosterOverlay({ overlay, rosterList, week, context, onChange }) {
+export function RosterOverlay({ overlay, rosterList, week, context, onChange, onMove }) {
   const navigation = useNavigation();
   const onDismiss = () => onChange(null);
 
@@ -53,10 +54,15 @@ export function RosterOverlay({ overlay, rosterList, week, context, onChange }) 
   const props = { ...details, context, onDismiss };
   const { dates } = week;
   const handleFindCover = (slot) => onChange({ kind: 'findCover', slot });
+  function handleMove(cell) {
+    onDismiss();
+    onMove(cell);
+  }
+
   switch (kind) {
     case 'assign':
       if (!hasCell(context, details.cell)) return null;
-      return <AssignSheet {...props} onFindCover={handleFindCover} onError={handleEditError} />;
+      return <AssignSheet {...props} onFindCover={handleFindCover} onMove={handleMove} onError={handleEditError} />;
     case 'gaps':
       return <GapMenu {...props} onFindCover={handleFindCover} />;
     case 'findCover':
@@ -70,6 +76,8 @@ export function RosterOverlay({ overlay, rosterList, week, context, onChange }) 
           onClear={() => onChange({ ...details, kind: 'clear', scope: 'row', dates })}
         />
       );
+    case 'copyWeek':
+      return <CopyWeekSheet {...props} rosterList={rosterList} />;
     case 'clear':
       return <ClearDialog {...props} />;
     case 'discard':
