@@ -9,4 +9,3 @@ export async function pickTime(user, label, time) {
   const doneButton = screen.queryByLabelText('Done');
   if (doneButton) await user.press(doneButton);
 }
-

@@ -14,7 +14,8 @@ const PRESET_MINUTES = [0, 30, 60];
 /** The field `breakMinutes`, for a shift that is not split. */
 export function BreakField({ control }) {
   const { t } = useTranslation();
-  const formatBreak = (minutes) => (minutes === 0 ? t('shift.break.none') : formatDuration(minutes));
+  const formatBreak = (minutes) =>
+    minutes === 0 ? t('shift.break.none') : formatDuration(minutes);
 
   function validate(minutes, values) {
     if (values.isSplit || minutes === 0) return true;

@@ -13,7 +13,9 @@ export function LabelField({ control, storedLabel, otherShiftTypes }) {
     if (text === null || text === storedLabel) return true;
     if (!isValidLabel(text.trim())) return t('shift.label.length');
     const key = text.trim().toLowerCase();
-    return otherShiftTypes.every((other) => other.label.toLowerCase() !== key) || t('shift.label.taken');
+    return (
+      otherShiftTypes.every((other) => other.label.toLowerCase() !== key) || t('shift.label.taken')
+    );
   }
 
   return (

@@ -13,7 +13,8 @@ const hasValidGap = (values) => hasValidBreak(toTimes({ ...values, isSplit: true
 export function SplitShiftCard({ form: { control, getValues, setValue } }) {
   const { t } = useTranslation();
   const isSplit = useWatch({ control, name: 'isSplit' });
-  const validate = (_time, values) => !values.isSplit || hasValidGap(values) || t('errors.fields.within_shift');
+  const validate = (_time, values) =>
+    !values.isSplit || hasValidGap(values) || t('errors.fields.within_shift');
 
   function handleSplitChange(nextIsSplit) {
     const values = getValues();

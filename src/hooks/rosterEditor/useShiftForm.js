@@ -47,7 +47,9 @@ export function useShiftForm(context, { membershipId, date, shiftTypeId, details
     }
 
     setIsSaving(true);
-    await submitEdit(isChanged ? [createChange(storedAssignment, assignment)] : [], { onError: handleError });
+    await submitEdit(isChanged ? [createChange(storedAssignment, assignment)] : [], {
+      onError: handleError,
+    });
     if (keepsForm) setIsSaving(false);
     else if (navigation.isFocused()) guard.leaveScreen();
   }

@@ -22,7 +22,8 @@ export function useShiftMove(rosterId, context) {
   const [sourceCell, setSourceCell] = useState(null);
   const movedAssignment = sourceCell && context && getCellAssignment(context, sourceCell);
   const cancelMove = () => setSourceCell(null);
-  const getName = ({ membershipId }) => getFirstName(context.membersById.get(membershipId).displayName);
+  const getName = ({ membershipId }) =>
+    getFirstName(context.membersById.get(membershipId).displayName);
 
   // The shift has been cleared, or another roster is showing.
   if (sourceCell && !movedAssignment) cancelMove();
@@ -38,9 +39,14 @@ export function useShiftMove(rosterId, context) {
     cancelMove();
     if (changes.length === 0) return;
 
-    const key = getCellAssignment(context, targetCell) ? 'shift.move.exchanged' : 'shift.move.moved';
-    const sentences = [t(key, { name: getName(targetCell), date: formatShortDate(targetCell.date) })];
-    if (warnings.length > 0) sentences.push(`${describeIssue(warnings[0], getName(warnings[0])).title}.`);
+    const key = getCellAssignment(context, targetCell)
+      ? 'shift.move.exchanged'
+      : 'shift.move.moved';
+    const sentences = [
+      t(key, { name: getName(targetCell), date: formatShortDate(targetCell.date) }),
+    ];
+    if (warnings.length > 0)
+      sentences.push(`${describeIssue(warnings[0], getName(warnings[0])).title}.`);
     haptics.playSelection();
     showToast({ type: warnings.length > 0 ? 'info' : 'success', message: sentences.join(' ') });
     submitEdit(changes, { allowArchivedShiftTypes: true });

@@ -162,7 +162,10 @@ describe('planDiscardChanges', () => {
 });
 
 describe('planCopyWeek', () => {
-  const source = { dates: listDates('2027-01-06', 7), assignments: parseRows({ A: 'M----N' }, '2027-01-06') };
+  const source = {
+    dates: listDates('2027-01-06', 7),
+    assignments: parseRows({ A: 'M----N' }, '2027-01-06'),
+  };
 
   test('keeps the weekdays of a week that starts on another', () => {
     const context = buildContext();

@@ -1,4 +1,9 @@
-import { buildContext, buildLeave, MONDAY, parseRows } from '../../../dev/testing/schedulingBuilders';
+import {
+  buildContext,
+  buildLeave,
+  MONDAY,
+  parseRows,
+} from '../../../dev/testing/schedulingBuilders';
 import { applyChanges } from './assignmentChanges';
 import { planExchange } from './shiftMoves';
 

@@ -72,7 +72,10 @@ export function suggestStartDate(rosters, today) {
 export function listEarlierWeeks(rosters, date) {
   return rosters
     .flatMap((roster) =>
-      Array.from({ length: roster.weeks }, (_, index) => ({ rosterId: roster.id, dates: listWeekDates(roster, index) })),
+      Array.from({ length: roster.weeks }, (_, index) => ({
+        rosterId: roster.id,
+        dates: listWeekDates(roster, index),
+      })),
     )
     .filter(({ dates }) => dates[0] < date)
     .reverse();

@@ -1,7 +1,12 @@
 // The form of a shift's times, which a shift type and a single shift share.
 import { minutesInDay, minutesInHour } from 'date-fns/constants';
 
-import { getClockTime, getMinuteOfDay, isOvernight, listTimeRanges } from '../../utils/time/clockTimes';
+import {
+  getClockTime,
+  getMinuteOfDay,
+  isOvernight,
+  listTimeRanges,
+} from '../../utils/time/clockTimes';
 import { getSpanMinutes } from './shifts';
 
 const QUARTER_HOUR_MINUTES = 15;
@@ -56,7 +61,8 @@ export function startsOnPreviousNight(usualShift, { start, end }) {
 export function buildDetails(usualShift, values) {
   const { start, end, breakMinutes, breakStart } = toTimes(values);
   const hasOwnTimes = start !== usualShift.start || end !== usualShift.end;
-  const hasOwnBreak = breakMinutes !== usualShift.breakMinutes || breakStart !== usualShift.breakStart;
+  const hasOwnBreak =
+    breakMinutes !== usualShift.breakMinutes || breakStart !== usualShift.breakStart;
   // The server stores the same form, which Undo compares with.
   const note = values.note.trim().normalize();
   const details = {

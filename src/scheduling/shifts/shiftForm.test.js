@@ -1,5 +1,12 @@
 import { buildShift } from '../../../dev/testing/schedulingBuilders';
-import { buildDetails, getLaterStart, startsOnPreviousNight, suggestGap, toTimes, toTimeValues } from './shiftForm';
+import {
+  buildDetails,
+  getLaterStart,
+  startsOnPreviousNight,
+  suggestGap,
+  toTimes,
+  toTimeValues,
+} from './shiftForm';
 
 const SPLIT = { start: '11:00', end: '22:00', breakMinutes: 180, breakStart: '15:00' };
 const DAY = { start: '08:00', end: '20:00', breakMinutes: 60, breakStart: null };
@@ -21,7 +28,12 @@ test.each([
   ['nothing for the usual times and a blank note', DAY, { note: '  ' }, null],
   ['both times for a late start', DAY, { start: '09:00' }, { start: '09:00', end: '20:00' }],
   ['a break of zero', DAY, { breakMinutes: 0 }, { breakMinutes: 0, breakStart: null }],
-  ['a null breakStart for a joined split', SPLIT, { isSplit: false }, { breakMinutes: 0, breakStart: null }],
+  [
+    'a null breakStart for a joined split',
+    SPLIT,
+    { isSplit: false },
+    { breakMinutes: 0, breakStart: null },
+  ],
   ['a note trimmed and composed', DAY, { note: ' Cafe\u0301 ' }, { note: 'Caf\u00e9' }],
 ])('details hold %s', (_, usualTimes, changedValues, expected) => {
   const values = { ...toTimeValues(usualTimes), note: '', ...changedValues };

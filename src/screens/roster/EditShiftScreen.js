@@ -2,7 +2,18 @@ import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 
 import {
-  Button, ButtonRow, Card, EmptyState, IconButton, ListCard, ListRow, Note, Screen, ShiftIcon, TextField, UnsavedChangesDialog,
+  Button,
+  ButtonRow,
+  Card,
+  EmptyState,
+  IconButton,
+  ListCard,
+  ListRow,
+  Note,
+  Screen,
+  ShiftIcon,
+  TextField,
+  UnsavedChangesDialog,
 } from '../../components/common';
 import { AssignNotes } from '../../components/rosterEditor/assign/AssignNotes';
 import { BreakField } from '../../components/shiftForm/BreakField';
@@ -17,7 +28,11 @@ import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { getCellAssignment } from '../../scheduling/roster/rosterContext';
 import { findCandidateConflicts, isBlocking } from '../../scheduling/rules/conflicts';
 import { getFirstName } from '../../scheduling/shifts/labels';
-import { buildDetails, startsOnPreviousNight, toTimeValues } from '../../scheduling/shifts/shiftForm';
+import {
+  buildDetails,
+  startsOnPreviousNight,
+  toTimeValues,
+} from '../../scheduling/shifts/shiftForm';
 import { formatDate } from '../../utils/format/formatDates';
 import { countCharacters } from '../../utils/formRules';
 
@@ -30,7 +45,9 @@ function EditShiftFrame(screenProps) {
   return (
     <Screen
       title={t('shift.edit.title')}
-      leading={<IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />}
+      leading={
+        <IconButton icon="close" label={t('common.close')} onPress={() => navigation.goBack()} />
+      }
       {...screenProps}
     />
   );
@@ -39,7 +56,8 @@ function EditShiftFrame(screenProps) {
 function NoteField({ control }) {
   const { t } = useTranslation();
   const maximum = LIMITS.shiftNoteLength;
-  const validate = (text) => countCharacters(text) <= maximum || t('common.validation.tooLong', { maximum });
+  const validate = (text) =>
+    countCharacters(text) <= maximum || t('common.validation.tooLong', { maximum });
   return (
     <TextField
       control={control}
@@ -56,7 +74,8 @@ function NoteField({ control }) {
 function EditShiftForm({ context, storedAssignment }) {
   const { t } = useTranslation();
   const { formatShiftRange, formatTime } = useTimeFormat();
-  const { form, values, guard, assignment, shift, storedShift, usualShift, ...editor } = useShiftForm(context, storedAssignment);
+  const { form, values, guard, assignment, shift, storedShift, usualShift, ...editor } =
+    useShiftForm(context, storedAssignment);
   const { shiftType } = usualShift;
   const date = formatDate(shift.date);
   const name = getFirstName(context.membersById.get(assignment.membershipId).displayName);
@@ -72,7 +91,12 @@ function EditShiftForm({ context, storedAssignment }) {
       >
         {t('shift.edit.useUsualTimes')}
       </Button>
-      <Button requiresConnection disabled={!canSave} loading={editor.isSaving} onPress={editor.saveShift}>
+      <Button
+        requiresConnection
+        disabled={!canSave}
+        loading={editor.isSaving}
+        onPress={editor.saveShift}
+      >
         {t('common.save')}
       </Button>
     </ButtonRow>
@@ -128,7 +152,11 @@ export function EditShiftScreen({ route, navigation }) {
   if (assignment) return <EditShiftForm context={context} storedAssignment={assignment} />;
   return (
     <EditShiftFrame>
-      <EmptyState icon="calendar-remove" title={t('shift.edit.goneTitle')} message={t('shift.edit.goneMessage')}>
+      <EmptyState
+        icon="calendar-remove"
+        title={t('shift.edit.goneTitle')}
+        message={t('shift.edit.goneMessage')}
+      >
         <Button onPress={() => navigation.goBack()}>{t('shift.edit.backToRoster')}</Button>
       </EmptyState>
     </EditShiftFrame>

@@ -117,7 +117,11 @@ function ShiftTypeForm({ title, shiftTypeId, shiftTypes }) {
             <NameField control={control} />
           </View>
           <View style={styles.label}>
-            <LabelField control={control} storedLabel={shiftType?.label} otherShiftTypes={otherShiftTypes} />
+            <LabelField
+              control={control}
+              storedLabel={shiftType?.label}
+              otherShiftTypes={otherShiftTypes}
+            />
           </View>
         </View>
         <TimeRangeFields control={control} />

@@ -23,5 +23,7 @@ export function formatShiftChange({ kind, before, after }, formatShiftRange) {
     times: after && formatShiftRange(after),
   });
   if (!after) return summary;
-  return [summary, describeBreakChange(before, after), describeNoteChange(before, after)].filter(Boolean).join(', ');
+  return [summary, describeBreakChange(before, after), describeNoteChange(before, after)]
+    .filter(Boolean)
+    .join(', ');
 }

@@ -33,12 +33,15 @@ function SettingLinks({ context, warnings, onLeave }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { describeConflict } = useConflictText();
-  const warningsBySetting = new Map(warnings.filter(({ setting }) => setting).map((warning) => [warning.setting, warning]));
+  const warningsBySetting = new Map(
+    warnings.filter(({ setting }) => setting).map((warning) => [warning.setting, warning]),
+  );
   if (warningsBySetting.size === 0) return null;
 
   function openSetting({ membershipId, setting }) {
     onLeave?.();
-    if (setting in context.membersById.get(membershipId).rules) navigation.navigate('OwnLimits', { membershipId });
+    if (setting in context.membersById.get(membershipId).rules)
+      navigation.navigate('OwnLimits', { membershipId });
     else navigation.navigate('WorkingRules', { setting });
   }
 
@@ -48,7 +51,9 @@ function SettingLinks({ context, warnings, onLeave }) {
         <Pill
           key={warning.setting}
           icon="tune-variant"
-          label={warnings.length > 1 ? describeConflict(warning).title : t('shift.assign.changeLimit')}
+          label={
+            warnings.length > 1 ? describeConflict(warning).title : t('shift.assign.changeLimit')
+          }
           aria-label={t('shift.assign.changeLimitLabel', describeConflict(warning))}
           onPress={() => openSetting(warning)}
         />
@@ -89,7 +94,11 @@ function WarningNote({ warnings, canSave, children }) {
 function WarningTitles({ warnings, children }) {
   const { describeConflict } = useConflictText();
   const titles = warnings.map((warning) => describeConflict(warning).title);
-  return <Note tone="warning" title={titles.join(' · ')}>{children}</Note>;
+  return (
+    <Note tone="warning" title={titles.join(' · ')}>
+      {children}
+    </Note>
+  );
 }
 
 /** All warnings of a choice in one note, above its first blocking conflict. `onLeave` precedes going to a setting. */
@@ -103,7 +112,11 @@ export function AssignNotes({ context, conflicts, canSave, onReplace, onLeave })
   const Warnings = blockingConflict ? WarningTitles : WarningNote;
   return (
     <>
-      {warnings.length > 0 && <Warnings warnings={warnings} canSave={canSave}><SettingLinks context={context} warnings={warnings} onLeave={onLeave} /></Warnings>}
+      {warnings.length > 0 && (
+        <Warnings warnings={warnings} canSave={canSave}>
+          <SettingLinks context={context} warnings={warnings} onLeave={onLeave} />
+        </Warnings>
+      )}
       {blockingConflict && <BlockingNote conflict={blockingConflict} onReplace={onReplace} />}
     </>
   );

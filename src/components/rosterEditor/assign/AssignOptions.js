@@ -25,7 +25,12 @@ function AssignRow({ shift, cover, isPreferred, skillText, selected, onPress }) 
       title={shift.shiftType.name}
       titleAccessory={
         isPreferred && (
-          <Pill tone="success" icon="heart" label={t('roster.assign.preferred')} style={styles.preferred} />
+          <Pill
+            tone="success"
+            icon="heart"
+            label={t('roster.assign.preferred')}
+            style={styles.preferred}
+          />
         )
       }
       subtitle={[formatShiftRange(shift), skillText].filter(Boolean).join(' · ')}
@@ -42,7 +47,9 @@ export function AssignOptions({ context, cell: { membershipId, date }, selectedI
   const assignedShift = getAssignedShift(context, membershipId, date);
   const isAssigned = ({ shiftTypeId }) => shiftTypeId === assignedShift?.shiftType.id;
   const covers = listCover(context, [date]).filter(
-    (cover) => isAssigned(cover) || (member.active && !context.shiftTypesById.get(cover.shiftTypeId).archived),
+    (cover) =>
+      isAssigned(cover) ||
+      (member.active && !context.shiftTypesById.get(cover.shiftTypeId).archived),
   );
   const isTiled = covers.length > MAXIMUM_ROW_COUNT;
   const Option = isTiled ? AssignTile : AssignRow;

@@ -31,7 +31,10 @@ import { AssignOptions } from './AssignOptions';
 
 function describeWeekHours(t, context, member, date) {
   const weekDates = listWeekDates(context.roster, getWeekIndex(context.roster, date));
-  const { targetMinutes, dueMinutes } = getDueHours(context.schedulesByMemberId.get(member.id), weekDates);
+  const { targetMinutes, dueMinutes } = getDueHours(
+    context.schedulesByMemberId.get(member.id),
+    weekDates,
+  );
   return t(targetMinutes > 0 ? 'roster.assign.weekHoursOfTarget' : 'roster.assign.weekHours', {
     date: formatLongDate(date),
     hours: formatNumber(sumAssignedMinutes(context, member.id, weekDates) / minutesInHour),
@@ -70,7 +73,10 @@ function RemovedSkillsNote({ context, shift, membershipId }) {
   const { t } = useTranslation();
   const skillNames = listSuppliedSkills(context, shift, membershipId).map(({ name }) => name);
   if (skillNames.length === 0) return null;
-  const title = t('shift.assign.removesSkill', { shiftName: shift.shiftType.name, skills: formatList(skillNames) });
+  const title = t('shift.assign.removesSkill', {
+    shiftName: shift.shiftType.name,
+    skills: formatList(skillNames),
+  });
   return <Note tone="warning" title={title} />;
 }
 
@@ -116,8 +122,16 @@ export function AssignSheet({ context, cell, onFindCover, onMove, onError, onDis
 
   const footer = (
     <>
-      {isChanged && assignedShift && <RemovedSkillsNote context={context} shift={assignedShift} membershipId={membershipId} />}
-<AssignNotes context={context} onLeave={onDismiss} conflicts={conflicts} canSave={canSave} onReplace={() => saveCell(selectedId)} />
+      {isChanged && assignedShift && (
+        <RemovedSkillsNote context={context} shift={assignedShift} membershipId={membershipId} />
+      )}
+      <AssignNotes
+        context={context}
+        onLeave={onDismiss}
+        conflicts={conflicts}
+        canSave={canSave}
+        onReplace={() => saveCell(selectedId)}
+      />
       <ButtonRow>
         <Button mode="outlined" onPress={onDismiss}>
           {t('common.cancel')}

@@ -20,7 +20,13 @@ export function AssignTile({ shift, cover, isPreferred, skillText, selected, onP
   const { name } = shift.shiftType;
   const coverText = describeCover(t, cover);
   const coverTone = cover.gapCount > 0 ? 'error' : 'muted';
-  const description = [name, isPreferred && t('roster.assign.preferred'), formatShiftRange(shift), skillText, coverText];
+  const description = [
+    name,
+    isPreferred && t('roster.assign.preferred'),
+    formatShiftRange(shift),
+    skillText,
+    coverText,
+  ];
 
   return (
     <View style={styles.column}>
@@ -37,7 +43,11 @@ export function AssignTile({ shift, cover, isPreferred, skillText, selected, onP
             {name}
           </Text>
           {coverText && (
-            <ToneText variant="labelMedium" tone={skillText ? 'success' : coverTone} numberOfLines={1}>
+            <ToneText
+              variant="labelMedium"
+              tone={skillText ? 'success' : coverTone}
+              numberOfLines={1}
+            >
               {skillText || coverText}
             </ToneText>
           )}

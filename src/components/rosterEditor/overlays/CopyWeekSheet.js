@@ -38,7 +38,12 @@ export function CopyWeekSheet({ context, rosterList, dates, onDismiss }) {
         <Button onPress={() => refetch()}>{t('common.retry')}</Button>
       </>
     ) : (
-      <Button requiresConnection loading={!sourceRoster && isFetching} disabled={count === 0} onPress={handleCopy}>
+      <Button
+        requiresConnection
+        loading={!sourceRoster && isFetching}
+        disabled={count === 0}
+        onPress={handleCopy}
+      >
         {sourceRoster ? t('shift.copy.confirm', { count }) : t('shift.copy.pending')}
       </Button>
     );

@@ -11,7 +11,10 @@ export function OlderRostersButton({ rosterList: { query, startDate, includeDate
   const olderRoster = query.data.findLast(({ endDate }) => endDate < startDate);
   if (!olderRoster) return null;
   return (
-    <Button mode="text" onPress={() => includeDate(addCalendarDays(olderRoster.endDate, -PAGE_DAY_COUNT))}>
+    <Button
+      mode="text"
+      onPress={() => includeDate(addCalendarDays(olderRoster.endDate, -PAGE_DAY_COUNT))}
+    >
       {t('roster.list.showOlder')}
     </Button>
   );

@@ -53,7 +53,6 @@ export function RosterListSheet({ rosterList, week, onDelete, onDismiss }) {
   const { query, startDate } = rosterList;
   const rosters = query.data.filter(({ endDate }) => endDate >= startDate);
 
-
   function handleSelect(roster) {
     onDismiss();
     week.selectRoster(roster);

@@ -62,7 +62,14 @@ export function RosterOverlay({ overlay, rosterList, week, context, onChange, on
   switch (kind) {
     case 'assign':
       if (!hasCell(context, details.cell)) return null;
-      return <AssignSheet {...props} onFindCover={handleFindCover} onMove={handleMove} onError={handleEditError} />;
+      return (
+        <AssignSheet
+          {...props}
+          onFindCover={handleFindCover}
+          onMove={handleMove}
+          onError={handleEditError}
+        />
+      );
     case 'gaps':
       return <GapMenu {...props} onFindCover={handleFindCover} />;
     case 'findCover':
