@@ -4118,7 +4118,7 @@ components:
           x-go-type-skip-optional-pointer: true
           x-omitempty: true
           x-oapi-codegen-extra-tags:
-            binding: dive
+            binding: omitnil
     RosterEdit:
       type: object
       properties:
