@@ -50,7 +50,7 @@ func (s *Service) Get(ctx context.Context, userID, teamID uuid.UUID) (model.Team
 		return model.TeamDetail{}, err
 	}
 	detail, err := postgres.QueryOne[model.TeamDetail](ctx, s.pool,
-		`SELECT t.invite_code, `+teamColumns+fromTeamsOfUser+` WHERE t.id = $3`, userID, access.Now, teamID)
+		`SELECT t.invite_code, t.currency, t.weekly_budget, `+teamColumns+fromTeamsOfUser+` WHERE t.id = $3`, userID, access.Now, teamID)
 	if err != nil {
 		return model.TeamDetail{}, postgres.MapNoRows(err, errTeamNotFound)
 	}

@@ -11,7 +11,7 @@ export function useTeams() {
   return useApiQuery(getTeamsQuery(api));
 }
 
-/** The selected team with, for a manager, its `inviteCode` and `quota`. Not available offline. */
+/** The selected team with, for a manager, its invite code, quota, currency and budget. Not available offline. */
 export function useTeam() {
   return useTeamQuery('team', (api, teamId) => api.getTeam(teamId));
 }
@@ -69,8 +69,8 @@ export function useRegenerateInviteCode() {
   });
 }
 
-/** The list is stored on the device, so it must not receive `inviteCode`. */
-function addCachedTeam(queryClient, { inviteCode, quota, ...team }) {
+/** The list is stored on the device, so it must not receive the fields for managers only. */
+function addCachedTeam(queryClient, { inviteCode, quota, currency, weeklyBudget, ...team }) {
   queryClient.setQueryData(getQueryKey('teams'), (teams = []) =>
     teams.some(({ id }) => id === team.id) ? teams : [...teams, team],
   );

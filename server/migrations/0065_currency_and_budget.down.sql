@@ -1,0 +1,1 @@
+ALTER TABLE teams DROP COLUMN currency, DROP COLUMN weekly_budget;

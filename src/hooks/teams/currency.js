@@ -1,0 +1,12 @@
+import { useLocales } from 'expo-localization';
+
+import { useTeam } from './teams';
+
+const FALLBACK_CURRENCY = 'USD';
+
+/** The team's currency or, until its first rate is saved, the one of the phone's region. For managers. */
+export function useCurrency() {
+  const { data: team } = useTeam();
+  const [locale] = useLocales();
+  return team?.currency ?? locale.currencyCode ?? FALLBACK_CURRENCY;
+}
