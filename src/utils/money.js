@@ -1,7 +1,8 @@
 // An amount is an integer in the minor unit of an ISO 4217 currency.
 
 // Intl's digit counts follow local custom and differ between OS versions, so they cannot define a stored unit.
-const ZERO_DIGIT_CURRENCIES = 'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const ZERO_DIGIT_CURRENCIES =
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DIGIT_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
 const AMOUNT_PATTERNS = {
@@ -26,7 +27,11 @@ export function toMajorUnits(amount, currency) {
  */
 export function parseMoney(text, currency, decimalSeparator = '.') {
   if (text.trim() === '') return null;
-  const number = text.toUpperCase().replace(currency, '').replace(/\p{Sc}/u, ' ').trim();
+  const number = text
+    .toUpperCase()
+    .replace(currency, '')
+    .replace(/\p{Sc}/u, ' ')
+    .trim();
   const match = [decimalSeparator, '.', ',']
     .map((separator) => AMOUNT_PATTERNS[separator]?.exec(number))
     .find(Boolean);

@@ -2,9 +2,12 @@ import vectors from '../../server/testdata/currency-vectors.json';
 import { formatMoney, formatPlainAmount, formatRoundedMoney } from './format/formatMoney';
 import { countFractionDigits, parseMoney } from './money';
 
-test.each(vectors)('the server’s currencies with $fractionDigitCount digits match', ({ currencies, fractionDigitCount }) => {
-  expect(new Set(currencies.map(countFractionDigits))).toEqual(new Set([fractionDigitCount]));
-});
+test.each(vectors)(
+  'the server’s currencies with $fractionDigitCount digits match',
+  ({ currencies, fractionDigitCount }) => {
+    expect(new Set(currencies.map(countFractionDigits))).toEqual(new Set([fractionDigitCount]));
+  },
+);
 
 test.each([
   ['12.60', 'GBP', 1260],

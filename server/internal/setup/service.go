@@ -30,11 +30,11 @@ func NewService(pool *pgxpool.Pool, teams *team.Service) *Service {
 
 // teamSettings is the record that a model.TeamUpdate changes.
 type teamSettings struct {
-	ID       uuid.UUID `json:"id"`
-	Name     string    `json:"name"`
-	TimeZone string    `json:"timeZone"`
-	Currency *string `json:"currency,omitempty"`
-	WeeklyBudget *int `json:"weeklyBudget,omitempty"`
+	ID           uuid.UUID `json:"id"`
+	Name         string    `json:"name"`
+	TimeZone     string    `json:"timeZone"`
+	Currency     *string   `json:"currency,omitempty"`
+	WeeklyBudget *int      `json:"weeklyBudget,omitempty"`
 }
 
 // UpdateTeam changes the settings that are present in update, or returns stale_record.

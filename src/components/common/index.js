@@ -14,6 +14,7 @@ export { CodeField } from './fields/CodeField';
 export { DateField, TimeField } from './fields/DateTimeFields';
 export { DecimalField } from './fields/DecimalField';
 export { FieldMessage } from './fields/FieldMessage';
+export { MoneyField } from './fields/MoneyField';
 export { SelectField } from './fields/SelectField';
 export { TextField } from './fields/TextField';
 export { WeekdayChips } from './controls/WeekdayChips';

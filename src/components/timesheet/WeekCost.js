@@ -12,7 +12,10 @@ function CostLine({ context, dates, ...textProps }) {
   const { t } = useTranslation();
   const { data: team } = useTeam();
   const currency = useCurrency();
-  const { cost, membersWithoutRate } = useMemo(() => getRosterCost(context, dates), [context, dates]);
+  const { cost, membersWithoutRate } = useMemo(
+    () => getRosterCost(context, dates),
+    [context, dates],
+  );
   if (!team) return null;
 
   const { weeklyBudget = null } = team;
@@ -20,9 +23,13 @@ function CostLine({ context, dates, ...textProps }) {
   const costText = formatRoundedMoney(cost, currency);
   const parts = [
     weeklyBudget === null
-      ? t('pay.weekCost', { cost: costText })
-      : t('pay.costOfBudget', { cost: costText, budget: formatRoundedMoney(weeklyBudget, currency) }),
-    isOverBudget && t('pay.overBudget', { amount: formatMoney(cost - weeklyBudget, currency) }),
+      ? t('team.pay.weekCost', { cost: costText })
+      : t('team.pay.costOfBudget', {
+          cost: costText,
+          budget: formatRoundedMoney(weeklyBudget, currency),
+        }),
+    isOverBudget &&
+      t('team.pay.overBudget', { amount: formatMoney(cost - weeklyBudget, currency) }),
     membersWithoutRate.length > 0 && describeMissingRates(membersWithoutRate),
   ];
   return (

@@ -21,7 +21,9 @@ export function listPaidShifts(schedule, shifts) {
     .map((shift) => {
       const { hourlyRate } = getTermsOnDate(schedule.member, shift.date);
       const cost =
-        hourlyRate === null ? null : Math.round((shift.elapsedMinutes * hourlyRate) / minutesInHour);
+        hourlyRate === null
+          ? null
+          : Math.round((shift.elapsedMinutes * hourlyRate) / minutesInHour);
       return { shift, hourlyRate, cost };
     });
 }

@@ -30,7 +30,9 @@ export function formatRoundedMoney(amount, currency) {
 
 /** "1212.60", for 121260 GBP: the text of a field or a CSV cell. It is empty for null. */
 export function formatPlainAmount(amount, currency) {
-  return amount === null ? '' : toMajorUnits(amount, currency).toFixed(countFractionDigits(currency));
+  return amount === null
+    ? ''
+    : toMajorUnits(amount, currency).toFixed(countFractionDigits(currency));
 }
 
 /** "£", or the code of a currency that has no symbol. */

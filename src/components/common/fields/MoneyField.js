@@ -4,24 +4,36 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native-paper';
 
-import { LIMITS } from '../../../constants/limits';
-import { formatMoney, formatPlainAmount, getCurrencySymbol } from '../../../utils/format/formatMoney';
+import {
+  formatMoney,
+  formatPlainAmount,
+  getCurrencySymbol,
+} from '../../../utils/format/formatMoney';
 import { parseMoney } from '../../../utils/money';
 import { OutlinedInput } from './OutlinedInput';
 
 const EXAMPLE_AMOUNT = 1260;
+const MAXIMUM_HOURLY_RATE = 100_000_000;
 
 /** A field whose form value is an amount in the minor unit of `currency`. Blank text stands for null. */
-export function MoneyField({ control, name, currency, maximum = LIMITS.hourlyRate, ...inputProps }) {
+export function MoneyField({
+  control,
+  name,
+  currency,
+  maximum = MAXIMUM_HOURLY_RATE,
+  ...inputProps
+}) {
   const { t } = useTranslation();
   const [{ decimalSeparator }] = useLocales();
   const parseText = (text) => parseMoney(text, currency, decimalSeparator);
 
   function validateAmount(amount) {
     if (Number.isNaN(amount)) {
-      return t('pay.invalidAmount', { example: formatPlainAmount(EXAMPLE_AMOUNT, currency) });
+      return t('team.pay.invalidAmount', { example: formatPlainAmount(EXAMPLE_AMOUNT, currency) });
     }
-    return amount <= maximum || t('pay.amountTooLarge', { maximum: formatMoney(maximum, currency) });
+    return (
+      amount <= maximum || t('team.pay.amountTooLarge', { maximum: formatMoney(maximum, currency) })
+    );
   }
 
   const {
@@ -47,7 +59,9 @@ export function MoneyField({ control, name, currency, maximum = LIMITS.hourlyRat
       ref={ref}
       inputMode="decimal"
       left={<TextInput.Affix text={getCurrencySymbol(currency)} />}
-      value={Object.is(parseText(typedText), value) ? typedText : formatPlainAmount(value, currency)}
+      value={
+        Object.is(parseText(typedText), value) ? typedText : formatPlainAmount(value, currency)
+      }
       error={
         error?.type === 'stale'
           ? { ...error, remoteValue: formatPlainAmount(error.remoteValue, currency) }
