@@ -1932,7 +1932,7 @@ paths:
       tags:
         - Teams
       operationId: updateTeam
-      summary: Rename a team or change its time zone
+      summary: Change a team's name, time zone, currency or budget
       description: Managers only.
       requestBody:
         required: true
@@ -5141,6 +5141,13 @@ components:
               description: For managers only.
             quota:
               $ref: "#/components/schemas/Quota"
+            currency:
+              type: string
+              description: An ISO 4217 code. For managers only, and omitted until one is set.
+            weeklyBudget:
+              type: integer
+              description: In the minor unit of `currency`. For managers only, and omitted if
+                there is none.
     Quota:
       type: object
       description: This month's publishes. For managers only.
@@ -5207,6 +5214,28 @@ components:
           type: string
           x-oapi-codegen-extra-tags:
             binding: omitnil,timezone
+        currency:
+          type: string
+          pattern: ^[A-Z]{3}$
+          description: "Stored rates and the budget keep their decimal values: 1200.00 USD
+            becomes 1200 JPY. If one would have to be rounded, the field fails
+            the rule `fraction_digits`."
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,iso4217
+        weeklyBudget:
+          type: integer
+          nullable: true
+          minimum: 0
+          maximum: 1000000000000
+          description: In the minor unit of the currency that the team has after this
+            update.
+          x-go-type: nullable.Nullable[int]
+          x-go-type-import:
+            path: github.com/oapi-codegen/nullable
+          x-go-type-skip-optional-pointer: true
+          x-omitempty: true
+          x-oapi-codegen-extra-tags:
+            binding: omitnil,min=0,max=1000000000000
     JoinRequest:
       type: object
       required:
