@@ -11,6 +11,8 @@ const DEMO_USERS = [
   { name: 'Amara', role: 'Ward manager', email: 'amara@example.com' },
   { name: 'Elena', role: 'Staff', email: 'elena@example.com' },
   { name: 'Marco', role: 'Cafe manager', email: 'marco@example.com' },
+  { name: 'Nadia', role: 'Care home manager', email: 'nadia@example.com' },
+  { name: 'Priya', role: 'Care home nurse', email: 'priya@example.com' },
 ];
 
 /** The real code flow, with the code read from the dev server's mailbox. */
@@ -61,8 +63,8 @@ export function DemoLogins() {
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm },
-  row: { flexDirection: 'row', gap: SPACING.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
   disabled: { opacity: OPACITY.disabled },
-  login: { flex: 1, borderRadius: RADIUS.md, paddingVertical: SPACING.sm },
+  login: { flexGrow: 1, flexBasis: '30%', borderRadius: RADIUS.md, paddingVertical: SPACING.sm },
   text: { textAlign: 'center' },
 });

@@ -1,4 +1,4 @@
-// Package demo fills an empty development database with two teams that show every feature.
+// Package demo fills an empty development database with three teams that show every feature.
 // It acts through the API with a clock that it moves through the past months, so the data obeys every rule.
 package demo
 
@@ -16,9 +16,10 @@ import (
 )
 
 const (
-	timeZone      = "Europe/London"
-	weeksInRoster = 4
-	daysInRoster  = weeksInRoster * civil.DaysPerWeek
+	timeZone        = "Europe/London"
+	weeksInRoster   = 4
+	daysInRoster    = weeksInRoster * civil.DaysPerWeek
+	pastRosterCount = 3
 )
 
 // Seed creates the demo teams, dated from the current time of dependencies.Clock, unless the database has a user.
@@ -47,6 +48,7 @@ func Seed(ctx context.Context, dependencies app.Dependencies) error {
 	s.signInEveryone()
 	s.seedWard()
 	s.seedCafe()
+	s.seedCareHome()
 	if s.err != nil {
 		// Partial data would stop the next start from seeding again.
 		_, cleanupErr := pool.Exec(context.WithoutCancel(ctx), `TRUNCATE users, teams, sign_in_codes CASCADE`)
@@ -59,6 +61,10 @@ func Seed(ctx context.Context, dependencies app.Dependencies) error {
 func (s *seeder) getDate(weekNumber int, weekday time.Weekday) civil.Date {
 	today := civil.DateOf(s.now)
 	return today.AddDays((weekNumber-2)*civil.DaysPerWeek + countDaysFromMonday(weekday) - countDaysFromMonday(today.Weekday()))
+}
+
+func (s *seeder) getHistoryStartDate() civil.Date {
+	return s.getDate(1, time.Monday).AddDays(-pastRosterCount * daysInRoster)
 }
 
 // setClockToDate moves the clock to the middle of a morning.

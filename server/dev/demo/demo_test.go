@@ -65,7 +65,7 @@ func TestWardHasADraftOverAPartlyAcknowledgedSecondVersion(t *testing.T) {
 
 	rosters := apitest.Decode[model.RosterList](amara.Get(wardPath+"/rosters"), http.StatusOK).Rosters
 
-	require.Len(t, rosters, 4)
+	require.Len(t, rosters, 5)
 	assert.Equal(t, model.RosterStatusDraft, rosters[3].Status)
 	assert.Equal(t, 2, rosters[3].Version)
 	assert.Equal(t, 4, rosters[3].AcknowledgedCount)

@@ -23,15 +23,36 @@ type rosterSeeder struct {
 	publication model.Publication
 }
 
-func (t *teamSeeder) createRoster(startDate civil.Date, rows schedule) *rosterSeeder {
+func (t *teamSeeder) createEmptyRoster(startDate civil.Date) *rosterSeeder {
 	rosterID := uuid.New()
 	t.postToTeam(t.manager, "rosters", model.RosterCreation{ID: &rosterID, StartDate: startDate, Weeks: weeksInRoster})
-	r := &rosterSeeder{teamSeeder: t, path: "/rosters/" + rosterID.String()}
+	return &rosterSeeder{teamSeeder: t, path: "/rosters/" + rosterID.String()}
+}
 
+// createNextRoster leaves an empty roster after the current one, on which to try Auto-fill.
+func (t *teamSeeder) createNextRoster() {
+	t.createEmptyRoster(t.getDate(weeksInRoster+1, time.Monday))
+}
+
+// publishHistory publishes rows as each roster before the current one, and has readers acknowledge it.
+func (t *teamSeeder) publishHistory(rows schedule, readers ...person) {
+	for rosterIndex := range pastRosterCount {
+		startDate := t.getHistoryStartDate().AddDays(rosterIndex * daysInRoster)
+		t.setClockToDate(startDate.AddDays(-5))
+		roster := t.createRoster(startDate, rows)
+		roster.publishVersion()
+		roster.acknowledgeVersion(readers...)
+	}
+}
+
+func (t *teamSeeder) createRoster(startDate civil.Date, rows schedule) *rosterSeeder {
+	r := t.createEmptyRoster(startDate)
 	var changes []model.AssignmentChange
 	for member, row := range rows {
 		for dayIndex, initial := range strings.ReplaceAll(row, " ", "") {
-			changes = append(changes, r.buildChange(member, startDate.AddDays(dayIndex), dayOff, initial))
+			if initial != dayOff {
+				changes = append(changes, r.buildChange(member, startDate.AddDays(dayIndex), dayOff, initial))
+			}
 		}
 	}
 	r.submitEdit(changes...)

@@ -33,13 +33,15 @@ const (
 	isla  person = "Isla Murray"
 	jonas person = "Jonas Weber"
 	kofi  person = "Kofi Mensah"
+	lucia person = "Lucia Moreno"
 	marco person = "Marco Silva"
+	theo  person = "Theo Baptiste"
 )
 
 // Anyone in neither list is added by name.
 var (
-	demoLogins    = []person{amara, elena, marco}
-	otherAccounts = []person{ben, chloe, dev, farid, grace, isla, jonas}
+	demoLogins    = []person{amara, elena, marco, nadia, priya}
+	otherAccounts = []person{ben, chloe, dev, farid, george, grace, isla, jonas, owen, sam, umar, zoe}
 )
 
 // seeder calls the API in process. It keeps the first error and skips every call after it.

@@ -3,6 +3,7 @@ package demo
 import (
 	"fmt"
 	"net/http"
+	"strings"
 	"time"
 
 	"github.com/google/uuid"
@@ -22,17 +23,24 @@ type teamSeeder struct {
 	team                  model.TeamDetail
 	membershipIDsByPerson map[person]uuid.UUID
 	shiftTypeIDsByInitial map[rune]*uuid.UUID
+	skillIDsByName        map[string]uuid.UUID
 }
 
 func (s *seeder) createTeam(manager person, name string) *teamSeeder {
-	t := &teamSeeder{seeder: s, manager: manager, shiftTypeIDsByInitial: map[rune]*uuid.UUID{dayOff: nil}}
+	t := &teamSeeder{
+		seeder: s, manager: manager, shiftTypeIDsByInitial: map[rune]*uuid.UUID{dayOff: nil}, skillIDsByName: map[string]uuid.UUID{},
+	}
 	s.sendRequest(manager, http.MethodPost, "/teams", model.TeamCreation{Name: name, TimeZone: timeZone}, &t.team)
 	t.membershipIDsByPerson = map[person]uuid.UUID{manager: t.team.MembershipID}
 	return t
 }
 
+func (t *teamSeeder) getPath(segments ...string) string {
+	return strings.Join(append([]string{"/teams", t.team.ID.String()}, segments...), "/")
+}
+
 func (t *teamSeeder) postToTeam(caller person, path string, body any) {
-	t.sendRequest(caller, http.MethodPost, fmt.Sprintf("/teams/%s/%s", t.team.ID, path), body, nil)
+	t.sendRequest(caller, http.MethodPost, t.getPath(path), body, nil)
 }
 
 func (t *teamSeeder) grantPro(until civil.Date) {
@@ -41,8 +49,8 @@ func (t *teamSeeder) grantPro(until civil.Date) {
 	}
 }
 
-// addMember joins with the invite code, or adds by name someone who has no account.
-func (t *teamSeeder) addMember(member person, contract model.Contract, weeklyHoursTarget float64) {
+// admitMember joins with the invite code, or adds by name someone who has no account.
+func (t *teamSeeder) admitMember(member person) {
 	if _, hasAccount := t.tokensByPerson[member]; hasAccount {
 		var joined model.Team
 		t.sendRequest(member, http.MethodPost, "/teams/join", model.JoinRequest{Code: model.GetOrDefault(t.team.InviteCode, "")}, &joined)
@@ -53,11 +61,15 @@ func (t *teamSeeder) addMember(member person, contract model.Contract, weeklyHou
 		t.postToTeam(t.manager, "members", model.MemberCreationBatch{Members: []model.MemberCreation{creation}})
 		t.membershipIDsByPerson[member] = *creation.ID
 	}
+}
+
+func (t *teamSeeder) addMember(member person, contract model.Contract, weeklyHoursTarget float64) {
+	t.admitMember(member)
 	t.updateMember(member, model.MemberUpdate{Contract: &contract, WeeklyHoursTarget: &weeklyHoursTarget})
 }
 
 func (t *teamSeeder) updateMember(member person, update model.MemberUpdate) {
-	t.sendRequest(t.manager, http.MethodPatch, fmt.Sprintf("/teams/%s/members/%s", t.team.ID, t.membershipIDsByPerson[member]), update, nil)
+	t.sendRequest(t.manager, http.MethodPatch, t.getPath("members", t.membershipIDsByPerson[member].String()), update, nil)
 }
 
 func (t *teamSeeder) addShiftTypes(creations []model.ShiftTypeCreation) {

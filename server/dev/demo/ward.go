@@ -7,8 +7,6 @@ import (
 	"evenrota/internal/model"
 )
 
-const pastRosterCount = 3
-
 var wardShiftTypes = []model.ShiftTypeCreation{
 	{
 		Name: "Morning", Start: "07:00", End: "15:00", RequiredCounts: []int{2, 2, 2, 2, 2, 2, 2},
@@ -26,30 +24,29 @@ var wardShiftTypes = []model.ShiftTypeCreation{
 
 // wardSchedule meets the cover with no warning, also where it repeats. Ben has most of the nights, so Review flags him.
 var wardSchedule = schedule{
-	amara: "-MMMM-M MMMM--M MMMMM-- MM-E-NN",
-	ben:   "NNNN--E NN--NNN N--ENNN -EENN-E",
-	chloe: "M----MM EE---M- EE-N--- N--M-M-",
-	dev:   "MM-EEE- M-MMMM- MNN--MM E-MMME-",
-	elena: "--MMNN- --NN--M -ME-E-M -MM-E-M",
-	farid: "-EE-MMN -MEEEEE --MMMEE -NN-MMM",
+	amara: "-MMMM-M MMMM--M MMMMM-- MNN--MN",
+	ben:   "NNNN--E NN--NNN N--ENNN N--M-ME",
+	chloe: "M----MM EE---M- EE-N--- -M-MM-M",
+	dev:   "MM-EEE- M-MMMM- MNN--MM E-MEEE-",
+	elena: "--MMNN- --NN--M -ME-E-M -MM-M-M",
+	farid: "-EE-MMN -MEEEEE --MMMEE -EENNN-",
 	grace: "E------ ----M-- -----M- M------",
 	hana:  "-E-E--- -E-E--- -E-E--- -E-E---",
 }
 
 // seedWard creates a Pro team with twelve weeks of history and a current roster in the middle of its life.
 func (s *seeder) seedWard() {
-	firstStartDate := s.getDate(1, time.Monday).AddDays(-pastRosterCount * daysInRoster)
-	s.setClockToDate(firstStartDate.AddDays(-10))
+	s.setClockToDate(s.getHistoryStartDate().AddDays(-10))
 	ward := s.setUpWard()
+	readers := []person{amara, ben, chloe, dev, elena, farid, grace}
+	ward.publishHistory(wardSchedule, readers...)
 
-	var roster *rosterSeeder
-	for rosterIndex := range pastRosterCount + 1 {
-		startDate := firstStartDate.AddDays(rosterIndex * daysInRoster)
-		s.setClockToDate(startDate.AddDays(-5))
-		roster = ward.createRoster(startDate, wardSchedule)
-		roster.publishVersion()
-		roster.acknowledgeVersion(amara, ben, chloe, dev, elena, farid, grace)
-	}
+	startDate := s.getDate(1, time.Monday)
+	s.setClockToDate(startDate.AddDays(-5))
+	roster := ward.createRoster(startDate, wardSchedule)
+	roster.publishVersion()
+	roster.acknowledgeVersion(readers...)
+	ward.createNextRoster()
 
 	// Version 2 changes one of Elena's shifts. She and Grace have not acknowledged it.
 	s.clock.Set(s.now.Add(-26 * time.Hour))

@@ -50,6 +50,9 @@ var shiftTypeReferenceRemovals = []string{
 	`UPDATE memberships
 	SET shift_limits = jsonb_path_query_array(shift_limits, '$[*] ? (@.shiftTypeId != $id)', jsonb_build_object('id', $2::uuid))
 	WHERE team_id = $1`,
+	// An empty list means any shift, so an entry for only this shift type is deleted instead.
+	`DELETE FROM date_availability WHERE team_id = $1 AND $2 = ANY (shift_type_ids) AND $2 = ALL (shift_type_ids)`,
+	`UPDATE date_availability SET shift_type_ids = array_remove(shift_type_ids, $2) WHERE team_id = $1 AND $2 = ANY (shift_type_ids)`,
 }
 
 func removeShiftTypeReferences(ctx context.Context, tx pgx.Tx, teamID, shiftTypeID uuid.UUID) error {

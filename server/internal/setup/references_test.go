@@ -94,3 +94,23 @@ func TestDeletedShiftTypeLeavesSpecialDatesTheirOtherCounts(t *testing.T) {
 
 	assert.Equal(t, []model.SpecialDate{expected}, listSpecialDates(ward.Team, ""))
 }
+
+func TestDeletedShiftTypeDoesNotWidenDateAvailabilityToAnyShift(t *testing.T) {
+	ward := apitest.NewWard(t)
+	for date, shiftTypeIDs := range map[string][]uuid.UUID{"2027-02-02": {ward.Night}, "2027-02-03": {ward.Morning, ward.Night}, "2027-02-04": {}} {
+		response := ward.Ada.Patch(ward.Path("date-availability"), model.DateAvailabilityUpdate{
+			MembershipID: ward.Ada.MembershipID, Dates: []model.DateAvailabilityChange{{Date: apitest.ParseDate(date)}},
+			Value: &model.DateAvailabilityValue{Kind: model.DateAvailabilityKindUnavailable, ShiftTypeIDs: shiftTypeIDs},
+		})
+		response.RequireStatus(http.StatusNoContent)
+	}
+
+	archiveShiftType(ward.Team, ward.Night)
+
+	actual := map[string][]uuid.UUID{}
+	response := ward.Ada.Get(ward.Path("date-availability") + "?startDate=2027-02-01&endDate=2027-02-07")
+	for _, entry := range apitest.Decode[model.DateAvailabilityList](response, http.StatusOK).DateAvailability {
+		actual[entry.Date.String()] = entry.ShiftTypeIDs
+	}
+	assert.Equal(t, map[string][]uuid.UUID{"2027-02-03": {ward.Morning}, "2027-02-04": {}}, actual)
+}

@@ -1,6 +1,6 @@
 import { MORNING } from '../../../dev/testing/schedulingBuilders';
 import { listDates } from '../../utils/time/dates';
-import { expandPattern, getAverageWeeklyHours } from './patterns';
+import { expandPattern, getAverageWeeklyHours, listStaggeredOffsets } from './patterns';
 
 test('an offset delays the cycle', () => {
   const pattern = { anchorDate: '2027-03-01', cycle: ['M', 'N', null] };
@@ -13,3 +13,14 @@ test('averages the hours of a cycle over seven days', () => {
 
   expect(getAverageWeeklyHours(fourOnFourOff, [MORNING])).toBe(28);
 });
+
+test.each([
+  { cycleLength: 8, memberCount: 4, expected: [0, 2, 4, 6] },
+  { cycleLength: 14, memberCount: 4, expected: [0, 3, 7, 10] },
+  { cycleLength: 2, memberCount: 4, expected: [0, 0, 1, 1] },
+])(
+  'staggers $memberCount members evenly over $cycleLength days',
+  ({ cycleLength, memberCount, expected }) => {
+    expect(listStaggeredOffsets(cycleLength, memberCount)).toEqual(expected);
+  },
+);

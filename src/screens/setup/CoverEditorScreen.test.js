@@ -1,6 +1,7 @@
 import { screen, within } from '@testing-library/react-native';
 
 import { AMARA, BEN, MORNING, NIGHT } from '../../../dev/testing/builders';
+import { pressButton, pressInOrder } from '../../../dev/testing/interactions';
 import { advanceTime, getCurrentRoute, renderApp, settleApp } from '../../../dev/testing/renderApp';
 
 const NO_COVER = [0, 0, 0, 0, 0, 0, 0];
@@ -118,4 +119,29 @@ test('saves the other counts after reporting that a shift type was deleted', asy
   await saveCover(user);
 
   expect(server.data.shiftTypes[0].requiredCounts).toEqual([1, 1, 1, 1, 1, 1, 1]);
+});
+
+test('offers no skills to a team that has none', async () => {
+  await renderEditor();
+
+  expect(screen.queryByText('Skills')).toBeNull();
+});
+
+test('saves “Only” and “At least” of a shift type', async () => {
+  const skills = [
+    { id: 'floor', name: 'Floor' },
+    { id: 'keyholder', name: 'Keyholder' },
+  ];
+  const { user, server } = await renderEditor({ skills, morningCounts: [0, 2, 2, 2, 2, 2, 1] });
+
+  await user.press(within(screen.getByLabelText('Morning')).getByText('Skills'));
+  await pressInOrder(user, 'Only Floor');
+  await pressButton('Increase Keyholder');
+  await pressButton('Done');
+  await saveCover(user);
+
+  expect(server.data.shiftTypes[0]).toMatchObject({
+    requiredSkillId: 'floor',
+    skillMinimums: [{ skillId: 'keyholder', count: 1 }],
+  });
 });

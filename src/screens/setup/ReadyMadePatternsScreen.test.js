@@ -30,10 +30,14 @@ test('saves the pattern with the chosen shift, anchored on a Monday', async () =
   const { user, server } = await openTemplates();
 
   await user.press(screen.getByText('Night'));
-  await saveTemplate(user, 'Weekdays');
+  await saveTemplate(user, 'Monday to Thursday');
 
   expect(server.data.patterns).toMatchObject([
-    { name: 'Weekdays (Night)', cycle: ['N', 'N', 'N', 'N', 'N', null, null], anchorDate: MONDAY },
+    {
+      name: 'Monday to Thursday (Night)',
+      cycle: ['N', 'N', 'N', 'N', null, null, null],
+      anchorDate: MONDAY,
+    },
   ]);
 });
 

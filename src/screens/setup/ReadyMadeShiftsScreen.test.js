@@ -38,6 +38,21 @@ test('a ready-made night counts towards fairness and needs someone every day', a
   });
 });
 
+test('the care home set adds the missing skills, and needs a nurse on each shift', async () => {
+  const skills = [{ id: 'own', name: 'NURSE' }];
+  const { user, server } = await renderApp({ route: 'ReadyMadeShifts', shiftTypes: [], skills });
+
+  await user.press(screen.getByText('Care home'));
+  await addShifts(user);
+
+  const skillMinimums = [{ skillId: 'own', count: 1 }];
+  expect(server.data.skills.map(({ name }) => name)).toEqual(['NURSE', 'Senior carer', 'Carer']);
+  expect(server.data.shiftTypes).toMatchObject([
+    { name: 'Day', skillMinimums },
+    { name: 'Night', skillMinimums },
+  ]);
+});
+
 test('skips a shift whose name the team already uses, in any case', async () => {
   const { user, server } = await renderSets([{ ...NIGHT, name: 'NIGHT' }]);
 

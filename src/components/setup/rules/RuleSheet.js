@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import { FormSheet } from '../../availability/FormSheet';
-import { Button, ChoiceChip, ChoiceChipGroup, ListRow, Stepper } from '../../common';
+import { Button, ChoiceChip, ChoiceChipGroup, FieldMessage, ListRow, Stepper } from '../../common';
 import { describeRule, formatRuleValue, RULE_SETTINGS } from './ruleSettings';
 
 /**
@@ -24,14 +24,19 @@ export function LimitSheet({
 }) {
   const { t } = useTranslation();
   const [value, setValue] = useState(initialValue);
+  const [valueAtOpening] = useState(initialValue);
+  const isStale = initialValue !== valueAtOpening && initialValue !== value;
   const { minimum, maximum, step, presets } = range;
   const limit = value === undefined ? inheritedValue : value;
 
-  const renderChoice = (choice, label = formatValue(choice)) => (
+  const formatChoice = (choice) =>
+    choice === undefined ? t('workingRules.inherit') : formatValue(choice);
+
+  const renderChoice = (choice) => (
     <ChoiceChip
-      key={label}
+      key={String(choice)}
       role="radio"
-      label={label}
+      label={formatChoice(choice)}
       isSelected={choice === value}
       onPress={() => setValue(choice)}
     />
@@ -50,8 +55,8 @@ export function LimitSheet({
       }
     >
       <ChoiceChipGroup role="radiogroup" label={t('workingRules.presets')}>
-        {inheritedValue !== undefined && renderChoice(undefined, t('workingRules.inherit'))}
-        {[null, ...presets].map((choice) => renderChoice(choice))}
+        {inheritedValue !== undefined && renderChoice(undefined)}
+        {[null, ...presets].map(renderChoice)}
       </ChoiceChipGroup>
       <ListRow
         title={describeValue(limit)}
@@ -68,6 +73,11 @@ export function LimitSheet({
             />
           )
         }
+      />
+      <FieldMessage
+        isInset={false}
+        error={isStale && { type: 'stale', remoteValue: initialValue }}
+        formatValue={formatChoice}
       />
     </FormSheet>
   );
