@@ -8,6 +8,7 @@ import { AcknowledgmentsScreen } from '../screens/review/AcknowledgmentsScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { AutoFillScreen } from '../screens/roster/AutoFillScreen';
 import { DayNoteScreen } from '../screens/roster/DayNoteScreen';
+import { EditShiftScreen } from '../screens/roster/EditShiftScreen';
 import { NewRosterScreen } from '../screens/roster/NewRosterScreen';
 import { CoverEditorScreen } from '../screens/setup/CoverEditorScreen';
 import { PatternEditorScreen } from '../screens/setup/PatternEditorScreen';
@@ -36,6 +37,7 @@ export const TEAM_ROUTES = [
   { name: 'Review', component: ReviewScreen },
   { name: 'AutoFill', component: AutoFillScreen },
   { name: 'DayNote', component: DayNoteScreen },
+  { name: 'EditShift', component: EditShiftScreen },
   { name: 'NewRoster', component: NewRosterScreen },
   { name: 'CoverEditor', component: CoverEditorScreen },
   { name: 'PatternEditor', component: PatternEditorScreen },

@@ -131,8 +131,8 @@ components:
     ShiftChangeKind:
       type: string
       description:
-        A `retimed` shift keeps its name, and a `replaced` one has another. `redefined` is one
-        shift type with both a new name and new times. The last two keep their name and times.
+        A `retimed` shift keeps its name, and a `replaced` one has another. `redefined` has a new
+        name and new times that the name does not imply. The last two keep their name and times.
       enum: [added, removed, retimed, redefined, replaced, break_changed, note_changed]
     ShiftChange:
       type: object

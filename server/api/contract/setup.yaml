@@ -311,7 +311,6 @@ components:
         label:
           type: string
           minLength: 1
-          maxLength: 12
           description: 1 to 3 characters, not counting combining marks. Suggested from the name if absent.
           x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=12,singleline' }
         breakMinutes:
@@ -381,7 +380,6 @@ components:
         label:
           type: string
           minLength: 1
-          maxLength: 12
           description: 1 to 3 characters, not counting combining marks.
           x-oapi-codegen-extra-tags: { binding: 'omitnil,min=1,max=12,singleline' }
         breakMinutes:

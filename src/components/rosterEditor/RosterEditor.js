@@ -8,6 +8,7 @@ import { useIsOffline } from '../../hooks/api/useIsOffline';
 import { usePatterns } from '../../hooks/setup/patterns';
 import { useQuickAssign } from '../../hooks/rosterEditor/useQuickAssign';
 import { useRosterContext } from '../../hooks/roster/useRosterContext';
+import { useShiftMove } from '../../hooks/rosterEditor/useShiftMove';
 import { useUndo } from '../../hooks/rosterEditor/useUndo';
 import { useRosterMode } from '../../hooks/roster/useRosterMode';
 import { useRosterWeek } from '../../hooks/roster/useRosterWeek';
@@ -18,6 +19,7 @@ import { PeriodSwitcher } from '../roster/PeriodSwitcher';
 import { RosterSkeleton } from '../roster/RosterSkeleton';
 import { SwipeArea } from '../roster/SwipeArea';
 import { DayActionBar } from './actionBars/DayActionBar';
+import { MoveBar } from './actionBars/MoveBar';
 import { OfflinePublication } from './OfflineRoster';
 import { QuickAssignBar } from './actionBars/QuickAssignBar';
 import { RosterBody } from './RosterBody';
@@ -50,6 +52,7 @@ export function RosterEditor({ rosterList, publications, target }) {
   const queries = [...contextQueries, patternsQuery];
   const { canUndo, undoEdit } = useUndo(context);
   const quickAssign = useQuickAssign(rosterId, context);
+  const { movedAssignment, startMove, finishMove, cancelMove } = useShiftMove(rosterId, context);
   const [mode, setMode] = useRosterMode(week.roster.weeks);
   const [overlay, setOverlay] = useState(null);
   const [quickShiftType, setQuickShiftType] = useState(null);
@@ -88,7 +91,8 @@ export function RosterEditor({ rosterList, publications, target }) {
 
   function handleCellPress({ membershipId, date }) {
     const cell = { membershipId, date };
-    if (shiftTypes.length === 0) setOverlay({ kind: 'noShiftTypes' });
+    if (movedAssignment && !isOffline) finishMove(cell);
+    else if (shiftTypes.length === 0) setOverlay({ kind: 'noShiftTypes' });
     else if (isQuickAssign && !isOffline) quickAssign(cell, quickShiftType?.id ?? null);
     else setOverlay({ kind: 'assign', cell });
   }
@@ -97,6 +101,7 @@ export function RosterEditor({ rosterList, publications, target }) {
     if (shiftTypes.length === 0) {
       setOverlay({ kind: 'noShiftTypes' });
     } else {
+      cancelMove();
       setQuickShiftType(shiftTypes[0]);
       setMode('quickAssign');
     }
@@ -115,8 +120,7 @@ export function RosterEditor({ rosterList, publications, target }) {
         />
         <RosterMenu
           context={context}
-          dates={week.dates}
-          onShowDay={() => setMode('day')}
+          dates={mode === 'month' ? null : week.dates}
           onOpenOverlay={setOverlay}
         />
       </>
@@ -160,7 +164,7 @@ export function RosterEditor({ rosterList, publications, target }) {
         patternsQuery.data && (
           <>
             <UnsavedEditsNotice />
-            {footersByMode[mode]}
+            {movedAssignment ? <MoveBar context={context} assignment={movedAssignment} onCancel={cancelMove} /> : footersByMode[mode]}
           </>
         )
       }
@@ -198,6 +202,7 @@ export function RosterEditor({ rosterList, publications, target }) {
         week={week}
         context={context}
         onChange={setOverlay}
+        onMove={startMove}
       />
     </Screen>
   );

@@ -83,10 +83,10 @@ export function applyChanges(assignments, changes) {
   return [...assignmentsByCell.values()];
 }
 
-/** Returns the changes that undo `changes`. A change without `details` wrote none, so none are expected. */
+/** Returns the changes that undo `changes`. */
 export function invertChanges(changes) {
   return changes.map((change) =>
-    createChange({ details: null, ...getNewAssignment(change) }, getExpectedAssignment(change)),
+    createChange(getNewAssignment(change), getExpectedAssignment(change)),
   );
 }
 

@@ -78,10 +78,15 @@ export function planRemainingEdits(context, failedEdits) {
   return remainingEdits;
 }
 
-/** Part of a sick call or of a moved shift would leave the shift with two people, or with none. */
+/** Part of a sick call, a move or an exchange would leave a shift with two people, or with none. */
 function isIndivisible(edit) {
   const clearedCount = edit.changes.filter(({ shiftTypeId }) => shiftTypeId === null).length;
-  return hasLeaveChanges(edit) || (clearedCount > 0 && clearedCount < edit.changes.length);
+  return hasLeaveChanges(edit) || isExchange(edit.changes) || (clearedCount > 0 && clearedCount < edit.changes.length);
+}
+
+function isExchange(changes) {
+  const [first, second] = changes;
+  return changes.length === 2 && first.shiftTypeId === second.expectedShiftTypeId && second.shiftTypeId === first.expectedShiftTypeId;
 }
 
 /** What is already in place is dropped too, but is not in `skippedCount`. */

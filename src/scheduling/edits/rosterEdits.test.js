@@ -64,3 +64,9 @@ test('planUndo does not remove sick leave that someone else has deleted', () => 
 
   expect([edit.removedLeave, edit.changes.length, skippedCount]).toEqual([undefined, 2, 0]);
 });
+
+test('half of an exchange is not applied', () => {
+  const exchange = buildEdit([buildChange('A', 'M', 'N'), buildChange('B', 'N', 'M')]);
+
+  expect(planRemainingEdits(buildEditorContext({ rows: { A: 'M', B: 'E' } }), [exchange])).toEqual([]);
+});

@@ -1,4 +1,5 @@
 import { buildShiftSummary, MORNING } from '../../../dev/testing/builders';
+import '../../i18n';
 import { formatShiftChange } from './formatShiftChange';
 import { createTimeFormat } from './formatTimes';
 

@@ -7,7 +7,8 @@ import { planCopyPreviousWeek } from '../../../scheduling/edits/bulkActions';
 import { hasAssignments } from '../../../scheduling/roster/rosterContext';
 import { OverflowMenu } from '../../common';
 
-export function RosterMenu({ context, dates, onShowDay, onOpenOverlay }) {
+/** `dates` is the week on screen, or null if there is none. */
+export function RosterMenu({ context, dates, onOpenOverlay }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { roster } = context;
@@ -16,20 +17,19 @@ export function RosterMenu({ context, dates, onShowDay, onOpenOverlay }) {
   const wasPublished = roster.version > 0;
 
   const items = [
-    { icon: 'calendar-today', title: t('roster.actions.dayView'), onPress: onShowDay },
-    {
+    dates && {
       icon: 'content-copy',
       title: t('roster.actions.copyWeek'),
       requiresConnection: true,
       onPress: () => applyPlan('copy', planCopyPreviousWeek(context, dates)),
     },
-    {
+    dates && {
       icon: 'calendar-arrow-left',
       title: t('shift.copy.action'),
       requiresConnection: true,
       onPress: () => onOpenOverlay({ kind: 'copyWeek', dates }),
     },
-    {
+    dates && {
       icon: 'eraser',
       title: t('roster.clear.week'),
       requiresConnection: true,
