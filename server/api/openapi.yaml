@@ -3399,8 +3399,8 @@ components:
     ShiftChangeKind:
       type: string
       description: A `retimed` shift keeps its name, and a `replaced` one has another.
-        `redefined` is one shift type with both a new name and new times. The
-        last two keep their name and times.
+        `redefined` has a new name and new times that the name does not imply.
+        The last two keep their name and times.
       enum:
         - added
         - removed
@@ -4388,7 +4388,6 @@ components:
         label:
           type: string
           minLength: 1
-          maxLength: 12
           description: 1 to 3 characters, not counting combining marks. Suggested from the
             name if absent.
           x-oapi-codegen-extra-tags:
@@ -4477,7 +4476,6 @@ components:
         label:
           type: string
           minLength: 1
-          maxLength: 12
           description: 1 to 3 characters, not counting combining marks.
           x-oapi-codegen-extra-tags:
             binding: omitnil,min=1,max=12,singleline

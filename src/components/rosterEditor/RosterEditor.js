@@ -164,7 +164,11 @@ export function RosterEditor({ rosterList, publications, target }) {
         patternsQuery.data && (
           <>
             <UnsavedEditsNotice />
-            {movedAssignment ? <MoveBar context={context} assignment={movedAssignment} onCancel={cancelMove} /> : footersByMode[mode]}
+            {movedAssignment ? (
+              <MoveBar context={context} assignment={movedAssignment} onCancel={cancelMove} />
+            ) : (
+              footersByMode[mode]
+            )}
           </>
         )
       }

@@ -81,12 +81,20 @@ export function planRemainingEdits(context, failedEdits) {
 /** Part of a sick call, a move or an exchange would leave a shift with two people, or with none. */
 function isIndivisible(edit) {
   const clearedCount = edit.changes.filter(({ shiftTypeId }) => shiftTypeId === null).length;
-  return hasLeaveChanges(edit) || isExchange(edit.changes) || (clearedCount > 0 && clearedCount < edit.changes.length);
+  return (
+    hasLeaveChanges(edit) ||
+    isExchange(edit.changes) ||
+    (clearedCount > 0 && clearedCount < edit.changes.length)
+  );
 }
 
 function isExchange(changes) {
   const [first, second] = changes;
-  return changes.length === 2 && first.shiftTypeId === second.expectedShiftTypeId && second.shiftTypeId === first.expectedShiftTypeId;
+  return (
+    changes.length === 2 &&
+    first.shiftTypeId === second.expectedShiftTypeId &&
+    second.shiftTypeId === first.expectedShiftTypeId
+  );
 }
 
 /** What is already in place is dropped too, but is not in `skippedCount`. */

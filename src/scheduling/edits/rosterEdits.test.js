@@ -68,5 +68,7 @@ test('planUndo does not remove sick leave that someone else has deleted', () => 
 test('half of an exchange is not applied', () => {
   const exchange = buildEdit([buildChange('A', 'M', 'N'), buildChange('B', 'N', 'M')]);
 
-  expect(planRemainingEdits(buildEditorContext({ rows: { A: 'M', B: 'E' } }), [exchange])).toEqual([]);
+  expect(planRemainingEdits(buildEditorContext({ rows: { A: 'M', B: 'E' } }), [exchange])).toEqual(
+    [],
+  );
 });
