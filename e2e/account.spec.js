@@ -1,4 +1,5 @@
 import { createTeam, expect, openTab, pressButton, test } from './support';
+import { pickTimeZone } from './support/setup';
 
 async function openStaffAccount(openApp) {
   const team = await createTeam({ staffNames: ['Ben Carter'] });
@@ -39,7 +40,7 @@ test('a manager changes the name and time zone of a team', async ({ openApp }) =
 
   await pressButton(page, /^Team name/);
   await page.getByRole('textbox', { name: 'Team name' }).fill('Ward 4');
-  await page.getByRole('combobox', { name: 'Time zone' }).selectOption('Pacific/Auckland');
+  await pickTimeZone(page, 'Auckland');
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: 'Ward 4, switch team' })).toBeVisible();

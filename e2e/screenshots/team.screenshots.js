@@ -15,6 +15,7 @@ import {
   signInDemoUser,
   test,
 } from '../support';
+import { pickTimeZone } from '../support/setup';
 
 test('team: Pro plan and settings', async ({ openApp }) => {
   const { user, team } = await signInDemoUser('amara', 'Ward 3');
@@ -30,7 +31,7 @@ test('team: Pro plan and settings', async ({ openApp }) => {
   await pressButton(page, 'Cancel');
 
   await pressButton(page, /^Time zone/);
-  await page.getByRole('combobox', { name: 'Time zone' }).selectOption('Europe/Dublin');
+  await pickTimeZone(page, 'Dublin');
   await captureFormScenes(page, 'settings', 'Save');
 });
 

@@ -13,3 +13,10 @@ export async function pickTime(page, label, time) {
 export async function chooseOptions(page, ...names) {
   for (const name of names) await page.getByRole('radio', { name, exact: true }).click();
 }
+
+/** Chooses the one time zone that a search for `city` finds. */
+export async function pickTimeZone(page, city) {
+  await pressButton(page, /^Time zone, /);
+  await page.getByRole('textbox', { name: 'City or country' }).fill(city);
+  await page.getByRole('radio', { name: city }).click();
+}
