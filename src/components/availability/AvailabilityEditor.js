@@ -1,23 +1,68 @@
+import { useNavigation, useRoute } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+
 import { useAvailability } from '../../hooks/availability/availability';
+import { useUpcomingDateAvailability } from '../../hooks/availability/dateAvailability';
 import { useUpcomingLeave } from '../../hooks/availability/leave';
-import { Screen } from '../common';
-import { AddLeaveButton } from './AddLeaveButton';
-import { LeaveSection } from './LeaveSection';
+import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
+import { EMPTY_SELECTION } from '../../scheduling/availability/dateEntries';
+import { Screen, SegmentedControl, UnsavedChangesDialog } from '../common';
+import { AddLeaveButton } from '../leave/AddLeaveButton';
+import { LeaveSection } from '../leave/LeaveSection';
+import { DateAvailability } from './DateAvailability';
 import { WeeklyAvailability } from './WeeklyAvailability';
 
-/** A `Screen` of one member's weekly availability and leave, for that member or a manager. */
+const SECTIONS = ['weekly', 'dates', 'leave'];
+
+/**
+ * A `Screen` of one member's availability and leave, for that member or a manager. The route's
+ * `section` parameter selects what it shows.
+ */
 export function AvailabilityEditor({ membershipId, ...screenProps }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const section = useRoute().params?.section ?? 'weekly';
   const availabilityQuery = useAvailability();
+  const datesQuery = useUpcomingDateAvailability(membershipId);
   const leaveQuery = useUpcomingLeave(membershipId);
+  // Held here, so that it outlasts a visit to another section.
+  const [dateSelection, setDateSelection] = useState(EMPTY_SELECTION);
+  const guard = useUnsavedChangesGuard(dateSelection.dates.length > 0);
+  const showSection = (value) => navigation.setParams({ section: value });
 
   return (
     <Screen
-      queries={[availabilityQuery, leaveQuery]}
-      footer={<AddLeaveButton membershipId={membershipId} />}
+      queries={[availabilityQuery, datesQuery, leaveQuery]}
+      footer={
+        section !== 'dates' && (
+          <AddLeaveButton membershipId={membershipId} onOpen={() => showSection('leave')} />
+        )
+      }
       {...screenProps}
     >
-      <WeeklyAvailability membershipId={membershipId} availability={availabilityQuery.data} />
-      <LeaveSection membershipId={membershipId} upcomingLeave={leaveQuery.data} />
+      <SegmentedControl
+        label={t('common.tabs.availability')}
+        options={SECTIONS.map((value) => ({ value, label: t(`availability.sections.${value}`) }))}
+        value={section}
+        onValueChange={showSection}
+      />
+      {section === 'weekly' && (
+        <WeeklyAvailability membershipId={membershipId} availability={availabilityQuery.data} />
+      )}
+      {section === 'dates' && (
+        <DateAvailability
+          membershipId={membershipId}
+          entries={datesQuery.data}
+          leave={leaveQuery.data}
+          selection={dateSelection}
+          onSelectionChange={setDateSelection}
+        />
+      )}
+      {section === 'leave' && (
+        <LeaveSection membershipId={membershipId} upcomingLeave={leaveQuery.data} />
+      )}
+      <UnsavedChangesDialog guard={guard} />
     </Screen>
   );
 }

@@ -6,13 +6,14 @@ import {
   useCreateAvailability,
   useDeleteAvailability,
 } from '../../hooks/availability/availability';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useRetainedItems } from '../../hooks/ui/useRetainedItems';
 import { showToast } from '../../services/toast';
-import { isWholeDay } from '../../utils/format/formatAvailability';
+import { formatRangeDates, isWholeDay } from '../../utils/format/formatAvailability';
 import { formatWeekday } from '../../utils/format/formatDates';
 import { Button, ButtonRow, IconButton, ListRow, Sheet } from '../common';
-import { APPEARANCE_BY_KIND } from './RangePill';
+import { APPEARANCE_BY_KIND } from './kindAppearances';
 
 function RangeRow({ range, onEdit }) {
   const { t } = useTranslation();
@@ -22,6 +23,7 @@ function RangeRow({ range, onEdit }) {
   const isDisabled = deleteRange.isPending || range.isDeleted;
   const { icon, tone } = APPEARANCE_BY_KIND[range.kind];
   const kind = t(`availability.kinds.${range.kind}`);
+  const details = [kind, formatRangeDates(range, useTeamToday())].filter(Boolean).join(' · ');
   const times = isWholeDay(range)
     ? t('availability.allDay')
     : formatTimeRange(range.from, range.to);
@@ -40,7 +42,7 @@ function RangeRow({ range, onEdit }) {
       icon={icon}
       iconTone={range.isDeleted ? 'muted' : tone}
       title={times}
-      subtitle={range.isDeleted ? t('availability.removed') : kind}
+      subtitle={range.isDeleted ? t('availability.removed') : details}
       style={styles.row}
       trailing={
         <View style={styles.actions}>

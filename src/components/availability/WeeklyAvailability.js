@@ -7,7 +7,7 @@ import { SIZES, SPACING } from '../../constants/theme';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
 import { formatWeekday, WEEKDAYS_FROM_MONDAY } from '../../utils/format/formatDates';
-import { Icon, ListCard, SectionHeader, ToneText, Touchable } from '../common';
+import { Icon, ListCard, ToneText, Touchable } from '../common';
 import { RangePill } from './RangePill';
 import { RangeSheet } from './RangeSheet';
 import { WeekdaySheet } from './WeekdaySheet';
@@ -35,7 +35,6 @@ function WeekdayRow({ weekday, ranges, onPress }) {
 
 /** One member's seven weekdays and the sheets that edit them. `availability` may be the team's. */
 export function WeeklyAvailability({ membershipId, availability }) {
-  const { t } = useTranslation();
   const timeZoneHint = useTimeZoneHint(useSelectedTeam().timeZone);
   const [sheet, setSheet] = useState(null);
   const handleDismiss = () => setSheet(null);
@@ -52,7 +51,6 @@ export function WeeklyAvailability({ membershipId, availability }) {
 
   return (
     <>
-      <SectionHeader title={t('availability.everyWeek')} detail={timeZoneHint} />
       <ListCard>
         {WEEKDAYS_FROM_MONDAY.map((weekday) => (
           <WeekdayRow
@@ -63,6 +61,7 @@ export function WeeklyAvailability({ membershipId, availability }) {
           />
         ))}
       </ListCard>
+      {timeZoneHint ? <ToneText style={styles.timeZoneHint}>{timeZoneHint}</ToneText> : null}
       {sheet?.kind === 'weekday' && (
         <WeekdaySheet
           weekday={sheet.weekday}
@@ -102,5 +101,6 @@ const styles = StyleSheet.create({
     justifyContent: 'space-between',
     gap: SPACING.xs,
   },
+  timeZoneHint: { textAlign: 'center' },
   ranges: { maxWidth: '100%', alignItems: 'flex-end', gap: SPACING.xs },
 });

@@ -1,20 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import { useAffectedShifts } from '../../hooks/availability/useAffectedShifts';
-import { useUpdateLeave } from '../../hooks/availability/leave';
-import { useLeaveApprovalToast } from '../../hooks/availability/useLeaveApprovalToast';
+import { SPACING } from '../../constants/theme';
+import { useLeaveFacts } from '../../hooks/availability/useLeaveFacts';
+import { useMembers } from '../../hooks/staff/members';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
-import { showToast } from '../../services/toast';
+import { useChangeAnnouncement } from '../../hooks/ui/useChangeAnnouncement';
 import { formatLeaveDates, formatLeaveLength } from '../../utils/format/formatAvailability';
-import { pickFields } from '../../utils/recordChanges';
-import { AffectedShiftsNote } from '../availability/AffectedShiftsNote';
-import { AnswerableCard, Button, ButtonRow, ListRow } from '../common';
-import { ICONS_BY_LEAVE_TYPE } from '../roster/LeaveTile';
-
-/** A decision applies only to the request as its card shows it. */
-const DISPLAYED_FIELDS = ['status', 'type', 'startDate', 'endDate'];
+import { AnswerableCard, Avatar, Button, ListRow } from '../common';
+import { AffectedShiftsNote } from '../leave/AffectedShiftsNote';
+import { LeaveDecisionButtons } from '../leave/LeaveDecisionButtons';
+import {
+  BookedDaysFact,
+  ColleaguesFact,
+  LeaveFactsSkeleton,
+  ShiftsFact,
+} from '../leave/LeaveFacts';
 
 const ANSWERS_BY_STATUS = {
   approved: { tone: 'success', icon: 'check-circle' },
@@ -22,99 +25,87 @@ const ANSWERS_BY_STATUS = {
   closed: { tone: 'muted', icon: 'minus-circle' },
 };
 
-function DecisionButtons({ entry, canApprove, onDecided }) {
-  const { t } = useTranslation();
-  const updateLeave = useUpdateLeave();
-  const pendingStatus = updateLeave.isPending && updateLeave.variables.status;
-
-  function handleStaleRecord({ current }) {
-    const message =
-      current.status === 'requested'
-        ? t('availability.leave.changedFirst')
-        : t('availability.leave.answeredFirst');
-    showToast({ type: 'info', message });
-  }
-
-  function sendDecision(status) {
-    updateLeave.mutate(
-      { id: entry.id, status, expected: pickFields(entry, DISPLAYED_FIELDS) },
-      { onSuccess: onDecided, errorHandlers: { stale_record: handleStaleRecord } },
-    );
-  }
-
+/** Never shrinks, so that an answer to this or another card does not move the buttons below it. */
+function FactsArea({ children }) {
+  const [minHeight, setMinHeight] = useState(0);
   return (
-    <ButtonRow>
-      <Button
-        compact
-        requiresConnection
-        mode="outlined"
-        disabled={pendingStatus === 'approved'}
-        loading={pendingStatus === 'declined'}
-        onPress={() => sendDecision('declined')}
-      >
-        {t('availability.leave.decline')}
-      </Button>
-      <Button
-        compact
-        requiresConnection
-        disabled={!canApprove || pendingStatus === 'declined'}
-        loading={pendingStatus === 'approved'}
-        onPress={() => sendDecision('approved')}
-      >
-        {t('availability.leave.approve')}
-      </Button>
-    </ButtonRow>
+    <View
+      style={[styles.facts, { minHeight }]}
+      onLayout={({ nativeEvent }) => setMinHeight(Math.floor(nativeEvent.layout.height))}
+    >
+      {children}
+    </View>
   );
 }
 
-/** Approve is enabled only once the card can name the shifts that the leave affects. */
-export function LeaveRequestCard({ entry }) {
+/**
+ * A leave request, listed with `useRetainedItems` on a screen that has loaded the members. Approve is
+ * enabled only once the card shows what the leave affects. Find cover then appears above it, where a
+ * second tap cannot reach.
+ */
+export function LeaveRequestCard({ entry: listedEntry }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const today = useTeamToday();
-  const affected = useAffectedShifts(entry);
-  const showApprovalToast = useLeaveApprovalToast(entry.membershipId);
-  // A list of upcoming leave drops a past request once it is decided.
-  const [unlistedStatus, setUnlistedStatus] = useState('closed');
-  const status = entry.isDeleted ? unlistedStatus : entry.status;
+  const members = useMembers().data;
+  const member = members.find(({ id }) => id === listedEntry.membershipId);
+  const { entry, facts, hasFailed, refetch } = useLeaveFacts(listedEntry, member, members);
+  const { membershipId, startDate, endDate, type, status } = entry;
   const answer = ANSWERS_BY_STATUS[status] && {
     ...ANSWERS_BY_STATUS[status],
     label: t(`availability.leave.statuses.${status}`),
   };
-  const details = [
-    t(`availability.leave.typeNames.${entry.type}`),
+  useChangeAnnouncement(answer?.label);
+  const summaryParts = [
+    formatLeaveDates(entry, today),
+    t(`availability.leave.typeNames.${type}`),
     formatLeaveLength(entry),
-    affected.shifts?.length === 0 && t('availability.leave.noShiftsAffected'),
   ];
 
-  function handleDecided(decidedEntry) {
-    if (decidedEntry.endDate < today) setUnlistedStatus(decidedEntry.status);
-    if (decidedEntry.status === 'approved') showApprovalToast(affected.shifts);
-    else showToast({ type: 'info', message: t('availability.leave.declined') });
+  function renderFacts() {
+    if (hasFailed) return <AffectedShiftsNote hasFailed refetch={refetch} />;
+    if (!facts) return <LeaveFactsSkeleton />;
+    const needsCover = status === 'approved' && facts.shifts.length > 0;
+    return (
+      <FactsArea>
+        <ShiftsFact shifts={facts.shifts} />
+        {needsCover ? (
+          <Button
+            compact
+            icon="account-search-outline"
+            onPress={() => navigation.navigate('CoverLeave', { membershipId, startDate, endDate })}
+            style={styles.coverButton}
+          >
+            {t('availability.leave.findCover')}
+          </Button>
+        ) : (
+          <>
+            <ColleaguesFact colleagues={facts.colleagues} members={members} />
+            <BookedDaysFact entry={entry} count={facts.bookedDayCount} />
+          </>
+        )}
+      </FactsArea>
+    );
   }
 
   return (
     <AnswerableCard
       answer={answer}
-      actions={
-        <DecisionButtons
-          entry={entry}
-          canApprove={Boolean(affected.shifts)}
-          onDecided={handleDecided}
-        />
-      }
+      actions={<LeaveDecisionButtons entry={entry} canApprove={facts !== null} />}
     >
       <ListRow
-        icon={ICONS_BY_LEAVE_TYPE[entry.type]}
-        iconTone={answer ? 'muted' : 'warning'}
-        title={formatLeaveDates(entry, today)}
-        subtitle={details.filter(Boolean).join(' · ')}
+        leading={<Avatar name={member.displayName} />}
+        title={member.displayName}
+        subtitle={summaryParts.join(' · ')}
         style={styles.summary}
       />
-      {['requested', 'approved'].includes(status) && <AffectedShiftsNote {...affected} />}
+      {renderFacts()}
     </AnswerableCard>
   );
 }
 
 const styles = StyleSheet.create({
   summary: { minHeight: 0, paddingHorizontal: 0, paddingVertical: 0 },
+  facts: { gap: SPACING.sm },
+  coverButton: { marginTop: 'auto' },
 });

@@ -3,19 +3,15 @@ import { useTranslation } from 'react-i18next';
 
 import { showToast } from '../../services/toast';
 
-/** Returns a function that confirms approved leave, and leads to the first of its `shifts`. */
-export function useLeaveApprovalToast(membershipId) {
+/** Returns a function that confirms approved leave, and leads on to cover for its `shifts`. */
+export function useLeaveApprovalToast() {
   const { t } = useTranslation();
   const navigation = useNavigation();
 
-  return function showApprovalToast(shifts) {
+  return function showApprovalToast({ membershipId, startDate, endDate }, shifts) {
     const action = shifts.length > 0 && {
-      actionLabel: t('availability.leave.openRoster'),
-      onAction: () =>
-        navigation.popTo('Main', {
-          screen: 'RosterTab',
-          params: { membershipId, date: shifts[0].date },
-        }),
+      actionLabel: t('availability.leave.findCover'),
+      onAction: () => navigation.navigate('CoverLeave', { membershipId, startDate, endDate }),
     };
     const message = t('availability.leave.approved', { count: shifts.length });
     showToast({ type: 'success', message, ...action });

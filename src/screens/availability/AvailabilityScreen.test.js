@@ -6,8 +6,9 @@ import {
   buildPublication,
   buildRoster,
 } from '../../../dev/testing/builders';
-import { pressInOrder } from '../../../dev/testing/interactions';
+import { pressButton, pressInOrder } from '../../../dev/testing/interactions';
 import { foregroundApp, openRoute, renderApp, settleApp } from '../../../dev/testing/renderApp';
+import { buildDateEntry } from '../../../dev/testing/schedulingBuilders';
 
 const THURSDAY_AFTERNOON = buildAvailability({ weekday: 4, from: '15:00', to: '19:00' });
 const REQUEST = buildLeave({ startDate: '2027-03-29', endDate: '2027-04-02', status: 'requested' });
@@ -18,6 +19,14 @@ function renderAsStaff(options) {
 
 function renderAsManager(options) {
   return renderApp({ route: 'StaffAvailability', params: { membershipId: 'B' }, ...options });
+}
+
+function renderLeaveAsStaff(options) {
+  return renderAsStaff({ params: { section: 'leave' }, ...options });
+}
+
+function renderLeaveAsManager(options) {
+  return renderAsManager({ params: { membershipId: 'B', section: 'leave' }, ...options });
 }
 
 /** `localDateTime` is in the phone's zone, as a picker reports it. */
@@ -58,6 +67,20 @@ describe('weekly availability', () => {
     await pressInOrder(user, 'Monday', 'Wed', 'Save');
 
     expect(server.data.availability).toMatchObject([{ weekday: 1 }, { weekday: 3 }]);
+  });
+
+  test('limits a range to term time', async () => {
+    const { user, server } = await renderAsStaff();
+    await pressInOrder(user, 'Monday');
+    fireEvent(screen.getByLabelText('Only between two dates'), 'valueChange', true);
+    await pickValue(user, 'Last day', '2027-03-26T12:00');
+
+    await pressInOrder(user, 'Save');
+
+    expect(server.data.availability).toMatchObject([
+      { startDate: '2027-03-01', endDate: '2027-03-26' },
+    ]);
+    expect(screen.getByText('1 – 26 March')).toBeOnTheScreen();
   });
 
   test('asks for at least one day', async () => {
@@ -129,9 +152,50 @@ describe('weekly availability', () => {
   });
 });
 
+describe('dates', () => {
+  const FRIDAY_OFF = buildDateEntry({ membershipId: 'B', date: '2027-03-05' });
+
+  async function selectFriday(user) {
+    await pressInOrder(user, 'Dates');
+    await user.press(screen.getByLabelText(/^Friday 5 March/));
+  }
+
+  test('a manager marks a member’s date for one shift type', async () => {
+    const { user, server } = await renderAsManager();
+    await selectFriday(user);
+
+    await pressInOrder(user, 'Rather not', 'Night', 'Save');
+
+    expect(server.data.dateAvailability).toEqual([
+      { ...FRIDAY_OFF, kind: 'undesired', shiftTypeIds: ['N'] },
+    ]);
+    expect(screen.getByText('Rather not · Night')).toBeOnTheScreen();
+  });
+
+  test('clears a marked date', async () => {
+    const { user, server } = await renderAsStaff({ dateAvailability: [FRIDAY_OFF] });
+    await selectFriday(user);
+
+    await pressInOrder(user, 'Clear');
+
+    expect(server.data.dateAvailability).toEqual([]);
+  });
+
+  test('shows what a manager saved first, and keeps the selection', async () => {
+    const { user, server } = await renderAsStaff();
+    await selectFriday(user);
+    server.data.dateAvailability.push(FRIDAY_OFF);
+
+    await pressInOrder(user, 'Would like', 'Save');
+
+    expect(screen.getByLabelText('Friday 5 March, Can’t work')).toBeChecked();
+    expect(screen.getByText(/^Someone else changed this first/)).toBeOnTheScreen();
+  });
+});
+
 describe('leave, for staff', () => {
   test('requests the chosen dates', async () => {
-    const { user, server } = await renderAsStaff();
+    const { user, server } = await renderLeaveAsStaff();
     await pressInOrder(user, 'Request leave');
     await pickValue(user, 'First day', '2027-03-29T00:00');
     await pickValue(user, 'Last day', '2027-04-02T23:59');
@@ -143,7 +207,7 @@ describe('leave, for staff', () => {
   });
 
   test('moves the last day when the first day passes it', async () => {
-    const { user } = await renderAsStaff();
+    const { user } = await renderLeaveAsStaff();
     await pressInOrder(user, 'Request leave');
 
     await pickValue(user, 'First day', '2027-05-14T12:00');
@@ -152,7 +216,7 @@ describe('leave, for staff', () => {
   });
 
   test('points out an overlap with other leave', async () => {
-    const { user } = await renderAsStaff({ leave: [REQUEST] });
+    const { user } = await renderLeaveAsStaff({ leave: [REQUEST] });
     await pressInOrder(user, 'Request leave');
 
     await pickValue(user, 'First day', '2027-04-02T12:00');
@@ -162,7 +226,7 @@ describe('leave, for staff', () => {
 
   test('names the user’s published shifts on the chosen dates', async () => {
     const publications = [buildPublication({ rows: { B: '-NNN', C: 'MMMM' } })];
-    const { user } = await renderAsStaff({ publications });
+    const { user } = await renderLeaveAsStaff({ publications });
     await pressInOrder(user, 'Request leave');
 
     await pickValue(user, 'Last day', '2027-03-03T12:00');
@@ -171,7 +235,7 @@ describe('leave, for staff', () => {
   });
 
   test('creates one entry when the form is edited after a lost response', async () => {
-    const { user, server } = await renderAsStaff();
+    const { user, server } = await renderLeaveAsStaff();
     server.loseNextResponse('createLeave');
     await pressInOrder(user, 'Request leave', 'Send request');
     await foregroundApp();
@@ -183,7 +247,7 @@ describe('leave, for staff', () => {
   });
 
   test('names the limit of a request that is too long', async () => {
-    const { user, server } = await renderAsStaff();
+    const { user, server } = await renderLeaveAsStaff();
     const limit = { name: 'leave_days', maximum: 400 };
     server.failNext('createLeave', { status: 422, code: 'limit_exceeded', limit });
 
@@ -192,8 +256,17 @@ describe('leave, for staff', () => {
     expect(screen.getByText('Leave can last up to 400 days.')).toBeOnTheScreen();
   });
 
+  test('names the entry that a refused request overlaps', async () => {
+    const { user, server } = await renderLeaveAsStaff();
+    server.failNext('createLeave', { status: 409, code: 'leave_overlap', leave: buildLeave() });
+
+    await pressInOrder(user, 'Request leave', 'Send request');
+
+    expect(screen.getByText('This overlaps the annual leave on 1 March.')).toBeOnTheScreen();
+  });
+
   test('withdraws a request', async () => {
-    const { user, server } = await renderAsStaff({ leave: [REQUEST] });
+    const { user, server } = await renderLeaveAsStaff({ leave: [REQUEST] });
 
     await pressInOrder(user, '29 Mar – 2 Apr', 'Withdraw');
 
@@ -201,7 +274,7 @@ describe('leave, for staff', () => {
   });
 
   test('offers no Keep while the withdrawal is being sent', async () => {
-    const { user, server } = await renderAsStaff({ leave: [REQUEST] });
+    const { user, server } = await renderLeaveAsStaff({ leave: [REQUEST] });
     server.holdNextResponse('deleteLeave');
 
     await pressInOrder(user, '29 Mar – 2 Apr', 'Withdraw');
@@ -210,7 +283,7 @@ describe('leave, for staff', () => {
   });
 
   test('explains a withdrawal that came after the decision', async () => {
-    const { user, server } = await renderAsStaff({ leave: [REQUEST] });
+    const { user, server } = await renderLeaveAsStaff({ leave: [REQUEST] });
     server.failNext('deleteLeave', { status: 403, code: 'forbidden' });
 
     await pressInOrder(user, '29 Mar – 2 Apr', 'Withdraw');
@@ -219,17 +292,17 @@ describe('leave, for staff', () => {
   });
 
   test('shows a decision when the tab is opened again', async () => {
-    const { server } = await renderAsStaff({ leave: [REQUEST] });
+    const { server } = await renderLeaveAsStaff({ leave: [REQUEST] });
     await openRoute('MyShiftsTab');
     server.data.leave[0].status = 'approved';
 
-    await openRoute('AvailabilityTab');
+    await pressButton('Availability');
 
     expect(screen.getByText('Approved')).toBeOnTheScreen();
   });
 
   test('offers no action on approved leave', async () => {
-    await renderAsStaff({ leave: [{ ...REQUEST, status: 'approved' }] });
+    await renderLeaveAsStaff({ leave: [{ ...REQUEST, status: 'approved' }] });
 
     expect(screen.getByText('Approved')).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: /29 Mar/ })).toBeNull();
@@ -237,7 +310,7 @@ describe('leave, for staff', () => {
 
   test('shows past leave, with its year, only on request', async () => {
     const leave = [buildLeave({ startDate: '2026-05-14', endDate: '2026-05-14' })];
-    const { user } = await renderAsStaff({ leave });
+    const { user } = await renderLeaveAsStaff({ leave });
     expect(screen.getByText('No upcoming leave')).toBeOnTheScreen();
 
     await pressInOrder(user, 'Show past');
@@ -246,7 +319,7 @@ describe('leave, for staff', () => {
   });
 
   test('cannot be requested offline', async () => {
-    const { server } = await renderAsStaff();
+    const { server } = await renderLeaveAsStaff();
 
     server.setReachable(false);
     await foregroundApp();
@@ -257,13 +330,14 @@ describe('leave, for staff', () => {
 
 describe('for a manager', () => {
   test('shows only their own entries on their own screen', async () => {
-    await renderApp({
+    const { user } = await renderApp({
       route: 'Availability',
       availability: [THURSDAY_AFTERNOON],
       leave: [REQUEST],
     });
 
     expect(screen.getAllByText('Available')).toHaveLength(7);
+    await pressInOrder(user, 'Leave');
     expect(screen.getByText('No upcoming leave')).toBeOnTheScreen();
   });
 
@@ -295,7 +369,9 @@ describe('for a manager', () => {
   });
 
   test('reverses a decision', async () => {
-    const { user, server } = await renderAsManager({ leave: [{ ...REQUEST, status: 'declined' }] });
+    const { user, server } = await renderLeaveAsManager({
+      leave: [{ ...REQUEST, status: 'declined' }],
+    });
 
     await pressInOrder(user, '29 Mar – 2 Apr', 'Approved', 'Save');
 
@@ -303,7 +379,7 @@ describe('for a manager', () => {
   });
 
   test('changing the type keeps an approval that another manager gave meanwhile', async () => {
-    const { user, server } = await renderAsManager({ leave: [REQUEST] });
+    const { user, server } = await renderLeaveAsManager({ leave: [REQUEST] });
     await pressInOrder(user, '29 Mar – 2 Apr');
     server.data.leave[0].status = 'approved';
 
@@ -312,8 +388,34 @@ describe('for a manager', () => {
     expect(server.data.leave).toMatchObject([{ type: 'other', status: 'approved' }]);
   });
 
+  test('sets the hours of leave', async () => {
+    const { user, server } = await renderLeaveAsManager({ leave: [REQUEST] });
+    await pressInOrder(user, '29 Mar – 2 Apr');
+    fireEvent(screen.getByLabelText('Set the hours yourself'), 'valueChange', true);
+    fireEvent.changeText(screen.getByLabelText('Hours'), '34,5');
+
+    await pressInOrder(user, 'Save');
+
+    expect(server.data.leave).toMatchObject([{ hours: 34.5, hasCustomHours: true }]);
+  });
+
+  test('leaves default hours to the server when the dates change', async () => {
+    const { user, server } = await renderLeaveAsManager({ leave: [REQUEST] });
+    await pressInOrder(user, '29 Mar – 2 Apr');
+    await pickValue(user, 'Last day', '2027-03-30T12:00');
+
+    await pressInOrder(user, 'Save');
+
+    expect(server.getRequests('updateLeave')[0].body).toEqual({
+      endDate: '2027-03-30',
+      expected: { endDate: '2027-04-02' },
+    });
+  });
+
   test('deletes leave after a confirmation', async () => {
-    const { user, server } = await renderAsManager({ leave: [{ ...REQUEST, status: 'approved' }] });
+    const { user, server } = await renderLeaveAsManager({
+      leave: [{ ...REQUEST, status: 'approved' }],
+    });
 
     await pressInOrder(user, '29 Mar – 2 Apr', 'Delete', 'Delete');
 

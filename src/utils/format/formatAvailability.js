@@ -3,6 +3,7 @@ import { isSameMonth } from 'date-fns/isSameMonth';
 import { isSameYear } from 'date-fns/isSameYear';
 import i18next from 'i18next';
 
+import { groupBy } from '../collections';
 import { countDaysBetween, parseDate } from '../time/dates';
 import {
   formatDate,
@@ -19,7 +20,7 @@ export function isWholeDay({ from, to }) {
   return from === WHOLE_DAY.from && to === WHOLE_DAY.to;
 }
 
-/** "Unavailable Monday, part of Thursday", or null when no range is of that kind. */
+/** "Unavailable Monday, part of Thursday, some Fridays", or null when no range is of that kind. */
 export function formatUnavailability(ranges) {
   const dayTexts = WEEKDAYS_FROM_MONDAY.flatMap((weekday) => {
     const dayRanges = ranges.filter(
@@ -27,7 +28,9 @@ export function formatUnavailability(ranges) {
     );
     if (dayRanges.length === 0) return [];
     const day = formatWeekday(weekday);
-    return dayRanges.some(isWholeDay) ? day : i18next.t('availability.partOfDay', { day });
+    const undatedRanges = dayRanges.filter(({ startDate, endDate }) => !startDate && !endDate);
+    if (undatedRanges.length === 0) return i18next.t('availability.someDays', { day });
+    return undatedRanges.some(isWholeDay) ? day : i18next.t('availability.partOfDay', { day });
   });
   if (dayTexts.length === 0) return null;
   return i18next.t('availability.unavailableDays', { days: dayTexts.join(', ') });
@@ -61,4 +64,27 @@ export function formatDateList(dates) {
 export function formatLeaveLength({ startDate, endDate }) {
   const count = countDaysBetween(startDate, endDate) + 1;
   return i18next.t('availability.leave.dayCount', { count });
+}
+
+/** Returns a line such as "Night: Tue 2 and Wed 3 March" for each type among `shifts`. */
+export function formatShiftDates(shifts) {
+  return [...groupBy(shifts, ({ shiftType }) => shiftType?.name)].map(([name, namedShifts]) =>
+    i18next.t('availability.leave.affectedShifts', {
+      name,
+      dates: formatDateList(namedShifts.map(({ date }) => date)),
+    }),
+  );
+}
+
+/** "12 Apr – 21 Jul", "From 12 April", "Until 21 July", "Ended 21 July", or null for an undated range. */
+export function formatRangeDates({ startDate, endDate }, today) {
+  const formatLimit = (key, date) =>
+    i18next.t(`availability.dateLimit.${key}`, {
+      date: formatLeaveDates({ startDate: date, endDate: date }, today),
+    });
+  if (!endDate) return startDate ? formatLimit('from', startDate) : null;
+  if (endDate < today) return formatLimit('ended', endDate);
+  return startDate
+    ? formatLeaveDates({ startDate, endDate }, today)
+    : formatLimit('until', endDate);
 }

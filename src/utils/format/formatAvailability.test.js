@@ -1,5 +1,10 @@
 import '../../i18n';
-import { formatDateList, formatLeaveDates, formatUnavailability } from './formatAvailability';
+import {
+  formatDateList,
+  formatLeaveDates,
+  formatRangeDates,
+  formatUnavailability,
+} from './formatAvailability';
 
 test.each([
   ['2027-03-08', '2027-03-14', '8 – 14 March'],
@@ -21,4 +26,22 @@ test('leaves preferred ranges out of the unavailability summary', () => {
   const ranges = [{ weekday: 1, from: '07:00', to: '15:00', kind: 'preferred' }];
 
   expect(formatUnavailability(ranges)).toBeNull();
+});
+
+test('summarises a dated range as some of its weekdays', () => {
+  const range = { weekday: 1, from: '00:00', to: '00:00', kind: 'unavailable' };
+
+  expect(formatUnavailability([{ ...range, endDate: '2027-07-21' }])).toBe(
+    'Unavailable some Mondays',
+  );
+});
+
+test.each([
+  [null, null, null],
+  ['2027-04-12', '2027-07-21', '12 Apr – 21 Jul'],
+  ['2027-04-12', null, 'From 12 April'],
+  [null, '2027-03-01', 'Until 1 March'],
+  ['2027-01-04', '2027-02-28', 'Ended 28 February'],
+])('formats a weekly range from %s to %s as %j on 1 March', (startDate, endDate, expected) => {
+  expect(formatRangeDates({ startDate, endDate }, '2027-03-01')).toBe(expected);
 });

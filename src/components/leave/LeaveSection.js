@@ -5,6 +5,7 @@ import { useLeave } from '../../hooks/availability/leave';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { formatLeaveDates, formatLeaveLength } from '../../utils/format/formatAvailability';
+import { formatHours } from '../../utils/format/formatHours';
 import { Button, ListCard, ListRow, Pill, QueryState, SectionHeader } from '../common';
 import { ICONS_BY_LEAVE_TYPE } from '../roster/LeaveTile';
 import { DeleteLeaveDialog } from './DeleteLeaveDialog';
@@ -14,12 +15,17 @@ const TONES_BY_STATUS = { requested: 'warning', approved: 'success', declined: '
 
 function LeaveRow({ entry, today, onPress }) {
   const { t } = useTranslation();
-  const { type, status } = entry;
+  const { type, status, hours } = entry;
+  const details = [
+    t(`availability.leave.types.${type}`),
+    formatLeaveLength(entry),
+    hours > 0 && formatHours(hours),
+  ];
   return (
     <ListRow
       icon={ICONS_BY_LEAVE_TYPE[type]}
       title={formatLeaveDates(entry, today)}
-      subtitle={`${t(`availability.leave.types.${type}`)} · ${formatLeaveLength(entry)}`}
+      subtitle={details.filter(Boolean).join(' · ')}
       trailing={
         <Pill tone={TONES_BY_STATUS[status]} label={t(`availability.leave.statuses.${status}`)} />
       }

@@ -8,7 +8,7 @@ import { isDateInRange } from '../../utils/time/dates';
 import { showToast } from '../../services/toast';
 import { Button } from '../common';
 import { AffectedShiftsNote } from './AffectedShiftsNote';
-import { FormSheet } from './FormSheet';
+import { FormSheet } from '../availability/FormSheet';
 import { LeaveFields } from './LeaveFields';
 import { LeaveOverlapNote } from './LeaveOverlapNote';
 
@@ -48,7 +48,9 @@ export function LeaveRequestSheet({ membershipId, onDismiss }) {
       }
     >
       <LeaveFields form={form} />
-      {!createLeave.isPending && <LeaveOverlapNote entry={{ membershipId, ...dateRange }} />}
+      {!createLeave.isPending && !form.formState.errors.endDate && (
+        <LeaveOverlapNote entry={{ membershipId, ...dateRange }} />
+      )}
       <AffectedShiftsNote shifts={affectedShifts} />
     </FormSheet>
   );

@@ -3,16 +3,17 @@ import { useTranslation } from 'react-i18next';
 
 import { formatLeaveLength } from '../../utils/format/formatAvailability';
 import { DateField } from '../common';
-import { SegmentedField } from './SegmentedField';
+import { SegmentedField } from '../availability/SegmentedField';
 
 const LEAVE_TYPES = ['annual', 'sick', 'other'];
 
 /** The `type`, `startDate` and `endDate` of `form`. */
-export function LeaveFields({ form: { control, getValues, setValue } }) {
+export function LeaveFields({ form: { control, clearErrors, getValues, setValue } }) {
   const { t } = useTranslation();
   const { startDate, endDate } = useWatch({ control });
 
   function handleStartDateChange({ target: { value } }) {
+    clearErrors('endDate');
     if (getValues('endDate') < value) setValue('endDate', value, { shouldDirty: true });
   }
 

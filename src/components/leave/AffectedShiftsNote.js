@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
-import { groupBy } from '../../utils/collections';
-import { formatDateList } from '../../utils/format/formatAvailability';
+import { formatShiftDates } from '../../utils/format/formatAvailability';
 import { Button, Note, ToneText } from '../common';
 
 /** Names the `shifts` that approved leave would conflict with, or offers to `refetch` them. */
@@ -25,12 +24,9 @@ export function AffectedShiftsNote({ shifts, hasFailed, refetch }) {
 
   return (
     <Note tone="warning" title={t('availability.leave.affectedTitle', { count: shifts.length })}>
-      {[...groupBy(shifts, ({ shiftType }) => shiftType?.name)].map(([name, namedShifts]) => (
-        <ToneText key={name} tone="warning" variant="bodyMedium">
-          {t('availability.leave.affectedShifts', {
-            name,
-            dates: formatDateList(namedShifts.map(({ date }) => date)),
-          })}
+      {formatShiftDates(shifts).map((line) => (
+        <ToneText key={line} tone="warning" variant="bodyMedium">
+          {line}
         </ToneText>
       ))}
     </Note>
