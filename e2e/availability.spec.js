@@ -1,5 +1,5 @@
 import { addCalendarDays } from '../src/utils/time/dates';
-import { formatDate } from '../src/utils/format/formatDates';
+import { formatDate, formatLongDate } from '../src/utils/format/formatDates';
 import {
   createRoster,
   createTeam,
@@ -10,7 +10,7 @@ import {
   test,
 } from './support';
 import { expectCell, getCell } from './support/rosterGrid';
-import { closeSheet, getRow, openStaffDetail, pickDate } from './support/staff';
+import { getRow, openStaffDetail, pickDate } from './support/staff';
 
 test('a leave request is approved and shades the grid', async ({ openApp }) => {
   const team = await createTeam({ staffNames: ['Ben Carter'] });
@@ -22,13 +22,14 @@ test('a leave request is approved and shades the grid', async ({ openApp }) => {
     endDate: addCalendarDays(startDate, 1),
   });
   const page = await openApp(team.manager, team);
-  await openTab(page, 'Staff, 1 leave request');
+  await openTab(page, 'Staff, 1 request');
   await getRow(page, 'Leave request').click();
   await expect(page.getByText(`Morning: ${formatDate(startDate)}`)).toBeVisible();
 
   await pressButton(page, 'Approve');
-  await pressButton(page, 'Show');
-  await closeSheet(page);
+  await expect(page.getByRole('button', { name: 'Find cover' })).toBeVisible();
+  await pressButton(page, 'Back');
+  await openTab(page, 'Roster');
 
   await expectCell(page, 'Ben', 'Tuesday', 'on annual leave');
   await expectCell(page, 'Ben', 'Monday', 'conflicts with leave');
@@ -64,6 +65,26 @@ test('a day that staff mark as unavailable warns the manager', async ({ openApp 
   await getRow(staffPage, 'Monday').click();
   await pressButton(staffPage, 'Save');
   await expect(getRow(staffPage, 'Monday')).toContainText('Unavailable all day');
+
+  const page = await openApp(team.manager, team);
+  await expect(getCell(page, 'Ben', 'Monday')).toHaveAccessibleName(/warning$/);
+  await expectCell(page, 'Ben', 'Tuesday', 'Morning');
+});
+
+test('a date that staff cannot work warns the manager', async ({ openApp }) => {
+  const team = await createTeam({ staffNames: ['Ben Carter'] });
+  const { startDate } = await createRoster(team, { rows: { Ben: 'MM' } });
+  const staffPage = await openApp(team.staff[0], team);
+  await openTab(staffPage, 'Availability');
+  await staffPage.getByRole('radio', { name: 'Dates' }).click();
+  const nextMonthButton = staffPage.getByRole('button', { name: 'Next month' });
+  const dateCheckbox = staffPage.getByRole('checkbox', { name: formatLongDate(startDate) });
+  await nextMonthButton.waitFor();
+  if ((await dateCheckbox.count()) === 0) await nextMonthButton.click();
+
+  await dateCheckbox.click();
+  await pressButton(staffPage, 'Save');
+  await expect(dateCheckbox).toHaveAccessibleName(/Can’t work$/);
 
   const page = await openApp(team.manager, team);
   await expect(getCell(page, 'Ben', 'Monday')).toHaveAccessibleName(/warning$/);

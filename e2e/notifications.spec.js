@@ -46,14 +46,15 @@ test('a publish in another team notifies staff, and a tap opens its My Shifts', 
   await expect(page.getByRole('tab', { name: 'My Shifts', selected: true })).toBeVisible();
 });
 
-test('a tap on a leave request opens that member, ready to approve', async ({ openApp }) => {
+test('a tap on a leave request opens it in Requests, ready to approve', async ({ openApp }) => {
   const team = await createTeam({ staffNames: STAFF_NAMES });
   const page = await openAppWithPermission(openApp, team.manager, team);
   await requestLeave(team, getNextMonday());
 
   await tapNotification(page, await receiveNotification(page));
 
-  await expect(page.getByRole('heading', { name: 'Ben Carter' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Requests' })).toBeVisible();
+  await expect(page.getByText('Ben Carter', { exact: true })).toBeVisible();
   await expect(page.getByRole('button', { name: 'Approve' })).toBeEnabled();
 });
 

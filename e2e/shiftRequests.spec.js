@@ -32,7 +32,7 @@ function openShiftRequests(page) {
 
 async function openApprovals(openApp, team) {
   const page = await openApp(team.manager, team);
-  await pressButton(page, /shift requests? to approve$/);
+  await pressButton(page, /^Requests, \d+ waiting$/);
   return page;
 }
 

@@ -1,4 +1,6 @@
 import { addCalendarDays } from '../../src/utils/time/dates';
+import { listMonths } from '../../src/utils/time/months';
+import { getToday } from '../../src/utils/time/timeZones';
 import {
   captureFormScenes,
   captureLoadingAndErrorScenes,
@@ -29,6 +31,9 @@ const LEAVE = [
 
 async function createTeamWithAvailability() {
   const team = await createTeam({ staffNames: ['Farid Haddad'] });
+  await team.manager.request('PATCH', `/teams/${team.id}/members/${team.members.Farid.id}`, {
+    weeklyHoursTarget: 37.5,
+  });
   for (const range of RANGES) await createMemberRecord(team, 'Farid', 'availability', range);
   for (const { offsetDays, dayCount, ...fields } of LEAVE) {
     const startDate = addCalendarDays(getNextMonday(), offsetDays);
@@ -80,6 +85,7 @@ test('availability: manager', async ({ openApp }) => {
 
   await openStaffDetail(page, 'Farid Haddad');
   await getRow(page, 'Availability and leave').click();
+  await page.getByRole('radio', { name: 'Leave' }).click();
   await pressButton(page, 'Show past');
   await captureOnlineAndOfflineScenes(page, 'member');
   await pressButton(page, 'Add leave');
@@ -103,4 +109,44 @@ test('answered leave request', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Approve' }).first().click();
   await expect(page.getByText('Approved', { exact: true })).toBeVisible();
   await captureScene(page, 'leave-answered');
+});
+
+test('dates, term time and leave hours', async ({ openApp }) => {
+  const team = await createTeamWithAvailability();
+  const [, nextMonth] = listMonths(getToday(team.timeZone), 2);
+  const getDate = (day) => addCalendarDays(`${nextMonth}-01`, day - 1);
+  const markDays = (days, kind, shiftTypeIds = []) =>
+    team.manager.request('PATCH', `/teams/${team.id}/date-availability`, {
+      membershipId: team.members.Farid.id,
+      value: { kind, shiftTypeIds },
+      dates: days.map((day) => ({ date: getDate(day) })),
+    });
+  await markDays([5], 'unavailable');
+  await markDays([12, 13], 'undesired', [team.shiftTypes.N.id]);
+  await markDays([17], 'preferred');
+  const dateRange = { startDate: getDate(22), endDate: getDate(25) };
+  await createMemberRecord(team, 'Farid', 'leave', { ...dateRange, type: 'sick' });
+  const page = await openApp(team.manager, team);
+  await openStaffDetail(page, 'Farid Haddad');
+  await getRow(page, 'Availability and leave').click();
+
+  await getRow(page, 'Tuesday').click();
+  await page.getByRole('switch', { name: 'Only between two dates' }).click();
+  await captureScene(page, 'term-time');
+  await pressButton(page.getByRole('dialog'), 'Save');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await captureScene(page, 'term-time-saved');
+
+  await page.getByRole('radio', { name: 'Dates' }).click();
+  await pressButton(page, 'Next month');
+  await captureScene(page, 'dates');
+  await page.getByRole('checkbox', { name: / 26 / }).click();
+  await page.getByRole('checkbox', { name: / 27 / }).click();
+  await captureScene(page, 'dates-selected');
+
+  await page.getByRole('radio', { name: 'Leave' }).click();
+  await captureScene(page, 'leave');
+  await getRow(page, 'Requested').click();
+  await page.getByRole('switch', { name: 'Set the hours yourself' }).click();
+  await captureScene(page, 'leave-hours');
 });

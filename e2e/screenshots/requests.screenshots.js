@@ -89,7 +89,7 @@ test('requests for a manager with no publish left', async ({ openApp }) => {
   await createShiftRequest(chloe, ward, { kind: 'claim', dayIndex: 5, shift: 'M' });
 
   const page = await openApp(ward.team.manager, ward.team);
-  await pressButton(page, '2 shift requests to approve');
+  await pressButton(page, 'Requests, 2 waiting');
   const approveButton = page.getByRole('button', { name: 'Approve and publish' }).first();
   await expect(approveButton).toBeVisible();
   await captureOnlineAndOfflineScenes(page, 'manager');
@@ -107,7 +107,7 @@ test('competing claims, approved with a swap as one version', async ({ openApp }
   }
 
   const page = await openApp(ward.team.manager, ward.team);
-  await pressButton(page, '3 shift requests to approve');
+  await pressButton(page, 'Requests, 3 waiting');
   await expect(page.getByRole('button', { name: 'Approve several' })).toBeEnabled();
   await captureScene(page, 'competing-claims');
   await pressButton(page, 'Approve several');
@@ -153,7 +153,7 @@ test('an approval', async ({ openApp }) => {
   const page = await openApp(ward.team.manager, ward.team);
   await captureLoadingAndErrorScenes(page, 'approval', '**/availability', async () => {
     await openTab(page, 'Team');
-    await openShiftRequests(page);
+    await pressButton(page, /^Requests/);
     await expect(page.getByText('Chloe claimed a shift')).toBeVisible();
   });
   await captureWriteScenes(page, 'approval', 'Approve and publish');
@@ -185,7 +185,7 @@ test('approvals that are blocked by leave or by the draft', async ({ openApp }) 
   });
 
   const page = await openApp(team.manager, team);
-  await pressButton(page, '2 shift requests to approve');
+  await pressButton(page, 'Requests, 2 waiting');
   await expect(page.getByText('This no longer fits your draft')).toBeVisible();
   await captureScene(page, 'manager-stale');
   await page.getByRole('button', { name: 'Decline' }).last().scrollIntoViewIfNeeded();

@@ -51,5 +51,5 @@ test('badges the Staff tab with the leave requests of active members', async () 
     ],
   });
 
-  expect(screen.getByLabelText('Staff, 1 leave request')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Staff, 1 request')).toBeOnTheScreen();
 });

@@ -6,8 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '../components/common';
 import { COMPACT_FONT_SCALE_LIMIT, SIZES, SPACING } from '../constants/theme';
-import { useCurrentLeave } from '../hooks/availability/leave';
-import { useMembers } from '../hooks/staff/members';
+import { useRequestCount } from '../hooks/requests/useRequestCount';
 import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
 import { MyShiftsScreen } from '../screens/myShifts/MyShiftsScreen';
 import { PublishedRosterScreen } from '../screens/roster/PublishedRosterScreen';
@@ -102,24 +101,15 @@ function TabNavigator({ tabs, optionsByName = {} }) {
   );
 }
 
-function useLeaveRequestCount() {
-  const { data: leave = [] } = useCurrentLeave();
-  const { data: members = [] } = useMembers();
-  const activeMemberIds = new Set(members.filter(({ active }) => active).map(({ id }) => id));
-  return leave.filter(
-    ({ status, membershipId }) => status === 'requested' && activeMemberIds.has(membershipId),
-  ).length;
-}
-
 export function ManagerTabs() {
   const { t } = useTranslation();
-  const count = useLeaveRequestCount();
-  const leaveBadgeOptions = count > 0 && {
+  const count = useRequestCount();
+  const badgeOptions = count > 0 && {
     tabBarBadge: count,
     tabBarAccessibilityLabel: t('common.tabs.staffWithRequests', { count }),
   };
 
-  return <TabNavigator tabs={MANAGER_TABS} optionsByName={{ StaffTab: leaveBadgeOptions }} />;
+  return <TabNavigator tabs={MANAGER_TABS} optionsByName={{ StaffTab: badgeOptions }} />;
 }
 
 export function StaffTabs() {

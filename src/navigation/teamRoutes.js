@@ -2,7 +2,7 @@ import { AvailabilityScreen } from '../screens/availability/AvailabilityScreen';
 import { StaffAvailabilityScreen } from '../screens/availability/StaffAvailabilityScreen';
 import { MyShiftsScreen } from '../screens/myShifts/MyShiftsScreen';
 import { ShiftDetailScreen } from '../screens/myShifts/ShiftDetailScreen';
-import { ShiftRequestsScreen } from '../screens/requests/ShiftRequestsScreen';
+import { RequestsScreen } from '../screens/requests/RequestsScreen';
 import { SwapShiftScreen } from '../screens/requests/SwapShiftScreen';
 import { AcknowledgmentsScreen } from '../screens/review/AcknowledgmentsScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
@@ -31,7 +31,7 @@ export const TEAM_ROUTES = [
   { name: 'StaffAvailability', component: StaffAvailabilityScreen },
   { name: 'MyShifts', component: MyShiftsScreen },
   { name: 'ShiftDetail', component: ShiftDetailScreen },
-  { name: 'ShiftRequests', component: ShiftRequestsScreen },
+  { name: 'Requests', component: RequestsScreen },
   { name: 'SwapShift', component: SwapShiftScreen },
   { name: 'Acknowledgments', component: AcknowledgmentsScreen },
   { name: 'Review', component: ReviewScreen },

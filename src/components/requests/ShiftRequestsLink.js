@@ -39,7 +39,7 @@ export function ShiftRequestsLink({ showsTeam }) {
           )
         }
         subtitle={summaries.filter(Boolean).join(' · ') || t('requests.link.hint')}
-        onPress={() => navigation.navigate('ShiftRequests')}
+        onPress={() => navigation.navigate('Requests')}
       />
     </ListCard>
   );

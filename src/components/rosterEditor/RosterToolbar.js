@@ -5,8 +5,7 @@ import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native'
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
-import { useShiftRequests } from '../../hooks/requests/shiftRequests';
-import { isAwaitingApproval } from '../../scheduling/requests/shiftRequests';
+import { useRequestCount } from '../../hooks/requests/useRequestCount';
 import { Pill } from '../common';
 import { ViewSwitch } from '../roster/ViewSwitch';
 import { RosterStatusPill } from './RosterStatusPill';
@@ -26,19 +25,18 @@ function AcknowledgmentsPill({ roster: { publicationId, acknowledgedCount, recip
   );
 }
 
-function ShiftRequestsPill() {
+function RequestsPill() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { data: shiftRequests = [] } = useShiftRequests();
-  const count = shiftRequests.filter(isAwaitingApproval).length;
+  const count = useRequestCount();
   if (count === 0) return null;
   return (
     <Pill
       tone="error"
-      icon="swap-horizontal"
+      icon="inbox-outline"
       label={String(count)}
-      aria-label={t('roster.status.requests', { count })}
-      onPress={() => navigation.navigate('ShiftRequests')}
+      aria-label={t('inbox.button', { count })}
+      onPress={() => navigation.navigate('Requests')}
       style={styles.pill}
     />
   );
@@ -76,7 +74,7 @@ export function RosterToolbar({ roster, mode, onViewChange }) {
           <RosterStatusPill status={status} version={version} changeCount={changeCount} />
         )}
         {showsLinks && version > 0 && <AcknowledgmentsPill roster={roster} />}
-        {showsLinks && <ShiftRequestsPill />}
+        {showsLinks && <RequestsPill />}
       </ScrollView>
       {showsLinks && (
         <ViewSwitch

@@ -1,17 +1,12 @@
 import { useIsFocused } from '@react-navigation/native';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { useLinkSuggestionStore } from '../../stores/linkSuggestionStore';
-import { findLinkSuggestions } from '../../utils/names/nameMatching';
+import { useLinkSuggestions } from '../../hooks/staff/useLinkSuggestions';
 import { AnswerArea, Button, ButtonRow, Note } from '../common';
 import { LinkDialog } from './LinkDialog';
-
-function getSuggestionKey({ nameOnlyMember, joinedMember }) {
-  return `${nameOnlyMember.id} ${joinedMember.id}`;
-}
 
 function SuggestionNote({ suggestion, isDismissed, onDismiss, onAccept }) {
   const { t } = useTranslation();
@@ -49,17 +44,14 @@ function SuggestionNote({ suggestion, isDismissed, onDismiss, onAccept }) {
  * dismissed pair stays until the screen loses focus, so that a second tap cannot dismiss the next.
  */
 export function LinkSuggestion({ members }) {
-  const { dismissedKeys, dismissSuggestion } = useLinkSuggestionStore();
+  const { suggestions, dismissSuggestion } = useLinkSuggestions(members);
   const [retainedSuggestions, setRetainedSuggestions] = useState([]);
   const [confirmingSuggestion, setConfirmingSuggestion] = useState(null);
-  const suggestions = useMemo(() => findLinkSuggestions(members), [members]);
-  const nextSuggestion = suggestions.find(
-    (pair) => !dismissedKeys.includes(getSuggestionKey(pair)),
-  );
+  const [nextSuggestion] = suggestions;
   if (!useIsFocused() && retainedSuggestions.length > 0) setRetainedSuggestions([]);
 
   function handleDismiss(suggestion) {
-    dismissSuggestion(getSuggestionKey(suggestion));
+    dismissSuggestion(suggestion.id);
     setRetainedSuggestions([...retainedSuggestions, suggestion]);
   }
 
@@ -67,7 +59,7 @@ export function LinkSuggestion({ members }) {
     <>
       {[...retainedSuggestions, nextSuggestion].filter(Boolean).map((suggestion) => (
         <SuggestionNote
-          key={getSuggestionKey(suggestion)}
+          key={suggestion.id}
           suggestion={suggestion}
           isDismissed={suggestion !== nextSuggestion}
           onDismiss={() => handleDismiss(suggestion)}

@@ -19,7 +19,7 @@ import {
 } from '../common';
 import { AvailabilityRow } from './AvailabilityRow';
 import { ContractFields } from './ContractFields';
-import { LeaveRequestCard } from './LeaveRequestCard';
+import { LeaveRequestCard } from '../leave/LeaveRequestCard';
 import { LinkRow } from './LinkRow';
 import { MembershipMenu } from './MembershipMenu';
 import { PatternRow } from './PatternRow';

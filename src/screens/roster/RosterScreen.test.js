@@ -92,7 +92,7 @@ describe('status', () => {
 
     await renderRoster({ shiftRequests });
 
-    expect(screen.getByLabelText('1 shift request to approve')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Requests, 1 waiting')).toBeOnTheScreen();
   });
 
   test('an edit that failed to send can be retried from the status line', async () => {

@@ -208,7 +208,8 @@ describe('leave request', () => {
   test('says when no shift is affected', async () => {
     await renderDetail(BEN, { leave });
 
-    expect(screen.getByText('Annual leave · 3 days · no shifts affected')).toBeOnTheScreen();
+    expect(screen.getByText('2 – 4 March · Annual leave · 3 days')).toBeOnTheScreen();
+    expect(screen.getByText('No shifts to cover')).toBeOnTheScreen();
   });
 
   test('names the affected shifts before the decision', async () => {
@@ -227,14 +228,14 @@ describe('leave request', () => {
     expect(screen.getByLabelText('Approve')).toBeDisabled();
   });
 
-  test('leads to the first affected cell after approval', async () => {
+  test('leads on to cover after approval', async () => {
     const { user } = await renderDetail(BEN, { leave, rosters });
 
-    await pressInOrder(user, 'Approve', 'Show');
+    await pressInOrder(user, 'Approve', 'Find cover');
 
     expect(getCurrentRoute()).toMatchObject({
-      name: 'RosterTab',
-      params: { membershipId: 'B', date: '2027-03-02' },
+      name: 'CoverLeave',
+      params: { membershipId: 'B', startDate: '2027-03-02', endDate: '2027-03-04' },
     });
   });
 });

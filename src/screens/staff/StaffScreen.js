@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { IconButton, QueryRefreshControl, Screen } from '../../components/common';
+import { RequestsButton } from '../../components/inbox/RequestsButton';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { StaffList } from '../../components/staff/StaffList';
 import { useCurrentLeave } from '../../hooks/availability/leave';
@@ -29,6 +30,7 @@ export function StaffScreen({ navigation }) {
     <Screen
       scrollable={false}
       queries={queries}
+      leading={<RequestsButton />}
       actions={
         <>
           <IconButton

@@ -4,29 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { AccountButton } from '../../components/account/AccountButton';
 import { PlanCard } from '../../components/billing/PlanCard';
 import { UpgradeSheet } from '../../components/billing/UpgradeSheet';
-import { ListCard, ListRow, Pill, Screen, SectionHeader } from '../../components/common';
+import { ListCard, ListRow, Screen, SectionHeader } from '../../components/common';
+import { RequestsRow } from '../../components/inbox/RequestsRow';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { DeleteTeamRow, LeaveTeamRow } from '../../components/teams/TeamExitRows';
 import { useIsOffline } from '../../hooks/api/useIsOffline';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
-import { useShiftRequests } from '../../hooks/requests/shiftRequests';
 import { useTeam } from '../../hooks/teams/teams';
-import { isAwaitingApproval } from '../../scheduling/requests/shiftRequests';
 import { formatTimeZone } from '../../utils/time/timeZoneOptions';
-
-function ShiftRequestsRow({ onPress }) {
-  const { t } = useTranslation();
-  const { data: shiftRequests = [] } = useShiftRequests();
-  const count = shiftRequests.filter(isAwaitingApproval).length;
-  return (
-    <ListRow
-      icon="swap-horizontal"
-      title={t('requests.title')}
-      trailing={count > 0 && <Pill tone="warning" label={t('team.awaitingApproval', { count })} />}
-      onPress={onPress}
-    />
-  );
-}
 
 export function TeamScreen({ navigation }) {
   const { t } = useTranslation();
@@ -46,7 +31,7 @@ export function TeamScreen({ navigation }) {
     >
       <PlanCard team={team} onUpgrade={() => setIsUpgradeOpen(true)} />
       <ListCard>
-        <ShiftRequestsRow onPress={() => navigation.navigate('ShiftRequests')} />
+        <RequestsRow />
         <ListRow
           icon="clock-outline"
           title={t('team.myShifts')}

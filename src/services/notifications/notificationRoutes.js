@@ -13,7 +13,7 @@ export function getNotificationRoutes(notification, role) {
 function getDestination({ kind, teamId, membershipId, date }, isManager) {
   switch (kind) {
     case 'leave_requested':
-      return isManager ? { tab: 'StaffTab', screen: 'StaffDetail', params: { membershipId } } : {};
+      return isManager ? { screen: 'Requests', params: { membershipId } } : {};
     case 'leave_decided':
       return isManager ? { screen: 'Availability' } : { tab: 'AvailabilityTab' };
     case 'member_joined':
@@ -21,7 +21,7 @@ function getDestination({ kind, teamId, membershipId, date }, isManager) {
     case 'member_left':
       return isManager ? { tab: 'RosterTab' } : {};
     case 'shift_request':
-      return { screen: 'ShiftRequests' };
+      return { screen: 'Requests' };
     case 'shift_reminder':
       return { screen: 'ShiftDetail', params: { teamId, date } };
     default:

@@ -43,9 +43,9 @@ export function RosterMenu({ context, dates, onOpenOverlay }) {
       onPress: () => navigation.navigate('NewRoster'),
     },
     {
-      icon: 'swap-horizontal',
-      title: t('roster.actions.shiftRequests'),
-      onPress: () => navigation.navigate('ShiftRequests'),
+      icon: 'inbox-outline',
+      title: t('inbox.title'),
+      onPress: () => navigation.navigate('Requests'),
     },
     wasPublished && {
       icon: 'share-variant-outline',

@@ -26,7 +26,7 @@ describe('for staff', () => {
   function renderRequest(requestFields, rows = { C: '--M' }) {
     return renderApp({
       role: 'staff',
-      route: 'ShiftRequests',
+      route: 'Requests',
       publications: [buildPublication({ rows })],
       shiftRequests: [buildShiftRequest({ requester: chloe, ...requestFields })],
     });
@@ -74,7 +74,7 @@ describe('for staff', () => {
     const membership = { membershipId: 'B', role: 'staff' };
     await renderApp({
       role: 'staff',
-      route: 'ShiftRequests',
+      route: 'Requests',
       teams: [buildTeam(membership), buildTeam({ id: 'cafe', name: 'Cafe', ...membership })],
       publications: [
         buildPublication({ rows: { C: '--M' } }),
@@ -156,7 +156,7 @@ describe('for staff', () => {
       const snapshot = buildSnapshot({ shiftTypes, rows: { B: '-E', C: '----MMM' } });
       return renderApp({
         role: 'staff',
-        route: 'ShiftRequests',
+        route: 'Requests',
         shiftTypes,
         publications: [buildPublication({ snapshot })],
         ...options,
@@ -201,7 +201,7 @@ describe('for a manager', () => {
       { membershipId: 'D', date: WEDNESDAY, expectedShiftTypeId: null, shiftTypeId: 'M' },
     ];
     return renderApp({
-      route: 'ShiftRequests',
+      route: 'Requests',
       rosters: [buildPublishedRoster({ rows, status: 'draft' })],
       publications: [buildPublication({ rows: { C: '--M' } })],
       shiftRequests: [
@@ -294,7 +294,7 @@ describe('for a manager', () => {
           ],
         });
       return renderApp({
-        route: 'ShiftRequests',
+        route: 'Requests',
         quota: buildQuota({ limit: null }),
         shiftTypes: [{ ...MORNING, requiredCounts: Array(7).fill(1) }],
         rosters: [buildPublishedRoster()],

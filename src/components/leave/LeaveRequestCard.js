@@ -10,14 +10,9 @@ import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { useChangeAnnouncement } from '../../hooks/ui/useChangeAnnouncement';
 import { formatLeaveDates, formatLeaveLength } from '../../utils/format/formatAvailability';
 import { AnswerableCard, Avatar, Button, ListRow } from '../common';
-import { AffectedShiftsNote } from '../leave/AffectedShiftsNote';
-import { LeaveDecisionButtons } from '../leave/LeaveDecisionButtons';
-import {
-  BookedDaysFact,
-  ColleaguesFact,
-  LeaveFactsSkeleton,
-  ShiftsFact,
-} from '../leave/LeaveFacts';
+import { AffectedShiftsNote } from './AffectedShiftsNote';
+import { LeaveDecisionButtons } from './LeaveDecisionButtons';
+import { BookedDaysFact, ColleaguesFact, LeaveFactsSkeleton, ShiftsFact } from './LeaveFacts';
 
 const ANSWERS_BY_STATUS = {
   approved: { tone: 'success', icon: 'check-circle' },

@@ -8,7 +8,7 @@ function renderRequests(...dates) {
   const leave = dates.map((date) =>
     buildLeave({ id: date, startDate: date, endDate: date, status: 'requested' }),
   );
-  return renderApp({ route: 'StaffDetail', params: { membershipId: 'B' }, leave });
+  return renderApp({ route: 'Requests', leave });
 }
 
 test.each([
@@ -42,4 +42,17 @@ test('Approve does not apply to dates that the card did not show', async () => {
 
   expect(server.data.leave[0].status).toBe('requested');
   expect(screen.getByText(/^10 – 19 March/)).toBeOnTheScreen();
+});
+
+test('says who else is off, and how many days are booked', async () => {
+  const leave = [
+    buildLeave({ startDate: '2027-03-10', status: 'requested' }),
+    buildLeave({ id: 'colleague', membershipId: 'C', startDate: '2027-03-10' }),
+    buildLeave({ id: 'earlier', startDate: '2027-01-04', endDate: '2027-01-10' }),
+  ];
+
+  await renderApp({ route: 'Requests', leave });
+
+  expect(screen.getByText('Chloe is off then')).toBeOnTheScreen();
+  expect(screen.getByText('5 working days booked this year')).toBeOnTheScreen();
 });
