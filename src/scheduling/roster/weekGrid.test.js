@@ -105,18 +105,12 @@ test('cells outside a member’s start and end dates are marked', () => {
   expect(cells.map((cell) => cell.isEmployed)).toEqual([false, true, true, false]);
 });
 
-test('a cell lists its most restrictive date entry first', () => {
-  const dateAvailability = [
-    buildDateEntry({ kind: 'preferred', shiftTypeIds: ['M'] }),
-    buildDateEntry({ kind: 'unavailable', shiftTypeIds: ['N'] }),
-  ];
+test('a cell has its date’s availability with the shift types that it names', () => {
+  const dateAvailability = [buildDateEntry({ kind: 'undesired', shiftTypeIds: ['N'] })];
 
   const { cells } = buildGridRow(buildContext({ dateAvailability }), 'A', [MONDAY]);
 
-  expect(cells[0].dateEntries).toEqual([
-    { kind: 'unavailable', shiftTypes: [NIGHT] },
-    { kind: 'preferred', shiftTypes: [MORNING] },
-  ]);
+  expect(cells[0].dateEntry).toEqual({ kind: 'undesired', shiftTypes: [NIGHT] });
 });
 
 test.each([

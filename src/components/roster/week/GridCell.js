@@ -33,7 +33,7 @@ export function describeCell(cell, { memberName, formatShiftRange }) {
     formatLongDate(cell.date),
     describeCellContent(cell) ?? t('rosterViews.cell.noShift'),
     cell.shift?.isEdited && t('rosterViews.cell.edited', { times: formatShiftRange(cell.shift) }),
-    ...cell.dateEntries.map(describeDateEntry),
+    cell.dateEntry && describeDateEntry(cell.dateEntry),
     ...listCellStates(cell),
   ]
     .filter(Boolean)
@@ -57,27 +57,28 @@ function DateEntryMark({ entry: { kind, shiftTypes } }) {
 
 function CellTile({ cell, isEditable }) {
   const { colors } = useTheme();
-  const { shift, leaveType, hasLeaveRequest, dateEntries, isEmployed, isProposed } = cell;
+  const { shift, leaveType, hasLeaveRequest, dateEntry, isEmployed, isProposed } = cell;
   if (shift) return <ShiftChip shift={shift} dashed={isProposed} />;
   if (!isEmployed) {
     return <Icon name="account-off-outline" size={SIZES.iconSmall} color={colors.outline} />;
   }
   if (leaveType) return <LeaveTile leaveType={leaveType} />;
   if (hasLeaveRequest) return <Icon name="timer-sand" size={SIZES.iconSmall} />;
-  if (dateEntries.length > 0) return <DateEntryMark entry={dateEntries[0]} />;
+  if (dateEntry) return <DateEntryMark entry={dateEntry} />;
   return (
     isEditable && <View style={[styles.placeholder, { backgroundColor: colors.outlineVariant }]} />
   );
 }
 
 /** A chip has two corners for badges, which go to the most important ones. */
-function ShiftBadges({ cell: { shift, conflicts, dateEntries }, isBlocked }) {
-  const wish = dateEntries.find(({ kind }) => kind !== 'unavailable');
+function ShiftBadges({ cell: { shift, conflicts, dateEntry }, isBlocked }) {
+  // A shift that cannot be worked has its warning instead.
+  const hasWish = dateEntry && dateEntry.kind !== 'unavailable';
   const [firstBadge, secondBadge] = [
     isBlocked && { icon: 'close-thick', tone: 'error' },
     !isBlocked && conflicts.length > 0 && { icon: 'exclamation-thick', tone: 'warning' },
     shift.isEdited && { icon: 'pencil', tone: 'primary' },
-    wish && DATE_KIND_STYLES[wish.kind],
+    hasWish && DATE_KIND_STYLES[dateEntry.kind],
   ].filter(Boolean);
 
   return (
