@@ -51,7 +51,11 @@ async function createSkilledTeam() {
   const members = Object.fromEntries(Object.entries(team.members).sort());
   for (const [index, { id }] of Object.values(members).entries()) {
     const skillIds = [skills[Math.min(Math.floor(index / 6), 2)].id];
-    await requestTeam('PATCH', `/members/${id}`, { skillIds, weeklyHoursTarget: 38.5, hourlyRate: 1500 });
+    await requestTeam('PATCH', `/members/${id}`, {
+      skillIds,
+      weeklyHoursTarget: 38.5,
+      hourlyRate: 1500,
+    });
   }
   for (const { id } of Object.values(team.shiftTypes)) {
     const skillMinimums = [{ skillId: skills[0].id, count: 1 }];
@@ -96,7 +100,10 @@ async function createCareHome() {
   await addLeave('Chloe', 12, 13, 'requested');
   await editShifts('Grace', 0, 9, { shiftTypeId: null });
   await requestTeam('PATCH', `/members/${members.Grace.id}`, { startDate: getDate(10) });
-  await requestTeam('PATCH', `/special-dates/${getDate(11)}`, { name: 'Founders’ Day', isPublicHoliday: true });
+  await requestTeam('PATCH', `/special-dates/${getDate(11)}`, {
+    name: 'Founders’ Day',
+    isPublicHoliday: true,
+  });
   await addDateEntry('Amara', 12, 'unavailable');
   await addDateEntry('Amara', 10, 'undesired');
   await addDateEntry('Ben', 11, 'undesired', [shiftTypes.N.id]);
@@ -136,7 +143,9 @@ test('6 people with nothing set up', async ({ openApp }) => {
   await captureOnlineAndOfflineScenes(page, '6-month');
   await pressButton(page, 'Next roster');
   await captureScene(page, '6-month-empty');
-  await captureLoadingAndErrorScenes(page, '6-month', '**/members', () => selectView(page, 'Month'));
+  await captureLoadingAndErrorScenes(page, '6-month', '**/members', () =>
+    selectView(page, 'Month'),
+  );
 });
 
 test('200 people with long labels', async ({ openApp }) => {

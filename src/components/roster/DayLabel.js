@@ -6,10 +6,10 @@ import { RADIUS, SIZES } from '../../constants/theme';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { getWeekday, parseDate } from '../../utils/time/dates';
 import { formatLongDate, formatShortWeekday } from '../../utils/format/formatDates';
-import { Icon } from '../common';
+import { CornerBadge } from './CornerBadge';
 import { GRID_TEXT_PROPS } from './gridLayout';
 
-const HOLIDAY_ICON_SIZE = 11;
+export const HOLIDAY_APPEARANCE = { icon: 'star', tone: 'warning' };
 
 /** Returns the `DayLabel` props of each of `dates`. */
 export function useDayLabels(context, dates) {
@@ -34,16 +34,18 @@ export function describeDay({ date, isToday, hasNote, isPublicHoliday }) {
     .join(', ');
 }
 
-export function HolidayIcon({ color }) {
-  return <Icon name="star" size={HOLIDAY_ICON_SIZE} tone="warning" color={color} />;
-}
-
 /** A weekday above its day of the month. */
 export function DayLabel({ date, isToday, hasNote, isPublicHoliday, isHighlighted = isToday }) {
   const { colors, fonts } = useTheme();
   const emphasis = (isHighlighted && colors.onPrimary) || (isToday && colors.primary);
   return (
-    <View style={[styles.label, isHighlighted && { backgroundColor: colors.primary }]}>
+    <View
+      style={[
+        styles.label,
+        isPublicHoliday && { backgroundColor: colors.warningContainer },
+        isHighlighted && { backgroundColor: colors.primary },
+      ]}
+    >
       <Text
         {...GRID_TEXT_PROPS}
         style={[fonts.labelSmall, { color: emphasis || colors.onSurfaceVariant }]}
@@ -56,11 +58,7 @@ export function DayLabel({ date, isToday, hasNote, isPublicHoliday, isHighlighte
       >
         {parseDate(date).getDate()}
       </Text>
-      {isPublicHoliday && (
-        <View style={styles.holidayMarker}>
-          <HolidayIcon color={isHighlighted ? colors.onPrimary : undefined} />
-        </View>
-      )}
+      {isPublicHoliday && <CornerBadge {...HOLIDAY_APPEARANCE} />}
       {hasNote && (
         <View style={[styles.noteMarker, { backgroundColor: emphasis || colors.primary }]} />
       )}
@@ -78,7 +76,6 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
   },
   day: { fontWeight: '700', lineHeight: 18 },
-  holidayMarker: { position: 'absolute', left: 0, bottom: 7 },
   noteMarker: {
     position: 'absolute',
     right: 3,

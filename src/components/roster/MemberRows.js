@@ -24,7 +24,7 @@ const GroupHeading = memo(function GroupHeading({ skill, memberCount }) {
       aria-label={t('rosterViews.group.label', { name, count: memberCount })}
       style={[styles.heading, { backgroundColor: colors.surfaceVariant }]}
     >
-      <ToneText {...GRID_TEXT_PROPS} variant="labelSmall">
+      <ToneText {...GRID_TEXT_PROPS} variant="labelSmall" style={styles.headingText}>
         {name}
       </ToneText>
     </View>
@@ -92,6 +92,7 @@ export function MemberRows({
 
 const styles = StyleSheet.create({
   list: { flex: 1 },
+  headingText: { fontWeight: '700' },
   heading: {
     height: GROUP_HEADING_HEIGHT,
     justifyContent: 'center',

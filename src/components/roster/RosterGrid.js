@@ -9,6 +9,7 @@ import { MemberRows } from './MemberRows';
 import { CoverRows } from './week/CoverRows';
 import { GridHeader } from './week/GridHeader';
 import { GridRow } from './week/GridRow';
+import { WeekTotals } from './week/WeekTotals';
 
 /**
  * One week of a roster, filling its parent. A part whose handler is absent is read-only.
@@ -17,7 +18,7 @@ import { GridRow } from './week/GridRow';
  * @param {import('../../scheduling/roster/rosterContext').RosterContext} props.context
  * @param {string[]} props.dates
  * @param {object[]} [props.proposedAssignments] Assignments of `context` to draw as not yet saved.
- * @param {boolean} [props.isPublished] Leaves out cover and conflicts, which are for planning.
+ * @param {boolean} [props.isPublished] Leaves out cover, cost and conflicts, which are for planning.
  * @param {string} [props.ownMembershipId] The row to highlight.
  * @param {(cell: {membershipId: string, date: string}) => void} [props.onCellPress]
  * @param {(gaps: object[]) => void} [props.onGapsPress] Receives one day's gaps, from `listCover`.
@@ -32,6 +33,7 @@ export function RosterGrid({
   refreshControl,
   onCellPress,
   onMemberPress,
+  onMemberLongPress,
   onDayPress,
   onGapsPress,
 }) {
@@ -39,6 +41,7 @@ export function RosterGrid({
   const days = useDayLabels(context, dates);
   const handleCellPress = useStableCallback(onCellPress);
   const handleMemberPress = useStableCallback(onMemberPress);
+  const handleMemberLongPress = useStableCallback(onMemberLongPress);
   const handleDayPress = useStableCallback(onDayPress);
   const handleGapsPress = useStableCallback(onGapsPress);
 
@@ -49,6 +52,7 @@ export function RosterGrid({
       isOwnRow={row.member.id === ownMembershipId}
       onCellPress={handleCellPress}
       onMemberPress={handleMemberPress}
+      onMemberLongPress={handleMemberLongPress}
     />
   );
 
@@ -74,6 +78,7 @@ export function RosterGrid({
           onGapsPress={handleGapsPress}
         />
       )}
+      {!isPublished && <WeekTotals context={context} dates={dates} />}
     </View>
   );
 }

@@ -50,6 +50,16 @@ test.each([
   expect(screen.getByLabelText(`Ben, Monday 1 March, ${expectedText}`)).toBeOnTheScreen();
 });
 
+test('a cell reads a wish with the shifts that it names', async () => {
+  const wish = { membershipId: BEN.id, date: MONDAY, kind: 'undesired', shiftTypeIds: [NIGHT.id] };
+
+  await renderGrid({ dateAvailability: [wish] });
+
+  expect(
+    screen.getByLabelText('Ben, Monday 1 March, no shift, would rather not work Night'),
+  ).toBeOnTheScreen();
+});
+
 test('a shift under leave that was approved later stays as a conflict', async () => {
   await renderGrid({ rows: { B: 'M' }, leave: [buildLeave()] });
 
@@ -77,6 +87,21 @@ test('a cover row shows assigned against required', async () => {
   });
 
   expect(screen.getByLabelText('Cover, Monday 1 March, Morning 1 of 2')).toHaveTextContent('1/2');
+});
+
+test('a cover row names the skill that a full shift lacks', async () => {
+  const skill = { id: 'nurse', name: 'Nurse' };
+  const skillMinimums = [{ skillId: skill.id, count: 1 }];
+
+  await renderGrid({
+    rows: { B: 'M', C: 'M' },
+    skills: [skill],
+    shiftTypes: [{ ...MORNING, requiredCounts: TWO_EACH_DAY, skillMinimums }],
+  });
+
+  expect(
+    screen.getByLabelText('Cover, Monday 1 March, Morning 2 of 2, needs 1 Nurse'),
+  ).toHaveTextContent('Nurse');
 });
 
 test('a tap on the cover of a day with one gap opens Find cover for that gap', async () => {

@@ -27,11 +27,14 @@ export const ViewSwitch = memo(function ViewSwitch({
   style,
 }) {
   const { t } = useTranslation();
-  const { colors, shadows } = useTheme();
+  const { colors, dark, shadows } = useTheme();
   const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_FONT_SCALE_LIMIT);
   const views = listRosterViews(weekCount);
   const showsIcons = views.length * LABELED_SEGMENT_WIDTH * fontScale > availableWidth;
-  const selectedStyle = { backgroundColor: colors.surface, boxShadow: shadows.card };
+  const selectedStyle = {
+    backgroundColor: dark ? colors.primaryContainer : colors.surface,
+    boxShadow: shadows.card,
+  };
 
   function renderSegment(value) {
     const label = t(`rosterViews.view.${value}`);

@@ -4,6 +4,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 
 import {
   buildLeave,
+  buildMember,
   buildPublication,
   buildRoster,
   buildSnapshot,
@@ -32,7 +33,6 @@ test('a month row reads each week as runs of shifts and leave', async () => {
     screen.getByLabelText(
       'Ben, 1 – 7 March: Monday, on annual leave; Wednesday to Thursday, Night; ' +
         'Friday, Morning, rest warning',
-      { exact: false },
     ),
   ).toBeOnTheScreen();
   expect(screen.getByLabelText('Ben, 8 – 14 March: no shifts')).toBeOnTheScreen();
@@ -47,6 +47,14 @@ test('the month’s cover names the days with gaps, and opens their week', async
   await pressButton('Cover, 8 – 14 March, gaps on Wednesday');
 
   expect(screen.getByLabelText('Ben, Wednesday 10 March, no shift')).toBeOnTheScreen();
+});
+
+test('the month of 200 people renders one screen of rows', async () => {
+  const members = Array.from({ length: 200 }, (_, index) => buildMember({ id: `P${index}` }));
+
+  await renderView('Month', { rosters: [buildRoster({ weeks: 4 })], members });
+
+  expect(screen.getAllByLabelText(/, 1 – 7 March: no shifts$/).length).toBeLessThan(40);
 });
 
 test('the switch shrinks to icons when the chips leave it no room', async () => {

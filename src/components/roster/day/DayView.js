@@ -11,6 +11,7 @@ import { listDaySections, listUnfinishedSections } from '../../../scheduling/ros
 import { formatLongDate } from '../../../utils/format/formatDates';
 import { addCalendarDays } from '../../../utils/time/dates';
 import { EmptyState, Note } from '../../common';
+import { HOLIDAY_APPEARANCE } from '../DayLabel';
 import { DayEntry } from './DayEntry';
 import { DayShiftHeader } from './DayShiftHeader';
 import { WeekStrip } from './WeekStrip';
@@ -57,7 +58,7 @@ function DayNotes({ context, date }) {
   const occasion = [name, isPublicHoliday && t('rosterViews.day.publicHoliday')].filter(Boolean);
   return (
     <>
-      {occasion.length > 0 && <Note icon="star" tone="warning" message={occasion.join(' · ')} />}
+      {occasion.length > 0 && <Note {...HOLIDAY_APPEARANCE} message={occasion.join(' · ')} />}
       {note !== '' && <Note icon="note-text-outline" message={note} />}
     </>
   );
@@ -89,7 +90,7 @@ export function DayView({
         index === section.data.length - 1 && styles.lastRow,
       ]}
     >
-      {index === 0 && <Divider bold />}
+      {index === 0 && <Divider bold style={styles.divider} />}
       <View style={styles.entries}>
         {entries.map((entry) => (
           <DayEntry
@@ -146,9 +147,10 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: SPACING.md, paddingTop: SPACING.xs },
   header: { gap: SPACING.sm },
   row: { paddingHorizontal: SPACING.md },
+  divider: { marginBottom: SPACING.xs },
   entries: { flexDirection: 'row', gap: SPACING.sm },
   lastRow: {
-    paddingBottom: SPACING.xxs,
+    paddingBottom: SPACING.xs,
     borderBottomLeftRadius: RADIUS.lg,
     borderBottomRightRadius: RADIUS.lg,
   },

@@ -5,8 +5,8 @@ import { useTheme } from 'react-native-paper';
 import { SPACING } from '../../../constants/theme';
 import { formatDayAndShortMonth, formatNarrowWeekday } from '../../../utils/format/formatDates';
 import { getWeekday, isWeekend } from '../../../utils/time/dates';
-import { ToneText } from '../../common';
-import { describeDay, HolidayIcon } from '../DayLabel';
+import { Icon, ToneText } from '../../common';
+import { describeDay, HOLIDAY_APPEARANCE } from '../DayLabel';
 import { GRID_TEXT_PROPS } from '../gridLayout';
 import { memoByValue } from '../memoByValue';
 import { monthStyles } from './monthLayout';
@@ -14,6 +14,7 @@ import { WeekColumn } from './WeekColumn';
 
 const WEEK_LABEL_HEIGHT = 20;
 const WEEKDAY_HEIGHT = 16;
+const HOLIDAY_ICON_SIZE = 10;
 
 function Weekday({ day: { date, isToday, isPublicHoliday } }) {
   const { colors, fonts } = useTheme();
@@ -26,7 +27,12 @@ function Weekday({ day: { date, isToday, isPublicHoliday } }) {
       ]}
     >
       {isPublicHoliday ? (
-        <HolidayIcon color={isToday ? color : undefined} />
+        <Icon
+          name={HOLIDAY_APPEARANCE.icon}
+          tone={HOLIDAY_APPEARANCE.tone}
+          size={HOLIDAY_ICON_SIZE}
+          color={isToday ? color : undefined}
+        />
       ) : (
         <Text
           allowFontScaling={false}
@@ -93,7 +99,7 @@ export const WeekendShading = memoByValue(function WeekendShading({ weeks }) {
 
 const styles = StyleSheet.create({
   week: { flexDirection: 'column' },
-  date: { height: WEEK_LABEL_HEIGHT, paddingLeft: SPACING.xxs },
+  date: { height: WEEK_LABEL_HEIGHT, paddingTop: 1, paddingLeft: SPACING.xxs },
   weekdays: { flexDirection: 'row', height: WEEKDAY_HEIGHT },
   weekday: { fontWeight: '400' },
   today: { borderRadius: SPACING.xs },

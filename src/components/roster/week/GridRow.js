@@ -15,6 +15,7 @@ export const GridRow = memoByValue(function GridRow({
   isOwnRow,
   onCellPress,
   onMemberPress,
+  onMemberLongPress,
 }) {
   const { colors } = useTheme();
   const { formatShiftRange } = useTimeFormat();
@@ -27,6 +28,7 @@ export const GridRow = memoByValue(function GridRow({
         accessible
         aria-label={`${row.member.displayName}, ${hours.label}`}
         onPress={onMemberPress && (() => onMemberPress(row.member))}
+        onLongPress={onMemberLongPress && (() => onMemberLongPress(row.member))}
         style={[gridStyles.nameColumn, isOwnRow && { backgroundColor: colors.primaryContainer }]}
       >
         <ToneText {...GRID_TEXT_PROPS} tone={isOwnRow ? 'primary' : 'neutral'} style={styles.name}>
