@@ -9,7 +9,7 @@ import { isBlocking } from '../../scheduling/rules/conflicts';
 import { IconButton, ListRow } from '../common';
 
 /** Returns the `[name, params]` of the route that holds the limit of `conflict`, or null. */
-function findSettingRoute({ code, setting, membershipId }, member) {
+export function findSettingRoute({ code, setting, membershipId }, member) {
   if (code === CONFLICT_CODES.shiftLimit) return ['OwnLimits', { membershipId }];
   if (!setting) return null;
   return setting in member.rules
