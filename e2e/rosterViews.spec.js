@@ -1,10 +1,23 @@
 import { createRoster, createTeam, expect, pressButton, test } from './support';
-import { expectCell, selectView } from './support/rosterGrid';
+import { expectCell, getCell, selectView } from './support/rosterGrid';
 
 async function openTwoWeeks(openApp) {
   const team = await createTeam({ nameOnlyNames: ['Ben Carter'] });
   await createRoster(team, { weeks: 2, rows: { Ben: 'M-------NN' } });
-  return openApp(team.manager, team);
+  return openApp(team.manager, team, { hasTouch: true });
+}
+
+/** Playwright's own touchscreen can only tap. */
+async function swipeLeft(page, locator) {
+  const { x, y, height } = await locator.boundingBox();
+  const session = await page.context().newCDPSession(page);
+  const sendTouch = (type, touchPoints) =>
+    session.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const getPoint = (distance) => ({ x: x - distance, y: y + height / 2 });
+
+  await sendTouch('touchStart', [getPoint(0)]);
+  for (const distance of [30, 60, 150]) await sendTouch('touchMove', [getPoint(distance)]);
+  await sendTouch('touchEnd', []);
 }
 
 test('a tap in the month opens that week', async ({ openApp }) => {
@@ -19,12 +32,8 @@ test('a tap in the month opens that week', async ({ openApp }) => {
 
 test('a swipe across the grid shows the next week and opens no cell', async ({ openApp }) => {
   const page = await openTwoWeeks(openApp);
-  const { x, y } = await page.getByRole('button', { name: /^Ben, Saturday/ }).boundingBox();
 
-  await page.mouse.move(x + 10, y + 10);
-  await page.mouse.down();
-  await page.mouse.move(x - 150, y + 10, { steps: 5 });
-  await page.mouse.up();
+  await swipeLeft(page, getCell(page, 'Ben', 'Saturday'));
 
   await expectCell(page, 'Ben', 'Tuesday', 'Night');
   await expect(page.getByRole('dialog')).toHaveCount(0);

@@ -12,6 +12,7 @@ import {
   publishRoster,
   restartAppAt,
   SHIFT_TYPES,
+  signInDemoUser,
   test,
 } from '../support';
 import { STAFF_NAMES } from '../support/careHome';
@@ -113,22 +114,28 @@ async function createCareHome() {
   return team;
 }
 
+async function captureViews(page, name) {
+  for (const view of ['Week', 'Month', 'Day']) {
+    await selectView(page, view);
+    await captureScene(page, `${name}-${view.toLowerCase()}`);
+  }
+}
+
+test('the demo care home', async ({ openApp }) => {
+  const { user, team } = await signInDemoUser('nadia', 'Elm House');
+  await captureViews(await openApp(user, team), 'demo');
+});
+
 test('24 people with skills', async ({ openApp }) => {
   const team = await createCareHome();
   const page = await openApp(team.manager, team);
   await restartAppAt(page, team, getDate(8), '10:00');
-  for (const view of ['Week', 'Month', 'Day']) {
-    await selectView(page, view);
-    await captureScene(page, `24-${view.toLowerCase()}`);
-  }
+  await captureViews(page, '24');
 
   const staffPage = await openApp(team.staff[0], team);
   await restartAppAt(staffPage, team, getDate(11), '03:00');
   await openTab(staffPage, 'Roster');
-  for (const view of ['Week', 'Month', 'Day']) {
-    await selectView(staffPage, view);
-    await captureScene(staffPage, `24-staff-${view.toLowerCase()}`);
-  }
+  await captureViews(staffPage, '24-staff');
 });
 
 test('6 people with nothing set up', async ({ openApp }) => {
@@ -161,8 +168,5 @@ test('200 people with long labels', async ({ openApp }) => {
   });
   await publishRoster(team, await createCyclicRoster(team, 'MMETN---'));
   const page = await openApp(team.manager, team);
-  for (const view of ['Week', 'Month', 'Day']) {
-    await selectView(page, view);
-    await captureScene(page, `200-${view.toLowerCase()}`);
-  }
+  await captureViews(page, '200');
 });

@@ -17,7 +17,6 @@ const DRAG_RATIO = 0.3;
 /** Calls `onPrevious` for a swipe to the right and `onNext` for one to the left. Either may be null. */
 export function SwipeArea({ onPrevious, onNext, children }) {
   const offset = useSharedValue(0);
-  const hasDragged = useSharedValue(false);
   const offsetStyle = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
   const handleSwipe = useStableCallback((distance) => (distance > 0 ? onPrevious : onNext)?.());
 
@@ -27,8 +26,6 @@ export function SwipeArea({ onPrevious, onNext, children }) {
         .withTestId('swipe')
         .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
         .failOffsetY([-SCROLL_DISTANCE, SCROLL_DISTANCE])
-        .onBegin(() => hasDragged.set(false))
-        .onStart(() => hasDragged.set(true))
         .onUpdate(({ translationX }) => offset.set(translationX * DRAG_RATIO))
         .onEnd(({ translationX }, isCompleted) => {
           offset.set(withTiming(0, { duration: TRANSITION_DURATION_MS }));
@@ -36,17 +33,12 @@ export function SwipeArea({ onPrevious, onNext, children }) {
             scheduleOnRN(handleSwipe, translationX);
           }
         }),
-    [offset, hasDragged, handleSwipe],
+    [offset, handleSwipe],
   );
-
-  // A mouse, unlike a finger, ends a drag with a click on the cell where it began.
-  function handleClickCapture(event) {
-    if (event.nativeEvent.pointerType === 'mouse' && hasDragged.get()) event.stopPropagation();
-  }
 
   return (
     <GestureDetector gesture={gesture} touchAction="pan-y">
-      <View onClickCapture={handleClickCapture} style={styles.area}>
+      <View style={styles.area}>
         <Animated.View style={[styles.content, offsetStyle]}>{children}</Animated.View>
       </View>
     </GestureDetector>

@@ -12,10 +12,14 @@ import { MonthCoverRow } from './MonthCoverRow';
 import { MonthHeader, WeekendShading } from './MonthHeader';
 import { MonthRow } from './MonthRow';
 
-/** Up to this many people can share one screen, in rows of at least `DENSE_ROW_HEIGHT`. */
-const MAXIMUM_UNSCROLLED_MEMBERS = 26;
-const DENSE_ROW_HEIGHT = 18;
-const SCROLLED_ROW_HEIGHT = 24;
+/** `rowHeight` is a minimum. Rows are densest where that can put the whole team on one screen. */
+const LAYOUTS = [
+  { maximumMemberCount: 10, rowHeight: 30, hasDividers: true },
+  { maximumMemberCount: 26, rowHeight: 18 },
+  { maximumMemberCount: Infinity, rowHeight: 24 },
+];
+/** The first render fills this many points: the list's height on a large phone. */
+const INITIAL_LIST_HEIGHT = 600;
 
 /** Lets members' rows grow into the height that the list has to spare. */
 function GrowingListCell({ item, style, onLayout, onFocusCapture, children }) {
@@ -62,14 +66,15 @@ export function MonthGrid({
   );
   const handleWeekPress = useStableCallback(onWeekPress);
   const handleMemberPress = useStableCallback(onMemberPress);
-  const isLargeTeam =
-    context.members.filter(({ active }) => active).length > MAXIMUM_UNSCROLLED_MEMBERS;
+  const memberCount = context.members.filter(({ active }) => active).length;
+  const layout = LAYOUTS.find(({ maximumMemberCount }) => memberCount <= maximumMemberCount);
 
   const renderRow = (row, name) => (
     <MonthRow
       row={row}
       name={name}
       weeks={weeks}
+      hasDivider={layout.hasDividers}
       isOwnRow={row.member.id === ownMembershipId}
       onWeekPress={handleWeekPress}
       onMemberPress={handleMemberPress}
@@ -86,13 +91,15 @@ export function MonthGrid({
         dates={context.dates}
         proposedAssignments={proposedAssignments}
         isPublished={isPublished}
-        rowHeight={isLargeTeam ? SCROLLED_ROW_HEIGHT : DENSE_ROW_HEIGHT}
+        rowHeight={layout.rowHeight}
         renderRow={renderRow}
-        initialNumToRender={MAXIMUM_UNSCROLLED_MEMBERS + (isLargeTeam ? 0 : context.skills.length)}
+        initialNumToRender={Math.ceil(INITIAL_LIST_HEIGHT / layout.rowHeight)}
         windowSize={3}
         CellRendererComponent={GrowingListCell}
         contentContainerStyle={styles.content}
-        ListFooterComponent={footer}
+        // The footer hides the shading below the last row.
+        ListFooterComponent={<View>{footer}</View>}
+        ListFooterComponentStyle={[styles.content, { backgroundColor: colors.surface }]}
         refreshControl={refreshControl}
       />
       {covers && <MonthCoverRow covers={covers} weeks={weeks} onWeekPress={handleWeekPress} />}
@@ -103,5 +110,5 @@ export function MonthGrid({
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { flexGrow: 1 },
-  growingRow: { flexGrow: 1, maxHeight: SIZES.chip },
+  growingRow: { flexGrow: 1, maxHeight: SIZES.touchTarget },
 });

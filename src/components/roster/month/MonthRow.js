@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { RADIUS, SIZES } from '../../../constants/theme';
+import { RADIUS, SIZES, SPACING } from '../../../constants/theme';
 import { listCellRuns, splitIntoWeeks } from '../../../scheduling/roster/monthGrid';
 import { isBlocking } from '../../../scheduling/rules/conflicts';
 import { formatWeekday } from '../../../utils/format/formatDates';
@@ -90,6 +90,7 @@ export const MonthRow = memoByValue(function MonthRow({
   name,
   weeks,
   isOwnRow,
+  hasDivider,
   onWeekPress,
   onMemberPress,
 }) {
@@ -127,6 +128,7 @@ export const MonthRow = memoByValue(function MonthRow({
       style={[
         monthStyles.row,
         styles.row,
+        hasDivider && [styles.dividedRow, { borderColor: theme.colors.outlineVariant }],
         isOwnRow && { backgroundColor: theme.colors.primaryContainer },
       ]}
     >
@@ -153,6 +155,7 @@ const BAR = { top: '9%', bottom: '9%', borderRadius: 3 };
 
 const styles = StyleSheet.create({
   row: { flex: 1 },
+  dividedRow: { paddingVertical: SPACING.xs, borderBottomWidth: 1 },
   chip: { ...BAR, justifyContent: 'center' },
   label: { textAlign: 'center', includeFontPadding: false },
   proposal: {

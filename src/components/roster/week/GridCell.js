@@ -5,6 +5,7 @@ import { useTheme } from 'react-native-paper';
 import { RADIUS, SIZES, SPACING } from '../../../constants/theme';
 import { isBlocking } from '../../../scheduling/rules/conflicts';
 import { formatLongDate } from '../../../utils/format/formatDates';
+import { APPEARANCE_BY_KIND } from '../../availability/kindAppearances';
 import { Icon, ShiftChip, ToneText } from '../../common';
 import { CornerBadge } from '../CornerBadge';
 import { GRID_TEXT_PROPS } from '../gridLayout';
@@ -12,12 +13,6 @@ import { describeCellContent, listCellStates } from '../gridText';
 import { LeaveTile } from '../LeaveTile';
 import { memoByValue } from '../memoByValue';
 import { DayColumn } from './DayColumn';
-
-const DATE_KIND_STYLES = {
-  unavailable: { icon: 'cancel', tone: 'error' },
-  undesired: { icon: 'thumb-down', tone: 'warning' },
-  preferred: { icon: 'heart', tone: 'success' },
-};
 
 function describeDateEntry({ kind, shiftTypes }) {
   return t(`rosterViews.cell.dateEntry.${kind}`, {
@@ -42,7 +37,7 @@ export function describeCell(cell, { memberName, formatShiftRange }) {
 
 /** A wish or a date that cannot be worked, above the labels of the shifts that it is limited to. */
 function DateEntryMark({ entry: { kind, shiftTypes } }) {
-  const { icon, tone } = DATE_KIND_STYLES[kind];
+  const { icon, tone } = APPEARANCE_BY_KIND[kind];
   return (
     <>
       <Icon name={icon} size={SIZES.iconSmall} tone={tone} />
@@ -78,7 +73,7 @@ function ShiftBadges({ cell: { shift, conflicts, dateEntry }, isBlocked }) {
     isBlocked && { icon: 'close-thick', tone: 'error' },
     !isBlocked && conflicts.length > 0 && { icon: 'exclamation-thick', tone: 'warning' },
     shift.isEdited && { icon: 'pencil', tone: 'primary' },
-    hasWish && DATE_KIND_STYLES[dateEntry.kind],
+    hasWish && APPEARANCE_BY_KIND[dateEntry.kind],
   ].filter(Boolean);
 
   return (
