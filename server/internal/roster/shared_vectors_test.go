@@ -4,7 +4,6 @@ import (
 	"encoding/json"
 	"net/http"
 	"os"
-	"slices"
 	"testing"
 	"time"
 
@@ -58,14 +57,15 @@ func TestResolveLocalTimeMatchesTheSharedVectors(t *testing.T) {
 func TestCountGapsMatchesTheSharedVectors(t *testing.T) {
 	runVectors(t, "countGaps", func(t *testing.T, vector ruleVector[int]) {
 		vector.ShiftType.ID = uuid.New()
-		assignments := slices.Repeat([]model.Assignment{{Date: vector.Date, ShiftTypeID: vector.ShiftType.ID}}, vector.AssignedCount)
 		onAnotherDate := model.Assignment{Date: vector.Date.AddDays(1), ShiftTypeID: vector.ShiftType.ID}
 		ofAnotherType := model.Assignment{Date: vector.Date, ShiftTypeID: uuid.New()}
-		snapshot := model.Snapshot{
-			ShiftTypes: []model.ShiftType{vector.ShiftType}, Assignments: append(assignments, onAnotherDate, ofAnotherType),
+		snapshot := model.Snapshot{Assignments: []model.Assignment{onAnotherDate, ofAnotherType}}
+		for range vector.AssignedCount {
+			assignment := model.Assignment{MembershipID: uuid.New(), Date: vector.Date, ShiftTypeID: vector.ShiftType.ID}
+			snapshot.Assignments = append(snapshot.Assignments, assignment)
 		}
 
-		actual := roster.CountGaps(snapshot, vector.Date, vector.ShiftType.ID)
+		actual := roster.CountFillableGaps(snapshot, vector.Date, vector.ShiftType, nil)
 
 		assert.Equal(t, vector.Expected, actual)
 	})

@@ -125,6 +125,9 @@ func applyAcceptance(ctx context.Context, tx pgx.Tx, access team.Access, request
 	if err := published.checkDoubleBooking(*request); err != nil {
 		return err
 	}
+	if err := published.checkCanWork(*request, access.MembershipID); err != nil {
+		return err
+	}
 	if err := checkCallerIsFree(ctx, tx, access, *request); err != nil {
 		return err
 	}

@@ -81,6 +81,9 @@ func storeNewRequest(ctx context.Context, tx pgx.Tx, access team.Access, request
 	if !access.Now.Before(request.StartsAt) {
 		return model.ShiftRequest{}, apperror.New(model.ErrorCodeShiftUnavailable, "a shift of the request started at %s", request.StartsAt)
 	}
+	if err := published.checkCanWork(request, access.MembershipID); err != nil {
+		return model.ShiftRequest{}, err
+	}
 	if err := checkCallerIsFree(ctx, tx, access, request); err != nil {
 		return model.ShiftRequest{}, err
 	}

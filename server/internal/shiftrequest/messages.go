@@ -48,7 +48,7 @@ func storeAndNotify(
 }
 
 // filterPossibleTakers drops the caller, those who work, are on leave or have agreed to another request on
-// the offer's date, and managers who work no shifts.
+// the offer's date, and those who cannot work its shift.
 func filterPossibleTakers(
 	ctx context.Context, tx pgx.Tx, access team.Access, offer shiftRequest, recipients []notification.Recipient,
 ) ([]notification.Recipient, error) {
@@ -69,7 +69,8 @@ func filterPossibleTakers(
 		return isWorking || recipient.MembershipID == access.MembershipID ||
 			slices.Contains(membershipIDsOnLeave, recipient.MembershipID) ||
 			slices.Contains(committedMembershipIDs, recipient.MembershipID) ||
-			!recipient.WorksShifts
+			!recipient.WorksShifts ||
+			!published.profilesByID[recipient.MembershipID].canWorkShift(offer.listTransfers()[0], published.currentCover.ShiftTypes)
 	}), nil
 }
 

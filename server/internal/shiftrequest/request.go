@@ -14,9 +14,11 @@ import (
 	"time"
 
 	"github.com/google/uuid"
+	"github.com/oapi-codegen/nullable"
 
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
+	"evenrota/internal/roster"
 )
 
 // nextStatuses is the state machine. A status without an entry is final.
@@ -95,7 +97,7 @@ func (r shiftRequest) withHolders(getHolder func(shift transfer) *model.Snapshot
 
 func (r shiftRequest) hasSameTimes(other shiftRequest) bool {
 	return r.StartsAt.Equal(other.StartsAt) && slices.EqualFunc(r.listTransfers(), other.listTransfers(), func(a, b transfer) bool {
-		return a.Start == b.Start && a.End == b.End
+		return roster.GetTimes(a.ShiftSummary) == roster.GetTimes(b.ShiftSummary)
 	})
 }
 
@@ -128,31 +130,31 @@ func (r shiftRequest) lapseIfStarted(now time.Time) shiftRequest {
 // listChanges returns the assignment batch that carries the request out. An offer without a taker has
 // only the requester's half.
 func (r shiftRequest) listChanges() []model.AssignmentChange {
-	shiftTypeID := &r.Shift.ShiftTypeID
-	if r.Kind == model.ShiftRequestKindClaim {
-		return []model.AssignmentChange{{MembershipID: r.Requester.ID, Date: r.Date, ShiftTypeID: shiftTypeID}}
+	var changes []model.AssignmentChange
+	// In a swap on one date, each cell both gives and receives a shift.
+	findOrAddChange := func(member *model.SnapshotMember, date civil.Date) *model.AssignmentChange {
+		for index, change := range changes {
+			if change.MembershipID == member.ID && change.Date == date {
+				return &changes[index]
+			}
+		}
+		changes = append(changes, model.AssignmentChange{MembershipID: member.ID, Date: date})
+		return &changes[len(changes)-1]
 	}
-	requesterChange := model.AssignmentChange{MembershipID: r.Requester.ID, Date: r.Date, ExpectedShiftTypeID: shiftTypeID}
-	if r.Colleague == nil {
-		return []model.AssignmentChange{requesterChange}
+	for _, shift := range r.listTransfers() {
+		if shift.owner != nil {
+			change := findOrAddChange(shift.owner, shift.date)
+			change.ExpectedShiftTypeID, change.ExpectedDetails = &shift.ShiftTypeID, nullable.NewNullNullable[model.ShiftDetails]()
+			if shift.Details != nil {
+				change.ExpectedDetails.Set(*shift.Details)
+			}
+		}
+		if shift.recipient != nil {
+			change := findOrAddChange(shift.recipient, shift.date)
+			change.ShiftTypeID, change.Details = &shift.ShiftTypeID, shift.Details
+		}
 	}
-	colleagueChange := model.AssignmentChange{MembershipID: r.Colleague.ID, Date: r.Date, ShiftTypeID: shiftTypeID}
-	if r.Kind == model.ShiftRequestKindOffer {
-		return []model.AssignmentChange{requesterChange, colleagueChange}
-	}
-
-	swapShiftTypeID := &r.SwapShift.ShiftTypeID
-	if *r.SwapDate == r.Date {
-		requesterChange.ShiftTypeID = swapShiftTypeID
-		colleagueChange.ExpectedShiftTypeID = swapShiftTypeID
-		return []model.AssignmentChange{requesterChange, colleagueChange}
-	}
-	return []model.AssignmentChange{
-		requesterChange,
-		colleagueChange,
-		{MembershipID: r.Colleague.ID, Date: *r.SwapDate, ExpectedShiftTypeID: swapShiftTypeID},
-		{MembershipID: r.Requester.ID, Date: *r.SwapDate, ShiftTypeID: swapShiftTypeID},
-	}
+	return changes
 }
 
 func toModels(requests []shiftRequest, now time.Time) []model.ShiftRequest {

@@ -23,8 +23,10 @@ type schedule struct {
 	snapshot     model.Snapshot
 	location     *time.Location
 	shiftsByCell map[roster.Cell]*model.ShiftSummary
-	// currentShiftTypes decide the gaps, because a change to the people needed takes no publish.
-	currentShiftTypes []model.ShiftType
+	profilesByID map[uuid.UUID]workProfile
+	// currentCover has the snapshot's assignments with the present shift types, special dates and skills, because
+	// a change to the people needed takes no publish.
+	currentCover model.Snapshot
 }
 
 func loadSchedule(ctx context.Context, db postgres.Querier, teamID, rosterID uuid.UUID, snapshot model.Snapshot) (schedule, error) {
@@ -32,8 +34,23 @@ func loadSchedule(ctx context.Context, db postgres.Querier, teamID, rosterID uui
 	if err != nil {
 		return schedule{}, fmt.Errorf("load time zone %q: %w", snapshot.TimeZone, err)
 	}
-	currentShiftTypes, err := shifttype.List(ctx, db, teamID)
-	return schedule{rosterID, snapshot, location, roster.IndexShifts(snapshot), currentShiftTypes}, err
+	cover := model.Snapshot{Assignments: snapshot.Assignments}
+	if cover.ShiftTypes, err = shifttype.List(ctx, db, teamID); err != nil {
+		return schedule{}, err
+	}
+	if cover.SpecialDates, err = team.ListSpecialDates(ctx, db, teamID, &snapshot.StartDate, &snapshot.EndDate); err != nil {
+		return schedule{}, err
+	}
+	profiles, err := postgres.QueryAll[workProfile](ctx, db, selectWorkProfiles, teamID)
+	if err != nil {
+		return schedule{}, fmt.Errorf("list work profiles of team %s: %w", teamID, err)
+	}
+	profilesByID := make(map[uuid.UUID]workProfile, len(profiles))
+	for _, profile := range profiles {
+		profilesByID[profile.ID] = profile
+		cover.Members = append(cover.Members, model.SnapshotMember{ID: profile.ID, SkillIDs: profile.SkillIDs})
+	}
+	return schedule{rosterID, snapshot, location, roster.IndexShifts(snapshot), profilesByID, cover}, nil
 }
 
 func loadPublishedSchedule(ctx context.Context, db postgres.Querier, teamID uuid.UUID, date civil.Date) (schedule, error) {
@@ -57,7 +74,7 @@ func loadDraftSchedule(ctx context.Context, db postgres.Querier, access team.Acc
 func (s schedule) resolveShifts(request shiftRequest) (shiftRequest, error) {
 	shift, isFound := s.findShift(request.Requester.ID, request.Date)
 	if request.Kind == model.ShiftRequestKindClaim {
-		shift, isFound = s.findOpenShift(request.Shift.ShiftTypeID, request.Date)
+		shift, isFound = s.findOpenShift(request.listTransfers()[0])
 	}
 	if !isFound || shift.ShiftTypeID != request.Shift.ShiftTypeID {
 		return shiftRequest{}, newShiftUnavailableError(request.Date)
@@ -118,7 +135,7 @@ func (s schedule) isAvailable(shift transfer) bool {
 	if shift.owner != nil {
 		return s.isHeldBy(shift, shift.owner.ID)
 	}
-	_, isFound := s.findOpenShift(shift.ShiftTypeID, shift.date)
+	_, isFound := s.findOpenShift(shift)
 	return isFound
 }
 
@@ -143,15 +160,16 @@ func (s schedule) findShift(membershipID uuid.UUID, date civil.Date) (model.Shif
 	return model.GetOrDefault(shift, model.ShiftSummary{}), isFound
 }
 
-func (s schedule) findOpenShift(shiftTypeID uuid.UUID, date civil.Date) (model.ShiftSummary, bool) {
-	currentCover := s.snapshot
-	currentCover.ShiftTypes = s.currentShiftTypes
-	for _, shiftType := range s.snapshot.ShiftTypes {
-		if shiftType.ID == shiftTypeID && roster.CountGaps(currentCover, date, shiftTypeID) > 0 {
-			return model.ShiftSummary{ShiftTypeID: shiftType.ID, Name: shiftType.Name, Start: shiftType.Start, End: shiftType.End}, true
-		}
+// findOpenShift returns the shift of claim if it has a gap that the claimant can fill.
+func (s schedule) findOpenShift(claim transfer) (model.ShiftSummary, bool) {
+	isClaimedType := func(shiftType model.ShiftType) bool { return shiftType.ID == claim.ShiftTypeID }
+	index := slices.IndexFunc(s.currentCover.ShiftTypes, isClaimedType)
+	if index < 0 || !slices.ContainsFunc(s.snapshot.ShiftTypes, isClaimedType) {
+		return model.ShiftSummary{}, false
 	}
-	return model.ShiftSummary{}, false
+	skillIDs := s.profilesByID[claim.recipient.ID].SkillIDs
+	shift := roster.NewShiftResolver(s.snapshot).Resolve(model.Assignment{Date: claim.date, ShiftTypeID: claim.ShiftTypeID})
+	return shift.GetSummary(), roster.CountFillableGaps(s.currentCover, claim.date, s.currentCover.ShiftTypes[index], skillIDs) > 0
 }
 
 func newShiftUnavailableError(date civil.Date) error {

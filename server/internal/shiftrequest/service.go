@@ -3,6 +3,7 @@ package shiftrequest
 import (
 	"context"
 	"fmt"
+	"slices"
 	"time"
 
 	"github.com/google/uuid"
@@ -21,8 +22,11 @@ import (
 // closedRequestVisibility is how long a request stays in the list after it closed.
 const closedRequestVisibility = 14 * 24 * time.Hour
 
-// maxListedRequests is the contract's maxItems for a list of requests.
-const maxListedRequests = 2000
+// The contract's maxItems.
+const (
+	maxListedRequests = 2000
+	maxExcludedDates  = 1000
+)
 
 // Service creates, lists and advances shift requests.
 type Service struct {
@@ -39,7 +43,7 @@ func NewService(pool *pgxpool.Pool, clock clock.Clock, teams *team.Service, tran
 }
 
 // List returns pending and then recently closed requests, each newest first. Staff get those that involve
-// them, and colleagues' open offers.
+// them, and colleagues' open offers of shifts that they can work.
 func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) (model.ShiftRequestOverview, error) {
 	access, err := s.teams.Authorize(ctx, userID, teamID, team.AnyMember)
 	if err != nil {
@@ -54,7 +58,21 @@ func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) (model.Shi
 		return model.ShiftRequestOverview{}, fmt.Errorf("list shift requests of team %s: %w", teamID, err)
 	}
 	shiftTypes, err := shifttype.List(ctx, s.pool, teamID)
-	return model.ShiftRequestOverview{ShiftRequests: toModels(requests, access.Now), ShiftTypes: shiftTypes}, err
+	if err != nil {
+		return model.ShiftRequestOverview{}, err
+	}
+	profile, err := postgres.QueryOne[workProfile](ctx, s.pool, selectWorkProfiles+` AND id = $2`, teamID, access.MembershipID)
+	if err != nil {
+		return model.ShiftRequestOverview{}, postgres.MapNoRows(err, apperror.NewNotFound("member"))
+	}
+	requests = slices.DeleteFunc(requests, func(request shiftRequest) bool {
+		return !access.IsManager() && !request.isParty(access.MembershipID) && !profile.canWorkShift(request.listTransfers()[0], shiftTypes)
+	})
+	excludedDates, err := listExcludedDates(ctx, s.pool, access, profile)
+	return model.ShiftRequestOverview{
+		ShiftRequests: toModels(requests, access.Now), ShiftTypes: shiftTypes,
+		ExcludedShiftTypeIDs: profile.listExcludedShiftTypes(shiftTypes), ExcludedDates: excludedDates,
+	}, err
 }
 
 // ListRequestIDs returns the ids of the requests that name a member as a party or a holder.
