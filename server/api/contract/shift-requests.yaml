@@ -275,6 +275,13 @@ components:
           description:
             As Setup has them now. A shift can be claimed while the published version has fewer people
             on it than these require, or lacks a skill that the claimant has.
+        skillIds:
+          type: array
+          maxItems: 20
+          items: { type: string, format: uuid }
+          description: The caller's skills. Omitted when empty.
+          x-go-name: SkillIDs
+          x-go-type-skip-optional-pointer: true
         excludedShiftTypeIds:
           type: array
           maxItems: 1000

@@ -10,6 +10,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
+	"evenrota/internal/apperror"
 	"evenrota/internal/clock"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
@@ -70,7 +71,7 @@ func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) (model.Shi
 	})
 	excludedDates, err := listExcludedDates(ctx, s.pool, access, profile)
 	return model.ShiftRequestOverview{
-		ShiftRequests: toModels(requests, access.Now), ShiftTypes: shiftTypes,
+		ShiftRequests: toModels(requests, access.Now), ShiftTypes: shiftTypes, SkillIDs: profile.SkillIDs,
 		ExcludedShiftTypeIDs: profile.listExcludedShiftTypes(shiftTypes), ExcludedDates: excludedDates,
 	}, err
 }

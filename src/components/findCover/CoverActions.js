@@ -2,75 +2,54 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useCoverMessage } from '../../hooks/rosterEditor/useCoverMessage';
+import { useCoverMessage } from '../../hooks/cover/useCoverMessage';
+import { useSickLeaveForm } from '../../hooks/cover/useSickLeaveForm';
 import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
-import {
-  canRecordSickLeave,
-  createCoverChanges,
-  findSickLeaveRequest,
-} from '../../scheduling/cover/findCover';
+import { createCoverChanges } from '../../scheduling/cover/findCover';
+import { findSickLeaveRequest } from '../../scheduling/cover/sickLeave';
 import { createTargetGap } from '../../scheduling/edits/targetGaps';
 import { createClientId } from '../../services/api/clientIds';
 import { useServices } from '../../services/ServicesContext';
-import { showToast } from '../../services/toast';
 import { formatDateRange } from '../../utils/format/formatDates';
 import { formatList } from '../../utils/format/formatNames';
 import { Button, ButtonRow, CheckboxRow, Note } from '../common';
+import { ContactButtons } from './ContactButtons';
+import { SickLeaveFields } from './SickLeaveFields';
 
 /**
- * Saves the new holder, or none, together with any sick leave as one step of Undo. With
- * `offersMessage`, the phone's share sheet can then open with a message to the people affected.
+ * Saves the new holder, or none, together with any sick leave as one step of Undo, and then leads to the
+ * other shifts of that leave. With no publish left, the phone's share sheet can open with a message to
+ * the people affected. `onSave` receives `{ replacementName, isSickLeaveRecorded }` at once, and
+ * `onError` follows if the server refuses the edit.
  */
-export function CoverActions({
-  context,
-  slot,
-  gapCover,
-  offersMessage,
-  selectedId,
-  shortNames,
-  onDone,
-}) {
+export function CoverActions({ choice, disabled, onSave, onError, onCancel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useServices();
+  const { context, slot, shift, gapCover, usedQuota, selectedMember, shortNames, holderName } = choice;
   const { submitEdit } = useRosterEditor(context.roster.id);
-  const shareCoverMessage = useCoverMessage(context, slot);
+  const shareCoverMessage = useCoverMessage(shift);
+  const sickLeave = useSickLeaveForm(choice);
   const [sendsMessage, setSendsMessage] = useState(true);
-  const [isSick, setIsSick] = useState(Boolean(slot.isSick));
-  const { membershipId: holderId, date } = slot;
-  const holderName = shortNames.get(holderId);
-  const offersSickLeave = canRecordSickLeave(context, slot);
-  const recordsSickLeave = offersSickLeave && isSick;
   const sickLeaveRequest = findSickLeaveRequest(context, slot);
-  const affectedNames = [holderName, shortNames.get(selectedId)].filter(Boolean);
-
-  function describeOutcome(replacementId) {
-    const shift = context.shiftTypesById.get(slot.shiftTypeId).name;
-    const outcome = replacementId
-      ? t('findCover.given', { shift, name: shortNames.get(replacementId) })
-      : t('findCover.leftOpen', { shift });
-    const sentences = [
-      recordsSickLeave && t('findCover.sickLeaveRecorded', { name: holderName }),
-      outcome,
-      offersMessage && t('findCover.notVisible'),
-      !offersMessage && context.roster.version > 0 && t('findCover.publishReminder'),
-    ];
-    return sentences.filter(Boolean).join(' ');
-  }
+  const selectedName = shortNames.get(selectedMember?.id);
+  const affectedNames = [holderName, selectedName].filter(Boolean);
 
   async function saveCover(replacementId) {
-    const sickLeave = {
-      id: createClientId(),
-      membershipId: holderId,
-      startDate: date,
-      endDate: date,
-    };
-    const isAccepted = await submitEdit(createCoverChanges(slot, replacementId), {
-      addedLeave: recordsSickLeave ? sickLeave : undefined,
-      allowArchivedShiftTypes: Boolean(holderId),
-      targetGaps: gapCover ? [createTargetGap(context, gapCover)] : [],
+    const isAccepted = await submitEdit(createCoverChanges(slot, replacementId, shift.details), {
+      addedLeave: sickLeave.isRecorded ? { id: createClientId(), ...sickLeave.fields } : undefined,
+      allowArchivedShiftTypes: Boolean(slot.membershipId),
+      // Someone who brings a missing skill may rightly be one more than the people needed.
+      targetGaps: gapCover?.skillGaps.length === 0 ? [createTargetGap(context, gapCover)] : [],
     });
-    if (isAccepted && offersMessage && sendsMessage) {
+    if (!isAccepted) {
+      onError?.();
+      return;
+    }
+    if (sickLeave.isRecorded && sickLeave.missedShifts.length > 1) {
+      navigation.navigate('CoverLeave', sickLeave.laterPeriod);
+    }
+    if (usedQuota && sendsMessage) {
       await shareCoverMessage({ holderName, replacementName: shortNames.get(replacementId) });
     }
   }
@@ -78,47 +57,41 @@ export function CoverActions({
   function handleSave(replacementId) {
     saveCover(replacementId);
     haptics.playSuccess();
-    const requestAction = sickLeaveRequest && {
-      actionLabel: t('findCover.openRequest'),
-      onAction: () => navigation.navigate('StaffDetail', { membershipId: holderId }),
-    };
-    showToast({ type: 'success', message: describeOutcome(replacementId), ...requestAction });
-    onDone();
+    onSave({ replacementName: shortNames.get(replacementId), isSickLeaveRecorded: sickLeave.isRecorded });
   }
 
   function renderButtons() {
-    if (selectedId) {
+    const saveProps = {
+      requiresConnection: true,
+      disabled: disabled || (sickLeave.isRecorded && !sickLeave.fields),
+    };
+    if (selectedMember) {
       return (
         <ButtonRow>
-          {holderId && (
-            <Button mode="outlined" requiresConnection onPress={() => handleSave(null)}>
+          {slot.membershipId && (
+            <Button mode="outlined" {...saveProps} onPress={() => handleSave(null)}>
               {t('findCover.leaveOpen')}
             </Button>
           )}
-          <Button requiresConnection onPress={() => handleSave(selectedId)}>
-            {t('findCover.give', { name: shortNames.get(selectedId) })}
+          <Button {...saveProps} onPress={() => handleSave(selectedMember.id)}>
+            {t('findCover.give', { name: selectedName })}
           </Button>
         </ButtonRow>
       );
     }
-    if (!holderId) return <Button onPress={onDone}>{t('findCover.leaveOpen')}</Button>;
+    if (!slot.membershipId) return <Button onPress={onCancel}>{t('findCover.leaveOpen')}</Button>;
     return (
-      <Button requiresConnection onPress={() => handleSave(null)}>
-        {recordsSickLeave ? t('findCover.recordAndLeaveOpen') : t('findCover.leaveOpen')}
+      <Button {...saveProps} onPress={() => handleSave(null)}>
+        {sickLeave.isRecorded ? t('findCover.recordAndLeaveOpen') : t('findCover.leaveOpen')}
       </Button>
     );
   }
 
   return (
     <>
-      {offersSickLeave && (
-        <CheckboxRow
-          label={t('findCover.recordSickLeave', { name: holderName })}
-          value={isSick}
-          onValueChange={setIsSick}
-        />
-      )}
-      {offersMessage && affectedNames.length > 0 && (
+      <ContactButtons choice={choice} />
+      {sickLeave.isOffered && <SickLeaveFields sickLeave={sickLeave} name={holderName} />}
+      {usedQuota && affectedNames.length > 0 && (
         <CheckboxRow
           label={t('findCover.sendMessage', { names: formatList(affectedNames) })}
           value={sendsMessage}

@@ -7,10 +7,11 @@ import { Note } from '../common';
  * What a manager must know before choosing. `gapCover` is the `Cover` of a shift without a holder,
  * and `usedQuota` is the team's quota if it has no publish left.
  */
-export function CoverNotes({ gapCover, usedQuota }) {
+export function CoverNotes({ shift, gapCover, usedQuota }) {
   const { t } = useTranslation();
   return (
     <>
+      {shift.note !== '' && <Note tone="muted" icon="note-text-outline" message={shift.note} />}
       {gapCover?.gapCount === 0 && (
         <Note
           tone="warning"

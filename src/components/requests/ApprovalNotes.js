@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useConflictText } from '../../hooks/review/useConflictText';
 import { useFairnessText } from '../../hooks/review/useFairnessText';
+import { useSkillGapText } from '../../hooks/review/useSkillGapText';
 import { getShortNames } from '../../scheduling/shifts/labels';
 import { formatDate, formatDateRange } from '../../utils/format/formatDates';
+import { formatList } from '../../utils/format/formatNames';
 import { Note } from '../common';
 
 /** What prevents an approval, or else what it would add to Review. */
@@ -11,14 +13,16 @@ export function ApprovalNotes({ context, preview }) {
   const { t } = useTranslation();
   const { describeConflict, describeIssue } = useConflictText();
   const { describeFlags } = useFairnessText();
+  const { describeShiftSkillGap } = useSkillGapText();
   const shortNames = getShortNames(context.members);
   const getShiftName = (shiftTypeId) => context.shiftTypesById.get(shiftTypeId)?.name;
   const addName = (membershipId, text) =>
     t('requests.approval.memberIssue', { name: shortNames.get(membershipId), text });
 
-  function describeDraftConflict({ membershipId, date, shiftTypeId }) {
+  function describeDraftConflict({ membershipId, date, shiftTypeId, hasOtherDetails }) {
     if (!membershipId) return t('requests.approval.draftFilled');
     return t(shiftTypeId ? 'requests.approval.draftShift' : 'requests.approval.draftDayOff', {
+      context: hasOtherDetails ? 'details' : undefined,
       name: shortNames.get(membershipId),
       shift: getShiftName(shiftTypeId),
       date: formatDate(date),
@@ -29,15 +33,29 @@ export function ApprovalNotes({ context, preview }) {
     return describeFlags(row).map((text) => ({ title: addName(row.member.id, text), message }));
   }
 
+  function describeGap(gap) {
+    const { date, shiftTypeId, skillId, gapCount, assignedCount } = gap;
+    if (!skillId) {
+      const title = t('review.issues.gap', { shift: getShiftName(shiftTypeId), count: gapCount });
+      return { title, message: formatDate(date) };
+    }
+    const names = preview.changes
+      .filter((change) => change.date === date && change.expectedShiftTypeId === shiftTypeId)
+      .filter(({ membershipId }) => context.membersById.get(membershipId).skillIds.includes(skillId))
+      .map(({ membershipId }) => shortNames.get(membershipId));
+    const onlyHolders = t('requests.approval.onlyHolders', { names: formatList(names), count: names.length });
+    return {
+      title: describeShiftSkillGap(context, gap),
+      message: assignedCount === 0 ? onlyHolders : formatDate(date),
+    };
+  }
+
+  function describeFilledGap({ skillId }) {
+    return t('requests.approval.fillsSkillGap', { skill: context.skillsById.get(skillId)?.name });
+  }
+
   const describersByKind = {
-    gap: ({ date, shiftTypeId, skillId, gapCount }) => ({
-      title: t(skillId ? 'requests.approval.skillGap' : 'review.issues.gap', {
-        shift: getShiftName(shiftTypeId),
-        skill: context.skillsById.get(skillId)?.name,
-        count: gapCount,
-      }),
-      message: formatDate(date),
-    }),
+    gap: describeGap,
     warning: (conflict) => {
       const { title, detail } = describeIssue(conflict, shortNames.get(conflict.membershipId));
       return { title, message: detail };
@@ -79,7 +97,7 @@ export function ApprovalNotes({ context, preview }) {
   return (
     <>
       {notesByText.size === 0 && (
-        <Note tone="success" message={t('requests.approval.noWarnings')} />
+        <Note tone="success" message={[...preview.filledSkillGaps.map(describeFilledGap), t('requests.approval.noWarnings')].join('. ')} />
       )}
       {[...notesByText].map(([text, note]) => (
         <Note key={text} tone="warning" {...note} />

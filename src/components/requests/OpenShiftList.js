@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { SIZES } from '../../constants/theme';
-import { useRestWarningLookup } from '../../hooks/requests/useRestWarningLookup';
+import { useRequestWarnings } from '../../hooks/requests/useRequestWarnings';
 import { useCreateShiftRequest, useShiftRequests } from '../../hooks/requests/shiftRequests';
 import { useRetainedItems } from '../../hooks/ui/useRetainedItems';
 import { isAwaitingApproval } from '../../scheduling/requests/shiftRequests';
@@ -12,7 +12,7 @@ import { formatLongDate } from '../../utils/format/formatDates';
 import { Button, CollapsibleList, ListCard, SectionHeader } from '../common';
 import { ShiftRow } from '../myShifts/ShiftRow';
 
-function OpenShiftRow({ shift: { date, shiftType, publication, isDeleted }, warning }) {
+function OpenShiftRow({ shift: { date, shiftType, publication, missingSkills, isDeleted }, warnings }) {
   const { t } = useTranslation();
   const createRequest = useCreateShiftRequest();
   const { data: requests = [] } = useShiftRequests();
@@ -20,6 +20,10 @@ function OpenShiftRow({ shift: { date, shiftType, publication, isDeleted }, warn
     .filter((request) => request.kind === 'claim' && isAwaitingApproval(request))
     .some((claim) => claim.date === date && claim.shift.shiftTypeId === shiftType.id);
   const context = isClaimed ? 'done' : undefined;
+  const captions = [
+    ...missingSkills.map(({ name }) => t('requests.openShifts.needsSkill', { name })),
+    ...warnings.map(({ title }) => title),
+  ];
 
   function handleClaim() {
     createRequest.mutate(
@@ -33,8 +37,8 @@ function OpenShiftRow({ shift: { date, shiftType, publication, isDeleted }, warn
       date={date}
       shiftType={shiftType}
       timeZone={publication.snapshot.timeZone}
-      caption={warning?.title}
-      subtitleTone={warning ? 'warning' : 'muted'}
+      caption={captions.join(' · ')}
+      subtitleTone={warnings.length > 0 ? 'warning' : 'muted'}
       trailing={
         <Button
           mode="contained-tonal"
@@ -60,7 +64,7 @@ function OpenShiftRow({ shift: { date, shiftType, publication, isDeleted }, warn
 /** Gaps in the published cover, each with Claim. A row stays, disabled, once it cannot be claimed. */
 export function OpenShiftList({ shifts }) {
   const { t } = useTranslation();
-  const findRestWarning = useRestWarningLookup();
+  const listWarnings = useRequestWarnings();
   const listedShifts = useRetainedItems(
     shifts.map((shift) => ({ ...shift, id: `${shift.date} ${shift.shiftType.id}` })),
   );
@@ -74,7 +78,7 @@ export function OpenShiftList({ shifts }) {
           items={listedShifts}
           getKey={({ id }) => id}
           separator={<Divider bold horizontalInset />}
-          renderItem={(shift) => <OpenShiftRow shift={shift} warning={findRestWarning(shift)} />}
+          renderItem={(shift) => <OpenShiftRow shift={shift} warnings={listWarnings({ date: shift.date, shiftTypeId: shift.shiftType.id })} />}
         />
       </ListCard>
     </>

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useBusyReasonLookup } from '../../hooks/requests/requestOptions';
 import { useApprovalPreviewer } from '../../hooks/requests/useApprovalPreviewer';
-import { useRestWarningLookup } from '../../hooks/requests/useRestWarningLookup';
+import { useRequestWarnings } from '../../hooks/requests/useRequestWarnings';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { getRequestCategory } from '../../scheduling/requests/shiftRequests';
 import { ButtonRow, Note } from '../common';
@@ -10,12 +10,13 @@ import { ApprovalActions } from './ApprovalActions';
 import { AcceptButton, BackOutButton, DeclineButton, WithdrawButton } from './RequestButtons';
 
 function AnswerActions({ request, canDecline = true }) {
-  const findRestWarning = useRestWarningLookup();
-  const { date, shift, swapDate } = request;
-  const warning = findRestWarning({ date, shiftType: shift }, swapDate);
+  const listWarnings = useRequestWarnings();
+  const { date, shift, requester, swapDate } = request;
+  const { shiftTypeId, details } = shift;
+  const warnings = listWarnings({ date, shiftTypeId, details, ownerId: requester.id, givenDate: swapDate });
   return (
     <>
-      {warning && <Note tone="warning" title={warning.title} message={warning.detail} />}
+      {warnings.map(({ title, detail }) => <Note key={title} tone="warning" title={title} message={detail} />)}
       <ButtonRow>
         {canDecline && <DeclineButton request={request} />}
         <AcceptButton request={request} />
@@ -28,7 +29,7 @@ function OfferActions({ request }) {
   const { t } = useTranslation();
   const isManager = useSelectedTeam().role === 'manager';
   const findBusyReason = useBusyReasonLookup();
-  const busyReason = findBusyReason(request.date);
+  const busyReason = findBusyReason(request.date, request.shift.shiftTypeId);
 
   if (!busyReason) return <AnswerActions request={request} canDecline={isManager} />;
   if (isManager) return <DeclineButton request={request} />;

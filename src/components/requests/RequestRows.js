@@ -20,7 +20,7 @@ export function CardRow(props) {
   return <ListRow style={styles.row} {...props} />;
 }
 
-/** One shift of a request. Staff also get its times, and `caption` goes last. */
+/** One shift of a request. A manager gets its times only if it has its own. `caption` goes last. */
 export function RequestShiftRow({ rosterId, date, shift, title, caption }) {
   const { t } = useTranslation();
   const team = useSelectedTeam();
@@ -32,7 +32,8 @@ export function RequestShiftRow({ rosterId, date, shift, title, caption }) {
   const times = [formatShiftTimes(shift, date), timeZoneHint].filter(Boolean).join(' · ');
   const lines = [
     t('requests.transfer.shift', { date: formatDate(date), name: shift.name }),
-    team.role === 'staff' && times,
+    (team.role === 'staff' || shift.details) && times,
+    shift.details?.note,
     caption,
   ];
 

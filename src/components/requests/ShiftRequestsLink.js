@@ -18,7 +18,7 @@ export function ShiftRequestsLink({ showsTeam }) {
 
   const listRequests = (...categories) =>
     requests.filter((request) => categories.includes(getRequestCategory(request, team)));
-  const takeableOffers = listRequests('offered').filter(({ date }) => !findBusyReason(date));
+  const takeableOffers = listRequests('offered').filter(({ date, shift }) => !findBusyReason(date, shift.shiftTypeId));
   const availableCount = takeableOffers.length + claimableShifts.length;
   const unansweredCount = listRequests('toAnswer', 'toApprove').length;
   const pendingCount = listRequests('own').length;

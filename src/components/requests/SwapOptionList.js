@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { useRestWarningLookup } from '../../hooks/requests/useRestWarningLookup';
+import { useRequestWarnings } from '../../hooks/requests/useRequestWarnings';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { groupBy } from '../../utils/collections';
@@ -55,7 +55,7 @@ function DateSelector({ dates, selectedDate, onSelect }) {
 export function SwapOptionList({ ownShift, options, selectedOption, refreshControl, onSelect }) {
   const { t } = useTranslation();
   const { formatShiftTimes } = useTimeFormat();
-  const findRestWarning = useRestWarningLookup();
+  const listWarnings = useRequestWarnings();
   const [requestedDate, setRequestedDate] = useState(null);
   const optionsByDate = groupBy(options, ({ shift }) => shift.date);
   const dates = [...optionsByDate.keys()];
@@ -68,15 +68,18 @@ export function SwapOptionList({ ownShift, options, selectedOption, refreshContr
   }
 
   const renderOption = ({ item: option }) => {
-    const { shiftType } = option.shift;
-    const warning = findRestWarning(option.shift, ownShift.date);
-    const lines = [`${shiftType.name} · ${formatShiftTimes(shiftType, date)}`, warning?.title];
+    const { shiftType, details } = option.shift;
+    const warnings = listWarnings({ date, shiftTypeId: shiftType.id, details, ownerId: option.colleague.id, givenDate: ownShift.date });
+    const lines = [
+      `${shiftType.name} · ${formatShiftTimes(option.shift, date)}`,
+      ...warnings.map(({ title }) => title),
+    ];
     return (
       <OptionCard
         leading={<ShiftIcon shiftType={shiftType} />}
         title={option.colleague.displayName}
-        subtitle={lines.filter(Boolean).join('\n')}
-        subtitleTone={warning ? 'warning' : 'muted'}
+        subtitle={lines.join('\n')}
+        subtitleTone={warnings.length > 0 ? 'warning' : 'muted'}
         selected={option === selectedOption}
         onPress={() => onSelect(option)}
       />

@@ -5,19 +5,20 @@ import { useUpcomingLeave } from '../availability/leave';
 import { useNow } from '../time/useNow';
 import { useLatestPublications } from '../review/publications';
 import { useSelectedTeam } from '../teams/selectedTeam';
-import { useCurrentShiftTypes, useShiftRequests } from './shiftRequests';
+import { useRequestSetup, useShiftRequests } from './shiftRequests';
 
 const NO_RECORDS = [];
 
-/** Returns `findBusyReason(date)` for the user, from whatever has loaded. */
+/** Returns `findBusyReason(date, shiftTypeId)` for the user, from whatever has loaded. */
 export function useBusyReasonLookup() {
   const { membershipId } = useSelectedTeam();
   const { data: publications = NO_RECORDS } = useLatestPublications();
   const { data: leave = NO_RECORDS } = useUpcomingLeave(membershipId);
   const { data: requests = NO_RECORDS } = useShiftRequests();
+  const setup = useRequestSetup();
   return useMemo(
-    () => createBusyReasonLookup({ membershipId, publications, leave, requests }),
-    [membershipId, publications, leave, requests],
+    () => createBusyReasonLookup({ membershipId, publications, leave, requests, ...setup }),
+    [membershipId, publications, leave, requests, setup],
   );
 }
 
@@ -26,11 +27,11 @@ export function useClaimableShifts() {
   const { worksShifts } = useSelectedTeam();
   const now = useNow();
   const { data: publications = NO_RECORDS } = useLatestPublications();
-  const { data: shiftTypes = NO_RECORDS } = useCurrentShiftTypes();
+  const setup = useRequestSetup();
   const findBusyReason = useBusyReasonLookup();
   const openShifts = useMemo(
-    () => (worksShifts ? listOpenShifts(publications, shiftTypes, now) : []),
-    [worksShifts, publications, shiftTypes, now],
+    () => (worksShifts ? listOpenShifts(publications, setup, now) : []),
+    [worksShifts, publications, setup, now],
   );
-  return openShifts.filter(({ date }) => !findBusyReason(date));
+  return openShifts.filter(({ date, shiftType }) => !findBusyReason(date, shiftType.id));
 }

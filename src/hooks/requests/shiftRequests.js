@@ -5,25 +5,30 @@ import { useApiMutation } from '../api/useApiMutation';
 import { useApiQuery, useTeamQuery } from '../api/queries';
 import { PUBLISH_RESOURCES } from '../review/publications';
 
-function useOverviewField(fieldName) {
+const EMPTY_SETUP = { shiftTypes: [], skillIds: [], excludedShiftTypeIds: [], excludedDates: [] };
+
+const selectRequests = (overview) => overview.shiftRequests;
+const selectSetup = ({ shiftRequests, ...setup }) => ({ ...EMPTY_SETUP, ...setup });
+
+function useOverview(select) {
   const { api } = useServices();
   const teamId = useSelectedTeamId();
   return useApiQuery({
     queryKey: getQueryKey('shiftRequests', { teamId }),
     queryFn: () => api.listShiftRequests(teamId),
-    select: (overview) => overview[fieldName],
+    select,
     enabled: Boolean(teamId),
   });
 }
 
 /** Pending and recently closed requests. */
 export function useShiftRequests() {
-  return useOverviewField('shiftRequests');
+  return useOverview(selectRequests);
 }
 
-/** The shift types as Setup has them now, for any member. */
-export function useCurrentShiftTypes() {
-  return useOverviewField('shiftTypes');
+/** The shift types as Setup has them now, the user's skills, and what they cannot work. Empty while loading. */
+export function useRequestSetup() {
+  return useOverview(selectSetup).data ?? EMPTY_SETUP;
 }
 
 /** The requests that publishing a roster's working copy would lapse. For managers. */

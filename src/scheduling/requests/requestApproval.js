@@ -1,9 +1,11 @@
 // Previews the approval of shift requests for a manager, who has the working copy.
+import { isEqual } from '../../utils/recordChanges';
 import { findCoverGaps } from '../cover/cover';
+import { countFillableGaps } from '../cover/skillGaps';
 import { applyChanges } from '../edits/assignmentChanges';
 import { reviewRoster } from '../fairness/review';
 import { createRosterContext, getAssignedShift } from '../roster/rosterContext';
-import { listAddedIssues } from './addedIssues';
+import { listAddedGaps, listAddedIssues } from './addedIssues';
 
 function applyToContext(context, changes) {
   return createRosterContext({
@@ -20,22 +22,26 @@ function isApplied(context, { changes }) {
   return changes.every((change) => getShiftTypeId(context, change) === change.shiftTypeId);
 }
 
-function hasGap(context, { date, shift }) {
+function hasGap(context, { date, shift, changes: [{ membershipId }] }) {
+  const { skillIds } = context.membersById.get(membershipId);
   return findCoverGaps(context).some(
-    (gap) => gap.date === date && gap.shiftTypeId === shift.shiftTypeId,
+    (gap) => gap.date === date && gap.shiftTypeId === shift.shiftTypeId && countFillableGaps(gap, skillIds) > 0,
   );
 }
 
 /**
  * Returns the first cell in which the working copy holds something else than `requests` expect, as
- * `{ membershipId, date, shiftTypeId }`, or `{ date }` for a claim without a gap, or null.
+ * `{ membershipId, date, shiftTypeId, hasOtherDetails? }`, or `{ date }` for a claim without a gap, or null.
  */
 function findDraftConflict(draftContext, requests) {
   let context = draftContext;
   for (const request of requests.filter((candidate) => !isApplied(draftContext, candidate))) {
-    for (const { membershipId, date, expectedShiftTypeId } of request.changes) {
+    for (const { membershipId, date, expectedShiftTypeId, expectedDetails = null } of request.changes) {
       const shiftTypeId = getShiftTypeId(context, { membershipId, date });
       if (shiftTypeId !== expectedShiftTypeId) return { membershipId, date, shiftTypeId };
+      if (!isEqual(getAssignedShift(context, membershipId, date)?.details ?? null, expectedDetails)) {
+        return { membershipId, date, shiftTypeId, hasOtherDetails: true };
+      }
     }
     if (request.kind === 'claim' && !hasGap(context, request)) return { date: request.date };
     context = applyToContext(context, request.changes);
@@ -47,8 +53,8 @@ function findDraftConflict(draftContext, requests) {
  * Returns `previewApproval(requests)` for accepted requests of one roster. An approval changes the
  * published version and the working copy, so it runs Review on both, before and after the change.
  *
- * A preview is null while the context lacks a party. Otherwise it has the `issues` that the change
- * adds, and what prevents the approval: a `draftConflict`, or the new version's `blockingConflicts`.
+ * A preview is null while the context lacks a party. Otherwise it has the `issues` that its `changes`
+ * add, the `filledSkillGaps`, and what prevents the approval: a `draftConflict`, or the new version's `blockingConflicts`.
  */
 export function createApprovalPreviewer(draftContext, publishedAssignments, history) {
   const contexts = [createRosterContext({ ...draftContext, assignments: publishedAssignments })];
@@ -66,6 +72,8 @@ export function createApprovalPreviewer(draftContext, publishedAssignments, hist
     );
     const { blockingConflicts } = reviewsAfter[0];
     return {
+      changes,
+      filledSkillGaps: listAddedGaps(reviewsAfter[0], reviewsBefore[0]).filter((gap) => gap.skillId),
       draftConflict,
       blockingConflicts,
       isBlocked: draftConflict !== null || blockingConflicts.length > 0,

@@ -109,6 +109,12 @@ describe('an offer of A’s Monday Night, taken by B', () => {
     expect(issue).toMatchObject({ kind: 'gap', date: MONDAY, skillId: 'nurse' });
   });
 
+  test('is blocked when the draft has given the shift its own times', () => {
+    const assignments = [{ ...parseRows({ A: 'N' })[0], details: { start: '23:00' } }];
+
+    expect(previewOffer({ assignments }).draftConflict).toMatchObject({ hasOtherDetails: true });
+  });
+
   test('does not repeat a warning that the roster already has', () => {
     expect(previewOffer({ rows: { A: 'N', B: '---EM' } }).issues).toEqual([]);
   });

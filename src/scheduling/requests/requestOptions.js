@@ -1,6 +1,7 @@
 // Finds the published shifts that a member could ask for. The server checks each request again.
-import { findLeaveOnDate, findRestConflict } from '../rules/conflictRules';
+import { findLeaveOnDate, findMissingSkillConflict, findRestConflict } from '../rules/conflictRules';
 import { findCoverGaps } from '../cover/cover';
+import { countFillableGaps } from '../cover/skillGaps';
 import { createSnapshotContext } from '../publications/publishedShifts';
 import { getAssignedShift, listAssignedShifts } from '../roster/rosterContext';
 import { hasAgreedTo, isRequestPending, listTransfers } from './shiftRequests';
@@ -8,9 +9,9 @@ import { hasAgreedTo, isRequestPending, listTransfers } from './shiftRequests';
 /**
  * Returns a function that says why the member cannot take a shift on a date, or null if they can.
  *
- * @returns {(date: string) => 'shift'|'leave'|'request'|null}
+ * @returns {(date: string, shiftTypeId?: string) => 'excluded'|'shift'|'leave'|'request'|null}
  */
-export function createBusyReasonLookup({ membershipId, publications, leave, requests }) {
+export function createBusyReasonLookup({ membershipId, publications, leave, requests, excludedShiftTypeIds = [], excludedDates = [] }) {
   const isOwn = (record) => record.membershipId === membershipId;
   const assignments = publications.flatMap(({ snapshot }) => snapshot.assignments.filter(isOwn));
   const ownLeave = leave.filter(isOwn);
@@ -18,7 +19,8 @@ export function createBusyReasonLookup({ membershipId, publications, leave, requ
     .filter((request) => isRequestPending(request) && hasAgreedTo(request, membershipId))
     .flatMap(listTransfers);
 
-  return function findBusyReason(date) {
+  return function findBusyReason(date, shiftTypeId) {
+    if (excludedDates.includes(date) || excludedShiftTypeIds.includes(shiftTypeId)) return 'excluded';
     if (assignments.some((assignment) => assignment.date === date)) return 'shift';
     if (findLeaveOnDate(ownLeave, date)) return 'leave';
     return agreedTransfers.some((transfer) => transfer.date === date) ? 'request' : null;
@@ -26,42 +28,56 @@ export function createBusyReasonLookup({ membershipId, publications, leave, requ
 }
 
 /** Returns the conflict with the least rest between `shift` and an `ownShift`, or null. */
-export function findOwnRestConflict(ownShifts, shift) {
+export function findOwnRestConflict(ownShifts, shift, limit) {
   const conflicts = ownShifts.flatMap((ownShift) => {
     const conflict =
       ownShift.startsAt <= shift.startsAt
-        ? findRestConflict(ownShift, shift)
-        : findRestConflict(shift, ownShift);
+        ? findRestConflict(ownShift, shift, limit)
+        : findRestConflict(shift, ownShift, limit);
     return conflict ? [{ ...conflict, ownShift }] : [];
   });
   return conflicts.sort((first, second) => first.restMinutes - second.restMinutes)[0] ?? null;
 }
 
+/** `currentShiftTypes` decide the people and skills needed, because changing them takes no publish. */
+export function createCoverContext({ snapshot }, currentShiftTypes) {
+  const shiftTypes = snapshot.shiftTypes.map((shiftType) => {
+    const current = currentShiftTypes.find(({ id }) => id === shiftType.id);
+    if (!current) return { ...shiftType, archived: true };
+    const { archived, requiredCounts, requiredSkillId, skillMinimums } = current;
+    return { ...shiftType, archived, requiredCounts, requiredSkillId, skillMinimums };
+  });
+  return createSnapshotContext({ snapshot: { ...snapshot, shiftTypes } });
+}
+
 /**
- * Returns a Shift, with its `publication`, for each gap in the cover that has not started.
- * `currentShiftTypes` decide the gaps, because a change to the people needed takes no publish.
+ * Returns a Shift, with its `publication` and `missingSkills`, for each gap that has not started and that
+ * someone with `skillIds` could fill. `shiftTypes` are the current ones.
  */
-export function listOpenShifts(publications, currentShiftTypes, now) {
+export function listOpenShifts(publications, { shiftTypes, skillIds }, now) {
   return publications.flatMap((publication) => {
-    const shiftTypes = publication.snapshot.shiftTypes.flatMap((shiftType) => {
-      const current = currentShiftTypes.find(
-        ({ id, archived }) => id === shiftType.id && !archived,
-      );
-      return current ? [{ ...shiftType, requiredCounts: current.requiredCounts }] : [];
-    });
-    const context = createSnapshotContext({ snapshot: { ...publication.snapshot, shiftTypes } });
+    const context = createCoverContext(publication, shiftTypes);
     return findCoverGaps(context)
-      .map(({ date, shiftTypeId }) => ({ ...context.getShift(date, shiftTypeId), publication }))
+      .filter((gap) => countFillableGaps(gap, skillIds) > 0)
+      .map(({ date, shiftTypeId, skillGaps }) => ({
+        ...context.getShift(date, shiftTypeId),
+        publication,
+        missingSkills: context.skills.filter(({ id }) => skillGaps.some((gap) => gap.skillId === id)),
+      }))
       .filter(({ startsAt }) => startsAt > now);
   });
 }
 
 /**
  * Returns the `{ colleague, shift }` pairs for which `ownShift` can be swapped, earliest first. They
- * are in the same roster, have not started, and leave neither person with two shifts on one day.
+ * are in the same roster, have not started, and leave neither person with two shifts on one day or with
+ * a shift that they are known not to work.
  */
-export function listSwapOptions({ ownShift, colleagues, findBusyReason, now }) {
-  const context = createSnapshotContext(ownShift.publication);
+export function listSwapOptions({ ownShift, colleagues, shiftTypes, findBusyReason, now }) {
+  const context = createCoverContext(ownShift.publication, shiftTypes);
+  const givenShift = context.getShift(ownShift.date, ownShift.shiftType.id);
+  const lacksSkill = ({ id }) =>
+    findMissingSkillConflict(givenShift, context.membersById.get(id).skillIds, context.skillsById);
   const freeDates = new Set(context.dates.filter((date) => !findBusyReason(date)));
 
   function listSwappableShifts({ id }) {
@@ -74,7 +90,9 @@ export function listSwapOptions({ ownShift, colleagues, findBusyReason, now }) {
 
   return colleagues
     .filter(({ id, hasAccount }) => hasAccount && context.membersById.has(id))
+    .filter((colleague) => !lacksSkill(colleague))
     .flatMap((colleague) => listSwappableShifts(colleague).map((shift) => ({ colleague, shift })))
     .filter(({ shift }) => shift.startsAt > now)
+    .filter(({ shift }) => findBusyReason(shift.date, shift.shiftType.id) !== 'excluded')
     .sort((first, second) => first.shift.startsAt - second.shift.startsAt);
 }

@@ -10,7 +10,7 @@ import { useOwnShift } from '../../hooks/myShifts/ownShifts';
 import { useLatestPublications } from '../../hooks/review/publications';
 import { useBusyReasonLookup } from '../../hooks/requests/requestOptions';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
-import { useCreateShiftRequest } from '../../hooks/requests/shiftRequests';
+import { useCreateShiftRequest, useRequestSetup } from '../../hooks/requests/shiftRequests';
 import { getFirstName } from '../../scheduling/shifts/labels';
 import { listSwapOptions } from '../../scheduling/requests/requestOptions';
 import { showToast } from '../../services/toast';
@@ -28,6 +28,7 @@ export function SwapShiftScreen({ navigation, route }) {
   const publicationsQuery = useLatestPublications();
   const colleaguesQuery = useColleagues();
   const findBusyReason = useBusyReasonLookup();
+  const { shiftTypes } = useRequestSetup();
   const createRequest = useCreateShiftRequest();
   const [selectedKey, setSelectedKey] = useState(null);
 
@@ -35,8 +36,8 @@ export function SwapShiftScreen({ navigation, route }) {
   const colleagues = colleaguesQuery.data;
   const options = useMemo(
     () =>
-      ownShift && colleagues ? listSwapOptions({ ownShift, colleagues, findBusyReason, now }) : [],
-    [ownShift, colleagues, findBusyReason, now],
+      ownShift && colleagues ? listSwapOptions({ ownShift, colleagues, shiftTypes, findBusyReason, now }) : [],
+    [ownShift, colleagues, shiftTypes, findBusyReason, now],
   );
   const selectedOption = options.find((option) => getOptionKey(option) === selectedKey);
   const name = selectedOption && getFirstName(selectedOption.colleague.displayName);

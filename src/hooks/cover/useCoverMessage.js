@@ -7,18 +7,16 @@ import { useTimeFormat } from '../time/useTimeFormat';
 
 /**
  * Returns `shareCoverMessage({ holderName, replacementName })`, which opens the phone's share sheet
- * with a text about the change to the shift in `slot`. One of the names may be absent.
+ * with a text about the change to `shift`. One of the names may be absent.
  */
-export function useCoverMessage(context, { date, shiftTypeId }) {
+export function useCoverMessage(shift) {
   const { t } = useTranslation();
   const { sharing } = useServices();
-  const { formatTimeRange } = useTimeFormat();
+  const { formatShiftRange } = useTimeFormat();
 
   return function shareCoverMessage({ holderName, replacementName }) {
-    const { name, start, end } = context.shiftTypesById.get(shiftTypeId);
-    const times = formatTimeRange(start, end);
     const sentences = [
-      t('findCover.message.shift', { shift: name, date: formatDate(date), times }),
+      t('findCover.message.shift', { shift: shift.shiftType.name, date: formatDate(shift.date), times: formatShiftRange(shift) }),
       replacementName && t('findCover.message.replacement', { name: replacementName }),
       holderName && t('findCover.message.holder', { name: holderName }),
       t('findCover.message.notInApp'),

@@ -1,0 +1,37 @@
+import { useState } from 'react';
+import { useForm, useWatch } from 'react-hook-form';
+
+import { canRecordSickLeave, getMissedHours } from '../../scheduling/cover/sickLeave';
+import { addCalendarDays } from '../../utils/time/dates';
+import { useMemberAssignments } from '../staff/members';
+
+/**
+ * The sick leave that Find cover records with a shift's new holder. `missedShifts` runs across rosters
+ * up to `endDate`, and is undefined while `laterShiftsQuery` loads.
+ */
+export function useSickLeaveForm({ context, slot, shift }) {
+  const { membershipId, date } = slot;
+  const [isTicked, setIsTicked] = useState(Boolean(slot.isSick));
+  const { control } = useForm({ defaultValues: { endDate: date } });
+  const endDate = useWatch({ control, name: 'endDate' });
+  const isOffered = canRecordSickLeave(context, slot);
+  const laterPeriod = endDate > date ? { membershipId, startDate: addCalendarDays(date, 1), endDate } : null;
+  const laterShiftsQuery = useMemberAssignments(laterPeriod);
+  const laterAssignments = laterPeriod ? laterShiftsQuery.data : [];
+  const missedShifts = laterAssignments && [
+    shift,
+    ...laterAssignments.map((cell) => context.getShift(cell.date, cell.shiftTypeId, cell.details)),
+  ];
+
+  return {
+    control,
+    startDate: date,
+    isOffered,
+    isRecorded: isOffered && isTicked,
+    setIsTicked,
+    laterPeriod,
+    laterShiftsQuery,
+    missedShifts,
+    fields: missedShifts && { membershipId, startDate: date, endDate, hours: getMissedHours(missedShifts) },
+  };
+}

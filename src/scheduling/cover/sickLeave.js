@@ -1,0 +1,24 @@
+import { minutesInHour } from 'date-fns/constants';
+
+import { sumBy } from '../../utils/collections';
+import { findLeaveOnDate } from '../rules/conflictRules';
+
+/** Returns the holder's undecided request for sick leave on the slot's date, or null. */
+export function findSickLeaveRequest(context, { membershipId, date }) {
+  const sickLeave = context.leave.filter(
+    (entry) => entry.membershipId === membershipId && entry.type === 'sick',
+  );
+  return findLeaveOnDate(sickLeave, date, 'requested');
+}
+
+/** True when the slot has an active holder for whom a new entry would not be a second one. */
+export function canRecordSickLeave(context, slot) {
+  const schedule = context.schedulesByMemberId.get(slot.membershipId);
+  if (!schedule?.member.active) return false;
+  return !findLeaveOnDate(schedule.leave, slot.date) && !findSickLeaveRequest(context, slot);
+}
+
+/** Returns the paid hours of the shifts that a member misses, to two decimal places. */
+export function getMissedHours(shifts) {
+  return Number((sumBy(shifts, (shift) => shift.minutes) / minutesInHour).toFixed(2));
+}
