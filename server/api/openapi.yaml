@@ -4823,7 +4823,35 @@ components:
           items:
             $ref: "#/components/schemas/ShiftType"
           description: As Setup has them now. A shift can be claimed while the published
-            version has fewer people on it than these require.
+            version has fewer people on it than these require, or lacks a skill
+            that the claimant has.
+        skillIds:
+          type: array
+          maxItems: 20
+          items:
+            type: string
+            format: uuid
+          description: The caller's skills. Omitted when empty.
+          x-go-name: SkillIDs
+          x-go-type-skip-optional-pointer: true
+        excludedShiftTypeIds:
+          type: array
+          maxItems: 1000
+          items:
+            type: string
+            format: uuid
+          description: The caller cannot take a shift of these types. Omitted when empty.
+          x-go-name: ExcludedShiftTypeIDs
+          x-go-type-skip-optional-pointer: true
+        excludedDates:
+          type: array
+          maxItems: 1000
+          items:
+            type: string
+            format: date
+          description: The caller cannot take a shift on these published dates. Omitted
+            when empty.
+          x-go-type-skip-optional-pointer: true
     ShiftRequestApproval:
       type: object
       required:
