@@ -10,7 +10,9 @@ import {
   startTapCounter,
   test,
 } from './support';
+import { createNursingTeam } from './support/nursingTeam';
 import { expectCell } from './support/rosterGrid';
+import { pickDate } from './support/staff';
 
 async function createPublishedTeam() {
   const team = await createTeam({ staffNames: ['Ben Carter', 'Chloe Tan', 'Dev Patel'] });
@@ -55,6 +57,45 @@ test('a sick call takes at most 6 taps from the grid to a republished roster', a
   expect(await listLeave(team)).toMatchObject([
     { membershipId: team.members.Ben.id, startDate: nights[0].date, type: 'sick' },
   ]);
+});
+
+test('a sick nurse is covered by a nurse, and that is published, in 5 taps', async ({ openApp }) => {
+  const team = await createNursingTeam();
+  const rows = { Ben: '----N', Elena: 'N', Farid: '-NN' };
+  await publishRoster(team, await createRoster(team, { rows }));
+  const page = await openApp(team.manager, team);
+  const getTapCount = await startTapCounter(page);
+
+  await pressButton(page, /^Ben, Friday .*Night/);
+  await pressButton(page, 'Off sick');
+  await pressButton(page, 'Give to Elena');
+  await expectCell(page, 'Elena', 'Friday', 'Night');
+  await pressButton(page, 'Check');
+  await pressButton(page, 'Publish');
+
+  await expect(page.getByText('Version 2 is published')).toBeVisible();
+  expect(await getTapCount()).toBe(5);
+});
+
+test('sick leave records the hours missed, and leads to a shift in the next roster', async ({ openApp }) => {
+  const team = await createPublishedTeam();
+  const startDate = addCalendarDays(team.roster.endDate, 1);
+  const nextRoster = await createRoster(team, { startDate, rows: { Ben: 'NN' } });
+  const page = await openApp(team.manager, team);
+  await pressButton(page, /^Ben, Friday .*Night/);
+  await pressButton(page, 'Off sick');
+
+  await pickDate(page, 'Last day off', startDate);
+  await pressButton(page, 'Give to Dev');
+  await pressButton(page, 'Give to Chloe');
+
+  await expect(page.getByText('Every shift is covered')).toBeVisible();
+  expect(await listLeave(team)).toMatchObject([{ endDate: startDate, hours: 16 }]);
+  await expect
+    .poll(() => team.manager.request('GET', `/rosters/${nextRoster.id}`))
+    .toMatchObject({
+      assignments: [{ membershipId: team.members.Chloe.id }, { membershipId: team.members.Ben.id }],
+    });
 });
 
 test('one Undo returns the shift and deletes the sick leave', async ({ openApp }) => {

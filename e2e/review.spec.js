@@ -1,4 +1,4 @@
-import { createRoster, createTeam, expect, pressButton, test } from './support';
+import { createRoster, createTeam, expect, pressButton, signInDemoUser, test } from './support';
 
 const STAFF_NAMES = ['Ben Carter', 'Chloe Tan', 'Dev Patel', 'Elena Rossi'];
 
@@ -12,5 +12,29 @@ test('acceptance 7: a member with 4 unpopular shifts against 1 is flagged', asyn
   await expect(
     page.getByLabel(/^Ben Carter, .*flagged: 4 unpopular shifts; the average is 1.8/),
   ).toBeVisible();
+  await expect(page.getByLabel('1 Flagged')).toBeVisible();
+});
+
+test('an exchange removes a flag, and Undo brings it back', async ({ openApp }) => {
+  const team = await createTeam({ nameOnlyNames: STAFF_NAMES });
+  await createRoster(team, { rows: { Ben: 'NN' } });
+  const page = await openApp(team.manager, team);
+  await pressButton(page, 'Check');
+
+  await pressButton(page, /^Even out Ben’s shifts/);
+  await pressButton(page, /^Apply: Ben → Chloe/);
+  await expect(page.getByLabel('0 Flagged')).toBeVisible();
+  await pressButton(page, 'Undo');
+
+  await expect(page.getByLabel('1 Flagged')).toBeVisible();
+});
+
+test('the demo care home counts only the person with no free weekend', async ({ openApp }) => {
+  const { user, team } = await signInDemoUser('nadia', 'Elm House');
+  const page = await openApp(user, team);
+
+  await pressButton(page, 'Check');
+
+  await expect(page.getByLabel(/^George .*flagged: No free weekend/)).toBeVisible();
   await expect(page.getByLabel('1 Flagged')).toBeVisible();
 });

@@ -39,8 +39,7 @@ export function CoverActions({ choice, disabled, onSave, onError, onCancel }) {
     const isAccepted = await submitEdit(createCoverChanges(slot, replacementId, shift.details), {
       addedLeave: sickLeave.isRecorded ? { id: createClientId(), ...sickLeave.fields } : undefined,
       allowArchivedShiftTypes: Boolean(slot.membershipId),
-      // Someone who brings a missing skill may rightly be one more than the people needed.
-      targetGaps: gapCover?.skillGaps.length === 0 ? [createTargetGap(context, gapCover)] : [],
+      targetGaps: gapCover ? [createTargetGap(context, gapCover)] : [],
     });
     if (!isAccepted) {
       onError?.();

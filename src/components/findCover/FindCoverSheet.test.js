@@ -4,6 +4,7 @@ import {
   AMARA,
   BEN,
   buildLeave,
+  buildMember,
   buildPublication,
   buildPublishedRoster,
   buildQuota,
@@ -46,7 +47,7 @@ describe('candidates', () => {
   test("gives a candidate's spare hours and duties as the reason", async () => {
     await openFromCell({
       rows: { C: 'NN' },
-      members: [AMARA, BEN, { ...CHLOE, weeklyHoursTarget: 40 }],
+      members: [AMARA, BEN, buildMember({ id: 'C', weeklyHoursTarget: 40 })],
     });
 
     expect(screen.getByText('24 h to spare · 2 nights that week')).toBeOnTheScreen();
@@ -84,6 +85,15 @@ test('moves the shift to the chosen member', async () => {
   await pressButton('Give to Dev');
 
   expect(listHolderIds(server)).toEqual(['D']);
+});
+
+test('calls the selected candidate', async () => {
+  const members = [AMARA, BEN, { ...CHLOE, phone: '07700 900123' }];
+  const { device } = await openFromCell({ members });
+
+  await pressButton('Call Chloe');
+
+  expect(device.sharing.sharedItems).toEqual([{ kind: 'url', url: 'tel:07700900123' }]);
 });
 
 test('moves the shift while the history cannot be loaded', async () => {

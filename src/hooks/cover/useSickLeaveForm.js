@@ -16,7 +16,7 @@ export function useSickLeaveForm({ context, slot, shift }) {
   const endDate = useWatch({ control, name: 'endDate' });
   const isOffered = canRecordSickLeave(context, slot);
   const laterPeriod = endDate > date ? { membershipId, startDate: addCalendarDays(date, 1), endDate } : null;
-  const laterShiftsQuery = useMemberAssignments(laterPeriod);
+  const laterShiftsQuery = useMemberAssignments(laterPeriod ?? {});
   const laterAssignments = laterPeriod ? laterShiftsQuery.data : [];
   const missedShifts = laterAssignments && [
     shift,

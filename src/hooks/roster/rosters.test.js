@@ -12,7 +12,7 @@ function renderLongHistory() {
   return renderApp({ rosters });
 }
 
-test('Roster and then Staff request only recent rosters, and the leave on screen', async () => {
+test('Roster and then Staff request only recent rosters, and 12 weeks of earlier leave', async () => {
   const { server } = await renderLongHistory();
 
   await openRoute('StaffTab');
@@ -20,7 +20,7 @@ test('Roster and then Staff request only recent rosters, and the leave on screen
   const listStartDates = (operationId) =>
     new Set(server.getRequests(operationId).map(({ parameters }) => parameters.startDate));
   expect(listStartDates('listRosters')).toEqual(new Set(['2027-02-01']));
-  expect(listStartDates('listLeave')).toEqual(new Set(['2027-03-01']));
+  expect(listStartDates('listLeave')).toEqual(new Set(['2026-12-07', '2027-03-01']));
 });
 
 test('Previous week continues into rosters that were not loaded', async () => {

@@ -12,9 +12,11 @@ import { useShiftTypes } from '../setup/shiftTypes';
 import { useSkills } from '../setup/skills';
 import { useSpecialDates } from '../setup/specialDates';
 
-/** A shift on the roster's last date can run into leave that starts on the next. */
+const HISTORY_DAY_COUNT = 84;
+
+/** Fair shares count the leave of the history, and the last shift can run into the next day's. */
 function getLeavePeriod({ startDate, endDate }) {
-  return { startDate, endDate: addCalendarDays(endDate, 1) };
+  return { startDate: addCalendarDays(startDate, -HISTORY_DAY_COUNT), endDate: addCalendarDays(endDate, 1) };
 }
 
 /**

@@ -24,9 +24,14 @@ export function listTargetGaps(context, changes) {
     .map((cover) => createTargetGap(context, cover));
 }
 
-/** @returns {TargetGap} */
-export function createTargetGap(context, { date, shiftTypeId, requiredCount }) {
+/**
+ * People who bring a missing skill are needed on top of a full head count.
+ *
+ * @returns {TargetGap}
+ */
+export function createTargetGap(context, { date, shiftTypeId, ...cover }) {
   const shiftName = context.shiftTypesById.get(shiftTypeId).name;
+  const requiredCount = cover.gapCount > 0 ? cover.assignedCount + cover.gapCount : cover.requiredCount;
   return { date, shiftTypeId, shiftName, requiredCount };
 }
 
