@@ -59,7 +59,9 @@ test('a sick call takes at most 6 taps from the grid to a republished roster', a
   ]);
 });
 
-test('a sick nurse is covered by a nurse, and that is published, in 5 taps', async ({ openApp }) => {
+test('a sick nurse is covered by a nurse, and that is published, in 5 taps', async ({
+  openApp,
+}) => {
   const team = await createNursingTeam();
   const rows = { Ben: '----N', Elena: 'N', Farid: '-NN' };
   await publishRoster(team, await createRoster(team, { rows }));
@@ -77,7 +79,9 @@ test('a sick nurse is covered by a nurse, and that is published, in 5 taps', asy
   expect(await getTapCount()).toBe(5);
 });
 
-test('sick leave records the hours missed, and leads to a shift in the next roster', async ({ openApp }) => {
+test('sick leave records the hours missed, and leads to a shift in the next roster', async ({
+  openApp,
+}) => {
   const team = await createPublishedTeam();
   const startDate = addCalendarDays(team.roster.endDate, 1);
   const nextRoster = await createRoster(team, { startDate, rows: { Ben: 'NN' } });

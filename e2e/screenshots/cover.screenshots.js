@@ -52,7 +52,7 @@ test('cover: a swap that removes the only nurse', async ({ openApp }) => {
   const fields = { kind: 'swap', dayIndex: 4, shift: 'N', colleague: 'Chloe', swapDayIndex: 0 };
   await updateShiftRequest(chloe, await createShiftRequest(ben, home, fields), 'accept');
   const page = await openApp(home.team.manager, home.team);
-  await pressButton(page, /requests? to /);
+  await pressButton(page, /^Requests, /);
   await expect(page.getByText('Ben is the only one.')).toBeVisible();
   await captureScene(page, 'swap-skill-gap');
 

@@ -12,11 +12,16 @@ import {
 const CYCLE = 'MMEE--MENN---M--';
 
 function scrollToFairness(page) {
-  return page.getByRole('heading', { name: 'Fairness' }).evaluate((heading) => heading.scrollIntoView());
+  return page
+    .getByRole('heading', { name: 'Fairness' })
+    .evaluate((heading) => heading.scrollIntoView());
 }
 
 async function openExchanges(page) {
-  await page.getByRole('button', { name: /^Even out/ }).first().click();
+  await page
+    .getByRole('button', { name: /^Even out/ })
+    .first()
+    .click();
   await expect(page.getByText(/removes th(e|is) flag/)).toBeVisible();
 }
 

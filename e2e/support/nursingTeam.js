@@ -10,9 +10,12 @@ export async function createNursingTeam() {
     nameOnlyNames: ['Dev Patel', 'Elena Rossi', 'Farid Haddad'],
     shiftTypes: { M: SHIFT_TYPES.M, N: { ...SHIFT_TYPES.N, requiredCounts: Array(7).fill(1) } },
   });
-  const sendRequest = (method, path, body) => team.manager.request(method, `/teams/${team.id}/${path}`, body);
+  const sendRequest = (method, path, body) =>
+    team.manager.request(method, `/teams/${team.id}/${path}`, body);
   const { id: skillId } = await sendRequest('POST', 'skills', { name: 'Nurse' });
-  await sendRequest('PATCH', `shift-types/${team.shiftTypes.N.id}`, { skillMinimums: [{ skillId, count: 1 }] });
+  await sendRequest('PATCH', `shift-types/${team.shiftTypes.N.id}`, {
+    skillMinimums: [{ skillId, count: 1 }],
+  });
   for (const [index, name] of NURSE_NAMES.entries()) {
     const fields = { skillIds: [skillId], phone: `07700 90010${index}` };
     await sendRequest('PATCH', `members/${team.members[name].id}`, fields);

@@ -7,6 +7,7 @@ import { SwapShiftScreen } from '../screens/requests/SwapShiftScreen';
 import { AcknowledgmentsScreen } from '../screens/review/AcknowledgmentsScreen';
 import { ReviewScreen } from '../screens/review/ReviewScreen';
 import { AutoFillScreen } from '../screens/roster/AutoFillScreen';
+import { CoverLeaveScreen } from '../screens/roster/CoverLeaveScreen';
 import { DayNoteScreen } from '../screens/roster/DayNoteScreen';
 import { EditShiftScreen } from '../screens/roster/EditShiftScreen';
 import { NewRosterScreen } from '../screens/roster/NewRosterScreen';
@@ -36,6 +37,7 @@ export const TEAM_ROUTES = [
   { name: 'Acknowledgments', component: AcknowledgmentsScreen },
   { name: 'Review', component: ReviewScreen },
   { name: 'AutoFill', component: AutoFillScreen },
+  { name: 'CoverLeave', component: CoverLeaveScreen },
   { name: 'DayNote', component: DayNoteScreen },
   { name: 'EditShift', component: EditShiftScreen },
   { name: 'NewRoster', component: NewRosterScreen },

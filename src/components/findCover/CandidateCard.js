@@ -45,9 +45,13 @@ export function CandidateCard({ choice, candidate, isFirst }) {
   const hasWarnings = !isGoodFit(candidate);
   const reasons = [
     ...filledSkillGaps.map(({ skillId }) => context.skillsById.get(skillId)?.name),
-    ...remainingSkillGaps.map((gap) => t('findCover.leavesSkillGap', { shortage: describeSkillGap(context, gap) })),
+    ...remainingSkillGaps.map((gap) =>
+      t('findCover.leavesSkillGap', { shortage: describeSkillGap(context, gap) }),
+    ),
     preference && t(`findCover.wishes.${preference.leaveEntry ? 'leave' : preference.kind}`),
-    ...(hasWarnings ? warnings.map(describeWarning) : [describeCapacity(candidate), describeDuties(candidate)]),
+    ...(hasWarnings
+      ? warnings.map(describeWarning)
+      : [describeCapacity(candidate), describeDuties(candidate)]),
   ].filter(Boolean);
 
   return (

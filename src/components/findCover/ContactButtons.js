@@ -5,7 +5,9 @@ import { getFirstName } from '../../scheduling/shifts/labels';
 import { Button, ButtonRow } from '../common';
 
 /** Calls or texts the selected candidate. It is absent when no candidate has a phone number. */
-export function ContactButtons({ choice: { ranking, selectedMember, shortNames, shift, subtitle } }) {
+export function ContactButtons({
+  choice: { ranking, selectedMember, shortNames, shift, subtitle },
+}) {
   const { t } = useTranslation();
   const { callPhone, messagePhone } = usePhoneActions();
   if (!ranking.candidates.some(({ member }) => member.phone)) return null;

@@ -26,7 +26,8 @@ export function CoverActions({ choice, disabled, onSave, onError, onCancel }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { haptics } = useServices();
-  const { context, slot, shift, gapCover, usedQuota, selectedMember, shortNames, holderName } = choice;
+  const { context, slot, shift, gapCover, usedQuota, selectedMember, shortNames, holderName } =
+    choice;
   const { submitEdit } = useRosterEditor(context.roster.id);
   const shareCoverMessage = useCoverMessage(shift);
   const sickLeave = useSickLeaveForm(choice);
@@ -56,7 +57,10 @@ export function CoverActions({ choice, disabled, onSave, onError, onCancel }) {
   function handleSave(replacementId) {
     saveCover(replacementId);
     haptics.playSuccess();
-    onSave({ replacementName: shortNames.get(replacementId), isSickLeaveRecorded: sickLeave.isRecorded });
+    onSave({
+      replacementName: shortNames.get(replacementId),
+      isSickLeaveRecorded: sickLeave.isRecorded,
+    });
   }
 
   function renderButtons() {

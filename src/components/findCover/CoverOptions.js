@@ -12,7 +12,13 @@ function CandidateList({ choice }) {
   const { t } = useTranslation();
   const { candidates } = choice.ranking;
   if (candidates.length === 0) {
-    return <Note tone="warning" title={t('findCover.emptyTitle')} message={t('findCover.emptyMessage')} />;
+    return (
+      <Note
+        tone="warning"
+        title={t('findCover.emptyTitle')}
+        message={t('findCover.emptyMessage')}
+      />
+    );
   }
   return (
     <View role="radiogroup" aria-label={t('findCover.candidates')} style={styles.candidates}>

@@ -60,12 +60,24 @@ export function CoverStep({ rosterId, membershipId, date, stepIndex, stepCount, 
   const { t } = useTranslation();
   const { context, queries } = useRosterContext(rosterId);
   const shiftTypeId = context && getCellAssignment(context, { membershipId, date })?.shiftTypeId;
-  const slot = useMemo(() => ({ membershipId, date, shiftTypeId }), [membershipId, date, shiftTypeId]);
+  const slot = useMemo(
+    () => ({ membershipId, date, shiftTypeId }),
+    [membershipId, date, shiftTypeId],
+  );
   const title = t('findCover.steps.step', { position: stepIndex + 1, count: stepCount });
 
   if (shiftTypeId) {
     const progress = (stepIndex + 1) / (stepCount + 1);
-    return <CoverChoiceScreen context={context} slot={slot} title={title} progress={progress} onDone={onDone} onError={onError} />;
+    return (
+      <CoverChoiceScreen
+        context={context}
+        slot={slot}
+        title={title}
+        progress={progress}
+        onDone={onDone}
+        onError={onError}
+      />
+    );
   }
   return (
     <Screen surface title={title} queries={queries}>

@@ -39,7 +39,9 @@ export function FindCoverSheet({ context, slot, onDismiss }) {
       subtitle={choice.subtitle}
       leading={<ShiftIcon shiftType={shiftType} />}
       onDismiss={onDismiss}
-      footer={choice.ranking && <CoverActions choice={choice} onSave={handleSave} onCancel={onDismiss} />}
+      footer={
+        choice.ranking && <CoverActions choice={choice} onSave={handleSave} onCancel={onDismiss} />
+      }
     >
       <CoverOptions choice={choice} />
     </Sheet>

@@ -41,9 +41,14 @@ export function ApprovalNotes({ context, preview }) {
     }
     const names = preview.changes
       .filter((change) => change.date === date && change.expectedShiftTypeId === shiftTypeId)
-      .filter(({ membershipId }) => context.membersById.get(membershipId).skillIds.includes(skillId))
+      .filter(({ membershipId }) =>
+        context.membersById.get(membershipId).skillIds.includes(skillId),
+      )
       .map(({ membershipId }) => shortNames.get(membershipId));
-    const onlyHolders = t('requests.approval.onlyHolders', { names: formatList(names), count: names.length });
+    const onlyHolders = t('requests.approval.onlyHolders', {
+      names: formatList(names),
+      count: names.length,
+    });
     return {
       title: describeShiftSkillGap(context, gap),
       message: assignedCount === 0 ? onlyHolders : formatDate(date),
@@ -97,7 +102,13 @@ export function ApprovalNotes({ context, preview }) {
   return (
     <>
       {notesByText.size === 0 && (
-        <Note tone="success" message={[...preview.filledSkillGaps.map(describeFilledGap), t('requests.approval.noWarnings')].join('. ')} />
+        <Note
+          tone="success"
+          message={[
+            ...preview.filledSkillGaps.map(describeFilledGap),
+            t('requests.approval.noWarnings'),
+          ].join('. ')}
+        />
       )}
       {[...notesByText].map(([text, note]) => (
         <Note key={text} tone="warning" {...note} />

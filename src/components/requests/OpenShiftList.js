@@ -12,7 +12,10 @@ import { formatLongDate } from '../../utils/format/formatDates';
 import { Button, CollapsibleList, ListCard, SectionHeader } from '../common';
 import { ShiftRow } from '../myShifts/ShiftRow';
 
-function OpenShiftRow({ shift: { date, shiftType, publication, missingSkills, isDeleted }, warnings }) {
+function OpenShiftRow({
+  shift: { date, shiftType, publication, missingSkills, isDeleted },
+  warnings,
+}) {
   const { t } = useTranslation();
   const createRequest = useCreateShiftRequest();
   const { data: requests = [] } = useShiftRequests();
@@ -78,7 +81,12 @@ export function OpenShiftList({ shifts }) {
           items={listedShifts}
           getKey={({ id }) => id}
           separator={<Divider bold horizontalInset />}
-          renderItem={(shift) => <OpenShiftRow shift={shift} warnings={listWarnings({ date: shift.date, shiftTypeId: shift.shiftType.id })} />}
+          renderItem={(shift) => (
+            <OpenShiftRow
+              shift={shift}
+              warnings={listWarnings({ date: shift.date, shiftTypeId: shift.shiftType.id })}
+            />
+          )}
         />
       </ListCard>
     </>

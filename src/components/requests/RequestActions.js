@@ -13,10 +13,18 @@ function AnswerActions({ request, canDecline = true }) {
   const listWarnings = useRequestWarnings();
   const { date, shift, requester, swapDate } = request;
   const { shiftTypeId, details } = shift;
-  const warnings = listWarnings({ date, shiftTypeId, details, ownerId: requester.id, givenDate: swapDate });
+  const warnings = listWarnings({
+    date,
+    shiftTypeId,
+    details,
+    ownerId: requester.id,
+    givenDate: swapDate,
+  });
   return (
     <>
-      {warnings.map(({ title, detail }) => <Note key={title} tone="warning" title={title} message={detail} />)}
+      {warnings.map(({ title, detail }) => (
+        <Note key={title} tone="warning" title={title} message={detail} />
+      ))}
       <ButtonRow>
         {canDecline && <DeclineButton request={request} />}
         <AcceptButton request={request} />

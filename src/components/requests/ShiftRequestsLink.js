@@ -18,7 +18,9 @@ export function ShiftRequestsLink({ showsTeam }) {
 
   const listRequests = (...categories) =>
     requests.filter((request) => categories.includes(getRequestCategory(request, team)));
-  const takeableOffers = listRequests('offered').filter(({ date, shift }) => !findBusyReason(date, shift.shiftTypeId));
+  const takeableOffers = listRequests('offered').filter(
+    ({ date, shift }) => !findBusyReason(date, shift.shiftTypeId),
+  );
   const availableCount = takeableOffers.length + claimableShifts.length;
   const unansweredCount = listRequests('toAnswer', 'toApprove').length;
   const pendingCount = listRequests('own').length;

@@ -69,7 +69,13 @@ export function SwapOptionList({ ownShift, options, selectedOption, refreshContr
 
   const renderOption = ({ item: option }) => {
     const { shiftType, details } = option.shift;
-    const warnings = listWarnings({ date, shiftTypeId: shiftType.id, details, ownerId: option.colleague.id, givenDate: ownShift.date });
+    const warnings = listWarnings({
+      date,
+      shiftTypeId: shiftType.id,
+      details,
+      ownerId: option.colleague.id,
+      givenDate: ownShift.date,
+    });
     const lines = [
       `${shiftType.name} · ${formatShiftTimes(option.shift, date)}`,
       ...warnings.map(({ title }) => title),

@@ -33,7 +33,10 @@ export function useCoverChoice(context, slot) {
     () => (isFetched ? rankCoverCandidates(context, history, slot) : null),
     [context, history, isFetched, slot],
   );
-  const shortNames = useMemo(() => getShortNames(listGridMembers(context, context.dates)), [context]);
+  const shortNames = useMemo(
+    () => getShortNames(listGridMembers(context, context.dates)),
+    [context],
+  );
 
   const shift = getSlotShift(context, slot);
   const holderName = shortNames.get(slot.membershipId);

@@ -16,7 +16,11 @@ export function useCoverMessage(shift) {
 
   return function shareCoverMessage({ holderName, replacementName }) {
     const sentences = [
-      t('findCover.message.shift', { shift: shift.shiftType.name, date: formatDate(shift.date), times: formatShiftRange(shift) }),
+      t('findCover.message.shift', {
+        shift: shift.shiftType.name,
+        date: formatDate(shift.date),
+        times: formatShiftRange(shift),
+      }),
       replacementName && t('findCover.message.replacement', { name: replacementName }),
       holderName && t('findCover.message.holder', { name: holderName }),
       t('findCover.message.notInApp'),

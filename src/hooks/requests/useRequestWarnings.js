@@ -26,7 +26,9 @@ export function useRequestWarnings() {
   const { shiftTypes, skillIds } = useRequestSetup();
   const otherTeamShifts = useOwnShifts().filter((shift) => shift.team.id !== teamId);
   const previewRequest = useMemo(
-    () => publications && createRequestPreviewer({ membershipId, skillIds, rules, publications, shiftTypes }),
+    () =>
+      publications &&
+      createRequestPreviewer({ membershipId, skillIds, rules, publications, shiftTypes }),
     [membershipId, skillIds, rules, publications, shiftTypes],
   );
 

@@ -16,7 +16,10 @@ const HISTORY_DAY_COUNT = 84;
 
 /** Fair shares count the leave of the history, and the last shift can run into the next day's. */
 function getLeavePeriod({ startDate, endDate }) {
-  return { startDate: addCalendarDays(startDate, -HISTORY_DAY_COUNT), endDate: addCalendarDays(endDate, 1) };
+  return {
+    startDate: addCalendarDays(startDate, -HISTORY_DAY_COUNT),
+    endDate: addCalendarDays(endDate, 1),
+  };
 }
 
 /**

@@ -62,7 +62,11 @@ function getCapacity(context, schedule, shift) {
       ? CAPACITY_RANKS.aboveTolerance
       : CAPACITY_RANKS.withinTolerance;
   }
-  return { spareMinutes: hasTarget ? spareMinutes : null, overtimeMinutes, capacityRank: getRank() };
+  return {
+    spareMinutes: hasTarget ? spareMinutes : null,
+    overtimeMinutes,
+    capacityRank: getRank(),
+  };
 }
 
 /** True when the candidate has no warning, keeps the skills covered, and has not asked to be off. */
@@ -83,7 +87,10 @@ const RANKING_CRITERIA = [
 ];
 
 function compareCandidates(first, second) {
-  return RANKING_CRITERIA.reduce((order, getValue) => order || getValue(first) - getValue(second), 0);
+  return RANKING_CRITERIA.reduce(
+    (order, getValue) => order || getValue(first) - getValue(second),
+    0,
+  );
 }
 
 /** Returns `createCandidate(member)` for `shift`, as it is without its holder. */
@@ -115,7 +122,8 @@ function createCandidateFactory(context, history, { shift, duty, holderId }) {
       warnings: findCandidateConflicts(context, assignment),
       filledSkillGaps: skillGaps.filter(hasSkill),
       remainingSkillGaps: skillGaps.filter((gap) => !hasSkill(gap)),
-      preference: listPreferences(schedule, [date]).find((wish) => matchesDateEntry(shift, wish)) ?? null,
+      preference:
+        listPreferences(schedule, [date]).find((wish) => matchesDateEntry(shift, wish)) ?? null,
       holidayCount: shift.isPublicHoliday ? countHolidayShifts(context, history, member.id) : null,
       ...getCapacity(context, schedule, shift),
       ...getDutyFigures(member.id),
@@ -125,7 +133,8 @@ function createCandidateFactory(context, history, { shift, duty, holderId }) {
 
 /** Returns the holder's shift with its details, or else the usual shift of the slot's type. */
 export function getSlotShift(context, { membershipId, date, shiftTypeId }) {
-  const heldShift = context.membersById.has(membershipId) && getAssignedShift(context, membershipId, date);
+  const heldShift =
+    context.membersById.has(membershipId) && getAssignedShift(context, membershipId, date);
   return heldShift?.shiftType?.id === shiftTypeId ? heldShift : context.getShift(date, shiftTypeId);
 }
 
@@ -162,7 +171,11 @@ export function rankCoverCandidates(context, history, slot) {
  *
  * @param {CoverSlot} slot
  */
-export function createCoverChanges({ membershipId, date, shiftTypeId }, replacementId, details = null) {
+export function createCoverChanges(
+  { membershipId, date, shiftTypeId },
+  replacementId,
+  details = null,
+) {
   const assignment = { membershipId, date, shiftTypeId, details };
   return [
     createChange(assignment, undefined),

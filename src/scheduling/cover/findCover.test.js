@@ -3,7 +3,14 @@ import {
   buildTeamContext,
   buildWeeklySnapshots,
 } from '../../../dev/testing/fairnessBuilders';
-import { buildDateEntry, buildLeave, buildSpecialDate, MORNING, NIGHT, parseRows } from '../../../dev/testing/schedulingBuilders';
+import {
+  buildDateEntry,
+  buildLeave,
+  buildSpecialDate,
+  MORNING,
+  NIGHT,
+  parseRows,
+} from '../../../dev/testing/schedulingBuilders';
 import { createCoverChanges, isGoodFit, rankCoverCandidates } from './findCover';
 
 const FRIDAY = '2027-03-05';
@@ -78,7 +85,11 @@ describe('order', () => {
       buildDateEntry({ membershipId: 'C', date: FRIDAY, kind: 'preferred' }),
     ];
 
-    expect(listRankedIds({ rows: { A: '', B: '', C: 'N' }, dateAvailability })).toEqual(['C', 'B', 'A']);
+    expect(listRankedIds({ rows: { A: '', B: '', C: 'N' }, dateAvailability })).toEqual([
+      'C',
+      'B',
+      'A',
+    ]);
   });
 
   test('on a public holiday, the fewest holidays in 12 months ranks first', () => {
@@ -128,7 +139,9 @@ describe('reasons', () => {
     const members = { A: { weeklyHoursTarget: 40 } };
     const leave = [buildLeave({ endDate: '2027-03-03', hours: 24 })];
 
-    expect(rankCandidates({ rows: { A: '' }, members, leave }).candidates[0].spareMinutes).toBe(960);
+    expect(rankCandidates({ rows: { A: '' }, members, leave }).candidates[0].spareMinutes).toBe(
+      960,
+    );
   });
 
   test('judges rest by the shift’s own times', () => {
@@ -195,7 +208,9 @@ describe('eligibility', () => {
   });
 
   test('a member who starts later is not listed', () => {
-    expect(listRankedIds({ rows: { A: '' }, members: { A: { startDate: '2027-03-06' } } })).toEqual([]);
+    expect(listRankedIds({ rows: { A: '' }, members: { A: { startDate: '2027-03-06' } } })).toEqual(
+      [],
+    );
   });
 
   test('a removed member is not listed', () => {

@@ -1,4 +1,9 @@
-import { buildContext, buildShiftType, buildSpecialDate, MONDAY } from '../../../dev/testing/schedulingBuilders';
+import {
+  buildContext,
+  buildShiftType,
+  buildSpecialDate,
+  MONDAY,
+} from '../../../dev/testing/schedulingBuilders';
 import vectors from '../../../server/testdata/fillable-gap-vectors.json';
 import { getShiftCover } from './cover';
 import { countFillableGaps } from './skillGaps';
@@ -8,7 +13,8 @@ test.each(vectors)('$name', ({ requiredCount, specialCount, minimums, ...vector 
     requiredCounts: Array(7).fill(requiredCount),
     skillMinimums: Object.entries(minimums).map(([skillId, count]) => ({ skillId, count })),
   });
-  const requiredCounts = specialCount === undefined ? [] : [{ shiftTypeId: 'M', count: specialCount }];
+  const requiredCounts =
+    specialCount === undefined ? [] : [{ shiftTypeId: 'M', count: specialCount }];
   const context = buildContext({ specialDates: [buildSpecialDate({ requiredCounts })] });
   const members = vector.assignedSkills.map((skillIds) => ({ skillIds }));
 

@@ -31,7 +31,8 @@ export function listTargetGaps(context, changes) {
  */
 export function createTargetGap(context, { date, shiftTypeId, ...cover }) {
   const shiftName = context.shiftTypesById.get(shiftTypeId).name;
-  const requiredCount = cover.gapCount > 0 ? cover.assignedCount + cover.gapCount : cover.requiredCount;
+  const requiredCount =
+    cover.gapCount > 0 ? cover.assignedCount + cover.gapCount : cover.requiredCount;
   return { date, shiftTypeId, shiftName, requiredCount };
 }
 

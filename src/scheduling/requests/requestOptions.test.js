@@ -11,7 +11,14 @@ function buildSkilledPublication(rows) {
 }
 
 /** Returns the options for B's Wednesday shift, each as "C 2027-03-04". */
-function listOptions({ rows, requests = [], shiftTypes = [], excludedShiftTypeIds, hasAccount = true, now = '2027-03-01T00:00:00Z' }) {
+function listOptions({
+  rows,
+  requests = [],
+  shiftTypes = [],
+  excludedShiftTypeIds,
+  hasAccount = true,
+  now = '2027-03-01T00:00:00Z',
+}) {
   const publications = [buildSkilledPublication(rows)];
   return listSwapOptions({
     ownShift: listPublishedShifts(publications, 'B').find(({ date }) => date === WEDNESDAY),
@@ -61,7 +68,10 @@ test.each([
 
 test.each([
   ['the member never works the colleague’s shift', { excludedShiftTypeIds: ['E'] }],
-  ['the colleague lacks a required skill', { shiftTypes: [{ ...MORNING, requiredSkillId: NURSE.id }] }],
+  [
+    'the colleague lacks a required skill',
+    { shiftTypes: [{ ...MORNING, requiredSkillId: NURSE.id }] },
+  ],
 ])('there is no option when %s', (_, options) => {
   expect(listOptions({ rows: { B: '--M', C: '--E' }, ...options })).toEqual([]);
 });
@@ -69,11 +79,18 @@ test.each([
 test.each([
   [[NURSE.id], [{ date: WEDNESDAY, missingSkills: [NURSE] }]],
   [[], []],
-])('a full shift without its nurse gives the skills %j the open shifts %j', (skillIds, expected) => {
-  const skillMinimums = [{ skillId: NURSE.id, count: 1 }];
-  const shiftTypes = [{ ...MORNING, requiredCounts: [0, 0, 0, 1, 0, 0, 0], skillMinimums }];
+])(
+  'a full shift without its nurse gives the skills %j the open shifts %j',
+  (skillIds, expected) => {
+    const skillMinimums = [{ skillId: NURSE.id, count: 1 }];
+    const shiftTypes = [{ ...MORNING, requiredCounts: [0, 0, 0, 1, 0, 0, 0], skillMinimums }];
 
-  const shifts = listOpenShifts([buildSkilledPublication({ C: '--M' })], { shiftTypes, skillIds }, 0);
+    const shifts = listOpenShifts(
+      [buildSkilledPublication({ C: '--M' })],
+      { shiftTypes, skillIds },
+      0,
+    );
 
-  expect(shifts).toMatchObject(expected);
-});
+    expect(shifts).toMatchObject(expected);
+  },
+);

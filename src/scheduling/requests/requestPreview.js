@@ -15,7 +15,10 @@ import { createCoverContext } from './requestOptions';
  * @property {string} [givenDate] In a swap, the date of the member's shift that goes to the owner.
  */
 
-function createOwnContext(publication, { membershipId, skillIds, rules, publications, shiftTypes }) {
+function createOwnContext(
+  publication,
+  { membershipId, skillIds, rules, publications, shiftTypes },
+) {
   // Someone who joined after the publish has no row in it.
   const otherMembers = publication.snapshot.members.filter(({ id }) => id !== membershipId);
   const members = [...otherMembers, { id: membershipId, skillIds }];
@@ -23,7 +26,10 @@ function createOwnContext(publication, { membershipId, skillIds, rules, publicat
     .filter((other) => other !== publication)
     .flatMap(({ snapshot }) => snapshot.assignments)
     .filter((assignment) => assignment.membershipId === membershipId);
-  const context = createCoverContext({ snapshot: { ...publication.snapshot, members } }, shiftTypes);
+  const context = createCoverContext(
+    { snapshot: { ...publication.snapshot, members } },
+    shiftTypes,
+  );
   return createRosterContext({ ...context, rules, boundaryAssignments });
 }
 

@@ -6,7 +6,13 @@ const MONDAY_NIGHT = { date: '2027-03-01', shiftTypeId: 'N' };
 
 function previewForBen(takenShift, { snapshots, rules, shiftTypes = [NIGHT] }) {
   const publications = snapshots.map((snapshot) => ({ snapshot }));
-  const sources = { membershipId: 'B', skillIds: [], rules: buildRules(rules), publications, shiftTypes };
+  const sources = {
+    membershipId: 'B',
+    skillIds: [],
+    rules: buildRules(rules),
+    publications,
+    shiftTypes,
+  };
   return createRequestPreviewer(sources)(takenShift);
 }
 
@@ -31,11 +37,17 @@ describe('with a limit of two nights in a row', () => {
 });
 
 test('reports the skill that taking the only nurse’s shift would leave missing', () => {
-  const snapshot = { ...buildSnapshot({ rows: { C: 'N' } }), members: [{ id: 'C', skillIds: ['nurse'] }] };
+  const snapshot = {
+    ...buildSnapshot({ rows: { C: 'N' } }),
+    members: [{ id: 'C', skillIds: ['nurse'] }],
+  };
   const skillMinimums = [{ skillId: 'nurse', count: 1 }];
   const shiftTypes = [{ ...NIGHT, requiredCounts: Array(7).fill(1), skillMinimums }];
 
-  const preview = previewForBen({ ...MONDAY_NIGHT, ownerId: 'C' }, { snapshots: [snapshot], shiftTypes });
+  const preview = previewForBen(
+    { ...MONDAY_NIGHT, ownerId: 'C' },
+    { snapshots: [snapshot], shiftTypes },
+  );
 
   expect(preview.skillGaps).toMatchObject([{ ...MONDAY_NIGHT, skillId: 'nurse' }]);
 });

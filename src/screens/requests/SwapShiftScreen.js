@@ -36,7 +36,9 @@ export function SwapShiftScreen({ navigation, route }) {
   const colleagues = colleaguesQuery.data;
   const options = useMemo(
     () =>
-      ownShift && colleagues ? listSwapOptions({ ownShift, colleagues, shiftTypes, findBusyReason, now }) : [],
+      ownShift && colleagues
+        ? listSwapOptions({ ownShift, colleagues, shiftTypes, findBusyReason, now })
+        : [],
     [ownShift, colleagues, shiftTypes, findBusyReason, now],
   );
   const selectedOption = options.find((option) => getOptionKey(option) === selectedKey);

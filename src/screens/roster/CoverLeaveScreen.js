@@ -42,7 +42,10 @@ export function CoverLeaveScreen({ navigation, route }) {
 
   const outcomes = doneSteps.filter((step) => step.shiftType);
   const outdatedRosters = rosters.filter(
-    (candidate) => candidate.version > 0 && candidate.status === 'draft' && outcomes.some((step) => isDateInRange(step.date, candidate)),
+    (candidate) =>
+      candidate.version > 0 &&
+      candidate.status === 'draft' &&
+      outcomes.some((step) => isDateInRange(step.date, candidate)),
   );
   const footer = (
     <>
@@ -54,14 +57,25 @@ export function CoverLeaveScreen({ navigation, route }) {
           })}
         </Button>
       ))}
-      <Button mode={outdatedRosters.length > 0 ? 'outlined' : 'contained'} onPress={() => navigation.goBack()}>
+      <Button
+        mode={outdatedRosters.length > 0 ? 'outlined' : 'contained'}
+        onPress={() => navigation.goBack()}
+      >
         {t('common.done')}
       </Button>
     </>
   );
   return (
-    <Screen title={t('findCover.steps.title')} queries={[assignmentsQuery, rostersQuery]} footer={!date && footer}>
-      {date ? <Skeleton rowCount={3} /> : <CoverSummary outcomes={outcomes} needsPublish={outdatedRosters.length > 0} />}
+    <Screen
+      title={t('findCover.steps.title')}
+      queries={[assignmentsQuery, rostersQuery]}
+      footer={!date && footer}
+    >
+      {date ? (
+        <Skeleton rowCount={3} />
+      ) : (
+        <CoverSummary outcomes={outcomes} needsPublish={outdatedRosters.length > 0} />
+      )}
     </Screen>
   );
 }
