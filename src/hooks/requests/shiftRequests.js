@@ -8,6 +8,7 @@ import { PUBLISH_RESOURCES } from '../review/publications';
 const EMPTY_SETUP = { shiftTypes: [], skillIds: [], excludedShiftTypeIds: [], excludedDates: [] };
 
 const selectRequests = (overview) => overview.shiftRequests;
+const selectShiftTypes = (overview) => overview.shiftTypes;
 const selectSetup = ({ shiftRequests, ...setup }) => ({ ...EMPTY_SETUP, ...setup });
 
 function useOverview(select) {
@@ -26,7 +27,12 @@ export function useShiftRequests() {
   return useOverview(selectRequests);
 }
 
-/** The shift types as Setup has them now, the user's skills, and what they cannot work. Empty while loading. */
+/** The shift types as Setup has them now, for any member. */
+export function useCurrentShiftTypes() {
+  return useOverview(selectShiftTypes);
+}
+
+/** The current shift types, the user's skills, and what they cannot work. Empty while loading. */
 export function useRequestSetup() {
   return useOverview(selectSetup).data ?? EMPTY_SETUP;
 }
