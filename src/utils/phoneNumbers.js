@@ -1,9 +1,11 @@
 // A number is stored with the spacing that the manager gave it, and reduced to digits for dialling.
+import { LIMITS } from '../constants/limits';
 
 /** The same as `MemberUpdate.phone` in the contract. */
 export const PHONE_PATTERN = /^[+( ]*([0-9][ ()./-]*){3,17}((x|ext\.?) ?[0-9]+)?$/;
 
-const LABEL_PATTERN = /^[a-z .]+:|^(?:tel|mob(?:ile)?|phone|cell)\.?/;
+// A label, or the apostrophe that keeps a leading zero in a spreadsheet.
+const PREFIX_PATTERN = /^'|^[a-z .]+:|^(?:tel|mob(?:ile)?|phone|cell)\.?/;
 const EXTENSION_PATTERN = /[ ,;]*(?:x|ext(?:ension|n)?[.:]?|#) ?(\d+)$/;
 // The code point of each Arabic-Indic or Persian digit ends in its value.
 const ARABIC_DIGIT_PATTERN = /[\u0660-\u0669\u06f0-\u06f9]/g;
@@ -19,9 +21,13 @@ export function normalizePhoneNumber(text) {
     .replace(ARABIC_DIGIT_PATTERN, (digit) => digit.codePointAt(0) % 16)
     .replace(/\s+/g, ' ')
     .trim()
-    .replace(LABEL_PATTERN, '')
+    .replace(PREFIX_PATTERN, '')
     .replace(EXTENSION_PATTERN, ' ext. $1')
     .trim();
+}
+
+export function isValidPhoneNumber(phone) {
+  return phone.length <= LIMITS.phoneLength && PHONE_PATTERN.test(phone);
 }
 
 /** The "(0)" in "+44 (0)20 7946 0958" is not dialled after the country code. */

@@ -15,15 +15,16 @@ function getAppearance(problem) {
 }
 
 /** One result of `listStaffEntries`. */
-export const PreviewRow = memo(function PreviewRow({ displayName, weeklyHoursTarget, problem }) {
+export const PreviewRow = memo(function PreviewRow({ displayName, contract, weeklyHoursTarget, skillNames, phone, problem }) {
   const { t } = useTranslation();
   const { icon, tone } = getAppearance(problem);
+  const details = [skillNames.join(', '), t(`staff.contracts.${contract}`), phone];
   return (
     <ListRow
       leading={<Avatar name={displayName} size={SPACING.xxl} tone={problem && 'muted'} />}
       title={displayName}
-      subtitle={problem && t(`addStaff.problems.${problem}`, LIMITS)}
-      subtitleTone={tone}
+      subtitle={problem ? t(`addStaff.problems.${problem}`, LIMITS) : details.filter(Boolean).join(' · ')}
+      subtitleTone={problem ? tone : 'muted'}
       value={!problem && weeklyHoursTarget > 0 && formatHours(weeklyHoursTarget)}
       trailing={<Icon name={icon} tone={tone} />}
       style={styles.row}

@@ -14,16 +14,19 @@ import {
   Note,
   Screen,
   SectionHeader,
+  ToneText,
   UnsavedChangesDialog,
 } from '../../components/common';
 import { ContractFields } from '../../components/staff/ContractFields';
 import { LIMITS } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
+import { useSkills } from '../../hooks/setup/skills';
 import { useCreateMembers, useMembers } from '../../hooks/staff/members';
 import { usePastedTable } from '../../hooks/staff/usePastedTable';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { showToast } from '../../services/toast';
-import { BLOCKING_PROBLEMS, listStaffEntries } from '../../utils/names/staffEntries';
+import { formatList } from '../../utils/format/formatNames';
+import { BLOCKING_PROBLEMS, FULL_TIME_HOURS, listNewSkillNames, listStaffEntries, toMemberCreation } from '../../utils/names/staffEntries';
 
 const DEFAULT_VALUES = { nameList: '', contract: 'full_time', weeklyHoursTarget: 0 };
 
@@ -32,7 +35,7 @@ function listNewEntries(entries) {
 }
 
 /** Returns why `entries` cannot be added to `members`, or null. A skipped row blocks nothing. */
-function findEntriesError(entries, mapping, members) {
+function findEntriesError(entries, mapping, { members, skills }) {
   if (!mapping.roles.includes('name')) return i18next.t('addStaff.noNameColumn');
   if (entries.every(({ problem }) => problem === 'noName')) {
     return i18next.t('common.validation.nameRequired');
@@ -44,6 +47,10 @@ function findEntriesError(entries, mapping, members) {
   }
   const newCount = listNewEntries(entries).length;
   if (newCount === 0) return i18next.t('addStaff.nobodyNew');
+  const skillCount = skills.length + listNewSkillNames(listNewEntries(entries), skills).length;
+  if (skillCount > LIMITS.skills) {
+    return i18next.t('addStaff.overSkillLimit', { maximum: LIMITS.skills, total: skillCount });
+  }
   const remainingCount = LIMITS.members - members.filter(({ active }) => active).length;
   if (newCount <= remainingCount) return null;
   return i18next.t('addStaff.overLimit', { maximum: LIMITS.members, count: remainingCount });
@@ -52,40 +59,42 @@ function findEntriesError(entries, mapping, members) {
 export function AddStaffScreen() {
   const { t } = useTranslation();
   const membersQuery = useMembers();
+  const skillsQuery = useSkills();
+  const skills = skillsQuery.data;
   const createMembers = useCreateMembers();
   const form = useForm({ defaultValues: DEFAULT_VALUES });
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
-  const { nameList, weeklyHoursTarget: defaultHours } = useWatch({ control: form.control });
+  const { nameList, ...defaults } = useWatch({ control: form.control });
   const { rows, isTable, mapping, setMapping } = usePastedTable(nameList);
 
   // Kept from the submit onwards, or the closing screen would mark the added names as duplicates.
   const [membersAtSubmit, setMembersAtSubmit] = useState(null);
   const members = membersAtSubmit ?? membersQuery.data;
   const entries = useMemo(
-    () => listStaffEntries(rows, mapping, members ?? []),
-    [rows, mapping, members],
+    () => (members && skills ? listStaffEntries(rows, mapping, { members, skills }) : []),
+    [rows, mapping, members, skills],
   );
   const newEntries = listNewEntries(entries);
   const count = newEntries.length;
+  const newSkillNames = listNewSkillNames(newEntries, skills);
   const hasHoursColumn = mapping.roles.includes('hours');
-  const missingHoursCount = newEntries.filter((entry) => entry.weeklyHoursTarget === null).length;
+  const entriesWithoutHours = newEntries.filter(
+    ({ weeklyHoursTarget, contract }) => weeklyHoursTarget === null && contract !== 'casual',
+  );
+  const showsDefaults = entriesWithoutHours.length > 0 || (count === 0 && !hasHoursColumn);
 
   function handleMappingChange(newMapping) {
     setMapping(newMapping);
     form.clearErrors('nameList');
   }
 
-  const handleAdd = form.handleSubmit(async ({ contract }) => {
-    const message = findEntriesError(entries, mapping, members);
+  const handleAdd = form.handleSubmit(async () => {
+    const message = findEntriesError(entries, mapping, { members, skills });
     if (message) {
       form.setError('nameList', { message }, { shouldFocus: true });
       return;
     }
-    const newMembers = newEntries.map(({ displayName, weeklyHoursTarget }) => ({
-      displayName,
-      contract,
-      weeklyHoursTarget: weeklyHoursTarget ?? defaultHours,
-    }));
+    const newMembers = newEntries.map((entry) => toMemberCreation(entry, defaults));
     let isAdded = false;
 
     function handleSuccess() {
@@ -107,7 +116,7 @@ export function AddStaffScreen() {
     <Screen
       title={t('addStaff.title')}
       scrollable={false}
-      queries={[membersQuery]}
+      queries={[membersQuery, skillsQuery]}
       footer={
         <Button requiresConnection loading={createMembers.isPending} onPress={handleAdd}>
           {t('addStaff.submit', { count })}
@@ -128,15 +137,23 @@ export function AddStaffScreen() {
                 onMappingChange={handleMappingChange}
               />
             )}
-            <Card>
-              <ContractFields
-                control={form.control}
-                showsHours={!hasHoursColumn || missingHoursCount > 0}
-                hoursHint={
-                  hasHoursColumn ? t('addStaff.missingHours', { count: missingHoursCount }) : null
-                }
+            {showsDefaults && (
+              <Card>
+                <ContractFields control={form.control} />
+                <ToneText>
+                  {entriesWithoutHours.length < count
+                    ? t('addStaff.missingHours', { count: entriesWithoutHours.length })
+                    : t('addStaff.hoursHint')}
+                </ToneText>
+              </Card>
+            )}
+            {newSkillNames.length > 0 && (
+              <Note
+                icon="account-star-outline"
+                title={t('addStaff.newSkills', { count: newSkillNames.length })}
+                message={formatList(newSkillNames)}
               />
-            </Card>
+            )}
             {entries.length > 0 && (
               <SectionHeader
                 title={t('addStaff.preview')}
@@ -149,9 +166,16 @@ export function AddStaffScreen() {
           </View>
         }
         ListEmptyComponent={<Note message={t('addStaff.explanation')} />}
+        ListFooterComponent={
+          hasHoursColumn && count > 0 && (
+            <ToneText style={styles.footnote}>
+              {t('addStaff.inferredContracts', { hours: FULL_TIME_HOURS })}
+            </ToneText>
+          )
+        }
         renderItem={({ item, index }) => (
           <ListCardItem index={index} count={entries.length}>
-            <PreviewRow {...item} weeklyHoursTarget={item.weeklyHoursTarget ?? defaultHours} />
+            <PreviewRow {...toMemberCreation(item, defaults)} problem={item.problem} />
           </ListCardItem>
         )}
       />
@@ -163,4 +187,5 @@ export function AddStaffScreen() {
 const styles = StyleSheet.create({
   content: { padding: SPACING.lg, paddingTop: SPACING.xs },
   header: { gap: SPACING.md, marginBottom: SPACING.md },
+  footnote: { padding: SPACING.xs, paddingTop: SPACING.md },
 });

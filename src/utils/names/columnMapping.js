@@ -1,10 +1,11 @@
 // Says what each column of a pasted table holds, and on which row its people start.
 import { HEADING_PATTERNS, isHeading, isNameHeading, matchesHeading } from './headings';
+import { parseHoursCell } from './pastedCells';
 import { hasSeveralCells } from './pastedTable';
 
 /**
  * @typedef {object} ColumnMapping
- * @property {string[]} roles One of `COLUMN_ROLES` for each column. Only 'ignore' can repeat.
+ * @property {string[]} roles One of `COLUMN_ROLES` for each column. Only 'skill' and 'ignore' can repeat.
  * @property {number} firstRowIndex
  */
 
@@ -38,7 +39,7 @@ function isTextColumn(rows, columnIndex) {
 }
 
 /**
- * Preselects each role from its heading. Without a heading for names, it takes the first column of
+ * Preselects each role from its heading, and every column of skills. Without a heading for names, it takes the first column of
  * text, and no other.
  *
  * @returns {ColumnMapping}
@@ -47,11 +48,22 @@ export function suggestMapping(rows) {
   const headingRowIndex = findHeadingRowIndex(rows);
   const firstRowIndex = headingRowIndex + 1;
   const roles = (rows[0] ?? []).map(() => 'ignore');
+  const headings = rows[headingRowIndex] ?? [];
 
   for (const [role, patterns] of Object.entries(HEADING_PATTERNS)) {
-    const columnIndex = findColumnByHeading(rows[headingRowIndex] ?? [], patterns);
+    const columnIndex = findColumnByHeading(headings, patterns);
     if (columnIndex !== undefined) roles[columnIndex] = role;
   }
+  headings.forEach((heading, index) => {
+    // A merged heading, or a list whose commas are not quoted, continues under blank headings.
+    const isContinuation = heading === '' && roles[index - 1] === 'skill';
+    const isSkill = HEADING_PATTERNS.skill.some((pattern) => matchesHeading(heading, pattern));
+    if (isSkill || isContinuation) roles[index] = 'skill';
+  });
+  // "Contract" also heads a column of contracted hours.
+  const contractIndex = roles.indexOf('contract');
+  const hasHoursAsContract = rows.some((cells) => parseHoursCell(cells[contractIndex] ?? '') > 0);
+  if (hasHoursAsContract && !roles.includes('hours')) roles[contractIndex] = 'hours';
   if (!roles.includes('name')) {
     const columnIndex = roles.findIndex(
       (role, index) => role === 'ignore' && isTextColumn(rows.slice(firstRowIndex), index),
@@ -61,9 +73,9 @@ export function suggestMapping(rows) {
   return { roles, firstRowIndex };
 }
 
-/** Gives `role` to one column, and takes it from the column that had it. */
+/** Gives `role` to one column, and takes it from the column that had it, unless it can repeat. */
 export function assignColumnRole(mapping, columnIndex, role) {
-  const roles = mapping.roles.map((otherRole) => (otherRole === role ? 'ignore' : otherRole));
+  const roles = mapping.roles.map((otherRole) => (otherRole === role && role !== 'skill' ? 'ignore' : otherRole));
   roles[columnIndex] = role;
   return { ...mapping, roles };
 }

@@ -28,6 +28,16 @@ test('does not take the job "Staff" for a heading', () => {
   expect(mapping).toEqual({ roles: ['name', 'ignore'], firstRowIndex: 0 });
 });
 
+test('takes numbers under "Contract" for hours', () => {
+  expect(suggestForText('Name\tContract\nAnn\t37.5\nBen\tBank').roles).toEqual(['name', 'hours']);
+});
+
+test('assignColumnRole adds a second column of skills', () => {
+  const mapping = { roles: ['name', 'skill', 'ignore'], firstRowIndex: 0 };
+
+  expect(assignColumnRole(mapping, 2, 'skill').roles).toEqual(['name', 'skill', 'skill']);
+});
+
 test('assignColumnRole moves a role from the column that had it', () => {
   const mapping = { roles: ['name', 'ignore', 'hours'], firstRowIndex: 0 };
 

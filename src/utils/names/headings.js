@@ -10,6 +10,12 @@ export const HEADING_PATTERNS = {
   ],
   surname: [/^(last|family|sur)names?$/, /^last$/],
   hours: [/^(weekly|contract(ed)?|target)*(hours|hrs)(weekly|(a|per)?(week|wk)|pw)?$/],
+  skill: [
+    /^(main|primary|second(ary)?|other|extra|additional|job)?(skill|role|qualification)s?(set)?\d*$/,
+    /^(job(title)?|position|department|dept)s?\d*$/,
+  ],
+  contract: [/^(contract|employment)(type|status)?$/, /^(ftpt|ptft|full(time)?(or)?parttime)$/],
+  phone: [/^(mobile|mob|cell)(phone)?(no|number)?$/, /^(phone|tel(ephone)?|contact(?=n))(no|number)?$/],
 };
 
 export function matchesHeading(cell, pattern) {

@@ -2,6 +2,7 @@
 import { minutesInHour } from 'date-fns/constants';
 
 import { parseDecimal } from '../formRules';
+import { getSearchKey } from './nameMatching';
 
 // An e-mail address or a phone number, with the brackets or dash that set it apart.
 const CONTACT_PATTERN = /[\s:–—-]*[<(]?(?:[^\s<(@]+@\S+|\+?\d[\d ().-]{5,}\d\)?)/g;
@@ -13,6 +14,15 @@ const NUMERIC_PATTERN = /^[\p{N}\p{P}\p{Sc} ]*$/u;
 const HOURS_AND_MINUTES_PATTERN = /^(\d+) ?[:h] ?([0-5]\d)(?::00| ?m(?:ins?)?)?$/i;
 const HOURS_UNIT_PATTERN = /(\d) ?(?:h|hrs?|hours?)\.?$/i;
 const BLANK_PATTERN = /^(?:[-–—]|n\/a)?$/i;
+const CONTRACT_PATTERNS = {
+  full_time: /^(?:perm(?:anent)?)?(?:full(?:time)?|ft)(?:perm(?:anent)?)?$/,
+  part_time: /^(?:perm(?:anent)?)?(?:part(?:time)?|pt)(?:perm(?:anent)?)?$/,
+  casual: /^(?:casual|bank|agency|relief|adhoc|as(?:needed|required)|(?:zero|0)(?:hours?|hrs))(?:staff|contract)?$/,
+};
+
+export function isBlankCell(cell) {
+  return BLANK_PATTERN.test(cell);
+}
 
 function removeQuotes(text) {
   const [, ...groups] = text.match(QUOTED_PATTERN) ?? [];
@@ -31,7 +41,7 @@ function removeListMarkers(text) {
 export function parseNameCell(cell) {
   // A marker can be outside the quotes or inside them.
   const name = removeListMarkers(
-    removeQuotes(removeListMarkers(cell.replace(CONTACT_PATTERN, ''))),
+    removeQuotes(removeListMarkers(cell.replaceAll('\n', ' ').replace(CONTACT_PATTERN, ''))),
   );
   return NUMERIC_PATTERN.test(name) ? '' : name;
 }
@@ -39,8 +49,14 @@ export function parseNameCell(cell) {
 /** Reads "37.5", "37,5 h" or "37:30". A blank cell is null, and anything else is NaN. */
 export function parseHoursCell(cell) {
   const text = cell.normalize('NFKC');
-  if (BLANK_PATTERN.test(text)) return null;
+  if (isBlankCell(text)) return null;
   const [, hours, minutes] = text.match(HOURS_AND_MINUTES_PATTERN) ?? [];
   if (hours) return Number(hours) + minutes / minutesInHour;
   return parseDecimal(text.replace(HOURS_UNIT_PATTERN, '$1'));
+}
+
+/** Reads "Full-time", "P/T" or "Bank". Anything else is null. */
+export function parseContractCell(cell) {
+  const text = getSearchKey(cell).replaceAll(' ', '');
+  return Object.keys(CONTRACT_PATTERNS).find((key) => CONTRACT_PATTERNS[key].test(text)) ?? null;
 }

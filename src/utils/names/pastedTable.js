@@ -12,9 +12,10 @@ const LABEL_PATTERN = /^[^:]*:/;
 const LIST_SEPARATOR_PATTERN = /[，、،]|(?:^| )(?:and|&) /;
 const NAME_SUFFIX_PATTERN = /^(?:[JS]n?r\.?|III?|R[GM]?N|MD|PhD)$/;
 
+/** A line break stays, because it separates the items of a list in one cell. */
 function cleanCell(cell) {
   return cell
-    .replace(/[\s\p{Cc}]+/gu, ' ')
+    .replace(/[\s\p{Cc}]+/gu, (space) => (space.includes('\n') ? '\n' : ' '))
     .trim()
     .normalize('NFC');
 }

@@ -1,34 +1,56 @@
 // Turns the rows of a pasted table into the people whom Add staff previews.
 import { LIMITS } from '../../constants/limits';
 import { countCharacters } from '../formRules';
+import { isValidPhoneNumber, normalizePhoneNumber } from '../phoneNumbers';
 import { isNameHeading } from './headings';
 import { getExactNameKey } from './nameMatching';
-import { parseHoursCell, parseNameCell } from './pastedCells';
+import { isBlankCell, parseContractCell, parseHoursCell, parseNameCell } from './pastedCells';
+import { createSkillReader, listSkillItems } from './pastedSkills';
 
 /**
  * @typedef {object} StaffEntry
  * @property {string} displayName For 'noName', the row's text.
  * @property {number|null} weeklyHoursTarget Null when the row has no hours.
+ * @property {string|null} contract Null when the row has neither a contract nor hours.
+ * @property {string[]} skillNames
+ * @property {string|null} phone
  * @property {string|null} problem Null if the person can be added. One of `BLOCKING_PROBLEMS` must
  *   be corrected. 'noName', 'inTeam', 'removed' and 'repeated' skip the row.
  */
 
-export const BLOCKING_PROBLEMS = ['tooLong', 'invalidHours'];
+export const BLOCKING_PROBLEMS = ['tooLong', 'invalidHours', 'skillTooLong', 'invalidPhone'];
+
+/** Fewer hours a week are part-time, as in the OECD's statistics. */
+export const FULL_TIME_HOURS = 30;
 
 const TOTAL_PATTERN = /^(?:grand |sub-?)?totals?\b/i;
 
-function readRow(cells, roles) {
+function inferContract(weeklyHours) {
+  if (weeklyHours === null) return null;
+  if (weeklyHours === 0) return 'casual';
+  return weeklyHours < FULL_TIME_HOURS ? 'part_time' : 'full_time';
+}
+
+function readRow(cells, roles, { skillNames, contract }) {
   const getCell = (role) => cells[roles.indexOf(role)] ?? '';
   const nameParts = [getCell('name'), getCell('surname')].map(parseNameCell).filter(Boolean);
   const isLabel = nameParts.some((part) => isNameHeading(part) || TOTAL_PATTERN.test(part));
+  const weeklyHoursTarget =
+    parseContractCell(getCell('hours')) === 'casual' ? 0 : parseHoursCell(getCell('hours'));
   return {
     displayName: isLabel ? '' : nameParts.join(' '),
-    weeklyHoursTarget: parseHoursCell(getCell('hours')),
+    weeklyHoursTarget,
+    contract: parseContractCell(getCell('contract')) ?? contract ?? inferContract(weeklyHoursTarget),
+    skillNames,
+    phone: isBlankCell(getCell('phone')) ? null : normalizePhoneNumber(getCell('phone')),
   };
 }
 
-function findValueProblem({ displayName, weeklyHoursTarget }) {
-  if (countCharacters(displayName) > LIMITS.nameLength) return 'tooLong';
+function findValueProblem({ displayName, weeklyHoursTarget, skillNames, phone }) {
+  const isTooLong = (name) => countCharacters(name) > LIMITS.nameLength;
+  if (isTooLong(displayName)) return 'tooLong';
+  if (skillNames.some(isTooLong)) return 'skillTooLong';
+  if (phone !== null && !isValidPhoneNumber(phone)) return 'invalidPhone';
   const hasInvalidHours =
     Number.isNaN(weeklyHoursTarget) || weeklyHoursTarget > LIMITS.weeklyHoursTarget;
   return hasInvalidHours ? 'invalidHours' : null;
@@ -38,7 +60,14 @@ function findValueProblem({ displayName, weeklyHoursTarget }) {
  * @param {import('./columnMapping').ColumnMapping} mapping
  * @returns {StaffEntry[]} One for each row from `mapping.firstRowIndex`.
  */
-export function listStaffEntries(rows, { roles, firstRowIndex }, members) {
+export function listStaffEntries(rows, { roles, firstRowIndex }, { members, skills }) {
+  const personRows = rows.slice(firstRowIndex);
+  const skillItems = personRows.map((cells) =>
+    cells.flatMap((cell, index) =>
+      roles[index] === 'skill' ? listSkillItems(cell, rows[firstRowIndex - 1]?.[index]) : [],
+    ),
+  );
+  const readSkills = createSkillReader(skillItems.flat(), skills);
   const getMemberKey = ({ displayName }) => getExactNameKey(displayName);
   const memberKeys = new Set(members.map(getMemberKey));
   const activeKeys = new Set(members.filter(({ active }) => active).map(getMemberKey));
@@ -50,8 +79,8 @@ export function listStaffEntries(rows, { roles, firstRowIndex }, members) {
     return listedKeys.has(key) ? 'repeated' : null;
   }
 
-  return rows.slice(firstRowIndex).map((cells) => {
-    const person = readRow(cells, roles);
+  return personRows.map((cells, index) => {
+    const person = readRow(cells, roles, readSkills(skillItems[index]));
     if (!person.displayName) {
       return { ...person, displayName: cells.filter(Boolean).join(' '), problem: 'noName' };
     }
@@ -60,4 +89,21 @@ export function listStaffEntries(rows, { roles, firstRowIndex }, members) {
     listedKeys.add(key);
     return { ...person, problem };
   });
+}
+
+/** Returns the skills of `entries` that are not among the team's `skills`. */
+export function listNewSkillNames(entries, skills) {
+  const names = new Set(entries.flatMap(({ skillNames }) => skillNames));
+  return [...names].filter((name) => !skills.some((skill) => skill.name === name));
+}
+
+/** Returns the `MemberCreation` of `entry`, with `defaults` for what its row lacks. */
+export function toMemberCreation({ displayName, contract, weeklyHoursTarget, skillNames, phone }, defaults) {
+  return {
+    displayName,
+    contract: contract ?? defaults.contract,
+    weeklyHoursTarget: weeklyHoursTarget ?? (contract === 'casual' ? 0 : defaults.weeklyHoursTarget),
+    skillNames,
+    ...(phone && { phone }),
+  };
 }

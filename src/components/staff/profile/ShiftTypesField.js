@@ -1,0 +1,45 @@
+import { useController } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+
+import { allowShiftTypes, toMaxCounts } from '../../../scheduling/members/shiftLimits';
+import { ChoiceChip, ChoiceChipGroup, ToneText } from '../../common';
+
+const listIds = (shiftTypes) => shiftTypes.map(({ id }) => id);
+
+/** Switches shift types on and off in a member form's `shiftLimits`. */
+export function ShiftTypesField({ control, member, shiftTypes }) {
+  const { t } = useTranslation();
+  const { field } = useController({ control, name: 'shiftLimits' });
+  const allowedIds = listIds(shiftTypes).filter((id) => field.value[id] !== 0);
+  const nightIds = listIds(shiftTypes.filter(({ category }) => category === 'night'));
+  // With one other shift type, switching that off is a single tap already.
+  const offersNightsOnly = nightIds.length > 0 && shiftTypes.length - nightIds.length > 1;
+
+  const allowOnly = (ids) => field.onChange(allowShiftTypes(shiftTypes, ids, toMaxCounts(member.shiftLimits)));
+
+  function renderChip({ id, name }) {
+    const isAllowed = allowedIds.includes(id);
+    const toggledIds = isAllowed ? allowedIds.filter((otherId) => otherId !== id) : [...allowedIds, id];
+    return (
+      <ChoiceChip
+        key={id}
+        label={name}
+        isSelected={isAllowed}
+        onPress={() => allowOnly(toggledIds)}
+        onLongPress={() => allowOnly([id])}
+      />
+    );
+  }
+
+  return (
+    <>
+      <ChoiceChipGroup label={t(shiftTypes.length > 2 ? 'staff.shifts.labelWithHint' : 'staff.shifts.label')}>
+        {shiftTypes.map(renderChip)}
+        {offersNightsOnly && (
+          <ChoiceChip role="button" icon="weather-night" label={t('staff.shifts.nightsOnly')} onPress={() => allowOnly(nightIds)} />
+        )}
+      </ChoiceChipGroup>
+      {allowedIds.length === 0 && <ToneText tone="warning">{t('staff.shifts.none')}</ToneText>}
+    </>
+  );
+}

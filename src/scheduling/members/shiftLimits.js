@@ -1,0 +1,27 @@
+// A form holds a member's `shiftLimits` as `maxCounts`, an object by shift type id, which merges by key.
+
+export function toMaxCounts(shiftLimits) {
+  return Object.fromEntries(shiftLimits.map((limit) => [limit.shiftTypeId, limit.maxCount]));
+}
+
+/** Returns the limits on `shiftTypes`, in the server's order. */
+export function toShiftLimits(maxCounts, shiftTypes) {
+  return Object.keys(maxCounts)
+    .filter((shiftTypeId) => shiftTypes.some(({ id }) => id === shiftTypeId))
+    .sort()
+    .map((shiftTypeId) => ({ shiftTypeId, maxCount: maxCounts[shiftTypeId] }));
+}
+
+/** A `maxCount` of null removes the limit. */
+export function setMaxCount(maxCounts, shiftTypeId, maxCount) {
+  const entries = Object.entries({ ...maxCounts, [shiftTypeId]: maxCount });
+  return Object.fromEntries(entries.filter(([, count]) => count !== null));
+}
+
+/** Returns `maxCounts` that allow only `allowedIds`, each within any limit of `storedMaxCounts`. */
+export function allowShiftTypes(shiftTypes, allowedIds, storedMaxCounts) {
+  return shiftTypes.reduce(
+    (maxCounts, { id }) => setMaxCount(maxCounts, id, allowedIds.includes(id) ? storedMaxCounts[id] || null : 0),
+    {},
+  );
+}
