@@ -4,7 +4,9 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useRestoreMember } from '../../hooks/staff/members';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { showToast } from '../../services/toast';
+import { formatDateWithYear } from '../../utils/format/formatDates';
 import { Button, EmptyState } from '../common';
 import { DeleteMemberDialog, RemoveMemberDialog } from './MemberExitDialogs';
 
@@ -14,6 +16,9 @@ const ICONS_BY_STATUS = { left: 'account-arrow-right-outline', removed: 'account
 export function FormerMember({ member }) {
   const { t } = useTranslation();
   const restoreMember = useRestoreMember();
+  const today = useTeamToday();
+  const hasEnded = member.status === 'left' && member.endDate !== null && member.endDate < today;
+  const reason = hasEnded ? 'ended' : member.status;
   const [dialog, setDialog] = useState(null);
   const dialogProps = { member, onDismiss: () => setDialog(null) };
 
@@ -26,8 +31,8 @@ export function FormerMember({ member }) {
     <EmptyState
       icon={ICONS_BY_STATUS[member.status]}
       tone="muted"
-      title={t(`staff.former.${member.status}.title`)}
-      message={t(`staff.former.${member.status}.message`)}
+      title={t(`staff.former.${reason}.title`, { date: hasEnded && formatDateWithYear(member.endDate) })}
+      message={t(`staff.former.${reason}.message`)}
     >
       <View style={styles.actions}>
         <Button
@@ -39,7 +44,7 @@ export function FormerMember({ member }) {
         >
           {t('staff.restore.confirm')}
         </Button>
-        {member.status === 'left' && (
+        {reason === 'left' && (
           <Button destructive requiresConnection mode="text" onPress={() => setDialog('remove')}>
             {t('staff.block.title')}
           </Button>

@@ -1,12 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { useRecordForm } from '../../hooks/api/useRecordForm';
-import { useUpdateMember } from '../../hooks/staff/members';
+import { useMemberForm } from '../../hooks/staff/useMemberForm';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { useRetainedItems } from '../../hooks/ui/useRetainedItems';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
+import { listTermsChanges } from '../../scheduling/members/termsChanges';
+import { getFirstName } from '../../scheduling/shifts/labels';
+import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
 import { getNameRules } from '../../utils/formRules';
-import { pickFields } from '../../utils/recordChanges';
 import {
   Button,
   Card,
@@ -23,36 +25,23 @@ import { LeaveRequestCard } from '../leave/LeaveRequestCard';
 import { LinkRow } from './LinkRow';
 import { MembershipMenu } from './MembershipMenu';
 import { PatternRow } from './PatternRow';
+import { EffectiveDateDialog } from './profile/EffectiveDateDialog';
+import { OwnLimitsRow } from './profile/OwnLimitsRow';
+import { PrivateDetailsCard } from './profile/PrivateDetailsCard';
+import { ShiftTypesField } from './profile/ShiftTypesField';
+import { SkillsField } from './profile/SkillsField';
+import { TermsChangeList } from './profile/TermsChangeList';
 import { RoleRow } from './RoleRow';
 import { WorksShiftsCard } from './WorksShiftsCard';
-
-const FIELD_NAMES = [
-  'displayName',
-  'contract',
-  'weeklyHoursTarget',
-  'fixedDays',
-  'patternId',
-  'patternOffsetDays',
-  'worksShifts',
-  'rowHidden',
-];
-
-/** The name of a member with an account is theirs to change. */
-function getEditableValues({ displayName, ...workSettings }, member) {
-  if (member.userId !== null) return workSettings;
-  return { displayName: displayName.trim(), ...workSettings };
-}
 
 /** The `Screen` of an active member. `queries` holds the team's loaded resources by name. */
 export function MemberEditor({ member, queries }) {
   const { t } = useTranslation();
   const isSelf = useSelectedTeam().membershipId === member.id;
-  const { form, isSaving, saveRecord } = useRecordForm({
-    record: member,
-    toValues: (record) => pickFields(record, FIELD_NAMES),
-    toFields: (values) => getEditableValues(values, member),
-    updateMutation: useUpdateMember(),
-  });
+  const today = useTeamToday();
+  const skills = queries.skills.data;
+  const shiftTypes = listActiveShiftTypes(queries.shiftTypes.data);
+  const { form, isSaving, saveRecord, pendingUpdate, confirmUpdate, cancelUpdate } = useMemberForm(member, { skills, shiftTypes });
   const { control } = form;
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
 
@@ -61,6 +50,9 @@ export function MemberEditor({ member, queries }) {
   const leaveRequests = useRetainedItems(leave, ({ status }) => status === 'requested');
   const ranges = queries.availability.data.filter(({ membershipId }) => membershipId === member.id);
   const isNameOnly = member.userId === null;
+  const termsChanges = listTermsChanges(member);
+  const upcomingChanges = termsChanges.filter(({ effectiveDate }) => effectiveDate > today);
+  const pastChanges = termsChanges.slice(upcomingChanges.length);
 
   const handleSave = () => saveRecord({ onSuccess: guard.leaveScreen });
 
@@ -98,6 +90,12 @@ export function MemberEditor({ member, queries }) {
         <ContractFields control={control} />
         <WeekdaysField control={control} name="fixedDays" label={t('staff.detail.fixedDays')} />
       </Card>
+      <TermsChangeList member={member} changes={upcomingChanges} />
+      <SectionHeader title={t('staff.detail.canWork', { name: getFirstName(member.displayName) })} />
+      <Card>
+        <SkillsField form={form} skills={skills} />
+        {shiftTypes.length > 1 && <ShiftTypesField control={control} member={member} shiftTypes={shiftTypes} />}
+      </Card>
       <ListCard>
         <PatternRow
           control={control}
@@ -105,12 +103,19 @@ export function MemberEditor({ member, queries }) {
           shiftTypes={queries.shiftTypes.data}
         />
         <AvailabilityRow membershipId={member.id} ranges={ranges} leave={leave} />
+        <OwnLimitsRow member={member} shiftTypes={shiftTypes} />
         {isNameOnly ? (
           <LinkRow member={member} members={members} />
         ) : (
           <RoleRow member={member} members={members} isSelf={isSelf} />
         )}
       </ListCard>
+      <PrivateDetailsCard control={control} />
+      {pastChanges.length > 0 && <SectionHeader title={t('staff.terms.history')} />}
+      <TermsChangeList member={member} changes={pastChanges} />
+      {pendingUpdate && (
+        <EffectiveDateDialog member={member} update={pendingUpdate} onConfirm={confirmUpdate} onDismiss={cancelUpdate} />
+      )}
       <UnsavedChangesDialog guard={guard} />
     </Screen>
   );

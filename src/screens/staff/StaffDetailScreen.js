@@ -1,15 +1,18 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, EmptyState, Screen, Skeleton } from '../../components/common';
+import { Screen, Skeleton } from '../../components/common';
 import { FormerMember } from '../../components/staff/FormerMember';
 import { MemberEditor } from '../../components/staff/MemberEditor';
+import { MissingMember } from '../../components/staff/MissingMember';
 import { useAvailability } from '../../hooks/availability/availability';
 import { useUpcomingLeave } from '../../hooks/availability/leave';
 import { useMembers } from '../../hooks/staff/members';
 import { usePatterns } from '../../hooks/setup/patterns';
 import { useShiftTypes } from '../../hooks/setup/shiftTypes';
+import { useSkills } from '../../hooks/setup/skills';
+import { useTeam } from '../../hooks/teams/teams';
 
-export function StaffDetailScreen({ navigation, route }) {
+export function StaffDetailScreen({ route }) {
   const { t } = useTranslation();
   const queries = {
     members: useMembers(),
@@ -17,6 +20,9 @@ export function StaffDetailScreen({ navigation, route }) {
     availability: useAvailability(),
     patterns: usePatterns(),
     shiftTypes: useShiftTypes(),
+    skills: useSkills(),
+    // It holds the currency, without which a rate would be shown in the wrong unit.
+    team: useTeam(),
   };
   const member = queries.members.data?.find(({ id }) => id === route.params.membershipId);
   const isLoaded = Object.values(queries).every(({ data }) => data);
@@ -29,18 +35,7 @@ export function StaffDetailScreen({ navigation, route }) {
     if (member) return <FormerMember member={member} />;
     // The cached list lacks a member who has just joined.
     if (Object.values(queries).some(({ isFetching }) => isFetching)) return <Skeleton />;
-    return (
-      <EmptyState
-        icon="account-question-outline"
-        tone="muted"
-        title={t('staff.detail.missingTitle')}
-        message={t('staff.detail.missingMessage')}
-      >
-        <Button onPress={() => navigation.popTo('Main', { screen: 'StaffTab' })}>
-          {t('staff.detail.openStaff')}
-        </Button>
-      </EmptyState>
-    );
+    return <MissingMember />;
   }
 
   return (

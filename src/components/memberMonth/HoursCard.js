@@ -1,0 +1,76 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { Text, useTheme } from 'react-native-paper';
+
+import { OPACITY, RADIUS, SPACING } from '../../constants/theme';
+import { listSkillNames } from '../../scheduling/members/memberSkills';
+import { formatDateRange } from '../../utils/format/formatDates';
+import { formatMinutesAsHours } from '../../utils/format/formatHours';
+import { Avatar, Card, Pill, ToneText } from '../common';
+
+const BAR_HEIGHT = 6;
+
+function HoursPill({ summary: { hoursFlag, assignedMinutes, dueMinutes } }) {
+  const { t } = useTranslation();
+  const hours = formatMinutesAsHours(Math.abs(assignedMinutes - dueMinutes));
+  const appearance = hoursFlag === 'none' ? { tone: 'success', icon: 'check' } : { tone: 'warning' };
+  return <Pill label={t(`memberMonth.hoursFlag.${hoursFlag}`, { hours })} {...appearance} />;
+}
+
+/** Shifts, then leave in a lighter shade, then what is left of the target. */
+function HoursBar({ summary: { assignedMinutes, leaveMinutes, dueMinutes } }) {
+  const { colors } = useTheme();
+  const backgroundColor = colors.primary;
+  return (
+    <View style={[styles.bar, { backgroundColor: colors.outlineVariant }]}>
+      <View style={{ flexGrow: assignedMinutes, backgroundColor }} />
+      <View style={[styles.leave, { flexGrow: leaveMinutes, backgroundColor }]} />
+      <View style={{ flexGrow: Math.max(0, dueMinutes - assignedMinutes) }} />
+    </View>
+  );
+}
+
+/** `summary` comes from `summarizeMemberMonth`. */
+export function HoursCard({ context: { dates, skills }, member, summary }) {
+  const { t } = useTranslation();
+  const hasTarget = summary.targetMinutes > 0;
+  const details = [listSkillNames(member, skills).join(', '), t(`staff.contracts.${member.contract}`)];
+  const hours = t(summary.leaveMinutes > 0 ? 'memberMonth.hoursWithLeave' : 'memberMonth.hours', {
+    assigned: formatMinutesAsHours(summary.assignedMinutes),
+    leave: formatMinutesAsHours(summary.leaveMinutes),
+  });
+  const target = formatMinutesAsHours(summary.targetMinutes);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.header}>
+        <Avatar name={member.displayName} />
+        <View style={styles.heading}>
+          <View style={styles.text}>
+            <Text variant="titleMedium">{formatDateRange(dates[0], dates.at(-1))}</Text>
+            <ToneText>{details.filter(Boolean).join(' · ')}</ToneText>
+          </View>
+          {hasTarget && <HoursPill summary={summary} />}
+        </View>
+      </View>
+      {hasTarget && <HoursBar summary={summary} />}
+      <ToneText>{t(hasTarget ? 'memberMonth.ofTarget' : 'memberMonth.noTarget', { hours, target })}</ToneText>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: SPACING.sm },
+  header: { flexDirection: 'row', gap: SPACING.md, marginBottom: SPACING.xs },
+  heading: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.xs,
+  },
+  text: { flexShrink: 1 },
+  bar: { flexDirection: 'row', height: BAR_HEIGHT, borderRadius: RADIUS.pill, overflow: 'hidden' },
+  leave: { opacity: OPACITY.disabled },
+});
