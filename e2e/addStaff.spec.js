@@ -1,16 +1,22 @@
 import { createTeam, expect, openTab, pressButton, startTapCounter, test } from './support';
 
+const JOBS = [
+  { surname: 'Carter', cells: '37,5\tNurse\tFirst aid, Driver', contract: 'full_time', weeklyHoursTarget: 37.5, skillCount: 3 },
+  { surname: 'Patel', cells: '36\tnurse\t', contract: 'full_time', weeklyHoursTarget: 36, skillCount: 1 },
+  { surname: 'Rossi', cells: '22 h\tCarer\tFIRST AID', contract: 'part_time', weeklyHoursTarget: 22, skillCount: 2 },
+  { surname: 'Tan', cells: 'Bank\tCarer\t-', contract: 'casual', weeklyHoursTarget: 0, skillCount: 1 },
+];
 const PEOPLE = ['Ben', 'Chloe', 'Dev', 'Elena', 'Farid', 'Grace'].flatMap((firstName) =>
-  ['Carter', 'Patel', 'Rossi', 'Tan'].map((surname) => ({ firstName, surname })),
+  JOBS.map((job) => ({ firstName, ...job })),
 );
 
-test('a copied table of 24 people with hours is added in 3 taps', async ({ openApp }) => {
+test('a copied table of 24 people with hours and skills is added in 3 taps', async ({ openApp }) => {
   const team = await createTeam();
   const page = await openApp(team.manager, team, {
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  const rows = PEOPLE.map(({ firstName, surname }) => `${surname}\t${firstName}\t12.60\t37,5`);
-  const table = ['Surname\tForename(s)\tRate\tHours', ...rows].join('\r\n');
+  const rows = PEOPLE.map(({ firstName, surname, cells }) => `${surname}\t${firstName}\t12.60\t${cells}`);
+  const table = ['Surname\tForename(s)\tRate\tHours\tRole\tOther skills', ...rows].join('\r\n');
   await page.evaluate((text) => navigator.clipboard.writeText(text), table);
   await openTab(page, 'Staff');
   const getTapCount = await startTapCounter(page);
@@ -23,9 +29,13 @@ test('a copied table of 24 people with hours is added in 3 taps', async ({ openA
   expect(await getTapCount()).toBe(3);
   const { members } = await team.manager.request('GET', `/teams/${team.id}/members`);
   expect(members.filter(({ userId }) => userId === null)).toMatchObject(
-    PEOPLE.map(({ firstName, surname }) => ({
+    PEOPLE.map(({ firstName, surname, contract, weeklyHoursTarget, skillCount }) => ({
       displayName: `${firstName} ${surname}`,
-      weeklyHoursTarget: 37.5,
+      contract,
+      weeklyHoursTarget,
+      skillIds: Array(skillCount).fill(expect.any(String)),
     })),
   );
+  const { skills } = await team.manager.request('GET', `/teams/${team.id}/skills`);
+  expect(skills.map(({ name }) => name)).toEqual(['Nurse', 'Carer', 'First aid', 'Driver']);
 });

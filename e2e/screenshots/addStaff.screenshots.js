@@ -2,11 +2,11 @@ import { captureScene, createTeam, openTab, pressButton, test } from '../support
 
 const TABLE = [
   'Ward 3 staff, January',
-  'Forename(s)\tSurname\tHours\tEmail\tRate',
-  'Hana\tSato\t37,5\thana@example.com\t12.60',
-  'Ivan\tPetrov\t22,5\tivan@example.com\t12.60',
-  'Amara\tOkafor\t40\tamara@example.com\t18.20',
-  'Maximiliana\tFeatherstonehaugh-Cholmondeley\t16\tmax@example.com\t12.60',
+  'Forename(s)\tSurname\tHours\tRole\tEmail\tRate',
+  'Hana\tSato\t37,5\tNurse, first aid\thana@example.com\t12.60',
+  'Ivan\tPetrov\tBank\tcarer\tivan@example.com\t12.60',
+  'Amara\tOkafor\t40\t\tamara@example.com\t18.20',
+  'Maximiliana\tFeatherstonehaugh-Cholmondeley\t16\tCarer\tmax@example.com\t12.60',
 ].join('\n');
 
 test('add staff: a pasted table', async ({ openApp }) => {

@@ -132,14 +132,19 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, c
 	})
 }
 
-// addSkillsByName gives each of membershipIDs the SkillNames of the creation at its index.
+// addSkillsByName gives each of membershipIDs the SkillNames of the creation at its index. It creates
+// everyone's first skill before any second one, because the grid groups people by the team's order of skills.
 func addSkillsByName(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, membershipIDs []uuid.UUID, creations []model.MemberCreation) error {
 	var (
 		holderIDs            []uuid.UUID
 		names, distinctNames []string
 	)
-	for index, creation := range creations {
-		for _, name := range creation.SkillNames {
+	for nameIndex := range maximumSkillsPerTeam {
+		for index, creation := range creations {
+			if nameIndex >= len(creation.SkillNames) {
+				continue
+			}
+			name := creation.SkillNames[nameIndex]
 			holderIDs, names = append(holderIDs, membershipIDs[index]), append(names, name)
 			if !slices.Contains(distinctNames, name) {
 				distinctNames = append(distinctNames, name)

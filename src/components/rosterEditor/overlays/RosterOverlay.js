@@ -21,14 +21,17 @@ function hasCell(context, { membershipId, date }) {
   return context.membersById.has(membershipId) && context.dates.includes(date);
 }
 
-/** Draws the Roster tab's one open sheet or dialog. `overlay` is null or `{ kind, ...details }`. */
-export function RosterOverlay({ overlay, rosterList, week, context, onChange, onMove }) {
+/**
+ * Draws a roster screen's one open sheet or dialog. `overlay` is null or `{ kind, ...details }`, and
+ * `dates` are those in view. Only the sheets that list rosters need `rosterList` and `week`.
+ */
+export function RosterOverlay({ overlay, rosterList, week, dates = week.dates, context, onChange, onMove }) {
   const navigation = useNavigation();
   const onDismiss = () => onChange(null);
 
   // The response can arrive after the manager has moved on, and must not interrupt them then.
   const handleEditError = useStableCallback((error, change) => {
-    const isCellInView = !overlay && navigation.isFocused() && week.dates.includes(change.date);
+    const isCellInView = !overlay && navigation.isFocused() && dates.includes(change.date);
     const reopensSheet = isCellInView && CODES_EXPLAINED_IN_SHEET.includes(error.code);
     if (reopensSheet) onChange({ kind: 'assign', cell: change });
     return reopensSheet;
@@ -52,7 +55,6 @@ export function RosterOverlay({ overlay, rosterList, week, context, onChange, on
   if (!context) return null;
 
   const props = { ...details, context, onDismiss };
-  const { dates } = week;
   const handleFindCover = (slot) => onChange({ kind: 'findCover', slot });
   function handleMove(cell) {
     onDismiss();

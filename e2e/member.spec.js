@@ -1,0 +1,45 @@
+import { addCalendarDays } from '../src/utils/time/dates';
+import { createRoster, createTeam, expect, pressButton, publishRoster, test } from './support';
+import { setHoursTarget } from './support/careHome';
+import { expectCell } from './support/rosterGrid';
+import { getRow, openStaffDetail, pickDate } from './support/staff';
+
+test('a pay rise from a date leaves the earlier rate in place', async ({ openApp }) => {
+  const team = await createTeam({ nameOnlyNames: ['Hana Sato'] });
+  const memberPath = `/teams/${team.id}/members/${team.members.Hana.id}`;
+  await team.manager.request('PATCH', memberPath, { hourlyRate: 1200 });
+  const roster = await createRoster(team, { rows: { Hana: 'MM' } });
+  await publishRoster(team, roster);
+  const effectiveDate = addCalendarDays(roster.startDate, 1);
+  const page = await openApp(team.manager, team);
+  await openStaffDetail(page, 'Hana Sato');
+
+  await getRow(page, /^Pay/).click();
+  await page.getByLabel('Hourly rate').fill('12,60');
+  await pressButton(page, 'Save');
+  await pickDate(page, 'Applies from', effectiveDate);
+  await pressButton(page.getByRole('dialog'), 'Save');
+
+  await expect(page.getByRole('heading', { name: '2 people' })).toBeVisible();
+  const { members } = await team.manager.request('GET', `/teams/${team.id}/members`);
+  expect(members.at(-1).terms).toMatchObject([
+    { effectiveDate: null, hourlyRate: 1200 },
+    { effectiveDate, hourlyRate: 1260 },
+  ]);
+});
+
+test('a shift added in a person’s month counts there and shows in the grid', async ({ openApp }) => {
+  const team = await createTeam({ nameOnlyNames: ['Hana Sato'] });
+  await setHoursTarget(team, team.members.Hana, 16);
+  await createRoster(team, { rows: { Hana: 'M' } });
+  const page = await openApp(team.manager, team);
+  await getRow(page, /^Hana Sato, /).click();
+
+  await pressButton(page, /^Wednesday /);
+  await page.getByRole('radio', { name: /^Night/ }).click();
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('16 h of shifts, of 16 h')).toBeVisible();
+  await pressButton(page, 'Back');
+  await expectCell(page, 'Hana', 'Wednesday', 'Night');
+});
