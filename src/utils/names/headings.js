@@ -1,6 +1,8 @@
 // Recognises the column headings of a pasted table.
 import { getSearchKey } from './nameMatching';
 
+const JOB_HEADING_PATTERN = /^(main|primary)?(job(title|role)?|role|position|department|dept)s?\d*$/;
+
 /** The headings that preselect each role, best first, in lower case without spaces or punctuation. */
 export const HEADING_PATTERNS = {
   name: [
@@ -11,8 +13,8 @@ export const HEADING_PATTERNS = {
   surname: [/^(last|family|sur)names?$/, /^last$/],
   hours: [/^(weekly|contract(ed)?|target)*(hours|hrs)(weekly|(a|per)?(week|wk)|pw)?$/],
   skill: [
-    /^(main|primary|second(ary)?|other|extra|additional|job)?(skill|role|qualification)s?(set)?\d*$/,
-    /^(job(title)?|position|department|dept)s?\d*$/,
+    JOB_HEADING_PATTERN,
+    /^(main|primary|second(ary)?|other|extra|additional)?(skill|role|qualification)s?(set)?\d*$/,
   ],
   contract: [/^(contract|employment)(type|status)?$/, /^(ftpt|ptft|full(time)?(or)?parttime)$/],
   phone: [/^(mobile|mob|cell)(phone)?(no|number)?$/, /^(phone|tel(ephone)?|contact(?=n))(no|number)?$/],
@@ -30,4 +32,8 @@ export function isHeading(cell) {
 
 export function isNameHeading(cell) {
   return /name/i.test(cell) && isHeading(cell);
+}
+
+export function isJobHeading(cell = '') {
+  return matchesHeading(cell, JOB_HEADING_PATTERN);
 }

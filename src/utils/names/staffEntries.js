@@ -2,7 +2,7 @@
 import { LIMITS } from '../../constants/limits';
 import { countCharacters } from '../formRules';
 import { isValidPhoneNumber, normalizePhoneNumber } from '../phoneNumbers';
-import { isNameHeading } from './headings';
+import { isJobHeading, isNameHeading } from './headings';
 import { getExactNameKey } from './nameMatching';
 import { isBlankCell, parseContractCell, parseHoursCell, parseNameCell } from './pastedCells';
 import { createSkillReader, listSkillItems } from './pastedSkills';
@@ -62,10 +62,13 @@ function findValueProblem({ displayName, weeklyHoursTarget, skillNames, phone })
  */
 export function listStaffEntries(rows, { roles, firstRowIndex }, { members, skills }) {
   const personRows = rows.slice(firstRowIndex);
+  const headings = rows[firstRowIndex - 1] ?? [];
+  // A person's job comes first, because the grid groups people by their first skill.
+  const skillIndexes = [...roles.keys()]
+    .filter((index) => roles[index] === 'skill')
+    .sort((first, second) => isJobHeading(headings[second]) - isJobHeading(headings[first]));
   const skillItems = personRows.map((cells) =>
-    cells.flatMap((cell, index) =>
-      roles[index] === 'skill' ? listSkillItems(cell, rows[firstRowIndex - 1]?.[index]) : [],
-    ),
+    skillIndexes.flatMap((index) => listSkillItems(cells[index], headings[index])),
   );
   const readSkills = createSkillReader(skillItems.flat(), skills);
   const getMemberKey = ({ displayName }) => getExactNameKey(displayName);

@@ -127,6 +127,7 @@ test.each([
   ['one cell', 'Name\tSkills\nAnn\tNurse, Driver'],
   ['two lines of a cell', 'Name\tSkills\nAnn\t"Nurse\nDriver"'],
   ['two columns', 'Role\tName\tSkill 2\nNurse\tAnn\tdriver'],
+  ['a column of skills before the job', 'Name\tSkills\tJob title\nAnn\tDriver\tNurse'],
   ['a list with unquoted commas', 'Name,Skills\nAnn,Nurse,Driver'],
 ])('skills are read from %s', (_, text) => {
   expect(listEntries(text)).toMatchObject([{ displayName: 'Ann', skillNames: ['Nurse', 'Driver'] }]);
