@@ -28,7 +28,9 @@ test('a pay rise from a date leaves the earlier rate in place', async ({ openApp
   ]);
 });
 
-test('a shift added in a person’s month counts there and shows in the grid', async ({ openApp }) => {
+test('a shift added in a person’s month counts there and shows in the grid', async ({
+  openApp,
+}) => {
   const team = await createTeam({ nameOnlyNames: ['Hana Sato'] });
   await setHoursTarget(team, team.members.Hana, 16);
   await createRoster(team, { rows: { Hana: 'M' } });

@@ -52,7 +52,10 @@ test('member: in a team of 6', async ({ openApp }) => {
   const team = await createCareHome({ staffCount: 5, dailyCover: { M: 1, E: 1, N: 1 } });
   await createRoster(team, { rows: { Ben: 'MM-NN', Chloe: 'NN---MM' } });
   const memberPath = `/teams/${team.id}/members/${team.members.Chloe.id}`;
-  for (const [dayOffset, fields] of [[-60, { hourlyRate: 1260 }], [14, { weeklyHoursTarget: 16, fixedDays: [0, 6] }]]) {
+  for (const [dayOffset, fields] of [
+    [-60, { hourlyRate: 1260 }],
+    [14, { weeklyHoursTarget: 16, fixedDays: [0, 6] }],
+  ]) {
     const effectiveDate = addCalendarDays(getNextMonday(), dayOffset);
     await team.manager.request('PATCH', memberPath, { ...fields, effectiveDate });
   }

@@ -10,6 +10,7 @@ import { AutoFillScreen } from '../screens/roster/AutoFillScreen';
 import { CoverLeaveScreen } from '../screens/roster/CoverLeaveScreen';
 import { DayNoteScreen } from '../screens/roster/DayNoteScreen';
 import { EditShiftScreen } from '../screens/roster/EditShiftScreen';
+import { MemberMonthScreen } from '../screens/roster/MemberMonthScreen';
 import { NewRosterScreen } from '../screens/roster/NewRosterScreen';
 import { CoverEditorScreen } from '../screens/setup/CoverEditorScreen';
 import { PatternEditorScreen } from '../screens/setup/PatternEditorScreen';
@@ -18,6 +19,7 @@ import { ReadyMadePatternsScreen } from '../screens/setup/ReadyMadePatternsScree
 import { ReadyMadeShiftsScreen } from '../screens/setup/ReadyMadeShiftsScreen';
 import { ShiftTypeEditorScreen } from '../screens/setup/ShiftTypeEditorScreen';
 import { AddStaffScreen } from '../screens/staff/AddStaffScreen';
+import { OwnLimitsScreen } from '../screens/staff/OwnLimitsScreen';
 import { StaffDetailScreen } from '../screens/staff/StaffDetailScreen';
 import { TeamSettingsScreen } from '../screens/teams/TeamSettingsScreen';
 import { SkillEditorScreen } from '../screens/workplace/SkillEditorScreen';
@@ -40,6 +42,7 @@ export const TEAM_ROUTES = [
   { name: 'CoverLeave', component: CoverLeaveScreen },
   { name: 'DayNote', component: DayNoteScreen },
   { name: 'EditShift', component: EditShiftScreen },
+  { name: 'MemberMonth', component: MemberMonthScreen },
   { name: 'NewRoster', component: NewRosterScreen },
   { name: 'CoverEditor', component: CoverEditorScreen },
   { name: 'PatternEditor', component: PatternEditorScreen },
@@ -48,6 +51,7 @@ export const TEAM_ROUTES = [
   { name: 'ReadyMadeShifts', component: ReadyMadeShiftsScreen },
   { name: 'ShiftTypeEditor', component: ShiftTypeEditorScreen },
   { name: 'AddStaff', component: AddStaffScreen },
+  { name: 'OwnLimits', component: OwnLimitsScreen },
   { name: 'StaffDetail', component: StaffDetailScreen },
   { name: 'TeamSettings', component: TeamSettingsScreen },
   { name: 'SkillEditor', component: SkillEditorScreen },

@@ -1,4 +1,9 @@
-import { getCallUrl, getMessageUrl, isValidPhoneNumber, normalizePhoneNumber } from './phoneNumbers';
+import {
+  getCallUrl,
+  getMessageUrl,
+  isValidPhoneNumber,
+  normalizePhoneNumber,
+} from './phoneNumbers';
 
 test.each([
   ['07700 900123', 'tel:07700900123'],

@@ -15,7 +15,14 @@ function getAppearance(problem) {
 }
 
 /** One result of `listStaffEntries`. */
-export const PreviewRow = memo(function PreviewRow({ displayName, contract, weeklyHoursTarget, skillNames, phone, problem }) {
+export const PreviewRow = memo(function PreviewRow({
+  displayName,
+  contract,
+  weeklyHoursTarget,
+  skillNames,
+  phone,
+  problem,
+}) {
   const { t } = useTranslation();
   const { icon, tone } = getAppearance(problem);
   const details = [skillNames.join(', '), t(`staff.contracts.${contract}`), phone];
@@ -23,7 +30,9 @@ export const PreviewRow = memo(function PreviewRow({ displayName, contract, week
     <ListRow
       leading={<Avatar name={displayName} size={SPACING.xxl} tone={problem && 'muted'} />}
       title={displayName}
-      subtitle={problem ? t(`addStaff.problems.${problem}`, LIMITS) : details.filter(Boolean).join(' · ')}
+      subtitle={
+        problem ? t(`addStaff.problems.${problem}`, LIMITS) : details.filter(Boolean).join(' · ')
+      }
       subtitleTone={problem ? tone : 'muted'}
       value={!problem && weeklyHoursTarget > 0 && formatHours(weeklyHoursTarget)}
       trailing={<Icon name={icon} tone={tone} />}

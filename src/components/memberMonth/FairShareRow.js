@@ -37,7 +37,11 @@ export function FairShareRow({ context, membershipId }) {
   const row = (
     <ListRow
       icon="history"
-      title={t(history?.snapshots.length === 0 ? 'memberMonth.share.firstTitle' : 'memberMonth.share.title')}
+      title={t(
+        history?.snapshots.length === 0
+          ? 'memberMonth.share.firstTitle'
+          : 'memberMonth.share.title',
+      )}
       subtitle={duties ? describeDuties() : t('common.loading')}
     />
   );

@@ -13,7 +13,8 @@ const BAR_HEIGHT = 6;
 function HoursPill({ summary: { hoursFlag, assignedMinutes, dueMinutes } }) {
   const { t } = useTranslation();
   const hours = formatMinutesAsHours(Math.abs(assignedMinutes - dueMinutes));
-  const appearance = hoursFlag === 'none' ? { tone: 'success', icon: 'check' } : { tone: 'warning' };
+  const appearance =
+    hoursFlag === 'none' ? { tone: 'success', icon: 'check' } : { tone: 'warning' };
   return <Pill label={t(`memberMonth.hoursFlag.${hoursFlag}`, { hours })} {...appearance} />;
 }
 
@@ -34,7 +35,10 @@ function HoursBar({ summary: { assignedMinutes, leaveMinutes, dueMinutes } }) {
 export function HoursCard({ context: { dates, skills }, member, summary }) {
   const { t } = useTranslation();
   const hasTarget = summary.targetMinutes > 0;
-  const details = [listSkillNames(member, skills).join(', '), t(`staff.contracts.${member.contract}`)];
+  const details = [
+    listSkillNames(member, skills).join(', '),
+    t(`staff.contracts.${member.contract}`),
+  ];
   const hours = t(summary.leaveMinutes > 0 ? 'memberMonth.hoursWithLeave' : 'memberMonth.hours', {
     assigned: formatMinutesAsHours(summary.assignedMinutes),
     leave: formatMinutesAsHours(summary.leaveMinutes),
@@ -54,7 +58,9 @@ export function HoursCard({ context: { dates, skills }, member, summary }) {
         </View>
       </View>
       {hasTarget && <HoursBar summary={summary} />}
-      <ToneText>{t(hasTarget ? 'memberMonth.ofTarget' : 'memberMonth.noTarget', { hours, target })}</ToneText>
+      <ToneText>
+        {t(hasTarget ? 'memberMonth.ofTarget' : 'memberMonth.noTarget', { hours, target })}
+      </ToneText>
     </Card>
   );
 }

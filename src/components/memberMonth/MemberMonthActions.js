@@ -29,14 +29,30 @@ export function MemberMonthActions({ context, member, onOpenDetails, onClear }) 
 
   const items = [
     { icon: 'account-outline', title: t('roster.actions.memberDetails'), onPress: onOpenDetails },
-    phone && { icon: 'message-outline', title: t('memberMonth.message', { name }), onPress: () => messagePhone(phone) },
-    { icon: 'undo', title: t('memberMonth.undo'), requiresConnection: true, disabled: !canUndo, onPress: undoEdit },
+    phone && {
+      icon: 'message-outline',
+      title: t('memberMonth.message', { name }),
+      onPress: () => messagePhone(phone),
+    },
+    {
+      icon: 'undo',
+      title: t('memberMonth.undo'),
+      requiresConnection: true,
+      disabled: !canUndo,
+      onPress: undoEdit,
+    },
     ...Array.from({ length: context.roster.weeks }, buildClearItem),
   ];
 
   return (
     <>
-      {phone && <IconButton icon="phone-outline" label={t('memberMonth.call', { name })} onPress={() => callPhone(phone)} />}
+      {phone && (
+        <IconButton
+          icon="phone-outline"
+          label={t('memberMonth.call', { name })}
+          onPress={() => callPhone(phone)}
+        />
+      )}
       <OverflowMenu title={member.displayName} items={items} />
     </>
   );

@@ -31,7 +31,9 @@ export function FormerMember({ member }) {
     <EmptyState
       icon={ICONS_BY_STATUS[member.status]}
       tone="muted"
-      title={t(`staff.former.${reason}.title`, { date: hasEnded && formatDateWithYear(member.endDate) })}
+      title={t(`staff.former.${reason}.title`, {
+        date: hasEnded && formatDateWithYear(member.endDate),
+      })}
       message={t(`staff.former.${reason}.message`)}
     >
       <View style={styles.actions}>

@@ -41,7 +41,10 @@ export function MemberEditor({ member, queries }) {
   const today = useTeamToday();
   const skills = queries.skills.data;
   const shiftTypes = listActiveShiftTypes(queries.shiftTypes.data);
-  const { form, isSaving, saveRecord, pendingUpdate, confirmUpdate, cancelUpdate } = useMemberForm(member, { skills, shiftTypes });
+  const { form, isSaving, saveRecord, pendingUpdate, confirmUpdate, cancelUpdate } = useMemberForm(
+    member,
+    { skills, shiftTypes },
+  );
   const { control } = form;
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
 
@@ -91,10 +94,14 @@ export function MemberEditor({ member, queries }) {
         <WeekdaysField control={control} name="fixedDays" label={t('staff.detail.fixedDays')} />
       </Card>
       <TermsChangeList member={member} changes={upcomingChanges} />
-      <SectionHeader title={t('staff.detail.canWork', { name: getFirstName(member.displayName) })} />
+      <SectionHeader
+        title={t('staff.detail.canWork', { name: getFirstName(member.displayName) })}
+      />
       <Card>
         <SkillsField form={form} skills={skills} />
-        {shiftTypes.length > 1 && <ShiftTypesField control={control} member={member} shiftTypes={shiftTypes} />}
+        {shiftTypes.length > 1 && (
+          <ShiftTypesField control={control} member={member} shiftTypes={shiftTypes} />
+        )}
       </Card>
       <ListCard>
         <PatternRow
@@ -114,7 +121,12 @@ export function MemberEditor({ member, queries }) {
       {pastChanges.length > 0 && <SectionHeader title={t('staff.terms.history')} />}
       <TermsChangeList member={member} changes={pastChanges} />
       {pendingUpdate && (
-        <EffectiveDateDialog member={member} update={pendingUpdate} onConfirm={confirmUpdate} onDismiss={cancelUpdate} />
+        <EffectiveDateDialog
+          member={member}
+          update={pendingUpdate}
+          onConfirm={confirmUpdate}
+          onDismiss={cancelUpdate}
+        />
       )}
       <UnsavedChangesDialog guard={guard} />
     </Screen>

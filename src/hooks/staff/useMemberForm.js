@@ -46,7 +46,10 @@ export function useMemberForm(member, { skills, shiftTypes }) {
       ...(member.userId === null && { displayName: displayName.trim() }),
       ...values,
       phone: normalizePhoneNumber(phone) || null,
-      skillIds: skills.map(({ id }) => id).filter((id) => skillIds[id]).sort(),
+      skillIds: skills
+        .map(({ id }) => id)
+        .filter((id) => skillIds[id])
+        .sort(),
       shiftLimits: toShiftLimits(shiftLimits, shiftTypes),
     };
   }
@@ -57,14 +60,18 @@ export function useMemberForm(member, { skills, shiftTypes }) {
   }
 
   function sendInOrder([update, ...laterUpdates], options) {
-    const onSuccess = laterUpdates.length > 0 ? () => sendInOrder(laterUpdates, options) : options.onSuccess;
+    const onSuccess =
+      laterUpdates.length > 0 ? () => sendInOrder(laterUpdates, options) : options.onSuccess;
     updateMember.mutate(update, { ...options, onSuccess });
   }
 
   function confirmUpdate(effectiveDate) {
     const { update, options } = pending;
     setPending(null);
-    sendInOrder(effectiveDate ? listDatedUpdates(member, update, effectiveDate) : [update], options);
+    sendInOrder(
+      effectiveDate ? listDatedUpdates(member, update, effectiveDate) : [update],
+      options,
+    );
   }
 
   const recordForm = useRecordForm({

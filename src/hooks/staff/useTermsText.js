@@ -16,7 +16,9 @@ export function useTermsText() {
         .map(formatShortWeekday)
         .join(', ') || t('staff.terms.anyDay'),
     hourlyRate: (rate) =>
-      rate === null ? t('staff.notSet') : t('staff.terms.rate', { rate: formatMoney(rate, currency) }),
+      rate === null
+        ? t('staff.notSet')
+        : t('staff.terms.rate', { rate: formatMoney(rate, currency) }),
   };
   const formatTermsValue = (field, value) => formattersByField[field](value);
 

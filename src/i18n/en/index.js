@@ -10,6 +10,7 @@ export { default as conflicts } from './conflicts.json';
 export { default as errors } from './errors.json';
 export { default as findCover } from './findCover.json';
 export { default as inbox } from './inbox.json';
+export { default as memberMonth } from './memberMonth.json';
 export { default as myShifts } from './myShifts.json';
 export { default as notifications } from './notifications.json';
 export { default as requests } from './requests.json';

@@ -12,7 +12,9 @@ function getLongestRunLength(shifts, { firstDayNumber, lastDayNumber }) {
     if (runs.at(-1)?.last === dayNumber - 1) runs.at(-1).last = dayNumber;
     else runs.push({ first: dayNumber, last: dayNumber });
   }
-  const rosterRuns = runs.filter(({ first, last }) => first <= lastDayNumber && last >= firstDayNumber);
+  const rosterRuns = runs.filter(
+    ({ first, last }) => first <= lastDayNumber && last >= firstDayNumber,
+  );
   return Math.max(0, ...rosterRuns.map(({ first, last }) => last - first + 1));
 }
 

@@ -1,7 +1,13 @@
-import { buildContext, buildLeave, buildMember, parseRows } from '../../../dev/testing/schedulingBuilders';
+import {
+  buildContext,
+  buildLeave,
+  buildMember,
+  parseRows,
+} from '../../../dev/testing/schedulingBuilders';
 import { summarizeMemberMonth } from './memberMonth';
 
-const summarizeRow = (row, fields) => summarizeMemberMonth(buildContext({ rows: { A: row }, ...fields }), 'A');
+const summarizeRow = (row, fields) =>
+  summarizeMemberMonth(buildContext({ rows: { A: row }, ...fields }), 'A');
 
 test('a weekend counts once, whether one day of it is worked or both', () => {
   const summary = summarizeRow('-----NN------M', { weeks: 4 });
@@ -24,7 +30,10 @@ test.each([
 ])('%j with %i of 40 hours on leave has the hours flag %s', (row, hours, expected) => {
   const members = [buildMember({ weeklyHoursTarget: 40 })];
 
-  const summary = summarizeRow(row, { members, leave: [buildLeave({ endDate: '2027-03-02', hours })] });
+  const summary = summarizeRow(row, {
+    members,
+    leave: [buildLeave({ endDate: '2027-03-02', hours })],
+  });
 
   expect(summary.hoursFlag).toBe(expected);
 });

@@ -21,7 +21,8 @@ export function setMaxCount(maxCounts, shiftTypeId, maxCount) {
 /** Returns `maxCounts` that allow only `allowedIds`, each within any limit of `storedMaxCounts`. */
 export function allowShiftTypes(shiftTypes, allowedIds, storedMaxCounts) {
   return shiftTypes.reduce(
-    (maxCounts, { id }) => setMaxCount(maxCounts, id, allowedIds.includes(id) ? storedMaxCounts[id] || null : 0),
+    (maxCounts, { id }) =>
+      setMaxCount(maxCounts, id, allowedIds.includes(id) ? storedMaxCounts[id] || null : 0),
     {},
   );
 }

@@ -23,7 +23,11 @@ export function listFieldsNeedingDate(member, update) {
 export function listDatedUpdates(member, { id, expected, ...values }, effectiveDate) {
   const datedFields = listFieldsNeedingDate(member, values);
   const isFirstValue = (field) => DATED_FIELDS.includes(field) && !datedFields.includes(field);
-  const pickUpdate = (fields) => ({ id, ...pickFields(values, fields), expected: pickFields(expected, fields) });
+  const pickUpdate = (fields) => ({
+    id,
+    ...pickFields(values, fields),
+    expected: pickFields(expected, fields),
+  });
   const firstFields = Object.keys(values).filter(isFirstValue);
   const otherFields = Object.keys(values).filter((field) => !isFirstValue(field));
   const datedUpdate = { ...pickUpdate(otherFields), effectiveDate };

@@ -1,5 +1,10 @@
 import { buildMember } from '../../../dev/testing/schedulingBuilders';
-import { findEarliestEffectiveDate, listDatedUpdates, listFieldsNeedingDate, listTermsChanges } from './termsChanges';
+import {
+  findEarliestEffectiveDate,
+  listDatedUpdates,
+  listFieldsNeedingDate,
+  listTermsChanges,
+} from './termsChanges';
 
 const TERMS = [
   { effectiveDate: null, weeklyHoursTarget: 20, fixedDays: [], hourlyRate: 1200 },
@@ -13,7 +18,12 @@ test.each([
   ['first fixed days with a target', { weeklyHoursTarget: 20 }, { fixedDays: [1] }, ['fixedDays']],
   ['a first target and rate', {}, { weeklyHoursTarget: 30, hourlyRate: 1200 }, []],
   ['another field', { hourlyRate: 1200 }, { contract: 'casual' }, []],
-  ['a new rate before any published shift', { hourlyRate: 1200, hasPublishedShifts: false }, { hourlyRate: 1300 }, []],
+  [
+    'a new rate before any published shift',
+    { hourlyRate: 1200, hasPublishedShifts: false },
+    { hourlyRate: 1300 },
+    [],
+  ],
 ])('lists the fields that need a date for %s', (_, memberFields, update, expected) => {
   const member = buildMember({ hasPublishedShifts: true, ...memberFields });
 
@@ -27,14 +37,23 @@ test('a first rate that is saved with a dated change of hours gets no date', () 
 
   expect(listDatedUpdates(member, update, '2027-03-08')).toEqual([
     { id: 'A', hourlyRate: 1200, expected: { hourlyRate: null } },
-    { id: 'A', weeklyHoursTarget: 30, expected: { weeklyHoursTarget: 20 }, effectiveDate: '2027-03-08' },
+    {
+      id: 'A',
+      weeklyHoursTarget: 30,
+      expected: { weeklyHoursTarget: 20 },
+      effectiveDate: '2027-03-08',
+    },
   ]);
 });
 
 test('each change holds only the fields that it changed', () => {
   expect(listTermsChanges({ terms: TERMS })).toEqual([
     { effectiveDate: '2027-04-01', before: { hourlyRate: 1200 }, after: { hourlyRate: 1300 } },
-    { effectiveDate: '2027-02-01', before: { weeklyHoursTarget: 20 }, after: { weeklyHoursTarget: 30 } },
+    {
+      effectiveDate: '2027-02-01',
+      before: { weeklyHoursTarget: 20 },
+      after: { weeklyHoursTarget: 30 },
+    },
   ]);
 });
 

@@ -27,8 +27,14 @@ function MemberMonth({ context, member, onCellPress, onOpenDetails }) {
   const { cells } = buildGridRow(context, member.id, context.dates);
   const figures = [
     { value: summary.nightCount, label: t('memberMonth.nights', { count: summary.nightCount }) },
-    { value: t('memberMonth.weekendCount', summary), label: t('memberMonth.weekends', { count: summary.weekendCount }) },
-    { value: t('memberMonth.dayCount', { count: summary.longestRunLength }), label: t('memberMonth.longestRun') },
+    {
+      value: t('memberMonth.weekendCount', summary),
+      label: t('memberMonth.weekends', { count: summary.weekendCount }),
+    },
+    {
+      value: t('memberMonth.dayCount', { count: summary.longestRunLength }),
+      label: t('memberMonth.longestRun'),
+    },
   ];
 
   return (
@@ -70,7 +76,8 @@ export function MemberMonthScreen({ navigation, route }) {
   function handleCellPress({ date }) {
     const cell = { membershipId, date };
     if (movedAssignment && !isOffline) finishMove(cell);
-    else if (listActiveShiftTypes(context.shiftTypes).length > 0) setOverlay({ kind: 'assign', cell });
+    else if (listActiveShiftTypes(context.shiftTypes).length > 0)
+      setOverlay({ kind: 'assign', cell });
     else setOverlay({ kind: 'noShiftTypes' });
   }
 
@@ -86,10 +93,25 @@ export function MemberMonthScreen({ navigation, route }) {
           onClear={(dates) => setOverlay({ kind: 'clear', scope: 'row', member, dates })}
         />
       }
-      footer={movedAssignment && <MoveBar context={context} assignment={movedAssignment} onCancel={cancelMove} />}
+      footer={
+        movedAssignment && (
+          <MoveBar context={context} assignment={movedAssignment} onCancel={cancelMove} />
+        )
+      }
     >
-      <MemberMonth context={context} member={member} onCellPress={handleCellPress} onOpenDetails={handleOpenDetails} />
-      <RosterOverlay overlay={overlay} context={context} dates={context.dates} onChange={setOverlay} onMove={startMove} />
+      <MemberMonth
+        context={context}
+        member={member}
+        onCellPress={handleCellPress}
+        onOpenDetails={handleOpenDetails}
+      />
+      <RosterOverlay
+        overlay={overlay}
+        context={context}
+        dates={context.dates}
+        onChange={setOverlay}
+        onMove={startMove}
+      />
     </Screen>
   );
 }

@@ -26,7 +26,13 @@ import { usePastedTable } from '../../hooks/staff/usePastedTable';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { showToast } from '../../services/toast';
 import { formatList } from '../../utils/format/formatNames';
-import { BLOCKING_PROBLEMS, FULL_TIME_HOURS, listNewSkillNames, listStaffEntries, toMemberCreation } from '../../utils/names/staffEntries';
+import {
+  BLOCKING_PROBLEMS,
+  FULL_TIME_HOURS,
+  listNewSkillNames,
+  listStaffEntries,
+  toMemberCreation,
+} from '../../utils/names/staffEntries';
 
 const DEFAULT_VALUES = { nameList: '', contract: 'full_time', weeklyHoursTarget: 0 };
 
@@ -167,7 +173,8 @@ export function AddStaffScreen() {
         }
         ListEmptyComponent={<Note message={t('addStaff.explanation')} />}
         ListFooterComponent={
-          hasHoursColumn && count > 0 && (
+          hasHoursColumn &&
+          count > 0 && (
             <ToneText style={styles.footnote}>
               {t('addStaff.inferredContracts', { hours: FULL_TIME_HOURS })}
             </ToneText>

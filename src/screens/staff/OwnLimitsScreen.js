@@ -34,7 +34,9 @@ function OwnLimits({ member, shiftTypes, initialSetting }) {
         inheritedRules={team.rules}
         initialSetting={initialSetting}
         isSaving={updateMember.isPending}
-        onChange={(setting, value, options) => saveFields({ rules: { ...member.rules, [setting]: value } }, options)}
+        onChange={(setting, value, options) =>
+          saveFields({ rules: { ...member.rules, [setting]: value } }, options)
+        }
       />
       {shiftTypes.length > 0 && (
         <ShiftLimitList
@@ -60,7 +62,11 @@ export function OwnLimitsScreen({ route }) {
     <Screen title={t('staff.limits.title')} queries={[membersQuery, shiftTypesQuery]}>
       {() =>
         member ? (
-          <OwnLimits member={member} shiftTypes={listActiveShiftTypes(shiftTypesQuery.data)} initialSetting={setting} />
+          <OwnLimits
+            member={member}
+            shiftTypes={listActiveShiftTypes(shiftTypesQuery.data)}
+            initialSetting={setting}
+          />
         ) : (
           <MissingMember />
         )

@@ -75,7 +75,9 @@ export function suggestMapping(rows) {
 
 /** Gives `role` to one column, and takes it from the column that had it, unless it can repeat. */
 export function assignColumnRole(mapping, columnIndex, role) {
-  const roles = mapping.roles.map((otherRole) => (otherRole === role && role !== 'skill' ? 'ignore' : otherRole));
+  const roles = mapping.roles.map((otherRole) =>
+    otherRole === role && role !== 'skill' ? 'ignore' : otherRole,
+  );
   roles[columnIndex] = role;
   return { ...mapping, roles };
 }

@@ -1,7 +1,8 @@
 // Recognises the column headings of a pasted table.
 import { getSearchKey } from './nameMatching';
 
-const JOB_HEADING_PATTERN = /^(main|primary)?(job(title|role)?|role|position|department|dept)s?\d*$/;
+const JOB_HEADING_PATTERN =
+  /^(main|primary)?(job(title|role)?|role|position|department|dept)s?\d*$/;
 
 /** The headings that preselect each role, best first, in lower case without spaces or punctuation. */
 export const HEADING_PATTERNS = {
@@ -17,7 +18,10 @@ export const HEADING_PATTERNS = {
     /^(main|primary|second(ary)?|other|extra|additional)?(skill|role|qualification)s?(set)?\d*$/,
   ],
   contract: [/^(contract|employment)(type|status)?$/, /^(ftpt|ptft|full(time)?(or)?parttime)$/],
-  phone: [/^(mobile|mob|cell)(phone)?(no|number)?$/, /^(phone|tel(ephone)?|contact(?=n))(no|number)?$/],
+  phone: [
+    /^(mobile|mob|cell)(phone)?(no|number)?$/,
+    /^(phone|tel(ephone)?|contact(?=n))(no|number)?$/,
+  ],
 };
 
 export function matchesHeading(cell, pattern) {

@@ -17,7 +17,8 @@ const BLANK_PATTERN = /^(?:[-–—]|n\/a)?$/i;
 const CONTRACT_PATTERNS = {
   full_time: /^(?:perm(?:anent)?)?(?:full(?:time)?|ft)(?:perm(?:anent)?)?$/,
   part_time: /^(?:perm(?:anent)?)?(?:part(?:time)?|pt)(?:perm(?:anent)?)?$/,
-  casual: /^(?:casual|bank|agency|relief|adhoc|as(?:needed|required)|(?:zero|0)(?:hours?|hrs))(?:staff|contract)?$/,
+  casual:
+    /^(?:casual|bank|agency|relief|adhoc|as(?:needed|required)|(?:zero|0)(?:hours?|hrs))(?:staff|contract)?$/,
 };
 
 export function isBlankCell(cell) {

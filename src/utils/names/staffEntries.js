@@ -40,7 +40,8 @@ function readRow(cells, roles, { skillNames, contract }) {
   return {
     displayName: isLabel ? '' : nameParts.join(' '),
     weeklyHoursTarget,
-    contract: parseContractCell(getCell('contract')) ?? contract ?? inferContract(weeklyHoursTarget),
+    contract:
+      parseContractCell(getCell('contract')) ?? contract ?? inferContract(weeklyHoursTarget),
     skillNames,
     phone: isBlankCell(getCell('phone')) ? null : normalizePhoneNumber(getCell('phone')),
   };
@@ -101,11 +102,15 @@ export function listNewSkillNames(entries, skills) {
 }
 
 /** Returns the `MemberCreation` of `entry`, with `defaults` for what its row lacks. */
-export function toMemberCreation({ displayName, contract, weeklyHoursTarget, skillNames, phone }, defaults) {
+export function toMemberCreation(
+  { displayName, contract, weeklyHoursTarget, skillNames, phone },
+  defaults,
+) {
   return {
     displayName,
     contract: contract ?? defaults.contract,
-    weeklyHoursTarget: weeklyHoursTarget ?? (contract === 'casual' ? 0 : defaults.weeklyHoursTarget),
+    weeklyHoursTarget:
+      weeklyHoursTarget ?? (contract === 'casual' ? 0 : defaults.weeklyHoursTarget),
     skillNames,
     ...(phone && { phone }),
   };

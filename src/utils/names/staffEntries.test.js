@@ -130,7 +130,9 @@ test.each([
   ['a column of skills before the job', 'Name\tSkills\tJob title\nAnn\tDriver\tNurse'],
   ['a list with unquoted commas', 'Name,Skills\nAnn,Nurse,Driver'],
 ])('skills are read from %s', (_, text) => {
-  expect(listEntries(text)).toMatchObject([{ displayName: 'Ann', skillNames: ['Nurse', 'Driver'] }]);
+  expect(listEntries(text)).toMatchObject([
+    { displayName: 'Ann', skillNames: ['Nurse', 'Driver'] },
+  ]);
 });
 
 test('each entry has the phone of its row, and one that is no number is marked', () => {

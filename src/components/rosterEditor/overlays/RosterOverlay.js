@@ -25,7 +25,15 @@ function hasCell(context, { membershipId, date }) {
  * Draws a roster screen's one open sheet or dialog. `overlay` is null or `{ kind, ...details }`, and
  * `dates` are those in view. Only the sheets that list rosters need `rosterList` and `week`.
  */
-export function RosterOverlay({ overlay, rosterList, week, dates = week.dates, context, onChange, onMove }) {
+export function RosterOverlay({
+  overlay,
+  rosterList,
+  week,
+  dates = week.dates,
+  context,
+  onChange,
+  onMove,
+}) {
   const navigation = useNavigation();
   const onDismiss = () => onChange(null);
 

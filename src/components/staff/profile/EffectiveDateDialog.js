@@ -4,7 +4,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useTermsText } from '../../../hooks/staff/useTermsText';
 import { useTeamToday } from '../../../hooks/time/useTeamToday';
-import { findEarliestEffectiveDate, listFieldsNeedingDate } from '../../../scheduling/members/termsChanges';
+import {
+  findEarliestEffectiveDate,
+  listFieldsNeedingDate,
+} from '../../../scheduling/members/termsChanges';
 import { pickFields } from '../../../utils/recordChanges';
 import { ConfirmDialog, DateField, OptionCard } from '../../common';
 

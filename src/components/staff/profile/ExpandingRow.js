@@ -11,7 +11,9 @@ import { ListRow } from '../../common';
 export function ExpandingRow({ icon, title, summary, hint, children }) {
   const [isExpanded, setIsExpanded] = useState(false);
   if (!isExpanded) {
-    return <ListRow icon={icon} title={title} subtitle={summary} onPress={() => setIsExpanded(true)} />;
+    return (
+      <ListRow icon={icon} title={title} subtitle={summary} onPress={() => setIsExpanded(true)} />
+    );
   }
   return (
     <>

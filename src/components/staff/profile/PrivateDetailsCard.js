@@ -8,7 +8,15 @@ import { useCurrency } from '../../../hooks/teams/currency';
 import { useTeamToday } from '../../../hooks/time/useTeamToday';
 import { formatDateWithYear } from '../../../utils/format/formatDates';
 import { isValidPhoneNumber, normalizePhoneNumber } from '../../../utils/phoneNumbers';
-import { Button, DateField, IconButton, ListCard, MoneyField, TextField, ToneText } from '../../common';
+import {
+  Button,
+  DateField,
+  IconButton,
+  ListCard,
+  MoneyField,
+  TextField,
+  ToneText,
+} from '../../common';
 import { ExpandingRow } from './ExpandingRow';
 
 /** A button that adds the date as `initialDate`, or else its field with a button that removes it. */
@@ -34,7 +42,11 @@ function OptionalDateField({ control, name, initialDate, rules, minimumDate }) {
         style={styles.dateField}
       />
       <View style={styles.removeButton}>
-        <IconButton icon="close" label={t(`staff.dates.${name}.remove`)} onPress={() => field.onChange(null)} />
+        <IconButton
+          icon="close"
+          label={t(`staff.dates.${name}.remove`)}
+          onPress={() => field.onChange(null)}
+        />
       </View>
     </View>
   );
@@ -52,7 +64,12 @@ function EmploymentDatesRow({ control }) {
     !date || !values.startDate || date >= values.startDate || t('staff.dates.unordered');
 
   return (
-    <ExpandingRow icon="calendar-range" title={t('staff.dates.title')} summary={summary || t('staff.notSet')} hint={t('staff.managersOnly')}>
+    <ExpandingRow
+      icon="calendar-range"
+      title={t('staff.dates.title')}
+      summary={summary || t('staff.notSet')}
+      hint={t('staff.managersOnly')}
+    >
       <OptionalDateField control={control} name="startDate" initialDate={today} />
       <OptionalDateField
         control={control}
@@ -77,15 +94,34 @@ export function PrivateDetailsCard({ control }) {
   const { formatTermsValue } = useTermsText();
   const [hourlyRate, phone] = useWatch({ control, name: ['hourlyRate', 'phone'] });
   const validatePhone = (text) =>
-    text.trim() === '' || isValidPhoneNumber(normalizePhoneNumber(text)) || t('staff.phone.invalid');
+    text.trim() === '' ||
+    isValidPhoneNumber(normalizePhoneNumber(text)) ||
+    t('staff.phone.invalid');
 
   return (
     <ListCard>
-      <ExpandingRow icon="cash" title={t('staff.terms.hourlyRate')} summary={formatTermsValue('hourlyRate', hourlyRate)} hint={t('staff.managersOnly')}>
-        <MoneyField autoFocus control={control} name="hourlyRate" label={t('staff.hourlyRate')} currency={currency} returnKeyType="done" />
+      <ExpandingRow
+        icon="cash"
+        title={t('staff.terms.hourlyRate')}
+        summary={formatTermsValue('hourlyRate', hourlyRate)}
+        hint={t('staff.managersOnly')}
+      >
+        <MoneyField
+          autoFocus
+          control={control}
+          name="hourlyRate"
+          label={t('staff.hourlyRate')}
+          currency={currency}
+          returnKeyType="done"
+        />
       </ExpandingRow>
       <EmploymentDatesRow control={control} />
-      <ExpandingRow icon="phone-outline" title={t('staff.phone.title')} summary={phone || t('staff.notSet')} hint={t('staff.managersOnly')}>
+      <ExpandingRow
+        icon="phone-outline"
+        title={t('staff.phone.title')}
+        summary={phone || t('staff.notSet')}
+        hint={t('staff.managersOnly')}
+      >
         <TextField
           autoFocus
           control={control}

@@ -15,7 +15,8 @@ export function ShiftLimitList({ shiftLimits, shiftTypes, isSaving, onChange }) 
   const openShiftType = shiftTypes.find(({ id }) => id === openId);
   const maxCounts = toMaxCounts(shiftLimits);
   const getMaxCount = (id) => maxCounts[id] ?? null;
-  const formatCount = (count) => (count === null ? t('staff.limits.unlimited') : t('staff.limits.count', { count }));
+  const formatCount = (count) =>
+    count === null ? t('staff.limits.unlimited') : t('staff.limits.count', { count });
   const handleDismiss = () => setOpenId(null);
 
   function handleSave(maxCount) {
@@ -25,7 +26,8 @@ export function ShiftLimitList({ shiftLimits, shiftTypes, isSaving, onChange }) 
 
   function renderRow({ id, name }) {
     const value = formatCount(getMaxCount(id));
-    const textProps = id in maxCounts ? { variant: 'titleMedium', tone: 'primary' } : { variant: 'bodyMedium' };
+    const textProps =
+      id in maxCounts ? { variant: 'titleMedium', tone: 'primary' } : { variant: 'bodyMedium' };
     return (
       <ListRow
         key={id}
@@ -47,7 +49,9 @@ export function ShiftLimitList({ shiftLimits, shiftTypes, isSaving, onChange }) 
           subtitle={t('staff.limits.shiftHint')}
           range={COUNT_RANGE}
           formatValue={formatCount}
-          describeValue={(count) => (count === null ? t('staff.limits.anyNumber') : t('staff.limits.description', { count }))}
+          describeValue={(count) =>
+            count === null ? t('staff.limits.anyNumber') : t('staff.limits.description', { count })
+          }
           initialValue={getMaxCount(openId)}
           isSaving={isSaving}
           onSave={handleSave}

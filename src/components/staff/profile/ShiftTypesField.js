@@ -15,11 +15,14 @@ export function ShiftTypesField({ control, member, shiftTypes }) {
   // With one other shift type, switching that off is a single tap already.
   const offersNightsOnly = nightIds.length > 0 && shiftTypes.length - nightIds.length > 1;
 
-  const allowOnly = (ids) => field.onChange(allowShiftTypes(shiftTypes, ids, toMaxCounts(member.shiftLimits)));
+  const allowOnly = (ids) =>
+    field.onChange(allowShiftTypes(shiftTypes, ids, toMaxCounts(member.shiftLimits)));
 
   function renderChip({ id, name }) {
     const isAllowed = allowedIds.includes(id);
-    const toggledIds = isAllowed ? allowedIds.filter((otherId) => otherId !== id) : [...allowedIds, id];
+    const toggledIds = isAllowed
+      ? allowedIds.filter((otherId) => otherId !== id)
+      : [...allowedIds, id];
     return (
       <ChoiceChip
         key={id}
@@ -33,10 +36,17 @@ export function ShiftTypesField({ control, member, shiftTypes }) {
 
   return (
     <>
-      <ChoiceChipGroup label={t(shiftTypes.length > 2 ? 'staff.shifts.labelWithHint' : 'staff.shifts.label')}>
+      <ChoiceChipGroup
+        label={t(shiftTypes.length > 2 ? 'staff.shifts.labelWithHint' : 'staff.shifts.label')}
+      >
         {shiftTypes.map(renderChip)}
         {offersNightsOnly && (
-          <ChoiceChip role="button" icon="weather-night" label={t('staff.shifts.nightsOnly')} onPress={() => allowOnly(nightIds)} />
+          <ChoiceChip
+            role="button"
+            icon="weather-night"
+            label={t('staff.shifts.nightsOnly')}
+            onPress={() => allowOnly(nightIds)}
+          />
         )}
       </ChoiceChipGroup>
       {allowedIds.length === 0 && <ToneText tone="warning">{t('staff.shifts.none')}</ToneText>}

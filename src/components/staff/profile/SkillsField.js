@@ -6,7 +6,14 @@ import { LIMITS } from '../../../constants/limits';
 import { useCreateSkills } from '../../../hooks/setup/skills';
 import { useStableCallback } from '../../../hooks/ui/useStableCallback';
 import { getNameRules } from '../../../utils/formRules';
-import { Button, ButtonRow, ChoiceChip, ChoiceChipGroup, FieldMessage, TextField } from '../../common';
+import {
+  Button,
+  ButtonRow,
+  ChoiceChip,
+  ChoiceChipGroup,
+  FieldMessage,
+  TextField,
+} from '../../common';
 
 /**
  * Creates a skill for the team, or finds the one that has the typed name. The name is the member
@@ -41,7 +48,12 @@ function NewSkillField({ form, onCreated, onCancel }) {
         <Button mode="outlined" onPress={onCancel}>
           {t('common.cancel')}
         </Button>
-        <Button requiresConnection mode="contained-tonal" loading={createSkills.isPending} onPress={handleAdd}>
+        <Button
+          requiresConnection
+          mode="contained-tonal"
+          loading={createSkills.isPending}
+          onPress={handleAdd}
+        >
           {t('common.add')}
         </Button>
       </ButtonRow>
@@ -74,7 +86,12 @@ export function SkillsField({ form, skills }) {
     <>
       <ChoiceChipGroup label={t('staff.skills.label')}>
         {skills.map(({ id, name }) => (
-          <ChoiceChip key={id} label={name} isSelected={id in field.value} onPress={() => toggleSkill(id)} />
+          <ChoiceChip
+            key={id}
+            label={name}
+            isSelected={id in field.value}
+            onPress={() => toggleSkill(id)}
+          />
         ))}
         {skills.length < LIMITS.skills && (
           <ChoiceChip
@@ -88,7 +105,9 @@ export function SkillsField({ form, skills }) {
         )}
       </ChoiceChipGroup>
       <FieldMessage isInset={false} error={fieldState.error} />
-      {isAdding && <NewSkillField form={form} onCreated={handleCreated} onCancel={closeNewSkillField} />}
+      {isAdding && (
+        <NewSkillField form={form} onCreated={handleCreated} onCancel={closeNewSkillField} />
+      )}
     </>
   );
 }

@@ -48,14 +48,21 @@ export function TermsChangeList({ member, changes }) {
   return (
     <>
       <ListCard>
-        <CollapsibleList items={changes} getKey={({ effectiveDate }) => effectiveDate} renderItem={renderChange} separator={<Divider bold horizontalInset />} />
+        <CollapsibleList
+          items={changes}
+          getKey={({ effectiveDate }) => effectiveDate}
+          renderItem={renderChange}
+          separator={<Divider bold horizontalInset />}
+        />
       </ListCard>
       {removal && (
         <ConfirmDialog
           destructive
           requiresConnection
           title={t('staff.terms.removeTitle')}
-          message={t('staff.terms.removeMessage', { date: formatDateWithYear(removal.effectiveDate) })}
+          message={t('staff.terms.removeMessage', {
+            date: formatDateWithYear(removal.effectiveDate),
+          })}
           confirmLabel={t('staff.terms.remove')}
           loading={updateMember.isPending}
           onConfirm={handleRemove}
