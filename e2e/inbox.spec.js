@@ -1,7 +1,9 @@
 import { createRoster, createTeam, expect, openTab, pressButton, test } from './support';
 import { createMemberRecord } from './support/staff';
 
-test('approving leave moves no button, and leads on to cover', async ({ openApp }) => {
+test('approving leave moves no button, and offers cover out of a second tap’s reach', async ({
+  openApp,
+}) => {
   const team = await createTeam({ nameOnlyNames: ['Ben Carter', 'Chloe Tan', 'Dev Patel'] });
   const { startDate } = await createRoster(team, { rows: { Ben: 'M', Chloe: 'E' } });
   const request = { startDate, endDate: startDate, type: 'annual', status: 'requested' };

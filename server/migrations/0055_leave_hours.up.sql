@@ -19,7 +19,7 @@ $$;
 
 ALTER TABLE leave_entries
     -- Null until the member has an hours target.
-    ADD hours numeric(6, 2) CHECK (hours >= 0),
+    ADD hours numeric(7, 2) CHECK (hours >= 0),
     ADD has_custom_hours boolean NOT NULL DEFAULT false;
 
 UPDATE leave_entries SET hours = get_default_leave_hours(membership_id, start_date, end_date);

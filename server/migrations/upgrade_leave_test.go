@@ -1,24 +1,35 @@
 package migrations_test
 
 import (
+	"encoding/json"
+	"os"
 	"testing"
 
-	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 
 	"evenrota/dev/apitest"
-	"evenrota/internal/model"
 )
 
+type leaveWithoutIDs struct {
+	StartDate, EndDate, Type, Status string
+	Hours                            float64
+}
+
+func fetchLeave(server *apitest.UpgradedServer, firstName string) []leaveWithoutIDs {
+	return fetchBody[struct{ Leave []leaveWithoutIDs }](server, firstName, server.WardPath("leave")).Leave
+}
+
+// The app's tests read the same file, and check that its overlapping dates count once.
 func TestUpgradeGivesLeaveItsDefaultHours(t *testing.T) {
 	t.Parallel()
+	content, err := os.ReadFile("../testdata/upgraded-leave.json")
+	require.NoError(t, err)
+	var expected []leaveWithoutIDs
+	require.NoError(t, json.Unmarshal(content, &expected))
+
 	server := apitest.NewUpgradedServer(t)
 
-	actual := map[uuid.UUID][]float64{}
-	for _, leave := range fetchBody[model.LeaveList](server, "Amara", server.WardPath("leave")).Leave {
-		actual[leave.MembershipID] = append(actual[leave.MembershipID], leave.Hours)
-	}
-
-	assert.Equal(t, []float64{37.5, 7.5, 37.5, 22.5}, actual[server.Members["Ben"]])
-	assert.Equal(t, []float64{6}, actual[server.Members["Elena"]], "one of four fixed days in a 24-hour week")
+	assert.Equal(t, expected, fetchLeave(server, "Ben"))
+	assert.Equal(t, 6.0, fetchLeave(server, "Elena")[0].Hours, "one of four fixed days in a 24-hour week")
 }

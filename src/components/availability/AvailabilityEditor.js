@@ -1,16 +1,16 @@
 import { useNavigation, useRoute } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useAvailability } from '../../hooks/availability/availability';
 import { useUpcomingDateAvailability } from '../../hooks/availability/dateAvailability';
 import { useUpcomingLeave } from '../../hooks/availability/leave';
+import { useDateSelection } from '../../hooks/availability/useDateSelection';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
-import { EMPTY_SELECTION } from '../../scheduling/availability/dateEntries';
 import { Screen, SegmentedControl, UnsavedChangesDialog } from '../common';
 import { AddLeaveButton } from '../leave/AddLeaveButton';
 import { LeaveSection } from '../leave/LeaveSection';
 import { DateAvailability } from './DateAvailability';
+import { DateSelectionButtons } from './DateSelectionButtons';
 import { WeeklyAvailability } from './WeeklyAvailability';
 
 const SECTIONS = ['weekly', 'dates', 'leave'];
@@ -26,16 +26,18 @@ export function AvailabilityEditor({ membershipId, ...screenProps }) {
   const availabilityQuery = useAvailability();
   const datesQuery = useUpcomingDateAvailability(membershipId);
   const leaveQuery = useUpcomingLeave(membershipId);
-  // Held here, so that it outlasts a visit to another section.
-  const [dateSelection, setDateSelection] = useState(EMPTY_SELECTION);
-  const guard = useUnsavedChangesGuard(dateSelection.dates.length > 0);
+  const dateSelection = useDateSelection(membershipId, datesQuery.data);
+  const hasSelectedDates = dateSelection.dates.length > 0;
+  const guard = useUnsavedChangesGuard(hasSelectedDates);
   const showSection = (value) => navigation.setParams({ section: value });
 
   return (
     <Screen
       queries={[availabilityQuery, datesQuery, leaveQuery]}
       footer={
-        section !== 'dates' && (
+        section === 'dates' ? (
+          hasSelectedDates && <DateSelectionButtons selection={dateSelection} />
+        ) : (
           <AddLeaveButton membershipId={membershipId} onOpen={() => showSection('leave')} />
         )
       }
@@ -52,11 +54,9 @@ export function AvailabilityEditor({ membershipId, ...screenProps }) {
       )}
       {section === 'dates' && (
         <DateAvailability
-          membershipId={membershipId}
           entries={datesQuery.data}
           leave={leaveQuery.data}
           selection={dateSelection}
-          onSelectionChange={setDateSelection}
         />
       )}
       {section === 'leave' && (

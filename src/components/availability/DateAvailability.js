@@ -1,14 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useUpdateDateAvailability } from '../../hooks/availability/dateAvailability';
 import { useCurrentShiftTypes } from '../../hooks/requests/shiftRequests';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
-import {
-  EMPTY_SELECTION,
-  listDateChanges,
-  toggleSelectedDate,
-} from '../../scheduling/availability/dateEntries';
 import { formatDateList } from '../../utils/format/formatAvailability';
 import { listMonths } from '../../utils/time/months';
 import { QueryState, SectionHeader } from '../common';
@@ -19,29 +13,15 @@ import { DateValueCard } from './DateValueCard';
 const MONTH_COUNT = 12;
 const NAMED_DATE_LIMIT = 4;
 
-/** One member's `entries` on a calendar, with the form that sets those of `selection`. */
-export function DateAvailability({ membershipId, entries, leave, selection, onSelectionChange }) {
+/** One member's `entries` on a calendar, with the form of a `useDateSelection` result. */
+export function DateAvailability({ entries, leave, selection }) {
   const { t } = useTranslation();
   const today = useTeamToday();
   const shiftTypesQuery = useCurrentShiftTypes();
-  const updateDates = useUpdateDateAvailability();
   const [monthIndex, setMonthIndex] = useState(0);
   const month = listMonths(today, MONTH_COUNT)[monthIndex];
   const shiftTypes = shiftTypesQuery.data?.filter(({ archived }) => !archived);
-  // A selected date can become a past one at midnight.
-  const dates = selection.dates.filter((date) => date >= today);
-  const changes = listDateChanges(entries, dates);
-
-  function handleDatePress(date) {
-    if (!updateDates.isPending) onSelectionChange(toggleSelectedDate(selection, date, entries));
-  }
-
-  function handleSave(value) {
-    updateDates.mutate(
-      { membershipId, value, dates: changes },
-      { onSuccess: () => onSelectionChange(EMPTY_SELECTION) },
-    );
-  }
+  const { dates } = selection;
 
   return (
     <QueryState queries={[shiftTypesQuery]}>
@@ -51,7 +31,7 @@ export function DateAvailability({ membershipId, entries, leave, selection, onSe
         entries={entries}
         leave={leave}
         selectedDates={dates}
-        onDatePress={handleDatePress}
+        onDatePress={selection.toggleDate}
         onPreviousMonth={monthIndex > 0 ? () => setMonthIndex(monthIndex - 1) : undefined}
         onNextMonth={monthIndex < MONTH_COUNT - 1 ? () => setMonthIndex(monthIndex + 1) : undefined}
       />
@@ -72,11 +52,7 @@ export function DateAvailability({ membershipId, entries, leave, selection, onSe
           <DateValueCard
             value={selection.value}
             shiftTypes={shiftTypes}
-            canClear={changes.some(({ expectedValue }) => expectedValue)}
-            pendingUpdate={updateDates.isPending ? updateDates.variables : null}
-            onValueChange={(value) => onSelectionChange({ dates, value })}
-            onSave={() => handleSave(selection.value)}
-            onClear={() => handleSave(undefined)}
+            onValueChange={selection.setValue}
           />
         </>
       )}

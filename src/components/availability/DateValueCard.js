@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { Button, ButtonRow, Card, ChoiceChip, ChoiceChipGroup, Icon, OptionTile } from '../common';
+import { Card, ChoiceChip, ChoiceChipGroup, Icon, OptionTile } from '../common';
 import { APPEARANCE_BY_KIND } from './kindAppearances';
 
 function ShiftTypeChips({ shiftTypes, selectedIds, onChange }) {
@@ -29,20 +29,9 @@ function ShiftTypeChips({ shiftTypes, selectedIds, onChange }) {
   );
 }
 
-/** Edits the `{ kind, shiftTypeIds }` of the selected dates. `pendingUpdate` is the request in flight. */
-export function DateValueCard({
-  value,
-  shiftTypes,
-  canClear,
-  pendingUpdate,
-  onValueChange,
-  onSave,
-  onClear,
-}) {
+/** Edits the `{ kind, shiftTypeIds }` of the selected dates. */
+export function DateValueCard({ value, shiftTypes, onValueChange }) {
   const { t } = useTranslation();
-  const isSaving = Boolean(pendingUpdate?.value);
-  const isClearing = pendingUpdate !== null && !isSaving;
-
   return (
     <Card>
       <View role="radiogroup" aria-label={t('availability.dates.kind')} style={styles.kinds}>
@@ -65,22 +54,6 @@ export function DateValueCard({
           onChange={(shiftTypeIds) => onValueChange({ ...value, shiftTypeIds })}
         />
       )}
-      <ButtonRow>
-        {canClear && (
-          <Button
-            requiresConnection
-            mode="outlined"
-            disabled={isSaving}
-            loading={isClearing}
-            onPress={onClear}
-          >
-            {t('availability.dates.clear')}
-          </Button>
-        )}
-        <Button requiresConnection disabled={isClearing} loading={isSaving} onPress={onSave}>
-          {t('common.save')}
-        </Button>
-      </ButtonRow>
     </Card>
   );
 }

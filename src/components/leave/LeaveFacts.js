@@ -12,6 +12,8 @@ import { ICONS_BY_LEAVE_TYPE } from '../roster/LeaveTile';
 
 const LINE_HEIGHT = 20;
 const NAME_LIMIT = 4;
+/** How many names a list over `NAME_LIMIT` keeps. */
+const SHORTENED_NAME_COUNT = 2;
 
 function Fact({ icon, tone = 'neutral', text, details = [] }) {
   return (
@@ -59,12 +61,11 @@ export function ColleaguesFact({ colleagues, members }) {
 
   function getTextOptions(listedMembers) {
     const names = listedMembers.map(({ id }) => shortNames.get(id));
-    const namedCount = NAME_LIMIT - 1;
     const items =
       names.length > NAME_LIMIT
         ? [
-            ...names.slice(0, namedCount),
-            t('availability.leaveFacts.others', { count: names.length - namedCount }),
+            ...names.slice(0, SHORTENED_NAME_COUNT),
+            t('availability.leaveFacts.others', { count: names.length - SHORTENED_NAME_COUNT }),
           ]
         : names;
     return { count: names.length, names: formatList(items) };

@@ -17,8 +17,8 @@ export function LeaveHoursFields({ form: { control, setValue }, membershipId, en
   const member = useMembers().data?.find(({ id }) => id === membershipId);
   if (!member) return null;
 
-  const keepsStoredHours =
-    entry?.hasCustomHours === false && entry.startDate === startDate && entry.endDate === endDate;
+  const hasStoredDates = entry?.startDate === startDate && entry.endDate === endDate;
+  const keepsStoredHours = hasStoredDates && !entry.hasCustomHours;
   const defaultHours = keepsStoredHours
     ? entry.hours
     : getDefaultLeaveHours(member, { startDate, endDate });
@@ -42,6 +42,7 @@ export function LeaveHoursFields({ form: { control, setValue }, membershipId, en
           control={control}
           name="hours"
           label={t('availability.leave.hours')}
+          hint={entry?.hasCustomHours && !hasStoredDates && t('availability.leave.checkHours')}
           maximum={HOURS_PER_DAY * (countDaysBetween(startDate, endDate) + 1)}
         />
       )}

@@ -7,6 +7,7 @@ import {
   MONDAY,
 } from '../../../dev/testing/schedulingBuilders';
 import leaveHoursVectors from '../../../server/testdata/default-leave-hours.json';
+import upgradedLeave from '../../../server/testdata/upgraded-leave.json';
 import { listDates } from '../../utils/time/dates';
 import { getDueHours } from './dueHours';
 import { findCountedLeave, getDefaultLeaveHours } from './leaveHours';
@@ -43,6 +44,14 @@ describe('leave on a date', () => {
       entry: { type: 'sick' },
       minutes: 180,
     });
+  });
+
+  test('counts once in the overlapping entries that release 1.0.0 stored', () => {
+    const schedule = buildSchedule({ weeklyHoursTarget: 37.5 }, upgradedLeave.map(buildLeave));
+
+    const { leaveMinutes } = getDueHours(schedule, listDates('2027-01-18', 14));
+
+    expect(leaveMinutes).toBe(8 * 450);
   });
 
   test('counts once where two entries overlap', () => {

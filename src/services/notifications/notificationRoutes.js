@@ -5,8 +5,8 @@ export function getShiftLink(teamId, date) {
 
 /** Returns the root stack's routes that show what a notification is about, for the user's `role`. */
 export function getNotificationRoutes(notification, role) {
-  const { tab, screen, params } = getDestination(notification, role === 'manager');
-  const mainRoute = { name: 'Main', params: tab && { screen: tab } };
+  const { tab, tabParams, screen, params } = getDestination(notification, role === 'manager');
+  const mainRoute = { name: 'Main', params: tab && { screen: tab, params: tabParams } };
   return screen ? [mainRoute, { name: screen, params }] : [mainRoute];
 }
 
@@ -15,7 +15,9 @@ function getDestination({ kind, teamId, membershipId, date }, isManager) {
     case 'leave_requested':
       return isManager ? { screen: 'Requests', params: { membershipId } } : {};
     case 'leave_decided':
-      return isManager ? { screen: 'Availability' } : { tab: 'AvailabilityTab' };
+      return isManager
+        ? { screen: 'Availability', params: { section: 'leave' } }
+        : { tab: 'AvailabilityTab', tabParams: { section: 'leave' } };
     case 'member_joined':
       return { tab: isManager ? 'StaffTab' : 'MyShiftsTab' };
     case 'member_left':

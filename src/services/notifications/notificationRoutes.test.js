@@ -8,8 +8,12 @@ test.each([
   ['acknowledgment_reminder', 'staff', { name: 'Main', params: { screen: 'MyShiftsTab' } }],
   ['leave_requested', 'manager', { name: 'Requests', params: { membershipId: 'B' } }],
   ['leave_requested', 'staff', { name: 'Main' }],
-  ['leave_decided', 'staff', { name: 'Main', params: { screen: 'AvailabilityTab' } }],
-  ['leave_decided', 'manager', { name: 'Availability' }],
+  [
+    'leave_decided',
+    'staff',
+    { name: 'Main', params: { screen: 'AvailabilityTab', params: { section: 'leave' } } },
+  ],
+  ['leave_decided', 'manager', { name: 'Availability', params: { section: 'leave' } }],
   ['member_left', 'manager', { name: 'Main', params: { screen: 'RosterTab' } }],
   ['shift_request', 'staff', { name: 'Requests' }],
   [
