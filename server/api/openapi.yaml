@@ -4025,6 +4025,7 @@ components:
           x-omitempty: false
     ShiftDetails:
       type: object
+      nullable: true
       description: What one shift has in place of its shift type's values.
       properties:
         start:

@@ -287,6 +287,7 @@ components:
           x-omitempty: false
     ShiftDetails:
       type: object
+      nullable: true
       description: What one shift has in place of its shift type's values.
       properties:
         start:
