@@ -57,6 +57,7 @@ export function BreakField({ control }) {
         <ChoiceChip
           role="radio"
           label={t('shift.break.other')}
+          aria-label={t('shift.break.otherLabel')}
           isSelected={isOther}
           onPress={() => setTypedText(value ? String(value) : '')}
         />

@@ -5,6 +5,11 @@ import { createIdempotentConfig, ignoreNotFound, readBody } from './client';
  * @import { RosterDetail, RosterEdit, RosterHistory } from './schema'
  */
 
+/** In the app, absent `expectedDetails` mean that the shift has none. The server would not compare them. */
+function addExpectedDetails(edit) {
+  return { ...edit, changes: edit.changes.map((change) => ({ expectedDetails: null, ...change })) };
+}
+
 export const createRostersApi = (client) => ({
   /** @type {(teamId: string, startDate?: string) => Promise<Roster[]>} */
   listRosters: async (teamId, startDate) =>
@@ -22,7 +27,11 @@ export const createRostersApi = (client) => ({
   /** @type {(id: string, body: RosterEdit, idempotencyKey: string) => Promise<EditResult>} */
   updateAssignments: (id, body, idempotencyKey) =>
     readBody(
-      client.patch(`/rosters/${id}/assignments`, body, createIdempotentConfig(idempotencyKey)),
+      client.patch(
+        `/rosters/${id}/assignments`,
+        addExpectedDetails(body),
+        createIdempotentConfig(idempotencyKey),
+      ),
     ),
 
   /** @type {(id: string) => Promise<RosterChanges>} */

@@ -37,7 +37,7 @@ export function MoveBar({ context, assignment: { membershipId, date }, onCancel 
 
   return (
     <View style={styles.bar}>
-      <ShiftChip shift={shift} selected />
+      <ShiftChip shift={shift} />
       <View style={styles.text}>
         <Text variant="titleSmall" numberOfLines={2}>
           {title}

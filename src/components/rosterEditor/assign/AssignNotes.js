@@ -4,8 +4,10 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { useConflictText } from '../../../hooks/review/useConflictText';
+import { findSettingRoute } from '../../review/ConflictRow';
 import { CONFLICT_CODES } from '../../../scheduling/rules/conflictRules';
 import { isBlocking } from '../../../scheduling/rules/conflicts';
+import { groupBy } from '../../../utils/collections';
 import { Button, Note, Pill, ToneText } from '../../common';
 
 function BlockingNote({ conflict, onReplace }) {
@@ -28,34 +30,33 @@ function BlockingNote({ conflict, onReplace }) {
   );
 }
 
-/** A link to the setting of each working rule among `warnings`: the member's own, or else the team's. */
+/** A link to the setting of each limit that `warnings` break. */
 function SettingLinks({ context, warnings, onLeave }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { describeConflict } = useConflictText();
-  const warningsBySetting = new Map(
-    warnings.filter(({ setting }) => setting).map((warning) => [warning.setting, warning]),
-  );
-  if (warningsBySetting.size === 0) return null;
+  const links = [...groupBy(warnings, ({ code }) => code).values()]
+    .map(([warning]) => ({
+      title: describeConflict(warning).title,
+      route: findSettingRoute(warning, context.membersById.get(warning.membershipId)),
+    }))
+    .filter(({ route }) => route);
+  if (links.length === 0) return null;
 
-  function openSetting({ membershipId, setting }) {
+  function openSetting(route) {
     onLeave?.();
-    if (setting in context.membersById.get(membershipId).rules)
-      navigation.navigate('OwnLimits', { membershipId });
-    else navigation.navigate('WorkingRules', { setting });
+    navigation.navigate(...route);
   }
 
   return (
     <View style={styles.links}>
-      {[...warningsBySetting.values()].map((warning) => (
+      {links.map(({ title, route }) => (
         <Pill
-          key={warning.setting}
+          key={title}
           icon="tune-variant"
-          label={
-            warnings.length > 1 ? describeConflict(warning).title : t('shift.assign.changeLimit')
-          }
-          aria-label={t('shift.assign.changeLimitLabel', describeConflict(warning))}
-          onPress={() => openSetting(warning)}
+          label={warnings.length > 1 ? title : t('shift.assign.changeLimit')}
+          aria-label={t('shift.assign.changeLimitLabel', { title })}
+          onPress={() => openSetting(route)}
         />
       ))}
     </View>
@@ -91,18 +92,21 @@ function WarningNote({ warnings, canSave, children }) {
 }
 
 // Beside a blocking note, the details would leave no room for the options on a small phone.
-function WarningTitles({ warnings, children }) {
+function WarningTitles({ warnings, skillWarning, children }) {
   const { describeConflict } = useConflictText();
   const titles = warnings.map((warning) => describeConflict(warning).title);
   return (
-    <Note tone="warning" title={titles.join(' · ')}>
+    <Note tone="warning" title={[skillWarning, ...titles].filter(Boolean).join(' · ')}>
       {children}
     </Note>
   );
 }
 
-/** All warnings of a choice in one note, above its first blocking conflict. `onLeave` precedes going to a setting. */
-export function AssignNotes({ context, conflicts, canSave, onReplace, onLeave }) {
+/**
+ * All warnings of a choice in one note, above its first blocking conflict. `skillWarning` is about the
+ * shift that a double booking would replace. `onLeave` is called before a link opens a setting.
+ */
+export function AssignNotes({ context, conflicts, skillWarning, canSave, onReplace, onLeave }) {
   const blockingConflict = conflicts.find(isBlocking);
   // Nothing can be saved during leave, so warnings would only distract.
   const warnings =
@@ -112,8 +116,8 @@ export function AssignNotes({ context, conflicts, canSave, onReplace, onLeave })
   const Warnings = blockingConflict ? WarningTitles : WarningNote;
   return (
     <>
-      {warnings.length > 0 && (
-        <Warnings warnings={warnings} canSave={canSave}>
+      {(warnings.length > 0 || skillWarning) && (
+        <Warnings warnings={warnings} skillWarning={skillWarning} canSave={canSave}>
           <SettingLinks context={context} warnings={warnings} onLeave={onLeave} />
         </Warnings>
       )}

@@ -33,7 +33,7 @@ function AssignRow({ shift, cover, isPreferred, skillText, selected, onPress }) 
           />
         )
       }
-      subtitle={[formatShiftRange(shift), skillText].filter(Boolean).join(' · ')}
+      subtitle={[formatShiftRange(shift), skillText].filter(Boolean).join('\n')}
       trailing={<CoverPill cover={cover} />}
       onPress={onPress}
     />

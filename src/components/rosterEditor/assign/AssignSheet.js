@@ -69,15 +69,14 @@ function ShiftActions({ onEdit, onMove, onFindCover, onClear }) {
   );
 }
 
-function RemovedSkillsNote({ context, shift, membershipId }) {
-  const { t } = useTranslation();
+/** Returns the warning for taking a member off `shift`, or null if it needs none of their skills. */
+function describeRemovedSkills(t, context, shift, membershipId) {
   const skillNames = listSuppliedSkills(context, shift, membershipId).map(({ name }) => name);
   if (skillNames.length === 0) return null;
-  const title = t('shift.assign.removesSkill', {
+  return t('shift.assign.removesSkill', {
     shiftName: shift.shiftType.name,
     skills: formatList(skillNames),
   });
-  return <Note tone="warning" title={title} />;
 }
 
 /**
@@ -122,11 +121,13 @@ export function AssignSheet({ context, cell, onFindCover, onMove, onError, onDis
 
   const footer = (
     <>
-      {isChanged && assignedShift && (
-        <RemovedSkillsNote context={context} shift={assignedShift} membershipId={membershipId} />
-      )}
       <AssignNotes
         context={context}
+        skillWarning={
+          isChanged &&
+          assignedShift &&
+          describeRemovedSkills(t, context, assignedShift, membershipId)
+        }
         onLeave={onDismiss}
         conflicts={conflicts}
         canSave={canSave}

@@ -5,6 +5,7 @@ import {
   BEN,
   buildAvailability,
   buildLeave,
+  buildMember,
   buildRoster,
   EVENING,
   MONDAY,
@@ -204,4 +205,22 @@ test('reopens with the choice kept when another manager filled the cell first', 
 
   expect(await screen.findByText('Double booking')).toBeOnTheScreen();
   expect(getOption('Evening')).toBeChecked();
+});
+
+test('a rest warning leads to its setting', async () => {
+  const { user } = await renderSheet({ date: TUESDAY, rows: { B: 'NM' } });
+
+  await user.press(screen.getByLabelText(/^Change this limit/));
+  await settleApp();
+
+  expect(screen.getByText('Working rules', { includeHiddenElements: true })).toBeOnTheScreen();
+});
+
+test('the week’s hours are set against those due after leave', async () => {
+  await renderSheet({
+    members: [AMARA, buildMember({ id: 'B', weeklyHoursTarget: 40 })],
+    leave: [buildLeave({ startDate: TUESDAY, hours: 8 })],
+  });
+
+  expect(screen.getByText(/0 of 32 h this week/)).toBeOnTheScreen();
 });

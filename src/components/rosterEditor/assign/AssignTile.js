@@ -8,7 +8,7 @@ import { useOptionStyle } from '../../../hooks/ui/useOptionStyle';
 import { Icon, ShiftChip, ToneText, Touchable } from '../../common';
 
 function describeCover(t, { assignedCount, requiredCount, gapCount }) {
-  if (gapCount > 0) return t('roster.cover.needs', { gapCount });
+  if (gapCount > 0) return t('rosterViews.cover.needs', { gapCount });
   return requiredCount > 0 && `${assignedCount}/${requiredCount}`;
 }
 

@@ -17,7 +17,7 @@ export function GapMenu({ context, gaps, onFindCover, onDismiss }) {
       leading: <ShiftIcon shiftType={shiftType} />,
       title: shiftType.name,
       subtitle: formatShiftRange(shift),
-      trailing: <CoverPill cover={gap} />,
+      trailing: <CoverPill cover={gap} skillsById={context.skillsById} />,
       showsChevron: true,
       onPress: () => onFindCover({ date, shiftTypeId: shiftType.id }),
     };

@@ -1,0 +1,69 @@
+import { addCalendarDays } from '../src/utils/time/dates';
+import {
+  createRoster,
+  createTeam,
+  expect,
+  getNextMonday,
+  pressButton,
+  startTapCounter,
+  test,
+} from './support';
+import { expectCell, getCell } from './support/rosterGrid';
+
+async function createWard(rows) {
+  const team = await createTeam({ nameOnlyNames: ['Ben Carter', 'Chloe Tan'] });
+  const roster = await createRoster(team, { rows });
+  const listAssignments = async () =>
+    (await team.manager.request('GET', `/rosters/${roster.id}/assignments`)).assignments;
+  return { team, listAssignments };
+}
+
+test('a late start takes at most 6 taps from the grid to saved, and Undo takes it back', async ({
+  openApp,
+}) => {
+  const { team, listAssignments } = await createWard({ Ben: 'M' });
+  const page = await openApp(team.manager, team);
+  const getTapCount = await startTapCounter(page);
+
+  await getCell(page, 'Ben', 'Monday').click();
+  await pressButton(page, 'Edit shift');
+  await pressButton(page, 'Start 1 h later');
+  await pressButton(page, 'Start 30 min later');
+  await pressButton(page, 'Save');
+
+  await expect.poll(listAssignments).toMatchObject([{ details: { start: '08:30', end: '15:00' } }]);
+  expect(await getTapCount()).toBe(5);
+  await pressButton(page, 'Undo');
+  await expect.poll(listAssignments).toMatchObject([{ details: null }]);
+});
+
+test('exchanging two shifts takes 3 taps', async ({ openApp }) => {
+  const { team, listAssignments } = await createWard({ Ben: 'M', Chloe: '-N' });
+  const page = await openApp(team.manager, team);
+  const getTapCount = await startTapCounter(page);
+
+  await getCell(page, 'Ben', 'Monday').click();
+  await pressButton(page, 'Move or swap');
+  await getCell(page, 'Chloe', 'Tuesday').click();
+
+  await expect.poll(listAssignments).toMatchObject([
+    { membershipId: team.members.Ben.id, shiftTypeId: team.shiftTypes.N.id },
+    { membershipId: team.members.Chloe.id, shiftTypeId: team.shiftTypes.M.id },
+  ]);
+  expect(await getTapCount()).toBe(3);
+});
+
+test('a week is copied from a roster ten weeks earlier', async ({ openApp }) => {
+  const { team } = await createWard();
+  await createRoster(team, {
+    startDate: addCalendarDays(getNextMonday(), -70),
+    rows: { Ben: '-E' },
+  });
+  const page = await openApp(team.manager, team);
+
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Copy an earlier week');
+  await pressButton(page, 'Copy 1 shift');
+
+  await expectCell(page, 'Ben', 'Tuesday', 'Evening');
+});
