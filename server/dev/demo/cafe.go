@@ -3,6 +3,8 @@ package demo
 import (
 	"time"
 
+	"github.com/oapi-codegen/nullable"
+
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
 )
@@ -78,6 +80,7 @@ func (s *seeder) setUpCafe() *teamSeeder {
 			RequiredCounts: oneEveryDay, RequiredSkillID: &floorID, SkillMinimums: oneKeyholder, Unpopular: true,
 		},
 	})
+	cafe.setPaySettings(nullable.NewNullableWithValue(210_000))
 	cafe.addProfiles(cafeProfiles)
 	return cafe
 }

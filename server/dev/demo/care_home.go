@@ -145,6 +145,7 @@ func (s *seeder) setUpCareHome() *teamSeeder {
 		},
 	})
 
+	home.setPaySettings(nil)
 	home.addProfiles(careHomeProfiles)
 	home.updateMember(jade, model.MemberUpdate{FixedDays: []int{1, 2, 3}})
 	home.updateMember(leo, model.MemberUpdate{FixedDays: []int{4, 5}})

@@ -24,11 +24,9 @@ func startServer(t *testing.T) (server *apitest.Server, seedDemo func() error) {
 	return server, func() error { return demo.Seed(t.Context(), dependencies) }
 }
 
-// openDemoTeam seeds a server, signs in, and returns the path of the user's team with the given name.
-func openDemoTeam(t *testing.T, email, teamName string) (user *apitest.Client, teamPath string) {
+// openDemoTeam signs in, and returns the path of the user's team with the given name.
+func openDemoTeam(t *testing.T, server *apitest.Server, email, teamName string) (user *apitest.Client, teamPath string) {
 	t.Helper()
-	server, seedDemo := startServer(t)
-	require.NoError(t, seedDemo())
 	user = server.SignIn(email)
 	teams := apitest.Decode[model.TeamList](user.Get("/teams"), http.StatusOK).Teams
 	index := slices.IndexFunc(teams, func(team model.Team) bool { return team.Name == teamName })
@@ -60,39 +58,55 @@ func TestSeedLeavesADatabaseInUseAlone(t *testing.T) {
 	assert.Zero(t, server.CountRows("teams"))
 }
 
-func TestWardHasADraftOverAPartlyAcknowledgedSecondVersion(t *testing.T) {
-	amara, wardPath := openDemoTeam(t, "amara@example.com", "Ward 3")
+// The subtests share one seeded server, because seeding is most of their time.
+func TestDemoTeams(t *testing.T) {
+	server, seedDemo := startServer(t)
+	require.NoError(t, seedDemo())
+	amara, wardPath := openDemoTeam(t, server, "amara@example.com", "Ward 3")
+	marco, cafePath := openDemoTeam(t, server, "marco@example.com", "Harbour Cafe")
+	nadia, careHomePath := openDemoTeam(t, server, "nadia@example.com", "Elm House")
+	managersByTeamPath := map[string]*apitest.Client{wardPath: amara, cafePath: marco, careHomePath: nadia}
 
-	rosters := apitest.Decode[model.RosterList](amara.Get(wardPath+"/rosters"), http.StatusOK).Rosters
+	t.Run("the ward has a draft over a partly acknowledged second version", func(t *testing.T) {
+		rosters := apitest.Decode[model.RosterList](amara.Get(wardPath+"/rosters"), http.StatusOK).Rosters
 
-	require.Len(t, rosters, 5)
-	assert.Equal(t, model.RosterStatusDraft, rosters[3].Status)
-	assert.Equal(t, 2, rosters[3].Version)
-	assert.Equal(t, 4, rosters[3].AcknowledgedCount)
-	assert.Equal(t, 6, rosters[3].RecipientCount)
-}
+		require.Len(t, rosters, 5)
+		assert.Equal(t, model.RosterStatusDraft, rosters[3].Status)
+		assert.Equal(t, 2, rosters[3].Version)
+		assert.Equal(t, 4, rosters[3].AcknowledgedCount)
+		assert.Equal(t, 6, rosters[3].RecipientCount)
+	})
 
-func TestElenaHasAnUnacknowledgedChange(t *testing.T) {
-	elena, wardPath := openDemoTeam(t, "elena@example.com", "Ward 3")
+	t.Run("Elena has an unacknowledged change", func(t *testing.T) {
+		elena := server.SignIn("elena@example.com")
 
-	publications := apitest.Decode[model.PublicationList](elena.Get(wardPath+"/publication/latest"), http.StatusOK).Publications
+		publications := apitest.Decode[model.PublicationList](elena.Get(wardPath+"/publication/latest"), http.StatusOK).Publications
 
-	require.Len(t, publications, 1)
-	assert.Nil(t, publications[0].AcknowledgedAt)
-	assert.Len(t, publications[0].OwnChanges, 1)
-}
+		require.Len(t, publications, 1)
+		assert.Nil(t, publications[0].AcknowledgedAt)
+		assert.Len(t, publications[0].OwnChanges, 1)
+	})
 
-func TestCafeHasItsFreePublishLeft(t *testing.T) {
-	marco, cafePath := openDemoTeam(t, "marco@example.com", "Harbour Cafe")
+	t.Run("the cafe has its free publish left", func(t *testing.T) {
+		cafe := apitest.Decode[model.TeamDetail](marco.Get(cafePath), http.StatusOK)
 
-	cafe := apitest.Decode[model.TeamDetail](marco.Get(cafePath), http.StatusOK)
+		assert.Equal(t, model.PlanFree, cafe.Plan)
+		assert.Zero(t, cafe.Quota.UsedCount)
+	})
 
-	assert.Equal(t, model.PlanFree, cafe.Plan)
-	assert.Zero(t, cafe.Quota.UsedCount)
-}
+	t.Run("each team ends with an empty roster", func(t *testing.T) {
+		for teamPath, manager := range managersByTeamPath {
+			rosters := apitest.Decode[model.RosterList](manager.Get(teamPath+"/rosters"), http.StatusOK).Rosters
 
-func TestTeamThatUsesEveryFeatureCanBeDeleted(t *testing.T) {
-	amara, wardPath := openDemoTeam(t, "amara@example.com", "Ward 3")
+			response := manager.Get(apitest.JoinPath("rosters", rosters[len(rosters)-1].ID))
 
-	amara.Delete(wardPath).RequireStatus(http.StatusNoContent)
+			assert.Empty(t, apitest.Decode[model.RosterDetail](response, http.StatusOK).Assignments)
+		}
+	})
+
+	t.Run("teams that use every feature can be deleted", func(t *testing.T) {
+		for teamPath, manager := range managersByTeamPath {
+			assert.Equal(t, http.StatusNoContent, manager.Delete(teamPath).Status)
+		}
+	})
 }

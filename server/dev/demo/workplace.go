@@ -5,6 +5,7 @@ import (
 	"net/http"
 
 	"github.com/google/uuid"
+	"github.com/oapi-codegen/nullable"
 
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
@@ -40,6 +41,10 @@ func (t *teamSeeder) addProfiles(profiles []profile) {
 		}
 		t.updateMember(p.member, update)
 	}
+}
+
+func (t *teamSeeder) setPaySettings(weeklyBudgetPence nullable.Nullable[int]) {
+	t.sendRequest(t.manager, http.MethodPatch, t.getPath(), model.TeamUpdate{Currency: new("GBP"), WeeklyBudget: weeklyBudgetPence}, nil)
 }
 
 func (t *teamSeeder) addSkill(name string) uuid.UUID {

@@ -48,6 +48,9 @@ func (s *Service) CreateShiftTypes(ctx context.Context, userID, teamID uuid.UUID
 				return nil, err
 			}
 		}
+		if err := extendClosures(ctx, tx, teamID, shiftTypes); err != nil {
+			return nil, err
+		}
 		return shiftTypes, checkShiftTypeLimits(ctx, tx, teamID)
 	})
 }

@@ -96,3 +96,22 @@ func replaceSpecialDate(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, specia
 	return team.CheckLimit(ctx, tx, model.ExceededLimitNameSpecialDates, maximumSpecialDatesPerTeam,
 		`SELECT count(*) FROM special_dates WHERE team_id = $1`, teamID)
 }
+
+// extendClosures keeps a date closed when shift types are added: where each of the team's other shift
+// types needs nobody, so do newShiftTypes.
+func extendClosures(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, newShiftTypes []model.ShiftType) error {
+	var newIDs []uuid.UUID
+	for _, shiftType := range newShiftTypes {
+		newIDs = append(newIDs, shiftType.ID)
+	}
+	_, err := tx.Exec(ctx, `
+		INSERT INTO special_date_counts (team_id, date, shift_type_id, count)
+		SELECT $1, date, unnest($2::uuid[]), 0 FROM special_date_counts
+		WHERE team_id = $1 AND count = 0 AND shift_type_id <> ALL ($2)
+		GROUP BY date HAVING count(*) = (SELECT count(*) FROM shift_types WHERE team_id = $1 AND NOT archived AND id <> ALL ($2))
+		ON CONFLICT DO NOTHING`, teamID, newIDs)
+	if err != nil {
+		return fmt.Errorf("extend the closed dates of team %s: %w", teamID, err)
+	}
+	return nil
+}

@@ -95,3 +95,16 @@ func TestPublishedRosterIsReadWithItsPresentSpecialDates(t *testing.T) {
 	revalidate().RequireStatus(http.StatusOK)
 	assert.Equal(t, []model.SpecialDate{sunday}, ward.ListLatestPublications(ward.Ada)[0].Snapshot.SpecialDates)
 }
+
+func TestNewShiftTypeNeedsNobodyOnlyOnAWhollyClosedDate(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	closures := []model.SpecialDateCount{{ShiftTypeID: team.AddShiftType(apitest.Morning).ID}, {ShiftTypeID: team.AddShiftType(apitest.Evening).ID}}
+	team.SetSpecialDate("2027-02-02", model.SpecialDateUpdate{RequiredCounts: closures})
+	team.SetSpecialDate("2027-02-03", model.SpecialDateUpdate{RequiredCounts: closures[:1]})
+
+	nightID := team.AddShiftType(apitest.Night).ID
+
+	actual := listSpecialDates(team, "")
+	assert.Contains(t, actual[0].RequiredCounts, model.SpecialDateCount{ShiftTypeID: nightID})
+	assert.Equal(t, closures[:1], actual[1].RequiredCounts)
+}

@@ -108,6 +108,10 @@ func TestOpenShiftAndItsClaimsEndWhenSetupNoLongerNeedsIt(t *testing.T) {
 		"nobody needed": func(ward fixture) {
 			ward.updateShiftType(ward.Evening, model.ShiftTypeUpdate{RequiredCounts: make([]int, 7)})
 		},
+		"nobody needed, saved with other shift types": func(ward fixture) {
+			changes := []model.RequiredCountsChange{{ShiftTypeID: ward.Evening, RequiredCounts: make([]int, 7), SkillMinimums: []model.SkillMinimum{}}}
+			ward.Manager.Patch(ward.Path("required-counts"), model.RequiredCountsUpdate{Changes: changes}).RequireStatus(http.StatusNoContent)
+		},
 	}
 	for name, editSetup := range setupEditsByName {
 		t.Run(name, func(t *testing.T) {

@@ -7,11 +7,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { SPACING } from '../../constants/theme';
 import { listTimeZoneOptions, searchTimeZoneOptions } from '../../utils/time/timeZoneOptions';
-import { EmptyState, Icon, IconButton, KeyboardFrame, ListRow } from '../common';
-import { FieldButton } from '../common/fields/FieldFrame';
-import { OutlinedInput } from '../common/fields/OutlinedInput';
-import { ScreenHeader } from '../common/layout/ScreenHeader';
-import { Overlay } from '../common/overlays/Overlay';
+import {
+  EmptyState,
+  FieldButton,
+  Icon,
+  IconButton,
+  KeyboardFrame,
+  ListRow,
+  OutlinedInput,
+  Overlay,
+  ScreenHeader,
+} from '../common';
 
 /** Fills the screen, so that the results have room above the keyboard. */
 function TimeZoneSearch({ options, value, onSelect, onDismiss }) {

@@ -11,9 +11,9 @@ import {
   Screen,
   UnsavedChangesDialog,
 } from '../../components/common';
-import { AutoScrollView } from '../../components/setup/AutoScrollView';
-import { CycleCard } from '../../components/setup/CycleCard';
-import { DayPalette } from '../../components/setup/DayPalette';
+import { AutoScrollView } from '../../components/setup/patterns/AutoScrollView';
+import { CycleCard } from '../../components/setup/patterns/CycleCard';
+import { DayPalette } from '../../components/setup/patterns/DayPalette';
 import { DeleteButton } from '../../components/setup/DeleteButton';
 import { NameField } from '../../components/setup/NameField';
 import { ShiftTypesRequired } from '../../components/setup/ShiftTypesRequired';

@@ -8,7 +8,7 @@ import {
   Screen,
   UnsavedChangesDialog,
 } from '../../components/common';
-import { PatternMemberRow } from '../../components/setup/PatternMemberRow';
+import { PatternMemberRow } from '../../components/setup/patterns/PatternMemberRow';
 import { SPACING } from '../../constants/theme';
 import { useRecordForm } from '../../hooks/api/useRecordForm';
 import { useMembers } from '../../hooks/staff/members';

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Note, Screen, SectionHeader, ShiftPalette } from '../../components/common';
-import { PatternCard } from '../../components/setup/PatternCard';
+import { PatternCard } from '../../components/setup/patterns/PatternCard';
 import { ShiftTypesRequired } from '../../components/setup/ShiftTypesRequired';
 import { PATTERN_TEMPLATES } from '../../constants/setupTemplates';
 import { formatCycleHours } from '../../components/setup/formatSetup';

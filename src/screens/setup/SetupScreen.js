@@ -10,7 +10,7 @@ import {
   SectionHeader,
 } from '../../components/common';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
-import { PatternSection } from '../../components/setup/PatternSection';
+import { PatternSection } from '../../components/setup/patterns/PatternSection';
 import { ShiftTypeSection } from '../../components/setup/ShiftTypeSection';
 import { WorkplaceSection } from '../../components/setup/WorkplaceSection';
 import { useMembers } from '../../hooks/staff/members';

@@ -107,3 +107,13 @@ test('a shift type can be deleted once its pattern is gone', async () => {
   expect(screen.getByRole('button', { name: /Evening/ })).toBeOnTheScreen();
   expect(screen.queryByRole('button', { name: /Night/ })).toBeNull();
 });
+
+test('staggers everyone on a pattern in one step', async () => {
+  const members = [AMARA, ...[BEN, CHLOE].map((member) => ({ ...member, patternId: 'rotation' }))];
+  const { server } = await renderSetup({ members, patterns: [buildPattern()] });
+
+  await pressButton('Stagger Rotation');
+  await pressButton('Stagger 2 people');
+
+  expect(server.data.members.map((member) => member.patternOffsetDays)).toEqual([0, 0, 2]);
+});

@@ -31,6 +31,7 @@ import { formatList } from '../../utils/format/formatNames';
 
 function DeleteSkillButton({ skill, members, shiftTypes, onDeleted }) {
   const { t } = useTranslation();
+  const deleteSkill = useDeleteSkill();
   const shiftNames = listShiftTypesUsingSkill(shiftTypes, skill.id).map(({ name }) => name);
   const sentences = [
     t('skills.editor.deleteHolders', { count: countSkillHolders(members, skill.id) }),
@@ -42,7 +43,7 @@ function DeleteSkillButton({ skill, members, shiftTypes, onDeleted }) {
       label={t('skills.editor.delete')}
       record={skill}
       message={sentences.filter(Boolean).join(' ')}
-      mutation={useDeleteSkill()}
+      mutation={deleteSkill}
       onDeleted={onDeleted}
     />
   );
@@ -70,9 +71,10 @@ function SkillForm({ title, skillId, skills, members, shiftTypes }) {
   const skill = skills.find(({ id }) => id === skillId);
   const { addedIds, removedIds, isHolder, toggleHolder } = useHolderChanges(skillId);
   const hasHolderChanges = addedIds.length + removedIds.length > 0;
-  const holderFields = skillId
-    ? { addedMembershipIds: addedIds, removedMembershipIds: removedIds }
-    : { membershipIds: addedIds };
+  const [isNew] = useState(!skill);
+  const holderFields = isNew
+    ? { membershipIds: addedIds }
+    : { addedMembershipIds: addedIds, removedMembershipIds: removedIds };
   const { form, isSaving, saveRecord } = useRecordForm({
     record: skill,
     defaultValues: { name: '' },

@@ -38,13 +38,14 @@ function toValues(specialDate) {
 
 function SpecialDateForm({ title, storedDate, specialDates, shiftTypes }) {
   const { t } = useTranslation();
+  const today = useTeamToday();
   const deleteSpecialDate = useDeleteSpecialDate();
   const findSpecialDate = (date) => specialDates.find((entry) => entry.date === date);
   const specialDate = findSpecialDate(storedDate);
   const { form, isSaving, saveRecord } = useRecordForm({
     record: specialDate,
     defaultValues: {
-      date: useTeamToday(),
+      date: storedDate ?? today,
       name: '',
       isPublicHoliday: false,
       countsByShiftTypeId: {},

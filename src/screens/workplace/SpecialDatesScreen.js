@@ -38,18 +38,27 @@ function SpecialDateRow({ specialDate, shiftTypes }) {
   );
 }
 
-function SpecialDateSection({ title, specialDates, shiftTypes }) {
+/** `isCollapsed` shows the first few dates, and the others on request. */
+function SpecialDateSection({ title, specialDates, shiftTypes, isCollapsed }) {
+  const renderRow = (entry) => (
+    <SpecialDateRow key={entry.date} specialDate={entry} shiftTypes={shiftTypes} />
+  );
+
   if (specialDates.length === 0) return null;
   return (
     <>
       <SectionHeader title={title} />
       <ListCard>
-        <CollapsibleList
-          items={specialDates}
-          getKey={({ date }) => date}
-          separator={<Divider bold horizontalInset />}
-          renderItem={(entry) => <SpecialDateRow specialDate={entry} shiftTypes={shiftTypes} />}
-        />
+        {isCollapsed ? (
+          <CollapsibleList
+            items={specialDates}
+            getKey={({ date }) => date}
+            separator={<Divider bold horizontalInset />}
+            renderItem={renderRow}
+          />
+        ) : (
+          specialDates.map(renderRow)
+        )}
       </ListCard>
     </>
   );
@@ -86,6 +95,7 @@ export function SpecialDatesScreen() {
         shiftTypes={shiftTypes}
       />
       <SpecialDateSection
+        isCollapsed
         title={t('specialDates.past')}
         specialDates={specialDates.filter(({ date }) => date < today).reverse()}
         shiftTypes={shiftTypes}

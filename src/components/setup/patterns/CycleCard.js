@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
-import { LIMITS } from '../../constants/limits';
-import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES, SPACING } from '../../constants/theme';
-import { indexById } from '../../utils/collections';
-import { formatCycleHours } from './formatSetup';
-import { Card, FieldMessage, Icon, ShiftChip, Stepper, ToneText, Touchable } from '../common';
+import { LIMITS } from '../../../constants/limits';
+import { COMPACT_FONT_SCALE_LIMIT, RADIUS, SIZES, SPACING } from '../../../constants/theme';
+import { indexById } from '../../../utils/collections';
+import { formatCycleHours } from '../formatSetup';
+import { Card, FieldMessage, Icon, ShiftChip, Stepper, ToneText, Touchable } from '../../common';
 import { cycleStyles } from './cycleLayout';
 
 function DayButton({ editor, selectedDayRef, index, label, children }) {

@@ -2,9 +2,9 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { FieldMessage } from '../common';
-import { MemberCheckboxRow } from './MemberCheckboxRow';
+import { SPACING } from '../../../constants/theme';
+import { FieldMessage } from '../../common';
+import { MemberCheckboxRow } from '../MemberCheckboxRow';
 
 /** A checkbox for whether `member` works `patternId`. Its field holds the member's pattern id. */
 export function PatternMemberRow({ control, member, patternId, patternsById }) {

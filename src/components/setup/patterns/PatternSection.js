@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { listPatternMembers } from '../../scheduling/setup/patternUsage';
-import { Button, ButtonRow, ListCard, ListRow, ShiftIcon } from '../common';
-import { AddSectionHeader } from './AddSectionHeader';
+import { listPatternMembers } from '../../../scheduling/setup/patternUsage';
+import { Button, ButtonRow, ListCard, ListRow, ShiftIcon } from '../../common';
+import { AddSectionHeader } from '../AddSectionHeader';
 import { PatternCard } from './PatternCard';
 import { StaggerSheet } from './StaggerSheet';
 

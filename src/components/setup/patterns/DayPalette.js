@@ -2,11 +2,11 @@ import { useTranslation } from 'react-i18next';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { SPACING } from '../../constants/theme';
-import { addCalendarDays } from '../../utils/time/dates';
-import { useServices } from '../../services/ServicesContext';
-import { formatLongDate } from '../../utils/format/formatDates';
-import { ShiftPalette, ToneText } from '../common';
+import { SPACING } from '../../../constants/theme';
+import { addCalendarDays } from '../../../utils/time/dates';
+import { useServices } from '../../../services/ServicesContext';
+import { formatLongDate } from '../../../utils/format/formatDates';
+import { ShiftPalette, ToneText } from '../../common';
 
 /** Sets the selected day of a cycle. `editor` is the result of `useCycleEditor`. */
 export function DayPalette({ editor, shiftTypes, anchorDate }) {

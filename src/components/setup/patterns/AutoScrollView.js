@@ -1,7 +1,7 @@
 import { useEffect, useRef } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 
 /** A screen's content that scrolls down to `targetRef`, if it is hidden, when `targetKey` changes. */
 export function AutoScrollView({ targetRef, targetKey, children }) {

@@ -1,9 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { indexById } from '../../utils/collections';
-import { Card, ListRow, ShiftChip, ToneText, Touchable } from '../common';
+import { SPACING } from '../../../constants/theme';
+import { indexById } from '../../../utils/collections';
+import { Card, ListRow, ShiftChip, ToneText, Touchable } from '../../common';
 import { cycleStyles } from './cycleLayout';
 
 const PREVIEW_DAY_COUNT = 14;

@@ -1,6 +1,6 @@
 import { StyleSheet } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
+import { SPACING } from '../../../constants/theme';
 
 /** Lays out a cycle's days in rows of seven. */
 export const cycleStyles = StyleSheet.create({

@@ -1,13 +1,13 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../../constants/theme';
-import { useStaggerPattern } from '../../hooks/setup/patterns';
-import { expandPattern, listStaggeredOffsets } from '../../scheduling/setup/patterns';
-import { showToast } from '../../services/toast';
-import { indexById } from '../../utils/collections';
-import { DAYS_PER_WEEK, listDates } from '../../utils/time/dates';
-import { Button, CollapsibleList, ListRow, Sheet, ShiftChip } from '../common';
+import { SPACING } from '../../../constants/theme';
+import { useStaggerPattern } from '../../../hooks/setup/patterns';
+import { expandPattern, listStaggeredOffsets } from '../../../scheduling/setup/patterns';
+import { showToast } from '../../../services/toast';
+import { indexById } from '../../../utils/collections';
+import { DAYS_PER_WEEK, listDates } from '../../../utils/time/dates';
+import { Button, CollapsibleList, ListRow, Sheet, ShiftChip } from '../../common';
 import { cycleStyles } from './cycleLayout';
 
 /** Previews, and saves, offsets that spread `members` evenly over the cycle of their `pattern`. */
