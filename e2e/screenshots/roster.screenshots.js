@@ -19,6 +19,7 @@ import {
 import { chooseShift, getCell } from '../support/rosterGrid';
 
 const DAY_NOTE = 'Fire drill at 10:00. Meet in the car park.';
+const LONG_PRESS_MS = 1000;
 const LONG_NAME = 'Maximiliana-Alexandrina Featherstonehaugh-Cholmondeley Smyth';
 
 function requireDaily(shiftType, count) {
@@ -202,7 +203,7 @@ test('menus and dialogs', async ({ openApp }) => {
   await pressButton(page, 'Discard changes');
   await captureDialog(page, 'discard', captureOnlineAndOfflineScenes);
 
-  await pressButton(page, /^Ben Carter/);
+  await page.getByRole('button', { name: /^Ben Carter/ }).click({ delay: LONG_PRESS_MS });
   await captureOnlineAndOfflineScenes(page, 'member-menu');
   await pressButton(page, 'Clear row');
   await captureDialog(page, 'clear', captureOnlineAndOfflineScenes);

@@ -5,7 +5,7 @@ import { RADIUS } from '../../constants/theme';
 import { Icon } from '../common';
 
 const BADGE_SIZE = 14;
-const ICON_SIZE = 10;
+const ICON_SIZE = 9;
 
 /** A small marker on a top corner of a chip. */
 export function CornerBadge({ icon, tone, side = 'right' }) {

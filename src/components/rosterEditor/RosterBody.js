@@ -1,3 +1,5 @@
+import { useNavigation } from '@react-navigation/native';
+
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { hasAssignments } from '../../scheduling/roster/rosterContext';
 import { DayView } from '../roster/day/DayView';
@@ -15,6 +17,7 @@ export function RosterBody({
   onCellPress,
   onOpenOverlay,
 }) {
+  const navigation = useNavigation();
   const ownMembershipId = useSelectedTeam().membershipId;
   const handleGapPress = ({ date, shiftTypeId }) =>
     onOpenOverlay({ kind: 'findCover', slot: { date, shiftTypeId } });
@@ -31,7 +34,9 @@ export function RosterBody({
     );
   }
 
-  const handleMemberPress = (member) => onOpenOverlay({ kind: 'member', member });
+  const handleMemberPress = ({ id: membershipId }) =>
+    navigation.navigate('MemberMonth', { rosterId: context.roster.id, membershipId });
+  const openMemberMenu = (member) => onOpenOverlay({ kind: 'member', member });
 
   function handleWeekPress(dates) {
     week.selectPeriod(dates);
@@ -70,7 +75,8 @@ export function RosterBody({
         )
       }
       onDayPress={mode === 'week' ? handleDayPress : undefined}
-      onMemberPress={handleMemberPress}
+      onMemberPress={mode === 'week' ? handleMemberPress : openMemberMenu}
+      onMemberLongPress={openMemberMenu}
       onGapsPress={handleGapsPress}
     />
   );

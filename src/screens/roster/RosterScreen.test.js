@@ -309,14 +309,14 @@ describe('bulk actions', () => {
   });
 
   test.each([
-    ['Clear week', 'More options', { B: '-------N' }],
-    ['Clear row', 'Ben Carter, 16 h', { B: '-------N', C: 'EE' }],
-    ['Clear day', 'Tuesday 2 March', { B: 'M------N', C: 'E' }],
-  ])('%s empties its cells once confirmed', async (action, openerLabel, expectedRows) => {
+    ['Clear week', ['More options'], { B: '-------N' }],
+    ['Clear row', ['Quick assign', 'Ben Carter, 16 h'], { B: '-------N', C: 'EE' }],
+    ['Clear day', ['Tuesday 2 March'], { B: 'M------N', C: 'E' }],
+  ])('%s empties its cells once confirmed', async (action, openerLabels, expectedRows) => {
     const rosters = [buildRoster({ weeks: 2, rows: { B: 'MM-----N', C: 'EE' } })];
     const { pressLabel, pressText, getSavedAssignments } = await renderRoster({ rosters });
 
-    await pressLabel(openerLabel);
+    for (const label of openerLabels) await pressLabel(label);
     await pressText(action);
     await pressLabel(action);
 

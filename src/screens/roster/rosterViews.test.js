@@ -49,6 +49,14 @@ test('the month’s cover names the days with gaps, and opens their week', async
   expect(screen.getByLabelText('Ben, Wednesday 10 March, no shift')).toBeOnTheScreen();
 });
 
+test('a name opens that person’s month', async () => {
+  await renderApp({ rosters: [buildRoster({ rows: { B: 'MM' } })] });
+
+  await pressButton('Ben Carter, 16 h');
+
+  expect(await screen.findByText('Longest run')).toBeOnTheScreen();
+});
+
 test('the month of 200 people renders one screen of rows', async () => {
   const members = Array.from({ length: 200 }, (_, index) => buildMember({ id: `P${index}` }));
 

@@ -176,6 +176,6 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
   },
   leave: { ...BAR, overflow: 'hidden' },
-  leaveRequest: { ...BAR, borderWidth: 1 },
+  leaveRequest: { ...BAR, borderWidth: 1, zIndex: 1 },
   notEmployed: { top: '50%', borderTopWidth: 1 },
 });

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { listAssignedShifts } from '../../../scheduling/roster/rosterContext';
 import { ActionSheet, Avatar } from '../../common';
 
-/** What a tap on a row's name offers. */
+/** What a row's name offers on a long press, or on a tap in Quick assign. */
 export function MemberMenu({ context, dates, member, onClear, onDismiss }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
