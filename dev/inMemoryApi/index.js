@@ -12,6 +12,7 @@ import { rosterHandlers } from './rosterHandlers';
 import { setupHandlers } from './setupHandlers';
 import { shiftRequestHandlers } from './shiftRequestHandlers';
 import { teamHandlers } from './teamHandlers';
+import { timesheetHandlers } from './timesheetHandlers';
 import { workplaceHandlers } from './workplaceHandlers';
 
 const handlers = {
@@ -21,6 +22,7 @@ const handlers = {
   ...availabilityHandlers,
   ...rosterHandlers,
   ...shiftRequestHandlers,
+  ...timesheetHandlers,
 };
 
 /**

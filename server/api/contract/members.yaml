@@ -433,6 +433,13 @@ components:
           x-go-type-skip-optional-pointer: true
           x-omitempty: true
           x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=100000000' }
+        currency:
+          type: string
+          pattern: '^[A-Z]{3}$'
+          description:
+            The currency in which `hourlyRate` was entered. A team that has none takes it. If the
+            team has another, `hourlyRate` fails the rule `currency`.
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,iso4217' }
         effectiveDate:
           type: string
           format: date

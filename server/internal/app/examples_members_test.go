@@ -10,7 +10,7 @@ func (f *fixture) buildMemberExamples() map[string]example {
 	member := object{
 		"id": uuid.New(), "displayName": "Ed", "role": "staff", "contract": "casual", "weeklyHoursTarget": 8,
 		"fixedDays": []any{1}, "patternId": f.parameters["patternId"], "patternOffsetDays": 0, "worksShifts": true, "rowHidden": false,
-		"hourlyRate": 1260, "effectiveDate": "2027-03-01", "startDate": "2027-01-04", "endDate": "2027-12-31", "phone": "07700 900123",
+		"currency": "EUR", "hourlyRate": 1260, "effectiveDate": "2027-03-01", "startDate": "2027-01-04", "endDate": "2027-12-31", "phone": "07700 900123",
 		"skillNames": []any{"Driver"}, "skillIds": []any{f.parameters["skillId"]}, "rules": object{"maxConsecutiveDays": 4},
 		"shiftLimits": []any{object{"shiftTypeId": f.parameters["shiftTypeId"], "maxCount": 4}},
 	}

@@ -20,6 +20,7 @@ func (f *fixture) buildExamples() map[string]example {
 	maps.Copy(examples, f.buildSkillExamples())
 	maps.Copy(examples, f.buildSpecialDateExamples())
 	maps.Copy(examples, f.buildTeamExamples())
+	maps.Copy(examples, buildTimesheetExamples())
 	maps.Copy(examples, buildWorkingRuleExamples())
 	return examples
 }

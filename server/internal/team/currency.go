@@ -64,3 +64,19 @@ func ConvertAmounts(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, oldCurrenc
 	}
 	return nil
 }
+
+// adoptCurrency gives a team without a currency the one in which a rate was entered, and rejects any other.
+func adoptCurrency(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, rateCurrency *string) error {
+	if rateCurrency == nil {
+		return nil
+	}
+	currency, err := postgres.QueryValue[string](ctx, tx,
+		`UPDATE teams SET currency = COALESCE(currency, $2) WHERE id = $1 RETURNING currency`, teamID, rateCurrency)
+	if err != nil {
+		return fmt.Errorf("store currency of team %s: %w", teamID, err)
+	}
+	if currency != *rateCurrency {
+		return apperror.NewInvalidField("hourlyRate", "currency", currency)
+	}
+	return nil
+}

@@ -77,3 +77,13 @@ func TestNullRemovesTheBudget(t *testing.T) {
 
 	assert.Nil(t, actual.WeeklyBudget)
 }
+
+func TestFirstRateSetsTheCurrencyAndOneInAnotherIsRejected(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	path := team.Path("members", team.Manager.MembershipID)
+	team.Manager.Patch(path, fields{"hourlyRate": 1200, "currency": "JPY"}).RequireStatus(http.StatusOK)
+
+	team.Manager.Patch(path, fields{"hourlyRate": 120000, "currency": "USD"}).RequireFieldError("hourlyRate", "currency")
+
+	assert.Equal(t, "JPY", *apitest.Decode[model.TeamDetail](team.Manager.Get(team.Path()), http.StatusOK).Currency)
+}

@@ -30,6 +30,9 @@ func (s *Service) UpdateMember(ctx context.Context, userID, teamID, membershipID
 		if err := checkShiftLimits(ctx, tx, member, update.ShiftLimits); err != nil {
 			return model.Member{}, err
 		}
+		if err := adoptCurrency(ctx, tx, teamID, update.Currency); err != nil {
+			return model.Member{}, err
+		}
 		updated, err := applyMemberUpdate(ctx, tx, member, update, access.Today())
 		if err != nil {
 			return model.Member{}, err

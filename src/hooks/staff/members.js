@@ -1,6 +1,7 @@
 import { useApiMutation } from '../api/useApiMutation';
 import { useTeamQuery } from '../api/queries';
 import { ROSTER_RESOURCES } from '../roster/rosters';
+import { useCurrency } from '../teams/currency';
 
 // `teams` holds the member count and the user's own role.
 const MEMBER_RESOURCES = ['members', 'colleagues', 'teams'];
@@ -46,12 +47,13 @@ export function useCreateMembers() {
   });
 }
 
-/** `mutate({ id, ...changedFields, expected })` */
+/** `mutate({ id, ...changedFields, expected })`. The team's first rate sets its currency. */
 export function useUpdateMember() {
+  const currency = useCurrency();
   return useApiMutation({
-    request: ({ api, teamId }, { id, ...body }) => api.updateMember(teamId, id, body),
+    request: ({ api, teamId }, { id, ...body }) => api.updateMember(teamId, id, 'hourlyRate' in body ? { ...body, currency } : body),
     // Published rosters show each member's present name.
-    invalidates: [...MEMBER_RESOURCES, 'latestPublications'],
+    invalidates: [...MEMBER_RESOURCES, 'team', 'latestPublications'],
   });
 }
 

@@ -40,7 +40,8 @@ export function useJoinTeam() {
 export function useUpdateTeam() {
   return useApiMutation({
     request: ({ api }, { id, ...body }) => api.updateTeam(id, body),
-    invalidates: ['teams', 'team', ...ROSTER_RESOURCES],
+    // A new currency can change the unit of the members' rates.
+    invalidates: ['teams', 'team', 'members', ...ROSTER_RESOURCES],
   });
 }
 

@@ -1,8 +1,9 @@
+import { minutesInHour } from 'date-fns/constants';
+
 import { sumBy } from '../../utils/collections';
 import { getTermsOnDate } from '../hours/contracts';
-import { findCountedLeave } from '../hours/leaveHours';
 import { listAssignedShifts } from '../roster/rosterContext';
-import { minutesInHour } from 'date-fns/constants';
+import { findLeaveOnDate } from '../rules/conflictRules';
 
 /** True once anyone has, or has had, an hourly rate. Until then the app shows no money. */
 export function hasRates(members) {
@@ -17,7 +18,7 @@ export function hasRates(members) {
  */
 export function listPaidShifts(schedule, shifts) {
   return shifts
-    .filter(({ date }) => !findCountedLeave(schedule, date))
+    .filter(({ date }) => !findLeaveOnDate(schedule.leave, date))
     .map((shift) => {
       const { hourlyRate } = getTermsOnDate(schedule.member, shift.date);
       const cost =

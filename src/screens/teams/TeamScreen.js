@@ -7,10 +7,13 @@ import { UpgradeSheet } from '../../components/billing/UpgradeSheet';
 import { ListCard, ListRow, Screen, SectionHeader } from '../../components/common';
 import { RequestsRow } from '../../components/inbox/RequestsRow';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
+import { PayRows } from '../../components/teams/PayRows';
 import { DeleteTeamRow, LeaveTeamRow } from '../../components/teams/TeamExitRows';
 import { useIsOffline } from '../../hooks/api/useIsOffline';
+import { useMembers } from '../../hooks/staff/members';
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useTeam } from '../../hooks/teams/teams';
+import { hasRates } from '../../scheduling/timesheet/cost';
 import { formatTimeZone } from '../../utils/time/timeZoneOptions';
 
 export function TeamScreen({ navigation }) {
@@ -18,6 +21,7 @@ export function TeamScreen({ navigation }) {
   const isOffline = useIsOffline();
   const cachedTeam = useSelectedTeam();
   const teamQuery = useTeam();
+  const { data: members = [] } = useMembers();
   const [isUpgradeOpen, setIsUpgradeOpen] = useState(false);
   const team = teamQuery.data ?? cachedTeam;
   const handleEdit = () => navigation.navigate('TeamSettings');
@@ -32,6 +36,12 @@ export function TeamScreen({ navigation }) {
       <PlanCard team={team} onUpgrade={() => setIsUpgradeOpen(true)} />
       <ListCard>
         <RequestsRow />
+        <ListRow
+          icon="clipboard-text-clock-outline"
+          title={t('timesheet.title')}
+          subtitle={t('timesheet.hint')}
+          onPress={() => navigation.navigate('Timesheet')}
+        />
         <ListRow
           icon="clock-outline"
           title={t('team.myShifts')}
@@ -60,6 +70,7 @@ export function TeamScreen({ navigation }) {
           onPress={handleEdit}
         />
       </ListCard>
+      {teamQuery.data && hasRates(members) && <PayRows team={team} />}
       <ListCard>
         <LeaveTeamRow team={team} />
         <DeleteTeamRow team={team} />

@@ -6,6 +6,7 @@ import {
   Card,
   DateField,
   ListCard,
+  Note,
   Screen,
   SectionHeader,
   SwitchRow,
@@ -45,7 +46,11 @@ function SpecialDateForm({ title, storedDate, specialDates, shiftTypes }) {
   const { form, isSaving, saveRecord } = useRecordForm({
     record: specialDate,
     defaultValues: {
+<<<<<<< HEAD
       date: storedDate ?? today,
+=======
+      date: today,
+>>>>>>> 7e9f77f (Regenerate code from the contract)
       name: '',
       isPublicHoliday: false,
       countsByShiftTypeId: {},
@@ -61,6 +66,7 @@ function SpecialDateForm({ title, storedDate, specialDates, shiftTypes }) {
   });
   const { control } = form;
   const [date, isPublicHoliday] = useWatch({ control, name: ['date', 'isPublicHoliday'] });
+  const wasPublicHoliday = specialDate?.isPublicHoliday ?? false;
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
   const handleSave = () => saveRecord({ onSuccess: guard.leaveScreen });
 
@@ -72,7 +78,7 @@ function SpecialDateForm({ title, storedDate, specialDates, shiftTypes }) {
           <DeleteButton
             label={t('specialDates.editor.delete')}
             record={{ id: date, name: specialDate.name || formatFullDate(date) }}
-            message={t('specialDates.editor.deleteMessage')}
+            message={t('specialDates.editor.deleteMessage', { context: date < today && wasPublicHoliday ? 'pastHoliday' : undefined })}
             mutation={deleteSpecialDate}
             onDeleted={guard.leaveScreen}
           />
@@ -114,6 +120,9 @@ function SpecialDateForm({ title, storedDate, specialDates, shiftTypes }) {
           onValueChange={(value) => form.setValue('isPublicHoliday', value, { shouldDirty: true })}
         />
       </ListCard>
+      {date < today && isPublicHoliday !== wasPublicHoliday && (
+        <Note tone="warning" message={t('specialDates.editor.correctsTimesheet')} />
+      )}
       <SectionHeader title={t('setup.cover.title')} />
       <SpecialCountsField control={control} date={date} shiftTypes={shiftTypes} />
       <ScreenHint variant="bodySmall">{t('specialDates.editor.note')}</ScreenHint>

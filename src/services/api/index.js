@@ -13,6 +13,7 @@ import { createShiftTypesApi } from './shiftTypes';
 import { createSkillsApi } from './skills';
 import { createSpecialDatesApi } from './specialDates';
 import { createTeamsApi } from './teams';
+import { createTimesheetApi } from './timesheet';
 import { createWorkingRulesApi } from './workingRules';
 
 /** Returns one function for each operation of `openapi.yaml` that the app calls, by `operationId`. */
@@ -33,6 +34,7 @@ export function createApi(clientOptions) {
     ...createSkillsApi(client),
     ...createSpecialDatesApi(client),
     ...createTeamsApi(client),
+    ...createTimesheetApi(client),
     ...createWorkingRulesApi(client),
     getHealth: () => readBody(client.get('/healthz', { isPublic: true })),
   };

@@ -36,9 +36,15 @@ export function formatPublishedAt({ publication, context, timeFormat }) {
   });
 }
 
-/** "Ward-3_2027-03-01_2027-03-07_v2.csv", for the `suffix` ".csv". */
-export function getFileName({ publication, teamName, dates }, suffix) {
+/** "Ward-3_2027-03-01_2027-03-07.csv", for the `suffix` ".csv". */
+export function formatFileName(teamName, { startDate, endDate }, suffix) {
   const words = teamName.match(/[\p{L}\p{N}][\p{L}\p{N}\p{M}]*/gu) ?? [t('common.appName')];
   const prefix = [...words.join('-')].slice(0, FILE_NAME_PREFIX_LENGTH).join('');
-  return `${prefix}_${dates[0]}_${dates.at(-1)}_v${publication.version}${suffix}`;
+  return `${prefix}_${startDate}_${endDate}${suffix}`;
+}
+
+/** "Ward-3_2027-03-01_2027-03-07_v2.pdf", for the `suffix` ".pdf". */
+export function getFileName({ publication, teamName, dates }, suffix) {
+  const range = { startDate: dates[0], endDate: dates.at(-1) };
+  return formatFileName(teamName, range, `_v${publication.version}${suffix}`);
 }

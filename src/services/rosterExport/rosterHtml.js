@@ -3,10 +3,10 @@ import { t } from 'i18next';
 import { lightTheme } from '../../constants/theme';
 import { DAYS_PER_WEEK, isWeekend } from '../../utils/time/dates';
 import { getDayNote } from '../../scheduling/roster/dayNotes';
-import { getAssignedShift, sumAssignedMinutes } from '../../scheduling/roster/rosterContext';
+import { getAssignedShift, listAssignedShifts, sumAssignedMinutes } from '../../scheduling/roster/rosterContext';
 import { formatShortDate } from '../../utils/format/formatDates';
 import { formatMinutesAsHours } from '../../utils/format/formatHours';
-import { formatHeading, formatPublishedAt } from './exportSource';
+import { escapeHtml, paginateItems, renderDocument } from './printDocument';
 
 const MAXIMUM_ROWS_PER_PAGE = 23;
 const MAXIMUM_LARGE_ROWS_PER_PAGE = 13;
@@ -14,32 +14,20 @@ const MAXIMUM_LARGE_ROWS_PER_PAGE = 13;
 /** About how much of a day note fits in the height of one member's row. */
 const NOTE_CHARACTERS_PER_ROW = 36;
 
-/** A longer shift name is set in small type, and wraps after about `SHIFT_NAME_LINE_LENGTH`. */
+/** A longer shift name is set in small type, and wraps like a note, after about `CELL_LINE_LENGTH`. */
 const SHORT_SHIFT_NAME_LENGTH = 10;
-const SHIFT_NAME_LINE_LENGTH = 16;
+const CELL_LINE_LENGTH = 16;
 
-// All text is black and every cell names its shift, so the fills are not needed to read it. iOS
-// ignores the margin of `@page`, so each page is padded instead.
+// All text is black and every cell names its shift, so the fills are not needed to read it.
 const STYLE_SHEET = `
-  @page { size: A4 landscape; margin: 0; }
-  * { box-sizing: border-box; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
-  body { margin: 0; color: #000; font-family: -apple-system, Roboto, Arial, sans-serif; }
-  section { padding: 28px 32px 0; }
-  section + section { page-break-before: always; }
-  header { display: flex; align-items: center; gap: 24px; margin-bottom: 8px; }
-  h1 { flex: 1; margin: 0; font-size: 20px; line-height: 22px; overflow-wrap: anywhere; }
-  header p { margin: 0; font-size: 11px; line-height: 15px; text-align: right; }
-  header b { font-size: 14px; }
-  table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 11px; }
   table.large { font-size: 15px; }
   tr { height: 26px; page-break-inside: avoid; }
   .large tbody tr { height: 44px; }
-  th, td { padding: 0 6px; border: 1px solid #555; line-height: 1.1; text-align: center; }
-  thead th { border-bottom: 2px solid #000; font-size: 1.15em; }
+  th, td { padding: 0 6px; }
+  thead th { font-size: 1.15em; }
   thead th:first-child { width: 22%; }
   thead th:last-child { width: 6.5%; }
   th:first-child { text-align: left; overflow-wrap: anywhere; }
-  th.weekend { background: #ddd; }
   td b, td small { display: block; margin: 0 -5px; overflow-wrap: anywhere; }
   td b.long, td small { font-size: 10px; }
   .large td small { font-size: 11px; line-height: 15px; }
@@ -47,10 +35,6 @@ const STYLE_SHEET = `
   tfoot td { padding: 3px 4px; font-size: 10px; overflow-wrap: anywhere; }
   .large tfoot td { font-size: 12px; }
 `;
-
-function escapeHtml(text) {
-  return text.replace(/[&<>"']/g, (character) => `&#${character.charCodeAt(0)};`);
-}
 
 function splitIntoChunks(items, chunkSize) {
   return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
@@ -62,27 +46,24 @@ function countLines(texts, lineLength) {
   return Math.ceil(Math.max(0, ...texts.map((text) => text.length)) / lineLength);
 }
 
-/** A row has two lines, for a shift's name and its times, and grows when the name wraps. */
-function getRelativeRowHeight(shiftTypes) {
-  const names = shiftTypes.map(({ name }) => name);
-  return Math.max(1, (countLines(names, SHIFT_NAME_LINE_LENGTH) + 1) / 2);
+/** A row has two lines, and grows for a name that wraps, a split shift or a note. */
+function getRelativeRowHeight(shifts) {
+  const lineCounts = shifts.map(
+    ({ shiftType, parts, note }) =>
+      countLines([shiftType.name], CELL_LINE_LENGTH) + parts.length + countLines([note], CELL_LINE_LENGTH),
+  );
+  return Math.max(2, ...lineCounts) / 2;
 }
 
 // WebKit does not repeat a table's header after a page break, so each page is a table of its own.
 function paginateWeek({ context, members }, dates) {
   const notes = dates.map((date) => getDayNote(context.roster, date));
   const noteRowCount = countLines(notes, NOTE_CHARACTERS_PER_ROW);
-  const pageCapacity = Math.floor(
-    (MAXIMUM_ROWS_PER_PAGE - noteRowCount) / getRelativeRowHeight(context.shiftTypes),
+  const pages = paginateItems(members, MAXIMUM_ROWS_PER_PAGE - noteRowCount, ({ id }) =>
+    getRelativeRowHeight(listAssignedShifts(context, id, dates)),
   );
-  const pageCount = Math.ceil(members.length / pageCapacity);
-  const membersPerPage = Math.ceil(members.length / pageCount);
-  return splitIntoChunks(members, membersPerPage).map((pageMembers) => ({
-    dates,
-    notes,
-    members: pageMembers,
-    hasLargeRows: membersPerPage + noteRowCount <= MAXIMUM_LARGE_ROWS_PER_PAGE,
-  }));
+  const hasLargeRows = pages.every(({ size }) => size + noteRowCount <= MAXIMUM_LARGE_ROWS_PER_PAGE);
+  return pages.map(({ items }) => ({ dates, notes, members: items, hasLargeRows }));
 }
 
 function renderHeaderRow(dates) {
@@ -96,11 +77,13 @@ function renderHeaderRow(dates) {
 
 function renderShiftCell(shift, timeFormat) {
   if (!shift) return '<td>–</td>';
-  const { name, start, end, colour } = shift.shiftType;
+  const { name, colour } = shift.shiftType;
+  const lines = shift.parts.map(({ start, end }) => timeFormat.formatTimeRange(start, end));
+  if (shift.note) lines.push(`<i dir="auto">${escapeHtml(shift.note)}</i>`);
   const nameClass = name.length > SHORT_SHIFT_NAME_LENGTH ? 'long' : '';
   return `<td style="background: ${lightTheme.shiftColors[colour].fill}">
     <b class="${nameClass}" dir="auto">${escapeHtml(name)}</b>
-    <small>${timeFormat.formatTimeRange(start, end)}</small>
+    ${lines.map((line) => `<small>${line}</small>`).join('')}
   </td>`;
 }
 
@@ -120,40 +103,22 @@ function renderNotes(notes) {
   return `<tfoot><tr><th>${t('share.pdf.notes')}</th>${noteCells.join('')}<td></td></tr></tfoot>`;
 }
 
-function renderPage(source, { dates, notes, members, hasLargeRows }, pageLabel) {
-  const version = t('share.version', { version: source.publication.version });
-  return `<section>
-    <header>
-      <h1>${escapeHtml(formatHeading(source.teamName, dates))}</h1>
-      <p><b>${version}</b><br>${formatPublishedAt(source)} · ${pageLabel}</p>
-    </header>
-    <table class="${hasLargeRows ? 'large' : ''}">
-      <thead>${renderHeaderRow(dates)}</thead>
-      <tbody>${members.map((member) => renderMemberRow(source, member, dates)).join('')}</tbody>
-      ${renderNotes(notes)}
-    </table>
-  </section>`;
+function renderTable(source, { dates, notes, members, hasLargeRows }) {
+  return `<table class="${hasLargeRows ? 'large' : ''}">
+    <thead>${renderHeaderRow(dates)}</thead>
+    <tbody>${members.map((member) => renderMemberRow(source, member, dates)).join('')}</tbody>
+    ${renderNotes(notes)}
+  </table>`;
 }
 
 /**
- * A document to print on A4 landscape. Each week starts a page, and every page carries the
- * version, the dates and the day notes.
+ * Each week starts a page, and every page carries its dates and day notes.
  *
  * @param {import('./exportSource').ExportSource} source
  */
 export function buildRosterHtml(source) {
-  const weeks = splitIntoChunks(source.dates, DAYS_PER_WEEK);
-  const pages = weeks.flatMap((dates) => paginateWeek(source, dates));
-  const sections = pages.map((page, index) =>
-    renderPage(source, page, t('share.pdf.page', { number: index + 1, total: pages.length })),
-  );
-  return `<!DOCTYPE html>
-<html>
-  <head>
-    <meta charset="utf-8">
-    <title>${escapeHtml(formatHeading(source.teamName, source.dates))}</title>
-    <style>${STYLE_SHEET}</style>
-  </head>
-  <body>${sections.join('')}</body>
-</html>`;
+  const pages = splitIntoChunks(source.dates, DAYS_PER_WEEK)
+    .flatMap((dates) => paginateWeek(source, dates))
+    .map((page) => ({ dates: page.dates, html: renderTable(source, page) }));
+  return renderDocument(source, STYLE_SHEET, pages);
 }

@@ -2,30 +2,32 @@ import { t } from 'i18next';
 
 import { getShortNames } from '../../scheduling/shifts/labels';
 import { getDayNote } from '../../scheduling/roster/dayNotes';
-import { listShiftMembers } from '../../scheduling/roster/rosterContext';
-import { sortShiftTypes } from '../../scheduling/shifts/shifts';
+import { getAssignedShift } from '../../scheduling/roster/rosterContext';
+import { groupBy } from '../../utils/collections';
 import { formatLongDate } from '../../utils/format/formatDates';
 import { formatHeading, formatPublishedAt } from './exportSource';
 
-function listShiftLines({ context, members, timeFormat }, shortNames, date) {
-  return sortShiftTypes(context.shiftTypes).flatMap(({ id, name, start, end }) => {
-    const shiftMembers = listShiftMembers({ ...context, members }, context.getShift(date, id));
-    if (shiftMembers.length === 0) return [];
-    return t('share.text.shift', {
-      name,
-      times: timeFormat.formatTimeRange(start, end),
-      people: shiftMembers.map((member) => shortNames.get(member.id)).join(', '),
-    });
-  });
-}
+function listDayLines({ context, members, timeFormat }, shortNames, date) {
+  const entries = members
+    .map(({ id }) => ({ name: shortNames.get(id), shift: getAssignedShift(context, id, date) }))
+    .filter(({ shift }) => shift)
+    .sort(
+      ({ shift: first }, { shift: second }) =>
+        first.startMinute - second.startMinute ||
+        first.shiftType.name.localeCompare(second.shiftType.name),
+    );
+  const entriesByHeading = groupBy(entries, ({ shift }) =>
+    t('share.text.shift', { name: shift.shiftType.name, times: timeFormat.formatShiftRange(shift) }),
+  );
+  const dayNote = getDayNote(context.roster, date);
 
-function listDayLines(source, shortNames, date) {
-  const shiftLines = listShiftLines(source, shortNames, date);
-  const note = getDayNote(source.context.roster, date);
-  const lines = [formatLongDate(date), ...shiftLines];
-  if (shiftLines.length === 0) lines.push(t('share.text.noShifts'));
-  if (note) lines.push(t('share.text.note', { text: note }));
-  return lines;
+  return [
+    formatLongDate(date),
+    ...[...entriesByHeading].map(([heading, group]) => `${heading}: ${group.map(({ name }) => name).join(', ')}`),
+    entries.length === 0 && t('share.text.noShifts'),
+    ...entries.map(({ name, shift }) => shift.note && t('share.text.shiftNote', { name, text: shift.note })),
+    dayNote && t('share.text.note', { text: dayNote }),
+  ].filter(Boolean);
 }
 
 /**

@@ -1,0 +1,39 @@
+import { assignShifts, captureLoadingAndErrorScenes, captureScene, openTab, pressButton, signInDemoUser, test } from '../support';
+import { openCafe } from '../support/cafeMonth';
+
+async function openTimesheet(page) {
+  await openTab(page, 'Team');
+  await pressButton(page, /Timesheet/);
+}
+
+test('timesheet: a cafe’s month', async ({ openApp }) => {
+  const { team, page } = await openCafe(openApp);
+  await assignShifts(team, team.rosters[4], { Ben: 'OO' });
+  await openTimesheet(page);
+  await captureScene(page, 'empty');
+  await pressButton(page, 'Previous month');
+  await captureScene(page, 'month');
+
+  await pressButton(page, /Ana Silva/);
+  await captureScene(page, 'person');
+  await page.mouse.click(200, 5);
+  await pressButton(page, 'Share timesheet');
+  await captureScene(page, 'share');
+  await pressButton(page, /CSV by person/);
+  await page.getByRole('radio', { name: 'Dates' }).click();
+  await captureScene(page, 'dates');
+});
+
+test('timesheet: a care home, and its budget', async ({ openApp }) => {
+  const { user, team } = await signInDemoUser('nadia', 'Elm House');
+  const page = await openApp(user, team);
+  await captureLoadingAndErrorScenes(page, 'month', '**/published-shifts*', () => openTimesheet(page));
+  await page.getByRole('radio', { name: 'Week' }).click();
+  await captureScene(page, 'week');
+
+  await pressButton(page, 'Back');
+  await captureScene(page, 'team');
+  await pressButton(page, /Weekly budget/);
+  await page.getByLabel('Budget for a week').fill('9,500');
+  await captureScene(page, 'budget');
+});

@@ -1,0 +1,40 @@
+import { readFile } from 'node:fs/promises';
+
+import { expect, openTab, pressButton, startTapCounter, test } from './support';
+import { openCafe } from './support/cafeMonth';
+
+async function readExpectedCsv(fileName) {
+  const text = await readFile(`e2e/testdata/${fileName}`, 'utf8');
+  return `\uFEFF${text.trimEnd().replace(/\r?\n/g, '\r\n')}`;
+}
+
+async function shareCsv(page, formatName) {
+  await pressButton(page, 'Share timesheet');
+  await page.getByRole('button', { name: formatName }).click();
+  const item = await page.waitForFunction(() => window.evenrotaStandIns.sharing.sharedItems.pop());
+  return (await item.jsonValue()).content;
+}
+
+test('a cafe’s month is right on screen and in both files, the first within 5 taps', async ({ openApp }) => {
+  const { page } = await openCafe(openApp);
+  const readTapCount = await startTapCounter(page);
+
+  await openTab(page, 'Team');
+  await pressButton(page, /Timesheet/);
+  await pressButton(page, 'Previous month');
+  const personCsv = await shareCsv(page, 'CSV by person');
+  const tapCount = await readTapCount();
+  const shiftCsv = await shareCsv(page, 'CSV by shift');
+
+  expect(tapCount).toBeLessThanOrEqual(5);
+  expect(personCsv).toBe(await readExpectedCsv('cafeMonthPeople.csv'));
+  expect(shiftCsv).toBe(await readExpectedCsv('cafeMonthShifts.csv'));
+  await expect(page.getByLabel('Rostered hours, 303.75 h')).toBeVisible();
+  await expect(page.getByLabel('Cost, £4,014')).toBeVisible();
+  await expect(page.getByRole('button', { name: /\d shifts/ })).toHaveText([
+    /Ana Silva.*13 shifts · 30 h annual leave · 0.75 h under contract.*96.75 h.*£1,260/,
+    /Ben Carter.*9 shifts · 8 h sick · 0.5 h under contract.*71.5 h.*£858/,
+    /Cleo Marsh.*14 shifts · \+1 h clock change · 14 nights.*113 h.*£1,639/,
+    /Dev Patel.*Has left · 3 shifts.*22.5 h.*£257/,
+  ]);
+});

@@ -1,0 +1,53 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { isDuty } from '../../scheduling/fairness/duties';
+import { formatRoundedMoney } from '../../utils/format/formatMoney';
+import { Avatar, ListRow, ToneText } from '../common';
+import { describeBalance, describeClockChange, formatTotalHours, listLeaveTexts } from './timesheetText';
+
+const MAXIMUM_DETAIL_COUNT = 3;
+
+/** One person's hours and cost, with what stands out about them. */
+export function TimesheetRow({ timesheet, row, onPress }) {
+  const { t } = useTranslation();
+  const { member, paidShifts, clockChangeMinutes, isRateMissing } = row;
+  const nightCount = paidShifts.filter(({ shift }) => isDuty(shift, 'night')).length;
+  // Everyone is under contract while some days are not published.
+  const showsBalance =
+    timesheet.unpublishedDayCount === 0 && row.targetMinutes > 0 && row.balanceMinutes !== 0;
+  const details = [
+    !member.active && t('timesheet.hasLeft'),
+    t('timesheet.shiftCount', { count: paidShifts.length }),
+    ...listLeaveTexts(row),
+    clockChangeMinutes !== 0 && describeClockChange(clockChangeMinutes),
+    nightCount > 0 && t('timesheet.nightCount', { count: nightCount }),
+    showsBalance && describeBalance(row),
+  ];
+
+  return (
+    <ListRow
+      leading={<Avatar name={member.displayName} />}
+      title={member.displayName}
+      subtitle={details.filter(Boolean).slice(0, MAXIMUM_DETAIL_COUNT).join(' · ')}
+      trailing={
+        <View style={styles.figures}>
+          <ToneText variant="titleMedium" tone="neutral">
+            {formatTotalHours(row.paidMinutes)}
+          </ToneText>
+          {timesheet.hasRates && (
+            <ToneText tone={isRateMissing ? 'warning' : 'muted'}>
+              {isRateMissing ? t('timesheet.noRate') : formatRoundedMoney(row.cost, timesheet.currency)}
+            </ToneText>
+          )}
+        </View>
+      }
+      showsChevron={false}
+      onPress={onPress}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { alignItems: 'flex-end' },
+});

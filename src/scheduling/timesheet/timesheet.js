@@ -1,0 +1,95 @@
+// Every figure is a sum of whole numbers over dates, so adjoining ranges add up to their union.
+import { groupBy, sumBy } from '../../utils/collections';
+import { countDaysBetween, listDates } from '../../utils/time/dates';
+import { isDuty } from '../fairness/duties';
+import { getDueHours } from '../hours/dueHours';
+import { findCountedLeave } from '../hours/leaveHours';
+import { createShift } from '../shifts/shifts';
+import { getTotalCost, hasRates, listPaidShifts, sumCosts } from './cost';
+
+/** @typedef {ReturnType<typeof buildTimesheet>} Timesheet */
+/** @typedef {ReturnType<typeof buildRow>} TimesheetRow */
+
+const LEAVE_TYPES = ['annual', 'sick', 'other'];
+
+const mapLeaveTypes = (getValue) =>
+  Object.fromEntries(LEAVE_TYPES.map((type) => [type, getValue(type)]));
+
+const hasHours = (row) => row.paidShifts.length > 0 || row.leaveMinutes > 0;
+
+const countDays = ({ startDate, endDate }) => countDaysBetween(startDate, endDate) + 1;
+
+/**
+ * @param {import('../../services/api/schema').ShiftGroup} group
+ * @returns {import('../shifts/shifts').Shift}
+ */
+export function createGroupShift({ date, timeZone, note, isPublicHoliday, membershipIds, ...shiftType }) {
+  return { ...createShift(date, shiftType, timeZone), note, isPublicHoliday };
+}
+
+/** Returns the minutes that a clock change adds to `shift`: negative when the clocks go forward. */
+export function getClockChangeMinutes(shift) {
+  return shift.elapsedMinutes - shift.minutes;
+}
+
+function buildRow(schedule, shifts, dates) {
+  const paidShifts = listPaidShifts(schedule, shifts);
+  const sumMinutes = (isCounted) =>
+    sumBy(paidShifts, ({ shift }) => (isCounted(shift) ? shift.elapsedMinutes : 0));
+  const paidMinutes = sumMinutes(() => true);
+  const countedLeave = dates.flatMap((date) => findCountedLeave(schedule, date) ?? []);
+  const { targetMinutes, leaveMinutes } = getDueHours(schedule, dates);
+
+  return {
+    member: schedule.member,
+    paidShifts,
+    paidMinutes,
+    nightMinutes: sumMinutes((shift) => isDuty(shift, 'night')),
+    weekendMinutes: sumMinutes((shift) => isDuty(shift, 'weekend')),
+    holidayMinutes: sumMinutes((shift) => shift.isPublicHoliday),
+    clockChangeMinutes: sumBy(paidShifts, ({ shift }) => getClockChangeMinutes(shift)),
+    leaveMinutes,
+    leaveMinutesByType: mapLeaveTypes((type) =>
+      sumBy(countedLeave, ({ entry, minutes }) => (entry.type === type ? minutes : 0)),
+    ),
+    targetMinutes,
+    balanceMinutes: paidMinutes + leaveMinutes - targetMinutes,
+    ...sumCosts(paidShifts),
+  };
+}
+
+/**
+ * Returns a row, in name order, for each of `members` who has a shift or leave in `range`, or had
+ * joined by then with a contract. A shift counts in full on the date on which it starts.
+ */
+export function buildTimesheet({ range, members, leave, shiftGroups, rosterPeriods }) {
+  const dates = listDates(range.startDate, countDays(range));
+  const leaveByMemberId = groupBy(leave, (entry) => entry.membershipId);
+  const shiftsByMemberId = new Map(members.map(({ id }) => [id, []]));
+  for (const group of shiftGroups) {
+    const shift = createGroupShift(group);
+    group.membershipIds.forEach((id) => shiftsByMemberId.get(id).push(shift));
+  }
+
+  const rows = members
+    .map((member) => {
+      const schedule = { member, leave: leaveByMemberId.get(member.id) ?? [] };
+      return buildRow(schedule, shiftsByMemberId.get(member.id), dates);
+    })
+    .filter((row) => hasHours(row) || (row.targetMinutes > 0 && row.member.joinedOn <= range.endDate))
+    .sort((first, second) => first.member.displayName.localeCompare(second.member.displayName));
+  const publishedPeriods = rosterPeriods.filter((period) => period.isPublished);
+
+  return {
+    range,
+    rows,
+    isEmpty: !rows.some(hasHours),
+    paidMinutes: sumBy(rows, (row) => row.paidMinutes),
+    leaveMinutesByType: mapLeaveTypes((type) => sumBy(rows, (row) => row.leaveMinutesByType[type])),
+    hasBreaks: shiftGroups.some((group) => group.breakMinutes > 0),
+    hasRates: hasRates(members),
+    ...getTotalCost(rows),
+    changedPeriods: rosterPeriods.filter((period) => period.unpublishedChangeCount > 0),
+    unpublishedDayCount: dates.length - sumBy(publishedPeriods, countDays),
+  };
+}
