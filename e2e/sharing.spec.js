@@ -1,24 +1,29 @@
-import { createRoster, createTeam, expect, pressButton, publishRoster, test } from './support';
+import { listDates } from '../src/utils/time/dates';
+import { addDayNote, createRoster, createTeam, expect, pressButton, publishRoster, test } from './support';
 
-/** Publishes a roster of people with awkward names, and returns what sharing it hands to the phone. */
-async function sharePdf(openApp) {
+/** Returns the document that sharing the roster in the format `formatName` hands to the phone. */
+async function shareHtml(page, formatName) {
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Share published version');
+  await page.getByRole('button', { name: formatName }).click();
+  const html = await page.waitForFunction(() => window.evenrotaStandIns.sharing.sharedItems[0]?.html);
+  return html.jsonValue();
+}
+
+async function shareAwkwardNames(openApp) {
   const team = await createTeam({ nameOnlyNames: ['Zoë "Zo" Šimek, RN', '=1+1', '<b>Ben</b>'] });
   const rows = { Zoë: 'N', '=1+1': 'M', '<b>Ben</b>': 'M' };
   await publishRoster(team, await createRoster(team, { weeks: 2, rows }));
-  const page = await openApp(team.manager, team);
+  return shareHtml(await openApp(team.manager, team), 'PDF for the wall');
+}
 
-  await pressButton(page, 'More options');
-  await pressButton(page, 'Share published version');
-  await page.getByRole('button', { name: 'PDF for the wall' }).click();
-
-  const sharedItem = await page.waitForFunction(
-    () => window.evenrotaStandIns.sharing.sharedItems[0],
-  );
-  return sharedItem.jsonValue();
+function listPageSizes(pdf) {
+  const mediaBoxes = [...pdf.toString('latin1').matchAll(/\/MediaBox \[0 0 (\S+) (\S+)\]/g)];
+  return mediaBoxes.map(([, width, height]) => [width, height].map(Math.round));
 }
 
 test('the PDF shows every name as it was typed', async ({ openApp, page }) => {
-  const { html } = await sharePdf(openApp);
+  const html = await shareAwkwardNames(openApp);
 
   await page.setContent(html);
 
@@ -31,15 +36,31 @@ test('the PDF shows every name as it was typed', async ({ openApp, page }) => {
 });
 
 test('the PDF prints one A4 landscape page a week', async ({ openApp, page }) => {
-  const { html } = await sharePdf(openApp);
+  const html = await shareAwkwardNames(openApp);
   await page.setContent(html);
 
   const pdf = await page.pdf({ preferCSSPageSize: true });
 
-  const mediaBoxes = [...pdf.toString('latin1').matchAll(/\/MediaBox \[0 0 (\S+) (\S+)\]/g)];
-  const pageSizes = mediaBoxes.map(([, width, height]) => [width, height].map(Math.round));
-  expect(pageSizes).toEqual([
+  expect(listPageSizes(pdf)).toEqual([
     [842, 595],
     [842, 595],
   ]);
+});
+
+test('the one-page PDF holds four weeks of 30 people', async ({ openApp, page }, testInfo) => {
+  const names = Array.from({ length: 29 }, (_, index) => `Nurse${index + 1}`);
+  const team = await createTeam({ nameOnlyNames: names.map((name) => name.padEnd(60, ' Lee')) });
+  const rows = Object.fromEntries(
+    names.map((name, index) => [name, 'MMEENN---'.slice(index % 9).padEnd(28, 'MMEENN---')]),
+  );
+  const roster = await createRoster(team, { weeks: 4, rows });
+  for (const date of listDates(roster.startDate, 5)) {
+    await addDayNote(team, roster, date, 'Inspection'.padEnd(200, ' and fire drill'));
+  }
+  await publishRoster(team, roster);
+  await page.setContent(await shareHtml(await openApp(team.manager, team), 'One-page PDF'));
+
+  const pdf = await page.pdf({ preferCSSPageSize: true, path: testInfo.outputPath('month.pdf') });
+
+  expect(listPageSizes(pdf)).toEqual([[842, 595]]);
 });

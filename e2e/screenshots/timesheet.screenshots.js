@@ -37,3 +37,17 @@ test('timesheet: a care home, and its budget', async ({ openApp }) => {
   await page.getByLabel('Budget for a week').fill('9,500');
   await captureScene(page, 'budget');
 });
+
+test('timesheet: the care home’s one-page PDF', async ({ openApp }) => {
+  const { user, team } = await signInDemoUser('nadia', 'Elm House');
+  const page = await openApp(user, team);
+  await pressButton(page, 'More options');
+  await pressButton(page, 'Share published version');
+  await captureScene(page, 'share-roster');
+  await pressButton(page, /One-page PDF/);
+  const html = await page.waitForFunction(() => window.evenrotaStandIns.sharing.sharedItems[0]?.html);
+
+  const printPage = await page.context().newPage();
+  await printPage.setContent(await html.jsonValue());
+  await printPage.pdf({ preferCSSPageSize: true, path: 'screenshots/timesheet/month.pdf' });
+});

@@ -46,11 +46,7 @@ function SpecialDateForm({ title, storedDate, specialDates, shiftTypes }) {
   const { form, isSaving, saveRecord } = useRecordForm({
     record: specialDate,
     defaultValues: {
-<<<<<<< HEAD
       date: storedDate ?? today,
-=======
-      date: today,
->>>>>>> 7e9f77f (Regenerate code from the contract)
       name: '',
       isPublicHoliday: false,
       countsByShiftTypeId: {},
