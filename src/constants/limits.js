@@ -13,4 +13,6 @@ export const LIMITS = {
   requiredCount: 200,
   cycleDays: 84,
   rosterWeeks: 4,
+  hourlyRate: 100_000_000,
+  weeklyBudget: 1_000_000_000_000,
 };

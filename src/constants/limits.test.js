@@ -21,6 +21,8 @@ test('every limit equals the one in openapi.yaml', () => {
     requiredCount: getProperty('ShiftTypeUpdate', 'requiredCounts').items.maximum,
     cycleDays: getProperty('PatternCreation', 'cycle').maxItems,
     rosterWeeks: getProperty('RosterCreation', 'weeks').maximum,
+    hourlyRate: getProperty('MemberUpdate', 'hourlyRate').maximum,
+    weeklyBudget: getProperty('TeamUpdate', 'weeklyBudget').maximum,
   });
 });
 

@@ -21,7 +21,9 @@ import { ShiftTypeEditorScreen } from '../screens/setup/ShiftTypeEditorScreen';
 import { AddStaffScreen } from '../screens/staff/AddStaffScreen';
 import { OwnLimitsScreen } from '../screens/staff/OwnLimitsScreen';
 import { StaffDetailScreen } from '../screens/staff/StaffDetailScreen';
+import { PaySettingScreen } from '../screens/teams/PaySettingScreen';
 import { TeamSettingsScreen } from '../screens/teams/TeamSettingsScreen';
+import { TimesheetScreen } from '../screens/timesheet/TimesheetScreen';
 import { SkillEditorScreen } from '../screens/workplace/SkillEditorScreen';
 import { SkillsScreen } from '../screens/workplace/SkillsScreen';
 import { SpecialDateEditorScreen } from '../screens/workplace/SpecialDateEditorScreen';
@@ -54,6 +56,8 @@ export const TEAM_ROUTES = [
   { name: 'OwnLimits', component: OwnLimitsScreen },
   { name: 'StaffDetail', component: StaffDetailScreen },
   { name: 'TeamSettings', component: TeamSettingsScreen },
+  { name: 'PaySetting', component: PaySettingScreen },
+  { name: 'Timesheet', component: TimesheetScreen },
   { name: 'SkillEditor', component: SkillEditorScreen },
   { name: 'Skills', component: SkillsScreen },
   { name: 'SpecialDateEditor', component: SpecialDateEditorScreen },

@@ -29,7 +29,7 @@ func (t *teamSeeder) addProfiles(profiles []profile) {
 		if p.member != t.manager {
 			t.admitMember(p.member)
 		}
-		update := model.MemberUpdate{Contract: &p.contract, WeeklyHoursTarget: &p.weeklyHoursTarget}
+		update := model.MemberUpdate{Contract: &p.contract, WeeklyHoursTarget: &p.weeklyHoursTarget, Currency: new("GBP")}
 		update.HourlyRate.Set(p.hourlyRate)
 		// Ofcom reserves 07700 900000 to 900999 for fiction.
 		update.Phone.Set(fmt.Sprintf("07700 9001%02d", index))

@@ -25,4 +25,5 @@ export { default as shift } from './shift.json';
 export { default as staff } from './staff.json';
 export { default as team } from './team.json';
 export { default as teams } from './teams.json';
+export { default as timesheet } from './timesheet.json';
 export { default as workingRules } from './workingRules.json';

@@ -4,6 +4,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TextInput } from 'react-native-paper';
 
+import { LIMITS } from '../../../constants/limits';
 import {
   formatMoney,
   formatPlainAmount,
@@ -13,14 +14,13 @@ import { parseMoney } from '../../../utils/money';
 import { OutlinedInput } from './OutlinedInput';
 
 const EXAMPLE_AMOUNT = 1260;
-const MAXIMUM_HOURLY_RATE = 100_000_000;
 
 /** A field whose form value is an amount in the minor unit of `currency`. Blank text stands for null. */
 export function MoneyField({
   control,
   name,
   currency,
-  maximum = MAXIMUM_HOURLY_RATE,
+  maximum = LIMITS.hourlyRate,
   ...inputProps
 }) {
   const { t } = useTranslation();
