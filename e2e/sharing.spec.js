@@ -1,12 +1,22 @@
 import { listDates } from '../src/utils/time/dates';
-import { addDayNote, createRoster, createTeam, expect, pressButton, publishRoster, test } from './support';
+import {
+  addDayNote,
+  createRoster,
+  createTeam,
+  expect,
+  pressButton,
+  publishRoster,
+  test,
+} from './support';
 
 /** Returns the document that sharing the roster in the format `formatName` hands to the phone. */
 async function shareHtml(page, formatName) {
   await pressButton(page, 'More options');
   await pressButton(page, 'Share published version');
   await page.getByRole('button', { name: formatName }).click();
-  const html = await page.waitForFunction(() => window.evenrotaStandIns.sharing.sharedItems[0]?.html);
+  const html = await page.waitForFunction(
+    () => window.evenrotaStandIns.sharing.sharedItems[0]?.html,
+  );
   return html.jsonValue();
 }
 

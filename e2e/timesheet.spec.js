@@ -15,7 +15,9 @@ async function shareCsv(page, formatName) {
   return (await item.jsonValue()).content;
 }
 
-test('a cafe’s month is right on screen and in both files, the first within 5 taps', async ({ openApp }) => {
+test('a cafe’s month is right on screen and in both files, the first within 5 taps', async ({
+  openApp,
+}) => {
   const { page } = await openCafe(openApp);
   const readTapCount = await startTapCounter(page);
 

@@ -39,7 +39,10 @@ function createMembers({ members, skills }, { parameters, body }) {
 }
 
 /** Unlike the server, it takes every change of terms to be the latest, and in effect today. */
-function updateMember({ members, teams }, { parameters, body: { effectiveDate, currency, ...update } }) {
+function updateMember(
+  { members, teams },
+  { parameters, body: { effectiveDate, currency, ...update } },
+) {
   if (currency) findRecord(teams, parameters.teamId).currency ??= currency;
   const member = updateRecord(findRecord(members, parameters.membershipId), update);
   const { weeklyHoursTarget, fixedDays, hourlyRate } = member;

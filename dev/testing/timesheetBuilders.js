@@ -11,7 +11,16 @@ export function listShiftGroups(context, range) {
       const { timeZone, start, end, breakMinutes, breakStart, note, isPublicHoliday } = shift;
       const { name, label, colour, category } = shift.shiftType;
       const times = { date, timeZone, start, end, breakMinutes, breakStart };
-      return { ...times, name, label, colour, category, note, isPublicHoliday, membershipIds: [membershipId] };
+      return {
+        ...times,
+        name,
+        label,
+        colour,
+        category,
+        note,
+        isPublicHoliday,
+        membershipIds: [membershipId],
+      };
     });
 }
 

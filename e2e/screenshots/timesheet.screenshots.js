@@ -1,4 +1,12 @@
-import { assignShifts, captureLoadingAndErrorScenes, captureScene, openTab, pressButton, signInDemoUser, test } from '../support';
+import {
+  assignShifts,
+  captureLoadingAndErrorScenes,
+  captureScene,
+  openTab,
+  pressButton,
+  signInDemoUser,
+  test,
+} from '../support';
 import { openCafe } from '../support/cafeMonth';
 
 async function openTimesheet(page) {
@@ -27,7 +35,9 @@ test('timesheet: a cafe’s month', async ({ openApp }) => {
 test('timesheet: a care home, and its budget', async ({ openApp }) => {
   const { user, team } = await signInDemoUser('nadia', 'Elm House');
   const page = await openApp(user, team);
-  await captureLoadingAndErrorScenes(page, 'month', '**/published-shifts*', () => openTimesheet(page));
+  await captureLoadingAndErrorScenes(page, 'month', '**/published-shifts*', () =>
+    openTimesheet(page),
+  );
   await page.getByRole('radio', { name: 'Week' }).click();
   await captureScene(page, 'week');
 
@@ -45,7 +55,9 @@ test('timesheet: the care home’s one-page PDF', async ({ openApp }) => {
   await pressButton(page, 'Share published version');
   await captureScene(page, 'share-roster');
   await pressButton(page, /One-page PDF/);
-  const html = await page.waitForFunction(() => window.evenrotaStandIns.sharing.sharedItems[0]?.html);
+  const html = await page.waitForFunction(
+    () => window.evenrotaStandIns.sharing.sharedItems[0]?.html,
+  );
 
   const printPage = await page.context().newPage();
   await printPage.setContent(await html.jsonValue());

@@ -43,7 +43,12 @@ export function ShareRosterSheet({ publication, onDismiss }) {
   const formats = [
     { id: 'text', icon: 'message-text-outline', colour: 'sky', shareContent: shareText },
     { id: 'pdf', icon: 'printer-outline', colour: 'coral', shareContent: shareWeeks },
-    hasSeveralWeeks && { id: 'month', icon: 'calendar-month-outline', colour: 'green', shareContent: shareMonth },
+    hasSeveralWeeks && {
+      id: 'month',
+      icon: 'calendar-month-outline',
+      colour: 'green',
+      shareContent: shareMonth,
+    },
   ]
     .filter(Boolean)
     .map((format) => ({

@@ -20,7 +20,8 @@ export function PayRows({ team: { weeklyBudget = null } }) {
       onPress={() => navigation.navigate('PaySetting', { setting })}
     />
   );
-  const budgetText = weeklyBudget === null ? t('team.pay.noBudget') : formatMoney(weeklyBudget, currency);
+  const budgetText =
+    weeklyBudget === null ? t('team.pay.noBudget') : formatMoney(weeklyBudget, currency);
 
   return (
     <ListCard>

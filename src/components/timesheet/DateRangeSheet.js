@@ -22,10 +22,19 @@ export function DateRangeSheet({ range, onSubmit, onDismiss }) {
   return (
     <Sheet
       title={t('timesheet.dates.title')}
-      footer={<Button onPress={handleSubmit((values) => onSubmit(values))}>{t('timesheet.dates.show')}</Button>}
+      footer={
+        <Button onPress={handleSubmit((values) => onSubmit(values))}>
+          {t('timesheet.dates.show')}
+        </Button>
+      }
       onDismiss={onDismiss}
     >
-      <DateField control={control} name="startDate" label={t('timesheet.dates.start')} rules={{ deps: 'endDate' }} />
+      <DateField
+        control={control}
+        name="startDate"
+        label={t('timesheet.dates.start')}
+        rules={{ deps: 'endDate' }}
+      />
       <DateField
         control={control}
         name="endDate"

@@ -68,16 +68,25 @@ export function MemberHoursSheet({ timesheet, row, onDismiss }) {
       onDismiss={onDismiss}
     >
       <View style={styles.lines}>
-        <FigureLine label={t('timesheet.columns.paidHours')} value={formatTotalHours(row.paidMinutes)} />
+        <FigureLine
+          label={t('timesheet.columns.paidHours')}
+          value={formatTotalHours(row.paidMinutes)}
+        />
         {Object.entries(minutesByColumn)
           .filter(([, minutes]) => minutes > 0)
           .map(([column, minutes]) => (
-            <FigureLine key={column} label={t(`timesheet.columns.${column}`)} value={formatTotalHours(minutes)} />
+            <FigureLine
+              key={column}
+              label={t(`timesheet.columns.${column}`)}
+              value={formatTotalHours(minutes)}
+            />
           ))}
         {timesheet.hasRates && (
           <FigureLine
             label={t('timesheet.cost')}
-            value={row.isRateMissing ? t('timesheet.noRate') : formatMoney(row.cost, timesheet.currency)}
+            value={
+              row.isRateMissing ? t('timesheet.noRate') : formatMoney(row.cost, timesheet.currency)
+            }
           />
         )}
       </View>

@@ -44,7 +44,8 @@ export function PeriodPicker({ period, onChange }) {
     onChange({ unit: 'dates', range: newRange });
   }
 
-  const stepPeriod = (offset) => onChange({ unit, range: getPeriodRange(unit, range.startDate, offset) });
+  const stepPeriod = (offset) =>
+    onChange({ unit, range: getPeriodRange(unit, range.startDate, offset) });
 
   return (
     <View>
@@ -62,13 +63,25 @@ export function PeriodPicker({ period, onChange }) {
         </Touchable>
       ) : (
         <View style={styles.row}>
-          <IconButton icon="chevron-left" label={t(`timesheet.previous.${unit}`)} onPress={() => stepPeriod(-1)} />
+          <IconButton
+            icon="chevron-left"
+            label={t(`timesheet.previous.${unit}`)}
+            onPress={() => stepPeriod(-1)}
+          />
           {label}
-          <IconButton icon="chevron-right" label={t(`timesheet.next.${unit}`)} onPress={() => stepPeriod(1)} />
+          <IconButton
+            icon="chevron-right"
+            label={t(`timesheet.next.${unit}`)}
+            onPress={() => stepPeriod(1)}
+          />
         </View>
       )}
       {isChoosingDates && (
-        <DateRangeSheet range={range} onSubmit={handleDatesSubmit} onDismiss={() => setIsChoosingDates(false)} />
+        <DateRangeSheet
+          range={range}
+          onSubmit={handleDatesSubmit}
+          onDismiss={() => setIsChoosingDates(false)}
+        />
       )}
     </View>
   );

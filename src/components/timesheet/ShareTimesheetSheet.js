@@ -31,7 +31,11 @@ export function ShareTimesheetSheet({ timesheet, onDismiss }) {
   }));
 
   return (
-    <Sheet title={t('timesheet.share')} subtitle={formatDateRange(range.startDate, range.endDate)} onDismiss={onDismiss}>
+    <Sheet
+      title={t('timesheet.share')}
+      subtitle={formatDateRange(range.startDate, range.endDate)}
+      onDismiss={onDismiss}
+    >
       <ExportFormatList formats={formats} onShared={onDismiss} />
     </Sheet>
   );

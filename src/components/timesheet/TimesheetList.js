@@ -23,7 +23,11 @@ export function TimesheetList({ timesheet, refreshControl }) {
         keyExtractor={(row) => row.member.id}
         renderItem={({ item: row, index }) => (
           <ListCardItem index={index} count={rows.length}>
-            <TimesheetRow timesheet={timesheet} row={row} onPress={() => setOpenMemberId(row.member.id)} />
+            <TimesheetRow
+              timesheet={timesheet}
+              row={row}
+              onPress={() => setOpenMemberId(row.member.id)}
+            />
           </ListCardItem>
         )}
         ListHeaderComponent={
@@ -43,7 +47,11 @@ export function TimesheetList({ timesheet, refreshControl }) {
         contentContainerStyle={styles.content}
       />
       {openRow && (
-        <MemberHoursSheet timesheet={timesheet} row={openRow} onDismiss={() => setOpenMemberId(null)} />
+        <MemberHoursSheet
+          timesheet={timesheet}
+          row={openRow}
+          onDismiss={() => setOpenMemberId(null)}
+        />
       )}
     </>
   );

@@ -18,7 +18,9 @@ export function TimesheetNotes({ timesheet }) {
   return (
     <>
       {changeCount > 0 && (
-        <Touchable onPress={() => navigation.navigate('Review', { rosterId: changedPeriods[0].rosterId })}>
+        <Touchable
+          onPress={() => navigation.navigate('Review', { rosterId: changedPeriods[0].rosterId })}
+        >
           <Note
             tone="warning"
             icon="pencil"
@@ -35,7 +37,10 @@ export function TimesheetNotes({ timesheet }) {
         />
       )}
       {unpublishedDayCount > 0 && !timesheet.isEmpty && (
-        <Note tone="muted" message={t('timesheet.unpublishedDays', { count: unpublishedDayCount })} />
+        <Note
+          tone="muted"
+          message={t('timesheet.unpublishedDays', { count: unpublishedDayCount })}
+        />
       )}
     </>
   );

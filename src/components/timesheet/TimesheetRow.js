@@ -4,7 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { isDuty } from '../../scheduling/fairness/duties';
 import { formatRoundedMoney } from '../../utils/format/formatMoney';
 import { Avatar, ListRow, ToneText } from '../common';
-import { describeBalance, describeClockChange, formatTotalHours, listLeaveTexts } from './timesheetText';
+import {
+  describeBalance,
+  describeClockChange,
+  formatTotalHours,
+  listLeaveTexts,
+} from './timesheetText';
 
 const MAXIMUM_DETAIL_COUNT = 3;
 
@@ -37,7 +42,9 @@ export function TimesheetRow({ timesheet, row, onPress }) {
           </ToneText>
           {timesheet.hasRates && (
             <ToneText tone={isRateMissing ? 'warning' : 'muted'}>
-              {isRateMissing ? t('timesheet.noRate') : formatRoundedMoney(row.cost, timesheet.currency)}
+              {isRateMissing
+                ? t('timesheet.noRate')
+                : formatRoundedMoney(row.cost, timesheet.currency)}
             </ToneText>
           )}
         </View>

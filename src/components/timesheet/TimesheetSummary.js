@@ -27,7 +27,11 @@ export function TimesheetSummary({ timesheet }) {
       <View style={styles.figures}>
         <Figure label={t('timesheet.hours')} value={formatTotalHours(paidMinutes)} />
         {hasRates && (
-          <Figure label={t('timesheet.cost')} value={formatRoundedMoney(cost, currency)} style={styles.cost} />
+          <Figure
+            label={t('timesheet.cost')}
+            value={formatRoundedMoney(cost, currency)}
+            style={styles.cost}
+          />
         )}
       </View>
       {details.length > 0 && (

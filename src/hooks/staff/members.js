@@ -51,7 +51,8 @@ export function useCreateMembers() {
 export function useUpdateMember() {
   const currency = useCurrency();
   return useApiMutation({
-    request: ({ api, teamId }, { id, ...body }) => api.updateMember(teamId, id, 'hourlyRate' in body ? { ...body, currency } : body),
+    request: ({ api, teamId }, { id, ...body }) =>
+      api.updateMember(teamId, id, 'hourlyRate' in body ? { ...body, currency } : body),
     // Published rosters show each member's present name.
     invalidates: [...MEMBER_RESOURCES, 'team', 'latestPublications'],
   });

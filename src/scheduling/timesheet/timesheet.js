@@ -23,7 +23,14 @@ const countDays = ({ startDate, endDate }) => countDaysBetween(startDate, endDat
  * @param {import('../../services/api/schema').ShiftGroup} group
  * @returns {import('../shifts/shifts').Shift}
  */
-export function createGroupShift({ date, timeZone, note, isPublicHoliday, membershipIds, ...shiftType }) {
+export function createGroupShift({
+  date,
+  timeZone,
+  note,
+  isPublicHoliday,
+  membershipIds,
+  ...shiftType
+}) {
   return { ...createShift(date, shiftType, timeZone), note, isPublicHoliday };
 }
 
@@ -76,7 +83,9 @@ export function buildTimesheet({ range, members, leave, shiftGroups, rosterPerio
       const schedule = { member, leave: leaveByMemberId.get(member.id) ?? [] };
       return buildRow(schedule, shiftsByMemberId.get(member.id), dates);
     })
-    .filter((row) => hasHours(row) || (row.targetMinutes > 0 && row.member.joinedOn <= range.endDate))
+    .filter(
+      (row) => hasHours(row) || (row.targetMinutes > 0 && row.member.joinedOn <= range.endDate),
+    )
     .sort((first, second) => first.member.displayName.localeCompare(second.member.displayName));
   const publishedPeriods = rosterPeriods.filter((period) => period.isPublished);
 

@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 
-import { buildLeave, buildMember, buildShiftType, NIGHT } from '../../../dev/testing/schedulingBuilders';
+import {
+  buildLeave,
+  buildMember,
+  buildShiftType,
+  NIGHT,
+} from '../../../dev/testing/schedulingBuilders';
 import { buildTestTimesheet } from '../../../dev/testing/timesheetBuilders';
 import { sumBy } from '../../utils/collections';
 import { listDates } from '../../utils/time/dates';
@@ -49,10 +54,21 @@ function listFigures({ row, leave, holidayIndex, endDate, terms }, startIndex, e
     specialDates: [{ date: DATES[holidayIndex], isPublicHoliday: true }],
     leave,
   });
-  const names = ['paid', 'night', 'weekend', 'holiday', 'clockChange', 'leave', 'target', 'balance'];
+  const names = [
+    'paid',
+    'night',
+    'weekend',
+    'holiday',
+    'clockChange',
+    'leave',
+    'target',
+    'balance',
+  ];
   return [
     ...names.map((name) => sumBy(rows, (figures) => figures[`${name}Minutes`])),
-    ...['annual', 'sick', 'other'].map((type) => sumBy(rows, (figures) => figures.leaveMinutesByType[type])),
+    ...['annual', 'sick', 'other'].map((type) =>
+      sumBy(rows, (figures) => figures.leaveMinutesByType[type]),
+    ),
     sumBy(rows, ({ paidShifts }) => paidShifts.length),
     sumBy(rows, ({ cost }) => cost),
   ];
@@ -74,8 +90,8 @@ test('two adjoining ranges add up to their union, in whole minutes and minor uni
 
 test('a rate or contract that takes effect on a date changes no earlier figure', () => {
   const property = fc.property(scenarios, termValues, dateIndexes, (scenario, values, index) => {
-    const terms = [...scenario.terms, { ...values, effectiveDate: DATES[index] }].sort((first, second) =>
-      (first.effectiveDate ?? '').localeCompare(second.effectiveDate ?? ''),
+    const terms = [...scenario.terms, { ...values, effectiveDate: DATES[index] }].sort(
+      (first, second) => (first.effectiveDate ?? '').localeCompare(second.effectiveDate ?? ''),
     );
 
     expect(listFigures({ ...scenario, terms }, 0, index)).toEqual(listFigures(scenario, 0, index));

@@ -8,23 +8,28 @@ const buildRow = (options) => buildTestTimesheet({ members: [buildMember()], ...
 test.each([
   ['back', '2026-10-24', 540],
   ['forward', '2027-03-27', 420],
-])('a night on which the clocks go %s pays its elapsed time', (_direction, startDate, expectedMinutes) => {
-  const members = [buildMember({ hourlyRate: 1200 })];
+])(
+  'a night on which the clocks go %s pays its elapsed time',
+  (_direction, startDate, expectedMinutes) => {
+    const members = [buildMember({ hourlyRate: 1200 })];
 
-  const row = buildRow({ startDate, members, rows: { A: 'N' } });
+    const row = buildRow({ startDate, members, rows: { A: 'N' } });
 
-  expect(row).toMatchObject({
-    paidMinutes: expectedMinutes,
-    clockChangeMinutes: expectedMinutes - 480,
-    cost: 20 * expectedMinutes,
-  });
-});
+    expect(row).toMatchObject({
+      paidMinutes: expectedMinutes,
+      clockChangeMinutes: expectedMinutes - 480,
+      cost: 20 * expectedMinutes,
+    });
+  },
+);
 
 test.each([
   ['approved', { paidMinutes: 0, leaveMinutes: 360 }],
   ['requested', { paidMinutes: 480, leaveMinutes: 0 }],
 ])('a shift under %s leave counts once', (status, expected) => {
-  expect(buildRow({ rows: { A: 'M' }, leave: [buildLeave({ status, hours: 6 })] })).toMatchObject(expected);
+  expect(buildRow({ rows: { A: 'M' }, leave: [buildLeave({ status, hours: 6 })] })).toMatchObject(
+    expected,
+  );
 });
 
 test('a sick day inside annual leave counts as sick only', () => {
@@ -39,17 +44,24 @@ test('a sick day inside annual leave counts as sick only', () => {
 test.each([
   ['before', '2027-02-01', [{ balanceMinutes: -1200 }]],
   ['after', '2027-04-01', []],
-])('a member who has no shifts and joined %s the range is listed only if already in the team', (_order, joinedOn, expectedRows) => {
-  const members = [buildMember({ weeklyHoursTarget: 20, joinedOn })];
+])(
+  'a member who has no shifts and joined %s the range is listed only if already in the team',
+  (_order, joinedOn, expectedRows) => {
+    const members = [buildMember({ weeklyHoursTarget: 20, joinedOn })];
 
-  expect(buildTestTimesheet({ members }).rows).toMatchObject(expectedRows);
-});
+    expect(buildTestTimesheet({ members }).rows).toMatchObject(expectedRows);
+  },
+);
 
 test.each([
   ['timesheet', buildTestTimesheet],
   ['draft', (options) => getRosterCost(buildContext(options))],
 ])('the cost of a %s names only those who work without a rate', (_subject, getCost) => {
-  const members = [buildMember({ hourlyRate: 1260 }), buildMember({ id: 'B' }), buildMember({ id: 'C' })];
+  const members = [
+    buildMember({ hourlyRate: 1260 }),
+    buildMember({ id: 'B' }),
+    buildMember({ id: 'C' }),
+  ];
 
   const actual = getCost({ members, rows: { A: 'MM', B: 'M' } });
 

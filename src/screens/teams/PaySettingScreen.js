@@ -1,6 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
-import { Button, Card, MoneyField, Note, Screen, TextField, UnsavedChangesDialog } from '../../components/common';
+import {
+  Button,
+  Card,
+  MoneyField,
+  Note,
+  Screen,
+  TextField,
+  UnsavedChangesDialog,
+} from '../../components/common';
 import { LIMITS } from '../../constants/limits';
 import { useRecordForm } from '../../hooks/api/useRecordForm';
 import { useCurrency } from '../../hooks/teams/currency';

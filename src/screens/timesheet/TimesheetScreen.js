@@ -20,7 +20,10 @@ export function TimesheetScreen() {
   const [period, setPeriod] = useState({ unit: 'month', range: getPeriodRange('month', today) });
   const [isSharing, setIsSharing] = useState(false);
   const query = useTimesheet(period.range);
-  const timesheet = query.data && { ...query.data, currency: query.data.currency ?? defaultCurrency };
+  const timesheet = query.data && {
+    ...query.data,
+    currency: query.data.currency ?? defaultCurrency,
+  };
 
   return (
     <Screen
@@ -44,8 +47,13 @@ export function TimesheetScreen() {
           </View>
         }
       >
-        <TimesheetList timesheet={timesheet} refreshControl={<QueryRefreshControl queries={[query]} />} />
-        {isSharing && <ShareTimesheetSheet timesheet={timesheet} onDismiss={() => setIsSharing(false)} />}
+        <TimesheetList
+          timesheet={timesheet}
+          refreshControl={<QueryRefreshControl queries={[query]} />}
+        />
+        {isSharing && (
+          <ShareTimesheetSheet timesheet={timesheet} onDismiss={() => setIsSharing(false)} />
+        )}
       </QueryState>
     </Screen>
   );

@@ -1,6 +1,12 @@
 import { screen } from '@testing-library/react-native';
 
-import { AMARA, BEN, buildMember, buildPublication, buildPublishedRoster } from '../../../dev/testing/builders';
+import {
+  AMARA,
+  BEN,
+  buildMember,
+  buildPublication,
+  buildPublishedRoster,
+} from '../../../dev/testing/builders';
 import { pressButton } from '../../../dev/testing/interactions';
 import { getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
 

@@ -74,7 +74,9 @@ function SpecialDateForm({ title, storedDate, specialDates, shiftTypes }) {
           <DeleteButton
             label={t('specialDates.editor.delete')}
             record={{ id: date, name: specialDate.name || formatFullDate(date) }}
-            message={t('specialDates.editor.deleteMessage', { context: date < today && wasPublicHoliday ? 'pastHoliday' : undefined })}
+            message={t('specialDates.editor.deleteMessage', {
+              context: date < today && wasPublicHoliday ? 'pastHoliday' : undefined,
+            })}
             mutation={deleteSpecialDate}
             onDeleted={guard.leaveScreen}
           />

@@ -2,7 +2,11 @@ import { t } from 'i18next';
 
 import { lightTheme } from '../../constants/theme';
 import { isDuty } from '../../scheduling/fairness/duties';
-import { getAssignedShift, listAssignedShifts, sumAssignedMinutes } from '../../scheduling/roster/rosterContext';
+import {
+  getAssignedShift,
+  listAssignedShifts,
+  sumAssignedMinutes,
+} from '../../scheduling/roster/rosterContext';
 import { groupMembersBySkill } from '../../scheduling/roster/skillGroups';
 import { sortShiftTypes } from '../../scheduling/shifts/shifts';
 import { sumBy } from '../../utils/collections';
@@ -59,7 +63,9 @@ function renderShiftCell({ context, timeFormat }, shift) {
 
 function renderRow(source, { member, skill, startsGroup }, height) {
   const { context, dates } = source;
-  const cells = dates.map((date) => renderShiftCell(source, getAssignedShift(context, member.id, date)));
+  const cells = dates.map((date) =>
+    renderShiftCell(source, getAssignedShift(context, member.id, date)),
+  );
   const skillName = startsGroup && skill ? `<i>${escapeHtml(skill.name)}</i>` : '';
   return `<tr class="${startsGroup ? 'group' : ''}" style="height: ${height}px">
     <th>${skillName}<bdi>${escapeHtml(member.displayName)}</bdi></th>${cells.join('')}
@@ -83,7 +89,9 @@ function renderTable(source, rows) {
 
 /** A footer is a list of paragraphs, each a list of `[term, text]`. */
 function countFooterLines(paragraphs) {
-  return sumBy(paragraphs, (entries) => Math.ceil(entries.flat().join('  ').length / FOOTER_LINE_LENGTH));
+  return sumBy(paragraphs, (entries) =>
+    Math.ceil(entries.flat().join('  ').length / FOOTER_LINE_LENGTH),
+  );
 }
 
 function renderFooter({ context, timeFormat }, rows) {
@@ -108,7 +116,8 @@ function renderFooter({ context, timeFormat }, rows) {
     [legend, dayNotes, referral],
   ].find((candidate) => countFooterLines(candidate) <= lineCount) ?? [legend, referral];
 
-  const renderEntry = ([term, text]) => `<span><b>${escapeHtml(term)}</b> <bdi>${escapeHtml(text)}</bdi></span> `;
+  const renderEntry = ([term, text]) =>
+    `<span><b>${escapeHtml(term)}</b> <bdi>${escapeHtml(text)}</bdi></span> `;
   return `<footer>${paragraphs.map((entries) => `<p>${entries.map(renderEntry).join('')}</p>`).join('')}</footer>`;
 }
 

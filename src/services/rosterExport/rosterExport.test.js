@@ -30,7 +30,12 @@ const SPLIT_WITH_NOTE = { start: '08:00', breakStart: '11:00', breakMinutes: 120
 /** Ben has `details` on Monday's Morning, and Chloe works it as usual. */
 function buildEditedMonday(details) {
   const cell = { date: MONDAY, shiftTypeId: 'M' };
-  return { assignments: [{ ...cell, membershipId: 'B', details }, { ...cell, membershipId: 'C' }] };
+  return {
+    assignments: [
+      { ...cell, membershipId: 'B', details },
+      { ...cell, membershipId: 'C' },
+    ],
+  };
 }
 
 describe('text', () => {
@@ -136,7 +141,9 @@ describe('HTML', () => {
     ['a day note', { dayNotes: [{ date: MONDAY, text: MARKUP }] }],
     ['a shift’s note', buildEditedMonday({ note: MARKUP })],
   ])('escapes markup in %s', (_description, options) => {
-    const documents = [buildRosterHtml, buildMonthHtml].map((buildHtml) => buildHtml(buildSource(options)));
+    const documents = [buildRosterHtml, buildMonthHtml].map((buildHtml) =>
+      buildHtml(buildSource(options)),
+    );
 
     for (const html of documents) {
       expect(html).toContain('&#60;i&#62;&#34;A&#34; &#38; B');
@@ -158,14 +165,21 @@ describe('month HTML', () => {
   test('marks a shift that differs from the legend, and explains it below', () => {
     const html = buildMonthHtml(buildSource(buildEditedMonday(SPLIT_WITH_NOTE)));
 
-    expect(html).toMatch(/>M\*<.*>M<.*Morning 07:00 – 15:00.*Ben Carter, Mon 1.*08:00–11:00, 13:00–15:00, Keys/s);
+    expect(html).toMatch(
+      />M\*<.*>M<.*Morning 07:00 – 15:00.*Ben Carter, Mon 1.*08:00–11:00, 13:00–15:00, Keys/s,
+    );
   });
 
   test('refers to the weekly PDF for notes that would need a second page', () => {
-    const { assignments } = buildSnapshot({ weeks: 4, rows: { B: 'M'.repeat(28), C: 'M'.repeat(28) } });
+    const { assignments } = buildSnapshot({
+      weeks: 4,
+      rows: { B: 'M'.repeat(28), C: 'M'.repeat(28) },
+    });
     const details = { note: 'x'.repeat(200) };
 
-    const html = buildMonthHtml(buildSource({ weeks: 4, assignments: assignments.map((cell) => ({ ...cell, details })) }));
+    const html = buildMonthHtml(
+      buildSource({ weeks: 4, assignments: assignments.map((cell) => ({ ...cell, details })) }),
+    );
 
     expect(html).toContain('See the app or the weekly PDF');
     expect(html).not.toContain(details.note);

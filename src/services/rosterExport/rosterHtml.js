@@ -3,7 +3,11 @@ import { t } from 'i18next';
 import { lightTheme } from '../../constants/theme';
 import { DAYS_PER_WEEK, isWeekend } from '../../utils/time/dates';
 import { getDayNote } from '../../scheduling/roster/dayNotes';
-import { getAssignedShift, listAssignedShifts, sumAssignedMinutes } from '../../scheduling/roster/rosterContext';
+import {
+  getAssignedShift,
+  listAssignedShifts,
+  sumAssignedMinutes,
+} from '../../scheduling/roster/rosterContext';
 import { formatShortDate } from '../../utils/format/formatDates';
 import { formatMinutesAsHours } from '../../utils/format/formatHours';
 import { escapeHtml, paginateItems, renderDocument } from './printDocument';
@@ -50,7 +54,9 @@ function countLines(texts, lineLength) {
 function getRelativeRowHeight(shifts) {
   const lineCounts = shifts.map(
     ({ shiftType, parts, note }) =>
-      countLines([shiftType.name], CELL_LINE_LENGTH) + parts.length + countLines([note], CELL_LINE_LENGTH),
+      countLines([shiftType.name], CELL_LINE_LENGTH) +
+      parts.length +
+      countLines([note], CELL_LINE_LENGTH),
   );
   return Math.max(2, ...lineCounts) / 2;
 }
@@ -62,7 +68,9 @@ function paginateWeek({ context, members }, dates) {
   const pages = paginateItems(members, MAXIMUM_ROWS_PER_PAGE - noteRowCount, ({ id }) =>
     getRelativeRowHeight(listAssignedShifts(context, id, dates)),
   );
-  const hasLargeRows = pages.every(({ size }) => size + noteRowCount <= MAXIMUM_LARGE_ROWS_PER_PAGE);
+  const hasLargeRows = pages.every(
+    ({ size }) => size + noteRowCount <= MAXIMUM_LARGE_ROWS_PER_PAGE,
+  );
   return pages.map(({ items }) => ({ dates, notes, members: items, hasLargeRows }));
 }
 

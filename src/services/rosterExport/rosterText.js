@@ -17,15 +17,22 @@ function listDayLines({ context, members, timeFormat }, shortNames, date) {
         first.shiftType.name.localeCompare(second.shiftType.name),
     );
   const entriesByHeading = groupBy(entries, ({ shift }) =>
-    t('share.text.shift', { name: shift.shiftType.name, times: timeFormat.formatShiftRange(shift) }),
+    t('share.text.shift', {
+      name: shift.shiftType.name,
+      times: timeFormat.formatShiftRange(shift),
+    }),
   );
   const dayNote = getDayNote(context.roster, date);
 
   return [
     formatLongDate(date),
-    ...[...entriesByHeading].map(([heading, group]) => `${heading}: ${group.map(({ name }) => name).join(', ')}`),
+    ...[...entriesByHeading].map(
+      ([heading, group]) => `${heading}: ${group.map(({ name }) => name).join(', ')}`,
+    ),
     entries.length === 0 && t('share.text.noShifts'),
-    ...entries.map(({ name, shift }) => shift.note && t('share.text.shiftNote', { name, text: shift.note })),
+    ...entries.map(
+      ({ name, shift }) => shift.note && t('share.text.shiftNote', { name, text: shift.note }),
+    ),
     dayNote && t('share.text.note', { text: dayNote }),
   ].filter(Boolean);
 }

@@ -8,7 +8,10 @@ import { buildPersonCsv, buildShiftCsv } from './timesheetCsv';
 const AMARA = buildMember({ id: 'A', displayName: 'Amara Okafor' });
 const BEN = buildMember({ id: 'B', displayName: 'Ben Carter' });
 
-const buildSource = (options) => ({ ...buildTestTimesheet({ members: [BEN, AMARA], ...options }), currency: 'GBP' });
+const buildSource = (options) => ({
+  ...buildTestTimesheet({ members: [BEN, AMARA], ...options }),
+  currency: 'GBP',
+});
 const parseRecords = (csv) => Papa.parse(csv, { header: true, skipEmptyLines: true }).data;
 
 test('a team without rates gets a record a shift, by name and date, and no money', () => {
@@ -37,7 +40,9 @@ test('all of an overnight shift on the last day counts', () => {
 test('a person’s minutes are summed before rounding', () => {
   const shiftTypes = [buildShiftType({ start: '07:00', end: '14:20' })];
 
-  expect(buildPersonCsv(buildSource({ shiftTypes, rows: { B: 'MMM' } }))).toContain('Ben Carter,22,');
+  expect(buildPersonCsv(buildSource({ shiftTypes, rows: { B: 'MMM' } }))).toContain(
+    'Ben Carter,22,',
+  );
 });
 
 describe.each([buildShiftCsv, buildPersonCsv])('%p', (buildCsv) => {
@@ -65,7 +70,11 @@ describe.each([buildShiftCsv, buildPersonCsv])('%p', (buildCsv) => {
 });
 
 test('a note that is a formula over two lines is written as text', () => {
-  const assignments = [{ membershipId: 'B', date: MONDAY, shiftTypeId: 'M', details: { note: '=1\n+1' } }];
+  const assignments = [
+    { membershipId: 'B', date: MONDAY, shiftTypeId: 'M', details: { note: '=1\n+1' } },
+  ];
 
-  expect(parseRecords(buildShiftCsv(buildSource({ assignments })))).toMatchObject([{ Note: "'=1\n+1" }]);
+  expect(parseRecords(buildShiftCsv(buildSource({ assignments })))).toMatchObject([
+    { Note: "'=1\n+1" },
+  ]);
 });
