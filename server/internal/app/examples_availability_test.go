@@ -10,7 +10,7 @@ func (f *fixture) buildAvailabilityExamples() map[string]example {
 		"updateAvailability":       {access: anyMember, body: f.buildAvailability()},
 		"deleteAvailability":       {access: anyMember},
 		"listDateAvailability":     {access: anyMember},
-		"updateDateAvailability":   {access: anyMember, body: f.buildDateAvailabilityUpdate()},
+		"updateDateAvailability":   {access: anyMember, body: f.buildDateUpdate(f.buildDateValue("preferred"), f.buildDateValue("undesired"))},
 		"listLeave":                {access: anyMember},
 		"createLeave":              {access: anyMember, body: laterLeave},
 		"updateLeave":              {access: managersOnly, body: f.buildLeave()},
@@ -18,10 +18,12 @@ func (f *fixture) buildAvailabilityExamples() map[string]example {
 	}
 }
 
-func (f *fixture) buildDateAvailabilityUpdate() object {
+func (f *fixture) buildDateValue(kind string) object {
+	return object{"kind": kind, "shiftTypeIds": []any{f.Morning}}
+}
+
+func (f *fixture) buildDateUpdate(expectedValue, value object) object {
 	return object{
-		"membershipId": f.Ada.MembershipID,
-		"value":        object{"kind": "undesired", "shiftTypeIds": []any{f.Morning}},
-		"dates":        []any{object{"date": thursday}},
+		"membershipId": f.Ada.MembershipID, "value": value, "dates": []any{object{"date": thursday, "expectedValue": expectedValue}},
 	}
 }

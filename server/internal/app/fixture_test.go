@@ -88,6 +88,7 @@ func newFixture(t *testing.T, options ...apitest.Option) *fixture {
 	requestsPath := ward.Path("shift-requests")
 	offerID := createResource(ward.Ada, requestsPath, object{"kind": "offer", "date": monday, "shiftTypeId": ward.Morning})
 	ward.Ben.Post(ward.Path("shift-requests", offerID, "accept"), nil).RequireStatus(http.StatusOK)
+	ward.Ada.Patch(ward.Path("date-availability"), f.buildDateUpdate(nil, f.buildDateValue("preferred"))).RequireStatus(http.StatusNoContent)
 	feed := apitest.Decode[model.CalendarFeed](ward.Ada.Post(ward.Path("calendar-feed"), nil), http.StatusOK)
 
 	f.parameters = contract.Parameters{
