@@ -25,6 +25,7 @@ func TestUpgrade(t *testing.T) {
 		"members":                       checkMembers,
 		"contracts":                     checkContract,
 		"shift types":                   checkShiftTypes,
+		"chip labels":                   checkLabels,
 		"patterns":                      checkPatterns,
 		"unpublished edits":             checkWorkingCopy,
 		"every published version":       checkPublications,
@@ -98,6 +99,15 @@ func checkShiftTypes(t *testing.T, server *apitest.UpgradedServer) {
 	}
 
 	assert.Equal(t, map[string]bool{"Morning": false, "Evening": false, "Night": false, "Twilight": true}, isArchivedByName)
+}
+
+func checkLabels(t *testing.T, server *apitest.UpgradedServer) {
+	shiftTypes := fetchBody[model.ShiftTypeList](server, "Amara", server.WardPath("shift-types")).ShiftTypes
+	latest := fetchBody[model.PublicationList](server, "Amara", server.WardPath("publication", "latest")).Publications[0]
+
+	for _, shiftType := range append(shiftTypes, latest.Snapshot.ShiftTypes...) {
+		assert.Equal(t, shiftType.Name[:1], shiftType.Label)
+	}
 }
 
 func checkPatterns(t *testing.T, server *apitest.UpgradedServer) {

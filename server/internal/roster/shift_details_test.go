@@ -84,6 +84,19 @@ func TestInvalidDetailsAreRefusedAtTheirField(t *testing.T) {
 	}
 }
 
+func TestMovedShiftKeepsABreakThatNoLongerFitsItsShiftType(t *testing.T) {
+	ward := newPublishedWard(t)
+	expected := apitest.NewSplitDetails("03:00", 60)
+	ward.Roster.SetDetails(ward.Ada.MembershipID, monday, expected)
+	retimeNight(ward, "22:00", "02:00")
+	changes := []model.AssignmentChange{newChange(ward.Ada, monday, &ward.Night, nil), newChange(ward.Ben, monday, nil, &ward.Night)}
+	changes[1].Details = expected
+
+	ward.Roster.SendEdit(model.RosterEdit{Changes: changes, AllowArchivedShiftTypes: new(true)}).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, expected, getStoredDetails(ward))
+}
+
 func TestShiftOfAnArchivedShiftTypeCanBeCorrected(t *testing.T) {
 	ward := newPublishedWard(t)
 	archiveShiftType(ward, ward.Night)

@@ -30,7 +30,13 @@ const DOUBLE_BOOKING = { status: 409, code: 'double_booking' };
 const SICK_LEAVE = { id: 'sick', membershipId: 'B', startDate: MONDAY, endDate: MONDAY };
 
 function buildChange(dayIndex, shiftTypeId, expectedShiftTypeId = null) {
-  return { membershipId: 'B', date: DATES[dayIndex], expectedShiftTypeId, shiftTypeId };
+  return {
+    membershipId: 'B',
+    date: DATES[dayIndex],
+    expectedShiftTypeId,
+    expectedDetails: null,
+    shiftTypeId,
+  };
 }
 
 /** `shownRows` records each distinct state of Ben's row, so a flicker appears as an extra entry. */

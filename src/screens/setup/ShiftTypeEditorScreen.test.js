@@ -59,7 +59,7 @@ test('keeps a category that the manager chose when the times change', async () =
 
   await pickTime(user, 'Start', '21:00');
 
-  expect(screen.getByRole('radio', { name: 'Other' })).toBeChecked();
+  expect(screen.getByRole('radio', { name: 'Other', checked: true })).toBeOnTheScreen();
 });
 
 test('preselects a colour that no shift type has', async () => {

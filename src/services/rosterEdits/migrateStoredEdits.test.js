@@ -29,7 +29,7 @@ test('each edit of the release is sent whole and in order', async () => {
 
   const bodies = server.getRequests('updateAssignments').map(({ body }) => body);
   const getContent = (edit) => [
-    edit.changes,
+    edit.changes.map((change) => ({ expectedDetails: null, ...change })),
     edit.noteChanges,
     edit.addedLeave?.id,
     edit.removedLeave?.id,
