@@ -80,7 +80,7 @@ func (s *seeder) setUpCafe() *teamSeeder {
 			RequiredCounts: oneEveryDay, RequiredSkillID: &floorID, SkillMinimums: oneKeyholder, Unpopular: true,
 		},
 	})
-	cafe.setPaySettings(nullable.NewNullableWithValue(210_000))
+	cafe.setPaySettings(nullable.NewNullableWithValue(220_000))
 	cafe.addProfiles(cafeProfiles)
 	return cafe
 }

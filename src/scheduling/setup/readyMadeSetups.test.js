@@ -1,5 +1,7 @@
+import { fillRoster } from '../../../dev/testing/autoFillBuilders';
 import { buildContext, buildMember, buildShiftType } from '../../../dev/testing/schedulingBuilders';
 import { PATTERN_TEMPLATES, SHIFT_SETS } from '../../constants/setupTemplates';
+import { findCoverGaps } from '../cover/cover';
 import { findRosterConflicts } from '../rules/conflicts';
 import { DEFAULT_RULES } from '../rules/workingRules';
 import { buildShiftTypes, isWithinRules, listSetSkills } from './readyMadeSetups';
@@ -14,6 +16,25 @@ const READY_MADE_SHIFTS = SHIFT_SETS.flatMap((shiftSet) =>
 function listOfferedTemplates(shiftType, rules = DEFAULT_RULES) {
   return PATTERN_TEMPLATES.filter((template) => isWithinRules(template, shiftType, rules));
 }
+
+test.each(SHIFT_SETS)(
+  'eight people can cover the $id set within the default rules',
+  async (shiftSet) => {
+    const skills = listSetSkills(shiftSet);
+    const setup = {
+      skills,
+      members: [...'ABCDEFGH'].map((id) => buildMember({ id, skillIds: shiftSet.skills ?? [] })),
+      shiftTypes: buildShiftTypes(shiftSet, skills).map((creation, index) =>
+        buildShiftType({ ...creation, id: shiftSet.shifts[index].id }),
+      ),
+    };
+
+    const { assignments } = await fillRoster(buildContext(setup));
+
+    const context = buildContext({ ...setup, assignments });
+    expect([...findCoverGaps(context), ...findRosterConflicts(context)]).toEqual([]);
+  },
+);
 
 describe.each(READY_MADE_SHIFTS)('the ready-made shift %s', (_, shiftType) => {
   test('breaks no default rule in any pattern that is offered for it', () => {
