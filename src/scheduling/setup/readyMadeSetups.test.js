@@ -18,12 +18,14 @@ function listOfferedTemplates(shiftType, rules = DEFAULT_RULES) {
 }
 
 test.each(SHIFT_SETS)(
-  'eight people can cover the $id set within the default rules',
+  'eight full-time people can cover the $id set within the default rules',
   async (shiftSet) => {
     const skills = listSetSkills(shiftSet);
     const setup = {
       skills,
-      members: [...'ABCDEFGH'].map((id) => buildMember({ id, skillIds: shiftSet.skills ?? [] })),
+      members: [...'ABCDEFGH'].map((id) =>
+        buildMember({ id, weeklyHoursTarget: 40, skillIds: shiftSet.skills ?? [] }),
+      ),
       shiftTypes: buildShiftTypes(shiftSet, skills).map((creation, index) =>
         buildShiftType({ ...creation, id: shiftSet.shifts[index].id }),
       ),
