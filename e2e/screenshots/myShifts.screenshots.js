@@ -130,6 +130,7 @@ test('shifts that overlap across teams', async ({ openApp }) => {
   await publishRoster(cafe, await createRoster(cafe, { rows: { Elena: '--M' } }));
   const page = await openApp(elena, team);
   await pressButton(page, 'Acknowledge');
+  await pressButton(page, 'Show shifts from');
   await page.getByRole('radio', { name: 'All teams' }).click();
   await expect(page.getByText('New roster version')).toBeHidden();
   await captureScene(page, 'all-teams-overlap');
@@ -141,6 +142,7 @@ test('shifts that overlap across teams', async ({ openApp }) => {
 test('two teams and the published roster', async ({ openApp }) => {
   const { user, team } = await signInDemoUser('elena', 'Ward 3');
   const page = await openApp(user, team);
+  await pressButton(page, 'Show shifts from');
   await page.getByRole('radio', { name: 'All teams' }).click();
   await captureScene(page, 'all-teams');
 
@@ -172,4 +174,34 @@ test('empty states, and a manager abroad with a long shift name', async ({ openA
   await openTab(managerPage, 'Team');
   await pressButton(managerPage, /^My shifts/i);
   await captureScene(managerPage, 'my-shifts-manager');
+});
+
+test('own month, and a shift with its own times', async ({ openApp }) => {
+  const team = await createTeam({ staffNames: ['Elena Rossi'], nameOnlyNames: ['Chloe Tan', 'Dev Patel'] });
+  const rows = { Elena: 'NN--MM--MEE--MM--NN---MME', Chloe: 'M'.repeat(12), Dev: 'E'.repeat(12) };
+  const roster = await createRoster(team, { weeks: 4, rows });
+  const editShift = (dayIndex, { id }, details) => ({
+    membershipId: team.members.Elena.id,
+    date: addCalendarDays(roster.startDate, dayIndex),
+    expectedShiftTypeId: id,
+    shiftTypeId: id,
+    details,
+  });
+  await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, {
+    changes: [
+      editShift(8, team.shiftTypes.M, { start: '09:00', breakMinutes: 30, note: 'After the course' }),
+      editShift(9, team.shiftTypes.E, { start: '11:00', breakStart: '15:00', breakMinutes: 180 }),
+    ],
+  });
+  const { id } = await publishRoster(team, roster);
+  await team.staff[0].request('POST', `/publications/${id}/ack`);
+  const page = await openApp(team.staff[0], team);
+  await restartAppAt(page, team, addCalendarDays(roster.startDate, 7), '11:00');
+  await expect(page.getByText('After the course')).toBeVisible();
+  await captureScene(page, 'own-times');
+
+  await pressButton(page, /show month$/);
+  await captureScene(page, 'own-month');
+  await pressButton(page, /After the course/);
+  await captureScene(page, 'own-times-detail');
 });

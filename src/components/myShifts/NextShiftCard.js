@@ -7,10 +7,10 @@ import { ShiftHero } from './ShiftHero';
 
 const NAMED_COLLEAGUE_COUNT = 3;
 
-/** The shift that is in progress or starts first, with its colleagues and the day's note. */
+/** The shift that is in progress or starts first, with its colleagues and notes. */
 export function NextShiftCard({ shift, showsTeam, onPress }) {
   const { t } = useTranslation();
-  const { colleagues, note, publication, team } = shift;
+  const { colleagues, note, dayNote, publication, team } = shift;
 
   function describeColleagues() {
     if (colleagues.length === 0) return t('myShifts.noColleagues');
@@ -33,6 +33,7 @@ export function NextShiftCard({ shift, showsTeam, onPress }) {
           showsTeam && { icon: 'briefcase-outline', text: team.name },
           { icon: 'account-multiple-outline', text: describeColleagues() },
           note !== '' && { icon: 'note-text-outline', text: note },
+          dayNote !== '' && { icon: 'calendar-text-outline', text: dayNote },
         ]}
       />
     </Touchable>

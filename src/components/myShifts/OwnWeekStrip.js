@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
-import { Card, ShiftChip, Touchable } from '../common';
+import { ShiftChip, Touchable } from '../common';
 import { CornerBadge } from '../roster/CornerBadge';
 import { DayLabel, describeDay } from '../roster/DayLabel';
 import { LeaveTile } from '../roster/LeaveTile';
@@ -47,7 +47,7 @@ function DayOff({ day }) {
 export function OwnWeekStrip({ days, onShiftPress }) {
   const today = useTeamToday();
   return (
-    <Card style={styles.strip}>
+    <View style={styles.strip}>
       {days.map(({ date, shifts }) => {
         const day = { date, isToday: date === today };
         return (
@@ -65,17 +65,12 @@ export function OwnWeekStrip({ days, onShiftPress }) {
           </View>
         );
       })}
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  strip: {
-    flexDirection: 'row',
-    gap: 0,
-    paddingHorizontal: SPACING.sm,
-    paddingVertical: SPACING.md,
-  },
+  strip: { flexDirection: 'row' },
   column: { flex: 1, gap: SPACING.xs },
   cell: { alignItems: 'center', gap: SPACING.xs },
 });

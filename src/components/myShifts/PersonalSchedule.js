@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useNow } from '../../hooks/time/useNow';
@@ -11,8 +12,11 @@ import { ShiftRequestsLink } from '../requests/ShiftRequestsLink';
 import { AcknowledgeBanners } from './AcknowledgeBanners';
 import { NextShiftCard } from './NextShiftCard';
 import { OverlapNote } from './OverlapNote';
-import { OwnWeekStrip } from './OwnWeekStrip';
+import { OwnCalendar } from './OwnCalendar';
 import { WeekSection } from './WeekSection';
+
+/** In a shorter window the first upcoming shifts move above the links, to show without scrolling. */
+const TALL_WINDOW_HEIGHT = 800;
 
 /** The body of My Shifts. `teams` is a list of `{ team, publications }` with something published. */
 export function PersonalSchedule({ teams }) {
@@ -24,6 +28,7 @@ export function PersonalSchedule({ teams }) {
     () => buildPersonalSchedule(teams, now, timeZone),
     [teams, now, timeZone],
   );
+  const leadingWeekCount = useWindowDimensions().height < TALL_WINDOW_HEIGHT ? 1 : 0;
   const showsTeam = teams.length > 1;
   // Someone who joined after the last publish may be on the roster as a name-only member.
   // A manager can be missing because they hid their row.
@@ -39,19 +44,15 @@ export function PersonalSchedule({ teams }) {
     navigation.navigate('ShiftDetail', { teamId: team.id, date });
   }
 
+  const weekSections = weeks.map((week) => (
+    <WeekSection key={week.dates[0]} week={week} showsTeam={showsTeam} onShiftPress={handleShiftPress} />
+  ));
+
   return (
     <>
       <AcknowledgeBanners teams={teams} showsTeam={showsTeam} />
       {nextShift ? (
-        <>
-          <NextShiftCard
-            shift={nextShift}
-            showsTeam={showsTeam}
-            onPress={() => handleShiftPress(nextShift)}
-          />
-          <OwnWeekStrip days={days} onShiftPress={handleShiftPress} />
-          <OverlapNote />
-        </>
+        <NextShiftCard shift={nextShift} showsTeam={showsTeam} onPress={() => handleShiftPress(nextShift)} />
       ) : (
         <EmptyState
           icon="calendar-check-outline"
@@ -59,16 +60,12 @@ export function PersonalSchedule({ teams }) {
           message={t('myShifts.noShifts.message', { context: isUnlisted ? 'unlisted' : undefined })}
         />
       )}
+      {!isUnlisted && <OwnCalendar teams={teams} days={days} onShiftPress={handleShiftPress} />}
+      <OverlapNote />
+      {weekSections.slice(0, leadingWeekCount)}
       <ShiftRequestsLink showsTeam={showsTeam} />
-      <NotificationPermissionNote />
-      {weeks.map((week) => (
-        <WeekSection
-          key={week.dates[0]}
-          week={week}
-          showsTeam={showsTeam}
-          onShiftPress={handleShiftPress}
-        />
-      ))}
+      <NotificationPermissionNote compact />
+      {weekSections.slice(leadingWeekCount)}
     </>
   );
 }

@@ -5,6 +5,7 @@ import { Divider, Text, useTheme } from 'react-native-paper';
 import { SIZES, SPACING } from '../../constants/theme';
 import { useShiftText } from '../../hooks/myShifts/useShiftText';
 import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
+import { describeBreak } from '../../utils/format/formatShifts';
 import { GradientCard, Icon, Pill, SHIFT_CATEGORY_ICONS } from '../common';
 
 function DetailLine({ icon, text }) {
@@ -24,9 +25,10 @@ export function ShiftHero({ shift, isNext, details }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
   const { describeStatus, describeTimes } = useShiftText();
-  const { publication, startsAt, endsAt } = shift;
-  const timeZoneHint = useTimeZoneHint(publication.snapshot.timeZone, [startsAt, endsAt]);
+  const { timeZone, startsAt, endsAt } = shift;
+  const timeZoneHint = useTimeZoneHint(timeZone, [startsAt, endsAt]);
   const { name, category } = shift.shiftType;
+  const breakText = describeBreak(shift);
 
   return (
     <GradientCard>
@@ -51,7 +53,10 @@ export function ShiftHero({ shift, isNext, details }) {
             color={colors.onHero}
           />
         </View>
-        <Text variant="titleMedium">{describeTimes(shift)}</Text>
+        <View style={styles.times}>
+          <Text variant="titleMedium">{describeTimes(shift)}</Text>
+          {breakText !== '' && <Text variant="bodyMedium">{breakText}</Text>}
+        </View>
       </View>
       <Divider bold />
       <View style={styles.details}>
@@ -69,5 +74,6 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   heading: { gap: SPACING.xxs },
   name: { flexShrink: 1 },
+  times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   details: { gap: SPACING.xs },
 });

@@ -1,11 +1,14 @@
 import { useTranslation } from 'react-i18next';
 
+import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { Avatar, ListCard, ListRow, Pill, SectionHeader } from '../common';
 
-/** Everyone on one of the user's shifts, with the user first. */
-export function ShiftMembers({ shift: { colleagues, publication, team } }) {
+/** Everyone who works during one of the user's shifts, with the user first. */
+export function ShiftMembers({ shift }) {
   const { t } = useTranslation();
-  const ownMember = publication.snapshot.members.find(({ id }) => id === team.membershipId);
+  const { formatShiftRange } = useTimeFormat();
+  const { colleagues, publication, team } = shift;
+  const ownMember = { ...publication.snapshot.members.find(({ id }) => id === team.membershipId), shift };
   const members = [ownMember, ...colleagues];
 
   return (
@@ -20,6 +23,7 @@ export function ShiftMembers({ shift: { colleagues, publication, team } }) {
             key={member.id}
             leading={<Avatar name={member.displayName} />}
             title={member.displayName}
+            subtitle={`${member.shift.shiftType.name} · ${formatShiftRange(member.shift)}`}
             trailing={member === ownMember && <Pill tone="primary" label={t('roster.day.you')} />}
           />
         ))}

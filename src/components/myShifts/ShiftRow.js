@@ -4,29 +4,31 @@ import { useTimeFormat } from '../../hooks/time/useTimeFormat';
 import { useTimeZoneHint } from '../../hooks/time/useTimeZoneHint';
 import { createShift } from '../../scheduling/shifts/shifts';
 import { formatDate } from '../../utils/format/formatDates';
+import { describeBreak } from '../../utils/format/formatShifts';
 import { ListRow, ShiftIcon } from '../common';
 
 /**
- * A shift's date above its name and times, with `caption` and the day's `note` below them.
+ * A shift's date above its name and times, with `caption` and its notes below them.
  * `shiftType` may be a `ShiftSummary` when `leading` is given. Other props go to `ListRow`.
  */
 export function ShiftRow({
   date,
   shiftType,
   timeZone,
+  details,
   caption,
-  note,
+  dayNote,
   leading = <ShiftIcon shiftType={shiftType} />,
   ...rowProps
 }) {
   const { t } = useTranslation();
   const { formatShiftTimes } = useTimeFormat();
-  const { startsAt, endsAt } = createShift(date, shiftType, timeZone);
-  const timeZoneHint = useTimeZoneHint(timeZone, [startsAt, endsAt]);
+  const shift = createShift(date, shiftType, timeZone, details);
+  const timeZoneHint = useTimeZoneHint(timeZone, [shift.startsAt, shift.endsAt]);
   const lines = [
-    `${shiftType.name} · ${formatShiftTimes(shiftType, date)}`,
+    [shiftType.name, formatShiftTimes(shift, date), describeBreak(shift)].filter(Boolean).join(' · '),
     [caption, timeZoneHint].filter(Boolean).join(' · '),
-    note && t('myShifts.note', { note }),
+    ...[shift.note, dayNote].map((note) => note && t('myShifts.note', { note })),
   ];
 
   return (

@@ -46,9 +46,10 @@ export function WeekSection({ week, showsTeam, onShiftPress }) {
             key={`${shift.team.id} ${shift.date}`}
             date={shift.date}
             shiftType={shift.shiftType}
-            timeZone={shift.publication.snapshot.timeZone}
+            timeZone={shift.timeZone}
+ details={shift.details}
             caption={showsTeam && shift.team.name}
-            note={shift.note}
+            dayNote={shift.dayNote}
             {...getStateProps(shift)}
           />
         ))}

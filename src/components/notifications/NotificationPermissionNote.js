@@ -1,5 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { useNotificationPermission } from '../../hooks/notifications/useNotificationPermission';
 import { Button, Note } from '../common';
 
@@ -8,8 +10,8 @@ const APPEARANCES_BY_STATUS = {
   denied: { icon: 'bell-off-outline', tone: 'warning' },
 };
 
-/** The in-app reminder for a permission that is not yet requested or is denied. Otherwise nothing. */
-export function NotificationPermissionNote({ style }) {
+/** A reminder while the permission is not yet requested or is denied. `compact` makes it one line. */
+export function NotificationPermissionNote({ compact, style }) {
   const { t } = useTranslation();
   const { permissionStatus, isGranted, changePermission } = useNotificationPermission();
   if (!permissionStatus || isGranted) return null;
@@ -18,13 +20,17 @@ export function NotificationPermissionNote({ style }) {
     <Note
       {...APPEARANCES_BY_STATUS[permissionStatus]}
       title={t(`notifications.permission.${permissionStatus}.title`)}
-      message={t(`notifications.permission.${permissionStatus}.message`)}
+      message={compact ? null : t(`notifications.permission.${permissionStatus}.message`)}
       action={
-        <Button mode="outlined" compact onPress={changePermission}>
+        <Button mode={compact ? 'text' : 'outlined'} compact onPress={changePermission}>
           {t(`notifications.permission.${permissionStatus}.action`)}
         </Button>
       }
-      style={style}
+      style={[compact && styles.compact, style]}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  compact: { paddingVertical: SPACING.xxs, paddingRight: SPACING.xs },
+});

@@ -15,7 +15,7 @@ const DAY_NAMES_BY_OFFSET = { '-1': 'yesterday', 0: 'today', 1: 'tomorrow' };
 /** Describes the user's own shifts relative to the current minute. */
 export function useShiftText() {
   const { t } = useTranslation();
-  const { formatTime, formatTimeRange, formatShiftRange, formatShiftTimes } = useTimeFormat();
+  const { formatTime, formatShiftRange, formatShiftTimes } = useTimeFormat();
   const now = useNow();
 
   const countDaysUntil = (date, timeZone) => countDaysBetween(getToday(timeZone, now), date);
@@ -26,19 +26,19 @@ export function useShiftText() {
   }
 
   /** "Today, 14:00 – 22:00" */
-  function describeTimes({ date, lastDate, shiftType, publication }) {
-    const { timeZone } = publication.snapshot;
+  function describeTimes(shift) {
+    const { date, lastDate, timeZone } = shift;
     if (lastDate !== date && countDaysUntil(lastDate, timeZone) === 0) {
-      return t('myShifts.endsToday', { times: formatTimeRange(shiftType.start, shiftType.end) });
+      return t('myShifts.endsToday', { times: formatShiftRange(shift) });
     }
     return t('myShifts.times', {
       ...getDayOptions(date, timeZone),
-      times: formatShiftTimes(shiftType, date),
+      times: formatShiftTimes(shift, date),
     });
   }
 
   /** "Next shift · in 4 h 19 min", "Starts in 3 days", "On now · 2 h left", "Finished" or "On leave" */
-  function describeStatus({ date, startsAt, endsAt, isOnLeave, publication }, isNext) {
+  function describeStatus({ date, startsAt, endsAt, isOnLeave, timeZone }, isNext) {
     if (isOnLeave) return t('myShifts.onLeave');
     if (endsAt <= now) return t('myShifts.status.finished');
     if (startsAt <= now) {
@@ -48,7 +48,7 @@ export function useShiftText() {
     const duration =
       minuteCount < minutesInDay
         ? formatDuration(minuteCount)
-        : t('myShifts.status.days', { count: countDaysUntil(date, publication.snapshot.timeZone) });
+        : t('myShifts.status.days', { count: countDaysUntil(date, timeZone) });
     return t(isNext ? 'myShifts.status.next' : 'myShifts.status.upcoming', { duration });
   }
 

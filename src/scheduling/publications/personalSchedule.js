@@ -4,7 +4,7 @@ import { getLocalDateTime, getToday } from '../../utils/time/timeZones';
 import { findNearestWeek, getWeekIndex, listWeekDates } from '../roster/rosterPeriods';
 import { findLeaveOnDate } from '../rules/conflictRules';
 import { createShift } from '../shifts/shifts';
-import { listPublishedShifts } from './publishedShifts';
+import { getOverlapDuration, listPublishedShifts } from './publishedShifts';
 
 /**
  * @typedef {object} TeamPublications
@@ -58,7 +58,7 @@ export function listTeamOverlaps(ownShifts, now) {
   return upcomingShifts.flatMap((shift, index) =>
     upcomingShifts
       .slice(index + 1)
-      .filter(({ startsAt, team }) => startsAt < shift.endsAt && team.id !== shift.team.id)
+      .filter((other) => other.team.id !== shift.team.id && getOverlapDuration(shift, other) > 0)
       .map((laterShift) => [shift, laterShift]),
   );
 }
@@ -76,8 +76,10 @@ function listRemovedShifts({ team, publications }) {
   );
 }
 
-function countWorkMinutes({ isRemoved, isOnLeave, minutes }) {
-  return isRemoved || isOnLeave ? 0 : minutes;
+/** Returns the `shiftCount` and `minutes` that the timesheet counts for `ownShifts`. */
+export function sumWork(ownShifts) {
+  const shifts = ownShifts.filter(({ isRemoved, isOnLeave }) => !isRemoved && !isOnLeave);
+  return { shiftCount: shifts.length, minutes: sumBy(shifts, (shift) => shift.elapsedMinutes) };
 }
 
 /**
@@ -116,7 +118,7 @@ export function buildPersonalSchedule(teams, now, timeZone) {
       dates: listWeekDates(roster, weekIndex),
       weeksFromToday: weekIndex - currentWeekIndex,
       shifts: weekShifts,
-      minutes: sumBy(weekShifts, countWorkMinutes),
+      minutes: sumWork(weekShifts).minutes,
     })),
   };
 }

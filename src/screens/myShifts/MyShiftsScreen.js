@@ -2,10 +2,11 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { AccountButton } from '../../components/account/AccountButton';
-import { Note, Screen, SegmentedControl } from '../../components/common';
+import { Note, Screen } from '../../components/common';
 import { CalendarFeedButton } from '../../components/myShifts/CalendarFeedButton';
 import { NoPublishedRoster } from '../../components/myShifts/NoPublishedRoster';
 import { PersonalSchedule } from '../../components/myShifts/PersonalSchedule';
+import { ShiftScopeButton } from '../../components/myShifts/ShiftScopeButton';
 import { ShiftSkeleton } from '../../components/myShifts/ShiftSkeleton';
 import { NotificationBell } from '../../components/notifications/NotificationBell';
 import { NotificationPermissionNote } from '../../components/notifications/NotificationPermissionNote';
@@ -17,15 +18,13 @@ import { useTeams } from '../../hooks/teams/teams';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { formatList } from '../../utils/format/formatNames';
 
-const SCOPES = ['selectedTeam', 'allTeams'];
-
 /** A tab for staff, and a stack screen for a manager who works shifts. */
 export function MyShiftsScreen() {
   const { t } = useTranslation();
   const { describeFetchTime } = useShiftText();
   const { id: teamId, role, timeZone } = useSelectedTeam();
   const { data: teams } = useTeams();
-  const { shiftScope, setShiftScope } = usePreferencesStore();
+  const { shiftScope } = usePreferencesStore();
   const scheduleQuery = useScheduleQuery(teamId);
   const loadedTeams = useAllTeamPublications();
   const showsAllTeams = shiftScope === 'allTeams';
@@ -36,8 +35,9 @@ export function MyShiftsScreen() {
   const missingTeamNames = teams
     .filter(({ id }) => showsAllTeams && !loadedTeams.some(({ team }) => team.id === id))
     .map(({ name }) => name);
+  const scopeButton = teams.length > 1 && <ShiftScopeButton />;
   const headerProps =
-    role === 'manager' ? { title: t('common.tabs.myShifts') } : { leading: <AccountButton /> };
+    role === 'manager' ? { title: t('common.tabs.myShifts') } : { leading: <><AccountButton />{scopeButton}</> };
   const fetchTime = describeFetchTime(scheduleQuery.dataUpdatedAt, timeZone);
 
   return (
@@ -45,6 +45,7 @@ export function MyShiftsScreen() {
       {...headerProps}
       actions={
         <>
+          {role === 'manager' && scopeButton}
           <CalendarFeedButton />
           <NotificationBell />
         </>
@@ -53,14 +54,6 @@ export function MyShiftsScreen() {
       skeleton={<ShiftSkeleton />}
       offlineMessage={scheduleQuery.data && t('myShifts.offline', { fetchTime })}
     >
-      {teams.length > 1 && (
-        <SegmentedControl
-          label={t('myShifts.scopes.label')}
-          options={SCOPES.map((value) => ({ value, label: t(`myShifts.scopes.${value}`) }))}
-          value={shiftScope}
-          onValueChange={setShiftScope}
-        />
-      )}
       {missingTeamNames.length > 0 && (
         <Note
           tone="warning"

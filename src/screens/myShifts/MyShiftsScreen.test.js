@@ -130,12 +130,15 @@ describe('the schedule', () => {
   });
 
   test('a cold start shows the cached shifts before any response', async () => {
-    const app = await renderPublication({ rows: { B: 'E' } });
+    const snapshot = buildSnapshot({ rows: { B: 'E' } });
+    snapshot.assignments[0].details = { breakStart: '16:00', breakMinutes: 60, note: 'Bring keys' };
+    const app = await renderPublication({ snapshot });
     app.server.holdAllResponses();
 
     await restartApp(app);
 
-    expect(screen.getByText('Today, 14:00 – 22:00')).toBeOnTheScreen();
+    expect(screen.getByText('Today, 14:00–16:00, 17:00–22:00')).toBeOnTheScreen();
+    expect(screen.getByText('Bring keys')).toBeOnTheScreen();
   });
 
   test('a day in the week strip opens its shift', async () => {
@@ -363,6 +366,11 @@ describe('in two teams', () => {
     });
   }
 
+  async function selectAllTeams(user) {
+    await pressButton('Show shifts from');
+    await user.press(screen.getByRole('radio', { name: 'All teams' }));
+  }
+
   test('only the selected team’s shifts are listed at first', async () => {
     await renderTwoTeams();
 
@@ -385,7 +393,7 @@ describe('in two teams', () => {
 
   test('pulling down in All teams reloads the other team too', async () => {
     const { user, server } = await renderTwoTeams();
-    await user.press(screen.getByRole('radio', { name: 'All teams' }));
+    await selectAllTeams(user);
     server.data.publications[1] = buildPublication({
       rosterId: 'cafe',
       teamId: 'cafe',
@@ -400,7 +408,7 @@ describe('in two teams', () => {
 
   test('All teams names a team whose shifts could not be loaded', async () => {
     const { user, server } = await renderTwoTeams();
-    await user.press(screen.getByRole('radio', { name: 'All teams' }));
+    await selectAllTeams(user);
     server.data.teams.push(buildTeam({ id: 'clinic', name: 'Clinic', role: 'staff' }));
     server.failAll('listLatestPublications', { status: 500, code: 'internal_error' });
 
@@ -412,7 +420,7 @@ describe('in two teams', () => {
   test('All teams merges the shifts in time order and names each team', async () => {
     const { user } = await renderTwoTeams();
 
-    await user.press(screen.getByRole('radio', { name: 'All teams' }));
+    await selectAllTeams(user);
 
     expect(screen.getByText('Today, 14:00 – 22:00')).toBeOnTheScreen();
     expect(screen.getAllByText(/^\w+ing · /).map(({ props }) => props.children)).toEqual([

@@ -30,13 +30,17 @@ import { formatDuration } from '../../utils/format/formatHours';
 function ShiftDetail({ shift, requests }) {
   const { t } = useTranslation();
   const { describeChange } = useShiftText();
-  const { change, isOnLeave, minutes, note, publication, team } = shift;
+  const { change, isOnLeave, elapsedMinutes, publication, team } = shift;
+  const notes = [
+    { icon: 'note-text-outline', title: t('myShifts.detail.shiftNote'), text: shift.note },
+    { icon: 'calendar-text-outline', title: t('myShifts.detail.note'), text: shift.dayNote },
+  ].filter(({ text }) => text !== '');
 
   return (
     <>
       <ShiftHero
         shift={shift}
-        details={[{ icon: 'briefcase-outline', text: `${team.name} · ${formatDuration(minutes)}` }]}
+        details={[{ icon: 'briefcase-outline', text: `${team.name} · ${formatDuration(elapsedMinutes)}` }]}
       />
       {isOnLeave && (
         <Note tone="warning" icon="calendar-remove" message={t('myShifts.detail.onLeave')} />
@@ -48,14 +52,11 @@ function ShiftDetail({ shift, requests }) {
           message={describeChange(change)}
         />
       )}
-      {note !== '' && (
+      {notes.length > 0 && (
         <ListCard>
-          <ListRow
-            leading={<ShiftIcon icon="note-text-outline" />}
-            title={t('myShifts.detail.note')}
-            subtitle={note}
-            subtitleTone="neutral"
-          />
+          {notes.map(({ icon, title, text }) => (
+            <ListRow key={icon} leading={<ShiftIcon icon={icon} />} title={title} subtitle={text} subtitleTone="neutral" />
+          ))}
         </ListCard>
       )}
       {requests.map((request) => (

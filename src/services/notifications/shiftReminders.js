@@ -3,9 +3,9 @@ import { t } from 'i18next';
 
 import { listOwnShifts } from '../../scheduling/publications/personalSchedule';
 import { formatDate, formatShortWeekday } from '../../utils/format/formatDates';
+import { describeBreak } from '../../utils/format/formatShifts';
 import { createTimeFormat } from '../../utils/format/formatTimes';
 import { convertToDeviceTime } from '../../utils/time/clock';
-import { getWeekday } from '../../utils/time/dates';
 import { getShiftLink } from './notificationRoutes';
 
 // iOS keeps at most 64 scheduled notifications. Later shifts get theirs in a later scheduling.
@@ -20,22 +20,28 @@ export function buildShiftReminders(teamPublications, { reminderLeadMinutes, clo
   const leadMs = reminderLeadMinutes * millisecondsInMinute;
   const { formatShiftTimes, formatTime } = createTimeFormat(clockFormat);
 
+  function buildReminder(shift) {
+    const { team, date } = shift;
+    const summary = t('notifications.reminder.body', {
+      teamName: team.name,
+      date: formatDate(date),
+      times: [formatShiftTimes(shift, date), describeBreak(shift)].filter(Boolean).join(', '),
+    });
+    return {
+      id: `${team.id}/${date}`,
+      date: new Date(convertToDeviceTime(shift.startsAt - leadMs)),
+      title: t('notifications.reminder.title', {
+        shiftName: shift.shiftType.name,
+        weekday: formatShortWeekday(shift.weekday),
+        time: formatTime(shift.start),
+      }),
+      body: [summary, shift.note].filter(Boolean).join('\n'),
+      data: getShiftLink(team.id, date),
+    };
+  }
+
   return listOwnShifts(teamPublications)
     .filter(({ isOnLeave, startsAt }) => !isOnLeave && startsAt > now)
     .slice(0, REMINDER_LIMIT)
-    .map(({ team, date, shiftType, startsAt }) => ({
-      id: `${team.id}/${date}`,
-      date: new Date(convertToDeviceTime(startsAt - leadMs)),
-      title: t('notifications.reminder.title', {
-        shiftName: shiftType.name,
-        weekday: formatShortWeekday(getWeekday(date)),
-        time: formatTime(shiftType.start),
-      }),
-      body: t('notifications.reminder.body', {
-        teamName: team.name,
-        date: formatDate(date),
-        times: formatShiftTimes(shiftType, date),
-      }),
-      data: getShiftLink(team.id, date),
-    }));
+    .map(buildReminder);
 }

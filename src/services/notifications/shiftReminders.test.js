@@ -33,6 +33,19 @@ test("names the user's own shift at the lead time before it", () => {
   ]);
 });
 
+test('follows a shift’s own times, and gives its break and note', () => {
+  const ward = buildTeamPublications([{ rows: { B: 'M' } }]);
+  ward.publications[0].snapshot.assignments[0].details = { start: '09:00', breakMinutes: 30, note: 'Bring keys' };
+
+  expect(buildShiftReminders([ward], PREFERENCES, NOW)).toMatchObject([
+    {
+      date: new Date('2027-03-01T08:00:00Z'),
+      title: 'Morning starts Mon at 09:00',
+      body: 'Ward 3 · Mon 1 March, 09:00 – 15:00, 30 min break\nBring keys',
+    },
+  ]);
+});
+
 test('skips a shift during approved leave', () => {
   const ward = buildTeamPublications([{ rows: { B: 'NN' } }]);
   ward.publications[0].ownLeave = [buildLeave({ startDate: '2027-03-01' })];

@@ -3,6 +3,7 @@ import { useTheme } from 'react-native-paper';
 
 import { RADIUS, SPACING } from '../../../constants/theme';
 import { useTimeFormat } from '../../../hooks/time/useTimeFormat';
+import { groupBy } from '../../../utils/collections';
 import { parseDate } from '../../../utils/time/dates';
 import { CalendarGrid, ToneText, Touchable } from '../../common';
 import { GRID_TEXT_PROPS } from '../gridLayout';
@@ -35,16 +36,21 @@ function CalendarDay({ cell, isToday, onPress }) {
 
 /**
  * One person's shifts and leave in weeks. `cells` are those of `buildGridRow`, on consecutive dates.
+ * A date has several only across teams.
  * `onCellPress(cell)` applies to the cells for which `isPressable(cell)` is true.
  */
 export function ShiftCalendar({ cells, today, isPressable = () => true, onCellPress }) {
-  const cellsByDate = new Map(cells.map((cell) => [cell.date, cell]));
+  const cellsByDate = groupBy(cells, (cell) => cell.date);
 
-  function renderDate(date) {
-    const cell = cellsByDate.get(date);
-    const onPress = isPressable(cell) ? () => onCellPress(cell) : undefined;
-    return <CalendarDay cell={cell} isToday={date === today} onPress={onPress} />;
-  }
+  const renderDate = (date) =>
+    cellsByDate.get(date).map((cell, index) => (
+      <CalendarDay
+        key={index}
+        cell={cell}
+        isToday={date === today}
+        onPress={isPressable(cell) ? () => onCellPress(cell) : undefined}
+      />
+    ));
 
   return <CalendarGrid dates={[...cellsByDate.keys()]} renderDate={renderDate} />;
 }
