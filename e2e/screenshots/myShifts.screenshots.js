@@ -177,7 +177,10 @@ test('empty states, and a manager abroad with a long shift name', async ({ openA
 });
 
 test('own month, and a shift with its own times', async ({ openApp }) => {
-  const team = await createTeam({ staffNames: ['Elena Rossi'], nameOnlyNames: ['Chloe Tan', 'Dev Patel'] });
+  const team = await createTeam({
+    staffNames: ['Elena Rossi'],
+    nameOnlyNames: ['Chloe Tan', 'Dev Patel'],
+  });
   const rows = { Elena: 'NN--MM--MEE--MM--NN---MME', Chloe: 'M'.repeat(12), Dev: 'E'.repeat(12) };
   const roster = await createRoster(team, { weeks: 4, rows });
   const editShift = (dayIndex, { id }, details) => ({
@@ -189,7 +192,11 @@ test('own month, and a shift with its own times', async ({ openApp }) => {
   });
   await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, {
     changes: [
-      editShift(8, team.shiftTypes.M, { start: '09:00', breakMinutes: 30, note: 'After the course' }),
+      editShift(8, team.shiftTypes.M, {
+        start: '09:00',
+        breakMinutes: 30,
+        note: 'After the course',
+      }),
       editShift(9, team.shiftTypes.E, { start: '11:00', breakStart: '15:00', breakMinutes: 180 }),
     ],
   });

@@ -7,6 +7,7 @@ import { SIZES, SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/api/useIsOffline';
 import { useOwnMonth } from '../../hooks/myShifts/useOwnMonth';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
+import { findEarlierRange } from '../../scheduling/publications/ownCalendar';
 import { sumWork } from '../../scheduling/publications/personalSchedule';
 import { getPeriodRange } from '../../scheduling/timesheet/periods';
 import { formatDateRange, formatMonth } from '../../utils/format/formatDates';
@@ -21,13 +22,22 @@ function CalendarHeader({ title, totals, isExpanded, onPress }) {
   const { t } = useTranslation();
   const totalsText =
     totals &&
-    t('myShifts.month.totals', { count: totals.shiftCount, hours: formatMinutesAsHours(totals.minutes) });
+    t('myShifts.month.totals', {
+      count: totals.shiftCount,
+      hours: formatMinutesAsHours(totals.minutes),
+    });
   const action = t(isExpanded ? 'myShifts.month.collapse' : 'myShifts.month.expand');
 
   return (
-    <Touchable aria-label={[title, totalsText, action].filter(Boolean).join(', ')} onPress={onPress} style={styles.header}>
+    <Touchable
+      aria-label={[title, totalsText, action].filter(Boolean).join(', ')}
+      onPress={onPress}
+      style={styles.header}
+    >
       <View style={styles.headerText}>
-        <ToneText variant="titleMedium" tone="neutral">{title}</ToneText>
+        <ToneText variant="titleMedium" tone="neutral">
+          {title}
+        </ToneText>
         {totals && <ToneText>{totalsText}</ToneText>}
       </View>
       <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />
@@ -44,13 +54,22 @@ function OwnMonth({ teams, initialMonth, onCollapse, onShiftPress }) {
   const isComplete = incompleteQueries.length === 0;
   const year = month.slice(0, 4);
 
-  const stepMonth = (offset) => setMonth(getMonth(getPeriodRange('month', `${month}-01`, offset).startDate));
+  const stepMonth = (offset) =>
+    setMonth(getMonth(getPeriodRange('month', `${month}-01`, offset).startDate));
 
   return (
     <>
       <View style={styles.row}>
-        <IconButton icon="chevron-left" label={t('timesheet.previous.month')} onPress={() => stepMonth(-1)} />
-        <IconButton icon="chevron-right" label={t('timesheet.next.month')} onPress={() => stepMonth(1)} />
+        <IconButton
+          icon="chevron-left"
+          label={t('timesheet.previous.month')}
+          onPress={() => stepMonth(-1)}
+        />
+        <IconButton
+          icon="chevron-right"
+          label={t('timesheet.next.month')}
+          onPress={() => stepMonth(1)}
+        />
         <CalendarHeader
           title={today.startsWith(year) ? formatMonth(month) : `${formatMonth(month)} ${year}`}
           totals={isComplete && totals}
@@ -70,7 +89,11 @@ function OwnMonth({ teams, initialMonth, onCollapse, onShiftPress }) {
           {isOffline ? (
             <Note tone="muted" icon="cloud-off-outline" message={t('myShifts.month.offline')} />
           ) : (
-            <QueryState inline queries={incompleteQueries} skeleton={<ActivityIndicator aria-label={t('common.loading')} />} />
+            <QueryState
+              inline
+              queries={incompleteQueries}
+              skeleton={<ActivityIndicator aria-label={t('common.loading')} />}
+            />
           )}
         </View>
       )}
@@ -83,14 +106,17 @@ export function OwnCalendar({ teams, days, onShiftPress }) {
   const { t } = useTranslation();
   const today = useTeamToday();
   const [isExpanded, setIsExpanded] = useState(false);
-  const isThisWeek = days.some(({ date }) => date === today);
+  const dates = days.map(({ date }) => date);
+  const isThisWeek = dates.includes(today);
+  // Another team's roster can have ended within the week.
+  const isComplete = teams.every(({ publications }) => !findEarlierRange(publications, dates));
 
   return (
     <Card style={styles.card}>
       {isExpanded ? (
         <OwnMonth
           teams={teams}
-          initialMonth={getMonth(isThisWeek ? today : days[0].date)}
+          initialMonth={getMonth(isThisWeek ? today : dates[0])}
           onCollapse={() => setIsExpanded(false)}
           onShiftPress={onShiftPress}
         />
@@ -98,8 +124,8 @@ export function OwnCalendar({ teams, days, onShiftPress }) {
         <>
           <View style={styles.row}>
             <CalendarHeader
-              title={isThisWeek ? t('myShifts.thisWeek') : formatDateRange(days[0].date, days.at(-1).date)}
-              totals={sumWork(days.flatMap(({ shifts }) => shifts))}
+              title={isThisWeek ? t('myShifts.thisWeek') : formatDateRange(dates[0], dates.at(-1))}
+              totals={isComplete && sumWork(days.flatMap(({ shifts }) => shifts))}
               onPress={() => setIsExpanded(true)}
             />
           </View>

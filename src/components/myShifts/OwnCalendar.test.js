@@ -7,7 +7,10 @@ import { renderApp } from '../../../dev/testing/renderApp';
 /** Ben worked from 27 February to 3 March but for a day of leave, and has two shifts this week. */
 function renderMidMarch() {
   const publishRow = (startDate, row) =>
-    buildPublication({ rosterId: startDate, snapshot: buildSnapshot({ startDate, rows: { B: row } }) });
+    buildPublication({
+      rosterId: startDate,
+      snapshot: buildSnapshot({ startDate, rows: { B: row } }),
+    });
   return renderApp({
     role: 'staff',
     now: '2027-03-15T05:00:00Z',

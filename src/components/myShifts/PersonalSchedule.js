@@ -45,14 +45,23 @@ export function PersonalSchedule({ teams }) {
   }
 
   const weekSections = weeks.map((week) => (
-    <WeekSection key={week.dates[0]} week={week} showsTeam={showsTeam} onShiftPress={handleShiftPress} />
+    <WeekSection
+      key={week.dates[0]}
+      week={week}
+      showsTeam={showsTeam}
+      onShiftPress={handleShiftPress}
+    />
   ));
 
   return (
     <>
       <AcknowledgeBanners teams={teams} showsTeam={showsTeam} />
       {nextShift ? (
-        <NextShiftCard shift={nextShift} showsTeam={showsTeam} onPress={() => handleShiftPress(nextShift)} />
+        <NextShiftCard
+          shift={nextShift}
+          showsTeam={showsTeam}
+          onPress={() => handleShiftPress(nextShift)}
+        />
       ) : (
         <EmptyState
           icon="calendar-check-outline"

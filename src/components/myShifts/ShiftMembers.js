@@ -8,7 +8,10 @@ export function ShiftMembers({ shift }) {
   const { t } = useTranslation();
   const { formatShiftRange } = useTimeFormat();
   const { colleagues, publication, team } = shift;
-  const ownMember = { ...publication.snapshot.members.find(({ id }) => id === team.membershipId), shift };
+  const ownMember = {
+    ...publication.snapshot.members.find(({ id }) => id === team.membershipId),
+    shift,
+  };
   const members = [ownMember, ...colleagues];
 
   return (

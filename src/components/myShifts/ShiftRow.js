@@ -26,7 +26,9 @@ export function ShiftRow({
   const shift = createShift(date, shiftType, timeZone, details);
   const timeZoneHint = useTimeZoneHint(timeZone, [shift.startsAt, shift.endsAt]);
   const lines = [
-    [shiftType.name, formatShiftTimes(shift, date), describeBreak(shift)].filter(Boolean).join(' · '),
+    [shiftType.name, formatShiftTimes(shift, date), describeBreak(shift)]
+      .filter(Boolean)
+      .join(' · '),
     [caption, timeZoneHint].filter(Boolean).join(' · '),
     ...[shift.note, dayNote].map((note) => note && t('myShifts.note', { note })),
   ];

@@ -20,7 +20,12 @@ export function ShiftScopeButton() {
 
   return (
     <>
-      <IconButton icon="layers-outline" label={label} tonal={shiftScope === 'allTeams'} onPress={() => setIsOpen(true)} />
+      <IconButton
+        icon="layers-outline"
+        label={label}
+        tonal={shiftScope === 'allTeams'}
+        onPress={() => setIsOpen(true)}
+      />
       <Sheet visible={isOpen} title={label} onDismiss={() => setIsOpen(false)}>
         <SegmentedControl
           label={label}

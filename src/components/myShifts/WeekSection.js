@@ -47,7 +47,7 @@ export function WeekSection({ week, showsTeam, onShiftPress }) {
             date={shift.date}
             shiftType={shift.shiftType}
             timeZone={shift.timeZone}
- details={shift.details}
+            details={shift.details}
             caption={showsTeam && shift.team.name}
             dayNote={shift.dayNote}
             {...getStateProps(shift)}

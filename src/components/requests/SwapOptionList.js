@@ -104,7 +104,8 @@ export function SwapOptionList({ ownShift, options, selectedOption, refreshContr
             <ShiftRow
               date={ownShift.date}
               shiftType={ownShift.shiftType}
-              timeZone={ownShift.publication.snapshot.timeZone}
+              timeZone={ownShift.timeZone}
+              details={ownShift.details}
             />
           </ListCard>
           <SectionHeader title={t('requests.swap.take')} detail={formatDate(date)} />

@@ -33,7 +33,11 @@ export function useOwnMonth(teams, month) {
     }),
     combine: useCallback(
       (queries) => ({
-        ...buildOwnCalendar(teams, queries.flatMap(({ data }) => data ?? []), listMonthDates(month)),
+        ...buildOwnCalendar(
+          teams,
+          queries.flatMap(({ data }) => data ?? []),
+          listMonthDates(month),
+        ),
         incompleteQueries: queries.filter(({ data }) => !data),
       }),
       [teams, month],

@@ -3,7 +3,13 @@ import { useServices } from '../../services/ServicesContext';
 import { useLatestPublications } from '../review/publications';
 
 // `teams` holds the user's `membershipId`, which changes when a manager links them to a name.
-const SCHEDULE_RESOURCES = ['teams', 'latestPublications', 'earlierShifts', 'shiftRequests', 'notifications'];
+const SCHEDULE_RESOURCES = [
+  'teams',
+  'latestPublications',
+  'earlierShifts',
+  'shiftRequests',
+  'notifications',
+];
 
 /**
  * The query for a `Screen` of the user's own shifts. It waits only for the publications of `teamId`,

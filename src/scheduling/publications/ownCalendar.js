@@ -37,7 +37,9 @@ export function buildOwnCalendar(teams, earlierRecords, dates) {
     const leaveType = findLeaveOnDate(leave, date)?.type ?? null;
     const cell = { date, shift: null, leaveType, dateEntry: null, conflicts: [], isEmployed: true };
     const dateShifts = shifts.filter((shift) => shift.date === date);
-    return dateShifts.length > 0 ? dateShifts.map((shift) => ({ ...cell, leaveType: null, shift })) : [cell];
+    return dateShifts.length > 0
+      ? dateShifts.map((shift) => ({ ...cell, leaveType: null, shift }))
+      : [cell];
   }
 
   return { cells: dates.flatMap(listCells), ...sumWork(shifts) };

@@ -43,15 +43,25 @@ export function createReaderContext({ snapshot, ownLeave }, membershipId) {
 /** Returns the milliseconds for which both shifts are worked. The gap of a split shift does not count. */
 export function getOverlapDuration(first, second) {
   return sumBy(first.parts, ({ startsAt, endsAt }) =>
-    sumBy(second.parts, (part) => Math.max(0, Math.min(endsAt, part.endsAt) - Math.max(startsAt, part.startsAt))),
+    sumBy(second.parts, (part) =>
+      Math.max(0, Math.min(endsAt, part.endsAt) - Math.max(startsAt, part.startsAt)),
+    ),
   );
 }
 
 function listColleagues(entry, entriesByDayNumber) {
   const colleagues = [-1, 0, 1]
     .flatMap((offset) => entriesByDayNumber.get(entry.shift.dayNumber + offset) ?? [])
-    .filter(({ member, shift }) => member.id !== entry.member.id && getOverlapDuration(entry.shift, shift) > 0)
-    .map(({ member: { id, displayName }, shift }) => ({ id, displayName, shift, overlapDuration: getOverlapDuration(entry.shift, shift) }))
+    .filter(
+      ({ member, shift }) =>
+        member.id !== entry.member.id && getOverlapDuration(entry.shift, shift) > 0,
+    )
+    .map(({ member: { id, displayName }, shift }) => ({
+      id,
+      displayName,
+      shift,
+      overlapDuration: getOverlapDuration(entry.shift, shift),
+    }))
     .sort((first, second) => second.overlapDuration - first.overlapDuration);
   // Two nights of one colleague can overlap the two ends of a day.
   return [...groupBy(colleagues, ({ id }) => id).values()].map(([colleague]) => colleague);
@@ -64,8 +74,8 @@ function listColleagues(entry, entriesByDayNumber) {
  */
 export function listPublishedShifts(publications, membershipId) {
   const entries = publications.flatMap((publication) =>
-    [...createSnapshotContext(publication).schedulesByMemberId.values()].flatMap(({ member, shifts }) =>
-      shifts.map((shift) => ({ member, shift, publication })),
+    [...createSnapshotContext(publication).schedulesByMemberId.values()].flatMap(
+      ({ member, shifts }) => shifts.map((shift) => ({ member, shift, publication })),
     ),
   );
   const entriesByDayNumber = groupBy(entries, ({ shift }) => shift.dayNumber);

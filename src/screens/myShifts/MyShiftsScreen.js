@@ -37,7 +37,16 @@ export function MyShiftsScreen() {
     .map(({ name }) => name);
   const scopeButton = teams.length > 1 && <ShiftScopeButton />;
   const headerProps =
-    role === 'manager' ? { title: t('common.tabs.myShifts') } : { leading: <><AccountButton />{scopeButton}</> };
+    role === 'manager'
+      ? { title: t('common.tabs.myShifts') }
+      : {
+          leading: (
+            <>
+              <AccountButton />
+              {scopeButton}
+            </>
+          ),
+        };
   const fetchTime = describeFetchTime(scheduleQuery.dataUpdatedAt, timeZone);
 
   return (

@@ -118,7 +118,7 @@ describe('the schedule', () => {
 
     const texts = screen.getAllByText(/week$|^\d+ h$/).map(({ props }) => props.children);
 
-    expect(texts).toEqual(['Later this week', '24 h', 'Next week', '16 h']);
+    expect(texts).toEqual(['This week', 'Later this week', '24 h', 'Next week', '16 h']);
   });
 
   test('a later shift shows its day’s note', async () => {

@@ -40,7 +40,9 @@ function ShiftDetail({ shift, requests }) {
     <>
       <ShiftHero
         shift={shift}
-        details={[{ icon: 'briefcase-outline', text: `${team.name} · ${formatDuration(elapsedMinutes)}` }]}
+        details={[
+          { icon: 'briefcase-outline', text: `${team.name} · ${formatDuration(elapsedMinutes)}` },
+        ]}
       />
       {isOnLeave && (
         <Note tone="warning" icon="calendar-remove" message={t('myShifts.detail.onLeave')} />
@@ -55,7 +57,13 @@ function ShiftDetail({ shift, requests }) {
       {notes.length > 0 && (
         <ListCard>
           {notes.map(({ icon, title, text }) => (
-            <ListRow key={icon} leading={<ShiftIcon icon={icon} />} title={title} subtitle={text} subtitleTone="neutral" />
+            <ListRow
+              key={icon}
+              leading={<ShiftIcon icon={icon} />}
+              title={title}
+              subtitle={text}
+              subtitleTone="neutral"
+            />
           ))}
         </ListCard>
       )}

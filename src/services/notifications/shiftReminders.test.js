@@ -35,7 +35,11 @@ test("names the user's own shift at the lead time before it", () => {
 
 test('follows a shift’s own times, and gives its break and note', () => {
   const ward = buildTeamPublications([{ rows: { B: 'M' } }]);
-  ward.publications[0].snapshot.assignments[0].details = { start: '09:00', breakMinutes: 30, note: 'Bring keys' };
+  ward.publications[0].snapshot.assignments[0].details = {
+    start: '09:00',
+    breakMinutes: 30,
+    note: 'Bring keys',
+  };
 
   expect(buildShiftReminders([ward], PREFERENCES, NOW)).toMatchObject([
     {

@@ -43,14 +43,16 @@ export function ShiftCalendar({ cells, today, isPressable = () => true, onCellPr
   const cellsByDate = groupBy(cells, (cell) => cell.date);
 
   const renderDate = (date) =>
-    cellsByDate.get(date).map((cell, index) => (
-      <CalendarDay
-        key={index}
-        cell={cell}
-        isToday={date === today}
-        onPress={isPressable(cell) ? () => onCellPress(cell) : undefined}
-      />
-    ));
+    cellsByDate
+      .get(date)
+      .map((cell, index) => (
+        <CalendarDay
+          key={index}
+          cell={cell}
+          isToday={date === today}
+          onPress={isPressable(cell) ? () => onCellPress(cell) : undefined}
+        />
+      ));
 
   return <CalendarGrid dates={[...cellsByDate.keys()]} renderDate={renderDate} />;
 }
