@@ -23,7 +23,7 @@ test('a team of 22 gets from New roster to a published month in at most 10 taps'
   await pressButton(page, 'New roster');
   await pressButton(page, 'Create roster');
   await pressButton(page, 'Auto-fill');
-  await expect(page.getByText('All covered')).toBeVisible();
+  await expect(page.getByText('Every shift covered')).toBeVisible();
   await pressButton(page, `Keep ${4 * SHIFTS_PER_WEEK} shifts`);
   await pressButton(page, /^Check/);
   await expect(page.getByText('No conflicts or gaps')).toBeVisible();
@@ -48,7 +48,7 @@ test('Auto-fill saves nothing before Keep, and one Undo takes it all back', asyn
 
   await pressButton(page, 'Auto-fill');
   await pressButton(page, 'Try another');
-  await expect(page.getByText('All covered')).toBeVisible();
+  await expect(page.getByText('Every shift covered')).toBeVisible();
   expect(await countSavedShifts()).toBe(2);
 
   await pressButton(page, /^Keep/);

@@ -32,6 +32,37 @@ test('a full preview', async ({ openApp }) => {
   );
 });
 
+test('a care home with skills and wishes', async ({ openApp }) => {
+  const team = await createCareHome({ staffCount: 16, dailyCover: { M: 4, E: 3, N: 3 } });
+  const { startDate } = await createRoster(team, { weeks: 4 });
+  const sendRequest = (method, path, body) => team.manager.request(method, `/teams/${team.id}/${path}`, body);
+  const { skills } = await sendRequest('POST', 'skills/batch', { names: ['Nurse', 'Carer'] });
+  const staff = Object.values(team.members).filter(({ role }) => role === 'staff');
+  for (const [index, { id }] of staff.entries()) {
+    await sendRequest('PATCH', `members/${id}`, { skillIds: [skills[index < 6 ? 0 : 1].id] });
+    await sendRequest('PATCH', 'date-availability', {
+      membershipId: id,
+      value: { kind: 'undesired', shiftTypeIds: [] },
+      dates: [{ date: addCalendarDays(startDate, index) }],
+    });
+  }
+  for (const { id } of Object.values(team.shiftTypes)) {
+    await sendRequest('PATCH', `shift-types/${id}`, { skillMinimums: [{ skillId: skills[0].id, count: 1 }] });
+  }
+  const page = await openAutoFill(openApp, team);
+  await waitForPreview(page);
+  await captureScene(page, 'skills');
+
+  await page.getByRole('button', { name: /^Ben.* – / }).first().click();
+  await expect(page.getByText('Show the whole roster')).toBeVisible();
+  await captureScene(page, 'week');
+
+  await pressButton(page, 'Show the whole roster');
+  await pressButton(page, 'Auto-fill options');
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await captureScene(page, 'options');
+});
+
 test('a run in progress', async ({ openApp }) => {
   const team = await createCareHome();
   await createRoster(team, { weeks: 4, rows: { Ben: 'NN', Chloe: 'EE' } });
@@ -75,8 +106,9 @@ test('a preview with problems', async ({ openApp }) => {
   const pillsByScene = {
     gaps: /unfilled/,
     warnings: /^1 warning/,
-    flags: /flagged/,
-    targets: /no hours target/,
+    wishes: /not met/,
+    hours: /off their hours/,
+    targets: /no target/,
     leave: /leave request/,
   };
   for (const [scene, pillName] of Object.entries(pillsByScene)) {

@@ -3,34 +3,50 @@ import { StyleSheet, View } from 'react-native';
 import { Divider } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
-import { useFairnessText } from '../../hooks/review/useFairnessText';
+import { useConflictText } from '../../hooks/review/useConflictText';
 import { useAutoFillText } from '../../hooks/rosterEditor/useAutoFillText';
 import { explainGap, explainUnmetPreference } from '../../scheduling/autoFill/explanations';
 import { MAX_WEEKLY_HOURS_WITHOUT_TARGET } from '../../scheduling/autoFill/profiles';
 import { formatDate } from '../../utils/format/formatDates';
-import { Avatar, CollapsibleList, ListRow, Pill, Sheet, ShiftIcon } from '../common';
-import { ConflictRow } from '../review/ConflictRow';
+import { formatMinutesAsHours } from '../../utils/format/formatHours';
+import { Avatar, CollapsibleList, ListRow, Sheet, ShiftIcon } from '../common';
+import { findSettingRoute } from '../review/ConflictRow';
 import { LeaveRequestRow } from '../review/LeaveRequestRow';
 
-function GapItem({ item: gap, preview }) {
+const ROUTE_GETTERS_BY_FIX = {
+  raiseHours: ({ member }) => ['StaffDetail', { membershipId: member.id }],
+  changeLimit: ({ conflict, member }) => findSettingRoute(conflict, member),
+  addSkill: () => ['Skills'],
+  addPerson: () => ['AddStaff'],
+};
+
+/** Returns the handler that opens the screen on which `fix` is made, if there is one. */
+function createFixHandler(fix, onNavigate) {
+  const route = ROUTE_GETTERS_BY_FIX[fix.kind]?.(fix);
+  return route ? () => onNavigate(...route) : undefined;
+}
+
+function GapItem({ item: gap, preview, onNavigate }) {
   const { t } = useTranslation();
   const { describeGap } = useAutoFillText();
   const shiftType = preview.context.shiftTypesById.get(gap.shiftTypeId);
+  const explanation = explainGap(preview, gap);
 
   return (
     <ListRow
       leading={<ShiftIcon shiftType={shiftType} />}
-      title={t('autoFill.gaps.shift', { date: formatDate(gap.date), shift: shiftType.name })}
-      subtitle={describeGap(explainGap(preview, gap))}
-      trailing={<Pill tone="error" label={t('autoFill.gaps.shortfall', { count: gap.gapCount })} />}
+      title={t('autoFill.gaps.shift', { date: formatDate(gap.date), shift: shiftType.name, count: gap.gapCount })}
+      subtitle={describeGap(explanation)}
+      onPress={createFixHandler(explanation.fix, onNavigate)}
     />
   );
 }
 
-function PreferenceItem({ item: preference, preview }) {
+function PreferenceItem({ item: preference, preview, onNavigate }) {
   const { t } = useTranslation();
   const { describeUnmetPreference } = useAutoFillText();
   const name = preview.context.membersById.get(preference.membershipId).displayName;
+  const explanation = explainUnmetPreference(preview, preference);
 
   return (
     <ListRow
@@ -39,39 +55,36 @@ function PreferenceItem({ item: preference, preview }) {
         name,
         date: formatDate(preference.date),
       })}
-      subtitle={describeUnmetPreference(explainUnmetPreference(preview, preference))}
+      subtitle={describeUnmetPreference(explanation)}
+      onPress={createFixHandler(explanation.fix, onNavigate)}
     />
   );
 }
 
 function ConflictItem({ item: conflict, preview: { context } }) {
-  return (
-    <ConflictRow
-      conflict={conflict}
-      memberName={context.membersById.get(conflict.membershipId).displayName}
-    />
-  );
+  const name = context.membersById.get(conflict.membershipId).displayName;
+  const { title, detail } = useConflictText().describeIssue(conflict, name);
+  return <ListRow leading={<Avatar name={name} />} title={title} subtitle={detail} />;
 }
 
-function FlagItem({ item: { row, includesHistory } }) {
+function HoursItem({ item: { member, assignedMinutes, dueMinutes }, onNavigate }) {
   const { t } = useTranslation();
-  const { describeFlags } = useFairnessText();
-  const { displayName } = row.member;
-  const lines = describeFlags(row);
-  if (includesHistory) lines.push(t('autoFill.flags.withHistory'));
-  else if (row.leaveDayCount > 0)
-    lines.push(t('review.fairness.leaveDays', { count: row.leaveDayCount }));
+  const isOver = assignedMinutes > dueMinutes;
 
   return (
     <ListRow
-      leading={<Avatar name={displayName} />}
-      title={displayName}
-      subtitle={lines.join('\n')}
+      leading={<Avatar name={member.displayName} />}
+      title={member.displayName}
+      subtitle={t(isOver ? 'autoFill.offTargetMembers.over' : 'autoFill.offTargetMembers.under', {
+        hours: formatMinutesAsHours(Math.abs(assignedMinutes - dueMinutes)),
+        dueHours: formatMinutesAsHours(dueMinutes),
+      })}
+      onPress={() => onNavigate('StaffDetail', { membershipId: member.id })}
     />
   );
 }
 
-function MemberItem({ item: { id, displayName }, onOpenMember }) {
+function MemberItem({ item: { id, displayName }, onNavigate }) {
   const { t } = useTranslation();
 
   return (
@@ -79,17 +92,17 @@ function MemberItem({ item: { id, displayName }, onOpenMember }) {
       leading={<Avatar name={displayName} />}
       title={displayName}
       value={t('autoFill.membersWithoutTarget.setHours')}
-      onPress={() => onOpenMember(id)}
+      onPress={() => onNavigate('StaffDetail', { membershipId: id })}
     />
   );
 }
 
-function LeaveRequestItem({ item: request, preview: { context }, onOpenMember }) {
+function LeaveRequestItem({ item: request, preview: { context }, onNavigate }) {
   return (
     <LeaveRequestRow
       request={request}
       memberName={context.membersById.get(request.membershipId).displayName}
-      onPress={() => onOpenMember(request.membershipId)}
+      onPress={() => onNavigate('StaffDetail', { membershipId: request.membershipId })}
     />
   );
 }
@@ -98,13 +111,13 @@ const ITEMS_BY_TOPIC = {
   gaps: GapItem,
   unmetPreferences: PreferenceItem,
   conflicts: ConflictItem,
-  flags: FlagItem,
+  offTargetMembers: HoursItem,
   membersWithoutTarget: MemberItem,
   leaveRequests: LeaveRequestItem,
 };
 
 /** Lists and explains `preview[topic]`. */
-export function DetailsSheet({ topic, preview, onOpenMember, onDismiss }) {
+export function DetailsSheet({ topic, preview, onNavigate, onDismiss }) {
   const { t } = useTranslation();
   const Item = ITEMS_BY_TOPIC[topic];
 
@@ -118,7 +131,7 @@ export function DetailsSheet({ topic, preview, onOpenMember, onDismiss }) {
         <CollapsibleList
           items={preview[topic]}
           getKey={(_, index) => index}
-          renderItem={(item) => <Item item={item} preview={preview} onOpenMember={onOpenMember} />}
+          renderItem={(item) => <Item item={item} preview={preview} onNavigate={onNavigate} />}
           separator={<Divider bold horizontalInset />}
         />
       </View>

@@ -50,12 +50,12 @@ const REASONS = [...PERSONAL_REASONS, 'otherShift', 'needsRest', 'workingLimit',
 const FIX_KINDS_BY_REASON = { hoursLimit: 'raiseHours', workingLimit: 'changeLimit' };
 
 /** @returns {Obstacle[]} In the order of `REASONS`. */
-function listObstacles({ context, dates, maxMinutesByMemberId }, member, shift) {
+function listObstacles({ context, dates, profilesByMemberId }, member, shift) {
   const assignment = { membershipId: member.id, date: shift.date, shiftTypeId: shift.shiftType.id };
   const obstacles = findCandidateConflicts(context, assignment, { includesReviewOnly: true }).map(
     (conflict) => ({ member, reason: REASONS_BY_CODE[conflict.code] ?? 'workingLimit', conflict }),
   );
-  const maxMinutes = maxMinutesByMemberId.get(member.id);
+  const { maxMinutes } = profilesByMemberId.get(member.id);
   const addedMinutes =
     shift.minutes - (getAssignedShift(context, member.id, shift.date)?.minutes ?? 0);
   if (sumAssignedMinutes(context, member.id, dates) + addedMinutes > maxMinutes) {

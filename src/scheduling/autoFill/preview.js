@@ -2,9 +2,8 @@
 import { sumBy } from '../../utils/collections';
 import { getToday } from '../../utils/time/timeZones';
 import { listCover } from '../cover/cover';
-import { assessFairness } from '../fairness/fairness';
 import { listOverlappingLeaveRequests } from '../requests/leaveRequests';
-import { createRosterContext, getAssignedShift } from '../roster/rosterContext';
+import { createRosterContext, getAssignedShift, sumAssignedMinutes } from '../roster/rosterContext';
 import { findMemberConflicts } from '../rules/conflicts';
 import { isPreferenceMet, listPreferences } from '../rules/preferences';
 import { listActiveShiftTypes } from '../shifts/shifts';
@@ -16,16 +15,16 @@ import { mapInSteps, runInSlices } from './slices';
  * @typedef {object} Preview
  * @property {object[]} assignments What Auto-fill adds.
  * @property {string[]} dates The dates that it filled. Every list below concerns only these.
- * @property {Map<string, number>} maxMinutesByMemberId Its overtime limits.
+ * @property {Map<string, import('./profiles').Profile>} profilesByMemberId
  * @property {import('../roster/rosterContext').RosterContext} context With `assignments`.
  * @property {import('../roster/rosterContext').RosterContext} initialContext Without them.
  * @property {{ name: string, checkedCount: number, failedCount: number }[]} checks Of `cover`
- *   (people), `skills` (minimums), `rules` (rows) and `preferences`, those with anything to check.
+ *   (people), `skills` (minimums), `rules` (rows, conflicts) and `preferences`, those with anything to check.
  * @property {import('../cover/cover').Cover[]} gaps Those that it could not fill.
  * @property {import('../cover/cover').Cover[]} pastGaps Those in shifts that have started.
  * @property {import('../rules/conflicts').Conflict[]} conflicts Caused by cells that were filled before.
  * @property {import('../rules/preferences').Preference[]} unmetPreferences
- * @property {{ row: object, includesHistory: boolean }[]} flags Review's, for the whole roster.
+ * @property {{ member: object, assignedMinutes: number, dueMinutes: number }[]} offTargetMembers
  * @property {object[]} membersWithoutTarget
  * @property {object[]} leaveRequests Unanswered ones that cover an added shift.
  */
@@ -45,18 +44,20 @@ export function findUnmetPrecondition(context, { now, dates, allowsSurplus }) {
   return context.members.some(isAutoFillMember) ? null : 'noStaff';
 }
 
-// A member flagged only with the history is described by the row that includes it.
-function* listFlags(context, history) {
-  const [rosterRows, historyRows] = yield* mapInSteps(
-    [undefined, history],
-    (includedHistory) => assessFairness(context, includedHistory).rows,
-  );
-  return rosterRows
-    .map((row, index) => ({
-      row: row.isFlagged ? row : historyRows[index],
-      includesHistory: !row.isFlagged,
+// Lists those with a target who end a whole shift or more from the hours that Auto-fill aimed at.
+function listOffTargetMembers(context, { dates, profilesByMemberId }, covers) {
+  const neededShifts = covers
+    .filter((cover) => cover.requiredCount > 0)
+    .map(({ date, shiftTypeId }) => context.getShift(date, shiftTypeId));
+  const longestMinutes = Math.max(1, ...neededShifts.map((shift) => shift.minutes));
+  return context.members
+    .filter((member) => isAutoFillMember(member) && member.weeklyHoursTarget > 0)
+    .map((member) => ({
+      member,
+      assignedMinutes: sumAssignedMinutes(context, member.id, dates),
+      dueMinutes: sumBy(profilesByMemberId.get(member.id).weeks, (week) => week.minutes),
     }))
-    .filter(({ row }) => row.isFlagged);
+    .filter(({ assignedMinutes, dueMinutes }) => Math.abs(assignedMinutes - dueMinutes) >= longestMinutes);
 }
 
 function listChecks(context, { covers, conflictsByMember, preferences, unmetPreferences }) {
@@ -76,13 +77,13 @@ function listChecks(context, { covers, conflictsByMember, preferences, unmetPref
     {
       name: 'rules',
       checkedCount: conflictsByMember.length,
-      failedCount: conflictsByMember.filter((conflicts) => conflicts.length > 0).length,
+      failedCount: conflictsByMember.flat().length,
     },
     { name: 'preferences', checkedCount: preferences.length, failedCount: unmetPreferences.length },
   ].filter(({ checkedCount }) => checkedCount > 0);
 }
 
-function* buildPreview(initialContext, result, { history, now }) {
+function* buildPreview(initialContext, result, now) {
   const { assignments, dates } = result;
   const context = createRosterContext({
     ...initialContext,
@@ -93,7 +94,6 @@ function* buildPreview(initialContext, result, { history, now }) {
       shifts.some(({ date }) => dates.includes(date)),
     ),
   );
-  const flags = yield* listFlags(context, history);
 
   const members = context.members.filter(isAutoFillMember);
   const today = getToday(context.timeZone, now);
@@ -122,7 +122,7 @@ function* buildPreview(initialContext, result, { history, now }) {
     pastGaps: allCovers.filter((cover) => cover.gapCount > 0 && isPast(cover)),
     conflicts: conflictsByMember.flat(),
     unmetPreferences,
-    flags,
+    offTargetMembers: listOffTargetMembers(context, result, covers),
     membersWithoutTarget: members.filter(takesEvenShare),
     leaveRequests: listOverlappingLeaveRequests(context, assignments),
   };
@@ -134,6 +134,6 @@ function* buildPreview(initialContext, result, { history, now }) {
  *
  * @returns {Promise<Preview | null>}
  */
-export function createPreview(context, result, { history, now, getTime, signal }) {
-  return runInSlices(() => buildPreview(context, result, { history, now }), { getTime, signal });
+export function createPreview(context, result, { now, getTime, signal }) {
+  return runInSlices(() => buildPreview(context, result, now), { getTime, signal });
 }

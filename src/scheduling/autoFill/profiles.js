@@ -3,12 +3,13 @@ import { minutesInHour } from 'date-fns/constants';
 
 import { groupBy, sumBy } from '../../utils/collections';
 import { clampValue } from '../../utils/numbers';
-import { addCalendarDays, countDaysBetween, DAYS_PER_WEEK } from '../../utils/time/dates';
+import { addCalendarDays, countDaysBetween } from '../../utils/time/dates';
 import { getToday } from '../../utils/time/timeZones';
 import { listCover } from '../cover/cover';
 import { isDuty, mapDuties } from '../fairness/duties';
 import { countAvailableDays, createShareRecordLookup, divideDuty } from '../fairness/fairShares';
 import { getDueHours } from '../hours/dueHours';
+import { splitIntoWeeks } from '../roster/monthGrid';
 import { sumAssignedMinutes } from '../roster/rosterContext';
 import { listPreferences } from '../rules/preferences';
 import { UNIT_MINUTES } from './objective';
@@ -169,10 +170,7 @@ export function* listProfiles(context, request) {
     .filter(isAutoFillMember)
     .sort((first, second) => first.skillIds.join().localeCompare(second.skillIds.join()))
     .map(({ id }) => context.schedulesByMemberId.get(id));
-  const weekDates = Array.from({ length: dates.length / DAYS_PER_WEEK }, (_, index) =>
-    dates.slice(index * DAYS_PER_WEEK, (index + 1) * DAYS_PER_WEEK),
-  );
-  const hoursByWeek = yield* mapInSteps(weekDates, (week) =>
+  const hoursByWeek = yield* mapInSteps(splitIntoWeeks(dates), (week) =>
     listWeekHours(context, schedules, week, now),
   );
   const getDutyTargets = yield* createDutyTargetLookup(context, request);

@@ -73,9 +73,9 @@ test('every added shift had a gap', () => {
 });
 
 test('nobody passes their overtime limit', () => {
-  const overtime = previews.flatMap(({ context, maxMinutesByMemberId }) =>
-    [...maxMinutesByMemberId].filter(
-      ([id, maxMinutes]) => sumAssignedMinutes(context, id) > maxMinutes,
+  const overtime = previews.flatMap(({ context, profilesByMemberId }) =>
+    [...profilesByMemberId].filter(
+      ([id, { maxMinutes }]) => sumAssignedMinutes(context, id) > maxMinutes,
     ),
   );
 

@@ -53,9 +53,7 @@ function* fillRoster(context, request, getProgress) {
   return {
     assignments: plans.flatMap(listAddedAssignments),
     dates: request.dates,
-    maxMinutesByMemberId: new Map(
-      profiles.map(({ member, maxMinutes }) => [member.id, maxMinutes]),
-    ),
+    profilesByMemberId: new Map(profiles.map((profile) => [profile.member.id, profile])),
   };
 }
 
