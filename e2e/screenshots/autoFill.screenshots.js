@@ -35,7 +35,8 @@ test('a full preview', async ({ openApp }) => {
 test('a care home with skills and wishes', async ({ openApp }) => {
   const team = await createCareHome({ staffCount: 16, dailyCover: { M: 4, E: 3, N: 3 } });
   const { startDate } = await createRoster(team, { weeks: 4 });
-  const sendRequest = (method, path, body) => team.manager.request(method, `/teams/${team.id}/${path}`, body);
+  const sendRequest = (method, path, body) =>
+    team.manager.request(method, `/teams/${team.id}/${path}`, body);
   const { skills } = await sendRequest('POST', 'skills/batch', { names: ['Nurse', 'Carer'] });
   const staff = Object.values(team.members).filter(({ role }) => role === 'staff');
   for (const [index, { id }] of staff.entries()) {
@@ -47,13 +48,18 @@ test('a care home with skills and wishes', async ({ openApp }) => {
     });
   }
   for (const { id } of Object.values(team.shiftTypes)) {
-    await sendRequest('PATCH', `shift-types/${id}`, { skillMinimums: [{ skillId: skills[0].id, count: 1 }] });
+    await sendRequest('PATCH', `shift-types/${id}`, {
+      skillMinimums: [{ skillId: skills[0].id, count: 1 }],
+    });
   }
   const page = await openAutoFill(openApp, team);
   await waitForPreview(page);
   await captureScene(page, 'skills');
 
-  await page.getByRole('button', { name: /^Ben.* – / }).first().click();
+  await page
+    .getByRole('button', { name: /^Ben.* – / })
+    .first()
+    .click();
   await expect(page.getByText('Show the whole roster')).toBeVisible();
   await captureScene(page, 'week');
 

@@ -65,7 +65,10 @@ export function AutoFillRun({ context, history, onKeep }) {
         </AutoFillFrame>
       ) : (
         <AutoFillFrame scrollable={false} actions={optionsButton} footer={footer}>
-          <PreviewGrid context={preview?.context ?? context} proposedAssignments={preview?.assignments} />
+          <PreviewGrid
+            context={preview?.context ?? context}
+            proposedAssignments={preview?.assignments}
+          />
         </AutoFillFrame>
       )}
       {isOptionsOpen && (

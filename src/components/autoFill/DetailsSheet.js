@@ -35,7 +35,11 @@ function GapItem({ item: gap, preview, onNavigate }) {
   return (
     <ListRow
       leading={<ShiftIcon shiftType={shiftType} />}
-      title={t('autoFill.gaps.shift', { date: formatDate(gap.date), shift: shiftType.name, count: gap.gapCount })}
+      title={t('autoFill.gaps.shift', {
+        date: formatDate(gap.date),
+        shift: shiftType.name,
+        count: gap.gapCount,
+      })}
       subtitle={describeGap(explanation)}
       onPress={createFixHandler(explanation.fix, onNavigate)}
     />

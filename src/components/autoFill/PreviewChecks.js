@@ -31,7 +31,12 @@ function PassedCheck({ label }) {
 
 function DetailsLink({ label, icon, tone, onPress }) {
   return (
-    <Touchable aria-label={label} hitSlop={(SIZES.touchTarget - ROW_HEIGHT) / 2} onPress={onPress} style={styles.check}>
+    <Touchable
+      aria-label={label}
+      hitSlop={(SIZES.touchTarget - ROW_HEIGHT) / 2}
+      onPress={onPress}
+      style={styles.check}
+    >
       <Icon name={icon} size={ICON_SIZE} tone={tone} />
       <View style={styles.link}>
         <ToneText variant="labelLarge" tone={tone} style={styles.label}>
@@ -85,7 +90,13 @@ export function PreviewChecks({ preview, onShowDetails }) {
 
 const styles = StyleSheet.create({
   checks: { flexDirection: 'row', flexWrap: 'wrap' },
-  check: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs + SPACING.xxs, width: '50%', minHeight: ROW_HEIGHT },
+  check: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs + SPACING.xxs,
+    width: '50%',
+    minHeight: ROW_HEIGHT,
+  },
   link: { flex: 1, flexDirection: 'row', alignItems: 'center' },
   label: { flexShrink: 1 },
 });

@@ -11,9 +11,9 @@ import { RosterGrid } from '../roster/RosterGrid';
  * The whole roster, in which a tap opens a week. Memoised, so that progress updates do not take time
  * from the search.
  */
-export const PreviewGrid = memo(function PreviewGrid(gridProps) {
+export const PreviewGrid = memo(function PreviewGrid({ context, proposedAssignments }) {
   const { t } = useTranslation();
-  const { roster } = gridProps.context;
+  const { roster } = context;
   const week = useRosterWeek([roster]);
   const [isWeekOpen, setIsWeekOpen] = useState(false);
 
@@ -22,14 +22,29 @@ export const PreviewGrid = memo(function PreviewGrid(gridProps) {
     setIsWeekOpen(true);
   }
 
-  if (roster.weeks > 1 && !isWeekOpen) return <MonthGrid {...gridProps} onWeekPress={handleWeekPress} />;
+  if (roster.weeks > 1 && !isWeekOpen) {
+    // An outline tells proposed shifts from saved ones, and is only clutter where none is saved.
+    const hasSavedShifts = context.assignments.length > proposedAssignments?.length;
+    return (
+      <MonthGrid
+        context={context}
+        proposedAssignments={hasSavedShifts ? proposedAssignments : undefined}
+        onWeekPress={handleWeekPress}
+      />
+    );
+  }
 
   return (
     <>
       <PeriodSwitcher week={week} />
-      <RosterGrid {...gridProps} dates={week.dates} />
+      <RosterGrid context={context} dates={week.dates} proposedAssignments={proposedAssignments} />
       {isWeekOpen && (
-        <Button compact mode="text" icon="calendar-month-outline" onPress={() => setIsWeekOpen(false)}>
+        <Button
+          compact
+          mode="text"
+          icon="calendar-month-outline"
+          onPress={() => setIsWeekOpen(false)}
+        >
           {t('autoFill.showWholeRoster')}
         </Button>
       )}

@@ -4,7 +4,7 @@ import { formatMinutesAsHours } from '../../utils/format/formatHours';
 import { formatList } from '../../utils/format/formatNames';
 import { useConflictText } from '../review/useConflictText';
 
-/** Words the results of scheduling/autoFill/explanations.js as two lines: the reason, then the fix. */
+/** Words the results of scheduling/autoFill/explanations.js line by line: the reasons, then the fix. */
 export function useAutoFillText() {
   const { t } = useTranslation();
   const { describeConflict } = useConflictText();
@@ -37,7 +37,7 @@ export function useAutoFillText() {
       title: conflict && describeConflict(conflict).title,
       skill: skill?.name,
     });
-    return `${sentences.filter(Boolean).join(' ')}\n${fixText}`;
+    return [...sentences, fixText].filter(Boolean).join('\n');
   }
 
   function describeGap(explanation) {

@@ -2,7 +2,7 @@
 // since no weight can outbid them.
 import { sumBy } from '../../utils/collections';
 import { SUNDAY } from '../../utils/time/dates';
-import { DUTIES, isDuty } from '../fairness/duties';
+import { isDuty } from '../fairness/duties';
 import { isPreferredShift } from '../rules/conflictRules';
 import { isPreferenceMet } from '../rules/preferences';
 import { EDGE_STREAK } from '../rules/streaks';
@@ -30,6 +30,12 @@ export const getMinutes = (shift) => shift.minutes;
 
 function createTarget(dates, target, getAmount, unit = 1) {
   return { dates, min: target, max: target, getAmount, unit };
+}
+
+function createDutyLister(duty) {
+  const getAmount = (shift) => Number(isDuty(shift, duty));
+  return ({ dutyTargets }, { dates }) =>
+    dutyTargets[duty] === null ? [] : [createTarget(dates, dutyTargets[duty], getAmount)];
 }
 
 /** @type {Record<string, Term>} In order of importance. */
@@ -86,13 +92,10 @@ const TERMS = {
       hours ? [] : [createTarget(dates, 0, getMinutes, UNIT_MINUTES)],
   },
 
-  dutyShare: {
-    weight: 550,
-    listTotals: ({ dutyTargets }, { dates }) =>
-      DUTIES.filter((duty) => dutyTargets[duty] !== null).map((duty) =>
-        createTarget(dates, dutyTargets[duty], (shift) => Number(isDuty(shift, duty))),
-      ),
-  },
+  // A night is usually unpopular too, and then weighs as both.
+  weekendShare: { weight: 1200, listTotals: createDutyLister('weekend') },
+  nightShare: { weight: 550, listTotals: createDutyLister('night') },
+  unpopularShare: { weight: 450, listTotals: createDutyLister('unpopular') },
   holidayShare: {
     weight: 300,
     listTotals: ({ holidayCount }, { dates }) => [
@@ -100,7 +103,7 @@ const TERMS = {
     ],
   },
   unmetPreference: {
-    weight: 1000,
+    weight: 1200,
     measureCell: ({ date, shift }, { preferencesByDate }) =>
       sumBy(preferencesByDate.get(date) ?? [], (preference) =>
         isPreferenceMet(preference, shift) ? 0 : (preference.weight ?? 1),
@@ -113,7 +116,7 @@ const TERMS = {
   },
 
   splitWeekend: {
-    weight: 900,
+    weight: 1300,
     measureStep: ({ streak, shift, weekday }) =>
       weekday === SUNDAY && streak !== EDGE_STREAK && (shift !== null) !== streak.workDayCount > 0,
   },
@@ -123,7 +126,7 @@ const TERMS = {
       shift !== null && isDuty(shift, 'weekend') && datesBesideLeave.includes(date),
   },
   singleDay: {
-    weight: 450,
+    weight: 500,
     measureStep: ({ streak, shift }) =>
       shift ? streak.offDayCount === 1 : streak.workDayCount === 1 && !streak.isAtEdge,
   },

@@ -57,7 +57,9 @@ function listOffTargetMembers(context, { dates, profilesByMemberId }, covers) {
       assignedMinutes: sumAssignedMinutes(context, member.id, dates),
       dueMinutes: sumBy(profilesByMemberId.get(member.id).weeks, (week) => week.minutes),
     }))
-    .filter(({ assignedMinutes, dueMinutes }) => Math.abs(assignedMinutes - dueMinutes) >= longestMinutes);
+    .filter(
+      ({ assignedMinutes, dueMinutes }) => Math.abs(assignedMinutes - dueMinutes) >= longestMinutes,
+    );
 }
 
 function listChecks(context, { covers, conflictsByMember, preferences, unmetPreferences }) {

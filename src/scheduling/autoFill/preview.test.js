@@ -1,7 +1,5 @@
 import { previewRoster, requireCover } from '../../../dev/testing/autoFillBuilders';
-import {
-  buildTeamContext,
-} from '../../../dev/testing/fairnessBuilders';
+import { buildTeamContext } from '../../../dev/testing/fairnessBuilders';
 import {
   buildDateEntry,
   buildLeave,
@@ -65,16 +63,19 @@ test('lists a gap in a shift that has started apart from the others', async () =
 test.each([
   [20, []],
   [12, [{ assignedMinutes: 8 * 60, dueMinutes: 16 * 60 }]],
-])('with %i hours of leave, those a whole shift from their due hours are %j', async (hours, expected) => {
-  const context = buildWard({
-    members: { A: { weeklyHoursTarget: 28 } },
-    leave: [buildLeave({ endDate: '2027-03-05', hours })],
-  });
+])(
+  'with %i hours of leave, those a whole shift from their due hours are %j',
+  async (hours, expected) => {
+    const context = buildWard({
+      members: { A: { weeklyHoursTarget: 28 } },
+      leave: [buildLeave({ endDate: '2027-03-05', hours })],
+    });
 
-  const { offTargetMembers } = await previewRoster(context);
+    const { offTargetMembers } = await previewRoster(context);
 
-  expect(offTargetMembers).toMatchObject(expected);
-});
+    expect(offTargetMembers).toMatchObject(expected);
+  },
+);
 
 test('points out staff with no hours target, but not casuals or managers', async () => {
   const rows = { A: '', B: '', C: '', D: '' };

@@ -33,7 +33,10 @@ beforeEach(() => {
   );
 });
 
-const STAFF = [BEN, CHLOE, DEV].map((member) => ({ ...member, ...createWorkSettings({ weeklyHoursTarget: 16 }) }));
+const STAFF = [BEN, CHLOE, DEV].map((member) => ({
+  ...member,
+  ...createWorkSettings({ weeklyHoursTarget: 16 }),
+}));
 
 function renderAutoFill(overrides) {
   return renderApp({
@@ -140,7 +143,10 @@ describe('the preview', () => {
 
     await user.press(await findButton(/Only Ben Carter could.*the limit for nights is 4/));
 
-    expect(getCurrentRoute()).toMatchObject({ name: 'WorkingRules', params: { setting: 'maxConsecutiveNights' } });
+    expect(getCurrentRoute()).toMatchObject({
+      name: 'WorkingRules',
+      params: { setting: 'maxConsecutiveNights' },
+    });
   });
 
   test('says why a wish was not met', async () => {
@@ -180,7 +186,9 @@ describe('the preview', () => {
 
 describe('the options', () => {
   test('fill one week of the roster', async () => {
-    const { user } = await renderAutoFill({ rosters: [buildRoster({ weeks: 2, rows: { B: 'M' } })] });
+    const { user } = await renderAutoFill({
+      rosters: [buildRoster({ weeks: 2, rows: { B: 'M' } })],
+    });
     await user.press(await findButton('Auto-fill options'));
 
     await user.press(screen.getByRole('radio', { name: '8 – 14 March' }));
@@ -222,7 +230,9 @@ describe('Keep', () => {
   });
 
   test('is disabled when no shift could be added', async () => {
-    await renderAutoFill({ members: [AMARA, { ...BEN, ...createWorkSettings({ weeklyHoursTarget: 8 }) }] });
+    await renderAutoFill({
+      members: [AMARA, { ...BEN, ...createWorkSettings({ weeklyHoursTarget: 8 }) }],
+    });
 
     expect(await findButton('No shifts could be added')).toBeDisabled();
   });
