@@ -97,13 +97,25 @@ function listWeekHours(context, schedules, dates, now) {
   });
 }
 
+function subtractRecord(record, part) {
+  return {
+    ...record,
+    counts: mapDuties((duty) => record.counts[duty] - part.counts[duty]),
+    dueMinutes: record.dueMinutes && Math.max(0, record.dueMinutes - (part.dueMinutes ?? 0)),
+    availableDayCount: record.availableDayCount - part.availableDayCount,
+  };
+}
+
 /**
- * Returns `getDutyTargets(membershipId)`: the member's fair share of each duty in the filled roster,
+ * Returns `getDutyTargets(member)`: the member's fair share of each duty in the filled roster,
  * corrected by a few shifts for what they had too many or too few of in `history`.
  */
 function* createDutyTargetLookup(context, { history, dates, now }) {
   const rosterRecords = yield* mapInSteps(context.members, createShareRecordLookup(context));
   const fullRecords = yield* mapInSteps(context.members, createShareRecordLookup(context, history));
+  const historyRecords = fullRecords.map((record, index) =>
+    subtractRecord(record, rosterRecords[index]),
+  );
   const gapShifts = listGapShifts(context, dates, now);
   const getMissingMinutes = ({ membershipId }) =>
     Math.max(
@@ -126,12 +138,11 @@ function* createDutyTargetLookup(context, { history, dates, now }) {
       );
     const addedCount = shifts.length * Math.max(0, 1 - takenRatio);
     const rosterShares = divideDuty(rosterRecords, duty, addedCount);
-    const fullShares = divideDuty(fullRecords, duty, addedCount);
+    const historyShares = divideDuty(historyRecords, duty);
 
     return context.members.map(({ id }, index) => {
       if (!rosterShares.has(id)) return null;
-      const historyCount = fullRecords[index].counts[duty] - rosterRecords[index].counts[duty];
-      const correction = fullShares.get(id) - historyCount - rosterShares.get(id);
+      const correction = historyShares.get(id) - historyRecords[index].counts[duty];
       return (
         rosterShares.get(id) + clampValue(correction, -MAX_DUTY_CORRECTION, MAX_DUTY_CORRECTION)
       );
