@@ -1,9 +1,11 @@
+import { addCalendarDays } from '../../src/utils/time/dates';
 import {
   captureOnlineAndOfflineScenes,
   captureScene,
   createRoster,
   createTeam,
   expect,
+  getNextMonday,
   pressButton,
   signInDemoUser,
   test,
@@ -22,7 +24,7 @@ async function openExchanges(page) {
     .getByRole('button', { name: /^Even out/ })
     .first()
     .click();
-  await expect(page.getByText(/removes th(e|is) flag/)).toBeVisible();
+  await expect(page.getByText(/removes the flag/)).toBeVisible();
 }
 
 test('fairness: the demo care home', async ({ openApp }) => {
@@ -41,6 +43,24 @@ test('fairness: the demo care home', async ({ openApp }) => {
   await page.getByRole('radio', { name: 'With last 12 weeks' }).click();
   await scrollToFairness(page);
   await captureScene(page, 'care-home-history');
+});
+
+test('fairness: six people, with a warning and a flag that no exchange removes', async ({
+  openApp,
+}) => {
+  const team = await createTeam({
+    nameOnlyNames: ['Ben Carter', 'Chloe Tan', 'Dev Patel', 'Elena Rossi', 'Ivan Petrov'],
+  });
+  const rows = { Ivan: 'NNNNN', Ben: 'MMM', Chloe: '---MM', Dev: 'EEE', Elena: '---EE' };
+  // Every shift of last week has started, so none can move.
+  await createRoster(team, { startDate: addCalendarDays(getNextMonday(), -14), rows });
+  const page = await openApp(team.manager, team);
+  await pressButton(page, 'Check');
+  await expect(page.getByText('Ivan has 5 nights in a row')).toBeVisible();
+  await captureScene(page, 'small-team');
+  await pressButton(page, /^Even out/);
+  await expect(page.getByText(/^No simple exchange/)).toBeVisible();
+  await captureScene(page, 'exchanges-empty');
 });
 
 test('fairness: 200 people', async ({ openApp }) => {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { formatDayAndMonth } from '../../utils/format/formatDates';
+import { formatDateRange, formatDayAndMonth } from '../../utils/format/formatDates';
 import { formatHours } from '../../utils/format/formatHours';
 import { Button, CheckboxRow, DateField, Note, ToneText } from '../common';
 
@@ -12,6 +12,11 @@ export function SickLeaveFields({ sickLeave, name }) {
   const { control, isRecorded, laterPeriod, laterShiftsQuery, missedShifts, fields } = sickLeave;
 
   function renderSummary() {
+    if (sickLeave.overlappingEntry) {
+      const { startDate, endDate } = sickLeave.overlappingEntry;
+      const dates = formatDateRange(startDate, endDate);
+      return <ToneText tone="error">{t('findCover.alreadySick', { name, dates })}</ToneText>;
+    }
     if (missedShifts) {
       const values = { count: missedShifts.length, hours: formatHours(fields.hours) };
       return <ToneText>{t('findCover.missedShifts', values)}</ToneText>;

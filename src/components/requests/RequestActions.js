@@ -33,6 +33,20 @@ function AnswerActions({ request, canDecline = true }) {
   );
 }
 
+function SwapActions({ request }) {
+  const { t } = useTranslation();
+  const findBusyReason = useBusyReasonLookup();
+  if (findBusyReason(request.date, request.shift.shiftTypeId) !== 'excluded') {
+    return <AnswerActions request={request} />;
+  }
+  return (
+    <>
+      <Note tone="muted" message={t('requests.busyReasons.excluded')} />
+      <DeclineButton request={request} />
+    </>
+  );
+}
+
 function OfferActions({ request }) {
   const { t } = useTranslation();
   const isManager = useSelectedTeam().role === 'manager';
@@ -55,7 +69,7 @@ function SingleApprovalActions({ request }) {
 
 const COMPONENTS_BY_CATEGORY = {
   toApprove: SingleApprovalActions,
-  toAnswer: AnswerActions,
+  toAnswer: SwapActions,
   own: OwnActions,
   offered: OfferActions,
   betweenColleagues: DeclineButton,

@@ -114,6 +114,11 @@ export function ExchangeSheet({
 }
 
 const styles = StyleSheet.create({
-  card: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.md,
+    paddingVertical: SPACING.md,
+  },
   transfers: { flex: 1, gap: SPACING.sm },
 });

@@ -38,12 +38,13 @@ export function useFairnessText() {
       kind: t(`review.fairness.kinds.${measures.findLast((name) => name in row.duties)}`),
     };
     const comparison = row.includesHistory ? 'aboveShare' : 'aboveMean';
-    const reason = t(`review.fairness.dutyFlag.${explanation ?? comparison}`, values);
-    if (!measures.includes('freeWeekends')) return reason;
-    return t('review.fairness.noFreeWeekend', {
-      context: row.duties[measures[0]].isFlagged ? 'withCount' : undefined,
+    if (!measures.includes('freeWeekends')) {
+      return t(`review.fairness.dutyFlag.${explanation ?? comparison}`, values);
+    }
+    const variant = row.duties[measures[0]].isFlagged ? comparison : 'alone';
+    return t(`review.fairness.noFreeWeekend.${variant}`, {
+      ...values,
       weekendCount: row.weekendRunLength,
-      reason,
     });
   }
 

@@ -22,3 +22,14 @@ export function canRecordSickLeave(context, slot) {
 export function getMissedHours(shifts) {
   return Number((sumBy(shifts, (shift) => shift.minutes) / minutesInHour).toFixed(2));
 }
+
+/** Returns the member's approved sick leave that shares a date with a new entry, or null. */
+export function findOverlappingSickLeave(leave, { membershipId, startDate, endDate }) {
+  const isOverlapping = (entry) =>
+    entry.membershipId === membershipId &&
+    entry.type === 'sick' &&
+    entry.status === 'approved' &&
+    entry.startDate <= endDate &&
+    startDate <= entry.endDate;
+  return leave.find(isOverlapping) ?? null;
+}

@@ -1,3 +1,4 @@
+import { findOverlappingSickLeave } from '../cover/sickLeave';
 import { getDayNote } from '../roster/dayNotes';
 import { applyChanges, dropBlockedChanges, invertChanges } from './assignmentChanges';
 
@@ -122,8 +123,7 @@ function dropBlockedParts({ roster, members, shiftTypes, leave }, edit) {
 
 function dropBlockedLeave(leave, { addedLeave, removedLeave }) {
   if (addedLeave) {
-    const isRecorded = leave.some((entry) => isOverlappingSickLeave(entry, addedLeave));
-    return isRecorded ? {} : { addedLeave };
+    return findOverlappingSickLeave(leave, addedLeave) ? {} : { addedLeave };
   }
   const entry = leave.find(({ id }) => id === removedLeave?.id);
   if (!removedLeave || !entry) return {};
@@ -133,17 +133,6 @@ function dropBlockedLeave(leave, { addedLeave, removedLeave }) {
   return isModified ? { isLeaveSkipped: true } : { removedLeave };
 }
 
-function isOverlappingSickLeave(entry, { membershipId, startDate, endDate }) {
-  return (
-    entry.membershipId === membershipId &&
-    entry.type === SICK_LEAVE_FIELDS.type &&
-    entry.status === SICK_LEAVE_FIELDS.status &&
-    entry.startDate <= endDate &&
-    startDate <= entry.endDate
-  );
-}
-
-/** Default hours are unknown until the server has stored the entry. */
 function createLeaveEntry({ hours, ...sickLeave }) {
   return {
     ...sickLeave,

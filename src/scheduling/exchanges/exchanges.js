@@ -47,9 +47,9 @@ function createSearch(context, now, flag, ranges) {
   };
 }
 
-/** Goes on from `firstTrade` with each partner in turn. Returns the moves, or null if the flag remains. */
+/** Goes on from `firstTrade` with each partner in turn. Returns `{ moves, cost }`, or null if the flag remains. */
 function completeExchange(search, firstTrade, otherPartners) {
-  let { subject, moves } = firstTrade;
+  let { subject, moves, cost } = firstTrade;
   const partners = [firstTrade.partner, ...otherPartners];
   while (search.getExcess(subject.totals) > 0) {
     if (partners.length === 0 || moves.length >= MAX_MOVE_COUNT) return null;
@@ -58,9 +58,10 @@ function completeExchange(search, firstTrade, otherPartners) {
     if (!trade) continue;
     subject = trade.subject;
     moves = [...moves, ...trade.moves];
+    cost += trade.cost;
     partners.unshift(trade.partner);
   }
-  return moves;
+  return { moves, cost };
 }
 
 /** @returns {Exchange} */
@@ -83,8 +84,9 @@ function listFlagKeys({ rows }) {
 }
 
 /**
- * Returns up to three exchanges, smallest first, that remove a real `flag` from the row of
- * `membershipId` in `fairness[scope]`. None adds a warning, a gap or a real flag, or breaks a wish.
+ * Returns up to three exchanges, least disruptive first, that remove a real `flag` from the row of
+ * `membershipId` in `fairness[scope]`. None adds a warning, a gap or a real flag in that scope, or
+ * breaks a wish.
  *
  * @param {{ fairness: object, history?: object, now: number }} sources `fairness` is the review's.
  * @returns {Exchange[]}
@@ -118,8 +120,8 @@ export function findExchanges(context, { fairness, history, now }, { scope, memb
       ),
     )
     .filter(Boolean)
-    .sort((first, second) => first.length - second.length)
-    .map((moves) => createExchange(context, moves));
+    .sort((first, second) => first.cost - second.cost)
+    .map(({ moves }) => createExchange(context, moves));
 
   // An exchange can shift everyone's shares, so only a new assessment proves its result.
   const allowedKeys = listFlagKeys(fairness[scope]).filter(

@@ -5,6 +5,7 @@ import {
 } from '../../../dev/testing/fairnessBuilders';
 import {
   buildDateEntry,
+  buildShiftType,
   formatRow,
   NIGHT,
   parseRows,
@@ -94,6 +95,18 @@ test('gives a shift back so that both keep their hours', () => {
   const [row] = listRows({ rows: { A: '-----MM', B: 'MM', C: '--MM' }, members }, 'A');
 
   expect(row).toMatch(/^(M-|-M)---(M-|-M)$/);
+});
+
+test('prefers keeping someone’s hours to giving their shift to a casual', () => {
+  const member = { weeklyHoursTarget: 40 };
+  const members = { A: member, B: { contract: 'casual' }, C: member, D: member };
+  const shiftTypes = [buildShiftType({ end: '17:00' })];
+  const weekdays = 'MMMM---'.repeat(3);
+  const rows = { A: `MM---MM-MMMM--MMMM`, B: '', C: weekdays, D: weekdays };
+
+  const [row] = listRows({ weeks: 3, rows, members, shiftTypes }, 'B');
+
+  expect(row).not.toContain('M');
 });
 
 test('takes a shift from a colleague for someone who is under their hours', () => {

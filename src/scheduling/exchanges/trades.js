@@ -76,12 +76,11 @@ function listBlockDates(search, subject, partner, usedDates) {
 }
 
 function createTrade(subject, partner, dates) {
-  return {
-    dates,
-    moves: listMoves(subject, partner, dates),
-    subject: takeCells(subject, partner, dates),
-    partner: takeCells(partner, subject, dates),
-  };
+  const moves = listMoves(subject, partner, dates);
+  const newSubject = takeCells(subject, partner, dates);
+  const newPartner = takeCells(partner, subject, dates);
+  const cost = getCost(moves.length, subject, newSubject.totals, partner, newPartner.totals);
+  return { dates, moves, cost, subject: newSubject, partner: newPartner };
 }
 
 function isWithinRanges({ ranges }, totals) {
@@ -95,8 +94,14 @@ function getAddedDeviation({ dueMinutes, totals }, { minutes }) {
   return Math.abs(minutes - dueMinutes) - Math.abs(totals.minutes - dueMinutes);
 }
 
+function getCost(moveCount, subject, subjectTotals, partner, partnerTotals) {
+  const deviation =
+    getAddedDeviation(subject, subjectTotals) + getAddedDeviation(partner, partnerTotals);
+  return moveCount + Math.max(0, deviation) / MINUTES_PER_MOVE;
+}
+
 /**
- * Returns how much of the flag the trade of `blocks` removes for each shift moved, from the sum of
+ * Returns how much of the flag the trade of `blocks` removes for each unit of cost, from the sum of
  * their effects. It is 0 for a trade that would flag either member.
  */
 function estimateValue({ getExcess }, subject, partner, [first, second]) {
@@ -112,10 +117,8 @@ function estimateValue({ getExcess }, subject, partner, [first, second]) {
   const partnerTotals = sumTotals(partner, 'partner');
   if (!isWithinRanges(partner, partnerTotals)) return 0;
 
-  const deviation =
-    getAddedDeviation(subject, subjectTotals) + getAddedDeviation(partner, partnerTotals);
   const moveCount = first.moves.length + (second?.moves.length ?? 0);
-  return gain / (moveCount + Math.max(0, deviation) / MINUTES_PER_MOVE);
+  return gain / getCost(moveCount, subject, subjectTotals, partner, partnerTotals);
 }
 
 /**

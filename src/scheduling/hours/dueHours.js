@@ -11,6 +11,7 @@ import { findCountedLeave } from './leaveHours';
  */
 export function getDueHours(schedule, dates) {
   const targetMinutes = sumBy(dates, (date) => getDailyTargetMinutes(schedule.member, date));
-  const leaveMinutes = sumBy(dates, (date) => findCountedLeave(schedule, date)?.minutes ?? 0);
+  const leaveDates = schedule.leave.length > 0 ? dates : [];
+  const leaveMinutes = sumBy(leaveDates, (date) => findCountedLeave(schedule, date)?.minutes ?? 0);
   return { targetMinutes, leaveMinutes, dueMinutes: Math.max(0, targetMinutes - leaveMinutes) };
 }

@@ -1,0 +1,23 @@
+import { buildLeave, buildShift } from '../../../dev/testing/schedulingBuilders';
+import { findOverlappingSickLeave, getMissedHours } from './sickLeave';
+
+test('the hours missed are paid hours, by each shift’s own times', () => {
+  const shifts = [buildShift({ breakMinutes: 20 }), buildShift({ details: { start: '09:00' } })];
+
+  expect(getMissedHours(shifts)).toBe(13.67);
+});
+
+test.each([
+  ['2027-03-02', false],
+  ['2027-03-03', true],
+])('sick leave until %s overlaps an entry for 3 March: %s', (endDate, expected) => {
+  const leave = [buildLeave({ type: 'sick', startDate: '2027-03-03' })];
+
+  const entry = findOverlappingSickLeave(leave, {
+    membershipId: 'A',
+    startDate: '2027-03-01',
+    endDate,
+  });
+
+  expect(entry !== null).toBe(expected);
+});
