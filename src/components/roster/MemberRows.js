@@ -6,7 +6,7 @@ import { useTheme } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { getCellKey } from '../../scheduling/edits/assignmentChanges';
 import { groupMembersBySkill } from '../../scheduling/roster/skillGroups';
-import { buildGridRow, listGridMembers } from '../../scheduling/roster/weekGrid';
+import { createGridRowCache, listGridMembers } from '../../scheduling/roster/weekGrid';
 import { getShortNames } from '../../scheduling/shifts/labels';
 import { ToneText } from '../common';
 import { GRID_TEXT_PROPS, NAME_INSET } from './gridLayout';
@@ -32,7 +32,9 @@ const GroupHeading = memo(function GroupHeading({ skill, memberCount }) {
 });
 
 /** Lists rows and group headings with their layout. A team without skills has no heading. */
-function listItems(context, members, rowHeight) {
+function listItems(context, dates, rowHeight) {
+  const members = listGridMembers(context, dates);
+  const names = getShortNames(members);
   const groups = groupMembersBySkill(context, members);
   const hasHeadings = groups.some(({ skill }) => skill);
   const items = [];
@@ -43,7 +45,9 @@ function listItems(context, members, rowHeight) {
   }
   for (const group of groups) {
     if (hasHeadings) addItem({ key: group.skill?.id ?? 'noSkill', group }, GROUP_HEADING_HEIGHT);
-    for (const member of group.members) addItem({ key: member.id, member }, rowHeight);
+    for (const member of group.members) {
+      addItem({ key: member.id, member, name: names.get(member.id) }, rowHeight);
+    }
   }
   return items;
 }
@@ -65,23 +69,21 @@ export function MemberRows({
   renderRow,
   ...listProps
 }) {
-  const members = listGridMembers(context, dates);
-  const names = getShortNames(members);
-  const proposedCells = useMemo(
-    () => proposedAssignments && new Set(proposedAssignments.map(getCellKey)),
-    [proposedAssignments],
-  );
+  const items = useMemo(() => listItems(context, dates, rowHeight), [context, dates, rowHeight]);
+  const getRow = useMemo(() => {
+    const proposedCells = proposedAssignments && new Set(proposedAssignments.map(getCellKey));
+    return createGridRowCache(dates, { proposedCells, isPublished });
+  }, [dates, proposedAssignments, isPublished]);
 
   // Rows are built here, so that an edit costs nothing for members who are far off screen.
-  function renderItem({ item: { group, member } }) {
+  function renderItem({ item: { group, member, name } }) {
     if (group) return <GroupHeading skill={group.skill} memberCount={group.members.length} />;
-    const row = buildGridRow(context, member.id, dates, { proposedCells, isPublished });
-    return renderRow(row, names.get(member.id));
+    return renderRow(getRow(context, member.id), name);
   }
 
   return (
     <FlatList
-      data={listItems(context, members, rowHeight)}
+      data={items}
       renderItem={renderItem}
       getItemLayout={getItemLayout}
       style={styles.list}

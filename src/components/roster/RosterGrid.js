@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
@@ -39,6 +40,10 @@ export function RosterGrid({
 }) {
   const { colors } = useTheme();
   const days = useDayLabels(context, dates);
+  const coverRows = useMemo(
+    () => (isPublished ? null : buildCoverRows(context, dates)),
+    [context, dates, isPublished],
+  );
   const handleCellPress = useStableCallback(onCellPress);
   const handleMemberPress = useStableCallback(onMemberPress);
   const handleMemberLongPress = useStableCallback(onMemberLongPress);
@@ -71,12 +76,8 @@ export function RosterGrid({
         ListFooterComponent={footer}
         refreshControl={refreshControl}
       />
-      {!isPublished && (
-        <CoverRows
-          rows={buildCoverRows(context, dates)}
-          skills={context.skills}
-          onGapsPress={handleGapsPress}
-        />
+      {coverRows && (
+        <CoverRows rows={coverRows} skills={context.skills} onGapsPress={handleGapsPress} />
       )}
       {!isPublished && <WeekTotals context={context} dates={dates} />}
     </View>

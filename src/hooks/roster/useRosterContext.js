@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import { createRosterContext } from '../../scheduling/roster/rosterContext';
+import { completeRosterContext, createBaseContext } from '../../scheduling/roster/rosterContext';
 import { addCalendarDays } from '../../utils/time/dates';
 import { useAvailability } from '../availability/availability';
 import { useDateAvailability } from '../availability/dateAvailability';
@@ -46,9 +46,12 @@ export function useRosterContext(rosterId) {
   const [roster, members, shiftTypes, availability, dateAvailability, leave, skills, specialDates] =
     queries.map((query) => query.data);
 
-  const context = useMemo(() => {
+  const { startDate, weeks, frozenShifts, boundaryAssignments } = roster ?? {};
+
+  const base = useMemo(() => {
     const sources = {
-      roster,
+      roster: { startDate, weeks, frozenShifts },
+      boundaryAssignments,
       timeZone,
       rules,
       members,
@@ -59,11 +62,12 @@ export function useRosterContext(rosterId) {
       skills,
       specialDates,
     };
-    if (!Object.values(sources).every(Boolean)) return null;
-    const { assignments, boundaryAssignments } = roster;
-    return createRosterContext({ ...sources, assignments, boundaryAssignments });
+    return Object.values(sources).every(Boolean) ? createBaseContext(sources) : null;
   }, [
-    roster,
+    startDate,
+    weeks,
+    frozenShifts,
+    boundaryAssignments,
     timeZone,
     rules,
     members,
@@ -74,6 +78,10 @@ export function useRosterContext(rosterId) {
     skills,
     specialDates,
   ]);
+  const context = useMemo(
+    () => base && completeRosterContext(base, roster, roster.assignments),
+    [base, roster],
+  );
 
   return { context, queries };
 }

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 
 import {
   findNearestWeek,
@@ -20,7 +20,8 @@ export function useRosterWeek(rosters) {
   const targetDate = requestedDate ?? today;
   const week = findNearestWeek(rosters, targetDate);
   const { roster, weekIndex } = week;
-  const dates = listWeekDates(roster, weekIndex);
+  const { startDate } = roster;
+  const dates = useMemo(() => listWeekDates({ startDate }, weekIndex), [startDate, weekIndex]);
   const selectedDate = dates.includes(targetDate) ? targetDate : dates[0];
 
   function selectPeriod(periodDates) {

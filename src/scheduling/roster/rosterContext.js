@@ -53,19 +53,31 @@ function getPlannedEdges(dates, boundaryAssignments) {
   };
 }
 
-/**
- * Indexes a roster and its team's data once, for every rule to read. `members` and `shiftTypes`
- * include removed and archived ones. `boundaryAssignments` lie outside the roster and count for the
- * rules only. A context is itself valid `sources`, so `{ ...context, assignments }` tries a change.
- */
-export function createRosterContext(sources) {
+// The lists are fetched separately, so an assignment can arrive before what it refers to.
+function listResolvableAssignments({ membersById, shiftTypesById }, assignments) {
+  return assignments.filter(
+    ({ membershipId, shiftTypeId }) =>
+      membersById.has(membershipId) && shiftTypesById.has(shiftTypeId),
+  );
+}
+
+/** Returns `shifts` together with those of `assignments`, in date order. */
+function addShifts(shifts, assignments = [], getShift) {
+  return shifts
+    .concat(
+      assignments.map(({ date, shiftTypeId, details }) => getShift(date, shiftTypeId, details)),
+    )
+    .sort((first, second) => first.dayNumber - second.dayNumber);
+}
+
+/** The part of a context that no edit changes: everything but the roster's own assignments. */
+export function createBaseContext(sources) {
   const {
     roster,
     timeZone,
     rules = DEFAULT_RULES,
     members,
     shiftTypes,
-    assignments,
     skills = [],
     specialDates = [],
     boundaryAssignments = [],
@@ -80,12 +92,8 @@ export function createRosterContext(sources) {
   const isPublicHoliday = (date) => specialDatesByDate.get(date)?.isPublicHoliday ?? false;
   const getShift = createShiftLookup(roster, shiftTypesById, timeZone, isPublicHoliday);
 
-  // The lists are fetched separately, so an assignment can arrive before what it refers to.
-  const isResolvable = ({ membershipId, shiftTypeId }) =>
-    membersById.has(membershipId) && shiftTypesById.has(shiftTypeId);
-  const rosterAssignments = assignments.filter(isResolvable);
-  const assignmentsByMember = groupBy(
-    rosterAssignments.concat(boundaryAssignments.filter(isResolvable)),
+  const boundaryAssignmentsByMember = groupBy(
+    listResolvableAssignments({ membersById, shiftTypesById }, boundaryAssignments),
     getMembershipId,
   );
   const availabilityByMember = groupBy(availability, getMembershipId);
@@ -95,9 +103,7 @@ export function createRosterContext(sources) {
   const createSchedule = (member) => ({
     member,
     rules: { ...rules, ...member.rules },
-    shifts: (assignmentsByMember.get(member.id) ?? [])
-      .map(({ date, shiftTypeId, details }) => getShift(date, shiftTypeId, details))
-      .sort((first, second) => first.dayNumber - second.dayNumber),
+    shifts: addShifts([], boundaryAssignmentsByMember.get(member.id), getShift),
     availability: availabilityByMember.get(member.id) ?? [],
     dateAvailability: dateAvailabilityByMember.get(member.id) ?? [],
     leave: leaveByMember.get(member.id) ?? [],
@@ -109,7 +115,6 @@ export function createRosterContext(sources) {
     rules,
     members,
     shiftTypes,
-    assignments: rosterAssignments,
     skills,
     specialDates,
     boundaryAssignments,
@@ -129,6 +134,27 @@ export function createRosterContext(sources) {
     getShift,
     isPublicHoliday,
   };
+}
+
+/** Completes a result of `createBaseContext`. Contexts with one `base` share their Shift objects. */
+export function completeRosterContext(base, roster, allAssignments) {
+  const assignments = listResolvableAssignments(base, allAssignments);
+  const schedulesByMemberId = new Map(base.schedulesByMemberId);
+  for (const [membershipId, memberAssignments] of groupBy(assignments, getMembershipId)) {
+    const schedule = schedulesByMemberId.get(membershipId);
+    const shifts = addShifts(schedule.shifts, memberAssignments, base.getShift);
+    schedulesByMemberId.set(membershipId, { ...schedule, shifts });
+  }
+  return { ...base, base, roster, assignments, schedulesByMemberId };
+}
+
+/**
+ * Indexes a roster and its team's data once, for every rule to read. `members` and `shiftTypes`
+ * include removed and archived ones. `boundaryAssignments` lie outside the roster and count for the
+ * rules only. A context is itself valid `sources`, so `{ ...context, assignments }` tries a change.
+ */
+export function createRosterContext(sources) {
+  return completeRosterContext(createBaseContext(sources), sources.roster, sources.assignments);
 }
 
 /** Returns the shift in a cell, or null when the cell is empty. */

@@ -7,10 +7,13 @@ import {
   MONDAY,
   MORNING,
   NIGHT,
+  parseRows,
 } from '../../../dev/testing/schedulingBuilders';
+import { completeRosterContext } from './rosterContext';
 import {
   buildCoverRows,
   buildGridRow,
+  createGridRowCache,
   findRequiredSkillId,
   listGridMembers,
   summarizeCover,
@@ -120,4 +123,30 @@ test.each([
   const cover = { gapCount, skillGaps: [{ skillId: 'nurse', gapCount: 1 }] };
 
   expect(findRequiredSkillId(cover)).toBe(expectedSkillId);
+});
+
+describe('the row cache', () => {
+  test('rebuilds the row of the edited member only', () => {
+    const context = buildContext({ rows: { A: 'M', B: 'M' } });
+    const getRow = createGridRowCache(context.dates);
+    const [, otherRow] = [getRow(context, 'A'), getRow(context, 'B')];
+
+    const editedContext = completeRosterContext(
+      context.base,
+      context.roster,
+      parseRows({ A: 'N', B: 'M' }),
+    );
+
+    expect(getRow(editedContext, 'A').cells[0].shift.shiftType).toBe(NIGHT);
+    expect(getRow(editedContext, 'B')).toBe(otherRow);
+  });
+
+  test('rebuilds a row whose leave has changed', () => {
+    const getRow = createGridRowCache([MONDAY]);
+    getRow(buildContext(), 'A');
+
+    const row = getRow(buildContext({ leave: [buildLeave()] }), 'A');
+
+    expect(row.cells[0].leaveType).toBe('annual');
+  });
 });

@@ -119,6 +119,7 @@ export function DayView({
       )}
       stickySectionHeadersEnabled={false}
       initialNumToRender={20}
+      windowSize={3}
       ListHeaderComponent={
         <View style={styles.header}>
           <WeekStrip
