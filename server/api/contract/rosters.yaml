@@ -225,6 +225,7 @@ components:
               type: array
               maxItems: 28000
               items: { $ref: '#/components/schemas/FrozenShift' }
+              description: Those of this roster, and of the roster in the week before it.
     FrozenShift:
       type: object
       description:

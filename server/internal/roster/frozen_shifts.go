@@ -8,6 +8,7 @@ import (
 
 	"github.com/google/uuid"
 
+	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
 	"evenrota/internal/shifttype"
@@ -119,4 +120,25 @@ func loadRosterSetup(ctx context.Context, db postgres.Querier, access team.Acces
 	changes, err := listSetupChanges(setup, published)
 	setup.FrozenShifts = listFrozenShifts(changes, access.Now)
 	return setup, err
+}
+
+// loadNearbyFrozenShifts returns the frozen shifts of a roster, and those of the roster in the week before
+// it, whose times the rules on rest and hours also read.
+func loadNearbyFrozenShifts(ctx context.Context, db postgres.Querier, access team.Access, roster rosterRow) ([]model.FrozenShift, error) {
+	rosters, err := postgres.QueryAll[rosterRow](ctx, db, `
+		SELECT id, team_id, start_date, version FROM rosters
+		WHERE team_id = $1 AND version > 0 AND end_date BETWEEN $2 AND $3 ORDER BY end_date`,
+		roster.TeamID, roster.StartDate.AddDays(-civil.DaysPerWeek), roster.EndDate)
+	if err != nil {
+		return nil, fmt.Errorf("list nearby published rosters: %w", err)
+	}
+	var frozenShifts []model.FrozenShift
+	for _, nearbyRoster := range rosters {
+		setup, err := loadRosterSetup(ctx, db, access, nearbyRoster)
+		if err != nil {
+			return nil, err
+		}
+		frozenShifts = append(frozenShifts, setup.FrozenShifts...)
+	}
+	return frozenShifts, nil
 }

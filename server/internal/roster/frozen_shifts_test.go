@@ -65,6 +65,16 @@ func TestWorkingCopyIsSentWithTheFrozenShiftsThatPublishStores(t *testing.T) {
 	assert.Equal(t, ward.Roster.Publish().Snapshot.FrozenShifts, actual)
 }
 
+func TestRosterIsSentWithTheFrozenShiftsOfTheOneBeforeIt(t *testing.T) {
+	ward := newStartedWard(t)
+	retimeNight(ward, "21:00", "07:00")
+
+	actual := ward.AddRoster("2027-02-08", 1).GetDetail().FrozenShifts
+
+	assert.Len(t, actual, 1)
+	assert.Equal(t, ward.Roster.GetDetail().FrozenShifts, actual)
+}
+
 func TestStartedShiftThatIsClearedAndPutBackKeepsItsTimes(t *testing.T) {
 	ward := newStartedWard(t)
 	expected := listPublishedShifts(ward)[0]

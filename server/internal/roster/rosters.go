@@ -101,11 +101,9 @@ func (s *Service) Get(ctx context.Context, userID, rosterID uuid.UUID) (model.Ro
 			detail.BoundaryAssignments = append(detail.BoundaryAssignments, assignment)
 		}
 	}
-	setup, err := loadRosterSetup(ctx, s.pool, access, roster)
-	if err != nil {
+	if detail.FrozenShifts, err = loadNearbyFrozenShifts(ctx, s.pool, access, roster); err != nil {
 		return model.RosterDetail{}, err
 	}
-	detail.FrozenShifts = setup.FrozenShifts
 	detail.DayNotes, err = listDayNotes(ctx, s.pool, rosterID)
 	return detail, err
 }
