@@ -3961,6 +3961,7 @@ components:
               maxItems: 28000
               items:
                 $ref: "#/components/schemas/FrozenShift"
+              description: Those of this roster, and of the roster in the week before it.
     FrozenShift:
       type: object
       description: A shift type on one date, as it was published when it started.
