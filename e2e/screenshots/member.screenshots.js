@@ -51,6 +51,7 @@ test('member: in a care home of 24', async ({ openApp }) => {
 test('member: in a team of 6', async ({ openApp }) => {
   const team = await createCareHome({ staffCount: 5, dailyCover: { M: 1, E: 1, N: 1 } });
   await createRoster(team, { rows: { Ben: 'MM-NN', Chloe: 'NN---MM' } });
+  await team.manager.request('DELETE', `/teams/${team.id}/members/${team.members.Farid.id}`);
   const memberPath = `/teams/${team.id}/members/${team.members.Chloe.id}`;
   for (const [dayOffset, fields] of [
     [-60, { hourlyRate: 1260 }],
@@ -69,6 +70,9 @@ test('member: in a team of 6', async ({ openApp }) => {
   await pressButton(page, 'Back');
   await pressButton(page, 'Back');
 
+  await openStaffDetail(page, 'Farid');
+  await captureScene(page, 'former');
+  await pressButton(page, 'Back');
   await openStaffDetail(page, 'Chloe');
   await captureScene(page, 'upcoming-change');
   await scrollToTop(getRow(page, /^Pay/));

@@ -33,6 +33,6 @@ func (h *handlers) UpdateMember(c *gin.Context, teamID, membershipID uuid.UUID) 
 	if !bindBody(c, &update) {
 		return
 	}
-	member, err := h.Teams.UpdateMember(c.Request.Context(), getUserID(c), teamID, membershipID, update)
+	member, err := h.Memberships.Update(c.Request.Context(), getUserID(c), teamID, membershipID, update)
 	respondWithJSON(c, http.StatusOK, member, err)
 }

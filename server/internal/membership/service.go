@@ -1,4 +1,4 @@
-// Package membership ends, restores and links memberships, which changes the records of several features at once.
+// Package membership updates, ends, restores and links memberships, which changes the records of several features at once.
 package membership
 
 import (
@@ -9,7 +9,7 @@ import (
 	"evenrota/internal/transaction"
 )
 
-// Service implements the use cases that end, restore or link a membership.
+// Service implements the use cases that update, end, restore or link a membership.
 type Service struct {
 	pool         *pgxpool.Pool
 	clock        clock.Clock

@@ -108,3 +108,14 @@ func TestClaimLapsesWhenItsDateIsClosed(t *testing.T) {
 
 	assert.Equal(t, new(model.LapseReasonShiftNotNeeded), ward.getRequest(claim).LapseReason)
 }
+
+func TestClaimLapsesWhenAMemberOnTheShiftGainsTheMissingSkill(t *testing.T) {
+	ward := newFixture(t)
+	ward.leaveWednesdayWithoutNurse()
+	claim := ward.createClaim(ward.Cai)
+
+	update := model.MemberUpdate{SkillIDs: ward.GetMember(ward.Cai.MembershipID).SkillIDs}
+	ward.Manager.Patch(ward.Path("members", ward.Ben.MembershipID), update).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, model.ShiftRequestStatusLapsed, ward.getRequest(claim).Status)
+}

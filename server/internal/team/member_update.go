@@ -20,34 +20,32 @@ import (
 
 const maximumTermsPerMember = 100
 
-// UpdateMember changes the fields that are present in update, or returns stale_record.
-func (s *Service) UpdateMember(ctx context.Context, userID, teamID, membershipID uuid.UUID, update model.MemberUpdate) (model.Member, error) {
-	return RunLocked(ctx, s, userID, teamID, ManagersOnly, func(tx pgx.Tx, access Access) (model.Member, error) {
-		member, err := GetMember(ctx, tx, access, membershipID)
-		if err != nil {
-			return model.Member{}, err
-		}
-		if err := checkShiftLimits(ctx, tx, member, update.ShiftLimits); err != nil {
-			return model.Member{}, err
-		}
-		if err := adoptCurrency(ctx, tx, teamID, update.Currency); err != nil {
-			return model.Member{}, err
-		}
-		updated, err := applyMemberUpdate(ctx, tx, member, update, access.Today())
-		if err != nil {
-			return model.Member{}, err
-		}
-		if err := validateMemberUpdate(member, updated); err != nil {
-			return model.Member{}, err
-		}
-		if err := SaveMember(ctx, tx, access, updated); err != nil {
-			return model.Member{}, err
-		}
-		if err := CheckManagerRemains(ctx, tx, access); err != nil {
-			return model.Member{}, err
-		}
-		return GetMember(ctx, tx, access, membershipID)
-	})
+// UpdateMember changes the fields that are present in update, or returns stale_record. tx holds the team's lock.
+func UpdateMember(ctx context.Context, tx pgx.Tx, access Access, membershipID uuid.UUID, update model.MemberUpdate) (model.Member, error) {
+	member, err := GetMember(ctx, tx, access, membershipID)
+	if err != nil {
+		return model.Member{}, err
+	}
+	if err := checkShiftLimits(ctx, tx, member, update.ShiftLimits); err != nil {
+		return model.Member{}, err
+	}
+	if err := adoptCurrency(ctx, tx, access.TeamID, update.Currency); err != nil {
+		return model.Member{}, err
+	}
+	updated, err := applyMemberUpdate(ctx, tx, member, update, access.Today())
+	if err != nil {
+		return model.Member{}, err
+	}
+	if err := validateMemberUpdate(member, updated); err != nil {
+		return model.Member{}, err
+	}
+	if err := SaveMember(ctx, tx, access, updated); err != nil {
+		return model.Member{}, err
+	}
+	if err := CheckManagerRemains(ctx, tx, access); err != nil {
+		return model.Member{}, err
+	}
+	return GetMember(ctx, tx, access, membershipID)
 }
 
 // SaveMember stores every field of member that a manager can change. Of the dated fields it stores only Terms.

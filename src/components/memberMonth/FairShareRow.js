@@ -1,7 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { useFairnessText } from '../../hooks/review/useFairnessText';
 import { useRosterHistory } from '../../hooks/roster/rosters';
 import { getFairShares } from '../../scheduling/fairness/fairShares';
 import { ListRow, QueryState } from '../common';
@@ -9,7 +8,6 @@ import { ListRow, QueryState } from '../common';
 /** A member's duties against their fair share, over the roster and the 12 weeks before it. */
 export function FairShareRow({ context, membershipId }) {
   const { t } = useTranslation();
-  const { describeDutyCount } = useFairnessText();
   const historyQuery = useRosterHistory(context.roster.id);
   const history = historyQuery.data;
   // A share depends on the whole team, so the calendar is drawn first.
@@ -20,7 +18,10 @@ export function FairShareRow({ context, membershipId }) {
   );
 
   function describeDuty([duty, { count, share, exclusion }]) {
-    const values = { duties: describeDutyCount(duty, count), share: Number(share?.toFixed(1)) };
+    const values = {
+      duties: t(`memberMonth.duties.${duty}`, { count }),
+      share: Number(share?.toFixed(1)),
+    };
     return t(`memberMonth.share.${exclusion ?? 'fair'}`, values);
   }
 

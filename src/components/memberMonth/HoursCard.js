@@ -1,14 +1,23 @@
+import { isSameMonth } from 'date-fns/isSameMonth';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { Text, useTheme } from 'react-native-paper';
 
 import { OPACITY, RADIUS, SPACING } from '../../constants/theme';
 import { listSkillNames } from '../../scheduling/members/memberSkills';
-import { formatDateRange } from '../../utils/format/formatDates';
+import { formatDateRange, formatDayAndShortMonth } from '../../utils/format/formatDates';
 import { formatMinutesAsHours } from '../../utils/format/formatHours';
+import { parseDate } from '../../utils/time/dates';
 import { Avatar, Card, Pill, ToneText } from '../common';
 
 const BAR_HEIGHT = 6;
+
+/** "1 – 28 March" or "15 Feb – 14 Mar", which both leave room for the pill. */
+function formatPeriod(startDate, endDate) {
+  if (isSameMonth(parseDate(startDate), parseDate(endDate)))
+    return formatDateRange(startDate, endDate);
+  return [startDate, endDate].map(formatDayAndShortMonth).join(' – ');
+}
 
 function HoursPill({ summary: { hoursFlag, assignedMinutes, dueMinutes } }) {
   const { t } = useTranslation();
@@ -49,13 +58,11 @@ export function HoursCard({ context: { dates, skills }, member, summary }) {
     <Card style={styles.card}>
       <View style={styles.header}>
         <Avatar name={member.displayName} />
-        <View style={styles.heading}>
-          <View style={styles.text}>
-            <Text variant="titleMedium">{formatDateRange(dates[0], dates.at(-1))}</Text>
-            <ToneText>{details.filter(Boolean).join(' · ')}</ToneText>
-          </View>
-          {hasTarget && <HoursPill summary={summary} />}
+        <View style={styles.text}>
+          <Text variant="titleMedium">{formatPeriod(dates[0], dates.at(-1))}</Text>
+          <ToneText>{details.filter(Boolean).join(' · ')}</ToneText>
         </View>
+        {hasTarget && <HoursPill summary={summary} />}
       </View>
       {hasTarget && <HoursBar summary={summary} />}
       <ToneText>
@@ -67,16 +74,8 @@ export function HoursCard({ context: { dates, skills }, member, summary }) {
 
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
-  header: { flexDirection: 'row', gap: SPACING.md, marginBottom: SPACING.xs },
-  heading: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: SPACING.xs,
-  },
-  text: { flexShrink: 1 },
+  header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.xs },
+  text: { flex: 1 },
   bar: { flexDirection: 'row', height: BAR_HEIGHT, borderRadius: RADIUS.pill, overflow: 'hidden' },
   leave: { opacity: OPACITY.disabled },
 });

@@ -28,7 +28,7 @@ export function MemberMonthActions({ context, member, onOpenDetails, onClear }) 
   }
 
   const items = [
-    { icon: 'account-outline', title: t('roster.actions.memberDetails'), onPress: onOpenDetails },
+    { icon: 'account-outline', title: t('memberMonth.details'), onPress: onOpenDetails },
     phone && {
       icon: 'message-outline',
       title: t('memberMonth.message', { name }),

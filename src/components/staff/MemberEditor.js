@@ -22,6 +22,7 @@ import {
 import { AvailabilityRow } from './AvailabilityRow';
 import { ContractFields } from './ContractFields';
 import { LeaveRequestCard } from '../leave/LeaveRequestCard';
+import { FormerMember } from './FormerMember';
 import { LinkRow } from './LinkRow';
 import { MembershipMenu } from './MembershipMenu';
 import { PatternRow } from './PatternRow';
@@ -34,42 +35,17 @@ import { TermsChangeList } from './profile/TermsChangeList';
 import { RoleRow } from './RoleRow';
 import { WorksShiftsCard } from './WorksShiftsCard';
 
-/** The `Screen` of an active member. `queries` holds the team's loaded resources by name. */
-export function MemberEditor({ member, queries }) {
+function WorkSections({ form, member, queries, shiftTypes, upcomingChanges, isSelf }) {
   const { t } = useTranslation();
-  const isSelf = useSelectedTeam().membershipId === member.id;
-  const today = useTeamToday();
-  const skills = queries.skills.data;
-  const shiftTypes = listActiveShiftTypes(queries.shiftTypes.data);
-  const { form, isSaving, saveRecord, pendingUpdate, confirmUpdate, cancelUpdate } = useMemberForm(
-    member,
-    { skills, shiftTypes },
-  );
   const { control } = form;
-  const guard = useUnsavedChangesGuard(form.formState.isDirty);
-
   const members = queries.members.data;
   const leave = queries.leave.data;
   const leaveRequests = useRetainedItems(leave, ({ status }) => status === 'requested');
   const ranges = queries.availability.data.filter(({ membershipId }) => membershipId === member.id);
   const isNameOnly = member.userId === null;
-  const termsChanges = listTermsChanges(member);
-  const upcomingChanges = termsChanges.filter(({ effectiveDate }) => effectiveDate > today);
-  const pastChanges = termsChanges.slice(upcomingChanges.length);
-
-  const handleSave = () => saveRecord({ onSuccess: guard.leaveScreen });
 
   return (
-    <Screen
-      title={member.displayName}
-      queries={Object.values(queries)}
-      actions={<MembershipMenu member={member} members={members} isSelf={isSelf} />}
-      footer={
-        <Button requiresConnection loading={isSaving} onPress={handleSave}>
-          {t('common.save')}
-        </Button>
-      }
-    >
+    <>
       {leaveRequests.map((entry) => (
         <LeaveRequestCard key={entry.id} entry={entry} />
       ))}
@@ -98,7 +74,7 @@ export function MemberEditor({ member, queries }) {
         title={t('staff.detail.canWork', { name: getFirstName(member.displayName) })}
       />
       <Card>
-        <SkillsField form={form} skills={skills} />
+        <SkillsField form={form} skills={queries.skills.data} />
         {shiftTypes.length > 1 && (
           <ShiftTypesField control={control} member={member} shiftTypes={shiftTypes} />
         )}
@@ -117,7 +93,58 @@ export function MemberEditor({ member, queries }) {
           <RoleRow member={member} members={members} isSelf={isSelf} />
         )}
       </ListCard>
-      <PrivateDetailsCard control={control} />
+    </>
+  );
+}
+
+/** A member's `Screen`. `queries` holds the team's loaded resources by name. */
+export function MemberEditor({ member, queries }) {
+  const { t } = useTranslation();
+  const isSelf = useSelectedTeam().membershipId === member.id;
+  const today = useTeamToday();
+  const skills = queries.skills.data;
+  const shiftTypes = listActiveShiftTypes(queries.shiftTypes.data);
+  const { form, isSaving, saveRecord, pendingUpdate, confirmUpdate, cancelUpdate } = useMemberForm(
+    member,
+    { skills, shiftTypes },
+  );
+  const guard = useUnsavedChangesGuard(form.formState.isDirty);
+
+  const members = queries.members.data;
+  const termsChanges = listTermsChanges(member);
+  const upcomingChanges = termsChanges.filter(({ effectiveDate }) => effectiveDate > today);
+  const pastChanges = termsChanges.slice(upcomingChanges.length);
+
+  const handleSave = () => saveRecord({ onSuccess: guard.leaveScreen });
+
+  return (
+    <Screen
+      title={member.displayName}
+      queries={Object.values(queries)}
+      actions={
+        member.active && <MembershipMenu member={member} members={members} isSelf={isSelf} />
+      }
+      footer={
+        (member.active || form.formState.isDirty) && (
+          <Button requiresConnection loading={isSaving} onPress={handleSave}>
+            {t('common.save')}
+          </Button>
+        )
+      }
+    >
+      {member.active ? (
+        <WorkSections
+          form={form}
+          member={member}
+          queries={queries}
+          shiftTypes={shiftTypes}
+          upcomingChanges={upcomingChanges}
+          isSelf={isSelf}
+        />
+      ) : (
+        <FormerMember member={member} />
+      )}
+      <PrivateDetailsCard control={form.control} isActive={member.active} />
       {pastChanges.length > 0 && <SectionHeader title={t('staff.terms.history')} />}
       <TermsChangeList member={member} changes={pastChanges} />
       {pendingUpdate && (

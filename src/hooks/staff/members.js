@@ -53,8 +53,8 @@ export function useUpdateMember() {
   return useApiMutation({
     request: ({ api, teamId }, { id, ...body }) =>
       api.updateMember(teamId, id, 'hourlyRate' in body ? { ...body, currency } : body),
-    // Published rosters show each member's present name.
-    invalidates: [...MEMBER_RESOURCES, 'team', 'latestPublications'],
+    // Published rosters show each member's present name and skills, and a skill can lapse a claim.
+    invalidates: [...MEMBER_RESOURCES, 'team', 'latestPublications', 'shiftRequests'],
   });
 }
 

@@ -19,7 +19,7 @@ export function usePastedTable(text) {
     rows,
     /** One column with a heading is a table too, so that the rows that it skips are shown. */
     isTable: suggestedMapping.roles.length > 1 || suggestedMapping.firstRowIndex > 0,
-    mapping: choice?.mapping ?? suggestedMapping,
+    mapping: choice?.layoutKey === layoutKey ? choice.mapping : suggestedMapping,
     setMapping: (mapping) => setChoice({ layoutKey, mapping }),
   };
 }

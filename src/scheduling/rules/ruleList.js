@@ -1,4 +1,5 @@
 // Every rule that a member's row must meet. All features, Auto-fill included, read this list.
+import { getTermsOnDate } from '../hours/contracts';
 import {
   findEmploymentConflict,
   findExcludedShiftTypeConflict,
@@ -55,7 +56,8 @@ export const RULES = [
   },
   { checkShift: (shift, { leave }) => findRunsIntoLeaveConflict(shift, leave) },
   {
-    checkShift: (shift, { member }) => findFixedDaysConflict(shift, member.fixedDays),
+    checkShift: (shift, { member }) =>
+      findFixedDaysConflict(shift, getTermsOnDate(member, shift.date).fixedDays),
     isPermanent: true,
   },
   {

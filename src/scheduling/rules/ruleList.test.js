@@ -292,3 +292,14 @@ test('a grid row leaves a minimum run to Review', () => {
 
   expect(findMemberConflicts(context, 'A')).toEqual([]);
 });
+
+test('fixed days warn only from their effective date', () => {
+  const terms = [
+    { effectiveDate: null, weeklyHoursTarget: 0, fixedDays: [] },
+    { effectiveDate: '2027-03-02', weeklyHoursTarget: 0, fixedDays: [5] },
+  ];
+
+  const conflicts = findRowConflicts({ row: 'MM', member: { terms } });
+
+  expect(conflicts.map(({ date }) => date)).toEqual(['2027-03-02']);
+});

@@ -71,8 +71,9 @@ describe('a pasted table', () => {
   });
 
   test('drops a chosen role when a table of another layout replaces it', async () => {
-    const { user } = await renderWithNames('Hana\tSato\nIvan\tPetrov');
+    const { user } = await renderWithNames('Hana\tSato\tCook\nIvan\tPetrov\tCook');
     await chooseColumnRole(user, 2, 'Surname');
+    await chooseColumnRole(user, 3, 'Skills');
 
     await user.paste(screen.getByLabelText('Names'), 'Name\tNotes\nHana\tNew');
 

@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
 import { Screen, Skeleton } from '../../components/common';
-import { FormerMember } from '../../components/staff/FormerMember';
 import { MemberEditor } from '../../components/staff/MemberEditor';
 import { MissingMember } from '../../components/staff/MissingMember';
 import { useAvailability } from '../../hooks/availability/availability';
@@ -27,20 +26,15 @@ export function StaffDetailScreen({ route }) {
   const member = queries.members.data?.find(({ id }) => id === route.params.membershipId);
   const isLoaded = Object.values(queries).every(({ data }) => data);
 
-  if (isLoaded && member?.active) {
+  if (isLoaded && member) {
     return <MemberEditor key={member.id} member={member} queries={queries} />;
   }
 
-  function renderContent() {
-    if (member) return <FormerMember member={member} />;
-    // The cached list lacks a member who has just joined.
-    if (Object.values(queries).some(({ isFetching }) => isFetching)) return <Skeleton />;
-    return <MissingMember />;
-  }
-
+  // The cached list lacks a member who has just joined.
+  const isRefetching = Object.values(queries).some(({ isFetching }) => isFetching);
   return (
     <Screen title={member?.displayName ?? t('common.tabs.staff')} queries={Object.values(queries)}>
-      {renderContent()}
+      {isRefetching ? <Skeleton /> : <MissingMember />}
     </Screen>
   );
 }

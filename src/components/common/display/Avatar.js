@@ -5,7 +5,7 @@ import { getInitials } from '../../../utils/format/formatNames';
 
 const FONT_SIZE_RATIO = 0.35;
 
-const HASH_MULTIPLIER = 31;
+const HASH_MULTIPLIER = 33;
 const HASH_MODULUS = 65521;
 
 function pickColorByName(name, palette) {

@@ -52,7 +52,7 @@ function OptionalDateField({ control, name, initialDate, rules, minimumDate }) {
   );
 }
 
-function EmploymentDatesRow({ control }) {
+function EmploymentDatesRow({ control, isActive }) {
   const { t } = useTranslation();
   const today = useTeamToday();
   const [startDate, endDate] = useWatch({ control, name: ['startDate', 'endDate'] });
@@ -78,7 +78,7 @@ function EmploymentDatesRow({ control }) {
         minimumDate={startDate ?? undefined}
         rules={{ validate: validateEndDate }}
       />
-      {endDate && (
+      {endDate && isActive && (
         <ToneText tone={endDate <= today ? 'warning' : 'muted'}>
           {t(endDate < today ? 'staff.dates.accessEndsNow' : 'staff.dates.accessEnds')}
         </ToneText>
@@ -87,8 +87,8 @@ function EmploymentDatesRow({ control }) {
   );
 }
 
-/** The rate, employment dates and phone of a member form. */
-export function PrivateDetailsCard({ control }) {
+/** The rate, employment dates and phone of a member form. A former member's still feed timesheets. */
+export function PrivateDetailsCard({ control, isActive }) {
   const { t } = useTranslation();
   const currency = useCurrency();
   const { formatTermsValue } = useTermsText();
@@ -115,7 +115,7 @@ export function PrivateDetailsCard({ control }) {
           returnKeyType="done"
         />
       </ExpandingRow>
-      <EmploymentDatesRow control={control} />
+      <EmploymentDatesRow control={control} isActive={isActive} />
       <ExpandingRow
         icon="phone-outline"
         title={t('staff.phone.title')}

@@ -2,6 +2,7 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { allowShiftTypes, toMaxCounts } from '../../../scheduling/members/shiftLimits';
+import { isEqual } from '../../../utils/recordChanges';
 import { ChoiceChip, ChoiceChipGroup, ToneText } from '../../common';
 
 const listIds = (shiftTypes) => shiftTypes.map(({ id }) => id);
@@ -14,6 +15,7 @@ export function ShiftTypesField({ control, member, shiftTypes }) {
   const nightIds = listIds(shiftTypes.filter(({ category }) => category === 'night'));
   // With one other shift type, switching that off is a single tap already.
   const offersNightsOnly = nightIds.length > 0 && shiftTypes.length - nightIds.length > 1;
+  const isNightsOnly = isEqual(allowedIds, nightIds);
 
   const allowOnly = (ids) =>
     field.onChange(allowShiftTypes(shiftTypes, ids, toMaxCounts(member.shiftLimits)));
@@ -42,10 +44,10 @@ export function ShiftTypesField({ control, member, shiftTypes }) {
         {shiftTypes.map(renderChip)}
         {offersNightsOnly && (
           <ChoiceChip
-            role="button"
+            isSelected={isNightsOnly}
             icon="weather-night"
             label={t('staff.shifts.nightsOnly')}
-            onPress={() => allowOnly(nightIds)}
+            onPress={() => allowOnly(isNightsOnly ? listIds(shiftTypes) : nightIds)}
           />
         )}
       </ChoiceChipGroup>
