@@ -46,7 +46,8 @@ function updateMember(
   if (currency) findRecord(teams, parameters.teamId).currency ??= currency;
   const member = updateRecord(findRecord(members, parameters.membershipId), update);
   const { weeklyHoursTarget, fixedDays, hourlyRate } = member;
-  if (effectiveDate) member.terms.push({ effectiveDate });
+  const isNewDate = effectiveDate && effectiveDate !== member.terms.at(-1).effectiveDate;
+  if (isNewDate) member.terms.push({ effectiveDate });
   Object.assign(member.terms.at(-1), { weeklyHoursTarget, fixedDays, hourlyRate });
   return member;
 }

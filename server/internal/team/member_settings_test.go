@@ -120,8 +120,8 @@ func TestCreatedMembersGetExistingAndNewSkillsInAnyCase(t *testing.T) {
 	team := apitest.NewServer(t).CreateTeam()
 	nurseID := team.AddSkill("Nurse")
 	batch := model.MemberCreationBatch{Members: []model.MemberCreation{
-		{DisplayName: "Hana", SkillNames: []string{"NURSE", "Driver"}},
-		{DisplayName: "Ivan", SkillNames: []string{"driver", "Driver"}, Phone: new("07700 900123")},
+		{DisplayName: "Hana", SkillNames: []string{"NURSE", "driver"}},
+		{DisplayName: "Ivan", SkillNames: []string{"Driver", "DRIVER"}, Phone: new("07700 900123")},
 	}}
 
 	members := apitest.Decode[model.MemberList](team.Manager.Post(team.Path("members"), batch), http.StatusCreated).Members

@@ -41,6 +41,10 @@ func TestCreatorManagesANewFreeTeam(t *testing.T) {
 	expected := model.Team{
 		ID: created.ID, MembershipID: created.MembershipID, Name: "Ward 3", TimeZone: "Europe/London",
 		Plan: model.PlanFree, Role: model.RoleManager, OnlyManager: true, MemberCount: 1, CreatedAt: apitest.StartTime,
+		Rules: model.WorkingRules{
+			MinRestHours: new(11.0), MinRestHoursAfterNights: new(46.0),
+			MaxConsecutiveDays: new(6), MaxConsecutiveNights: new(4), MaxHoursInSevenDays: new(60.0),
+		},
 	}
 	assert.Equal(t, expected, created.Team)
 	assert.Equal(t, []model.Team{expected}, listTeams(user))
