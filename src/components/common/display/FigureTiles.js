@@ -4,7 +4,7 @@ import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../../constants/theme';
 import { Card } from '../layout/Card';
 import { ToneText } from './ToneText';
 
-// Tiles are equally wide, unless a long value needs more than its part of this much of the row.
+// This much of the row is divided equally. A tile with a long value gets more of the rest.
 const EQUAL_WIDTH_PERCENT = 84;
 
 /** A row of headline numbers. `figures` is a list of `{ value, label, tone? }`. */
