@@ -33,10 +33,14 @@ test('a cafe’s month is right on screen and in both files, the first within 5 
   expect(shiftCsv).toBe(await readExpectedCsv('cafeMonthShifts.csv'));
   await expect(page.getByLabel('Rostered hours, 303.75 h')).toBeVisible();
   await expect(page.getByLabel('Cost, £4,014')).toBeVisible();
-  await expect(page.getByRole('button', { name: /\d shifts/ })).toHaveText([
-    /Ana Silva.*13 shifts · 30 h annual leave · 0.75 h under contract.*96.75 h.*£1,260/,
-    /Ben Carter.*9 shifts · 8 h sick · 0.5 h under contract.*71.5 h.*£858/,
-    /Cleo Marsh.*14 shifts · \+1 h clock change · 14 nights.*113 h.*£1,639/,
+  await expect(page.getByRole('button', { name: /\d (shifts|nights)/ })).toHaveText([
+    /Ana Silva.*13 shifts · 30 h annual leave.*96.75 h.*£1,260/,
+    /Ben Carter.*9 shifts · 8 h sick.*71.5 h.*£858/,
+    /Cleo Marsh.*14 nights · \+1 h clock change.*113 h.*£1,639/,
     /Dev Patel.*Has left · 3 shifts.*22.5 h.*£257/,
   ]);
+  await pressButton(page, /Cleo Marsh/);
+  await expect(page.getByRole('dialog', { name: 'Cleo Marsh' })).toHaveText(
+    /20 h over contract.*nights113 h.*weekends41 h.*holidays8 h.*£1,638.50.*24 October[^S]*clock change9 h/,
+  );
 });

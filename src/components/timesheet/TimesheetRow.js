@@ -11,8 +11,6 @@ import {
   listLeaveTexts,
 } from './timesheetText';
 
-const MAXIMUM_DETAIL_COUNT = 3;
-
 /** One person's hours and cost, with what stands out about them. */
 export function TimesheetRow({ timesheet, row, onPress }) {
   const { t } = useTranslation();
@@ -21,20 +19,22 @@ export function TimesheetRow({ timesheet, row, onPress }) {
   // Everyone is under contract while some days are not published.
   const showsBalance =
     timesheet.unpublishedDayCount === 0 && row.targetMinutes > 0 && row.balanceMinutes !== 0;
+  const nightText = nightCount > 0 && t('timesheet.nightCount', { count: nightCount });
+  const hasOnlyNights = nightCount > 0 && nightCount === paidShifts.length;
   const details = [
     !member.active && t('timesheet.hasLeft'),
-    t('timesheet.shiftCount', { count: paidShifts.length }),
+    hasOnlyNights ? nightText : t('timesheet.shiftCount', { count: paidShifts.length }),
     ...listLeaveTexts(row),
     clockChangeMinutes !== 0 && describeClockChange(clockChangeMinutes),
-    nightCount > 0 && t('timesheet.nightCount', { count: nightCount }),
-    showsBalance && describeBalance(row),
-  ];
+  ].filter(Boolean);
+  // One line has room for two details.
+  if (details.length === 1) details.push(showsBalance ? describeBalance(row) : !hasOnlyNights && nightText);
 
   return (
     <ListRow
       leading={<Avatar name={member.displayName} />}
       title={member.displayName}
-      subtitle={details.filter(Boolean).slice(0, MAXIMUM_DETAIL_COUNT).join(' · ')}
+      subtitle={details.filter(Boolean).join(' · ')}
       trailing={
         <View style={styles.figures}>
           <ToneText variant="titleMedium" tone="neutral">

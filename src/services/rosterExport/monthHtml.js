@@ -16,12 +16,13 @@ import { getWeekday, isWeekend, parseDate } from '../../utils/time/dates';
 import { escapeHtml, paginateItems, renderDocument } from './printDocument';
 
 const ROWS_PER_PAGE = 30;
-const ROW_HEIGHT = 17;
-const MAXIMUM_ROW_SCALE = 1.5;
+const MINIMUM_ROW_HEIGHT = 17;
+const MAXIMUM_ROW_HEIGHT = 32;
 
 /** The lines of small text that fit below a full page. Each unused row makes room for another. */
 const FOOTER_LINE_COUNT = 7;
 const FOOTER_LINE_LENGTH = 190;
+const FOOTER_LINE_HEIGHT = 13;
 
 // Each cell has its shift's label and nights are white on black, so colour is not needed to read it.
 const STYLE_SHEET = `
@@ -31,18 +32,14 @@ const STYLE_SHEET = `
   thead th:first-child { width: 17%; }
   thead th:last-child { width: 5%; }
   th:first-child { padding: 0 4px; text-align: left; text-overflow: ellipsis; }
-  th i { float: right; max-width: 40%; overflow: hidden; font-size: 9px; font-weight: normal; }
+  th i { float: right; max-width: 40%; overflow: hidden; font-size: 9px; font-weight: normal; line-height: 13px; }
   tr > :nth-child(7n + 1) { border-right: 2px solid #000; }
   tr.group { border-top: 2px solid #000; }
   td.night { color: #fff; background: #222; }
-  footer p { margin: 5px 0 0; font-size: 10px; line-height: 13px; overflow-wrap: anywhere; }
+  footer p { margin: 5px 0 0; font-size: 10px; line-height: ${FOOTER_LINE_HEIGHT}px; overflow-wrap: anywhere; }
+  footer b { white-space: nowrap; }
   footer span { margin-right: 12px; }
 `;
-
-/** A small team gets taller rows. */
-function getRowScale(rows) {
-  return rows.length * MAXIMUM_ROW_SCALE <= ROWS_PER_PAGE ? MAXIMUM_ROW_SCALE : 1;
-}
 
 /** Returns what the legend does not say about `shift`: its own times and its note. */
 function describeException(shift, { formatShiftRange }, { shiftTypesById }) {
@@ -73,7 +70,7 @@ function renderRow(source, { member, skill, startsGroup }, height) {
   </tr>`;
 }
 
-function renderTable(source, rows) {
+function renderTable(source, rows, rowHeight) {
   const dayCells = source.dates.map(
     (date) => `<th class="${isWeekend(date) ? 'weekend' : ''}">
       <small>${formatNarrowWeekday(getWeekday(date))}</small>${parseDate(date).getDate()}
@@ -83,7 +80,7 @@ function renderTable(source, rows) {
     <thead><tr>
       <th>${t('share.columns.name')}</th>${dayCells.join('')}<th>${t('share.columns.hours')}</th>
     </tr></thead>
-    <tbody>${rows.map((row) => renderRow(source, row, getRowScale(rows) * ROW_HEIGHT)).join('')}</tbody>
+    <tbody>${rows.map((row) => renderRow(source, row, rowHeight)).join('')}</tbody>
   </table>`;
 }
 
@@ -94,7 +91,7 @@ function countFooterLines(paragraphs) {
   );
 }
 
-function renderFooter({ context, timeFormat }, rows) {
+function buildFooter({ context, timeFormat }, rows) {
   const usedIds = new Set(context.assignments.map(({ shiftTypeId }) => shiftTypeId));
   const legend = sortShiftTypes(context.shiftTypes)
     .filter(({ id }) => usedIds.has(id))
@@ -109,16 +106,26 @@ function renderFooter({ context, timeFormat }, rows) {
     )
     .filter(([, text]) => text !== '');
 
-  const lineCount = FOOTER_LINE_COUNT + ROWS_PER_PAGE - rows.length * getRowScale(rows);
+  const lineCount = FOOTER_LINE_COUNT + ROWS_PER_PAGE - rows.length;
   const referral = [['*', t('share.pdf.seeWeekly')]];
-  const paragraphs = [
+  return [
     [legend, dayNotes, exceptions],
     [legend, dayNotes, referral],
   ].find((candidate) => countFooterLines(candidate) <= lineCount) ?? [legend, referral];
+}
 
+function renderFooter(paragraphs) {
   const renderEntry = ([term, text]) =>
     `<span><b>${escapeHtml(term)}</b> <bdi>${escapeHtml(text)}</bdi></span> `;
   return `<footer>${paragraphs.map((entries) => `<p>${entries.map(renderEntry).join('')}</p>`).join('')}</footer>`;
+}
+
+/** The rows grow into the room that the footer leaves. */
+function renderPage(source, rows) {
+  const paragraphs = buildFooter(source, rows);
+  const spareHeight = (FOOTER_LINE_COUNT - countFooterLines(paragraphs)) * FOOTER_LINE_HEIGHT;
+  const rowHeight = Math.floor((ROWS_PER_PAGE * MINIMUM_ROW_HEIGHT + spareHeight) / rows.length);
+  return renderTable(source, rows, Math.min(rowHeight, MAXIMUM_ROW_HEIGHT)) + renderFooter(paragraphs);
 }
 
 /**
@@ -132,7 +139,7 @@ export function buildMonthHtml(source) {
   );
   const pages = paginateItems(rows, ROWS_PER_PAGE).map(({ items }) => ({
     dates: source.dates,
-    html: renderTable(source, items) + renderFooter(source, items),
+    html: renderPage(source, items),
   }));
   return renderDocument(source, STYLE_SHEET, pages);
 }
