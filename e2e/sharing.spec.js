@@ -75,15 +75,24 @@ test('the one-page PDF holds four weeks of 30 people', async ({ openApp, page },
   expect(listPageSizes(pdf)).toEqual([[842, 595]]);
 });
 
-test('split shifts with notes overflow no page of the weekly PDF', async ({ openApp, page }, testInfo) => {
-  const team = await createTeam({ nameOnlyNames: Array.from({ length: 19 }, (_, index) => `Cook${index}`) });
+test('split shifts with notes overflow no page of the weekly PDF', async ({
+  openApp,
+  page,
+}, testInfo) => {
+  const team = await createTeam({
+    nameOnlyNames: Array.from({ length: 19 }, (_, index) => `Cook${index}`),
+  });
   const roster = await createRoster(team);
   const changes = Object.values(team.members).map(({ id }, index) => ({
     membershipId: id,
     date: roster.startDate,
     expectedShiftTypeId: null,
     shiftTypeId: team.shiftTypes.M.id,
-    details: { breakStart: '10:00', breakMinutes: 120, note: 'Keys'.padEnd(5 * index, ', deliveries') },
+    details: {
+      breakStart: '10:00',
+      breakMinutes: 120,
+      note: 'Keys'.padEnd(5 * index, ', deliveries'),
+    },
   }));
   await team.manager.request('PATCH', `/rosters/${roster.id}/assignments`, { changes });
   await publishRoster(team, roster);

@@ -2321,6 +2321,13 @@ components:
             - `unknown_id`: not a usable id in this team.
 
             - `read_only`: the caller cannot change the field.
+
+            - `iso4217`: not a currency code.
+
+            - `currency`: an amount that is not in the currency `parameter`.
+
+            - `fraction_digits`: a stored amount needs more than `parameter`
+            decimal places.
         parameter:
           type: string
           description: The rule's parameter, such as `60` for `max`.

@@ -28,7 +28,8 @@ export function TimesheetRow({ timesheet, row, onPress }) {
     clockChangeMinutes !== 0 && describeClockChange(clockChangeMinutes),
   ].filter(Boolean);
   // One line has room for two details.
-  if (details.length === 1) details.push(showsBalance ? describeBalance(row) : !hasOnlyNights && nightText);
+  if (details.length === 1)
+    details.push(showsBalance ? describeBalance(row) : !hasOnlyNights && nightText);
 
   return (
     <ListRow

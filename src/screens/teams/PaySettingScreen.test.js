@@ -30,7 +30,10 @@ test('the first rate gives the team the phone’s currency', async () => {
 });
 
 test('a budget is saved in the team’s currency, not the phone’s', async () => {
-  const { user, server } = await renderApp({ ...TEAM_TAB, members: [AMARA, buildMember({ hourlyRate: 1200 })] });
+  const { user, server } = await renderApp({
+    ...TEAM_TAB,
+    members: [AMARA, buildMember({ hourlyRate: 1200 })],
+  });
   server.data.teams[0].currency = 'JPY';
   await pressButton(/Weekly budget/);
 

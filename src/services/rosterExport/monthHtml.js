@@ -108,10 +108,12 @@ function buildFooter({ context, timeFormat }, rows) {
 
   const lineCount = FOOTER_LINE_COUNT + ROWS_PER_PAGE - rows.length;
   const referral = [['*', t('share.pdf.seeWeekly')]];
-  return [
-    [legend, dayNotes, exceptions],
-    [legend, dayNotes, referral],
-  ].find((candidate) => countFooterLines(candidate) <= lineCount) ?? [legend, referral];
+  return (
+    [
+      [legend, dayNotes, exceptions],
+      [legend, dayNotes, referral],
+    ].find((candidate) => countFooterLines(candidate) <= lineCount) ?? [legend, referral]
+  );
 }
 
 function renderFooter(paragraphs) {
@@ -125,7 +127,9 @@ function renderPage(source, rows) {
   const paragraphs = buildFooter(source, rows);
   const spareHeight = (FOOTER_LINE_COUNT - countFooterLines(paragraphs)) * FOOTER_LINE_HEIGHT;
   const rowHeight = Math.floor((ROWS_PER_PAGE * MINIMUM_ROW_HEIGHT + spareHeight) / rows.length);
-  return renderTable(source, rows, Math.min(rowHeight, MAXIMUM_ROW_HEIGHT)) + renderFooter(paragraphs);
+  return (
+    renderTable(source, rows, Math.min(rowHeight, MAXIMUM_ROW_HEIGHT)) + renderFooter(paragraphs)
+  );
 }
 
 /**
