@@ -42,6 +42,6 @@ export function useUpdateShiftType() {
 export function useDeleteShiftType() {
   return useApiMutation({
     request: ({ api, teamId }, id) => api.deleteShiftType(teamId, id),
-    invalidates: ['shiftTypes', 'members', 'specialDates', 'dateAvailability', 'shiftRequests'],
+    invalidates: ['shiftTypes', 'members', 'specialDates', 'availability', 'shiftRequests'],
   });
 }
