@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
@@ -6,7 +7,8 @@ import { Skeleton, SkeletonBlock } from '../common';
 
 const ROW_COUNT = 7;
 
-export function RosterSkeleton({ style }) {
+/** Memoised, because its parent renders again as each of a roster's queries completes. */
+export const RosterSkeleton = memo(function RosterSkeleton({ style }) {
   return (
     <Skeleton style={[styles.skeleton, style]}>
       {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
@@ -19,7 +21,7 @@ export function RosterSkeleton({ style }) {
       ))}
     </Skeleton>
   );
-}
+});
 
 const styles = StyleSheet.create({
   skeleton: { gap: SPACING.sm },
