@@ -51,7 +51,7 @@ func listSetupChanges(setup, published model.Snapshot) ([]setupChange, error) {
 			if before == after {
 				continue
 			}
-			startsAt, err := findEarliestStart(append(editedShifts[occurrence{date, shiftType.ID}], before, after))
+			startsAt, err := FindEarliestStart(append(editedShifts[occurrence{date, shiftType.ID}], before, after))
 			if err != nil {
 				return nil, err
 			}
@@ -61,7 +61,8 @@ func listSetupChanges(setup, published model.Snapshot) ([]setupChange, error) {
 	return changes, nil
 }
 
-func findEarliestStart(shifts []Shift) (time.Time, error) {
+// FindEarliestStart requires at least one shift.
+func FindEarliestStart(shifts []Shift) (time.Time, error) {
 	instants := make([]time.Time, len(shifts))
 	for index, shift := range shifts {
 		var err error

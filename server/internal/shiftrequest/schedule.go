@@ -21,7 +21,7 @@ import (
 type schedule struct {
 	rosterID     uuid.UUID
 	snapshot     model.Snapshot
-	location     *time.Location
+	resolver     roster.ShiftResolver
 	shiftsByCell map[roster.Cell]*model.ShiftSummary
 	profilesByID map[uuid.UUID]workProfile
 	// currentCover has the snapshot's assignments with the present shift types, special dates and skills, because
@@ -30,10 +30,7 @@ type schedule struct {
 }
 
 func loadSchedule(ctx context.Context, db postgres.Querier, teamID, rosterID uuid.UUID, snapshot model.Snapshot) (schedule, error) {
-	location, err := civil.LoadLocation(snapshot.TimeZone)
-	if err != nil {
-		return schedule{}, fmt.Errorf("load time zone %q: %w", snapshot.TimeZone, err)
-	}
+	var err error
 	cover := model.Snapshot{Assignments: snapshot.Assignments}
 	if cover.ShiftTypes, err = shifttype.List(ctx, db, teamID); err != nil {
 		return schedule{}, err
@@ -50,7 +47,7 @@ func loadSchedule(ctx context.Context, db postgres.Querier, teamID, rosterID uui
 		profilesByID[profile.ID] = profile
 		cover.Members = append(cover.Members, model.SnapshotMember{ID: profile.ID, SkillIDs: profile.SkillIDs})
 	}
-	return schedule{rosterID, snapshot, location, roster.IndexShifts(snapshot), profilesByID, cover}, nil
+	return schedule{rosterID, snapshot, roster.NewShiftResolver(snapshot), roster.IndexShifts(snapshot), profilesByID, cover}, nil
 }
 
 func loadPublishedSchedule(ctx context.Context, db postgres.Querier, teamID uuid.UUID, date civil.Date) (schedule, error) {
@@ -80,7 +77,6 @@ func (s schedule) resolveShifts(request shiftRequest) (shiftRequest, error) {
 		return shiftRequest{}, newShiftUnavailableError(request.Date)
 	}
 	request.RosterID, request.Shift = s.rosterID, shift
-	request.StartsAt = roster.ResolveLocalTime(request.Date, shift.Start, s.location)
 
 	if request.Kind == model.ShiftRequestKindSwap {
 		swapShift, isFound := s.findShift(request.Colleague.ID, *request.SwapDate)
@@ -91,11 +87,20 @@ func (s schedule) resolveShifts(request shiftRequest) (shiftRequest, error) {
 			return shiftRequest{}, apperror.NewInvalidField("swapDate", "different", "date")
 		}
 		request.SwapShift = &swapShift
-		if swapStartsAt := roster.ResolveLocalTime(*request.SwapDate, swapShift.Start, s.location); swapStartsAt.Before(request.StartsAt) {
-			request.StartsAt = swapStartsAt
-		}
+	}
+	var err error
+	if request.StartsAt, err = s.findEarliestStart(request.listTransfers()); err != nil {
+		return shiftRequest{}, err
 	}
 	return request, s.checkDoubleBooking(request)
+}
+
+func (s schedule) findEarliestStart(transfers []transfer) (time.Time, error) {
+	shifts := make([]roster.Shift, len(transfers))
+	for index, shift := range transfers {
+		shifts[index] = s.resolver.Resolve(model.Assignment{Date: shift.date, ShiftTypeID: shift.ShiftTypeID, Details: shift.Details})
+	}
+	return roster.FindEarliestStart(shifts)
 }
 
 // findDoubleBooking returns the first change of request that expects an empty cell and finds a shift.
@@ -168,7 +173,7 @@ func (s schedule) findOpenShift(claim transfer) (model.ShiftSummary, bool) {
 		return model.ShiftSummary{}, false
 	}
 	skillIDs := s.profilesByID[claim.recipient.ID].SkillIDs
-	shift := roster.NewShiftResolver(s.snapshot).Resolve(model.Assignment{Date: claim.date, ShiftTypeID: claim.ShiftTypeID})
+	shift := s.resolver.Resolve(model.Assignment{Date: claim.date, ShiftTypeID: claim.ShiftTypeID})
 	return shift.GetSummary(), roster.CountFillableGaps(s.currentCover, claim.date, s.currentCover.ShiftTypes[index], skillIDs) > 0
 }
 

@@ -8,6 +8,7 @@ import (
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/notification"
+	"evenrota/internal/roster"
 )
 
 // messageText is a notification in its reader's words.
@@ -47,7 +48,7 @@ func composeOpenText(request shiftRequest) messageText {
 			fmt.Sprintf("You would work %s instead of %s.", shift, describeSwapShift(request)),
 		}
 	}
-	times := notification.FormatTimeRange(request.Shift.Start, request.Shift.End)
+	times := roster.DescribeTimes(request.Shift)
 	if request.IsNobodyFree {
 		return messageText{requesterName + " needs cover", fmt.Sprintf("%s, %s. No colleague is free to take it.", shift, times)}
 	}
