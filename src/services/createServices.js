@@ -1,6 +1,5 @@
 import { t } from 'i18next';
 
-import { selectHasUnsavedEdits, useRosterEditStore } from '../stores/rosterEditStore';
 import { createApi } from './api';
 import { syncInBackground } from './notifications/syncInBackground';
 import { createOfflineCache } from './offlineCache';
@@ -31,9 +30,8 @@ export function createServices({
     baseUrl: apiUrl,
     adapter: apiAdapter,
     onUnauthorized: () => {
-      const context = selectHasUnsavedEdits(useRosterEditStore.getState()) ? 'edits' : undefined;
-      session.end();
-      showToast({ type: 'info', message: t('errors.codes.unauthenticated', { context }) });
+      session.suspend();
+      showToast({ type: 'info', message: t('errors.codes.unauthenticated') });
     },
   });
   const rosterEditQueue = createRosterEditQueue({ api, queryClient });

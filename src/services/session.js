@@ -30,7 +30,16 @@ export function createSession({ tokenStorage, notifications, queryClient, offlin
     useKnownNotificationStore.setState({ knownIds: null });
     useLinkSuggestionStore.setState({ dismissedKeys: [] });
     setTappedNotification(null);
-    return Promise.all([eraseRosterEdits(), offlineCache.erase()]);
+    return offlineCache.erase();
+  }
+
+  /** Ends the session but keeps its unsaved roster edits, for the same user's next session. */
+  async function suspend() {
+    const user = queryClient.getQueryData(getQueryKey('user'));
+    if (user) usePreferencesStore.setState({ userId: user.id });
+    useSessionStore.setState({ token: null });
+    hideToast();
+    await Promise.all([eraseUserData(), tokenStorage.deleteToken(), notifications.clearAll()]);
   }
 
   return {
@@ -42,18 +51,17 @@ export function createSession({ tokenStorage, notifications, queryClient, offlin
 
     /** @param {import('./api/schema').Session} session */
     async start({ token, user }) {
+      if (user.id !== usePreferencesStore.getState().userId) await eraseRosterEdits();
       await tokenStorage.setToken(token);
       usePreferencesStore.getState().switchUser(user.id);
       queryClient.setQueryData(getQueryKey('user'), user);
       useSessionStore.setState({ token });
     },
 
+    suspend,
+
     async end() {
-      const user = queryClient.getQueryData(getQueryKey('user'));
-      if (user) usePreferencesStore.setState({ userId: user.id });
-      useSessionStore.setState({ token: null });
-      hideToast();
-      await Promise.all([eraseUserData(), tokenStorage.deleteToken(), notifications.clearAll()]);
+      await Promise.all([suspend(), eraseRosterEdits()]);
     },
   };
 }

@@ -23,6 +23,8 @@ export const useRosterEditStore = create(() => ({
   failedEdits: [],
   /** Ids of the records that could not be written to the phone's storage. */
   unstoredIds: [],
+  /** Keys of the stored items that could not be read at start. */
+  unreadableKeys: [],
   /** The retryable error that paused sending, or null. */
   saveError: null,
   /** `{ rosterId, version, edit }` for all rosters, oldest first. `version` is the roster's. */
@@ -41,7 +43,7 @@ export function removeUndoStep(step) {
   }));
 }
 
-/** Whether the end of the session would lose work. */
+/** Whether a sign-out would lose work. */
 export function selectHasUnsavedEdits({ pendingEdits, failedEdits }) {
   return pendingEdits.length > 0 || failedEdits.length > 0;
 }

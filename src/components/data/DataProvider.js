@@ -6,6 +6,7 @@ import { useConnectivityMonitor } from '../../hooks/api/useConnectivityMonitor';
 import { useIsOffline } from '../../hooks/api/useIsOffline';
 import { restartActiveFetches } from '../../services/queryClient';
 import { ServicesContext } from '../../services/ServicesContext';
+import { useIsSignedIn } from '../../stores/sessionStore';
 
 /**
  * Provides the services and the query cache. It renders its children once the session and the
@@ -14,6 +15,7 @@ import { ServicesContext } from '../../services/ServicesContext';
 export function DataProvider({ services, children }) {
   const [isRestored, setIsRestored] = useState(false);
   const isOffline = useIsOffline();
+  const isSignedIn = useIsSignedIn();
 
   useConnectivityMonitor(services.api);
 
@@ -32,8 +34,8 @@ export function DataProvider({ services, children }) {
   }, [services]);
 
   useEffect(() => {
-    if (isRestored && !isOffline) services.rosterEditQueue.sendPendingEdits();
-  }, [isOffline, isRestored, services]);
+    if (isRestored && isSignedIn && !isOffline) services.rosterEditQueue.sendPendingEdits();
+  }, [isOffline, isRestored, isSignedIn, services]);
 
   return (
     <ServicesContext value={services}>

@@ -19,6 +19,7 @@ import {
 import { lightTheme, RADIUS, SPACING } from '../../constants/theme';
 import { useRequestSignInCode } from '../../hooks/account/session';
 import { useServices } from '../../services/ServicesContext';
+import { SuspendedEditsNotice } from '../../components/rosterEditor/unsavedEdits/UnsavedEditsNotice';
 
 const EMAIL_PATTERN = /^\s*[^\s@]+@[^\s@]+\.[^\s@]+\s*$/;
 
@@ -83,6 +84,7 @@ export function SignInScreen({ navigation }) {
         contentContainerStyle={[styles.form, { paddingBottom: insets.bottom + SPACING.xl }]}
       >
         <FormIntro title={t('auth.signInTitle')} message={t('auth.signInMessage')} />
+        <SuspendedEditsNotice />
         <TextField
           control={form.control}
           name="email"

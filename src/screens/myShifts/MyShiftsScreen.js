@@ -17,6 +17,7 @@ import { useShiftText } from '../../hooks/myShifts/useShiftText';
 import { useTeams } from '../../hooks/teams/teams';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { formatList } from '../../utils/format/formatNames';
+import { UnsavedEditsNotice } from '../../components/rosterEditor/unsavedEdits/UnsavedEditsNotice';
 
 /** A tab for staff, and a stack screen for a manager who works shifts. */
 export function MyShiftsScreen() {
@@ -63,6 +64,7 @@ export function MyShiftsScreen() {
       skeleton={<ShiftSkeleton />}
       offlineMessage={scheduleQuery.data && t('myShifts.offline', { fetchTime })}
     >
+      {role === 'staff' && <UnsavedEditsNotice />}
       {missingTeamNames.length > 0 && (
         <Note
           tone="warning"

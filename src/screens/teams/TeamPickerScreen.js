@@ -7,6 +7,7 @@ import { TeamCard } from '../../components/teams/TeamCard';
 import { useOpenTeam } from '../../hooks/teams/useOpenTeam';
 import { useTeams } from '../../hooks/teams/teams';
 import { useSelectedTeamId } from '../../stores/selectedTeamStore';
+import { UnsavedEditsNotice } from '../../components/rosterEditor/unsavedEdits/UnsavedEditsNotice';
 
 export function TeamPickerScreen({ navigation }) {
   const { t } = useTranslation();
@@ -38,6 +39,7 @@ export function TeamPickerScreen({ navigation }) {
       }
     >
       <RemovalNotices />
+      <UnsavedEditsNotice />
       {teams.length === 0 && (
         <EmptyState title={t('teams.emptyTitle')} message={t('teams.emptyMessage')} />
       )}

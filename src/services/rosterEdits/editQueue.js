@@ -10,6 +10,7 @@ import { getQueryKey, invalidateQueries, invalidateResources } from '../queryCli
 import { showToast } from '../toast';
 import { addPendingEdit, deleteEditRecord, markEditFailed } from './editRecords';
 import { applyEditToCache, applyResultToCache, listPendingEdits } from './rosterQueries';
+import { useSessionStore } from '../../stores/sessionStore';
 
 const { getState, setState } = useRosterEditStore;
 
@@ -18,8 +19,8 @@ const CONFLICT_RESOURCES = ['roster', 'rosters', 'rosterChanges', 'members', 'sh
 
 /**
  * The grid's one write path. An edit is applied to the cache at once and sent after all earlier
- * ones. A retryable error pauses the queue with every edit kept. Any other error rolls the edit
- * back and moves it to `failedEdits`.
+ * ones. A retryable error or the end of the session pauses the queue with every edit kept. Any other
+ * error rolls the edit back and moves it to `failedEdits`.
  */
 export function createRosterEditQueue({ api, queryClient }) {
   const errorHandlersById = new Map();
@@ -42,7 +43,7 @@ export function createRosterEditQueue({ api, queryClient }) {
   }
 
   function sendPendingEdits() {
-    if (getState().pendingEdits.length > 0) sendPromise ??= sendUntilPaused();
+    if (canSendEdit()) sendPromise ??= sendUntilPaused();
     return sendPromise;
   }
 
@@ -50,7 +51,7 @@ export function createRosterEditQueue({ api, queryClient }) {
     hideRetryToast?.();
     setState({ saveError: null });
 
-    while (getState().pendingEdits.length > 0 && !getState().saveError) {
+    while (canSendEdit() && !getState().saveError) {
       const [record] = getState().pendingEdits;
       await api.updateAssignments(record.rosterId, record.edit, record.id).then(
         (result) => handleSaved(record, result),
@@ -67,9 +68,8 @@ export function createRosterEditQueue({ api, queryClient }) {
   }
 
   function handleError(record, error) {
-    if (error.isSessionEnded) {
-      deleteEditRecord(record);
-    } else if (error.isRetryable) {
+    if (error.isSessionEnded) return;
+    if (error.isRetryable) {
       setState({ saveError: error });
       hideRetryToast = showErrorToast(error, sendPendingEdits);
     } else if (error.code === 'already_applied') {
@@ -116,6 +116,10 @@ export function createRosterEditQueue({ api, queryClient }) {
   }
 
   return { enqueueEdit, sendPendingEdits };
+}
+
+function canSendEdit() {
+  return useSessionStore.getState().token !== null && getState().pendingEdits.length > 0;
 }
 
 function reportOverfilledGaps([gap, ...otherGaps]) {

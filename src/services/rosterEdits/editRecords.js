@@ -9,10 +9,14 @@ const KEY_PREFIX = 'evenrota.rosterEdit.';
 
 const { getState, setState } = useRosterEditStore;
 
-/** Reads the stored records into the store. What cannot be read stays on the phone for the next start. */
+/** Reads the stored records into the store. An unreadable item stays until the user dismisses it. */
 export async function restoreRosterEdits() {
-  const migratedRecords = await readMigratedRecords().catch(() => []);
-  const storedRecords = await readStoredRecords().catch(() => []);
+  const keys = await listItemKeys().catch(() => []);
+  const items = await Promise.all(keys.map(readItem));
+  const listRecords = (isIncluded) =>
+    items.filter(isIncluded).flatMap((item) => item.records ?? []);
+  const migratedRecords = listRecords(({ key }) => key === VERSION_0_KEY);
+  const storedRecords = listRecords(({ key }) => key !== VERSION_0_KEY);
   const storedIds = new Set(storedRecords.map(({ id }) => id));
   const newRecords = migratedRecords.filter(({ id }) => !storedIds.has(id));
   const records = [...newRecords, ...storedRecords].sort(
@@ -21,6 +25,7 @@ export async function restoreRosterEdits() {
   setState({
     pendingEdits: records.filter(({ error }) => !error),
     failedEdits: records.filter(({ error }) => error),
+    unreadableKeys: items.filter((item) => !item.records).map(({ key }) => key),
   });
 
   await Promise.all(newRecords.map(writeRecord));
@@ -30,7 +35,12 @@ export async function restoreRosterEdits() {
 
 export async function eraseRosterEdits() {
   setState(useRosterEditStore.getInitialState());
-  await AsyncStorage.multiRemove([VERSION_0_KEY, ...(await listRecordKeys())]);
+  await Promise.all((await listItemKeys()).map(removeItem));
+}
+
+export function deleteUnreadableItems() {
+  getState().unreadableKeys.forEach(removeItem);
+  setState({ unreadableKeys: [] });
 }
 
 export function addPendingEdit(fields) {
@@ -73,16 +83,17 @@ async function writeRecord(record) {
   }
 }
 
-async function readStoredRecords() {
-  const items = await AsyncStorage.multiGet(await listRecordKeys());
-  return items.map(([, value]) => JSON.parse(value));
+/** `records` is null for an item that cannot be read. */
+async function readItem(key) {
+  try {
+    const value = JSON.parse(await AsyncStorage.getItem(key));
+    return { key, records: key === VERSION_0_KEY ? migrateVersion0(value) : [value] };
+  } catch {
+    return { key, records: null };
+  }
 }
 
-async function readMigratedRecords() {
-  const item = await AsyncStorage.getItem(VERSION_0_KEY);
-  return item ? migrateVersion0(JSON.parse(item)) : [];
-}
-
-async function listRecordKeys() {
-  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(KEY_PREFIX));
+async function listItemKeys() {
+  const keys = await AsyncStorage.getAllKeys();
+  return keys.filter((key) => key === VERSION_0_KEY || key.startsWith(KEY_PREFIX));
 }

@@ -4,6 +4,7 @@ import { act, screen } from '@testing-library/react-native';
 import { buildRoster, MONDAY } from '../../../dev/testing/builders';
 import { advanceTime, renderApp, restartApp, settleApp } from '../../../dev/testing/renderApp';
 import { addPendingEdit } from './editRecords';
+import { getQueryKey } from '../queryClient';
 
 const ASSIGNMENT = { membershipId: 'B', date: MONDAY, shiftTypeId: 'M' };
 
@@ -77,6 +78,23 @@ test('reports a stored edit that the server refuses', async () => {
 
   expect(screen.getByText('1 change wasn’t saved')).toBeOnTheScreen();
   expect(screen.getByText(/^Someone else changed that shift/)).toBeOnTheScreen();
+});
+
+test.each([
+  ['is sent in the same user’s next session', {}, [ASSIGNMENT]],
+  ['is not sent in another user’s session', { id: 'user-other' }, []],
+])('an edit of a session that the server ended %s', async (_description, userFields, expected) => {
+  const app = await renderAppWithUnsentEdit();
+  const token = await app.device.tokenStorage.getToken();
+  const user = app.services.queryClient.getQueryData(getQueryKey('user'));
+  app.server.setReachable(true);
+  app.server.failNext('updateAssignments', { status: 401, code: 'unauthenticated' });
+  const { services } = await restartApp(app);
+
+  await act(() => services.session.start({ token, user: { ...user, ...userFields } }));
+  await settleApp();
+
+  expect(listSavedAssignments(app)).toEqual(expected);
 });
 
 test('sign-out erases the stored edits', async () => {

@@ -11,6 +11,7 @@ import { sumBy } from '../../../utils/collections';
 import { formatDateRange } from '../../../utils/format/formatDates';
 import { Button, ButtonRow, CollapsibleList, Sheet, Skeleton } from '../../common';
 import { FailedEditSummary, findTypedNote } from './FailedEditSummary';
+import { useSelectedTeamOrNull } from '../../../hooks/teams/selectedTeam';
 
 function FailedEditsActions({ context, records, onDone }) {
   const { t } = useTranslation();
@@ -48,12 +49,9 @@ function FailedEditsActions({ context, records, onDone }) {
   );
 }
 
-/** Lists the refused edits of one roster, which may have been deleted since. */
-export function FailedEditsSheet({ title, records, onDismiss }) {
+function RecordListSheet({ context = null, isLoading, title, records, onDismiss }) {
   const navigation = useNavigation();
   const [{ rosterId }] = records;
-  const { context, queries } = useRosterContext(rosterId);
-  const isLoading = !context && !queries.some((query) => query.isError);
 
   function handleEditNote(record) {
     onDismiss();
@@ -88,4 +86,17 @@ export function FailedEditsSheet({ title, records, onDismiss }) {
       )}
     </Sheet>
   );
+}
+
+function ManagedRosterSheet(props) {
+  const { context, queries } = useRosterContext(props.records[0].rosterId);
+  const isLoading = !context && !queries.some((query) => query.isError);
+  return <RecordListSheet {...props} context={context} isLoading={isLoading} />;
+}
+
+/** Lists the refused edits of one roster. It may have been deleted, or the user may no longer manage it. */
+export function FailedEditsSheet(props) {
+  const team = useSelectedTeamOrNull();
+  const isManaged = team?.id === props.records[0].teamId && team.role === 'manager';
+  return isManaged ? <ManagedRosterSheet {...props} /> : <RecordListSheet {...props} />;
 }

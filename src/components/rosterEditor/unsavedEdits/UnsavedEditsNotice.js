@@ -10,6 +10,7 @@ import { useSelectedTeamId } from '../../../stores/selectedTeamStore';
 import { sumBy } from '../../../utils/collections';
 import { Button, Note } from '../../common';
 import { FailedEditsSheet } from './FailedEditsSheet';
+import { deleteUnreadableItems } from '../../../services/rosterEdits/editRecords';
 
 function countChanges(records) {
   return sumBy(records, ({ edit }) => countEditChanges(edit));
@@ -72,13 +73,50 @@ function FailedEditsNote({ style }) {
   );
 }
 
-/** Lasts for as long as edits wait to be sent, or were refused and have not been dismissed. */
+function UnreadableEditsNote({ style }) {
+  const { t } = useTranslation();
+  if (useRosterEditStore((state) => state.unreadableKeys.length === 0)) return null;
+
+  return (
+    <Note
+      tone="error"
+      title={t('roster.unsaved.unreadableTitle')}
+      message={t('roster.unsaved.unreadable')}
+      action={
+        <Button compact destructive mode="text" onPress={deleteUnreadableItems}>
+          {t('roster.unsaved.dismiss')}
+        </Button>
+      }
+      style={[styles.note, style]}
+    />
+  );
+}
+
+/** Lasts for as long as edits wait to be sent, or were not saved and have not been dismissed. */
 export function UnsavedEditsNotice({ style }) {
   return (
     <>
       <PendingEditsNote style={style} />
       <FailedEditsNote style={style} />
+      <UnreadableEditsNote style={style} />
     </>
+  );
+}
+
+/** Counts the edits that are kept from a session that the server ended. */
+export function SuspendedEditsNotice() {
+  const { t } = useTranslation();
+  const { pendingEdits, failedEdits } = useRosterEditStore();
+  const count = countChanges([...pendingEdits, ...failedEdits]);
+  if (count === 0) return null;
+
+  return (
+    <Note
+      tone="warning"
+      icon="cloud-upload-outline"
+      title={t('roster.unsaved.pendingTitle', { count })}
+      message={t('roster.unsaved.signedOut')}
+    />
   );
 }
 
