@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { assertValidResponse, findOperation } from '../../../dev/inMemoryApi/contract';
-import { getCurrentRoute } from '../../../dev/testing/renderApp';
+import { getCurrentRoute, openRoute } from '../../../dev/testing/renderApp';
 import {
   createUpgradedServices,
   RELEASE_IDS,
@@ -13,8 +13,19 @@ import { useKnownNotificationStore } from '../../stores/notificationStores';
 import { usePreferencesStore } from '../../stores/preferencesStore';
 import { useReceiptStore } from '../../stores/receiptStore';
 import { useRosterEditStore } from '../../stores/rosterEditStore';
+import { pressButton } from '../../../dev/testing/interactions';
 
 const { members, shiftTypes, teams } = RELEASE_IDS;
+
+/** What a field that the release did not store would leave on screen. */
+const BROKEN_TEXT_PATTERN = /undefined|NaN|Something went wrong/;
+
+function listBrokenElements() {
+  return [
+    ...screen.queryAllByText(BROKEN_TEXT_PATTERN),
+    ...screen.queryAllByLabelText(BROKEN_TEXT_PATTERN),
+  ];
+}
 
 describe("a staff member's phone, upgraded from release 1.0.0", () => {
   test('opens the shifts of both teams without a network', async () => {
@@ -24,6 +35,25 @@ describe("a staff member's phone, upgraded from release 1.0.0", () => {
     expect(screen.getByText('You’re offline')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Night.*Ward 3/ })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: /Brunch.*Corner Cafe/ })).toBeOnTheScreen();
+  });
+
+  test('opens a shift with its colleagues', async () => {
+    await renderUpgradedApp('staff');
+
+    await pressButton(/Night.*Ward 3/);
+
+    expect(getCurrentRoute().name).toBe('ShiftDetail');
+    expect(listBrokenElements()).toEqual([]);
+  });
+
+  test('opens the roster by day', async () => {
+    const { user } = await renderUpgradedApp('staff');
+    await openRoute('PublishedRosterTab');
+
+    await user.press(screen.getByRole('radio', { name: 'Day' }));
+
+    expect(screen.getByRole('radio', { name: 'Day' })).toBeChecked();
+    expect(listBrokenElements()).toEqual([]);
   });
 
   test.each([

@@ -3,10 +3,17 @@
 import { DEFAULT_RULES } from '../../scheduling/rules/workingRules';
 import { getShiftLabels } from '../../scheduling/shifts/labels';
 
+const NO_BREAK = { breakMinutes: 0, breakStart: null };
+
 /** Version 1 stored no `kind`. The wording of `redefined` is true of any change with both sides. */
-function migrateShiftChange(change) {
-  if (!change.before) return { ...change, kind: 'added' };
-  return { ...change, kind: change.after ? 'redefined' : 'removed' };
+function migrateShiftChange({ before, after, ...change }) {
+  const kindOfExistingShift = after ? 'redefined' : 'removed';
+  return {
+    ...change,
+    kind: before ? kindOfExistingShift : 'added',
+    before: before && { ...before, ...NO_BREAK },
+    after: after && { ...after, ...NO_BREAK },
+  };
 }
 
 function migrateShiftTypes(shiftTypes) {
@@ -14,8 +21,7 @@ function migrateShiftTypes(shiftTypes) {
   return shiftTypes.map((shiftType) => ({
     ...shiftType,
     label: labels.get(shiftType.id),
-    breakMinutes: 0,
-    breakStart: null,
+    ...NO_BREAK,
     requiredSkillId: null,
     skillMinimums: [],
   }));
