@@ -5,12 +5,13 @@ import { clampValue } from '../../utils/numbers';
 import { findBestRow } from './bestRow';
 import { addCover, setRow } from './plans';
 
+// However slow the phone, the stage makes this many sweeps and plans this many cells.
 const MIN_SWEEP_COUNT = 10;
+const MIN_PLANNED_CELL_COUNT = 3000;
 const MAX_SWEEP_COUNT = 200;
 
-// Both grow during the stage, the second mostly at its end.
-// The penalty adds to a reward for each person now missing, and the
-// real share is the part of a reward that is the real saving in cost and not the price.
+// The penalty adds to a reward for each person now missing. The real share is the part of a reward
+// that is the real saving in cost. It grows late, since an early one fixes who covers each skill.
 const PENALTY = { first: 40, last: 1500 };
 const REAL_SHARE = { first: 0.0002, last: 1 };
 
@@ -57,13 +58,15 @@ function updatePrice(requirement, { penalty }) {
 
 /** Sweeps until `getProgress()` reaches 1, and leaves each plan with its row of the best sweep. */
 export function* runPriceSearch(plans, requirements, { random, getProgress }) {
+  const cellCount = sumBy(plans, (plan) => plan.optionsByDay.length);
+  const minSweepCount = clampValue(MIN_PLANNED_CELL_COUNT / cellCount, MIN_SWEEP_COUNT, MAX_SWEEP_COUNT);
   let best = { cost: Infinity };
   let progress = 0;
   for (let sweepIndex = 0; progress < 1; sweepIndex += 1) {
     progress = clampValue(
       getProgress(),
       sweepIndex / MAX_SWEEP_COUNT,
-      sweepIndex / MIN_SWEEP_COUNT,
+      sweepIndex / minSweepCount,
     );
     const settings = {
       penalty: interpolateGeometrically(PENALTY, progress),
