@@ -41,21 +41,21 @@ function createDutyLister(duty) {
 /** @type {Record<string, Term>} In order of importance. */
 const TERMS = {
   skillGap: {
-    weight: 600_000,
+    weight: 1_200_000,
     measureCover: ({ skillId, gapCount }) => (skillId ? gapCount : 0),
   },
   emptyShift: {
-    weight: 500_000,
+    weight: 1_000_000,
     measureCover: ({ skillId, shift, gapCount, requiredCount }) =>
       !skillId && gapCount === requiredCount ? shift.minutes / UNIT_MINUTES : 0,
   },
   surplus: {
-    weight: 250_000,
+    weight: 550_000,
     measureCover: ({ skillId, surplusCount }) => (skillId ? 0 : surplusCount),
   },
   // By the hour, so that long shifts are not the ones left short. Each further gap in a shift costs more.
   gapHours: {
-    weight: 40_000,
+    weight: 80_000,
     measureCover: ({ skillId, shift, gapCount, requiredCount }) =>
       skillId
         ? 0
@@ -68,10 +68,10 @@ const TERMS = {
       skillId ? 0 : surplusCount ** 2 / requiredCount,
   },
   // Filled cells can leave a run too short, which added shifts can complete.
-  existingConflict: { weight: 20_000, measureStep: ({ conflicts }) => conflicts.length },
+  existingConflict: { weight: 40_000, measureStep: ({ conflicts }) => conflicts.length },
 
   dueHours: {
-    weight: 3000,
+    weight: 7000,
     listTotals: ({ dates, hours }) => (hours ? [{ dates, ...hours, getAmount: getMinutes }] : []),
   },
   weekHours: {

@@ -13,7 +13,10 @@ const MAX_SWEEP_COUNT = 200;
 // The penalty adds to a reward for each person now missing. The real share is the part of a reward
 // that is the real saving in cost. It grows late, since an early one fixes who covers each skill.
 const PENALTY = { first: 40, last: 1500 };
-const REAL_SHARE = { first: 0.0002, last: 1 };
+const REAL_SHARE = { first: 0.0001, last: 1 };
+
+// The member with the costliest row gets the wide beam, since tight limits can defeat the narrow one.
+const BEAM_WIDTHS = { narrow: 6, wide: 24 };
 
 // As multiples of the penalty.
 const COVER_PRICE_STEP = 0.7;
@@ -35,14 +38,14 @@ function getReward(requirement, { penalty, realShare }) {
   return reward + realShare * (saving - reward);
 }
 
-function replaceRow(plan, settings) {
+function replaceRow(plan, settings, beamWidth) {
   addCover(plan.row.choices, -1);
   const addReward = (sum, requirement) => sum + getReward(requirement, settings);
   plan.choices.forEach((choice) => {
     choice.reward = choice.requirements.reduce(addReward, 0);
   });
   const getNetCost = ({ cost, choices }) => cost - sumBy(choices, (choice) => choice.reward);
-  const row = findBestRow(plan, TOTAL_PRICE_STEP * settings.penalty);
+  const row = findBestRow(plan, TOTAL_PRICE_STEP * settings.penalty, beamWidth);
   if (row && getNetCost(row) <= getNetCost(plan.row)) plan.row = row;
   addCover(plan.row.choices, 1);
 }
@@ -59,21 +62,23 @@ function updatePrice(requirement, { penalty }) {
 /** Sweeps until `getProgress()` reaches 1, and leaves each plan with its row of the best sweep. */
 export function* runPriceSearch(plans, requirements, { random, getProgress }) {
   const cellCount = sumBy(plans, (plan) => plan.optionsByDay.length);
-  const minSweepCount = clampValue(MIN_PLANNED_CELL_COUNT / cellCount, MIN_SWEEP_COUNT, MAX_SWEEP_COUNT);
+  const minSweepCount = clampValue(
+    MIN_PLANNED_CELL_COUNT / cellCount,
+    MIN_SWEEP_COUNT,
+    MAX_SWEEP_COUNT,
+  );
   let best = { cost: Infinity };
   let progress = 0;
   for (let sweepIndex = 0; progress < 1; sweepIndex += 1) {
-    progress = clampValue(
-      getProgress(),
-      sweepIndex / MAX_SWEEP_COUNT,
-      sweepIndex / minSweepCount,
-    );
+    progress = clampValue(getProgress(), sweepIndex / MAX_SWEEP_COUNT, sweepIndex / minSweepCount);
     const settings = {
       penalty: interpolateGeometrically(PENALTY, progress),
       realShare: interpolateGeometrically(REAL_SHARE, progress ** 4),
     };
-    for (const plan of random.shuffleItems(plans)) {
-      replaceRow(plan, settings);
+    const order = random.shuffleItems(plans);
+    const [costliestPlan] = [...order].sort((first, second) => second.row.cost - first.row.cost);
+    for (const plan of order) {
+      replaceRow(plan, settings, plan === costliestPlan ? BEAM_WIDTHS.wide : BEAM_WIDTHS.narrow);
       yield;
     }
     requirements.forEach((requirement) => updatePrice(requirement, settings));

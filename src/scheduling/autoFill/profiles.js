@@ -35,7 +35,7 @@ import { mapInSteps } from './slices';
 export const MAX_WEEKLY_HOURS_WITHOUT_TARGET = 40;
 
 const MAX_DUE_HOURS_RATIO = 1.25;
-const TOLERANCE_MINUTES = 120;
+const TOLERANCE_MINUTES = 180;
 const MAX_DUTY_CORRECTION = 3;
 const MIN_LEAVE_WEEK_DAYS = 5;
 
