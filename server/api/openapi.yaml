@@ -2,7 +2,7 @@
 openapi: 3.0.3
 info:
   title: Evenrota API
-  version: 1.0.0
+  version: 2.0.0
   description: A date is `YYYY-MM-DD` and a time is `HH:mm`, both in the team's
     time zone. Weekday 0 is Sunday. Surrounding white space in a string is
     ignored, and lengths count characters. A non-member gets 404 `not_found` and
