@@ -68,6 +68,8 @@ export function MonthGrid({
   const handleMemberPress = useStableCallback(onMemberPress);
   const memberCount = context.members.filter(({ active }) => active).length;
   const layout = LAYOUTS.find(({ maximumMemberCount }) => memberCount <= maximumMemberCount);
+  // With no saved shift to tell them from, dashes on every chip would be only noise.
+  const marksProposals = proposedAssignments?.length < context.assignments.length;
 
   const renderRow = (row, name) => (
     <MonthRow
@@ -75,6 +77,7 @@ export function MonthGrid({
       name={name}
       weeks={weeks}
       hasDivider={layout.hasDividers}
+      marksProposals={marksProposals}
       isOwnRow={row.member.id === ownMembershipId}
       onWeekPress={handleWeekPress}
       onMemberPress={handleMemberPress}

@@ -59,7 +59,7 @@ function AbsenceBar({ run: { value, startIndex, length }, weekCount }) {
   );
 }
 
-function MonthChip({ cell: { shift, isProposed, conflicts }, dayIndex, weekCount, theme }) {
+function MonthChip({ cell: { shift, conflicts }, dashed, dayIndex, weekCount, theme }) {
   const { colors, fonts, shiftColors } = theme;
   const { label, colour } = shift.shiftType;
   const { fill, text: color } = shiftColors[colour];
@@ -74,7 +74,7 @@ function MonthChip({ cell: { shift, isProposed, conflicts }, dayIndex, weekCount
       >
         {label}
       </Text>
-      {isProposed && <View style={[styles.proposal, { borderColor: color }]} />}
+      {dashed && <View style={[styles.proposal, { borderColor: color }]} />}
       {conflicts.length > 0 && (
         <View
           style={[styles.conflict, { backgroundColor: conflictColor, borderColor: colors.surface }]}
@@ -91,6 +91,7 @@ export const MonthRow = memoByValue(function MonthRow({
   weeks,
   isOwnRow,
   hasDivider,
+  marksProposals,
   onWeekPress,
   onMemberPress,
 }) {
@@ -114,6 +115,7 @@ export const MonthRow = memoByValue(function MonthRow({
             <MonthChip
               key={dayIndex}
               cell={cell}
+              dashed={marksProposals && cell.isProposed}
               dayIndex={dayIndex}
               weekCount={weekCount}
               theme={theme}
