@@ -30,7 +30,7 @@ func (s *Service) ListPublishedShifts(
 	if err != nil {
 		return page, err
 	}
-	if err := checkShiftFilter(access, filter); err != nil {
+	if err := checkShiftFilter(ctx, s.pool, access, filter); err != nil {
 		return page, err
 	}
 	periods, err := postgres.QueryAll[model.RosterPeriod](ctx, s.pool, `
@@ -57,7 +57,7 @@ func (s *Service) ListPublishedShifts(
 	return page, nil
 }
 
-func checkShiftFilter(access team.Access, filter model.ListPublishedShiftsParams) error {
+func checkShiftFilter(ctx context.Context, db postgres.Querier, access team.Access, filter model.ListPublishedShiftsParams) error {
 	latestEndDate := filter.StartDate.AddDays(maximumPublishedDayCount - 1)
 	switch {
 	case !access.IsManager() && model.GetOrDefault(filter.MembershipID, uuid.Nil) != access.MembershipID:
@@ -66,6 +66,9 @@ func checkShiftFilter(access team.Access, filter model.ListPublishedShiftsParams
 		return apperror.NewInvalidField("endDate", "not_before", "startDate")
 	case filter.EndDate.After(latestEndDate):
 		return apperror.NewInvalidField("endDate", "not_after", latestEndDate.String())
+	case filter.MembershipID != nil:
+		_, err := team.GetMember(ctx, db, access, *filter.MembershipID)
+		return err
 	default:
 		return nil
 	}
