@@ -42,8 +42,8 @@ const APIS_MISSING_FROM_HERMES = [
 /** React Native for Web and Testing Library map these, so no test would notice. */
 const PROPS_IGNORED_ON_PHONES = [
   {
-    selector: "JSXOpeningElement[name.name=/Text$/] > JSXAttribute[name.name='aria-live']",
-    message: 'Text ignores aria-live on a phone. Call useChangeAnnouncement.',
+    selector: "JSXAttribute[name.name='aria-live']",
+    message: 'iOS ignores aria-live. Call useChangeAnnouncement.',
   },
   {
     selector: "JSXOpeningElement[name.name='Switch'] > JSXAttribute[name.name='aria-label']",

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
 import { Icon, ToneText, Touchable } from '../common';
+import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 
 const ROW_HEIGHT = 32;
 const ICON_SIZE = 20;
@@ -52,28 +53,33 @@ function DetailsLink({ label, icon, tone, onPress }) {
 export function PreviewChecks({ preview, onShowDetails }) {
   const { t } = useTranslation();
 
-  function renderCheck({ name, checkedCount, failedCount }) {
-    if (failedCount === 0) {
-      const label =
-        name === 'cover' && preview.pastGaps.length > 0
-          ? t('autoFill.checks.coveredFromNow')
-          : t(`autoFill.checks.${name}.passed`, { count: checkedCount });
-      return <PassedCheck key={name} label={label} />;
-    }
+  function describeCheck({ name, checkedCount, failedCount }) {
+    if (failedCount > 0) return t(`autoFill.checks.${name}.failed`, { count: failedCount });
+    return name === 'cover' && preview.pastGaps.length > 0
+      ? t('autoFill.checks.coveredFromNow')
+      : t(`autoFill.checks.${name}.passed`, { count: checkedCount });
+  }
+
+  useAnnouncement(preview.checks.map(describeCheck).join('. '));
+
+  function renderCheck(check) {
+    const { name, failedCount } = check;
+    if (failedCount === 0) return <PassedCheck key={name} label={describeCheck(check)} />;
+
     const { topic, tone } = FAILURES_BY_CHECK[name];
     return (
       <DetailsLink
         key={name}
         icon="alert-circle"
         tone={tone}
-        label={t(`autoFill.checks.${name}.failed`, { count: failedCount })}
+        label={describeCheck(check)}
         onPress={() => onShowDetails(topic)}
       />
     );
   }
 
   return (
-    <View aria-live="polite" style={styles.checks}>
+    <View style={styles.checks}>
       {preview.checks.map(renderCheck)}
       {NOTICE_TOPICS.filter((topic) => preview[topic].length > 0).map((topic) => (
         <DetailsLink

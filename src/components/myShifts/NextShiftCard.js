@@ -15,7 +15,8 @@ export function NextShiftCard({ shift, showsTeam, onPress }) {
   function describeColleagues() {
     if (colleagues.length === 0) return t('myShifts.noColleagues');
     const shortNames = getShortNames(publication.snapshot.members);
-    const names = colleagues.map(({ id }) => shortNames.get(id));
+    // Someone on the last night of the previous roster need not be in this one.
+    const names = colleagues.map(({ id, displayName }) => shortNames.get(id) ?? displayName);
     const otherCount = names.length - NAMED_COLLEAGUE_COUNT;
     const listedNames =
       otherCount > 1

@@ -7,18 +7,21 @@ import { getShiftMinutes, hasValidBreak } from '../../scheduling/shifts/shifts';
 import { formatHours, formatNumber } from '../../utils/format/formatHours';
 import { isOvernight } from '../../utils/time/clockTimes';
 import { Pill } from '../common';
+import { useChangeAnnouncement } from '../../hooks/ui/useChangeAnnouncement';
 
 /** The paid hours that `times` come to. */
 export function DurationSummary({ times }) {
   const { t } = useTranslation();
   const hours = getShiftMinutes(times) / minutesInHour;
-  if (hours === 0) return null;
   const label = hasValidBreak(times)
     ? t('shift.times.paid', { hours: formatHours(hours) })
     : t('shift.times.duration', { count: hours, hours: formatNumber(hours) });
 
+  useChangeAnnouncement(hours > 0 && label);
+  if (hours === 0) return null;
+
   return (
-    <View aria-live="polite" style={styles.summary}>
+    <View style={styles.summary}>
       <Pill tone="primary" icon="timer-outline" label={label} />
       {isOvernight(times) && <Pill icon="weather-night" label={t('shift.times.overnight')} />}
     </View>

@@ -5,6 +5,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { SPACING } from '../../constants/theme';
 import { formatDuration, formatMinutesAsHours } from '../../utils/format/formatHours';
 import { ToneText } from '../common';
+import { useChangeAnnouncement } from '../../hooks/ui/useChangeAnnouncement';
 
 function describeOffset(t, shift, usualShift) {
   const startOffset = shift.startMinute - usualShift.startMinute;
@@ -20,6 +21,10 @@ export function ShiftTimeline({ shift, usualShift }) {
   const backgroundColor = useTheme().shiftColors[shift.shiftType.colour].fill;
   const firstMinute = Math.min(shift.startMinute, usualShift.startMinute);
   const totalMinutes = Math.max(shift.endMinute, usualShift.endMinute) - firstMinute;
+  const offsetText = describeOffset(t, shift, usualShift);
+  const paidText = t('shift.times.paid', { hours: formatMinutesAsHours(shift.minutes) });
+  useChangeAnnouncement(`${offsetText}, ${paidText}`);
+
   const getBarStyle = ({ startMinute, endMinute }) => ({
     backgroundColor,
     left: `${((startMinute - firstMinute) / totalMinutes) * 100}%`,
@@ -34,10 +39,10 @@ export function ShiftTimeline({ shift, usualShift }) {
           <View key={part.start} style={[styles.bar, getBarStyle(part)]} />
         ))}
       </View>
-      <View aria-live="polite" style={styles.captions}>
-        <ToneText style={styles.offset}>{describeOffset(t, shift, usualShift)}</ToneText>
+      <View style={styles.captions}>
+        <ToneText style={styles.offset}>{offsetText}</ToneText>
         <Text variant="labelMedium" style={styles.paid}>
-          {t('shift.times.paid', { hours: formatMinutesAsHours(shift.minutes) })}
+          {paidText}
         </Text>
       </View>
     </View>

@@ -10,8 +10,9 @@ import { Button, EmptyState, ListCardItem, SectionHeader } from '../common';
 import { InviteCodeCard } from './InviteCodeCard';
 import { LinkSuggestion } from './LinkSuggestion';
 import { MemberRow } from './MemberRow';
+import { listLeaveRequests } from '../../scheduling/availability/leaveFacts';
 
-/** From this many rows the list has a search field, and repeats its leave requests at the top. */
+/** From this many rows the list has a search field. */
 const LONG_LIST_ROW_COUNT = 15;
 
 function SearchField({ value, onChangeText }) {
@@ -49,9 +50,8 @@ export function StaffList({
   const isSearching = isLongList && searchText.trim() !== '';
 
   const requesterIds = new Set(
-    leave.filter(({ status }) => status === 'requested').map(({ membershipId }) => membershipId),
+    listLeaveRequests(leave, members).map(({ membershipId }) => membershipId),
   );
-  const hasLeaveRequest = (member) => member.active && requesterIds.has(member.id);
   const visibleMembers = isSearching
     ? members.filter((member) =>
         matchesSearch(
@@ -62,11 +62,6 @@ export function StaffList({
     : members;
   const activeMembers = visibleMembers.filter(({ active }) => active);
   const sections = [
-    {
-      key: 'requests',
-      title: t('staff.awaitingDecision'),
-      data: isLongList && !isSearching ? members.filter(hasLeaveRequest) : [],
-    },
     {
       key: 'active',
       title: t('teams.memberCount', { count: activeMembers.length }),
@@ -105,7 +100,7 @@ export function StaffList({
             member={item}
             skills={skills}
             patterns={patterns}
-            hasLeaveRequest={hasLeaveRequest(item)}
+            hasLeaveRequest={requesterIds.has(item.id)}
             onPress={onMemberPress}
           />
         </ListCardItem>

@@ -1,3 +1,4 @@
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../../services/ServicesContext';
@@ -11,12 +12,19 @@ export function useApplyExchange(context) {
   const { t } = useTranslation();
   const { haptics } = useServices();
   const { submitEdit } = useRosterEditor(context.roster.id);
-  const handleUndo = useStableCallback(useUndo(context).undoEdit);
+  const { canUndo, undoEdit } = useUndo(context);
+  const handleUndo = useStableCallback(undoEdit);
+  const hideUndoToast = useRef(null);
+
+  // Another manager's publish ends Undo while the toast can still be showing.
+  useEffect(() => {
+    if (!canUndo) hideUndoToast.current?.();
+  }, [canUndo]);
 
   return function applyExchange({ changes, moves }) {
     submitEdit(changes, { allowArchivedShiftTypes: true });
     haptics.playSuccess();
-    showToast({
+    hideUndoToast.current = showToast({
       type: 'success',
       message: t('review.exchanges.applied', { count: moves.length }),
       actionLabel: t('review.exchanges.undo'),

@@ -14,8 +14,8 @@ import { useSpecialDates } from '../setup/specialDates';
 
 const HISTORY_DAY_COUNT = 84;
 
-/** Fair shares count the leave of the history, and the last shift can run into the next day's. */
-function getLeavePeriod({ startDate, endDate }) {
+/** Fair shares count the history's leave and holidays, and the last shift can run into the next day. */
+function getPeriodWithHistory({ startDate, endDate }) {
   return {
     startDate: addCalendarDays(startDate, -HISTORY_DAY_COUNT),
     endDate: addCalendarDays(endDate, 1),
@@ -29,6 +29,7 @@ function getLeavePeriod({ startDate, endDate }) {
 export function useRosterContext(rosterId) {
   const { timeZone, rules } = useSelectedTeam();
   const rosterQuery = useRoster(rosterId);
+  const periodWithHistory = rosterQuery.data ? getPeriodWithHistory(rosterQuery.data) : null;
   const queries = [
     rosterQuery,
     useMembers(),
@@ -38,10 +39,9 @@ export function useRosterContext(rosterId) {
       startDate: rosterQuery.data?.startDate,
       endDate: rosterQuery.data?.endDate,
     }),
-    useLeave(rosterQuery.data ? getLeavePeriod(rosterQuery.data) : null),
+    useLeave(periodWithHistory),
     useSkills(),
-    // All of them: a team has a few a year, and fair shares and holiday counts look far back.
-    useSpecialDates(),
+    useSpecialDates(periodWithHistory),
   ];
   const [roster, members, shiftTypes, availability, dateAvailability, leave, skills, specialDates] =
     queries.map((query) => query.data);

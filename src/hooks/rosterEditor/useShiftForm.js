@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
 
 import { createChange } from '../../scheduling/edits/assignmentChanges';
 import { buildDetails, toTimeValues } from '../../scheduling/shifts/shiftForm';
-import { isEqual } from '../../utils/recordChanges';
+import { isEqual, mergeChanges } from '../../utils/recordChanges';
 import { useUnsavedChangesGuard } from '../ui/useUnsavedChangesGuard';
 import { useRosterEditor } from './useRosterEditor';
 
@@ -23,14 +23,22 @@ export function useShiftForm(context, { membershipId, date, shiftTypeId, details
   const usualShift = context.getShift(date, shiftTypeId);
   const [openedAssignment] = useState(storedAssignment);
   const [isSaving, setIsSaving] = useState(false);
-  const form = useForm({
-    mode: 'onChange',
-    defaultValues: { ...toTimeValues(storedShift), note: storedShift.note },
-  });
+  const storedValues = { ...toTimeValues(storedShift), note: storedShift.note };
+  const form = useForm({ mode: 'onChange', defaultValues: storedValues });
   const values = useWatch({ control: form.control });
   const assignment = { ...storedAssignment, details: buildDetails(usualShift, values) };
   const isChanged = !isEqual(assignment, storedAssignment);
   const guard = useUnsavedChangesGuard(form.formState.isDirty && isChanged && !isSaving);
+
+  // A field that this manager has not changed follows another's edit. During a save, `storedValues`
+  // are this form's own.
+  useEffect(() => {
+    const base = form.formState.defaultValues;
+    if (isSaving || isEqual(base, storedValues)) return;
+    const { merged } = mergeChanges({ base, local: form.getValues(), remote: storedValues });
+    form.reset(storedValues);
+    form.reset(merged, { keepDefaultValues: true });
+  });
 
   function setValues(changedValues) {
     for (const [name, value] of Object.entries(changedValues)) {

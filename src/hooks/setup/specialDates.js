@@ -2,7 +2,12 @@ import { useApiMutation } from '../api/useApiMutation';
 import { useTeamQuery } from '../api/queries';
 
 // Published rosters are read with the present special dates, and a change can lapse a claim.
-const SPECIAL_DATE_RESOURCES = ['specialDates', 'latestPublications', 'shiftRequests'];
+const SPECIAL_DATE_RESOURCES = [
+  'specialDates',
+  'rosterHistory',
+  'latestPublications',
+  'shiftRequests',
+];
 
 /**
  * The special dates in date order. The query waits while `range` is null.

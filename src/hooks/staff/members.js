@@ -11,6 +11,7 @@ const MEMBER_RECORD_RESOURCES = [
   'availability',
   'latestPublications',
   'leave',
+  'rosterHistory',
   'shiftRequests',
 ];
 

@@ -30,7 +30,7 @@ import { formatDuration } from '../../utils/format/formatHours';
 function ShiftDetail({ shift, requests }) {
   const { t } = useTranslation();
   const { describeChange } = useShiftText();
-  const { change, isOnLeave, elapsedMinutes, publication, team } = shift;
+  const { change, isOnLeave, elapsedMinutes, team } = shift;
   const notes = [
     { icon: 'note-text-outline', title: t('myShifts.detail.shiftNote'), text: shift.note },
     { icon: 'calendar-text-outline', title: t('myShifts.detail.note'), text: shift.dayNote },
@@ -68,7 +68,7 @@ function ShiftDetail({ shift, requests }) {
         </ListCard>
       )}
       {requests.map((request) => (
-        <RequestCard key={request.id} request={request} publications={[publication]} />
+        <RequestCard key={request.id} request={request} />
       ))}
       {!isOnLeave && <ShiftMembers shift={shift} />}
     </>

@@ -44,6 +44,18 @@ test('Use usual times keeps the note', async () => {
   expect(getStoredAssignment().details).toEqual({ note: 'Keys' });
 });
 
+test('a late start keeps the note that another manager has just added', async () => {
+  const { server, pressLabel, getStoredAssignment } = await renderEditor();
+  await pressLabel('Start 1 h later');
+  getStoredAssignment().details = { note: 'Has the keys' };
+  server.failNext('updateAssignments', { status: 409, code: 'stale_assignment' });
+  await pressLabel('Save');
+
+  await pressLabel('Save');
+
+  expect(getStoredAssignment().details).toMatchObject({ start: '08:00', note: 'Has the keys' });
+});
+
 test('keeps the input and shows the other change when another manager saved first', async () => {
   const { server, pressLabel, getStoredAssignment } = await renderEditor();
   await pressLabel('Start 1 h later');

@@ -19,6 +19,7 @@ import { useShiftTypes } from '../../hooks/setup/shiftTypes';
 import { useSkills } from '../../hooks/setup/skills';
 import { useSpecialDates } from '../../hooks/setup/specialDates';
 import { listActiveShiftTypes } from '../../scheduling/shifts/shifts';
+import { useTeamToday } from '../../hooks/time/useTeamToday';
 
 function EmptySetup() {
   const { t } = useTranslation();
@@ -68,7 +69,13 @@ function ReadyMadeSection() {
 }
 
 export function SetupScreen() {
-  const queries = [useShiftTypes(), usePatterns(), useMembers(), useSkills(), useSpecialDates()];
+  const queries = [
+    useShiftTypes(),
+    usePatterns(),
+    useMembers(),
+    useSkills(),
+    useSpecialDates({ startDate: useTeamToday() }),
+  ];
   const [allShiftTypes = [], patterns = [], members = [], skills, specialDates] = queries.map(
     (query) => query.data,
   );

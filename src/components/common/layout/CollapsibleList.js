@@ -1,5 +1,6 @@
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '../controls/Button';
 
@@ -26,17 +27,34 @@ export function CollapsibleList({ items, getKey, renderItem, separator }) {
         </Fragment>
       ))}
       {hiddenCount > 0 && (
-        <Button mode="text" compact icon="chevron-down" onPress={() => setLimit(limit + PAGE_SIZE)}>
+        <Button
+          mode="text"
+          compact
+          icon="chevron-down"
+          onPress={() => setLimit(limit + PAGE_SIZE)}
+          style={styles.button}
+        >
           {hiddenCount > PAGE_SIZE + 1
             ? t('common.showMoreOfTotal', { count: PAGE_SIZE, total: hiddenCount })
             : t('common.showMore', { count: hiddenCount })}
         </Button>
       )}
       {hiddenCount === 0 && items.length > COLLAPSED_COUNT + 1 && (
-        <Button mode="text" compact icon="chevron-up" onPress={() => setLimit(COLLAPSED_COUNT)}>
+        <Button
+          mode="text"
+          compact
+          icon="chevron-up"
+          onPress={() => setLimit(COLLAPSED_COUNT)}
+          style={styles.button}
+        >
           {t('common.showFewer')}
         </Button>
       )}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // At full width, a second tap could reach the trailing button of the row that replaces it.
+  button: { alignSelf: 'center' },
+});

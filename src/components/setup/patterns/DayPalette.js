@@ -7,6 +7,7 @@ import { addCalendarDays } from '../../../utils/time/dates';
 import { useServices } from '../../../services/ServicesContext';
 import { formatLongDate } from '../../../utils/format/formatDates';
 import { ShiftPalette, ToneText } from '../../common';
+import { useChangeAnnouncement } from '../../../hooks/ui/useChangeAnnouncement';
 
 /** Sets the selected day of a cycle. `editor` is the result of `useCycleEditor`. */
 export function DayPalette({ editor, shiftTypes, anchorDate }) {
@@ -14,6 +15,11 @@ export function DayPalette({ editor, shiftTypes, anchorDate }) {
   const { haptics } = useServices();
   const { cycle, selectedIndex } = editor;
   const number = selectedIndex + 1;
+  const caption =
+    selectedIndex < cycle.length
+      ? t('setup.patternEditor.changeDay', { number })
+      : t('setup.patternEditor.nextDay', { number });
+  useChangeAnnouncement(caption);
 
   function handleSelect(shiftType) {
     Keyboard.dismiss();
@@ -23,12 +29,8 @@ export function DayPalette({ editor, shiftTypes, anchorDate }) {
 
   return (
     <View style={styles.palette}>
-      <View aria-live="polite" style={styles.caption}>
-        <Text variant="titleSmall">
-          {selectedIndex < cycle.length
-            ? t('setup.patternEditor.changeDay', { number })
-            : t('setup.patternEditor.nextDay', { number })}
-        </Text>
+      <View style={styles.caption}>
+        <Text variant="titleSmall">{caption}</Text>
         <ToneText>{formatLongDate(addCalendarDays(anchorDate, selectedIndex))}</ToneText>
       </View>
       <ShiftPalette
