@@ -3,6 +3,21 @@ import which from 'which';
 
 import { BASE_URL, SERVER_ADDRESS } from './e2e/support/server';
 
+const DISABLED_CHROMIUM_FEATURES = [
+  // Each new window would render these address bar popups, even when headless.
+  'WebUIOmniboxAimPopup',
+  'WebUIOmniboxPopup',
+  // Chromium reads only the last `--disable-features`, so these repeat Playwright's own list.
+  'AimEnabled',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PreconnectToSearch',
+];
+
 export default defineConfig({
   testDir: 'e2e',
   projects: [
@@ -29,7 +44,12 @@ export default defineConfig({
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
       executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
-      args: ['--disable-background-networking', '--disable-gpu', '--disable-quic'],
+      args: [
+        '--disable-background-networking',
+        '--disable-gpu',
+        '--disable-quic',
+        `--disable-features=${DISABLED_CHROMIUM_FEATURES.join(',')}`,
+      ],
     },
   },
   webServer: {
