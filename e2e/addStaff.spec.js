@@ -34,7 +34,7 @@ const PEOPLE = ['Ben', 'Chloe', 'Dev', 'Elena', 'Farid', 'Grace'].flatMap((first
   JOBS.map((job) => ({ firstName, ...job })),
 );
 
-test('a copied table of 24 people with hours and skills is added in 3 taps', async ({
+test('a copied table of 24 people with hours, skills and rates is added in 3 taps', async ({
   openApp,
 }) => {
   const team = await createTeam();
@@ -61,6 +61,7 @@ test('a copied table of 24 people with hours and skills is added in 3 taps', asy
       displayName: `${firstName} ${surname}`,
       contract,
       weeklyHoursTarget,
+      hourlyRate: 1260,
       skillIds: Array(skillCount).fill(expect.any(String)),
     })),
   );

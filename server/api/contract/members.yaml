@@ -377,6 +377,11 @@ components:
           maxLength: 40
           pattern: '^[+( ]*([0-9][ ()./-]*){3,17}((x|ext\.?) ?[0-9]+)?$'
           x-oapi-codegen-extra-tags: { binding: 'omitnil,max=40,phone' }
+        hourlyRate:
+          type: integer
+          minimum: 0
+          maximum: 100000000
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,min=0,max=100000000' }
         skillNames:
           type: array
           maxItems: 20
@@ -393,6 +398,11 @@ components:
           maxItems: 200
           items: { $ref: '#/components/schemas/MemberCreation' }
           x-oapi-codegen-extra-tags: { binding: 'required,min=1,max=200,dive' }
+        currency:
+          type: string
+          pattern: '^[A-Z]{3}$'
+          description: The currency in which each `hourlyRate` was entered, as in `MemberUpdate`.
+          x-oapi-codegen-extra-tags: { binding: 'omitnil,iso4217' }
     MemberUpdate:
       type: object
       properties:

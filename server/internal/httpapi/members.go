@@ -24,7 +24,7 @@ func (h *handlers) CreateMembers(c *gin.Context, teamID uuid.UUID) {
 	if !bindBody(c, &batch) {
 		return
 	}
-	members, err := h.Teams.CreateMembers(c.Request.Context(), getUserID(c), teamID, batch.Members)
+	members, err := h.Teams.CreateMembers(c.Request.Context(), getUserID(c), teamID, batch)
 	respondWithJSON(c, http.StatusCreated, model.MemberList{Members: members}, err)
 }
 

@@ -87,3 +87,14 @@ func TestFirstRateSetsTheCurrencyAndOneInAnotherIsRejected(t *testing.T) {
 
 	assert.Equal(t, "JPY", *apitest.Decode[model.TeamDetail](team.Manager.Get(team.Path()), http.StatusOK).Currency)
 }
+
+func TestRatesOfAddedMembersAreStoredAndSetTheCurrency(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	batch := fields{"currency": "GBP", "members": []fields{{"displayName": "Ben", "hourlyRate": 1260}, {"displayName": "Chloe"}}}
+
+	actual := apitest.Decode[model.MemberList](team.Manager.Post(team.Path("members"), batch), http.StatusCreated).Members
+
+	assert.Equal(t, 1260, *actual[0].HourlyRate)
+	assert.Nil(t, actual[1].HourlyRate)
+	assert.Equal(t, "GBP", *apitest.Decode[model.TeamDetail](team.Manager.Get(team.Path()), http.StatusOK).Currency)
+}

@@ -90,7 +90,7 @@ func (s *Service) ListColleagues(ctx context.Context, userID, teamID uuid.UUID) 
 
 // CreateMembers adds staff who have no account, all or none, and returns them in the given order.
 // An entry whose id is already in the team returns the existing member.
-func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, creations []model.MemberCreation) ([]model.Member, error) {
+func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, batch model.MemberCreationBatch) ([]model.Member, error) {
 	var (
 		ids          []uuid.UUID
 		displayNames []string
@@ -98,7 +98,7 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, c
 		phones       []*string
 		histories    [][]model.Terms
 	)
-	for index, creation := range creations {
+	for index, creation := range batch.Members {
 		id := model.GetOrDefault(creation.ID, uuid.New())
 		if slices.Contains(ids, id) {
 			return nil, apperror.NewInvalidField(fmt.Sprintf("members[%d].id", index), "unique", "")
@@ -107,10 +107,15 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, c
 		displayNames = append(displayNames, creation.DisplayName)
 		phones = append(phones, creation.Phone)
 		contracts = append(contracts, model.GetOrDefault(creation.Contract, model.ContractFullTime))
-		histories = append(histories, terms.NewHistory(model.GetOrDefault(creation.WeeklyHoursTarget, 0)))
+		history := terms.NewHistory(model.GetOrDefault(creation.WeeklyHoursTarget, 0))
+		history[0].HourlyRate = creation.HourlyRate
+		histories = append(histories, history)
 	}
 
 	return RunLocked(ctx, s, userID, teamID, ManagersOnly, func(tx pgx.Tx, access Access) ([]model.Member, error) {
+		if err := adoptCurrency(ctx, tx, teamID, batch.Currency); err != nil {
+			return nil, err
+		}
 		_, err := tx.Exec(ctx, `
 			INSERT INTO memberships (team_id, joined_on, id, display_name, contract, phone, terms)
 			SELECT $1, $2, * FROM ROWS FROM (unnest($3::uuid[], $4::text[], $5::text[], $6::text[]), jsonb_array_elements($7))
@@ -118,7 +123,7 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, c
 		if err != nil {
 			return nil, fmt.Errorf("insert members: %w", err)
 		}
-		if err := addSkillsByName(ctx, tx, teamID, ids, creations); err != nil {
+		if err := addSkillsByName(ctx, tx, teamID, ids, batch.Members); err != nil {
 			return nil, err
 		}
 		members, err := queryMembers(ctx, tx, access, ` AND m.id = ANY($2) ORDER BY array_position($2, m.id)`, ids)

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { LIMITS } from '../../constants/limits';
 import { SIZES, SPACING } from '../../constants/theme';
 import { formatHours } from '../../utils/format/formatHours';
+import { formatMoney } from '../../utils/format/formatMoney';
 import { BLOCKING_PROBLEMS } from '../../utils/names/staffEntries';
 import { Avatar, Icon, ListRow } from '../common';
 
@@ -20,12 +21,15 @@ export const PreviewRow = memo(function PreviewRow({
   contract,
   weeklyHoursTarget,
   skillNames,
+  hourlyRate,
+  currency,
   phone,
   problem,
 }) {
   const { t } = useTranslation();
   const { icon, tone } = getAppearance(problem);
-  const details = [skillNames.join(', '), t(`staff.contracts.${contract}`), phone];
+  const rate = hourlyRate !== undefined && formatMoney(hourlyRate, currency);
+  const details = [skillNames.join(', '), t(`staff.contracts.${contract}`), rate, phone];
   return (
     <ListRow
       leading={<Avatar name={displayName} size={SPACING.xxl} tone={problem && 'muted'} />}

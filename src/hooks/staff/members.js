@@ -35,16 +35,18 @@ export function useMemberAssignments({ membershipId, startDate, endDate }) {
 }
 
 /**
- * `mutate({ members: [{ displayName, contract?, weeklyHoursTarget?, phone?, skillNames? }] })`. A name
+ * `mutate({ members: MemberCreation[] })`. The team's first rate sets its currency. A name
  * keeps its id until it is saved, so saving an edited list after a lost response adds nobody twice.
  */
 export function useCreateMembers() {
+  const currency = useCurrency();
   return useApiMutation({
     request: ({ api, teamId, getClientId }, { members }) =>
       api.createMembers(teamId, {
         members: members.map((member) => ({ id: getClientId(member.displayName), ...member })),
+        ...(members.some((member) => 'hourlyRate' in member) && { currency }),
       }),
-    invalidates: [...MEMBER_RESOURCES, 'skills'],
+    invalidates: [...MEMBER_RESOURCES, 'skills', 'team'],
   });
 }
 

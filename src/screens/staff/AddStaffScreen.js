@@ -1,3 +1,4 @@
+import { useLocales } from 'expo-localization';
 import i18next from 'i18next';
 import { useMemo, useState } from 'react';
 import { useForm, useWatch } from 'react-hook-form';
@@ -23,6 +24,7 @@ import { SPACING } from '../../constants/theme';
 import { useSkills } from '../../hooks/setup/skills';
 import { useCreateMembers, useMembers } from '../../hooks/staff/members';
 import { usePastedTable } from '../../hooks/staff/usePastedTable';
+import { useCurrency } from '../../hooks/teams/currency';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { showToast } from '../../services/toast';
 import { formatList } from '../../utils/format/formatNames';
@@ -67,6 +69,8 @@ export function AddStaffScreen() {
   const membersQuery = useMembers();
   const skillsQuery = useSkills();
   const skills = skillsQuery.data;
+  const currency = useCurrency();
+  const [{ decimalSeparator }] = useLocales();
   const createMembers = useCreateMembers();
   const form = useForm({ defaultValues: DEFAULT_VALUES });
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
@@ -77,8 +81,11 @@ export function AddStaffScreen() {
   const [membersAtSubmit, setMembersAtSubmit] = useState(null);
   const members = membersAtSubmit ?? membersQuery.data;
   const entries = useMemo(
-    () => (members && skills ? listStaffEntries(rows, mapping, { members, skills }) : []),
-    [rows, mapping, members, skills],
+    () =>
+      members && skills
+        ? listStaffEntries(rows, mapping, { members, skills, currency, decimalSeparator })
+        : [],
+    [rows, mapping, members, skills, currency, decimalSeparator],
   );
   const newEntries = listNewEntries(entries);
   const count = newEntries.length;
@@ -182,7 +189,11 @@ export function AddStaffScreen() {
         }
         renderItem={({ item, index }) => (
           <ListCardItem index={index} count={entries.length}>
-            <PreviewRow {...toMemberCreation(item, defaults)} problem={item.problem} />
+            <PreviewRow
+              {...toMemberCreation(item, defaults)}
+              currency={currency}
+              problem={item.problem}
+            />
           </ListCardItem>
         )}
       />

@@ -18,6 +18,11 @@ export const HEADING_PATTERNS = {
     /^(main|primary|second(ary)?|other|extra|additional)?(skill|role|qualification)s?(set)?\d*$/,
   ],
   contract: [/^(contract|employment)(type|status)?$/, /^(ftpt|ptft|full(time)?(or)?parttime)$/],
+  rate: [
+    /^(hourly|pay|basic)*rate(ofpay)?((an|per)?(hour|hr|h)|ph)?$/,
+    /^hourly(pay|wage)?$/,
+    /^(pay|wage)?perhour$/,
+  ],
   phone: [
     /^(mobile|mob|cell)(phone)?(no|number)?$/,
     /^(phone|tel(ephone)?|contact(?=n))(no|number)?$/,

@@ -1,6 +1,7 @@
 // Turns the rows of a pasted table into the people whom Add staff previews.
 import { LIMITS } from '../../constants/limits';
 import { countCharacters } from '../formRules';
+import { parseMoney } from '../money';
 import { isValidPhoneNumber, normalizePhoneNumber } from '../phoneNumbers';
 import { isJobHeading, isNameHeading } from './headings';
 import { getExactNameKey } from './nameMatching';
@@ -13,17 +14,25 @@ import { createSkillReader, listSkillItems } from './pastedSkills';
  * @property {number|null} weeklyHoursTarget Null when the row has no hours.
  * @property {string|null} contract Null when the row has neither a contract nor hours.
  * @property {string[]} skillNames
+ * @property {number|null} hourlyRate In the currency's minor unit.
  * @property {string|null} phone
  * @property {string|null} problem Null if the person can be added. One of `BLOCKING_PROBLEMS` must
  *   be corrected. 'noName', 'inTeam', 'removed' and 'repeated' skip the row.
  */
 
-export const BLOCKING_PROBLEMS = ['tooLong', 'invalidHours', 'skillTooLong', 'invalidPhone'];
+export const BLOCKING_PROBLEMS = [
+  'tooLong',
+  'invalidHours',
+  'skillTooLong',
+  'invalidRate',
+  'invalidPhone',
+];
 
 /** Fewer hours a week are part-time, as in the OECD's statistics. */
 export const FULL_TIME_HOURS = 30;
 
 const TOTAL_PATTERN = /^(?:grand |sub-?)?totals?\b/i;
+const PER_HOUR_PATTERN = /(?:\/|per|an|p\/?)\s*h(?:ou)?r?$/i;
 
 function inferContract(weeklyHours) {
   if (weeklyHours === null) return null;
@@ -31,7 +40,7 @@ function inferContract(weeklyHours) {
   return weeklyHours < FULL_TIME_HOURS ? 'part_time' : 'full_time';
 }
 
-function readRow(cells, roles, { skillNames, contract }) {
+function readRow(cells, roles, { skillNames, contract }, parseRate) {
   const getCell = (role) => cells[roles.indexOf(role)] ?? '';
   const nameParts = [getCell('name'), getCell('surname')].map(parseNameCell).filter(Boolean);
   const isLabel = nameParts.some((part) => isNameHeading(part) || TOTAL_PATTERN.test(part));
@@ -43,14 +52,16 @@ function readRow(cells, roles, { skillNames, contract }) {
     contract:
       parseContractCell(getCell('contract')) ?? contract ?? inferContract(weeklyHoursTarget),
     skillNames,
+    hourlyRate: isBlankCell(getCell('rate')) ? null : parseRate(getCell('rate')),
     phone: isBlankCell(getCell('phone')) ? null : normalizePhoneNumber(getCell('phone')),
   };
 }
 
-function findValueProblem({ displayName, weeklyHoursTarget, skillNames, phone }) {
+function findValueProblem({ displayName, weeklyHoursTarget, skillNames, hourlyRate, phone }) {
   const isTooLong = (name) => countCharacters(name) > LIMITS.nameLength;
   if (isTooLong(displayName)) return 'tooLong';
   if (skillNames.some(isTooLong)) return 'skillTooLong';
+  if (Number.isNaN(hourlyRate) || hourlyRate > LIMITS.hourlyRate) return 'invalidRate';
   if (phone !== null && !isValidPhoneNumber(phone)) return 'invalidPhone';
   const hasInvalidHours =
     Number.isNaN(weeklyHoursTarget) || weeklyHoursTarget > LIMITS.weeklyHoursTarget;
@@ -61,7 +72,11 @@ function findValueProblem({ displayName, weeklyHoursTarget, skillNames, phone })
  * @param {import('./columnMapping').ColumnMapping} mapping
  * @returns {StaffEntry[]} One for each row from `mapping.firstRowIndex`.
  */
-export function listStaffEntries(rows, { roles, firstRowIndex }, { members, skills }) {
+export function listStaffEntries(
+  rows,
+  { roles, firstRowIndex },
+  { members, skills, currency, decimalSeparator },
+) {
   const personRows = rows.slice(firstRowIndex);
   const headings = rows[firstRowIndex - 1] ?? [];
   // A person's job comes first, because the grid groups people by their first skill.
@@ -72,6 +87,8 @@ export function listStaffEntries(rows, { roles, firstRowIndex }, { members, skil
     skillIndexes.flatMap((index) => listSkillItems(cells[index], headings[index])),
   );
   const readSkills = createSkillReader(skillItems.flat(), skills);
+  const parseRate = (cell) =>
+    parseMoney(cell.replace(PER_HOUR_PATTERN, ''), currency, decimalSeparator);
   const getMemberKey = ({ displayName }) => getExactNameKey(displayName);
   const memberKeys = new Set(members.map(getMemberKey));
   const activeKeys = new Set(members.filter(({ active }) => active).map(getMemberKey));
@@ -84,7 +101,7 @@ export function listStaffEntries(rows, { roles, firstRowIndex }, { members, skil
   }
 
   return personRows.map((cells, index) => {
-    const person = readRow(cells, roles, readSkills(skillItems[index]));
+    const person = readRow(cells, roles, readSkills(skillItems[index]), parseRate);
     if (!person.displayName) {
       return { ...person, displayName: cells.filter(Boolean).join(' '), problem: 'noName' };
     }
@@ -103,7 +120,7 @@ export function listNewSkillNames(entries, skills) {
 
 /** Returns the `MemberCreation` of `entry`, with `defaults` for what its row lacks. */
 export function toMemberCreation(
-  { displayName, contract, weeklyHoursTarget, skillNames, phone },
+  { displayName, contract, weeklyHoursTarget, skillNames, hourlyRate, phone },
   defaults,
 ) {
   return {
@@ -112,6 +129,7 @@ export function toMemberCreation(
     weeklyHoursTarget:
       weeklyHoursTarget ?? (contract === 'casual' ? 0 : defaults.weeklyHoursTarget),
     skillNames,
+    ...(hourlyRate !== null && { hourlyRate }),
     ...(phone && { phone }),
   };
 }

@@ -4,7 +4,11 @@ import { listStaffEntries } from './staffEntries';
 
 function listEntries(text, { members = [], ...mapping } = {}) {
   const rows = parsePastedTable(text);
-  return listStaffEntries(rows, { ...suggestMapping(rows), ...mapping }, { members, skills: [] });
+  return listStaffEntries(
+    rows,
+    { ...suggestMapping(rows), ...mapping },
+    { members, skills: [], currency: 'GBP' },
+  );
 }
 
 function listNewNames(text, options) {
@@ -140,6 +144,22 @@ test('each entry has the phone of its row, and one that is no number is marked',
     { phone: '07700 900123', problem: null },
     { phone: null, problem: null },
     { problem: 'invalidPhone' },
+  ]);
+});
+
+test.each([
+  ['Rate', '12.6'],
+  ['Hourly rate (£)', '12,60'],
+  ['Rate of pay', '£12.60/hr'],
+  ['Pay per hour', '£12.60 an hour'],
+])('the column "%s" reads "%s" as a rate', (heading, cell) => {
+  expect(listEntries(`Name\t${heading}\nAnn\t${cell}`)).toMatchObject([{ hourlyRate: 1260 }]);
+});
+
+test('a blank rate is none, and one that is no amount is marked', () => {
+  expect(listEntries('Name\tRate\nAnn\t-\nBen\t28k')).toMatchObject([
+    { hourlyRate: null, problem: null },
+    { problem: 'invalidRate' },
   ]);
 });
 
