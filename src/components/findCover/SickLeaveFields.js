@@ -18,7 +18,11 @@ export function SickLeaveFields({ sickLeave, name }) {
       return <ToneText tone="error">{t('findCover.alreadySick', { name, dates })}</ToneText>;
     }
     if (missedShifts) {
-      const values = { count: missedShifts.length, hours: formatHours(fields.hours) };
+      const values = {
+        count: missedShifts.length,
+        hours: formatHours(fields.hours),
+        context: sickLeave.unrosteredHours > 0 ? 'unrostered' : undefined,
+      };
       return <ToneText>{t('findCover.missedShifts', values)}</ToneText>;
     }
     if (!laterShiftsQuery.error) return <ToneText>{t('findCover.countingShifts')}</ToneText>;

@@ -29,6 +29,8 @@ export function useSickLeaveForm({ context, slot, shift }) {
   ];
   const period = { membershipId, startDate: date, endDate };
   const overlappingEntry = findOverlappingSickLeave(context.leave, period);
+  const unrosteredHours =
+    missedShifts && getUnrosteredHours(context, { ...period, startDate: missedShifts.at(-1).date });
 
   return {
     control,
@@ -39,8 +41,11 @@ export function useSickLeaveForm({ context, slot, shift }) {
     laterPeriod,
     laterShiftsQuery,
     missedShifts,
+    unrosteredHours,
     overlappingEntry,
     fields:
-      missedShifts && !overlappingEntry ? { ...period, hours: getMissedHours(missedShifts) } : null,
+      missedShifts && !overlappingEntry
+        ? { ...period, hours: getMissedHours(missedShifts, unrosteredHours) }
+        : null,
   };
 }

@@ -1,10 +1,31 @@
-import { buildLeave, buildShift } from '../../../dev/testing/schedulingBuilders';
-import { findOverlappingSickLeave, getMissedHours } from './sickLeave';
+import {
+  buildContext,
+  buildLeave,
+  buildMember,
+  buildShift,
+} from '../../../dev/testing/schedulingBuilders';
+import { findOverlappingSickLeave, getMissedHours, getUnrosteredHours } from './sickLeave';
 
 test('the hours missed are paid hours, by each shift’s own times', () => {
   const shifts = [buildShift({ breakMinutes: 20 }), buildShift({ details: { start: '09:00' } })];
 
   expect(getMissedHours(shifts)).toBe(13.67);
+});
+
+test.each([
+  ['the days off of a rostered week add no hours', '2027-03-07', 0],
+  ['a week that is not rostered adds the weekly target', '2027-03-14', 30],
+])('%s to sick leave', (_description, endDate, expected) => {
+  const members = [buildMember({ weeklyHoursTarget: 30 })];
+  const context = buildContext({ weeks: 2, members, rows: { A: 'MM' } });
+
+  const hours = getUnrosteredHours(context, {
+    membershipId: 'A',
+    startDate: '2027-03-01',
+    endDate,
+  });
+
+  expect(hours).toBe(expected);
 });
 
 test.each([

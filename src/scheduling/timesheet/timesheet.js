@@ -39,13 +39,23 @@ export function getClockChangeMinutes(shift) {
   return shift.elapsedMinutes - shift.minutes;
 }
 
-function buildRow(schedule, shifts, dates) {
+/**
+ * Returns the `dates` on which a member's target counts. Without a start date, that is from the day on
+ * which they were added. Those added on the team's first day are taken to have worked there before.
+ */
+function listContractDates({ startDate, joinedOn }, dates, firstJoinDate) {
+  return startDate || joinedOn === firstJoinDate ? dates : dates.filter((date) => date >= joinedOn);
+}
+
+function buildRow(schedule, shifts, dates, firstJoinDate) {
   const paidShifts = listPaidShifts(schedule, shifts);
   const sumMinutes = (isCounted) =>
     sumBy(paidShifts, ({ shift }) => (isCounted(shift) ? shift.elapsedMinutes : 0));
   const paidMinutes = sumMinutes(() => true);
   const countedLeave = dates.flatMap((date) => findCountedLeave(schedule, date) ?? []);
-  const { targetMinutes, leaveMinutes } = getDueHours(schedule, dates);
+  const leaveMinutes = sumBy(countedLeave, ({ minutes }) => minutes);
+  const contractDates = listContractDates(schedule.member, dates, firstJoinDate);
+  const { targetMinutes } = getDueHours(schedule, contractDates);
 
   return {
     member: schedule.member,
@@ -66,8 +76,8 @@ function buildRow(schedule, shifts, dates) {
 }
 
 /**
- * Returns a row, in name order, for each of `members` who has a shift or leave in `range`, or had
- * joined by then with a contract. A shift counts in full on the date on which it starts.
+ * Returns a row, in name order, for each of `members` who has a shift, leave or a target in
+ * `range`. A shift counts in full on the date on which it starts.
  */
 export function buildTimesheet({ range, members, leave, shiftGroups, rosterPeriods }) {
   const dates = listDates(range.startDate, countDays(range));
@@ -78,14 +88,13 @@ export function buildTimesheet({ range, members, leave, shiftGroups, rosterPerio
     group.membershipIds.forEach((id) => shiftsByMemberId.get(id).push(shift));
   }
 
+  const [firstJoinDate] = members.map(({ joinedOn }) => joinedOn).sort();
   const rows = members
     .map((member) => {
       const schedule = { member, leave: leaveByMemberId.get(member.id) ?? [] };
-      return buildRow(schedule, shiftsByMemberId.get(member.id), dates);
+      return buildRow(schedule, shiftsByMemberId.get(member.id), dates, firstJoinDate);
     })
-    .filter(
-      (row) => hasHours(row) || (row.targetMinutes > 0 && row.member.joinedOn <= range.endDate),
-    )
+    .filter((row) => hasHours(row) || row.targetMinutes > 0)
     .sort((first, second) => first.member.displayName.localeCompare(second.member.displayName));
   const publishedPeriods = rosterPeriods.filter((period) => period.isPublished);
 

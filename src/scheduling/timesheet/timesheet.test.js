@@ -42,16 +42,22 @@ test('a sick day inside annual leave counts as sick only', () => {
 });
 
 test.each([
-  ['before', '2027-02-01', [{ balanceMinutes: -1200 }]],
-  ['after', '2027-04-01', []],
-])(
-  'a member who has no shifts and joined %s the range is listed only if already in the team',
-  (_order, joinedOn, expectedRows) => {
-    const members = [buildMember({ weeklyHoursTarget: 20, joinedOn })];
+  ['before the range owes all of it', { joinedOn: '2027-02-01' }, [{ balanceMinutes: -1260 }]],
+  ['on its Friday owes three days', { joinedOn: '2027-03-05' }, [{ balanceMinutes: -540 }]],
+  ['after it is not listed', { joinedOn: '2027-04-01' }, []],
+  [
+    'after their start date owes from that date',
+    { joinedOn: '2027-04-01', startDate: '2027-03-06' },
+    [{ balanceMinutes: -360 }],
+  ],
+])('a member without shifts who was added %s', (_description, fields, expectedRows) => {
+  const members = [
+    buildMember({ id: 'A', joinedOn: '2027-01-01' }),
+    buildMember({ id: 'B', weeklyHoursTarget: 21, ...fields }),
+  ];
 
-    expect(buildTestTimesheet({ members }).rows).toMatchObject(expectedRows);
-  },
-);
+  expect(buildTestTimesheet({ members }).rows).toMatchObject(expectedRows);
+});
 
 test.each([
   ['timesheet', buildTestTimesheet],
