@@ -9,10 +9,11 @@ import { formatDate } from '../../utils/format/formatDates';
 import { useRosterHistory } from '../roster/rosters';
 import { useTeam } from '../teams/teams';
 import { useTimeFormat } from '../time/useTimeFormat';
+import { countRemainingPublishes } from '../../scheduling/publications/publishQuota';
 
 /** Returns the team's quota if staff see a version of `roster` that cannot be replaced this month. */
 function findUsedQuota(roster, team) {
-  const isUsed = team?.quota?.limit > 0 && team.quota.usedCount >= team.quota.limit;
+  const isUsed = team?.quota && countRemainingPublishes(team.quota) === 0;
   return isUsed && roster.version > 0 ? team.quota : null;
 }
 

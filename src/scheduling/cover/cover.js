@@ -1,7 +1,7 @@
 // Cover compares the people assigned to a shift with the people and skills that it needs.
 import { groupBy, sumBy } from '../../utils/collections';
-import { getWeekday } from '../../utils/time/dates';
 import { sortShiftTypes } from '../shifts/shifts';
+import { getUsualCount } from '../setup/specialDates';
 
 /**
  * @typedef {object} SkillCover
@@ -20,12 +20,12 @@ import { sortShiftTypes } from '../shifts/shifts';
  */
 
 /** A special date's own number comes before the weekday's. An archived shift type needs nobody. */
-export function getRequiredCount(context, shiftType, date) {
+function getRequiredCount(context, shiftType, date) {
   if (shiftType.archived) return 0;
   const datedEntry = context.specialDatesByDate
     .get(date)
     ?.requiredCounts.find(({ shiftTypeId }) => shiftTypeId === shiftType.id);
-  return datedEntry ? datedEntry.count : shiftType.requiredCounts[getWeekday(date)];
+  return datedEntry ? datedEntry.count : getUsualCount(shiftType, date);
 }
 
 /**

@@ -14,7 +14,7 @@ import { CONFLICT_CODES, findLeaveOnDate } from '../rules/conflictRules';
  * @property {(AssignmentChange & { reason: string })[]} skipped
  */
 
-export const SKIP_REASONS = {
+const SKIP_REASONS = {
   leave: CONFLICT_CODES.leave,
   outsideFixedDays: CONFLICT_CODES.outsideFixedDays,
   outsideEmployment: CONFLICT_CODES.outsideEmployment,

@@ -6,6 +6,7 @@ import {
   getWeekday,
   listDates,
 } from '../../utils/time/dates';
+import { clampValue } from '../../utils/numbers';
 
 const MONDAY = 1;
 
@@ -37,7 +38,7 @@ function isRosterOngoing(roster, date) {
  */
 export function findNearestWeek(rosters, date) {
   const roster = rosters.find((candidate) => isRosterOngoing(candidate, date)) ?? rosters.at(-1);
-  const weekIndex = Math.min(Math.max(getWeekIndex(roster, date), 0), roster.weeks - 1);
+  const weekIndex = clampValue(getWeekIndex(roster, date), 0, roster.weeks - 1);
   return { roster, weekIndex };
 }
 

@@ -1,7 +1,7 @@
 import { groupBy } from '../../utils/collections';
 
 /** Returns the member's first skill in the team's order, or null. */
-export function findFirstSkill({ skills }, member) {
+function findFirstSkill({ skills }, member) {
   return skills.find(({ id }) => member.skillIds.includes(id)) ?? null;
 }
 

@@ -3,13 +3,14 @@ import { LIMITS } from '../../constants/limits';
 import { sumBy } from '../../utils/collections';
 import { getHoursFlag, getTargetMinutes, HOURS_FLAGS } from '../fairness/fairnessRules';
 import { getShiftMinutes } from '../shifts/shifts';
+import { clampValue } from '../../utils/numbers';
 
 const LOW_DEMAND_SHIFTS_PER_MEMBER = 2;
 
 /** Adds `step` to the count of each of `weekdays`, keeping every count within its limits. */
 export function stepRequiredCounts(requiredCounts, weekdays, step) {
   return requiredCounts.map((count, weekday) =>
-    weekdays.includes(weekday) ? Math.min(Math.max(count + step, 0), LIMITS.requiredCount) : count,
+    weekdays.includes(weekday) ? clampValue(count + step, 0, LIMITS.requiredCount) : count,
   );
 }
 
