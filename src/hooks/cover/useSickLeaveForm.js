@@ -5,6 +5,7 @@ import {
   canRecordSickLeave,
   findOverlappingSickLeave,
   getMissedHours,
+  getUnrosteredHours,
 } from '../../scheduling/cover/sickLeave';
 import { addCalendarDays } from '../../utils/time/dates';
 import { useMemberAssignments } from '../staff/members';
