@@ -15,5 +15,27 @@ export function groupBy(items, getKey) {
 }
 
 export function sumBy(items, getValue) {
-  return items.reduce((total, item) => total + getValue(item), 0);
+  let total = 0;
+  for (const item of items) total += getValue(item);
+  return total;
+}
+
+/** Binary search for the number of leading `items` that satisfy `predicate`; no later one may. */
+function findPartitionIndex(items, predicate) {
+  let low = 0;
+  let high = items.length;
+  while (low < high) {
+    const middle = Math.floor((low + high) / 2);
+    if (predicate(items[middle])) low = middle + 1;
+    else high = middle;
+  }
+  return low;
+}
+
+/** Returns the `items` whose `field` is from `min` to `max`, inclusive. They are sorted by `field`. */
+export function sliceSortedRange(items, field, min, max) {
+  return items.slice(
+    findPartitionIndex(items, (item) => item[field] < min),
+    findPartitionIndex(items, (item) => item[field] <= max),
+  );
 }

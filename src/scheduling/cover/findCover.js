@@ -2,7 +2,7 @@
 import { DAYS_PER_WEEK } from '../../utils/time/dates';
 import { createChange } from '../edits/assignmentChanges';
 import { DUTIES, isDuty } from '../fairness/duties';
-import { getMemberRecord, listFairnessPeriods } from '../fairness/fairnessPeriods';
+import { createFairnessScope } from '../fairness/fairnessPeriods';
 import { getToleratedMinutes } from '../fairness/fairnessRules';
 import { getFairShares } from '../fairness/fairShares';
 import { countHolidayShifts } from '../fairness/holidayCounts';
@@ -96,14 +96,14 @@ function compareCandidates(first, second) {
 /** Returns `createCandidate(member)` for `shift`, as it is without its holder. */
 function createCandidateFactory(context, history, { shift, duty, holderId }) {
   const { date, shiftType, details } = shift;
-  const periods = listFairnessPeriods(context, history);
-  const sharesByMemberId = duty && getFairShares(context, history);
+  const scope = createFairnessScope(context, history);
+  const sharesByMemberId = duty && getFairShares(context, history, scope);
   const otherMembers = listShiftMembers(context, shift).filter(({ id }) => id !== holderId);
   const { skillGaps } = getShiftCover(context, shift, otherMembers);
 
   function getDutyFigures(membershipId) {
-    const { shifts, dayCount } = getMemberRecord(periods, membershipId);
-    const weekCount = Math.round(dayCount / DAYS_PER_WEEK);
+    const { shifts, dates } = scope.recordsByMemberId.get(membershipId);
+    const weekCount = Math.round(dates.length / DAYS_PER_WEEK);
     if (duty) {
       const { count, share } = sharesByMemberId.get(membershipId)[duty];
       return { weekCount, dutyCount: count, dutyLoad: count - (share ?? count) };

@@ -20,6 +20,7 @@ import { RULES } from '../rules/ruleList';
  * @property {Record<keyof Totals, { min: number, max: number }>} ranges The totals that neither raise
  *   a real flag nor worsen one.
  * @property {string[][]} weekends The roster's whole weekends.
+ * @property {string[]} conflictKeys Identify the conflicts that the row has before any exchange.
  */
 
 export const MEASURES = ['minutes', 'freeWeekends', ...DUTIES];
@@ -76,7 +77,7 @@ export function createParty(context, rows) {
       max: Math.max(total, Math.min(...scopeRanges.map(({ max }) => max))),
     };
   });
-  return { ...party, ranges };
+  return { ...party, ranges, conflictKeys: listConflictKeys(context, member.id) };
 }
 
 /** True when `shift`, or a day off if it is null, breaks no wish and no rule about a single shift. */
@@ -95,10 +96,7 @@ function listConflictKeys(context, membershipId) {
 }
 
 /** True when the row of `party` has a conflict that it does not have in `context`. */
-export function hasNewConflict(context, { member, shifts }) {
+export function hasNewConflict(context, { member, shifts, conflictKeys }) {
   const memberContext = createMemberContext(context, member.id, context.dates, shifts);
-  const keys = listConflictKeys(memberContext, member.id);
-  if (keys.length === 0) return false;
-  const previousKeys = listConflictKeys(context, member.id);
-  return keys.some((key) => !previousKeys.includes(key));
+  return listConflictKeys(memberContext, member.id).some((key) => !conflictKeys.includes(key));
 }

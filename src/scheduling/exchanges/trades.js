@@ -136,10 +136,8 @@ export function findBestTrade(search, subject, partner, usedDates) {
     createTrade(subject, partner, dates),
   );
   const shortBlocks = blocks.filter(({ dates }) => dates.length <= MAX_PAIRED_DATE_COUNT);
-  const firstBlocks = shortBlocks.filter((block) => isHelpful(block) && keepsRules(block));
-  const secondBlocks = shortBlocks.filter(
-    (block) => firstBlocks.length > 0 && !isHelpful(block) && keepsRules(block),
-  );
+  const firstBlocks = shortBlocks.filter(isHelpful);
+  const secondBlocks = shortBlocks.filter((block) => !isHelpful(block));
   const pairs = firstBlocks.flatMap((first) =>
     secondBlocks
       .filter(({ dates }) => !dates.some((date) => first.dates.includes(date)))
@@ -150,7 +148,16 @@ export function findBestTrade(search, subject, partner, usedDates) {
     .map((parts) => ({ parts, value: estimateValue(search, subject, partner, parts) }))
     .filter(({ value }) => value > 0)
     .sort((first, second) => second.value - first.value);
-  for (const { parts } of candidates.slice(0, MAX_CHECKED_TRADE_COUNT)) {
+  const resultsByBlock = new Map();
+  function canPairBlock(block) {
+    if (!resultsByBlock.has(block)) resultsByBlock.set(block, keepsRules(block));
+    return resultsByBlock.get(block);
+  }
+  let checkedCount = 0;
+  for (const { parts } of candidates) {
+    if (checkedCount === MAX_CHECKED_TRADE_COUNT) break;
+    if (parts.length > 1 && !parts.every(canPairBlock)) continue;
+    checkedCount += 1;
     const trade = createTrade(
       subject,
       partner,

@@ -3,10 +3,10 @@ import { sumBy } from '../../utils/collections';
 import { listCover } from '../cover/cover';
 import { isWithinDates } from '../hours/contracts';
 import { getDueHours } from '../hours/dueHours';
-import { findLeaveOnDate } from '../rules/conflictRules';
+import { listLeaveDates } from '../hours/leaveHours';
 import { canWorkShift } from '../rules/conflicts';
 import { countDuties, isDuty, mapDuties } from './duties';
-import { getMemberRecord, listFairnessPeriods } from './fairnessPeriods';
+import { createFairnessScope } from './fairnessPeriods';
 
 /** @typedef {'casual' | 'cannotWork' | 'worksOnly'} ShareExclusion */
 
@@ -49,13 +49,19 @@ function findExclusion(context, member, { dutyShifts, otherShifts }) {
 
 /** Counts the `dates` on which the member is employed and not on leave. */
 export function countAvailableDays({ member, leave }, dates) {
-  return dates.filter((date) => isWithinDates(date, member) && !findLeaveOnDate(leave, date))
-    .length;
+  const hasEmploymentDates = member.startDate || member.endDate;
+  const employedDates = hasEmploymentDates
+    ? dates.filter((date) => isWithinDates(date, member))
+    : dates;
+  return employedDates.length - listLeaveDates(leave, employedDates).length;
 }
 
 /** Returns `getShareRecord(member)` for the roster and `history`, which may be undefined. */
-export function createShareRecordLookup(context, history) {
-  const periods = listFairnessPeriods(context, history);
+export function createShareRecordLookup(
+  context,
+  history,
+  scope = createFairnessScope(context, history),
+) {
   const usualShifts = listUsualShifts(context);
   const shiftsByDuty = mapDuties((duty) => ({
     dutyShifts: usualShifts.filter((shift) => isDuty(shift, duty)),
@@ -65,12 +71,11 @@ export function createShareRecordLookup(context, history) {
   /** @returns {ShareRecord} */
   return function getShareRecord(member) {
     const schedule = context.schedulesByMemberId.get(member.id);
-    const record = getMemberRecord(periods, member.id);
-    const dates = record.periods.flatMap((period) => period.dates);
+    const { dates, shifts } = scope.recordsByMemberId.get(member.id);
     const { targetMinutes, dueMinutes } = getDueHours(schedule, dates);
     return {
       membershipId: member.id,
-      counts: countDuties(record.shifts),
+      counts: countDuties(shifts),
       exclusions: mapDuties((duty) => findExclusion(context, member, shiftsByDuty[duty])),
       dueMinutes: targetMinutes > 0 ? dueMinutes : null,
       availableDayCount: countAvailableDays(schedule, dates),
@@ -103,10 +108,11 @@ export function divideDuty(records, duty, addedCount = 0) {
  * Returns each member's count and fair share of each duty, over the roster and `history`.
  *
  * @param {import('../../services/api/schema').RosterHistory} [history]
+ * @param {import('./fairnessPeriods').FairnessScope} [scope] Of the same sources, if the caller has it.
  * @returns {Map<string, Record<import('./duties').Duty, DutyShare>>} By membership id.
  */
-export function getFairShares(context, history) {
-  const records = context.members.map(createShareRecordLookup(context, history));
+export function getFairShares(context, history, scope) {
+  const records = context.members.map(createShareRecordLookup(context, history, scope));
   const sharesByDuty = mapDuties((duty) => divideDuty(records, duty));
   return new Map(
     records.map(({ membershipId, counts, exclusions }) => [

@@ -1,14 +1,14 @@
 // Applies the thresholds of fairnessRules.js to a roster, alone or with its published history.
 import { sumBy } from '../../utils/collections';
-import { findLeaveOnDate } from '../rules/conflictRules';
 import { DAYS_PER_WEEK } from '../../utils/time/dates';
 import { getTermsOnDate } from '../hours/contracts';
 import { getDueHours } from '../hours/dueHours';
+import { listLeaveDates } from '../hours/leaveHours';
 import { countDuties, mapDuties } from './duties';
 import { getFairShares } from './fairShares';
 import { getShareFlagLimit, isRealFlag, listFlags } from './flags';
 import { findWeekendRuns } from './freeWeekends';
-import { getMemberRecord, listFairnessPeriods } from './fairnessPeriods';
+import { createFairnessScope } from './fairnessPeriods';
 import { getDutyFlagLimit, getHoursFlag, getTargetMinutes } from './fairnessRules';
 import { sumAssignedMinutes } from '../roster/rosterContext';
 import { listGridMembers } from '../roster/weekGrid';
@@ -39,27 +39,21 @@ import { listGridMembers } from '../roster/weekGrid';
 
 function countLeaveDays(context, membershipId, dates) {
   const { leave } = context.schedulesByMemberId.get(membershipId);
-  return dates.filter((date) => findLeaveOnDate(leave, date)).length;
+  return listLeaveDates(leave, dates).length;
 }
 
-function isIncludedInMean(context, periods, member) {
+function isIncludedInMean(context, member, { shifts, dates }) {
   if (!member.active) return false;
-  const record = getMemberRecord(periods, member.id);
-  if (record.shifts.length > 0) return true;
+  if (shifts.length > 0) return true;
   if (!member.worksShifts || member.contract === 'casual') return false;
-  const dates = record.periods.flatMap((period) => period.dates);
   return countLeaveDays(context, member.id, dates) < dates.length;
 }
 
-// Adds to each period the number of members in the mean and their duty totals.
-function addTeamTotals(context, periods) {
-  const meanMembers = context.members.filter((member) =>
-    isIncludedInMean(context, periods, member),
-  );
-  return periods.map((period) => {
-    const shiftLists = meanMembers.map(({ id }) => period.shiftsByMemberId.get(id)).filter(Boolean);
-    return { ...period, memberCount: shiftLists.length, totals: countDuties(shiftLists.flat()) };
-  });
+// Adds to `period` the number of `meanMembers` who were present and their duty totals.
+function addTeamTotals(period, meanMembers) {
+  const shiftLists = meanMembers.map(({ id }) => period.shiftsByMemberId.get(id)).filter(Boolean);
+  const totals = countDuties([].concat(...shiftLists));
+  return { ...period, memberCount: shiftLists.length, totals };
 }
 
 // The mean is the team's duties for each member-day, times the days in `periods`. With the same
@@ -73,6 +67,22 @@ function getTeamBaseline(periods, duty) {
     mean: Number((scaledTotal / memberDayCount).toFixed(1)),
     flagLimit: getDutyFlagLimit(scaledTotal, memberDayCount),
   };
+}
+
+/** Returns `getBaselines(periods)`, which gives each duty's baseline over some periods of `scope`. */
+function createBaselineLookup(context, scope) {
+  const meanMembers = context.members.filter((member) =>
+    isIncludedInMean(context, member, scope.recordsByMemberId.get(member.id)),
+  );
+  const totalsByPeriod = new Map(
+    scope.periods.map((period) => [period, addTeamTotals(period, meanMembers)]),
+  );
+  function computeBaselines(periods) {
+    const periodsWithTotals = periods.map((period) => totalsByPeriod.get(period));
+    return mapDuties((duty) => getTeamBaseline(periodsWithTotals, duty));
+  }
+  const scopeBaselines = computeBaselines(scope.periods);
+  return (periods) => (periods === scope.periods ? scopeBaselines : computeBaselines(periods));
 }
 
 function getHoursFigures(context, member) {
@@ -95,13 +105,14 @@ function getHoursFigures(context, member) {
 function createFairnessRow(
   context,
   member,
-  { periods, sharesByMemberId, weekendRuns, includesHistory },
+  { scope, getBaselines, sharesByMemberId, weekendRuns, includesHistory },
 ) {
-  const record = getMemberRecord(periods, member.id);
+  const record = scope.recordsByMemberId.get(member.id);
+  const baselines = getBaselines(record.periods);
   const duties = mapDuties((duty) => {
     const dutyShare = sharesByMemberId.get(member.id)[duty];
     const shareLimit = getShareFlagLimit(dutyShare.share);
-    const { mean, flagLimit: meanLimit } = getTeamBaseline(record.periods, duty);
+    const { mean, flagLimit: meanLimit } = baselines[duty];
     const flagLimit = includesHistory ? shareLimit : meanLimit;
     return {
       ...dutyShare,
@@ -114,7 +125,7 @@ function createFairnessRow(
     member,
     ...getHoursFigures(context, member),
     includesHistory,
-    weekCount: Math.round(record.dayCount / DAYS_PER_WEEK),
+    weekCount: Math.round(record.dates.length / DAYS_PER_WEEK),
     duties,
     weekendRunLength: weekendRuns.get(member.id) ?? 0,
   };
@@ -130,18 +141,25 @@ function createFairnessRow(
  * @returns {{ rows: FairnessRow[], means: Record<string, number>, weekCount: number }}
  */
 export function assessFairness(context, history) {
-  const periods = addTeamTotals(context, listFairnessPeriods(context, history));
-  const sharesByMemberId = getFairShares(context, history);
+  const scope = createFairnessScope(context, history);
+  const getBaselines = createBaselineLookup(context, scope);
+  const sharesByMemberId = getFairShares(context, history, scope);
   const weekendRuns = findWeekendRuns(
-    periods,
+    scope,
     context.members.filter(({ id }) => sharesByMemberId.get(id).weekend.exclusion === null),
   );
-  const teamFigures = { periods, sharesByMemberId, weekendRuns, includesHistory: Boolean(history) };
+  const teamFigures = {
+    scope,
+    getBaselines,
+    sharesByMemberId,
+    weekendRuns,
+    includesHistory: Boolean(history),
+  };
   return {
     rows: listGridMembers(context, context.dates).map((member) =>
       createFairnessRow(context, member, teamFigures),
     ),
-    means: mapDuties((duty) => getTeamBaseline(periods, duty).mean),
-    weekCount: Math.round(sumBy(periods, (period) => period.dates.length) / DAYS_PER_WEEK),
+    means: mapDuties((duty) => getBaselines(scope.periods)[duty].mean),
+    weekCount: Math.round(scope.dates.length / DAYS_PER_WEEK),
   };
 }

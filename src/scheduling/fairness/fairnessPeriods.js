@@ -1,5 +1,5 @@
 // Fairness compares each member with the team over the periods in which that member was present.
-import { groupBy, indexById, sumBy } from '../../utils/collections';
+import { groupBy, indexById } from '../../utils/collections';
 import { listAssignedShifts } from '../roster/rosterContext';
 import { listWeekDates } from '../roster/rosterPeriods';
 
@@ -8,6 +8,19 @@ import { listWeekDates } from '../roster/rosterPeriods';
  * @property {string[]} dates
  * @property {Map<string, import('./duties').DatedShift[]>} shiftsByMemberId Has an entry, possibly
  *   empty, for each member who was present.
+ */
+
+/**
+ * @typedef {object} FairnessScope
+ * @property {FairnessPeriod[]} periods
+ * @property {string[]} dates
+ * @property {Map<string, MemberRecord>} recordsByMemberId
+ *
+ * @typedef {object} MemberRecord
+ * @property {FairnessPeriod[]} periods Those in which the member was present. It is the scope's own
+ *   array if that is all of them.
+ * @property {string[]} dates
+ * @property {import('./duties').DatedShift[]} shifts
  */
 
 /** @returns {FairnessPeriod} */
@@ -70,18 +83,28 @@ function listHistoryPeriods(context, history) {
   });
 }
 
-/** Returns the periods of `history`, which may be undefined, followed by the roster's own. */
-export function listFairnessPeriods(context, history) {
+/**
+ * Returns the `periods` of `history`, which may be undefined, followed by the roster's own, with
+ * their `dates` and each member's record.
+ *
+ * @returns {FairnessScope}
+ */
+export function createFairnessScope(context, history) {
   const historyPeriods = history ? listHistoryPeriods(context, history) : [];
-  return [...historyPeriods, createRosterPeriod(context)];
-}
+  const periods = [...historyPeriods, createRosterPeriod(context)];
+  const dates = periods.flatMap((period) => period.dates);
 
-/** Returns those of `periods` in which a member was present, with their length and the shifts. */
-export function getMemberRecord(periods, membershipId) {
-  const memberPeriods = periods.filter((period) => period.shiftsByMemberId.has(membershipId));
-  return {
-    periods: memberPeriods,
-    dayCount: sumBy(memberPeriods, (period) => period.dates.length),
-    shifts: memberPeriods.flatMap((period) => period.shiftsByMemberId.get(membershipId)),
-  };
+  function createMemberRecord(membershipId) {
+    const memberPeriods = periods.filter((period) => period.shiftsByMemberId.has(membershipId));
+    const isAlwaysPresent = memberPeriods.length === periods.length;
+    const shiftLists = memberPeriods.map((period) => period.shiftsByMemberId.get(membershipId));
+    return {
+      periods: isAlwaysPresent ? periods : memberPeriods,
+      dates: isAlwaysPresent ? dates : memberPeriods.flatMap((period) => period.dates),
+      shifts: [].concat(...shiftLists),
+    };
+  }
+
+  const recordsByMemberId = new Map(context.members.map(({ id }) => [id, createMemberRecord(id)]));
+  return { periods, dates, recordsByMemberId };
 }

@@ -1,7 +1,6 @@
 import { groupBy } from '../../utils/collections';
 import { getDayNumber, getWeekday, isWeekend, SUNDAY } from '../../utils/time/dates';
 import { isEmployedOn } from '../hours/contracts';
-import { getMemberRecord } from './fairnessPeriods';
 
 export const FLAGGED_WEEKEND_COUNT = 4;
 
@@ -17,8 +16,7 @@ export function isWholeWeekend(weekendDates) {
   return weekendDates.length === WEEKEND_DAY_COUNT;
 }
 
-function getWeekendRecord(periods, weekends, member) {
-  const record = getMemberRecord(periods, member.id);
+function getWeekendRecord(record, weekends, member) {
   const workedDates = new Set(record.shifts.map(({ date }) => date));
   const isWorked = (dates) => dates.some((date) => workedDates.has(date));
   const isPresent = (date) => date >= record.periods[0].dates[0] && isEmployedOn(member, date);
@@ -30,14 +28,16 @@ function getWeekendRecord(periods, weekends, member) {
 }
 
 /**
- * Finds those of `sharers` who work each of the last four or more weekends of `periods`, while another
+ * Finds those of `sharers` who work each of the last four or more weekends of `scope`, while another
  * has one of those weekends free.
  *
  * @returns {Map<string, number>} The number of weekends in a row, by membership id.
  */
-export function findWeekendRuns(periods, sharers) {
-  const weekends = listWeekends(periods.flatMap((period) => period.dates));
-  const records = sharers.map((member) => getWeekendRecord(periods, weekends, member));
+export function findWeekendRuns(scope, sharers) {
+  const weekends = listWeekends(scope.dates);
+  const records = sharers.map((member) =>
+    getWeekendRecord(scope.recordsByMemberId.get(member.id), weekends, member),
+  );
   const lastFreeIndex = Math.max(...records.map((record) => record.lastFreeIndex));
   return new Map(
     records

@@ -1,7 +1,8 @@
 // What a member's contract says about one date.
 import { minutesInHour } from 'date-fns/constants';
 
-import { getWeekday } from '../../utils/time/dates';
+import { sumBy } from '../../utils/collections';
+import { DAYS_PER_WEEK, getDayNumber, getWeekday } from '../../utils/time/dates';
 
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
@@ -18,6 +19,15 @@ export function isEmployedOn(member, date) {
 /** Returns the `weeklyHoursTarget`, `fixedDays` and `hourlyRate` in effect on `date`. */
 export function getTermsOnDate({ terms }, date) {
   return terms.findLast(({ effectiveDate }) => effectiveDate === null || effectiveDate <= date);
+}
+
+/** True when the member is employed on the same terms from `startDate` to `endDate`. */
+function hasConstantTerms(member, startDate, endDate) {
+  return (
+    isEmployedOn(member, startDate) &&
+    isEmployedOn(member, endDate) &&
+    getTermsOnDate(member, startDate) === getTermsOnDate(member, endDate)
+  );
 }
 
 /**
@@ -37,4 +47,18 @@ export function getDailyTargetMinutes(member, date) {
   const index = weekdays.indexOf(getWeekday(date));
   if (index < 0 || !isEmployedOn(member, date)) return 0;
   return getEvenPartMinutes(weeklyHoursTarget, index, weekdays.length);
+}
+
+/** Sums the daily targets of `dates`, which are in order. A whole week's add up to the weekly one. */
+export function sumTargetMinutes(member, dates) {
+  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
+  const weekCount = dates.length / DAYS_PER_WEEK;
+  const isWholeWeeks =
+    Number.isInteger(weekCount) &&
+    getDayNumber(lastDate) - getDayNumber(firstDate) === dates.length - 1;
+  if (!isWholeWeeks || !hasConstantTerms(member, firstDate, lastDate)) {
+    return sumBy(dates, (date) => getDailyTargetMinutes(member, date));
+  }
+  const { weeklyHoursTarget } = getTermsOnDate(member, firstDate);
+  return Math.round(weeklyHoursTarget * minutesInHour) * weekCount;
 }

@@ -36,13 +36,23 @@ export function getDefaultLeaveHours(member, dateRange) {
 function getEntryMinutes({ startDate, endDate, hours }, member, date) {
   const { fixedDays } = getTermsOnDate(member, startDate);
   const getOffset = (otherDate) => getDayNumber(otherDate) - getDayNumber(startDate);
-  const offsets = [...Array(getOffset(endDate) + 1).keys()];
-  const fixedOffsets = offsets.filter((offset) =>
-    fixedDays.includes((getWeekday(startDate) + offset) % DAYS_PER_WEEK),
+  const firstOffsets = fixedDays.map(
+    (weekday) => (weekday - getWeekday(startDate) + DAYS_PER_WEEK) % DAYS_PER_WEEK,
   );
-  const paidOffsets = fixedOffsets.length > 0 ? fixedOffsets : offsets;
-  const index = paidOffsets.indexOf(getOffset(date));
-  return index < 0 ? 0 : getEvenPartMinutes(hours, index, paidOffsets.length);
+  const countFixedDaysBefore = (offset) =>
+    sumBy(firstOffsets, (firstOffset) => Math.ceil((offset - firstOffset) / DAYS_PER_WEEK));
+  const dayCount = getOffset(endDate) + 1;
+  const fixedDayCount = countFixedDaysBefore(dayCount);
+  if (fixedDayCount === 0) return getEvenPartMinutes(hours, getOffset(date), dayCount);
+  if (!fixedDays.includes(getWeekday(date))) return 0;
+  return getEvenPartMinutes(hours, countFixedDaysBefore(getOffset(date)), fixedDayCount);
+}
+
+/** Returns those of `dates` that approved entries of `leave` cover. */
+export function listLeaveDates(leave, dates) {
+  const entries = leave.filter(({ status }) => status === 'approved');
+  if (entries.length === 0) return [];
+  return dates.filter((date) => entries.some((entry) => isDateInRange(date, entry)));
 }
 
 /**

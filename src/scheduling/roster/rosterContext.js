@@ -1,4 +1,4 @@
-import { groupBy, indexById, sumBy } from '../../utils/collections';
+import { groupBy, indexById, sliceSortedRange, sumBy } from '../../utils/collections';
 import { DEFAULT_RULES } from '../rules/workingRules';
 import { createChange } from '../edits/assignmentChanges';
 import { createShift } from '../shifts/shifts';
@@ -160,14 +160,13 @@ export function createRosterContext(sources) {
 /** Returns the shift in a cell, or null when the cell is empty. */
 export function getAssignedShift(context, membershipId, date) {
   const { shifts } = context.schedulesByMemberId.get(membershipId);
-  return shifts.find((shift) => shift.date === date) ?? null;
+  return sliceSortedRange(shifts, 'date', date, date)[0] ?? null;
 }
 
 /** Returns a member's shifts on `dates`, which are consecutive and default to the whole roster. */
 export function listAssignedShifts(context, membershipId, dates = context.dates) {
   const { shifts } = context.schedulesByMemberId.get(membershipId);
-  const [firstDate, lastDate] = [dates[0], dates.at(-1)];
-  return shifts.filter(({ date }) => firstDate <= date && date <= lastDate);
+  return sliceSortedRange(shifts, 'date', dates[0], dates.at(-1));
 }
 
 export function sumAssignedMinutes(context, membershipId, dates = context.dates) {

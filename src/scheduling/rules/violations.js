@@ -1,4 +1,5 @@
 // Applies each kind of rule to a member's shifts.
+import { sliceSortedRange } from '../../utils/collections';
 import { listStreakSteps } from './streaks';
 import { listShiftAmounts } from './windowRules';
 
@@ -63,21 +64,28 @@ function isFirstForPair({ conflict: { nextShift } }, index, violations) {
 
 /**
  * Returns the violations of `rules` in which any of `subjectShifts` takes part, each with its `rule`.
- * The subjects are among `schedule.shifts`.
+ * The subjects are among `schedule.shifts`, in date order.
  *
  * @returns {(Violation & { rule: import('./ruleList').Rule })[]}
  */
 export function listViolations(context, schedule, rules, subjectShifts) {
+  if (subjectShifts.length === 0) return [];
   const steps = listStreakSteps(context, schedule.shifts, schedule.rules);
   const hasSubject = ({ shifts }) => shifts.some((shift) => subjectShifts.includes(shift));
 
+  function applyWindowLimit(limit) {
+    const nearbyShifts = sliceSortedRange(
+      schedule.shifts,
+      'dayNumber',
+      subjectShifts[0].dayNumber - limit.dayCount,
+      subjectShifts.at(-1).dayNumber + limit.dayCount,
+    );
+    return mergeOverlappingWindows(listWindowViolations(limit, nearbyShifts).filter(hasSubject));
+  }
+
   function applyRule({ checkShift, checkStreak, listWindowLimits }) {
     if (checkStreak) return listStreakViolations(checkStreak, steps, schedule).filter(hasSubject);
-    if (listWindowLimits) {
-      return listWindowLimits(schedule).flatMap((limit) =>
-        mergeOverlappingWindows(listWindowViolations(limit, schedule.shifts).filter(hasSubject)),
-      );
-    }
+    if (listWindowLimits) return listWindowLimits(schedule).flatMap(applyWindowLimit);
     return subjectShifts
       .filter((shift) => checkShift(shift, schedule, context))
       .map((shift) => ({ conflict: checkShift(shift, schedule, context), shifts: [shift] }));

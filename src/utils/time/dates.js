@@ -1,5 +1,4 @@
 // Calendar arithmetic on `YYYY-MM-DD` strings, which also compare correctly with `<` and `>`.
-import { addDays } from 'date-fns/addDays';
 import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
@@ -24,7 +23,7 @@ export function toDateString(localDate) {
 }
 
 export function addCalendarDays(date, dayCount) {
-  return toDateString(addDays(parseDate(date), dayCount));
+  return new Date((getDayNumber(date) + dayCount) * millisecondsInDay).toISOString().slice(0, 10);
 }
 
 /** Returns `endDate` minus `startDate` in calendar days; negative when `endDate` is earlier. */
