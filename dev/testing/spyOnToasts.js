@@ -11,7 +11,9 @@ export function spyOnToasts() {
   return {
     listToasts,
     async pressToastAction() {
-      await act(async () => listToasts().at(-1).onAction());
+      // Each toast replaces the one before it.
+      const [visibleToast] = showSpy.mock.lastCall;
+      await act(async () => visibleToast.props.onAction());
       await settleApp();
     },
   };

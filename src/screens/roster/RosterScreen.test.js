@@ -16,6 +16,7 @@ import {
   parseRows,
   ROSTER_ID,
 } from '../../../dev/testing/builders';
+import { pressButton } from '../../../dev/testing/interactions';
 import {
   advanceTime,
   foregroundApp,
@@ -37,8 +38,8 @@ async function renderRoster({ rows, ...options } = {}) {
 
   return {
     ...app,
-    pressLabel: (label) => pressElement(screen.getAllByLabelText(label).at(-1)),
-    pressText: (text) => pressElement(screen.getAllByText(text).at(-1)),
+    pressLabel: (label) => pressElement(screen.getByLabelText(label)),
+    pressText: (text) => pressElement(screen.getByText(text)),
     getSavedAssignments: () => new Set(app.server.data.rosters[0].assignments),
   };
 }
@@ -318,7 +319,7 @@ describe('bulk actions', () => {
 
     for (const label of openerLabels) await pressLabel(label);
     await pressText(action);
-    await pressLabel(action);
+    await pressButton(action);
 
     expect(getSavedAssignments()).toEqual(buildAssignments(expectedRows));
   });
