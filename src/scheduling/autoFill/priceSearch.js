@@ -15,8 +15,9 @@ const MAX_SWEEP_COUNT = 200;
 const PENALTY = { first: 40, last: 1500 };
 const REAL_SHARE = { first: 0.0001, last: 1 };
 
-// The member with the costliest row gets the wide beam, since tight limits can defeat the narrow one.
+// Tight limits can defeat the narrow beam. The costliest row gets the wide one if it costs this much.
 const BEAM_WIDTHS = { narrow: 6, wide: 24 };
+const WIDE_BEAM_MIN_COST = 100_000;
 
 // As multiples of the penalty.
 const COVER_PRICE_STEP = 0.7;
@@ -78,7 +79,8 @@ export function* runPriceSearch(plans, requirements, { random, getProgress }) {
     const order = random.shuffleItems(plans);
     const [costliestPlan] = [...order].sort((first, second) => second.row.cost - first.row.cost);
     for (const plan of order) {
-      replaceRow(plan, settings, plan === costliestPlan ? BEAM_WIDTHS.wide : BEAM_WIDTHS.narrow);
+      const isWide = plan === costliestPlan && plan.row.cost >= WIDE_BEAM_MIN_COST;
+      replaceRow(plan, settings, isWide ? BEAM_WIDTHS.wide : BEAM_WIDTHS.narrow);
       yield;
     }
     requirements.forEach((requirement) => updatePrice(requirement, settings));
