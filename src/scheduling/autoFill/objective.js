@@ -2,7 +2,7 @@
 // since no weight can outbid them.
 import { sumBy } from '../../utils/collections';
 import { SUNDAY } from '../../utils/time/dates';
-import { isDuty } from '../fairness/duties';
+import { DUTIES, isDuty, mapDuties } from '../fairness/duties';
 import { isPreferredShift } from '../rules/conflictRules';
 import { isPreferenceMet } from '../rules/preferences';
 import { EDGE_STREAK } from '../rules/streaks';
@@ -26,6 +26,8 @@ export const UNIT_MINUTES = 480;
 
 const TWO_WEEKENDS = { dayCount: 9, maxTotal: 1, getAmount: countWeekendStart };
 
+const DUTY_AMOUNT_GETTERS = mapDuties((duty) => (shift) => Number(isDuty(shift, duty)));
+
 export const getMinutes = (shift) => shift.minutes;
 
 function createTarget(dates, target, getAmount, unit = 1) {
@@ -33,9 +35,17 @@ function createTarget(dates, target, getAmount, unit = 1) {
 }
 
 function createDutyLister(duty) {
-  const getAmount = (shift) => Number(isDuty(shift, duty));
-  return ({ dutyTargets }, { dates }) =>
-    dutyTargets[duty] === null ? [] : [createTarget(dates, dutyTargets[duty], getAmount)];
+  return ({ duties }, { dates }) =>
+    duties[duty] ? [createTarget(dates, duties[duty].target, DUTY_AMOUNT_GETTERS[duty])] : [];
+}
+
+function listDutyLimits({ duties }, { dates }) {
+  return DUTIES.filter((duty) => duties[duty]).map((duty) => ({
+    dates,
+    min: 0,
+    max: duties[duty].flagLimit,
+    getAmount: DUTY_AMOUNT_GETTERS[duty],
+  }));
 }
 
 /** @type {Record<string, Term>} In order of importance. */
@@ -92,6 +102,7 @@ const TERMS = {
       hours ? [] : [createTarget(dates, 0, getMinutes, UNIT_MINUTES)],
   },
 
+  flaggedDuty: { weight: 6000, listTotals: listDutyLimits },
   // A night is usually unpopular too, and then weighs as both.
   weekendShare: { weight: 1200, listTotals: createDutyLister('weekend') },
   nightShare: { weight: 550, listTotals: createDutyLister('night') },

@@ -8,6 +8,7 @@ import { getToday } from '../../utils/time/timeZones';
 import { listCover } from '../cover/cover';
 import { isDuty, mapDuties } from '../fairness/duties';
 import { countAvailableDays, createShareRecordLookup, divideDuty } from '../fairness/fairShares';
+import { getShareFlagLimit } from '../fairness/flags';
 import { getDueHours } from '../hours/dueHours';
 import { splitIntoWeeks } from '../roster/monthGrid';
 import { sumAssignedMinutes } from '../roster/rosterContext';
@@ -25,7 +26,8 @@ import { mapInSteps } from './slices';
  * @property {{ min: number, max: number, unit: number } | null} hours The minutes to aim at over
  *   `dates`. Null for a casual without a target.
  * @property {number} maxMinutes The most over `dates`.
- * @property {Record<string, number | null>} dutyTargets Null for a duty that they do not share.
+ * @property {Record<string, { target: number, flagLimit: number } | null>} duties The count to aim
+ *   at, and the highest that Review does not flag. Null for a duty that they do not share.
  * @property {number} holidayCount
  * @property {Map<string, import('../rules/preferences').Preference[]>} preferencesByDate
  * @property {import('../../services/api/schema').Availability[]} preferredRanges
@@ -37,6 +39,8 @@ export const MAX_WEEKLY_HOURS_WITHOUT_TARGET = 40;
 const MAX_DUE_HOURS_RATIO = 1.25;
 const TOLERANCE_MINUTES = 180;
 const MAX_DUTY_CORRECTION = 3;
+// A whole weekend, or a pair of nights, is better than a small share kept exactly.
+const MIN_DUTY_LIMIT = 2;
 const MIN_LEAVE_WEEK_DAYS = 5;
 
 export function isAutoFillMember(member) {
@@ -97,6 +101,23 @@ function listWeekHours(context, schedules, dates, now) {
   });
 }
 
+/** Returns the part of the gaps' minutes that is left to casuals once the others have their hours. */
+function getCasualRatio(context, gapShifts, getMissingMinutes) {
+  const members = context.members.filter(isAutoFillMember);
+  const others = members.filter(({ contract }) => contract !== 'casual');
+  if (others.length === members.length || others.some(takesEvenShare)) return 0;
+  return getRemainingRatio(
+    gapShifts,
+    sumBy(others, ({ id }) => getMissingMinutes(id)),
+  );
+}
+
+/** Returns the part of the minutes of `shifts` that remains after `takenMinutes`. */
+function getRemainingRatio(shifts, takenMinutes) {
+  const minutes = sumBy(shifts, (shift) => shift.minutes);
+  return takenMinutes < minutes ? 1 - takenMinutes / minutes : 0;
+}
+
 function subtractRecord(record, part) {
   return {
     ...record,
@@ -117,35 +138,35 @@ function* createDutyTargetLookup(context, { history, dates, now }) {
     subtractRecord(record, rosterRecords[index]),
   );
   const gapShifts = listGapShifts(context, dates, now);
-  const getMissingMinutes = ({ membershipId }) =>
+  const getMissingMinutes = (membershipId) =>
     Math.max(
       0,
       getDueHours(context.schedulesByMemberId.get(membershipId), dates).dueMinutes -
         sumAssignedMinutes(context, membershipId, dates),
     );
+  const casualRatio = getCasualRatio(context, gapShifts, getMissingMinutes);
 
   const targetsByDuty = mapDuties((duty) => {
-    // Those who can work nothing else take their part of the gaps first.
+    // Those who can work nothing else take their part of the gaps first, and casuals theirs.
     const shifts = gapShifts.filter((shift) => isDuty(shift, duty));
     const exclusiveRecords = rosterRecords.filter(
       ({ exclusions }) => exclusions[duty] === 'worksOnly',
     );
-    const takenRatio =
-      sumBy(exclusiveRecords, getMissingMinutes) /
-      Math.max(
-        1,
-        sumBy(shifts, (shift) => shift.minutes),
-      );
-    const addedCount = shifts.length * Math.max(0, 1 - takenRatio);
+    const takenMinutes = sumBy(exclusiveRecords, (record) =>
+      getMissingMinutes(record.membershipId),
+    );
+    const addedCount = shifts.length * getRemainingRatio(shifts, takenMinutes) * (1 - casualRatio);
     const rosterShares = divideDuty(rosterRecords, duty, addedCount);
     const historyShares = divideDuty(historyRecords, duty);
 
     return context.members.map(({ id }, index) => {
       if (!rosterShares.has(id)) return null;
       const correction = historyShares.get(id) - historyRecords[index].counts[duty];
-      return (
-        rosterShares.get(id) + clampValue(correction, -MAX_DUTY_CORRECTION, MAX_DUTY_CORRECTION)
-      );
+      const share = rosterShares.get(id);
+      return {
+        target: share + clampValue(correction, -MAX_DUTY_CORRECTION, MAX_DUTY_CORRECTION),
+        flagLimit: Math.max(getShareFlagLimit(share), MIN_DUTY_LIMIT),
+      };
     });
   });
   return (member) => mapDuties((duty) => targetsByDuty[duty][context.members.indexOf(member)]);
@@ -199,7 +220,7 @@ export function* listProfiles(context, request) {
       weeks,
       hours: isUsedLast ? null : { ...createHoursTarget(weeks), ...range },
       maxMinutes: Math.max(maxMinutes, sumAssignedMinutes(context, member.id, dates)),
-      dutyTargets: getDutyTargets(member),
+      duties: getDutyTargets(member),
       holidayCount:
         history?.holidayCounts?.find((entry) => entry.membershipId === member.id)?.count ?? 0,
       preferencesByDate: groupBy(listPreferences(schedule, dates), ({ date }) => date),
