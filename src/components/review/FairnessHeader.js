@@ -11,9 +11,8 @@ import { HistoryErrorNote } from './HistoryErrorNote';
 export function FairnessHeader({ review, shortNames, historyQuery, scope, onScopeChange }) {
   const { t } = useTranslation();
   const { colors } = useTheme();
-  const { fairness, membersFlaggedByHistory } = review;
+  const { fairness, hasHistory, membersFlaggedByHistory } = review;
   const includesHistory = scope === 'history';
-  const hasHistory = fairness.history.weekCount > fairness.roster.weekCount;
   const renderHeading = (column) => (
     <CellText variant="labelMedium">{t(`review.fairness.columns.${column}`)}</CellText>
   );

@@ -17,7 +17,9 @@ function compareDates(first, second) {
 export function reviewRoster(context, history) {
   const conflicts = findRosterConflicts(context).sort(compareDates);
   const fairness = { roster: assessFairness(context), history: assessFairness(context, history) };
+  const hasHistory = fairness.history.weekCount > fairness.roster.weekCount;
   const hasAdditionalFlag = (row, index) =>
+    hasHistory &&
     listFlaggedMeasures(row).some(
       (measure) => !listFlaggedMeasures(fairness.roster.rows[index]).includes(measure),
     );
@@ -28,6 +30,7 @@ export function reviewRoster(context, history) {
     gaps: findCoverGaps(context),
     leaveRequests: listOverlappingLeaveRequests(context, context.assignments),
     fairness,
+    hasHistory,
     membersFlaggedByHistory: fairness.history.rows
       .filter(hasAdditionalFlag)
       .map((row) => row.member),
