@@ -16,7 +16,7 @@ import { LeaveRequestRow } from '../review/LeaveRequestRow';
 const ROUTE_GETTERS_BY_FIX = {
   raiseHours: ({ member }) => ['StaffDetail', { membershipId: member.id }],
   changeLimit: ({ conflict, member }) => findSettingRoute(conflict, member),
-  addSkill: () => ['Skills'],
+  addSkill: ({ skill }) => ['SkillEditor', { skillId: skill.id }],
   addPerson: () => ['AddStaff'],
 };
 

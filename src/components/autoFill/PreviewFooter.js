@@ -1,8 +1,8 @@
 import { useTranslation } from 'react-i18next';
 
 import { Button, ButtonRow } from '../common';
-import { LowDemandNote } from './LowDemandNote';
 import { PreviewChecks } from './PreviewChecks';
+import { SetupNote } from './SetupNote';
 
 export function PreviewFooter({ preview, allowsSurplus, onShowDetails, onTryAnother, onKeep }) {
   const { t } = useTranslation();
@@ -10,7 +10,7 @@ export function PreviewFooter({ preview, allowsSurplus, onShowDetails, onTryAnot
 
   return (
     <>
-      {preview.gaps.length === 0 && !allowsSurplus && <LowDemandNote context={preview.context} />}
+      <SetupNote preview={preview} allowsSurplus={allowsSurplus} />
       <PreviewChecks preview={preview} onShowDetails={onShowDetails} />
       <ButtonRow>
         {addedCount > 0 && (

@@ -26,6 +26,7 @@ import { mapInSteps, runInSlices } from './slices';
  * @property {import('../rules/preferences').Preference[]} unmetPreferences
  * @property {{ member: object, assignedMinutes: number, dueMinutes: number }[]} offTargetMembers
  * @property {object[]} membersWithoutTarget
+ * @property {object[]} unassignedSkills Those that a gap needs and no member has.
  * @property {object[]} leaveRequests Unanswered ones that cover an added shift.
  */
 
@@ -60,6 +61,17 @@ function listOffTargetMembers(context, { dates, profilesByMemberId }, covers) {
     .filter(
       ({ assignedMinutes, dueMinutes }) => Math.abs(assignedMinutes - dueMinutes) >= longestMinutes,
     );
+}
+
+function listUnassignedSkills(context, members, gaps) {
+  const neededSkillIds = gaps.flatMap(({ shiftTypeId, skillGaps }) => [
+    context.shiftTypesById.get(shiftTypeId).requiredSkillId,
+    ...skillGaps.map(({ skillId }) => skillId),
+  ]);
+  return [...context.skillsById.values()].filter(
+    ({ id }) =>
+      neededSkillIds.includes(id) && !members.some(({ skillIds }) => skillIds.includes(id)),
+  );
 }
 
 function listChecks(context, { covers, conflictsByMember, preferences, unmetPreferences }) {
@@ -114,18 +126,20 @@ function* buildPreview(initialContext, result, now) {
   const isPast = (cover) => hasShiftStarted(context, cover, now);
   const allCovers = listCover(context, dates);
   const covers = allCovers.filter((cover) => !isPast(cover));
+  const gaps = covers.filter((cover) => cover.gapCount > 0);
 
   return {
     ...result,
     context,
     initialContext,
     checks: listChecks(context, { covers, conflictsByMember, preferences, unmetPreferences }),
-    gaps: covers.filter((cover) => cover.gapCount > 0),
+    gaps,
     pastGaps: allCovers.filter((cover) => cover.gapCount > 0 && isPast(cover)),
     conflicts: conflictsByMember.flat(),
     unmetPreferences,
     offTargetMembers: listOffTargetMembers(context, result, covers),
     membersWithoutTarget: members.filter(takesEvenShare),
+    unassignedSkills: listUnassignedSkills(context, members, gaps),
     leaveRequests: listOverlappingLeaveRequests(context, assignments),
   };
 }

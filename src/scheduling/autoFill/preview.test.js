@@ -90,6 +90,19 @@ test('points out staff with no hours target, but not casuals or managers', async
   expect(membersWithoutTarget).toMatchObject([{ id: 'A' }]);
 });
 
+test('lists the needed skills that no member has', async () => {
+  const skillMinimums = ['nurse', 'senior'].map((skillId) => ({ skillId, count: 1 }));
+  const context = buildWard({
+    members: { A: { skillIds: ['senior'] } },
+    skills: ['nurse', 'senior', 'driver'].map((id) => ({ id, name: id })),
+    shiftTypes: [{ ...SATURDAY_NIGHT, skillMinimums }],
+  });
+
+  const { unassignedSkills } = await previewRoster(context);
+
+  expect(unassignedSkills).toMatchObject([{ id: 'nurse' }]);
+});
+
 test.each([
   ['noShiftTypes', { shiftTypes: [] }, {}],
   ['noCover', { shiftTypes: [MORNING] }, {}],
