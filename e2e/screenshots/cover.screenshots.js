@@ -30,10 +30,10 @@ test('cover: a nurse is off sick for three nights', async ({ openApp }) => {
   await captureScene(page, 'off-sick');
 
   await pressButton(page, 'Give to Elena');
-  await expect(page.getByText('Shift 1 of 2')).toBeVisible();
+  await expect(page.getByText('Shift 2 of 3')).toBeVisible();
   await captureOnlineAndOfflineScenes(page, 'step');
   await pressButton(page, 'Give to Elena');
-  await expect(page.getByText('Shift 2 of 2')).toBeVisible();
+  await expect(page.getByText('Shift 3 of 3')).toBeVisible();
   await pressButton(page, 'Leave open');
   await expect(page.getByText('1 shift is left open')).toBeVisible();
   await captureScene(page, 'summary');

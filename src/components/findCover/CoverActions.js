@@ -46,11 +46,13 @@ export function CoverActions({ choice, disabled, onSave, onError, onCancel }) {
       onError?.();
       return;
     }
+    const replacementName = shortNames.get(replacementId);
     if (sickLeave.isRecorded && sickLeave.missedShifts.length > 1) {
-      navigation.navigate('CoverLeave', sickLeave.laterPeriod);
+      const firstStep = { date: slot.date, shiftType: shift.shiftType, replacementName };
+      navigation.navigate('CoverLeave', { ...sickLeave.laterPeriod, firstStep });
     }
     if (usedQuota && sendsMessage) {
-      await shareCoverMessage({ holderName, replacementName: shortNames.get(replacementId) });
+      await shareCoverMessage({ holderName, replacementName });
     }
   }
 
@@ -96,7 +98,7 @@ export function CoverActions({ choice, disabled, onSave, onError, onCancel }) {
       {sickLeave.isOffered && <SickLeaveFields sickLeave={sickLeave} name={holderName} />}
       {usedQuota && affectedNames.length > 0 && (
         <CheckboxRow
-          label={t('findCover.sendMessage', { names: formatList(affectedNames) })}
+          label={t('findCover.shareChange', { names: formatList(affectedNames) })}
           value={sendsMessage}
           onValueChange={setSendsMessage}
         />

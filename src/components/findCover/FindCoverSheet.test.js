@@ -164,7 +164,7 @@ describe('Off sick on a free team', () => {
     await openOffSick(1);
 
     expect(screen.getByText('Staff won’t see this change')).toBeOnTheScreen();
-    expect(screen.getByRole('checkbox', { name: 'Message Ben and Chloe' })).toBeChecked();
+    expect(screen.getByRole('checkbox', { name: 'Then let Ben and Chloe know' })).toBeChecked();
   });
 
   test('opens a message for the two people', async () => {

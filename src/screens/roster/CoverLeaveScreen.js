@@ -9,13 +9,16 @@ import { useMemberAssignments } from '../../hooks/staff/members';
 import { formatDateRange } from '../../utils/format/formatDates';
 import { isDateInRange } from '../../utils/time/dates';
 
-/** Leads through each shift that a member has from `startDate` to `endDate`, in any roster. */
+/**
+ * Leads through each shift that a member has from `startDate` to `endDate`, in any roster. `firstStep`
+ * is the outcome of an earlier shift of the same leave.
+ */
 export function CoverLeaveScreen({ navigation, route }) {
-  const { membershipId, startDate, endDate } = route.params;
+  const { membershipId, startDate, endDate, firstStep } = route.params;
   const { t } = useTranslation();
   const assignmentsQuery = useMemberAssignments({ membershipId, startDate, endDate });
   const { query: rostersQuery, includeDate } = useRosterList();
-  const [doneSteps, setDoneSteps] = useState([]);
+  const [doneSteps, setDoneSteps] = useState(firstStep ? [firstStep] : []);
   useEffect(() => includeDate(startDate), [includeDate, startDate]);
 
   const rosters = rostersQuery.data ?? [];
@@ -47,10 +50,12 @@ export function CoverLeaveScreen({ navigation, route }) {
       candidate.status === 'draft' &&
       outcomes.some((step) => isDateInRange(step.date, candidate)),
   );
+  // With one roster, nothing remains here to come back to.
+  const openScreen = outdatedRosters.length === 1 ? navigation.replace : navigation.navigate;
   const footer = (
     <>
       {outdatedRosters.map(({ id, ...period }) => (
-        <Button key={id} onPress={() => navigation.navigate('Review', { rosterId: id })}>
+        <Button key={id} onPress={() => openScreen('Review', { rosterId: id })}>
           {t('findCover.steps.review', {
             count: outdatedRosters.length,
             dates: formatDateRange(period.startDate, period.endDate),
