@@ -61,11 +61,7 @@ function ManagerRequests({ firstMembershipId }) {
 
   const otherSections = leaveRequests.length + joiners.length > 0 && (
     <>
-      <InboxSection
-        title={t('availability.sections.leave')}
-        items={leaveRequests}
-        renderItem={(entry) => <LeaveRequestCard entry={entry} />}
-      />
+      {/* Joiners come first: until one is linked, their leave card cannot see their shifts. */}
       <InboxSection
         title={t('inbox.joiners')}
         items={joiners}
@@ -76,6 +72,11 @@ function ManagerRequests({ firstMembershipId }) {
             onDismiss={() => dismissSuggestion(suggestion.id)}
           />
         )}
+      />
+      <InboxSection
+        title={t('availability.sections.leave')}
+        items={leaveRequests}
+        renderItem={(entry) => <LeaveRequestCard entry={entry} />}
       />
     </>
   );
