@@ -8,9 +8,9 @@ import { useNow } from '../../hooks/time/useNow';
 import { useOptionStyle } from '../../hooks/ui/useOptionStyle';
 import { findExchanges } from '../../scheduling/exchanges/exchanges';
 import { groupBy } from '../../utils/collections';
-import { formatShortDate } from '../../utils/format/formatDates';
-import { formatList } from '../../utils/format/formatNames';
-import { Avatar, Button, Note, Sheet, Skeleton, ToneText } from '../common';
+import { formatShiftDates } from '../../utils/format/formatAvailability';
+import { Avatar, Button, Note, Sheet, ShiftChip, Skeleton, ToneText } from '../common';
+import { CardRow } from '../requests/RequestRows';
 
 function ExchangeCard({ exchange, shortNames, onApply }) {
   const { t } = useTranslation();
@@ -20,26 +20,22 @@ function ExchangeCard({ exchange, shortNames, onApply }) {
       owner: shortNames.get(ownerId),
       recipient: shortNames.get(recipient.id),
     });
-  const describeShifts = ([shift, moves]) =>
-    t('review.exchanges.shifts', {
-      shift,
-      dates: formatList(moves.map((move) => formatShortDate(move.shift.date))),
-    });
-  const transfers = [...groupBy(exchange.moves, getTitle)].map(([title, moves]) => [
+  const transfers = [...groupBy(exchange.moves, getTitle)].map(([title, moves]) => ({
     title,
-    [...groupBy(moves, ({ shift }) => shift.shiftType.name)].map(describeShifts).join('\n'),
-  ]);
+    firstShift: moves[0].shift,
+    dates: formatShiftDates(moves.map(({ shift }) => shift)).join('\n'),
+  }));
 
   return (
     <View style={[optionStyle, styles.card]}>
       <View style={styles.transfers}>
-        {transfers.map(([title, shifts]) => (
-          <View key={title}>
-            <ToneText variant="titleSmall" tone="neutral">
-              {title}
-            </ToneText>
-            <ToneText>{shifts}</ToneText>
-          </View>
+        {transfers.map(({ title, firstShift, dates }) => (
+          <CardRow
+            key={title}
+            leading={<ShiftChip shift={firstShift} />}
+            title={title}
+            subtitle={dates}
+          />
         ))}
       </View>
       <Button
@@ -47,7 +43,7 @@ function ExchangeCard({ exchange, shortNames, onApply }) {
         compact
         requiresConnection
         accessibilityLabel={t('review.exchanges.applyLabel', {
-          summary: transfers.flat().join(', '),
+          summary: transfers.flatMap(({ title, dates }) => [title, dates]).join(', '),
         })}
         onPress={onApply}
       >
