@@ -3,7 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 
 import { listSkillNames } from '../../scheduling/members/memberSkills';
+import { listAllowedShiftTypes } from '../../scheduling/members/shiftLimits';
 import { formatHours } from '../../utils/format/formatHours';
+import { formatList } from '../../utils/format/formatNames';
 import { Avatar, ListRow, Pill } from '../common';
 
 /** A row has room for one pill, so a leave request moves "Manager" into the subtitle. */
@@ -11,6 +13,7 @@ export const MemberRow = memo(function MemberRow({
   member,
   skills,
   patterns,
+  shiftTypes,
   hasLeaveRequest,
   onPress,
 }) {
@@ -25,8 +28,11 @@ export const MemberRow = memo(function MemberRow({
     weeklyHoursTarget > 0 ? formatHours(weeklyHoursTarget) : t('staff.noTarget'),
     active && !hasAccount && t('staff.noAccount'),
   ];
+  const shiftNames = listAllowedShiftTypes(member, shiftTypes)?.map(({ name }) => name);
   const work = [
     listSkillNames(member, skills).join(', '),
+    shiftNames &&
+      t('staff.shifts.only', { count: shiftNames.length, shifts: formatList(shiftNames) }),
     patterns.find(({ id }) => id === member.patternId)?.name,
   ];
   const lines = [work, details].map((parts) => parts.filter(Boolean).join(' · '));

@@ -39,6 +39,7 @@ export function StaffList({
   members,
   skills,
   patterns,
+  shiftTypes,
   leave,
   refreshControl,
   onMemberPress,
@@ -100,6 +101,7 @@ export function StaffList({
             member={item}
             skills={skills}
             patterns={patterns}
+            shiftTypes={shiftTypes}
             hasLeaveRequest={requesterIds.has(item.id)}
             onPress={onMemberPress}
           />

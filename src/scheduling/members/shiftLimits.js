@@ -1,4 +1,5 @@
 // A form holds a member's `shiftLimits` as `maxCounts`, an object by shift type id, which merges by key.
+import { listActiveShiftTypes } from '../shifts/shifts';
 
 export function toMaxCounts(shiftLimits) {
   return Object.fromEntries(shiftLimits.map((limit) => [limit.shiftTypeId, limit.maxCount]));
@@ -25,4 +26,12 @@ export function allowShiftTypes(shiftTypes, allowedIds, storedMaxCounts) {
       setMaxCount(maxCounts, id, allowedIds.includes(id) ? storedMaxCounts[id] || null : 0),
     {},
   );
+}
+
+/** Returns the `shiftTypes` that a member's limits allow, or null if they allow all of them. */
+export function listAllowedShiftTypes({ shiftLimits }, shiftTypes) {
+  const maxCounts = toMaxCounts(shiftLimits);
+  const activeShiftTypes = listActiveShiftTypes(shiftTypes);
+  const allowedShiftTypes = activeShiftTypes.filter(({ id }) => maxCounts[id] !== 0);
+  return allowedShiftTypes.length < activeShiftTypes.length ? allowedShiftTypes : null;
 }

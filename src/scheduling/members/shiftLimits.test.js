@@ -1,5 +1,5 @@
 import { EVENING, MORNING, NIGHT } from '../../../dev/testing/schedulingBuilders';
-import { allowShiftTypes, toShiftLimits } from './shiftLimits';
+import { allowShiftTypes, listAllowedShiftTypes, toShiftLimits } from './shiftLimits';
 
 test('an allowed shift type keeps its stored count and loses a stored 0', () => {
   const maxCounts = allowShiftTypes([MORNING, EVENING, NIGHT], ['M', 'N'], { M: 0, N: 4 });
@@ -12,4 +12,13 @@ test('limits are sorted by id, without that of a deleted shift type', () => {
     { shiftTypeId: 'E', maxCount: 0 },
     { shiftTypeId: 'N', maxCount: 4 },
   ]);
+});
+
+test.each([
+  [0, [NIGHT]],
+  [4, null],
+])('lists the allowed shift types for a Morning maxCount of %i', (maxCount, expected) => {
+  const member = { shiftLimits: [{ shiftTypeId: 'M', maxCount }] };
+
+  expect(listAllowedShiftTypes(member, [MORNING, NIGHT])).toEqual(expected);
 });

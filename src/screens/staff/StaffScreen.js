@@ -7,6 +7,7 @@ import { NotificationBell } from '../../components/notifications/NotificationBel
 import { StaffList } from '../../components/staff/StaffList';
 import { useCurrentLeave } from '../../hooks/availability/leave';
 import { usePatterns } from '../../hooks/setup/patterns';
+import { useShiftTypes } from '../../hooks/setup/shiftTypes';
 import { useSkills } from '../../hooks/setup/skills';
 import { useMembers } from '../../hooks/staff/members';
 import { useTeam } from '../../hooks/teams/teams';
@@ -18,7 +19,15 @@ export function StaffScreen({ navigation }) {
   const leaveQuery = useCurrentLeave();
   const skillsQuery = useSkills();
   const patternsQuery = usePatterns();
-  const queries = [teamQuery, membersQuery, skillsQuery, patternsQuery, leaveQuery];
+  const shiftTypesQuery = useShiftTypes();
+  const queries = [
+    teamQuery,
+    membersQuery,
+    skillsQuery,
+    patternsQuery,
+    shiftTypesQuery,
+    leaveQuery,
+  ];
 
   const handleAddPress = () => navigation.navigate('AddStaff');
   const handleMemberPress = useCallback(
@@ -49,6 +58,7 @@ export function StaffScreen({ navigation }) {
           members={membersQuery.data}
           skills={skillsQuery.data}
           patterns={patternsQuery.data}
+          shiftTypes={shiftTypesQuery.data}
           leave={leaveQuery.data}
           refreshControl={<QueryRefreshControl queries={queries} />}
           onMemberPress={handleMemberPress}
