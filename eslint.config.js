@@ -84,8 +84,10 @@ module.exports = defineConfig([
     files: ['App.js', 'src/**/*.js'],
     ignores: ['**/*.test.js', 'src/utils/time/clock.js', 'src/services/device/**'],
     rules: {
+      // These options replace the earlier ones, so they repeat them.
       'no-restricted-syntax': [
         'error',
+        ...PROPS_IGNORED_ON_PHONES,
         {
           selector:
             "NewExpression[callee.name='Date'][arguments.length=0], MemberExpression[object.name='Date'][property.name='now']",

@@ -4,8 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { formatLeaveLength } from '../../utils/format/formatAvailability';
 import { DateField } from '../common';
 import { SegmentedField } from '../availability/SegmentedField';
-
-const LEAVE_TYPES = ['annual', 'sick', 'other'];
+import { LEAVE_TYPES } from '../../scheduling/hours/leaveHours';
 
 /** The `type`, `startDate` and `endDate` of `form`. */
 export function LeaveFields({ form: { control, clearErrors, getValues, setValue } }) {

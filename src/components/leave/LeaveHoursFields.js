@@ -4,11 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { useMembers } from '../../hooks/staff/members';
 import { getDefaultLeaveHours } from '../../scheduling/hours/leaveHours';
 import { formatHours } from '../../utils/format/formatHours';
-import { countDaysBetween } from '../../utils/time/dates';
+import { countRangeDays, HOURS_PER_DAY } from '../../utils/time/dates';
 import { FormSwitchRow } from '../availability/FormSwitchRow';
 import { DecimalField } from '../common';
-
-const HOURS_PER_DAY = 24;
 
 /** The `hasCustomHours` and `hours` of `form`. `entry` is the stored leave, if there is one. */
 export function LeaveHoursFields({ form: { control, setValue }, membershipId, entry }) {
@@ -43,7 +41,7 @@ export function LeaveHoursFields({ form: { control, setValue }, membershipId, en
           name="hours"
           label={t('availability.leave.hours')}
           hint={entry?.hasCustomHours && !hasStoredDates && t('availability.leave.checkHours')}
-          maximum={HOURS_PER_DAY * (countDaysBetween(startDate, endDate) + 1)}
+          maximum={HOURS_PER_DAY * countRangeDays({ startDate, endDate })}
         />
       )}
     </>

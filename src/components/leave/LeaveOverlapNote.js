@@ -2,9 +2,9 @@ import { useTranslation } from 'react-i18next';
 
 import { useLeave } from '../../hooks/availability/leave';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
-import { areOverlapping } from '../../scheduling/availability/leaveFacts';
 import { formatLeaveDates } from '../../utils/format/formatAvailability';
 import { Note } from '../common';
+import { areRangesOverlapping } from '../../utils/time/dates';
 
 /** Names the member's other leave that shares a date with `entry`, which need not be saved. */
 export function LeaveOverlapNote({ entry: { id, membershipId, type, startDate, endDate } }) {
@@ -17,7 +17,7 @@ export function LeaveOverlapNote({ entry: { id, membershipId, type, startDate, e
   });
   const overlappingEntries = leave
     .filter((other) => other.id !== id && other.status !== 'declined')
-    .filter((other) => areOverlapping(other, { startDate, endDate }));
+    .filter((other) => areRangesOverlapping(other, { startDate, endDate }));
   if (overlappingEntries.length === 0) return null;
 
   const blockingEntry = overlappingEntries.find(

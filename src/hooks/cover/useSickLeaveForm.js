@@ -31,7 +31,9 @@ export function useSickLeaveForm({ context, slot, shift }) {
   const period = { membershipId, startDate: date, endDate };
   const overlappingEntry = findOverlappingSickLeave(context.leave, period);
   const unrosteredHours =
-    missedShifts && getUnrosteredHours(context, { ...period, startDate: missedShifts.at(-1).date });
+    laterPeriod && missedShifts
+      ? getUnrosteredHours(context, { ...period, startDate: missedShifts.at(-1).date })
+      : 0;
 
   return {
     control,

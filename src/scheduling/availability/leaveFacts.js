@@ -1,10 +1,6 @@
 // What the answer to a leave request depends on.
 import { listWorkingDates } from '../hours/leaveHours';
-import { isDateInRange } from '../../utils/time/dates';
-
-export function areOverlapping(first, second) {
-  return first.startDate <= second.endDate && second.startDate <= first.endDate;
-}
+import { areRangesOverlapping, isDateInRange } from '../../utils/time/dates';
 
 export function getYearRange(date) {
   const [year] = date.split('-');
@@ -24,7 +20,7 @@ export function listColleaguesOnLeave(entry, leave, members) {
   function listColleagues(status) {
     const membershipIds = new Set(
       leave
-        .filter((other) => other.status === status && areOverlapping(other, entry))
+        .filter((other) => other.status === status && areRangesOverlapping(other, entry))
         .map(({ membershipId }) => membershipId),
     );
     return members.filter(

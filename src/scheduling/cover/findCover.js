@@ -28,7 +28,7 @@ import { getShiftCover } from './cover';
  * @property {import('../rules/conflicts').Conflict[]} warnings
  * @property {import('./cover').SkillCover[]} filledSkillGaps Short skills that the member has.
  * @property {import('./cover').SkillCover[]} remainingSkillGaps Short skills that they lack.
- * @property {import('../rules/preferences').Preference | null} preference Their wish for the shift.
+ * @property {import('../rules/preferences').Preference | null} preference What they have marked for the shift.
  * @property {number | null} spareMinutes Due minutes less assigned ones. Null without a target.
  * @property {number} overtimeMinutes How far above their due hours the shift would leave them.
  * @property {number} capacityRank
@@ -123,7 +123,9 @@ function createCandidateFactory(context, history, { shift, duty, holderId }) {
       filledSkillGaps: skillGaps.filter(hasSkill),
       remainingSkillGaps: skillGaps.filter((gap) => !hasSkill(gap)),
       preference:
-        listPreferences(schedule, [date]).find((wish) => matchesDateEntry(shift, wish)) ?? null,
+        listPreferences(schedule, [date]).find((preference) =>
+          matchesDateEntry(shift, preference),
+        ) ?? null,
       holidayCount: shift.isPublicHoliday ? countHolidayShifts(context, history, member.id) : null,
       ...getCapacity(context, schedule, shift),
       ...getDutyFigures(member.id),

@@ -4,6 +4,7 @@ import { sumBy } from '../../utils/collections';
 import { findLeaveOnDate } from '../rules/conflictRules';
 import { getDefaultLeaveHours } from '../hours/leaveHours';
 import { getWeekIndex, listWeekDates } from '../roster/rosterPeriods';
+import { areRangesOverlapping } from '../../utils/time/dates';
 
 /** Returns the holder's undecided request for sick leave on the slot's date, or null. */
 export function findSickLeaveRequest(context, { membershipId, date }) {
@@ -42,12 +43,11 @@ export function getMissedHours(shifts, unrosteredHours = 0) {
 }
 
 /** Returns the member's approved sick leave that shares a date with a new entry, or null. */
-export function findOverlappingSickLeave(leave, { membershipId, startDate, endDate }) {
+export function findOverlappingSickLeave(leave, { membershipId, ...range }) {
   const isOverlapping = (entry) =>
     entry.membershipId === membershipId &&
     entry.type === 'sick' &&
     entry.status === 'approved' &&
-    entry.startDate <= endDate &&
-    startDate <= entry.endDate;
+    areRangesOverlapping(entry, range);
   return leave.find(isOverlapping) ?? null;
 }

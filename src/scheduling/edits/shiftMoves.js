@@ -1,6 +1,10 @@
-import { createCellChange, createRosterContext, getCellAssignment } from '../roster/rosterContext';
+import {
+  applyChangesToContext,
+  createCellChange,
+  getCellAssignment,
+} from '../roster/rosterContext';
 import { findCandidateConflicts } from '../rules/conflicts';
-import { applyChanges, dropBlockedChanges } from './assignmentChanges';
+import { dropBlockedChanges } from './assignmentChanges';
 
 /**
  * Exchanges the contents of two cells, details included, which moves a shift if one is empty. The plan
@@ -19,8 +23,7 @@ export function planExchange(context, firstCell, secondCell) {
   );
   if (skipped.length > 0) return { changes: [], skipped, warnings: [] };
 
-  const assignments = applyChanges(context.assignments, changes);
-  const nextContext = createRosterContext({ ...context, assignments });
+  const nextContext = applyChangesToContext(context, changes);
   const warnings = changes
     .filter(({ shiftTypeId }) => shiftTypeId !== null)
     .flatMap((change) => findCandidateConflicts(nextContext, change));

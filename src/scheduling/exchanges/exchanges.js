@@ -1,9 +1,9 @@
 // An exchange is a few trades between a flagged member and colleagues, which together remove the flag.
 import { groupBy, sumBy } from '../../utils/collections';
-import { applyChanges, getCellKey } from '../edits/assignmentChanges';
+import { getCellKey } from '../edits/assignmentChanges';
 import { assessFairness } from '../fairness/fairness';
 import { listFlaggedMeasures } from '../fairness/flags';
-import { createCellChange, createRosterContext } from '../roster/rosterContext';
+import { applyChangesToContext, createCellChange } from '../roster/rosterContext';
 import { createParty, getUnflaggedRanges } from './parties';
 import { findBestTrade } from './trades';
 
@@ -17,10 +17,10 @@ const EXCHANGE_COUNT = 3;
 const MAX_MOVE_COUNT = 12;
 // These two bound the work, whatever the size of the team.
 const MAX_TRIED_PARTNER_COUNT = 60;
-const MAX_USEFUL_PARTNER_COUNT = 6;
+const MAX_TRADING_PARTNER_COUNT = 6;
 
 /** How much of the flag's measure the colleague of `row` can take over, or give up. */
-function getRoom(row, flag, { hoursFlag }) {
+function getSpareCapacity(row, flag, { hoursFlag }) {
   const [measure] = flag.measures;
   if (measure !== 'minutes') {
     const { count, share } = row.duties[measure];
@@ -101,14 +101,17 @@ export function findExchanges(context, { fairness, history, now }, { scope, memb
   const search = createSearch(context, now, flag, getUnflaggedRanges(flaggedRow, subject.totals));
   const partnerRows = fairness[scope].rows
     .filter(({ member }) => member.id !== membershipId && member.active && member.worksShifts)
-    .sort((first, second) => getRoom(second, flag, flaggedRow) - getRoom(first, flag, flaggedRow));
+    .sort(
+      (first, second) =>
+        getSpareCapacity(second, flag, flaggedRow) - getSpareCapacity(first, flag, flaggedRow),
+    );
 
   const firstTradesByPartner = new Map();
   for (const { member } of partnerRows.slice(0, MAX_TRIED_PARTNER_COUNT)) {
     const partner = createParty(context, rowsByMemberId.get(member.id));
     const trade = findBestTrade(search, subject, partner, []);
     if (trade) firstTradesByPartner.set(partner, trade);
-    if (firstTradesByPartner.size === MAX_USEFUL_PARTNER_COUNT) break;
+    if (firstTradesByPartner.size === MAX_TRADING_PARTNER_COUNT) break;
   }
   const partners = [...firstTradesByPartner.keys()];
   const exchanges = [...firstTradesByPartner]
@@ -128,8 +131,7 @@ export function findExchanges(context, { fairness, history, now }, { scope, memb
     (key) => !flag.measures.some((name) => key === `${membershipId} ${name}`),
   );
   function removesFlag({ changes }) {
-    const assignments = applyChanges(context.assignments, changes);
-    const newContext = createRosterContext({ ...context, assignments });
+    const newContext = applyChangesToContext(context, changes);
     const newFairness = assessFairness(newContext, scope === 'history' ? history : undefined);
     return listFlagKeys(newFairness).every((key) => allowedKeys.includes(key));
   }

@@ -80,10 +80,10 @@ export function createParty(context, rows) {
   return { ...party, ranges, conflictKeys: listConflictKeys(context, member.id) };
 }
 
-/** True when `shift`, or a day off if it is null, breaks no wish and no rule about a single shift. */
+/** True when `shift`, or a day off if it is null, breaks no preference and no rule about a single shift. */
 export function canReceiveCell(context, { member }, date, shift) {
   const schedule = context.schedulesByMemberId.get(member.id);
-  if (!listPreferences(schedule, [date]).every((wish) => isPreferenceMet(wish, shift)))
+  if (!listPreferences(schedule, [date]).every((preference) => isPreferenceMet(preference, shift)))
     return false;
   return !shift || !RULES.some((rule) => rule.checkShift?.(shift, schedule, context));
 }

@@ -129,22 +129,22 @@ function estimateValue({ getExcess }, subject, partner, [first, second]) {
  */
 export function findBestTrade(search, subject, partner, usedDates) {
   const { context, getExcess } = search;
-  const isHelpful = (trade) => getExcess(trade.subject.totals) < getExcess(subject.totals);
+  const reducesExcess = (trade) => getExcess(trade.subject.totals) < getExcess(subject.totals);
   const keepsRules = (trade) =>
     !hasNewConflict(context, trade.partner) && !hasNewConflict(context, trade.subject);
   const blocks = listBlockDates(search, subject, partner, usedDates).map((dates) =>
     createTrade(subject, partner, dates),
   );
   const shortBlocks = blocks.filter(({ dates }) => dates.length <= MAX_PAIRED_DATE_COUNT);
-  const firstBlocks = shortBlocks.filter(isHelpful);
-  const secondBlocks = shortBlocks.filter((block) => !isHelpful(block));
+  const firstBlocks = shortBlocks.filter(reducesExcess);
+  const secondBlocks = shortBlocks.filter((block) => !reducesExcess(block));
   const pairs = firstBlocks.flatMap((first) =>
     secondBlocks
       .filter(({ dates }) => !dates.some((date) => first.dates.includes(date)))
       .map((second) => [first, second]),
   );
 
-  const candidates = [...blocks.filter(isHelpful).map((block) => [block]), ...pairs]
+  const candidates = [...blocks.filter(reducesExcess).map((block) => [block]), ...pairs]
     .map((parts) => ({ parts, value: estimateValue(search, subject, partner, parts) }))
     .filter(({ value }) => value > 0)
     .sort((first, second) => second.value - first.value);
@@ -166,7 +166,7 @@ export function findBestTrade(search, subject, partner, usedDates) {
     const isFair = [trade.subject, trade.partner].every((party) =>
       isWithinRanges(party, party.totals),
     );
-    if (isFair && isHelpful(trade) && keepsRules(trade)) return trade;
+    if (isFair && reducesExcess(trade) && keepsRules(trade)) return trade;
   }
   return null;
 }

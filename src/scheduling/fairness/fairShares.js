@@ -1,12 +1,12 @@
 // A member's fair share of a duty is its total × their due hours ÷ the due hours of all who share it.
 import { sumBy } from '../../utils/collections';
 import { listCover } from '../cover/cover';
-import { isWithinDates } from '../hours/contracts';
 import { getDueHours } from '../hours/dueHours';
 import { listLeaveDates } from '../hours/leaveHours';
 import { canWorkShift } from '../rules/conflicts';
 import { countDuties, isDuty, mapDuties } from './duties';
 import { createFairnessScope } from './fairnessPeriods';
+import { isDateInRange } from '../../utils/time/dates';
 
 /** @typedef {'casual' | 'cannotWork' | 'worksOnly'} ShareExclusion */
 
@@ -51,7 +51,7 @@ function findExclusion(context, member, { dutyShifts, otherShifts }) {
 export function countAvailableDays({ member, leave }, dates) {
   const hasEmploymentDates = member.startDate || member.endDate;
   const employedDates = hasEmploymentDates
-    ? dates.filter((date) => isWithinDates(date, member))
+    ? dates.filter((date) => isDateInRange(date, member))
     : dates;
   return employedDates.length - listLeaveDates(leave, employedDates).length;
 }

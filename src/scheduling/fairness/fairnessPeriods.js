@@ -44,7 +44,7 @@ export function resolveSnapshotShifts(context, snapshot, assignments = snapshot.
   }));
 }
 
-function splitIntoWeeks(context, snapshot, earliestDate) {
+function listSnapshotWeeks(context, snapshot, earliestDate) {
   const shiftsByDate = groupBy(resolveSnapshotShifts(context, snapshot), (shift) => shift.date);
   return Array.from({ length: snapshot.weeks }, (_, weekIndex) => {
     const dates = listWeekDates(snapshot, weekIndex).filter((date) => date >= earliestDate);
@@ -64,7 +64,7 @@ function splitIntoWeeks(context, snapshot, earliestDate) {
 function listHistoryPeriods(context, history) {
   const [firstJoinDate] = context.members.map((member) => member.joinedOn).sort();
   const weeks = history.snapshots.flatMap((snapshot) =>
-    splitIntoWeeks(context, snapshot, history.startDate),
+    listSnapshotWeeks(context, snapshot, history.startDate),
   );
   const joinedMemberIds = new Set();
 

@@ -2,18 +2,13 @@
 import { minutesInHour } from 'date-fns/constants';
 
 import { sumBy } from '../../utils/collections';
-import { DAYS_PER_WEEK, getDayNumber, getWeekday } from '../../utils/time/dates';
+import { DAYS_PER_WEEK, getDayNumber, getWeekday, isDateInRange } from '../../utils/time/dates';
 
 const ALL_WEEKDAYS = [0, 1, 2, 3, 4, 5, 6];
 
-/** Both ends are inclusive, and an end that is not set is no limit. */
-export function isWithinDates(date, { startDate, endDate }) {
-  return (!startDate || startDate <= date) && (!endDate || date <= endDate);
-}
-
 /** Employment also ends on the day on which a member leaves the team or is removed. */
 export function isEmployedOn(member, date) {
-  return isWithinDates(date, member) && isWithinDates(date, { endDate: member.leftOn });
+  return isDateInRange(date, member) && isDateInRange(date, { endDate: member.leftOn });
 }
 
 /** Returns the `weeklyHoursTarget`, `fixedDays` and `hourlyRate` in effect on `date`. */

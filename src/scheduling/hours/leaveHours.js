@@ -1,7 +1,7 @@
 // The hours that leave stands for, and the dates on which they count.
 import { sumBy } from '../../utils/collections';
 import {
-  countDaysBetween,
+  countRangeDays,
   DAYS_PER_WEEK,
   getDayNumber,
   getWeekday,
@@ -10,11 +10,13 @@ import {
 } from '../../utils/time/dates';
 import { getEvenPartMinutes, getTermsOnDate, isEmployedOn } from './contracts';
 
+export const LEAVE_TYPES = ['annual', 'sick', 'other'];
+
 const WORKING_DAYS_PER_WEEK = 5;
 
 /** Returns the fixed days of a leave period or, with no fixed days, the first five of every seven. */
-export function listWorkingDates(member, { startDate, endDate }) {
-  return listDates(startDate, countDaysBetween(startDate, endDate) + 1).filter((date, index) => {
+export function listWorkingDates(member, range) {
+  return listDates(range.startDate, countRangeDays(range)).filter((date, index) => {
     const { fixedDays } = getTermsOnDate(member, date);
     return fixedDays.length > 0
       ? fixedDays.includes(getWeekday(date))

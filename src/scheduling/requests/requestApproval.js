@@ -2,17 +2,13 @@
 import { isEqual } from '../../utils/recordChanges';
 import { findCoverGaps } from '../cover/cover';
 import { countFillableGaps } from '../cover/skillGaps';
-import { applyChanges } from '../edits/assignmentChanges';
 import { reviewRoster } from '../fairness/review';
-import { createRosterContext, getAssignedShift } from '../roster/rosterContext';
+import {
+  applyChangesToContext,
+  createRosterContext,
+  getAssignedShift,
+} from '../roster/rosterContext';
 import { listAddedGaps, listAddedIssues } from './addedIssues';
-
-function applyToContext(context, changes) {
-  return createRosterContext({
-    ...context,
-    assignments: applyChanges(context.assignments, changes),
-  });
-}
 
 function getShiftTypeId(context, { membershipId, date }) {
   return getAssignedShift(context, membershipId, date)?.shiftType.id ?? null;
@@ -54,7 +50,7 @@ function findDraftConflict(draftContext, requests) {
       }
     }
     if (request.kind === 'claim' && !hasGap(context, request)) return { date: request.date };
-    context = applyToContext(context, request.changes);
+    context = applyChangesToContext(context, request.changes);
   }
   return null;
 }
@@ -78,7 +74,7 @@ export function createApprovalPreviewer(draftContext, publishedAssignments, hist
     }
     const draftConflict = findDraftConflict(draftContext, requests);
     const reviewsAfter = contexts.map((context) =>
-      reviewRoster(applyToContext(context, changes), history),
+      reviewRoster(applyChangesToContext(context, changes), history),
     );
     const { blockingConflicts } = reviewsAfter[0];
     return {

@@ -1,6 +1,6 @@
 import { groupBy, indexById, sliceSortedRange, sumBy } from '../../utils/collections';
 import { DEFAULT_RULES } from '../rules/workingRules';
-import { createChange } from '../edits/assignmentChanges';
+import { applyChanges, createChange } from '../edits/assignmentChanges';
 import { createShift } from '../shifts/shifts';
 import { listRosterDates } from './rosterPeriods';
 import { addCalendarDays, DAYS_PER_WEEK, getDayNumber } from '../../utils/time/dates';
@@ -155,6 +155,14 @@ export function completeRosterContext(base, roster, allAssignments) {
  */
 export function createRosterContext(sources) {
   return completeRosterContext(createBaseContext(sources), sources.roster, sources.assignments);
+}
+
+/** Returns the context that `changes` would give, without comparing their expected values. */
+export function applyChangesToContext(context, changes) {
+  return createRosterContext({
+    ...context,
+    assignments: applyChanges(context.assignments, changes),
+  });
 }
 
 /** Returns the shift in a cell, or null when the cell is empty. */

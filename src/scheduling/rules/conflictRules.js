@@ -4,7 +4,6 @@ import { millisecondsInMinute, minutesInDay, minutesInHour } from 'date-fns/cons
 
 import { getMinuteOfDay } from '../../utils/time/clockTimes';
 import { addCalendarDays, DAYS_PER_WEEK, isDateInRange } from '../../utils/time/dates';
-import { isWithinDates } from '../hours/contracts';
 import { DEFAULT_RULES } from './workingRules';
 
 export const SEVERITIES = { blocking: 'blocking', warning: 'warning' };
@@ -59,7 +58,7 @@ export function findRunsIntoLeaveConflict(shift, leave) {
 }
 
 export function findEmploymentConflict(shift, member) {
-  if (isWithinDates(shift.date, member)) return null;
+  if (isDateInRange(shift.date, member)) return null;
   const { startDate, endDate } = member;
   return createWarning(CONFLICT_CODES.outsideEmployment, { employment: { startDate, endDate } });
 }
@@ -84,7 +83,7 @@ export function findExcludedShiftTypeConflict(shift, shiftLimits) {
 function findRangeBounds(range, shift) {
   const dayOffset = ((range.weekday - shift.weekday + DAYS_PER_WEEK + 1) % DAYS_PER_WEEK) - 1;
   const isDated = range.startDate || range.endDate;
-  if (isDated && !isWithinDates(addCalendarDays(shift.date, dayOffset), range)) return null;
+  if (isDated && !isDateInRange(addCalendarDays(shift.date, dayOffset), range)) return null;
   const midnight = dayOffset * minutesInDay;
   return {
     from: midnight + getMinuteOfDay(range.from),

@@ -1,5 +1,6 @@
 // A streak is all that the sequence rules need to know about the days before a date.
 import { isDuty } from '../fairness/duties';
+import { HOURS_PER_DAY } from '../../utils/time/dates';
 
 /**
  * @typedef {object} Streak
@@ -10,11 +11,10 @@ import { isDuty } from '../fairness/duties';
  * @property {boolean} isAtEdge The days before this run are not planned, so it may be longer.
  */
 
-const HOURS_PER_DAY = 24;
 const CLOCK_CHANGE_HOURS = 1;
 
 /** @type {Streak} The last shift was too long ago for any rule to read it. */
-export const RESTED_STREAK = {
+const RESTED_STREAK = {
   lastShift: null,
   workDayCount: 0,
   offDayCount: Infinity,

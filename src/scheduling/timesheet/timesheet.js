@@ -1,23 +1,19 @@
 // Every figure is a sum of whole numbers over dates, so adjoining ranges add up to their union.
 import { groupBy, sumBy } from '../../utils/collections';
-import { countDaysBetween, listDates } from '../../utils/time/dates';
+import { countRangeDays, listDates } from '../../utils/time/dates';
 import { isDuty } from '../fairness/duties';
 import { getDueHours } from '../hours/dueHours';
-import { findCountedLeave } from '../hours/leaveHours';
+import { findCountedLeave, LEAVE_TYPES } from '../hours/leaveHours';
 import { createShift } from '../shifts/shifts';
 import { getTotalCost, hasRates, listPaidShifts, sumCosts } from './cost';
 
 /** @typedef {ReturnType<typeof buildTimesheet>} Timesheet */
 /** @typedef {ReturnType<typeof buildRow>} TimesheetRow */
 
-const LEAVE_TYPES = ['annual', 'sick', 'other'];
-
 const mapLeaveTypes = (getValue) =>
   Object.fromEntries(LEAVE_TYPES.map((type) => [type, getValue(type)]));
 
 const hasHours = (row) => row.paidShifts.length > 0 || row.leaveMinutes > 0;
-
-const countDays = ({ startDate, endDate }) => countDaysBetween(startDate, endDate) + 1;
 
 /**
  * @param {import('../../services/api/schema').ShiftGroup} group
@@ -80,7 +76,7 @@ function buildRow(schedule, shifts, dates, firstJoinDate) {
  * `range`. A shift counts in full on the date on which it starts.
  */
 export function buildTimesheet({ range, members, leave, shiftGroups, rosterPeriods }) {
-  const dates = listDates(range.startDate, countDays(range));
+  const dates = listDates(range.startDate, countRangeDays(range));
   const leaveByMemberId = groupBy(leave, (entry) => entry.membershipId);
   const shiftsByMemberId = new Map(members.map(({ id }) => [id, []]));
   for (const group of shiftGroups) {
@@ -108,6 +104,6 @@ export function buildTimesheet({ range, members, leave, shiftGroups, rosterPerio
     hasRates: hasRates(members),
     ...getTotalCost(rows),
     changedPeriods: rosterPeriods.filter((period) => period.unpublishedChangeCount > 0),
-    unpublishedDayCount: dates.length - sumBy(publishedPeriods, countDays),
+    unpublishedDayCount: dates.length - sumBy(publishedPeriods, countRangeDays),
   };
 }

@@ -1,7 +1,7 @@
 import { t } from 'i18next';
 
 import { lightTheme } from '../../constants/theme';
-import { DAYS_PER_WEEK, isWeekend } from '../../utils/time/dates';
+import { isWeekend } from '../../utils/time/dates';
 import { getDayNote } from '../../scheduling/roster/dayNotes';
 import {
   getAssignedShift,
@@ -11,6 +11,7 @@ import {
 import { formatShortDate } from '../../utils/format/formatDates';
 import { formatMinutesAsHours } from '../../utils/format/formatHours';
 import { escapeHtml, paginateItems, renderDocument } from './printDocument';
+import { splitIntoWeeks } from '../../scheduling/roster/monthGrid';
 
 const MAXIMUM_ROWS_PER_PAGE = 23;
 const MAXIMUM_LARGE_ROWS_PER_PAGE = 13;
@@ -39,12 +40,6 @@ const STYLE_SHEET = `
   tfoot td { padding: 3px 4px; font-size: 10px; overflow-wrap: anywhere; }
   .large tfoot td { font-size: 12px; }
 `;
-
-function splitIntoChunks(items, chunkSize) {
-  return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_, index) =>
-    items.slice(index * chunkSize, (index + 1) * chunkSize),
-  );
-}
 
 function countLines(texts, lineLength) {
   return Math.ceil(Math.max(0, ...texts.map((text) => text.length)) / lineLength);
@@ -125,7 +120,7 @@ function renderTable(source, { dates, notes, members, hasLargeRows }) {
  * @param {import('./exportSource').ExportSource} source
  */
 export function buildRosterHtml(source) {
-  const pages = splitIntoChunks(source.dates, DAYS_PER_WEEK)
+  const pages = splitIntoWeeks(source.dates)
     .flatMap((dates) => paginateWeek(source, dates))
     .map((page) => ({ dates: page.dates, html: renderTable(source, page) }));
   return renderDocument(source, STYLE_SHEET, pages);

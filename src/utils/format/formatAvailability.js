@@ -4,7 +4,7 @@ import { isSameYear } from 'date-fns/isSameYear';
 import i18next from 'i18next';
 
 import { groupBy } from '../collections';
-import { countDaysBetween, parseDate } from '../time/dates';
+import { countRangeDays, parseDate } from '../time/dates';
 import {
   formatDate,
   formatDateRange,
@@ -61,8 +61,8 @@ export function formatDateList(dates) {
 }
 
 /** "5 days", counting both ends. */
-export function formatLeaveLength({ startDate, endDate }) {
-  const count = countDaysBetween(startDate, endDate) + 1;
+export function formatLeaveLength(range) {
+  const count = countRangeDays(range);
   return i18next.t('availability.leave.dayCount', { count });
 }
 

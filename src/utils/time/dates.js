@@ -3,6 +3,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { formatISO } from 'date-fns/formatISO';
 
+export const HOURS_PER_DAY = 24;
 export const DAYS_PER_WEEK = 7;
 
 export const SUNDAY = 0;
@@ -51,7 +52,16 @@ export function listDates(startDate, dayCount) {
   return Array.from({ length: dayCount }, (_, dayIndex) => addCalendarDays(startDate, dayIndex));
 }
 
-/** Both ends of the range are inclusive. */
+/** Both ends are inclusive, and an end that is not set is no limit. */
 export function isDateInRange(date, { startDate, endDate }) {
-  return startDate <= date && date <= endDate;
+  return (!startDate || startDate <= date) && (!endDate || date <= endDate);
+}
+
+export function areRangesOverlapping(first, second) {
+  return first.startDate <= second.endDate && second.startDate <= first.endDate;
+}
+
+/** Counts both ends. */
+export function countRangeDays({ startDate, endDate }) {
+  return countDaysBetween(startDate, endDate) + 1;
 }

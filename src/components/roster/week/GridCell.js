@@ -35,7 +35,7 @@ export function describeCell(cell, { memberName, formatShiftRange }) {
     .join(', ');
 }
 
-/** A wish or a date that cannot be worked, above the labels of the shifts that it is limited to. */
+/** A preference or a date that cannot be worked, above the labels of the shifts that it is limited to. */
 function DateEntryMark({ entry: { kind, shiftTypes } }) {
   const { icon, tone } = APPEARANCE_BY_KIND[kind];
   return (
@@ -68,12 +68,12 @@ function CellTile({ cell, isEditable }) {
 /** A chip has two corners for badges, which go to the most important ones. */
 function ShiftBadges({ cell: { shift, conflicts, dateEntry }, isBlocked }) {
   // A shift that cannot be worked has its warning instead.
-  const hasWish = dateEntry && dateEntry.kind !== 'unavailable';
+  const hasPreference = dateEntry && dateEntry.kind !== 'unavailable';
   const [firstBadge, secondBadge] = [
     isBlocked && { icon: 'close-thick', tone: 'error' },
     !isBlocked && conflicts.length > 0 && { icon: 'exclamation-thick', tone: 'warning' },
     shift.isEdited && { icon: 'pencil', tone: 'primary' },
-    hasWish && APPEARANCE_BY_KIND[dateEntry.kind],
+    hasPreference && APPEARANCE_BY_KIND[dateEntry.kind],
   ].filter(Boolean);
 
   return (

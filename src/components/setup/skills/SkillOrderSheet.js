@@ -5,21 +5,30 @@ import { StyleSheet, View } from 'react-native';
 import { useUpdateSkillOrder } from '../../../hooks/setup/skills';
 import { isEqual } from '../../../utils/recordChanges';
 import { FormSheet } from '../../availability/FormSheet';
-import { Button, IconButton, ListRow } from '../../common';
+import { Button, FieldMessage, IconButton, ListRow } from '../../common';
+import { formatSkillNames } from './formatSkills';
 
 export function SkillOrderSheet({ skills, onDismiss }) {
   const { t } = useTranslation();
   const updateOrder = useUpdateSkillOrder();
-  const [orderedSkills, setOrderedSkills] = useState(skills);
+  // Until the user moves a skill, the sheet follows another manager's change.
+  const [reordering, setReordering] = useState(null);
+  const { orderedSkills = skills, baseSkills = skills } = reordering ?? {};
+  const hasChanges = !isEqual(orderedSkills, skills);
+  const isStale = hasChanges && !isEqual(baseSkills, skills);
 
   function moveSkill(skill, index) {
     const otherSkills = orderedSkills.filter((other) => other !== skill);
-    setOrderedSkills([...otherSkills.slice(0, index), skill, ...otherSkills.slice(index)]);
+    setReordering({
+      baseSkills,
+      orderedSkills: [...otherSkills.slice(0, index), skill, ...otherSkills.slice(index)],
+    });
   }
 
   function handleSave() {
     const skillIds = orderedSkills.map(({ id }) => id);
-    updateOrder.mutate(skillIds, { onSuccess: onDismiss });
+    if (hasChanges) updateOrder.mutate(skillIds, { onSuccess: onDismiss });
+    else onDismiss();
   }
 
   const renderSkill = (skill, index) => (
@@ -52,7 +61,7 @@ export function SkillOrderSheet({ skills, onDismiss }) {
     <FormSheet
       title={t('skills.order.title')}
       subtitle={t('skills.order.hint')}
-      hasChanges={!isEqual(orderedSkills, skills)}
+      hasChanges={hasChanges}
       onDismiss={onDismiss}
       footer={
         <Button requiresConnection loading={updateOrder.isPending} onPress={handleSave}>
@@ -61,6 +70,11 @@ export function SkillOrderSheet({ skills, onDismiss }) {
       }
     >
       <View>{orderedSkills.map(renderSkill)}</View>
+      <FieldMessage
+        isInset={false}
+        error={isStale && { type: 'stale', remoteValue: skills }}
+        formatValue={formatSkillNames}
+      />
     </FormSheet>
   );
 }
