@@ -39,21 +39,33 @@ test('a team of 22 gets from New roster to a published month in at most 10 taps'
   expect(publications[0].snapshot.assignments).toHaveLength(4 * SHIFTS_PER_WEEK);
 });
 
-test('Auto-fill saves nothing before Keep, and one Undo takes it all back', async ({ openApp }) => {
-  const team = await createCareHome();
-  const roster = await createRoster(team, { rows: { Ben: 'MM' } });
-  const countSavedShifts = async () =>
-    (await team.manager.request('GET', `/rosters/${roster.id}`)).assignments.length;
-  const page = await openApp(team.manager, team);
+test.describe('a week with 2 shifts', () => {
+  async function startAutoFill(openApp) {
+    const team = await createCareHome();
+    const roster = await createRoster(team, { rows: { Ben: 'MM' } });
+    const countSavedShifts = async () =>
+      (await team.manager.request('GET', `/rosters/${roster.id}`)).assignments.length;
+    const page = await openApp(team.manager, team);
+    await pressButton(page, 'Auto-fill');
+    return { page, countSavedShifts };
+  }
 
-  await pressButton(page, 'Auto-fill');
-  await pressButton(page, 'Try another');
-  await expect(page.getByText('Every shift covered')).toBeVisible();
-  expect(await countSavedShifts()).toBe(2);
+  test('Auto-fill saves nothing before Keep', async ({ openApp }) => {
+    const { page, countSavedShifts } = await startAutoFill(openApp);
 
-  await pressButton(page, /^Keep/);
-  await expect.poll(countSavedShifts).toBe(SHIFTS_PER_WEEK);
+    await pressButton(page, 'Try another');
 
-  await pressButton(page, 'Undo');
-  await expect.poll(countSavedShifts).toBe(2);
+    await expect(page.getByText('Every shift covered')).toBeVisible();
+    expect(await countSavedShifts()).toBe(2);
+  });
+
+  test('one Undo takes back every shift that Keep saved', async ({ openApp }) => {
+    const { page, countSavedShifts } = await startAutoFill(openApp);
+    await pressButton(page, /^Keep/);
+    await expect.poll(countSavedShifts).toBe(SHIFTS_PER_WEEK);
+
+    await pressButton(page, 'Undo');
+
+    await expect.poll(countSavedShifts).toBe(2);
+  });
 });

@@ -1,5 +1,5 @@
 import { addCalendarDays } from '../src/utils/time/dates';
-import { formatDate, formatLongDate } from '../src/utils/format/formatDates';
+import { formatDate, formatDayAndMonth, formatLongDate } from '../src/utils/format/formatDates';
 import {
   createRoster,
   createTeam,
@@ -37,19 +37,21 @@ test('a leave request is approved and shades the grid', async ({ openApp }) => {
 
 test('one day of leave entered on a phone in Toronto shades only that day', async ({ openApp }) => {
   const team = await createTeam({ nameOnlyNames: ['Ben Carter'] });
-  await createRoster(team, { startDate: '2027-02-08' });
+  const { startDate } = await createRoster(team);
+  const wednesday = addCalendarDays(startDate, 2);
   const page = await openApp(team.manager, team, { timezoneId: 'America/Toronto' });
-  await restartAppAt(page, team, '2027-02-01', '02:00');
+  // It is still Sunday in Toronto.
+  await restartAppAt(page, team, startDate, '02:00');
   await openStaffDetail(page, 'Ben Carter');
   await getRow(page, 'Availability and leave').click();
 
   await pressButton(page, 'Add leave');
-  await pickDate(page, 'First day', '2027-02-10');
+  await pickDate(page, 'First day', wednesday);
   await pressButton(page.getByRole('dialog'), 'Save');
-  await expect(getRow(page, 'Annual · 1 day')).toContainText('10 February');
+  await expect(getRow(page, 'Annual · 1 day')).toContainText(formatDayAndMonth(wednesday));
 
   const { leave } = await team.manager.request('GET', `/teams/${team.id}/leave`);
-  expect(leave).toMatchObject([{ startDate: '2027-02-10', endDate: '2027-02-10' }]);
+  expect(leave).toMatchObject([{ startDate: wednesday, endDate: wednesday }]);
   await page.reload();
   await expectCell(page, 'Ben', 'Tuesday', 'no shift');
   await expectCell(page, 'Ben', 'Wednesday', 'on annual leave');

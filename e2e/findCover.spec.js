@@ -79,7 +79,7 @@ test('a sick nurse is covered by a nurse, and that is published, in 5 taps', asy
   expect(await getTapCount()).toBe(5);
 });
 
-test('sick leave records the hours missed, and leads to a shift in the next roster', async ({
+test('sick leave that runs into the next roster takes in the shifts of both', async ({
   openApp,
 }) => {
   const team = await createPublishedTeam();

@@ -1,7 +1,7 @@
 import { createRoster, createTeam, expect, openTab, pressButton, test } from './support';
 import { createMemberRecord } from './support/staff';
 
-test('approving leave moves no button, and offers cover out of a second tap’s reach', async ({
+test('approving leave brings no other button under a second tap', async ({
   openApp,
 }) => {
   const team = await createTeam({ nameOnlyNames: ['Ben Carter', 'Chloe Tan', 'Dev Patel'] });

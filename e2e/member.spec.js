@@ -22,7 +22,7 @@ test('a pay rise from a date leaves the earlier rate in place', async ({ openApp
 
   await expect(page.getByRole('heading', { name: '2 people' })).toBeVisible();
   const { members } = await team.manager.request('GET', `/teams/${team.id}/members`);
-  expect(members.at(-1).terms).toMatchObject([
+  expect(members.find(({ id }) => id === team.members.Hana.id).terms).toMatchObject([
     { effectiveDate: null, hourlyRate: 1200 },
     { effectiveDate, hourlyRate: 1260 },
   ]);

@@ -22,9 +22,8 @@ Hana Sato
 Zoë Šimek
 `;
 
-async function listRecords(team, path) {
-  const responseBody = await team.manager.request('GET', `/teams/${team.id}/${path}`);
-  return Object.values(responseBody)[0];
+function getTeamResource(team, path) {
+  return team.manager.request('GET', `/teams/${team.id}/${path}`);
 }
 
 async function openSetup(openApp, team) {
@@ -48,7 +47,8 @@ test('acceptance 3: Night 22:00–06:00 is saved as 8 hours and shown as overnig
   await expect(page.getByRole('button', { name: /^Night/ })).toContainText(
     '22:00 – 06:00 · 8 h · overnight',
   );
-  expect(await listRecords(team, 'shift-types')).toMatchObject([
+  const { shiftTypes } = await getTeamResource(team, 'shift-types');
+  expect(shiftTypes).toMatchObject([
     { name: 'Night', start: '22:00', end: '06:00', category: 'night' },
   ]);
 });
@@ -69,7 +69,8 @@ test('two managers’ changes to the people needed on different days are both ke
   await pressButton(page, 'Save');
 
   await expect(page.getByRole('button', { name: /^People needed/ })).toContainText('4 shifts');
-  const [{ requiredCounts }] = await listRecords(team, 'shift-types');
+  const { shiftTypes } = await getTeamResource(team, 'shift-types');
+  const { requiredCounts } = shiftTypes.find(({ name }) => name === 'Morning');
   expect(requiredCounts).toEqual([0, 0, 1, 0, 0, 0, 3]);
 });
 
@@ -113,7 +114,9 @@ test('a new manager with 8 pasted names publishes a fully assigned week in 13 ta
 
   await expect(page.getByText('Version 1 is published')).toBeVisible();
   expect(await getTapCount()).toBe(13);
-  const [{ snapshot }] = await listRecords(team, 'publication/latest');
+  const { publications } = await getTeamResource(team, 'publication/latest');
+  expect(publications).toHaveLength(1);
+  const [{ snapshot }] = publications;
   expect(snapshot.assignments).toHaveLength(33);
   expect(new Set(snapshot.assignments.map(({ membershipId }) => membershipId)).size).toBe(8);
 });

@@ -18,22 +18,35 @@ async function createWard(rows) {
   return { team, listAssignments };
 }
 
-test('a late start takes at most 6 taps from the grid to saved, and Undo takes it back', async ({
+async function saveLateStart(page) {
+  await getCell(page, 'Ben', 'Monday').click();
+  await pressButton(page, 'Edit shift');
+  await pressButton(page, 'Start 1 h later');
+  await pressButton(page, 'Start 30 min later');
+  await pressButton(page, 'Save');
+}
+
+test('a late start takes at most 6 taps from the grid to saved', async ({
   openApp,
 }) => {
   const { team, listAssignments } = await createWard({ Ben: 'M' });
   const page = await openApp(team.manager, team);
   const getTapCount = await startTapCounter(page);
 
-  await getCell(page, 'Ben', 'Monday').click();
-  await pressButton(page, 'Edit shift');
-  await pressButton(page, 'Start 1 h later');
-  await pressButton(page, 'Start 30 min later');
-  await pressButton(page, 'Save');
+  await saveLateStart(page);
 
   await expect.poll(listAssignments).toMatchObject([{ details: { start: '08:30', end: '15:00' } }]);
   expect(await getTapCount()).toBe(5);
+});
+
+test('Undo takes back a late start', async ({ openApp }) => {
+  const { team, listAssignments } = await createWard({ Ben: 'M' });
+  const page = await openApp(team.manager, team);
+  await saveLateStart(page);
+  await expect.poll(listAssignments).toMatchObject([{ details: { start: '08:30' } }]);
+
   await pressButton(page, 'Undo');
+
   await expect.poll(listAssignments).toMatchObject([{ details: null }]);
 });
 

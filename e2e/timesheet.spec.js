@@ -15,22 +15,39 @@ async function shareCsv(page, formatName) {
   return (await item.jsonValue()).content;
 }
 
-test('a cafe’s month is right on screen and in both files, the first within 5 taps', async ({
+async function openPreviousMonth(page) {
+  await openTab(page, 'Team');
+  await pressButton(page, /Timesheet/);
+  await pressButton(page, 'Previous month' );
+}
+
+test('a cafe’s month is shared by person within 5 taps', async ({
   openApp,
 }) => {
   const { page } = await openCafe(openApp);
-  const readTapCount = await startTapCounter(page);
+  const getTapCount = await startTapCounter(page);
 
-  await openTab(page, 'Team');
-  await pressButton(page, /Timesheet/);
-  await pressButton(page, 'Previous month');
-  const personCsv = await shareCsv(page, 'CSV by person');
-  const tapCount = await readTapCount();
-  const shiftCsv = await shareCsv(page, 'CSV by shift');
+  await openPreviousMonth(page);
+  const csv = await shareCsv(page, 'CSV by person');
 
-  expect(tapCount).toBeLessThanOrEqual(5);
-  expect(personCsv).toBe(await readExpectedCsv('cafeMonthPeople.csv'));
-  expect(shiftCsv).toBe(await readExpectedCsv('cafeMonthShifts.csv'));
+  expect(csv).toBe(await readExpectedCsv('cafeMonthPeople.csv'));
+  expect(await getTapCount()).toBeLessThanOrEqual(5);
+});
+
+test('a cafe’s month is shared by shift', async ({ openApp }) => {
+  const { page } = await openCafe(openApp);
+  await openPreviousMonth(page);
+
+  const csv = await shareCsv(page, 'CSV by shift');
+
+  expect(csv).toBe(await readExpectedCsv('cafeMonthShifts.csv'));
+});
+
+test('a cafe’s month shows its hours and cost', async ({ openApp }) => {
+  const { page } = await openCafe(openApp);
+
+  await openPreviousMonth(page);
+
   await expect(page.getByLabel('Rostered hours, 303.75 h')).toBeVisible();
   await expect(page.getByLabel('Cost, £4,014')).toBeVisible();
   await expect(page.getByRole('button', { name: /\d (shifts|nights)/ })).toHaveText([
@@ -39,7 +56,14 @@ test('a cafe’s month is right on screen and in both files, the first within 5 
     /Cleo Marsh.*14 nights · \+1 h clock change.*113 h.*£1,639/,
     /Dev Patel.*Has left · 3 shifts.*22.5 h.*£257/,
   ]);
+});
+
+test('a person’s row opens the breakdown of their hours', async ({ openApp }) => {
+  const { page } = await openCafe(openApp);
+  await openPreviousMonth(page);
+
   await pressButton(page, /Cleo Marsh/);
+
   await expect(page.getByRole('dialog', { name: 'Cleo Marsh' })).toHaveText(
     /20 h over contract.*nights113 h.*weekends41 h.*holidays8 h.*£1,638.50.*24 October[^S]*clock change9 h/,
   );

@@ -113,7 +113,9 @@ test('staff: a team of 200', async ({ openApp }) => {
 
   await page.route('**/assignments?*', (route) => route.fulfill(SERVER_ERROR));
   await page.reload();
-  await openStaffDetail(page, 'Leave request');
+  await openTab(page, 'Staff');
+  await page.getByLabel('Search staff').fill('max');
+  await getRow(page, 'Leave request').click();
   await expect(page.getByText('Couldn’t check which shifts')).toBeVisible();
   await captureScene(page, 'detail-affected-shifts-error');
 });

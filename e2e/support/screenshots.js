@@ -133,7 +133,7 @@ export async function captureLoadingAndErrorScenes(page, name, url, openScreen) 
   await page.route(url, (route) => route.fulfill(SERVER_ERROR));
   await restartWithoutCache(page);
   await openScreen?.();
-  const retryButton = page.getByRole('button', { name: 'Retry' }).first();
+  const retryButton = page.getByRole('button', { name: 'Retry' });
   await expect(retryButton).toBeVisible();
   await saveVariants(page, `${name}-error`);
 

@@ -8,7 +8,7 @@ export function getRow(page, text) {
 
 export async function openStaffDetail(page, displayName) {
   await openTab(page, 'Staff');
-  await getRow(page, displayName).first().click();
+  await getRow(page, displayName).click();
 }
 
 /** Sets a date field to `date`, which is in the month that the picker opens on or in the next. */
