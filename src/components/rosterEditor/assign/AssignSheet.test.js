@@ -121,7 +121,7 @@ test.each([
     'Outside fixed days',
     'Doesn’t usually work on Tuesdays.',
     'Morning',
-    { members: [AMARA, { ...BEN, fixedDays: [1] }] },
+    { members: [AMARA, buildMember({ id: 'B', fixedDays: [1] })] },
   ],
 ])('warns "%s" and still allows saving', async (title, detail, shiftName, data) => {
   const { user } = await renderSheet({ date: TUESDAY, ...data });
