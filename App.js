@@ -14,7 +14,7 @@ import { AppNavigation } from './src/navigation/AppNavigation';
 // The splash stays until `DataProvider` has restored the session and mounted `ThemedApp`.
 SplashScreen.preventAutoHideAsync();
 
-function ThemedApp() {
+function ThemedApp({ initialNavigationState }) {
   const theme = useAppTheme();
 
   useEffect(() => {
@@ -25,20 +25,24 @@ function ThemedApp() {
     <PaperProvider theme={theme}>
       <StatusBar style={theme.dark ? 'light' : 'dark'} />
       <ErrorBoundary>
-        <AppNavigation />
+        <AppNavigation initialState={initialNavigationState} />
       </ErrorBoundary>
       <ToastHost />
     </PaperProvider>
   );
 }
 
-/** `services` is the result of `createServices`. */
-export function App({ services }) {
+/**
+ * @param {object} props
+ * @param {object} props.services The result of `createServices`.
+ * @param {object} [props.initialNavigationState] Defaults to the user's first screen.
+ */
+export function App({ services, initialNavigationState }) {
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <DataProvider services={services}>
-          <ThemedApp />
+          <ThemedApp initialNavigationState={initialNavigationState} />
         </DataProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

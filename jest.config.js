@@ -10,12 +10,36 @@ const TRANSPILED_PACKAGES = [
   'standard-navigation',
 ];
 
-/** Directories whose modules import nothing from React Native. */
-const LOGIC_DIRECTORIES = ['i18n', 'scheduling', 'utils'].map((name) => `<rootDir>/src/${name}/`);
+/** Directories whose tests import nothing from React Native. */
+const LOGIC_DIRECTORIES = [
+  'dev/bench',
+  'dev/inMemoryApi',
+  'src/i18n',
+  'src/scheduling',
+  'src/services/api',
+  'src/services/timesheet',
+  'src/utils',
+].map((directory) => `<rootDir>/${directory}/`);
+
+/** Reading a global is slow in Jest's sandbox, and React and Auto-fill read these in their loops. */
+const INJECTED_GLOBALS = ['Array', 'Error', 'Infinity', 'Math', 'Number', 'Object', 'String'];
+
+function createTransform(platform) {
+  return {
+    '\\.yaml$': '<rootDir>/dev/testing/yamlTransformer.js',
+    // The preset's own entry, with the engine that the phone builds are compiled for.
+    '\\.[jt]sx?$': [
+      'babel-jest',
+      { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } },
+    ],
+  };
+}
 
 const logicProject = {
   displayName: 'logic',
   testMatch: LOGIC_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
+  sandboxInjectedGlobals: INJECTED_GLOBALS,
+  transform: createTransform(),
 };
 
 function createPhoneProject(platform, testFilePattern) {
@@ -26,18 +50,13 @@ function createPhoneProject(platform, testFilePattern) {
     testPathIgnorePatterns: LOGIC_DIRECTORIES,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
-    transform: {
-      '\\.yaml$': '<rootDir>/dev/testing/yamlTransformer.js',
-      // The preset's own entry, with the engine that the phone builds are compiled for.
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } },
-      ],
-    },
+    sandboxInjectedGlobals: INJECTED_GLOBALS,
+    transform: createTransform(platform),
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
       '/node_modules/@react-native/babel-preset/',
+      '/node_modules/.+/commonjs/.+\\.js$',
     ],
   };
 }

@@ -36,7 +36,8 @@ warnSpy.mockRestore();
 
 configure({ asyncUtilTimeout: 10_000 });
 
-// React's development build reads the clock and captures a stack for each element. React Native's
-// mock of the clock would record every call, and Jest raises the stack depth from 10 to 100.
-performance.now = Date.now;
+// React reads this clock to slice a render and to ration the stacks that it captures for elements.
+// The preset's mock records every call and keeps real time; this one follows the fake timers.
+performance.now = () => Date.now();
+// Jest raises the depth of those stacks to 100.
 Error.stackTraceLimit = 10;

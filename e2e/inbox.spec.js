@@ -1,9 +1,7 @@
 import { createRoster, createTeam, expect, openTab, pressButton, test } from './support';
 import { createMemberRecord } from './support/staff';
 
-test('approving leave brings no other button under a second tap', async ({
-  openApp,
-}) => {
+test('approving leave brings no other button under a second tap', async ({ openApp }) => {
   const team = await createTeam({ nameOnlyNames: ['Ben Carter', 'Chloe Tan', 'Dev Patel'] });
   const { startDate } = await createRoster(team, { rows: { Ben: 'M', Chloe: 'E' } });
   const request = { startDate, endDate: startDate, type: 'annual', status: 'requested' };

@@ -26,9 +26,7 @@ async function saveLateStart(page) {
   await pressButton(page, 'Save');
 }
 
-test('a late start takes at most 6 taps from the grid to saved', async ({
-  openApp,
-}) => {
+test('a late start takes at most 6 taps from the grid to saved', async ({ openApp }) => {
   const { team, listAssignments } = await createWard({ Ben: 'M' });
   const page = await openApp(team.manager, team);
   const getTapCount = await startTapCounter(page);

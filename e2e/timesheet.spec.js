@@ -18,12 +18,10 @@ async function shareCsv(page, formatName) {
 async function openPreviousMonth(page) {
   await openTab(page, 'Team');
   await pressButton(page, /Timesheet/);
-  await pressButton(page, 'Previous month' );
+  await pressButton(page, 'Previous month');
 }
 
-test('a cafe’s month is shared by person within 5 taps', async ({
-  openApp,
-}) => {
+test('a cafe’s month is shared by person within 5 taps', async ({ openApp }) => {
   const { page } = await openCafe(openApp);
   const getTapCount = await startTapCounter(page);
 

@@ -2,18 +2,25 @@ import { act, cleanupAsync, render, userEvent, waitFor } from '@testing-library/
 
 import { App } from '../../App';
 import { navigationRef } from '../../src/navigation/navigationRef';
+import { getTeamsQuery } from '../../src/services/sharedQueries';
+import { useSessionStore } from '../../src/stores/sessionStore';
 import { createTestServices, restartServices, settleApp } from './createTestServices';
 
 export { advanceTime, foregroundApp, settleApp } from './createTestServices';
 
 /**
- * Renders the real app over the in-memory API and opens `route`, a stack screen or a tab, with
- * `params`. The other options are those of `createTestServices`.
+ * Renders the real app over the in-memory API.
+ *
+ * @param {object} [options] Any other option is one of `createTestServices`.
+ * @param {string} [options.route] The stack screen or tab at which the app starts, with `params`.
+ * @param {string} [options.parentRoute] The screen or tab beneath a stack screen. The default is
+ *   cheap to render.
  */
-export async function renderApp({ route, params, ...options } = {}) {
+export async function renderApp({ route, params, parentRoute = 'TeamPicker', ...options } = {}) {
   const environment = createTestServices(options);
-  await mountApp(environment.services);
-  if (route) await openRoute(route, params);
+  const { services } = environment;
+  if (route) await prefetchTeams(services);
+  await mountApp(services, route && buildNavigationState(route, params, parentRoute));
   return { ...environment, user: userEvent.setup() };
 }
 
@@ -26,11 +33,10 @@ export async function restartApp(app) {
 }
 
 export async function openRoute(route, params) {
-  await act(async () => {
-    if (route.endsWith('Tab'))
-      navigationRef.navigate('Main', { screen: route, params }, { pop: true });
-    else navigationRef.navigate(route, params);
-  });
+  const stackRoute = buildStackRoute(route, params);
+  await act(async () =>
+    navigationRef.navigate(stackRoute.name, stackRoute.params, { pop: isTab(route) }),
+  );
   await settleApp();
 }
 
@@ -39,8 +45,29 @@ export function getCurrentRoute() {
   return navigationRef.getCurrentRoute();
 }
 
-async function mountApp(services) {
-  render(<App services={services} />);
+function isTab(route) {
+  return route.endsWith('Tab');
+}
+
+function buildStackRoute(route, params) {
+  return isTab(route)
+    ? { name: 'Main', params: { screen: route, params } }
+    : { name: route, params };
+}
+
+function buildNavigationState(route, params, parentRoute) {
+  const parentRoutes = isTab(route) ? [] : [buildStackRoute(parentRoute)];
+  return { routes: [...parentRoutes, buildStackRoute(route, params)] };
+}
+
+/** The navigator has a team's screens only while that team is in the cache. */
+async function prefetchTeams({ api, queryClient, session }) {
+  await session.restore();
+  if (useSessionStore.getState().token) await queryClient.prefetchQuery(getTeamsQuery(api));
+}
+
+async function mountApp(services, initialNavigationState) {
+  render(<App services={services} initialNavigationState={initialNavigationState} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
   await settleApp();
 }

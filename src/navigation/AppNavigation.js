@@ -22,12 +22,12 @@ function createNavigationTheme({ dark, colors }) {
   };
 }
 
-export function AppNavigation() {
+export function AppNavigation({ initialState }) {
   const theme = useTheme();
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
 
   return (
-    <NavigationContainer ref={navigationRef} theme={navigationTheme}>
+    <NavigationContainer ref={navigationRef} theme={navigationTheme} initialState={initialState}>
       {/* Sheets and dialogs render in this host, so that their content can navigate. */}
       <OverlayHost>
         <RootStack />

@@ -5,7 +5,7 @@ import { pressButton } from '../../dev/testing/interactions';
 import { foregroundApp, getCurrentRoute, openRoute, renderApp } from '../../dev/testing/renderApp';
 
 test('replaces the screens of a demoted manager with the staff tabs', async () => {
-  const { server } = await renderApp({ route: 'TeamSettings' });
+  const { server } = await renderApp({ route: 'TeamSettings', parentRoute: 'TeamTab' });
   server.data.teams[0].role = 'staff';
 
   await foregroundApp();
@@ -14,7 +14,7 @@ test('replaces the screens of a demoted manager with the staff tabs', async () =
 });
 
 test('returns a removed member to the team picker', async () => {
-  const { server } = await renderApp({ route: 'TeamSettings' });
+  const { server } = await renderApp({ route: 'TeamSettings', parentRoute: 'TeamTab' });
   server.data.teams = [];
 
   await foregroundApp();

@@ -70,7 +70,7 @@ describe('while it runs', () => {
 
   test('Cancel stops the search and returns to the roster', async () => {
     holdNextRun();
-    const { user } = await renderAutoFill();
+    const { user } = await renderAutoFill({ parentRoute: 'RosterTab' });
 
     await user.press(await findButton('Cancel'));
 
@@ -210,7 +210,7 @@ describe('the options', () => {
 
 describe('Keep', () => {
   test('saves the shifts and returns to the roster', async () => {
-    const { user, server } = await renderAutoFill();
+    const { user, server } = await renderAutoFill({ parentRoute: 'RosterTab' });
 
     await user.press(await findButton('Keep 5 shifts'));
     await settleApp();
@@ -220,7 +220,7 @@ describe('Keep', () => {
   });
 
   test('is taken back by one Undo', async () => {
-    const { user, server } = await renderAutoFill();
+    const { user, server } = await renderAutoFill({ parentRoute: 'RosterTab' });
     await user.press(await findButton('Keep 5 shifts'));
 
     await user.press(await findButton('Undo'));

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 
 import { buildRoster, MONDAY } from '../../../dev/testing/builders';
+import { pickTime } from '../../../dev/testing/pickTime';
 import { renderApp, settleApp } from '../../../dev/testing/renderApp';
 
 const CELL = { membershipId: 'B', date: MONDAY };
@@ -67,4 +68,21 @@ test('keeps the input and shows the other change when another manager saved firs
   expect(server.getRequests('updateAssignments')[0].body.changes[0].expectedDetails).toBeNull();
   expect(screen.getByText(/It is now Morning, 07:00 – 13:00/)).toBeOnTheScreen();
   expect(screen.getByLabelText('Start, 08:00')).toBeOnTheScreen();
+});
+
+// The picker takes three taps: the field, the hour, and Done or OK.
+test('a late start with the native picker takes the cell, Edit shift, the picker and Save', async () => {
+  const { user, server } = await renderApp({
+    route: 'RosterTab',
+    rosters: [buildRoster({ rows: { B: 'M' } })],
+  });
+
+  await user.press(screen.getByLabelText(/^Ben, Monday /));
+  await user.press(screen.getByLabelText('Edit shift'));
+  await settleApp();
+  await pickTime(user, 'Start', '10:00');
+  await user.press(screen.getByLabelText('Save'));
+  await settleApp();
+
+  expect(server.data.rosters[0].assignments[0].details).toEqual({ start: '10:00', end: '15:00' });
 });

@@ -140,11 +140,11 @@ describe('the Paste button', () => {
 });
 
 test('closes after adding one person', async () => {
-  const { user } = await renderWithNames('Hana');
+  const { user } = await renderWithNames('Hana', { parentRoute: 'StaffTab' });
 
   await pressInOrder(user, 'Add 1 person');
 
-  expect(getCurrentRoute().name).toBe('RosterTab');
+  expect(getCurrentRoute().name).toBe('StaffTab');
 });
 
 test('points out and skips a name that is in the team', async () => {

@@ -9,10 +9,8 @@ jest.mock('expo-localization', () => ({
   useLocales: () => [{ currencyCode: 'EUR', decimalSeparator: ',' }],
 }));
 
-const TEAM_TAB = { route: 'Main', params: { screen: 'TeamTab' } };
-
 test('a team without rates is offered no budget or currency', async () => {
-  await renderApp(TEAM_TAB);
+  await renderApp({ route: 'TeamTab' });
 
   expect(screen.getByText('Timesheet')).toBeOnTheScreen();
   expect(screen.queryByText(/budget|Currency/)).toBeNull();
@@ -31,7 +29,7 @@ test('the first rate gives the team the phone’s currency', async () => {
 
 test('a budget is saved in the team’s currency, not the phone’s', async () => {
   const { user, server } = await renderApp({
-    ...TEAM_TAB,
+    route: 'TeamTab',
     members: [AMARA, buildMember({ hourlyRate: 1200 })],
   });
   server.data.teams[0].currency = 'JPY';

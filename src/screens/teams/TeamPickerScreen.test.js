@@ -20,7 +20,7 @@ test('shows the role in each team', async () => {
 });
 
 test('switches to the tabs of the role in the chosen team', async () => {
-  const { user } = await renderApp({ teams, route: 'TeamPicker' });
+  const { user } = await renderApp({ teams, route: 'TeamPicker', parentRoute: 'TeamTab' });
 
   await user.press(screen.getByRole('button', { name: /Harbour Cafe/ }));
 

@@ -4,7 +4,7 @@ import { pressButton } from '../../../dev/testing/interactions';
 import { getCurrentRoute, renderApp, settleApp } from '../../../dev/testing/renderApp';
 
 async function renderRenamedTeam() {
-  const app = await renderApp({ route: 'TeamSettings' });
+  const app = await renderApp({ route: 'TeamSettings', parentRoute: 'TeamTab' });
   await app.user.paste(screen.getByLabelText('Team name'), 'Ward 4');
   return app;
 }
@@ -38,7 +38,7 @@ test('Back during a save offers no Discard, and leaves once it is saved', async 
   expect(screen.queryByText('Discard your changes?')).toBeNull();
   await deliverResponse();
   expect(screen.queryByText('Discard your changes?')).toBeNull();
-  expect(getCurrentRoute().name).toBe('RosterTab');
+  expect(getCurrentRoute().name).toBe('TeamTab');
 });
 
 test('Back during a save that then fails asks before discarding', async () => {
