@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { addCalendarDays, DAYS_PER_WEEK } from '../../utils/time/dates';
-import { DateField } from '../common';
-import { FormSwitchRow } from './FormSwitchRow';
+import { DateField, FormSwitchRow } from '../common';
 
 const DEFAULT_DAY_COUNT = 12 * DAYS_PER_WEEK;
 

@@ -11,11 +11,15 @@ import {
 } from '../../hooks/availability/availability';
 import { isWholeDay, WHOLE_DAY } from '../../utils/format/formatAvailability';
 import { formatWeekday } from '../../utils/format/formatDates';
-import { Button, TimeField, WeekdaysField } from '../common';
-import { FormSheet } from './FormSheet';
-import { FormSwitchRow } from './FormSwitchRow';
+import {
+  Button,
+  FormSheet,
+  FormSwitchRow,
+  SegmentedField,
+  TimeField,
+  WeekdaysField,
+} from '../common';
 import { RangeDateFields } from './RangeDateFields';
-import { SegmentedField } from './SegmentedField';
 
 const KINDS = ['unavailable', 'preferred'];
 const DEFAULT_TIMES = { from: '09:00', to: '17:00' };

@@ -7,13 +7,11 @@ import { useCreateLeave, useUpdateLeave } from '../../hooks/availability/leave';
 import { useLeaveApprovalToast } from '../../hooks/availability/useLeaveApprovalToast';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { pickFields } from '../../utils/recordChanges';
-import { Button, ButtonRow } from '../common';
+import { Button, ButtonRow, FormSheet, SegmentedField } from '../common';
 import { AffectedShiftsNote } from './AffectedShiftsNote';
-import { FormSheet } from '../availability/FormSheet';
 import { LeaveFields } from './LeaveFields';
 import { LeaveHoursFields } from './LeaveHoursFields';
 import { LeaveOverlapNote } from './LeaveOverlapNote';
-import { SegmentedField } from '../availability/SegmentedField';
 
 const FIELD_NAMES = ['type', 'startDate', 'endDate', 'status', 'hasCustomHours', 'hours'];
 const STATUSES = ['requested', 'approved', 'declined'];

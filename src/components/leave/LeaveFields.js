@@ -2,8 +2,7 @@ import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { formatLeaveLength } from '../../utils/format/formatAvailability';
-import { DateField } from '../common';
-import { SegmentedField } from '../availability/SegmentedField';
+import { DateField, SegmentedField } from '../common';
 import { LEAVE_TYPES } from '../../scheduling/hours/leaveHours';
 
 /** The `type`, `startDate` and `endDate` of `form`. */

@@ -5,8 +5,7 @@ import { useMembers } from '../../hooks/staff/members';
 import { getDefaultLeaveHours } from '../../scheduling/hours/leaveHours';
 import { formatHours } from '../../utils/format/formatHours';
 import { countRangeDays, HOURS_PER_DAY } from '../../utils/time/dates';
-import { FormSwitchRow } from '../availability/FormSwitchRow';
-import { DecimalField } from '../common';
+import { DecimalField, FormSwitchRow } from '../common';
 
 /** The `hasCustomHours` and `hours` of `form`. `entry` is the stored leave, if there is one. */
 export function LeaveHoursFields({ form: { control, setValue }, membershipId, entry }) {

@@ -6,9 +6,8 @@ import { useOwnShifts } from '../../hooks/myShifts/ownShifts';
 import { useTeamToday } from '../../hooks/time/useTeamToday';
 import { isDateInRange } from '../../utils/time/dates';
 import { showToast } from '../../services/toast';
-import { Button } from '../common';
+import { Button, FormSheet } from '../common';
 import { AffectedShiftsNote } from './AffectedShiftsNote';
-import { FormSheet } from '../availability/FormSheet';
 import { LeaveFields } from './LeaveFields';
 import { LeaveOverlapNote } from './LeaveOverlapNote';
 

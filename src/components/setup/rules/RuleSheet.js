@@ -2,8 +2,15 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
-import { FormSheet } from '../../availability/FormSheet';
-import { Button, ChoiceChip, ChoiceChipGroup, FieldMessage, ListRow, Stepper } from '../../common';
+import {
+  Button,
+  ChoiceChip,
+  ChoiceChipGroup,
+  FieldMessage,
+  FormSheet,
+  ListRow,
+  Stepper,
+} from '../../common';
 import { describeRule, formatRuleValue, RULE_SETTINGS } from './ruleSettings';
 
 /**

@@ -4,8 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { useUpdateSkillOrder } from '../../../hooks/setup/skills';
 import { isEqual } from '../../../utils/recordChanges';
-import { FormSheet } from '../../availability/FormSheet';
-import { Button, FieldMessage, IconButton, ListRow } from '../../common';
+import { Button, FieldMessage, FormSheet, IconButton, ListRow } from '../../common';
 import { formatSkillNames } from './formatSkills';
 
 export function SkillOrderSheet({ skills, onDismiss }) {

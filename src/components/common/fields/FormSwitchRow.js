@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 
-import { SIZES } from '../../constants/theme';
-import { SwitchRow } from '../common';
+import { SIZES } from '../../../constants/theme';
+import { SwitchRow } from '../controls/SwitchRow';
 
 /** A `SwitchRow` that lines up with the fields of a sheet. */
 export function FormSwitchRow(props) {

@@ -1,6 +1,7 @@
 import { useController } from 'react-hook-form';
 
-import { FieldMessage, SegmentedControl } from '../common';
+import { FieldMessage } from './FieldMessage';
+import { SegmentedControl } from '../controls/SegmentedControl';
 
 /** A `SegmentedControl` of a form. `getLabel` gives the text of each of `values`. */
 export function SegmentedField({ control, name, label, values, getLabel }) {

@@ -1,7 +1,8 @@
 import { useState } from 'react';
 
-import { hideToast } from '../../services/toast';
-import { Sheet, UnsavedChangesDialog } from '../common';
+import { hideToast } from '../../../services/toast';
+import { Sheet } from './Sheet';
+import { UnsavedChangesDialog } from './UnsavedChangesDialog';
 
 /** A `Sheet` that asks before it is dismissed while it `hasChanges`. */
 export function FormSheet({ hasChanges, onDismiss, ...sheetProps }) {
