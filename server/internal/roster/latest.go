@@ -14,14 +14,10 @@ import (
 	"evenrota/internal/team"
 )
 
-const (
-	// fromCurrentVersions selects the published rosters that end on or after $3, or else the last one.
-	fromCurrentVersions = fromLatestVersions + `
-		AND r.end_date >= LEAST($3, (SELECT max(end_date) FROM rosters WHERE team_id = $1 AND version > 0))
-		ORDER BY r.end_date`
-	selectCurrentMetadata     = `SELECT ` + publicationColumns + `, ` + presentColumns + fromCurrentVersions
-	selectCurrentPublications = `SELECT ` + publicationColumns + `, ` + snapshotColumns + fromCurrentVersions
-)
+// selectCurrentPublications selects the published rosters that end on or after $3, or else the last one.
+const selectCurrentPublications = `SELECT ` + publicationColumns + `, ` + presentColumns + fromLatestVersions + `
+	AND r.end_date >= LEAST($3, (SELECT max(end_date) FROM rosters WHERE team_id = $1 AND version > 0))
+	ORDER BY r.end_date`
 
 // LatestPublications is the result of a conditional read.
 type LatestPublications struct {
@@ -37,15 +33,13 @@ func (s *Service) ListLatestPublications(ctx context.Context, userID, teamID uui
 	if err != nil {
 		return LatestPublications{}, err
 	}
-	if ifNoneMatch != "" {
-		_, etag, err := queryCurrentVersions(ctx, s.pool, access, selectCurrentMetadata)
-		if err != nil || strings.Contains(ifNoneMatch, etag) {
-			return LatestPublications{ETag: etag}, err
-		}
-	}
-	rows, etag, err := queryCurrentVersions(ctx, s.pool, access, selectCurrentPublications)
+	rows, err := postgres.QueryAll[publicationRow](ctx, s.pool, selectCurrentPublications, teamID, access.MembershipID, access.Today().AddDays(-1))
 	if err != nil {
-		return LatestPublications{}, err
+		return LatestPublications{}, fmt.Errorf("list latest publications of team %s: %w", teamID, err)
+	}
+	etag, err := computeETag(access.MembershipID, rows)
+	if err != nil || strings.Contains(ifNoneMatch, etag) {
+		return LatestPublications{ETag: etag}, err
 	}
 	publications := make([]model.Publication, len(rows))
 	for index, row := range rows {
@@ -56,18 +50,8 @@ func (s *Service) ListLatestPublications(ctx context.Context, userID, teamID uui
 	return LatestPublications{ETag: etag, Publications: publications}, nil
 }
 
-// queryCurrentVersions returns the rows of sql with their ETag. A snapshot never changes, so the
-// other columns determine the response.
-func queryCurrentVersions(ctx context.Context, db postgres.Querier, access team.Access, sql string) ([]publicationRow, string, error) {
-	rows, err := postgres.QueryAll[publicationRow](ctx, db, sql, access.TeamID, access.MembershipID, access.Today().AddDays(-1))
-	if err != nil {
-		return nil, "", fmt.Errorf("list latest publications: %w", err)
-	}
-	inputs := []any{access.MembershipID}
-	for _, row := range rows {
-		inputs = append(inputs, row.ID, row.PublishedBy, row.AcknowledgedAt, row.AcknowledgedVersion, row.IsStaff, row.OwnLeave,
-			row.PresentMembersJSON, row.PresentSetupJSON)
-	}
-	inputsJSON, err := json.Marshal(inputs)
-	return rows, fmt.Sprintf(`"%x"`, sha256.Sum256(inputsJSON)), err
+// computeETag needs no snapshot, because a publication's id determines it.
+func computeETag(membershipID uuid.UUID, rows []publicationRow) (string, error) {
+	content, err := json.Marshal([]any{membershipID, rows})
+	return fmt.Sprintf(`"%x"`, sha256.Sum256(content)), err
 }

@@ -13,7 +13,8 @@ import (
 	"evenrota/internal/team"
 )
 
-// publicationColumns describes a publication p for the member whose id is $2.
+// publicationColumns describes a publication p for the member whose id is $2. Of the leave entries that start
+// on one date of the roster, own_leave keeps the longest, so it has at most one entry for each date.
 const publicationColumns = `p.id, p.roster_id, p.team_id, p.version, p.published_at, p.published_by,
 	(SELECT acknowledged_at FROM acknowledgments WHERE publication_id = p.id AND membership_id = $2) AS acknowledged_at,
 	(SELECT version FROM publications JOIN acknowledgments ON publication_id = id
@@ -73,7 +74,7 @@ func (s *Service) GetPublication(ctx context.Context, userID, publicationID uuid
 
 func loadPublication(ctx context.Context, db postgres.Querier, membershipID, rosterID uuid.UUID, version int) (model.Publication, error) {
 	row, err := postgres.QueryOne[publicationRow](ctx, db,
-		`SELECT `+publicationColumns+`, `+snapshotColumns+` FROM publications p WHERE p.roster_id = $1 AND p.version = $3`,
+		`SELECT `+publicationColumns+`, `+presentColumns+` FROM publications p WHERE p.roster_id = $1 AND p.version = $3`,
 		rosterID, membershipID, version)
 	if err != nil {
 		return model.Publication{}, postgres.MapNoRows(err, errPublicationNotFound)
@@ -81,9 +82,9 @@ func loadPublication(ctx context.Context, db postgres.Querier, membershipID, ros
 	return buildPublication(ctx, db, membershipID, row)
 }
 
-// buildPublication decodes row, and adds the changes that a member has yet to acknowledge.
+// buildPublication adds to row its snapshot, and the changes that a member has yet to acknowledge.
 func buildPublication(ctx context.Context, db postgres.Querier, membershipID uuid.UUID, row publicationRow) (model.Publication, error) {
-	snapshot, err := row.decodeSnapshot()
+	snapshot, err := row.loadSnapshot(ctx, db)
 	if err != nil {
 		return model.Publication{}, err
 	}

@@ -1,9 +1,6 @@
 package roster
 
 import (
-	"encoding/json"
-	"fmt"
-
 	"github.com/google/uuid"
 
 	"evenrota/internal/civil"
@@ -21,7 +18,7 @@ const presentMembersColumn = `(
 		FROM membership_links WHERE team_id = p.team_id GROUP BY membership_id
 	) links ON links.membership_id = m.id
 	WHERE m.team_id = p.team_id
-) AS present_members_json`
+) AS present_members`
 
 // presentMember is what can change about a member after a snapshot is stored.
 type presentMember struct {
@@ -35,11 +32,7 @@ type presentMember struct {
 
 // resolveMembers gives each person in a decoded snapshot one row, with their present id, name and skills. It drops
 // the empty row of a member who is hidden or has been deleted.
-func resolveMembers(snapshot *model.Snapshot, presentMembersJSON []byte) error {
-	var members []presentMember
-	if err := json.Unmarshal(presentMembersJSON, &members); err != nil {
-		return fmt.Errorf("decode present members: %w", err)
-	}
+func resolveMembers(snapshot *model.Snapshot, members []presentMember) {
 	isListed := map[uuid.UUID]bool{}
 	for _, member := range snapshot.Members {
 		isListed[member.ID] = true
@@ -53,7 +46,6 @@ func resolveMembers(snapshot *model.Snapshot, presentMembersJSON []byte) error {
 		}
 	}
 	snapshot.Members = listSnapshotRows(members, isListed, snapshot.Assignments)
-	return nil
 }
 
 // moveSnapshotAssignments gives the shifts of joinedID to survivingID. A cell holds one shift, so one on a

@@ -1,8 +1,6 @@
 package roster
 
 import (
-	"encoding/json"
-	"fmt"
 	"slices"
 
 	"github.com/google/uuid"
@@ -19,7 +17,7 @@ const presentSetupColumn = `json_build_object(
 		FROM special_dates d JOIN rosters period ON d.date BETWEEN period.start_date AND period.end_date
 		WHERE d.team_id = p.team_id AND period.id = p.roster_id
 	)
-) AS present_setup_json`
+) AS present_setup`
 
 // presentSetup is the part of a team's setup that applies to its snapshots without a publish.
 type presentSetup struct {
@@ -29,11 +27,7 @@ type presentSetup struct {
 
 // resolveSetup gives a decoded snapshot the team's present skills and special dates, and takes deleted
 // skills off its shift types.
-func resolveSetup(snapshot *model.Snapshot, presentSetupJSON []byte) error {
-	var setup presentSetup
-	if err := json.Unmarshal(presentSetupJSON, &setup); err != nil {
-		return fmt.Errorf("decode present setup: %w", err)
-	}
+func resolveSetup(snapshot *model.Snapshot, setup presentSetup) {
 	snapshot.Skills, snapshot.SpecialDates = setup.Skills, setup.SpecialDates
 	isDeleted := func(skillID uuid.UUID) bool {
 		return !slices.ContainsFunc(setup.Skills, func(skill model.Skill) bool { return skill.ID == skillID })
@@ -45,5 +39,4 @@ func resolveSetup(snapshot *model.Snapshot, presentSetupJSON []byte) error {
 		}
 		shiftType.SkillMinimums = slices.DeleteFunc(shiftType.SkillMinimums, func(minimum model.SkillMinimum) bool { return isDeleted(minimum.SkillID) })
 	}
-	return nil
 }
