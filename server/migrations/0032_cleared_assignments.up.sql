@@ -1,19 +1,18 @@
 -- The assignments that the end of a membership took out of a working copy. They return with the member
--- while the roster is still at roster_version.
+-- until that working copy is published.
 CREATE TABLE cleared_assignments (
-    membership_id  uuid NOT NULL REFERENCES memberships ON DELETE CASCADE,
-    roster_version integer NOT NULL,
-    -- The row of assignments.
-    assignment_row jsonb NOT NULL
+    membership_id uuid NOT NULL REFERENCES memberships ON DELETE CASCADE,
+    date          date NOT NULL,
+    roster_id     uuid NOT NULL REFERENCES rosters ON DELETE CASCADE,
+    shift_type_id uuid NOT NULL,
+    details       jsonb,
+    PRIMARY KEY (membership_id, date)
 );
-
-CREATE INDEX cleared_assignments_membership ON cleared_assignments (membership_id);
+CREATE INDEX cleared_assignments_roster ON cleared_assignments (roster_id);
 
 -- For memberships that have already ended, the latest versions are the only record.
-INSERT INTO cleared_assignments (membership_id, roster_version, assignment_row)
-SELECT m.id, r.version, jsonb_build_object(
-    'team_id', r.team_id, 'roster_id', r.id, 'membership_id', m.id, 'date', shift.date, 'shift_type_id', shift."shiftTypeId"
-)
+INSERT INTO cleared_assignments (membership_id, date, roster_id, shift_type_id)
+SELECT m.id, shift.date, r.id, shift."shiftTypeId"
 FROM rosters r
 JOIN publications p ON p.roster_id = r.id AND p.version = r.version
 CROSS JOIN json_to_recordset(p.snapshot -> 'assignments') AS shift ("membershipId" uuid, date date, "shiftTypeId" uuid)

@@ -10,10 +10,10 @@ UPDATE memberships SET
     fixed_days = ARRAY(SELECT jsonb_array_elements_text(terms -> -1 -> 'fixedDays')::integer);
 
 UPDATE membership_links SET
-    joined_row = joined_row || jsonb_build_object(
+    joined_row = (joined_row - ARRAY['terms', 'shift_limits', 'rules']) || jsonb_build_object(
         'weekly_hours_target', joined_row #> '{terms,-1,weeklyHoursTarget}', 'fixed_days', joined_row #> '{terms,-1,fixedDays}'
     ),
-    name_only_row = name_only_row || jsonb_build_object(
+    name_only_row = (name_only_row - ARRAY['terms', 'shift_limits', 'rules']) || jsonb_build_object(
         'weekly_hours_target', name_only_row #> '{terms,-1,weeklyHoursTarget}', 'fixed_days', name_only_row #> '{terms,-1,fixedDays}'
     );
 

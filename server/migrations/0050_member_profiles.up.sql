@@ -7,10 +7,14 @@ ALTER TABLE memberships
     ADD rules jsonb NOT NULL DEFAULT '{}',
     ADD start_date date,
     ADD end_date date,
-    -- The day on which the membership last became inactive. NULL while active, and if that day is unknown.
+    -- The day on which the membership last became inactive. NULL while active.
     ADD left_on date,
     ADD phone text CHECK (char_length(phone) BETWEEN 3 AND 40),
     ADD CONSTRAINT memberships_dates_ordered CHECK (start_date <= end_date);
+
+-- Version 1.0.0 did not record the day, but it cleared every shift that had not started by then.
+UPDATE memberships m SET left_on = GREATEST(joined_on, (SELECT max(date) FROM assignments WHERE membership_id = m.id))
+WHERE NOT active;
 
 CREATE FUNCTION pg_temp.build_terms(membership jsonb) RETURNS jsonb LANGUAGE sql AS $$
     SELECT jsonb_build_array(jsonb_build_object(

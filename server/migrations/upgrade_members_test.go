@@ -53,3 +53,11 @@ func TestMemberRemovedBeforeTheUpgradeIsRestoredWithTheirPublishedShifts(t *test
 
 	assert.Equal(t, expected, ward.Roster.GetDetail().Assignments)
 }
+
+func TestUpgradeGivesOnlyFormerMembersALastDay(t *testing.T) {
+	t.Parallel()
+
+	for name, member := range fetchMembersByName(apitest.NewUpgradedServer(t)) {
+		assert.Equal(t, member.Active, member.LeftOn == nil, name)
+	}
+}

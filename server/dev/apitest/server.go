@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"log/slog"
+	"net/http"
 	"net/http/httptest"
 	"testing"
 	"time"
@@ -122,6 +123,8 @@ func (s *Server) startListening() {
 	s.Application = application
 	s.httpServer.Config.Handler = application.Handler
 	s.httpServer.Start()
+	// With the default of zero, the client ignores its Expect header and sends the body at once.
+	s.httpServer.Client().Transport.(*http.Transport).ExpectContinueTimeout = time.Minute
 }
 
 func openPool(t testing.TB, config *pgxpool.Config) *pgxpool.Pool {

@@ -38,14 +38,10 @@ type UpgradedServer struct {
 // and starts a server whose clock reads the time of the capture.
 func NewUpgradedServer(t testing.TB) *UpgradedServer {
 	t.Helper()
-	database, err := localdb.CreateTemporary(t.Context())
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, localdb.Drop(context.Background(), database)) })
-	database.MaxConns = connectionsPerPool
-	restoreReleaseDatabase(t, database)
-	require.NoError(t, postgres.Migrate(database.ConnConfig))
+	pool := NewReleaseDatabase(t)
+	require.NoError(t, postgres.Migrate(pool.Config().ConnConfig))
 
-	server := &UpgradedServer{Server: startServer(t, openPool(t, database), func(dependencies *app.Dependencies) {
+	server := &UpgradedServer{Server: startServer(t, pool, func(dependencies *app.Dependencies) {
 		dependencies.JWTSecret = []byte(release1.JWTSecret)
 	})}
 	require.NoError(t, json.Unmarshal(release1.Manifest, server))
@@ -73,18 +69,31 @@ func (s *UpgradedServer) WardPath(segments ...any) string {
 	return JoinPath("teams", s.Teams["Ward"]) + JoinPath(segments...)
 }
 
-func restoreReleaseDatabase(t testing.TB, database *pgxpool.Config) {
+// NewReleaseDatabase returns a temporary database with the schema and data of release 1.0.0.
+func NewReleaseDatabase(t testing.TB) *pgxpool.Pool {
 	t.Helper()
-	db := stdlib.OpenDB(*database.ConnConfig)
-	driver, err := migratepgx.WithInstance(db, &migratepgx.Config{})
+	database, err := localdb.CreateTemporary(t.Context())
+	require.NoError(t, err)
+	t.Cleanup(func() { require.NoError(t, localdb.Drop(context.Background(), database)) })
+	database.MaxConns = connectionsPerPool
+	pool := openPool(t, database)
+	MigrateToRelease(t, pool)
+	_, err = pool.Exec(t.Context(), release1.DatabaseDump)
+	require.NoError(t, err)
+	// The dump changes the settings of its connection.
+	pool.Reset()
+	return pool
+}
+
+// MigrateToRelease migrates up or down to the schema of release 1.0.0.
+func MigrateToRelease(t testing.TB, pool *pgxpool.Pool) {
+	t.Helper()
+	driver, err := migratepgx.WithInstance(stdlib.OpenDB(*pool.Config().ConnConfig), &migratepgx.Config{})
 	require.NoError(t, err)
 	defer driver.Close()
 	source, err := iofs.New(migrations.Files, ".")
 	require.NoError(t, err)
 	migrator, err := migrate.NewWithInstance("iofs", source, "pgx5", driver)
 	require.NoError(t, err)
-
 	require.NoError(t, migrator.Migrate(release1.SchemaVersion))
-	_, err = db.ExecContext(t.Context(), release1.DatabaseDump)
-	require.NoError(t, err)
 }

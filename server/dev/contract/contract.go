@@ -4,6 +4,7 @@ package contract
 import (
 	"fmt"
 	"net/url"
+	"slices"
 	"strings"
 	"sync"
 
@@ -40,13 +41,16 @@ var IndexOperations = sync.OnceValue(func() map[string]Operation {
 	return operationsByID
 })
 
-// BuildPath fills the template's placeholders. It ignores parameters that the operation does not have.
+// BuildPath fills the template's placeholders, and omits each query parameter that has no value. It ignores
+// parameters that the operation does not have.
 func (o Operation) BuildPath(parameters Parameters) string {
-	path := o.PathTemplate
+	target := o.PathTemplate
 	for name, value := range parameters {
-		path = strings.ReplaceAll(path, "{"+name+"}", url.PathEscape(fmt.Sprint(value)))
+		target = strings.ReplaceAll(target, "{"+name+"}", url.PathEscape(fmt.Sprint(value)))
 	}
-	return path
+	path, query, _ := strings.Cut(target, "?")
+	pairs := slices.DeleteFunc(strings.Split(query, "&"), func(pair string) bool { return strings.HasSuffix(pair, "}") })
+	return strings.TrimSuffix(path+"?"+strings.Join(pairs, "&"), "?")
 }
 
 // ListParameterNames returns the names of the template's placeholders.

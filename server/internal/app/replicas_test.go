@@ -73,11 +73,11 @@ func TestAssignmentThatRacesALeaveApprovalIsNeverPublished(t *testing.T) {
 		})
 
 		approval.RequireStatus(http.StatusOK)
-		refusal := assignment
+		errorResponse := assignment
 		if assignment.Status == http.StatusOK {
-			refusal = ward.Roster.SendPublish(ward.Roster.GetDetail().Revision)
+			errorResponse = ward.Roster.SendPublish(ward.Roster.GetDetail().Revision)
 		}
-		refusal.RequireError(http.StatusConflict, model.ErrorCodeLeaveConflict)
+		errorResponse.RequireError(http.StatusConflict, model.ErrorCodeLeaveConflict)
 		ward.Roster.Clear(ward.Ada.MembershipID, date.String())
 	}
 }

@@ -9,10 +9,11 @@ import (
 	"strings"
 	"time"
 
+	"evenrota/internal/civil"
 	"evenrota/internal/model"
 )
 
-// Error is a refusal with a stable code. Package httpapi maps the code to an HTTP status.
+// Error has a stable code. Package httpapi maps the code to an HTTP status.
 type Error struct {
 	model.ErrorBody
 	// Cause is logged and never sent.
@@ -95,4 +96,15 @@ func NewRateLimited(retryAfter time.Duration) *Error {
 	err := New(model.ErrorCodeRateLimited, "too many requests: retry after %d seconds", seconds)
 	err.RetryAfterSeconds = &seconds
 	return err
+}
+
+// CheckDateRange returns a field error unless startDate to endDate, inclusive, is 1 to maximumDayCount days.
+func CheckDateRange(startDate, endDate civil.Date, maximumDayCount int) error {
+	if endDate.Before(startDate) {
+		return NewInvalidField("endDate", "not_before", "startDate")
+	}
+	if latestEndDate := startDate.AddDays(maximumDayCount - 1); endDate.After(latestEndDate) {
+		return NewInvalidField("endDate", "not_after", latestEndDate.String())
+	}
+	return nil
 }

@@ -25,7 +25,7 @@ const (
 	codeDeliveryTimeout = 30 * time.Second
 )
 
-var errInvalidCode = apperror.New(model.ErrorCodeInvalidCode, "code is wrong, used or expired")
+var errInvalidCode = apperror.New(model.ErrorCodeInvalidCode, "code is incorrect, used or expired")
 
 type signInCode struct {
 	ID                 int64
@@ -36,7 +36,7 @@ type signInCode struct {
 }
 
 // RequestCode e-mails a new code, which replaces the previous one. It behaves the same for known and
-// unknown addresses. If the e-mail cannot be sent, the request leaves no trace.
+// unknown addresses. If the e-mail cannot be sent, the request is deleted and counts against no limit.
 func (s *Service) RequestCode(ctx context.Context, email string) error {
 	email = strings.ToLower(email)
 	codeID, err := s.reserveCode(ctx, email)
@@ -53,14 +53,14 @@ func (s *Service) RequestCode(ctx context.Context, email string) error {
 	return nil
 }
 
-// VerifyCode uses up the address's live code and starts a session. The first sign-in creates the user.
-func (s *Service) VerifyCode(ctx context.Context, email, typedCode string) (model.Session, error) {
+// VerifyCode consumes the address's active code and starts a session. The first sign-in creates the user.
+func (s *Service) VerifyCode(ctx context.Context, email, enteredCode string) (model.Session, error) {
 	email = strings.ToLower(email)
-	code, err := s.countAttempt(ctx, email)
+	code, err := s.recordAttempt(ctx, email)
 	if err != nil {
 		return model.Session{}, err
 	}
-	digits := strings.Join(strings.Fields(typedCode), "")
+	digits := strings.Join(strings.Fields(enteredCode), "")
 	if bcrypt.CompareHashAndPassword(code.CodeHash, []byte(digits)) != nil {
 		return model.Session{}, errInvalidCode
 	}
@@ -115,9 +115,9 @@ func (s *Service) sendCode(ctx context.Context, email string, codeID int64) erro
 	return nil
 }
 
-// countAttempt returns the live code after counting the attempt as failed, so that concurrent
-// guesses cannot pass the limits. A successful comparison takes the count back.
-func (s *Service) countAttempt(ctx context.Context, email string) (signInCode, error) {
+// recordAttempt returns the active code after counting the attempt as failed, so that concurrent
+// attempts cannot exceed the limits. VerifyCode decrements the count after a successful comparison.
+func (s *Service) recordAttempt(ctx context.Context, email string) (signInCode, error) {
 	return postgres.RunTransaction(ctx, s.pool, func(tx pgx.Tx) (signInCode, error) {
 		codes, err := s.lockRecentCodes(ctx, tx, email)
 		if err != nil {

@@ -35,7 +35,7 @@ func receiveCode(server *apitest.Server) string {
 	return server.Mailer.GetLatestCode(address)
 }
 
-func setLiveCode(t *testing.T, server *apitest.Server, code string) {
+func setActiveCode(t *testing.T, server *apitest.Server, code string) {
 	t.Helper()
 	receiveCode(server)
 	codeHash, err := bcrypt.GenerateFromPassword([]byte(code), bcrypt.MinCost)
@@ -43,7 +43,7 @@ func setLiveCode(t *testing.T, server *apitest.Server, code string) {
 	server.Exec(`UPDATE sign_in_codes SET code_hash = $1`, codeHash)
 }
 
-func sendWrongCodes(server *apitest.Server, attemptCount int) {
+func sendIncorrectCodes(server *apitest.Server, attemptCount int) {
 	for range attemptCount {
 		verifyCode(server, wrongCode).RequireError(http.StatusUnauthorized, model.ErrorCodeInvalidCode)
 	}
@@ -90,7 +90,7 @@ func TestInvalidAddressIsRejected(t *testing.T) {
 func TestSpacesInAPastedCodeAreIgnored(t *testing.T) {
 	server := apitest.NewServer(t)
 	for _, pastedCode := range []string{" 004217", "004 217", "004\u00a0217\n"} {
-		setLiveCode(t, server, "004217")
+		setActiveCode(t, server, "004217")
 
 		verifyCode(server, pastedCode).RequireStatus(http.StatusOK)
 	}
@@ -98,7 +98,7 @@ func TestSpacesInAPastedCodeAreIgnored(t *testing.T) {
 
 func TestLeadingZerosArePartOfTheCode(t *testing.T) {
 	server := apitest.NewServer(t)
-	setLiveCode(t, server, "004217")
+	setActiveCode(t, server, "004217")
 
 	verifyCode(server, "4217").RequireError(http.StatusUnauthorized, model.ErrorCodeInvalidCode)
 }
@@ -138,14 +138,14 @@ func TestCodeExpiresAt10Minutes(t *testing.T) {
 
 func TestNewCodeReplacesThePreviousOne(t *testing.T) {
 	server := apitest.NewServer(t)
-	setLiveCode(t, server, "previous")
+	setActiveCode(t, server, "previous")
 	server.Clock.Advance(time.Minute)
 	receiveCode(server)
 
 	verifyCode(server, "previous").RequireError(http.StatusUnauthorized, model.ErrorCodeInvalidCode)
 }
 
-func TestFailedSendStartsNoWait(t *testing.T) {
+func TestFailedSendDoesNotDelayTheNextRequest(t *testing.T) {
 	server := apitest.NewServer(t)
 	server.Mailer.SetFailing(true)
 	requestCode(server, address).RequireError(http.StatusServiceUnavailable, model.ErrorCodeMailUnavailable)

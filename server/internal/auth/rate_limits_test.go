@@ -14,15 +14,15 @@ import (
 )
 
 func getRetryAfter(response *apitest.Response) time.Duration {
-	refusal := response.RequireError(http.StatusTooManyRequests, model.ErrorCodeRateLimited)
-	return time.Duration(*refusal.RetryAfterSeconds) * time.Second
+	errorBody := response.RequireError(http.StatusTooManyRequests, model.ErrorCodeRateLimited)
+	return time.Duration(*errorBody.RetryAfterSeconds) * time.Second
 }
 
 // failAttemptsAcrossCodes spends at most 4 attempts on each code, a minute apart, and returns the last code.
 func failAttemptsAcrossCodes(server *apitest.Server, attemptCount int) (code string) {
 	for ; attemptCount > 0; attemptCount -= 4 {
 		code = receiveCode(server)
-		sendWrongCodes(server, min(attemptCount, 4))
+		sendIncorrectCodes(server, min(attemptCount, 4))
 		server.Clock.Advance(time.Minute)
 	}
 	return code
@@ -31,7 +31,7 @@ func failAttemptsAcrossCodes(server *apitest.Server, attemptCount int) (code str
 func TestFifthAttemptOnACodeCanSucceed(t *testing.T) {
 	server := apitest.NewServer(t)
 	code := receiveCode(server)
-	sendWrongCodes(server, 4)
+	sendIncorrectCodes(server, 4)
 
 	verifyCode(server, code).RequireStatus(http.StatusOK)
 }
@@ -39,12 +39,12 @@ func TestFifthAttemptOnACodeCanSucceed(t *testing.T) {
 func TestSixthAttemptOnACodeIsRejected(t *testing.T) {
 	server := apitest.NewServer(t)
 	code := receiveCode(server)
-	sendWrongCodes(server, 5)
+	sendIncorrectCodes(server, 5)
 
 	verifyCode(server, code).RequireError(http.StatusUnauthorized, model.ErrorCodeInvalidCode)
 }
 
-func TestConcurrentGuessesGetOnlyFiveComparisons(t *testing.T) {
+func TestConcurrentAttemptsGetOnlyFiveComparisons(t *testing.T) {
 	server := apitest.NewServer(t)
 	receiveCode(server)
 

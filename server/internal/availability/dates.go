@@ -32,11 +32,8 @@ func (s *Service) ListDates(ctx context.Context, userID, teamID uuid.UUID, filte
 	if err != nil {
 		return nil, err
 	}
-	if filter.EndDate.Before(filter.StartDate) {
-		return nil, apperror.NewInvalidField("endDate", "not_before", "startDate")
-	}
-	if lastDate := filter.StartDate.AddDays(maximumListedDays - 1); filter.EndDate.After(lastDate) {
-		return nil, apperror.NewInvalidField("endDate", "not_after", lastDate.String())
+	if err := apperror.CheckDateRange(filter.StartDate, filter.EndDate, maximumListedDays); err != nil {
+		return nil, err
 	}
 	return postgres.QueryAll[model.DateAvailability](ctx, s.pool,
 		selectDates+` AND ($4::uuid IS NULL OR membership_id = $4) AND date BETWEEN $5 AND $6`+orderByLatestRow,
@@ -62,20 +59,6 @@ func (s *Service) UpdateDates(ctx context.Context, userID, teamID uuid.UUID, upd
 		}
 		return insertDates(ctx, tx, access, update.MembershipID, dates, *update.Value)
 	})
-}
-
-// RemoveShiftType takes a deleted shift type out of date availability. An entry for that type alone is
-// deleted, because an empty list would mean any shift.
-func RemoveShiftType(ctx context.Context, tx pgx.Tx, teamID, shiftTypeID uuid.UUID) error {
-	const whereListed = ` WHERE team_id = $1 AND $2 = ANY (shift_type_ids)`
-	_, err := tx.Exec(ctx, `
-		WITH deleted_entries AS (DELETE FROM date_availability`+whereListed+` AND cardinality(shift_type_ids) = 1)
-		UPDATE date_availability SET shift_type_ids = array_remove(shift_type_ids, $2)`+whereListed+` AND cardinality(shift_type_ids) > 1`,
-		teamID, shiftTypeID)
-	if err != nil {
-		return fmt.Errorf("remove shift type %s from date availability: %w", shiftTypeID, err)
-	}
-	return nil
 }
 
 func listUpdatedDates(update model.DateAvailabilityUpdate, today civil.Date) ([]civil.Date, error) {

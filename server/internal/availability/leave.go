@@ -2,6 +2,7 @@ package availability
 
 import (
 	"context"
+	"fmt"
 	"strconv"
 
 	"github.com/google/uuid"
@@ -90,14 +91,18 @@ func (s *Service) DeleteLeave(ctx context.Context, userID, teamID, leaveID uuid.
 		if !isEditable(leave, access) {
 			return apperror.New(model.ErrorCodeForbidden, "deleting leave with status %s requires the manager role", leave.Status)
 		}
-		if _, err := tx.Exec(ctx, `DELETE FROM leave_entries WHERE id = $1`, leaveID); err != nil {
-			return err
-		}
-		if err := storeCancellationMessage(ctx, tx, access, leave); err != nil {
-			return err
-		}
-		return markAnsweredRequestsRead(ctx, tx, access, leave)
+		return deleteLeave(ctx, tx, access, leave)
 	})
+}
+
+func deleteLeave(ctx context.Context, tx pgx.Tx, access team.Access, leave model.Leave) error {
+	if _, err := tx.Exec(ctx, `DELETE FROM leave_entries WHERE id = $1`, leave.ID); err != nil {
+		return fmt.Errorf("delete leave %s: %w", leave.ID, err)
+	}
+	if err := storeCancellationMessage(ctx, tx, access, leave); err != nil {
+		return err
+	}
+	return markAnsweredRequestsRead(ctx, tx, access, leave)
 }
 
 // leaveChange is a write to one entry. before is the zero value for a new entry.

@@ -3,10 +3,13 @@ package availability
 import (
 	"context"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
 
+	"evenrota/internal/civil"
+	"evenrota/internal/model"
 	"evenrota/internal/notification"
 	"evenrota/internal/postgres"
 	"evenrota/internal/team"
@@ -17,8 +20,6 @@ const selectRecordIDs = `SELECT id FROM availability_ranges WHERE membership_id 
 	UNION ALL SELECT id FROM date_availability WHERE membership_id = $1
 	UNION ALL SELECT id FROM leave_entries WHERE membership_id = $1`
 
-var recordTableNames = []string{"availability_ranges", "date_availability", "leave_entries"}
-
 // ListRecordIDs returns the ids of a member's availability and leave records.
 func ListRecordIDs(ctx context.Context, tx pgx.Tx, membershipID uuid.UUID) ([]uuid.UUID, error) {
 	return postgres.QueryColumn[uuid.UUID](ctx, tx, selectRecordIDs, membershipID)
@@ -26,7 +27,7 @@ func ListRecordIDs(ctx context.Context, tx pgx.Tx, membershipID uuid.UUID) ([]uu
 
 // MoveRecords gives availability and leave records to another member of the same team.
 func MoveRecords(ctx context.Context, tx pgx.Tx, recordIDs []uuid.UUID, toMembershipID uuid.UUID) error {
-	for _, tableName := range recordTableNames {
+	for _, tableName := range []string{"availability_ranges", "date_availability", "leave_entries"} {
 		_, err := tx.Exec(ctx,
 			`UPDATE `+tableName+` SET membership_id = $2 WHERE id = ANY ($1) AND team_id = (SELECT team_id FROM memberships WHERE id = $2)`,
 			recordIDs, toMembershipID)
@@ -37,13 +38,27 @@ func MoveRecords(ctx context.Context, tx pgx.Tx, recordIDs []uuid.UUID, toMember
 	return checkRangeLimit(ctx, tx, toMembershipID)
 }
 
-// DeleteRecords erases a user's availability and leave in every team, and the notifications about that
-// leave. It must run while the memberships still have their user_id.
-func DeleteRecords(ctx context.Context, tx pgx.Tx, userID uuid.UUID) error {
-	for _, tableName := range recordTableNames {
-		_, err := tx.Exec(ctx, `DELETE FROM `+tableName+` WHERE membership_id IN (SELECT id FROM memberships WHERE user_id = $1)`, userID)
+// DeleteRecords erases a user's availability and leave in every team, and the notifications about that leave.
+// Approved leave that has started stays, because past timesheets count it. It must run while the memberships
+// still have their user_id.
+func DeleteRecords(ctx context.Context, tx pgx.Tx, userID uuid.UUID, now time.Time) error {
+	teams, err := postgres.QueryAll[model.Team](ctx, tx,
+		`SELECT m.id AS membership_id, t.time_zone FROM memberships m JOIN teams t ON t.id = m.team_id WHERE m.user_id = $1`, userID)
+	if err != nil {
+		return fmt.Errorf("list teams of user %s: %w", userID, err)
+	}
+	for _, ownTeam := range teams {
+		location, err := civil.LoadLocation(ownTeam.TimeZone)
 		if err != nil {
-			return fmt.Errorf("delete %s: %w", tableName, err)
+			return fmt.Errorf("load time zone %q: %w", ownTeam.TimeZone, err)
+		}
+		_, err = tx.Exec(ctx, `
+			WITH deleted_ranges AS (DELETE FROM availability_ranges WHERE membership_id = $1),
+			deleted_dates AS (DELETE FROM date_availability WHERE membership_id = $1)
+			DELETE FROM leave_entries WHERE membership_id = $1 AND (status <> 'approved' OR start_date > $2)`,
+			ownTeam.MembershipID, civil.DateOf(now.In(location)))
+		if err != nil {
+			return fmt.Errorf("delete availability and leave of membership %s: %w", ownTeam.MembershipID, err)
 		}
 	}
 	return notification.DeleteAboutUser(ctx, tx, userID)

@@ -60,8 +60,5 @@ func RemoveSickLeave(ctx context.Context, tx pgx.Tx, access team.Access, leaveID
 	if err != nil {
 		return err
 	}
-	if _, err := tx.Exec(ctx, `DELETE FROM leave_entries WHERE id = $1`, leaveID); err != nil {
-		return err
-	}
-	return storeCancellationMessage(ctx, tx, access, leave)
+	return deleteLeave(ctx, tx, access, leave)
 }

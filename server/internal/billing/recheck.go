@@ -2,6 +2,7 @@ package billing
 
 import (
 	"context"
+	"errors"
 	"fmt"
 	"time"
 
@@ -21,13 +22,16 @@ type dueSubscription struct {
 // does not stop the others. Replicas can run this at the same time.
 func (s *Service) RecheckSubscriptions(ctx context.Context) error {
 	startedAt := s.clock.Now()
-	claimSubscription := func() (dueSubscription, error) { return s.claimDueSubscription(ctx, startedAt) }
-	return postgres.DrainQueue(claimSubscription, func(due dueSubscription) error {
-		if err := s.ApplyReceipt(ctx, model.Receipt{Store: model.StoreGooglePlay, Token: due.PurchaseToken}); err != nil {
-			return fmt.Errorf("recheck subscription of team %s: %w", due.TeamID, err)
+	var failures []error
+	for {
+		due, err := s.claimDueSubscription(ctx, startedAt)
+		if err != nil {
+			return errors.Join(append(failures, postgres.MapNoRows(err, nil))...)
 		}
-		return nil
-	})
+		if err := s.ApplyReceipt(ctx, model.Receipt{Store: model.StoreGooglePlay, Token: due.PurchaseToken}); err != nil {
+			failures = append(failures, fmt.Errorf("recheck subscription of team %s: %w", due.TeamID, err))
+		}
+	}
 }
 
 // claimDueSubscription picks a subscription once a day, and on each hourly run within a day of its

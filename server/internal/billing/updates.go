@@ -10,6 +10,7 @@ import (
 
 	"evenrota/internal/model"
 	"evenrota/internal/postgres"
+	"evenrota/internal/team"
 )
 
 // storedSubscription is the recorded state of a subscription, or of the one that it replaces.
@@ -39,8 +40,8 @@ func (s *Service) ApplyReceipt(ctx context.Context, receipt model.Receipt) error
 	if err != nil {
 		return postgres.MapNoRows(err, nil)
 	}
-	err = s.teams.ExecLockedWithoutCaller(ctx, stored.TeamID, func(tx pgx.Tx, now time.Time) error {
-		return updatePlan(ctx, tx, stored.TeamID, subscription, now)
+	err = s.teams.ExecLockedWithoutCaller(ctx, stored.TeamID, func(tx pgx.Tx, access team.Access) error {
+		return updatePlan(ctx, tx, stored.TeamID, subscription, access.Now)
 	})
 	if err != nil {
 		return err

@@ -138,9 +138,9 @@ func TestIPAddressGets300SignInRequests(t *testing.T) {
 
 	response := client.Post("/auth/request", model.SignInCodeRequest{Email: "amara@example.com"})
 
-	refusal := response.RequireError(http.StatusTooManyRequests, model.ErrorCodeRateLimited)
-	assert.Equal(t, fmt.Sprint(*refusal.RetryAfterSeconds), response.Header.Get("Retry-After"))
-	assert.InDelta(t, 400, *refusal.RetryAfterSeconds, 200)
+	errorBody := response.RequireError(http.StatusTooManyRequests, model.ErrorCodeRateLimited)
+	assert.Equal(t, fmt.Sprint(*errorBody.RetryAfterSeconds), response.Header.Get("Retry-After"))
+	assert.InDelta(t, 400, *errorBody.RetryAfterSeconds, 200)
 }
 
 func TestClientCannotChooseItsIPAddress(t *testing.T) {

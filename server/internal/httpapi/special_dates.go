@@ -22,7 +22,7 @@ func (h *handlers) UpdateSpecialDate(c *gin.Context, teamID uuid.UUID, date civi
 	}
 	// The date is stored, so it has the range of a date in a body.
 	if err := validateBody(model.SpecialDate{Date: date}); err != nil {
-		respondNoContent(c, err)
+		respondWithError(c, err)
 		return
 	}
 	specialDate, err := h.Setup.UpdateSpecialDate(c.Request.Context(), getUserID(c), teamID, date, update)

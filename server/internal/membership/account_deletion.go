@@ -14,8 +14,8 @@ import (
 	"evenrota/internal/team"
 )
 
-// DeleteAccount leaves every team and erases the user with their sessions, phone numbers, leave and availability.
-// The memberships stay without an account, so rosters keep the name.
+// DeleteAccount leaves every team and erases the user with their sessions, phone numbers, availability and
+// untaken leave. The memberships stay without an account, so rosters and timesheets keep the name.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	_, err := s.transactions.Run(ctx, userID, func(tx pgx.Tx) error {
 		if err := team.LockUser(ctx, tx, userID); err != nil {
@@ -24,7 +24,7 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 		if err := s.leaveAllTeams(ctx, tx, userID); err != nil {
 			return err
 		}
-		if err := availability.DeleteRecords(ctx, tx, userID); err != nil {
+		if err := availability.DeleteRecords(ctx, tx, userID, s.clock.Now()); err != nil {
 			return err
 		}
 		if _, err := tx.Exec(ctx, `

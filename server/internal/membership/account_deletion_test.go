@@ -38,7 +38,19 @@ func TestAccountDeletionLeavesEveryTeamAndKeepsTheName(t *testing.T) {
 	}
 }
 
-func TestAccountDeletionErasesLeaveAndAvailabilityInAFormerTeam(t *testing.T) {
+func TestAccountDeletionKeepsOnlyApprovedLeaveThatHasStarted(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.RecordLeave(ward.Ada.MembershipID, "2027-01-31", "2027-01-31", model.LeaveStatusRequested)
+	expected := ward.RecordLeave(ward.Ada.MembershipID, monday, monday, model.LeaveStatusApproved)
+	ward.RecordLeave(ward.Ada.MembershipID, tuesday, tuesday, model.LeaveStatusApproved)
+	ward.SetTime("2027-02-01T09:00:00Z")
+
+	deleteAccount(ward.Ada)
+
+	assert.Equal(t, []model.Leave{expected}, listLeave(ward, ward.Manager))
+}
+
+func TestAccountDeletionErasesFutureLeaveAndAvailabilityInAFormerTeam(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.RecordLeave(ward.Ada.MembershipID, monday, monday, model.LeaveStatusApproved)
 	addAvailability(ward, ward.Ada)

@@ -5,7 +5,6 @@ import (
 	"errors"
 	"fmt"
 	"slices"
-	"time"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -27,19 +26,14 @@ func (s *Service) EndExpired(ctx context.Context) error {
 		return fmt.Errorf("list teams with members at their end date: %w", err)
 	}
 	for _, teamID := range teamIDs {
-		err = errors.Join(err, s.teams.ExecLockedWithoutCaller(ctx, teamID, func(tx pgx.Tx, now time.Time) error {
-			return endExpiredMemberships(ctx, tx, teamID, now)
+		err = errors.Join(err, s.teams.ExecLockedWithoutCaller(ctx, teamID, func(tx pgx.Tx, access team.Access) error {
+			return endExpiredMemberships(ctx, tx, access)
 		}))
 	}
 	return err
 }
 
-func endExpiredMemberships(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, now time.Time) error {
-	access, err := postgres.QueryOne[team.Access](ctx, tx, `SELECT id AS team_id, name AS team_name, time_zone FROM teams WHERE id = $1`, teamID)
-	if err != nil {
-		return fmt.Errorf("read team %s: %w", teamID, err)
-	}
-	access.Now = now
+func endExpiredMemberships(ctx context.Context, tx pgx.Tx, access team.Access) error {
 	members, err := team.ListMembers(ctx, tx, access)
 	if err != nil {
 		return err
@@ -59,14 +53,25 @@ func endExpiredMemberships(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, now
 			continue
 		}
 		members[index].Active = false
-		if err := recordDeparture(ctx, tx, access, member.ID, member.DisplayName); err != nil {
-			return err
-		}
-		if err := notifyMember(ctx, tx, access, member, buildEndDateMessage(access)); err != nil {
+		if err := endExpiredMembership(ctx, tx, access, member); err != nil {
 			return err
 		}
 	}
 	return nil
+}
+
+// endExpiredMembership replaces the invite code if the member has joined with it, as a removal does.
+func endExpiredMembership(ctx context.Context, tx pgx.Tx, access team.Access, member model.Member) error {
+	if err := recordDeparture(ctx, tx, access, member.ID, member.DisplayName); err != nil || member.UserID == nil {
+		return err
+	}
+	if err := team.ReplaceInviteCode(ctx, tx, access.TeamID); err != nil {
+		return err
+	}
+	if err := notifyManagers(ctx, tx, access, buildInviteCodeMessage(member.DisplayName)); err != nil {
+		return err
+	}
+	return notifyFormerMember(ctx, tx, access, member, buildEndDateMessage(access))
 }
 
 func hasUnfinishedPublishedShift(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID) (bool, error) {

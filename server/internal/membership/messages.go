@@ -31,6 +31,14 @@ func buildDepartureMessage(displayName string, clearedShiftCount int) notificati
 	}
 }
 
+// buildInviteCodeMessage tells managers that a member's end date has replaced the invite code.
+func buildInviteCodeMessage(displayName string) notification.Message {
+	return notification.Message{
+		Kind: model.NotificationKindMemberLeft, Title: "The invite code has changed",
+		Body: displayName + "’s last day has passed, so the old code no longer works. The new one is in Staff.",
+	}
+}
+
 func buildRemovalMessage(access team.Access) notification.Message {
 	return notification.Message{
 		Kind: model.NotificationKindMemberRemoved, Title: "You were removed from " + access.TeamName,
@@ -82,4 +90,17 @@ func notifyMember(ctx context.Context, tx pgx.Tx, access team.Access, member mod
 	}
 	message.UserID, message.TeamID, message.SubjectID = *member.UserID, access.TeamID, &member.ID
 	return notification.Store(ctx, tx, access.Now, []notification.Message{message})
+}
+
+// notifyFormerMember is notifyMember with a warning for someone who pays for the team's Pro plan. member
+// has the role from before the membership ended.
+func notifyFormerMember(ctx context.Context, tx pgx.Tx, access team.Access, member model.Member, message notification.Message) error {
+	paysForPro, err := team.IsPayingForPro(ctx, tx, access, member)
+	if err != nil {
+		return err
+	}
+	if paysForPro {
+		message.Body += "\nIf you pay for its Pro plan, that renews until you cancel it in the App Store or Google Play."
+	}
+	return notifyMember(ctx, tx, access, member, message)
 }

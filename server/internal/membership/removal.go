@@ -29,7 +29,7 @@ func (s *Service) Remove(ctx context.Context, userID, teamID, membershipID uuid.
 		if err := team.ReplaceInviteCode(ctx, tx, teamID); err != nil || !member.Active {
 			return err
 		}
-		return notifyMember(ctx, tx, access, member, buildRemovalMessage(access))
+		return notifyFormerMember(ctx, tx, access, member, buildRemovalMessage(access))
 	})
 }
 

@@ -56,3 +56,15 @@ func TestMemberWhoLeftCanBeBarred(t *testing.T) {
 
 	sendJoin(ward.Ada.Client, ward.InviteCode).RequireError(http.StatusForbidden, model.ErrorCodeRemovedFromTeam)
 }
+
+func TestOnlyARemovedPurchaserIsToldThatProRenews(t *testing.T) {
+	ward := apitest.NewWard(t)
+	deputy := ward.AddManager("Deputy")
+	deputy.Post(ward.Path("receipts"), model.Receipt{Store: model.StoreAppStore, Token: "dev-receipt:1"}).RequireStatus(http.StatusOK)
+
+	ward.RemoveMember(deputy.MembershipID)
+	ward.RemoveMember(ward.Ada.MembershipID)
+
+	assert.Contains(t, getLatestPushBody(ward, deputy), "renews until you cancel")
+	assert.NotContains(t, getLatestPushBody(ward, ward.Ada), "renews")
+}

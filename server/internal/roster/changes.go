@@ -1,7 +1,6 @@
 package roster
 
 import (
-	"bytes"
 	"cmp"
 	"slices"
 
@@ -86,7 +85,7 @@ func compareShifts(before, after model.Snapshot) []model.ShiftChange {
 		}
 	}
 	slices.SortFunc(changes, func(a, b model.ShiftChange) int {
-		return cmp.Or(a.Date.Compare(b.Date), bytes.Compare(a.MembershipID[:], b.MembershipID[:]))
+		return cmp.Or(a.Date.Compare(b.Date), model.CompareIDs(a.MembershipID, b.MembershipID))
 	})
 	return changes
 }

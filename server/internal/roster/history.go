@@ -1,7 +1,6 @@
 package roster
 
 import (
-	"bytes"
 	"context"
 	"slices"
 
@@ -61,6 +60,6 @@ func countHolidayShifts(ctx context.Context, db postgres.Querier, teamID uuid.UU
 	for membershipID, count := range countsByMembershipID {
 		counts = append(counts, model.HolidayCount{MembershipID: membershipID, Count: count})
 	}
-	slices.SortFunc(counts, func(a, b model.HolidayCount) int { return bytes.Compare(a.MembershipID[:], b.MembershipID[:]) })
+	slices.SortFunc(counts, func(a, b model.HolidayCount) int { return model.CompareIDs(a.MembershipID, b.MembershipID) })
 	return counts, nil
 }

@@ -14,27 +14,18 @@ import (
 	"evenrota/internal/team"
 )
 
-// The fragments select the assignments a of the membership $1.
-const (
-	fromMemberAssignments = ` assignments a WHERE a.membership_id = $1`
-	// fromRestorableAssignments omits those of a roster that has been published or deleted since they were cleared.
-	fromRestorableAssignments = ` cleared_assignments c, jsonb_populate_record(NULL::assignments, c.assignment_row) a, rosters r
-		WHERE c.membership_id = $1 AND r.id = a.roster_id AND r.version = c.roster_version`
-)
+const clearedAssignmentColumns = `membership_id, date, roster_id, shift_type_id, details`
 
 // ClearUnstartedAssignments takes a member's assignments that start after access.Now out of every
 // working copy, keeps them for RestoreClearedAssignments, and returns their number.
 func ClearUnstartedAssignments(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID) (int, error) {
-	firstDate, err := findFirstUnstartedDate(ctx, tx, access, fromMemberAssignments, membershipID)
+	firstDate, err := findFirstUnstartedDate(ctx, tx, access, "assignments", membershipID)
 	if err != nil {
 		return 0, err
 	}
 	rosterIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
-		WITH deleted AS (DELETE FROM assignments WHERE membership_id = $1 AND date >= $2 RETURNING *),
-		saved AS (
-			INSERT INTO cleared_assignments (membership_id, roster_version, assignment_row)
-			SELECT $1, r.version, to_jsonb(deleted) FROM deleted JOIN rosters r ON r.id = deleted.roster_id
-		)
+		WITH deleted AS (DELETE FROM assignments WHERE membership_id = $1 AND date >= $2 RETURNING `+clearedAssignmentColumns+`),
+		saved AS (INSERT INTO cleared_assignments (`+clearedAssignmentColumns+`) SELECT * FROM deleted)
 		SELECT roster_id FROM deleted ORDER BY roster_id`, membershipID, firstDate)
 	if err != nil {
 		return 0, fmt.Errorf("clear assignments of membership %s: %w", membershipID, err)
@@ -45,18 +36,28 @@ func ClearUnstartedAssignments(ctx context.Context, tx pgx.Tx, access team.Acces
 // RestoreClearedAssignments puts back a returning member's unstarted assignments in each roster that has
 // not been published without them, and returns their number. The member still sees those that were published.
 func RestoreClearedAssignments(ctx context.Context, tx pgx.Tx, access team.Access, membershipID uuid.UUID) (int, error) {
-	firstDate, err := findFirstUnstartedDate(ctx, tx, access, fromRestorableAssignments, membershipID)
+	firstDate, err := findFirstUnstartedDate(ctx, tx, access, "cleared_assignments", membershipID)
 	if err != nil {
 		return 0, err
 	}
 	rosterIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
-		WITH deleted AS (DELETE FROM cleared_assignments WHERE membership_id = $1),
-		restored AS (INSERT INTO assignments SELECT a.* FROM`+fromRestorableAssignments+` AND a.date >= $2 RETURNING roster_id)
-		SELECT roster_id FROM restored ORDER BY roster_id`, membershipID, firstDate)
+		WITH deleted AS (DELETE FROM cleared_assignments WHERE membership_id = $1 RETURNING `+clearedAssignmentColumns+`),
+		restored AS (
+			INSERT INTO assignments (team_id, `+clearedAssignmentColumns+`) SELECT $3, * FROM deleted WHERE date >= $2 RETURNING roster_id
+		)
+		SELECT roster_id FROM restored ORDER BY roster_id`, membershipID, firstDate, access.TeamID)
 	if err != nil {
 		return 0, fmt.Errorf("restore assignments of membership %s: %w", membershipID, err)
 	}
 	return len(rosterIDs), recordEdits(ctx, tx, access, slices.Compact(rosterIDs))
+}
+
+// deleteClearedAssignments belongs to the publish of a working copy, which takes them from their members too.
+func deleteClearedAssignments(ctx context.Context, tx pgx.Tx, rosterID uuid.UUID) error {
+	if _, err := tx.Exec(ctx, `DELETE FROM cleared_assignments WHERE roster_id = $1`, rosterID); err != nil {
+		return fmt.Errorf("delete cleared assignments of roster %s: %w", rosterID, err)
+	}
+	return nil
 }
 
 // DeleteMemberAssignments deletes all of a member's assignments from every working copy.
@@ -70,15 +71,15 @@ func DeleteMemberAssignments(ctx context.Context, tx pgx.Tx, access team.Access,
 	return recordEdits(ctx, tx, access, rosterIDs)
 }
 
-// findFirstUnstartedDate returns tomorrow if today's assignment in fromAssignments has started, and else today.
-func findFirstUnstartedDate(ctx context.Context, tx pgx.Tx, access team.Access, fromAssignments string, membershipID uuid.UUID) (civil.Date, error) {
+// findFirstUnstartedDate returns tomorrow if the member's assignment for today in tableName has started, and else today.
+func findFirstUnstartedDate(ctx context.Context, tx pgx.Tx, access team.Access, tableName string, membershipID uuid.UUID) (civil.Date, error) {
 	today := access.Today()
 	type rosterAssignment struct {
 		model.Assignment
 		RosterID uuid.UUID
 	}
 	assignment, err := postgres.QueryOne[rosterAssignment](ctx, tx,
-		`SELECT a.roster_id, a.date, a.shift_type_id, a.details FROM`+fromAssignments+` AND a.date = $2`, membershipID, today)
+		`SELECT roster_id, date, shift_type_id, details FROM `+tableName+` WHERE membership_id = $1 AND date = $2`, membershipID, today)
 	if err != nil {
 		return today, postgres.MapNoRows(err, nil)
 	}

@@ -69,6 +69,9 @@ func (s *Service) publishRevision(ctx context.Context, tx pgx.Tx, access team.Ac
 	if roster.Version == 0 && len(result.workingCopy.Assignments) == 0 {
 		return 0, apperror.New(model.ErrorCodeEmptyRoster, "roster %s has no assignments for its first version", roster.ID)
 	}
+	if err := deleteClearedAssignments(ctx, tx, roster.ID); err != nil {
+		return 0, err
+	}
 	return roster.Version + 1, s.storeVersion(ctx, tx, access, roster, result)
 }
 
@@ -98,7 +101,7 @@ func (s *Service) storeVersion(ctx context.Context, tx pgx.Tx, access team.Acces
 }
 
 // consumeQuota counts one publish, or returns quota_exceeded. The team's lock makes the check and the
-// increment atomic, and a later refusal rolls the increment back.
+// increment atomic, and a later error rolls the increment back.
 func consumeQuota(ctx context.Context, tx pgx.Tx, access team.Access) error {
 	quota, err := team.GetQuota(ctx, tx, access)
 	if err != nil {

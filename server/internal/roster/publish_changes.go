@@ -1,12 +1,10 @@
 package roster
 
 import (
-	"bytes"
 	"cmp"
 	"context"
 	"fmt"
 	"slices"
-	"strings"
 
 	"github.com/google/uuid"
 	"github.com/jackc/pgx/v5"
@@ -58,7 +56,7 @@ func ApplyToSnapshot(snapshot model.Snapshot, changes []model.AssignmentChange) 
 		}
 	}
 	slices.SortFunc(assignments, func(a, b model.Assignment) int {
-		return cmp.Or(a.Date.Compare(b.Date), bytes.Compare(a.MembershipID[:], b.MembershipID[:]))
+		return cmp.Or(a.Date.Compare(b.Date), model.CompareIDs(a.MembershipID, b.MembershipID))
 	})
 	snapshot.Assignments = assignments
 	return snapshot
@@ -74,8 +72,5 @@ func addAssignedMembers(snapshot model.Snapshot, members []model.SnapshotMember)
 			snapshot.Members = append(snapshot.Members, member)
 		}
 	}
-	slices.SortStableFunc(snapshot.Members, func(a, b model.SnapshotMember) int {
-		return strings.Compare(strings.ToLower(a.DisplayName), strings.ToLower(b.DisplayName))
-	})
 	return snapshot
 }

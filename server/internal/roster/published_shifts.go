@@ -58,20 +58,14 @@ func (s *Service) ListPublishedShifts(
 }
 
 func checkShiftFilter(ctx context.Context, db postgres.Querier, access team.Access, filter model.ListPublishedShiftsParams) error {
-	latestEndDate := filter.StartDate.AddDays(maximumPublishedDayCount - 1)
-	switch {
-	case !access.IsManager() && model.GetOrDefault(filter.MembershipID, uuid.Nil) != access.MembershipID:
+	if !access.IsManager() && model.GetOrDefault(filter.MembershipID, uuid.Nil) != access.MembershipID {
 		return apperror.New(model.ErrorCodeForbidden, "membershipId must be the caller's own without the manager role")
-	case filter.EndDate.Before(filter.StartDate):
-		return apperror.NewInvalidField("endDate", "not_before", "startDate")
-	case filter.EndDate.After(latestEndDate):
-		return apperror.NewInvalidField("endDate", "not_after", latestEndDate.String())
-	case filter.MembershipID != nil:
-		_, err := team.GetMember(ctx, db, access, *filter.MembershipID)
-		return err
-	default:
-		return nil
 	}
+	err := apperror.CheckDateRange(filter.StartDate, filter.EndDate, maximumPublishedDayCount)
+	if err == nil && filter.MembershipID != nil {
+		_, err = team.GetMember(ctx, db, access, *filter.MembershipID)
+	}
+	return err
 }
 
 // shiftPageReader appends rosters to page, and counts the assignments that it has read.

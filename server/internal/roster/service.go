@@ -35,13 +35,12 @@ func NewService(pool *pgxpool.Pool, teams *team.Service, publishHook PublishHook
 // rosterRow is a row of the rosters table.
 type rosterRow struct {
 	model.RosterState
-	ID           uuid.UUID
-	TeamID       uuid.UUID
-	StartDate    civil.Date
-	EndDate      civil.Date
-	Weeks        int
-	Version      int
-	HasSetupEdit bool
+	ID        uuid.UUID
+	TeamID    uuid.UUID
+	StartDate civil.Date
+	EndDate   civil.Date
+	Weeks     int
+	Version   int
 }
 
 func (r rosterRow) includesDate(date civil.Date) bool {
@@ -50,7 +49,7 @@ func (r rosterRow) includesDate(date civil.Date) bool {
 
 func getRosterRow(ctx context.Context, db postgres.Querier, rosterID uuid.UUID) (rosterRow, error) {
 	roster, err := postgres.QueryOne[rosterRow](ctx, db, `
-		SELECT id, team_id, start_date, end_date, weeks, version, has_setup_edit, revision, status, change_count
+		SELECT id, team_id, start_date, end_date, weeks, version, revision, status, change_count
 		FROM rosters WHERE id = $1`, rosterID)
 	return roster, postgres.MapNoRows(err, errRosterNotFound)
 }

@@ -157,3 +157,16 @@ func TestCorrectionOfAnEndedRosterKeepsItsPublishedSetup(t *testing.T) {
 	}
 	assert.Equal(t, expected.TimeZone, actual.TimeZone)
 }
+
+func TestRetimedShiftThatIsPutBackStopsCountingAsAChangeWhenItStarts(t *testing.T) {
+	ward := apitest.NewWard(t)
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Night)
+	ward.Roster.Publish()
+	ward.Roster.Clear(ward.Ada.MembershipID, monday)
+	retimeNight(ward, "21:00", "07:00")
+	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Night)
+
+	ward.SetTime("2027-02-01T22:00:00Z")
+
+	assert.Equal(t, model.RosterStatusPublished, getState(ward).Status)
+}

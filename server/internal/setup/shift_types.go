@@ -10,7 +10,6 @@ import (
 	"github.com/jackc/pgx/v5"
 
 	"evenrota/internal/apperror"
-	"evenrota/internal/availability"
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
 	"evenrota/internal/patch"
@@ -101,9 +100,6 @@ func (s *Service) ArchiveShiftType(ctx context.Context, userID, teamID, shiftTyp
 			return fmt.Errorf("archive shift type %s: %w", shiftTypeID, err)
 		}
 		if err := removeShiftTypeReferences(ctx, tx, teamID, shiftTypeID); err != nil {
-			return err
-		}
-		if err := availability.RemoveShiftType(ctx, tx, teamID, shiftTypeID); err != nil {
 			return err
 		}
 		return shiftrequest.LapseUnneededClaims(ctx, tx, access)

@@ -1,7 +1,6 @@
 package setup
 
 import (
-	"bytes"
 	"context"
 	"fmt"
 	"slices"
@@ -30,7 +29,7 @@ func (s *Service) ListSpecialDates(ctx context.Context, userID, teamID uuid.UUID
 // UpdateSpecialDate changes the fields that are present, and makes an ordinary date special.
 func (s *Service) UpdateSpecialDate(ctx context.Context, userID, teamID uuid.UUID, date civil.Date, update model.SpecialDateUpdate) (model.SpecialDate, error) {
 	// In the stored order, so that a retry is recognised as already in place.
-	slices.SortFunc(update.RequiredCounts, func(a, b model.SpecialDateCount) int { return bytes.Compare(a.ShiftTypeID[:], b.ShiftTypeID[:]) })
+	slices.SortFunc(update.RequiredCounts, func(a, b model.SpecialDateCount) int { return model.CompareIDs(a.ShiftTypeID, b.ShiftTypeID) })
 	return team.RunLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, access team.Access) (model.SpecialDate, error) {
 		specialDate, err := getSpecialDate(ctx, tx, teamID, date)
 		if err != nil {

@@ -50,7 +50,7 @@ func (s *Service) ListLapsing(ctx context.Context, userID, rosterID uuid.UUID) (
 		return nil, err
 	}
 	requests, err := postgres.QueryAll[shiftRequest](ctx, s.pool,
-		selectPendingRequests+` AND r.roster_id = $3 ORDER BY r.starts_at, r.created_at LIMIT $4`, teamID, access.Now, rosterID, maxListedRequests)
+		selectPendingRequests+` AND r.roster_id = $3 ORDER BY r.starts_at, r.created_at LIMIT $4`, teamID, access.Now, rosterID, maximumListedRequests)
 	if err != nil || len(requests) == 0 {
 		return []model.ShiftRequest{}, err
 	}

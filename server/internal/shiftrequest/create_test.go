@@ -71,7 +71,7 @@ func TestRequestForAShiftThatIsNotPublishedIsRefused(t *testing.T) {
 		"colleague's shift":              buildCreation(model.ShiftRequestKindOffer, tuesday, ward.Morning),
 		"other shift type":               buildCreation(model.ShiftRequestKindOffer, monday, ward.Morning),
 		"date without a roster":          ward.buildClaim("2027-02-17"),
-		"claim without an open slot":     ward.buildClaim("2027-02-04"),
+		"claim without a gap":            ward.buildClaim("2027-02-04"),
 		"swap for a colleague's day off": ward.buildSwap(ward.Ben.MembershipID, wednesday),
 		"swap across rosters":            ward.buildSwap(ward.Ben.MembershipID, "2027-02-08"),
 	}

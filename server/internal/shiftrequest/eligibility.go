@@ -67,7 +67,7 @@ func listExcludedDates(ctx context.Context, db postgres.Querier, access team.Acc
 	dates, err := postgres.QueryColumn[civil.Date](ctx, db, `
 		SELECT start_date + day_index AS date FROM rosters, generate_series(0, end_date - start_date) AS day_index
 		WHERE team_id = $1 AND version > 0 AND end_date >= $2 AND start_date + day_index >= $2 ORDER BY date LIMIT $3`,
-		access.TeamID, access.Today(), maxExcludedDates)
+		access.TeamID, access.Today(), maximumExcludedDates)
 	if err != nil {
 		return nil, fmt.Errorf("list published dates of team %s: %w", access.TeamID, err)
 	}

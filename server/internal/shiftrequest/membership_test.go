@@ -55,3 +55,13 @@ func TestDeletingATeamDeletesItsRequests(t *testing.T) {
 
 	assert.Zero(t, ward.Server.CountRows("shift_requests"))
 }
+
+func TestRestoreAfterAnApprovalPutsBackTheShiftsThatAreStillPublished(t *testing.T) {
+	ward := newFixture(t)
+	ward.RemoveMember(ward.Ada.MembershipID)
+	ward.runAction(ward.Manager, "approve", ward.createClaim(ward.Cai))
+
+	ward.Manager.Post(ward.Path("members", ward.Ada.MembershipID, "restore"), nil).RequireStatus(http.StatusOK)
+
+	assert.Equal(t, ward.listPublishedAssignments(), ward.Roster.GetDetail().Assignments)
+}

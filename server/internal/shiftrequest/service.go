@@ -7,7 +7,6 @@ import (
 	"time"
 
 	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgxpool"
 
 	"evenrota/internal/apperror"
@@ -25,8 +24,8 @@ const closedRequestVisibility = 14 * 24 * time.Hour
 
 // The contract's maxItems.
 const (
-	maxListedRequests = 2000
-	maxExcludedDates  = 1000
+	maximumListedRequests = 2000
+	maximumExcludedDates  = 1000
 )
 
 // Service creates, lists and advances shift requests.
@@ -54,7 +53,7 @@ func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) (model.Shi
 		WHERE r.team_id = $1 AND (r.is_pending OR r.updated_at > $2)
 			AND ($3 OR $4 IN (r.requester_id, r.colleague_id) OR (r.kind = 'offer' AND r.status = 'open' AND r.starts_at > $5))
 		ORDER BY r.is_pending DESC, r.created_at DESC, r.id LIMIT $6`,
-		teamID, access.Now.Add(-closedRequestVisibility), access.IsManager(), access.MembershipID, access.Now, maxListedRequests)
+		teamID, access.Now.Add(-closedRequestVisibility), access.IsManager(), access.MembershipID, access.Now, maximumListedRequests)
 	if err != nil {
 		return model.ShiftRequestOverview{}, fmt.Errorf("list shift requests of team %s: %w", teamID, err)
 	}
@@ -74,34 +73,4 @@ func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID) (model.Shi
 		ShiftRequests: toModels(requests, access.Now), ShiftTypes: shiftTypes, SkillIDs: profile.SkillIDs,
 		ExcludedShiftTypeIDs: profile.listExcludedShiftTypes(shiftTypes), ExcludedDates: excludedDates,
 	}, err
-}
-
-// ListRequestIDs returns the ids of the requests that name a member as a party or a holder.
-func ListRequestIDs(ctx context.Context, tx pgx.Tx, membershipID uuid.UUID) ([]uuid.UUID, error) {
-	return postgres.QueryColumn[uuid.UUID](ctx, tx,
-		`SELECT id FROM shift_requests WHERE $1 IN (requester_id, colleague_id, holder_id, swap_holder_id)`, membershipID)
-}
-
-// MoveRequests gives a joiner's requests to the membership that they are linked to. A request between
-// the two would have one person on both sides, and is deleted. The requests in excludedIDs do not move.
-func MoveRequests(ctx context.Context, tx pgx.Tx, fromMembershipID, toMembershipID uuid.UUID, excludedIDs []uuid.UUID) error {
-	const whereSameTeam = ` WHERE team_id = (SELECT team_id FROM memberships WHERE id = $1)`
-	_, err := tx.Exec(ctx, `DELETE FROM shift_requests`+whereSameTeam+` AND $1 IN (requester_id, colleague_id) AND $2 IN (requester_id, colleague_id)`,
-		fromMembershipID, toMembershipID)
-	if err != nil {
-		return fmt.Errorf("delete shift requests between linked memberships: %w", err)
-	}
-	_, err = tx.Exec(ctx, `
-		UPDATE shift_requests
-		SET requester_id = CASE requester_id WHEN $1 THEN $2 ELSE requester_id END,
-			colleague_id = CASE colleague_id WHEN $1 THEN $2 ELSE colleague_id END,
-			holder_id = CASE holder_id WHEN $1 THEN $2 ELSE holder_id END,
-			swap_holder_id = CASE swap_holder_id WHEN $1 THEN $2 ELSE swap_holder_id END,
-			lapse_member_id = CASE lapse_member_id WHEN $1 THEN $2 ELSE lapse_member_id END`+
-		whereSameTeam+` AND $1 IN (requester_id, colleague_id, holder_id, swap_holder_id) AND id <> ALL ($3)`,
-		fromMembershipID, toMembershipID, excludedIDs)
-	if err != nil {
-		return fmt.Errorf("move shift requests: %w", err)
-	}
-	return nil
 }

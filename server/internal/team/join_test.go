@@ -115,14 +115,14 @@ func TestUserWaitsAnHourAfter10FailedAttempts(t *testing.T) {
 	failJoins(user, 10)
 
 	server.Clock.Advance(59 * time.Minute)
-	refusal := joinTeam(user, team.InviteCode).RequireError(http.StatusTooManyRequests, model.ErrorCodeRateLimited)
-	assert.Equal(t, new(60), refusal.RetryAfterSeconds)
+	errorBody := joinTeam(user, team.InviteCode).RequireError(http.StatusTooManyRequests, model.ErrorCodeRateLimited)
+	assert.Equal(t, new(60), errorBody.RetryAfterSeconds)
 
 	server.Clock.Advance(time.Minute)
 	joinTeam(user, team.InviteCode).RequireStatus(http.StatusOK)
 }
 
-func TestConcurrentGuessesCannotPassTheFailedJoinLimit(t *testing.T) {
+func TestConcurrentAttemptsCannotPassTheFailedJoinLimit(t *testing.T) {
 	user := apitest.NewServer(t).CreateUser("Ben")
 
 	actual := apitest.SendConcurrently(25, func(int) *apitest.Response { return joinTeam(user, unknownInviteCode) })

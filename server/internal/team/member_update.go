@@ -1,7 +1,6 @@
 package team
 
 import (
-	"bytes"
 	"context"
 	"fmt"
 	"slices"
@@ -85,14 +84,14 @@ func fillMissingLeaveHours(ctx context.Context, tx pgx.Tx, membershipID uuid.UUI
 	return nil
 }
 
-// checkShiftLimits requires each limit that member does not have already to name a shift type in use.
+// checkShiftLimits requires each of limits to name a shift type in use.
 func checkShiftLimits(ctx context.Context, tx pgx.Tx, member model.Member, limits []model.ShiftLimit) error {
 	shiftTypeIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `SELECT id FROM shift_types WHERE team_id = $1 AND NOT archived`, member.TeamID)
 	if err != nil {
 		return fmt.Errorf("list shift types of team %s: %w", member.TeamID, err)
 	}
 	for index, limit := range limits {
-		if !slices.Contains(shiftTypeIDs, limit.ShiftTypeID) && !slices.Contains(member.ShiftLimits, limit) {
+		if !slices.Contains(shiftTypeIDs, limit.ShiftTypeID) {
 			return apperror.NewInvalidField(fmt.Sprintf("shiftLimits[%d].shiftTypeId", index), "unknown_id", "")
 		}
 	}
@@ -102,7 +101,7 @@ func checkShiftLimits(ctx context.Context, tx pgx.Tx, member model.Member, limit
 // applyMemberUpdate returns member with the fields of update, and with the values that follow from them.
 func applyMemberUpdate(ctx context.Context, tx pgx.Tx, member model.Member, update model.MemberUpdate, today civil.Date) (model.Member, error) {
 	slices.Sort(update.FixedDays)
-	slices.SortFunc(update.SkillIDs, compareIDs)
+	slices.SortFunc(update.SkillIDs, model.CompareIDs)
 	sortShiftLimits(update.ShiftLimits)
 	updated, err := patch.Apply(member, update)
 	if err != nil {
@@ -158,8 +157,8 @@ func HasOrderedDates(member model.Member) bool {
 	return member.StartDate == nil || member.EndDate == nil || !member.EndDate.Before(*member.StartDate)
 }
 
-func compareIDs(first, second uuid.UUID) int { return bytes.Compare(first[:], second[:]) }
-
 func sortShiftLimits(limits []model.ShiftLimit) {
-	slices.SortFunc(limits, func(first, second model.ShiftLimit) int { return compareIDs(first.ShiftTypeID, second.ShiftTypeID) })
+	slices.SortFunc(limits, func(first, second model.ShiftLimit) int {
+		return model.CompareIDs(first.ShiftTypeID, second.ShiftTypeID)
+	})
 }

@@ -14,15 +14,12 @@ import (
 )
 
 const (
-	// teamColumns takes the current time as $2. A subscription with no recorded purchaser counts for every manager.
+	// teamColumns takes the user as $1 and the current time as $2.
 	teamColumns = `t.id, t.name, t.time_zone, t.pro_until, t.created_at, t.rules, m.id AS membership_id, m.role, m.works_shifts,
 		(SELECT count(*) FROM memberships WHERE team_id = t.id AND active) AS member_count,
 		m.role = 'manager' AND NOT EXISTS (
 			SELECT FROM memberships WHERE team_id = t.id AND active AND role = 'manager' AND id <> m.id
-		) AS only_manager,
-		EXISTS (
-			SELECT FROM subscriptions WHERE team_id = t.id AND expires_at > $2 AND COALESCE(purchaser_id = $1, m.role = 'manager')
-		) AS pays_for_pro`
+		) AS only_manager, ` + paysForProColumn
 	fromTeamsOfUser = ` FROM teams t JOIN memberships m ON m.team_id = t.id AND m.user_id = $1 AND m.active`
 )
 
@@ -43,7 +40,7 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID) ([]model.Team, err
 	return teams, nil
 }
 
-// Get returns a team. Only a manager receives its invite code and quota.
+// Get returns a team. Only a manager receives its invite code, quota, currency and budget.
 func (s *Service) Get(ctx context.Context, userID, teamID uuid.UUID) (model.TeamDetail, error) {
 	access, err := s.Authorize(ctx, userID, teamID, AnyMember)
 	if err != nil {
