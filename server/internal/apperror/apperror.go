@@ -9,6 +9,8 @@ import (
 	"strings"
 	"time"
 
+	"github.com/google/uuid"
+
 	"evenrota/internal/civil"
 	"evenrota/internal/model"
 )
@@ -46,13 +48,13 @@ func HasCode(err error, code model.ErrorCode) bool {
 }
 
 // NewNotFound reports a resource that does not exist or that the caller may not know about.
-func NewNotFound(resourceName string) *Error {
-	return New(model.ErrorCodeNotFound, "%s not found", resourceName)
+func NewNotFound(format string, arguments ...any) *Error {
+	return New(model.ErrorCodeNotFound, "%s not found", fmt.Sprintf(format, arguments...))
 }
 
-// NewIDConflict reports a client-generated id that belongs to someone else's resource.
-func NewIDConflict() *Error {
-	return New(model.ErrorCodeIDConflict, "id is already in use")
+// NewIDConflict reports that one of the client-generated ids belongs to someone else's resource.
+func NewIDConflict(ids ...uuid.UUID) *Error {
+	return New(model.ErrorCodeIDConflict, "an id in %v is already in use", ids)
 }
 
 // NewFieldError describes the rule that the field at a JSON path failed. parameter may be empty.

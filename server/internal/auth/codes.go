@@ -70,7 +70,7 @@ func (s *Service) VerifyCode(ctx context.Context, email, enteredCode string) (mo
 			UPDATE sign_in_codes SET used = true, failed_attempt_count = failed_attempt_count - 1
 			WHERE id = $1 AND NOT used`, code.ID)
 		if err != nil {
-			return model.Session{}, fmt.Errorf("mark code as used: %w", err)
+			return model.Session{}, fmt.Errorf("mark sign-in code with id %d as used: %w", code.ID, err)
 		}
 		if result.RowsAffected() == 0 {
 			return model.Session{}, errInvalidCode
@@ -110,7 +110,7 @@ func (s *Service) sendCode(ctx context.Context, email string, codeID int64) erro
 		return apperror.Wrap(err, model.ErrorCodeMailUnavailable, "the sign-in code could not be sent")
 	}
 	if _, err := s.pool.Exec(ctx, `UPDATE sign_in_codes SET code_hash = $2 WHERE id = $1`, codeID, codeHash); err != nil {
-		return fmt.Errorf("store code hash: %w", err)
+		return fmt.Errorf("store hash of sign-in code with id %d: %w", codeID, err)
 	}
 	return nil
 }

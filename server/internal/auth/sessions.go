@@ -62,7 +62,7 @@ func (s *Service) CreateSession(ctx context.Context, tx pgx.Tx, email string) (m
 	sessionID, err := postgres.QueryValue[uuid.UUID](ctx, tx,
 		`INSERT INTO sessions (user_id, expires_at) VALUES ($1, $2) RETURNING id`, user.ID, expiresAt)
 	if err != nil {
-		return model.Session{}, fmt.Errorf("create session: %w", err)
+		return model.Session{}, fmt.Errorf("create session of user %s: %w", user.ID, err)
 	}
 	token, err := jwt.NewWithClaims(signingMethod, jwt.RegisteredClaims{
 		ID:        sessionID.String(),

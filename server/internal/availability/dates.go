@@ -80,7 +80,7 @@ func checkExpectedValues(ctx context.Context, tx pgx.Tx, access team.Access, upd
 	entries, err := postgres.QueryAll[model.DateAvailability](ctx, tx, selectDates+` AND membership_id = $4 AND date = ANY ($5)`+orderByLatestRow,
 		access.TeamID, access.IsManager(), access.MembershipID, update.MembershipID, dates)
 	if err != nil {
-		return fmt.Errorf("list stored date availability: %w", err)
+		return fmt.Errorf("list stored date availability of membership %s: %w", update.MembershipID, err)
 	}
 	valuesByDate := map[civil.Date]*model.DateAvailabilityValue{}
 	for _, entry := range entries {
@@ -99,7 +99,7 @@ func insertDates(ctx context.Context, tx pgx.Tx, access team.Access, membershipI
 	shiftTypeCount, err := postgres.QueryValue[int](ctx, tx,
 		`SELECT count(*) FROM shift_types WHERE team_id = $1 AND id = ANY ($2) AND NOT archived`, access.TeamID, value.ShiftTypeIDs)
 	if err != nil {
-		return fmt.Errorf("count shift types: %w", err)
+		return fmt.Errorf("count shift types of team %s: %w", access.TeamID, err)
 	}
 	if shiftTypeCount != len(value.ShiftTypeIDs) {
 		return apperror.NewInvalidField("value.shiftTypeIds", "unknown_id", "")
@@ -108,7 +108,7 @@ func insertDates(ctx context.Context, tx pgx.Tx, access team.Access, membershipI
 		INSERT INTO date_availability (team_id, membership_id, date, kind, shift_type_ids)
 		SELECT $1, $2, unnest($3::date[]), $4, $5 RETURNING id`, access.TeamID, membershipID, dates, value.Kind, value.ShiftTypeIDs)
 	if err != nil {
-		return fmt.Errorf("insert date availability: %w", err)
+		return fmt.Errorf("insert date availability of membership %s: %w", membershipID, err)
 	}
 	if err := trackLinkedAccountRecords(ctx, tx, access, membershipID, recordIDs...); err != nil {
 		return err

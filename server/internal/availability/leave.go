@@ -187,7 +187,7 @@ func isEditable(leave model.Leave, access team.Access) bool {
 func getLeave(ctx context.Context, tx pgx.Tx, access team.Access, leaveID uuid.UUID) (model.Leave, error) {
 	leave, err := postgres.QueryOne[model.Leave](ctx, tx, selectLeave+` AND id = $4`,
 		access.TeamID, access.IsManager(), access.MembershipID, leaveID)
-	return leave, postgres.MapNoRows(err, apperror.NewNotFound("leave"))
+	return leave, postgres.MapNoRows(err, apperror.NewNotFound("leave %s", leaveID))
 }
 
 func validateLeave(change leaveChange) error {
@@ -224,5 +224,5 @@ func saveLeave(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, change leaveCha
 		RETURNING coalesce(hours, 0)`,
 		leave.ID, teamID, leave.MembershipID, leave.StartDate, leave.EndDate, leave.Type, leave.Status,
 		leave.HasCustomHours, leave.Hours, keepsHours)
-	return hours, postgres.MapNoRows(err, apperror.NewIDConflict())
+	return hours, postgres.MapNoRows(err, apperror.NewIDConflict(leave.ID))
 }

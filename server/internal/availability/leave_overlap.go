@@ -21,7 +21,7 @@ func checkLeaveOverlap(ctx context.Context, tx pgx.Tx, access team.Access, chang
 		selectLeave+` AND membership_id = $4 AND id <> $5 AND end_date >= $6 AND start_date <= $7 ORDER BY start_date, id`,
 		access.TeamID, access.IsManager(), access.MembershipID, leave.MembershipID, leave.ID, leave.StartDate, leave.EndDate)
 	if err != nil {
-		return fmt.Errorf("list overlapping leave: %w", err)
+		return fmt.Errorf("list overlapping leave of membership %s: %w", leave.MembershipID, err)
 	}
 	index := slices.IndexFunc(otherEntries, change.addsConflictWith)
 	if index < 0 {

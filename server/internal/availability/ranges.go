@@ -104,7 +104,7 @@ func buildRange(creation model.AvailabilityCreation) model.Availability {
 func getRange(ctx context.Context, tx pgx.Tx, access team.Access, rangeID uuid.UUID) (model.Availability, error) {
 	weeklyRange, err := postgres.QueryOne[model.Availability](ctx, tx, selectRanges+` AND id = $4`,
 		access.TeamID, access.IsManager(), access.MembershipID, rangeID)
-	return weeklyRange, postgres.MapNoRows(err, apperror.NewNotFound("availability range"))
+	return weeklyRange, postgres.MapNoRows(err, apperror.NewNotFound("availability range %s", rangeID))
 }
 
 // saveRange inserts or updates a range. It returns id_conflict if the id belongs to another member.
@@ -122,7 +122,7 @@ func saveRange(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, weeklyRange mod
 		RETURNING id`,
 		weeklyRange.ID, teamID, weeklyRange.MembershipID, weeklyRange.Weekday, weeklyRange.From, weeklyRange.To, weeklyRange.Kind,
 		weeklyRange.StartDate, weeklyRange.EndDate)
-	return postgres.MapNoRows(err, apperror.NewIDConflict())
+	return postgres.MapNoRows(err, apperror.NewIDConflict(weeklyRange.ID))
 }
 
 func checkRangeLimit(ctx context.Context, tx pgx.Tx, membershipID uuid.UUID) error {

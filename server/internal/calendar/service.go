@@ -87,7 +87,7 @@ func (s *Service) RenderFeed(ctx context.Context, token string) (string, error) 
 // RevokeFeed ends a member's feed address, so that it stays dead if they return to the team.
 func RevokeFeed(ctx context.Context, tx pgx.Tx, membershipID uuid.UUID) error {
 	if _, err := tx.Exec(ctx, `DELETE FROM calendar_feeds WHERE membership_id = $1`, membershipID); err != nil {
-		return fmt.Errorf("revoke calendar feed: %w", err)
+		return fmt.Errorf("revoke calendar feed of membership %s: %w", membershipID, err)
 	}
 	return nil
 }
@@ -96,7 +96,7 @@ func RevokeFeed(ctx context.Context, tx pgx.Tx, membershipID uuid.UUID) error {
 func MoveFeed(ctx context.Context, tx pgx.Tx, fromMembershipID, toMembershipID uuid.UUID) error {
 	_, err := tx.Exec(ctx, `UPDATE calendar_feeds SET membership_id = $2 WHERE membership_id = $1`, fromMembershipID, toMembershipID)
 	if err != nil {
-		return fmt.Errorf("move calendar feed: %w", err)
+		return fmt.Errorf("move calendar feed of membership %s: %w", fromMembershipID, err)
 	}
 	return nil
 }

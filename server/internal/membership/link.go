@@ -74,14 +74,14 @@ func linkAccount(ctx context.Context, tx pgx.Tx, access team.Access, nameOnlyID 
 	}
 	assignmentDates, err := roster.ListAssignedDates(ctx, tx, joiner.ID)
 	if err != nil {
-		return model.Member{}, fmt.Errorf("list the joiner's assignments: %w", err)
+		return model.Member{}, fmt.Errorf("list assignments of membership %s: %w", joiner.ID, err)
 	}
 	recordIDs, err := availability.ListRecordIDs(ctx, tx, joiner.ID)
 	if err != nil {
-		return model.Member{}, fmt.Errorf("list the joiner's availability and leave: %w", err)
+		return model.Member{}, fmt.Errorf("list availability and leave of membership %s: %w", joiner.ID, err)
 	}
 	if err := insertLink(ctx, tx, nameOnlyID, joiner.ID, assignmentDates, recordIDs); err != nil {
-		return model.Member{}, fmt.Errorf("insert link: %w", err)
+		return model.Member{}, fmt.Errorf("insert link to membership %s: %w", nameOnlyID, err)
 	}
 
 	move := roster.AccountMove{SourceID: joiner.ID, DestinationID: nameOnlyID, JoinedID: joiner.ID, AssignmentDates: assignmentDates}
@@ -124,7 +124,7 @@ func mergeMemberships(ctx context.Context, tx pgx.Tx, access team.Access, nameOn
 			joined_on = LEAST(m.joined_on, joiner.joined_on)
 		FROM joiner WHERE m.id = $1`, nameOnlyID, joiner.ID)
 	if err != nil {
-		return fmt.Errorf("merge memberships: %w", err)
+		return fmt.Errorf("merge memberships into %s: %w", nameOnlyID, err)
 	}
 	member, err := team.GetMember(ctx, tx, access, nameOnlyID)
 	if err != nil {

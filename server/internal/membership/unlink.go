@@ -59,7 +59,7 @@ func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershi
 			joined_skill_ids, name_only_skill_ids`,
 		member.UserID, access.TeamID)
 	if err != nil {
-		return fmt.Errorf("delete link: %w", err)
+		return fmt.Errorf("delete link of membership %s: %w", member.ID, err)
 	}
 	if err := splitMembership(ctx, tx, access, member, link); err != nil {
 		return err
@@ -78,11 +78,11 @@ func unlinkAccount(ctx context.Context, tx pgx.Tx, access team.Access, membershi
 func splitMembership(ctx context.Context, tx pgx.Tx, access team.Access, member model.Member, link linkRow) error {
 	joiner, err := decodeMemberBeforeLink(ctx, tx, link.JoinedRow, link.JoinedSkillIDs)
 	if err != nil {
-		return fmt.Errorf("decode joined_row: %w", err)
+		return fmt.Errorf("decode joined_row of membership %s: %w", member.ID, err)
 	}
 	nameOnlyMember, err := decodeMemberBeforeLink(ctx, tx, link.NameOnlyRow, link.NameOnlySkillIDs)
 	if err != nil {
-		return fmt.Errorf("decode name_only_row: %w", err)
+		return fmt.Errorf("decode name_only_row of membership %s: %w", member.ID, err)
 	}
 	joiner.DisplayName, joiner.Role = member.DisplayName, member.Role
 	member.DisplayName, member.Role = nameOnlyMember.DisplayName, model.RoleStaff
@@ -93,12 +93,12 @@ func splitMembership(ctx context.Context, tx pgx.Tx, access team.Access, member 
 	_, err = tx.Exec(ctx, `UPDATE memberships SET user_id = NULL, name_before_link = NULL, joined_on = $2 WHERE id = $1`,
 		member.ID, nameOnlyMember.JoinedOn)
 	if err != nil {
-		return fmt.Errorf("detach account: %w", err)
+		return fmt.Errorf("detach account from membership %s: %w", member.ID, err)
 	}
 	_, err = tx.Exec(ctx, `INSERT INTO memberships (id, team_id, user_id, display_name, joined_on) VALUES ($1, $2, $3, $4, $5)`,
 		joiner.ID, access.TeamID, member.UserID, joiner.DisplayName, joiner.JoinedOn)
 	if err != nil {
-		return postgres.MapConstraint(err, map[string]error{"memberships_pkey": apperror.NewIDConflict()})
+		return postgres.MapConstraint(err, map[string]error{"memberships_pkey": apperror.NewIDConflict(joiner.ID)})
 	}
 	return team.SaveMember(ctx, tx, access, joiner)
 }

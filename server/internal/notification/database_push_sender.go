@@ -27,7 +27,7 @@ func (s *DatabasePushSender) Register(ctx context.Context, sessionID uuid.UUID, 
 		SELECT $2, id FROM sessions WHERE id = $1 FOR KEY SHARE
 		ON CONFLICT (token) DO UPDATE SET session_id = excluded.session_id`, sessionID, token)
 	if err != nil {
-		return fmt.Errorf("store push token: %w", err)
+		return fmt.Errorf("store push token of session %s: %w", sessionID, err)
 	}
 	return nil
 }

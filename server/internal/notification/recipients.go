@@ -23,7 +23,7 @@ func ListRecipients(ctx context.Context, db postgres.Querier, teamID uuid.UUID) 
 		SELECT id AS membership_id, user_id, role = 'manager' AS is_manager, works_shifts
 		FROM memberships WHERE team_id = $1 AND active AND user_id IS NOT NULL`, teamID)
 	if err != nil {
-		return nil, fmt.Errorf("list recipients: %w", err)
+		return nil, fmt.Errorf("list recipients of team %s: %w", teamID, err)
 	}
 	return recipients, nil
 }

@@ -87,7 +87,7 @@ func DeleteAboutUser(ctx context.Context, db postgres.Querier, userID uuid.UUID)
 	_, err := db.Exec(ctx,
 		`DELETE FROM notifications WHERE subject_membership_id IN (SELECT id FROM memberships WHERE user_id = $1)`, userID)
 	if err != nil {
-		return fmt.Errorf("delete notifications about user: %w", err)
+		return fmt.Errorf("delete notifications about user %s: %w", userID, err)
 	}
 	return nil
 }
@@ -97,7 +97,7 @@ func MoveSubject(ctx context.Context, db postgres.Querier, fromMembershipID, toM
 	_, err := db.Exec(ctx, `UPDATE notifications SET subject_membership_id = $2 WHERE subject_membership_id = $1`,
 		fromMembershipID, toMembershipID)
 	if err != nil {
-		return fmt.Errorf("move notification subject: %w", err)
+		return fmt.Errorf("move notification subject from membership %s: %w", fromMembershipID, err)
 	}
 	return nil
 }

@@ -49,7 +49,7 @@ func (s *Service) Acknowledge(ctx context.Context, userID, publicationID uuid.UU
 			RETURNING publication_id, membership_id, acknowledged_at`,
 			access.TeamID, publicationID, access.MembershipID, access.Now)
 		if err != nil {
-			return fmt.Errorf("insert acknowledgment: %w", err)
+			return fmt.Errorf("insert acknowledgment of publication %s: %w", publicationID, err)
 		}
 		return notification.MarkRosterMessagesRead(ctx, tx, access.UserID, access.TeamID, status.RosterID, access.Now)
 	})
@@ -69,7 +69,7 @@ func (s *Service) GetAcknowledgmentReport(ctx context.Context, userID, publicati
 		FROM memberships m WHERE m.team_id = $1 AND m.active AND m.role = 'staff'
 		ORDER BY lower(m.display_name), m.id`, status.TeamID, publicationID)
 	if err != nil {
-		return model.AcknowledgmentReport{}, fmt.Errorf("list acknowledgments: %w", err)
+		return model.AcknowledgmentReport{}, fmt.Errorf("list acknowledgments of publication %s: %w", publicationID, err)
 	}
 	if err := addChangedShiftCounts(ctx, s.pool, status, members); err != nil {
 		return model.AcknowledgmentReport{}, err

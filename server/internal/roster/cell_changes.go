@@ -51,11 +51,11 @@ func loadGrid(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []model.
 	members, err := postgres.QueryAll[model.Member](ctx, tx,
 		`SELECT id, display_name, active FROM memberships WHERE team_id = $1`, roster.TeamID)
 	if err != nil {
-		return grid{}, fmt.Errorf("list members: %w", err)
+		return grid{}, fmt.Errorf("list members of team %s: %w", roster.TeamID, err)
 	}
 	shiftTypes, err := postgres.QueryAll[model.ShiftType](ctx, tx, `SELECT id, archived FROM shift_types WHERE team_id = $1`, roster.TeamID)
 	if err != nil {
-		return grid{}, fmt.Errorf("list shift types: %w", err)
+		return grid{}, fmt.Errorf("list shift types of team %s: %w", roster.TeamID, err)
 	}
 	isChangedDate := map[civil.Date]bool{}
 	for _, change := range changes {
@@ -64,7 +64,7 @@ func loadGrid(ctx context.Context, tx pgx.Tx, roster rosterRow, changes []model.
 	assignments, err := postgres.QueryAll[model.Assignment](ctx, tx,
 		selectAssignments+` WHERE roster_id = $1 AND date = ANY($2)`, roster.ID, slices.Collect(maps.Keys(isChangedDate)))
 	if err != nil {
-		return grid{}, fmt.Errorf("list assignments: %w", err)
+		return grid{}, fmt.Errorf("list assignments of roster %s: %w", roster.ID, err)
 	}
 	leave, err := loadApprovedLeave(ctx, tx, roster.TeamID, roster.StartDate, roster.EndDate)
 	if err != nil {

@@ -23,7 +23,7 @@ func prepareNoteChanges(ctx context.Context, tx pgx.Tx, _ team.Access, roster ro
 	}
 	notes, err := listDayNotes(ctx, tx, roster.ID)
 	if err != nil {
-		return editPart{}, fmt.Errorf("list day notes: %w", err)
+		return editPart{}, fmt.Errorf("list day notes of roster %s: %w", roster.ID, err)
 	}
 	textsByDate := make(map[civil.Date]string, len(notes))
 	for _, note := range notes {

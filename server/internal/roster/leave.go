@@ -27,7 +27,7 @@ func loadApprovedLeave(ctx context.Context, db postgres.Querier, teamID uuid.UUI
 		SELECT id, membership_id, start_date, end_date FROM leave_entries
 		WHERE team_id = $1 AND status = 'approved' AND end_date >= $2 AND start_date <= $3`, teamID, startDate, endDate)
 	if err != nil {
-		return nil, fmt.Errorf("list approved leave: %w", err)
+		return nil, fmt.Errorf("list approved leave of team %s: %w", teamID, err)
 	}
 	leave := approvedLeave{}
 	for _, entry := range entries {

@@ -26,7 +26,7 @@ func CheckLinkCollisions(ctx context.Context, tx pgx.Tx, access team.Access, nam
 	dates, err := postgres.QueryColumn[civil.Date](ctx, tx,
 		`SELECT date FROM assignments WHERE membership_id IN ($1, $2) GROUP BY date HAVING count(*) > 1`, nameOnlyID, joiner.ID)
 	if err != nil {
-		return fmt.Errorf("list colliding assignments: %w", err)
+		return fmt.Errorf("list colliding assignments of membership %s: %w", joiner.ID, err)
 	}
 	yesterday := access.Today().AddDays(-1)
 	versions, err := ListPublishedVersions(ctx, tx, access.TeamID, yesterday)
@@ -57,7 +57,7 @@ func DeleteAcknowledgmentsOfUnseenShifts(ctx context.Context, tx pgx.Tx, access 
 		WHERE a.membership_id = $2 AND p.id = a.publication_id AND $1 = ANY(p.assigned_membership_ids) AND r.end_date >= $3`,
 		nameOnlyID, joinedID, access.Today())
 	if err != nil {
-		return fmt.Errorf("delete the joiner's acknowledgments: %w", err)
+		return fmt.Errorf("delete acknowledgments of membership %s: %w", joinedID, err)
 	}
 	return nil
 }
@@ -77,11 +77,11 @@ type AccountMove struct {
 func MoveRecords(ctx context.Context, tx pgx.Tx, access team.Access, move AccountMove) error {
 	// Any acknowledgments of the destination were made by an account that has been deleted.
 	if _, err := tx.Exec(ctx, `DELETE FROM acknowledgments WHERE membership_id = $1`, move.DestinationID); err != nil {
-		return fmt.Errorf("delete acknowledgments: %w", err)
+		return fmt.Errorf("delete acknowledgments of membership %s: %w", move.DestinationID, err)
 	}
 	_, err := tx.Exec(ctx, `UPDATE acknowledgments SET membership_id = $2 WHERE membership_id = $1`, move.SourceID, move.DestinationID)
 	if err != nil {
-		return fmt.Errorf("move acknowledgments: %w", err)
+		return fmt.Errorf("move acknowledgments of membership %s: %w", move.SourceID, err)
 	}
 	// The link also changes how the snapshots with shifts of JoinedID read, and so their rosters' status.
 	rosterIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `
@@ -92,7 +92,7 @@ func MoveRecords(ctx context.Context, tx pgx.Tx, access team.Access, move Accoun
 		UNION SELECT r.id `+fromLatestVersions+` AND $5 = ANY(p.assigned_membership_ids)`,
 		access.TeamID, move.SourceID, move.DestinationID, move.AssignmentDates, move.JoinedID)
 	if err != nil {
-		return fmt.Errorf("move assignments: %w", err)
+		return fmt.Errorf("move assignments of membership %s: %w", move.SourceID, err)
 	}
 	return recordEdits(ctx, tx, access, rosterIDs)
 }

@@ -88,13 +88,13 @@ func (s *Service) storeVersion(ctx context.Context, tx pgx.Tx, access team.Acces
 	}
 	hookMessages, err := s.publishHook(ctx, tx, roster.ID, result.workingCopy, result.changes.ShiftChanges, access.Now)
 	if err != nil {
-		return fmt.Errorf("run publish hook: %w", err)
+		return fmt.Errorf("run publish hook for roster %s: %w", roster.ID, err)
 	}
 	members, err := postgres.QueryAll[model.Member](ctx, tx,
 		`SELECT id, team_id, user_id, role FROM memberships WHERE team_id = $1 AND active AND user_id <> $2`,
 		roster.TeamID, access.UserID)
 	if err != nil {
-		return fmt.Errorf("list members with an account: %w", err)
+		return fmt.Errorf("list members with an account in team %s: %w", roster.TeamID, err)
 	}
 	messages := append(buildPublishMessages(members, roster.ID, roster.Version+1, result, access.Today()), hookMessages...)
 	return notification.Store(ctx, tx, access.Now, mergeMessagesByUser(messages))

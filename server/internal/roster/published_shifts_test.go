@@ -114,3 +114,12 @@ func TestPageOfPublishedShiftsEndsAfterALargeRoster(t *testing.T) {
 	assert.Len(t, page.ShiftGroups, 28)
 	assert.Equal(t, new(apitest.ParseDate("2027-04-05")), page.NextStartDate)
 }
+
+func TestPublishedShiftsOfAnotherTeamsMemberAreNotFound(t *testing.T) {
+	ward := apitest.NewWard(t)
+	membershipID := ward.Server.CreateTeam().Manager.MembershipID
+
+	response := ward.Manager.Get(getShiftsPath(ward, monday, sunday) + "&membershipId=" + membershipID.String())
+
+	response.RequireError(http.StatusNotFound, model.ErrorCodeNotFound)
+}

@@ -58,7 +58,7 @@ func (s *Service) List(ctx context.Context, userID, teamID uuid.UUID, filter mod
 		AND r.end_date >= coalesce((SELECT max(end_date) FROM rosters WHERE team_id = $1 AND end_date < $2), '-infinity')
 		ORDER BY r.end_date`, teamID, filter.StartDate)
 	if err != nil {
-		return nil, fmt.Errorf("list rosters: %w", err)
+		return nil, fmt.Errorf("list rosters of team %s: %w", teamID, err)
 	}
 	rosters := make([]model.Roster, len(rows))
 	for index, row := range rows {
@@ -91,7 +91,7 @@ func (s *Service) Get(ctx context.Context, userID, rosterID uuid.UUID) (model.Ro
 		ORDER BY date, membership_id`,
 		roster.TeamID, roster.StartDate.AddDays(-boundaryDayCount), roster.EndDate.AddDays(boundaryDayCount))
 	if err != nil {
-		return model.RosterDetail{}, fmt.Errorf("list assignments: %w", err)
+		return model.RosterDetail{}, fmt.Errorf("list assignments of roster %s: %w", rosterID, err)
 	}
 	detail.Assignments, detail.BoundaryAssignments = []model.Assignment{}, []model.Assignment{}
 	for _, assignment := range assignments {
@@ -125,7 +125,7 @@ func (s *Service) Create(ctx context.Context, userID, teamID uuid.UUID, creation
 			return model.Roster{}, err
 		}
 		row, err := postgres.QueryOne[listedRoster](ctx, tx, selectRosters+` AND r.id = $2`, teamID, rosterID)
-		return row.Roster, postgres.MapNoRows(err, apperror.NewIDConflict())
+		return row.Roster, postgres.MapNoRows(err, apperror.NewIDConflict(rosterID))
 	})
 }
 

@@ -65,7 +65,7 @@ func compareWithPublished(ctx context.Context, db postgres.Querier, access team.
 func buildSnapshot(ctx context.Context, db postgres.Querier, roster rosterRow, timeZone string) (model.Snapshot, error) {
 	assignments, err := listAssignments(ctx, db, roster.ID)
 	if err != nil {
-		return model.Snapshot{}, fmt.Errorf("list assignments: %w", err)
+		return model.Snapshot{}, fmt.Errorf("list assignments of roster %s: %w", roster.ID, err)
 	}
 	members, err := postgres.QueryAll[model.SnapshotMember](ctx, db, `
 		SELECT id, display_name, (SELECT array_agg(skill_id ORDER BY skill_id) FROM member_skills WHERE membership_id = id) AS skill_ids
@@ -73,11 +73,11 @@ func buildSnapshot(ctx context.Context, db postgres.Querier, roster rosterRow, t
 		WHERE team_id = $1 AND (active OR id IN (SELECT membership_id FROM assignments WHERE roster_id = $2))
 		ORDER BY lower(display_name), id`, roster.TeamID, roster.ID)
 	if err != nil {
-		return model.Snapshot{}, fmt.Errorf("list members: %w", err)
+		return model.Snapshot{}, fmt.Errorf("list members of team %s: %w", roster.TeamID, err)
 	}
 	shiftTypes, err := shifttype.List(ctx, db, roster.TeamID)
 	if err != nil {
-		return model.Snapshot{}, fmt.Errorf("list shift types: %w", err)
+		return model.Snapshot{}, fmt.Errorf("list shift types of team %s: %w", roster.TeamID, err)
 	}
 	shiftTypes = slices.DeleteFunc(shiftTypes, func(shiftType model.ShiftType) bool {
 		return shiftType.Archived && !slices.ContainsFunc(assignments, func(assignment model.Assignment) bool {
@@ -86,7 +86,7 @@ func buildSnapshot(ctx context.Context, db postgres.Querier, roster rosterRow, t
 	})
 	dayNotes, err := listDayNotes(ctx, db, roster.ID)
 	if err != nil {
-		return model.Snapshot{}, fmt.Errorf("list day notes: %w", err)
+		return model.Snapshot{}, fmt.Errorf("list day notes of roster %s: %w", roster.ID, err)
 	}
 	return model.Snapshot{
 		StartDate: roster.StartDate, EndDate: roster.EndDate, Weeks: roster.Weeks, TimeZone: timeZone,

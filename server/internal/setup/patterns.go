@@ -70,7 +70,7 @@ func (s *Service) DeletePattern(ctx context.Context, userID, teamID, patternID u
 			`UPDATE memberships SET pattern_id = NULL, pattern_offset_days = 0 WHERE team_id = $1 AND pattern_id = $2`,
 			teamID, patternID)
 		if err != nil {
-			return fmt.Errorf("unassign pattern: %w", err)
+			return fmt.Errorf("unassign pattern %s: %w", patternID, err)
 		}
 		_, err = tx.Exec(ctx, `DELETE FROM patterns WHERE id = $1`, patternID)
 		return err
@@ -79,7 +79,7 @@ func (s *Service) DeletePattern(ctx context.Context, userID, teamID, patternID u
 
 func getPattern(ctx context.Context, tx pgx.Tx, teamID, patternID uuid.UUID) (model.Pattern, error) {
 	pattern, err := postgres.QueryOne[model.Pattern](ctx, tx, selectPatterns+` AND id = $2`, teamID, patternID)
-	return pattern, postgres.MapNoRows(err, apperror.NewNotFound("pattern"))
+	return pattern, postgres.MapNoRows(err, apperror.NewNotFound("pattern %s", patternID))
 }
 
 // savePattern checks the cycle, which no foreign key can cover, and inserts or updates the pattern.
@@ -87,7 +87,7 @@ func savePattern(ctx context.Context, tx pgx.Tx, pattern model.Pattern) error {
 	usableIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx,
 		`SELECT id FROM shift_types WHERE team_id = $1 AND NOT archived`, pattern.TeamID)
 	if err != nil {
-		return fmt.Errorf("list shift type ids: %w", err)
+		return fmt.Errorf("list shift type ids of team %s: %w", pattern.TeamID, err)
 	}
 	for dayIndex, shiftTypeID := range pattern.Cycle {
 		if shiftTypeID != nil && !slices.Contains(usableIDs, *shiftTypeID) {
@@ -98,5 +98,5 @@ func savePattern(ctx context.Context, tx pgx.Tx, pattern model.Pattern) error {
 		INSERT INTO patterns (id, team_id, name, cycle, anchor_date) VALUES ($1, $2, $3, $4, $5)
 		ON CONFLICT (team_id, id) DO UPDATE SET name = excluded.name, cycle = excluded.cycle, anchor_date = excluded.anchor_date`,
 		pattern.ID, pattern.TeamID, pattern.Name, pattern.Cycle, pattern.AnchorDate)
-	return postgres.MapConstraint(err, map[string]error{"patterns_pkey": apperror.NewIDConflict()})
+	return postgres.MapConstraint(err, map[string]error{"patterns_pkey": apperror.NewIDConflict(pattern.ID)})
 }

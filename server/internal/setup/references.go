@@ -19,7 +19,7 @@ import (
 func checkSkillReferences(ctx context.Context, tx pgx.Tx, shiftType model.ShiftType, pathPrefix string) error {
 	skillIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `SELECT id FROM skills WHERE team_id = $1`, shiftType.TeamID)
 	if err != nil {
-		return fmt.Errorf("list skill ids: %w", err)
+		return fmt.Errorf("list skill ids of team %s: %w", shiftType.TeamID, err)
 	}
 	if shiftType.RequiredSkillID != nil && !slices.Contains(skillIDs, *shiftType.RequiredSkillID) {
 		return apperror.NewInvalidField(pathPrefix+"requiredSkillId", "unknown_id", "")

@@ -110,7 +110,7 @@ func (s *Service) ArchiveShiftType(ctx context.Context, userID, teamID, shiftTyp
 func buildShiftTypes(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, creations []model.ShiftTypeCreation) ([]model.ShiftType, error) {
 	shiftTypes, err := shifttype.List(ctx, tx, teamID)
 	if err != nil {
-		return nil, fmt.Errorf("list shift types: %w", err)
+		return nil, fmt.Errorf("list shift types of team %s: %w", teamID, err)
 	}
 	newShiftTypes := make([]model.ShiftType, len(creations))
 	for index, creation := range creations {
@@ -127,7 +127,7 @@ func buildShiftTypes(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, creations
 func storeLabels(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) error {
 	shiftTypes, err := shifttype.List(ctx, tx, teamID)
 	if err != nil {
-		return fmt.Errorf("list shift types: %w", err)
+		return fmt.Errorf("list shift types of team %s: %w", teamID, err)
 	}
 	_, err = tx.Exec(ctx, `
 		UPDATE shift_types s SET label = derived.label FROM jsonb_to_recordset($1) AS derived (id uuid, label text)
@@ -188,7 +188,7 @@ func saveShiftType(ctx context.Context, tx pgx.Tx, access team.Access, shiftType
 		return err
 	}
 	if err := writeShiftType(ctx, tx, shiftType); err != nil {
-		return mapShiftTypeConstraint(err)
+		return err
 	}
 	if err := shiftrequest.LapseUnneededClaims(ctx, tx, access); err != nil {
 		return err
@@ -221,7 +221,10 @@ func writeShiftType(ctx context.Context, tx pgx.Tx, shiftType model.ShiftType) e
 		shiftType.ID, shiftType.TeamID, shiftType.Name, shiftType.Start, shiftType.End,
 		shiftType.Colour, shiftType.Unpopular, shiftType.Category, shiftType.RequiredCounts,
 		shiftType.Label, shiftType.BreakMinutes, shiftType.BreakStart, shiftType.RequiredSkillID, shiftType.SkillMinimums)
-	return err
+	return postgres.MapConstraint(err, map[string]error{
+		"shift_types_pkey":     apperror.NewIDConflict(shiftType.ID),
+		"shift_types_name_key": apperror.NewInvalidField("name", "unique", ""),
+	})
 }
 
 func checkShiftTypeLimits(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) error {
@@ -231,11 +234,4 @@ func checkShiftTypeLimits(ctx context.Context, tx pgx.Tx, teamID uuid.UUID) erro
 		return err
 	}
 	return team.CheckLimit(ctx, tx, model.ExceededLimitNameShiftTypes, maximumStoredShiftTypes, countShiftTypes, teamID)
-}
-
-func mapShiftTypeConstraint(err error) error {
-	return postgres.MapConstraint(err, map[string]error{
-		"shift_types_pkey":     apperror.NewIDConflict(),
-		"shift_types_name_key": apperror.NewInvalidField("name", "unique", ""),
-	})
 }

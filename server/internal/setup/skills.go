@@ -99,7 +99,7 @@ func (s *Service) DeleteSkill(ctx context.Context, userID, teamID, skillID uuid.
 
 func getSkill(ctx context.Context, tx pgx.Tx, teamID, skillID uuid.UUID) (model.Skill, error) {
 	skill, err := postgres.QueryOne[model.Skill](ctx, tx, `SELECT id, name FROM skills WHERE team_id = $1 AND id = $2`, teamID, skillID)
-	return skill, postgres.MapNoRows(err, apperror.NewNotFound("skill"))
+	return skill, postgres.MapNoRows(err, apperror.NewNotFound("skill %s", skillID))
 }
 
 func addSkillHolders(ctx context.Context, tx pgx.Tx, teamID, skillID uuid.UUID, membershipIDs []uuid.UUID) error {

@@ -21,7 +21,7 @@ func (s *Service) Create(ctx context.Context, userID, teamID uuid.UUID, creation
 		request := buildRequest(access, creation)
 		existing, err := lockRequest(ctx, tx, teamID, request.ID)
 		if err == nil && existing.Requester.ID != access.MembershipID {
-			return model.ShiftRequest{}, apperror.NewIDConflict()
+			return model.ShiftRequest{}, apperror.NewIDConflict(request.ID)
 		}
 		if !apperror.HasCode(err, model.ErrorCodeNotFound) {
 			return existing.toModel(access.Now), err

@@ -62,3 +62,17 @@ func TestRequestLapsesWhenItsShiftsBreakChanges(t *testing.T) {
 
 	assert.Equal(t, new(model.LapseReasonShiftRetimed), ward.getRequest(offer).LapseReason)
 }
+
+func TestSwapOfTwoShiftsOfOneTypeAndDateExchangesTheirDetailsInTheDraft(t *testing.T) {
+	ward := newFixture(t)
+	expected := apitest.NewAssignment(ward.Ben.MembershipID, monday, ward.Night)
+	expected.Details = &model.ShiftDetails{Start: new("23:00")}
+	ward.setMondayDetails(*expected.Details)
+	ward.Roster.Assign(ward.Ben.MembershipID, monday, ward.Night)
+	ward.Roster.Publish()
+	swap := ward.runAction(ward.Ben, "accept", ward.createRequest(ward.Ada, ward.buildSwap(ward.Ben.MembershipID, monday)))
+
+	ward.runAction(ward.Manager, "approve", swap)
+
+	assert.Contains(t, ward.Roster.GetDetail().Assignments, expected)
+}

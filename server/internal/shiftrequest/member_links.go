@@ -35,7 +35,7 @@ func MoveRequests(ctx context.Context, tx pgx.Tx, fromMembershipID, toMembership
 		whereSameTeam+` AND $1 IN (requester_id, colleague_id, holder_id, swap_holder_id) AND id <> ALL ($3)`,
 		fromMembershipID, toMembershipID, excludedIDs)
 	if err != nil {
-		return fmt.Errorf("move shift requests: %w", err)
+		return fmt.Errorf("move shift requests of membership %s: %w", fromMembershipID, err)
 	}
 	return nil
 }

@@ -44,7 +44,7 @@ func insertRequest(ctx context.Context, tx pgx.Tx, request shiftRequest) error {
 		request.ID, request.TeamID, request.RosterID, request.Kind, request.Status, request.Requester.ID, getMemberID(request.Colleague),
 		request.Date, request.Shift, request.SwapDate, request.SwapShift, request.StartsAt, request.CreatedAt, request.UpdatedAt,
 		getMemberID(request.Holder), getMemberID(request.SwapHolder), request.IsNobodyFree)
-	return postgres.MapConstraint(err, map[string]error{"shift_requests_pkey": apperror.NewIDConflict()})
+	return postgres.MapConstraint(err, map[string]error{"shift_requests_pkey": apperror.NewIDConflict(request.ID)})
 }
 
 func updateRequest(ctx context.Context, tx pgx.Tx, request shiftRequest) error {

@@ -3,6 +3,7 @@ package shiftrequest
 import (
 	"context"
 	"fmt"
+	"reflect"
 	"slices"
 	"time"
 
@@ -156,7 +157,10 @@ func (s schedule) hasOutcome(request shiftRequest) bool {
 	}
 	return !slices.ContainsFunc(request.listChanges(), func(change model.AssignmentChange) bool {
 		shift, _ := s.findShift(change.MembershipID, change.Date)
-		return shift.ShiftTypeID != model.GetOrDefault(change.ShiftTypeID, uuid.Nil)
+		// Only their details tell apart two shifts of one type and date.
+		needsDetails := reflect.DeepEqual(change.ShiftTypeID, change.ExpectedShiftTypeID)
+		return shift.ShiftTypeID != model.GetOrDefault(change.ShiftTypeID, uuid.Nil) ||
+			needsDetails && !reflect.DeepEqual(shift.Details, change.Details)
 	})
 }
 

@@ -33,5 +33,5 @@ func Get(ctx context.Context, db postgres.Querier, teamID, shiftTypeID uuid.UUID
 			return shiftType, nil
 		}
 	}
-	return model.ShiftType{}, apperror.NewNotFound("shift type")
+	return model.ShiftType{}, apperror.NewNotFound("shift type %s", shiftTypeID)
 }

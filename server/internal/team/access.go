@@ -59,7 +59,7 @@ func (s *Service) Authorize(ctx context.Context, userID, teamID uuid.UUID, permi
 // to a team takes this lock first, so the writes of one team are serialized.
 func (s *Service) LockAndAuthorize(ctx context.Context, tx pgx.Tx, userID, teamID uuid.UUID, permission Permission) (Access, error) {
 	if _, err := tx.Exec(ctx, `SELECT FROM teams WHERE id = $1 FOR NO KEY UPDATE`, teamID); err != nil {
-		return Access{}, fmt.Errorf("lock team: %w", err)
+		return Access{}, fmt.Errorf("lock team %s: %w", teamID, err)
 	}
 	// A second statement gets a new snapshot, which includes a role change by the lock's previous holder.
 	return s.readAccess(ctx, tx, userID, teamID, permission)
@@ -120,7 +120,7 @@ func (s *Service) readAccess(ctx context.Context, db postgres.Querier, userID, t
 func (s *Service) getLocalTime(timeZone string) (time.Time, error) {
 	location, err := civil.LoadLocation(timeZone)
 	if err != nil {
-		return time.Time{}, fmt.Errorf("load the team's time zone: %w", err)
+		return time.Time{}, fmt.Errorf("load time zone %q: %w", timeZone, err)
 	}
 	return s.clock.Now().In(location), nil
 }

@@ -76,7 +76,7 @@ func (s *Service) checkFailedJoinLimit(ctx context.Context, tx pgx.Tx, userID uu
 		`SELECT attempted_at FROM failed_joins WHERE user_id = $1 AND attempted_at > $2 ORDER BY attempted_at`,
 		userID, windowStart)
 	if err != nil {
-		return fmt.Errorf("list failed joins: %w", err)
+		return fmt.Errorf("list failed joins of user %s: %w", userID, err)
 	}
 	if len(attemptTimes) >= s.failedJoinsPerHour {
 		return apperror.NewRateLimited(attemptTimes[0].Sub(windowStart))
@@ -88,7 +88,7 @@ func (s *Service) addMembership(ctx context.Context, tx pgx.Tx, userID uuid.UUID
 	member, err := postgres.QueryOne[model.Member](ctx, tx,
 		`SELECT status, end_date FROM memberships WHERE user_id = $1 AND team_id = $2`, userID, team.ID)
 	if err != nil && !errors.Is(err, pgx.ErrNoRows) {
-		return fmt.Errorf("read membership status: %w", err)
+		return fmt.Errorf("read membership status of user %s: %w", userID, err)
 	}
 	if member.Status == model.MemberStatusActive {
 		return nil
@@ -122,7 +122,7 @@ func (s *Service) activateMembership(ctx context.Context, tx pgx.Tx, userID, tea
 		ON CONFLICT (user_id, team_id) DO UPDATE SET status = 'active', left_on = NULL, role = excluded.role`,
 		userID, teamID, role, civil.DateOf(now), unnamedMemberName)
 	if err != nil {
-		return fmt.Errorf("activate membership: %w", err)
+		return fmt.Errorf("activate membership of user %s: %w", userID, err)
 	}
 	if err := CheckTeamLimit(ctx, tx, userID); err != nil {
 		return err

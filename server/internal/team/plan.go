@@ -38,7 +38,7 @@ func GetQuota(ctx context.Context, db postgres.Querier, access Access) (model.Qu
 	err := db.QueryRow(ctx, `SELECT COALESCE(sum(publish_count), 0) FROM publish_usage WHERE team_id = $1 AND month = $2`,
 		access.TeamID, quota.Month).Scan(&quota.UsedCount)
 	if err != nil {
-		return model.Quota{}, fmt.Errorf("read publish usage: %w", err)
+		return model.Quota{}, fmt.Errorf("read publish usage of team %s: %w", access.TeamID, err)
 	}
 	return quota, nil
 }

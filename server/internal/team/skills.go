@@ -44,7 +44,7 @@ func SaveSkill(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, skill model.Ski
 		ON CONFLICT (team_id, id) DO UPDATE SET name = excluded.name`, skill.ID, teamID, skill.Name)
 	if err != nil {
 		return postgres.MapConstraint(err, map[string]error{
-			"skills_pkey":     apperror.NewIDConflict(),
+			"skills_pkey":     apperror.NewIDConflict(skill.ID),
 			"skills_name_key": apperror.NewInvalidField("name", "unique", ""),
 		})
 	}

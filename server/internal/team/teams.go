@@ -28,7 +28,7 @@ func (s *Service) List(ctx context.Context, userID uuid.UUID) ([]model.Team, err
 	teams, err := postgres.QueryAll[model.Team](ctx, s.pool,
 		`SELECT `+teamColumns+fromTeamsOfUser+` ORDER BY lower(t.name), t.id`, userID, s.clock.Now())
 	if err != nil {
-		return nil, fmt.Errorf("list teams: %w", err)
+		return nil, fmt.Errorf("list teams of user %s: %w", userID, err)
 	}
 	for index, team := range teams {
 		now, err := s.getLocalTime(team.TimeZone)
@@ -87,7 +87,7 @@ func (s *Service) Create(ctx context.Context, userID uuid.UUID, creation model.T
 		_, err = tx.Exec(ctx, `INSERT INTO teams (id, name, time_zone, invite_code, created_at) VALUES ($1, $2, $3, $4, $5)`,
 			teamID, creation.Name, creation.TimeZone, inviteCode, s.clock.Now())
 		if err != nil {
-			return postgres.MapConstraint(err, map[string]error{"teams_pkey": apperror.NewIDConflict()})
+			return postgres.MapConstraint(err, map[string]error{"teams_pkey": apperror.NewIDConflict(teamID)})
 		}
 		return s.activateMembership(ctx, tx, userID, teamID, creation.TimeZone, model.RoleManager)
 	})
