@@ -54,7 +54,7 @@ func GetMember(ctx context.Context, db postgres.Querier, access Access, membersh
 		return model.Member{}, err
 	}
 	if len(members) == 0 {
-		return model.Member{}, apperror.NewNotFound("member")
+		return model.Member{}, apperror.NewNotFound("member %s", membershipID)
 	}
 	return members[0], nil
 }
@@ -121,7 +121,7 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, b
 			SELECT $1, $2, * FROM ROWS FROM (unnest($3::uuid[], $4::text[], $5::text[], $6::text[]), jsonb_array_elements($7))
 			ON CONFLICT (id) DO NOTHING`, teamID, access.Today(), ids, displayNames, contracts, phones, histories)
 		if err != nil {
-			return nil, fmt.Errorf("insert members: %w", err)
+			return nil, fmt.Errorf("insert members into team %s: %w", teamID, err)
 		}
 		if err := addSkillsByName(ctx, tx, teamID, ids, batch.Members); err != nil {
 			return nil, err
@@ -131,7 +131,7 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, b
 			return nil, err
 		}
 		if len(members) < len(ids) {
-			return nil, apperror.NewIDConflict()
+			return nil, apperror.NewIDConflict(ids...)
 		}
 		return members, CheckMemberLimit(ctx, tx, teamID)
 	})
@@ -164,5 +164,5 @@ func addSkillsByName(ctx context.Context, tx pgx.Tx, teamID uuid.UUID, membershi
 		SELECT $1, holder.id, s.id FROM unnest($2::uuid[], $3::text[]) holder (id, skill_name)
 		JOIN skills s ON s.team_id = $1 AND lower(s.name) = lower(holder.skill_name)
 		ON CONFLICT DO NOTHING`, teamID, holderIDs, names)
-	return postgres.MapConstraint(err, map[string]error{"member_skills_membership_fkey": apperror.NewIDConflict()})
+	return postgres.MapConstraint(err, map[string]error{"member_skills_membership_fkey": apperror.NewIDConflict(membershipIDs...)})
 }
