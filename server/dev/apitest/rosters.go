@@ -92,24 +92,22 @@ func (r *Roster) SendPublish(expectedRevision int) *Response {
 	return r.team.Manager.Post(r.Path("publish"), model.PublishRequest{ExpectedRevision: expectedRevision})
 }
 
-// MakePublishable gives an empty, unpublished roster one shift, the manager's on its last date. It returns the revision.
-func (r *Roster) MakePublishable() int {
+// AddManagerShift gives the manager a shift on the roster's last date, because an empty roster cannot be
+// published. It adds the shift type Morning to a team that has none, and returns the roster.
+func (r *Roster) AddManagerShift() *Roster {
 	r.team.server.t.Helper()
-	detail := r.GetDetail()
-	if detail.Version > 0 || len(detail.Assignments) > 0 {
-		return detail.Revision
-	}
 	shiftTypes := Decode[model.ShiftTypeList](r.team.Manager.Get(r.team.Path("shift-types")), http.StatusOK).ShiftTypes
 	if len(shiftTypes) == 0 {
 		shiftTypes = append(shiftTypes, r.team.AddShiftType(Morning))
 	}
-	return r.Assign(r.team.Manager.MembershipID, detail.EndDate.String(), shiftTypes[0].ID).Revision
+	r.Assign(r.team.Manager.MembershipID, r.GetDetail().EndDate.String(), shiftTypes[0].ID)
+	return r
 }
 
-// Publish publishes the current revision, after MakePublishable.
+// Publish publishes the current revision.
 func (r *Roster) Publish() model.PublishResult {
 	r.team.server.t.Helper()
-	return Decode[model.PublishResult](r.SendPublish(r.MakePublishable()), http.StatusOK)
+	return Decode[model.PublishResult](r.SendPublish(r.GetDetail().Revision), http.StatusOK)
 }
 
 func (r *Roster) setCell(change model.AssignmentChange) model.RosterState {

@@ -21,10 +21,10 @@ func DeleteAllRows(ctx context.Context, db postgres.Querier) error {
 	return err
 }
 
-// ListAllRows returns every row of every table as text, sorted, from one snapshot of the database.
+// ListAllRows returns every row of every table as its name and JSON, sorted, from one snapshot of the database.
 func ListAllRows(ctx context.Context, db postgres.Querier) ([]string, error) {
 	query, err := postgres.QueryValue[string](ctx, db,
-		`SELECT string_agg(format('SELECT %1$L || r::text FROM %1$I r', tablename), ' UNION ALL ')`+fromApplicationTables)
+		`SELECT string_agg(format('SELECT %1$L || to_jsonb(r)::text FROM %1$I r', tablename), ' UNION ALL ')`+fromApplicationTables)
 	if err != nil {
 		return nil, err
 	}

@@ -131,6 +131,7 @@ func TestValueAtABoundPassesItsRule(t *testing.T) {
 		for _, value := range listValuesNearBounds(field, 0) {
 			response := field.sendValue(value)
 
+			assert.Less(t, response.Status, http.StatusInternalServerError)
 			assert.NotContains(t, boundRules, getFailedRule(response, field.path))
 			assert.NotEqual(t, http.StatusRequestEntityTooLarge, response.Status, "raise the operation's x-max-body-bytes")
 		}
@@ -169,7 +170,7 @@ func TestNoBodyValueCausesAServerError(t *testing.T) {
 		"0000-01-01", "1970-01-01", "2199-12-31", "9999-12-31", uuid.Nil, uuid.Max,
 	}
 	runForEachBodyField(t, func(t *testing.T, field bodyField) {
-		for _, value := range slices.Concat(values, listValuesNearBounds(field, 0)) {
+		for _, value := range values {
 			assert.Less(t, field.sendValue(value).Status, http.StatusInternalServerError, "value %.80q", fmt.Sprint(value))
 		}
 	})

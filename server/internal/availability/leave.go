@@ -187,7 +187,7 @@ func isEditable(leave model.Leave, access team.Access) bool {
 func getLeave(ctx context.Context, tx pgx.Tx, access team.Access, leaveID uuid.UUID) (model.Leave, error) {
 	leave, err := postgres.QueryOne[model.Leave](ctx, tx, selectLeave+` AND id = $4`,
 		access.TeamID, access.IsManager(), access.MembershipID, leaveID)
-	return leave, postgres.MapNoRows(err, apperror.NewNotFound("leave %s", leaveID))
+	return leave, postgres.MapNoRows(err, apperror.NewNotFound("leave"))
 }
 
 func validateLeave(change leaveChange) error {

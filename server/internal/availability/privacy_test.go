@@ -41,7 +41,7 @@ func TestColleaguesSickLeaveChangesNoResponseToStaff(t *testing.T) {
 	assert.Equal(t, expected, readStaffRoutes(ward, ward.Ben, publicationID))
 }
 
-func TestStaffGetTheSameRefusalForAColleaguesLeaveAsForAnUnknownID(t *testing.T) {
+func TestStaffGetTheSameErrorForAColleaguesLeaveAsForAnUnknownID(t *testing.T) {
 	ward := apitest.NewWard(t)
 	leave := requestLeave(ward.Team, ward.Ada)
 

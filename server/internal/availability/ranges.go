@@ -104,7 +104,7 @@ func buildRange(creation model.AvailabilityCreation) model.Availability {
 func getRange(ctx context.Context, tx pgx.Tx, access team.Access, rangeID uuid.UUID) (model.Availability, error) {
 	weeklyRange, err := postgres.QueryOne[model.Availability](ctx, tx, selectRanges+` AND id = $4`,
 		access.TeamID, access.IsManager(), access.MembershipID, rangeID)
-	return weeklyRange, postgres.MapNoRows(err, apperror.NewNotFound("availability range %s", rangeID))
+	return weeklyRange, postgres.MapNoRows(err, apperror.NewNotFound("availability range"))
 }
 
 // saveRange inserts or updates a range. It returns id_conflict if the id belongs to another member.

@@ -94,8 +94,8 @@ func buildTransaction(expiresAt string) jwt.MapClaims {
 
 func buildActiveTransaction() jwt.MapClaims { return buildTransaction("2027-02-25T09:00:00Z") }
 
-func buildRenewal(expiresAt string) jwt.MapClaims {
-	transaction := buildTransaction(expiresAt)
+func buildRenewal() jwt.MapClaims {
+	transaction := buildTransaction(renewalExpiry)
 	transaction["transactionReason"] = "RENEWAL"
 	return transaction
 }
@@ -126,7 +126,7 @@ func TestRenewalTransactionExtendsPro(t *testing.T) {
 	team := server.CreateTeam()
 	submitReceipt(team, leaf.signTransaction(t, buildTransaction("2027-02-25T09:00:00Z"))).RequireStatus(http.StatusOK)
 
-	submitReceipt(team, leaf.signTransaction(t, buildRenewal("2027-03-25T09:00:00Z"))).RequireStatus(http.StatusOK)
+	submitReceipt(team, leaf.signTransaction(t, buildRenewal())).RequireStatus(http.StatusOK)
 
 	assert.Equal(t, "2027-03-25", getProUntil(team))
 }
@@ -135,7 +135,7 @@ func TestRenewalTransactionCannotCoverASecondTeam(t *testing.T) {
 	server, leaf := newAppStoreServer(t)
 	submitReceipt(server.CreateTeam(), leaf.signTransaction(t, buildTransaction("2027-02-25T09:00:00Z"))).RequireStatus(http.StatusOK)
 
-	response := submitReceipt(server.CreateTeam(), leaf.signTransaction(t, buildRenewal("2027-03-25T09:00:00Z")))
+	response := submitReceipt(server.CreateTeam(), leaf.signTransaction(t, buildRenewal()))
 
 	response.RequireError(http.StatusConflict, model.ErrorCodeReceiptInUse)
 }

@@ -64,7 +64,7 @@ func buildRefundReversal(transaction jwt.MapClaims) jwt.MapClaims {
 }
 
 func TestNotificationsGiveTheSamePlanWhenRepeatedOrLate(t *testing.T) {
-	purchase, renewal := buildActiveTransaction(), buildRenewal(renewalExpiry)
+	purchase, renewal := buildActiveTransaction(), buildRenewal()
 	for name, testCase := range map[string]struct {
 		transactions     []jwt.MapClaims
 		expectedProUntil string
@@ -129,7 +129,7 @@ func TestRenewalSubmittedAfterTheExpiryCannotCoverAnotherTeam(t *testing.T) {
 	f := newAppStoreFixture(t)
 	f.expireFirstPeriod()
 
-	response := submitReceipt(f.server.CreateTeam(), f.leaf.signTransaction(t, buildRenewal(renewalExpiry)))
+	response := submitReceipt(f.server.CreateTeam(), f.leaf.signTransaction(t, buildRenewal()))
 
 	response.RequireError(http.StatusConflict, model.ErrorCodeReceiptInUse)
 }
@@ -138,7 +138,7 @@ func TestRenewalFromTheAppExtendsTheTeamOfItsSubscription(t *testing.T) {
 	f := newAppStoreFixture(t)
 	f.expireFirstPeriod()
 
-	f.team.Manager.Post("/subscription-renewals", f.leaf.signTransaction(t, buildRenewal(renewalExpiry))).RequireStatus(http.StatusNoContent)
+	f.team.Manager.Post("/subscription-renewals", f.leaf.signTransaction(t, buildRenewal())).RequireStatus(http.StatusNoContent)
 
 	assert.Equal(t, "2027-03-25", getProUntil(f.team))
 }

@@ -8,17 +8,17 @@ import (
 	"github.com/stretchr/testify/require"
 )
 
-func acquirePermit(t *testing.T, limiter *Limiter[string], key string) (release func()) {
+func acquireWardPermit(t *testing.T, limiter *Limiter[string]) (release func()) {
 	t.Helper()
-	release, err := limiter.Acquire(t.Context(), key, 10*time.Second)
+	release, err := limiter.Acquire(t.Context(), "ward", 10*time.Second)
 	require.NoError(t, err)
 	return release
 }
 
 func TestAcquireTimesOutWhileEveryPermitIsHeld(t *testing.T) {
 	limiter := NewLimiter[string](2)
-	acquirePermit(t, limiter, "ward")
-	acquirePermit(t, limiter, "ward")
+	acquireWardPermit(t, limiter)
+	acquireWardPermit(t, limiter)
 
 	_, err := limiter.Acquire(t.Context(), "ward", time.Millisecond)
 
@@ -27,7 +27,7 @@ func TestAcquireTimesOutWhileEveryPermitIsHeld(t *testing.T) {
 
 func TestEachKeyHasItsOwnPermits(t *testing.T) {
 	limiter := NewLimiter[string](1)
-	acquirePermit(t, limiter, "ward")
+	acquireWardPermit(t, limiter)
 
 	_, err := limiter.Acquire(t.Context(), "cafe", 10*time.Second)
 
@@ -36,7 +36,7 @@ func TestEachKeyHasItsOwnPermits(t *testing.T) {
 
 func TestReleasedPermitGoesToAWaiter(t *testing.T) {
 	limiter := NewLimiter[string](1)
-	time.AfterFunc(time.Millisecond, acquirePermit(t, limiter, "ward"))
+	time.AfterFunc(time.Millisecond, acquireWardPermit(t, limiter))
 
 	_, err := limiter.Acquire(t.Context(), "ward", 10*time.Second)
 
@@ -45,7 +45,7 @@ func TestReleasedPermitGoesToAWaiter(t *testing.T) {
 
 func TestKeyThatIsNeitherHeldNorAwaitedIsDeleted(t *testing.T) {
 	limiter := NewLimiter[string](1)
-	release := acquirePermit(t, limiter, "ward")
+	release := acquireWardPermit(t, limiter)
 	_, err := limiter.Acquire(t.Context(), "ward", time.Millisecond)
 	require.ErrorIs(t, err, ErrTimeout)
 

@@ -76,7 +76,7 @@ func TestAccountDeletionErasesNotificationsAboutTheUsersLeave(t *testing.T) {
 func TestPublicationOutlivesItsPublishersAccount(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.AddManager("Deputy")
-	expected := ward.Roster.Publish().Publication
+	expected := ward.Roster.AddManagerShift().Publish().Publication
 
 	deleteAccount(ward.Manager)
 

@@ -129,7 +129,7 @@ func TestLinkSendsNoPushAboutDraftShifts(t *testing.T) {
 
 func TestLinkMovesAcknowledgments(t *testing.T) {
 	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
-	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
+	ward.Ada.Acknowledge(ward.Roster.AddManagerShift().Publish().ID)
 
 	linkAda(ward, nameOnlyID)
 
@@ -285,7 +285,7 @@ func TestLinkRefusesAMemberOfAnotherTeam(t *testing.T) {
 func TestEntryOfADeletedAccountCanBeLinkedAgain(t *testing.T) {
 	ward, nameOnlyID := newWardWithNameOnlyEntry(t)
 	linkAda(ward, nameOnlyID)
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 	ward.Ada.Acknowledge(publication.ID)
 	ward.Ben.Acknowledge(publication.ID)
 	deleteAccount(ward.Ada)

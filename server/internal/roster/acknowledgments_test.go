@@ -24,7 +24,7 @@ func sendReminders(sender *apitest.Member, publicationID uuid.UUID) *apitest.Res
 
 func TestRepeatedAcknowledgmentKeepsTheFirstTime(t *testing.T) {
 	ward := apitest.NewWard(t)
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 	ward.Ada.Acknowledge(publication.ID)
 	ward.Server.Clock.Advance(time.Hour)
 
@@ -36,7 +36,7 @@ func TestRepeatedAcknowledgmentKeepsTheFirstTime(t *testing.T) {
 
 func TestRepublishResetsAcknowledgments(t *testing.T) {
 	ward := apitest.NewWard(t)
-	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
+	ward.Ada.Acknowledge(ward.Roster.AddManagerShift().Publish().ID)
 
 	publishNextVersion(ward)
 
@@ -47,7 +47,7 @@ func TestRepublishResetsAcknowledgments(t *testing.T) {
 
 func TestOutdatedVersionCannotBeAcknowledged(t *testing.T) {
 	ward := apitest.NewWard(t)
-	outdated := ward.Roster.Publish()
+	outdated := ward.Roster.AddManagerShift().Publish()
 	publishNextVersion(ward)
 
 	response := ward.Ada.Post(apitest.JoinPath("publications", outdated.ID, "ack"), nil)
@@ -57,7 +57,7 @@ func TestOutdatedVersionCannotBeAcknowledged(t *testing.T) {
 
 func TestDraftDoesNotOutdateAPublication(t *testing.T) {
 	ward := apitest.NewWard(t)
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 
 	ward.Ada.Acknowledge(publication.ID)
@@ -67,8 +67,8 @@ func TestDraftDoesNotOutdateAPublication(t *testing.T) {
 
 func TestEachRosterIsAcknowledgedSeparately(t *testing.T) {
 	ward := apitest.NewWard(t)
-	firstWeek := ward.Roster.Publish()
-	ward.AddRoster("2027-02-08", 1).Publish()
+	firstWeek := ward.Roster.AddManagerShift().Publish()
+	ward.AddRoster("2027-02-08", 1).AddManagerShift().Publish()
 
 	ward.Ada.Acknowledge(firstWeek.ID)
 
@@ -80,8 +80,8 @@ func TestEachRosterIsAcknowledgedSeparately(t *testing.T) {
 
 func TestAcknowledgingMarksOnlyThatRostersMessagesAsRead(t *testing.T) {
 	ward := apitest.NewWard(t)
-	publication := ward.Roster.Publish()
-	ward.AddRoster("2027-01-11", 1).Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
+	ward.AddRoster("2027-01-11", 1).AddManagerShift().Publish()
 
 	ward.Ada.Acknowledge(publication.ID)
 
@@ -95,7 +95,7 @@ func TestCountsCoverOnlyActiveStaffWithAnAccount(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.AddStaff("Cleo")
 	ward.AddMembersByName("Dev")
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 	for _, member := range []*apitest.Member{ward.Manager, ward.Ada, ward.Ben} {
 		member.Acknowledge(publication.ID)
 	}
@@ -110,7 +110,7 @@ func TestCountsCoverOnlyActiveStaffWithAnAccount(t *testing.T) {
 func TestReportListsAllActiveStaffByName(t *testing.T) {
 	ward := apitest.NewWard(t)
 	nameOnlyID := ward.AddMembersByName("alex")[0]
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 
 	ward.Ben.Acknowledge(publication.ID)
 
@@ -125,7 +125,7 @@ func TestReportListsAllActiveStaffByName(t *testing.T) {
 func TestStaffCannotReadTheReport(t *testing.T) {
 	ward := apitest.NewWard(t)
 
-	response := ward.Ada.Get(apitest.JoinPath("publications", ward.Roster.Publish().ID, "acknowledgments"))
+	response := ward.Ada.Get(apitest.JoinPath("publications", ward.Roster.AddManagerShift().Publish().ID, "acknowledgments"))
 
 	response.RequireError(http.StatusForbidden, model.ErrorCodeForbidden)
 }
@@ -133,13 +133,13 @@ func TestStaffCannotReadTheReport(t *testing.T) {
 func TestStaffCannotSendReminders(t *testing.T) {
 	ward := apitest.NewWard(t)
 
-	sendReminders(ward.Ada, ward.Roster.Publish().ID).RequireError(http.StatusForbidden, model.ErrorCodeForbidden)
+	sendReminders(ward.Ada, ward.Roster.AddManagerShift().Publish().ID).RequireError(http.StatusForbidden, model.ErrorCodeForbidden)
 }
 
 func TestRemindersReachOnlyPendingStaff(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.AddMembersByName("Cleo")
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 	ward.Ada.Acknowledge(publication.ID)
 
 	actual := apitest.Decode[model.ReminderResult](sendReminders(ward.Manager, publication.ID), http.StatusOK)
@@ -153,7 +153,7 @@ func TestRemindersReachOnlyPendingStaff(t *testing.T) {
 
 func TestSecondReminderWithinTenMinutesIsRefused(t *testing.T) {
 	ward := apitest.NewWard(t)
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 	sendReminders(ward.Manager, publication.ID).RequireStatus(http.StatusOK)
 	ward.Server.Clock.Advance(10*time.Minute - time.Second)
 
@@ -165,7 +165,7 @@ func TestSecondReminderWithinTenMinutesIsRefused(t *testing.T) {
 
 func TestReminderCanBeRepeatedAfterTenMinutes(t *testing.T) {
 	ward := apitest.NewWard(t)
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 	sendReminders(ward.Manager, publication.ID).RequireStatus(http.StatusOK)
 
 	ward.Server.Clock.Advance(10 * time.Minute)
@@ -176,7 +176,7 @@ func TestReminderCanBeRepeatedAfterTenMinutes(t *testing.T) {
 
 func TestSimultaneousRemindersAreSentOnce(t *testing.T) {
 	ward := apitest.NewWard(t)
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 
 	actual := apitest.SendConcurrently(4, func(int) *apitest.Response { return sendReminders(ward.Manager, publication.ID) })
 
@@ -185,7 +185,7 @@ func TestSimultaneousRemindersAreSentOnce(t *testing.T) {
 
 func TestReminderIsStoredWhenThePushFails(t *testing.T) {
 	ward := apitest.NewWard(t)
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 	ward.Server.Pushes.SetFailing(ward.ID, true)
 
 	actual := apitest.Decode[model.ReminderResult](sendReminders(ward.Manager, publication.ID), http.StatusOK)
@@ -198,7 +198,7 @@ func TestReminderIsStoredWhenThePushFails(t *testing.T) {
 
 func TestReminderWithNobodyPendingStartsNoWait(t *testing.T) {
 	team := apitest.NewServer(t).CreateTeam()
-	publication := team.AddRoster(monday, 1).Publish()
+	publication := team.AddRoster(monday, 1).AddManagerShift().Publish()
 
 	actual := apitest.Decode[model.ReminderResult](sendReminders(team.Manager, publication.ID), http.StatusOK)
 
@@ -207,7 +207,7 @@ func TestReminderWithNobodyPendingStartsNoWait(t *testing.T) {
 
 func TestOutdatedVersionGetsNoReminders(t *testing.T) {
 	ward := apitest.NewWard(t)
-	outdated := ward.Roster.Publish()
+	outdated := ward.Roster.AddManagerShift().Publish()
 	publishNextVersion(ward)
 
 	sendReminders(ward.Manager, outdated.ID).RequireError(http.StatusConflict, model.ErrorCodeOutdatedPublication)

@@ -64,7 +64,7 @@ func TestChangesListARetimedShiftWithBothTimes(t *testing.T) {
 func TestChangesListDayNotes(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Roster.SetDayNote(monday, "Inspection")
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 
 	ward.Roster.SetDayNote(monday, "")
 	ward.Roster.SetDayNote(sunday, "Inspection")

@@ -147,7 +147,7 @@ func TestStaleNoteRollsBackTheCellsOfItsEdit(t *testing.T) {
 
 func TestEditThatExpectsAnEarlierVersionIsRefused(t *testing.T) {
 	ward := apitest.NewWard(t)
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Night)
 	ward.Roster.Publish()
 

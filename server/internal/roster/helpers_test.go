@@ -60,5 +60,5 @@ func getUsedPublishCount(ward *apitest.Ward) int {
 // publishNextVersion makes an edit that changes nobody's shifts, and publishes it.
 func publishNextVersion(ward *apitest.Ward) model.PublishResult {
 	ward.Roster.SetDayNote(sunday, uuid.NewString())
-	return ward.Roster.Publish()
+	return ward.Roster.AddManagerShift().Publish()
 }

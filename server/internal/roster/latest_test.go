@@ -38,7 +38,7 @@ func TestPublishingTheNextWeekDoesNotHideTheCurrentOne(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.SetTime("2027-02-03T09:00:00Z")
 
-	current, next := ward.Roster.Publish(), ward.AddRoster("2027-02-08", 1).Publish()
+	current, next := ward.Roster.AddManagerShift().Publish(), ward.AddRoster("2027-02-08", 1).Publish()
 
 	assert.Equal(t, []uuid.UUID{current.ID, next.ID}, listLatestIDs(ward))
 }
@@ -46,7 +46,7 @@ func TestPublishingTheNextWeekDoesNotHideTheCurrentOne(t *testing.T) {
 func TestLatestKeepsARosterThroughTheTeamsDayAfterItsEnd(t *testing.T) {
 	ward := apitest.NewWard(t)
 	setTimeZone(ward, "Pacific/Auckland")
-	ended, current := ward.Roster.Publish(), ward.AddRoster("2027-02-08", 1).Publish()
+	ended, current := ward.Roster.AddManagerShift().Publish(), ward.AddRoster("2027-02-08", 1).Publish()
 
 	ward.SetTime("2027-02-08T23:59:59+13:00")
 	assert.Equal(t, []uuid.UUID{ended.ID, current.ID}, listLatestIDs(ward))
@@ -57,8 +57,8 @@ func TestLatestKeepsARosterThroughTheTeamsDayAfterItsEnd(t *testing.T) {
 
 func TestLatestFallsBackToTheLastPublishedRoster(t *testing.T) {
 	ward := apitest.NewWard(t)
-	expected := ward.AddRoster("2027-02-08", 1).Publish()
-	ward.Roster.Publish()
+	expected := ward.AddRoster("2027-02-08", 1).AddManagerShift().Publish()
+	ward.Roster.AddManagerShift().Publish()
 	ward.AddRoster("2027-03-01", 1)
 
 	ward.SetTime("2027-03-01T09:00:00Z")
@@ -69,7 +69,7 @@ func TestLatestFallsBackToTheLastPublishedRoster(t *testing.T) {
 func TestLatestRevealsNothingPrivate(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.RecordLeave(ward.Ada.MembershipID, tuesday, tuesday, model.LeaveStatusApproved)
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 
 	actual := string(ward.Ben.Get(ward.Path("publication", "latest")).Body)
 
@@ -79,7 +79,7 @@ func TestLatestRevealsNothingPrivate(t *testing.T) {
 
 func TestLatestIsNotModifiedByADraftOrAColleaguesAcknowledgment(t *testing.T) {
 	ward := apitest.NewWard(t)
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 	revalidate := ward.CacheLatestPublications(ward.Ada)
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 	ward.Ben.Acknowledge(publication.ID)
@@ -101,7 +101,7 @@ func TestLatestIsModifiedByANewVersion(t *testing.T) {
 
 func TestLatestIsModifiedByTheCallersAcknowledgment(t *testing.T) {
 	ward := apitest.NewWard(t)
-	publication := ward.Roster.Publish()
+	publication := ward.Roster.AddManagerShift().Publish()
 	revalidate := ward.CacheLatestPublications(ward.Ada)
 
 	ward.Ada.Acknowledge(publication.ID)
@@ -114,7 +114,7 @@ func TestConcurrentReadersGetTheirOwnTeamsSnapshot(t *testing.T) {
 	teams := []*apitest.Team{server.CreateTeam(), server.CreateTeam()}
 	var expectedBodies []string
 	for _, team := range teams {
-		team.AddRoster(monday, 1).Publish()
+		team.AddRoster(monday, 1).AddManagerShift().Publish()
 		expectedBodies = append(expectedBodies, string(team.Manager.Get(team.Path("publication", "latest")).Body))
 	}
 

@@ -16,7 +16,7 @@ func getHistory(ward *apitest.Ward) model.RosterHistory {
 
 func TestSupersededPublicationStaysReadable(t *testing.T) {
 	ward := apitest.NewWard(t)
-	expected := ward.Roster.Publish().Publication
+	expected := ward.Roster.AddManagerShift().Publish().Publication
 	publishNextVersion(ward)
 
 	response := ward.Ada.Get(apitest.JoinPath("publications", expected.ID))
@@ -27,7 +27,7 @@ func TestSupersededPublicationStaysReadable(t *testing.T) {
 func TestPublicationIsNotFoundByANonMember(t *testing.T) {
 	ward := apitest.NewWard(t)
 
-	response := ward.Server.CreateTeam().Manager.Get(apitest.JoinPath("publications", ward.Roster.Publish().ID))
+	response := ward.Server.CreateTeam().Manager.Get(apitest.JoinPath("publications", ward.Roster.AddManagerShift().Publish().ID))
 
 	response.RequireError(http.StatusNotFound, model.ErrorCodeNotFound)
 }
@@ -51,7 +51,7 @@ func TestOwnChangesStartFromTheLastAcknowledgedVersion(t *testing.T) {
 
 func TestNewTimeZoneIsReportedUntilItIsAcknowledged(t *testing.T) {
 	ward := apitest.NewWard(t)
-	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
+	ward.Ada.Acknowledge(ward.Roster.AddManagerShift().Publish().ID)
 	setTimeZone(ward, "America/New_York")
 
 	publicationID := ward.Roster.Publish().ID
@@ -63,7 +63,7 @@ func TestNewTimeZoneIsReportedUntilItIsAcknowledged(t *testing.T) {
 
 func TestAcknowledgingClearsOwnChanges(t *testing.T) {
 	ward := apitest.NewWard(t)
-	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
+	ward.Ada.Acknowledge(ward.Roster.AddManagerShift().Publish().ID)
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Night)
 
 	ward.Ada.Acknowledge(ward.Roster.Publish().ID)
@@ -73,10 +73,10 @@ func TestAcknowledgingClearsOwnChanges(t *testing.T) {
 
 func TestHistoryCoversTheTwelveWeeksBeforeTheRoster(t *testing.T) {
 	ward := newPublishedWard(t)
-	lastWeek := ward.AddRoster("2027-01-25", 1).Publish()
-	endingOnFirstDay := ward.AddRoster("2026-11-03", 1).Publish()
-	ward.AddRoster("2026-10-27", 1).Publish()
-	ward.AddRoster("2027-02-08", 1).Publish()
+	lastWeek := ward.AddRoster("2027-01-25", 1).AddManagerShift().Publish()
+	endingOnFirstDay := ward.AddRoster("2026-11-03", 1).AddManagerShift().Publish()
+	ward.AddRoster("2026-10-27", 1).AddManagerShift().Publish()
+	ward.AddRoster("2027-02-08", 1).AddManagerShift().Publish()
 
 	expected := model.RosterHistory{
 		StartDate: apitest.ParseDate("2026-11-09"), EndDate: apitest.ParseDate("2027-01-31"),
@@ -89,7 +89,7 @@ func TestHistoryHoldsLatestVersionsAndNoDrafts(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.AddRoster("2027-01-18", 1)
 	lastWeek := ward.AddRoster("2027-01-25", 1)
-	lastWeek.Publish()
+	lastWeek.AddManagerShift().Publish()
 	lastWeek.Assign(ward.Ada.MembershipID, "2027-01-30", ward.Night)
 	expected := lastWeek.Publish().Snapshot
 	lastWeek.Assign(ward.Ada.MembershipID, "2027-01-31", ward.Night)

@@ -94,7 +94,7 @@ func TestUnchangedShiftsAreNotEmailed(t *testing.T) {
 func TestCorrectionOfAnEndedRosterNamesEveryChange(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Roster = ward.AddRoster("2027-01-04", 2)
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 	for dayIndex := range 9 {
 		ward.Roster.Assign(ward.Ada.MembershipID, apitest.ParseDate("2027-01-04").AddDays(dayIndex).String(), ward.Morning)
 	}
@@ -147,7 +147,7 @@ func TestPushNamesChangedNotesOnlyOnThePersonsWorkingDays(t *testing.T) {
 func TestPushCountsTheChangesAfterTheSeventh(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Roster = ward.AddRoster("2027-03-01", 2)
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 	for dayIndex := range 9 {
 		ward.Roster.Assign(ward.Ada.MembershipID, apitest.ParseDate("2027-03-01").AddDays(dayIndex).String(), ward.Morning)
 	}

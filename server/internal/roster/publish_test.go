@@ -143,7 +143,7 @@ func TestRetryAfterALostResponseReturnsTheSamePublication(t *testing.T) {
 
 func TestRetryDoesNotPublishALaterEdit(t *testing.T) {
 	ward := apitest.NewWard(t)
-	revision := ward.Roster.MakePublishable()
+	revision := ward.Roster.AddManagerShift().GetDetail().Revision
 	expected := ward.Roster.Publish()
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 
@@ -155,7 +155,7 @@ func TestRetryDoesNotPublishALaterEdit(t *testing.T) {
 
 func TestPublishAfterUndoCreatesNoVersion(t *testing.T) {
 	ward := newFreeWard(t)
-	expected := ward.Roster.Publish()
+	expected := ward.Roster.AddManagerShift().Publish()
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 	ward.Roster.Clear(ward.Ada.MembershipID, monday)
 
@@ -167,7 +167,7 @@ func TestPublishAfterUndoCreatesNoVersion(t *testing.T) {
 
 func TestSimultaneousPublishesOfOneRevisionCreateOneVersion(t *testing.T) {
 	ward := newFreeWard(t)
-	revision := ward.Roster.MakePublishable()
+	revision := ward.Roster.AddManagerShift().GetDetail().Revision
 
 	actual := apitest.SendConcurrently(10, func(int) *apitest.Response { return ward.Roster.SendPublish(revision) })
 
@@ -179,7 +179,7 @@ func TestPublishSucceedsWhenThePushFails(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Server.Pushes.SetFailing(ward.ID, true)
 
-	actual := ward.Roster.Publish()
+	actual := ward.Roster.AddManagerShift().Publish()
 
 	assert.True(t, actual.PushFailed)
 	assert.Len(t, ward.ListLatestPublications(ward.Ada), 1)

@@ -13,7 +13,7 @@ import (
 
 func TestFreeTeamCannotRepublishInTheSameMonth(t *testing.T) {
 	ward := newFreeWard(t)
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 	state := ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 
 	ward.Roster.SendPublish(state.Revision).RequireError(http.StatusPaymentRequired, model.ErrorCodeQuotaExceeded)
@@ -32,10 +32,10 @@ func TestProTeamPublishesWithoutLimit(t *testing.T) {
 	assert.Equal(t, 3, getUsedPublishCount(ward))
 }
 
-func TestFreeTeamPublishingTwoRostersAtOnceGetsOneRefusal(t *testing.T) {
+func TestFreeTeamPublishingTwoRostersAtOnceGetsOneError(t *testing.T) {
 	ward := newFreeWard(t)
 	rosters := []*apitest.Roster{ward.Roster, ward.AddRoster("2027-02-08", 1)}
-	revisions := []int{rosters[0].MakePublishable(), rosters[1].MakePublishable()}
+	revisions := []int{rosters[0].AddManagerShift().GetDetail().Revision, rosters[1].AddManagerShift().GetDetail().Revision}
 
 	actual := apitest.SendConcurrently(2, func(index int) *apitest.Response { return rosters[index].SendPublish(revisions[index]) })
 
@@ -51,9 +51,9 @@ func TestQuotaResetsAtMidnightInTheTeamsZone(t *testing.T) {
 			server := apitest.NewServer(t)
 			server.Clock.Set(apitest.ParseTime(startOfApril).Add(-time.Second))
 			team := server.CreateTeamInZone(timeZone)
-			team.AddRoster("2027-04-05", 1).Publish()
+			team.AddRoster("2027-04-05", 1).AddManagerShift().Publish()
 			secondRoster := team.AddRoster("2027-04-12", 1)
-			revision := secondRoster.MakePublishable()
+			revision := secondRoster.AddManagerShift().GetDetail().Revision
 			secondRoster.SendPublish(revision).RequireStatus(http.StatusPaymentRequired)
 
 			server.Clock.Advance(time.Second)
@@ -67,7 +67,7 @@ func TestQuotaAppliesAgainAfterTheLastDayOfPro(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Server.Exec(`UPDATE teams SET pro_until = '2027-04-15'`)
 	ward.SetTime("2027-04-15T22:59:59Z")
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 	publishNextVersion(ward)
 	state := ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 

@@ -115,7 +115,7 @@ func TestDeleteRosterDeletesItsAssignments(t *testing.T) {
 
 func TestDraftOfAPublishedRosterCannotBeDeleted(t *testing.T) {
 	ward := apitest.NewWard(t)
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 	ward.Roster.Assign(ward.Ada.MembershipID, monday, ward.Morning)
 
 	response := ward.Manager.Delete(ward.Path("rosters", ward.Roster.ID))

@@ -64,7 +64,7 @@ func TestPublishedRosterIsReadWithoutADeletedSkill(t *testing.T) {
 	ward := apitest.NewWard(t)
 	nurseID, driverID := ward.AddSkill("Nurse", ward.Ada.MembershipID), ward.AddSkill("Driver", ward.Ada.MembershipID)
 	sendMorningNeeds(ward, &nurseID, nurseID, driverID).RequireStatus(http.StatusNoContent)
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 
 	deleteSkill(ward, nurseID)
 

@@ -95,7 +95,7 @@ func TestStaleOrderKeepsANewSkillAndIgnoresADeletedOne(t *testing.T) {
 
 func TestPublishedRosterIsReadWithThePresentSkills(t *testing.T) {
 	ward := apitest.NewWard(t)
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 	revalidate := ward.CacheLatestPublications(ward.Ada)
 
 	nurseID := ward.AddSkill("Nurse")
@@ -131,7 +131,7 @@ func TestSkillUpdateWithAnotherTeamsMemberChangesNothing(t *testing.T) {
 func TestNewSkillHolderInvalidatesColleaguesCaches(t *testing.T) {
 	ward := apitest.NewWard(t)
 	nurseID := ward.AddSkill("Nurse")
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 	revalidate := ward.CacheLatestPublications(ward.Ben)
 
 	update := model.SkillUpdate{AddedMembershipIDs: []uuid.UUID{ward.Ada.MembershipID}}

@@ -86,7 +86,7 @@ func TestDeletedSpecialDateIsNotListed(t *testing.T) {
 
 func TestPublishedRosterIsReadWithItsPresentSpecialDates(t *testing.T) {
 	ward := apitest.NewWard(t)
-	ward.Roster.Publish()
+	ward.Roster.AddManagerShift().Publish()
 	revalidate := ward.CacheLatestPublications(ward.Ada)
 
 	sunday := ward.SetSpecialDate("2027-02-07", publicHoliday)
