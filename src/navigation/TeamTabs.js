@@ -1,4 +1,5 @@
 import { BottomTabBar, createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
 import { useTheme } from 'react-native-paper';
@@ -101,15 +102,19 @@ function TabNavigator({ tabs, optionsByName = {} }) {
   );
 }
 
-export function ManagerTabs() {
+/** Memoised, because its parent renders again as each query behind the count completes. */
+const ManagerTabNavigator = memo(function ManagerTabNavigator({ requestCount: count }) {
   const { t } = useTranslation();
-  const count = useRequestCount();
   const badgeOptions = count > 0 && {
     tabBarBadge: count,
     tabBarAccessibilityLabel: t('common.tabs.staffWithRequests', { count }),
   };
 
   return <TabNavigator tabs={MANAGER_TABS} optionsByName={{ StaffTab: badgeOptions }} />;
+});
+
+export function ManagerTabs() {
+  return <ManagerTabNavigator requestCount={useRequestCount()} />;
 }
 
 export function StaffTabs() {

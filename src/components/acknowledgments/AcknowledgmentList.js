@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SectionList, StyleSheet, View } from 'react-native';
 
@@ -31,7 +32,7 @@ function listSections(t, members) {
   ].filter(({ data }) => data.length > 0);
 }
 
-function AcknowledgmentRow({ member }) {
+const AcknowledgmentRow = memo(function AcknowledgmentRow({ member }) {
   const { t } = useTranslation();
   const { formatInstant } = useTimeFormat();
   const { timeZone } = useSelectedTeam();
@@ -59,7 +60,7 @@ function AcknowledgmentRow({ member }) {
       trailing={indicatorsByStatus[status]}
     />
   );
-}
+});
 
 /** Staff in sections, below `children`. */
 export function AcknowledgmentList({ members, refreshControl, children }) {
@@ -69,6 +70,7 @@ export function AcknowledgmentList({ members, refreshControl, children }) {
     <SectionList
       sections={listSections(t, members)}
       keyExtractor={(member) => member.membershipId}
+      windowSize={7}
       stickySectionHeadersEnabled={false}
       ListHeaderComponent={<View style={styles.header}>{children}</View>}
       renderSectionHeader={({ section }) => (

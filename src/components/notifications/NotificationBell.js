@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { memo } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useUnreadNotificationCount } from '../../hooks/notifications/notifications';
@@ -6,7 +7,7 @@ import { IconButton } from '../common';
 import { CountBadge } from './CountBadge';
 
 /** A header action that opens Notifications and shows how many are unread. */
-export function NotificationBell() {
+export const NotificationBell = memo(function NotificationBell() {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const unreadCount = useUnreadNotificationCount();
@@ -20,4 +21,4 @@ export function NotificationBell() {
       <CountBadge count={unreadCount} />
     </IconButton>
   );
-}
+});

@@ -47,7 +47,7 @@ export function RosterEditor({ rosterList, publications, target }) {
   const rosters = rosterList.query.data;
   const week = useRosterWeek(rosters);
   const rosterId = week.roster.id;
-  const { context, queries: contextQueries } = useRosterContext(rosterId);
+  const { context, queries: contextQueries } = useRosterContext(rosterId, week.roster);
   const patternsQuery = usePatterns();
   const queries = [...contextQueries, patternsQuery];
   const { canUndo, undoEdit } = useUndo(context);

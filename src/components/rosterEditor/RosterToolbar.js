@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 
@@ -46,7 +46,7 @@ function RequestsPill() {
  * The status chips and the view switch. The line never wraps, so that an edit does not move the grid
  * under a finger: the switch shrinks to icons first, and then the chips scroll.
  */
-export function RosterToolbar({ roster, mode, onViewChange }) {
+export const RosterToolbar = memo(function RosterToolbar({ roster, mode, onViewChange }) {
   const { t } = useTranslation();
   const { width } = useWindowDimensions();
   const { saveError, retrySave } = useRosterEditor(roster.id);
@@ -86,7 +86,7 @@ export function RosterToolbar({ roster, mode, onViewChange }) {
       )}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   toolbar: {

@@ -25,20 +25,21 @@ function getPeriodWithHistory({ startDate, endDate }) {
 /**
  * Loads a roster's working copy with the team data that the rules read. `context` is null until
  * all `queries` have data, and `context.roster` is the `RosterDetail`. For managers.
+ *
+ * @param {{ startDate: string, endDate: string }} [knownPeriod] The roster's dates, with which the
+ *   dated lists are requested without waiting for the roster.
  */
-export function useRosterContext(rosterId) {
+export function useRosterContext(rosterId, knownPeriod) {
   const { timeZone, rules } = useSelectedTeam();
   const rosterQuery = useRoster(rosterId);
-  const periodWithHistory = rosterQuery.data ? getPeriodWithHistory(rosterQuery.data) : null;
+  const period = rosterQuery.data ?? knownPeriod;
+  const periodWithHistory = period ? getPeriodWithHistory(period) : null;
   const queries = [
     rosterQuery,
     useMembers(),
     useShiftTypes(),
     useAvailability(),
-    useDateAvailability({
-      startDate: rosterQuery.data?.startDate,
-      endDate: rosterQuery.data?.endDate,
-    }),
+    useDateAvailability({ startDate: period?.startDate, endDate: period?.endDate }),
     useLeave(periodWithHistory),
     useSkills(),
     useSpecialDates(periodWithHistory),

@@ -107,6 +107,14 @@ describe('due hours', () => {
     expect(getDueHours(buildSchedule({ terms }), TWO_WEEKS).dueMinutes).toBe(55 * 60);
   });
 
+  test('count each date of seven that are not one week', () => {
+    const dates = [...listDates(MONDAY, 4), ...listDates('2027-03-08', 3)];
+
+    const { targetMinutes } = getDueHours(buildSchedule({ fixedDays: [1] }), dates);
+
+    expect(targetMinutes).toBe(2 * 35 * 60);
+  });
+
   test('are never negative', () => {
     const schedule = buildSchedule({}, [buildLeave({ hours: 12 })]);
 

@@ -7,6 +7,9 @@ import { parseDate } from '../time/dates';
 /** Weekday numbers in display order. 0 is Sunday. */
 export const WEEKDAYS_FROM_MONDAY = [1, 2, 3, 4, 5, 6, 0];
 
+// Every cell of a grid's column has the same long date in its label.
+const cachedLongDates = new Map();
+
 /** "Fri 12" */
 export function formatShortDate(date) {
   return format(parseDate(date), 'EEE d');
@@ -29,7 +32,8 @@ export function formatDate(date) {
 
 /** "Friday 12 March" */
 export function formatLongDate(date) {
-  return format(parseDate(date), 'EEEE d MMMM');
+  if (!cachedLongDates.has(date)) cachedLongDates.set(date, format(parseDate(date), 'EEEE d MMMM'));
+  return cachedLongDates.get(date);
 }
 
 /** "12 March 2027" */
