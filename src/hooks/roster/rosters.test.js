@@ -23,6 +23,15 @@ test('Roster and then Staff request only recent rosters, and 12 weeks of earlier
   expect(listStartDates('listLeave')).toEqual(new Set(['2026-12-07', '2027-03-01']));
 });
 
+test('a roster’s leave is requested without waiting for the roster', async () => {
+  const { server } = await renderLongHistory();
+  server.holdNextResponse('getRoster');
+
+  await pressButton('Previous week');
+
+  expect(server.getRequests('listLeave').at(-1).parameters.endDate).toBe('2026-03-09');
+});
+
 test('Previous week continues into rosters that were not loaded', async () => {
   await renderLongHistory();
 

@@ -13,14 +13,22 @@ import { getSupportedTimeZone } from './supportedTimeZone';
 // An offset lookup goes through Intl, which would otherwise dominate the time to check a roster.
 const cachedOffsets = new Map();
 
-function getOffset(instant, timeZone) {
+function lookUpOffset(instant, timeZone) {
   return getTimezoneOffset(formatInTimeZone(instant, getSupportedTimeZone(timeZone), 'xxx'));
 }
 
 function getCachedOffset(instant, timeZone) {
   const key = `${timeZone} ${instant}`;
-  if (!cachedOffsets.has(key)) cachedOffsets.set(key, getOffset(instant, timeZone));
+  if (!cachedOffsets.has(key)) cachedOffsets.set(key, lookUpOffset(instant, timeZone));
   return cachedOffsets.get(key);
+}
+
+/** Only a UTC day with a clock change needs a lookup for each `instant`. */
+function getOffset(instant, timeZone) {
+  const utcMidnight = Math.floor(instant / millisecondsInDay) * millisecondsInDay;
+  const offset = getCachedOffset(utcMidnight, timeZone);
+  const hasClockChange = offset !== getCachedOffset(utcMidnight + millisecondsInDay, timeZone);
+  return hasClockChange ? lookUpOffset(instant, timeZone) : offset;
 }
 
 /**
