@@ -3,8 +3,9 @@ import fc from 'fast-check';
 
 import { createPreview } from '../../src/scheduling/autoFill/preview';
 import { runAutoFill } from '../../src/scheduling/autoFill/runAutoFill';
+import { reviewRoster } from '../../src/scheduling/fairness/review';
 import { addCalendarDays, DAYS_PER_WEEK } from '../../src/utils/time/dates';
-import { buildTeamContext } from './fairnessBuilders';
+import { buildHistory, buildTeamContext } from './fairnessBuilders';
 import { buildLeave, buildShiftType, formatRow, parseRows } from './schedulingBuilders';
 
 /** Sets `requiredCounts` from one digit a day, Monday first, such as `'2222211'`. */
@@ -29,6 +30,22 @@ export async function previewRoster(context, options) {
     getTime: () => 0,
     ...options,
   });
+}
+
+/**
+ * Fills the roster that `buildRoster(overrides)` returns, after `previousContext` if there is one.
+ * `issues` are Review's gaps, warnings and flagged rows.
+ */
+export async function fillAndReviewRoster(buildRoster, startDate, previousContext) {
+  const snapshots = previousContext ? [{ ...previousContext.roster, ...previousContext }] : [];
+  const history = buildHistory(snapshots);
+  const roster = { startDate, boundaryAssignments: previousContext?.assignments };
+  const options = { history, ...createStepBudget(3000) };
+  const { assignments } = await fillRoster(buildRoster(roster), options);
+  const context = buildRoster({ ...roster, assignments });
+  const { gaps, warnings, fairness } = reviewRoster(context, history);
+  const flaggedRows = fairness.roster.rows.filter(({ isFlagged }) => isFlagged);
+  return { context, issues: [...gaps, ...warnings, ...flaggedRows] };
 }
 
 /** Returns the added shifts of each member, in the notation of `rows`. */

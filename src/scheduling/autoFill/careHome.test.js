@@ -1,12 +1,11 @@
-import { createStepBudget, fillRoster, requireCover } from '../../../dev/testing/autoFillBuilders';
-import { buildHistory, buildTeamContext } from '../../../dev/testing/fairnessBuilders';
+import { fillAndReviewRoster, requireCover } from '../../../dev/testing/autoFillBuilders';
+import { buildTeamContext } from '../../../dev/testing/fairnessBuilders';
 import {
   buildLeave,
   buildShiftType,
   buildSpecialDate,
   NIGHT,
 } from '../../../dev/testing/schedulingBuilders';
-import { reviewRoster } from '../fairness/review';
 
 // Name, skill, weekly hours (0 for bank staff), and the shift type that they never work.
 const STAFF = [
@@ -72,21 +71,9 @@ function buildCareHome(overrides) {
   });
 }
 
-async function fillAndReview(startDate, previousContext) {
-  const snapshots = previousContext ? [{ ...previousContext.roster, ...previousContext }] : [];
-  const history = buildHistory(snapshots);
-  const roster = { startDate, boundaryAssignments: previousContext?.assignments };
-  const options = { history, ...createStepBudget(3000) };
-  const { assignments } = await fillRoster(buildCareHome(roster), options);
-  const context = buildCareHome({ ...roster, assignments });
-  const { gaps, warnings, fairness } = reviewRoster(context, history);
-  const flaggedRows = fairness.roster.rows.filter(({ isFlagged }) => isFlagged);
-  return { context, issues: [...gaps, ...warnings, ...flaggedRows] };
-}
-
 test('Review finds no gap, warning or flag in two consecutive care home rosters', async () => {
-  const february = await fillAndReview('2027-02-01');
-  const march = await fillAndReview('2027-03-01', february.context);
+  const february = await fillAndReviewRoster(buildCareHome, '2027-02-01');
+  const march = await fillAndReviewRoster(buildCareHome, '2027-03-01', february.context);
 
   expect(february.issues).toEqual([]);
   expect(march.issues).toEqual([]);

@@ -1,8 +1,9 @@
 // What Auto-fill minimises: the sum of each term's weight × its measure. The rules are not here,
 // since no weight can outbid them.
 import { sumBy } from '../../utils/collections';
-import { SUNDAY } from '../../utils/time/dates';
+import { DAYS_PER_WEEK, SUNDAY } from '../../utils/time/dates';
 import { DUTIES, isDuty, mapDuties } from '../fairness/duties';
+import { FLAGGED_WEEKEND_COUNT } from '../fairness/freeWeekends';
 import { isPreferredShift } from '../rules/conflictRules';
 import { isPreferenceMet } from '../rules/preferences';
 import { EDGE_STREAK } from '../rules/streaks';
@@ -24,8 +25,6 @@ import { listWindowTotals } from './totals';
 /** Hours are measured in shifts of this length. */
 export const UNIT_MINUTES = 480;
 
-const TWO_WEEKENDS = { dayCount: 9, maxTotal: 1, getAmount: countWeekendStart };
-
 const DUTY_AMOUNT_GETTERS = mapDuties((duty) => (shift) => Number(isDuty(shift, duty)));
 
 export const getMinutes = (shift) => shift.minutes;
@@ -46,6 +45,15 @@ function listDutyLimits({ duties }, { dates }) {
     max: duties[duty].flagLimit,
     getAmount: DUTY_AMOUNT_GETTERS[duty],
   }));
+}
+
+/** Returns the ranges that leave a member one free weekend in any `weekendCount` in a row. */
+function listFreeWeekendRanges({ schedule }, context, weekendCount) {
+  return listWindowTotals(context, schedule, {
+    dayCount: (weekendCount - 1) * DAYS_PER_WEEK + 2,
+    maxTotal: weekendCount - 1,
+    getAmount: countWeekendStart,
+  });
 }
 
 /** @type {Record<string, Term>} In order of importance. */
@@ -103,6 +111,11 @@ const TERMS = {
   },
 
   flaggedDuty: { weight: 6000, listTotals: listDutyLimits },
+  noFreeWeekend: {
+    weight: 8000,
+    listTotals: (profile, context) =>
+      profile.duties.weekend ? listFreeWeekendRanges(profile, context, FLAGGED_WEEKEND_COUNT) : [],
+  },
   // A night is usually unpopular too, and then weighs as both.
   weekendShare: { weight: 1200, listTotals: createDutyLister('weekend') },
   nightShare: { weight: 550, listTotals: createDutyLister('night') },
@@ -143,7 +156,7 @@ const TERMS = {
   },
   consecutiveWeekends: {
     weight: 150,
-    listTotals: ({ schedule }, context) => listWindowTotals(context, schedule, TWO_WEEKENDS),
+    listTotals: (profile, context) => listFreeWeekendRanges(profile, context, 2),
   },
   backwardRotation: {
     weight: 100,
