@@ -56,7 +56,7 @@ function createPhoneProject(platform, testFilePattern) {
       `/node_modules/(?!${TRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-(reanimated|worklets)/plugin/',
       '/node_modules/@react-native/babel-preset/',
-      '/node_modules/.+/commonjs/.+\\.js$',
+      '/node_modules/.+/lib/commonjs/.+\\.js$',
     ],
   };
 }
