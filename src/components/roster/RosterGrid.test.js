@@ -22,7 +22,7 @@ jest.mock('./week/DayColumn', () => ({
 const TWO_EACH_DAY = [2, 2, 2, 2, 2, 2, 2];
 
 function renderGrid({ rows, dayNotes = [], ...data } = {}) {
-  return renderApp({ rosters: [buildRoster({ rows, dayNotes })], ...data });
+  return renderApp({ route: 'RosterTab', rosters: [buildRoster({ rows, dayNotes })], ...data });
 }
 
 test('a cell reads its person, day, shift and warning', async () => {

@@ -30,6 +30,7 @@ const ACKNOWLEDGED = { acknowledgedAt: '2027-02-23T08:00:00Z', acknowledgedVersi
 function renderPublication(publicationFields, options) {
   return renderApp({
     role: 'staff',
+    route: 'MyShiftsTab',
     publications: [buildPublication(publicationFields)],
     ...options,
   });
