@@ -1,8 +1,6 @@
 import { createApi } from '../../src/services/api';
 import { buildApiData, buildTeam } from '../testing/builders';
-import { createInMemoryApi } from '.';
-import { rosterHandlers } from './rosterHandlers';
-import { teamHandlers } from './teamHandlers';
+import { createInMemoryApi, handlers } from '.';
 
 function connectApi(dataOverrides) {
   const server = createInMemoryApi(buildApiData(dataOverrides));
@@ -12,9 +10,7 @@ function connectApi(dataOverrides) {
 test('has a handler for every operation that the app calls', () => {
   const { api } = connectApi();
 
-  expect(Object.keys({ ...teamHandlers, ...rosterHandlers }).sort()).toEqual(
-    Object.keys(api).sort(),
-  );
+  expect(Object.keys(handlers).sort()).toEqual(Object.keys(api).sort());
 });
 
 test('rejects a response that violates openapi.yaml', async () => {

@@ -15,7 +15,7 @@ import { teamHandlers } from './teamHandlers';
 import { timesheetHandlers } from './timesheetHandlers';
 import { workplaceHandlers } from './workplaceHandlers';
 
-const handlers = {
+export const handlers = {
   ...teamHandlers,
   ...setupHandlers,
   ...workplaceHandlers,
