@@ -43,6 +43,16 @@ describe('Skills', () => {
     ).toBeOnTheScreen();
   });
 
+  test('an untouched order does not revert another manager’s', async () => {
+    const { server } = await renderApp({ route: 'Skills', skills: [CARER, NURSE] });
+    await pressButton(/^Order of skills/);
+    server.data.skills = [NURSE, CARER];
+
+    await pressButton('Save');
+
+    expect(server.data.skills).toEqual([NURSE, CARER]);
+  });
+
   test('saves a new order', async () => {
     const { server } = await renderApp({ route: 'Skills', skills: [CARER, NURSE] });
 
