@@ -36,7 +36,7 @@ export function getEvenPartMinutes(hours, index, partCount) {
 }
 
 /** Spreads the weekly target over the fixed days, or over all seven. It is 0 outside employment. */
-export function getDailyTargetMinutes(member, date) {
+function getDailyTargetMinutes(member, date) {
   const { fixedDays, weeklyHoursTarget } = getTermsOnDate(member, date);
   const weekdays = fixedDays.length > 0 ? fixedDays : ALL_WEEKDAYS;
   const index = weekdays.indexOf(getWeekday(date));
