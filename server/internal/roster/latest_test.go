@@ -38,7 +38,7 @@ func TestPublishingTheNextWeekDoesNotHideTheCurrentOne(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.SetTime("2027-02-03T09:00:00Z")
 
-	current, next := ward.Roster.AddManagerShift().Publish(), ward.AddRoster("2027-02-08", 1).Publish()
+	current, next := ward.Roster.AddManagerShift().Publish(), ward.AddRoster("2027-02-08", 1).AddManagerShift().Publish()
 
 	assert.Equal(t, []uuid.UUID{current.ID, next.ID}, listLatestIDs(ward))
 }
@@ -46,7 +46,7 @@ func TestPublishingTheNextWeekDoesNotHideTheCurrentOne(t *testing.T) {
 func TestLatestKeepsARosterThroughTheTeamsDayAfterItsEnd(t *testing.T) {
 	ward := apitest.NewWard(t)
 	setTimeZone(ward, "Pacific/Auckland")
-	ended, current := ward.Roster.AddManagerShift().Publish(), ward.AddRoster("2027-02-08", 1).Publish()
+	ended, current := ward.Roster.AddManagerShift().Publish(), ward.AddRoster("2027-02-08", 1).AddManagerShift().Publish()
 
 	ward.SetTime("2027-02-08T23:59:59+13:00")
 	assert.Equal(t, []uuid.UUID{ended.ID, current.ID}, listLatestIDs(ward))
