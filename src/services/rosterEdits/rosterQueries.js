@@ -99,12 +99,20 @@ function shareRosterStructure(previous, next) {
   return assignments === previous.assignments ? shared : { ...shared, assignments };
 }
 
+/** An edit leaves out `details` where the server sends null, which is no change. */
+function shareAssignment(previous, next) {
+  const shared = replaceEqualDeep(previous, next);
+  if (!previous || shared === previous) return shared;
+  const normalized = { details: null, ...previous };
+  return replaceEqualDeep(normalized, next) === normalized ? previous : shared;
+}
+
 function shareAssignments(previous, next) {
   const previousByCell = indexByCell(previous);
   let isEqual = previous.length === next.length;
   const shared = next.map((assignment) => {
     const previousAssignment = previousByCell.get(getCellKey(assignment));
-    const sharedAssignment = replaceEqualDeep(previousAssignment, assignment);
+    const sharedAssignment = shareAssignment(previousAssignment, assignment);
     if (sharedAssignment !== previousAssignment) isEqual = false;
     return sharedAssignment;
   });
