@@ -103,6 +103,7 @@ func serveAPI(ctx context.Context, database *pgxpool.Config) error {
 		JWTSecret:       []byte("a secret that signs only development sessions"),
 		CodeHashCost:    bcrypt.MinCost,
 		RateLimits:      raisedRateLimits,
+		Timeouts:        app.ProductionTimeouts,
 		CORSOrigins:     []string{"*"},
 	}
 	if err := demo.Seed(ctx, dependencies); err != nil {

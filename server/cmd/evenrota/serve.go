@@ -50,6 +50,7 @@ func serveAPI(ctx context.Context, logOutput io.Writer) error {
 		JWTSecret:       []byte(settings.JWTSecret),
 		CodeHashCost:    bcrypt.DefaultCost,
 		RateLimits:      app.ProductionRateLimits,
+		Timeouts:        app.ProductionTimeouts,
 		TrustedProxies:  settings.TrustedProxies,
 		CORSOrigins:     settings.CORSOrigins,
 	})

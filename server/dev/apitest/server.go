@@ -34,6 +34,11 @@ func WithQueryHook(t testing.TB, hook localdb.QueryHook) Option {
 	}
 }
 
+// WithLockTimeout sets how long a write waits for its team's lock.
+func WithLockTimeout(timeout time.Duration) Option {
+	return func(dependencies *app.Dependencies) { dependencies.Timeouts.Lock = timeout }
+}
+
 // Server is one running instance, with the production rate limits. Scheduled jobs do not run:
 // a test calls them through Services.
 type Server struct {
@@ -69,6 +74,8 @@ func startServer(t testing.TB, pool *pgxpool.Pool, options ...Option) *Server {
 		JWTSecret:       []byte("a secret that signs only test sessions"),
 		CodeHashCost:    bcrypt.MinCost,
 		RateLimits:      app.ProductionRateLimits,
+		// Long enough that no result depends on the machine's speed.
+		Timeouts: app.Timeouts{Request: 2 * time.Minute, Lock: time.Minute},
 	}
 	for _, option := range options {
 		option(&server.dependencies)

@@ -52,6 +52,16 @@ var ProductionRateLimits = RateLimits{
 	FailedJoinsPerHour:         10,
 }
 
+// Timeouts keep a slow request or a stalled team from holding the server's resources.
+type Timeouts struct {
+	Request time.Duration
+	// Lock limits a write's wait in its team's queue, and each wait for a row lock.
+	Lock time.Duration
+}
+
+// ProductionTimeouts are below the app's 10 s, so the app receives an error before it gives up.
+var ProductionTimeouts = Timeouts{Request: 9 * time.Second, Lock: 3 * time.Second}
+
 // Dependencies are everything that the server takes from outside.
 type Dependencies struct {
 	Pool            *pgxpool.Pool
@@ -67,6 +77,7 @@ type Dependencies struct {
 	// CodeHashCost is bcrypt's cost parameter for sign-in codes.
 	CodeHashCost   int
 	RateLimits     RateLimits
+	Timeouts       Timeouts
 	TrustedProxies []string
 	CORSOrigins    []string
 }
@@ -97,6 +108,7 @@ func New(dependencies Dependencies) (*Application, error) {
 		Pool:           dependencies.Pool,
 		Logger:         dependencies.Logger,
 		SignInLimiter:  signInLimiter,
+		RequestTimeout: dependencies.Timeouts.Request,
 		TrustedProxies: dependencies.TrustedProxies,
 		CORSOrigins:    dependencies.CORSOrigins,
 	})
@@ -114,7 +126,7 @@ func (a *Application) Close() error {
 func newServices(dependencies Dependencies) httpapi.Services {
 	pool, clock := dependencies.Pool, dependencies.Clock
 	notifications := notification.NewService(pool, clock, dependencies.PushSender, dependencies.Mailer, dependencies.PublicURL)
-	transactions := transaction.NewRunner(pool, notifications)
+	transactions := transaction.NewRunner(pool, notifications, dependencies.Timeouts.Lock)
 	teams := team.NewService(pool, clock, transactions, dependencies.RateLimits.FailedJoinsPerHour)
 	rosters := roster.NewService(pool, teams, shiftrequest.ReconcileWithPublication)
 	return httpapi.Services{

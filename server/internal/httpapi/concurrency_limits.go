@@ -13,8 +13,8 @@ import (
 	"evenrota/internal/concurrency"
 )
 
-// queueTimeout leaves part of requestTimeout for the handler.
-const queueTimeout = requestTimeout - time.Second
+// minimumHandlerDuration is the part of the request timeout that a request may not spend in a queue.
+const minimumHandlerDuration = time.Second
 
 // concurrencyLimit bounds the requests in progress for which appliesTo is true and getKey is equal.
 type concurrencyLimit struct {
@@ -63,7 +63,7 @@ func getTeamKey(c *gin.Context) string {
 func getServerKey(*gin.Context) string { return "" }
 
 // newConcurrencyCheck queues the requests above limit, and refuses one that waits for queueTimeout.
-func newConcurrencyCheck(limit concurrencyLimit) gin.HandlerFunc {
+func newConcurrencyCheck(limit concurrencyLimit, queueTimeout time.Duration) gin.HandlerFunc {
 	limiter := concurrency.NewLimiter[string](limit.requestCount)
 	return func(c *gin.Context) {
 		if !limit.appliesTo(c) {

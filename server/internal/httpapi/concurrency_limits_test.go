@@ -16,6 +16,8 @@ import (
 	"evenrota/internal/auth"
 )
 
+const queueTimeout = 8 * time.Second
+
 // blockingRouter applies concurrencyLimits to handlers that return only when the test ends.
 type blockingRouter struct {
 	*gin.Engine
@@ -31,7 +33,7 @@ func runWithBlockingRouter(t *testing.T, test func(*testing.T, *blockingRouter))
 			}
 		})
 		for _, limit := range concurrencyLimits {
-			router.Use(newConcurrencyCheck(limit))
+			router.Use(newConcurrencyCheck(limit, queueTimeout))
 		}
 		for _, path := range []string{"/teams/:teamId", calendarFeedPath, healthPath} {
 			router.Any(path, func(*gin.Context) {

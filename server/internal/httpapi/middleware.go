@@ -17,12 +17,8 @@ import (
 	"evenrota/internal/auth"
 )
 
-const (
-	// requestTimeout is below the app's 10 s, so the app receives an error before it gives up.
-	requestTimeout = 9 * time.Second
-	// ipv6SubnetBits is the prefix that one subscriber controls, and so the unit of the IPv6 rate limit.
-	ipv6SubnetBits = 64
-)
+// ipv6SubnetBits is the prefix that one subscriber controls, and so the unit of the IPv6 rate limit.
+const ipv6SubnetBits = 64
 
 type callerKey struct{}
 
@@ -63,11 +59,13 @@ func setDefaultHeaders(c *gin.Context) {
 	c.Header("X-Content-Type-Options", "nosniff")
 }
 
-func limitDuration(c *gin.Context) {
-	ctx, cancel := context.WithTimeout(c.Request.Context(), requestTimeout)
-	defer cancel()
-	c.Request = c.Request.WithContext(ctx)
-	c.Next()
+func newDurationLimit(requestTimeout time.Duration) gin.HandlerFunc {
+	return func(c *gin.Context) {
+		ctx, cancel := context.WithTimeout(c.Request.Context(), requestTimeout)
+		defer cancel()
+		c.Request = c.Request.WithContext(ctx)
+		c.Next()
+	}
 }
 
 func newIPAddressLimit(store limiter.Store) gin.HandlerFunc {

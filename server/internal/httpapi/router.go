@@ -53,7 +53,8 @@ type Options struct {
 	Pool     *pgxpool.Pool
 	Logger   *slog.Logger
 	// SignInLimiter limits the sign-in requests of each client IP address.
-	SignInLimiter limiter.Store
+	SignInLimiter  limiter.Store
+	RequestTimeout time.Duration
 	// TrustedProxies are the addresses or CIDR ranges whose X-Forwarded-For header is believed.
 	TrustedProxies []string
 	// CORSOrigins are the browser origins that may call the API. The phone app needs none.
@@ -97,7 +98,7 @@ func NewRouter(options Options) (http.Handler, error) {
 		}
 		router.Use(cors.New(corsConfig))
 	}
-	router.Use(recoverFromPanic(), setDefaultHeaders, limitDuration)
+	router.Use(recoverFromPanic(), setDefaultHeaders, newDurationLimit(options.RequestTimeout))
 	router.NoRoute(func(c *gin.Context) { respondWithError(c, apperror.NewNotFound("route")) })
 
 	limitByIPAddress := newIPAddressLimit(options.SignInLimiter)
@@ -115,7 +116,7 @@ func NewRouter(options Options) (http.Handler, error) {
 	operations.Use(attachIdempotencyKey)
 	operations.Use(limitBodySize)
 	for _, limit := range concurrencyLimits {
-		operations.Use(newConcurrencyCheck(limit))
+		operations.Use(newConcurrencyCheck(limit, options.RequestTimeout-minimumHandlerDuration))
 	}
 	RegisterHandlersWithOptions(operations, &handlers{Services: options.Services, pool: options.Pool},
 		GinServerOptions{ErrorHandler: respondToInvalidParameter})

@@ -33,7 +33,7 @@ func sendMessages(t *testing.T, server *apitest.Server, messages ...notification
 }
 
 func commitMessages(ctx context.Context, server *apitest.Server, messages ...notification.Message) (transaction.Outcome, error) {
-	return transaction.NewRunner(server.Pool, server.Services.Notifications).Run(ctx, uuid.Nil, func(tx pgx.Tx) error {
+	return transaction.NewRunner(server.Pool, server.Services.Notifications, time.Minute).Run(ctx, uuid.Nil, func(tx pgx.Tx) error {
 		return notification.Store(ctx, tx, server.Clock.Now(), messages)
 	})
 }

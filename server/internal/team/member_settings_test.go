@@ -157,3 +157,17 @@ func TestOnlyAPublishedShiftSetsHasPublishedShifts(t *testing.T) {
 	assert.True(t, ward.GetMember(ward.Ada.MembershipID).HasPublishedShifts)
 	assert.False(t, ward.GetMember(ward.Ben.MembershipID).HasPublishedShifts)
 }
+
+func TestSecondRiseFromTheSameFutureDateIsStale(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	path := team.Path("members", team.AddMembersByName("Jo")[0])
+	team.Manager.Patch(path, fields{"hourlyRate": 1200}).RequireStatus(http.StatusOK)
+	buildRise := func(rate int) fields {
+		return fields{"hourlyRate": rate, "effectiveDate": "2027-06-01", "expected": fields{"hourlyRate": 1200}}
+	}
+	team.Manager.Patch(path, buildRise(1300)).RequireStatus(http.StatusOK)
+
+	response := team.Manager.Patch(path, buildRise(1400))
+
+	response.RequireError(http.StatusConflict, model.ErrorCodeStaleRecord)
+}

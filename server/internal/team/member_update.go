@@ -103,6 +103,11 @@ func applyMemberUpdate(ctx context.Context, tx pgx.Tx, member model.Member, upda
 	slices.Sort(update.FixedDays)
 	slices.SortFunc(update.SkillIDs, model.CompareIDs)
 	sortShiftLimits(update.ShiftLimits)
+	if update.EffectiveDate != nil {
+		// update.Expected is compared with the values that the change replaces.
+		replaced := terms.GetOnDate(member.Terms, *update.EffectiveDate)
+		member.WeeklyHoursTarget, member.FixedDays, member.HourlyRate = replaced.WeeklyHoursTarget, replaced.FixedDays, replaced.HourlyRate
+	}
 	updated, err := patch.Apply(member, update)
 	if err != nil {
 		return model.Member{}, err

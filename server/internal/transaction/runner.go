@@ -22,16 +22,13 @@ import (
 	"evenrota/internal/notification"
 )
 
-// lockTimeout limits the wait in a queue, and each wait for a row lock, which another replica may hold.
-const lockTimeout = 3 * time.Second
-
-var transactionOptions = pgx.TxOptions{BeginQuery: fmt.Sprintf("BEGIN; SET LOCAL lock_timeout = %d", lockTimeout.Milliseconds())}
-
 // Runner runs write transactions.
 type Runner struct {
 	pool          *pgxpool.Pool
 	notifications *notification.Service
 	queues        *concurrency.Limiter[uuid.UUID]
+	// lockTimeout limits the wait in a queue, and each wait for a row lock, which another replica may hold.
+	lockTimeout time.Duration
 }
 
 // Outcome describes what followed a commit.
@@ -41,8 +38,8 @@ type Outcome struct {
 }
 
 // NewRunner returns a Runner that pushes messages through notifications.
-func NewRunner(pool *pgxpool.Pool, notifications *notification.Service) *Runner {
-	return &Runner{pool: pool, notifications: notifications, queues: concurrency.NewLimiter[uuid.UUID](1)}
+func NewRunner(pool *pgxpool.Pool, notifications *notification.Service, lockTimeout time.Duration) *Runner {
+	return &Runner{pool: pool, notifications: notifications, queues: concurrency.NewLimiter[uuid.UUID](1), lockTimeout: lockTimeout}
 }
 
 // Run claims the Idempotency-Key of ctx, runs operation and commits, or rolls back on an error. After the
@@ -67,14 +64,15 @@ func (r *Runner) Run(ctx context.Context, queueID uuid.UUID, operation func(tx p
 }
 
 func (r *Runner) commitInTurn(ctx context.Context, queueID uuid.UUID, operation func(tx pgx.Tx) error) ([]notification.Push, error) {
-	release, err := r.queues.Acquire(ctx, queueID, lockTimeout)
+	release, err := r.queues.Acquire(ctx, queueID, r.lockTimeout)
 	if err != nil {
 		return nil, err
 	}
 	defer release()
 
 	var pushes []notification.Push
-	err = pgx.BeginTxFunc(ctx, r.pool, transactionOptions, func(tx pgx.Tx) (err error) {
+	options := pgx.TxOptions{BeginQuery: fmt.Sprintf("BEGIN; SET LOCAL lock_timeout = %d", r.lockTimeout.Milliseconds())}
+	err = pgx.BeginTxFunc(ctx, r.pool, options, func(tx pgx.Tx) (err error) {
 		if err := idempotency.ClaimKey(ctx, tx); err != nil {
 			return err
 		}

@@ -32,7 +32,7 @@ type fixture struct {
 func newFixture(t *testing.T) *fixture {
 	t.Helper()
 	ward := &fixture{}
-	ward.Ward = apitest.NewWard(t, apitest.WithQueryHook(t, func(connection *pgx.Conn, query pgx.TraceQueryStartData) {
+	ward.Ward = apitest.NewWard(t, apitest.WithLockTimeout(time.Second), apitest.WithQueryHook(t, func(connection *pgx.Conn, query pgx.TraceQueryStartData) {
 		if strings.HasPrefix(query.SQL, "BEGIN") {
 			ward.beginCount.Add(1)
 		}

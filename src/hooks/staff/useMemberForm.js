@@ -39,6 +39,8 @@ function toValues(member) {
 export function useMemberForm(member, { skills, shiftTypes }) {
   const updateMember = useUpdateMember();
   const [pending, setPending] = useState(null);
+  // A dated change expects these, so it cannot replace one that another manager has made since.
+  const [knownTerms, setKnownTerms] = useState(member.terms);
 
   function toFields({ displayName, phone, skillIds, shiftLimits, newSkillName, ...values }) {
     return {
@@ -68,10 +70,15 @@ export function useMemberForm(member, { skills, shiftTypes }) {
   function confirmUpdate(effectiveDate) {
     const { update, options } = pending;
     setPending(null);
-    sendInOrder(
-      effectiveDate ? listDatedUpdates(member, update, effectiveDate) : [update],
-      options,
-    );
+    function handleStaleRecord(error) {
+      setKnownTerms(error.current.terms);
+      options.errorHandlers.stale_record(error);
+    }
+    const knownMember = { ...member, terms: knownTerms };
+    sendInOrder(effectiveDate ? listDatedUpdates(knownMember, update, effectiveDate) : [update], {
+      ...options,
+      errorHandlers: { ...options.errorHandlers, stale_record: handleStaleRecord },
+    });
   }
 
   const recordForm = useRecordForm({

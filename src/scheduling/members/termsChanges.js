@@ -1,5 +1,6 @@
 // The fields of a member that can change from a date, and their history.
 import { isEqual, pickFields } from '../../utils/recordChanges';
+import { getTermsOnDate } from '../hours/contracts';
 
 const HAS_VALUE_BY_FIELD = {
   weeklyHoursTarget: (member) => member.weeklyHoursTarget > 0,
@@ -30,7 +31,13 @@ export function listDatedUpdates(member, { id, expected, ...values }, effectiveD
   });
   const firstFields = Object.keys(values).filter(isFirstValue);
   const otherFields = Object.keys(values).filter((field) => !isFirstValue(field));
-  const datedUpdate = { ...pickUpdate(otherFields), effectiveDate };
+  const replacedValues = pickFields(getTermsOnDate(member, effectiveDate), datedFields);
+  const update = pickUpdate(otherFields);
+  const datedUpdate = {
+    ...update,
+    effectiveDate,
+    expected: { ...update.expected, ...replacedValues },
+  };
   return firstFields.length > 0 ? [pickUpdate(firstFields), datedUpdate] : [datedUpdate];
 }
 

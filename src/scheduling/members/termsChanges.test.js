@@ -46,6 +46,15 @@ test('a first rate that is saved with a dated change of hours gets no date', () 
   ]);
 });
 
+test('a dated change expects the value that it replaces on that date', () => {
+  const member = buildMember({ hasPublishedShifts: true, hourlyRate: 1200, terms: TERMS });
+  const update = { id: 'A', hourlyRate: 1400, expected: { hourlyRate: 1200 } };
+
+  const [datedUpdate] = listDatedUpdates(member, update, '2027-04-01');
+
+  expect(datedUpdate.expected).toEqual({ hourlyRate: 1300 });
+});
+
 test('each change holds only the fields that it changed', () => {
   expect(listTermsChanges({ terms: TERMS })).toEqual([
     { effectiveDate: '2027-04-01', before: { hourlyRate: 1200 }, after: { hourlyRate: 1300 } },
