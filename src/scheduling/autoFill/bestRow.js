@@ -4,6 +4,7 @@ import { clampValue } from '../../utils/numbers';
 import { addAmounts, findRow } from './plans';
 import { getTotalCost } from './totals';
 
+const BEAM_WIDTH = 6;
 const STEP_FACTORS = { min: 0.3, max: 1000, growth: 1.5, decay: 0.5 };
 
 // Sets each node's cost to go. A path cannot see its totals, so it pays their prices instead.
@@ -87,9 +88,9 @@ function listExtensions(paths) {
 }
 
 // Keeps the best extensions that are within the limits, and one of those with equal node and hours.
-function selectPaths(extensions, beamWidth) {
+function selectPaths(extensions) {
   const paths = [];
-  for (let index = 0; index < extensions.length && paths.length < beamWidth; index += 1) {
+  for (let index = 0; index < extensions.length && paths.length < BEAM_WIDTH; index += 1) {
     const path = extensions[index];
     if (paths.some(({ node, minutes }) => node === path.node && minutes === path.minutes)) continue;
     path.sums = path.parent.sums.slice();
@@ -106,12 +107,12 @@ function settleTotal(paths, total) {
   });
 }
 
-function runBeamSearch({ nodes, totals, optionsByDay }, beamWidth) {
+function runBeamSearch({ nodes, totals, optionsByDay }) {
   let paths = [
     { parent: null, node: nodes.at(-1), cost: 0, minutes: 0, sums: totals.map(() => 0) },
   ];
   for (let dayIndex = 0; dayIndex < optionsByDay.length; dayIndex += 1) {
-    paths = selectPaths(listExtensions(paths), beamWidth);
+    paths = selectPaths(listExtensions(paths));
     for (let index = 0; index < totals.length; index += 1) {
       if (totals[index].lastIndex === dayIndex) settleTotal(paths, totals[index]);
     }
@@ -125,11 +126,11 @@ function runBeamSearch({ nodes, totals, optionsByDay }, beamWidth) {
  *
  * @returns {import('./plans').Row | null} Null if every path of the beam ran into a limit.
  */
-export function findBestRow(plan, priceStep, beamWidth) {
+export function findBestRow(plan, priceStep) {
   runBackwardPass(plan);
   updateTotalPrices(plan, priceStep);
   runBackwardPass(plan);
-  const bestPath = runBeamSearch(plan, beamWidth);
+  const bestPath = runBeamSearch(plan);
   updateTotalPrices(plan, priceStep);
   if (!bestPath) return null;
 

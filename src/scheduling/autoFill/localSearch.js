@@ -4,54 +4,53 @@ import { findRow, setRow } from './plans';
 import { mapInSteps } from './slices';
 
 const MAX_BLOCK_DAYS = 7;
-const MOVES_PER_STEP = 30;
+const MOVES_PER_STEP = 100;
+const TOURNAMENT_SIZE = 4;
 // The search has converged after this many moves a cell without an improvement.
-const MAX_FAILED_MOVES_PER_CELL = 50;
+const MAX_FAILED_MOVES_PER_CELL = 100;
 
-const listOptions = (plan) => plan.row.choices.map((choice) => choice.option);
+function listOptions({ row }, startIndex, endIndex) {
+  return row.edges.slice(startIndex, endIndex).map((edge) => edge.choice.option);
+}
 
 /** Gives each of `plans` its new row, unless that costs more. True if it costs less. */
 function tryRows(plans, rows) {
   const previousRows = plans.map((plan) => plan.row);
   const setRows = (nextRows) =>
-    sumBy(
-      plans.map((plan, index) => setRow(plan, nextRows[index])),
-      Number,
-    );
+    plans.reduce((sum, plan, index) => sum + setRow(plan, nextRows[index]), 0);
   const costChange = setRows(rows);
   if (costChange > 0) setRows(previousRows);
   return costChange < 0;
 }
 
-function trySwapBlock(plans, { drawInteger, drawItem }) {
-  const [first, second] = [drawItem(plans), drawItem(plans)];
-  const dayCount = first.optionsByDay.length;
-  const start = drawInteger(dayCount);
-  const end = Math.min(start + drawInteger(MAX_BLOCK_DAYS), dayCount - 1);
-  const isEqual = (index) => first.row.choices[index].option === second.row.choices[index].option;
-  if (isEqual(start) || isEqual(end)) return false;
+function trySwapBlock(first, second, startIndex, endIndex) {
+  const isEqual = (index) =>
+    first.row.edges[index].choice.option === second.row.edges[index].choice.option;
+  if (isEqual(startIndex) || isEqual(endIndex - 1)) return false;
 
-  const findSwappedRow = (plan, { row }) =>
-    findRow(
-      plan,
-      plan.row.choices.map(
-        (choice, index) => (start <= index && index <= end ? row.choices[index] : choice).option,
-      ),
-    );
-  const firstRow = findSwappedRow(first, second);
-  const secondRow = firstRow && findSwappedRow(second, first);
+  const firstRow = findRow(first, listOptions(second, startIndex, endIndex), startIndex);
+  const secondRow =
+    firstRow && findRow(second, listOptions(first, startIndex, endIndex), startIndex);
   return secondRow !== null && tryRows([first, second], [firstRow, secondRow]);
 }
 
-// Clears one of a member's days and sets another. Either may turn out to change nothing.
-function tryMoveShift(plans, { drawInteger, drawItem }) {
-  const plan = drawItem(plans);
-  const options = listOptions(plan);
-  const [fromIndex, toIndex] = [drawInteger(options.length), drawInteger(options.length)];
-  options[fromIndex] = plan.optionsByDay[fromIndex][0];
-  options[toIndex] = drawItem(plan.optionsByDay[toIndex]);
-  const row = findRow(plan, options);
+// Draws new options for the first and the last day of a block, which can add, drop or move a shift.
+function tryChangeEnds(plan, startIndex, endIndex, { drawItem }) {
+  const options = listOptions(plan, startIndex, endIndex);
+  options[0] = drawItem(plan.optionsByDay[startIndex]);
+  options[options.length - 1] = drawItem(plan.optionsByDay[endIndex - 1]);
+  const row = findRow(plan, options, startIndex);
   return row !== null && tryRows([plan], [row]);
+}
+
+function tryMove(plan, plans, random) {
+  const dayCount = plan.optionsByDay.length;
+  const startIndex = random.drawInteger(dayCount);
+  const endIndex = Math.min(startIndex + 1 + random.drawInteger(MAX_BLOCK_DAYS), dayCount);
+  const otherPlan = random.drawItem(plans);
+  return otherPlan === plan
+    ? tryChangeEnds(plan, startIndex, endIndex, random)
+    : trySwapBlock(plan, otherPlan, startIndex, endIndex);
 }
 
 // Changes one cell if that improves the cover, whatever it does to the other terms.
@@ -60,9 +59,7 @@ function tryFillGap(plan) {
     if (option.requirements.every((cover) => cover.assignedCount >= cover.requiredCount))
       return false;
     const previousRow = plan.row;
-    const options = listOptions(plan);
-    options[dayIndex] = option;
-    const row = findRow(plan, options);
+    const row = findRow(plan, [option], dayIndex);
     if (row && setRow(plan, row) < row.cost - previousRow.cost) return true;
     setRow(plan, previousRow);
     return false;
@@ -72,15 +69,22 @@ function tryFillGap(plan) {
   );
 }
 
-const MOVES = [trySwapBlock, trySwapBlock, tryMoveShift];
+// The costlier a row, the more there is to gain. A tournament favours such rows, and unlike a draw in
+// proportion to cost, it does not spend every move on one that cannot improve.
+function drawPlan(plans, { drawItem }) {
+  return Array.from({ length: TOURNAMENT_SIZE }, () => drawItem(plans)).reduce((costliest, plan) =>
+    plan.row.cost > costliest.row.cost ? plan : costliest,
+  );
+}
 
 /** Runs until `getProgress()` reaches 1 or the search has converged. */
 export function* runLocalSearch(plans, { random, getProgress }) {
   const cellCount = sumBy(plans, (plan) => plan.optionsByDay.length);
   let failedCount = 0;
   while (getProgress() < 1 && failedCount < MAX_FAILED_MOVES_PER_CELL * cellCount) {
+    const plan = drawPlan(plans, random);
     for (let index = 0; index < MOVES_PER_STEP; index += 1) {
-      failedCount = random.drawItem(MOVES)(plans, random) ? 0 : failedCount + 1;
+      failedCount = tryMove(plan, plans, random) ? 0 : failedCount + 1;
     }
     yield;
   }

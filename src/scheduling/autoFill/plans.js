@@ -1,5 +1,4 @@
 // A plan holds the rows that one member could work, what each costs, and the one that they have now.
-import { sumBy } from '../../utils/collections';
 import { RULES } from '../rules/ruleList';
 import { getMinutes } from './objective';
 import { buildGraph } from './streakGraph';
@@ -19,7 +18,9 @@ import { createTotals, getTotalCost, listWindowTotals } from './totals';
  * @property {number} price Its cost less the reward, with the prices of its amounts.
  *
  * @typedef {object} Row
- * @property {Choice[]} choices One a day.
+ * @property {import('./streakGraph').Edge[]} edges One a day.
+ * @property {number[]} sums By the index of each total.
+ * @property {number} pathCost Of the cell and step terms on those days.
  * @property {number} cost Of every term but cover.
  *
  * @typedef {object} Plan
@@ -46,59 +47,75 @@ function listAmounts(totals, { shift }, followsWorkDay) {
     .filter(({ amount }) => amount > 0);
 }
 
-/** Adds the amounts of `choice` to `sums`, and returns false if that passes a limit. */
-export function addAmounts(sums, { amounts }) {
+/** Adds `factor` × the amounts of `choice` to `sums`, and returns false if that passes a limit. */
+export function addAmounts(sums, { amounts }, factor = 1) {
   let isWithinLimits = true;
   for (let index = 0; index < amounts.length; index += 1) {
     const { total, amount } = amounts[index];
-    sums[total.index] += amount;
+    sums[total.index] += factor * amount;
     if (sums[total.index] > total.limit) isWithinLimits = false;
   }
   return isWithinLimits;
 }
 
-/** Returns the `Row` that takes `options`, one a day, or null if the member may not work it. */
-export function findRow({ nodes, totals }, options) {
-  const choices = [];
-  let node = nodes.at(-1);
-  let cost = 0;
-  for (let dayIndex = 0; dayIndex < options.length; dayIndex += 1) {
-    const { edges } = node;
-    let index = 0;
-    while (index < edges.length && edges[index].choice.option !== options[dayIndex]) index += 1;
-    const edge = edges[index];
+// Follows `options` from `startIndex`, and then those of the plan's row until the two paths meet.
+function findDetour({ nodes, row }, options, startIndex) {
+  const detour = [];
+  let node = startIndex === 0 ? nodes.at(-1) : row.edges[startIndex - 1].target;
+  for (let dayIndex = startIndex; node.edges.length > 0; dayIndex += 1) {
+    const isAfterOptions = detour.length >= options.length;
+    if (isAfterOptions && node === row.edges[dayIndex - 1].target) break;
+    const option = isAfterOptions ? row.edges[dayIndex].choice.option : options[detour.length];
+    const edge = node.edges.find(({ choice }) => choice.option === option);
     if (!edge) return null;
-    choices.push(edge.choice);
-    cost += edge.cost + edge.choice.cost;
+    detour.push(edge);
     node = edge.target;
   }
-  const sums = totals.map(() => 0);
-  if (!choices.every((choice) => addAmounts(sums, choice))) return null;
-  return {
-    choices,
-    cost: cost + node.costToGo + sumBy(totals, (total) => getTotalCost(total, sums[total.index])),
-  };
+  return detour;
 }
 
-/** Adds `change`, 1 or −1, to the cover that `choices` give. Returns how much its cost rises. */
-export function addCover(choices, change) {
+/** Returns the plan's row with `options` from `startIndex` on, or null if that breaks a rule. */
+export function findRow(plan, options, startIndex = 0) {
+  const detour = findDetour(plan, options, startIndex);
+  if (!detour) return null;
+
+  const edges = plan.row.edges.slice();
+  const sums = plan.row.sums.slice();
+  let { pathCost } = plan.row;
+  function addEdge({ cost, choice }, factor) {
+    pathCost += factor * (cost + choice.cost);
+    return addAmounts(sums, choice, factor);
+  }
+  edges.splice(startIndex, detour.length, ...detour).forEach((edge) => addEdge(edge, -1));
+  if (!detour.every((edge) => addEdge(edge, 1))) return null;
+  const cost = plan.totals.reduce(
+    (sum, total) => (total.weight < Infinity ? sum + getTotalCost(total, sums[total.index]) : sum),
+    pathCost + edges.at(-1).target.costToGo,
+  );
+  return { edges, sums, pathCost, cost };
+}
+
+/** Adds `change`, 1 or −1, to the cover that an edge gives. Returns how much its cost rises. */
+export function addCover({ choice: { requirements } }, change) {
   let costChange = 0;
-  for (let dayIndex = 0; dayIndex < choices.length; dayIndex += 1) {
-    const { requirements } = choices[dayIndex];
-    for (let index = 0; index < requirements.length; index += 1) {
-      const { costs, assignedCount } = requirements[index];
-      costChange += costs[assignedCount + change] - costs[assignedCount];
-      requirements[index].assignedCount += change;
-    }
+  for (let index = 0; index < requirements.length; index += 1) {
+    const { costs, assignedCount } = requirements[index];
+    costChange += costs[assignedCount + change] - costs[assignedCount];
+    requirements[index].assignedCount += change;
   }
   return costChange;
 }
 
 /** Gives `plan` another row. Returns how much the cost of the whole roster rises. */
 export function setRow(plan, row) {
-  const previousRow = plan.row;
+  let costChange = row.cost - plan.row.cost;
+  for (let dayIndex = 0; dayIndex < row.edges.length; dayIndex += 1) {
+    const previousEdge = plan.row.edges[dayIndex];
+    const edge = row.edges[dayIndex];
+    if (edge !== previousEdge) costChange += addCover(previousEdge, -1) + addCover(edge, 1);
+  }
   plan.row = row;
-  return addCover(previousRow.choices, -1) + addCover(row.choices, 1) + row.cost - previousRow.cost;
+  return costChange;
 }
 
 /** @returns {Generator<void, Plan>} Its row has the member's filled cells and nothing else. */
@@ -146,7 +163,7 @@ export function* createPlan(context, profile, { objective, optionsByDay, getStep
 
   const nodes = yield* buildGraph(context, schedule, getStepCache(schedule.rules), listChoices);
   const row = findRow(
-    { nodes, totals },
+    { nodes, totals, row: { edges: [], sums: totals.map(() => 0), pathCost: 0 } },
     optionsByDay.map(([option]) => option),
   );
   return { membershipId: member.id, choices, totals, nodes, row, optionsByDay };

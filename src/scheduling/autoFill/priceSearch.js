@@ -9,22 +9,26 @@ import { addCover, setRow } from './plans';
 const MIN_SWEEP_COUNT = 10;
 const MIN_PLANNED_CELL_COUNT = 3000;
 const MAX_SWEEP_COUNT = 200;
+const WARM_UP_SWEEP_COUNT = 40;
 
 // The penalty adds to a reward for each person now missing. The real share is the part of a reward
 // that is the real saving in cost. It grows late, since an early one fixes who covers each skill.
-const PENALTY = { first: 40, last: 1500 };
+const PENALTY = { first: 70, last: 1500 };
 const REAL_SHARE = { first: 0.0001, last: 1 };
-
-// Tight limits can defeat the narrow beam. The costliest row gets the wide one if it costs this much.
-const BEAM_WIDTHS = { narrow: 6, wide: 24 };
-const WIDE_BEAM_MIN_COST = 100_000;
 
 // As multiples of the penalty.
 const COVER_PRICE_STEP = 0.7;
-const TOTAL_PRICE_STEP = 0.04;
+const TOTAL_PRICE_STEP = 0.08;
 
 function interpolateGeometrically({ first, last }, progress) {
   return first * (last / first) ** progress;
+}
+
+// Where a shift cannot be covered, its price must climb to the whole cost of a gap, which takes large
+// steps. So the penalty rises once during the warm-up, and a longer run then refines at those prices.
+function getPenalty(progress, sweepIndex) {
+  const warmUpProgress = sweepIndex < WARM_UP_SWEEP_COUNT ? sweepIndex / WARM_UP_SWEEP_COUNT : 0;
+  return interpolateGeometrically(PENALTY, Math.max(progress, warmUpProgress));
 }
 
 function getSaving({ costs }, assignedCount) {
@@ -39,16 +43,16 @@ function getReward(requirement, { penalty, realShare }) {
   return reward + realShare * (saving - reward);
 }
 
-function replaceRow(plan, settings, beamWidth) {
-  addCover(plan.row.choices, -1);
+function replaceRow(plan, settings) {
+  plan.row.edges.forEach((edge) => addCover(edge, -1));
   const addReward = (sum, requirement) => sum + getReward(requirement, settings);
   plan.choices.forEach((choice) => {
     choice.reward = choice.requirements.reduce(addReward, 0);
   });
-  const getNetCost = ({ cost, choices }) => cost - sumBy(choices, (choice) => choice.reward);
-  const row = findBestRow(plan, TOTAL_PRICE_STEP * settings.penalty, beamWidth);
+  const getNetCost = ({ cost, edges }) => cost - sumBy(edges, ({ choice }) => choice.reward);
+  const row = findBestRow(plan, TOTAL_PRICE_STEP * settings.penalty);
   if (row && getNetCost(row) <= getNetCost(plan.row)) plan.row = row;
-  addCover(plan.row.choices, 1);
+  plan.row.edges.forEach((edge) => addCover(edge, 1));
 }
 
 function updatePrice(requirement, { penalty }) {
@@ -73,14 +77,11 @@ export function* runPriceSearch(plans, requirements, { random, getProgress }) {
   for (let sweepIndex = 0; progress < 1; sweepIndex += 1) {
     progress = clampValue(getProgress(), sweepIndex / MAX_SWEEP_COUNT, sweepIndex / minSweepCount);
     const settings = {
-      penalty: interpolateGeometrically(PENALTY, progress),
+      penalty: getPenalty(progress, sweepIndex),
       realShare: interpolateGeometrically(REAL_SHARE, progress ** 4),
     };
-    const order = random.shuffleItems(plans);
-    const [costliestPlan] = [...order].sort((first, second) => second.row.cost - first.row.cost);
-    for (const plan of order) {
-      const isWide = plan === costliestPlan && plan.row.cost >= WIDE_BEAM_MIN_COST;
-      replaceRow(plan, settings, isWide ? BEAM_WIDTHS.wide : BEAM_WIDTHS.narrow);
+    for (const plan of random.shuffleItems(plans)) {
+      replaceRow(plan, settings);
       yield;
     }
     requirements.forEach((requirement) => updatePrice(requirement, settings));

@@ -5,14 +5,16 @@ import { RULES } from '../rules/ruleList';
 import { extendStreak, listStreakSteps } from '../rules/streaks';
 
 /**
+ * @typedef {{ choice: import('./plans').Choice, cost: number, target: Node }} Edge
+ *
  * @typedef {object} Node
  * @property {number} index
- * @property {{ choice: import('./plans').Choice, cost: number, target: Node }[]} edges
+ * @property {Edge[]} edges
  * @property {number} costToGo The least priced cost from here to the end. Fixed in the last layer.
  */
 
 function getOrCreate(map, key, createValue) {
-  if (!map.has(key)) map.set(key, createValue());
+  if (!map.has(key)) map.set(key, createValue(key));
   return map.get(key);
 }
 
@@ -91,47 +93,36 @@ export function* buildGraph(context, { shifts, rules }, { getState, getStep }, l
   const isExisting = (key) => existingKeys.has(key);
   const isAllowed = (step) => step.conflictKeys.every(isExisting);
 
-  const layers = [new Set([rootState])];
-  for (let dayIndex = 0; dayIndex < dayCount; dayIndex += 1) {
-    const nextStates = new Set();
-    for (const state of layers[dayIndex]) {
-      for (const choice of listChoices(dayIndex, state.streak.workDayCount > 0)) {
-        const step = getStep(state, choice.option.shift);
-        if (isAllowed(step)) nextStates.add(step.nextState);
-      }
-    }
-    layers.push(nextStates);
-    yield;
-  }
-
-  // States with the same future share one node, and those with no future get none.
+  // States with the same future share one node, and those with no future have null.
   const nodesByKey = new Map();
   const nodesByState = new Map();
-  const addNode = (state, key, edges, costToGo) =>
-    nodesByState.set(
-      state,
-      getOrCreate(nodesByKey, key, () => ({ index: nodesByKey.size, edges: [...edges], costToGo })),
-    );
+  const getSharedNode = (key, edges, costToGo) =>
+    getOrCreate(nodesByKey, key, () => ({ index: nodesByKey.size, edges: [...edges], costToGo }));
+  const getNode = (state) => getOrCreate(nodesByState, state, createNode);
 
-  for (const state of layers.pop()) {
-    const steps = listFilledSteps(state);
-    const cost = sumBy(steps, (step) => step.cost);
-    if (steps.every(isAllowed)) addNode(state, cost, [], cost);
-  }
-  for (const layer of layers.reverse()) {
-    for (const state of layer) {
-      const edges = [];
-      let key = '';
-      for (const choice of listChoices(state.dayIndex, state.streak.workDayCount > 0)) {
-        const step = getStep(state, choice.option.shift);
-        const target = nodesByState.get(step.nextState);
-        if (!target || !isAllowed(step)) continue;
-        edges.push({ choice, cost: step.cost, target });
-        key += `${choice.index} ${step.cost} ${target.index},`;
-      }
-      if (edges.length > 0) addNode(state, key, edges, 0);
+  function createNode(state) {
+    if (state.dayIndex === dayCount) {
+      const steps = listFilledSteps(state);
+      const cost = sumBy(steps, (step) => step.cost);
+      return steps.every(isAllowed) ? getSharedNode(cost, [], cost) : null;
     }
+    const edges = [];
+    let key = '';
+    for (const choice of listChoices(state.dayIndex, state.streak.workDayCount > 0)) {
+      const step = getStep(state, choice.option.shift);
+      const target = isAllowed(step) && getNode(step.nextState);
+      if (!target) continue;
+      edges.push({ choice, cost: step.cost, target });
+      key += `${choice.index} ${step.cost} ${target.index},`;
+    }
+    return edges.length > 0 ? getSharedNode(key, edges, 0) : null;
+  }
+
+  // From the last day back, each call adds about one layer, which keeps the steps short.
+  for (const { nextState } of filledSteps.slice(0, dayCount).reverse()) {
+    getNode(nextState);
     yield;
   }
+  getNode(rootState);
   return [...nodesByKey.values()];
 }
