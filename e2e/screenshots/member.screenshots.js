@@ -6,6 +6,7 @@ import {
   createTeam,
   expect,
   getNextMonday,
+  holdNextRequest,
   openTab,
   pressButton,
   SERVER_ERROR,
@@ -61,7 +62,11 @@ test('member: in a team of 6', async ({ openApp }) => {
     await team.manager.request('PATCH', memberPath, { ...fields, effectiveDate });
   }
   const page = await openApp(team.manager, team);
+  const releaseHistory = await holdNextRequest(page, '**/history');
   await getRow(page, /^Ben Carter, /).click();
+  await captureScene(page, 'small-month-loading');
+  releaseHistory();
+  await expect(page.getByText(/a fair share is/)).toBeVisible();
   await captureScene(page, 'small-month');
   await getRow(page, 'Contract and availability').click();
   await captureScene(page, 'small-detail');
@@ -80,6 +85,7 @@ test('member: in a team of 6', async ({ openApp }) => {
   for (const title of [/^Pay/, /^Start and end/, /^Phone/]) await getRow(page, title).click();
   await page.getByLabel('Phone number').fill('ask Ben');
   await pressButton(page, 'Add last day');
+  await pressButton(page, 'Done');
   await pressButton(page, 'Save');
   await scrollToTop(page.getByText('Pay', { exact: true }));
   await captureScene(page, 'private-fields');

@@ -120,7 +120,7 @@ test.describe('Review', () => {
     await captureWithText(page, 'review-blocked', 'blocks publishing');
     await scrollToHeading(page, 'Fairness');
     await captureScene(page, 'review-large-team');
-    await pressButton(page, 'Show 25 more');
+    await pressButton(page, /^Show 25 more/);
     await page
       .getByRole('button', { name: /Night needs 12 more/ })
       .first()
@@ -130,10 +130,14 @@ test.describe('Review', () => {
 
   test('empty roster', async ({ openApp }) => {
     const team = await createTeam({ nameOnlyNames: ['Ben Carter', LONG_NAME] });
-    await createRoster(team);
+    const roster = await createRoster(team);
     const page = await openApp(team.manager, team);
     await pressButton(page, 'Check');
     await captureWithText(page, 'review-empty', 'This roster has no shifts');
+
+    await assignShifts(team, roster, { Ben: 'M' });
+    await page.reload();
+    await pressButton(page, 'Check');
     await captureWriteScenes(page, 'publish', 'Publish');
     await pressButton(page, 'Publish');
     await captureWithText(page, 'acknowledgments-empty', 'No staff on the app yet');

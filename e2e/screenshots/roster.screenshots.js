@@ -124,7 +124,7 @@ test('week grid', async ({ openApp }) => {
   await page.unrouteAll();
 
   await captureLoadingAndErrorScenes(page, 'grid', '**/members');
-  await captureLoadingAndErrorScenes(page, 'rosters', '**/rosters');
+  await captureLoadingAndErrorScenes(page, 'rosters', '**/rosters?*');
 });
 
 test('unsaved edits', async ({ openApp }) => {
@@ -173,7 +173,7 @@ test('Off sick with the free publish used', async ({ openApp }) => {
   await expect(page.getByText('Staff won’t see this change')).toBeVisible();
   await captureScene(page, 'off-sick-no-publish');
 
-  await page.getByRole('checkbox', { name: /^Message/ }).click();
+  await page.getByRole('checkbox', { name: /^Then let/ }).click();
   await pressButton(page, 'Give to Chloe');
   await pressButton(page, 'More options');
   await pressButton(page, 'Discard changes');

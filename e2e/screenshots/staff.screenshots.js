@@ -42,7 +42,7 @@ test('staff: list and detail', async ({ openApp }) => {
   await captureFormScenes(page, 'role', 'Make manager');
   await closeSheet(page);
 
-  await captureLoadingAndErrorScenes(page, 'list', '**/leave', () => openTab(page, 'Staff'));
+  await captureLoadingAndErrorScenes(page, 'list', '**/leave?*', () => openTab(page, 'Staff'));
   await captureLoadingAndErrorScenes(page, 'detail', '**/availability', () =>
     openStaffDetail(page, 'Farid'),
   );

@@ -1,7 +1,9 @@
 import {
   assignShifts,
   captureLoadingAndErrorScenes,
+  captureOnlineAndOfflineScenes,
   captureScene,
+  expect,
   openTab,
   pressButton,
   signInDemoUser,
@@ -39,7 +41,12 @@ test('timesheet: a care home, and its budget', async ({ openApp }) => {
     openTimesheet(page),
   );
   await page.getByRole('radio', { name: 'Week' }).click();
-  await captureScene(page, 'week');
+  await captureOnlineAndOfflineScenes(page, 'week');
+  await page.context().setOffline(true);
+  await pressButton(page, 'Previous week');
+  await expect(page.getByRole('heading', { name: 'Not available offline' })).toBeVisible();
+  await captureScene(page, 'offline-no-data');
+  await page.context().setOffline(false);
 
   await pressButton(page, 'Back');
   await captureScene(page, 'team');

@@ -1,4 +1,5 @@
 import {
+  captureLoadingAndErrorScenes,
   captureOnlineAndOfflineScenes,
   captureScene,
   createTeam,
@@ -28,6 +29,8 @@ test('skills', async ({ openApp }) => {
   await pressButton(page, /^Skills/);
   await pressButton(page, /^Carer/);
   await captureScene(page, 'skill');
+  // Setup shows the Skills row only once the skills have loaded.
+  await captureLoadingAndErrorScenes(page, 'skills', '**/skills', () => openTab(page, 'Setup'));
 });
 
 test('skills in People needed', async ({ openApp }) => {
@@ -52,6 +55,10 @@ test('special dates', async ({ openApp }) => {
   await captureScene(page, 'special-dates');
   await pressButton(page, /^Family day/);
   await captureScene(page, 'special-date');
+  await captureLoadingAndErrorScenes(page, 'special-dates', '**/special-dates', async () => {
+    await openTab(page, 'Setup');
+    await pressButton(page, /^Special dates/);
+  });
 });
 
 test('a team that has set none of it', async ({ openApp }) => {
