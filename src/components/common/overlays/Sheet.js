@@ -6,6 +6,7 @@ import { Text, useTheme } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { RADIUS, SPACING } from '../../../constants/theme';
+import { KeyboardFrame } from '../layout/KeyboardFrame';
 import { Overlay } from './Overlay';
 import { ToneText } from '../display/ToneText';
 
@@ -40,6 +41,29 @@ function SheetFooter(props) {
   );
 }
 
+/** The backdrop, in an area that ends at the keyboard, so that a sheet's fields and footer stay above it. */
+function SheetOverlay({ label, onDismiss, children }) {
+  const { t } = useTranslation();
+  const { colors } = useTheme();
+  const insets = useSafeAreaInsets();
+
+  return (
+    <Overlay label={label} onDismiss={onDismiss}>
+      <KeyboardFrame testID="sheet-frame" bottomInset={insets.bottom} style={styles.fill}>
+        <View style={styles.fill}>
+          <Pressable
+            role="button"
+            aria-label={t('common.close')}
+            onPress={() => onDismiss()}
+            style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
+          />
+          {children}
+        </View>
+      </KeyboardFrame>
+    </Overlay>
+  );
+}
+
 /**
  * A bottom sheet as tall as its content, which scrolls above the pinned `footer`. It renders
  * nothing while closed. `label` names a sheet that has no `title`.
@@ -56,21 +80,13 @@ export function Sheet({
   draggableContent = true,
   children,
 }) {
-  const { t } = useTranslation();
-  const { colors } = useTheme();
   const insets = useSafeAreaInsets();
   // The content leaves room for the footer, so the sheet's measured height always includes it.
   const [footerHeight, setFooterHeight] = useState(0);
   if (!visible) return null;
 
   return (
-    <Overlay label={label} onDismiss={onDismiss}>
-      <Pressable
-        role="button"
-        aria-label={t('common.close')}
-        onPress={() => onDismiss()}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-      />
+    <SheetOverlay label={label} onDismiss={onDismiss}>
       <FooterContext value={{ footer, onHeightChange: setFooterHeight }}>
         <BottomSheet
           accessible={false}
@@ -95,7 +111,7 @@ export function Sheet({
               {title ? (
                 <View style={styles.header}>
                   {leading}
-                  <View style={styles.headerText}>
+                  <View style={styles.fill}>
                     <Text role="heading" variant="titleLarge" numberOfLines={2}>
                       {title}
                     </Text>
@@ -109,11 +125,12 @@ export function Sheet({
           </BottomSheetScrollView>
         </BottomSheet>
       </FooterContext>
-    </Overlay>
+    </SheetOverlay>
   );
 }
 
 const styles = StyleSheet.create({
+  fill: { flex: 1 },
   background: { borderTopLeftRadius: RADIUS.xl, borderTopRightRadius: RADIUS.xl },
   handle: {
     alignSelf: 'center',
@@ -125,6 +142,5 @@ const styles = StyleSheet.create({
   content: { gap: SPACING.md, paddingHorizontal: SPACING.lg },
   contentWithoutFooter: { paddingBottom: SPACING.lg },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
-  headerText: { flex: 1 },
   footer: { gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
 });

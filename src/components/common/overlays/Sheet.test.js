@@ -1,5 +1,5 @@
-import { screen } from '@testing-library/react-native';
-import { BackHandler, Text } from 'react-native';
+import { act, fireEventAsync, screen } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter, Text } from 'react-native';
 
 import { renderComponent } from '../../../../dev/testing/renderComponent';
 import { OverflowMenu } from './OverflowMenu';
@@ -31,6 +31,18 @@ test('consumes the hardware back button to dismiss itself', async () => {
 
   expect(isConsumed).toBe(true);
   expect(onDismiss).toHaveBeenCalledTimes(1);
+});
+
+test('ends at the top of the keyboard', async () => {
+  await renderComponent(<Sheet title="Edit leave" />);
+  const frame = screen.getByTestId('sheet-frame');
+  await fireEventAsync(frame, 'layout', { nativeEvent: { layout: { height: 800 } } });
+
+  await act(async () =>
+    DeviceEventEmitter.emit('keyboardWillShow', { duration: 0, endCoordinates: { screenY: 500 } }),
+  );
+
+  expect(frame).toHaveStyle({ paddingBottom: 300 });
 });
 
 test('hides the screen behind it from screen readers', async () => {
