@@ -85,7 +85,7 @@ test('a date that staff cannot work warns the manager', async ({ openApp }) => {
   if ((await dateCheckbox.count()) === 0) await nextMonthButton.click();
 
   await dateCheckbox.click();
-  await pressButton(staffPage, 'Save');
+  await pressButton(staffPage, 'Save as “Can’t work”');
   await expect(dateCheckbox).toHaveAccessibleName(/Can’t work$/);
 
   const page = await openApp(team.manager, team);

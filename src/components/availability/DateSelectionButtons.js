@@ -1,13 +1,18 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
-import { Button, ButtonRow } from '../common';
+import { SPACING } from '../../constants/theme';
+import { Button } from '../common';
 
-/** `selection` is the result of `useDateSelection`. */
+/**
+ * `selection` is the result of `useDateSelection`. Save names the selected kind, whose tiles are below
+ * the fold on a small screen.
+ */
 export function DateSelectionButtons({ selection }) {
   const { t } = useTranslation();
-  const { hasEntries, isSaving, isClearing, saveDates, clearDates } = selection;
+  const { value, hasEntries, isSaving, isClearing, saveDates, clearDates } = selection;
   return (
-    <ButtonRow>
+    <View style={styles.row}>
       {hasEntries && (
         <Button
           requiresConnection
@@ -19,9 +24,20 @@ export function DateSelectionButtons({ selection }) {
           {t('availability.dates.clear')}
         </Button>
       )}
-      <Button requiresConnection disabled={isClearing} loading={isSaving} onPress={saveDates}>
-        {t('common.save')}
+      <Button
+        requiresConnection
+        disabled={isClearing}
+        loading={isSaving}
+        onPress={saveDates}
+        style={styles.saveButton}
+      >
+        {t('availability.dates.save', { kind: t(`availability.dates.kinds.${value.kind}`) })}
       </Button>
-    </ButtonRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: SPACING.md },
+  saveButton: { flex: 1 },
+});

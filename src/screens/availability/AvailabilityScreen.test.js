@@ -164,7 +164,7 @@ describe('dates', () => {
     const { user, server } = await renderAsManager();
     await selectFriday(user);
 
-    await pressInOrder(user, 'Rather not', 'Night', 'Save');
+    await pressInOrder(user, 'Rather not', 'Night', 'Save as “Rather not”');
 
     expect(server.data.dateAvailability).toEqual([
       { ...FRIDAY_OFF, kind: 'undesired', shiftTypeIds: ['N'] },
@@ -186,7 +186,7 @@ describe('dates', () => {
     await selectFriday(user);
     server.data.dateAvailability.push(FRIDAY_OFF);
 
-    await pressInOrder(user, 'Would like', 'Save');
+    await pressInOrder(user, 'Would like', 'Save as “Would like”');
 
     expect(screen.getByLabelText('Friday 5 March, Can’t work')).toBeChecked();
     expect(screen.getByText(/^Someone else changed this first/)).toBeOnTheScreen();
