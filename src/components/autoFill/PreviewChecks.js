@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SIZES, SPACING } from '../../constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, SIZES, SPACING } from '../../constants/theme';
 import { Icon, ToneText, Touchable } from '../common';
 import { useAnnouncement } from '../../hooks/ui/useAnnouncement';
 
@@ -19,13 +19,19 @@ const FAILURES_BY_CHECK = {
 // These appear only when their list has entries.
 const NOTICE_TOPICS = ['offTargetMembers', 'membersWithoutTarget', 'leaveRequests'];
 
+function CheckLabel(props) {
+  return (
+    <ToneText maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT} style={styles.label} {...props} />
+  );
+}
+
 function PassedCheck({ label }) {
   return (
     <View style={styles.check}>
       <Icon name="check-circle" size={ICON_SIZE} tone="success" />
-      <ToneText variant="bodyMedium" tone="neutral" style={styles.label}>
+      <CheckLabel variant="bodyMedium" tone="neutral">
         {label}
-      </ToneText>
+      </CheckLabel>
     </View>
   );
 }
@@ -40,9 +46,9 @@ function DetailsLink({ label, icon, tone, onPress }) {
     >
       <Icon name={icon} size={ICON_SIZE} tone={tone} />
       <View style={styles.link}>
-        <ToneText variant="labelLarge" tone={tone} style={styles.label}>
+        <CheckLabel variant="labelLarge" tone={tone}>
           {label}
-        </ToneText>
+        </CheckLabel>
         <Icon name="chevron-right" size={SIZES.iconSmall} tone={tone} />
       </View>
     </Touchable>

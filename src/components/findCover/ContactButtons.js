@@ -1,8 +1,10 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../constants/theme';
 import { usePhoneActions } from '../../hooks/staff/usePhoneActions';
 import { getFirstName } from '../../scheduling/shifts/labels';
-import { Button, ButtonRow } from '../common';
+import { Button } from '../common';
 
 /** Calls or texts the selected candidate. It is absent when no candidate has a phone number. */
 export function ContactButtons({
@@ -19,9 +21,14 @@ export function ContactButtons({
     shift: shift.shiftType.name,
     times: subtitle,
   });
-  const buttonProps = { mode: 'contained-tonal', compact: true, disabled: !phone };
+  const buttonProps = {
+    mode: 'contained-tonal',
+    compact: true,
+    disabled: !phone,
+    style: styles.button,
+  };
   return (
-    <ButtonRow>
+    <View style={styles.row}>
       <Button {...buttonProps} icon="phone" onPress={() => callPhone(phone)}>
         {phone ? t('findCover.contact.call', { name }) : t('findCover.contact.noNumber')}
       </Button>
@@ -33,6 +40,12 @@ export function ContactButtons({
       >
         {t('findCover.contact.message')}
       </Button>
-    </ButtonRow>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  // A long name is truncated: a second row in this footer would hide the candidates.
+  row: { flexDirection: 'row', gap: SPACING.md },
+  button: { flex: 1 },
+});

@@ -59,10 +59,12 @@ export function HoursCard({ context: { dates, skills }, member, summary }) {
       <View style={styles.header}>
         <Avatar name={member.displayName} />
         <View style={styles.text}>
-          <Text variant="titleMedium">{formatPeriod(dates[0], dates.at(-1))}</Text>
+          <View style={styles.titleLine}>
+            <Text variant="titleMedium">{formatPeriod(dates[0], dates.at(-1))}</Text>
+            {hasTarget && <HoursPill summary={summary} />}
+          </View>
           <ToneText>{details.filter(Boolean).join(' · ')}</ToneText>
         </View>
-        {hasTarget && <HoursPill summary={summary} />}
       </View>
       {hasTarget && <HoursBar summary={summary} />}
       <ToneText>
@@ -75,7 +77,14 @@ export function HoursCard({ context: { dates, skills }, member, summary }) {
 const styles = StyleSheet.create({
   card: { gap: SPACING.sm },
   header: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md, marginBottom: SPACING.xs },
-  text: { flex: 1 },
+  text: { flex: 1, gap: SPACING.xxs },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.xs,
+  },
   bar: { flexDirection: 'row', height: BAR_HEIGHT, borderRadius: RADIUS.pill, overflow: 'hidden' },
   leave: { opacity: OPACITY.disabled },
 });

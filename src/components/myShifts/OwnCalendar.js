@@ -145,7 +145,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACING.xs,
     minHeight: SIZES.touchTarget,
-    paddingHorizontal: SPACING.sm,
+    padding: SPACING.sm,
   },
   // The totals wrap below a title that leaves them no room.
   headerText: {

@@ -36,7 +36,7 @@ export function ShiftHero({ shift, isNext, details }) {
         <View style={styles.row}>
           <View style={[styles.fill, styles.heading]}>
             <Text variant="bodyMedium">{describeStatus(shift, isNext)}</Text>
-            <View style={styles.row}>
+            <View style={styles.nameLine}>
               <Text
                 variant="headlineMedium"
                 numberOfLines={isNext ? 2 : undefined}
@@ -73,6 +73,7 @@ const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   fill: { flex: 1 },
   heading: { gap: SPACING.xxs },
+  nameLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACING.sm },
   name: { flexShrink: 1 },
   times: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
   details: { gap: SPACING.xs },

@@ -1,6 +1,6 @@
 import { useDeferredValue, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
 import { useFairnessText } from '../../hooks/review/useFairnessText';
@@ -15,6 +15,7 @@ import { CardRow } from '../requests/RequestRows';
 function ExchangeCard({ exchange, shortNames, onApply }) {
   const { t } = useTranslation();
   const optionStyle = useOptionStyle(false, SPACING.md);
+  const isStacked = useWindowDimensions().fontScale > 1;
   const getTitle = ({ ownerId, recipient }) =>
     t('requests.transfer.title', {
       owner: shortNames.get(ownerId),
@@ -27,8 +28,8 @@ function ExchangeCard({ exchange, shortNames, onApply }) {
   }));
 
   return (
-    <View style={[optionStyle, styles.card]}>
-      <View style={styles.transfers}>
+    <View style={[optionStyle, styles.card, !isStacked && styles.row]}>
+      <View style={[styles.transfers, !isStacked && styles.fill]}>
         {transfers.map(({ title, firstShift, dates }) => (
           <CardRow
             key={title}
@@ -110,11 +111,8 @@ export function ExchangeSheet({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingVertical: SPACING.md,
-  },
-  transfers: { flex: 1, gap: SPACING.sm },
+  card: { gap: SPACING.md, paddingVertical: SPACING.md },
+  row: { flexDirection: 'row', alignItems: 'center' },
+  fill: { flex: 1 },
+  transfers: { gap: SPACING.sm },
 });

@@ -1,6 +1,5 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { Text } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
 import { PUBLISH_PROMPTS, usePublishFlow } from '../../hooks/review/usePublishFlow';
@@ -8,7 +7,7 @@ import { useRosterEditor } from '../../hooks/rosterEditor/useRosterEditor';
 import { useChangeAnnouncement } from '../../hooks/ui/useChangeAnnouncement';
 import { formatDateRange, formatDayAndMonth } from '../../utils/format/formatDates';
 import { UpgradeSheet } from '../billing/UpgradeSheet';
-import { Button, ConfirmDialog, Note, ToneText } from '../common';
+import { Button, ConfirmDialog, FittedText, Note, ToneText } from '../common';
 
 /** The footer of Review: Publish, beside the remaining quota or the reason that it is disabled. */
 export function PublishBar({
@@ -91,9 +90,9 @@ export function PublishBar({
       )}
       <View style={styles.bar}>
         <View style={styles.text}>
-          <Text variant="titleMedium">
+          <FittedText variant="titleMedium" tone="neutral">
             {status.title ?? formatDateRange(roster.startDate, roster.endDate)}
-          </Text>
+          </FittedText>
           <ToneText tone={status.tone}>{status.text}</ToneText>
         </View>
         {renderAction()}

@@ -1,6 +1,6 @@
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { LIMITS } from '../../constants/limits';
 import { SPACING } from '../../constants/theme';
@@ -11,6 +11,8 @@ import { FieldMessage, ListCard, ListRow, ShiftIcon, Stepper, SwitchRow } from '
 export function SpecialCountsField({ control, date, shiftTypes }) {
   const { t } = useTranslation();
   const { field, fieldState } = useController({ control, name: 'countsByShiftTypeId' });
+  // With larger text, an icon and a stepper would leave the name too little width.
+  const showsIcons = useWindowDimensions().fontScale <= 1;
 
   function handleClosedChange(isNowClosed) {
     field.onChange(isNowClosed ? Object.fromEntries(shiftTypes.map(({ id }) => [id, 0])) : {});
@@ -33,7 +35,7 @@ export function SpecialCountsField({ control, date, shiftTypes }) {
       {shiftTypes.map((shiftType) => (
         <View key={shiftType.id}>
           <ListRow
-            leading={<ShiftIcon shiftType={shiftType} />}
+            leading={showsIcons && <ShiftIcon shiftType={shiftType} />}
             title={shiftType.name}
             subtitle={t('specialDates.editor.usual', { count: getUsualCount(shiftType, date) })}
             trailing={

@@ -1,5 +1,5 @@
 import { Children } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { ActivityIndicator, Button as PaperButton, useTheme } from 'react-native-paper';
 
 import { RADIUS, SIZES, SPACING } from '../../../constants/theme';
@@ -62,9 +62,11 @@ export function Button({
 
 /** Puts buttons side by side, and stacks them when their labels do not fit. */
 export function ButtonRow({ children }) {
+  // With larger text, equal widths would stack buttons that fit side by side.
+  const itemStyle = [styles.rowItem, useWindowDimensions().fontScale <= 1 && styles.halfWidth];
   return (
     <View style={styles.row}>
-      {Children.map(children, (child) => child && <View style={styles.rowItem}>{child}</View>)}
+      {Children.map(children, (child) => child && <View style={itemStyle}>{child}</View>)}
     </View>
   );
 }
@@ -77,5 +79,6 @@ const styles = StyleSheet.create({
   hiddenLabel: { opacity: 0 },
   spinner: { position: 'absolute', inset: 0 },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.md },
-  rowItem: { flexGrow: 1, minWidth: '47.5%' },
+  rowItem: { flexGrow: 1, maxWidth: '100%' },
+  halfWidth: { minWidth: '47.5%' },
 });

@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     minHeight: SIZES.touchTarget,
     justifyContent: 'center',
     paddingHorizontal: SPACING.sm,
+    paddingVertical: SPACING.xs,
   },
   label: { textAlign: 'center' },
 });

@@ -28,6 +28,6 @@ const styles = StyleSheet.create({
     marginBottom: -SPACING.md,
     paddingHorizontal: SPACING.xs,
   },
-  title: { flex: 1, fontWeight: '700' },
+  title: { flex: 1, paddingVertical: SPACING.sm, fontWeight: '700' },
   action: { marginRight: -SPACING.sm },
 });

@@ -27,7 +27,7 @@ export function WeekTotals({ context, dates }) {
         context={context}
         dates={dates}
         numberOfLines={2}
-        style={[styles.text, styles.cost]}
+        style={styles.text}
       />
     </View>
   );
@@ -36,11 +36,12 @@ export function WeekTotals({ context, dates }) {
 const styles = StyleSheet.create({
   totals: {
     flexDirection: 'row',
-    gap: SPACING.md,
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
     paddingHorizontal: NAME_INSET,
     paddingTop: SPACING.xxs,
     paddingBottom: SPACING.xs,
   },
   text: { fontWeight: '400' },
-  cost: { flex: 1, textAlign: 'right' },
 });

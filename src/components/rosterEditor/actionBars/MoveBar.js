@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { BackHandler, StyleSheet, View } from 'react-native';
 import { Text } from 'react-native-paper';
 
-import { SPACING } from '../../../constants/theme';
+import { COMPACT_FONT_SCALE_LIMIT, SPACING } from '../../../constants/theme';
 import { useAnnouncement } from '../../../hooks/ui/useAnnouncement';
 import { useStableCallback } from '../../../hooks/ui/useStableCallback';
 import { getAssignedShift } from '../../../scheduling/roster/rosterContext';
@@ -39,10 +39,14 @@ export function MoveBar({ context, assignment: { membershipId, date }, onCancel 
     <View style={styles.bar}>
       <ShiftChip shift={shift} />
       <View style={styles.text}>
-        <Text variant="titleSmall" numberOfLines={2}>
+        <Text
+          variant="titleSmall"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}
+        >
           {title}
         </Text>
-        <ToneText>{hint}</ToneText>
+        <ToneText maxFontSizeMultiplier={COMPACT_FONT_SCALE_LIMIT}>{hint}</ToneText>
       </View>
       <Button compact mode="text" onPress={onCancel}>
         {t('common.cancel')}

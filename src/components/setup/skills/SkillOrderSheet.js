@@ -2,6 +2,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
+import { SPACING } from '../../../constants/theme';
 import { useUpdateSkillOrder } from '../../../hooks/setup/skills';
 import { isEqual } from '../../../utils/recordChanges';
 import { Button, FieldMessage, FormSheet, IconButton, ListRow } from '../../common';
@@ -79,5 +80,5 @@ export function SkillOrderSheet({ skills, onDismiss }) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: 0, paddingVertical: 0 },
+  row: { paddingHorizontal: 0, paddingVertical: SPACING.sm },
 });
