@@ -8,6 +8,15 @@ import { assignColumnRole, COLUMN_ROLES } from '../../utils/names/columnMapping'
 import { Card, Icon, OptionCard, SectionHeader, Sheet, Stepper } from '../common';
 import { TableSample } from './TableSample';
 
+/** Returns the column's heading, if it has one, and its first two values. */
+function formatColumnSample(rows, { firstRowIndex }, columnIndex) {
+  return rows
+    .slice(Math.max(firstRowIndex - 1, 0), firstRowIndex + 2)
+    .map((cells) => cells[columnIndex])
+    .filter(Boolean)
+    .join(' · ');
+}
+
 function ColumnRoleSheet({ sample, selectedRole, onSelect, onDismiss }) {
   const { t } = useTranslation();
   return (
@@ -56,7 +65,7 @@ export function ColumnMappingCard({ rows, mapping, onMappingChange }) {
       </Card>
       {columnIndex !== null && (
         <ColumnRoleSheet
-          sample={rows[mapping.firstRowIndex]?.[columnIndex]}
+          sample={formatColumnSample(rows, mapping, columnIndex)}
           selectedRole={mapping.roles[columnIndex]}
           onSelect={handleRoleSelect}
           onDismiss={() => setColumnIndex(null)}

@@ -10,9 +10,11 @@ import { ListRow, Pill, ShiftIcon } from '../common';
 export function ShiftTypeRow({ shiftType, detail, ...rowProps }) {
   const { t } = useTranslation();
   const { formatShiftRange } = useTimeFormat();
+  const hours = formatMinutesAsHours(getShiftMinutes(shiftType));
+  const hasHiddenBreak = shiftType.breakMinutes > 0 && !shiftType.breakStart;
   const summaryParts = [
     formatShiftRange(shiftType),
-    formatMinutesAsHours(getShiftMinutes(shiftType)),
+    hasHiddenBreak ? t('shift.times.paid', { hours }) : hours,
     isOvernight(shiftType) && t('setup.shiftTypes.overnight'),
   ];
   const summary = summaryParts.filter(Boolean).join(' · ');

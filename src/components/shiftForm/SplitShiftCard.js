@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -13,12 +14,16 @@ const hasValidGap = (values) => hasValidBreak(toTimes({ ...values, isSplit: true
 export function SplitShiftCard({ form: { control, getValues, setValue } }) {
   const { t } = useTranslation();
   const isSplit = useWatch({ control, name: 'isSplit' });
+  // A gap that was never shown is a suggestion for the times that the form opened with.
+  const [hasShownGap, setHasShownGap] = useState(isSplit);
   const validate = (_time, values) =>
     !values.isSplit || hasValidGap(values) || t('errors.fields.within_shift');
 
   function handleSplitChange(nextIsSplit) {
     const values = getValues();
-    const changedValues = { ...(!hasValidGap(values) && suggestGap(values)), isSplit: nextIsSplit };
+    const keepsGap = hasShownGap && hasValidGap(values);
+    setHasShownGap(true);
+    const changedValues = { ...(!keepsGap && suggestGap(values)), isSplit: nextIsSplit };
     for (const [name, value] of Object.entries(changedValues)) {
       setValue(name, value, { shouldDirty: true, shouldValidate: true });
     }
