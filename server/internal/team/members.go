@@ -89,7 +89,8 @@ func (s *Service) ListColleagues(ctx context.Context, userID, teamID uuid.UUID) 
 }
 
 // CreateMembers adds staff who have no account, all or none, and returns them in the given order.
-// An entry whose id is already in the team returns the existing member.
+// An entry whose id is already in the team returns the existing member. The caller's own entry gives
+// them its settings if they have no phone or terms yet, since a staff table also lists its manager.
 func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, batch model.MemberCreationBatch) ([]model.Member, error) {
 	var (
 		ids          []uuid.UUID
@@ -119,7 +120,10 @@ func (s *Service) CreateMembers(ctx context.Context, userID, teamID uuid.UUID, b
 		_, err := tx.Exec(ctx, `
 			INSERT INTO memberships (team_id, joined_on, id, display_name, contract, phone, terms)
 			SELECT $1, $2, * FROM ROWS FROM (unnest($3::uuid[], $4::text[], $5::text[], $6::text[]), jsonb_array_elements($7))
-			ON CONFLICT (id) DO NOTHING`, teamID, access.Today(), ids, displayNames, contracts, phones, histories)
+			ON CONFLICT (id) DO UPDATE SET contract = EXCLUDED.contract, phone = EXCLUDED.phone, terms = EXCLUDED.terms,
+				works_shifts = memberships.works_shifts OR (EXCLUDED.terms->0->'weeklyHoursTarget')::numeric > 0, row_hidden = false
+			WHERE memberships.id = $8 AND memberships.phone IS NULL AND memberships.terms = $9`,
+			teamID, access.Today(), ids, displayNames, contracts, phones, histories, access.MembershipID, terms.NewHistory(0))
 		if err != nil {
 			return nil, fmt.Errorf("insert members into team %s: %w", teamID, err)
 		}

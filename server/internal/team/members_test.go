@@ -255,3 +255,16 @@ func TestMemberUpdateFromAStaleFormIsRefused(t *testing.T) {
 	response.RequireError(http.StatusConflict, model.ErrorCodeStaleRecord)
 	assert.InDelta(t, 32, ward.GetMember(ward.Ada.MembershipID).WeeklyHoursTarget, 0)
 }
+
+func TestManagersOwnEntryGivesThemItsSettingsOnlyOnce(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	for _, hours := range []int{30, 10} {
+		entry := fields{"id": team.Manager.MembershipID, "displayName": "Amara", "weeklyHoursTarget": hours}
+		team.Manager.Post(team.Path("members"), fields{"members": []fields{entry}}).RequireStatus(http.StatusCreated)
+	}
+
+	actual := team.GetMember(team.Manager.MembershipID)
+
+	assert.InDelta(t, 30, actual.WeeklyHoursTarget, 0)
+	assert.True(t, actual.WorksShifts)
+}

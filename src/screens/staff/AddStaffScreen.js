@@ -25,6 +25,7 @@ import { useSkills } from '../../hooks/setup/skills';
 import { useCreateMembers, useMembers } from '../../hooks/staff/members';
 import { usePastedTable } from '../../hooks/staff/usePastedTable';
 import { useCurrency } from '../../hooks/teams/currency';
+import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { showToast } from '../../services/toast';
 import { formatList } from '../../utils/format/formatNames';
@@ -69,6 +70,7 @@ export function AddStaffScreen() {
   const membersQuery = useMembers();
   const skillsQuery = useSkills();
   const skills = skillsQuery.data;
+  const ownMembershipId = useSelectedTeam().membershipId;
   const currency = useCurrency();
   const [{ decimalSeparator }] = useLocales();
   const createMembers = useCreateMembers();
@@ -83,9 +85,9 @@ export function AddStaffScreen() {
   const entries = useMemo(
     () =>
       members && skills
-        ? listStaffEntries(rows, mapping, { members, skills, currency, decimalSeparator })
+        ? listStaffEntries(rows, mapping, { members, ownMembershipId, skills, currency, decimalSeparator })
         : [],
-    [rows, mapping, members, skills, currency, decimalSeparator],
+    [rows, mapping, members, ownMembershipId, skills, currency, decimalSeparator],
   );
   const newEntries = listNewEntries(entries);
   const count = newEntries.length;

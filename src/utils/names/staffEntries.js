@@ -10,6 +10,7 @@ import { createSkillReader, listSkillItems } from './pastedSkills';
 
 /**
  * @typedef {object} StaffEntry
+ * @property {string} [id] The manager's membership id, in their own row.
  * @property {string} displayName For 'noName', the row's text.
  * @property {number|null} weeklyHoursTarget Null when the row has no hours.
  * @property {string|null} contract Null when the row has neither a contract nor hours.
@@ -68,6 +69,15 @@ function findValueProblem({ displayName, weeklyHoursTarget, skillNames, hourlyRa
   return hasInvalidHours ? 'invalidHours' : null;
 }
 
+function hasDetails({ weeklyHoursTarget, hourlyRate, phone }) {
+  return Boolean(weeklyHoursTarget || hourlyRate || phone);
+}
+
+/** True if the server would give `member` the settings of their own row. */
+function acceptsDetails(member) {
+  return !hasDetails(member) && member.fixedDays.length === 0 && member.terms.length === 1;
+}
+
 /**
  * @param {import('./columnMapping').ColumnMapping} mapping
  * @returns {StaffEntry[]} One for each row from `mapping.firstRowIndex`.
@@ -75,7 +85,7 @@ function findValueProblem({ displayName, weeklyHoursTarget, skillNames, hourlyRa
 export function listStaffEntries(
   rows,
   { roles, firstRowIndex },
-  { members, skills, currency, decimalSeparator },
+  { members, ownMembershipId, skills, currency, decimalSeparator },
 ) {
   const personRows = rows.slice(firstRowIndex);
   const headings = rows[firstRowIndex - 1] ?? [];
@@ -93,6 +103,8 @@ export function listStaffEntries(
   const memberKeys = new Set(members.map(getMemberKey));
   const activeKeys = new Set(members.filter(({ active }) => active).map(getMemberKey));
   const listedKeys = new Set();
+  const ownMember = members.find((member) => member.id === ownMembershipId);
+  const ownKey = ownMember && acceptsDetails(ownMember) ? getMemberKey(ownMember) : null;
 
   function findDuplicateProblem(key) {
     if (activeKeys.has(key)) return 'inTeam';
@@ -106,9 +118,10 @@ export function listStaffEntries(
       return { ...person, displayName: cells.filter(Boolean).join(' '), problem: 'noName' };
     }
     const key = getMemberKey(person);
-    const problem = findDuplicateProblem(key) ?? findValueProblem(person);
+    const isOwnRow = key === ownKey && !listedKeys.has(key) && hasDetails(person);
+    const problem = (isOwnRow ? null : findDuplicateProblem(key)) ?? findValueProblem(person);
     listedKeys.add(key);
-    return { ...person, problem };
+    return { ...person, ...(isOwnRow && { id: ownMembershipId }), problem };
   });
 }
 
@@ -120,10 +133,11 @@ export function listNewSkillNames(entries, skills) {
 
 /** Returns the `MemberCreation` of `entry`, with `defaults` for what its row lacks. */
 export function toMemberCreation(
-  { displayName, contract, weeklyHoursTarget, skillNames, hourlyRate, phone },
+  { id, displayName, contract, weeklyHoursTarget, skillNames, hourlyRate, phone },
   defaults,
 ) {
   return {
+    ...(id && { id }),
     displayName,
     contract: contract ?? defaults.contract,
     weeklyHoursTarget:

@@ -1,3 +1,4 @@
+import { buildMember } from '../../../dev/testing/schedulingBuilders';
 import { suggestMapping } from './columnMapping';
 import { parsePastedTable } from './pastedTable';
 import { listStaffEntries } from './staffEntries';
@@ -7,7 +8,7 @@ function listEntries(text, { members = [], ...mapping } = {}) {
   return listStaffEntries(
     rows,
     { ...suggestMapping(rows), ...mapping },
-    { members, skills: [], currency: 'GBP' },
+    { members, ownMembershipId: 'Ann', skills: [], currency: 'GBP' },
   );
 }
 
@@ -161,6 +162,15 @@ test('a blank rate is none, and one that is no amount is marked', () => {
     { hourlyRate: null, problem: null },
     { problem: 'invalidRate' },
   ]);
+});
+
+test.each([
+  [0, { id: 'Ann', problem: null }],
+  [20, { problem: 'inTeam' }],
+])('the row of a manager who has a target of %i hours gives %j', (weeklyHoursTarget, expected) => {
+  const members = [buildMember({ id: 'Ann', weeklyHoursTarget })];
+
+  expect(listEntries('Name\tHours\nAnn\t30', { members })).toMatchObject([expected]);
 });
 
 describe('problems', () => {
