@@ -3090,7 +3090,9 @@ components:
             $ref: "#/components/schemas/Member"
     MemberCreation:
       type: object
-      description: Defaults to full-time with no hours target.
+      description: Defaults to full-time with no hours target. With the caller's own
+        membership id, it gives them its skills and, if they have no phone or
+        terms yet, its other settings.
       required:
         - displayName
       properties:

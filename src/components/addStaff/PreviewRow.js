@@ -29,15 +29,18 @@ export const PreviewRow = memo(function PreviewRow({
   const { t } = useTranslation();
   const { icon, tone } = getAppearance(problem);
   const rate = hourlyRate !== undefined && formatMoney(hourlyRate, currency);
-  const details = [[skillNames.join(', '), t(`staff.contracts.${contract}`)], [rate, phone]]
-.map((parts) => parts.filter(Boolean).join(' · ')).filter(Boolean).join('\n');
+  const details = [
+    [skillNames.join(', '), t(`staff.contracts.${contract}`)],
+    [rate, phone],
+  ]
+    .map((parts) => parts.filter(Boolean).join(' · '))
+    .filter(Boolean)
+    .join('\n');
   return (
     <ListRow
       leading={<Avatar name={displayName} size={SPACING.xxl} tone={problem && 'muted'} />}
       title={displayName}
-      subtitle={
-        problem ? t(`addStaff.problems.${problem}`, LIMITS) : details
-      }
+      subtitle={problem ? t(`addStaff.problems.${problem}`, LIMITS) : details}
       subtitleTone={problem ? tone : 'muted'}
       value={!problem && weeklyHoursTarget > 0 && formatHours(weeklyHoursTarget)}
       trailing={<Icon name={icon} tone={tone} />}

@@ -85,7 +85,13 @@ export function AddStaffScreen() {
   const entries = useMemo(
     () =>
       members && skills
-        ? listStaffEntries(rows, mapping, { members, ownMembershipId, skills, currency, decimalSeparator })
+        ? listStaffEntries(rows, mapping, {
+            members,
+            ownMembershipId,
+            skills,
+            currency,
+            decimalSeparator,
+          })
         : [],
     [rows, mapping, members, ownMembershipId, skills, currency, decimalSeparator],
   );
