@@ -5,7 +5,7 @@ import { getTermsOnDate } from '../hours/contracts';
 import { getDueHours } from '../hours/dueHours';
 import { listLeaveDates } from '../hours/leaveHours';
 import { countDuties, mapDuties } from './duties';
-import { getFairShares } from './fairShares';
+import { countAvailableDays, getFairShares } from './fairShares';
 import { getShareFlagLimit, isRealFlag, listFlags } from './flags';
 import { findWeekendRuns } from './freeWeekends';
 import { createFairnessScope } from './fairnessPeriods';
@@ -37,16 +37,11 @@ import { listGridMembers } from '../roster/weekGrid';
  * @property {number} acceptedCount The highest count that raises no real flag.
  */
 
-function countLeaveDays(context, membershipId, dates) {
-  const { leave } = context.schedulesByMemberId.get(membershipId);
-  return listLeaveDates(leave, dates).length;
-}
-
 function isIncludedInMean(context, member, { shifts, dates }) {
   if (!member.active) return false;
   if (shifts.length > 0) return true;
   if (!member.worksShifts || member.contract === 'casual') return false;
-  return countLeaveDays(context, member.id, dates) < dates.length;
+  return countAvailableDays(context.schedulesByMemberId.get(member.id), dates) > 0;
 }
 
 // Adds to `period` the number of `meanMembers` who were present and their duty totals.
@@ -98,7 +93,7 @@ function getHoursFigures(context, member) {
     assignedMinutes,
     targetMinutes,
     hoursFlag: getHoursFlag(assignedMinutes, targetMinutes),
-    leaveDayCount: countLeaveDays(context, member.id, context.dates),
+    leaveDayCount: listLeaveDates(schedule.leave, context.dates).length,
   };
 }
 

@@ -97,6 +97,10 @@ describe('the mean', () => {
     expect(getNightMean({ leave })).toBe(2);
   });
 
+  test('excludes a member whose first day is after the roster', () => {
+    expect(getNightMean({ members: { B: { startDate: '2027-03-08' } } })).toBe(2);
+  });
+
   test('includes a member whose leave ends one day before the roster', () => {
     const leave = [buildLeave({ membershipId: 'B', endDate: '2027-03-06' })];
 
