@@ -57,10 +57,17 @@ function describeHours(t, row) {
   };
 }
 
-function FlagLine({ flag, reason, label, onPress }) {
+function FlagLine({ flag, reason, label, isFirst, onPress }) {
   if (!isRealFlag(flag)) {
     return (
-      <View aria-hidden style={[styles.flagLine, styles.explainedFlagLine]}>
+      <View
+        aria-hidden
+        style={[
+          styles.flagLine,
+          styles.explainedFlagLine,
+          isFirst && styles.firstExplainedFlagLine,
+        ]}
+      >
         <Icon name="flag-outline" size={FLAG_ICON_SIZE} />
         <ToneText style={styles.reason}>{reason}</ToneText>
       </View>
@@ -135,13 +142,14 @@ export const FairnessRow = memo(function FairnessRow({ row, name, onFlagPress })
           renderDuty={(duty) => <DutyCount row={row} duty={duty} />}
         />
       </View>
-      {flags.map((flag) => {
+      {flags.map((flag, index) => {
         const reason = describeFlag(row, flag);
         return (
           <FlagLine
             key={flag.measures[0]}
             flag={flag}
             reason={reason}
+            isFirst={index === 0}
             label={t('review.exchanges.open', { name, reason })}
             onPress={() => onFlagPress({ membershipId: member.id, measure: flag.measures[0] })}
           />
@@ -171,6 +179,7 @@ const styles = StyleSheet.create({
   },
   flagLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
   realFlagLine: { minHeight: SIZES.touchTarget, paddingVertical: ROW_PADDING },
-  explainedFlagLine: { paddingTop: SPACING.md, paddingBottom: ROW_PADDING },
+  explainedFlagLine: { paddingBottom: ROW_PADDING },
+  firstExplainedFlagLine: { paddingTop: SPACING.md },
   reason: { flex: 1 },
 });
