@@ -84,6 +84,7 @@ describe('Staff detail', () => {
     const { storedMember } = await renderMemberScreen('StaffDetail', { endDate: '2027-02-01' });
     await pressButton(/^Start and end dates/);
     await pressButton('Add first day');
+    await pressButton('Done');
 
     await pressButton('Save');
 

@@ -23,14 +23,25 @@ const MODES = {
   },
 };
 
-function PickerField({ mode, control, name, rules, label, hint, style, formatValue, pickerProps }) {
+function PickerField({
+  mode,
+  control,
+  name,
+  rules,
+  label,
+  hint,
+  style,
+  formatValue,
+  pickerProps,
+  isInitiallyOpen = false,
+}) {
   const { DateTimePicker } = useServices();
   const theme = useTheme();
   const {
     field: { value, onChange },
     fieldState: { error },
   } = useController({ control, name, rules });
-  const [isOpen, setIsOpen] = useState(false);
+  const [isOpen, setIsOpen] = useState(isInitiallyOpen);
   const { icon, display, parse, serialize } = MODES[mode];
   const isDialog = Platform.OS === 'android';
 

@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -23,9 +24,16 @@ import { ExpandingRow } from './ExpandingRow';
 function OptionalDateField({ control, name, initialDate, rules, minimumDate }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name, rules });
+  const [isAdded, setIsAdded] = useState(false);
+
+  function handleAdd() {
+    setIsAdded(true);
+    field.onChange(initialDate);
+  }
+
   if (field.value === null) {
     return (
-      <Button mode="contained-tonal" icon="plus" onPress={() => field.onChange(initialDate)}>
+      <Button mode="contained-tonal" icon="plus" onPress={handleAdd}>
         {t(`staff.dates.${name}.add`)}
       </Button>
     );
@@ -38,6 +46,7 @@ function OptionalDateField({ control, name, initialDate, rules, minimumDate }) {
         rules={rules}
         label={t(`staff.dates.${name}.label`)}
         minimumDate={minimumDate}
+        isInitiallyOpen={isAdded}
         formatValue={formatDateWithYear}
         style={styles.dateField}
       />
