@@ -1,3 +1,4 @@
+import { replaceEqualDeep } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { indexById } from '../../utils/collections';
@@ -11,9 +12,16 @@ export function useRetainedItems(items, isListed = () => true) {
   const [previousItems, setPreviousItems] = useState([]);
   const previousItemsById = indexById(previousItems);
   const newItems = items.filter((item) => isListed(item) && !previousItemsById.has(item.id));
-  const retainedItems = [...previousItems, ...newItems];
-  if (newItems.length > 0) setPreviousItems(retainedItems);
-
   const itemsById = indexById(items);
-  return retainedItems.map((item) => itemsById.get(item.id) ?? { ...item, isDeleted: true });
+  const retainedItems = [
+    ...previousItems.map((item) => itemsById.get(item.id) ?? item),
+    ...newItems,
+  ];
+  // Compared by value, since a caller may build `items` anew on each render.
+  const hasChanged = replaceEqualDeep(previousItems, retainedItems) !== previousItems;
+  if (hasChanged) setPreviousItems(retainedItems);
+
+  return retainedItems.map((item) =>
+    itemsById.has(item.id) ? item : { ...item, isDeleted: true },
+  );
 }

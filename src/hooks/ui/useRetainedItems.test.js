@@ -30,6 +30,15 @@ test('a deleted item keeps its index and is marked', () => {
   expect(result.current).toEqual([{ ...buildItem('a'), isDeleted: true }, buildItem('b')]);
 });
 
+test('a deleted item has the last value that it was listed with', () => {
+  const { result, rerender } = renderItems([{ ...buildItem('a'), membershipId: 'joiner' }]);
+  rerender([{ ...buildItem('a'), membershipId: 'linked' }]);
+
+  rerender([]);
+
+  expect(result.current).toMatchObject([{ membershipId: 'linked', isDeleted: true }]);
+});
+
 test('a new item goes last', () => {
   const { result, rerender } = renderItems([buildItem('b')]);
 
