@@ -27,7 +27,7 @@ export function ShiftMembers({ shift }) {
             leading={<Avatar name={member.displayName} />}
             title={member.displayName}
             subtitle={`${member.shift.shiftType.name} · ${formatShiftRange(member.shift)}`}
-            trailing={member === ownMember && <Pill tone="primary" label={t('roster.day.you')} />}
+            titleAccessory={member === ownMember && <Pill tone="primary" label={t('roster.day.you')} />}
           />
         ))}
       </ListCard>

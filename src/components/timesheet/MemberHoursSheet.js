@@ -4,7 +4,7 @@ import { Divider } from 'react-native-paper';
 
 import { SPACING } from '../../constants/theme';
 import { useTimeFormat } from '../../hooks/time/useTimeFormat';
-import { getClockChangeMinutes } from '../../scheduling/timesheet/timesheet';
+import { getClockChangeMinutes, hasBalance } from '../../scheduling/timesheet/timesheet';
 import { formatDate } from '../../utils/format/formatDates';
 import { formatMoney } from '../../utils/format/formatMoney';
 import { describeBreak } from '../../utils/format/formatShifts';
@@ -57,7 +57,7 @@ export function MemberHoursSheet({ timesheet, row, onDismiss }) {
   };
   const details = [
     t('timesheet.shiftCount', { count: paidShifts.length }),
-    row.targetMinutes > 0 && describeBalance(row),
+    hasBalance(timesheet, row) && describeBalance(row),
   ];
 
   return (

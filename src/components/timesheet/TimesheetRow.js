@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { isDuty } from '../../scheduling/fairness/duties';
+import { hasBalance } from '../../scheduling/timesheet/timesheet';
 import { formatRoundedMoney } from '../../utils/format/formatMoney';
 import { Avatar, ListRow, ToneText } from '../common';
 import {
@@ -16,9 +17,8 @@ export function TimesheetRow({ timesheet, row, onPress }) {
   const { t } = useTranslation();
   const { member, paidShifts, clockChangeMinutes, isRateMissing } = row;
   const nightCount = paidShifts.filter(({ shift }) => isDuty(shift, 'night')).length;
-  // Everyone is under contract while some days are not published.
   const showsBalance =
-    timesheet.unpublishedDayCount === 0 && row.targetMinutes > 0 && row.balanceMinutes !== 0;
+    hasBalance(timesheet, row) && row.balanceMinutes !== 0;
   const nightText = nightCount > 0 && t('timesheet.nightCount', { count: nightCount });
   const hasOnlyNights = nightCount > 0 && nightCount === paidShifts.length;
   const details = [

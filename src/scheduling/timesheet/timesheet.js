@@ -35,6 +35,11 @@ export function getClockChangeMinutes(shift) {
   return shift.elapsedMinutes - shift.minutes;
 }
 
+/** False while some days are not published, which would put everyone under contract. */
+export function hasBalance({ unpublishedDayCount }, row) {
+  return unpublishedDayCount === 0 && row.targetMinutes > 0;
+}
+
 /**
  * Returns the `dates` on which a member's target counts. Without a start date, that is from the day on
  * which they were added. Those added on the team's first day are taken to have worked there before.

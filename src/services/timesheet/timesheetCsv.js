@@ -3,7 +3,7 @@ import { minutesInHour } from 'date-fns/constants';
 import { t } from 'i18next';
 import Papa from 'papaparse';
 
-import { getClockChangeMinutes } from '../../scheduling/timesheet/timesheet';
+import { getClockChangeMinutes, hasBalance } from '../../scheduling/timesheet/timesheet';
 import { formatWeekday } from '../../utils/format/formatDates';
 import { formatPlainAmount } from '../../utils/format/formatMoney';
 
@@ -66,7 +66,8 @@ export function buildShiftCsv({ rows, hasRates, currency }) {
  *
  * @param {Timesheet} timesheet
  */
-export function buildPersonCsv({ rows, hasRates, currency }) {
+export function buildPersonCsv(timesheet) {
+  const { rows, hasRates, currency } = timesheet;
   const columns = {
     name: (row) => row.member.displayName,
     paidHours: (row) => convertToHours(row.paidMinutes),
@@ -78,7 +79,7 @@ export function buildPersonCsv({ rows, hasRates, currency }) {
     sickHours: (row) => convertToHours(row.leaveMinutesByType.sick),
     otherHours: (row) => convertToHours(row.leaveMinutesByType.other),
     contractHours: (row) => (row.targetMinutes > 0 ? convertToHours(row.targetMinutes) : null),
-    balanceHours: (row) => (row.targetMinutes > 0 ? convertToHours(row.balanceMinutes) : null),
+    balanceHours: (row) => (hasBalance(timesheet, row) ? convertToHours(row.balanceMinutes) : null),
     ...(hasRates && { cost: (row) => formatCost(row.cost, row.isRateMissing, currency) }),
   };
   return formatCsv(rows, columns, currency);
