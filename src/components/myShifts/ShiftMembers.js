@@ -27,7 +27,9 @@ export function ShiftMembers({ shift }) {
             leading={<Avatar name={member.displayName} />}
             title={member.displayName}
             subtitle={`${member.shift.shiftType.name} · ${formatShiftRange(member.shift)}`}
-            titleAccessory={member === ownMember && <Pill tone="primary" label={t('roster.day.you')} />}
+            titleAccessory={
+              member === ownMember && <Pill tone="primary" label={t('roster.day.you')} />
+            }
           />
         ))}
       </ListCard>

@@ -17,8 +17,7 @@ export function TimesheetRow({ timesheet, row, onPress }) {
   const { t } = useTranslation();
   const { member, paidShifts, clockChangeMinutes, isRateMissing } = row;
   const nightCount = paidShifts.filter(({ shift }) => isDuty(shift, 'night')).length;
-  const showsBalance =
-    hasBalance(timesheet, row) && row.balanceMinutes !== 0;
+  const showsBalance = hasBalance(timesheet, row) && row.balanceMinutes !== 0;
   const nightText = nightCount > 0 && t('timesheet.nightCount', { count: nightCount });
   const hasOnlyNights = nightCount > 0 && nightCount === paidShifts.length;
   const details = [

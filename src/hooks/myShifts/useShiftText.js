@@ -31,9 +31,11 @@ export function useShiftText() {
     if (lastDate !== date && countDaysUntil(lastDate, timeZone) === 0) {
       return t('myShifts.endsToday', { times: formatShiftRange(shift) });
     }
+    // A split's two parts do not fit beside the date on a narrow screen.
+    const lineBreak = shift.breakStart ? '\n' : '';
     return t('myShifts.times', {
       ...getDayOptions(date, timeZone),
-      times: formatShiftTimes(shift, date),
+      times: lineBreak + formatShiftTimes(shift, date),
     });
   }
 

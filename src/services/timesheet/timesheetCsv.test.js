@@ -48,13 +48,19 @@ test('a person’s minutes are summed before rounding', () => {
 test.each([
   [0, '-8'],
   [1, ''],
-])('with %i unpublished days, the hours over contract read "%s"', (unpublishedDayCount, expected) => {
-  const members = [buildMember({ weeklyHoursTarget: 16 })];
+])(
+  'with %i unpublished days, the hours over contract read "%s"',
+  (unpublishedDayCount, expected) => {
+    const members = [buildMember({ weeklyHoursTarget: 16 })];
 
-  const csv = buildPersonCsv({ ...buildSource({ members, rows: { A: 'M' } }), unpublishedDayCount });
+    const csv = buildPersonCsv({
+      ...buildSource({ members, rows: { A: 'M' } }),
+      unpublishedDayCount,
+    });
 
-  expect(parseRecords(csv)).toMatchObject([{ 'Hours over contract': expected }]);
-});
+    expect(parseRecords(csv)).toMatchObject([{ 'Hours over contract': expected }]);
+  },
+);
 
 describe.each([buildShiftCsv, buildPersonCsv])('%p', (buildCsv) => {
   test('gives no cost for someone without a rate', () => {
