@@ -1,6 +1,7 @@
 import { buildSpecialDate } from '../testing/schedulingBuilders';
 import {
   buildListHandler,
+  checkExpected,
   deleteRecord,
   findRecord,
   insertRecord,
@@ -40,6 +41,7 @@ export const workplaceHandlers = {
     return skill;
   },
   updateSkillOrder(data, { body }) {
+    checkExpected({ skillIds: data.skills.map(({ id }) => id) }, body);
     data.skills = body.skillIds.map((id) => findRecord(data.skills, id));
   },
   deleteSkill({ skills, members }, { parameters: { skillId } }) {

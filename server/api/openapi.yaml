@@ -5086,6 +5086,8 @@ components:
             type: string
             format: uuid
           x-go-name: SkillIDs
+        expected:
+          $ref: "#/components/schemas/FieldValues"
     SpecialDate:
       type: object
       required:

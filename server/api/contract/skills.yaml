@@ -174,3 +174,4 @@ components:
           maxItems: 20
           items: { type: string, format: uuid }
           x-go-name: SkillIDs
+        expected: { $ref: '#/components/schemas/FieldValues' }

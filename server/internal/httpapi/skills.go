@@ -46,7 +46,7 @@ func (h *handlers) UpdateSkillOrder(c *gin.Context, teamID uuid.UUID) {
 	if !bindBody(c, &order) {
 		return
 	}
-	respondNoContent(c, h.Setup.UpdateSkillOrder(c.Request.Context(), getUserID(c), teamID, order.SkillIDs))
+	respondNoContent(c, h.Setup.UpdateSkillOrder(c.Request.Context(), getUserID(c), teamID, order))
 }
 
 func (h *handlers) DeleteSkill(c *gin.Context, teamID, skillID uuid.UUID) {

@@ -68,15 +68,22 @@ func (s *Service) UpdateSkill(ctx context.Context, userID, teamID, skillID uuid.
 	})
 }
 
-// UpdateSkillOrder puts skillIDs first. The other skills follow in their present order.
-func (s *Service) UpdateSkillOrder(ctx context.Context, userID, teamID uuid.UUID, skillIDs []uuid.UUID) error {
+// UpdateSkillOrder puts order.SkillIDs first, or returns stale_record. The other skills follow in their present order.
+func (s *Service) UpdateSkillOrder(ctx context.Context, userID, teamID uuid.UUID, order model.SkillOrder) error {
 	return team.ExecLocked(ctx, s.teams, userID, teamID, team.ManagersOnly, func(tx pgx.Tx, _ team.Access) error {
-		_, err := tx.Exec(ctx, `
+		storedIDs, err := postgres.QueryColumn[uuid.UUID](ctx, tx, `SELECT id FROM skills WHERE team_id = $1 ORDER BY position`, teamID)
+		if err != nil {
+			return fmt.Errorf("list skills of team %s: %w", teamID, err)
+		}
+		if _, err := patch.Apply(model.SkillOrder{SkillIDs: storedIDs}, order); err != nil {
+			return err
+		}
+		_, err = tx.Exec(ctx, `
 			UPDATE skills SET position = ordered.position
 			FROM (
 				SELECT id, row_number() OVER (ORDER BY array_position($2, id), position) AS position FROM skills WHERE team_id = $1
 			) ordered
-			WHERE skills.id = ordered.id`, teamID, skillIDs)
+			WHERE skills.id = ordered.id`, teamID, order.SkillIDs)
 		return err
 	})
 }

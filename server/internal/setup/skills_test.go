@@ -93,6 +93,16 @@ func TestStaleOrderKeepsANewSkillAndIgnoresADeletedOne(t *testing.T) {
 	assert.Equal(t, []string{"Nurse", "Carer", "Cook"}, listSkillNames(team))
 }
 
+func TestOrderThatAnotherManagerChangedIsStale(t *testing.T) {
+	team := apitest.NewServer(t).CreateTeam()
+	carerID, nurseID, cookID := team.AddSkill("Carer"), team.AddSkill("Nurse"), team.AddSkill("Cook")
+	expected := model.FieldValues{"skillIds": []uuid.UUID{cookID, carerID, nurseID}}
+
+	response := team.Manager.Put(team.Path("skill-order"), model.SkillOrder{SkillIDs: []uuid.UUID{nurseID, cookID, carerID}, Expected: expected})
+
+	response.RequireError(http.StatusConflict, model.ErrorCodeStaleRecord)
+}
+
 func TestPublishedRosterIsReadWithThePresentSkills(t *testing.T) {
 	ward := apitest.NewWard(t)
 	ward.Roster.AddManagerShift().Publish()

@@ -34,10 +34,10 @@ export function useUpdateSkill() {
   });
 }
 
-/** `mutate([skillId, ...])` */
+/** `mutate({ skillIds, expected })` */
 export function useUpdateSkillOrder() {
   return useApiMutation({
-    request: ({ api, teamId }, skillIds) => api.updateSkillOrder(teamId, { skillIds }),
+    request: ({ api, teamId }, body) => api.updateSkillOrder(teamId, body),
     invalidates: ['skills', 'latestPublications'],
   });
 }

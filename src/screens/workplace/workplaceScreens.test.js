@@ -53,6 +53,18 @@ describe('Skills', () => {
     expect(server.data.skills).toEqual([NURSE, CARER]);
   });
 
+  test('a new order shows the one that another manager saved first', async () => {
+    const cook = { id: 'cook', name: 'Cook' };
+    const { server } = await renderApp({ route: 'Skills', skills: [CARER, NURSE, cook] });
+    await pressButton(/^Order of skills/);
+    await pressButton('Move Nurse up');
+    server.data.skills = [cook, CARER, NURSE];
+
+    await pressButton('Save');
+
+    expect(screen.getByText(/^Changed to Cook, Carer, Nurse/)).toBeOnTheScreen();
+  });
+
   test('saves a new order', async () => {
     const { server } = await renderApp({ route: 'Skills', skills: [CARER, NURSE] });
 

@@ -4,9 +4,11 @@ import { StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../../constants/theme';
 import { useUpdateSkillOrder } from '../../../hooks/setup/skills';
-import { isEqual } from '../../../utils/recordChanges';
+import { buildUpdate, isEqual } from '../../../utils/recordChanges';
 import { Button, FieldMessage, FormSheet, IconButton, ListRow } from '../../common';
 import { formatSkillNames } from './formatSkills';
+
+const toOrder = (skills) => ({ skillIds: skills.map(({ id }) => id) });
 
 export function SkillOrderSheet({ skills, onDismiss }) {
   const { t } = useTranslation();
@@ -26,8 +28,8 @@ export function SkillOrderSheet({ skills, onDismiss }) {
   }
 
   function handleSave() {
-    const skillIds = orderedSkills.map(({ id }) => id);
-    if (hasChanges) updateOrder.mutate(skillIds, { onSuccess: onDismiss });
+    const update = buildUpdate(toOrder(skills), toOrder(orderedSkills));
+    if (update) updateOrder.mutate(update, { onSuccess: onDismiss });
     else onDismiss();
   }
 
