@@ -3225,8 +3225,9 @@ components:
           format: date
           description: The date from which this update's `weeklyHoursTarget`, `fixedDays`
             and `hourlyRate` apply, each until its next change. Without it they
-            correct today's values, for the whole period in which those apply. A
-            member has at most 100 `terms`.
+            correct today's values, for the whole period in which those apply.
+            With it, `expected` holds their values on that date. A member has at
+            most 100 `terms`.
         skillIds:
           type: array
           maxItems: 20
