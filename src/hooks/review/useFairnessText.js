@@ -20,7 +20,10 @@ export function useFairnessText() {
       leave: formatMinutesAsHours(leaveMinutes),
       due: formatMinutesAsHours(dueMinutes),
     };
-    if (explanation === 'contract') return t('review.fairness.hoursFlag.contract', values);
+    if (explanation === 'contract') {
+      const context = dueMinutes + leaveMinutes === 0 ? 'none' : undefined;
+      return t('review.fairness.hoursFlag.contract', { ...values, context });
+    }
     if (hoursFlag === 'over' || leaveMinutes === 0) {
       return t(`review.fairness.hoursFlag.${hoursFlag}`, values);
     }
