@@ -9,7 +9,8 @@ import { addCover, setRow } from './plans';
 const MIN_SWEEP_COUNT = 10;
 const MIN_PLANNED_CELL_COUNT = 3000;
 const MAX_SWEEP_COUNT = 200;
-const WARM_UP_SWEEP_COUNT = 40;
+// The sweeps in which the penalty first rises, and the progress until which it stays there.
+const WARM_UP = { sweepCount: 20, end: 0.4 };
 
 // The penalty adds to a reward for each person now missing. The real share is the part of a reward
 // that is the real saving in cost. It grows late, since an early one fixes who covers each skill.
@@ -25,9 +26,9 @@ function interpolateGeometrically({ first, last }, progress) {
 }
 
 // Where a shift cannot be covered, its price must climb to the whole cost of a gap, which takes large
-// steps. So the penalty rises once during the warm-up, and a longer run then refines at those prices.
+// steps. So a run with sweeps to spare warms up at a high penalty, and then refines at those prices.
 function getPenalty(progress, sweepIndex) {
-  const warmUpProgress = sweepIndex < WARM_UP_SWEEP_COUNT ? sweepIndex / WARM_UP_SWEEP_COUNT : 0;
+  const warmUpProgress = progress < WARM_UP.end ? Math.min(sweepIndex / WARM_UP.sweepCount, 1) : 0;
   return interpolateGeometrically(PENALTY, Math.max(progress, warmUpProgress));
 }
 
