@@ -8,7 +8,7 @@ import { listMonths } from '../../utils/time/months';
 import { QueryState, SectionHeader } from '../common';
 import { AvailabilityCalendar } from './AvailabilityCalendar';
 import { DateEntryList } from './DateEntryList';
-import { DateValueCard } from './DateValueCard';
+import { DateShiftTypesCard } from './DateShiftTypesCard';
 
 const MONTH_COUNT = 12;
 const NAMED_DATE_LIMIT = 4;
@@ -21,7 +21,7 @@ export function DateAvailability({ entries, leave, selection }) {
   const [monthIndex, setMonthIndex] = useState(0);
   const month = listMonths(today, MONTH_COUNT)[monthIndex];
   const shiftTypes = shiftTypesQuery.data?.filter(({ archived }) => !archived);
-  const { dates } = selection;
+  const { dates, value, setValue } = selection;
 
   return (
     <QueryState queries={[shiftTypesQuery]}>
@@ -49,11 +49,13 @@ export function DateAvailability({ entries, leave, selection }) {
                 : formatDateList(dates)
             }
           />
-          <DateValueCard
-            value={selection.value}
-            shiftTypes={shiftTypes}
-            onValueChange={selection.setValue}
-          />
+          {shiftTypes?.length > 1 && (
+            <DateShiftTypesCard
+              shiftTypes={shiftTypes}
+              selectedIds={value.shiftTypeIds}
+              onChange={(shiftTypeIds) => setValue({ ...value, shiftTypeIds })}
+            />
+          )}
         </>
       )}
     </QueryState>
