@@ -76,7 +76,12 @@ function WorkSections({ form, member, queries, shiftTypes, upcomingChanges, isSe
       <Card>
         <SkillsField form={form} skills={queries.skills.data} />
         {shiftTypes.length > 1 && (
-          <ShiftTypesField control={control} member={member} shiftTypes={shiftTypes} />
+          <ShiftTypesField
+            control={control}
+            member={member}
+            shiftTypes={shiftTypes}
+            skills={queries.skills.data}
+          />
         )}
       </Card>
       <ListCard>

@@ -1,6 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { AMARA, buildMember, buildRoster } from '../../../dev/testing/builders';
+import { AMARA, buildMember, buildRoster, buildShiftType } from '../../../dev/testing/builders';
 import { pressButton } from '../../../dev/testing/interactions';
 import { renderApp } from '../../../dev/testing/renderApp';
 
@@ -9,7 +9,7 @@ const SKILLS = [
   { id: 'driver', name: 'Driver' },
 ];
 
-async function renderMemberScreen(route, memberFields) {
+async function renderMemberScreen(route, memberFields, options) {
   const roster = buildRoster();
   const app = await renderApp({
     route,
@@ -17,6 +17,7 @@ async function renderMemberScreen(route, memberFields) {
     members: [AMARA, buildMember({ displayName: 'Ben Carter', ...memberFields })],
     skills: SKILLS,
     rosters: [roster],
+    ...options,
   });
   return { ...app, storedMember: app.server.data.members[1] };
 }
@@ -53,6 +54,19 @@ describe('Staff detail', () => {
     await pressButton('Save');
 
     expect(screen.getByText('Tap Add to keep this skill, or Cancel.')).toBeOnTheScreen();
+  });
+
+  test('checks a shift type only once the member has its required skill', async () => {
+    const shiftTypes = [
+      buildShiftType({ id: 'M', name: 'Morning' }),
+      buildShiftType({ id: 'T', name: 'Triage', requiredSkillId: 'nurse' }),
+    ];
+    await renderMemberScreen('StaffDetail', {}, { shiftTypes });
+    expect(getChip('Triage · needs Nurse')).not.toBeChecked();
+
+    fireEvent.press(getChip('Nurse'));
+
+    expect(getChip('Triage')).toBeChecked();
   });
 
   test('sets nights only in one tap, and keeps the limit on nights', async () => {

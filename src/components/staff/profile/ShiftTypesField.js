@@ -1,4 +1,4 @@
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { allowShiftTypes, toMaxCounts } from '../../../scheduling/members/shiftLimits';
@@ -7,10 +7,14 @@ import { ChoiceChip, ChoiceChipGroup, ToneText } from '../../common';
 
 const listIds = (shiftTypes) => shiftTypes.map(({ id }) => id);
 
-/** Switches shift types on and off in a member form's `shiftLimits`. */
-export function ShiftTypesField({ control, member, shiftTypes }) {
+/**
+ * Switches shift types on and off in a member form's `shiftLimits`. A shift type whose required skill
+ * is not in the form's `skillIds` is shown unchecked and disabled.
+ */
+export function ShiftTypesField({ control, member, shiftTypes, skills }) {
   const { t } = useTranslation();
   const { field } = useController({ control, name: 'shiftLimits' });
+  const skillIds = useWatch({ control, name: 'skillIds' });
   const allowedIds = listIds(shiftTypes).filter((id) => field.value[id] !== 0);
   const nightIds = listIds(shiftTypes.filter(({ category }) => category === 'night'));
   // With one other shift type, switching that off is a single tap already.
@@ -20,7 +24,12 @@ export function ShiftTypesField({ control, member, shiftTypes }) {
   const allowOnly = (ids) =>
     field.onChange(allowShiftTypes(shiftTypes, ids, toMaxCounts(member.shiftLimits)));
 
-  function renderChip({ id, name }) {
+  function renderChip({ id, name, requiredSkillId }) {
+    const requiredSkill = skills.find((skill) => skill.id === requiredSkillId);
+    if (requiredSkill && !skillIds[requiredSkillId]) {
+      const label = t('staff.shifts.needsSkill', { shift: name, skill: requiredSkill.name });
+      return <ChoiceChip key={id} disabled label={label} isSelected={false} />;
+    }
     const isAllowed = allowedIds.includes(id);
     const toggledIds = isAllowed
       ? allowedIds.filter((otherId) => otherId !== id)
