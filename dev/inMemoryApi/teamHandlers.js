@@ -21,7 +21,8 @@ function getTeamDetail(data, { parameters }) {
 }
 
 /** A skill that is created here has its name as its id. */
-function createMembers({ members, skills }, { parameters, body }) {
+function createMembers({ members, skills, teams }, { parameters, body }) {
+  if (body.currency) findRecord(teams, parameters.teamId).currency ??= body.currency;
   const getSkillId = (name) =>
     (skills.find((skill) => skill.name === name) ?? insertRecord(skills, { id: name, name })).id;
   const createMember = ({ skillNames = [], ...fields }) =>

@@ -5,6 +5,9 @@ const ZERO_DIGIT_CURRENCIES =
   'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
 const THREE_DIGIT_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
 
+// "$" and "¥" are omitted because each denotes several major currencies.
+const CURRENCY_BY_SYMBOL = { '£': 'GBP', '€': 'EUR' };
+
 const AMOUNT_PATTERNS = {
   '.': /^(\d*|[1-9]\d{0,2}(?:[,\s'’]\d{2,3})*[,\s'’]\d{3})(?:\.(\d*))?$/,
   ',': /^(\d*|[1-9]\d{0,2}(?:[.\s'’]\d{3})+)(?:,(\d*))?$/,
@@ -13,6 +16,11 @@ const AMOUNT_PATTERNS = {
 export function countFractionDigits(currency) {
   if (ZERO_DIGIT_CURRENCIES.includes(currency)) return 0;
   return THREE_DIGIT_CURRENCIES.includes(currency) ? 3 : 2;
+}
+
+/** Returns the currency that the first currency symbol in `text` identifies, or undefined. */
+export function inferCurrency(text) {
+  return CURRENCY_BY_SYMBOL[text.match(/\p{Sc}/u)?.[0]];
 }
 
 /** Returns 12.6 for 1260 GBP. */

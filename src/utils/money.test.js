@@ -1,6 +1,6 @@
 import vectors from '../../server/testdata/currency-vectors.json';
 import { formatMoney, formatPlainAmount, formatRoundedMoney } from './format/formatMoney';
-import { countFractionDigits, parseMoney } from './money';
+import { countFractionDigits, inferCurrency, parseMoney } from './money';
 
 test.each(vectors)(
   'the server’s currencies with $fractionDigitCount digits match',
@@ -8,6 +8,15 @@ test.each(vectors)(
     expect(new Set(currencies.map(countFractionDigits))).toEqual(new Set([fractionDigitCount]));
   },
 );
+
+test.each([
+  ['12 £12.60', 'GBP'],
+  ['12,60 €', 'EUR'],
+  ['$12.60', undefined],
+  ['12.60', undefined],
+])('the currency inferred from "%s" is %s', (text, expected) => {
+  expect(inferCurrency(text)).toBe(expected);
+});
 
 test.each([
   ['12.60', 'GBP', 1260],

@@ -35,13 +35,12 @@ export function useMemberAssignments({ membershipId, startDate, endDate }) {
 }
 
 /**
- * `mutate({ members: MemberCreation[] })`. The team's first rate sets its currency. A name
+ * `mutate({ members: MemberCreation[], currency })`. The team's first rate sets its currency. A name
  * keeps its id until it is saved, so saving an edited list after a lost response adds nobody twice.
  */
 export function useCreateMembers() {
-  const currency = useCurrency();
   return useApiMutation({
-    request: ({ api, teamId, getClientId }, { members }) =>
+    request: ({ api, teamId, getClientId }, { members, currency }) =>
       api.createMembers(teamId, {
         members: members.map((member) => ({ id: getClientId(member.displayName), ...member })),
         ...(members.some((member) => 'hourlyRate' in member) && { currency }),

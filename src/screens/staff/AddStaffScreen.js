@@ -29,6 +29,7 @@ import { useSelectedTeam } from '../../hooks/teams/selectedTeam';
 import { useUnsavedChangesGuard } from '../../hooks/ui/useUnsavedChangesGuard';
 import { showToast } from '../../services/toast';
 import { formatList } from '../../utils/format/formatNames';
+import { inferCurrency } from '../../utils/money';
 import {
   BLOCKING_PROBLEMS,
   FULL_TIME_HOURS,
@@ -71,13 +72,14 @@ export function AddStaffScreen() {
   const skillsQuery = useSkills();
   const skills = skillsQuery.data;
   const ownMembershipId = useSelectedTeam().membershipId;
-  const currency = useCurrency();
   const [{ decimalSeparator }] = useLocales();
   const createMembers = useCreateMembers();
   const form = useForm({ defaultValues: DEFAULT_VALUES });
   const guard = useUnsavedChangesGuard(form.formState.isDirty);
   const { nameList, ...defaults } = useWatch({ control: form.control });
   const { rows, isTable, mapping, setMapping } = usePastedTable(nameList);
+  const rateColumnIndex = mapping.roles.indexOf('rate');
+  const currency = useCurrency(inferCurrency(rows.map((row) => row[rateColumnIndex]).join(' ')));
 
   // Kept from the submit onwards, or the closing screen would mark the added names as duplicates.
   const [membersAtSubmit, setMembersAtSubmit] = useState(null);
@@ -126,7 +128,7 @@ export function AddStaffScreen() {
     }
 
     setMembersAtSubmit(members);
-    await createMembers.mutate({ members: newMembers }, { onSuccess: handleSuccess });
+    await createMembers.mutate({ members: newMembers, currency }, { onSuccess: handleSuccess });
     if (isAdded) return;
     setMembersAtSubmit(null);
     // The request may have been stored although its response was lost.

@@ -42,6 +42,17 @@ describe('a pasted table', () => {
     await user.press(screen.getByRole('radio', { name: new RegExp(`^${roleName}`) }));
   }
 
+  test("sets the team's currency from the symbol of its first rates", async () => {
+    const { server } = await renderWithNames(
+      'Name\tHours\tRate\nHana\t20\t12.60 €\nIvan\t20\t13 €',
+    );
+    expect(screen.getByText(/€12\.60/)).toBeOnTheScreen();
+
+    await pressButton('Add 2 people');
+
+    expect(server.data.teams[0].currency).toBe('EUR');
+  });
+
   test("gives each person their row's hours, or else those of the form", async () => {
     const { user, server } = await renderWithNames('Employee\tHours\nHana\t37,5\nIvan\t');
     await user.paste(screen.getByLabelText('Hours a week'), '20');
