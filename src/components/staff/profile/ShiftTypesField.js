@@ -24,11 +24,18 @@ export function ShiftTypesField({ control, member, shiftTypes, skills }) {
   const allowOnly = (ids) =>
     field.onChange(allowShiftTypes(shiftTypes, ids, toMaxCounts(member.shiftLimits)));
 
+  const findMissingSkill = (requiredSkillId) =>
+    skills.find(({ id }) => id === requiredSkillId && !skillIds[id]);
+
+  function renderSkillHint({ id, name, requiredSkillId }) {
+    const skill = findMissingSkill(requiredSkillId)?.name;
+    if (!skill) return null;
+    return <ToneText key={id}>{t('staff.shifts.needsSkill', { shift: name, skill })}</ToneText>;
+  }
+
   function renderChip({ id, name, requiredSkillId }) {
-    const requiredSkill = skills.find((skill) => skill.id === requiredSkillId);
-    if (requiredSkill && !skillIds[requiredSkillId]) {
-      const label = t('staff.shifts.needsSkill', { shift: name, skill: requiredSkill.name });
-      return <ChoiceChip key={id} disabled label={label} isSelected={false} />;
+    if (findMissingSkill(requiredSkillId)) {
+      return <ChoiceChip key={id} disabled label={name} isSelected={false} />;
     }
     const isAllowed = allowedIds.includes(id);
     const toggledIds = isAllowed
@@ -60,6 +67,7 @@ export function ShiftTypesField({ control, member, shiftTypes, skills }) {
           />
         )}
       </ChoiceChipGroup>
+      {shiftTypes.map(renderSkillHint)}
       {allowedIds.length === 0 && <ToneText tone="warning">{t('staff.shifts.none')}</ToneText>}
     </>
   );
