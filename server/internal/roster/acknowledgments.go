@@ -112,19 +112,22 @@ func addChangedShiftCounts(ctx context.Context, db postgres.Querier, status publ
 	if err != nil {
 		return fmt.Errorf("list the versions that members last saw: %w", err)
 	}
-	current, err := loadSnapshot(ctx, db, status.RosterID, status.Version)
+	row, err := getPublicationRow(ctx, db, status.RosterID, status.Version)
+	if err != nil {
+		return err
+	}
+	current, err := row.loadSnapshot(ctx, db)
 	if err != nil {
 		return err
 	}
 	countsByMembershipID := map[uuid.UUID]int{}
 	for _, known := range knownVersions {
-		earlier, err := loadSnapshot(ctx, db, status.RosterID, known.Version)
+		earlier, err := row.loadEarlierSnapshot(ctx, db, known.Version)
 		if err != nil {
 			return err
 		}
-		changesByMembershipID := groupChangesByMember(compareShifts(earlier, current))
-		for _, membershipID := range known.MembershipIDs {
-			countsByMembershipID[membershipID] = len(changesByMembershipID[membershipID])
+		for _, change := range compareShifts(FilterByMember(earlier, known.MembershipIDs...), FilterByMember(current, known.MembershipIDs...)) {
+			countsByMembershipID[change.MembershipID]++
 		}
 	}
 	for index, member := range members {

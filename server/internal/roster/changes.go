@@ -31,11 +31,11 @@ func IsSameShift(a, b model.ShiftSummary) bool {
 	return a.ShiftTypeID == b.ShiftTypeID && a.Name == b.Name && GetTimes(a) == GetTimes(b) && getNote(a.Details) == getNote(b.Details)
 }
 
-// FilterByMember returns snapshot with only one member's assignments.
-func FilterByMember(snapshot model.Snapshot, membershipID uuid.UUID) model.Snapshot {
+// FilterByMember returns snapshot with only the assignments of membershipIDs.
+func FilterByMember(snapshot model.Snapshot, membershipIDs ...uuid.UUID) model.Snapshot {
 	var assignments []model.Assignment
 	for _, assignment := range snapshot.Assignments {
-		if assignment.MembershipID == membershipID {
+		if slices.Contains(membershipIDs, assignment.MembershipID) {
 			assignments = append(assignments, assignment)
 		}
 	}

@@ -28,19 +28,19 @@ func listComparedVersions(acknowledgedVersion *int, version int) []int {
 	return versions
 }
 
-// loadOwnChanges compares one member's part of publication with earlierVersions of its roster.
+// loadOwnChanges compares one member's part of current, the snapshot of row, with earlierVersions of its roster.
 func loadOwnChanges(
-	ctx context.Context, db postgres.Querier, membershipID uuid.UUID, publication model.Publication, earlierVersions []int,
+	ctx context.Context, db postgres.Querier, membershipID uuid.UUID, row publicationRow, current model.Snapshot, earlierVersions []int,
 ) (model.RosterChanges, error) {
 	var earlierSnapshots []model.Snapshot
 	for _, version := range earlierVersions {
-		snapshot, err := loadSnapshot(ctx, db, publication.RosterID, version)
+		snapshot, err := row.loadEarlierSnapshot(ctx, db, version)
 		if err != nil {
 			return model.RosterChanges{}, err
 		}
 		earlierSnapshots = append(earlierSnapshots, FilterByMember(snapshot, membershipID))
 	}
-	return compareOwnSnapshots(earlierSnapshots, FilterByMember(publication.Snapshot, membershipID)), nil
+	return compareOwnSnapshots(earlierSnapshots, FilterByMember(current, membershipID)), nil
 }
 
 // compareOwnSnapshots takes snapshots that are filtered to one member. For each date it keeps the change

@@ -94,7 +94,7 @@ func buildPublication(ctx context.Context, db postgres.Querier, membershipID uui
 	if row.IsStaff {
 		comparedVersions = listComparedVersions(row.AcknowledgedVersion, row.Version)
 	}
-	changes, err := loadOwnChanges(ctx, db, membershipID, publication, comparedVersions)
+	changes, err := loadOwnChanges(ctx, db, membershipID, row, snapshot, comparedVersions)
 	publication.OwnChanges, publication.OwnNoteChanges = changes.ShiftChanges, changes.DayNoteChanges
 	publication.TimeZoneChanged = changes.TimeZoneChanged
 	return publication, err

@@ -43,13 +43,31 @@ func (p publicationRow) loadSnapshot(ctx context.Context, db postgres.Querier) (
 	return snapshot, nil
 }
 
-func loadSnapshot(ctx context.Context, db postgres.Querier, rosterID uuid.UUID, version int) (model.Snapshot, error) {
+// loadEarlierSnapshot is loadSnapshot for an earlier version of the same roster.
+func (p publicationRow) loadEarlierSnapshot(ctx context.Context, db postgres.Querier, version int) (model.Snapshot, error) {
+	id, err := postgres.QueryValue[uuid.UUID](ctx, db, `SELECT id FROM publications WHERE roster_id = $1 AND version = $2`, p.RosterID, version)
+	if err != nil {
+		return model.Snapshot{}, fmt.Errorf("find version %d of roster %s: %w", version, p.RosterID, postgres.MapNoRows(err, errPublicationNotFound))
+	}
+	p.ID = id
+	return p.loadSnapshot(ctx, db)
+}
+
+func getPublicationRow(ctx context.Context, db postgres.Querier, rosterID uuid.UUID, version int) (publicationRow, error) {
 	row, err := postgres.QueryOne[publicationRow](ctx, db,
-		`SELECT p.id, `+presentColumns+` FROM publications p WHERE p.roster_id = $1 AND p.version = $2`,
+		`SELECT p.id, p.roster_id, `+presentColumns+` FROM publications p WHERE p.roster_id = $1 AND p.version = $2`,
 		rosterID, version)
 	if err != nil {
 		// A read holds no lock, so the team may have been deleted since its previous statement.
-		return model.Snapshot{}, fmt.Errorf("read version %d of roster %s: %w", version, rosterID, postgres.MapNoRows(err, errPublicationNotFound))
+		return publicationRow{}, fmt.Errorf("read version %d of roster %s: %w", version, rosterID, postgres.MapNoRows(err, errPublicationNotFound))
+	}
+	return row, nil
+}
+
+func loadSnapshot(ctx context.Context, db postgres.Querier, rosterID uuid.UUID, version int) (model.Snapshot, error) {
+	row, err := getPublicationRow(ctx, db, rosterID, version)
+	if err != nil {
+		return model.Snapshot{}, err
 	}
 	return row.loadSnapshot(ctx, db)
 }

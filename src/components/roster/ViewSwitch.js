@@ -16,7 +16,7 @@ const ICONS_BY_VIEW = {
 const ICON_SIZE = 18;
 const TRACK_INSET = 7;
 /** The mean width of a segment with its word, at the default text size. */
-const LABELED_SEGMENT_WIDTH = 49;
+const LABELED_SEGMENT_WIDTH = 51;
 
 /** Day, Week and Month. It shows icons where the words would not fit `availableWidth`. */
 export const ViewSwitch = memo(function ViewSwitch({
@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     borderRadius: RADIUS.pill,
     opacity: 0.7,
   },
-  segment: { flexGrow: 1, paddingVertical: TRACK_INSET + SPACING.xxs },
+  segment: { flexGrow: 1, minWidth: SIZES.touchTarget, paddingVertical: TRACK_INSET + SPACING.xxs },
   thumb: {
     flex: 1,
     alignItems: 'center',

@@ -1,9 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 
 import { SPACING } from '../../constants/theme';
-import { EmptyState, ListCardItem } from '../common';
+import { Button, EmptyState, ListCardItem } from '../common';
 import { MemberHoursSheet } from './MemberHoursSheet';
 import { TimesheetNotes } from './TimesheetNotes';
 import { TimesheetRow } from './TimesheetRow';
@@ -12,6 +13,7 @@ import { TimesheetSummary } from './TimesheetSummary';
 /** The body of Timesheet: the team's totals above one row a person. */
 export function TimesheetList({ timesheet, refreshControl }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   const [openMemberId, setOpenMemberId] = useState(null);
   const rows = timesheet.isEmpty ? [] : timesheet.rows;
   const openRow = rows.find(({ member }) => member.id === openMemberId);
@@ -41,7 +43,11 @@ export function TimesheetList({ timesheet, refreshControl }) {
             icon="clipboard-text-clock-outline"
             title={t('timesheet.emptyTitle')}
             message={t('timesheet.emptyMessage')}
-          />
+          >
+            <Button onPress={() => navigation.popTo('Main', { screen: 'RosterTab' })}>
+              {t('timesheet.openRoster')}
+            </Button>
+          </EmptyState>
         }
         refreshControl={refreshControl}
         contentContainerStyle={styles.content}

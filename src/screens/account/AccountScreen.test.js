@@ -61,12 +61,14 @@ test('warns that signing out loses unsaved roster changes', async () => {
   expect(screen.getByText('Unsaved roster changes will be lost')).toBeOnTheScreen();
 });
 
-test('says that rosters keep the name before it deletes anything', async () => {
+test('says what teams keep before it deletes anything', async () => {
   const { server } = await renderApp({ route: 'Account' });
 
   await pressButton('Delete account');
 
-  expect(screen.getByText(/rosters keep your name/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/teams keep your name, past shifts and leave already taken/),
+  ).toBeOnTheScreen();
   expect(server.getRequests('deleteUser')).toEqual([]);
 });
 
