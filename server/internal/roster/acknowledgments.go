@@ -102,12 +102,14 @@ func addChangedShiftCounts(ctx context.Context, db postgres.Querier, status publ
 		return nil
 	}
 	knownVersions, err := postgres.QueryAll[knownVersion](ctx, db, `
+		WITH acknowledged AS MATERIALIZED (
+			SELECT membership_id, max(version) AS version FROM publications p JOIN acknowledgments ON publication_id = p.id
+			WHERE roster_id = $2 AND version < $3 GROUP BY membership_id
+		)
 		SELECT version, array_agg(id) AS membership_ids FROM (
-			SELECT m.id, CASE WHEN m.user_id IS NULL THEN $3 - 1 ELSE (
-				SELECT COALESCE(max(version), 1) FROM publications p JOIN acknowledgments ON publication_id = p.id
-				WHERE roster_id = $2 AND version < $3 AND membership_id = m.id
-			) END AS version
-			FROM memberships m WHERE m.team_id = $1 AND m.active AND m.role = 'staff'
+			SELECT m.id, CASE WHEN m.user_id IS NULL THEN $3 - 1 ELSE COALESCE(acknowledged.version, 1) END AS version
+			FROM memberships m LEFT JOIN acknowledged ON acknowledged.membership_id = m.id
+			WHERE m.team_id = $1 AND m.active AND m.role = 'staff'
 		) known GROUP BY version`, status.TeamID, status.RosterID, status.Version)
 	if err != nil {
 		return fmt.Errorf("list the versions that members last saw: %w", err)
