@@ -900,10 +900,7 @@ paths:
       description: Covers each published roster that ended yesterday or later, in date
         order, or else the last one. The response has an `ETag`.
       parameters:
-        - name: If-None-Match
-          in: header
-          schema:
-            type: string
+        - $ref: "#/components/parameters/ifNoneMatchParameter"
       responses:
         "200":
           description: OK
@@ -1161,7 +1158,9 @@ paths:
         - Rosters
       operationId: getRosterHistory
       summary: Get the latest snapshots of the 12 weeks before a roster
-      description: Managers only.
+      description: Managers only. The response has an `ETag`.
+      parameters:
+        - $ref: "#/components/parameters/ifNoneMatchParameter"
       responses:
         "200":
           description: OK
@@ -1169,6 +1168,8 @@ paths:
             application/json:
               schema:
                 $ref: "#/components/schemas/RosterHistory"
+        "304":
+          description: Not modified
         4XX:
           $ref: "#/components/responses/Failure"
         5XX:
@@ -2142,6 +2143,13 @@ components:
       schema:
         type: string
         format: uuid
+    ifNoneMatchParameter:
+      name: If-None-Match
+      in: header
+      description: The `ETag` of an earlier response. If it is still current, the
+        status is 304.
+      schema:
+        type: string
     rosterIdParameter:
       name: rosterId
       in: path

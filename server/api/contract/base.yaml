@@ -74,6 +74,11 @@ components:
       in: path
       required: true
       schema: { type: string, format: uuid }
+    ifNoneMatchParameter:
+      name: If-None-Match
+      in: header
+      description: The `ETag` of an earlier response. If it is still current, the status is 304.
+      schema: { type: string }
     rosterIdParameter:
       name: rosterId
       in: path

@@ -33,9 +33,7 @@ paths:
         Covers each published roster that ended yesterday or later, in date order, or else the
         last one. The response has an `ETag`.
       parameters:
-        - name: If-None-Match
-          in: header
-          schema: { type: string }
+        - { $ref: '#/components/parameters/ifNoneMatchParameter' }
       responses:
         '200':
           description: OK

@@ -128,13 +128,16 @@ paths:
       tags: [Rosters]
       operationId: getRosterHistory
       summary: Get the latest snapshots of the 12 weeks before a roster
-      description: Managers only.
+      description: Managers only. The response has an `ETag`.
+      parameters:
+        - { $ref: '#/components/parameters/ifNoneMatchParameter' }
       responses:
         '200':
           description: OK
           content:
             application/json:
               schema: { $ref: '#/components/schemas/RosterHistory' }
+        '304': { description: Not modified }
         4XX: { $ref: '#/components/responses/Failure' }
         5XX: { $ref: '#/components/responses/Failure' }
 components:

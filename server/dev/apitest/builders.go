@@ -35,7 +35,8 @@ type Member struct {
 	MembershipID uuid.UUID
 }
 
-// Team arranges one team's data through the API, as its manager.
+// Team arranges one team's data as its manager. The steps that nearly every test takes call the services
+// directly, and the others go through HTTP.
 type Team struct {
 	ID         uuid.UUID
 	InviteCode string
@@ -71,7 +72,8 @@ func (s *Server) CreateUser(displayName string) *Client {
 	})
 	require.NoError(s.t, err)
 	client := s.NewClient().WithSession(session)
-	client.User = Decode[model.User](client.Patch("/me", model.UserUpdate{DisplayName: &displayName}), http.StatusOK)
+	client.User, err = s.Services.Auth.UpdateUser(s.t.Context(), session.User.ID, model.UserUpdate{DisplayName: &displayName})
+	require.NoError(s.t, err)
 	return client
 }
 
@@ -85,7 +87,8 @@ func (s *Server) CreateTeam() *Team {
 func (s *Server) CreateTeamInZone(timeZone string) *Team {
 	s.t.Helper()
 	manager := s.CreateUser("Manager")
-	team := Decode[model.TeamDetail](manager.Post("/teams", model.TeamCreation{Name: "Ward 3", TimeZone: timeZone}), http.StatusCreated)
+	team, err := s.Services.Teams.Create(s.t.Context(), manager.User.ID, model.TeamCreation{Name: "Ward 3", TimeZone: timeZone})
+	require.NoError(s.t, err)
 	return &Team{ID: team.ID, InviteCode: *team.InviteCode, Manager: &Member{manager, team.MembershipID}, server: s}
 }
 
@@ -105,7 +108,8 @@ func (t *Team) GrantPro() *Team {
 // that a test sees only those that it causes.
 func (t *Team) Join(user *Client) *Member {
 	t.server.t.Helper()
-	team := Decode[model.Team](user.Post("/teams/join", model.JoinRequest{Code: t.InviteCode}), http.StatusOK)
+	team, err := t.server.Services.Memberships.Join(t.server.t.Context(), user.User.ID, t.InviteCode)
+	require.NoError(t.server.t, err)
 	t.server.Exec(`DELETE FROM notifications WHERE kind = $1`, model.NotificationKindMemberJoined)
 	t.server.Pushes.DeleteMessages(model.NotificationKindMemberJoined)
 	return &Member{user, team.MembershipID}

@@ -53,6 +53,12 @@ func (c *Client) WithServer(server *Server) *Client {
 // Get sends a GET request.
 func (c *Client) Get(path string) *Response { return c.Send(http.MethodGet, path, nil) }
 
+// CacheResponse sends a GET request, and returns a function that repeats it with the response's ETag.
+func (c *Client) CacheResponse(path string) (revalidate func() *Response) {
+	client := c.WithHeader("If-None-Match", c.Get(path).Header.Get("ETag"))
+	return func() *Response { return client.Get(path) }
+}
+
 // Post sends a POST request. body may be nil.
 func (c *Client) Post(path string, body any) *Response { return c.Send(http.MethodPost, path, body) }
 

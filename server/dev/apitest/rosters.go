@@ -4,11 +4,12 @@ import (
 	"net/http"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"evenrota/internal/model"
 )
 
-// Roster arranges one roster through the API, as its team's manager. Dates are YYYY-MM-DD literals.
+// Roster arranges one roster as its team's manager. Dates are YYYY-MM-DD literals.
 type Roster struct {
 	ID uuid.UUID
 
@@ -19,7 +20,9 @@ type Roster struct {
 func (t *Team) AddRoster(startDate string, weeks int) *Roster {
 	t.server.t.Helper()
 	creation := model.RosterCreation{StartDate: ParseDate(startDate), Weeks: weeks}
-	return &Roster{Decode[model.Roster](t.Manager.Post(t.Path("rosters"), creation), http.StatusCreated).ID, t}
+	roster, err := t.server.Services.Rosters.Create(t.server.t.Context(), t.Manager.User.ID, t.ID, creation)
+	require.NoError(t.server.t, err)
+	return &Roster{roster.ID, t}
 }
 
 // ListLatestPublications returns the current versions as member sees them.
@@ -28,12 +31,9 @@ func (t *Team) ListLatestPublications(member *Member) []model.Publication {
 	return Decode[model.PublicationList](member.Get(t.Path("publication", "latest")), http.StatusOK).Publications
 }
 
-// CacheLatestPublications reads the current versions as member, and returns a function that repeats
-// the request with the response's ETag.
+// CacheLatestPublications is CacheResponse for the current versions, as member sees them.
 func (t *Team) CacheLatestPublications(member *Member) (revalidate func() *Response) {
-	path := t.Path("publication", "latest")
-	client := member.WithHeader("If-None-Match", member.Get(path).Header.Get("ETag"))
-	return func() *Response { return client.Get(path) }
+	return member.CacheResponse(t.Path("publication", "latest"))
 }
 
 // Acknowledge acknowledges a publication as the member.
@@ -79,7 +79,7 @@ func (r *Roster) Clear(membershipID uuid.UUID, date string) model.RosterState {
 func (r *Roster) SetDayNote(date, text string) model.RosterState {
 	r.team.server.t.Helper()
 	change := model.NoteChange{Date: ParseDate(date), Text: text}
-	for _, note := range r.GetDetail().DayNotes {
+	for _, note := range r.loadDetail().DayNotes {
 		if note.Date == change.Date {
 			change.ExpectedText = note.Text
 		}
@@ -100,19 +100,28 @@ func (r *Roster) AddManagerShift() *Roster {
 	if len(shiftTypes) == 0 {
 		shiftTypes = append(shiftTypes, r.team.AddShiftType(Morning))
 	}
-	r.Assign(r.team.Manager.MembershipID, r.GetDetail().EndDate.String(), shiftTypes[0].ID)
+	r.Assign(r.team.Manager.MembershipID, r.loadDetail().EndDate.String(), shiftTypes[0].ID)
 	return r
 }
 
 // Publish publishes the current revision.
 func (r *Roster) Publish() model.PublishResult {
 	r.team.server.t.Helper()
-	return Decode[model.PublishResult](r.SendPublish(r.GetDetail().Revision), http.StatusOK)
+	return Decode[model.PublishResult](r.SendPublish(r.loadDetail().Revision), http.StatusOK)
+}
+
+// loadDetail is GetDetail without HTTP, for a step that only needs the expected values of its write.
+func (r *Roster) loadDetail() model.RosterDetail {
+	server := r.team.server
+	server.t.Helper()
+	detail, err := server.Services.Rosters.Get(server.t.Context(), r.team.Manager.User.ID, r.ID)
+	require.NoError(server.t, err)
+	return detail
 }
 
 func (r *Roster) setCell(change model.AssignmentChange) model.RosterState {
 	r.team.server.t.Helper()
-	for _, assignment := range r.GetDetail().Assignments {
+	for _, assignment := range r.loadDetail().Assignments {
 		if assignment.MembershipID == change.MembershipID && assignment.Date == change.Date {
 			change.ExpectedShiftTypeID = &assignment.ShiftTypeID
 		}

@@ -5,6 +5,7 @@ import (
 	"testing"
 
 	"github.com/google/uuid"
+	"github.com/stretchr/testify/require"
 
 	"evenrota/internal/model"
 )
@@ -24,14 +25,17 @@ func NewWard(t testing.TB, options ...Option) *Ward {
 	t.Helper()
 	server := NewServer(t, options...)
 	team := server.CreateTeam().GrantPro()
+	shiftTypes, err := server.Services.Setup.CreateShiftTypes(
+		t.Context(), team.Manager.User.ID, team.ID, []model.ShiftTypeCreation{Morning, Evening, Night})
+	require.NoError(t, err)
 	return &Ward{
 		Team:    team,
 		Server:  server,
 		Ada:     team.AddStaff("Ada"),
 		Ben:     team.AddStaff("Ben"),
-		Morning: team.AddShiftType(Morning).ID,
-		Evening: team.AddShiftType(Evening).ID,
-		Night:   team.AddShiftType(Night).ID,
+		Morning: shiftTypes[0].ID,
+		Evening: shiftTypes[1].ID,
+		Night:   shiftTypes[2].ID,
 		Roster:  team.AddRoster("2027-02-01", 1),
 	}
 }

@@ -20,17 +20,7 @@ func (h *handlers) PublishRoster(c *gin.Context, rosterID uuid.UUID) {
 
 func (h *handlers) ListLatestPublications(c *gin.Context, teamID uuid.UUID, params model.ListLatestPublicationsParams) {
 	latest, err := h.Rosters.ListLatestPublications(c.Request.Context(), getUserID(c), teamID, model.GetOrDefault(params.IfNoneMatch, ""))
-	if err != nil {
-		respondWithError(c, err)
-		return
-	}
-	// The tag is weak because the compressed and the plain response share it.
-	c.Header("ETag", "W/"+latest.ETag)
-	if latest.Publications == nil {
-		c.Status(http.StatusNotModified)
-		return
-	}
-	c.JSON(http.StatusOK, model.PublicationList{Publications: latest.Publications})
+	respondIfModified(c, latest, err)
 }
 
 func (h *handlers) GetPublication(c *gin.Context, publicationID uuid.UUID) {

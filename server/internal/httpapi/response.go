@@ -11,6 +11,7 @@ import (
 
 	"evenrota/internal/apperror"
 	"evenrota/internal/model"
+	"evenrota/internal/roster"
 )
 
 // statusClientClosedRequest is nginx's status for a client that disconnected. It appears only in the log.
@@ -53,6 +54,21 @@ func respondWithJSON(c *gin.Context, status int, body any, err error) {
 		return
 	}
 	c.JSON(status, body)
+}
+
+// respondIfModified sends err if there is one, and otherwise result's ETag with its body or status 304.
+func respondIfModified[Body any](c *gin.Context, result roster.ConditionalResult[Body], err error) {
+	if err != nil {
+		respondWithError(c, err)
+		return
+	}
+	// The tag is weak because the compressed and the plain response share it.
+	c.Header("ETag", "W/"+result.ETag)
+	if result.Body == nil {
+		c.Status(http.StatusNotModified)
+		return
+	}
+	c.JSON(http.StatusOK, result.Body)
 }
 
 // respondNoContent sends err if there is one, and status 204 otherwise.

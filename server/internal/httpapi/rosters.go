@@ -56,7 +56,7 @@ func (h *handlers) GetRosterChanges(c *gin.Context, rosterID uuid.UUID) {
 	respondWithJSON(c, http.StatusOK, changes, err)
 }
 
-func (h *handlers) GetRosterHistory(c *gin.Context, rosterID uuid.UUID) {
-	history, err := h.Rosters.GetHistory(c.Request.Context(), getUserID(c), rosterID)
-	respondWithJSON(c, http.StatusOK, history, err)
+func (h *handlers) GetRosterHistory(c *gin.Context, rosterID uuid.UUID, params model.GetRosterHistoryParams) {
+	history, err := h.Rosters.GetHistory(c.Request.Context(), getUserID(c), rosterID, model.GetOrDefault(params.IfNoneMatch, ""))
+	respondIfModified(c, history, err)
 }

@@ -17,22 +17,30 @@ const (
 )
 
 // GetHistory returns the latest snapshots of the 12 weeks before a roster, in date order, and a year's holiday counts.
-func (s *Service) GetHistory(ctx context.Context, userID, rosterID uuid.UUID) (model.RosterHistory, error) {
+func (s *Service) GetHistory(
+	ctx context.Context, userID, rosterID uuid.UUID, ifNoneMatch string,
+) (ConditionalResult[model.RosterHistory], error) {
 	roster, _, err := s.authorizeRoster(ctx, userID, rosterID)
 	if err != nil {
-		return model.RosterHistory{}, err
+		return ConditionalResult[model.RosterHistory]{}, err
 	}
 	history := model.RosterHistory{StartDate: roster.StartDate.AddDays(-historyDayCount), EndDate: roster.StartDate.AddDays(-1)}
-	versions, err := queryPublishedVersions(ctx, s.pool, roster.TeamID, `r.end_date BETWEEN $2 AND $3`, history.StartDate, history.EndDate)
+	rows, err := queryLatestVersionRows(ctx, s.pool, roster.TeamID, `r.end_date BETWEEN $2 AND $3`, history.StartDate, history.EndDate)
 	if err != nil {
-		return model.RosterHistory{}, err
+		return ConditionalResult[model.RosterHistory]{}, err
 	}
-	history.Snapshots = make([]model.Snapshot, len(versions))
-	for index, version := range versions {
-		history.Snapshots[index] = version.Snapshot
+	if history.HolidayCounts, err = countHolidayShifts(ctx, s.pool, roster.TeamID, history.EndDate); err != nil {
+		return ConditionalResult[model.RosterHistory]{}, err
 	}
-	history.HolidayCounts, err = countHolidayShifts(ctx, s.pool, roster.TeamID, history.EndDate)
-	return history, err
+	return loadIfModified(ifNoneMatch, []any{history, rows}, func() (model.RosterHistory, error) {
+		history.Snapshots = make([]model.Snapshot, len(rows))
+		for index, row := range rows {
+			if history.Snapshots[index], err = row.loadSnapshot(ctx, s.pool); err != nil {
+				return model.RosterHistory{}, err
+			}
+		}
+		return history, nil
+	})
 }
 
 // countHolidayShifts counts each member's published shifts on the public holidays of the year that ends on endDate.

@@ -97,12 +97,21 @@ func ListPublishedVersions(ctx context.Context, db postgres.Querier, teamID uuid
 	return queryPublishedVersions(ctx, db, teamID, `r.end_date >= $2`, startDate)
 }
 
-// queryPublishedVersions takes a condition on the roster r, whose parameters start at $2.
-func queryPublishedVersions(ctx context.Context, db postgres.Querier, teamID uuid.UUID, condition string, arguments ...any) ([]PublishedVersion, error) {
+// queryLatestVersionRows takes a condition on the roster r, whose parameters start at $2.
+func queryLatestVersionRows(ctx context.Context, db postgres.Querier, teamID uuid.UUID, condition string, arguments ...any) ([]publicationRow, error) {
 	rows, err := postgres.QueryAll[publicationRow](ctx, db,
 		selectLatestVersions+` AND `+condition+` ORDER BY r.end_date`, append([]any{teamID}, arguments...)...)
 	if err != nil {
 		return nil, fmt.Errorf("list published versions of team %s: %w", teamID, err)
+	}
+	return rows, nil
+}
+
+// queryPublishedVersions is queryLatestVersionRows with the snapshots.
+func queryPublishedVersions(ctx context.Context, db postgres.Querier, teamID uuid.UUID, condition string, arguments ...any) ([]PublishedVersion, error) {
+	rows, err := queryLatestVersionRows(ctx, db, teamID, condition, arguments...)
+	if err != nil {
+		return nil, err
 	}
 	versions := make([]PublishedVersion, len(rows))
 	for index, row := range rows {

@@ -1,6 +1,7 @@
 import { useQueries } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
+import { getQueryKey } from '../../services/queryClient';
 import { useServices } from '../../services/ServicesContext';
 import {
   getLatestPublicationsQuery,
@@ -62,16 +63,27 @@ export function usePublication(publicationId) {
   return useTeamQuery('publication', (api) => api.getPublication(publicationId), { publicationId });
 }
 
+function getAcknowledgmentReportQuery(api, teamId, publicationId) {
+  return {
+    queryKey: getQueryKey('acknowledgmentReport', { teamId, publicationId }),
+    queryFn: () => api.getAcknowledgmentReport(publicationId),
+  };
+}
+
 export function useAcknowledgmentReport(publicationId) {
-  return useTeamQuery('acknowledgmentReport', (api) => api.getAcknowledgmentReport(publicationId), {
-    publicationId,
-  });
+  const { api } = useServices();
+  return useApiQuery(getAcknowledgmentReportQuery(api, useSelectedTeamId(), publicationId));
 }
 
 /** `mutate({ rosterId, expectedRevision })` */
 export function usePublishRoster() {
+  const { queryClient } = useServices();
   return useApiMutation({
     request: ({ api }, { rosterId, ...body }) => api.publishRoster(rosterId, body),
+    // The next screen shows this report, which would otherwise queue behind the refetches.
+    applyResult: (publication, { api, teamId }) => {
+      queryClient.prefetchQuery(getAcknowledgmentReportQuery(api, teamId, publication.id));
+    },
     invalidates: PUBLISH_RESOURCES,
     awaitsRefetch: false,
   });

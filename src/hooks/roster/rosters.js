@@ -67,7 +67,8 @@ export function useRosterHistory(rosterId) {
   const { api } = useServices();
   return useApiQuery({
     queryKey: getQueryKey('rosterHistory', { teamId: useSelectedTeamId(), rosterId }),
-    queryFn: () => api.getRosterHistory(rosterId),
+    queryFn: ({ client, queryKey }) =>
+      api.getRosterHistory(rosterId, client.getQueryData(queryKey)),
     staleTime: HISTORY_STALE_TIME_MS,
   });
 }

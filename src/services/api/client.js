@@ -48,6 +48,17 @@ export async function readBody(request) {
   return (await request).data;
 }
 
+/** Resolves to the body at `url` with its `etag`, or to `cached` if that `etag` is still current. */
+export async function fetchIfModified(client, url, cached) {
+  const response = await client.get(url, {
+    headers: { 'If-None-Match': cached?.etag },
+    validateStatus: (status) =>
+      status === HttpStatusCode.Ok || status === HttpStatusCode.NotModified,
+  });
+  if (response.status === HttpStatusCode.NotModified) return cached;
+  return { ...response.data, etag: response.headers.etag };
+}
+
 /** Returns an axios config. Once a request with `idempotencyKey` succeeds, a repeat gets `already_applied`. */
 export function createIdempotentConfig(idempotencyKey) {
   return { headers: { 'Idempotency-Key': idempotencyKey } };

@@ -1,6 +1,4 @@
-import { HttpStatusCode } from 'axios';
-
-import { readBody } from './client';
+import { fetchIfModified, readBody } from './client';
 
 /**
  * @import { Acknowledgment, AcknowledgmentReport, Publication, PublicationList } from './schema'
@@ -12,20 +10,11 @@ export const createPublicationsApi = (client) => ({
   publishRoster: (rosterId, body) => readBody(client.post(`/rosters/${rosterId}/publish`, body)),
 
   /**
-   * Resolves to `cached` when its ETag is still current.
-   *
    * @typedef {PublicationList & {etag?: string}} TaggedPublicationList
    * @type {(teamId: string, cached?: TaggedPublicationList) => Promise<TaggedPublicationList>}
    */
-  async listLatestPublications(teamId, cached) {
-    const response = await client.get(`/teams/${teamId}/publication/latest`, {
-      headers: { 'If-None-Match': cached?.etag },
-      validateStatus: (status) =>
-        status === HttpStatusCode.Ok || status === HttpStatusCode.NotModified,
-    });
-    if (response.status === HttpStatusCode.NotModified) return cached;
-    return { ...response.data, etag: response.headers.etag };
-  },
+  listLatestPublications: (teamId, cached) =>
+    fetchIfModified(client, `/teams/${teamId}/publication/latest`, cached),
 
   /** @type {(id: string) => Promise<Publication>} */
   getPublication: (id) => readBody(client.get(`/publications/${id}`)),

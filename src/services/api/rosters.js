@@ -1,4 +1,4 @@
-import { createIdempotentConfig, ignoreNotFound, readBody } from './client';
+import { createIdempotentConfig, fetchIfModified, ignoreNotFound, readBody } from './client';
 
 /**
  * @import { EditResult, Roster, RosterChanges, RosterCreation } from './schema'
@@ -37,6 +37,9 @@ export const createRostersApi = (client) => ({
   /** @type {(id: string) => Promise<RosterChanges>} */
   getRosterChanges: (id) => readBody(client.get(`/rosters/${id}/changes`)),
 
-  /** @type {(id: string) => Promise<RosterHistory>} */
-  getRosterHistory: (id) => readBody(client.get(`/rosters/${id}/history`)),
+  /**
+   * @typedef {RosterHistory & {etag?: string}} TaggedRosterHistory
+   * @type {(id: string, cached?: TaggedRosterHistory) => Promise<TaggedRosterHistory>}
+   */
+  getRosterHistory: (id, cached) => fetchIfModified(client, `/rosters/${id}/history`, cached),
 });
