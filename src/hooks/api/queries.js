@@ -1,43 +1,34 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useQuery } from '@tanstack/react-query';
-import { useCallback, useContext, useEffect, useSyncExternalStore } from 'react';
+import { useContext, useEffect } from 'react';
 
 import { getQueryKey } from '../../services/queryClient';
 import { useServices } from '../../services/ServicesContext';
 import { useSelectedTeamId } from '../../stores/selectedTeamStore';
 import { useIsSignedIn } from '../../stores/sessionStore';
-
-// With the request's own duration, a change is on screen within 30 seconds.
-const REFRESH_INTERVAL_MS = 25_000;
-
-/** `useIsFocused` for a `navigation` that may be undefined. */
-function useIsScreenFocused(navigation) {
-  const subscribeToFocus = useCallback(
-    (onChange) => {
-      const removers = ['focus', 'blur'].map((event) => navigation?.addListener(event, onChange));
-      return () => removers.forEach((removeListener) => removeListener?.());
-    },
-    [navigation],
-  );
-  return useSyncExternalStore(subscribeToFocus, () => navigation?.isFocused() ?? false);
-}
+import { subscribeToRefreshTicks } from './refreshTicks';
 
 /**
  * `useQuery` that runs only in a session. It refetches when the enclosing screen gains focus, and at
- * an interval while the screen keeps it. A longer `staleTime` lengthens that interval.
+ * an interval while the screen keeps it. With `refetchInterval`, each change of focus would render
+ * the screen again.
  */
 export function useApiQuery({ enabled = true, ...options }) {
   const isEnabled = useIsSignedIn() && enabled;
   // Undefined outside a screen, as in a navigator or a portal, where `useFocusEffect` would throw.
   const navigation = useContext(NavigationContext);
-  const refetchInterval =
-    useIsScreenFocused(navigation) && Math.max(REFRESH_INTERVAL_MS, options.staleTime ?? 0);
-  const query = useQuery({ refetchInterval, ...options, enabled: isEnabled });
+  const query = useQuery({ ...options, enabled: isEnabled });
   const { refetch } = query;
 
   useEffect(() => {
-    if (!isEnabled) return undefined;
-    return navigation?.addListener('focus', () => refetch({ cancelRefetch: false }));
+    if (!isEnabled || !navigation) return undefined;
+    const refetchIfFocused = () => navigation.isFocused() && refetch({ cancelRefetch: false });
+    const removeFocusListener = navigation.addListener('focus', refetchIfFocused);
+    const unsubscribeFromTicks = subscribeToRefreshTicks(refetchIfFocused);
+    return () => {
+      removeFocusListener();
+      unsubscribeFromTicks();
+    };
   }, [isEnabled, navigation, refetch]);
 
   return query;
