@@ -97,15 +97,16 @@ export const FairnessRow = memo(function FairnessRow({ row, name, onFlagPress })
     ? { text: t('review.fairness.weeks', { count: row.weekCount }) }
     : describeHours(t, row);
   const removedText = !member.active && t('review.fairness.removed', { context: member.status });
+  const reasons = flags.map((flag) => describeFlag(row, flag));
   const labelParts = [
     member.displayName,
     removedText,
     detail.text,
     detail.leaveText,
     ...DUTIES.map((duty) => describeDutyCount(duty, duties[duty].count)),
-    ...flags.map((flag) =>
+    ...flags.map((flag, index) =>
       t(isRealFlag(flag) ? 'review.fairness.flagged' : 'review.fairness.explained', {
-        reason: describeFlag(row, flag),
+        reason: reasons[index],
       }),
     ),
   ];
@@ -142,19 +143,16 @@ export const FairnessRow = memo(function FairnessRow({ row, name, onFlagPress })
           renderDuty={(duty) => <DutyCount row={row} duty={duty} />}
         />
       </View>
-      {flags.map((flag, index) => {
-        const reason = describeFlag(row, flag);
-        return (
-          <FlagLine
-            key={flag.measures[0]}
-            flag={flag}
-            reason={reason}
-            isFirst={index === 0}
-            label={t('review.exchanges.open', { name, reason })}
-            onPress={() => onFlagPress({ membershipId: member.id, measure: flag.measures[0] })}
-          />
-        );
-      })}
+      {flags.map((flag, index) => (
+        <FlagLine
+          key={flag.measures[0]}
+          flag={flag}
+          reason={reasons[index]}
+          isFirst={index === 0}
+          label={t('review.exchanges.open', { name, reason: reasons[index] })}
+          onPress={() => onFlagPress({ membershipId: member.id, measure: flag.measures[0] })}
+        />
+      ))}
     </View>
   );
 });

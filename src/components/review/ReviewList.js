@@ -82,6 +82,7 @@ export function ReviewList({
       <FlatList
         data={orderRows(rows)}
         keyExtractor={(row) => row.member.id}
+        initialNumToRender={8}
         windowSize={7}
         renderItem={({ item: row }) => (
           <FairnessRow

@@ -1,13 +1,14 @@
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { RADIUS, SIZES, SPACING } from '../../constants/theme';
 import { Card, Skeleton, SkeletonBlock } from '../common';
-import { FairnessColumns } from './FairnessColumns';
 
 const TILE_COUNT = 4;
 const ROW_COUNT = 7;
 
-export function ReviewSkeleton() {
+/** Memoised, because Review renders again as each of its queries completes. */
+export const ReviewSkeleton = memo(function ReviewSkeleton() {
   return (
     <Skeleton>
       <View style={styles.tiles}>
@@ -21,21 +22,21 @@ export function ReviewSkeleton() {
       <Card style={styles.table}>
         <SkeletonBlock height={SIZES.touchTarget} style={styles.scopes} />
         {Array.from({ length: ROW_COUNT }, (_, index) => (
-          <FairnessColumns
-            key={index}
-            name={<SkeletonBlock width="80%" />}
-            detail={<SkeletonBlock />}
-            renderDuty={() => <SkeletonBlock width={SIZES.iconSmall} />}
-          />
+          <View key={index} style={styles.row}>
+            <SkeletonBlock width="18%" />
+            <SkeletonBlock style={styles.figures} />
+          </View>
         ))}
       </Card>
     </Skeleton>
   );
-}
+});
 
 const styles = StyleSheet.create({
   tiles: { flexDirection: 'row', gap: SPACING.sm },
   tile: { flex: 1, alignItems: 'center' },
   table: { gap: SPACING.xxl, paddingBottom: SPACING.xl },
+  row: { flexDirection: 'row', gap: SPACING.lg },
+  figures: { flex: 1 },
   scopes: { borderRadius: RADIUS.pill },
 });

@@ -12,6 +12,9 @@ import { GridHeader } from './week/GridHeader';
 import { GridRow } from './week/GridRow';
 import { WeekTotals } from './week/WeekTotals';
 
+/** The rows that fill a large phone. A draft has its cover and actions below them. */
+const INITIAL_ROW_COUNTS = { published: 13, draft: 11 };
+
 /**
  * One week of a roster, filling its parent. A part whose handler is absent is read-only.
  *
@@ -71,7 +74,7 @@ export function RosterGrid({
         isPublished={isPublished}
         rowHeight={GRID_ROW_HEIGHT}
         renderRow={renderRow}
-        initialNumToRender={14}
+        initialNumToRender={INITIAL_ROW_COUNTS[isPublished ? 'published' : 'draft']}
         windowSize={3}
         ListFooterComponent={footer}
         refreshControl={refreshControl}

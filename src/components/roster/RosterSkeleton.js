@@ -2,7 +2,6 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { SIZES, SPACING } from '../../constants/theme';
-import { DAYS_PER_WEEK } from '../../utils/time/dates';
 import { Skeleton, SkeletonBlock } from '../common';
 
 const ROW_COUNT = 7;
@@ -13,10 +12,8 @@ export const RosterSkeleton = memo(function RosterSkeleton({ style }) {
     <Skeleton style={[styles.skeleton, style]}>
       {Array.from({ length: ROW_COUNT }, (_, rowIndex) => (
         <View key={rowIndex} style={styles.row}>
-          <SkeletonBlock width="13%" style={styles.name} />
-          {Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => (
-            <SkeletonBlock key={dayIndex} height={SIZES.chip} style={styles.cell} />
-          ))}
+          <SkeletonBlock width="13%" />
+          <SkeletonBlock height={SIZES.chip} style={styles.week} />
         </View>
       ))}
     </Skeleton>
@@ -25,7 +22,6 @@ export const RosterSkeleton = memo(function RosterSkeleton({ style }) {
 
 const styles = StyleSheet.create({
   skeleton: { gap: SPACING.sm },
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.xs },
-  name: { marginRight: SPACING.sm },
-  cell: { flex: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
+  week: { flex: 1 },
 });

@@ -20,7 +20,9 @@ export function isDuty(shift, duty) {
 
 /** Returns `{ night, weekend, unpopular }` with the result of `getValue(duty)` for each. */
 export function mapDuties(getValue) {
-  return Object.fromEntries(DUTIES.map((duty) => [duty, getValue(duty)]));
+  const valuesByDuty = {};
+  for (const duty of DUTIES) valuesByDuty[duty] = getValue(duty);
+  return valuesByDuty;
 }
 
 /** @param {DatedShift[]} shifts */

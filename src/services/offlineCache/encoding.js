@@ -1,6 +1,9 @@
 // Android cannot read an AsyncStorage item above 2 MB. As plain JSON, three 4-week rosters of 200
 // people pass that, because each assignment repeats two UUIDs.
 
+// The whole cache is saved after each fetch of an offline resource, and publications seldom change.
+const cachedEncodings = new WeakMap();
+
 /**
  * Stores each distinct string once in `values`, and each assignment as indexes into it: its member,
  * date and shift type, then the JSON of any other fields.
@@ -37,9 +40,16 @@ function convertAssignments(data, convert) {
   return { ...data, publications };
 }
 
+function getEncodedAssignments(assignments) {
+  if (!cachedEncodings.has(assignments)) {
+    cachedEncodings.set(assignments, encodeAssignments(assignments));
+  }
+  return cachedEncodings.get(assignments);
+}
+
 /** Returns a query's data in the form in which the offline cache stores it. */
 export function encodeQueryData(data) {
-  return convertAssignments(data, encodeAssignments);
+  return convertAssignments(data, getEncodedAssignments);
 }
 
 export function decodeQueryData(storedData) {
