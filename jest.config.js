@@ -17,12 +17,16 @@ const LOGIC_DIRECTORIES = [
   'src/i18n',
   'src/scheduling',
   'src/services/api',
+  'src/services/rosterExport',
   'src/services/timesheet',
   'src/utils',
 ].map((directory) => `<rootDir>/${directory}/`);
 
 /** Reading a global is slow in Jest's sandbox, and React and Auto-fill read these in their loops. */
 const INJECTED_GLOBALS = ['Array', 'Error', 'Infinity', 'Math', 'Number', 'Object', 'String'];
+
+/** date-fns-tz imports all 300 modules of date-fns for this one. The app imports each by its path. */
+const MODULE_NAME_MAPPER = { '^date-fns$': 'date-fns/getDefaultOptions' };
 
 function createTransform(platform) {
   return {
@@ -38,6 +42,7 @@ function createTransform(platform) {
 const logicProject = {
   displayName: 'logic',
   testMatch: LOGIC_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
+  moduleNameMapper: MODULE_NAME_MAPPER,
   sandboxInjectedGlobals: INJECTED_GLOBALS,
   transform: createTransform(),
 };
@@ -50,6 +55,7 @@ function createPhoneProject(platform, testFilePattern) {
     testPathIgnorePatterns: LOGIC_DIRECTORIES,
     setupFiles: ['react-native-gesture-handler/jestSetup'],
     setupFilesAfterEnv: ['<rootDir>/jest.setup.js'],
+    moduleNameMapper: MODULE_NAME_MAPPER,
     sandboxInjectedGlobals: INJECTED_GLOBALS,
     transform: createTransform(platform),
     transformIgnorePatterns: [

@@ -43,7 +43,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     contextOptions: { reducedMotion: 'reduce' },
     launchOptions: {
-      executablePath: process.env.CHROMIUM_PATH ?? which.sync('chromium'),
+      executablePath:
+        process.env.CHROMIUM_PATH ??
+        // This build has no browser window to create for each context.
+        which.sync('chromium-headless-shell', { nothrow: true }) ??
+        which.sync('chromium'),
       args: [
         '--disable-background-networking',
         '--disable-gpu',

@@ -1,14 +1,6 @@
 import { addCalendarDays } from '../src/utils/time/dates';
 import { formatDate, formatDayAndMonth, formatLongDate } from '../src/utils/format/formatDates';
-import {
-  createRoster,
-  createTeam,
-  expect,
-  openTab,
-  pressButton,
-  restartAppAt,
-  test,
-} from './support';
+import { createRoster, createTeam, expect, openTab, pressButton, test } from './support';
 import { expectCell, getCell } from './support/rosterGrid';
 import { getRow, openStaffDetail, pickDate } from './support/staff';
 
@@ -39,9 +31,9 @@ test('one day of leave entered on a phone in Toronto shades only that day', asyn
   const team = await createTeam({ nameOnlyNames: ['Ben Carter'] });
   const { startDate } = await createRoster(team);
   const wednesday = addCalendarDays(startDate, 2);
-  const page = await openApp(team.manager, team, { timezoneId: 'America/Toronto' });
   // It is still Sunday in Toronto.
-  await restartAppAt(page, team, startDate, '02:00');
+  const clock = { date: startDate, time: '02:00' };
+  const page = await openApp(team.manager, team, { clock, timezoneId: 'America/Toronto' });
   await openStaffDetail(page, 'Ben Carter');
   await getRow(page, 'Availability and leave').click();
 

@@ -7,7 +7,13 @@ const HTTP_METHODS = ['get', 'post', 'put', 'patch', 'delete'];
 
 export { contract };
 
-const ajv = new Ajv({ strict: false, validateSchema: false });
+// Each test file compiles the schemas again, and validates only a few bodies with each.
+const ajv = new Ajv({
+  strict: false,
+  validateSchema: false,
+  inlineRefs: false,
+  code: { optimize: false },
+});
 addFormats(ajv, ['date', 'date-time', 'double']);
 // Tests use readable ids.
 ajv.addFormat('uuid', true);

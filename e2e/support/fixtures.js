@@ -1,32 +1,34 @@
 import { test as baseTest, expect } from '@playwright/test';
 
 import { resolveLocalTime } from '../../src/utils/time/timeZones';
-import { BASE_URL } from './server';
 
-function buildStorageState(user, team) {
-  const selectedTeam = JSON.stringify({ state: { teamId: team?.id ?? null }, version: 0 });
-  const localStorage = [
-    { name: 'evenrota.sessionToken', value: user.token },
-    { name: 'evenrota.selectedTeam', value: selectedTeam },
-  ];
-  return { cookies: [], origins: [{ origin: BASE_URL, localStorage }] };
+/** Runs in the page before each load. After a reload the app keeps what it has stored itself. */
+function storeSession({ token, teamId }) {
+  if (localStorage.length > 0) return;
+  localStorage.setItem('evenrota.sessionToken', token);
+  localStorage.setItem('evenrota.selectedTeam', JSON.stringify({ state: { teamId }, version: 0 }));
 }
 
 export const test = baseTest.extend({
   /**
-   * `openApp(user?, team?, contextOptions?)` returns the page of a separate phone, on which `user`
-   * is signed in and `team` is open. An uncaught error in the page fails the test.
+   * `openApp(user?, team?, options?)` returns the page of a separate phone, on which `user` is signed
+   * in and `team` is open. `options.clock` is a `{ date, time }` in the team's time zone, from which
+   * the phone's clock runs. Other options go to the browser context. An uncaught error in the page
+   * fails the test.
    */
   openApp: async ({ browser }, use) => {
     const contexts = [];
     const pageErrors = [];
 
-    await use(async (user, team, contextOptions) => {
-      const storageState = user && buildStorageState(user, team);
-      const context = await browser.newContext({ storageState, ...contextOptions });
+    await use(async (user, team, { clock, ...contextOptions } = {}) => {
+      const context = await browser.newContext(contextOptions);
       contexts.push(context);
       const page = await context.newPage();
       page.on('pageerror', (error) => pageErrors.push(error.stack));
+      if (user) {
+        await page.addInitScript(storeSession, { token: user.token, teamId: team?.id ?? null });
+      }
+      if (clock) await setPhoneClock(page, team, clock);
       await page.goto('/');
       if (team) await expect(page.getByRole('tablist')).toBeVisible();
       return page;
@@ -45,10 +47,14 @@ function hideServerTime() {
   };
 }
 
-/** Restarts the app with the phone's clock running from `time` on `date`, in the team's time zone. */
-export async function restartAppAt(page, { timeZone }, date, time) {
+async function setPhoneClock(page, { timeZone }, { date, time }) {
   await page.addInitScript(hideServerTime);
   await page.clock.setSystemTime(resolveLocalTime(date, time, timeZone));
+}
+
+/** Restarts the app with the phone's clock running from `time` on `date`, in the team's time zone. */
+export async function restartAppAt(page, team, date, time) {
+  await setPhoneClock(page, team, { date, time });
   await page.reload();
 }
 

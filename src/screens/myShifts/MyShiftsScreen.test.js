@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 
+import { createFakeNotifications } from '../../../dev/fakes/createFakeNotifications';
 import {
   buildLeave,
   buildNotification,
@@ -103,6 +104,18 @@ describe('after joining a team that has published', () => {
 
     expect(screen.getByText('Today, 14:00 – 22:00')).toBeOnTheScreen();
   });
+});
+
+test('with permission denied, staff still find a publish behind the bell', async () => {
+  const notifications = createFakeNotifications();
+  const { server } = await renderPublication({ rows: { B: 'M' } }, { device: { notifications } });
+  server.data.notifications.push(buildNotification());
+  notifications.permissionStatus = 'denied';
+
+  await foregroundApp();
+
+  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
 });
 
 describe('the schedule', () => {

@@ -172,6 +172,26 @@ describe('fairness', () => {
     expect(screen.getByText('3 unpopular shifts; the average is 1')).toBeOnTheScreen();
   });
 
+  async function evenOutBensNights() {
+    await renderReview({ rows: { B: '-NN' } });
+    await pressButton(/^Even out Ben’s shifts/);
+    await pressButton(/^Apply: Ben → Chloe/);
+  }
+
+  test('an exchange removes a flag', async () => {
+    await evenOutBensNights();
+
+    expect(screen.getByLabelText('0 Flagged')).toBeOnTheScreen();
+  });
+
+  test('Undo after an exchange brings the flag back', async () => {
+    await evenOutBensNights();
+
+    await pressButton('Undo');
+
+    expect(screen.getByLabelText('1 Flagged')).toBeOnTheScreen();
+  });
+
   test('explains hours that leave puts under target, and does not count them', async () => {
     await renderReview({
       rows: { B: '--MMM' },

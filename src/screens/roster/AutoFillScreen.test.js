@@ -107,6 +107,15 @@ describe('the preview', () => {
     expect(runAutoFill.mock.calls.map(([, { seed }]) => seed)).toEqual([1, 2]);
   });
 
+  test('Try another saves nothing', async () => {
+    const { user, server } = await renderAutoFill();
+
+    await user.press(await findButton('Try another'));
+    await findButton('Keep 5 shifts');
+
+    expect(getSavedAssignments(server)).toHaveLength(1);
+  });
+
   test('is worked out again when someone else edits the roster', async () => {
     const { server } = await renderAutoFill();
     await findButton('Keep 5 shifts');
@@ -255,6 +264,16 @@ describe('with nothing to work on', () => {
     await user.press(await findButton('Set people needed'));
 
     expect(getCurrentRoute().name).toBe('CoverEditor');
+  });
+
+  test('runs as soon as the people needed are set', async () => {
+    const { user } = await renderAutoFill({ shiftTypes: [MORNING] });
+    await user.press(await findButton('Set people needed'));
+
+    await user.press(await findButton('Increase people needed'));
+    await user.press(await findButton('Save'));
+
+    expect(await findButton('Keep 5 shifts')).toBeEnabled();
   });
 
   test('leads to adding staff when the team has none', async () => {

@@ -299,6 +299,23 @@ describe('bulk actions', () => {
     expect(screen.getByText('Copied 2 shifts.')).toBeOnTheScreen();
   });
 
+  test('a week is copied from a roster ten weeks earlier', async () => {
+    const earlierRoster = buildRoster({
+      id: 'earlier',
+      startDate: '2026-12-21',
+      rows: { B: '-E' },
+    });
+    const { pressLabel, pressText } = await renderRoster({
+      rosters: [earlierRoster, buildRoster()],
+    });
+
+    await pressLabel('More options');
+    await pressText('Copy an earlier week');
+    await pressText('Copy 1 shift');
+
+    expect(screen.getByLabelText('Ben, Tuesday 2 March, Evening')).toBeOnTheScreen();
+  });
+
   test('an empty week offers to copy the previous one', async () => {
     const rosters = [buildRoster({ weeks: 2, rows: { B: 'M' } })];
     const { pressLabel, getSavedAssignments } = await renderRoster({ rosters });

@@ -3,6 +3,7 @@ import { Dimensions } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import {
+  AMARA,
   buildLeave,
   buildMember,
   buildPublication,
@@ -38,6 +39,15 @@ test('a month row reads each week as runs of shifts and leave', async () => {
   expect(screen.getByLabelText('Ben, 8 – 14 March: no shifts')).toBeOnTheScreen();
 });
 
+test('a tap in the month opens that week', async () => {
+  await renderView('Month', { rosters: [buildRoster({ weeks: 2, rows: { B: 'M-------NN' } })] });
+
+  await pressButton('Ben, 8 – 14 March: Tuesday to Wednesday, Night');
+
+  expect(screen.getByText('Week 2 of 2')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Ben, Tuesday 9 March, Night')).toBeOnTheScreen();
+});
+
 test('the month’s cover names the days with gaps, and opens their week', async () => {
   await renderView('Month', {
     rosters: [buildRoster({ weeks: 2, rows: { B: 'NNNNNNNNN-NNNN' } })],
@@ -55,6 +65,22 @@ test('a name opens that person’s month', async () => {
   await pressButton('Ben Carter, 16 h');
 
   expect(await screen.findByText('Longest run')).toBeOnTheScreen();
+});
+
+test('a shift added in a person’s month counts there and shows in the grid', async () => {
+  const { user } = await renderApp({
+    members: [AMARA, buildMember({ displayName: 'Ben Carter', weeklyHoursTarget: 16 })],
+    rosters: [buildRoster({ rows: { B: 'M' } })],
+  });
+  await pressButton(/^Ben Carter, /);
+
+  await pressButton(/^Wednesday /);
+  await user.press(screen.getByRole('radio', { name: /^Night/ }));
+  await pressButton('Save');
+
+  expect(screen.getByText('16 h of shifts, of 16 h')).toBeOnTheScreen();
+  await pressButton('Back');
+  expect(screen.getByLabelText('Ben, Wednesday 3 March, Night')).toBeOnTheScreen();
 });
 
 test('the month of 200 people renders one screen of rows', async () => {

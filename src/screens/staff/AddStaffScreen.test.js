@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { Picker } from '@react-native-picker/picker';
+import { fireEventAsync, screen } from '@testing-library/react-native';
 import * as Clipboard from 'expo-clipboard';
 
 import { AMARA, buildMember } from '../../../dev/testing/builders';
@@ -34,6 +35,23 @@ test('gives everyone the same hours target', async () => {
     { displayName: 'Hana', contract: 'full_time', weeklyHoursTarget: 37.5 },
     { displayName: 'Ivan', contract: 'full_time', weeklyHoursTarget: 37.5 },
   ]);
+});
+
+test('lists everyone in Staff with the chosen contract', async () => {
+  const nameList = '1. Hana Sato\n\n • "Ivan Petrov" \nhana sato';
+  const { user } = await renderWithNames(nameList, { parentRoute: 'StaffTab' });
+  await user.paste(screen.getByLabelText('Hours a week'), '22,5');
+  await pressButton(/^Contract/);
+  await fireEventAsync(screen.UNSAFE_getByType(Picker), 'valueChange', 'part_time', 1);
+  await pressButton('Done');
+
+  await pressButton('Add 2 people');
+
+  for (const name of [/^Hana Sato/, /^Ivan Petrov/]) {
+    expect(screen.getByRole('button', { name })).toHaveTextContent(
+      /Part-time · 22.5 h · Not on the app/,
+    );
+  }
 });
 
 describe('a pasted table', () => {

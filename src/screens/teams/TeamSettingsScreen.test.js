@@ -20,6 +20,26 @@ async function goBackDuringSave(server, error) {
   };
 }
 
+test('saves a new name', async () => {
+  await renderRenamedTeam();
+
+  await pressButton('Save');
+
+  expect(screen.getByLabelText('Ward 4, switch team')).toBeOnTheScreen();
+});
+
+test('saves a time zone that a search has found', async () => {
+  const { user } = await renderApp({ route: 'TeamSettings', parentRoute: 'TeamTab' });
+  await pressButton(/^Time zone, /);
+  await user.paste(screen.getByLabelText('City or country'), 'Auckland');
+  await user.press(screen.getByRole('radio', { name: /Auckland/ }));
+
+  await pressButton('Save');
+
+  expect(getCurrentRoute().name).toBe('TeamTab');
+  expect(screen.getByText('Auckland')).toBeOnTheScreen();
+});
+
 test('shows another manager’s name for the team under the typed one', async () => {
   const { server } = await renderRenamedTeam();
   server.data.teams[0].name = 'Ward 5';

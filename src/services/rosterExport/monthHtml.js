@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { lightTheme } from '../../constants/theme';
+import { LIGHT_SHIFT_COLORS } from '../../constants/shiftColors';
 import { isDuty } from '../../scheduling/fairness/duties';
 import {
   getAssignedShift,
@@ -53,7 +53,7 @@ function renderShiftCell({ context, timeFormat }, shift) {
   const { label, colour } = shift.shiftType;
   const appearance = isDuty(shift, 'night')
     ? 'class="night"'
-    : `style="background: ${lightTheme.shiftColors[colour].fill}"`;
+    : `style="background: ${LIGHT_SHIFT_COLORS[colour].fill}"`;
   const marker = describeException(shift, timeFormat, context) ? '*' : '';
   return `<td ${appearance}><b>${escapeHtml(label)}${marker}</b></td>`;
 }

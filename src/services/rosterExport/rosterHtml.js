@@ -1,6 +1,6 @@
 import { t } from 'i18next';
 
-import { lightTheme } from '../../constants/theme';
+import { LIGHT_SHIFT_COLORS } from '../../constants/shiftColors';
 import { isWeekend } from '../../utils/time/dates';
 import { getDayNote } from '../../scheduling/roster/dayNotes';
 import {
@@ -84,7 +84,7 @@ function renderShiftCell(shift, timeFormat) {
   const lines = shift.parts.map(({ start, end }) => timeFormat.formatTimeRange(start, end));
   if (shift.note) lines.push(`<i dir="auto">${escapeHtml(shift.note)}</i>`);
   const nameClass = name.length > SHORT_SHIFT_NAME_LENGTH ? 'long' : '';
-  return `<td style="background: ${lightTheme.shiftColors[colour].fill}">
+  return `<td style="background: ${LIGHT_SHIFT_COLORS[colour].fill}">
     <b class="${nameClass}" dir="auto">${escapeHtml(name)}</b>
     ${lines.map((line) => `<small>${line}</small>`).join('')}
   </td>`;
