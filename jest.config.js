@@ -28,14 +28,44 @@ const INJECTED_GLOBALS = ['Array', 'Error', 'Infinity', 'Math', 'Number', 'Objec
 /** date-fns-tz imports all 300 modules of date-fns for this one. The app imports each by its path. */
 const MODULE_NAME_MAPPER = { '^date-fns$': 'date-fns/getDefaultOptions' };
 
+const FLOW_PARSER = { syntax: 'flow', jsx: true, components: true, enums: true };
+const TYPESCRIPT_PARSER = { syntax: 'typescript' };
+
+/** Compiles with SWC, because Babel takes each worker half a minute for the libraries alone. */
+function createTransformer(platform, parser, { hasLazyImports } = {}) {
+  const globals = { envs: { EXPO_OS: `"${platform}"` } };
+  const options = {
+    // Libraries rely on Metro turning `const` into `var`, and class fields into assignments.
+    env: {
+      targets: { node: process.versions.node },
+      include: ['transform-block-scoping'],
+    },
+    module: { lazy: hasLazyImports ? { patterns: ['.'] } : false },
+    jsc: {
+      parser,
+      transform: {
+        react: { runtime: 'automatic' },
+        useDefineForClassFields: false,
+        optimizer: { simplify: false, globals },
+      },
+    },
+  };
+  return ['@swc/jest', options];
+}
+
 function createTransform(platform) {
   return {
     '\\.yaml$': '<rootDir>/dev/testing/yamlTransformer.js',
-    // The preset's own entry, with the engine that the phone builds are compiled for.
-    '\\.[jt]sx?$': [
-      'babel-jest',
-      { caller: { name: 'metro', bundler: 'jest', platform, engine: 'hermes' } },
-    ],
+    // Jest loads each module again for each test file, so these two load their imports on first use.
+    // App imports every screen, and Reanimated's mock imports the whole library.
+    '/src/(components|screens)/.+(?<!\\.test)\\.js$': createTransformer(platform, FLOW_PARSER, {
+      hasLazyImports: true,
+    }),
+    '/react-native-reanimated/.+\\.tsx?$': createTransformer(platform, TYPESCRIPT_PARSER, {
+      hasLazyImports: true,
+    }),
+    '\\.tsx?$': createTransformer(platform, TYPESCRIPT_PARSER),
+    '\\.jsx?$': createTransformer(platform, FLOW_PARSER),
   };
 }
 
@@ -44,7 +74,7 @@ const logicProject = {
   testMatch: LOGIC_DIRECTORIES.map((directory) => `${directory}**/*.test.js`),
   moduleNameMapper: MODULE_NAME_MAPPER,
   sandboxInjectedGlobals: INJECTED_GLOBALS,
-  transform: createTransform(),
+  transform: createTransform('node'),
 };
 
 function createPhoneProject(platform, testFilePattern) {

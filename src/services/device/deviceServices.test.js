@@ -1,5 +1,4 @@
 import * as Haptics from 'expo-haptics';
-import { Appearance } from 'react-native';
 
 import { appearance } from './appearance';
 import { haptics } from './haptics';
@@ -27,7 +26,8 @@ test.each([
   ['dark', 'dark'],
   ['system', 'unspecified'],
 ])('appearance maps the %s theme to the %s color scheme', (theme, expected) => {
-  const setColorScheme = jest.spyOn(Appearance, 'setColorScheme');
+  const setColorScheme = jest.fn();
+  jest.spyOn(require('react-native'), 'Appearance', 'get').mockReturnValue({ setColorScheme });
 
   appearance.setTheme(theme);
 
