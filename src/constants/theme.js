@@ -95,7 +95,7 @@ const MONTH_LABEL_FONT = { ...MD3LightTheme.fonts.labelSmall, letterSpacing: 0, 
  * Paper's type scale with bold headings and no letter spacing. `labelTiny` is for chip hours, and
  * `labelMonth` and `labelMonthDense` for the month grid's chips.
  */
-const fonts = configureFonts({
+export const FONTS = configureFonts({
   config: {
     displaySmall: { fontWeight: '700' },
     headlineMedium: { fontWeight: '700' },
@@ -124,7 +124,7 @@ function createTheme(baseTheme, palette, shiftColors) {
   const { primary, onPrimary, primaryContainer, onPrimaryContainer, raisedSurface } = palette;
   return {
     ...baseTheme,
-    fonts,
+    fonts: FONTS,
     colors: {
       ...baseTheme.colors,
       ...HERO_COLORS,

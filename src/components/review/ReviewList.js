@@ -18,6 +18,9 @@ import { FairnessHeader } from './FairnessHeader';
 import { FairnessRow } from './FairnessRow';
 import { IssueList } from './IssueList';
 
+/** The header takes at least half of a phone's screen, and flagged rows are the tallest. */
+const INITIAL_ROW_COUNT = 6;
+
 // Real flags come first and explained ones next, each group in name order.
 function orderRows(rows) {
   const getRank = ({ isFlagged, flags }) => Number(isFlagged) + Number(flags.length > 0);
@@ -82,7 +85,7 @@ export function ReviewList({
       <FlatList
         data={orderRows(rows)}
         keyExtractor={(row) => row.member.id}
-        initialNumToRender={8}
+        initialNumToRender={INITIAL_ROW_COUNT}
         windowSize={7}
         renderItem={({ item: row }) => (
           <FairnessRow

@@ -13,7 +13,7 @@ import { useStableCallback } from '../ui/useStableCallback';
 
 const RECENT_DAY_COUNT = 28;
 
-// The history is the largest response and changes only on a publish, so sheets reuse it for this long.
+// The history is the largest response and seldom changes, so sheets reuse it for this long.
 const HISTORY_STALE_TIME_MS = 10 * millisecondsInMinute;
 
 /** What becomes stale when the server edits a working copy. */

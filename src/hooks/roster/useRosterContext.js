@@ -1,4 +1,5 @@
 import { useMemo } from 'react';
+import { shallow } from 'zustand/shallow';
 
 import { completeRosterContext, createBaseContext } from '../../scheduling/roster/rosterContext';
 import { addCalendarDays } from '../../utils/time/dates';
@@ -13,6 +14,20 @@ import { useSkills } from '../setup/skills';
 import { useSpecialDates } from '../setup/specialDates';
 
 const HISTORY_DAY_COUNT = 84;
+
+/** The latest base context of each roster, keyed by its `boundaryAssignments`, which no edit replaces. */
+const cachedBaseContexts = new WeakMap();
+
+/** Memoises `createBaseContext` for all screens that show the roster. */
+function getBaseContext(sources) {
+  const entry = cachedBaseContexts.get(sources.boundaryAssignments);
+  if (shallow(entry?.sources, sources)) return entry.base;
+
+  const { startDate, weeks, frozenShifts, ...teamSources } = sources;
+  const base = createBaseContext({ roster: { startDate, weeks, frozenShifts }, ...teamSources });
+  cachedBaseContexts.set(sources.boundaryAssignments, { sources, base });
+  return base;
+}
 
 /** Fair shares count the history's leave and holidays, and the last shift can run into the next day. */
 function getPeriodWithHistory({ startDate, endDate }) {
@@ -48,23 +63,7 @@ export function useRosterContext(rosterId, knownPeriod) {
     queries.map((query) => query.data);
 
   const { startDate, weeks, frozenShifts, boundaryAssignments } = roster ?? {};
-
-  const base = useMemo(() => {
-    const sources = {
-      roster: { startDate, weeks, frozenShifts },
-      boundaryAssignments,
-      timeZone,
-      rules,
-      members,
-      shiftTypes,
-      availability,
-      dateAvailability,
-      leave,
-      skills,
-      specialDates,
-    };
-    return Object.values(sources).every(Boolean) ? createBaseContext(sources) : null;
-  }, [
+  const sources = {
     startDate,
     weeks,
     frozenShifts,
@@ -78,7 +77,8 @@ export function useRosterContext(rosterId, knownPeriod) {
     leave,
     skills,
     specialDates,
-  ]);
+  };
+  const base = rules && queries.every((query) => query.data) ? getBaseContext(sources) : null;
   const context = useMemo(
     () => base && completeRosterContext(base, roster, roster.assignments),
     [base, roster],

@@ -5,5 +5,5 @@ const TIME_FORMATS = { '12h': createTimeFormat('12h'), '24h': createTimeFormat('
 
 /** Returns the time formatters for the user's 12 or 24-hour clock. */
 export function useTimeFormat() {
-  return usePreferencesStore((state) => TIME_FORMATS[state.clockFormat]);
+  return usePreferencesStore((state) => TIME_FORMATS[state.clockFormat] ?? TIME_FORMATS['24h']);
 }

@@ -2,7 +2,7 @@ import { t } from 'i18next';
 import { StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 import { useTheme } from 'react-native-paper';
 
-import { RADIUS, SIZES, SPACING } from '../../../constants/theme';
+import { FONTS, RADIUS, SIZES, SPACING } from '../../../constants/theme';
 import { listCellRuns, splitIntoWeeks } from '../../../scheduling/roster/monthGrid';
 import { isBlocking } from '../../../scheduling/rules/conflicts';
 import { formatWeekday } from '../../../utils/format/formatDates';
@@ -12,7 +12,7 @@ import { GRID_TEXT_PROPS } from '../gridLayout';
 import { describeCellContent, describeRowHours, listCellStates } from '../gridText';
 import { Hatching } from '../Hatching';
 import { memoByValue } from '../memoByValue';
-import { getDaySpanStyle, monthStyles } from './monthLayout';
+import { dayStyles, getDaySpanStyle, monthStyles } from './monthLayout';
 import { WeekColumn } from './WeekColumn';
 
 /** The characters of `labelMonth` that would fit a day of a one-week roster on a small phone. */
@@ -60,17 +60,17 @@ function AbsenceBar({ run: { value, startIndex, length }, weekCount }) {
 }
 
 function MonthChip({ cell: { shift, conflicts }, dashed, dayIndex, weekCount, theme }) {
-  const { colors, fonts, shiftColors } = theme;
+  const { colors, shiftColors } = theme;
   const { label, colour } = shift.shiftType;
   const { fill, text: color } = shiftColors[colour];
   const isDense = label.length * weekCount > CHARACTERS_PER_DAY;
   const conflictColor = conflicts.some(isBlocking) ? colors.error : colors.warning;
 
   return (
-    <View style={[getDaySpanStyle(dayIndex), styles.chip, { backgroundColor: fill }]}>
+    <View style={[dayStyles[dayIndex], styles.chip, { backgroundColor: fill }]}>
       <Text
         allowFontScaling={false}
-        style={[isDense ? fonts.labelMonthDense : fonts.labelMonth, styles.label, { color }]}
+        style={[styles.label, isDense && styles.denseLabel, { color }]}
       >
         {label}
       </Text>
@@ -159,7 +159,8 @@ const styles = StyleSheet.create({
   row: { flex: 1 },
   dividedRow: { paddingVertical: SPACING.xs, borderBottomWidth: 1 },
   chip: { ...BAR, justifyContent: 'center' },
-  label: { textAlign: 'center', includeFontPadding: false },
+  label: { ...FONTS.labelMonth, textAlign: 'center', includeFontPadding: false },
+  denseLabel: { ...FONTS.labelMonthDense },
   proposal: {
     position: 'absolute',
     inset: 0,

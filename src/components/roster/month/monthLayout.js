@@ -13,7 +13,7 @@ export const monthStyles = StyleSheet.create({
 });
 
 /** Positions a child of a week column over `length` days from the day at `startIndex`. */
-export function getDaySpanStyle(startIndex, length = 1) {
+export function getDaySpanStyle(startIndex, length) {
   const formatShare = (dayCount) => `${(100 * dayCount) / DAYS_PER_WEEK}%`;
   // In days, on each side.
   const inset = 0.04;
@@ -23,3 +23,8 @@ export function getDaySpanStyle(startIndex, length = 1) {
     width: formatShare(length - 2 * inset),
   };
 }
+
+/** `getDaySpanStyle` for one day, by its index in the week. */
+export const dayStyles = StyleSheet.create({
+  ...Array.from({ length: DAYS_PER_WEEK }, (_, dayIndex) => getDaySpanStyle(dayIndex, 1)),
+});
