@@ -25,7 +25,10 @@ const LOGIC_DIRECTORIES = [
 /** Reading a global is slow in Jest's sandbox, and React and Auto-fill read these in their loops. */
 const INJECTED_GLOBALS = ['Array', 'Error', 'Infinity', 'Math', 'Number', 'Object', 'String'];
 
-/** date-fns-tz imports all 300 modules of date-fns for this one. The app imports each by its path. */
+/**
+ * date-fns-tz loads all 300 modules of date-fns for `getDefaultOptions`. The app's own code must import
+ * each function by its path.
+ */
 const MODULE_NAME_MAPPER = { '^date-fns$': 'date-fns/getDefaultOptions' };
 
 const FLOW_PARSER = { syntax: 'flow', jsx: true, components: true, enums: true };

@@ -29,6 +29,16 @@ test.each([
   expect(sharing.sharedItems).toMatchObject([expectedItem]);
 });
 
+test('“One-page PDF” shares a longer roster as one page', async () => {
+  const { user, sharing } = await openSheet({ snapshot: { weeks: 2 }, roster: { weeks: 2 } });
+
+  await user.press(screen.getByText('One-page PDF'));
+
+  const [{ fileName, html }] = sharing.sharedItems;
+  expect(fileName).toBe('Ward-3_2027-03-01_2027-03-14_v1_month.pdf');
+  expect(html.match(/<section>/g)).toHaveLength(1);
+});
+
 test('shares the published version, not the draft over it', async () => {
   const { user, sharing } = await openSheet({
     snapshot: { rows: { B: 'M' } },

@@ -10,8 +10,8 @@ import { subscribeToRefreshTicks } from './refreshTicks';
 
 /**
  * `useQuery` that runs only in a session. It refetches when the enclosing screen gains focus, and at
- * an interval while the screen keeps it. With `refetchInterval`, each change of focus would render
- * the screen again.
+ * an interval while the screen keeps it. It avoids `refetchInterval`, which would take a render of the
+ * screen at each change of focus.
  */
 export function useApiQuery({ enabled = true, ...options }) {
   const isEnabled = useIsSignedIn() && enabled;

@@ -17,7 +17,7 @@ import {
   ROSTER_ID,
 } from '../../../dev/testing/builders';
 import { pressButton } from '../../../dev/testing/interactions';
-import { getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
+import { foregroundApp, getCurrentRoute, renderApp } from '../../../dev/testing/renderApp';
 import { listDates } from '../../utils/time/dates';
 
 const SATURDAY_COVER = { ...MORNING, requiredCounts: [0, 0, 0, 0, 0, 0, 2] };
@@ -38,6 +38,18 @@ test('counts hours, gaps, warnings and flagged people', async () => {
   for (const label of ['24 Hours', '2 Gaps', '1 Warning', '1 Flagged']) {
     expect(screen.getByLabelText(label)).toBeOnTheScreen();
   }
+});
+
+test('a refetch revalidates the cached history', async () => {
+  const { services } = await renderReview();
+  const getRosterHistory = jest.spyOn(services.api, 'getRosterHistory');
+
+  await foregroundApp();
+
+  expect(getRosterHistory).toHaveBeenCalledWith(
+    ROSTER_ID,
+    expect.objectContaining({ snapshots: [] }),
+  );
 });
 
 test('loads on Retry after a failed request', async () => {
@@ -172,20 +184,20 @@ describe('fairness', () => {
     expect(screen.getByText('3 unpopular shifts; the average is 1')).toBeOnTheScreen();
   });
 
-  async function evenOutBensNights() {
+  async function applyNightExchange() {
     await renderReview({ rows: { B: '-NN' } });
     await pressButton(/^Even out Ben’s shifts/);
     await pressButton(/^Apply: Ben → Chloe/);
   }
 
   test('an exchange removes a flag', async () => {
-    await evenOutBensNights();
+    await applyNightExchange();
 
     expect(screen.getByLabelText('0 Flagged')).toBeOnTheScreen();
   });
 
   test('Undo after an exchange brings the flag back', async () => {
-    await evenOutBensNights();
+    await applyNightExchange();
 
     await pressButton('Undo');
 

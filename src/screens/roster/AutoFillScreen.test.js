@@ -111,7 +111,8 @@ describe('the preview', () => {
     const { user, server } = await renderAutoFill();
 
     await user.press(await findButton('Try another'));
-    await findButton('Keep 5 shifts');
+    await screen.findByText('Every shift covered');
+    await settleApp();
 
     expect(getSavedAssignments(server)).toHaveLength(1);
   });

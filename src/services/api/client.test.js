@@ -114,19 +114,22 @@ test.each([
   expect(isServerReachable()).toBe(expected);
 });
 
-test('reuses cached publications when their ETag is current', async () => {
-  const { api, mock } = createMockedApi();
-  mock
-    .onGet()
-    .reply(({ headers }) =>
-      headers['If-None-Match'] === '"v1"' ? [304] : [200, { publications: [] }, { etag: '"v1"' }],
-    );
-  const cached = await api.listLatestPublications('ward');
+test.each(['listLatestPublications', 'getRosterHistory'])(
+  '%s reuses cached data whose ETag is current',
+  async (operationId) => {
+    const { api, mock } = createMockedApi();
+    mock
+      .onGet()
+      .reply(({ headers }) =>
+        headers['If-None-Match'] === '"v1"' ? [304] : [200, {}, { etag: '"v1"' }],
+      );
+    const cached = await api[operationId]('id');
 
-  const revalidated = await api.listLatestPublications('ward', cached);
+    const revalidated = await api[operationId]('id', cached);
 
-  expect(revalidated).toBe(cached);
-});
+    expect(revalidated).toBe(cached);
+  },
+);
 
 test('treats deleting a record that is already gone as a success', async () => {
   const { api, mock } = createMockedApi();
