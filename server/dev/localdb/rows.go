@@ -11,13 +11,13 @@ const fromApplicationTables = ` FROM pg_tables WHERE schemaname = 'public' AND t
 // DeleteAllRows empties every table of a migrated database. TRUNCATE would create and sync a file for
 // each table and index.
 func DeleteAllRows(ctx context.Context, db postgres.Querier) error {
-	// Users are deleted last, because a constraint refuses a manager without an account.
-	statements, err := postgres.QueryValue[string](ctx, db,
-		`SELECT string_agg(format('DELETE FROM %I', tablename), ';' ORDER BY tablename = 'users')`+fromApplicationTables)
+	// In one statement, foreign keys are checked only at the end, so the order of the tables does not matter.
+	deletions, err := postgres.QueryValue[string](ctx, db,
+		`SELECT string_agg(format('%I AS (DELETE FROM %I)', 'delete_' || tablename, tablename), ', ')`+fromApplicationTables)
 	if err != nil {
 		return err
 	}
-	_, err = db.Exec(ctx, statements)
+	_, err = db.Exec(ctx, `WITH `+deletions+` SELECT`)
 	return err
 }
 
