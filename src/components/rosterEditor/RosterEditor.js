@@ -7,6 +7,7 @@ import { SPACING } from '../../constants/theme';
 import { useIsOffline } from '../../hooks/api/useIsOffline';
 import { usePatterns } from '../../hooks/setup/patterns';
 import { useQuickAssign } from '../../hooks/rosterEditor/useQuickAssign';
+import { useRosterPrefetch } from '../../hooks/roster/rosters';
 import { useRosterContext } from '../../hooks/roster/useRosterContext';
 import { useShiftMove } from '../../hooks/rosterEditor/useShiftMove';
 import { useUndo } from '../../hooks/rosterEditor/useUndo';
@@ -47,6 +48,7 @@ export function RosterEditor({ rosterList, publications, target }) {
   const rosters = rosterList.query.data;
   const week = useRosterWeek(rosters);
   const rosterId = week.roster.id;
+  useRosterPrefetch(rosterId);
   const { context, queries: contextQueries } = useRosterContext(rosterId, week.roster);
   const patternsQuery = usePatterns();
   const queries = [...contextQueries, patternsQuery];

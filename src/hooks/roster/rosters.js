@@ -59,6 +59,13 @@ export function useRoster(rosterId) {
   });
 }
 
+/** Requests a roster during the caller's first render, so that the server works while the screen mounts. */
+export function useRosterPrefetch(rosterId) {
+  const { api, queryClient } = useServices();
+  const teamId = useSelectedTeamId();
+  useState(() => queryClient.prefetchQuery(getRosterQuery(api, teamId, rosterId)));
+}
+
 export function useRosterChanges(rosterId) {
   return useTeamQuery('rosterChanges', (api) => api.getRosterChanges(rosterId), { rosterId });
 }
