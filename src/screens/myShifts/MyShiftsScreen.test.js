@@ -106,16 +106,26 @@ describe('after joining a team that has published', () => {
   });
 });
 
-test('with permission denied, staff still find a publish behind the bell', async () => {
-  const notifications = createFakeNotifications();
-  const { server } = await renderPublication({ rows: { B: 'M' } }, { device: { notifications } });
-  server.data.notifications.push(buildNotification());
-  notifications.permissionStatus = 'denied';
+describe('with notification permission denied', () => {
+  async function receiveNotification() {
+    const notifications = createFakeNotifications();
+    const { server } = await renderPublication({ rows: { B: 'M' } }, { device: { notifications } });
+    server.data.notifications.push(buildNotification());
+    notifications.permissionStatus = 'denied';
+    await foregroundApp();
+  }
 
-  await foregroundApp();
+  test('a note says that notifications are off', async () => {
+    await receiveNotification();
 
-  expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
-  expect(screen.getByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
+    expect(screen.getByText('Notifications are off')).toBeOnTheScreen();
+  });
+
+  test('staff still find a publish behind the bell', async () => {
+    await receiveNotification();
+
+    expect(screen.getByLabelText('Notifications, 1 unread')).toBeOnTheScreen();
+  });
 });
 
 describe('the schedule', () => {

@@ -67,7 +67,7 @@ test('a name opens that person’s month', async () => {
   expect(await screen.findByText('Longest run')).toBeOnTheScreen();
 });
 
-test('a shift added in a person’s month counts there and shows in the grid', async () => {
+async function addNightInMemberMonth() {
   const { user } = await renderApp({
     members: [AMARA, buildMember({ displayName: 'Ben Carter', weeklyHoursTarget: 16 })],
     rosters: [buildRoster({ rows: { B: 'M' } })],
@@ -77,9 +77,19 @@ test('a shift added in a person’s month counts there and shows in the grid', a
   await pressButton(/^Wednesday /);
   await user.press(screen.getByRole('radio', { name: /^Night/ }));
   await pressButton('Save');
+}
+
+test('a shift added in a person’s month counts there', async () => {
+  await addNightInMemberMonth();
 
   expect(screen.getByText('16 h of shifts, of 16 h')).toBeOnTheScreen();
+});
+
+test('a shift added in a person’s month shows in the grid', async () => {
+  await addNightInMemberMonth();
+
   await pressButton('Back');
+
   expect(screen.getByLabelText('Ben, Wednesday 3 March, Night')).toBeOnTheScreen();
 });
 
